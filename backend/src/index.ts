@@ -1,0 +1,2 @@
+export { createApp, type AppOptions } from './create-app.ts';
+export { readSettings, SettingsError, type Settings } from './settings/settings.ts';

@@ -1,0 +1,5 @@
+export * from './account.ts';
+export * from './errors.ts';
+export * from './health.ts';
+export * from './places.ts';
+export * from './routes.ts';

@@ -1,0 +1,30 @@
+import type { Point } from '../records/index.ts';
+
+/** GeoJSON's order: longitude first. */
+export type LonLat = [lon: number, lat: number];
+export type Line = LonLat[];
+
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+const EARTH_RADIUS_KM = 6371.0088;
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+
+export function toLonLat({ lat, lon }: Point): LonLat {
+  return [lon, lat];
+}
+
+export function toPoint([lon, lat]: LonLat): Point {
+  return { lat, lon };
+}
+
+/** The great-circle distance. */
+export function kmBetween(from: LonLat, to: LonLat): number {
+  const halfLat = Math.sin(((to[1] - from[1]) * RADIANS_PER_DEGREE) / 2);
+  const halfLon = Math.sin(((to[0] - from[0]) * RADIANS_PER_DEGREE) / 2);
+  const shrink = Math.cos(from[1] * RADIANS_PER_DEGREE) * Math.cos(to[1] * RADIANS_PER_DEGREE);
+  const halfChord = Math.sqrt(halfLat * halfLat + shrink * halfLon * halfLon);
+  return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, halfChord));
+}
+
+export function straightLineKm(from: Point, to: Point): number {
+  return kmBetween(toLonLat(from), toLonLat(to));
+}

@@ -1,0 +1,4 @@
+export * from './bbox.ts';
+export * from './distance.ts';
+export * from './measured-line.ts';
+export * from './polyline.ts';

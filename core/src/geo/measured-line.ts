@@ -1,0 +1,96 @@
+import {
+  KM_PER_DEGREE,
+  kmBetween,
+  RADIANS_PER_DEGREE,
+  type Line,
+  type LonLat,
+} from './distance.ts';
+
+/** A line of at least one vertex, with the distance from its start to each. */
+export interface MeasuredLine {
+  line: Line;
+  kmAt: Float64Array;
+  lengthKm: number;
+}
+
+export interface Projection {
+  /** Along the line, from its start. */
+  atKm: number;
+  /** From the line. */
+  offKm: number;
+}
+
+export function measureLine(line: Line): MeasuredLine {
+  const kmAt = new Float64Array(line.length);
+  let lengthKm = 0;
+  for (let index = 1; index < line.length; index++) {
+    lengthKm += kmBetween(line[index - 1]!, line[index]!);
+    kmAt[index] = lengthKm;
+  }
+  return { line, kmAt, lengthKm };
+}
+
+/** The last vertex at or before `km`. */
+function vertexBefore({ kmAt }: MeasuredLine, km: number): number {
+  let low = 0;
+  let high = kmAt.length - 1;
+  while (low < high) {
+    const middle = (low + high + 1) >> 1;
+    if (kmAt[middle]! <= km) {
+      low = middle;
+    } else {
+      high = middle - 1;
+    }
+  }
+  return low;
+}
+
+export function positionAt(measured: MeasuredLine, km: number): LonLat {
+  const { line, kmAt } = measured;
+  const index = vertexBefore(measured, km);
+  const from = line[index]!;
+  const to = line[index + 1];
+  if (!to || km <= 0) {
+    return from;
+  }
+  const share = (km - kmAt[index]!) / (kmAt[index + 1]! - kmAt[index]!);
+  return [from[0] + (to[0] - from[0]) * share, from[1] + (to[1] - from[1]) * share];
+}
+
+export function sliceLine(measured: MeasuredLine, fromKm: number, toKm: number): Line {
+  return [
+    positionAt(measured, fromKm),
+    ...measured.line.slice(vertexBefore(measured, fromKm) + 1, vertexBefore(measured, toKm) + 1),
+    positionAt(measured, toKm),
+  ];
+}
+
+/** Where the line comes nearest to `position`, looking only from vertex `first` to `last`. */
+export function projectOnLine(
+  { line, kmAt }: MeasuredLine,
+  [lon, lat]: LonLat,
+  first = 0,
+  last = line.length - 1,
+): Projection {
+  // A flat plane round the position is exact enough at the distances that matter here.
+  const shrink = Math.cos(lat * RADIANS_PER_DEGREE);
+  let nearest = Infinity;
+  let atKm = 0;
+  let x = (line[first]![0] - lon) * shrink;
+  let y = line[first]![1] - lat;
+  for (let index = first; index <= last; index++) {
+    const vertex = line[index]!;
+    const dx = (vertex[0] - lon) * shrink - x;
+    const dy = vertex[1] - lat - y;
+    const share = Math.max(0, Math.min(1, -(x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+    const squared = (x + dx * share) ** 2 + (y + dy * share) ** 2;
+    if (squared < nearest) {
+      const startKm = kmAt[Math.max(first, index - 1)]!;
+      nearest = squared;
+      atKm = startKm + (kmAt[index]! - startKm) * share;
+    }
+    x += dx;
+    y += dy;
+  }
+  return { atKm, offKm: Math.sqrt(nearest) * KM_PER_DEGREE };
+}

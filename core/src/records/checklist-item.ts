@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { epochMillisSchema, idSchema, text, type Stamp } from './values.ts';
+
+export const checklistItemBodySchema = z.object({
+  tripId: idSchema,
+  section: text(1, 60),
+  title: text(1, 200),
+  done: z.boolean().default(false),
+  doneAt: epochMillisSchema.nullable().default(null),
+  order: z.int().default(0),
+  /** The suggestion it came from, so that no set adds it twice, in either language. */
+  suggestion: text(1, 60).nullable().default(null),
+});
+
+export type ChecklistItemBody = z.infer<typeof checklistItemBodySchema>;
+export type ChecklistItem = ChecklistItemBody & Stamp;
