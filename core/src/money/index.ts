@@ -1,0 +1,5 @@
+export * from './currencies.ts';
+export * from './decimal.ts';
+export * from './format.ts';
+export * from './rates.ts';
+export * from './read-number.ts';

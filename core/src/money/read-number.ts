@@ -1,0 +1,49 @@
+import type { Decimal } from '../records/index.ts';
+import { isCurrency } from './currencies.ts';
+import { Exact } from './decimal.ts';
+import { SEPARATORS, type Language } from './format.ts';
+
+const MAX_LENGTH = 64;
+const MINUS = /[-−–—]/;
+const TYPED = /^((?:bs|gs|s\/)\.|\D*?)([.,]?\d(?:[\d.,' ]*\d)?[.,]?)(\D*)$/i;
+// Only known labels are dropped: "5 mil" and "5k" must not be read as 5.
+const LABEL =
+  /^([a-z]{0,3}\$[su]?|[€£₲]|(bs|gs|s\/)\.?|real|reais|pesos?|soles|d[oó]lar(es)?|dollars?|euros?|km|l|litros?|litres?|liters?|h|horas?|hours?|)(\/l)?$/i;
+const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(\1\d{3})*$/;
+const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+function isLabel(text: string): boolean {
+  const label = text.replace(/ /g, '');
+  return LABEL.test(label) || isCurrency(label.toUpperCase());
+}
+
+function readDigits(digits: string, language: Language): Decimal | null {
+  const onlyGroups = AMBIGUOUS.test(digits)
+    ? digits.includes(SEPARATORS[language].group)
+    : GROUPED.test(digits);
+  const point = onlyGroups ? -1 : digits.search(/[.,]\d*$/);
+  const whole = point < 0 ? digits : digits.slice(0, point);
+  if (
+    /\D/.test(whole) &&
+    (!GROUPED.test(whole) || (point >= 0 && whole.includes(digits[point]!)))
+  ) {
+    return null;
+  }
+  const fraction = point < 0 ? '' : digits.slice(point + 1);
+  return Exact(`0${whole.replace(/\D/g, '')}.${fraction}0`).toFixed();
+}
+
+/**
+ * A number as people type it ("1.234,56", "1,234.56", "R$ 80"), or null when it is unreadable.
+ * The language settles "5.000". A negative keeps its sign, so that a form can say what is wrong.
+ */
+export function readNumber(text: string, language: Language): Decimal | null {
+  const typed = text.replace(/[\s\u200b-\u200f]+/g, ' ').trim();
+  const [, before = '', digits, after = ''] =
+    (typed.length <= MAX_LENGTH && TYPED.exec(typed)) || [];
+  if (!digits || !isLabel(before.replace(MINUS, '').replace('+', '')) || !isLabel(after)) {
+    return null;
+  }
+  const value = readDigits(digits, language);
+  return value && value !== '0' && MINUS.test(before) ? `-${value}` : value;
+}
