@@ -2,3 +2,4 @@ export * from './bbox.ts';
 export * from './distance.ts';
 export * from './measured-line.ts';
 export * from './polyline.ts';
+export * from './tiles.ts';

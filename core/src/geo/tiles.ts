@@ -1,0 +1,144 @@
+import type { Bbox } from './bbox.ts';
+import { RADIANS_PER_DEGREE } from './distance.ts';
+
+/** What MapLibre's offline manager saves: the tiles that touch a box, at each zoom of a range. */
+export interface TileBox {
+  bbox: Bbox;
+  minZoom: number;
+  maxZoom: number;
+}
+
+/** A rectangle of web-mercator tiles, ends included. Rows count from the north. */
+export interface TileRange {
+  zoom: number;
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+}
+
+export interface Tile {
+  z: number;
+  x: number;
+  y: number;
+}
+
+type Rows = [first: number, last: number];
+
+export const MAX_ZOOM = 22;
+
+function tileIndex(shareOfWorld: number, zoom: number): number {
+  const side = 2 ** zoom;
+  return Math.max(0, Math.min(side - 1, Math.floor(shareOfWorld * side)));
+}
+
+function columnAt(lon: number, zoom: number): number {
+  return tileIndex((lon + 180) / 360, zoom);
+}
+
+function rowAt(lat: number, zoom: number): number {
+  return tileIndex(0.5 - Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI), zoom);
+}
+
+export function tileRange([west, south, east, north]: Bbox, zoom: number): TileRange {
+  return {
+    zoom,
+    minX: columnAt(west, zoom),
+    minY: rowAt(north, zoom),
+    maxX: columnAt(east, zoom),
+    maxY: rowAt(south, zoom),
+  };
+}
+
+/** One range for each box that reaches the zoom. They may overlap. */
+export function tileRangesAt(boxes: readonly TileBox[], zoom: number): TileRange[] {
+  return boxes
+    .filter(box => box.minZoom <= zoom && zoom <= box.maxZoom)
+    .map(box => tileRange(box.bbox, zoom));
+}
+
+/** Gives the merged rows that the ranges hold in a column. Columns must be asked west to east. */
+function columnSweep(ranges: TileRange[]): (x: number) => Rows[] {
+  const ahead = [...ranges].sort((a, b) => b.minX - a.minX);
+  let open: TileRange[] = [];
+  return x => {
+    while (ahead.length > 0 && ahead[ahead.length - 1]!.minX <= x) {
+      open.push(ahead.pop()!);
+    }
+    open = open.filter(range => range.maxX >= x).sort((a, b) => a.minY - b.minY);
+    const merged: Rows[] = [];
+    for (const { minY, maxY } of open) {
+      const previous = merged[merged.length - 1];
+      if (previous && minY <= previous[1] + 1) {
+        previous[1] = Math.max(previous[1], maxY);
+      } else {
+        merged.push([minY, maxY]);
+      }
+    }
+    return merged;
+  };
+}
+
+function subtractRows(kept: Rows[], holes: Rows[]): Rows[] {
+  const left: Rows[] = [];
+  let next = 0;
+  for (const [first, last] of kept) {
+    let from = first;
+    for (let hole = holes[next]; hole && hole[0] <= last; hole = holes[++next]) {
+      if (hole[0] > from) {
+        left.push([from, hole[0] - 1]);
+      }
+      from = Math.max(from, hole[1] + 1);
+      if (hole[1] > last) {
+        break;
+      }
+    }
+    if (from <= last) {
+      left.push([from, last]);
+    }
+  }
+  return left;
+}
+
+/**
+ * The tiles of `boxes` that no box of `except` holds, as ranges that do not overlap.
+ * The cost follows the number of boxes, however many tiles they hold.
+ */
+export function distinctTiles(
+  boxes: readonly TileBox[],
+  except: readonly TileBox[] = [],
+): TileRange[] {
+  const distinct: TileRange[] = [];
+  for (let zoom = 0; zoom <= MAX_ZOOM; zoom++) {
+    const wanted = tileRangesAt(boxes, zoom);
+    const unwanted = wanted.length > 0 ? tileRangesAt(except, zoom) : [];
+    const sides = [...wanted, ...unwanted].flatMap(range => [range.minX, range.maxX + 1]);
+    const edges = [...new Set(sides)].sort((a, b) => a - b);
+    const wantedRows = columnSweep(wanted);
+    const unwantedRows = columnSweep(unwanted);
+    for (let index = 1; index < edges.length; index++) {
+      const minX = edges[index - 1]!;
+      for (const [minY, maxY] of subtractRows(wantedRows(minX), unwantedRows(minX))) {
+        distinct.push({ zoom, minX, minY, maxX: edges[index]! - 1, maxY });
+      }
+    }
+  }
+  return distinct;
+}
+
+export function countTiles(ranges: readonly TileRange[]): number {
+  return ranges.reduce(
+    (sum, { minX, minY, maxX, maxY }) => sum + (maxX - minX + 1) * (maxY - minY + 1),
+    0,
+  );
+}
+
+export function* eachTile(ranges: readonly TileRange[]): Generator<Tile> {
+  for (const { zoom, minX, minY, maxX, maxY } of ranges) {
+    for (let x = minX; x <= maxX; x++) {
+      for (let y = minY; y <= maxY; y++) {
+        yield { z: zoom, x, y };
+      }
+    }
+  }
+}
