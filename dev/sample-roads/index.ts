@@ -1,0 +1,61 @@
+import { createHash } from 'node:crypto';
+import { existsSync, globSync, readFileSync } from 'node:fs';
+import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { writeBaseMap } from './base-map/index.ts';
+import { readChart } from './chart.ts';
+import { encodeExtract } from './extract.ts';
+import { drawRoad } from './roads.ts';
+
+const EXTRACT = 'sample.osm.pbf';
+const TILES = 'sample.mbtiles';
+const STAMP = 'sample.sha256';
+/** The stamp goes last, so that an interrupted run is done again. */
+const FILES = [EXTRACT, TILES, STAMP];
+
+/** Changes with the chart, the code that draws it, and the rule that its speeds allow for. */
+function sourceHash(): string {
+  const cwd = import.meta.dirname;
+  const timeRule = createRequire(import.meta.url).resolve(
+    '@sulear/backend/routes/leg/driving-time.ts',
+  );
+  const hash = createHash('sha256').update(readFileSync(timeRule));
+  for (const file of globSync('**/*.{ts,txt}', { cwd, exclude: ['**/*.test.ts'] }).sort()) {
+    hash.update(readFileSync(join(cwd, file)));
+  }
+  return hash.digest('hex');
+}
+
+function isCurrent(dir: string, stamp: string): boolean {
+  return (
+    FILES.every(file => existsSync(join(dir, file))) &&
+    readFileSync(join(dir, STAMP), 'utf8') === stamp
+  );
+}
+
+async function generate(dir: string, stamp: string): Promise<void> {
+  const { places, stretches } = readChart();
+  const roads = stretches.map(drawRoad);
+  await mkdir(dir, { recursive: true });
+  const draft = await mkdtemp(join(dir, 'draft-'));
+  try {
+    await writeFile(join(draft, EXTRACT), encodeExtract(roads, places));
+    writeBaseMap(join(draft, TILES), roads, places);
+    await writeFile(join(draft, STAMP), stamp);
+    for (const file of FILES) {
+      await rename(join(draft, file), join(dir, file));
+    }
+  } finally {
+    await rm(draft, { recursive: true });
+  }
+}
+
+/** Writes the sample roads' extract and base map into `dir`, unless they are there and current. */
+export async function writeSampleMap(dir: string): Promise<{ extract: string; tiles: string }> {
+  const stamp = sourceHash();
+  if (!isCurrent(dir, stamp)) {
+    await generate(dir, stamp);
+  }
+  return { extract: join(dir, EXTRACT), tiles: join(dir, TILES) };
+}
