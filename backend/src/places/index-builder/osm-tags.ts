@@ -1,0 +1,67 @@
+import type { PlaceKind } from '@sulear/core/contract';
+import { SETTLEMENT_KINDS, type KnownPlace } from '@sulear/core/places';
+import { MAX_PLACE_NAME } from '@sulear/core/records';
+
+export type Tags = Partial<Record<string, string>>;
+
+/** What tags say of a place: all but where it is. */
+export type Description = Omit<KnownPlace, 'lat' | 'lon' | 'countryCode' | 'region'>;
+
+/** The first rule that fits decides. */
+const KIND_RULES: [kind: PlaceKind, key: string, values: string[]][] = [
+  ['city', 'place', ['city']],
+  ['town', 'place', ['town']],
+  ['village', 'place', ['village']],
+  ['hamlet', 'place', ['hamlet']],
+  ['fuel', 'amenity', ['fuel']],
+  ['campsite', 'tourism', ['camp_site', 'caravan_site']],
+  ['pass', 'mountain_pass', ['yes']],
+  ['pass', 'barrier', ['border_control']],
+  ['park', 'boundary', ['national_park', 'protected_area']],
+  ['park', 'leisure', ['nature_reserve']],
+  ['sight', 'tourism', ['attraction', 'viewpoint', 'theme_park']],
+  ['sight', 'natural', ['volcano', 'glacier', 'beach', 'hot_spring', 'geyser', 'cave_entrance']],
+  ['sight', 'water', ['lake', 'lagoon']],
+  ['sight', 'waterway', ['waterfall']],
+  ['sight', 'historic', ['archaeological_site']],
+  ['sight', 'amenity', ['ferry_terminal']],
+  ['hamlet', 'place', ['locality']],
+];
+
+const ALIAS_KEYS = ['name:pt', 'name:es', 'name:en', 'alt_name', 'short_name', 'loc_name'];
+
+export const TAG_KEYS = [
+  ...KIND_RULES.map(([, key]) => key),
+  ...ALIAS_KEYS,
+  ...['name', 'brand', 'population', 'access', 'wikipedia'],
+];
+
+/** A sight or park with an encyclopedia article ranks like a small town. */
+const FAME_OF_AN_ARTICLE = 3.6;
+
+/** Reads "12345", "12.345", "12 345 (2010)" and the like. */
+function readPopulation(value = ''): number {
+  const digits = /\d{1,3}(?:[., ]\d{3}(?!\d))+|\d+/.exec(value)?.[0].replace(/\D/g, '') ?? '';
+  return digits.length <= 8 ? Number(digits) : 0;
+}
+
+export function describe(tags: Tags): Description | null {
+  const kind = KIND_RULES.find(([, key, values]) => values.includes(tags[key] ?? ''))?.[0];
+  if (!kind) {
+    return null;
+  }
+  const aliases = ALIAS_KEYS.flatMap(key => tags[key]?.split(';') ?? []);
+  const name = (tags.name ?? aliases[0] ?? tags.brand ?? '').trim();
+  const isService = kind === 'fuel' || kind === 'campsite';
+  if (isService ? tags.access === 'private' || tags.access === 'no' : !name) {
+    return null;
+  }
+  const isSettlement = SETTLEMENT_KINDS.includes(kind);
+  return {
+    kind,
+    name: name.slice(0, MAX_PLACE_NAME).toWellFormed(),
+    aliases,
+    population: isSettlement ? readPopulation(tags.population) : 0,
+    fame: tags.wikipedia && !isService && !isSettlement ? FAME_OF_AN_ARTICLE : 0,
+  };
+}

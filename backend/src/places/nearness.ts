@@ -1,0 +1,60 @@
+import {
+  KM_PER_DEGREE,
+  kmBetween,
+  projectOnLine,
+  RADIANS_PER_DEGREE,
+  type Bbox,
+  type LonLat,
+  type MeasuredLine,
+  type Projection,
+} from '@sulear/core/geo';
+
+/** A box that holds everything within `km` of the given one. */
+export function widen([west, south, east, north]: Bbox, km: number): Bbox {
+  const latMargin = km / KM_PER_DEGREE;
+  const farthestLat = Math.min(89, Math.max(-south, north) + latMargin);
+  const lonMargin = latMargin / Math.cos(farthestLat * RADIANS_PER_DEGREE);
+  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
+}
+
+const LEAF_SEGMENTS = 8;
+/** A piece of line is opened only if it could come this much nearer, which bounds the work. */
+const WORTHWHILE_SHARE = 0.99;
+
+/**
+ * Where a line comes nearest to a position, if that is within `withinKm`. It halves the line
+ * rather than visit each vertex: no piece strays farther from its ends than its length allows.
+ */
+export function nearestWithin(
+  measured: MeasuredLine,
+  position: LonLat,
+  withinKm: number,
+): Projection | null {
+  const { line, kmAt } = measured;
+  const kmTo = (vertex: number): number => kmBetween(position, line[vertex]!);
+  let nearest: Projection | null = null;
+
+  function visit(first: number, last: number, firstKm: number, lastKm: number): void {
+    const atLeastKm = (firstKm + lastKm - (kmAt[last]! - kmAt[first]!)) / 2;
+    if (nearest ? atLeastKm >= nearest.offKm * WORTHWHILE_SHARE : atLeastKm > withinKm) {
+      return;
+    }
+    if (last - first <= LEAF_SEGMENTS) {
+      const found = projectOnLine(measured, position, first, last);
+      nearest = found.offKm <= (nearest?.offKm ?? withinKm) ? found : nearest;
+      return;
+    }
+    const middle = (first + last) >> 1;
+    const middleKm = kmTo(middle);
+    if (firstKm < lastKm) {
+      visit(first, middle, firstKm, middleKm);
+      visit(middle, last, middleKm, lastKm);
+    } else {
+      visit(middle, last, middleKm, lastKm);
+      visit(first, middle, firstKm, middleKm);
+    }
+  }
+
+  visit(0, line.length - 1, kmTo(0), kmTo(line.length - 1));
+  return nearest;
+}

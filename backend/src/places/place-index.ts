@@ -1,0 +1,96 @@
+import { PLACE_KINDS, type Place, type PlaceKind } from '@sulear/core/contract';
+import {
+  bboxOf,
+  kmBetween,
+  sliceLine,
+  type Bbox,
+  type LonLat,
+  type MeasuredLine,
+  type Projection,
+} from '@sulear/core/geo';
+import Flatbush from 'flatbush';
+import { nearestWithin, widen } from './nearness.ts';
+import { readPlaceFile, UNITS_PER_DEGREE, type PlaceFile } from './place-file.ts';
+
+export interface IndexedPlace extends Place {
+  /** 0 when unknown. */
+  population: number;
+}
+export type PlaceAlong = IndexedPlace & Projection;
+export type PlaceAround = IndexedPlace & { offKm: number };
+
+/** A line is looked up in pieces at least this long: shorter ones cost more than they filter. */
+const MIN_PIECE_KM = 20;
+
+/** Every place of the map data, in memory. */
+export class PlaceIndex {
+  private readonly trees = new Map<PlaceKind, { tree: Flatbush; firstId: number }>();
+
+  static async load(file: string): Promise<PlaceIndex> {
+    return new PlaceIndex(await readPlaceFile(file));
+  }
+
+  constructor(private readonly file: PlaceFile) {
+    PLACE_KINDS.forEach((kind, code) => {
+      const firstId = file.kinds.indexOf(code);
+      const lastId = file.kinds.lastIndexOf(code);
+      if (firstId >= 0) {
+        const tree = new Flatbush(lastId - firstId + 1);
+        for (let id = firstId; id <= lastId; id++) {
+          tree.add(...this.positionOf(id));
+        }
+        tree.finish();
+        this.trees.set(kind, { tree, firstId });
+      }
+    });
+  }
+
+  /** The places within `withinKm` of a line, each once, in order along it. */
+  along(line: MeasuredLine, withinKm: number, kinds: readonly PlaceKind[]): PlaceAlong[] {
+    const pieceKm = Math.max(MIN_PIECE_KM, withinKm);
+    const candidates = new Set<number>();
+    for (let km = 0; km <= line.lengthKm; km += pieceKm) {
+      const box = widen(bboxOf(sliceLine(line, km, km + pieceKm))!, withinKm);
+      this.visitBox(box, kinds, id => candidates.add(id));
+    }
+    const found: PlaceAlong[] = [];
+    for (const id of candidates) {
+      const projection = nearestWithin(line, this.positionOf(id), withinKm);
+      if (projection) {
+        found.push(Object.assign(this.placeAt(id), projection));
+      }
+    }
+    return found.sort((a, b) => a.atKm - b.atKm);
+  }
+
+  /** The places within `withinKm` of a position, nearest first. */
+  around(position: LonLat, withinKm: number, kinds: readonly PlaceKind[]): PlaceAround[] {
+    const found: PlaceAround[] = [];
+    this.visitBox(widen([...position, ...position], withinKm), kinds, id => {
+      const offKm = kmBetween(position, this.positionOf(id));
+      if (offKm <= withinKm) {
+        found.push(Object.assign(this.placeAt(id), { offKm }));
+      }
+    });
+    return found.sort((a, b) => a.offKm - b.offKm);
+  }
+
+  private visitBox(box: Bbox, kinds: readonly PlaceKind[], visit: (id: number) => void): void {
+    for (const kind of kinds) {
+      const run = this.trees.get(kind);
+      run?.tree.search(...box).forEach(item => visit(run.firstId + item));
+    }
+  }
+
+  private positionOf(id: number): LonLat {
+    return [this.file.lons[id]! / UNITS_PER_DEGREE, this.file.lats[id]! / UNITS_PER_DEGREE];
+  }
+
+  private placeAt(id: number): IndexedPlace {
+    const { names, kinds, populations, territories, territoryOfPlace } = this.file;
+    const [lon, lat] = this.positionOf(id);
+    const [countryCode, region] = territories[territoryOfPlace[id]!]!;
+    const kind = PLACE_KINDS[kinds[id]!]!;
+    return { name: names[id]!, lat, lon, countryCode, kind, region, population: populations[id]! };
+  }
+}
