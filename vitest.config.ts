@@ -1,18 +1,39 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+import { skipReporter } from './test/support/skip-reporter.ts';
+
+const WITH_SERVERS = {
+  globalSetup: ['test/support/cluster-setup.ts'],
+  testTimeout: 120_000,
+  // The first hook to ask for a map builds its routing graph, which takes minutes for a continent.
+  hookTimeout: 1_800_000,
+};
 
 export default defineConfig({
   oxc: { decorator: { legacy: true, emitDecoratorMetadata: true } },
   test: {
     setupFiles: ['test/support/seed.ts'],
+    reporters: ['default', skipReporter],
     testTimeout: 30_000,
+    expect: { poll: { timeout: 20_000 } },
+    // A worker often drives an API and a browser, so each is given two cores.
+    maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
     projects: [
       {
         extends: true,
-        test: {
-          name: 'unit',
-          include: ['{core/src,backend/src,dev}/**/*.test.ts'],
-          exclude: ['**/*.api.test.ts', '**/node_modules/**'],
-        },
+        test: { name: 'unit', include: ['{core/src,backend/src,dev}/**/*.test.ts'] },
+      },
+      {
+        extends: true,
+        test: { name: 'api', include: ['test/api/**/*.test.ts'], ...WITH_SERVERS },
+      },
+      {
+        extends: true,
+        test: { name: 'phone', include: ['mobile/src/**/*.test.ts'], ...WITH_SERVERS },
+      },
+      {
+        extends: true,
+        test: { name: 'journeys', include: ['test/journeys/**/*.test.ts'], ...WITH_SERVERS },
       },
     ],
   },

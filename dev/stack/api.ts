@@ -1,0 +1,19 @@
+import { isListening, LOOPBACK } from './ports.ts';
+import { startProgram, typescript, type Program, type ProgramOptions } from './program.ts';
+
+const DEFAULT_SETTINGS = {
+  MAIL_FROM: 'Sulear <no-reply@sulear.test>',
+  // All local traffic has one client address, so the limits counted per address are lifted.
+  REQUESTS_PER_ADDRESS_PER_MINUTE: '0',
+  SIGN_INS_PER_ADDRESS_PER_HOUR: '0',
+};
+
+/** Runs the API's development entry point with the settings in `env`, and waits until it listens. */
+export async function startApiServer(port: number, options: ProgramOptions): Promise<Program> {
+  const api = startProgram('The API', typescript('dev/api/main.ts'), {
+    ...options,
+    env: { ...DEFAULT_SETTINGS, ...options.env, HOST: LOOPBACK, PORT: String(port) },
+  });
+  await api.until(() => isListening(port));
+  return api;
+}

@@ -1,0 +1,66 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { LOCAL_DIR, SHARED_DIR } from './paths.ts';
+import { startProgram, typescript } from './program.ts';
+
+export const RESULT_MARK = 'result: ';
+
+const GEO = {
+  extract: path.join(SHARED_DIR, 'geo/south-america.osm.pbf'),
+  tiles: path.join(SHARED_DIR, 'geo/south-america.mbtiles'),
+};
+
+export const hasGeo = Object.values(GEO).every(file => existsSync(file));
+
+/** With no extract, the roads are the sample's. */
+export interface MapFiles {
+  extract?: string;
+  tiles?: string;
+}
+
+export type MapSource = 'sample' | 'geo' | MapFiles;
+
+export interface MapBuild extends MapFiles {
+  dataDir: string;
+}
+
+export interface MapSettings {
+  MAP_DATA_DIR: string;
+  MAP_TILES?: string;
+}
+
+/**
+ * The API's map settings for a source, building its data if need be. The build is a program of its
+ * own, so that its tools end with this process and its memory is given back.
+ */
+export async function prepareMapData(
+  source: MapSource,
+  onProgress?: (step: string) => void,
+): Promise<MapSettings> {
+  let settings: MapSettings | undefined;
+  const command = typescript('dev/stack/build-map.ts', JSON.stringify(describeBuild(source)));
+  const build = startProgram('The map build', command, {
+    onLine(line) {
+      if (line.startsWith(RESULT_MARK)) {
+        settings = JSON.parse(line.slice(RESULT_MARK.length));
+      } else {
+        onProgress?.(line);
+      }
+    },
+  });
+  await build.exited;
+  if (!settings) {
+    throw build.failure();
+  }
+  return settings;
+}
+
+/** A folder holds one extract's build, so each kind of source has its own. */
+function describeBuild(source: MapSource): MapBuild {
+  const folder = (name: string): string => path.join(LOCAL_DIR, 'maps', name);
+  if (source === 'geo') {
+    return { ...GEO, dataDir: folder('osm') };
+  }
+  const files = source === 'sample' ? {} : source;
+  return { ...files, dataDir: folder(files.extract ? 'own' : 'sample') };
+}
