@@ -3,3 +3,4 @@ export * from './distance.ts';
 export * from './measured-line.ts';
 export * from './polyline.ts';
 export * from './tiles.ts';
+export * from './typed-coordinates.ts';
