@@ -1,0 +1,66 @@
+import { toLonLat, type LonLat } from '../geo/index.ts';
+import { MAX_STOPS } from '../records/index.ts';
+import type { ImportedLodging, ImportedStop } from './imported-route.ts';
+import { MAX_IMPORTED_LODGINGS, Refused, type RouteRefusalCause } from './refusal.ts';
+import { Trace } from './trace.ts';
+
+/** What a file holds, in terms common to GPX and KML. Its size is bounded whatever the file's. */
+export class Contents {
+  readonly waypoints: ImportedStop[] = [];
+  readonly lodgings: ImportedLodging[] = [];
+  /** The route's points, as far as a trip could hold them. */
+  readonly routeStops: ImportedStop[] = [];
+  readonly route = new Trace();
+  readonly track = new Trace();
+  title = '';
+  /** The name of the first route, track or folder. */
+  partTitle = '';
+  skipped = 0;
+  hasAddresses = false;
+  hasLinks = false;
+  isOwnExport = false;
+
+  addWaypoint(waypoint: ImportedStop): void {
+    if (this.waypoints.push(waypoint) > MAX_STOPS) {
+      throw new Refused('tooManyStops');
+    }
+  }
+
+  addLodging(lodging: ImportedLodging): void {
+    if (this.lodgings.push(lodging) > MAX_IMPORTED_LODGINGS) {
+      throw new Refused('tooManyLodgings');
+    }
+  }
+
+  addRoutePoint(stop: ImportedStop): void {
+    this.route.add(toLonLat(stop), stop.name);
+    if (this.routeStops.length < MAX_STOPS) {
+      this.routeStops.push(stop);
+    }
+  }
+
+  addTrackPoint(position: LonLat | null): void {
+    // A receiver with no fix logs 0, 0.
+    if (position && (position[0] !== 0 || position[1] !== 0)) {
+      this.track.add(position);
+    } else {
+      this.skipped++;
+    }
+  }
+
+  /** The line that follows the road: the track, or else a route as dense as one. */
+  road(): Trace {
+    const isRouteDense = this.route.pointCount > MAX_STOPS;
+    return this.track.pointCount === 0 && isRouteDense ? this.route : this.track;
+  }
+
+  whyNoPoints(): RouteRefusalCause {
+    if (this.hasLinks) {
+      return 'onlyLinks';
+    }
+    if (this.hasAddresses) {
+      return 'onlyAddresses';
+    }
+    return this.skipped > 0 ? 'badCoordinates' : 'noPoints';
+  }
+}

@@ -1,0 +1,112 @@
+import { getEncoding } from 'encoding-sniffer/sniffer';
+import { MAX_TRIP_NAME } from '../records/index.ts';
+import { chooseStops } from './choose-stops.ts';
+import { Contents } from './contents.ts';
+import { GpxVisitor } from './gpx-visitor.ts';
+import type { ImportedRoute, RouteFormat } from './imported-route.ts';
+import { KmlVisitor } from './kml-visitor.ts';
+import { asPart, runInTurns, type Pacing, type Steps } from './pacing.ts';
+import { MAX_ROUTE_FILE_BYTES, Refused, type RouteRefusal } from './refusal.ts';
+import { isZip, unzipDocuments } from './unzip.ts';
+import { cleanName } from './values.ts';
+import { walkXml } from './xml-walk.ts';
+
+export interface ReadOptions extends Pacing {
+  /** Only suggests a name for the trip: the content decides the format. */
+  fileName?: string;
+}
+
+export type RouteReading =
+  | { outcome: 'read'; route: ImportedRoute }
+  | ({ outcome: 'refused' } & RouteRefusal)
+  | { outcome: 'cancelled' };
+
+// Enough for the XML declaration, and short of any <meta charset> in a placemark's description.
+const SNIFFED_BYTES = 100;
+const PROLOG_CHARS = 65_536;
+const PROLOG_MARKUP = /<!--[^]*?(?:-->|$)|<[?!][^<>]*>?|]\s*>/g;
+// Early versions of Google Earth wrote no <kml> round the document.
+const ROOT = /^\s*<(?:[\w.-]+:)?(gpx|kml|Document|Folder|Placemark)(?![\w:.-])/;
+
+function decode(bytes: Uint8Array): string {
+  const encoding = getEncoding(bytes, { defaultEncoding: 'utf-8', maxBytes: SNIFFED_BYTES });
+  try {
+    return new TextDecoder(encoding).decode(bytes);
+  } catch {
+    throw new Refused('unknownEncoding');
+  }
+}
+
+function* readDocument(bytes: Uint8Array, contents: Contents): Steps<RouteFormat> {
+  const xml = decode(bytes);
+  const root = ROOT.exec(xml.slice(0, PROLOG_CHARS).replace(PROLOG_MARKUP, ''))?.[1];
+  if (!root) {
+    throw new Refused(xml.trim() ? 'notRouteFile' : 'emptyFile');
+  }
+  yield* walkXml(xml, root === 'gpx' ? new GpxVisitor(contents) : new KmlVisitor(contents));
+  return root === 'gpx' ? 'gpx' : 'kml';
+}
+
+function* readArchive(bytes: Uint8Array, contents: Contents): Steps<RouteFormat> {
+  const [main, ...others] = yield* asPart(unzipDocuments(bytes), 0, 0.3);
+  if (!main) {
+    throw new Refused('notRouteFile');
+  }
+  const shareAt = (index: number): number => 0.3 + (0.7 * index) / (others.length + 1);
+  const format = yield* asPart(readDocument(main, contents), shareAt(0), shareAt(1));
+  // A KMZ's other documents count if the main one links to them, as Organic Maps' does.
+  if (format === 'gpx' || contents.hasLinks) {
+    for (const [index, other] of others.entries()) {
+      yield* asPart(readDocument(other, contents), shareAt(index + 1), shareAt(index + 2));
+    }
+  }
+  return format;
+}
+
+function suggestName({ title, partTitle }: Contents, fileName: string): string {
+  const name = title || partTitle || fileName;
+  return cleanName(name.replace(/\.(gpx|kml|kmz)(\.\w{3})?$/i, ''), MAX_TRIP_NAME);
+}
+
+function* readRoute(bytes: Uint8Array, fileName: string): Steps<ImportedRoute> {
+  if (bytes.length > MAX_ROUTE_FILE_BYTES) {
+    throw new Refused('tooLarge');
+  }
+  const contents = new Contents();
+  const format = yield* asPart(
+    (isZip(bytes) ? readArchive : readDocument)(bytes, contents),
+    0,
+    0.9,
+  );
+  const { stops, journey } = yield* asPart(chooseStops(contents, format), 0.9, 1);
+  const road = contents.road();
+  const stopsMoved = stops.length !== contents.route.pointCount;
+  return {
+    format,
+    name: suggestName(contents, fileName),
+    stops,
+    lodgings: contents.lodgings.map(lodging =>
+      stopsMoved || !stops[lodging.stopIndex ?? 0] ? { ...lodging, stopIndex: null } : lodging,
+    ),
+    // Our own track is the routed road, less the legs not yet routed: nothing to compare with.
+    trackKm: road.lengthKm > 0 && !contents.isOwnExport ? road.lengthKm : null,
+    outline: road.outline().map(vertex => vertex.position),
+    summary: { waypoints: contents.waypoints.length, journey, skipped: contents.skipped },
+  };
+}
+
+/** Reads a GPX, KML or KMZ file in short turns, so that the screen stays alive meanwhile. */
+export async function readRouteFile(
+  bytes: Uint8Array,
+  { fileName = '', ...pacing }: ReadOptions = {},
+): Promise<RouteReading> {
+  try {
+    const route = await runInTurns(readRoute(bytes, fileName), pacing);
+    return route ? { outcome: 'read', route } : { outcome: 'cancelled' };
+  } catch (error) {
+    if (error instanceof Refused) {
+      return { outcome: 'refused', ...error.refusal };
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,114 @@
+import { kmBetween, toLonLat, type Line, type LonLat } from '../geo/index.ts';
+import { MAX_TRIP_NAME, type LodgingBody, type LodgingType, type Stop } from '../records/index.ts';
+import { CREATOR, waypointType } from './own-gpx.ts';
+import { writable } from './values.ts';
+
+export interface ExportedTrip {
+  name: string;
+  /** In the order of the journey. */
+  stops: readonly Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'nights'>[];
+  /** The line of each routed leg, in order. */
+  roads: readonly Line[];
+  lodgings: readonly Omit<LodgingBody, 'tripId'>[];
+}
+
+// About 4 MB, which leaves over half of the import limit to stops, lodging and notes.
+const MAX_TRACK_POINTS = 100_000;
+const MAX_JOINT_KM = 0.5;
+
+const GARMIN_SYMBOLS: Record<LodgingType, string> = {
+  camping: 'Campground',
+  lodging: 'Lodging',
+  overnight: 'Parking Area',
+};
+
+const ESCAPES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '\r': '&#13;' };
+
+/** One element for each value that is set, in the order given, since GPX prescribes one. */
+function elements(values: Record<string, string | number | null>, prefix = ''): string {
+  return Object.entries(values)
+    .map(([name, value]) => {
+      const text = writable(String(value ?? '')).replace(/[&<>\r]/g, found => ESCAPES[found]!);
+      return text && `<${prefix}${name}>${text}</${prefix}${name}>`;
+    })
+    .join('');
+}
+
+function extensions(values: Record<string, string | number | null>): string {
+  const content = elements(values, 'sulear:');
+  return content && `<extensions>${content}</extensions>`;
+}
+
+/** GPX allows no exponent, which JavaScript uses below a millionth. */
+function decimal(degrees: number): string {
+  return Math.abs(degrees) < 1e-6 ? degrees.toFixed(9) : String(degrees);
+}
+
+function coordinates([lon, lat]: LonLat): string {
+  // GPX longitudes stop short of 180.
+  return `lat="${decimal(lat)}" lon="${decimal(lon === 180 ? -180 : lon)}"`;
+}
+
+function waypoint(lodging: ExportedTrip['lodgings'][number], stopIds: string[]): string {
+  const { name, notes, type, nights, cost, currency, rateToBRL, countryCode, stopId } = lodging;
+  const stopIndex = stopId && stopIds.includes(stopId) ? stopIds.indexOf(stopId) : null;
+  const content =
+    elements({ name, desc: notes, sym: GARMIN_SYMBOLS[type], type: waypointType(type) }) +
+    extensions({ nights, cost, currency, rateToBRL, countryCode, stopIndex });
+  return `<wpt ${coordinates(toLonLat(lodging))}>${content}</wpt>`;
+}
+
+function route({ name, stops }: ExportedTrip): string {
+  const points = stops.map(stop => {
+    const content = elements({ name: stop.name }) + extensions({ nights: stop.nights });
+    return `<rtept ${coordinates(toLonLat(stop))}>${content}</rtept>\n`;
+  });
+  return `<rte>${elements({ name })}\n${points.join('')}</rte>`;
+}
+
+/** Legs that meet share a segment, because OsmAnd follows one segment at a time. */
+function segmentsOf(roads: readonly Line[]): Line[] {
+  const stride = Math.ceil(roads.reduce((sum, road) => sum + road.length, 0) / MAX_TRACK_POINTS);
+  const segments: Line[][] = [];
+  for (const road of roads.filter(each => each.length > 1)) {
+    const kept = road.filter((_, index) => index % stride === 0 || index === road.length - 1);
+    const segment = segments.at(-1);
+    if (segment && kmBetween(segment.at(-1)!.at(-1)!, road[0]!) <= MAX_JOINT_KM) {
+      segment.push(kept);
+    } else {
+      segments.push([kept]);
+    }
+  }
+  return segments.map(legs => legs.flat());
+}
+
+function track({ name, roads }: ExportedTrip): string {
+  const toMetre = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
+  const segments = segmentsOf(roads).map(line => {
+    const points = line.map(at => `<trkpt ${coordinates([toMetre(at[0]), toMetre(at[1])])}/>\n`);
+    return `<trkseg>\n${points.join('')}</trkseg>`;
+  });
+  return segments.length > 0 ? `<trk>${elements({ name })}${segments.join('')}</trk>` : '';
+}
+
+/** The trip as GPX 1.1, to be saved as UTF-8. */
+export function writeGpx(trip: ExportedTrip): string {
+  const stopIds = trip.stops.map(stop => stop.id);
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    `<gpx version="1.1" creator="${CREATOR}" xmlns="http://www.topografix.com/GPX/1/1"`,
+    '  xmlns:sulear="urn:sulear:gpx:1" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance"',
+    '  xsi:schemaLocation="http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd">',
+    `<metadata>${elements({ name: trip.name })}</metadata>`,
+    ...trip.lodgings.map(lodging => waypoint(lodging, stopIds)),
+    route(trip),
+    `${track(trip)}</gpx>\n`,
+  ].join('\n');
+}
+
+/** A name that is safe in a path, in a file URL and on a navigator's memory card. */
+export function gpxFileName(tripName: string): string {
+  const unaccented = tripName.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
+  const words = unaccented.slice(0, MAX_TRIP_NAME).match(/[A-Za-z0-9]+/g) ?? [];
+  return `${[CREATOR, ...words].join('-')}.gpx`;
+}

@@ -1,0 +1,85 @@
+import { MAX_XML_DEPTH, Refused } from './refusal.ts';
+
+export const SLICE_CHARS = 8192;
+const MAX_TAG_CHARS = 8192;
+
+const TAG = /<\/?([^\s<>/"']+)(?=[\s/>])[^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*){0,256}>/y;
+const TEXT = /(?:[^<&]|&#?\w{0,32};?)[^<&]{0,1024}/y;
+const VERBATIM = [
+  ['<![CDATA[', ']]>'],
+  ['<!--', '-->'],
+] as const;
+
+export function lineAt(xml: string, index: number): number {
+  const lineEnd = /\r\n?|\n/g;
+  let line = 1;
+  while (lineEnd.test(xml) && lineEnd.lastIndex <= index) {
+    line++;
+  }
+  return line;
+}
+
+function indexAfter(xml: string, closer: string, from: number): number {
+  const index = xml.indexOf(closer, from);
+  if (index < 0) {
+    throw new Refused('cutOff');
+  }
+  return index + closer.length;
+}
+
+function passTag(xml: string, at: number, openTags: string[]): number {
+  TAG.lastIndex = at;
+  const match = TAG.exec(xml);
+  if (!match || match[0].length > MAX_TAG_CHARS) {
+    const broken = xml.slice(at, indexAfter(xml, '>', at));
+    throw /^<!DOCTYPE[^[]*\[/.test(broken)
+      ? new Refused('declaresEntities')
+      : new Refused('badXml', lineAt(xml, at));
+  }
+  const tag = match[0];
+  if (tag[1] === '/') {
+    openTags.pop();
+  } else if (tag[1] !== '?' && tag[1] !== '!' && !tag.endsWith('/>')) {
+    openTags.push(match[1]!);
+  }
+  return at + tag.length;
+}
+
+function passToken(xml: string, at: number, openTags: string[]): number {
+  if (xml[at] !== '<') {
+    TEXT.lastIndex = at;
+    TEXT.test(xml);
+    return TEXT.lastIndex;
+  }
+  const verbatim = xml[at + 1] === '!' && VERBATIM.find(([opener]) => xml.startsWith(opener, at));
+  return verbatim
+    ? indexAfter(xml, verbatim[1], at + verbatim[0].length)
+    : passTag(xml, at, openTags);
+}
+
+/**
+ * Finds where the slice that begins at `start` can end without splitting a tag or an entity, by
+ * choice just before a match of the sticky `preferred`. Gives the tags that are open there.
+ */
+export function cutSlice(
+  xml: string,
+  start: number,
+  openAtStart: readonly string[],
+  preferred: RegExp,
+): { end: number; openAtEnd: string[] } {
+  const openAtEnd = [...openAtStart];
+  const limit = Math.min(xml.length, start + 2 * SLICE_CHARS);
+  let end = start;
+  do {
+    end = passToken(xml, end, openAtEnd);
+    if (openAtEnd.length > MAX_XML_DEPTH) {
+      throw new Refused('tooDeep');
+    }
+    preferred.lastIndex = end;
+  } while (end < limit && (end < start + SLICE_CHARS || !preferred.test(xml)));
+  // The open tags are repeated round every slice, so their length is limited too.
+  if (openAtEnd.join('').length > MAX_TAG_CHARS) {
+    throw new Refused('tooDeep');
+  }
+  return { end, openAtEnd };
+}
