@@ -1,0 +1,173 @@
+import { groupBy, sumBy, type Itinerary, type Stretch } from '../itinerary/index.ts';
+import { fromCentavos, sumBRL, toCentavos, type Rates } from '../money/index.ts';
+import type { Decimal, TripBody } from '../records/index.ts';
+import { fuelCost, fuelLine, fuelPriceIn, type FuelLine } from './fuel.ts';
+import {
+  chargeNights,
+  chargesByStretch,
+  costOf,
+  lodgingLines,
+  nightPriceIn,
+  tripLodgingStyle,
+  type Charge,
+  type LodgingLine,
+} from './lodging.ts';
+
+export interface CountryEstimate {
+  countryCode: string | null;
+  fuel: FuelLine | null;
+  lodging: { nights: number; lines: LodgingLine[]; costBRL: Decimal };
+  totalBRL: Decimal;
+  atLeast: boolean;
+}
+
+export interface EstimatePart {
+  costBRL: Decimal;
+  /** The share up to the last stop reached, its own nights included. */
+  behindBRL: Decimal;
+}
+
+export interface Estimate {
+  /** Null until every country has a price: `fuelNeeds` says what to ask for. */
+  fuel: (EstimatePart & { km: number; litres: number }) | null;
+  fuelNeeds: ('kmPerLitre' | 'fuelPriceBRL')[];
+  lodging: EstimatePart & {
+    nights: number;
+    /** What each entry on the road ahead is estimated at, by its id. */
+    entriesAheadBRL: ReadonlyMap<string, Decimal>;
+  };
+  countries: CountryEstimate[];
+  /** In the order of the itinerary's stretches. */
+  stretchCostsBRL: Decimal[];
+  totalBRL: Decimal;
+  atLeast: boolean;
+  /** A stop has been reached. */
+  underWay: boolean;
+}
+
+type FuelLines = ReadonlyMap<string | null, FuelLine>;
+
+function findFuelNeeds(trip: TripBody, { countries }: Itinerary): Estimate['fuelNeeds'] {
+  const pricedLocally =
+    countries.length > 0 &&
+    countries.every(({ countryCode }) => trip.countryFuelPrices[countryCode ?? '']);
+  const needed: Estimate['fuelNeeds'] = pricedLocally
+    ? ['kmPerLitre']
+    : ['kmPerLitre', 'fuelPriceBRL'];
+  return needed.filter(field => !trip[field]);
+}
+
+function addUpFuel({ legs, lastReached }: Itinerary, fuel: FuelLines): Estimate['fuel'] {
+  const lines = [...fuel.values()];
+  const driven = legs.slice(0, lastReached?.index ?? 0).flatMap(leg => leg.pieces);
+  const behind = [...groupBy(driven, piece => piece.countryCode)].map(([countryCode, pieces]) =>
+    fuelCost(
+      sumBy(pieces, piece => piece.km),
+      fuel.get(countryCode)!,
+    ),
+  );
+  return {
+    km: sumBy(lines, line => line.km),
+    litres: Math.round(sumBy(lines, line => line.litres * 10)) / 10,
+    costBRL: sumBRL(lines.map(line => line.costBRL)),
+    behindBRL: sumBRL(behind),
+  };
+}
+
+function addUpLodging(charges: readonly Charge[]): Estimate['lodging'] {
+  const entriesAhead = charges.filter(charge => charge.lodging && !charge.behind);
+  return {
+    nights: sumBy(charges, charge => charge.nights),
+    costBRL: fromCentavos(costOf(charges)),
+    behindBRL: fromCentavos(costOf(charges.filter(charge => charge.behind))),
+    entriesAheadBRL: new Map(
+      entriesAhead.map(charge => [charge.lodging!.id, fromCentavos(charge.centavos)]),
+    ),
+  };
+}
+
+/** Shares each country's fuel line among its stretches by km, losing no centavo. */
+function stretchCosts(
+  stretches: readonly Stretch[],
+  fuel: FuelLines,
+  charges: ReadonlyMap<Stretch, Charge[]>,
+): Decimal[] {
+  const kmSoFar = new Map<string | null, number>();
+  return stretches.map(stretch => {
+    const line = fuel.get(stretch.countryCode);
+    const shareOf = (km: number): number =>
+      line?.km ? Math.round((toCentavos(line.costBRL) * km) / line.km) : 0;
+    const before = kmSoFar.get(stretch.countryCode) ?? 0;
+    kmSoFar.set(stretch.countryCode, before + stretch.km);
+    return fromCentavos(
+      shareOf(before + stretch.km) - shareOf(before) + costOf(charges.get(stretch)!),
+    );
+  });
+}
+
+function countryEstimate(
+  countryCode: string | null,
+  fuel: FuelLine | null,
+  charges: readonly Charge[],
+  atLeast: boolean,
+): CountryEstimate {
+  const costBRL = fromCentavos(costOf(charges));
+  const lodging = {
+    nights: sumBy(charges, charge => charge.nights),
+    lines: lodgingLines(charges),
+    costBRL,
+  };
+  return { countryCode, fuel, lodging, totalBRL: sumBRL([fuel?.costBRL ?? '0', costBRL]), atLeast };
+}
+
+/** A trip with no stops yet has no stretches, but its entries already cost money. */
+function chargesByCountry(
+  trip: TripBody,
+  plan: Itinerary,
+  charges: ReadonlyMap<Stretch, Charge[]>,
+): [string | null, Charge[]][] {
+  if (plan.stretches.length === 0) {
+    const price = nightPriceIn(trip, null, tripLodgingStyle(trip));
+    return [...groupBy(plan.stays, stay => stay.lodging.countryCode)].map(
+      ([countryCode, stays]) => [countryCode, chargeNights(0, price, stays, false)],
+    );
+  }
+  return [...groupBy(plan.stretches, stretch => stretch.countryCode)].map(
+    ([countryCode, stretches]) => [
+      countryCode,
+      stretches.flatMap(stretch => charges.get(stretch)!),
+    ],
+  );
+}
+
+/** What fuel and lodging should cost. Each line is rounded once, and totals are sums of lines. */
+export function estimate(trip: TripBody, plan: Itinerary, rates: Rates | null): Estimate {
+  const fuelNeeds = findFuelNeeds(trip, plan);
+  const priced = fuelNeeds.length === 0;
+  const fuelLines: FuelLines = new Map(
+    (priced ? plan.countries : []).map(({ countryCode, km }) => [
+      countryCode,
+      fuelLine(km, fuelPriceIn(trip, countryCode, rates)!),
+    ]),
+  );
+  const charges = chargesByStretch(trip, plan);
+  const byCountry = chargesByCountry(trip, plan, charges);
+  const countries = byCountry.map(([countryCode, own], index) =>
+    countryEstimate(
+      countryCode,
+      fuelLines.get(countryCode) ?? null,
+      own,
+      plan.countries[index]?.atLeast ?? false,
+    ),
+  );
+  return {
+    fuel: priced ? addUpFuel(plan, fuelLines) : null,
+    fuelNeeds,
+    lodging: addUpLodging(byCountry.flatMap(([, own]) => own)),
+    countries,
+    stretchCostsBRL: stretchCosts(plan.stretches, fuelLines, charges),
+    totalBRL: sumBRL(countries.map(country => country.totalBRL)),
+    atLeast: plan.totals.atLeast,
+    underWay: plan.lastReached !== null,
+  };
+}

@@ -1,0 +1,54 @@
+import { cachedRate, Exact, HOME_CURRENCY, toBRL, type Rates } from '../money/index.ts';
+import type { CalendarDay, Decimal, TripBody } from '../records/index.ts';
+
+export interface FuelPrice {
+  kmPerLitre: Decimal;
+  pricePerLitre: Decimal;
+  currency: string;
+  rateToBRL: Decimal;
+  source: 'trip' | 'country';
+  referenceDate: CalendarDay | null;
+}
+
+/** km ÷ kmPerLitre × pricePerLitre, converted at the rate and rounded once. */
+export interface FuelLine extends FuelPrice {
+  km: number;
+  /** To a tenth, for reading only: the cost is worked from the km. */
+  litres: number;
+  costBRL: Decimal;
+}
+
+/** Null until the trip has a consumption, and a price that holds in the country. */
+export function fuelPriceIn(
+  trip: TripBody,
+  countryCode: string | null,
+  rates: Rates | null,
+): FuelPrice | null {
+  const { kmPerLitre, fuelPriceBRL } = trip;
+  const own = trip.countryFuelPrices[countryCode ?? ''];
+  if (kmPerLitre && own) {
+    const { pricePerLitre, currency, referenceDate } = own;
+    const rateToBRL = (own.ownRate ? null : cachedRate(rates, currency)) ?? own.rateToBRL;
+    return { kmPerLitre, pricePerLitre, currency, rateToBRL, source: 'country', referenceDate };
+  }
+  if (kmPerLitre && fuelPriceBRL) {
+    return {
+      kmPerLitre,
+      pricePerLitre: fuelPriceBRL,
+      currency: HOME_CURRENCY,
+      rateToBRL: '1',
+      source: 'trip',
+      referenceDate: null,
+    };
+  }
+  return null;
+}
+
+export function fuelCost(km: number, price: FuelPrice): Decimal {
+  return toBRL(Exact(price.pricePerLitre).times(km).toFixed(), price.rateToBRL, price.kmPerLitre);
+}
+
+export function fuelLine(km: number, price: FuelPrice): FuelLine {
+  const litres = Math.round((km * 10) / Number(price.kmPerLitre)) / 10;
+  return { ...price, km, litres, costBRL: fuelCost(km, price) };
+}

@@ -1,0 +1,89 @@
+import type { LegTown } from '../contract/index.ts';
+import { leastBy } from './lists.ts';
+import type { Leg, Run } from './types.ts';
+
+const GRACE_MINUTES = 60;
+/** A town this near an end of its leg is a stop already. */
+const SAME_TOWN_KM = 5;
+
+/** The days that a run takes. Waits at borders and ferries are no part of `minutes`. */
+export function drivingDays(minutes: number, dailyDrivingHours: number): number {
+  return Math.max(1, Math.ceil((minutes - GRACE_MINUTES) / (dailyDrivingHours * 60)));
+}
+
+function needsNight(runMinutes: number, next: Leg, hours: number): boolean {
+  const halfADay = (hours * 60) / 2;
+  return (
+    runMinutes >= halfADay &&
+    drivingDays(runMinutes + next.minutes, hours) > drivingDays(runMinutes, hours)
+  );
+}
+
+function nearestTown({ course }: Leg, atKm: number): LegTown | null {
+  return leastBy(course.towns, town =>
+    Math.min(town.atKm, course.lengthKm - town.atKm) < SAME_TOWN_KM
+      ? Infinity
+      : Math.abs(town.atKm - atKm),
+  );
+}
+
+/** Numbers the days of a run's stops, and puts a night where each day but the last ends. */
+function spreadOverDays({ legs, days, minutes, long }: Run): void {
+  const start = legs[0]!.from;
+  const firstDay = start.day + start.nights;
+  let nights = 0;
+  let elapsed = 0;
+  const dayEnd = (): number => (minutes * (nights + 1)) / days;
+  for (const leg of legs) {
+    for (const piece of leg.pieces) {
+      while (dayEnd() < elapsed + piece.minutes) {
+        const { countryCode, fromKm, toKm } = piece;
+        const atKm = fromKm + ((toKm - fromKm) * (dayEnd() - elapsed)) / piece.minutes;
+        const town = nearestTown(leg, atKm);
+        leg.roadNights.push({
+          leg,
+          piece,
+          countryCode,
+          atKm,
+          town,
+          day: firstDay + nights,
+          date: null,
+        });
+        nights++;
+      }
+      elapsed += piece.minutes;
+    }
+    leg.longDay = long;
+    leg.to.day = firstDay + nights;
+  }
+}
+
+/** Gives automatic stops their nights, and cuts the driving into runs and days. */
+export function planDays(legs: readonly Leg[], hours: number): Run[] {
+  const runs: Run[] = [];
+  let first = 0;
+  let minutes = 0;
+  legs.forEach((leg, index) => {
+    const { to } = leg;
+    const next = legs[index + 1];
+    minutes += leg.minutes;
+    if (next && to.stop.nights === null && needsNight(minutes, next, hours)) {
+      to.nights = Math.max(1, to.nights);
+    }
+    if (!next || to.nights > 0) {
+      const days = drivingDays(minutes, hours);
+      const long = minutes > days * hours * 60;
+      runs.push({
+        legs: legs.slice(first, index + 1),
+        minutes,
+        days,
+        minutesPerDay: Math.round(minutes / days),
+        long,
+      });
+      first = index + 1;
+      minutes = 0;
+    }
+  });
+  runs.forEach(spreadOverDays);
+  return runs;
+}

@@ -1,0 +1,108 @@
+import type { Line } from '../geo/index.ts';
+import { courseLine } from './course.ts';
+import type { Route } from './routes.ts';
+import type { Leg, Piece, PlannedStop } from './types.ts';
+
+const MIN_VISIT_KM = 3;
+
+/** Each part's country, once brief dips over a border with no stop on them are ignored. */
+function partCountries({ course: { parts }, from, to }: Leg): (string | null)[] {
+  const countries: (string | null)[] = [];
+  let current = from.countryCode;
+  let visitKm = 0;
+  parts.forEach(({ countryCode, km }, index) => {
+    const next = parts[index + 1];
+    visitKm += km;
+    if (next?.countryCode === countryCode) {
+      return;
+    }
+    if (visitKm >= MIN_VISIT_KM || (!next && countryCode === to.countryCode)) {
+      current = countryCode ?? current;
+    }
+    while (countries.length <= index) {
+      countries.push(current);
+    }
+    visitKm = 0;
+  });
+  return countries;
+}
+
+function cutIntoPieces(leg: Leg): Piece[] {
+  const countries = partCountries(leg);
+  const pieces: Piece[] = [];
+  let piece: Piece | undefined;
+  let drivenKm = 0;
+  let elapsed = 0;
+  leg.course.parts.forEach(({ km, minutes, ferry }, index) => {
+    const countryCode = countries[index] ?? null;
+    if (piece?.countryCode !== countryCode || piece.ferry !== ferry) {
+      const fromKm = piece?.toKm ?? 0;
+      piece = { leg, countryCode, ferry, fromKm, toKm: fromKm, km: 0, ferryKm: 0, minutes: 0 };
+      pieces.push(piece);
+    }
+    piece.toKm += km;
+    // Rounding the running totals makes the pieces add up to the rounded leg.
+    piece.minutes += Math.round(elapsed + minutes) - Math.round(elapsed);
+    elapsed += minutes;
+    if (ferry) {
+      piece.ferryKm = Math.max(1, Math.round(piece.toKm - piece.fromKm));
+    } else {
+      piece.km += Math.round(drivenKm + km) - Math.round(drivenKm);
+      drivenKm += km;
+    }
+  });
+  return pieces;
+}
+
+export function buildLeg(
+  { key, approximate, onRoad, course, offRoadKm }: Route,
+  from: PlannedStop,
+  to: PlannedStop,
+): Leg {
+  const leg: Leg = {
+    key,
+    from,
+    to,
+    approximate,
+    onRoad,
+    course,
+    offRoadKm,
+    km: 0,
+    ferryKm: 0,
+    minutes: 0,
+    waitMinutes: 0,
+    longDay: false,
+    pieces: [],
+    through: [],
+    roadNights: [],
+    fuelGaps: [],
+  };
+  leg.pieces = cutIntoPieces(leg);
+  for (const { km, ferryKm, minutes, countryCode } of leg.pieces) {
+    leg.km += km;
+    leg.ferryKm += ferryKm;
+    leg.minutes += minutes;
+    const atAnEnd = countryCode === from.countryCode || countryCode === to.countryCode;
+    if (countryCode && !atAnEnd && !leg.through.includes(countryCode)) {
+      leg.through.push(countryCode);
+    }
+  }
+  return leg;
+}
+
+/** What the odometer adds between a leg's start and a place on it. */
+export function drivenKmAt({ pieces, ferryKm }: Leg, atKm: number): number {
+  if (ferryKm === 0) {
+    return atKm;
+  }
+  return pieces.reduce(
+    (km, piece) =>
+      piece.ferry && piece.fromKm < atKm ? km - (Math.min(atKm, piece.toKm) - piece.fromKm) : km,
+    atKm,
+  );
+}
+
+/** Decodes the leg's road on first use, and remembers it for as long as the answer lives. */
+export function pieceLine({ leg, fromKm, toKm }: Piece): Line {
+  return courseLine(leg.course, fromKm, toKm);
+}

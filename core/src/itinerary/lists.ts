@@ -1,0 +1,32 @@
+/** The first of the items that cost least. */
+export function leastBy<T>(items: Iterable<T>, cost: (item: T) => number): T | null {
+  let best: T | null = null;
+  let least = Infinity;
+  for (const item of items) {
+    const value = cost(item);
+    if (value < least) {
+      best = item;
+      least = value;
+    }
+  }
+  return best;
+}
+
+/** Map.groupBy, which Hermes lacks. */
+export function groupBy<T, Key>(items: Iterable<T>, keyOf: (item: T) => Key): Map<Key, T[]> {
+  const groups = new Map<Key, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+export function sumBy<T>(items: readonly T[], valueOf: (item: T) => number): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}

@@ -1,0 +1,103 @@
+import { groupBy, sumBy } from './lists.ts';
+import type { CountryTotals, Leg, Piece, PlannedStop, Stretch, Totals } from './types.ts';
+
+const WAIT_MINUTES = 60;
+
+function emptyStretch(countryCode: string | null): Stretch {
+  return {
+    countryCode,
+    km: 0,
+    ferryKm: 0,
+    minutes: 0,
+    waitMinutes: 0,
+    nights: 0,
+    atLeast: false,
+    rows: [],
+    stops: [],
+    pieces: [],
+  };
+}
+
+function addStop(stretch: Stretch, stop: PlannedStop): void {
+  stretch.rows.push({ kind: 'stop', key: stop.stop.id, stop });
+  stretch.stops.push(stop);
+  stretch.nights += stop.nights;
+}
+
+function addWait(stretch: Stretch, leg: Leg): number {
+  stretch.waitMinutes += WAIT_MINUTES;
+  leg.waitMinutes += WAIT_MINUTES;
+  return WAIT_MINUTES;
+}
+
+function addPiece(stretch: Stretch, piece: Piece): void {
+  stretch.pieces.push(piece);
+  stretch.km += piece.km;
+  stretch.ferryKm += piece.ferryKm;
+  stretch.minutes += piece.minutes;
+  stretch.atLeast ||= piece.leg.approximate !== null;
+  for (const night of piece.leg.roadNights) {
+    if (night.piece === piece) {
+      stretch.rows.push({ kind: 'night', key: `night:${night.day}`, night });
+      stretch.nights++;
+    }
+  }
+}
+
+function addLeg(stretches: Stretch[], leg: Leg): void {
+  const { id } = leg.from.stop;
+  let stretch = stretches[stretches.length - 1]!;
+  let afterKm = 0;
+  const enter = (to: string | null, position: number): void => {
+    const from = stretch.countryCode;
+    if (to !== from) {
+      const key = `border:${id}:${position}`;
+      const waitMinutes = addWait(stretch, leg);
+      stretch.rows.push({ kind: 'border', key, leg, from, to, afterKm, waitMinutes });
+      stretch = emptyStretch(to);
+      stretches.push(stretch);
+    }
+  };
+  stretch.rows.push({ kind: 'leg', key: `leg:${id}`, leg });
+  leg.pieces.forEach((piece, position) => {
+    enter(piece.countryCode, position);
+    if (piece.ferry) {
+      const { ferryKm: km, minutes } = piece;
+      const key = `ferry:${id}:${position}`;
+      // A ferry that crosses a border is boarded once.
+      const waitMinutes = leg.pieces[position - 1]?.ferry ? 0 : addWait(stretch, leg);
+      stretch.rows.push({ kind: 'ferry', key, leg, km, minutes, afterKm, waitMinutes });
+    }
+    addPiece(stretch, piece);
+    afterKm += piece.km;
+  });
+  enter(leg.to.countryCode, leg.pieces.length);
+  addStop(stretch, leg.to);
+}
+
+export function cutIntoStretches(start: PlannedStop, legs: readonly Leg[]): Stretch[] {
+  const first = emptyStretch(start.countryCode);
+  addStop(first, start);
+  const stretches = [first];
+  legs.forEach(leg => addLeg(stretches, leg));
+  return stretches;
+}
+
+export function addUp(parts: readonly Totals[]): Totals {
+  return {
+    km: sumBy(parts, part => part.km),
+    ferryKm: sumBy(parts, part => part.ferryKm),
+    minutes: sumBy(parts, part => part.minutes),
+    waitMinutes: sumBy(parts, part => part.waitMinutes),
+    nights: sumBy(parts, part => part.nights),
+    atLeast: parts.some(part => part.atLeast),
+  };
+}
+
+/** In the order in which the trip first enters them. */
+export function addUpByCountry(stretches: readonly Stretch[]): CountryTotals[] {
+  return [...groupBy(stretches, stretch => stretch.countryCode)].map(([countryCode, own]) => ({
+    countryCode,
+    ...addUp(own),
+  }));
+}

@@ -1,0 +1,150 @@
+import type { LegTown } from '../contract/index.ts';
+import type { CalendarDay, Lodging, Point, Stop } from '../records/index.ts';
+import type { Course } from './course.ts';
+
+// `km`, `ferryKm` and `minutes` are whole numbers, so what a screen shows adds up.
+// `fromKm`, `toKm` and `atKm` are exact places along a leg, ferries included.
+
+export interface Travel {
+  /** Driven: ferries are beside it. */
+  km: number;
+  ferryKm: number;
+  /** Under way, ferries included and waits not. */
+  minutes: number;
+}
+
+export interface Totals extends Travel {
+  waitMinutes: number;
+  nights: number;
+  /** An approximate leg is in it. */
+  atLeast: boolean;
+}
+
+export interface Dated {
+  /** From 1, as planned. */
+  day: number;
+  date: CalendarDay | null;
+}
+
+export interface PlannedStop extends Dated {
+  stop: Stop;
+  index: number;
+  /** Its own or, until it has one, that of the road or the stop beside it. */
+  countryCode: string | null;
+  nights: number;
+  daysLate: number;
+  reached: boolean;
+}
+
+export interface Leg extends Travel {
+  key: string;
+  from: PlannedStop;
+  to: PlannedStop;
+  /** Why it has no road answer; null when it has one. */
+  approximate: 'offline' | 'noRoad' | null;
+  /** False for a straight line, whose fuel is unknown. */
+  onRoad: boolean;
+  course: Course;
+  pieces: Piece[];
+  /** Countries that it crosses and neither of its stops is in. */
+  through: string[];
+  waitMinutes: number;
+  /** Set for a pin more than 1 km from the road. */
+  offRoadKm: { from: number | null; to: number | null };
+  longDay: boolean;
+  roadNights: RoadNight[];
+  /** Those worth showing: the trip's longest, and any that strains the range. */
+  fuelGaps: (FuelGap & { kmOnLeg: number })[];
+}
+
+/** A part of a leg in one country, either driven or on a ferry. */
+export interface Piece extends Travel {
+  leg: Leg;
+  countryCode: string | null;
+  ferry: boolean;
+  fromKm: number;
+  toKm: number;
+}
+
+export interface Run {
+  legs: Leg[];
+  minutes: number;
+  days: number;
+  minutesPerDay: number;
+  long: boolean;
+}
+
+export interface RoadNight extends Dated {
+  leg: Leg;
+  piece: Piece;
+  countryCode: string | null;
+  atKm: number;
+  /** To offer as a stop with one night, at index `leg.to.index`. */
+  town: LegTown | null;
+}
+
+/** Where a lodging entry falls in the trip. */
+export interface Stay {
+  lodging: Lodging;
+  /** Null when it is far from every stop: offer to make it one. */
+  stop: PlannedStop | null;
+  nearestStop: PlannedStop | null;
+  /** The night that a far entry replaces. */
+  roadNight: RoadNight | null;
+}
+
+export interface FuelGap {
+  km: number;
+  /** It ends where the known road does, not at fuel. */
+  atLeast: boolean;
+  /** Set when it is over 80% of the range: what to carry so as to keep a fifth of the tank. */
+  spareLitres: number | null;
+}
+
+interface Crossing {
+  leg: Leg;
+  /** Driven since the leg's start. */
+  afterKm: number;
+  waitMinutes: number;
+}
+
+export type Row = { key: string } & (
+  | { kind: 'stop'; stop: PlannedStop }
+  | { kind: 'leg'; leg: Leg }
+  | { kind: 'night'; night: RoadNight }
+  | ({ kind: 'ferry'; km: number; minutes: number } & Crossing)
+  | ({ kind: 'border'; from: string | null; to: string | null } & Crossing)
+);
+
+export interface CountryTotals extends Totals {
+  /** Null only while no stop or road of the trip has a country. */
+  countryCode: string | null;
+}
+
+export interface Stretch extends CountryTotals {
+  /** In driving order. All but the last stretch end with their border. */
+  rows: Row[];
+  stops: PlannedStop[];
+  pieces: Piece[];
+}
+
+export interface Itinerary {
+  stops: PlannedStop[];
+  legs: Leg[];
+  stretches: Stretch[];
+  countries: CountryTotals[];
+  totals: Totals & { days: number; borders: number };
+  runs: Run[];
+  /** In route order. */
+  stays: Stay[];
+  longestFuelGap: FuelGap | null;
+  rangeKm: number | null;
+  lastReached: PlannedStop | null;
+  nextStop: PlannedStop | null;
+}
+
+export interface Pair {
+  key: string;
+  from: Point;
+  to: Point;
+}
