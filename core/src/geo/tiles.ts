@@ -50,8 +50,14 @@ export function tileRange([west, south, east, north]: Bbox, zoom: number): TileR
   };
 }
 
-/** One range for each box that reaches the zoom. They may overlap. */
-export function tileRangesAt(boxes: readonly TileBox[], zoom: number): TileRange[] {
+/** One range for each zoom of the box. */
+export function tileRangesOf({ bbox, minZoom, maxZoom }: TileBox): TileRange[] {
+  return Array.from({ length: maxZoom - minZoom + 1 }, (_, step) =>
+    tileRange(bbox, minZoom + step),
+  );
+}
+
+function tileRangesAt(boxes: readonly TileBox[], zoom: number): TileRange[] {
   return boxes
     .filter(box => box.minZoom <= zoom && zoom <= box.maxZoom)
     .map(box => tileRange(box.bbox, zoom));

@@ -1,0 +1,65 @@
+import { Body, Controller, Get, HttpCode, Param, Post, Res } from '@nestjs/common';
+import { ApiNoContentResponse, ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
+import {
+  glyphPathSchema,
+  mapSizeRequestSchema,
+  mapSizeSchema,
+  tilePathSchema,
+  type GlyphPath,
+  type MapSize,
+  type MapSizeRequest,
+} from '@sulear/core/contract';
+import type { Tile } from '@sulear/core/geo';
+import type { FastifyReply } from 'fastify';
+import { Open } from '../auth/auth.decorators.ts';
+import { MapSizeService } from './map-size.service.ts';
+import { MapService } from './map.service.ts';
+import { PROTOBUF, sendResource } from './resource.ts';
+
+@Controller('map')
+export class MapController {
+  constructor(
+    private readonly map: MapService,
+    private readonly sizes: MapSizeService,
+  ) {}
+
+  @Open()
+  @Get('style.json')
+  @ApiOperation({ summary: 'The MapLibre style' })
+  style(@Res() reply: FastifyReply): void {
+    sendResource(reply, this.map.style);
+  }
+
+  @Open()
+  @Get('tiles/:z/:x/:y.pbf')
+  @ApiOperation({ summary: 'A vector tile in the OpenMapTiles schema' })
+  @ApiProduces(PROTOBUF)
+  @ApiOkResponse({ description: 'The tile, compressed as it is stored' })
+  @ApiNoContentResponse({ description: 'The map has nothing there' })
+  tile(@Param({ schema: tilePathSchema }) tile: Tile, @Res() reply: FastifyReply): void {
+    sendResource(reply, this.map.tile(tile));
+  }
+
+  @Open()
+  @Get('glyphs/:font/:first-:last.pbf')
+  @ApiOperation({ summary: 'A range of glyphs; an empty file for scripts that the map lacks' })
+  @ApiProduces(PROTOBUF)
+  glyphs(@Param({ schema: glyphPathSchema }) path: GlyphPath, @Res() reply: FastifyReply): void {
+    sendResource(reply, this.map.glyphs(path));
+  }
+
+  @Open()
+  @Get('sprites/:name')
+  @ApiOperation({ summary: "The style's sprite sheet or its index" })
+  sprite(@Param('name') name: string, @Res() reply: FastifyReply): void {
+    sendResource(reply, this.map.sprite(name));
+  }
+
+  @Post('size')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'The size of a download, with each tile counted once' })
+  @ApiOkResponse({ standardSchema: mapSizeSchema })
+  size(@Body({ schema: mapSizeRequestSchema }) request: MapSizeRequest): Promise<MapSize> {
+    return this.sizes.measure(request);
+  }
+}

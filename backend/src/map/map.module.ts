@@ -1,0 +1,8 @@
+import { Module } from '@nestjs/common';
+import { MapSizeService } from './map-size.service.ts';
+import { MapController } from './map.controller.ts';
+import { MapService } from './map.service.ts';
+import { TileRepository } from './tile.repository.ts';
+
+@Module({ controllers: [MapController], providers: [MapService, MapSizeService, TileRepository] })
+export class MapModule {}

@@ -1,0 +1,58 @@
+import { gzipSync } from 'node:zlib';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { MAP_FONTS, type GlyphPath, type MapFont } from '@sulear/core/contract';
+import type { Tile } from '@sulear/core/geo';
+import { Refusal } from '../http/refusal.ts';
+import { SETTINGS, type Settings } from '../settings/settings.ts';
+import { drawGlyphs, NO_GLYPHS, type Glyphs } from './glyphs.ts';
+import { PROTOBUF, type Resource } from './resource.ts';
+import { readSprites } from './sprites.ts';
+import { mapStyle } from './style/index.ts';
+import { TileRepository } from './tile.repository.ts';
+
+@Injectable()
+export class MapService implements OnModuleInit {
+  readonly style: Resource;
+  private readonly sprites = readSprites();
+  private readonly fonts = new Map<MapFont, Glyphs>();
+
+  constructor(
+    @Inject(SETTINGS) { PUBLIC_URL }: Settings,
+    private readonly tiles: TileRepository,
+  ) {
+    const style = JSON.stringify(mapStyle(PUBLIC_URL, tiles.tileset));
+    this.style = { type: 'application/json', body: gzipSync(style) };
+  }
+
+  async onModuleInit(): Promise<void> {
+    await Promise.all(
+      Object.values(MAP_FONTS).map(async font => this.fonts.set(font, await drawGlyphs(font))),
+    );
+  }
+
+  tile(tile: Tile): Resource | undefined {
+    const body = this.tiles.find(tile);
+    return body && { type: PROTOBUF, body };
+  }
+
+  glyphs({ font, first }: GlyphPath): Resource {
+    return this.fonts.get(font)?.get(first) ?? NO_GLYPHS;
+  }
+
+  sprite(name: string): Resource {
+    const sprite = this.sprites.get(name);
+    if (!sprite) {
+      throw new Refusal('not_found', 'The map has no such sprite file.');
+    }
+    return sprite;
+  }
+
+  /** All that a saved map needs beside its tiles. */
+  styleBytes(): number {
+    const glyphs = [...this.fonts.values()].flatMap(font => [...font.values()]);
+    return [this.style, ...this.sprites.values(), ...glyphs].reduce(
+      (sum, { body }) => sum + body.length,
+      0,
+    );
+  }
+}

@@ -1,0 +1,37 @@
+import { crc32 } from 'node:zlib';
+import type { FastifyReply } from 'fastify';
+
+/** A file of the map, as it is stored and sent. */
+export interface Resource {
+  type: string;
+  body: Uint8Array;
+}
+
+export const PROTOBUF = 'application/x-protobuf';
+
+/** With `must-revalidate` or `no-cache`, MapLibre would not draw an expired copy offline. */
+const CACHE_CONTROL = 'public, max-age=86400';
+
+function isGzipped(body: Uint8Array): boolean {
+  return body[0] === 0x1f && body[1] === 0x8b;
+}
+
+/** An absent resource is a 204, which MapLibre stores as empty; a 404 it would report and skip. */
+export function sendResource(reply: FastifyReply, resource: Resource | undefined): void {
+  reply.header('cache-control', CACHE_CONTROL);
+  if (!resource) {
+    reply.code(204).send();
+    return;
+  }
+  const { type, body } = resource;
+  const etag = `"${body.length}-${crc32(body)}"`;
+  reply.header('etag', etag);
+  if (reply.request.headers['if-none-match']?.includes(etag)) {
+    reply.code(304).send();
+    return;
+  }
+  if (isGzipped(body)) {
+    reply.header('content-encoding', 'gzip');
+  }
+  reply.type(type).send(body);
+}

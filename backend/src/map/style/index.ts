@@ -1,0 +1,36 @@
+import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Tileset } from '../tile.repository.ts';
+import { FEATURE_LABELS } from './feature-labels.ts';
+import { BORDER_LAYERS, GROUND_LAYERS } from './ground-layers.ts';
+import { PLACE_LABELS } from './place-labels.ts';
+import { ROAD_LAYERS } from './road-layers.ts';
+import { SOURCE } from './tokens.ts';
+
+/** Saved maps are stored by address, so no address here may carry a version. */
+export function mapStyle(publicUrl: string, tileset: Tileset): StyleSpecification {
+  return {
+    version: 8,
+    name: 'Sulear',
+    glyphs: `${publicUrl}/map/glyphs/{fontstack}/{range}.pbf`,
+    sprite: `${publicUrl}/map/sprites/sprite`,
+    sources: {
+      [SOURCE]: {
+        type: 'vector',
+        tiles: [`${publicUrl}/map/tiles/{z}/{x}/{y}.pbf`],
+        minzoom: tileset.minZoom,
+        maxzoom: tileset.maxZoom,
+        attribution: tileset.attribution,
+      },
+    },
+    layers: [
+      ...GROUND_LAYERS,
+      ...BORDER_LAYERS,
+      ...ROAD_LAYERS,
+      ...FEATURE_LABELS,
+      ...PLACE_LABELS,
+    ].map(
+      // The app adds its own layers to this style, and ids must not clash.
+      layer => ({ ...layer, id: `base-${layer.id}` }),
+    ),
+  };
+}
