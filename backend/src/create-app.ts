@@ -1,17 +1,44 @@
 import 'reflect-metadata';
-import { StandardSchemaValidationPipe, type DynamicModule, type Type } from '@nestjs/common';
+import type { DynamicModule, Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import { z } from 'zod';
+import type { FastifyReply } from 'fastify';
 import { AppModule } from './app.module.ts';
+import { limitBodies } from './http/bodies.ts';
+import { ErrorFilter, sendRefusal } from './http/error.filter.ts';
+import { limitClients } from './http/rate-limit.ts';
 import { Refusal } from './http/refusal.ts';
+import { validationPipe } from './http/validation.pipe.ts';
+import { createLogger } from './logging/logger.ts';
+import { logRequests } from './logging/request-log.ts';
 import { SettingsModule } from './settings/settings.module.ts';
 import type { Settings } from './settings/settings.ts';
+
+/** How long a client may take to send its request, on the weakest signal. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 export interface AppOptions {
   settings: Settings;
   /** Served beside the product's own. */
   modules?: (Type | DynamicModule)[];
+}
+
+function createAdapter(settings: Settings): FastifyAdapter {
+  const adapter = new FastifyAdapter({
+    trustProxy: settings.TRUST_PROXY,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that arrives during shutdown is still served: the database closes last.
+    return503OnClosing: false,
+    // There is no Express-style middleware to pay for.
+    skipMiddie: true,
+    frameworkErrors: (_error: unknown, _request: unknown, reply: FastifyReply) =>
+      sendRefusal(reply, new Refusal('invalid_request', 'The address is malformed.')),
+  });
+  const server = adapter.getInstance();
+  limitClients(server, settings.REQUESTS_PER_ADDRESS_PER_MINUTE);
+  limitBodies(server, settings);
+  logRequests(server);
+  return adapter;
 }
 
 /** The whole API, ready to listen. */
@@ -21,19 +48,15 @@ export async function createApp({
 }: AppOptions): Promise<NestFastifyApplication> {
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: AppModule, imports: [SettingsModule.of(settings), ...modules] },
-    new FastifyAdapter(),
-    { abortOnError: false, logger: ['warn', 'error'] },
+    createAdapter(settings),
+    { abortOnError: false, bodyParser: false, logger: createLogger(settings.LOG_LEVEL) },
   );
   app.enableCors({
     origin: settings.CORS_ORIGINS,
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
-  app.useGlobalPipes(
-    new StandardSchemaValidationPipe({
-      exceptionFactory: issues =>
-        new Refusal('invalid_request', z.prettifyError({ issues: issues.slice(0, 5) })),
-    }),
-  );
+  app.useGlobalPipes(validationPipe);
+  app.useGlobalFilters(new ErrorFilter());
   return app;
 }

@@ -1,6 +1,7 @@
 import { Global, Module } from '@nestjs/common';
 import { Database } from './database.ts';
+import { Sweeper } from './sweeper.ts';
 
 @Global()
-@Module({ providers: [Database], exports: [Database] })
+@Module({ providers: [Database, Sweeper], exports: [Database] })
 export class DatabaseModule {}

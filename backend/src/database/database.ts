@@ -6,6 +6,7 @@ import {
   type OnModuleInit,
 } from '@nestjs/common';
 import pg from 'pg';
+import { Refusal } from '../http/refusal.ts';
 import { SETTINGS, type Settings } from '../settings/settings.ts';
 import { migrate } from './migrate.ts';
 
@@ -17,19 +18,36 @@ export interface Sql {
   ): Promise<pg.QueryResult<Row>>;
 }
 
+/** SQLSTATEs of a lost connection, a standby, a deadlock, a full server and a shutdown. */
+const PASSING_FAULT = /^(08|25006|25P03|40|53|57|58)/;
+
+/** A database that is away is a 503, which phones retry. A faulty statement stays an error. */
+function rethrow(error: unknown): never {
+  const isStatementFault =
+    error instanceof pg.DatabaseError &&
+    error.severity !== 'FATAL' &&
+    !PASSING_FAULT.test(error.code ?? '');
+  throw isStatementFault
+    ? error
+    : new Refusal('unavailable', 'The database is not answering.', { cause: error });
+}
+
 @Injectable()
 export class Database implements Sql, OnModuleInit, OnApplicationShutdown {
   private readonly pool: pg.Pool;
 
-  constructor(@Inject(SETTINGS) private readonly settings: Settings) {
+  constructor(@Inject(SETTINGS) private readonly settings: Pick<Settings, 'DATABASE_URL'>) {
     this.pool = new pg.Pool({
       connectionString: settings.DATABASE_URL,
-      connectionTimeoutMillis: 10_000,
+      connectionTimeoutMillis: 15_000,
+      query_timeout: 15_000,
+      // A copy of the API that vanishes must not keep a user's row locked.
+      idle_in_transaction_session_timeout: 30_000,
     });
     // Without listeners, a connection that dies, idle or in use, would end the process.
     const logger = new Logger(Database.name);
     this.pool.on('error', () => undefined);
-    this.pool.on('connect', client => client.on('error', error => logger.warn(error.message)));
+    this.pool.on('connect', client => client.on('error', err => logger.warn({ err })));
   }
 
   onModuleInit(): Promise<void> {
@@ -44,16 +62,17 @@ export class Database implements Sql, OnModuleInit, OnApplicationShutdown {
     text: string,
     values?: unknown[],
   ): Promise<pg.QueryResult<Row>> {
-    return this.pool.query<Row>(text, values);
+    return this.pool.query<Row>(text, values).catch(rethrow);
   }
 
   async transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
-    const client = await this.pool.connect();
+    const client = await this.pool.connect().catch(rethrow);
+    const sql: Sql = { query: (text, values) => client.query(text, values).catch(rethrow) };
     let broken = false;
     try {
-      await client.query('BEGIN');
-      const result = await work(client);
-      await client.query('COMMIT');
+      await sql.query('BEGIN');
+      const result = await work(sql);
+      await sql.query('COMMIT');
       return result;
     } catch (error) {
       await client.query('ROLLBACK').catch(() => (broken = true));

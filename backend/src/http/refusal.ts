@@ -1,12 +1,22 @@
 import { HttpException } from '@nestjs/common';
 import { ERROR_STATUS, type ErrorCode } from '@sulear/core/contract';
 
+interface RefusalOptions {
+  /** The fault behind a 5xx, for the log. */
+  cause?: unknown;
+  retryAfterSeconds?: number;
+}
+
 /** Thrown by a service to answer `{code, message}` with the code's status. */
 export class Refusal extends HttpException {
+  readonly retryAfterSeconds?: number;
+
   constructor(
     readonly code: ErrorCode,
     message: string,
+    { cause, retryAfterSeconds }: RefusalOptions = {},
   ) {
-    super({ code, message }, ERROR_STATUS[code]);
+    super({ code, message }, ERROR_STATUS[code], { cause });
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 }

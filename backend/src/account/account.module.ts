@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { AccountController } from './account.controller.ts';
+import { AccountService } from './account.service.ts';
+import { EntitlementsRepository } from './entitlements.repository.ts';
+import { EntitlementsService } from './entitlements.service.ts';
+import { UsersRepository } from './users.repository.ts';
+
+@Module({
+  controllers: [AccountController],
+  providers: [AccountService, EntitlementsRepository, EntitlementsService, UsersRepository],
+  exports: [EntitlementsService, UsersRepository],
+})
+export class AccountModule {}

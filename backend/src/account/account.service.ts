@@ -1,0 +1,33 @@
+import { Injectable } from '@nestjs/common';
+import type { Account } from '@sulear/core/contract';
+import { accountDeleted } from './account-deleted.ts';
+import { EntitlementsService } from './entitlements.service.ts';
+import { UsersRepository } from './users.repository.ts';
+
+@Injectable()
+export class AccountService {
+  constructor(
+    private readonly users: UsersRepository,
+    private readonly entitlements: EntitlementsService,
+  ) {}
+
+  async read(userId: string): Promise<Account> {
+    const [user, entitlement] = await Promise.all([
+      this.users.findBy('id', userId),
+      this.entitlements.of(userId),
+    ]);
+    if (!user) {
+      throw accountDeleted();
+    }
+    return { user, entitlement };
+  }
+
+  async rename(userId: string, displayName: string): Promise<Account> {
+    await this.users.rename(userId, displayName);
+    return this.read(userId);
+  }
+
+  remove(userId: string): Promise<void> {
+    return this.users.remove(userId);
+  }
+}

@@ -1,0 +1,38 @@
+import Negotiator from 'negotiator';
+import type { Mail } from '../mail/mailer.ts';
+
+export interface Wording {
+  /** What a new account is called until its owner picks a name. */
+  traveller: string;
+  codeMail(code: string, minutes: number): Mail;
+}
+
+const PORTUGUESE: Wording = {
+  traveller: 'Viajante',
+  codeMail: (code, minutes) => ({
+    subject: `${code} é o seu código do Sulear`,
+    text: [
+      `Seu código para entrar no Sulear é ${code}.`,
+      `Ele vale por ${minutes} minutos e só pode ser usado uma vez. Não o passe a ninguém.`,
+      'Se não foi você que pediu, ignore esta mensagem.',
+    ].join('\n\n'),
+  }),
+};
+
+const ENGLISH: Wording = {
+  traveller: 'Traveller',
+  codeMail: (code, minutes) => ({
+    subject: `${code} is your Sulear code`,
+    text: [
+      `Your code to sign in to Sulear is ${code}.`,
+      `It lasts ${minutes} minutes and works once. Don't share it with anyone.`,
+      "If you didn't ask for it, ignore this message.",
+    ].join('\n\n'),
+  }),
+};
+
+/** Portuguese, unless the Accept-Language header prefers English. */
+export function wordingFor(acceptLanguage: string | undefined): Wording {
+  const negotiator = new Negotiator({ headers: { 'accept-language': acceptLanguage } });
+  return negotiator.language(['pt', 'en']) === 'en' ? ENGLISH : PORTUGUESE;
+}

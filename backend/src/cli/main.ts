@@ -1,0 +1,11 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+
+// A command imports what it needs inside its action, so that the others start quickly.
+const program = new Command('sulear').description('Operator commands of the Sulear API');
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  program.error(error instanceof Error ? error.message : String(error));
+}

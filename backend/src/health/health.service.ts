@@ -1,0 +1,17 @@
+import { Injectable } from '@nestjs/common';
+import type { Health } from '@sulear/core/contract';
+import { Database } from '../database/database.ts';
+import { MapData } from '../map-data/map-data.ts';
+
+@Injectable()
+export class HealthService {
+  constructor(
+    private readonly database: Database,
+    private readonly mapData: MapData,
+  ) {}
+
+  async check(): Promise<Health> {
+    await this.database.query('SELECT 1');
+    return { status: 'ok', roads: this.mapData.roads };
+  }
+}

@@ -1,0 +1,44 @@
+import type { FastifyInstance } from 'fastify';
+import ipaddr from 'ipaddr.js';
+import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
+import { isMapFile } from './map-files.ts';
+import { Refusal } from './refusal.ts';
+
+/** Counts one use by `key`, and refuses it past the limit. A limit of 0 is lifted. */
+export async function spend(limiter: RateLimiterAbstract, key: string): Promise<void> {
+  if (limiter.points === 0) {
+    return;
+  }
+  try {
+    await limiter.consume(key);
+  } catch (outcome) {
+    if (!(outcome instanceof RateLimiterRes)) {
+      throw outcome;
+    }
+    const retryAfterSeconds = Math.max(1, Math.ceil(outcome.msBeforeNext / 1000));
+    throw new Refusal('rate_limited', `Too many requests. Try again in ${retryAfterSeconds} s.`, {
+      retryAfterSeconds,
+    });
+  }
+}
+
+/** What counts as one client: an IPv4 address, or the /64 that one IPv6 subscriber holds. */
+export function clientOf(ip: string): string {
+  if (!ipaddr.IPv6.isValid(ip)) {
+    return ip;
+  }
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+/** Refuses a flood before any body is read. Each copy of the API counts for itself. */
+export function limitClients(server: FastifyInstance, requestsPerMinute: number): void {
+  const limiter = new RateLimiterMemory({ points: requestsPerMinute, duration: 60 });
+  server.addHook('onRequest', (request, _reply, done) => {
+    if (isMapFile(request)) {
+      done();
+    } else {
+      spend(limiter, clientOf(request.ip)).then(() => done(), done);
+    }
+  });
+}

@@ -1,0 +1,38 @@
+import { Inject, Injectable } from '@nestjs/common';
+import { createTransport, type Transporter } from 'nodemailer';
+import { Refusal } from '../http/refusal.ts';
+import { SETTINGS, type Settings } from '../settings/settings.ts';
+
+/** Under the 10 s that the app waits, so that it hears why. */
+const TIMEOUT_MS = 8000;
+
+export interface Mail {
+  subject: string;
+  text: string;
+}
+
+@Injectable()
+export class Mailer {
+  private readonly transport: Transporter;
+
+  constructor(@Inject(SETTINGS) settings: Settings) {
+    this.transport = createTransport(
+      {
+        url: settings.SMTP_URL,
+        dnsTimeout: TIMEOUT_MS,
+        connectionTimeout: TIMEOUT_MS,
+        greetingTimeout: TIMEOUT_MS,
+        socketTimeout: TIMEOUT_MS,
+      },
+      { from: settings.MAIL_FROM },
+    );
+  }
+
+  async send(address: string, mail: Mail): Promise<void> {
+    try {
+      await this.transport.sendMail({ to: { name: '', address }, ...mail });
+    } catch (cause) {
+      throw new Refusal('unavailable', 'The e-mail could not be sent.', { cause });
+    }
+  }
+}
