@@ -1,8 +1,11 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import { buildMapCommand } from './build-map.command.ts';
 
 // A command imports what it needs inside its action, so that the others start quickly.
-const program = new Command('sulear').description('Operator commands of the Sulear API');
+const program = new Command('sulear')
+  .description('Operator commands of the Sulear API')
+  .addCommand(buildMapCommand);
 
 try {
   await program.parseAsync();

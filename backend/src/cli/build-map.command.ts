@@ -1,0 +1,21 @@
+import { Command, Option } from 'commander';
+
+export const buildMapCommand = new Command('build-map')
+  .description('Turn an OpenStreetMap extract into the routing graph and the place index')
+  .argument('[extract]', 'an .osm.pbf file or URL (env: OSM_EXTRACT)', process.env.OSM_EXTRACT)
+  .addOption(
+    new Option('--data-dir <folder>', 'where the API reads map data')
+      .env('MAP_DATA_DIR')
+      .makeOptionMandatory(),
+  )
+  .option('--tiles', "make the extract's map tiles too; needs tilemaker")
+  .action(async (extract: string | undefined, options: { dataDir: string; tiles?: boolean }) => {
+    if (!extract) {
+      throw new Error('Name an .osm.pbf file or URL, or set OSM_EXTRACT.');
+    }
+    const { buildMapData } = await import('../map-data/build-map-data.ts');
+    await buildMapData({ ...options, extract, roads: 'osm', onProgress: console.log });
+    console.log(
+      `The map data is ready in ${options.dataDir}. The API reads it when it next starts.`,
+    );
+  });
