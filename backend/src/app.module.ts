@@ -5,8 +5,17 @@ import { AuthModule } from './auth/auth.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { MapDataModule } from './map-data/map-data.module.ts';
 import { MapModule } from './map/map.module.ts';
+import { RoutesModule } from './routes/routes.module.ts';
 
 @Module({
-  imports: [DatabaseModule, MapDataModule, MapModule, HealthModule, AuthModule, AccountModule],
+  imports: [
+    DatabaseModule,
+    MapDataModule,
+    MapModule,
+    RoutesModule,
+    HealthModule,
+    AuthModule,
+    AccountModule,
+  ],
 })
 export class AppModule {}

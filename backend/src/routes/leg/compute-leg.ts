@@ -1,0 +1,54 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { LegAnswer } from '@sulear/core/contract';
+import { encodePolyline, measureLine, straightLineKm, toLonLat } from '@sulear/core/geo';
+import type { Point } from '@sulear/core/records';
+import { countryAt, countryRuns } from '../../countries/index.ts';
+import type { PlaceIndex } from '../../places/place-index.ts';
+import type { LegQuestion } from '../engine/route-query.ts';
+import type { RoutingEngine } from '../engine/routing-engine.ts';
+import { findRoad, type Road } from './find-road.ts';
+import { legParts } from './leg-parts.ts';
+import { mergeShortRuns } from './merge-short-runs.ts';
+import { roadside } from './roadside.ts';
+import { roundKm } from './round-km.ts';
+import { simplify } from './simplify.ts';
+
+/** Everything about one leg. The geometry is on the main thread, so it gives way between steps. */
+export async function computeLeg(
+  question: LegQuestion,
+  engine: RoutingEngine,
+  places: PlaceIndex,
+): Promise<LegAnswer> {
+  const { from, to, vehicle } = question;
+  const road =
+    straightLineKm(from, to) === 0 ? standingStill(from) : await findRoad(engine, question);
+  await letOthersRun();
+  const runs = mergeShortRuns(road ? countryRuns(road) : [], {
+    from: countryAt(from.lon, from.lat),
+    to: countryAt(to.lon, to.lat),
+  });
+  if (!road || !runs[0]) {
+    return { state: 'noRoad' };
+  }
+  const parts =
+    road.sections.length > 0
+      ? legParts(road, runs, vehicle)
+      : [{ countryCode: runs[0].countryCode, km: 0, minutes: 0, ferry: false }];
+  await letOthersRun();
+  const polyline = encodePolyline(simplify(road));
+  await letOthersRun();
+  return {
+    state: 'ok',
+    distanceKm: roundKm(parts.reduce((km, part) => km + part.km, 0)),
+    durationMin: parts.reduce((minutes, part) => minutes + part.minutes, 0),
+    polyline,
+    parts,
+    ...roadside(road, places),
+    offRoadKm: { from: roundKm(road.offRoadKm.from), to: roundKm(road.offRoadKm.to) },
+  };
+}
+
+function standingStill(point: Point): Road {
+  const line = [toLonLat(point), toLonLat(point)];
+  return { ...measureLine(line), sections: [], offRoadKm: { from: 0, to: 0 } };
+}
