@@ -4,20 +4,12 @@ import type { Tile, TileRange } from '@sulear/core/geo';
 import { MapData } from '../map-data/map-data.ts';
 import { SettingsError } from '../settings/settings.ts';
 import { withOsmCredit } from './attribution.ts';
+import { MBTILES_SCHEMA, storedRow } from './mbtiles.ts';
 
 export interface Tileset {
   minZoom: number;
   maxZoom: number;
   attribution: string;
-}
-
-const NO_TILES = `
-  CREATE TABLE metadata (name, value);
-  CREATE TABLE tiles (zoom_level, tile_column, tile_row, tile_data)`;
-
-/** MBTiles counts rows from the south. */
-function storedRow(zoom: number, y: number): number {
-  return 2 ** zoom - 1 - y;
 }
 
 /** Reads the .mbtiles file. With none, the map is blank and routes still draw on it. */
@@ -34,7 +26,7 @@ export class TileRepository implements OnApplicationShutdown {
     try {
       this.database = new DatabaseSync(tilesFile ?? ':memory:', { readOnly: !this.isBlank });
       // Keeping the read lock spares each tile the system calls of taking it.
-      this.database.exec(this.isBlank ? NO_TILES : 'PRAGMA locking_mode = EXCLUSIVE');
+      this.database.exec(this.isBlank ? MBTILES_SCHEMA : 'PRAGMA locking_mode = EXCLUSIVE');
       this.selectTile = this.database.prepare(
         'SELECT tile_data FROM tiles WHERE zoom_level = ? AND tile_column = ? AND tile_row = ?',
       );
