@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countryCodeSchema, pointSchema } from '../records/index.ts';
+import { countryCodeSchema, numberBetween, pointSchema, text } from '../records/index.ts';
 
 export const PLACE_KINDS = [
   'city',
@@ -22,6 +22,58 @@ export const placeSchema = pointSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 export const placesSchema = z.array(placeSchema);
+
+/** Not `z.coerce`, which would read a blank as 0 and so put the point on the equator. */
+function inQuery(schema: z.ZodNumber): z.ZodType<number, string> {
+  return z.string('required').trim().min(1, 'required').transform(Number).pipe(schema);
+}
+
+export const pointQuerySchema = z.object({
+  lat: inQuery(pointSchema.shape.lat),
+  lon: inQuery(pointSchema.shape.lon),
+});
+
+export const MAX_SEARCH_QUERY = 200;
+
+export const searchQuerySchema = pointQuerySchema
+  .partial()
+  .extend({ q: text(1, MAX_SEARCH_QUERY) })
+  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), 'Give both lat and lon');
+export type SearchQuery = z.infer<typeof searchQuerySchema>;
+
+export const ALONG_LIMITS = {
+  polylineCharacters: 2_000_000,
+  lineKm: 50_000,
+  /** When only cities and towns are asked for. */
+  townsWithinKm: 300,
+  othersWithinKm: 50,
+};
+
+export const alongRequestSchema = z
+  .object({
+    polyline: z
+      .string()
+      .max(ALONG_LIMITS.polylineCharacters, `tooLong:${ALONG_LIMITS.polylineCharacters}`)
+      .regex(/^[?-~]+[?-^]$/, 'Not an encoded polyline')
+      .describe('Encoded, precision 5'),
+    withinKm: numberBetween(0, ALONG_LIMITS.townsWithinKm),
+    kinds: z.array(z.enum(PLACE_KINDS)).min(1).max(PLACE_KINDS.length),
+  })
+  .refine(
+    ({ withinKm, kinds }) =>
+      withinKm <= ALONG_LIMITS.othersWithinKm ||
+      kinds.every(kind => kind === 'city' || kind === 'town'),
+    { path: ['withinKm'], message: `between:0:${ALONG_LIMITS.othersWithinKm}` },
+  );
+export type AlongRequest = z.infer<typeof alongRequestSchema>;
+
+const placeOnLineSchema = placeSchema.extend({
+  population: z.int().describe('0 when unknown'),
+  atKm: z.number().describe('Along the line, from its start'),
+  offKm: z.number().describe('From the line'),
+});
+export type PlaceOnLine = z.infer<typeof placeOnLineSchema>;
+export const placesOnLineSchema = z.array(placeOnLineSchema);
 
 export const MAX_POINTS_PER_REVERSE = 500;
 

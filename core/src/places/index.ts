@@ -1,4 +1,6 @@
-export * from './name-index.ts';
+export { indexNames, type NameIndex } from './name-index.ts';
 export * from './prominence.ts';
-export { foldName, foldWords, soundOf } from './spelling.ts';
-export * from './territories.ts';
+export * from './search.ts';
+export * from './spelling.ts';
+export { BRAZILIAN_STATES, COUNTRY_NAMES } from './territories.ts';
+export { FILLERS } from './vocabulary.ts';

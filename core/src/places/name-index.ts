@@ -1,5 +1,6 @@
 import { prominenceOf, type KnownPlace } from './prominence.ts';
 import { foldName, soundOf } from './spelling.ts';
+import { regionsOf, type Region } from './territories.ts';
 
 /** Many short lists in two arrays: list `n` is `items` from `starts[n]` up to `starts[n + 1]`. */
 interface PackedLists {
@@ -18,6 +19,7 @@ export interface NameIndex {
   wordsOfEntry: PackedLists;
   placeOfEntry: Uint32Array;
   prominenceOfEntry: Float32Array;
+  regions: Region[];
 }
 
 interface Entry {
@@ -63,5 +65,6 @@ export function indexNames(places: readonly KnownPlace[]): NameIndex {
     wordsOfEntry: pack(wordsOfEntry),
     placeOfEntry: Uint32Array.from(entries, entry => entry.place),
     prominenceOfEntry: Float32Array.from(entries, entry => entry.prominence),
+    regions: regionsOf(places),
   };
 }

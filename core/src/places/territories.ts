@@ -1,3 +1,7 @@
+import type { Place } from '../contract/index.ts';
+import { foldWords, soundOf } from './spelling.ts';
+import { equivalentsOf, FILLERS } from './vocabulary.ts';
+
 /** What people call the countries of South America in Portuguese, Spanish and English, folded. */
 export const COUNTRY_NAMES: Record<string, string[]> = {
   AR: ['argentina'],
@@ -14,3 +18,94 @@ export const COUNTRY_NAMES: Record<string, string[]> = {
   UY: ['uruguai', 'uruguay'],
   VE: ['venezuela'],
 };
+
+/** By their two-letter codes. */
+export const BRAZILIAN_STATES = new Map(
+  `ac Acre, al Alagoas, am Amazonas, ap Amapá, ba Bahia, ce Ceará, df Distrito Federal,
+  es Espírito Santo, go Goiás, ma Maranhão, mg Minas Gerais, ms Mato Grosso do Sul, mt Mato Grosso,
+  pa Pará, pb Paraíba, pe Pernambuco, pi Piauí, pr Paraná, rj Rio de Janeiro,
+  rn Rio Grande do Norte, ro Rondônia, rr Roraima, rs Rio Grande do Sul, sc Santa Catarina,
+  se Sergipe, sp São Paulo, to Tocantins`
+    .split(/,\s+/)
+    .map(state => [state.slice(0, 2), state.slice(3)]),
+);
+
+/** Words that may stand between a name and its territory. */
+const LEAD_INS = new Set(
+  `de del do da em no na en in el la los the of
+  estado provincia province departamento region regiao state`.split(/\s+/),
+);
+
+const SHORTEST_PREFIX = 3;
+const COSTS = { whole: 0.3, unfinished: 1.4, regionUnknown: 2 };
+
+export interface Region {
+  countryCode: string | null;
+  name: string;
+  key: string;
+}
+
+/** The cost of taking a place as lying in a territory, infinite when it does not. */
+export type TerritoryTest = (place: Place) => number;
+
+function keyOf(words: string[]): string {
+  return words
+    .filter(word => !FILLERS.has(word))
+    .map(word => soundOf(equivalentsOf(word)[0]!))
+    .join(' ');
+}
+
+export function regionsOf(places: readonly Place[]): Region[] {
+  const distinct = new Map(places.map(place => [`${place.countryCode} ${place.region}`, place]));
+  return [...distinct.values()].flatMap(({ countryCode, region }) =>
+    region ? { countryCode, name: region, key: keyOf(foldWords(region)) } : [],
+  );
+}
+
+function costOfTyping(typed: string, name: string): number {
+  if (typed === name) {
+    return COSTS.whole;
+  }
+  return typed.length >= SHORTEST_PREFIX && name.startsWith(typed) ? COSTS.unfinished : Infinity;
+}
+
+function countryTests(words: string[]): TerritoryTest[] {
+  const typed = words.join(' ');
+  return Object.entries(COUNTRY_NAMES).flatMap(([code, names]) => {
+    const cost = Math.min(...[code.toLowerCase(), ...names].map(name => costOfTyping(typed, name)));
+    return cost < Infinity ? (place: Place) => (place.countryCode === code ? cost : Infinity) : [];
+  });
+}
+
+function regionTests(words: string[], regions: Region[]): TerritoryTest[] {
+  const state = BRAZILIAN_STATES.get(words.join(' '));
+  const typed = FILLERS.has(words[0]!) ? '' : keyOf(words);
+  return regions.flatMap(({ countryCode, name, key }) => {
+    const cost = name === state && countryCode === 'BR' ? COSTS.whole : costOfTyping(typed, key);
+    if (cost === Infinity) {
+      return [];
+    }
+    return (place: Place) => {
+      if (place.countryCode !== countryCode || (place.region ?? name) !== name) {
+        return Infinity;
+      }
+      return place.region ? cost : cost + COSTS.regionUnknown;
+    };
+  });
+}
+
+/** Reads words as a region, a country, or both in that order; null when they are neither. */
+export function readTerritory(all: string[], regions: Region[]): TerritoryTest | null {
+  const first = all.findIndex(word => !LEAD_INS.has(word));
+  if (first < 0) {
+    return null;
+  }
+  const words = all.slice(first);
+  const tests = [...countryTests(words), ...regionTests(words, regions)];
+  for (const inCountry of words.length > 1 ? countryTests(words.slice(-1)) : []) {
+    for (const inRegion of regionTests(words.slice(0, -1), regions)) {
+      tests.push(place => Math.max(inCountry(place), inRegion(place)));
+    }
+  }
+  return tests.length ? place => Math.min(...tests.map(test => test(place))) : null;
+}

@@ -1,0 +1,93 @@
+import type { PlaceKind } from '../contract/index.ts';
+import type { NameIndex } from './name-index.ts';
+import type { Term } from './terms.ts';
+import { FILLERS, GENERICS } from './vocabulary.ts';
+
+/** For a word of the name that was not typed. */
+const UNTYPED = { filler: 0.1, generic: 0.35, first: 1.2, further: 0.3, leading: 0.2 };
+/** For a typed word that the name lacks. */
+const SURPLUS = { filler: 0.4, suitableGeneric: 0.4, generic: 2.6 };
+const OUT_OF_ORDER = 0.6;
+
+function isDistinctive({ word }: Term): boolean {
+  return !FILLERS.has(word) && !GENERICS.has(word);
+}
+
+/** The entries that hold the rarest term that a name cannot do without, most prominent first. */
+export function candidatesOf({ entriesOfWord }: NameIndex, terms: Term[]): Uint32Array {
+  const { starts, items } = entriesOfWord;
+  const distinctive = terms.filter(isDistinctive);
+  const [rarest] = (distinctive.length ? distinctive : terms)
+    .map(term => {
+      const words = [...term.costOfWord.keys()];
+      return { words, size: words.reduce((sum, id) => sum + starts[id + 1]! - starts[id]!, 0) };
+    })
+    .sort((a, b) => a.size - b.size);
+  const entries = new Uint32Array(rarest!.size);
+  let filled = 0;
+  for (const id of rarest!.words) {
+    for (let at = starts[id]!; at < starts[id + 1]!; at++) {
+      entries[filled++] = items[at]!;
+    }
+  }
+  return entries.sort();
+}
+
+function costOfSurplus({ word }: Term, kindOfPlace: () => PlaceKind): number {
+  const kinds = GENERICS.get(word);
+  if (kinds) {
+    return kinds.includes(kindOfPlace()) ? SURPLUS.suitableGeneric : SURPLUS.generic;
+  }
+  return FILLERS.has(word) ? SURPLUS.filler : Infinity;
+}
+
+/** How far the terms are from an entry's name: 0 when they are it, infinite when they cannot be. */
+export function costOfName(
+  { words, wordsOfEntry }: NameIndex,
+  entry: number,
+  terms: Term[],
+  kindOfPlace: () => PlaceKind,
+): number {
+  const start = wordsOfEntry.starts[entry]!;
+  // One bit for each word of the name.
+  const length = Math.min(wordsOfEntry.starts[entry + 1]! - start, 31);
+  let typed = 0;
+  let total = 0;
+  let previous = -1;
+  for (const term of terms) {
+    let best = Infinity;
+    let position = -1;
+    for (let at = 0; at < length; at++) {
+      const cost = term.costOfWord.get(wordsOfEntry.items[start + at]!) ?? Infinity;
+      if (cost < best && !(typed & (1 << at))) {
+        best = cost;
+        position = at;
+      }
+    }
+    if (position < 0) {
+      total += costOfSurplus(term, kindOfPlace);
+    } else {
+      total += position < previous ? best + OUT_OF_ORDER : best;
+      typed |= 1 << position;
+      previous = position;
+    }
+    if (total === Infinity) {
+      return total;
+    }
+  }
+
+  let next = UNTYPED.first;
+  for (let at = 0; at < length; at++) {
+    const word = words[wordsOfEntry.items[start + at]!]!;
+    if (typed & (1 << at)) {
+      continue;
+    }
+    if (FILLERS.has(word) || GENERICS.has(word)) {
+      total += FILLERS.has(word) ? UNTYPED.filler : UNTYPED.generic;
+    } else {
+      total += at ? next : next + UNTYPED.leading;
+      next = UNTYPED.further;
+    }
+  }
+  return total;
+}

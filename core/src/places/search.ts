@@ -1,0 +1,160 @@
+import { straightLineKm } from '../geo/index.ts';
+import type { Point } from '../records/index.ts';
+import { indexNames, type NameIndex } from './name-index.ts';
+import { candidatesOf, costOfName } from './name-match.ts';
+import { SETTLEMENT_KINDS, type KnownPlace } from './prominence.ts';
+import { readingsOf } from './readings.ts';
+import { foldName, foldWords } from './spelling.ts';
+
+/** Places with the index of their names. Build it once and search it often. */
+export interface Gazetteer<Item extends KnownPlace = KnownPlace> {
+  index: NameIndex;
+  placeAt(position: number): Item;
+}
+
+export interface SearchOptions {
+  /** Results lean towards it. */
+  near?: Point | null;
+  limit?: number;
+  /** The query is a whole name, rightly typed: nothing is completed or corrected. */
+  literal?: boolean;
+}
+
+export interface PlaceMatch<Item extends KnownPlace = KnownPlace> {
+  place: Item;
+  /** How far the query is from the name: 0 when it is the name, 3 with a typo. */
+  cost: number;
+  /** Prominence, plus the pull of `near`, less the cost. */
+  score: number;
+}
+
+const DEFAULT_LIMIT = 10;
+const MAX_WORDS = 12;
+/** The pull of `near` on a place beside it, and the distance at which that halves. */
+const PULL = { most: 3, halvesAtKm: 200 };
+/** Results this far below the best are noise, unless they are the very name that was typed. */
+const NOISE = { scoreGap: 4.5, cost: 2 };
+const TWINS_WITHIN_KM = { service: 0.1, other: 8 };
+const BESIDE_KM = 120;
+
+export function gazetteerOf<Item extends KnownPlace>(places: readonly Item[]): Gazetteer<Item> {
+  return { index: indexNames(places), placeAt: position => places[position]! };
+}
+
+function groupOf({ kind }: KnownPlace): string {
+  if (kind === 'fuel' || kind === 'campsite') {
+    return 'service';
+  }
+  return SETTLEMENT_KINDS.includes(kind) ? 'settlement' : 'sight';
+}
+
+function areTwins(a: KnownPlace, b: KnownPlace): boolean {
+  const group = groupOf(a);
+  const withinKm = group === 'service' ? TWINS_WITHIN_KM.service : TWINS_WITHIN_KM.other;
+  if (group !== groupOf(b) || a.countryCode !== b.countryCode || straightLineKm(a, b) > withinKm) {
+    return false;
+  }
+  const namesOf = (place: KnownPlace): string[] =>
+    [place.name, ...(place.aliases ?? [])].map(foldName);
+  const names = namesOf(a);
+  return namesOf(b).some(name => names.includes(name));
+}
+
+/** Puts a match in its place among the best, where each place stands once. */
+function admit<Match extends PlaceMatch>(best: Match[], match: Match, limit: number): void {
+  const twin = best.findIndex(other => areTwins(other.place, match.place));
+  if (twin < 0) {
+    best.push(match);
+  } else if (match.score > best[twin]!.score) {
+    best[twin] = match;
+  }
+  best.sort((a, b) => b.score - a.score).splice(limit);
+}
+
+function matchWords<Item extends KnownPlace>(
+  gazetteers: readonly Gazetteer<Item>[],
+  words: string[],
+  { near, limit = DEFAULT_LIMIT, literal }: SearchOptions,
+): PlaceMatch<Item>[] {
+  const best: PlaceMatch<Item>[] = [];
+  // A doubtful name is pulled less, or every town nearby would pass for a typo of the far one.
+  const mostPull = (cost: number): number => (near ? PULL.most / (1 + cost / 2) : 0);
+  const toBeat = (): number => best[limit - 1]?.score ?? -Infinity;
+
+  for (const { index, placeAt } of gazetteers) {
+    for (const { terms, territory, cost: readingCost } of readingsOf(index, words, !literal)) {
+      for (const entry of candidatesOf(index, terms)) {
+        const prominence = index.prominenceOfEntry[entry]!;
+        if (prominence + mostPull(0) <= toBeat()) {
+          break;
+        }
+        const position = index.placeOfEntry[entry]!;
+        let cost = readingCost + costOfName(index, entry, terms, () => placeAt(position).kind);
+        if (prominence + mostPull(cost) - cost <= toBeat()) {
+          continue;
+        }
+        const place = placeAt(position);
+        cost += territory?.(place) ?? 0;
+        const pull = near
+          ? mostPull(cost) / (1 + straightLineKm(near, place) / PULL.halvesAtKm)
+          : 0;
+        const score = prominence + pull - cost;
+        if (score > toBeat()) {
+          admit(best, { place, cost, score }, limit);
+        }
+      }
+    }
+  }
+  return best.filter(
+    ({ cost, score }) => cost < NOISE.cost || score > best[0]!.score - NOISE.scoreGap,
+  );
+}
+
+/** Reads the words as one place beside another: "ypf tres lagos". */
+function matchBeside<Item extends KnownPlace>(
+  gazetteers: readonly Gazetteer<Item>[],
+  words: string[],
+  options: SearchOptions,
+): PlaceMatch<Item>[] {
+  let best: PlaceMatch<Item>[] = [];
+  let bestScore = -Infinity;
+  for (let cut = 1; cut < words.length; cut++) {
+    const [anchor] = matchWords(gazetteers, words.slice(cut), {
+      ...options,
+      literal: true,
+      limit: 1,
+    });
+    if (anchor) {
+      const beside = { ...options, literal: true, near: anchor.place };
+      const matches = matchWords(gazetteers, words.slice(0, cut), beside).filter(
+        ({ place }) => straightLineKm(place, anchor.place) <= BESIDE_KM,
+      );
+      const score = anchor.score + (matches[0]?.score ?? -Infinity);
+      if (score > bestScore) {
+        [best, bestScore] = [matches, score];
+      }
+    }
+  }
+  return best;
+}
+
+/**
+ * The places that a query may mean, best first. It forgives accents, case, a typo in each word and
+ * translated words, completes the last word, and understands a region or country after the name.
+ */
+export function searchPlaces<Item extends KnownPlace>(
+  gazetteers: readonly Gazetteer<Item>[],
+  query: string,
+  options: SearchOptions = {},
+): PlaceMatch<Item>[] {
+  const words = foldWords(query).slice(0, MAX_WORDS);
+  const matches = matchWords(gazetteers, words, options);
+  if (matches.length || options.literal) {
+    return matches;
+  }
+  const beside = matchBeside(gazetteers, words, options);
+  const comma = query.indexOf(',');
+  return beside.length || comma < 0
+    ? beside
+    : searchPlaces(gazetteers, query.slice(0, comma), options);
+}

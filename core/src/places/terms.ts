@@ -1,0 +1,76 @@
+import type { NameIndex } from './name-index.ts';
+import { slipsOf, soundOf } from './spelling.ts';
+import { equivalentsOf, FILLERS } from './vocabulary.ts';
+
+/** On the scale of prominence: a cost of 1 is made up for by a town ten times as large. */
+const COSTS = { equivalent: 0.7, sound: 1.3, unfinished: 1.4, slip: 3 };
+/** Below these lengths a word would be taken for too many others. */
+const SHORTEST = { sound: 3, slip: 3, unfinishedSound: 5, unfinishedSlip: 7 };
+const LONGEST_WORD = 30;
+
+/** A typed word, and the words of an index that it may stand for. */
+export interface Term {
+  word: string;
+  costOfWord: Map<number, number>;
+}
+
+export interface Leniency {
+  /** The word may be only the start of one. */
+  unfinished: boolean;
+  slips: boolean;
+}
+
+function firstAtOrAfter(sorted: string[], text: string): number {
+  let low = 0;
+  let high = sorted.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (sorted[middle]! < text) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+export function hasWord({ words }: NameIndex, word: string): boolean {
+  return words[firstAtOrAfter(words, word)] === word;
+}
+
+export function termOf(index: NameIndex, word: string, { unfinished, slips }: Leniency): Term {
+  const costOfWord = new Map<number, number>();
+
+  function accept(sorted: string[], text: string, cost: number, alsoLonger = false): void {
+    for (let at = firstAtOrAfter(sorted, text); at < sorted.length; at++) {
+      const isWhole = sorted[at] === text;
+      if (!isWhole && !(alsoLonger && sorted[at]!.startsWith(text))) {
+        return;
+      }
+      const id = sorted === index.sounds ? index.wordOfSound[at]! : at;
+      const total = isWhole ? cost : cost + COSTS.unfinished;
+      costOfWord.set(id, Math.min(total, costOfWord.get(id) ?? Infinity));
+    }
+  }
+
+  const { length } = word;
+  const sound = soundOf(word);
+  accept(index.words, word, 0, unfinished);
+  equivalentsOf(word).forEach(other => accept(index.words, other, COSTS.equivalent));
+  if (length >= SHORTEST.sound && sound) {
+    accept(
+      index.sounds,
+      sound,
+      COSTS.sound,
+      unfinished && sound.length >= SHORTEST.unfinishedSound,
+    );
+  }
+  if (slips && length >= SHORTEST.slip && length <= LONGEST_WORD && !FILLERS.has(word)) {
+    const alsoLonger = unfinished && length >= SHORTEST.unfinishedSlip;
+    slipsOf(word).forEach(slip => accept(index.words, slip, COSTS.slip, alsoLonger));
+    if (!hasWord(index, word)) {
+      slipsOf(sound).forEach(slip => accept(index.sounds, slip, COSTS.slip + COSTS.sound));
+    }
+  }
+  return { word, costOfWord };
+}
