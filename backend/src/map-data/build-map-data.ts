@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { buildPlaceIndex, PLACE_INDEX_VERSION } from '../places/index-builder/index.ts';
 import { buildGraph, GRAPH_VERSION } from './build-graph.ts';
 import { downloadExtract } from './download-extract.ts';
 import { checkExtract, hashExtract } from './extract-file.ts';
-import { tryLock, waitForLock, type Lock } from './file-lock.ts';
+import { lockFolder } from './folder-lock.ts';
 import { publishManifest, readManifest, type Manifest, type Roads } from './manifest.ts';
 
 export interface BuildOptions {
@@ -30,7 +30,8 @@ const OWN_NAME = /^(\.building-|(graph|places|tiles)-[0-9a-f]{16}\b)/;
 export async function buildMapData(options: BuildOptions): Promise<void> {
   const { roads, onProgress } = options;
   const dataDir = path.resolve(options.dataDir);
-  const lock = await lockFolder(options);
+  await mkdir(dataDir, { recursive: true });
+  const release = await lockFolder(dataDir, () => onProgress?.('Waiting for another map build'));
   try {
     await removeUnused(dataDir, name => !name.startsWith(WORK_PREFIX));
     const before = readManifest(dataDir);
@@ -40,17 +41,8 @@ export async function buildMapData(options: BuildOptions): Promise<void> {
     await publishManifest(dataDir, { roads, parts, retired });
     await removeUnused(dataDir, name => [...Object.values(parts), ...retired].includes(name));
   } finally {
-    lock.release();
+    release();
   }
-}
-
-async function lockFolder({ dataDir, onProgress }: BuildOptions): Promise<Lock> {
-  const file = path.join(dataDir, 'build.lock');
-  const lock = tryLock(file);
-  if (!lock) {
-    onProgress?.('Waiting for another map build');
-  }
-  return lock ?? waitForLock(file);
 }
 
 async function buildParts(options: BuildOptions): Promise<Manifest['parts']> {
