@@ -1,0 +1,113 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { gpxFileName, MAX_ROUTE_FILE_BYTES, writeGpx } from './index.ts';
+import { utf8, windingRoad } from './testing/documents.ts';
+import { routeOf } from './testing/read.ts';
+
+const exported = (stops, more = {}) =>
+  writeGpx({
+    name: 'Ida & volta',
+    stops: stops.map((stop, index) => ({ ...stop, id: `stop-${index}` })),
+    roads: [],
+    lodgings: [],
+    ...more,
+  });
+
+const stopsAlong = count =>
+  windingRoad(count).map(([lon, lat]) => ({ name: '', lat, lon, nights: null }));
+
+const camp = {
+  type: 'camping',
+  name: 'Camping <Río> 🏕',
+  lat: -25,
+  lon: -68,
+  nights: 3,
+  cost: '45000.50',
+  currency: 'ARS',
+  rateToBRL: '0.0041',
+  notes: 'Ducha quente\nPortão fecha às 22h & meia',
+  countryCode: 'AR',
+};
+
+test('import gives back the exported stops, in order, also where they repeat', async () => {
+  const piece = fc.oneof(
+    fc.constantFrom('&', '<', '>', '"', '&amp;', '&#65;', ']]>', '<!--', '👨‍👩‍👧', '  ', '007'),
+    fc.string({ unit: 'grapheme', maxLength: 3 }),
+  );
+  const degrees = max =>
+    fc.integer({ min: -max * 1e7, max: max * 1e7 - 1 }).map(value => value / 1e7);
+  const place = fc.record({
+    name: fc.array(piece, { maxLength: 6 }).map(pieces => pieces.join('').trim()),
+    lat: degrees(90),
+    lon: degrees(180),
+    nights: fc.option(fc.nat(365)),
+  });
+  const journeys = fc
+    .array(place, { minLength: 1 })
+    .chain(places =>
+      fc.array(fc.constantFrom(...places), { minLength: 1, maxLength: 200, size: 'max' }),
+    );
+
+  await fc.assert(
+    fc.asyncProperty(journeys, async stops => {
+      const route = await routeOf(
+        exported(stops, { roads: [windingRoad(9)], lodgings: [{ ...camp, stopId: null }] }),
+      );
+      expect(route.stops).toEqual(stops);
+    }),
+  );
+});
+
+test.each([1, 2])('lodging comes back as lodging beside %i stops', async count => {
+  const stops = stopsAlong(count);
+  const route = await routeOf(
+    exported(stops, { lodgings: [{ ...camp, stopId: `stop-${count - 1}` }] }),
+  );
+  expect(route).toMatchObject({ name: 'Ida & volta', stops, trackKm: null });
+  expect(route.lodgings).toEqual([{ ...camp, stopIndex: count - 1 }]);
+});
+
+test('lodging outlives a program that drops our extensions', async () => {
+  const file = exported(stopsAlong(2), { lodgings: [{ ...camp, stopId: 'stop-1' }] });
+  const { lodgings } = await routeOf(file.replace(/<extensions>.*<\/extensions>/, ''));
+  expect(lodgings).toMatchObject([
+    { type: 'camping', nights: 1, cost: null, currency: 'BRL', stopIndex: null },
+  ]);
+});
+
+test('500 stops with a million road points and full notes stay under the import limit', async () => {
+  const stops = stopsAlong(500);
+  const road = windingRoad(1_000_000);
+  const roads = stops.map((_, index) => road.slice(index * 2000, index * 2000 + 2001));
+  const lodgings = stops.map(() => ({ ...camp, notes: '🏕'.repeat(2000), stopId: null }));
+  const bytes = utf8(exported(stops, { roads, lodgings }));
+
+  expect(bytes.length).toBeLessThan(MAX_ROUTE_FILE_BYTES);
+  expect((await routeOf(bytes)).stops).toEqual(stops);
+});
+
+test('the track breaks only where a leg has no road', () => {
+  const [a, b, c, d, e] = windingRoad(5);
+  const file = exported(stopsAlong(5), {
+    roads: [
+      [a, b],
+      [b, c],
+      [d, e],
+    ],
+  });
+  expect(file.match(/<trkseg>/g)).toHaveLength(2);
+});
+
+test('writes only numbers and characters that GPX allows', () => {
+  expect(exported([{ name: 'a\x07b', lat: 1e-7, lon: 180, nights: null }])).toContain(
+    '<rtept lat="0.000000100" lon="-180"><name>ab</name></rtept>',
+  );
+});
+
+test.each([
+  ['Patagônia: ida & volta 🏕', 'Sulear-Patagonia-ida-volta.gpx'],
+  ['../../100%/x', 'Sulear-100-x.gpx'],
+  ['🏕', 'Sulear.gpx'],
+])('names the file of %s safely', (tripName, fileName) => {
+  expect(gpxFileName(tripName)).toBe(fileName);
+});
