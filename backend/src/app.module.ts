@@ -2,10 +2,13 @@ import { Module } from '@nestjs/common';
 import { DatabaseModule } from './database/database.module.ts';
 import { AccountModule } from './account/account.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
+import { FxModule } from './fx/fx.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { MapDataModule } from './map-data/map-data.module.ts';
 import { MapModule } from './map/map.module.ts';
 import { RoutesModule } from './routes/routes.module.ts';
+import { PostsModule } from './posts/posts.module.ts';
+import { SyncModule } from './sync/sync.module.ts';
 
 @Module({
   imports: [
@@ -14,8 +17,11 @@ import { RoutesModule } from './routes/routes.module.ts';
     MapModule,
     RoutesModule,
     HealthModule,
+    FxModule,
     AuthModule,
     AccountModule,
+    SyncModule,
+    PostsModule,
   ],
 })
 export class AppModule {}

@@ -1,6 +1,7 @@
 export * from './account.ts';
 export * from './ai.ts';
 export * from './errors.ts';
+export * from './fx.ts';
 export * from './health.ts';
 export * from './map.ts';
 export * from './places.ts';
