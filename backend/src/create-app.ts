@@ -6,6 +6,8 @@ import type { FastifyReply } from 'fastify';
 import { AppModule } from './app.module.ts';
 import { limitBodies } from './http/bodies.ts';
 import { ErrorFilter, sendRefusal } from './http/error.filter.ts';
+import { OpenApiModule } from './http/openapi.module.ts';
+import { describeApi } from './http/openapi.ts';
 import { limitClients } from './http/rate-limit.ts';
 import { Refusal } from './http/refusal.ts';
 import { validationPipe } from './http/validation.pipe.ts';
@@ -46,8 +48,9 @@ export async function createApp({
   settings,
   modules = [],
 }: AppOptions): Promise<NestFastifyApplication> {
+  const openApi = OpenApiModule.of(() => describeApi(app));
   const app = await NestFactory.create<NestFastifyApplication>(
-    { module: AppModule, imports: [SettingsModule.of(settings), ...modules] },
+    { module: AppModule, imports: [SettingsModule.of(settings), openApi, ...modules] },
     createAdapter(settings),
     { abortOnError: false, bodyParser: false, logger: createLogger(settings.LOG_LEVEL) },
   );

@@ -1,11 +1,17 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { buildMapCommand } from './build-map.command.ts';
+import { openapiCommand } from './openapi.command.ts';
+import { planCommand } from './plan.command.ts';
+import { reportsCommand } from './reports.command.ts';
 
 // A command imports what it needs inside its action, so that the others start quickly.
 const program = new Command('sulear')
   .description('Operator commands of the Sulear API')
-  .addCommand(buildMapCommand);
+  .addCommand(buildMapCommand)
+  .addCommand(planCommand)
+  .addCommand(reportsCommand)
+  .addCommand(openapiCommand);
 
 try {
   await program.parseAsync();

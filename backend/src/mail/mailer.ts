@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
 import { Refusal } from '../http/refusal.ts';
+import { isLoopback } from '../settings/loopback.ts';
 import { SETTINGS, type Settings } from '../settings/settings.ts';
 
 /** Under the 10 s that the app waits, so that it hears why. */
@@ -16,9 +17,12 @@ export class Mailer {
   private readonly transport: Transporter;
 
   constructor(@Inject(SETTINGS) settings: Settings) {
+    const server = new URL(settings.SMTP_URL);
     this.transport = createTransport(
       {
         url: settings.SMTP_URL,
+        // A password never crosses a network in the clear.
+        requireTLS: server.password !== '' && !isLoopback(server),
         dnsTimeout: TIMEOUT_MS,
         connectionTimeout: TIMEOUT_MS,
         greetingTimeout: TIMEOUT_MS,

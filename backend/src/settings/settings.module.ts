@@ -3,7 +3,7 @@ import { SETTINGS, type Settings } from './settings.ts';
 
 @Module({})
 export class SettingsModule {
-  static of(settings: Settings): DynamicModule {
+  static of(settings: Settings | null): DynamicModule {
     return {
       module: SettingsModule,
       global: true,

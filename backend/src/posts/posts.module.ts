@@ -1,0 +1,12 @@
+import { Module } from '@nestjs/common';
+import { PostsController } from './posts.controller.ts';
+import { PostsRepository } from './posts.repository.ts';
+import { PostsService } from './posts.service.ts';
+import { RepliesRepository } from './replies.repository.ts';
+import { ReportsRepository } from './reports.repository.ts';
+
+@Module({
+  controllers: [PostsController],
+  providers: [PostsRepository, PostsService, RepliesRepository, ReportsRepository],
+})
+export class PostsModule {}

@@ -1,0 +1,62 @@
+import { Injectable } from '@nestjs/common';
+import type { FeedQuery, NewPost, Post } from '@sulear/core/contract';
+import { Database } from '../database/database.ts';
+import { toPage, type Page, type Positioned } from './page.ts';
+import { WRITTEN } from './written.ts';
+
+const PAGE_SIZE = 20;
+
+// Replies are counted on reading, so no deleted account can leave the count wrong.
+const POST = `${WRITTEN}, kind, title, country_code AS "countryCode",
+  (SELECT count(*)::int FROM replies WHERE post_id = posts.id) AS "replyCount"`;
+
+@Injectable()
+export class PostsRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Newest first. PostgreSQL plans with the values at hand, so each filter finds its index. */
+  async list({ kind, country, cursor }: FeedQuery): Promise<Page<Post>> {
+    const { rows } = await this.database.query<Positioned<Post>>(
+      `SELECT ${POST}, position FROM posts
+       WHERE NOT hidden
+         AND ($1::text IS NULL OR kind = $1)
+         AND ($2::text IS NULL OR country_code = $2)
+         AND ($3::bigint IS NULL OR position < $3)
+       ORDER BY position DESC LIMIT $4`,
+      [kind, country, cursor, PAGE_SIZE + 1],
+    );
+    return toPage(rows, PAGE_SIZE);
+  }
+
+  async find(id: string, { orHidden = false } = {}): Promise<Post | undefined> {
+    const { rows } = await this.database.query<Post>(
+      `SELECT ${POST} FROM posts WHERE id = $1 AND ($2 OR NOT hidden)`,
+      [id, orHidden],
+    );
+    return rows[0];
+  }
+
+  async listHidden(): Promise<Post[]> {
+    const { rows } = await this.database.query<Post>(
+      `SELECT ${POST} FROM posts WHERE hidden ORDER BY position`,
+    );
+    return rows;
+  }
+
+  /** A resend may carry a mended text. It replaces the first, unless someone has reported that. */
+  async put(id: string, authorId: string, post: NewPost): Promise<void> {
+    await this.database.query(
+      `INSERT INTO posts (id, author_id, kind, country_code, title, body)
+       SELECT $1, id, $3, $4, $5, $6 FROM users WHERE id = $2 FOR KEY SHARE
+       ON CONFLICT (id) DO UPDATE SET kind = $3, country_code = $4, title = $5, body = $6
+       WHERE posts.author_id = $2 AND NOT EXISTS (SELECT FROM reports WHERE post_id = $1)`,
+      [id, authorId, post.kind, post.countryCode, post.title, post.body],
+    );
+  }
+
+  /** Returns whether there was such a post. Its replies and reports go with it. */
+  async remove(id: string): Promise<boolean> {
+    const { rowCount } = await this.database.query('DELETE FROM posts WHERE id = $1', [id]);
+    return rowCount === 1;
+  }
+}

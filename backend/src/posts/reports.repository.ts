@@ -1,0 +1,36 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database.ts';
+
+@Injectable()
+export class ReportsRepository {
+  constructor(private readonly database: Database) {}
+
+  /** Counts a reader once, and hides the post when `hideAt` readers' reports stand against it. */
+  add(postId: string, reporterId: string, hideAt: number): Promise<void> {
+    return this.database.transaction(async sql => {
+      // The lock lets reports that arrive together count each other.
+      await sql.query(
+        `INSERT INTO reports (post_id, reporter_id)
+         SELECT posts.id, users.id FROM users, posts WHERE posts.id = $1 AND users.id = $2
+         FOR KEY SHARE OF users FOR NO KEY UPDATE OF posts
+         ON CONFLICT DO NOTHING`,
+        [postId, reporterId],
+      );
+      await sql.query(
+        `UPDATE posts SET hidden = true
+         WHERE id = $1 AND $2 <= (SELECT count(*) FROM reports WHERE post_id = $1 AND NOT dismissed)`,
+        [postId, hideAt],
+      );
+    });
+  }
+
+  /** Shows the post again and sets its reports aside. Returns whether there is such a post. */
+  async dismiss(postId: string): Promise<boolean> {
+    const { rowCount } = await this.database.query(
+      `WITH dismissed AS (UPDATE reports SET dismissed = true WHERE post_id = $1)
+       UPDATE posts SET hidden = false WHERE id = $1`,
+      [postId],
+    );
+    return rowCount === 1;
+  }
+}

@@ -1,0 +1,2 @@
+export * from './check-record.ts';
+export * from './merge.ts';
