@@ -1,30 +1,33 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-import { waitForLock } from './lock.ts';
-import { RESULT_MARK, type MapBuild, type MapFiles, type MapSettings } from './map-data.ts';
-import { ROOT } from './paths.ts';
+// The program behind prepareMapData. The builder holds the folder's lock and skips what is current.
+import { buildMapData } from '@sulear/backend/map-data/build-map-data.ts';
+import { MapDataError } from '@sulear/backend/map-data/map-data-error.ts';
+import { writeSampleMap } from '../sample-roads/index.ts';
+import { RESULT_MARK, type MapBuild, type MapSettings } from './map-data.ts';
+import { setUp, SetupError } from './setup.ts';
 
-const BUILDER = path.join(ROOT, 'backend/src/map-data/build-map-data.ts');
-const SAMPLE = path.join(ROOT, 'dev/sample-roads/index.ts');
-
-const { dataDir, ...files }: MapBuild = JSON.parse(process.argv[2]!);
-
-const lock = await waitForLock(`${dataDir}.lock`);
-const source: MapFiles =
-  files.extract || !existsSync(SAMPLE)
-    ? files
-    : await (await import(SAMPLE)).writeSampleMap(`${dataDir}-source`);
-if (source.extract && existsSync(BUILDER)) {
-  await (
-    await import(BUILDER)
-  ).buildMapData({
+async function build({ dataDir, ...own }: MapBuild): Promise<MapSettings> {
+  const source = own.extract
+    ? { extract: own.extract, tiles: undefined }
+    : await writeSampleMap(`${dataDir}-source`);
+  const tiles = own.tiles ?? source.tiles;
+  if (!tiles) {
+    setUp('map-tools');
+  }
+  await buildMapData({
     extract: source.extract,
     dataDir,
-    roads: files.extract ? 'osm' : 'sample',
+    roads: own.extract ? 'osm' : 'sample',
+    tiles: !tiles,
     onProgress: console.log,
   });
+  return { MAP_DATA_DIR: dataDir, MAP_TILES: tiles };
 }
-lock.release();
 
-const settings: MapSettings = { MAP_DATA_DIR: dataDir, MAP_TILES: files.tiles ?? source.tiles };
-console.log(RESULT_MARK + JSON.stringify(settings));
+try {
+  console.log(RESULT_MARK + JSON.stringify(await build(JSON.parse(process.argv[2]!))));
+} catch (error) {
+  console.error(
+    error instanceof MapDataError || error instanceof SetupError ? error.message : error,
+  );
+  process.exitCode = 1;
+}

@@ -2,12 +2,18 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { LOCAL_DIR, SHARED_DIR } from './paths.ts';
 import { startProgram, typescript } from './program.ts';
+import { step } from './progress.ts';
 
 export const RESULT_MARK = 'result: ';
 
 const GEO = {
   extract: path.join(SHARED_DIR, 'geo/south-america.osm.pbf'),
   tiles: path.join(SHARED_DIR, 'geo/south-america.mbtiles'),
+};
+
+const NAMES = {
+  sample: 'the sample roads',
+  geo: 'the map of South America (a few minutes, the first time)',
 };
 
 export const hasGeo = Object.values(GEO).every(file => existsSync(file));
@@ -50,9 +56,15 @@ export async function prepareMapData(
   });
   await build.exited;
   if (!settings) {
-    throw build.failure();
+    // Whoever follows the progress has already read the cause.
+    throw onProgress ? new Error('The map could not be prepared.') : build.failure();
   }
   return settings;
+}
+
+export function prepareMapDataAloud(source: MapSource): Promise<MapSettings> {
+  const name = typeof source === 'string' ? NAMES[source] : `the map of ${source.extract}`;
+  return step(`Preparing ${name}`, say => prepareMapData(source, say));
 }
 
 /** A folder holds one extract's build, so each kind of source has its own. */

@@ -1,13 +1,12 @@
-import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
-import { ROOT } from './paths.ts';
 import { freePort, LOOPBACK } from './ports.ts';
 import { startProgram, type Program } from './program.ts';
+import { setUp } from './setup.ts';
 
 const USER = 'sulear';
 const STARTING_OR_STOPPING = '57P03';
@@ -28,7 +27,7 @@ export interface Postgres extends Program {
 
 /** Runs the private cluster in `dir`, creating it on first use. */
 export async function startPostgres(dir: string, options: PostgresOptions = {}): Promise<Postgres> {
-  const binDir = findBinDir();
+  const binDir = setUp('postgres-dir');
   const dataDir = path.resolve(dir, 'data');
   const passwordFile = path.resolve(dir, 'password');
   if (!existsSync(dataDir)) {
@@ -48,11 +47,6 @@ export async function startPostgres(dir: string, options: PostgresOptions = {}):
   const url = clusterUrl(password, port);
   await server.until(async () => (await probe(url)) === 'ready');
   return { ...server, port, url };
-}
-
-function findBinDir(): string {
-  const setup = path.join(ROOT, 'dev/setup.sh');
-  return execFileSync('/bin/sh', [setup, 'postgres-dir'], { encoding: 'utf8' }).trim();
 }
 
 function run(binDir: string, program: string, args: string[]): Program {

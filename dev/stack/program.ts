@@ -46,6 +46,8 @@ export interface Program {
   kill(): Promise<void>;
 }
 
+const live = new Set<Program>();
+
 export function startProgram(
   name: string,
   command: string[],
@@ -65,14 +67,15 @@ export function startProgram(
     }
     onLine?.(line);
   });
-  let running = true;
   const exited = once(child, 'close').then(() => {
-    running = false;
+    live.delete(program);
     return child.exitCode;
   });
 
   function failure(): Error {
-    const how = running ? 'did not start' : `ended (${child.signalCode ?? child.exitCode})`;
+    const how = live.has(program)
+      ? 'did not start'
+      : `ended (${child.signalCode ?? child.exitCode})`;
     return new Error([`${name} ${how}.`, ...lines.slice(-LINES_IN_ERRORS)].join('\n'));
   }
 
@@ -86,7 +89,7 @@ export function startProgram(
   async function until(isReady: () => Promise<boolean> | boolean): Promise<void> {
     const deadline = performance.now() + START_TIMEOUT_MS;
     while (!(await isReady())) {
-      if (!running || performance.now() > deadline) {
+      if (!live.has(program) || performance.now() > deadline) {
         const error = failure();
         await end('SIGKILL');
         throw error;
@@ -95,7 +98,7 @@ export function startProgram(
     }
   }
 
-  return {
+  const program: Program = {
     pid: child.pid!,
     exited,
     logs: () => lines.join('\n'),
@@ -104,6 +107,15 @@ export function startProgram(
     stop: () => end(`SIG${stopSignal}`),
     kill: () => end('SIGKILL'),
   };
+  live.add(program);
+  return program;
+}
+
+/** Stops the newest first, so that nothing loses what it depends on. */
+export async function stopAllPrograms(): Promise<void> {
+  while (live.size > 0) {
+    await [...live].at(-1)!.stop();
+  }
 }
 
 /** The command that runs one of the repository's TypeScript files. */

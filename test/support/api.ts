@@ -7,6 +7,7 @@ import { freePort, LOOPBACK } from '../../dev/stack/ports.ts';
 import type { Environment } from '../../dev/stack/program.ts';
 import { createClient } from './client.ts';
 import { createDatabase, query } from './database.ts';
+import { WITHOUT_OWN_SETTINGS } from './environment.ts';
 
 export interface ApiOptions {
   /** Not built when `env` gives a MAP_DATA_DIR. */
@@ -31,6 +32,7 @@ export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOpt
   const url = `http://${LOOPBACK}:${port}`;
   const server = await startApiServer(port, {
     env: {
+      ...WITHOUT_OWN_SETTINGS,
       PUBLIC_URL: url,
       DATABASE_URL: database.url,
       SMTP_URL: inbox.smtpUrl,
