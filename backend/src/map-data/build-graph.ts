@@ -3,12 +3,11 @@ import { glob, mkdir, symlink, writeFile } from 'node:fs/promises';
 import { createRequire, findPackageJSON } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { create as createArchive } from 'tar';
 import { MapDataError } from './map-data-error.ts';
-import { builderConfig, graphArchive } from './valhalla-config.ts';
+import { builderConfig } from './valhalla-config.ts';
 
 /** Raise it when the builder's settings or Valhalla's tile format change. */
-export const GRAPH_VERSION = 1;
+export const GRAPH_VERSION = 2;
 
 const run = promisify(execFile);
 
@@ -21,8 +20,9 @@ export async function buildGraph(
   // Valhalla tells the format from the file's name.
   const input = path.join(workDir, 'roads.osm.pbf');
   const config = path.join(workDir, 'valhalla.json');
+  await mkdir(graphDir);
   await symlink(path.resolve(extract), input);
-  await writeFile(config, JSON.stringify(builderConfig(workDir)));
+  await writeFile(config, JSON.stringify(builderConfig(graphDir, workDir)));
 
   const programs = await programsDir();
   for (const program of ['valhalla_build_admins', 'valhalla_build_tiles']) {
@@ -35,12 +35,10 @@ export async function buildGraph(
     });
   }
 
-  const tiles = await Array.fromAsync(glob('tiles/**/*.gph', { cwd: workDir }));
+  const tiles = await Array.fromAsync(glob('**/*.gph', { cwd: graphDir }));
   if (tiles.length === 0) {
     throw new MapDataError('The extract holds no roads.');
   }
-  await mkdir(graphDir);
-  await createArchive({ file: graphArchive(graphDir), cwd: workDir, portable: true }, tiles.sort());
 }
 
 /** The package's launcher reports a killed builder as a success, so it is only asked the way. */

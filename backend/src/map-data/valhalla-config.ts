@@ -6,18 +6,17 @@ import defaults from './valhalla-defaults.json' with { type: 'json' };
 /** More than half way round the Earth, so that no pair is refused for its distance. */
 const LONGEST_LEG_METRES = 21_000_000;
 
-/** One archive is mapped into memory once. Loose tiles would be copied for every thread. */
-export function graphArchive(graphDir: string): string {
-  return path.join(graphDir, 'tiles.tar');
-}
+/** Each routing thread keeps its own tiles and search labels, so these bound the API's memory. */
+const TILE_BYTES_PER_THREAD = 96 * 1024 * 1024;
+const LABELS_KEPT_PER_THREAD = 200_000;
 
-export function builderConfig(workDir: string): ValhallaConfig {
+export function builderConfig(graphDir: string, workDir: string): ValhallaConfig {
   return {
     ...defaults,
     logging: { type: 'std_out', color: false },
     mjolnir: {
       ...defaults.mjolnir,
-      tile_dir: path.join(workDir, 'tiles'),
+      tile_dir: graphDir,
       admin: path.join(workDir, 'admin.sqlite'),
       include_bicycle: false,
       include_pedestrian: false,
@@ -33,7 +32,13 @@ export function routerConfig(graphDir: string): ValhallaConfig {
     ...defaults,
     // Valhalla's log can hold coordinates.
     logging: { type: '' },
-    mjolnir: { ...defaults.mjolnir, tile_extract: graphArchive(graphDir) },
+    mjolnir: {
+      ...defaults.mjolnir,
+      tile_dir: graphDir,
+      use_lru_mem_cache: true,
+      max_cache_size: TILE_BYTES_PER_THREAD,
+    },
+    thor: { ...defaults.thor, max_reserved_labels_count_bidir_astar: LABELS_KEPT_PER_THREAD },
     service_limits: {
       ...limits,
       auto: { ...limits.auto, max_distance: LONGEST_LEG_METRES },

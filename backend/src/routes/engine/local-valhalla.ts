@@ -1,7 +1,7 @@
 import { accessSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { Actor, type Query } from '@valhallajs/valhallajs';
-import { graphArchive, routerConfig } from '../../map-data/valhalla-config.ts';
+import { routerConfig } from '../../map-data/valhalla-config.ts';
 import { NO_ROAD_CODES, type RoutingEngine, type ValhallaLeg } from './routing-engine.ts';
 
 const NODE_POOL_THREADS = Number(process.env.UV_THREADPOOL_SIZE) || 4;
@@ -31,7 +31,7 @@ export class LocalValhalla implements RoutingEngine {
         throw error;
       }
       // Valhalla also says "no road" when it has no graph.
-      accessSync(graphArchive(this.graphDir));
+      accessSync(this.graphDir);
       return null;
     }
   }
