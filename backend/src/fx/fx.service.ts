@@ -1,20 +1,12 @@
 import published from '@fawazahmed0/currency-api/v1/currencies/brl.json' with { type: 'json' };
 import { Inject, Injectable, Logger } from '@nestjs/common';
-import { addDays, localDay } from '@sulear/core/calendar';
 import { SETTINGS, type Settings } from '../settings/settings.ts';
 import { FxRepository } from './fx.repository.ts';
-import { fetchRates, readRates, type DatedRates } from './rate-source.ts';
+import { canFollow, fetchRates, readRates, type DatedRates } from './rate-source.ts';
 
 const SNAPSHOT = readRates(published);
 const REFRESH_MS = 3_600_000;
 const RETRY_MS = 60_000;
-/** Beyond this, a table is upside down or for another base. */
-const MAX_DOLLAR_MOVE = 3;
-
-function canFollow(last: DatedRates, next: DatedRates): boolean {
-  const move = (next.rates.USD ?? NaN) / (last.rates.USD ?? NaN);
-  return next.date <= addDays(localDay(), 1) && Math.max(move, 1 / move) <= MAX_DOLLAR_MOVE;
-}
 
 @Injectable()
 export class FxService {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { readRates } from './rate-source.ts';
+import { canFollow, readRates } from './rate-source.ts';
 
-const date = '2026-12-01';
+const date = '2025-03-01';
 const seconds = Date.parse(date) / 1000 + 60;
 
 test.each([
@@ -24,4 +24,13 @@ test.each([
   { date, base: 'USD', rates: { ARS: 1350 } },
 ])('refuses %j', json => {
   expect(() => readRates(json)).toThrow();
+});
+
+test.each([
+  ['a moved dollar', { date, rates: { USD: 0.25 } }, true],
+  ['an upside-down table', { date, rates: { USD: 5 } }, false],
+  ['an empty one', { date, rates: {} }, false],
+  ['a future date', { date: '2999-01-01', rates: { USD: 0.2 } }, false],
+])('whether %s can follow the last rates', (_, next, expected) => {
+  expect(canFollow({ date, rates: { USD: 0.2 } }, next)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { addDays, localDay } from '@sulear/core/calendar';
 import type { FxAnswer } from '@sulear/core/contract';
 import { HOME_CURRENCY, isCurrency, MAIN_CURRENCIES } from '@sulear/core/money';
 import { calendarDaySchema } from '@sulear/core/records';
@@ -7,6 +8,8 @@ export type DatedRates = Omit<FxAnswer, 'base'>;
 
 const TIMEOUT_MS = 4000;
 const MAX_BYTES = 1_000_000;
+/** Beyond this, a table is upside down or for another base. */
+const MAX_DOLLAR_MOVE = 3;
 
 const tableSchema = z.record(z.string(), z.unknown());
 const rateSchema = z
@@ -68,4 +71,9 @@ export async function fetchRates(url: string): Promise<DatedRates> {
     chunks.push(chunk);
   }
   return readRates(await new Response(Buffer.concat(chunks)).json());
+}
+
+export function canFollow(last: DatedRates, next: DatedRates): boolean {
+  const move = (next.rates.USD ?? NaN) / (last.rates.USD ?? NaN);
+  return next.date <= addDays(localDay(), 1) && Math.max(move, 1 / move) <= MAX_DOLLAR_MOVE;
 }

@@ -1,0 +1,138 @@
+import * as fc from 'fast-check';
+import { afterEach, expect, test, vi } from 'vitest';
+import { itinerary, sumBy } from '../itinerary/index.ts';
+import { answersFor, makeLodging, makeStop, makeTrip } from '../itinerary/testing/trips.ts';
+import { cachedRate, sumBRL } from '../money/index.ts';
+import { estimate, expenseForLodging, projection, spending } from './index.ts';
+
+const country = fc.constantFrom('AR', 'CL', 'BO');
+const tenths = max => fc.nat(max * 10).map(value => value / 10);
+const parts = fc.array(
+  fc.record({
+    countryCode: country,
+    km: fc.oneof(tenths(5), tenths(900)),
+    minutes: tenths(900),
+    ferry: fc.boolean(),
+  }),
+  { minLength: 1, maxLength: 4 },
+);
+const stopFields = fc.record({
+  countryCode: fc.option(country),
+  nights: fc.option(fc.nat(3), { freq: 2 }),
+  reachedOn: fc.constantFrom(null, null, null, '2027-04-03'),
+});
+const rates = fc.record({ CLP: fc.double({ min: 0.01, max: 9000, noNaN: true }) });
+
+/** The arguments of `itinerary`. Some stops were deleted offline, after their roads were answered. */
+const trips = fc
+  .record({
+    hours: fc.integer({ min: 2, max: 32 }),
+    places: fc.array(
+      fc.record({ fields: stopFields, road: fc.option(fc.record({ parts })), kept: fc.nat(5) }),
+      { minLength: 1 },
+    ),
+    entries: fc.array(
+      fc.record({ km: fc.nat(2000), nights: fc.nat(3), cost: fc.option(tenths(500).map(String)) }),
+    ),
+  })
+  .map(({ hours, places, entries }) => {
+    const trip = makeTrip({
+      startDate: '2027-03-12',
+      dailyDrivingHours: hours / 2,
+      kmPerLitre: '7.3',
+      countryFuelPrices: { CL: { pricePerLitre: '1444', currency: 'CLP', rateToBRL: '0.0057' } },
+    });
+    const stops = places.map(({ fields }, index) => makeStop(`s${index}`, index * 200, fields));
+    const answers = answersFor(
+      trip,
+      stops,
+      places.slice(1).map(({ road }) => road),
+    );
+    const lodgings = entries.map(({ km, ...fields }, index) =>
+      makeLodging(`l${index}`, km, fields),
+    );
+    return [trip, stops.filter((_, index) => index === 0 || places[index].kept), answers, lodgings];
+  });
+
+afterEach(() => vi.unstubAllEnvs());
+
+test('legs, stretches and countries add up to the trip in km, time and nights', () => {
+  fc.assert(
+    fc.property(trips, input => {
+      const { legs, stretches, countries, totals, stops } = itinerary(...input);
+      for (const field of ['km', 'ferryKm', 'minutes', 'waitMinutes']) {
+        for (const list of [legs, stretches, countries]) {
+          expect(sumBy(list, each => Math.round(each[field]))).toBe(totals[field]);
+        }
+      }
+      expect(sumBy(countries, each => each.nights)).toBe(
+        stops.at(-1).day - 1 + stops.at(-1).nights,
+      );
+      const keys = stretches.flatMap(stretch => stretch.rows.map(row => row.key));
+      expect(new Set(keys).size).toBe(keys.length);
+    }),
+  );
+});
+
+test('lines, stretches and countries add up to the trip in money', () => {
+  fc.assert(
+    fc.property(trips, rates, (input, cached) => {
+      const plan = itinerary(...input);
+      const costs = estimate(input[0], plan, cached);
+      const lines = costs.countries.flatMap(each => [each.fuel, ...each.lodging.lines]);
+      expect(sumBRL(lines.map(line => line.costBRL))).toBe(costs.totalBRL);
+      expect(sumBRL(costs.stretchCostsBRL)).toBe(costs.totalBRL);
+      expect(sumBRL([costs.fuel.costBRL, costs.lodging.costBRL])).toBe(costs.totalBRL);
+      expect(projection(costs, spending([])).totalBRL).toBe(costs.totalBRL);
+      expect(sumBy(lines, line => line.nights ?? 0)).toBe(plan.totals.nights);
+    }),
+  );
+});
+
+test('no day is more than an hour over the limit', () => {
+  fc.assert(
+    fc.property(trips, input => {
+      for (const { legs } of itinerary(...input).runs) {
+        const days = 1 + sumBy(legs, leg => leg.roadNights.length);
+        expect(sumBy(legs, leg => leg.minutes) / days).toBeLessThanOrEqual(
+          input[0].dailyDrivingHours * 60 + 60,
+        );
+      }
+    }),
+  );
+});
+
+test('no change of rates alters a stored expense or entry', () => {
+  fc.assert(
+    fc.property(trips, rates, rates, ([trip, stops, answers], before, after) => {
+      const stay = makeLodging('stay', 0, {
+        cost: '45000',
+        currency: 'CLP',
+        rateToBRL: cachedRate(before, 'CLP'),
+      });
+      const spent = spending([Object.freeze(expenseForLodging(stay, [], '2027-03-12'))]);
+      const plan = itinerary(trip, stops, answers, [stay]);
+      const lodgingAt = cached => projection(estimate(trip, plan, cached), spent).lodging;
+      expect(lodgingAt(after)).toEqual(lodgingAt(before));
+    }),
+  );
+});
+
+test('no time zone alters a date', () => {
+  const zones = fc.constantFrom(
+    'America/Santiago',
+    'America/New_York',
+    'Pacific/Kiritimati',
+    'Pacific/Pago_Pago',
+  );
+  fc.assert(
+    fc.property(trips, zones, (input, zone) => {
+      const datesIn = name => {
+        vi.stubEnv('TZ', name);
+        return itinerary(...input).stops.map(stop => stop.date);
+      };
+      expect(datesIn('UTC')).toEqual(datesIn(zone));
+      expect(new Date().getTimezoneOffset()).not.toBe(0);
+    }),
+  );
+});
