@@ -1,4 +1,4 @@
-import { PLACE_KINDS, type Place, type PlaceKind } from '@sulear/core/contract';
+import { PLACE_KINDS, type Place, type PlaceKind, type PlaceOnLine } from '@sulear/core/contract';
 import {
   bboxOf,
   kmBetween,
@@ -6,8 +6,8 @@ import {
   type Bbox,
   type LonLat,
   type MeasuredLine,
-  type Projection,
 } from '@sulear/core/geo';
+import type { Gazetteer } from '@sulear/core/places';
 import Flatbush from 'flatbush';
 import { nearestWithin, widen } from './nearness.ts';
 import { readPlaceFile, UNITS_PER_DEGREE, type PlaceFile } from './place-file.ts';
@@ -16,7 +16,6 @@ export interface IndexedPlace extends Place {
   /** 0 when unknown. */
   population: number;
 }
-export type PlaceAlong = IndexedPlace & Projection;
 export type PlaceAround = IndexedPlace & { offKm: number };
 
 /** A line is looked up in pieces at least this long: shorter ones cost more than they filter. */
@@ -24,6 +23,7 @@ const MIN_PIECE_KM = 20;
 
 /** Every place of the map data, in memory. */
 export class PlaceIndex {
+  readonly gazetteer: Gazetteer<IndexedPlace>;
   private readonly trees = new Map<PlaceKind, { tree: Flatbush; firstId: number }>();
 
   static async load(file: string): Promise<PlaceIndex> {
@@ -31,6 +31,7 @@ export class PlaceIndex {
   }
 
   constructor(private readonly file: PlaceFile) {
+    this.gazetteer = { index: file.nameIndex, placeAt: id => this.placeAt(id) };
     PLACE_KINDS.forEach((kind, code) => {
       const firstId = file.kinds.indexOf(code);
       const lastId = file.kinds.lastIndexOf(code);
@@ -46,14 +47,14 @@ export class PlaceIndex {
   }
 
   /** The places within `withinKm` of a line, each once, in order along it. */
-  along(line: MeasuredLine, withinKm: number, kinds: readonly PlaceKind[]): PlaceAlong[] {
+  along(line: MeasuredLine, withinKm: number, kinds: readonly PlaceKind[]): PlaceOnLine[] {
     const pieceKm = Math.max(MIN_PIECE_KM, withinKm);
     const candidates = new Set<number>();
     for (let km = 0; km <= line.lengthKm; km += pieceKm) {
       const box = widen(bboxOf(sliceLine(line, km, km + pieceKm))!, withinKm);
       this.visitBox(box, kinds, id => candidates.add(id));
     }
-    const found: PlaceAlong[] = [];
+    const found: PlaceOnLine[] = [];
     for (const id of candidates) {
       const projection = nearestWithin(line, this.positionOf(id), withinKm);
       if (projection) {

@@ -1,5 +1,5 @@
-import type { LegTown, RoadLeg } from '@sulear/core/contract';
-import type { PlaceAlong, PlaceIndex } from '../../places/place-index.ts';
+import type { LegTown, RoadLeg, PlaceOnLine } from '@sulear/core/contract';
+import type { PlaceIndex } from '../../places/place-index.ts';
 import type { Road } from './find-road.ts';
 import { roundKm } from './round-km.ts';
 
@@ -16,7 +16,7 @@ const SETTLEMENTS = ['city', 'town', 'village'];
 /** Where along a road there is fuel, and a place to sleep. */
 export function roadside(road: Road, index: PlaceIndex): Pick<RoadLeg, 'fuelAtKm' | 'towns'> {
   const ferries = road.sections.filter(section => section.ferry);
-  const isSailedPast = ({ atKm }: PlaceAlong): boolean =>
+  const isSailedPast = ({ atKm }: PlaceOnLine): boolean =>
     ferries.some(({ fromKm, toKm }) => atKm > fromKm + ROADSIDE_KM && atKm < toKm - ROADSIDE_KM);
   const places = [
     ...index.along(road, TOWN_CENTRE_KM, ['city', 'town']),
@@ -25,7 +25,7 @@ export function roadside(road: Road, index: PlaceIndex): Pick<RoadLeg, 'fuelAtKm
   return { fuelAtKm: fuelKms(places), towns: mainTowns(places) };
 }
 
-function fuelKms(places: PlaceAlong[]): number[] {
+function fuelKms(places: PlaceOnLine[]): number[] {
   const kms: number[] = [];
   for (const { atKm } of places.filter(hasFuel).sort(byDistance)) {
     if (atKm - (kms.at(-1) ?? -Infinity) >= FUEL_SPACING_KM) {
@@ -35,12 +35,12 @@ function fuelKms(places: PlaceAlong[]): number[] {
   return kms;
 }
 
-function hasFuel({ kind, population }: PlaceAlong): boolean {
+function hasFuel({ kind, population }: PlaceOnLine): boolean {
   return kind === 'fuel' || kind === 'city' || population >= PEOPLE_TO_HAVE_FUEL;
 }
 
 /** Of settlements that crowd together, only the largest. */
-function mainTowns(places: PlaceAlong[]): LegTown[] {
+function mainTowns(places: PlaceOnLine[]): LegTown[] {
   const towns: LegTown[] = [];
   const settlements = places.filter(place => SETTLEMENTS.includes(place.kind)).sort(bySize);
   for (const { name, lat, lon, atKm } of settlements) {
@@ -51,7 +51,7 @@ function mainTowns(places: PlaceAlong[]): LegTown[] {
   return towns.sort(byDistance);
 }
 
-function bySize(a: PlaceAlong, b: PlaceAlong): number {
+function bySize(a: PlaceOnLine, b: PlaceOnLine): number {
   return (
     SETTLEMENTS.indexOf(a.kind) - SETTLEMENTS.indexOf(b.kind) ||
     b.population - a.population ||

@@ -1,0 +1,57 @@
+import { Injectable } from '@nestjs/common';
+import {
+  ALONG_LIMITS,
+  placeSchema,
+  type AlongRequest,
+  type Place,
+  type PlaceOnLine,
+  type ReverseAnswer,
+  type SearchQuery,
+} from '@sulear/core/contract';
+import { decodePolyline, measureLine } from '@sulear/core/geo';
+import {
+  gazetteerOf,
+  searchPlaces,
+  type PlaceMatch,
+  type SearchOptions,
+} from '@sulear/core/places';
+import type { Point } from '@sulear/core/records';
+import { countryAt } from '../countries/index.ts';
+import { Refusal } from '../http/refusal.ts';
+import { HIGHLIGHTS } from './highlights/index.ts';
+import { nearestTown } from './nearest-town.ts';
+import { PlaceIndex } from './place-index.ts';
+
+@Injectable()
+export class PlacesService {
+  private readonly highlights = gazetteerOf(HIGHLIGHTS);
+
+  constructor(private readonly index: PlaceIndex) {}
+
+  /** Searches the highlights and the map data as one. */
+  match(query: string, options: SearchOptions): PlaceMatch[] {
+    return searchPlaces<Place>([this.highlights, this.index.gazetteer], query, options);
+  }
+
+  search({ q, lat, lon }: SearchQuery): Place[] {
+    const near = lat === undefined || lon === undefined ? null : { lat, lon };
+    return this.match(q, { near }).map(({ place }) => placeSchema.parse(place));
+  }
+
+  along({ polyline, withinKm, kinds }: AlongRequest): PlaceOnLine[] {
+    const line = measureLine(decodePolyline(polyline));
+    if (!line.line.every(([lon, lat]) => Math.abs(lon) <= 180 && Math.abs(lat) <= 90)) {
+      throw new Refusal('invalid_request', 'The polyline leaves the globe. Is its precision 5?');
+    }
+    if (line.lengthKm > ALONG_LIMITS.lineKm) {
+      throw new Refusal('too_large', `The line is longer than ${ALONG_LIMITS.lineKm} km.`);
+    }
+    return this.index.along(line, withinKm, kinds);
+  }
+
+  reverse({ lat, lon }: Point): ReverseAnswer {
+    const countryCode = countryAt(lon, lat);
+    const town = countryCode ? nearestTown(this.index, [lon, lat], countryCode) : null;
+    return { countryCode, name: town?.name ?? null };
+  }
+}
