@@ -9,7 +9,6 @@ import { createClient } from '../support/client.ts';
 
 const good = { base: 'BRL', date: localDay(), rates: { BRL: 1, USD: 0.2, ARS: 270 } };
 const other = { ...good, rates: { USD: 0.25 } };
-const STARTS_AN_API_MS = 120_000;
 let api, user;
 
 beforeAll(async () => {
@@ -65,14 +64,10 @@ test.each([
   ['never answers', null, 200],
   ['is upside down', { ...good, rates: { USD: 5 } }, 200],
   ['is out of date', { ...other, date: addDays(good.date, -1) }, 200],
-])(
-  'after a restart, the last good rates stay when the source %s',
-  async (_, answer, status) => {
-    await api.sql('INSERT INTO fx_rates VALUES (true, $1, $2) ON CONFLICT DO NOTHING', [
-      good.date,
-      good.rates,
-    ]);
-    expect(await askCopy(answer, status)).toEqual({ calls: 1, bodies: [good, good, good] });
-  },
-  STARTS_AN_API_MS,
-);
+])('after a restart, the last good rates stay when the source %s', async (_, answer, status) => {
+  await api.sql('INSERT INTO fx_rates VALUES (true, $1, $2) ON CONFLICT DO NOTHING', [
+    good.date,
+    good.rates,
+  ]);
+  expect(await askCopy(answer, status)).toEqual({ calls: 1, bodies: [good, good, good] });
+});

@@ -41,11 +41,19 @@ test('an unanswered leg is the straight line at 60 km/h, in the country where it
   expect(result.totals.atLeast).toBe(true);
 });
 
-test('a pin off the road says how far, and too far is no road', () => {
-  const leg = to =>
-    plan([a, b], [{ parts: [part('AR', 100)], offRoadKm: { from: 0.9, to } }]).legs[0];
-  expect(leg(4)).toMatchObject({ approximate: null, offRoadKm: { from: null, to: 4 } });
-  expect(leg(200)).toMatchObject({ approximate: 'noRoad', km: 300 });
+test('a pin over 1 km from its road says how far', () => {
+  const { legs } = plan([a, b], [{ parts: [part('AR', 100)], offRoadKm: { from: 0.9, to: 4 } }]);
+  expect(legs[0]).toMatchObject({ approximate: null, offRoadKm: { from: null, to: 4 } });
+});
+
+test('a pair with no road says so', () => {
+  const { legs } = itinerary(
+    trip,
+    [a, b],
+    new Map([[legKey(a, b, trip), { state: 'noRoad' }]]),
+    [],
+  );
+  expect(legs[0]).toMatchObject({ approximate: 'noRoad', km: 300 });
 });
 
 test('planning on answered roads reads no polyline', () => {

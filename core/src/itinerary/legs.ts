@@ -5,7 +5,10 @@ import type { Leg, Piece, PlannedStop } from './types.ts';
 
 const MIN_VISIT_KM = 3;
 
-/** Each part's country, once brief dips over a border with no stop on them are ignored. */
+/**
+ * Each part's country, without brief dips over a border that hold no stop. The server cannot settle
+ * those at a leg's ends, since the traveller may have corrected the stop's country.
+ */
 function partCountries({ course: { parts }, from, to }: Leg): (string | null)[] {
   const countries: (string | null)[] = [];
   let current = from.countryCode;

@@ -13,12 +13,9 @@ function notable(offKm: number): number | null {
   return offKm > NOTABLE_OFF_ROAD_KM ? offKm : null;
 }
 
-/** Null when more of the way is off the road than on it. */
-function roadRoute(key: string, road: RoadLeg): Route | null {
+function roadRoute(key: string, road: RoadLeg): Route {
   const offRoadKm = { from: notable(road.offRoadKm.from), to: notable(road.offRoadKm.to) };
-  return (offRoadKm.from ?? 0) + (offRoadKm.to ?? 0) > road.distanceKm
-    ? null
-    : { key, approximate: null, onRoad: true, course: roadCourse(road), offRoadKm };
+  return { key, approximate: null, onRoad: true, course: roadCourse(road), offRoadKm };
 }
 
 /** The best known way from each stop to the next. */
@@ -31,9 +28,8 @@ export function findRoutes(
   let replaced: ReplacedRoads | undefined;
   return keys.map((key, index) => {
     const answer = answers.get(key);
-    const road = answer?.state === 'ok' && roadRoute(key, answer);
-    if (road) {
-      return road;
+    if (answer?.state === 'ok') {
+      return roadRoute(key, answer);
     }
     const from = stops[index]!;
     const to = stops[index + 1]!;
