@@ -90,7 +90,15 @@ need_node() {
 
 need_postgres() {
   drop_unfinished postgres
-  postgres_dir >/dev/null || from_conda postgres postgresql=18 || from_system postgresql postgresql@18
+  [ "$(id -u)" != 0 ] || unshare --user --map-user=nobody true 2>/dev/null ||
+    fail "PostgreSQL refuses root, and this system has no user namespaces to run it in." \
+      "Run make as an ordinary user."
+  postgres_dir >/dev/null || from_conda postgres postgresql=18 || {
+    [ -z "$(find /usr/lib/postgresql -name initdb 2>/dev/null)" ] ||
+      fail "Sulear needs PostgreSQL $OLDEST_POSTGRES or later, and this system's is older." \
+        "Get it from https://www.postgresql.org/download, or install micromamba and run make again."
+    from_system postgresql postgresql@18
+  }
 }
 
 need_browser() {
@@ -108,7 +116,7 @@ need_map_tools() {
 need_packages() {
   installed=node_modules/.package-lock.json
   if [ ! -e $installed ]; then
-    echo "Installing npm packages"
+    echo "Installing npm packages (a minute or two)"
     npm ci --no-audit --no-fund --loglevel=error
   elif [ -n "$(find package-lock.json -newer $installed)" ]; then
     echo "Updating npm packages to match the lockfile"
