@@ -4,7 +4,7 @@ import { PLACE_KINDS } from '@sulear/core/contract';
 import { indexNames, type KnownPlace, type NameIndex } from '@sulear/core/places';
 
 /** Raise it whenever the same extract would give another file, so that built ones are replaced. */
-export const PLACE_INDEX_VERSION = 2;
+export const PLACE_INDEX_VERSION = 3;
 
 /** Coordinates are stored as whole numbers, to about a metre. */
 export const UNITS_PER_DEGREE = 1e5;

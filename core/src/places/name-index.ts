@@ -29,7 +29,7 @@ interface Entry {
 }
 
 /** A town's own name outranks the former name of a somewhat larger one. */
-const ALIAS_COST = 0.8;
+const ALIAS_COST = { ordinary: 1.5, famous: 0.4 };
 
 function pack(lists: number[][]): PackedLists {
   const starts = new Uint32Array(lists.length + 1);
@@ -39,11 +39,12 @@ function pack(lists: number[][]): PackedLists {
 
 function entriesOf(place: KnownPlace, position: number): Entry[] {
   const prominence = prominenceOf(place);
+  const aliasCost = place.fame ? ALIAS_COST.famous : ALIAS_COST.ordinary;
   const names = new Set([place.name, ...(place.aliases ?? [])].map(foldName));
   return [...names].filter(Boolean).map((name, rank) => ({
     place: position,
     words: name.split(' '),
-    prominence: rank ? prominence - ALIAS_COST : prominence,
+    prominence: rank ? prominence - aliasCost : prominence,
   }));
 }
 

@@ -6,7 +6,7 @@ import { FILLERS, GENERICS } from './vocabulary.ts';
 /** For a word of the name that was not typed. */
 const UNTYPED = { filler: 0.1, generic: 0.35, first: 1.2, further: 0.3, leading: 0.2 };
 /** For a typed word that the name lacks. */
-const SURPLUS = { filler: 0.4, suitableGeneric: 0.4, generic: 2.6 };
+const SURPLUS = { filler: 0.4, suitableGeneric: 0.4, generic: 3.6 };
 const OUT_OF_ORDER = 0.6;
 
 function isDistinctive({ word }: Term): boolean {

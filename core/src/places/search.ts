@@ -9,7 +9,7 @@ import { foldName, foldWords } from './spelling.ts';
 /** Places with the index of their names. Build it once and search it often. */
 export interface Gazetteer<Item extends KnownPlace = KnownPlace> {
   index: NameIndex;
-  placeAt(position: number): Item;
+  placeAt: (position: number) => Item;
 }
 
 export interface SearchOptions {
@@ -35,7 +35,9 @@ const PULL = { most: 3, halvesAtKm: 200 };
 /** Results this far below the best are noise, unless they are the very name that was typed. */
 const NOISE = { scoreGap: 4.5, cost: 2 };
 const TWINS_WITHIN_KM = { service: 0.1, other: 8 };
-const BESIDE_KM = 120;
+const BESIDE = { withinKm: 120, mostWords: 7 };
+/** Keeps Assis Brasil ahead of the larger Assis, in Brasil. */
+const SPLITTING_A_NAME = 2.4;
 
 export function gazetteerOf<Item extends KnownPlace>(places: readonly Item[]): Gazetteer<Item> {
   return { index: indexNames(places), placeAt: position => places[position]! };
@@ -60,6 +62,10 @@ function areTwins(a: KnownPlace, b: KnownPlace): boolean {
   return namesOf(b).some(name => names.includes(name));
 }
 
+function isWholeTownName({ place, cost }: PlaceMatch): boolean {
+  return cost === 0 && groupOf(place) === 'settlement' && place.kind !== 'hamlet';
+}
+
 /** Puts a match in its place among the best, where each place stands once. */
 function admit<Match extends PlaceMatch>(best: Match[], match: Match, limit: number): void {
   const twin = best.findIndex(other => areTwins(other.place, match.place));
@@ -75,33 +81,38 @@ function matchWords<Item extends KnownPlace>(
   gazetteers: readonly Gazetteer<Item>[],
   words: string[],
   { near, limit = DEFAULT_LIMIT, literal }: SearchOptions,
+  punctuated = false,
 ): PlaceMatch<Item>[] {
   const best: PlaceMatch<Item>[] = [];
   // A doubtful name is pulled less, or every town nearby would pass for a typo of the far one.
   const mostPull = (cost: number): number => (near ? PULL.most / (1 + cost / 2) : 0);
   const toBeat = (): number => best[limit - 1]?.score ?? -Infinity;
 
-  for (const { index, placeAt } of gazetteers) {
-    for (const { terms, territory, cost: readingCost } of readingsOf(index, words, !literal)) {
-      for (const entry of candidatesOf(index, terms)) {
-        const prominence = index.prominenceOfEntry[entry]!;
-        if (prominence + mostPull(0) <= toBeat()) {
-          break;
-        }
-        const position = index.placeOfEntry[entry]!;
-        let cost = readingCost + costOfName(index, entry, terms, () => placeAt(position).kind);
-        if (prominence + mostPull(cost) - cost <= toBeat()) {
-          continue;
-        }
-        const place = placeAt(position);
-        cost += territory?.(place) ?? 0;
-        const pull = near
-          ? mostPull(cost) / (1 + straightLineKm(near, place) / PULL.halvesAtKm)
-          : 0;
-        const score = prominence + pull - cost;
-        if (score > toBeat()) {
-          admit(best, { place, cost, score }, limit);
-        }
+  const readings = gazetteers
+    .flatMap(gazetteer =>
+      readingsOf(gazetteer.index, words, !literal).map(reading => ({ ...gazetteer, ...reading })),
+    )
+    .sort((a, b) => Number(Boolean(a.territory)) - Number(Boolean(b.territory)));
+
+  for (const { index, placeAt, terms, territory, cost: ownCost } of readings) {
+    const isOutdone = territory && !punctuated && best.some(isWholeTownName);
+    const readingCost = isOutdone ? ownCost + SPLITTING_A_NAME : ownCost;
+    for (const entry of candidatesOf(index, terms)) {
+      const prominence = index.prominenceOfEntry[entry]!;
+      if (prominence + mostPull(0) <= toBeat()) {
+        break;
+      }
+      const position = index.placeOfEntry[entry]!;
+      let cost = readingCost + costOfName(index, entry, terms, () => placeAt(position).kind);
+      if (prominence + mostPull(cost) - cost <= toBeat()) {
+        continue;
+      }
+      const place = placeAt(position);
+      cost += territory?.(place) ?? 0;
+      const pull = near ? mostPull(cost) / (1 + straightLineKm(near, place) / PULL.halvesAtKm) : 0;
+      const score = prominence + pull - cost;
+      if (score > toBeat()) {
+        admit(best, { place, cost, score }, limit);
       }
     }
   }
@@ -127,7 +138,7 @@ function matchBeside<Item extends KnownPlace>(
     if (anchor) {
       const beside = { ...options, literal: true, near: anchor.place };
       const matches = matchWords(gazetteers, words.slice(0, cut), beside).filter(
-        ({ place }) => straightLineKm(place, anchor.place) <= BESIDE_KM,
+        ({ place }) => straightLineKm(place, anchor.place) <= BESIDE.withinKm,
       );
       const score = anchor.score + (matches[0]?.score ?? -Infinity);
       if (score > bestScore) {
@@ -148,12 +159,12 @@ export function searchPlaces<Item extends KnownPlace>(
   options: SearchOptions = {},
 ): PlaceMatch<Item>[] {
   const words = foldWords(query).slice(0, MAX_WORDS);
-  const matches = matchWords(gazetteers, words, options);
+  const comma = query.indexOf(',');
+  const matches = matchWords(gazetteers, words, options, comma >= 0);
   if (matches.length || options.literal) {
     return matches;
   }
-  const beside = matchBeside(gazetteers, words, options);
-  const comma = query.indexOf(',');
+  const beside = words.length <= BESIDE.mostWords ? matchBeside(gazetteers, words, options) : [];
   return beside.length || comma < 0
     ? beside
     : searchPlaces(gazetteers, query.slice(0, comma), options);

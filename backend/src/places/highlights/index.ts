@@ -4,12 +4,13 @@ import { z } from 'zod';
 import { ARGENTINA } from './argentina.ts';
 import { BRAZIL } from './brazil.ts';
 import { CHILE } from './chile.ts';
+import { LANDMARKS } from './landmarks.ts';
 import { OTHER_COUNTRIES } from './other-countries.ts';
 
 /** A place where overlanders go. It is pinned where a vehicle can reach, not at its middle. */
 export interface Highlight extends KnownPlace {
   countryCode: string;
-  /** 3 is worth a journey, 2 a detour, 1 a stop; 0 is only a place to sleep on the way. */
+  /** 3 is worth a journey, 2 a detour, 1 a stop; 0 is a landmark, or a town to sleep in. */
   stars: number;
   /** Suggested; 0 for what is seen in passing. */
   nights: number;
@@ -19,7 +20,7 @@ export interface Highlight extends KnownPlace {
   translations: Partial<Record<string, string>>;
 }
 
-const FAME_OF_STARS = [0, 4.9, 5.5, 6.3];
+const FAME_OF_STARS = [4.2, 4.9, 5.5, 6.3];
 
 /** A row is `name | kind lat lon stars nights | tags | pt:translation; other name`. */
 function readRow(heading: string, row: string): Highlight {
@@ -52,4 +53,6 @@ function readCatalogue(catalogue: string): Highlight[] {
     .flatMap(([heading, ...rows]) => rows.map(row => readRow(heading!, row)));
 }
 
-export const HIGHLIGHTS = [ARGENTINA, BRAZIL, CHILE, OTHER_COUNTRIES].flatMap(readCatalogue);
+export const HIGHLIGHTS = [ARGENTINA, BRAZIL, CHILE, OTHER_COUNTRIES, LANDMARKS].flatMap(
+  readCatalogue,
+);

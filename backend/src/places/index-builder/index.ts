@@ -20,10 +20,16 @@ export async function buildPlaceIndex(
     Object.assign(place, { countryCode: countryAt(place.lon, place.lat), region: null }),
   );
   const box = bboxOf(mapped.map(toLonLat));
+  const mappedCountries = new Set(mapped.map(place => place.countryCode));
   const towns = await readGeoNames(
     (countryCode, lon, lat) =>
       countryCode in COUNTRY_NAMES ||
-      (box !== null && lon >= box[0] && lat >= box[1] && lon <= box[2] && lat <= box[3]),
+      (box !== null &&
+        mappedCountries.has(countryCode) &&
+        lon >= box[0] &&
+        lat >= box[1] &&
+        lon <= box[2] &&
+        lat <= box[3]),
   );
   const places = withGeoNames(withoutDuplicates(mapped), towns);
   await writePlaceFile(outFile, places);

@@ -36,8 +36,13 @@ export const TAG_KEYS = [
   ...['name', 'brand', 'population', 'access', 'wikipedia'],
 ];
 
-/** A sight or park with an encyclopedia article ranks like a small town. */
-const FAME_OF_AN_ARTICLE = 3.6;
+/** A sight with an encyclopedia article ranks like a small town; a volcano, above its viewpoints. */
+function fameOfSight(tags: Tags): number {
+  if (tags.wikipedia) {
+    return 3.6;
+  }
+  return tags.natural === 'volcano' || tags.natural === 'glacier' ? 3.2 : 0;
+}
 
 /** Reads "12345", "12.345", "12 345 (2010)" and the like. */
 function readPopulation(value = ''): number {
@@ -62,6 +67,6 @@ export function describe(tags: Tags): Description | null {
     name: name.slice(0, MAX_PLACE_NAME).toWellFormed(),
     aliases,
     population: isSettlement ? readPopulation(tags.population) : 0,
-    fame: tags.wikipedia && !isService && !isSettlement ? FAME_OF_AN_ARTICLE : 0,
+    fame: isService || isSettlement ? 0 : fameOfSight(tags),
   };
 }
