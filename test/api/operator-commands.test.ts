@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { NO_ENTITLEMENT } from '@sulear/core/contract';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { startProgram, typescript } from '../../dev/stack/program.ts';
+import { startApi, type TestApi, type TestUser } from '../support/api.ts';
+
+let api: TestApi;
+beforeAll(async () => void (api = await startApi()));
+afterAll(() => api?.stop());
+
+async function sulear(command: string, DATABASE_URL = api.databaseUrl) {
+  const cli = typescript('backend/src/cli/main.ts', ...command.split(' '));
+  const program = startProgram('sulear', cli, { env: { DATABASE_URL } });
+  return { exit: await program.exited, output: program.logs() };
+}
+
+it('grants a plan that lapses by itself or is revoked', async () => {
+  const user = await api.signIn();
+  const entitlement = async () => (await user.get('/account')).body.entitlement;
+  await sulear(`plan grant ${user.email.toUpperCase()} annual --days 10`);
+  const granted = await entitlement();
+  expect(granted).toMatchObject({ active: true, plan: 'annual', inTrial: false });
+  expect((Date.parse(granted.expiresAt) - Date.now()) / 86_400_000).toBeCloseTo(10, 0);
+
+  await api.sql(`UPDATE entitlements SET expires_at = now() - interval '1 second'`);
+  expect(await entitlement()).toMatchObject({ active: false, plan: 'annual' });
+  await sulear(`plan revoke ${user.email}`);
+  expect(await entitlement()).toEqual(NO_ENTITLEMENT);
+});
+
+it('lists, restores and removes a reported post', async () => {
+  const [author, ...readers] = await Promise.all(Array.from({ length: 7 }, () => api.signIn()));
+  const { body: post } = await author.post('/posts', {
+    kind: 'tip',
+    title: 'Oferta',
+    body: 'a\x1b[2Jb',
+  });
+  const statusAfterReports = async (by: TestUser[]) => {
+    await Promise.all(by.map(user => user.post(`/posts/${post.id}/report`)));
+    return (await author.get(`/posts/${post.id}`)).status;
+  };
+  expect(await statusAfterReports(readers.slice(0, 3))).toBe(404);
+  const { output } = await sulear('reports list');
+  expect(output).toContain(post.id);
+  expect(output).toContain('    Oferta\n    a [2Jb');
+
+  await sulear(`reports restore ${post.id}`);
+  expect(await statusAfterReports(readers.slice(0, 5))).toBe(200);
+  expect(await statusAfterReports(readers.slice(5))).toBe(404);
+
+  await sulear(`reports remove ${post.id}`);
+  expect(await api.sql('SELECT FROM posts')).toEqual([]);
+});
+
+it.each([
+  ['plan grant nobody@example.com monthly', 'No account has the address'],
+  ['plan grant a@example.com weekly', 'monthly, annual'],
+  [`reports restore ${randomUUID()}`, 'No post has that id'],
+])('explains a failure: %#', async (command, message) => {
+  expect(await sulear(command)).toEqual({ exit: 1, output: expect.stringContaining(message) });
+});
+
+it('asks only for the setting that a command uses', async () => {
+  expect(await sulear('reports list', '')).toEqual({ exit: 1, output: 'DATABASE_URL: is not set' });
+});
+
+it('prints, with no settings, the OpenAPI document that the API serves', async () => {
+  const printed = JSON.parse((await sulear('openapi', '')).output);
+  const { body: served } = await (await api.signIn()).get('/openapi.json');
+  expect(served).toMatchObject(printed);
+  const { schema } = printed.paths['/posts'].post.requestBody.content['application/json'];
+  expect(schema.properties.title.maxLength).toBe(100);
+});
