@@ -1,7 +1,7 @@
 import { isListening, LOOPBACK } from './ports.ts';
 import { startProgram, typescript, type Program, type ProgramOptions } from './program.ts';
 
-const DEFAULT_SETTINGS = {
+export const LOCAL_SETTINGS = {
   MAIL_FROM: 'Sulear <no-reply@sulear.test>',
   // All local traffic has one client address, so the limits counted per address are lifted.
   REQUESTS_PER_ADDRESS_PER_MINUTE: '0',
@@ -12,7 +12,7 @@ const DEFAULT_SETTINGS = {
 export async function startApiServer(port: number, options: ProgramOptions): Promise<Program> {
   const api = startProgram('The API', typescript('dev/api/main.ts'), {
     ...options,
-    env: { ...DEFAULT_SETTINGS, ...options.env, HOST: LOOPBACK, PORT: String(port) },
+    env: { ...options.env, HOST: LOOPBACK, PORT: String(port) },
   });
   await api.until(() => isListening(port));
   return api;

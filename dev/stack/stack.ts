@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { startInbox } from '../inbox/inbox.ts';
 import { localUrl, type Ports } from './addresses.ts';
-import { startApiServer } from './api.ts';
+import { LOCAL_SETTINGS, startApiServer } from './api.ts';
 import { hasGeo, prepareMapDataAloud, type MapSettings } from './map-data.ts';
 import { isListening, LOOPBACK } from './ports.ts';
 import { startPostgres } from './postgres.ts';
@@ -20,6 +20,7 @@ export async function startStack(ports: Ports): Promise<Program[]> {
 
   const origins = [localUrl(ports.app), `http://${LOOPBACK}:${ports.app}`, settings.CORS_ORIGINS];
   const env = {
+    ...LOCAL_SETTINGS,
     DATABASE_URL: postgres?.url,
     SMTP_URL: inbox.smtpUrl,
     ...settings,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { startInbox } from '../../dev/inbox/inbox.ts';
-import { startApiServer } from '../../dev/stack/api.ts';
+import { LOCAL_SETTINGS, startApiServer } from '../../dev/stack/api.ts';
 import { prepareMapData, type MapSource } from '../../dev/stack/map-data.ts';
 import { freePort, LOOPBACK } from '../../dev/stack/ports.ts';
 import type { Environment } from '../../dev/stack/program.ts';
@@ -33,6 +33,7 @@ export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOpt
   const server = await startApiServer(port, {
     env: {
       ...WITHOUT_OWN_SETTINGS,
+      ...LOCAL_SETTINGS,
       PUBLIC_URL: url,
       DATABASE_URL: database.url,
       SMTP_URL: inbox.smtpUrl,
