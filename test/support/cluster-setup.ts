@@ -5,7 +5,7 @@ export default async function setup() {
   if (process.env.TEST_CLUSTER_URL) {
     return;
   }
-  const cluster = await startCluster();
+  const cluster = await startCluster({ disposable: true });
   process.env.TEST_CLUSTER_URL = cluster.url;
   return () => {
     delete process.env.TEST_CLUSTER_URL;

@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import { startPostgres } from '../../dev/stack/postgres.ts';
+import { startPostgres, type PostgresOptions } from '../../dev/stack/postgres.ts';
 import { tempDir } from './temp-dir.ts';
 
 /** A throwaway cluster. `restart` brings it back at the same address after `stop` or `kill`. */
-export async function startCluster() {
+export async function startCluster(options?: PostgresOptions) {
   const dir = tempDir('postgres');
-  let server = await startPostgres(dir.path, { disposable: true });
+  let server = await startPostgres(dir.path, options);
   return {
     url: server.url,
     stop: () => server.stop(),
     kill: () => server.kill(),
     async restart() {
       await server.stop();
-      server = await startPostgres(dir.path, { disposable: true, port: server.port });
+      server = await startPostgres(dir.path, { ...options, port: server.port });
     },
     async remove() {
       await server.stop();
@@ -22,7 +22,10 @@ export async function startCluster() {
   };
 }
 
-/** An empty database: in the test run's cluster or, outside Vitest, in a cluster of its own. */
+/**
+ * An empty database in the test run's cluster. Outside Vitest it gets a cluster of its own, which
+ * writes to disk as production does, so that benchmarks are fair.
+ */
 export async function createDatabase(): Promise<{ url: string; remove(): Promise<unknown> }> {
   const clusterUrl = process.env.TEST_CLUSTER_URL;
   if (!clusterUrl) {
