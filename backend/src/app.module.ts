@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { DatabaseModule } from './database/database.module.ts';
 import { AccountModule } from './account/account.module.ts';
+import { AiModule } from './ai/ai.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { FxModule } from './fx/fx.module.ts';
 import { HealthModule } from './health/health.module.ts';
@@ -16,6 +17,7 @@ import { SyncModule } from './sync/sync.module.ts';
     MapDataModule,
     MapModule,
     RoutesModule,
+    AiModule,
     HealthModule,
     FxModule,
     AuthModule,

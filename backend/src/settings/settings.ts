@@ -29,6 +29,10 @@ export const environmentSchema = z.object({
   FX_URL: z.url({ protocol: /^https?$/ }).optional(),
 
   AI_URL: z.url({ protocol: /^https?$/ }).optional(),
+  // llama.cpp serves its one model under any name; Ollama needs the right one.
+  AI_MODEL: z.string().default('default'),
+  AI_API_KEY: z.string().optional(),
+  AI_TIMEOUT_SECONDS: size.max(280).default(120),
 });
 
 export type Settings = z.infer<typeof environmentSchema>;

@@ -1,0 +1,49 @@
+import { Body, Controller, Get, HttpCode, Post } from '@nestjs/common';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import {
+  draftAnswerSchema,
+  draftQuotaSchema,
+  draftRequestSchema,
+  type DraftAnswer,
+  type DraftQuota,
+  type DraftRequest,
+} from '@sulear/core/contract';
+import { UserId } from '../auth/auth.decorators.ts';
+import { HangUp } from '../http/hang-up.ts';
+import { Refusal } from '../http/refusal.ts';
+import { DraftsService } from './drafts.service.ts';
+import { QuotaService } from './quota.service.ts';
+
+@Controller('ai')
+export class AiController {
+  constructor(
+    private readonly drafts: DraftsService,
+    private readonly quota: QuotaService,
+  ) {}
+
+  @Get('quota')
+  @ApiOperation({ summary: 'How many drafts the user has left' })
+  @ApiOkResponse({ standardSchema: draftQuotaSchema })
+  readQuota(@UserId() userId: string): Promise<DraftQuota> {
+    return this.quota.read(userId);
+  }
+
+  @Post('draft')
+  @HttpCode(200)
+  @ApiOperation({ summary: 'Suggest the stops and nights of a described trip' })
+  @ApiOkResponse({ standardSchema: draftAnswerSchema })
+  draft(
+    @UserId() userId: string,
+    @Body({ schema: draftRequestSchema }) request: DraftRequest,
+    @HangUp() hangUp: AbortSignal,
+  ): Promise<DraftAnswer> {
+    return this.quota.spend(userId, async () => {
+      const draft = await this.drafts.draft(request);
+      // A phone that lost its signal meanwhile never sees the draft, so it must not pay for it.
+      if (hangUp.aborted) {
+        throw new Refusal('ai_failed', 'The connection closed before the draft was ready.');
+      }
+      return { draft };
+    });
+  }
+}

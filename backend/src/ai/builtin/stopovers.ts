@@ -1,0 +1,36 @@
+import { leastBy } from '@sulear/core/itinerary';
+import type { Task } from '../planner.ts';
+import { CHARTED } from '../tour/road-chart.ts';
+import { hopsOf } from '../tour/roads.ts';
+import { daysOf, roadNights, type Visit } from '../tour/schedule.ts';
+import { isOpenTo } from './candidates.ts';
+
+const MOST_DETOUR_MINUTES = 60;
+/** A better town is worth this much more driving for each star. */
+const MINUTES_PER_STAR = 20;
+
+/** Turns nights on the road into nights in towns on the way, where that takes no more days. */
+export function withStopovers(visits: Visit[], task: Task): Visit[] {
+  const nightsOut = roadNights(visits, task);
+  if (!nightsOut) {
+    return visits;
+  }
+  const days = Math.max(task.days, daysOf(visits, task));
+  const stops = visits.map(visit => visit.spot);
+  const towns = CHARTED.filter(spot => spot.nights > 0 && isOpenTo(task, spot));
+  const options = hopsOf(stops).flatMap((hop, at) =>
+    towns
+      .filter(spot => spot !== hop.from && spot !== hop.to)
+      .filter(spot => task.roads.detour(hop, spot) <= MOST_DETOUR_MINUTES)
+      .map(spot => ({
+        visits: visits.toSpliced(at + 1, 0, { spot, nights: 1 }),
+        minutes: task.roads.detour(hop, spot) - spot.stars * MINUTES_PER_STAR,
+      })),
+  );
+  const best = leastBy(options, option => {
+    const total = daysOf(option.visits, task);
+    const helps = total <= days && roadNights(option.visits, task) < nightsOut;
+    return helps ? total * task.dailyHours * 60 + option.minutes : Infinity;
+  });
+  return best ? withStopovers(best.visits, task) : visits;
+}

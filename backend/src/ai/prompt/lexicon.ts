@@ -1,0 +1,82 @@
+import { BRAZILIAN_STATES, COUNTRY_NAMES, foldWords, slipsOf } from '@sulear/core/places';
+import type { Spot } from '../tour/spot.ts';
+import { CUES, type Cue } from './cues.ts';
+import { AREAS, BLOCS, DEMONYMS, INTERESTS } from './subjects.ts';
+
+/** Something asked for that many spots could satisfy. */
+export interface Subject {
+  /** An area may cross borders; a territory is a country or a state. */
+  type: 'area' | 'territory' | 'interest';
+  has: (spot: Spot) => boolean;
+  /** Missing where the traveller's own word serves. */
+  nameIn?: (language: string) => string | undefined;
+}
+
+export type Meaning = Subject | { type: 'cue'; cue: Cue };
+
+/** States named like their capital, or like a preposition, are read as those. */
+const SHADOWED_STATES = ['sp', 'rj', 'pa'];
+const SHORTEST_MISSPELT_NAME = 7;
+export const LONGEST_PHRASE = 6;
+
+const meanings = new Map<string, Meaning>();
+
+function keyOf(words: string[]): string {
+  return words.map(word => (word.length > 3 ? word.replace(/s$/, '') : word)).join(' ');
+}
+
+function define(phrases: string, meaning: Meaning): void {
+  for (const words of phrases.split(',').map(foldWords)) {
+    meanings.set(keyOf(words), meaning);
+  }
+}
+
+function defineArea(names: string, has: Subject['has']): void {
+  const [pt, en] = names.split(', ');
+  define(names, { type: 'area', has, nameIn: language => ({ pt, en })[language] });
+}
+
+/** By a country's code in upper case, or a Brazilian state's in lower. */
+function isIn(code: string, { countryCode, region }: Spot): boolean {
+  return countryCode === code || (countryCode === 'BR' && region === BRAZILIAN_STATES.get(code));
+}
+
+function defineTerritory(code: string, names: string[], nameIn: Subject['nameIn']): void {
+  const phrases = names.concat(DEMONYMS[code] ?? []);
+  if (phrases.length) {
+    define(phrases.join(), { type: 'territory', has: spot => isIn(code, spot), nameIn });
+  }
+}
+
+for (const [cue, phrases] of Object.entries(CUES)) {
+  define(phrases, { type: 'cue', cue: cue as Cue });
+}
+for (const [tag, phrases] of Object.entries(INTERESTS)) {
+  define(phrases, { type: 'interest', has: spot => spot.tags.includes(tag) });
+}
+for (const [tag, names] of Object.entries(AREAS)) {
+  defineArea(names, spot => spot.tags.includes(tag));
+}
+for (const [list, names] of Object.entries(BLOCS)) {
+  const codes = list.split(' ');
+  defineArea(names, spot => codes.some(code => isIn(code, spot)));
+}
+for (const [code, names] of Object.entries(COUNTRY_NAMES)) {
+  defineTerritory(code, names, language =>
+    new Intl.DisplayNames(language, { type: 'region' }).of(code)!,
+  );
+}
+for (const [code, name] of BRAZILIAN_STATES) {
+  defineTerritory(code, SHADOWED_STATES.includes(code) ? [] : [name], () => name);
+}
+
+export function meaningOf(words: string[]): Meaning | undefined {
+  return meanings.get(keyOf(words));
+}
+
+/** The area or territory that a long word misses by one letter. */
+export function misspeltRegion(word: string): Meaning | undefined {
+  return (word.length >= SHORTEST_MISSPELT_NAME && word.length < 20 ? slipsOf(word) : [])
+    .map(slip => meanings.get(slip))
+    .find(meaning => meaning?.type === 'area' || meaning?.type === 'territory');
+}

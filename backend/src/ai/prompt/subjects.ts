@@ -1,0 +1,93 @@
+// What a prompt can ask for besides single places. The keys are the tags of the highlights.
+
+/** The Portuguese name, the English one, and then any others. */
+export const AREAS: Record<string, string> = {
+  patagonia: 'Patagônia, Patagonia, patagônico, patagonian',
+  fuego: 'Terra do Fogo, Tierra del Fuego',
+  austral: 'Carretera Austral, Carretera Austral, carreteira austral, estrada austral, aysén',
+  lakeland:
+    'Lagos Andinos, Lake District, região dos lagos andinos, región de los lagos, araucanía',
+  ruta40: 'Ruta 40, Ruta 40, rota 40, route 40, rn 40',
+  ruta3: 'Ruta 3, Ruta 3, rota 3, route 3, rn 3',
+  cuyo: 'Cuyo, Cuyo',
+  noa: `Noroeste Argentino, Northwest Argentina, noa, noroeste da argentina, noroeste de argentina,
+    norte argentino, norte da argentina, norte de argentina, northern argentina, valles calchaquíes`,
+  atacama: 'Atacama, Atacama, deserto do atacama, desierto de atacama, atacama desert',
+  altiplano: 'Altiplano, Altiplano, puna',
+  andes: 'Andes, Andes, cordilheira, cordillera, andino, andina, andean',
+  titicaca: 'Lago Titicaca, Lake Titicaca, titicaca',
+  sacred: 'Vale Sagrado, Sacred Valley, valle sagrado',
+  inca: 'Terras incas, Inca lands, inca, incaico',
+  missions: 'Missões, Jesuit missions, missões jesuíticas, misiones jesuíticas, jesuítica, jesuit',
+  gaucha: 'Serra Gaúcha, Serra Gaúcha',
+  catarinense: 'Serra Catarinense, Serra Catarinense',
+  mantiqueira: 'Serra da Mantiqueira, Mantiqueira',
+  costaVerde: 'Costa Verde, Costa Verde, rio santos, litoral norte de são paulo',
+  real: 'Estrada Real, Estrada Real',
+  pantanal: 'Pantanal, Pantanal',
+  chapadas: 'Chapadas, Chapadas, cerrado',
+  emotions: 'Rota das Emoções, Rota das Emoções',
+  amazon: 'Amazônia, Amazon, amazônica, selva, jungle, rainforest',
+};
+
+/** Parts of Brazil by their states' codes, and of the continent by its countries'. Named as areas. */
+export const BLOCS: Record<string, string> = {
+  'rs sc pr': 'Sul do Brasil, Southern Brazil, sur de brasil, south of brazil, região sul',
+  'sp rj mg es': 'Sudeste, Southeast Brazil',
+  'ba se al pe pb rn ce pi ma': 'Nordeste, Northeast Brazil, nordestino, northeast of brazil',
+  'ms mt go df': 'Centro-Oeste, Central Brazil, brasil central',
+  'AR CL UY': 'Cone Sul, Southern Cone, cono sur, mercosul',
+  'AR BO BR CL CO EC PE PY UY': 'América do Sul, South America, sudamérica, américa del sur',
+};
+
+/** Other words for a country or a Brazilian state, by its code. */
+export const DEMONYMS: Record<string, string> = {
+  AR: 'argentino, argentine, argentinian',
+  BO: 'boliviano, boliviana, bolivian',
+  BR: 'brasileiro, brasileira, brasileño, brasileña, brazilian',
+  CL: 'chileno, chilena, chilean',
+  CO: 'colombiano, colombiana, colombian',
+  EC: 'equatoriano, equatoriana, ecuatoriano, ecuatoriana, ecuadorian',
+  PE: 'peruano, peruana, peruvian',
+  PY: 'paraguaio, paraguaia, paraguayo, paraguaya, paraguayan',
+  UY: 'uruguaio, uruguaia, uruguayo, uruguaya, uruguayan',
+  ba: 'baiano, baiana',
+  ce: 'cearense',
+  es: 'capixaba',
+  mg: 'minas, mineiro, mineira',
+  pr: 'paranaense',
+  rj: 'fluminense, estado do rio, estado do rio de janeiro',
+  rs: 'gaúcho, gaúcha, rs',
+  sc: 'catarinense, sc',
+  sp: 'paulista, estado de são paulo, interior de são paulo',
+};
+
+/** A plural in -s needs no entry of its own. */
+export const INTERESTS: Record<string, string> = {
+  beach: 'praia, litoral, mar, costa, playa, beach, beaches, coast, coastal, seaside, ocean',
+  surf: 'surf, surfe, surfar, surfing, surfear, onda',
+  mountains: 'montanha, serra, montaña, sierra, mountain, peak, highland',
+  hiking:
+    'trilha, caminhada, trekking, senderismo, sendero, caminata, hike, hiking, trail, escalada',
+  glaciers: 'geleira, glaciar, glaciares, glacier, gelo, hielo, ice',
+  snow: 'neve, nieve, snow, esqui, esquiar, ski, skiing',
+  lakes: 'lago, lagoa, laguna, lake, lagoon',
+  desert: 'deserto, desierto, desert, duna, dune',
+  salt: 'salar, salares, salina, salt flat, deserto de sal',
+  volcanoes: 'vulcão, vulcões, volcán, volcanes, volcano, volcanoes',
+  springs: 'terma, termal, termais, termales, hot spring, thermal, gêiser, gêiseres, geyser',
+  waterfalls: 'cachoeira, cascata, catarata, cascada, waterfall',
+  canyons: 'cânion, cañón, cañones, canyon',
+  wildlife: `fauna, animais, animales, animal, wildlife, vida selvagem, ave, pássaro, bird,
+    birdwatching, onça, jaguar, flamingo, safari`,
+  whales: 'baleia, ballena, whale',
+  penguins: 'pinguim, pinguins, pingüino, penguin',
+  stars: 'estrela, estrella, stargazing, astronomia, astronomy, observatório, céu estrelado',
+  wine: 'vinho, vinícola, vinhedo, enoturismo, vino, bodega, viñedo, wine, winery, wineries, vineyard',
+  food: 'gastronomia, gastronômico, gastronômica, comida, culinária, queijo, cerveja, food, cuisine',
+  history: `história, histórico, histórica, cidade histórica, ciudades históricas, colonial, coloniais,
+    coloniales, ruína, arqueologia, arqueológico, cultura, museu, museo, history, historic,
+    historical, ruin, archaeology, culture, museum`,
+  cities: 'capitais, capitales, capital cities, big cities, cidade grande, vida noturna, nightlife',
+  roads: 'curva, estrada cênica, estrada sinuosa, ruta escénica, scenic road, twisty, winding road',
+};

@@ -1,0 +1,51 @@
+import { foldWords } from '@sulear/core/places';
+
+export type PromptLanguage = 'pt' | 'es' | 'en';
+
+export interface Token {
+  /** As typed. */
+  text: string;
+  /** Folded. */
+  word: string;
+  /** What parts it from the token before. */
+  after: 'space' | 'comma' | 'arrow' | 'stop';
+  /** It has a capital where the writer had the choice. */
+  proper: boolean;
+}
+
+const MARKERS: Record<PromptLanguage, string> = {
+  pt: 'do da dos das em na no pelo pela pelos um uma com sem e quero ate ao nao viagem saindo',
+  es: 'del en el la los las un una con sin y quiero hasta al viaje saliendo conocer',
+  en: 'the in to from and with without days week weeks trip of by through want i we but on for month near best',
+};
+
+function partingOf(gap: string): Token['after'] {
+  if (/[.!?;\n]/.test(gap)) {
+    return 'stop';
+  }
+  if (/[>→–—]| - /.test(gap)) {
+    return 'arrow';
+  }
+  return /[,:()/+&]/.test(gap) ? 'comma' : 'space';
+}
+
+export function tokenize(prompt: string): Token[] {
+  const pieces = [...prompt.matchAll(/([^\p{L}\p{N}]*)(\d+x\d+|\d+|\p{L}[\p{L}\p{M}'’]*)/giu)];
+  const isShouted = prompt === prompt.toUpperCase();
+  return pieces.map(([, gap, text], at) => {
+    const after = at ? partingOf(gap!) : 'stop';
+    const proper = !isShouted && after !== 'stop' && /^\p{Lu}/u.test(text!);
+    return { text: text!, word: foldWords(text!).join(''), after, proper };
+  });
+}
+
+export function languageOf(tokens: Token[]): PromptLanguage {
+  const count = (language: PromptLanguage): number =>
+    tokens.filter(({ word, proper }) => !proper && ` ${MARKERS[language]} `.includes(` ${word} `))
+      .length;
+  return (['pt', 'es', 'en'] as const).toSorted((a, b) => count(b) - count(a))[0]!;
+}
+
+export function textOf(tokens: Token[]): string {
+  return tokens.map(token => token.text).join(' ');
+}

@@ -1,0 +1,91 @@
+import { straightLineKm } from '@sulear/core/geo';
+import { HIGHLIGHTS } from '../../places/highlights/index.ts';
+import measured from './road-minutes.json' with { type: 'json' };
+import { nearestOf, type Spot } from './spot.ts';
+
+/** Roads run about 1.3 times the straight line, at about 70 km/h. */
+const MINUTES_PER_STRAIGHT_KM = 1.1;
+/** Farther apart, or across a border, the straight line may well cross a range or a sea. */
+const STRAIGHT_LINE_TRUSTED_KM = 400;
+const WAYS_ONTO_THE_CHART = 4;
+
+/** A row is `from: to minutes, to minutes`. */
+const LINKS = measured.rows.flatMap(row => {
+  const [from, links] = row.split(': ');
+  return links!.split(', ').map(link => {
+    const space = link.lastIndexOf(' ');
+    return { from: from!, to: link.slice(0, space), minutes: Number(link.slice(space)) };
+  });
+});
+
+const chartedNames = new Set(LINKS.flatMap(({ from, to }) => [from, to]));
+export const CHARTED = HIGHLIGHTS.filter(({ name }) => chartedNames.has(name));
+
+/** The quickest way between every two charted highlights, by Floyd and Warshall's method. */
+function quickestWays(): Float32Array[] {
+  const ids = new Map(CHARTED.map(({ name }, id) => [name, id]));
+  const table = CHARTED.map((_, id) =>
+    new Float32Array(ids.size).fill(Infinity).fill(0, id, id + 1),
+  );
+  for (const link of LINKS) {
+    const [from, to] = [ids.get(link.from)!, ids.get(link.to)!];
+    table[from]![to] = table[to]![from] = link.minutes;
+  }
+  table.forEach((onward, through) => {
+    for (const row of table) {
+      for (let to = 0; to < row.length; to++) {
+        row[to] = Math.min(row[to]!, row[through]! + onward[to]!);
+      }
+    }
+  });
+  return table;
+}
+
+function guessMinutes(from: Spot, to: Spot): number {
+  return straightLineKm(from, to) * MINUTES_PER_STRAIGHT_KM;
+}
+
+interface Access {
+  id: number;
+  minutes: number;
+}
+
+/**
+ * Driving times without the router, from those measured between neighbouring highlights. Choosing
+ * and ordering stops takes thousands of them, where routing could afford a few dozen.
+ */
+export class RoadChart {
+  private readonly table = quickestWays();
+  private readonly accesses = new WeakMap<Spot, Access[]>(
+    CHARTED.map((spot, id) => [spot, [{ id, minutes: 0 }]]),
+  );
+
+  minutes(from: Spot, to: Spot): number {
+    const [entries, exits] = [this.accessesOf(from), this.accessesOf(to)];
+    const isGuessable =
+      entries[0]!.minutes + exits[0]!.minutes > 0 &&
+      from.countryCode === to.countryCode &&
+      straightLineKm(from, to) < STRAIGHT_LINE_TRUSTED_KM;
+    let least = isGuessable ? guessMinutes(from, to) : Infinity;
+    for (const entry of entries) {
+      for (const exit of exits) {
+        least = Math.min(least, entry.minutes + this.table[entry.id]![exit.id]! + exit.minutes);
+      }
+    }
+    return least < Infinity ? least : guessMinutes(from, to);
+  }
+
+  private accessesOf(spot: Spot): Access[] {
+    let accesses = this.accesses.get(spot);
+    if (!accesses) {
+      const compatriots = CHARTED.filter(other => other.countryCode === spot.countryCode);
+      accesses = nearestOf(
+        compatriots.length ? compatriots : CHARTED,
+        spot,
+        WAYS_ONTO_THE_CHART,
+      ).map(other => ({ id: CHARTED.indexOf(other), minutes: guessMinutes(spot, other) }));
+      this.accesses.set(spot, accesses);
+    }
+    return accesses;
+  }
+}

@@ -1,0 +1,81 @@
+import type { LegAnswer } from '@sulear/core/contract';
+import { straightLineKm } from '@sulear/core/geo';
+import { CHARTED, type RoadChart } from './road-chart.ts';
+import { nearestOf, type Spot } from './spot.ts';
+
+/** A stop farther than this from its road is not reached by it. */
+const MAX_OFF_ROAD_KM = 10;
+/** Routing to a place any nearer proves little about a spot's road. */
+const SHORTEST_PROBE_KM = 30;
+const CITIES = CHARTED.filter(({ kind }) => kind === 'city');
+
+export interface Hop {
+  from: Spot;
+  to: Spot;
+}
+
+export function hopsOf(stops: readonly Spot[]): Hop[] {
+  return stops.slice(1).map((to, at) => ({ from: stops[at]!, to }));
+}
+
+/** What one draft knows of the roads: the chart's times, overruled by each leg that it routes. */
+export class Roads {
+  readonly unreachable = new Set<Spot>();
+  private readonly reached = new Set<Spot>();
+  private readonly routed = new Map<Spot, Map<Spot, number | null>>();
+
+  constructor(
+    private readonly chart: RoadChart,
+    private readonly router: (hops: Hop[]) => Promise<LegAnswer[]>,
+  ) {}
+
+  minutes(from: Spot, to: Spot): number {
+    return from === to ? 0 : (this.routedMinutes(from, to) ?? this.chart.minutes(from, to));
+  }
+
+  detour({ from, to }: Hop, through: Spot): number {
+    return this.minutes(from, through) + this.minutes(through, to) - this.minutes(from, to);
+  }
+
+  /** Routes from each stop to the next. When that fails, those to blame become `unreachable`. */
+  async join(stops: readonly Spot[]): Promise<boolean> {
+    const hops = hopsOf(stops);
+    await this.route(hops);
+    const broken = hops.filter(({ from, to }) => this.routedMinutes(from, to) === null);
+    const suspects = new Set(broken.flatMap(({ from, to }) => [from, to])).difference(this.reached);
+    await this.route([...suspects].flatMap(suspect => this.probesOf(suspect)));
+    suspects.difference(this.reached).forEach(suspect => this.unreachable.add(suspect));
+    for (const { from, to } of broken) {
+      // Both may be on roads, but on networks that never meet.
+      if (!this.unreachable.has(from)) {
+        this.unreachable.add(to);
+      }
+    }
+    return !stops.some(stop => this.unreachable.has(stop));
+  }
+
+  /** A failed leg does not say which end is at fault, so each end tries other neighbours. */
+  private probesOf(from: Spot): Hop[] {
+    return [CITIES, [...this.reached]]
+      .map(spots => spots.filter(spot => straightLineKm(spot, from) > SHORTEST_PROBE_KM))
+      .flatMap(spots => nearestOf(spots, from, 1))
+      .map(to => ({ from, to }));
+  }
+
+  private routedMinutes(from: Spot, to: Spot): number | null | undefined {
+    return this.routed.get(from)?.get(to);
+  }
+
+  private async route(all: Hop[]): Promise<void> {
+    const hops = all.filter(({ from, to }) => this.routedMinutes(from, to) === undefined);
+    (await this.router(hops)).forEach((leg, at) => {
+      const { from, to } = hops[at]!;
+      const onward = this.routed.get(from) ?? new Map<Spot, number | null>();
+      this.routed.set(from, onward.set(to, leg.state === 'ok' ? leg.durationMin : null));
+      if (leg.state === 'ok') {
+        (leg.offRoadKm.from > MAX_OFF_ROAD_KM ? this.unreachable : this.reached).add(from);
+        (leg.offRoadKm.to > MAX_OFF_ROAD_KM ? this.unreachable : this.reached).add(to);
+      }
+    });
+  }
+}
