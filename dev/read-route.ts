@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { MAX_STOPS } from '@sulear/core/records';
 import {
   MAX_IMPORTED_LODGINGS,
@@ -9,6 +10,9 @@ import {
   readRouteFile,
   type RouteRefusalCause,
 } from '@sulear/core/route-file';
+
+// Node 20's own decoder loses the curly quotes and dashes of Windows-1252.
+Object.assign(globalThis, { TextDecoder });
 
 const NO_POINTS = 'No route points found';
 const TOO_LARGE = `The file is over the ${MAX_ROUTE_FILE_MB} MB limit`;

@@ -94,3 +94,13 @@ test.each([
   expect(summary).toEqual({ waypoints, journey: { kind: 'route', points, kept }, skipped: 0 });
   expect(stops).toHaveLength(waypoints + kept);
 });
+
+test('takes the length of a BaseCamp route from the road stored in it', async () => {
+  const between = road.map(([lon, lat]) => `<gpxx:rpt lat="${lat}" lon="${lon}" />`).join('');
+  const start = point('rtept', road[0], 'a', `<extensions>${between}</extensions>`);
+  const { stops, trackKm } = await routeOf(
+    gpx(`<rte>${start}${point('rtept', road.at(-1), 'b')}</rte>`),
+  );
+  expect(stops).toMatchObject([{ name: 'a' }, { name: 'b' }]);
+  expect(trackKm).toBeCloseTo(measureLine(road).lengthKm, 6);
+});

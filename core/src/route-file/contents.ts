@@ -12,6 +12,8 @@ export class Contents {
   readonly routeStops: ImportedStop[] = [];
   readonly route = new Trace();
   readonly track = new Trace();
+  /** The road that Garmin BaseCamp stores between a route's points. */
+  readonly plannedRoad = new Trace();
   title = '';
   /** The name of the first route, track or folder. */
   partTitle = '';
@@ -39,19 +41,22 @@ export class Contents {
     }
   }
 
-  addTrackPoint(position: LonLat | null): void {
+  addTrackPoint(position: LonLat | null, trace = this.track): void {
     // A receiver with no fix logs 0, 0.
     if (position && (position[0] !== 0 || position[1] !== 0)) {
-      this.track.add(position);
+      trace.add(position);
     } else {
       this.skipped++;
     }
   }
 
-  /** The line that follows the road: the track, or else a route as dense as one. */
+  /** The line that follows the road best. A route counts only if it is as dense as a track. */
   road(): Trace {
-    const isRouteDense = this.route.pointCount > MAX_STOPS;
-    return this.track.pointCount === 0 && isRouteDense ? this.route : this.track;
+    if (this.track.pointCount > 0) {
+      return this.track;
+    }
+    const isRouteDenser = this.route.pointCount > Math.max(MAX_STOPS, this.plannedRoad.pointCount);
+    return isRouteDenser ? this.route : this.plannedRoad;
   }
 
   whyNoPoints(): RouteRefusalCause {

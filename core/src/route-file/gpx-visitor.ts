@@ -15,9 +15,11 @@ function plainContent(depth: number, group: number): string {
   return `[^<&]*(?:<([A-Za-z][\\w:.-]*)(?: ?/>|>${inner}</\\${group}>)\\s*){0,24}`;
 }
 
-const PLAIN_TRACK_POINT = new RegExp(
-  '\\s{0,256}<trkpt\\s+(?:lat="([-\\d.]+)"\\s+lon="([-\\d.]+)"|lon="([-\\d.]+)"\\s+lat="([-\\d.]+)")' +
-    `\\s*(?:/>|>${plainContent(3, 5)}</trkpt>)`,
+const DEGREES = '"([-\\d.]+)"';
+const PLAIN_ROAD_POINT = new RegExp(
+  '\\s{0,256}<(trkpt|gpxx:rpt)' +
+    `\\s+(?:lat=${DEGREES}\\s+lon=${DEGREES}|lon=${DEGREES}\\s+lat=${DEGREES})` +
+    `\\s*(?:/>|>${plainContent(3, 6)}</\\1>)`,
   'y',
 );
 
@@ -32,7 +34,7 @@ interface OpenPoint {
 }
 
 export class GpxVisitor implements XmlVisitor {
-  readonly plainPattern = PLAIN_TRACK_POINT;
+  readonly plainPattern = PLAIN_ROAD_POINT;
   private readonly contents: Contents;
   private point: OpenPoint | null = null;
   private title = '';
@@ -43,13 +45,13 @@ export class GpxVisitor implements XmlVisitor {
   }
 
   plainElement(_parentPath: Path, match: RegExpExecArray): void {
-    this.contents.addTrackPoint(readPosition(match[2] ?? match[3], match[1] ?? match[4]));
+    this.addRoadPoint(match[1]!, match[3] ?? match[4], match[2] ?? match[5]);
   }
 
   open(path: Path, { lat, lon, creator }: Attributes): void {
     const name = path[0];
-    if (name === 'trkpt') {
-      this.contents.addTrackPoint(readPosition(lon, lat));
+    if (name === 'trkpt' || name === 'rpt') {
+      this.addRoadPoint(name, lon, lat);
     } else if (name === 'trkseg' || name === 'trk') {
       this.contents.track.startSegment();
     } else if (this.point) {
@@ -59,6 +61,7 @@ export class GpxVisitor implements XmlVisitor {
       this.point = { position, depth: path.length, fields: new Map(), isShaping: false };
     } else if (name === 'rte') {
       this.isRouteStart = true;
+      this.contents.plannedRoad.startSegment();
     } else if (name === 'gpx') {
       this.contents.isOwnExport = creator === CREATOR;
     }
@@ -90,6 +93,11 @@ export class GpxVisitor implements XmlVisitor {
       }
       this.title = '';
     }
+  }
+
+  private addRoadPoint(tag: string, lon?: string, lat?: string): void {
+    const { track, plannedRoad } = this.contents;
+    this.contents.addTrackPoint(readPosition(lon, lat), tag === 'trkpt' ? track : plannedRoad);
   }
 
   private closePoint({ position, fields, isShaping }: OpenPoint, isOnRoute: boolean): void {

@@ -8,8 +8,14 @@ const PLAIN_TRACK_ENTRY = /\s{0,256}<((?:gx:)?(?:(coord)|when|angles|value))>([^
 
 // "lon,lat,altitude". People put spaces round the commas or leave the altitude out, so a number
 // after a comma and a space is an altitude only if it does not begin the next tuple.
-const TUPLE = /(?:^|[\s,])([^\s,]+)\s*,\s*([^\s,]+)(?:,[^\s,]+|\s*,\s*[^\s,]+(?!\S|\s*,))?/g;
+const TUPLE =
+  /(?:^|[\s,])([^\s,]+)\s*,\s*([^\s,]+)(?:,[^\s,]+((?:,-?\d+){1,3}(?!\S))?|\s*,\s*[^\s,]+(?!\S|\s*,))?/g;
 const MAX_TUPLE_CHARS = 256;
+
+/** Over three whole numbers mean decimal commas, so nobody can tell where the latitude starts. */
+function readTuple(lon = '', lat = '', afterAltitude = ''): LonLat | null {
+  return afterAltitude && !lon.includes('.') ? null : readPosition(lon, lat);
+}
 
 interface Placemark {
   name: string;
@@ -100,11 +106,10 @@ export class KmlVisitor implements XmlVisitor {
   }
 
   private addPoint(): void {
-    // A fourth number means decimal commas, and then nobody can tell where the latitude starts.
     const [lon, lat, , extra] = this.pending
       .trim()
       .split(this.pending.includes(',') ? ',' : /\s+/, 4);
-    const position = extra ? null : readPosition(lon, lat);
+    const position = readTuple(lon, lat, extra);
     if (position) {
       this.placemark?.points.push(position);
     }
@@ -125,7 +130,7 @@ export class KmlVisitor implements XmlVisitor {
     TUPLE.lastIndex = 0;
     let tuple = TUPLE.exec(text);
     for (; tuple && tuple.index < limit; tuple = TUPLE.exec(text)) {
-      this.contents.addTrackPoint(readPosition(tuple[1], tuple[2]));
+      this.contents.addTrackPoint(readTuple(tuple[1], tuple[2], tuple[3]));
       taken = TUPLE.lastIndex;
     }
     this.pending = text.slice(tuple?.index ?? Math.max(taken, limit));

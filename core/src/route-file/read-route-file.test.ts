@@ -120,6 +120,16 @@ describe('a long file', () => {
   });
 });
 
+test('reads decimal commas only where they are not also the separator', async () => {
+  const commas = ['-72,7', '-42,9'];
+  const stops = [{ lon: -72.7, lat: -42.9 }];
+  expect(await routeOf(gpx(point('wpt', commas)))).toMatchObject({ stops });
+  expect(await routeOf(kml(placemark([...AT, 0, 0])))).toMatchObject({ stops });
+  expect(await read(kml(placemark(commas) + kmlLine([commas, commas])))).toMatchObject({
+    cause: 'badCoordinates',
+  });
+});
+
 test('reads the other documents of a KMZ only if the main one links to them', async () => {
   const kmz = main =>
     zipSync({

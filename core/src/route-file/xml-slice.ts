@@ -31,18 +31,30 @@ function passTag(xml: string, at: number, openTags: string[]): number {
   TAG.lastIndex = at;
   const match = TAG.exec(xml);
   if (!match || match[0].length > MAX_TAG_CHARS) {
-    const broken = xml.slice(at, indexAfter(xml, '>', at));
-    throw /^<!DOCTYPE[^[]*\[/.test(broken)
-      ? new Refused('declaresEntities')
-      : new Refused('badXml', lineAt(xml, at));
+    throw xml.includes('>', at) ? new Refused('badXml', lineAt(xml, at)) : new Refused('cutOff');
   }
   const tag = match[0];
   if (tag[1] === '/') {
     openTags.pop();
-  } else if (tag[1] !== '?' && tag[1] !== '!' && !tag.endsWith('/>')) {
+  } else if (tag[1] !== '?' && !tag.endsWith('/>')) {
     openTags.push(match[1]!);
   }
   return at + tag.length;
+}
+
+function passDeclaration(xml: string, at: number): number {
+  const verbatim = VERBATIM.find(([opener]) => xml.startsWith(opener, at));
+  if (verbatim) {
+    return indexAfter(xml, verbatim[1], at + verbatim[0].length);
+  }
+  const doctype = xml.slice(at, indexAfter(xml, '>', at));
+  if (!doctype.startsWith('<!DOCTYPE') || doctype.length > MAX_TAG_CHARS) {
+    throw new Refused('badXml', lineAt(xml, at));
+  }
+  if (doctype.includes('[')) {
+    throw new Refused('declaresEntities');
+  }
+  return at + doctype.length;
 }
 
 function passToken(xml: string, at: number, openTags: string[]): number {
@@ -51,10 +63,7 @@ function passToken(xml: string, at: number, openTags: string[]): number {
     TEXT.test(xml);
     return TEXT.lastIndex;
   }
-  const verbatim = xml[at + 1] === '!' && VERBATIM.find(([opener]) => xml.startsWith(opener, at));
-  return verbatim
-    ? indexAfter(xml, verbatim[1], at + verbatim[0].length)
-    : passTag(xml, at, openTags);
+  return xml[at + 1] === '!' ? passDeclaration(xml, at) : passTag(xml, at, openTags);
 }
 
 /**
