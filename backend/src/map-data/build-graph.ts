@@ -1,13 +1,14 @@
-import { execFile } from 'node:child_process';
-import { glob, mkdir, symlink, writeFile } from 'node:fs/promises';
+import { execFile, type ExecFileException } from 'node:child_process';
+import { mkdir, symlink, writeFile } from 'node:fs/promises';
 import { createRequire, findPackageJSON } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { MapDataError } from './map-data-error.ts';
 import { builderConfig } from './valhalla-config.ts';
 
 /** Raise it when the builder's settings or Valhalla's tile format change. */
 export const GRAPH_VERSION = 2;
+
+type Failure = ExecFileException & { stdout: string; stderr: string };
 
 const run = promisify(execFile);
 
@@ -29,16 +30,18 @@ export async function buildGraph(
     await run(path.join(programs, program), ['--config', config, input], {
       cwd: workDir,
       maxBuffer: Infinity,
-    }).catch(({ signal, code, stdout, stderr }) => {
-      const lastLines = `${stdout}${stderr}`.trim().split('\n').slice(-5).join('\n');
-      throw new MapDataError(`${program} stopped with ${signal ?? code}:\n${lastLines}`);
+    }).catch((failure: Failure) => {
+      throw new Error(explain(program, failure));
     });
   }
+}
 
-  const tiles = await Array.fromAsync(glob('**/*.gph', { cwd: graphDir }));
-  if (tiles.length === 0) {
-    throw new MapDataError('The extract holds no roads.');
+function explain(program: string, { signal, code, stdout, stderr }: Failure): string {
+  if (stdout.includes('Finished with 0 routable ways')) {
+    return 'the extract holds no roads.';
   }
+  const lastLines = `${stdout}${stderr}`.trim().split('\n').slice(-5);
+  return [`${program} stopped with ${signal ?? code}.`, ...lastLines].join('\n');
 }
 
 /** The package's launcher reports a killed builder as a success, so it is only asked the way. */

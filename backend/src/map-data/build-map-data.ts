@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
+import { buildTiles } from '../map/tile-builder/index.ts';
 import { buildPlaceIndex, PLACE_INDEX_VERSION } from '../places/index-builder/index.ts';
 import { buildGraph, GRAPH_VERSION } from './build-graph.ts';
 import { downloadExtract } from './download-extract.ts';
@@ -56,7 +57,12 @@ async function buildParts(options: BuildOptions): Promise<Manifest['parts']> {
   ): Promise<string> {
     if (!existsSync(path.join(dataDir, name))) {
       onProgress?.(`Building the ${label}`);
-      await build(path.join(workDir, name));
+      await build(path.join(workDir, name)).catch((cause: Error) => {
+        throw new MapDataError(
+          `Could not build the ${label} from ${options.extract}: ${cause.message}`,
+          { cause },
+        );
+      });
       await rename(path.join(workDir, name), path.join(dataDir, name));
     }
     return name;
@@ -68,9 +74,7 @@ async function buildParts(options: BuildOptions): Promise<Manifest['parts']> {
     // Tiles come first: they need a program that may be missing, which is best heard at once.
     const tiles =
       options.tiles &&
-      (await part(`tiles-${hash}.mbtiles`, 'map tiles', async out =>
-        (await import('../map/tile-builder/index.ts')).buildTiles(extract, out),
-      ));
+      (await part(`tiles-${hash}.mbtiles`, 'map tiles', out => buildTiles(extract, out)));
     const places = await part(`places-${hash}-v${PLACE_INDEX_VERSION}`, 'place index', out =>
       buildPlaceIndex(extract, out),
     );

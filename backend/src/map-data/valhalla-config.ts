@@ -6,8 +6,8 @@ import defaults from './valhalla-defaults.json' with { type: 'json' };
 /** More than half way round the Earth, so that no pair is refused for its distance. */
 const LONGEST_LEG_METRES = 21_000_000;
 
-/** Each routing thread keeps its own tiles and search labels, so these bound the API's memory. */
-const TILE_BYTES_PER_THREAD = 96 * 1024 * 1024;
+/** Each routing thread keeps its own tiles and search labels, and is trimmed to these after a route. */
+const TILE_BYTES_PER_THREAD = 80 * 1024 * 1024;
 const LABELS_KEPT_PER_THREAD = 200_000;
 
 export function builderConfig(graphDir: string, workDir: string): ValhallaConfig {

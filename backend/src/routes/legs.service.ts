@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { LegAnswer, LegsRequest } from '@sulear/core/contract';
+import { straightLineKm } from '@sulear/core/geo';
 import { LRUCache } from 'lru-cache';
 import { Refusal } from '../http/refusal.ts';
 import { PlaceIndex } from '../places/place-index.ts';
@@ -42,10 +43,13 @@ export class LegsService {
     const questions = pairs.map(({ from, to }) => ({ from, to, vehicle, avoid }));
     const keys = questions.map(cacheKey);
     const legs = new Map(keys.map(key => [key, this.cache.get(key)]));
-    const tasks = [...legs.keys()]
-      .filter(key => !legs.get(key))
-      .map(key => async () => {
-        legs.set(key, await this.cache.forceFetch(key, { context: questions[keys.indexOf(key)]! }));
+    // Longest first, so that the threads finish together.
+    const tasks = questions
+      .filter((_, index) => !legs.get(keys[index]!))
+      .sort((a, b) => straightLineKm(b.from, b.to) - straightLineKm(a.from, a.to))
+      .map(question => async () => {
+        const key = cacheKey(question);
+        legs.set(key, await this.cache.forceFetch(key, { context: question }));
       });
     if (tasks.length > 0) {
       await this.runInTurn(tasks, signal);

@@ -1,6 +1,11 @@
 import type { Query } from '@valhallajs/valhallajs';
 import { NO_ROAD_CODES, type RoutingEngine, type ValhallaLeg } from './routing-engine.ts';
 
+interface Answer {
+  trip?: { legs: ValhallaLeg[] };
+  error_code?: number;
+}
+
 const TIMEOUT_MILLIS = 20_000;
 
 /** Valhalla's own HTTP service: one server, or a fleet behind a balancer. */
@@ -20,11 +25,8 @@ export class RemoteValhalla implements RoutingEngine {
       body: JSON.stringify(query),
       signal: AbortSignal.timeout(TIMEOUT_MILLIS),
     });
-    const answer = (await response.json()) as {
-      trip: { legs: [ValhallaLeg] };
-      error_code?: number;
-    };
-    if (response.ok) {
+    const answer = (await response.json()) as Answer;
+    if (answer.trip?.legs[0]) {
       return answer.trip.legs[0];
     }
     if (NO_ROAD_CODES.includes(answer.error_code)) {
