@@ -29,11 +29,21 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'phone', include: ['mobile/src/**/*.test.ts'], ...WITH_SERVERS },
+        test: {
+          name: 'phone',
+          include: ['mobile/src/**/*.test.ts'],
+          setupFiles: ['mobile/src/testing/node-setup.ts'],
+          ...WITH_SERVERS,
+        },
       },
       {
         extends: true,
-        test: { name: 'journeys', include: ['test/journeys/**/*.test.ts'], ...WITH_SERVERS },
+        test: {
+          name: 'journeys',
+          include: ['test/journeys/**/*.test.ts'],
+          ...WITH_SERVERS,
+          globalSetup: [...WITH_SERVERS.globalSetup, 'test/support/preview-setup.ts'],
+        },
       },
     ],
   },

@@ -1,10 +1,4 @@
-import { createApp, readSettings, SettingsError } from '@sulear/backend';
+import { readSettings, serve } from '@sulear/backend';
+import { LocalBillingModule } from './local-billing.module.ts';
 
-try {
-  const settings = readSettings(process.env);
-  const app = await createApp({ settings, modules: [] });
-  await app.listen(settings.PORT, settings.HOST);
-} catch (error) {
-  console.error(error instanceof SettingsError ? error.message : error);
-  process.exit(1);
-}
+await serve(readSettings, [LocalBillingModule]);

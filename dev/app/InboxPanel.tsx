@@ -1,0 +1,65 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useFormat } from '@sulear/mobile/src/i18n/format';
+import { useSession } from '@sulear/mobile/src/stores/session';
+
+interface Message {
+  to: string;
+  text: string;
+  receivedAt: string;
+}
+
+interface InboxPanelProps {
+  inboxUrl: string;
+}
+
+const WORDS = {
+  en: {
+    title: 'Local inbox',
+    help: 'Sign in with any address. No mail leaves this machine: the code arrives here.',
+  },
+  pt: {
+    title: 'Caixa de entrada local',
+    help: 'Entre com qualquer endereço. Nenhum e-mail sai desta máquina: o código chega aqui.',
+  },
+};
+
+const POLL_MS = 1_000;
+
+export function InboxPanel({ inboxUrl }: InboxPanelProps): ReactNode {
+  const words = WORDS[useFormat().language];
+  const signingIn = useSession(session => session.status === 'signedOut');
+  const [messages, setMessages] = useState<Message[]>([]);
+
+  useEffect(() => {
+    if (!signingIn) {
+      return;
+    }
+    const since = new Date().toISOString();
+    const timer = setInterval(async () => {
+      const answer = await fetch(`${inboxUrl}/messages?limit=4`).catch(() => null);
+      const newest: Message[] = (await answer?.json()) ?? [];
+      setMessages(newest.filter(message => message.receivedAt > since));
+    }, POLL_MS);
+    return () => {
+      clearInterval(timer);
+      setMessages([]);
+    };
+  }, [inboxUrl, signingIn]);
+
+  return (
+    signingIn && (
+      <>
+        <header>
+          <h2>{words.title}</h2>
+          <p>{words.help}</p>
+        </header>
+        {messages.map(({ to, text, receivedAt }) => (
+          <article key={receivedAt + to}>
+            ✉ {to}
+            <strong>{/\b\d{6}\b/.exec(text)?.[0]}</strong>
+          </article>
+        ))}
+      </>
+    )
+  );
+}

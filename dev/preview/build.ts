@@ -1,0 +1,45 @@
+import path from 'node:path';
+import { build, type Rolldown } from 'vite';
+import { workletsPlugin } from './worklets-plugin.ts';
+
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
+
+/** Bundles the phone app's own source for a browser. With `watch`, it does so on every change. */
+export async function buildPreview(outDir: string, { watch = false } = {}): Promise<void> {
+  const result = await build({
+    configFile: false,
+    envDir: false,
+    logLevel: 'error',
+    root: path.join(import.meta.dirname, '../app'),
+    plugins: [workletsPlugin()],
+    define: { __DEV__: 'false', global: 'globalThis', 'process.env.NODE_ENV': '"production"' },
+    oxc: { jsx: { runtime: 'automatic', development: false } },
+    resolve: {
+      alias: [
+        { find: /^react-native$/, replacement: 'react-native-web' },
+        { find: /^(@sqlite.org.+\.wasm)$/, replacement: '$1?url' },
+      ],
+      extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
+    },
+    worker: { format: 'es' },
+    build: {
+      outDir,
+      emptyOutDir: true,
+      minify: false,
+      reportCompressedSize: false,
+      watch: watch ? {} : null,
+      rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+    },
+  });
+  if (watch) {
+    await new Promise<void>((resolve, reject) => {
+      (result as Rolldown.RolldownWatcher).on('event', event => {
+        if (event.code === 'END') {
+          resolve();
+        } else if (event.code === 'ERROR') {
+          reject(event.error);
+        }
+      });
+    });
+  }
+}

@@ -1,0 +1,38 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmHost } from './components/ui/ConfirmHost';
+import { ToastHost } from './components/ui/ToastHost';
+import { SessionGate } from './navigation/SessionGate';
+import type { Billing } from './platform/billing';
+import { queryClient } from './stores/server-data';
+import { startApp } from './stores/startup';
+import { colors } from './theme';
+
+interface AppProps {
+  billing?: Billing;
+}
+
+export function App({ billing }: AppProps): ReactNode {
+  useEffect(() => startApp(billing ?? null), [billing]);
+
+  return (
+    <GestureHandlerRootView style={styles.shell}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <StatusBar barStyle="light-content" />
+            <SessionGate />
+            <ConfirmHost />
+            <ToastHost />
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ shell: { flex: 1, backgroundColor: colors.shell } });

@@ -1,0 +1,89 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { attempt } from '../../stores/feedback';
+import { colors, space } from '../../theme';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { ScrollContent } from '../ui/ScrollContent';
+import { useBottomClearance } from '../ui/use-content-padding';
+import { useDiscardGuard } from './use-discard-guard';
+import { useSubmit } from './use-submit';
+
+interface FormScreenProps<Typed extends FieldValues, Values> {
+  title: string;
+  form: UseFormReturn<Typed, unknown, Values>;
+  submitLabel?: string;
+  /** Saves, then navigates. If it throws, the cause shows and the form keeps what was typed. */
+  onSubmit: (values: Values) => Promise<unknown>;
+  /** A delete button under the fields. It may navigate without the question about typing. */
+  removal?: { label: string; run: () => Promise<unknown> };
+  /** Stays in sight over the button, above the keyboard. */
+  pinned?: ReactNode;
+  children: ReactNode;
+}
+
+export function FormScreen<Typed extends FieldValues, Values>({
+  title,
+  form,
+  submitLabel,
+  onSubmit,
+  removal,
+  pinned,
+  children,
+}: FormScreenProps<Typed, Values>): ReactNode {
+  const { t } = useTranslation();
+  const clearance = useBottomClearance();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { submit, failure, isUnderWay } = useSubmit(form, onSubmit);
+  const removing = useRef(false);
+  useDiscardGuard(isDirty, () => isUnderWay() || removing.current);
+
+  async function remove(run: () => Promise<unknown>): Promise<void> {
+    removing.current = true;
+    await attempt(run());
+    removing.current = false;
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen title={title} leave="close">
+        <ScrollContent keyboardAccessory={footerHeight} style={styles.fields}>
+          {children}
+          {removal && (
+            <Button
+              look="dangerPlain"
+              icon="trash-can-outline"
+              label={removal.label}
+              onPress={() => remove(removal.run)}
+            />
+          )}
+        </ScrollContent>
+        <KeyboardStickyView
+          offset={{ opened: clearance - space.m }}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: clearance }]}>
+          {pinned}
+          {failure && <Notice tone="danger" message={failure} />}
+          <Button label={submitLabel ?? t('common.save')} busy={isSubmitting} onPress={submit} />
+        </KeyboardStickyView>
+      </Screen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.l },
+  footer: {
+    gap: space.m,
+    paddingTop: space.m,
+    paddingHorizontal: space.gutter,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.sheet,
+  },
+});

@@ -1,0 +1,24 @@
+import { readNumber } from '@sulear/core/money';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/format';
+import { TextField, type TextFieldProps } from './TextField';
+
+// "5.000" is five thousand to one traveller and five to another.
+const MAY_BE_GROUPED = /\d[.,]\d{3}(?!\d)/;
+
+/** Holds text; its schema reads it with `typedDecimal` or `typedNumber`. */
+export function NumberField({ hint, ...field }: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const typed: string = useWatch({ name: field.name });
+  const reading = MAY_BE_GROUPED.test(typed) ? readNumber(typed, format.language) : null;
+  return (
+    <TextField
+      inputMode="decimal"
+      hint={reading ? t('common.readAs', { value: format.editable(reading) }) : hint}
+      {...field}
+    />
+  );
+}

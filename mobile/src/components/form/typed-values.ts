@@ -1,0 +1,48 @@
+import { readNumber, type Language } from '@sulear/core/money';
+import type { Decimal } from '@sulear/core/records';
+import { z } from 'zod';
+import { i18n } from '../../i18n';
+
+// Each of these takes a field's text to a record's own schema, so that a rule is declared once.
+// A blank field is null, which is "required" unless that schema allows it.
+
+function typed<Value, Output>(
+  schema: z.ZodType<Output>,
+  convert: (reading: Decimal) => Value,
+): z.ZodType<Output, string> {
+  return z.string().transform((text, context) => {
+    const refuse = (message: string): never => {
+      context.addIssue(message);
+      return z.NEVER;
+    };
+    if (text.trim() === '') {
+      const blank = schema.safeParse(null);
+      return blank.success ? blank.data : refuse('required');
+    }
+    const reading = readNumber(text, i18n.language as Language);
+    if (reading === null) {
+      return refuse('notANumber');
+    }
+    const parsed = schema.safeParse(convert(reading));
+    if (parsed.success) {
+      return parsed.data;
+    }
+    const problem = parsed.error.issues.at(-1)!.message;
+    // It did read as a number, so what a decimal cannot hold is its sign or its size.
+    return refuse(
+      problem !== 'notANumber' ? problem : reading.startsWith('-') ? 'negative' : 'tooManyDigits',
+    );
+  });
+}
+
+export function typedDecimal<Output extends Decimal | null>(
+  schema: z.ZodType<Output>,
+): z.ZodType<Output, string> {
+  return typed(schema, String);
+}
+
+export function typedNumber<Output extends number | null>(
+  schema: z.ZodType<Output>,
+): z.ZodType<Output, string> {
+  return typed(schema, Number);
+}

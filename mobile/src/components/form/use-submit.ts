@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { describeFailure } from '../../stores/feedback';
+
+interface Submission {
+  submit: () => Promise<void>;
+  /** Why the last try failed. What was typed stays in the form. */
+  failure: string | null;
+  isUnderWay: () => boolean;
+}
+
+/** Validates the form and runs `save` once, however often the button is tapped. */
+export function useSubmit<Typed extends FieldValues, Values>(
+  form: UseFormReturn<Typed, unknown, Values>,
+  save: (values: Values) => Promise<unknown>,
+  onRefused?: () => void,
+): Submission {
+  const [failure, setFailure] = useState<string | null>(null);
+  const underWay = useRef(false);
+
+  async function submit(): Promise<void> {
+    if (underWay.current) {
+      return;
+    }
+    underWay.current = true;
+    setFailure(null);
+    try {
+      await form.handleSubmit(values => save(values), onRefused)();
+    } catch (error) {
+      setFailure(describeFailure(error));
+      onRefused?.();
+    } finally {
+      underWay.current = false;
+    }
+  }
+
+  return { submit, failure, isUnderWay: () => underWay.current };
+}

@@ -1,0 +1,108 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { colors, radius, space, spring } from '../../theme';
+import { Touchable } from '../ui/Touchable';
+
+const RESTS = ['low', 'middle', 'full'] as const;
+export type DrawerRest = (typeof RESTS)[number];
+
+export interface DrawerProps {
+  heights: Record<DrawerRest, number>;
+  rest: DrawerRest;
+  onRest: (rest: DrawerRest) => void;
+  /** The drawer is dragged by this, so that its list scrolls at any height, beside the map. */
+  header: ReactNode;
+  children: ReactNode;
+}
+
+// The sheet takes its handle as a component, and remounts it whenever that is a new one.
+const HandleContent = createContext<ReactNode>(null);
+const Handle = (): ReactNode => useContext(HandleContent);
+const Background = (): ReactNode => <View style={[StyleSheet.absoluteFill, styles.sheet]} />;
+
+const MOTION = { ...spring, overshootClamping: true };
+
+export function Drawer({
+  heights: { low, middle, full },
+  rest,
+  onRest,
+  header,
+  children,
+}: DrawerProps): ReactNode {
+  const { t } = useTranslation();
+  const snapPoints = useMemo(() => [low, middle, full], [low, middle, full]);
+  const index = RESTS.indexOf(rest);
+
+  // The content is as tall as the rest at or above the drawer, so that a list's end is in sight.
+  const position = useSharedValue(index);
+  const [reach, setReach] = useState(index);
+  useAnimatedReaction(
+    () => Math.ceil(position.get() - 0.01),
+    above => scheduleOnRN(setReach, above),
+  );
+
+  const handle = (
+    <View style={styles.header}>
+      <Touchable
+        aria-label={t('common.resizeDrawer')}
+        onPress={() => onRest(RESTS[(index + 1) % RESTS.length]!)}
+        style={styles.grip}>
+        <View style={styles.bar} />
+      </Touchable>
+      {header}
+    </View>
+  );
+
+  return (
+    <HandleContent value={handle}>
+      <BottomSheet
+        index={index}
+        snapPoints={snapPoints}
+        onChange={settled => onRest(RESTS[settled] ?? rest)}
+        animatedIndex={position}
+        animateOnMount={false}
+        animationConfigs={MOTION}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        enableOverDrag={false}
+        handleComponent={Handle}
+        backgroundComponent={Background}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}>
+        <View style={[styles.content, { marginBottom: full - (snapPoints[reach] ?? full) }]}>
+          {children}
+        </View>
+      </BottomSheet>
+    </HandleContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: radius.drawer,
+    borderTopRightRadius: radius.drawer,
+    backgroundColor: colors.sheet,
+  },
+  header: {
+    gap: space.m,
+    paddingTop: space.gutter,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.xs,
+  },
+  grip: {
+    position: 'absolute',
+    top: 0,
+    zIndex: 1,
+    alignSelf: 'center',
+    alignItems: 'center',
+    width: 64,
+    paddingTop: space.s,
+  },
+  bar: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.hairline },
+  content: { flex: 1 },
+});

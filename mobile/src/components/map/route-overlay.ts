@@ -1,0 +1,46 @@
+import { pieceLine, type Itinerary } from '@sulear/core/itinerary';
+import type { Overlay, OverlayLayer } from '../../platform/map/types';
+import { colors } from '../../theme';
+
+const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
+
+const LAYERS: OverlayLayer[] = [
+  {
+    id: 'route-casing',
+    type: 'line',
+    filter: ['==', ['get', 'way'], 'road'],
+    layout: ROUND,
+    paint: { 'line-color': colors.shell, 'line-width': 7 },
+  },
+  {
+    id: 'route-road',
+    type: 'line',
+    filter: ['==', ['get', 'way'], 'road'],
+    layout: ROUND,
+    paint: { 'line-color': colors.onShell, 'line-width': 3.5 },
+  },
+  {
+    id: 'route-ferry',
+    type: 'line',
+    filter: ['==', ['get', 'way'], 'ferry'],
+    layout: ROUND,
+    paint: { 'line-color': colors.onShell, 'line-width': 3.5, 'line-dasharray': [0.01, 2] },
+  },
+  {
+    id: 'route-approximate',
+    type: 'line',
+    filter: ['==', ['get', 'way'], 'approximate'],
+    paint: { 'line-color': colors.warningOnShell, 'line-width': 3, 'line-dasharray': [2, 1.5] },
+  },
+];
+
+export function routeOverlay({ legs }: Itinerary): Overlay {
+  const features = legs.flatMap(leg =>
+    leg.pieces.map(piece => ({
+      type: 'Feature' as const,
+      properties: { way: leg.approximate ? 'approximate' : piece.ferry ? 'ferry' : 'road' },
+      geometry: { type: 'LineString' as const, coordinates: pieceLine(piece) },
+    })),
+  );
+  return { id: 'route', data: { type: 'FeatureCollection', features }, layers: LAYERS };
+}

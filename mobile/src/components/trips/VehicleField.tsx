@@ -1,0 +1,27 @@
+import { VEHICLE_TYPES, type VehicleType } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipsField } from '../form/ChipsField';
+import type { IconName } from '../ui/Icon';
+
+export const VEHICLE_ICONS: Record<VehicleType, IconName> = {
+  car: 'car-side',
+  motorcycle: 'motorbike',
+  motorhome: 'rv-truck',
+  '4x4': 'car-lifted-pickup',
+  other: 'compass-outline',
+};
+
+interface VehicleFieldProps {
+  name: string;
+}
+
+export function VehicleField({ name }: VehicleFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const choices = VEHICLE_TYPES.map(value => ({
+    value,
+    label: t(`common.vehicles.${value}`),
+    icon: VEHICLE_ICONS[value],
+  }));
+  return <ChipsField name={name} label={t('common.vehicle')} choices={choices} />;
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Dialog from 'react-native-dialog';
+import { answerQuestion, useFeedback } from '../../stores/feedback';
+import { colors, radius, space } from '../../theme';
+import { Button } from './Button';
+import { Column } from './Column';
+import { Text } from './Text';
+
+const decline = (): void => answerQuestion(false);
+
+export function ConfirmHost(): ReactNode {
+  const { t } = useTranslation();
+  const question = useFeedback(state => state.question);
+  if (!question) {
+    return null;
+  }
+  return (
+    <Dialog.Container
+      visible
+      aria-label={question.title}
+      onBackdropPress={decline}
+      onRequestClose={decline}
+      contentStyle={styles.dialog}
+      headerStyle={styles.absent}
+      blurStyle={styles.absent}>
+      <Column gap="s">
+        <Text role="heading" variant="button">
+          {question.title}
+        </Text>
+        <Text style={styles.message}>{question.message}</Text>
+        <Button
+          small
+          look={question.destructive ? 'danger' : 'black'}
+          label={question.confirmLabel}
+          onPress={() => answerQuestion(true)}
+        />
+        <Button
+          small
+          look="outline"
+          label={question.cancelLabel ?? t('common.cancel')}
+          onPress={decline}
+        />
+      </Column>
+    </Dialog.Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: 288,
+    minWidth: 0,
+    margin: 0,
+    padding: space.gutter,
+    borderRadius: radius.drawer,
+    backgroundColor: colors.sheet,
+  },
+  absent: { display: 'none' },
+  message: { marginBottom: space.s },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import { Column } from './Column';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconName;
+  message: string;
+  /** The next action. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, message, children }: EmptyStateProps): ReactNode {
+  return (
+    <Column gap="m" style={styles.empty}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={32} />
+      </View>
+      <Text variant="field" color="body" centered style={styles.message}>
+        {message}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { paddingVertical: space.xl },
+  disc: {
+    alignSelf: 'center',
+    padding: space.l,
+    borderRadius: radius.pill,
+    backgroundColor: colors.well,
+  },
+  message: { paddingHorizontal: space.m, marginBottom: space.s },
+});

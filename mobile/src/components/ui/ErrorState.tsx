@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeFailure } from '../../stores/feedback';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => unknown;
+}
+
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="cloud-off-outline" message={describeFailure(error)}>
+      <Button look="outline" icon="refresh" label={t('common.retry')} onPress={() => onRetry()} />
+    </EmptyState>
+  );
+}

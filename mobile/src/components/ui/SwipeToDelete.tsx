@@ -1,0 +1,43 @@
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { colors, radius, space } from '../../theme';
+import { Icon } from './Icon';
+
+interface SwipeToDeleteProps {
+  children: ReactNode;
+  /** The row slides back when this settles. A button must offer the same. */
+  onDelete: () => Promise<unknown>;
+}
+
+function renderBin(): ReactNode {
+  return (
+    <View style={styles.bin}>
+      <Icon name="trash-can-outline" color="onShell" size={26} />
+    </View>
+  );
+}
+
+export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): ReactNode {
+  const row = useRef<SwipeableMethods>(null);
+  return (
+    <Swipeable
+      ref={row}
+      overshootRight={false}
+      renderRightActions={renderBin}
+      onSwipeableWillOpen={() => onDelete().finally(() => row.current?.close())}>
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bin: {
+    width: 80,
+    marginLeft: space.s,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,69 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { attempt, showToast, useFeedback } from '../../stores/feedback';
+import { colors, floating, radius, size, space } from '../../theme';
+import { Button } from './Button';
+import { Row } from './Row';
+import { Text } from './Text';
+
+const READ_MS = 3_000;
+const DECIDE_MS = 6_000;
+
+export function ToastHost(): ReactNode {
+  const toast = useFeedback(state => state.toast);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(
+      () => showToast(null),
+      toast.action || toast.tone ? DECIDE_MS : READ_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const action = toast?.action;
+  return (
+    <View role="status" style={[styles.place, { top: top + space.s }]}>
+      {toast && (
+        <Row style={[styles.toast, toast.tone && styles.error]}>
+          <Text variant="strong" color="onShell" grow style={styles.message}>
+            {toast.message}
+          </Text>
+          {action && (
+            <Button
+              small
+              look="white"
+              label={action.label}
+              onPress={() => {
+                showToast(null);
+                void attempt(action.run());
+              }}
+            />
+          )}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Taps go through to the header and the search pill that it covers.
+  place: { position: 'absolute', left: space.m, right: space.m, pointerEvents: 'box-none' },
+  toast: {
+    ...floating,
+    pointerEvents: 'box-none',
+    minHeight: size.button,
+    padding: 6,
+    borderRadius: radius.badge,
+    borderWidth: 1,
+    borderColor: colors.shellHairline,
+    backgroundColor: colors.shellRaised,
+  },
+  error: { borderColor: colors.danger, backgroundColor: colors.danger },
+  message: { paddingHorizontal: space.s, pointerEvents: 'none' },
+});

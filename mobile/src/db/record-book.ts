@@ -1,0 +1,91 @@
+import pLimit from 'p-limit';
+import type { Sqlite, Statement } from '../platform/sqlite';
+import { LibraryIndex, type Library } from './library';
+import { RecordEdit } from './record-edit';
+import { eraseRecords, putRecords, selectRecords, type LocalRecord } from './record-queries';
+
+export interface Changes {
+  put: LocalRecord[];
+  /** Committed in the same transaction, such as the sync cursor. */
+  statements?: Statement[];
+}
+
+/**
+ * One user's synced records, in SQLite and mirrored in memory. Changes go one at a time, each
+ * planned on the latest state, and reach memory only once they are on disk.
+ */
+export class RecordBook {
+  private readonly byId = new Map<string, LocalRecord>();
+  private readonly index = new LibraryIndex();
+  private readonly listeners = new Set<() => void>();
+  private readonly inTurn = pLimit(1);
+
+  private constructor(
+    private readonly db: Sqlite,
+    private readonly now: () => number,
+  ) {}
+
+  static async open(db: Sqlite, now: () => number = Date.now): Promise<RecordBook> {
+    const book = new RecordBook(db, now);
+    book.remember(await selectRecords(db), []);
+    return book;
+  }
+
+  get library(): Library {
+    return this.index.library;
+  }
+
+  /** Tombstones included. */
+  get records(): ReadonlyMap<string, LocalRecord> {
+    return this.byId;
+  }
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Makes the traveller's own changes, all or none. */
+  async edit<Result>(change: (edit: RecordEdit, library: Library) => Result): Promise<Result> {
+    let result!: Result;
+    await this.commit(() => {
+      const edit = new RecordEdit(this.byId, this.now());
+      result = change(edit, this.library);
+      return { put: [...edit.written.values()] };
+    });
+    return result;
+  }
+
+  commit(plan: () => Changes): Promise<void> {
+    return this.inTurn(async () => {
+      const { put, statements = [] } = plan();
+      const erased = this.childrenOfDeletedTrips(put);
+      await this.db.write([
+        putRecords(put),
+        eraseRecords(erased.map(record => record.id)),
+        ...statements,
+      ]);
+      this.remember(put, erased);
+      this.listeners.forEach(listener => listener());
+    });
+  }
+
+  private childrenOfDeletedTrips(put: LocalRecord[]): LocalRecord[] {
+    const deleted = new Set(
+      put.filter(row => row.kind === 'trip' && row.deleted).map(row => row.id),
+    );
+    return deleted.size === 0
+      ? []
+      : [...this.byId.values(), ...put].filter(
+          row => row.kind !== 'trip' && deleted.has(row.tripId),
+        );
+  }
+
+  private remember(put: LocalRecord[], erased: LocalRecord[]): void {
+    // A change of sync state alone keeps the body, and so redraws nothing.
+    const changed = put.filter(record => this.byId.get(record.id)?.body !== record.body);
+    put.forEach(record => this.byId.set(record.id, record));
+    erased.forEach(record => this.byId.delete(record.id));
+    this.index.apply([...changed, ...erased.map(record => ({ ...record, body: null }))]);
+  }
+}

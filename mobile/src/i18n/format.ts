@@ -1,0 +1,78 @@
+import { formatMoney, formatNumber, type Language } from '@sulear/core/money';
+import type { CalendarDay, Decimal } from '@sulear/core/records';
+import dayjs from 'dayjs';
+import 'dayjs/locale/pt-br';
+import englishCountries from 'i18n-iso-countries/langs/en.json';
+import portugueseCountries from 'i18n-iso-countries/langs/pt.json';
+import { useTranslation } from 'react-i18next';
+
+const COUNTRY_NAMES: Record<Language, Record<string, string | string[]>> = {
+  en: englishCountries.countries,
+  pt: portugueseCountries.countries,
+};
+
+const DATE_LOCALES: Record<Language, string> = { en: 'en', pt: 'pt-br' };
+
+// A figure never wraps away from its unit.
+const NBSP = '\u00a0';
+
+/** Figures, dates and country names as one language writes them. */
+export class Format {
+  constructor(readonly language: Language) {}
+
+  number(value: number | Decimal, maxDecimals = 0): string {
+    return formatNumber(value, this.language, { maxDecimals });
+  }
+
+  /** A stored number as the text of a field. It has no grouping, so it reads back the same. */
+  editable(value: number | Decimal | null | undefined): string {
+    return String(value ?? '').replace('.', this.language === 'pt' ? ',' : '.');
+  }
+
+  money(amount: Decimal, currency = 'BRL'): string {
+    return formatMoney(amount, currency, this.language);
+  }
+
+  km(km: number): string {
+    return `${this.number(km, km < 10 ? 1 : 0)}${NBSP}km`;
+  }
+
+  /** "45 min", "8 h 05", "29 h" */
+  duration(minutes: number): string {
+    const hours = Math.floor(Math.round(minutes) / 60);
+    const rest = Math.round(minutes) % 60;
+    if (hours === 0) {
+      return `${rest}${NBSP}min`;
+    }
+    return [this.number(hours), 'h', ...(rest ? [String(rest).padStart(2, '0')] : [])].join(NBSP);
+  }
+
+  /** "Mon 1 Feb" */
+  day(day: CalendarDay): string {
+    return this.dayjs(day).format(`ddd${NBSP}D${NBSP}MMM`);
+  }
+
+  /** "1 Feb 2027", of a calendar day or an instant */
+  date(when: string | number): string {
+    return this.dayjs(when).format(`D${NBSP}MMM${NBSP}YYYY`);
+  }
+
+  /** "1 Feb, 14:05" */
+  moment(instant: string | number): string {
+    return this.dayjs(instant).format(`D${NBSP}MMM, HH:mm`);
+  }
+
+  country(code: string): string {
+    return [COUNTRY_NAMES[this.language][code]].flat()[0] ?? code;
+  }
+
+  private dayjs(when: string | number): dayjs.Dayjs {
+    return dayjs(when).locale(DATE_LOCALES[this.language]);
+  }
+}
+
+const FORMATS: Record<Language, Format> = { en: new Format('en'), pt: new Format('pt') };
+
+export function useFormat(): Format {
+  return FORMATS[useTranslation().i18n.language as Language];
+}

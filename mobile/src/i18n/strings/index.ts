@@ -1,0 +1,6 @@
+export * from './common';
+export * from './failures';
+export * from './problems';
+export * from './sign-in';
+export * from './trips';
+export * from './paywall';

@@ -1,0 +1,41 @@
+import { defineStrings } from '../define-strings';
+
+/** What is wrong with one field, by the code that its schema gives. */
+export const problems = defineStrings({
+  en: {
+    required: 'Fill this in.',
+    invalid: 'This value is not valid.',
+    tooShort: 'Use at least {{first}} characters.',
+    tooLong: 'Use at most {{first}} characters.',
+    badCharacter: 'This text has a broken character. Delete it and type it again.',
+    notANumber: 'This does not read as a number. Try one like 1,234.56.',
+    wholeNumber: 'Use a whole number.',
+    mustBePositive: 'Use a number above zero.',
+    negative: 'This cannot be negative.',
+    tooManyDigits: 'This number has too many digits.',
+    between: 'Use a number from {{first}} to {{second}}.',
+    badDate: 'Choose a valid date.',
+    badEmail: 'This does not look like an e-mail address.',
+    badCode: 'The code has 6 digits.',
+    unknownCountry: 'Choose a country.',
+    unknownCurrency: 'Choose a currency from the list.',
+  },
+  pt: {
+    required: 'Preencha este campo.',
+    invalid: 'Este valor não é válido.',
+    tooShort: 'Use pelo menos {{first}} caracteres.',
+    tooLong: 'Use no máximo {{first}} caracteres.',
+    badCharacter: 'Este texto tem um caractere quebrado. Apague e digite de novo.',
+    notANumber: 'Não deu para ler como número. Tente algo como 1.234,56.',
+    wholeNumber: 'Use um número inteiro.',
+    mustBePositive: 'Use um número maior que zero.',
+    negative: 'O valor não pode ser negativo.',
+    tooManyDigits: 'Este número tem dígitos demais.',
+    between: 'Use um número de {{first}} a {{second}}.',
+    badDate: 'Escolha uma data válida.',
+    badEmail: 'Isso não parece um endereço de e-mail.',
+    badCode: 'O código tem 6 dígitos.',
+    unknownCountry: 'Escolha um país.',
+    unknownCurrency: 'Escolha uma moeda da lista.',
+  },
+});

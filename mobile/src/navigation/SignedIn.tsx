@@ -1,0 +1,24 @@
+import { createStaticNavigation, DarkTheme } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { useSubscription } from '../stores/subscription';
+import { colors } from '../theme';
+import { RootStack } from './root-stack';
+import { navigationRef } from './show-trip';
+
+const Navigation = createStaticNavigation(RootStack);
+
+const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.shell } };
+
+export function SignedIn(): ReactNode {
+  useEffect(
+    () =>
+      useSubscription.subscribe(({ waiting }, before) => {
+        if (waiting && waiting !== before.waiting) {
+          navigationRef.navigate('Paywall');
+        }
+      }),
+    [],
+  );
+
+  return <Navigation ref={navigationRef} theme={theme} documentTitle={{ enabled: false }} />;
+}

@@ -1,0 +1,37 @@
+import type {
+  CircleLayerSpecification,
+  LineLayerSpecification,
+  SymbolLayerSpecification,
+} from '@maplibre/maplibre-react-native';
+import type { Bbox } from '@sulear/core/geo';
+import type { Point } from '@sulear/core/records';
+import type { Feature, FeatureCollection } from 'geojson';
+
+type Sourceless<Layer> = Layer extends unknown ? Omit<Layer, 'source'> : never;
+export type OverlayLayer = Sourceless<
+  CircleLayerSpecification | LineLayerSpecification | SymbolLayerSpecification
+>;
+
+/** Style data that both MapLibre libraries draw over the base map. Only `data` may change. */
+export interface Overlay {
+  id: string;
+  data: FeatureCollection;
+  layers: OverlayLayer[];
+}
+
+export interface MapCamera {
+  bounds: Bbox;
+  padding: { top: number; right: number; bottom: number; left: number };
+}
+
+export interface MapCanvasProps {
+  label: string;
+  /** From the bottom up. */
+  overlays: Overlay[];
+  /** The map moves whenever this is a new object. */
+  camera: MapCamera;
+  interactive: boolean;
+  /** With the overlays' features under the finger, topmost first. */
+  onPress?: (point: Point, features: Feature[]) => void;
+  onZoom?: (zoom: number) => void;
+}

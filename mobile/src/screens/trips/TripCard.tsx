@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { VEHICLE_ICONS } from '../../components/trips/VehicleField';
+import { Badge } from '../../components/ui/Badge';
+import { Card } from '../../components/ui/Card';
+import { IconButton } from '../../components/ui/IconButton';
+import { Row } from '../../components/ui/Row';
+import { SwipeToDelete } from '../../components/ui/SwipeToDelete';
+import { Text } from '../../components/ui/Text';
+import { useFormat } from '../../i18n/format';
+import { showTrip } from '../../navigation/show-trip';
+import type { TripContent } from '../../stores/library';
+import { space } from '../../theme';
+import { confirmAndDeleteTrip } from './confirm-and-delete-trip';
+
+interface TripCardProps {
+  content: TripContent;
+}
+
+export function TripCard({ content: { trip, stops } }: TripCardProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const facts = [
+    trip.startDate && format.date(trip.startDate),
+    t('common.stops', { count: stops.length }),
+  ];
+
+  return (
+    <View style={styles.place}>
+      <SwipeToDelete onDelete={() => confirmAndDeleteTrip(trip)}>
+        <Card testID="trip" onPress={() => showTrip(trip.id)}>
+          <Text variant="button" style={styles.name}>
+            {trip.name}
+          </Text>
+          <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+          <Row wrap>
+            <Badge
+              label={t(`trips.statuses.${trip.status}`)}
+              tone={trip.status === 'active' ? 'strong' : 'neutral'}
+            />
+            <Badge
+              label={t(`common.vehicles.${trip.vehicleType}`)}
+              icon={VEHICLE_ICONS[trip.vehicleType]}
+            />
+          </Row>
+        </Card>
+        <IconButton
+          icon="pencil-outline"
+          color="muted"
+          label={t('trips.editNamed', { name: trip.name })}
+          onPress={() => navigation.navigate('TripForm', { tripId: trip.id })}
+          style={styles.edit}
+        />
+      </SwipeToDelete>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { marginTop: space.m },
+  name: { marginRight: space.xxl, marginBottom: -space.xs },
+  edit: { position: 'absolute', top: 6, right: 6 },
+});

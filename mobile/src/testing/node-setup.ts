@@ -1,0 +1,51 @@
+import { vi } from 'vitest';
+
+// Stands in for the native modules, so that the phone's logic runs on Node with real SQLite.
+
+vi.mock('@op-engineering/op-sqlite', async importOriginal => {
+  const { open } = await importOriginal();
+  const { tempDir } = await import('../../../test/support/temp-dir.ts');
+  const location = tempDir('phone').path;
+  return {
+    openAsync: async ({ name }) => {
+      const connection = open({ name, location });
+      return Object.assign(connection, { closeAsync: async () => connection.close() });
+    },
+  };
+});
+
+vi.mock('@react-native-async-storage/async-storage', () => {
+  const items = new Map();
+  return {
+    createAsyncStorage: () => ({
+      getItem: async key => items.get(key) ?? null,
+      setItem: async (key, value) => void items.set(key, value),
+      removeItem: async key => void items.delete(key),
+    }),
+  };
+});
+
+vi.mock('@react-native-community/netinfo', async () => {
+  const { device } = await import('./device');
+  return {
+    default: { configure() {}, addEventListener: listener => device.watch('network', listener) },
+  };
+});
+
+vi.mock('react-native', async () => {
+  const { device } = await import('./device');
+  return {
+    Platform: { OS: 'android' },
+    AppState: {
+      addEventListener: (_, listener) => ({ remove: device.watch('appState', listener) }),
+    },
+  };
+});
+
+vi.mock('react-native-get-random-values', () => ({}));
+
+// A test that calls the API starts one on this address's port.
+vi.mock('react-native-config', async () => {
+  const { freePort, LOOPBACK } = await import('../../../dev/stack/ports.ts');
+  return { default: { API_URL: `http://${LOOPBACK}:${await freePort()}` } };
+});

@@ -1,0 +1,43 @@
+import { expect, test } from 'vitest';
+import { useProduct } from '../support/journey.ts';
+
+const product = useProduct();
+
+test('a cancelled sign-in stays on the screen and says so', async () => {
+  const phone = await product.newPhone();
+  await phone.tap('Sign in');
+  await phone.tap('Cancel');
+  await phone.see('Sign-in was cancelled.');
+  expect(await phone.accessibilityFaults()).toEqual([]);
+});
+
+test('a bad address and a wrong code are refused, and a pasted code signs in', async () => {
+  const phone = await product.newPhone();
+  await phone.tap('Sign in');
+  await phone.field('E-mail').fill('rider@');
+  await phone.tap('Send code');
+  await phone.see('This does not look like an e-mail address.');
+
+  await phone.field('E-mail').fill(' Rider@Example.com ');
+  await phone.tap('Send code');
+  await phone.field('Code').waitFor();
+  const [code] = product.api.inbox.messages('rider@example.com')[0].text.match(/\b\d{6}\b/);
+  await phone.field('Code').fill(code === '000000' ? '111111' : '000000');
+  await phone.tap('Sign in');
+  await phone.see('That code is wrong or has expired.');
+  expect(await phone.accessibilityFaults()).toEqual([]);
+
+  await phone.field('Code').fill(`${code.slice(0, 3)} ${code.slice(3)} `);
+  await phone.tap('Sign in');
+  await phone.control('My Trips').waitFor();
+});
+
+test('a server that takes over 10 s gets the retry message', async () => {
+  const phone = await product.newPhone({ language: 'pt' });
+  await phone.context.route('**/auth/session', () => {});
+  await phone.tap('Entrar');
+  await phone.field('E-mail').fill('slow@example.com');
+  await phone.tap('Enviar código');
+  await phone.see('O servidor está demorando demais. Tente de novo.');
+  expect(await phone.field('E-mail').inputValue()).toBe('slow@example.com');
+});

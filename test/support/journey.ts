@@ -1,0 +1,27 @@
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import type { Phone } from './phone.ts';
+import { startProduct, type Product } from './product.ts';
+
+/** Runs the product for one file or `describe`. A test fails if a phone logged an error. */
+export function useProduct(options?: Parameters<typeof startProduct>[0]) {
+  const product = {} as Product;
+  beforeAll(async () => void Object.assign(product, await startProduct(options)));
+  afterAll(() => product.stop?.());
+  afterEach(async () => {
+    const phones = product.phones.splice(0);
+    await Promise.all(phones.map(phone => phone.context.close()));
+    expect(phones.flatMap(phone => phone.errors)).toEqual([]);
+  });
+  return product;
+}
+
+/** From any tab to the new trip's Route segment, or to the Paywall. `fields` are by label. */
+export async function createTrip(phone: Phone, name: string, fields: Record<string, string> = {}) {
+  await phone.tap('My Trips');
+  await phone.tap('My Trips');
+  await phone.tap('New trip');
+  for (const [label, value] of Object.entries({ Name: name, ...fields })) {
+    await phone.field(label).fill(value);
+  }
+  await phone.tap('Create trip');
+}
