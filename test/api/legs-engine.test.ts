@@ -1,0 +1,171 @@
+import { renameSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import path from 'node:path';
+import { json } from 'node:stream/consumers';
+import { buildMapData } from '@sulear/backend/map-data/build-map-data.ts';
+import { MapData } from '@sulear/backend/map-data/map-data.ts';
+import { routerConfig } from '@sulear/backend/map-data/valhalla-config.ts';
+import { Actor } from '@valhallajs/valhallajs';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { listen } from '../../dev/stack/ports.ts';
+import { startApi } from '../support/api.ts';
+import { askLeg, askLegs, partsOf } from '../support/legs.ts';
+import { tempDir } from '../support/temp-dir.ts';
+import { toyExtract, toyPoint } from '../support/toy-extract.ts';
+
+const ROAD = { highway: 'primary', surface: 'asphalt', maxspeed: '80' };
+const POST = { barrier: 'border_control' };
+
+/** A way of 30 km with the thing to avoid in its middle, and a way of 60 km round that. */
+const choice = (north, tags, post) => [
+  [ROAD, [0, north], [5, north], [6, north]],
+  [tags, [6, north], [10, north, post], [20, north, post], [24, north]],
+  [ROAD, [24, north], [25, north], [30, north]],
+  [ROAD, [5, north], [5, north + 15], [25, north + 15], [25, north]],
+];
+const NORTH = { ferries: 0, tolls: 20, unpaved: 40, gravelOnly: 60, borders: 80 };
+const WAYS = [
+  ...choice(NORTH.ferries, { route: 'ferry', motor_vehicle: 'yes', duration: '00:15' }),
+  ...choice(NORTH.tolls, { ...ROAD, toll: 'yes' }),
+  ...choice(NORTH.unpaved, { ...ROAD, surface: 'gravel' }),
+  ...choice(NORTH.gravelOnly, { ...ROAD, surface: 'gravel' }).slice(0, 3),
+  ...choice(NORTH.borders, ROAD, POST).slice(0, 3),
+  [ROAD, [5, 80], [5, 230], [25, 230], [25, 80]],
+];
+
+const dir = tempDir('toy-map');
+const env = { MAP_DATA_DIR: dir.path };
+let api;
+let traveller;
+let graphDir;
+
+beforeAll(async () => {
+  const extract = path.join(dir.path, 'toy.osm.pbf');
+  writeFileSync(extract, toyExtract(WAYS));
+  await buildMapData({ extract, dataDir: dir.path, roads: 'osm' });
+  ({ graphDir } = new MapData(env));
+  api = await startApi({ env });
+  traveller = await api.signIn();
+});
+afterAll(async () => {
+  await api.stop();
+  dir.remove();
+});
+
+const across = (north, east = 30) => ({ from: toyPoint(0, north), to: toyPoint(east, north) });
+const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };
+
+describe.each(['car', 'motorcycle'])('what a %s avoids', vehicle => {
+  const km = async (north, avoid) =>
+    (await askLegs(traveller, [across(north)], { vehicle, avoid }))[0].distanceKm;
+
+  it.each([
+    ['ferries', 60],
+    ['tolls', 60],
+    ['unpaved', 60],
+    ['borders', 330],
+  ])('goes round %s only when asked', async (thing, longWayKm) => {
+    expect(await km(NORTH[thing], [])).toBeCloseTo(30, -1);
+    expect(await km(NORTH[thing], [thing])).toBeCloseTo(longWayKm, -1);
+  });
+
+  it('takes gravel where there is no other way', async () => {
+    expect(await km(NORTH.gravelOnly, ['unpaved'])).toBeCloseTo(30, -1);
+  });
+});
+
+describe('a pin off the road', () => {
+  it('says how far', async () => {
+    const { offRoadKm } = await askLeg(traveller, toyPoint(0, 0), toyPoint(30, -12));
+    expect(offRoadKm).toEqual({ from: 0, to: expect.closeTo(12, 1) });
+  });
+
+  it('has no road when the gaps are longer than the road', async () => {
+    expect(await askLeg(traveller, toyPoint(0, -16), toyPoint(30, -16))).toEqual({
+      state: 'noRoad',
+    });
+  });
+
+  it('keeps a short road when the gaps are under 1 km', async () => {
+    const { distanceKm } = await askLeg(traveller, toyPoint(1, -0.8), toyPoint(2, -0.8));
+    expect(distanceKm).toBeCloseTo(1, 1);
+  });
+
+  it('has no road to a road that is not connected', async () => {
+    expect(await askLeg(traveller, toyPoint(0, 0), toyPoint(0, NORTH.unpaved))).toEqual({
+      state: 'noRoad',
+    });
+  });
+
+  it('is reached by land, unless it lies on the line of a ferry', async () => {
+    expect(partsOf(await askLeg(traveller, toyPoint(0, 0), toyPoint(9, -3)))).toBe('AR');
+    expect(partsOf(await askLeg(traveller, toyPoint(0, 0), toyPoint(9, -0.2)))).toBe(
+      'AR, AR ferry',
+    );
+  });
+});
+
+it('does not take a lost graph for a lack of roads', async () => {
+  renameSync(graphDir, `${graphDir}.away`);
+  onTestFinished(() => renameSync(`${graphDir}.away`, graphDir));
+  expect(
+    await traveller.post('/routes/legs', { vehicle: 'car', pairs: [across(900)] }),
+  ).toMatchObject(UNAVAILABLE);
+});
+
+describe('a Valhalla server at VALHALLA_URL', () => {
+  let remoteApi;
+  let remote;
+  let actor;
+  let fault;
+
+  // The package has no HTTP server, so this puts the real engine behind that server's protocol.
+  const valhalla = createServer(async (request, response) => {
+    const query = await json(request);
+    if (fault) {
+      fault(response);
+    } else if (request.url === '/fleet/route') {
+      await actor.route(query).then(
+        answer => response.end(JSON.stringify(answer)),
+        ({ code, message, httpCode }) =>
+          response.writeHead(httpCode).end(JSON.stringify({ error_code: code, error: message })),
+      );
+    } else {
+      response.writeHead(404).end();
+    }
+  });
+
+  beforeAll(async () => {
+    actor = new Actor(routerConfig(graphDir));
+    const VALHALLA_URL = `http://127.0.0.1:${await listen(valhalla, 0)}/fleet/`;
+    remoteApi = await startApi({ env: { ...env, VALHALLA_URL } });
+    remote = await remoteApi.signIn();
+  });
+  afterAll(async () => {
+    await remoteApi.stop();
+    valhalla.close();
+  });
+
+  it('gives the same legs as the engine in process', async () => {
+    const pairs = [...Object.values(NORTH), 500].map(north => across(north));
+    expect(await askLegs(remote, pairs)).toEqual(await askLegs(traveller, pairs));
+  });
+
+  it.each([
+    ['hangs up', 26, response => response.destroy()],
+    [
+      'is behind a failing proxy',
+      27,
+      response => response.writeHead(502).end('<h1>Bad gateway</h1>'),
+    ],
+    ['reports a fault', 28, response => response.writeHead(400).end('{"error_code":499}')],
+    ['answers something else', 29, response => response.end('{"trip":{"legs":[]}}')],
+  ])('is unavailable while it %s, and works again afterwards', async (_, east, failure) => {
+    const pairs = [across(NORTH.tolls, east)];
+    fault = failure;
+    const refused = await remote.post('/routes/legs', { vehicle: 'car', pairs });
+    fault = undefined;
+    expect(refused).toMatchObject(UNAVAILABLE);
+    expect((await askLegs(remote, pairs))[0].distanceKm).toBeCloseTo(east, 0);
+  });
+});
