@@ -2,14 +2,12 @@ import 'reflect-metadata';
 import type { DynamicModule, Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import type { FastifyReply } from 'fastify';
 import { AppModule } from './app.module.ts';
 import { limitBodies } from './http/bodies.ts';
-import { ErrorFilter, sendRefusal } from './http/error.filter.ts';
+import { ErrorFilter, refuseBadHttp, refuseBadUrl } from './http/error.filter.ts';
 import { OpenApiModule } from './http/openapi.module.ts';
 import { describeApi } from './http/openapi.ts';
 import { limitClients } from './http/rate-limit.ts';
-import { Refusal } from './http/refusal.ts';
 import { validationPipe } from './http/validation.pipe.ts';
 import { createLogger } from './logging/logger.ts';
 import { logRequests } from './logging/request-log.ts';
@@ -33,8 +31,8 @@ function createAdapter(settings: Settings): FastifyAdapter {
     return503OnClosing: false,
     // There is no Express-style middleware to pay for.
     skipMiddie: true,
-    frameworkErrors: (_error: unknown, _request: unknown, reply: FastifyReply) =>
-      sendRefusal(reply, new Refusal('invalid_request', 'The address is malformed.')),
+    frameworkErrors: refuseBadUrl,
+    clientErrorHandler: refuseBadHttp,
   });
   const server = adapter.getInstance();
   limitClients(server, settings.REQUESTS_PER_ADDRESS_PER_MINUTE);

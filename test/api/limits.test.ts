@@ -97,6 +97,11 @@ it.each([
   request.destroy();
 });
 
+it('refuses a body of countless tiny values', async () => {
+  const { body } = await (await api.signIn()).post('/map/size', { boxes: Array(1e6).fill(0) });
+  expect(body.code).toBe('too_large');
+});
+
 it('takes a full push of long records', async () => {
   const trip = tripRecord();
   const records = Array.from({ length: 200 }, () => expenseRecord(trip, '🦙'.repeat(500)));

@@ -22,11 +22,13 @@ export class AuthGuard implements CanActivate {
     this.perAccount = new RateLimiterMemory({ points, duration: 60 });
   }
 
-  async canActivate(context: ExecutionContext): Promise<boolean> {
-    if (this.reflector.getAllAndOverride(IS_OPEN, [context.getHandler(), context.getClass()])) {
-      return true;
-    }
-    const request = context.switchToHttp().getRequest<FastifyRequest>();
+  canActivate(context: ExecutionContext): true | Promise<true> {
+    const targets = [context.getHandler(), context.getClass()];
+    const isOpen = this.reflector.getAllAndOverride<true | undefined>(IS_OPEN, targets);
+    return isOpen ?? this.admit(context.switchToHttp().getRequest());
+  }
+
+  private async admit(request: FastifyRequest): Promise<true> {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
     if (!token) {
       throw new Refusal('unauthorized', 'Send a session token as "Authorization: Bearer".');

@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import {
   Catch,
   HttpException,
@@ -29,14 +31,36 @@ function asRefusal(error: unknown): Refusal {
   }
 }
 
-export function sendRefusal(reply: FastifyReply, refusal: Refusal): void {
+function sendRefusal(reply: FastifyReply, refusal: Refusal): void {
   if (refusal.retryAfterSeconds) {
     reply.header('retry-after', refusal.retryAfterSeconds);
   }
   reply.status(refusal.getStatus()).type('application/json').send(refusal.getResponse());
 }
 
-/** Answers every failure, the framework's own included, as `{code, message}`. */
+/** For an address that the router cannot decode. */
+export function refuseBadUrl(_error: unknown, _request: unknown, reply: FastifyReply): void {
+  sendRefusal(reply, new Refusal('invalid_request', 'The address is malformed.'));
+}
+
+/** For bytes that never became a request, so that there is only a socket to answer on. */
+export function refuseBadHttp(error: NodeJS.ErrnoException, socket: Socket): void {
+  if (socket.writable) {
+    const refusal =
+      error.code === 'HPE_HEADER_OVERFLOW'
+        ? new Refusal('too_large', 'The address or the headers are too long.')
+        : new Refusal('invalid_request', 'The request is malformed, or did not arrive whole.');
+    const status = refusal.getStatus();
+    const body = JSON.stringify(refusal.getResponse());
+    socket.write(
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nconnection: close\r\n` +
+        `content-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
+}
+
+/** Answers every other failure, the framework's own included, as `{code, message}`. */
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
