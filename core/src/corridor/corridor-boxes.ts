@@ -1,0 +1,78 @@
+import {
+  kmBetween,
+  measureLine,
+  sliceLine,
+  type Line,
+  type LonLat,
+  type MeasuredLine,
+} from '../geo/index.ts';
+import { boxRound, type CorridorBox } from './box.ts';
+import { bandCoverage, type KmRange } from './coverage.ts';
+import { RECIPE, type RoadBand } from './recipe.ts';
+import { SavedTiles } from './saved-tiles.ts';
+
+/** What one region saves. */
+export interface Corridor {
+  /** Each is cut by itself, so a change to one leaves the boxes of the others as they were. */
+  roads: Line[];
+  /** Stops, borders and lodging entries. */
+  spots: LonLat[];
+  /** The whole trip's. Every region has it, so that any of them works alone. */
+  overview: CorridorBox;
+}
+
+export interface CorridorOptions {
+  streetDetail?: boolean;
+  /** What these tiles already cover gets no box. */
+  saved?: SavedTiles;
+}
+
+function equalParts(lengthKm: number, atMostKm: number): KmRange[] {
+  const count = Math.max(1, Math.ceil(lengthKm / atMostKm));
+  return Array.from({ length: count }, (_, index) => ({
+    fromKm: (lengthKm * index) / count,
+    toKm: (lengthKm * (index + 1)) / count,
+  }));
+}
+
+/**
+ * Boxes go round the missing road only. A new stop moves its leg's cuts, and whole new boxes
+ * would fetch new corners all along road that is already saved.
+ */
+function roadBoxes(road: MeasuredLine, band: RoadBand, saved: SavedTiles): CorridorBox[] {
+  return equalParts(road.lengthKm, band.kmPerBox)
+    .flatMap(part => bandCoverage(road, part, band, saved))
+    .filter(range => !range.covered)
+    .map(({ fromKm, toKm }) => boxRound(sliceLine(road, fromKm, toKm), band));
+}
+
+function spotBoxes(spots: LonLat[], saved: SavedTiles): CorridorBox[] {
+  const groups: LonLat[][] = [];
+  for (const spot of spots.filter(spot => !saved.covers(boxRound([spot], RECIPE.spot)))) {
+    const group = groups.find(([first]) => kmBetween(first!, spot) <= RECIPE.neighbourKm);
+    if (group) {
+      group.push(spot);
+    } else {
+      groups.push([spot]);
+    }
+  }
+  return groups.map(group => boxRound(group, RECIPE.spot));
+}
+
+/** The boxes to download, widest view first, so that an interrupted download is already of use. */
+export function corridorBoxes(
+  { roads, spots, overview }: Corridor,
+  { streetDetail = false, saved = new SavedTiles([]) }: CorridorOptions = {},
+): CorridorBox[] {
+  const measured = roads.map(measureLine);
+  const along = (band: RoadBand): CorridorBox[] =>
+    measured.flatMap(road => roadBoxes(road, band, saved));
+  const boxes = [
+    ...(saved.covers(overview) ? [] : [overview]),
+    ...along(RECIPE.surroundings),
+    ...along(RECIPE.road),
+    ...spotBoxes(spots, saved),
+    ...(streetDetail ? along(RECIPE.streets) : []),
+  ];
+  return [...new Map(boxes.map(box => [box.key, box])).values()];
+}

@@ -1,0 +1,48 @@
+import { sliceLine, type MeasuredLine } from '../geo/index.ts';
+import { boxRound } from './box.ts';
+import { RECIPE, type Band } from './recipe.ts';
+import type { SavedTiles } from './saved-tiles.ts';
+
+export interface KmRange {
+  fromKm: number;
+  toKm: number;
+}
+
+export interface CoverageRange extends KmRange {
+  covered: boolean;
+}
+
+/** Road shorter than this is not halved again: if part of it is missing, all of it is. */
+const FINEST_KM = 0.5;
+
+const UNDER_THE_WHEELS: Band = { minZoom: 0, maxZoom: RECIPE.road.maxZoom, marginKm: 0 };
+
+/** Splits a part of a line, in order, by whether the band round it is saved. */
+export function bandCoverage(
+  line: MeasuredLine,
+  part: KmRange,
+  band: Band,
+  saved: SavedTiles,
+): CoverageRange[] {
+  const ranges: CoverageRange[] = [];
+  const visit = (fromKm: number, toKm: number): void => {
+    const box = boxRound(sliceLine(line, fromKm, toKm), band);
+    const covered = saved.covers(box);
+    const previous = ranges[ranges.length - 1];
+    if (!covered && toKm - fromKm > FINEST_KM && saved.touches(box)) {
+      visit(fromKm, (fromKm + toKm) / 2);
+      visit((fromKm + toKm) / 2, toKm);
+    } else if (previous?.covered === covered) {
+      previous.toKm = toKm;
+    } else {
+      ranges.push({ fromKm, toKm, covered });
+    }
+  };
+  visit(part.fromKm, part.toKm);
+  return ranges;
+}
+
+/** "Am I covered?": the whole line, split by whether the map under it is saved down to side roads. */
+export function lineCoverage(line: MeasuredLine, saved: SavedTiles): CoverageRange[] {
+  return bandCoverage(line, { fromKm: 0, toKm: line.lengthKm }, UNDER_THE_WHEELS, saved);
+}
