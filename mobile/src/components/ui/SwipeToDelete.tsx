@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, radius, space } from '../../theme';
@@ -20,13 +20,18 @@ function renderBin(): ReactNode {
 
 export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): ReactNode {
   const row = useRef<SwipeableMethods>(null);
+  const [swiping, setSwiping] = useState(false);
   return (
     <Swipeable
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       ref={row}
       overshootRight={false}
       renderRightActions={renderBin}
       onSwipeableWillOpen={() => onDelete().finally(() => row.current?.close())}>
       {children}
+      {/* Keeps the end of a swipe from counting as a tap. */}
+      {swiping && <View style={StyleSheet.absoluteFill} />}
     </Swipeable>
   );
 }
@@ -34,6 +39,7 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
 const styles = StyleSheet.create({
   bin: {
     width: 80,
+    margin: 1,
     marginLeft: space.s,
     alignItems: 'center',
     justifyContent: 'center',
