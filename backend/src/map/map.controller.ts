@@ -1,15 +1,13 @@
 import { Body, Controller, Get, HttpCode, Param, Post, Res } from '@nestjs/common';
-import { ApiNoContentResponse, ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
 import {
   glyphPathSchema,
   mapSizeRequestSchema,
   mapSizeSchema,
-  tilePathSchema,
   type GlyphPath,
   type MapSize,
   type MapSizeRequest,
 } from '@sulear/core/contract';
-import type { Tile } from '@sulear/core/geo';
 import type { FastifyReply } from 'fastify';
 import { Open } from '../auth/auth.decorators.ts';
 import { MapSizeService } from './map-size.service.ts';
@@ -28,16 +26,6 @@ export class MapController {
   @ApiOperation({ summary: 'The MapLibre style' })
   style(@Res() reply: FastifyReply): void {
     sendResource(reply, this.map.style);
-  }
-
-  @Open()
-  @Get('tiles/:z/:x/:y.pbf')
-  @ApiOperation({ summary: 'A vector tile in the OpenMapTiles schema' })
-  @ApiProduces(PROTOBUF)
-  @ApiOkResponse({ description: 'The tile, compressed as it is stored' })
-  @ApiNoContentResponse({ description: 'The map has nothing there' })
-  tile(@Param({ schema: tilePathSchema }) tile: Tile, @Res() reply: FastifyReply): void {
-    sendResource(reply, this.map.tile(tile));
   }
 
   @Open()

@@ -3,6 +3,10 @@ import { MapSizeService } from './map-size.service.ts';
 import { MapController } from './map.controller.ts';
 import { MapService } from './map.service.ts';
 import { TileRepository } from './tile.repository.ts';
+import { TileRoute } from './tile.route.ts';
 
-@Module({ controllers: [MapController], providers: [MapService, MapSizeService, TileRepository] })
+@Module({
+  controllers: [MapController],
+  providers: [MapService, MapSizeService, TileRepository, TileRoute],
+})
 export class MapModule {}

@@ -58,7 +58,7 @@ export const GROUND_LAYERS: LayerSpecification[] = [
   },
   // Salt flats and dry lakes can be driven on, so they must not read as open water.
   { ...area('sand', 'water', IS_SEASONAL), id: 'seasonal-water' },
-  area('water', 'water', ['all', ['!', IS_SEASONAL], IS_IN_THE_OPEN]),
+  area('water', 'water', ['all', ['!', isClass('ocean')], ['!', IS_SEASONAL], IS_IN_THE_OPEN]),
   {
     ...area('building', 'building', IS_AREA),
     minzoom: 13,
@@ -122,4 +122,6 @@ export const BORDER_LAYERS: LayerSpecification[] = [
       'line-dasharray': [5, 2, 1, 2],
     },
   },
+  // Over the borders, since not every file marks those at sea.
+  { ...area('water', 'water', isClass('ocean')), id: 'sea' },
 ];

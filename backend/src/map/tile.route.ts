@@ -1,0 +1,30 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import { tilePathSchema } from '@sulear/core/contract';
+import type { FastifyInstance } from 'fastify';
+import { Refusal } from '../http/refusal.ts';
+import { MapService } from './map.service.ts';
+import { sendResource } from './resource.ts';
+
+/** Open to all, and straight on Fastify: Nest's guards and pipes cost more than reading a tile. */
+@Injectable()
+export class TileRoute implements OnModuleInit {
+  constructor(
+    private readonly host: HttpAdapterHost,
+    private readonly map: MapService,
+  ) {}
+
+  onModuleInit(): void {
+    const fastify = this.host.httpAdapter.getInstance<FastifyInstance>();
+    fastify.get('/map/tiles/:z/:x/:y.pbf', (request, reply) => {
+      const { data: tile } = tilePathSchema.safeParse(request.params);
+      if (!tile) {
+        throw new Refusal(
+          'invalid_request',
+          'A tile has a zoom of 0 to 22, and x and y below 2^zoom.',
+        );
+      }
+      sendResource(reply, this.map.tile(tile));
+    });
+  }
+}
