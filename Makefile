@@ -24,7 +24,6 @@ test: setup lint ## Run every check and test
 	npm test --silent -w mobile
 
 bench: setup ## Run the benchmarks, or some: make bench ONLY=legs
-	node dev/stack/prepare-maps.ts
 	exec node test/bench/run.ts $(ONLY)
 
 lint: ## Check format, lint rules and types

@@ -1,7 +1,12 @@
-// Builds the maps before a test or benchmark run, where the wait can show its progress.
+// Builds the maps before a test run, where the wait can show its progress.
 import { hasGeo, prepareMapDataAloud } from './map-data.ts';
 
-await prepareMapDataAloud('sample');
-if (hasGeo) {
-  await prepareMapDataAloud('geo');
+try {
+  await prepareMapDataAloud('sample');
+  if (hasGeo) {
+    await prepareMapDataAloud('geo');
+  }
+} catch (error) {
+  console.error((error as Error).message);
+  process.exitCode = 1;
 }

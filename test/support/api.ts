@@ -23,7 +23,8 @@ export type TestUser = Awaited<ReturnType<TestApi['signIn']>>;
 
 /** The real API in a process of its own, with a fresh database and inbox. */
 export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOptions = {}) {
-  const mapSettings = env.MAP_DATA_DIR ? {} : await prepareMapData(map);
+  const showProgress = process.env.VITEST ? undefined : console.error;
+  const mapSettings = env.MAP_DATA_DIR ? {} : await prepareMapData(map, showProgress);
   const database = databaseUrl ? { url: databaseUrl, remove() {} } : await createDatabase();
   const inbox = await startInbox();
   const cleanUp = () => Promise.all([inbox.stop(), database.remove()]);
