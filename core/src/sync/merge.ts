@@ -17,7 +17,7 @@ export interface Merge {
   deletedTripIds: string[];
 }
 
-function isDeletedTrip(record: StoredRecord): boolean {
+export function isDeletedTrip(record: StoredRecord): boolean {
   return record.kind === 'trip' && record.deleted;
 }
 

@@ -12,6 +12,7 @@ const MIGRATIONS: string[][] = [
        sync_state TEXT NOT NULL CHECK (sync_state IN ('synced', 'pending')),
        rejection TEXT
      )`,
+    `CREATE TABLE sync (id INTEGER PRIMARY KEY CHECK (id = 1), progress TEXT NOT NULL)`,
     `CREATE TABLE legs (key TEXT PRIMARY KEY, answer TEXT NOT NULL, computed_at INTEGER NOT NULL)`,
   ],
 ];

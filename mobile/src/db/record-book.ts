@@ -1,13 +1,15 @@
+import { isDeletedTrip } from '@sulear/core/sync';
 import pLimit from 'p-limit';
-import type { Sqlite, Statement } from '../platform/sqlite';
+import type { Sqlite } from '../platform/sqlite';
 import { LibraryIndex, type Library } from './library';
 import { RecordEdit } from './record-edit';
 import { eraseRecords, putRecords, selectRecords, type LocalRecord } from './record-queries';
+import { putProgress, selectProgress, type SyncProgress } from './sync-queries';
 
 export interface Changes {
   put: LocalRecord[];
-  /** Committed in the same transaction, such as the sync cursor. */
-  statements?: Statement[];
+  /** Committed in the same transaction, so the cursor never runs ahead of the records. */
+  progress?: Partial<SyncProgress>;
 }
 
 /**
@@ -16,6 +18,7 @@ export interface Changes {
  */
 export class RecordBook {
   private readonly byId = new Map<string, LocalRecord>();
+  private readonly pendingById = new Map<string, LocalRecord>();
   private readonly index = new LibraryIndex();
   private readonly listeners = new Set<() => void>();
   private readonly inTurn = pLimit(1);
@@ -23,10 +26,11 @@ export class RecordBook {
   private constructor(
     private readonly db: Sqlite,
     private readonly now: () => number,
+    private syncProgress: SyncProgress,
   ) {}
 
   static async open(db: Sqlite, now: () => number = Date.now): Promise<RecordBook> {
-    const book = new RecordBook(db, now);
+    const book = new RecordBook(db, now, await selectProgress(db));
     book.remember(await selectRecords(db), []);
     return book;
   }
@@ -40,6 +44,15 @@ export class RecordBook {
     return this.byId;
   }
 
+  get pending(): ReadonlyMap<string, LocalRecord> {
+    return this.pendingById;
+  }
+
+  get progress(): SyncProgress {
+    return this.syncProgress;
+  }
+
+  /** Calls back whenever a record has changed. */
   subscribe(listener: () => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
@@ -58,22 +71,24 @@ export class RecordBook {
 
   commit(plan: () => Changes): Promise<void> {
     return this.inTurn(async () => {
-      const { put, statements = [] } = plan();
+      const { put, progress } = plan();
+      const syncProgress = { ...this.syncProgress, ...progress };
       const erased = this.childrenOfDeletedTrips(put);
       await this.db.write([
         putRecords(put),
         eraseRecords(erased.map(record => record.id)),
-        ...statements,
+        ...(progress ? [putProgress(syncProgress)] : []),
       ]);
+      this.syncProgress = syncProgress;
       this.remember(put, erased);
-      this.listeners.forEach(listener => listener());
+      if (put.length > 0) {
+        this.listeners.forEach(listener => listener());
+      }
     });
   }
 
   private childrenOfDeletedTrips(put: LocalRecord[]): LocalRecord[] {
-    const deleted = new Set(
-      put.filter(row => row.kind === 'trip' && row.deleted).map(row => row.id),
-    );
+    const deleted = new Set(put.filter(isDeletedTrip).map(row => row.id));
     return deleted.size === 0
       ? []
       : [...this.byId.values(), ...put].filter(
@@ -84,8 +99,18 @@ export class RecordBook {
   private remember(put: LocalRecord[], erased: LocalRecord[]): void {
     // A change of sync state alone keeps the body, and so redraws nothing.
     const changed = put.filter(record => this.byId.get(record.id)?.body !== record.body);
-    put.forEach(record => this.byId.set(record.id, record));
-    erased.forEach(record => this.byId.delete(record.id));
+    for (const record of put) {
+      this.byId.set(record.id, record);
+      if (record.syncState === 'pending') {
+        this.pendingById.set(record.id, record);
+      } else {
+        this.pendingById.delete(record.id);
+      }
+    }
+    for (const { id } of erased) {
+      this.byId.delete(id);
+      this.pendingById.delete(id);
+    }
     this.index.apply([...changed, ...erased.map(record => ({ ...record, body: null }))]);
   }
 }

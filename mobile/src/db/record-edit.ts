@@ -6,7 +6,7 @@ import {
   type RecordOf,
 } from '@sulear/core/records';
 import { newId } from '../platform/ids';
-import type { LocalRecord } from './record-queries';
+import { asPending, type LocalRecord } from './record-queries';
 
 /** The record, or its trip, was deleted on another phone while it was being edited here. */
 export class RecordGoneError extends Error {}
@@ -57,13 +57,7 @@ export class RecordEdit {
   private write(record: Pick<LocalRecord, 'id' | 'kind' | 'tripId' | 'body'>): number {
     // With a clock that runs behind, an edit must still beat the version that it was made on.
     const updatedAt = Math.max(this.now, (this.find(record.id)?.updatedAt ?? 0) + 1);
-    this.written.set(record.id, {
-      ...record,
-      updatedAt,
-      deleted: record.body === null,
-      syncState: 'pending',
-      rejection: null,
-    });
+    this.written.set(record.id, asPending({ ...record, updatedAt, deleted: record.body === null }));
     return updatedAt;
   }
 }

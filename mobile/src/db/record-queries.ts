@@ -1,13 +1,19 @@
+import type { Rejection } from '@sulear/core/contract';
 import type { StoredRecord } from '@sulear/core/records';
 import type { Sqlite, Statement } from '../platform/sqlite';
 
 export interface LocalRecord extends StoredRecord {
   syncState: 'synced' | 'pending';
-  /** Why the server refused this version, as a code. */
-  rejection: string | null;
+  /** Why the server refused this version. */
+  rejection: Omit<Rejection, 'id' | 'status'> | null;
 }
 
-type Row = Omit<LocalRecord, 'body' | 'deleted'> & { body: string | null };
+export function asPending(record: StoredRecord): LocalRecord {
+  return { ...record, syncState: 'pending', rejection: null };
+}
+
+type Row = Omit<LocalRecord, 'body' | 'deleted' | 'rejection'> &
+  Record<'body' | 'rejection', string | null>;
 
 export async function selectRecords(db: Sqlite): Promise<LocalRecord[]> {
   const rows = await db.select<Row>(
@@ -19,6 +25,7 @@ export async function selectRecords(db: Sqlite): Promise<LocalRecord[]> {
     ...row,
     deleted: row.body === null,
     body: JSON.parse(row.body ?? 'null'),
+    rejection: JSON.parse(row.rejection ?? 'null'),
   }));
 }
 

@@ -1,13 +1,22 @@
+import { forgetSharedFiles } from '../platform/share-file';
 import { attachLegs } from './legs';
 import { attachLibrary } from './library';
 import { attachSubscription } from './subscription';
 import { attachServerData } from './server-data';
+import { attachSync } from './sync';
 import type { Attach } from './workspace';
 
 /** Every store that holds a user's data, in the order that they open at sign-in. */
 export const USER_STORES: Attach[] = [
   attachLibrary,
+  attachSync,
   attachLegs,
   attachServerData,
   attachSubscription,
 ];
+
+/**
+ * Erases what a deleted account left outside its database and preferences. Each runs with the
+ * stores closed, and again if the app was quit meanwhile.
+ */
+export const USER_ERASERS: ((userId: string) => Promise<void>)[] = [forgetSharedFiles];

@@ -20,6 +20,7 @@ vi.mock('@react-native-async-storage/async-storage', () => {
     createAsyncStorage: () => ({
       getItem: async key => items.get(key) ?? null,
       setItem: async (key, value) => void items.set(key, value),
+      getAllKeys: async () => [...items.keys()],
       removeItem: async key => void items.delete(key),
     }),
   };
@@ -39,6 +40,18 @@ vi.mock('react-native', async () => {
     AppState: {
       addEventListener: (_, listener) => ({ remove: device.watch('appState', listener) }),
     },
+  };
+});
+
+vi.mock('../platform/share-file', () => ({ shareFile: vi.fn(), forgetSharedFiles: vi.fn() }));
+
+vi.mock('react-native-keychain', () => {
+  let entry = null;
+  return {
+    ACCESSIBLE: {},
+    getGenericPassword: async () => entry,
+    setGenericPassword: async (_, password) => (entry = { password }),
+    resetGenericPassword: async () => (entry = null),
   };
 });
 
