@@ -109,7 +109,6 @@ need_browser() {
 
 need_map_tools() {
   has tilemaker || from_system tilemaker tilemaker
-  has osmium || from_system osmium-tool osmium-tool
 }
 
 # npm writes its own record last, so that record is newer than the lockfile after any install.
