@@ -1,3 +1,4 @@
+import { digest } from '@sulear/backend/auth/digest.ts';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { listen, LOOPBACK } from '../../dev/stack/ports.ts';
@@ -93,6 +94,7 @@ it('holds nothing of a deleted account in any table', async () => {
   const traces = [
     user.user.id,
     'leaver',
+    digest(user.email),
     trip.id,
     'my name',
     'my trip',

@@ -124,6 +124,7 @@ describe('a session', () => {
   it('is swept away once lapsed, like an expired code', async () => {
     const [lapsed, live] = await times(2, () => api.signIn());
     await idle(lapsed.user.id, 181);
+    await api.requestCode(newEmail());
     await api.sql('UPDATE sign_in_codes SET expires_at = now()');
     onTestFinished((await startApi({ databaseUrl: api.databaseUrl })).stop);
     const owners = (await api.sql('SELECT user_id FROM sessions')).map(row => row.user_id);

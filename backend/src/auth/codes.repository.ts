@@ -30,4 +30,8 @@ export class CodesRepository {
     );
     return rows[0]?.matches ?? false;
   }
+
+  async remove(subject: string): Promise<void> {
+    await this.database.query('DELETE FROM sign_in_codes WHERE subject = $1', [subject]);
+  }
 }

@@ -48,7 +48,7 @@ export class SignInService {
     if (!(await this.codes.redeem(subject, digest(email + code)))) {
       throw new Refusal('wrong_code', 'The code is wrong, used or expired.');
     }
-    await this.limits.forgetCodes(subject);
+    await Promise.all([this.codes.remove(subject), this.limits.forgetCodes(subject)]);
     const displayName = `${wording.traveller} ${randomInt(1000, 10_000)}`;
     const user = await this.users.findOrCreate(subject, email, displayName);
     return { token: await this.sessions.start(user.id), user };
