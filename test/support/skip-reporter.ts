@@ -9,7 +9,7 @@ export const skipReporter: Reporter = {
     if (!hasShared && skipped.length > 0) {
       const files = new Set(skipped.map(test => path.basename(test.module.moduleId, '.test.ts')));
       console.log(
-        `Skipped ${skipped.length} tests that need the data in ../shared: ${[...files].join(', ')}.`,
+        `Tests that need the data in ../shared were skipped (${skipped.length}), in: ${[...files].join(', ')}.`,
       );
     }
   },
