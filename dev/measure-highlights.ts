@@ -26,9 +26,8 @@ function directionOf({ from, to }: Link): number {
 }
 
 /** To the nearest few, and to the nearest in each direction. */
-function linksOf(from: Highlight, stops: Highlight[]): Link[] {
-  const links = stops
-    .filter(to => to !== from && straightLineKm(from, to) < FARTHEST_KM)
+function linksOf(from: Highlight): Link[] {
+  const links = HIGHLIGHTS.filter(to => to !== from && straightLineKm(from, to) < FARTHEST_KM)
     .sort((a, b) => straightLineKm(from, a) - straightLineKm(from, b))
     .map(to => ({ from, to }));
   const firsts = [...Map.groupBy(links, directionOf).values()].map(group => group[0]!);
@@ -41,8 +40,7 @@ const router = new LegsService(
   await PlaceIndex.load(mapData.placesFile),
 );
 
-const stops = HIGHLIGHTS.filter(({ stars, nights }) => stars + nights > 0);
-const links = stops.flatMap(from => linksOf(from, stops));
+const links = HIGHLIGHTS.flatMap(linksOf);
 const pairs = [
   ...new Map(links.map(link => [[link.from.name, link.to.name].sort().join(), link])).values(),
 ];
@@ -51,7 +49,7 @@ const measured = legs
   .flatMap((leg, at) => (leg.state === 'ok' ? { ...pairs[at]!, minutes: leg.durationMin } : []))
   .sort((a, b) => a.minutes - b.minutes);
 
-const known = new Map(stops.map(stop => [stop, new Map<Highlight, number>()]));
+const known = new Map(HIGHLIGHTS.map(stop => [stop, new Map<Highlight, number>()]));
 const chart: Record<string, Record<string, number>> = {};
 for (const { from, to, minutes } of measured) {
   const through = [...known.get(from)!].map(
@@ -82,4 +80,4 @@ await writeFile(
     2,
   )}\n`,
 );
-console.log(`Measured ${measured.length} legs between ${stops.length} highlights.`);
+console.log(`Measured ${measured.length} legs between ${HIGHLIGHTS.length} highlights.`);

@@ -30,7 +30,7 @@ const draftNoteSchema = z.discriminatedUnion('code', [
     })
     .describe(
       'Left out: no such place is known, no road reaches it, it does not fit the days, or ' +
-        'the region asked for has nothing for that interest',
+        'the planner knows nothing of the kind in that part',
     ),
   z
     .object({ code: z.literal('nothingRecognised') })

@@ -4,7 +4,6 @@ import { prominenceOf } from '@sulear/core/places';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import type { PlaceIndex } from '../../places/place-index.ts';
 import { Planner, type Plan, type Task } from '../planner.ts';
-import { hopsOf } from '../tour/roads.ts';
 import { shareNights, type Visit } from '../tour/schedule.ts';
 import { toSpot, type Spot } from '../tour/spot.ts';
 import { Candidates, destinationsOf, isOpenTo } from './candidates.ts';
@@ -14,9 +13,12 @@ import { withStopovers } from './stopovers.ts';
 
 /** Each round plans with what the rounds before learnt from the router. Most drafts take one. */
 const MAX_ROUNDS = 10;
-/** The most of a trip's days that may go on getting from the start country to what was asked for. */
-const APPROACH_SHARE = 0.25;
 const NEARBY_TOWNS = { fromKm: 25, toKm: 120, count: 3 };
+
+/** How long getting from the start country to what was asked for may take: 1 day of 7, 3 of 15. */
+function mostApproachDays(days: number): number {
+  return Math.max(0.5, (days - 3) / 4);
+}
 
 /** With days to spare, a stay may grow to this many nights. */
 function longestStay({ spot, nights }: Visit): number {
@@ -34,11 +36,9 @@ function sketch(task: Task, candidates: Candidates): Visit[] {
     .filter(wish.origin?.has ?? (spot => spot.countryCode === request.country))
     .filter(spot => spot.nights > 0 && spot !== wish.end && isOpenTo(task, spot));
   const fromHome = chooseStops(task, candidates, gateways);
-  const stops = fromHome.map(visit => visit.spot);
-  const approach = hopsOf(stops.slice(0, stops.findIndex(spot => goals.includes(spot)) + 1));
-  const approachDays =
-    sumBy(approach, ({ from, to }) => roads.minutes(from, to)) / 60 / task.dailyHours;
-  const isTooFar = !wish.origin && approachDays > task.days * APPROACH_SHARE;
+  const goal = fromHome.find(({ spot }) => goals.includes(spot))?.spot;
+  const approachDays = goal ? roads.minutes(fromHome[0]!.spot, goal) / 60 / task.dailyHours : 0;
+  const isTooFar = !wish.origin && approachDays > mostApproachDays(task.days);
   const missesOf = (visits: Visit[]): number =>
     themesMissedBy(visits, [...namedIn(task), ...wish.interests]).length;
   if (!isTooFar && !missesOf(fromHome)) {
@@ -57,7 +57,7 @@ export class BuiltinPlanner extends Planner {
   }
 
   async plan(task: Task): Promise<Plan | null> {
-    const towns = this.townsAround(destinationsOf(task.wish));
+    const towns = this.townsAround(destinationsOf(task.wish).concat(task.wish.start ?? []));
     for (let round = 0; round < MAX_ROUNDS; round++) {
       const candidates = new Candidates(task, towns);
       const wanted = withStopovers(sketch(task, candidates), task);
@@ -73,14 +73,11 @@ export class BuiltinPlanner extends Planner {
     return null;
   }
 
-  /** The main towns round a lone destination that the catalogue has nothing near. */
+  /** The main towns round the one place named, if the catalogue has nothing near it. */
   private townsAround([centre, another]: Spot[]): Spot[] {
     const { fromKm, toKm, count } = NEARBY_TOWNS;
-    if (
-      !centre ||
-      another ||
-      HIGHLIGHTS.some(spot => spot.stars && straightLineKm(spot, centre) < toKm)
-    ) {
+    const others = HIGHLIGHTS.filter(spot => spot.stars && spot !== centre);
+    if (!centre || another || others.some(spot => straightLineKm(spot, centre) < toKm)) {
       return [];
     }
     return this.index

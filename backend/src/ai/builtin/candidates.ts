@@ -1,7 +1,8 @@
+import { sumBy } from '@sulear/core/itinerary';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import type { Task } from '../planner.ts';
 import type { Wish } from '../prompt/wish.ts';
-import { hopsOf } from '../tour/roads.ts';
+import { hopsOf, type Hop } from '../tour/roads.ts';
 import type { Spot } from '../tour/spot.ts';
 
 const WORTH_OF_STARS = [0, 1, 2.5, 6];
@@ -9,8 +10,11 @@ const WORTH_OF_STARS = [0, 1, 2.5, 6];
 const SHARE = { otherInterest: 0.25, unasked: 0.5, unlike: 0.25 };
 /** The detour that a spot on the way is worth, in minutes. */
 const DETOUR_OF_STARS = [0, 45, 100, 240];
+/** With both ends named, even a spot that was asked for is worth no longer a detour. */
+const DETOUR_BETWEEN_ENDS = 600;
 /** How far the surroundings of a named place reach, in minutes: farther on a longer trip. */
-const SURROUNDINGS = { least: 120, perDay: 15, most: 420, timesForAnInterest: 2 };
+const SURROUNDINGS = { least: 120, perDay: 15, most: 420 };
+const LEISURE = { daysEach: 4, most: 4 };
 /** With fewer spots of interest than this, the rest of a region is worth a drive too. */
 const ENOUGH_ASKED = 4;
 
@@ -26,8 +30,15 @@ export function destinationsOf({ end, places }: Wish): Spot[] {
   return end ? [end, ...places] : places;
 }
 
-export function isOpenTo({ wish, roads }: Task, spot: Spot): boolean {
-  return !roads.unreachable.has(spot) && !wish.isUnwanted(spot);
+/** Whether a draft may offer the spot unasked. */
+export function isOpenTo({ wish, roads, request }: Task, spot: Spot): boolean {
+  const keepsToTarmac =
+    ['car', 'motorhome'].includes(request.vehicle) || wish.avoid.includes('unpaved');
+  return (
+    !(keepsToTarmac && spot.tags.includes('rough')) &&
+    !roads.unreachable.has(spot) &&
+    !wish.isUnwanted(spot)
+  );
 }
 
 /** The spots that a draft may add to those named, and what each is worth to this traveller. */
@@ -47,26 +58,47 @@ export class Candidates {
 
   /** Those asked for, and those on the way between a route's stops or round its destinations. */
   offersFor(stops: readonly Spot[]): Map<Spot, Offer> {
-    const { wish, roads } = this.task;
+    const { wish, roads, days } = this.task;
     const named = destinationsOf(wish);
-    const centres = named.filter(spot => stops.includes(spot) && !this.inRegions(spot));
+    const others = this.open.filter(spot => !named.includes(spot));
+    const centres =
+      stops.length > 1
+        ? named.filter(spot => stops.includes(spot) && !this.inRegions(spot))
+        : stops.filter(spot => !this.asked.includes(spot));
     const hops = hopsOf(stops).filter(
       ({ from, to }) => !this.inRegions(from) || !this.inRegions(to),
     );
+    const leisure = this.leisureOn(hops);
+    const isBounded = stops[0] === wish.start && stops.at(-1) === wish.end;
+    const reach = isBounded
+      ? SURROUNDINGS.least
+      : Math.min(SURROUNDINGS.most, SURROUNDINGS.least + days * SURROUNDINGS.perDay);
+    const mostForAGoal = isBounded ? DETOUR_BETWEEN_ENDS : Infinity;
     const offers = new Map<Spot, Offer>();
-    for (const spot of this.open.filter(one => !named.includes(one))) {
-      const share = this.shareAsGoal(spot, centres);
-      const mostDetourMinutes = DETOUR_OF_STARS[spot.stars]!;
+    for (const spot of others) {
+      const share = this.shareAsGoal(spot, centres, reach);
+      const worth = this.worthOf(spot) * (share || SHARE.unasked);
+      const stars = wish.interests.length && !this.isOfInterest(spot) ? 1 : spot.stars;
+      const mostDetourMinutes = DETOUR_OF_STARS[stars]! * leisure;
       if (share) {
-        const worth = this.worthOf(spot) * share;
-        offers.set(spot, { worth, mostDetourMinutes: Infinity, nights: spot.nights });
+        offers.set(spot, { worth, mostDetourMinutes: mostForAGoal, nights: spot.nights });
       } else if (
         this.inRegions(spot) ||
         hops.some(hop => roads.detour(hop, spot) <= mostDetourMinutes)
       ) {
-        const worth = this.worthOf(spot) * SHARE.unasked;
-        offers.set(spot, { worth, mostDetourMinutes, nights: Math.min(1, spot.nights) });
+        offers.set(spot, {
+          worth,
+          mostDetourMinutes,
+          nights: Math.min(Math.floor(leisure), spot.nights),
+        });
       }
+    }
+    for (const spot of this.forUnmetInterests(stops, [...stops, ...offers.keys()])) {
+      offers.set(spot, {
+        worth: this.worthOf(spot),
+        mostDetourMinutes: DETOUR_OF_STARS.at(-1)!,
+        nights: spot.nights,
+      });
     }
     return offers;
   }
@@ -78,24 +110,47 @@ export class Candidates {
     return WORTH_OF_STARS[spot.stars]! * share;
   }
 
+  /** The nearest spots of each interest that nothing at hand meets, unless a region bounds the trip. */
+  private forUnmetInterests(stops: readonly Spot[], atHand: Spot[]): Spot[] {
+    const { wish, roads } = this.task;
+    const minutesTo = (spot: Spot): number =>
+      Math.min(...stops.map(stop => roads.minutes(stop, spot)));
+    return (wish.regions.length || !stops.length ? [] : wish.interests)
+      .filter(({ has }) => !atHand.some(has))
+      .flatMap(({ has }) =>
+        this.open
+          .filter(has)
+          .sort((a, b) => minutesTo(a) - minutesTo(b))
+          .slice(0, 2),
+      );
+  }
+
+  /** From 1 up: with days to spare and no region to fill them, the way itself becomes the trip. */
+  private leisureOn(hops: Hop[]): number {
+    const { wish, roads, days, dailyHours } = this.task;
+    const spareDays = days - sumBy(hops, hop => roads.minutes(hop.from, hop.to)) / 60 / dailyHours;
+    return this.asked.length || wish.regions.length
+      ? 1
+      : Math.max(1, Math.min(LEISURE.most, spareDays / LEISURE.daysEach));
+  }
+
   /** How far a spot counts as somewhere to go to, rather than only to pass. */
-  private shareAsGoal(spot: Spot, centres: Spot[]): number {
-    const { wish, roads, days } = this.task;
-    const isOfInterest = wish.interests.some(({ has }) => has(spot));
-    const { least, perDay, most, timesForAnInterest } = SURROUNDINGS;
-    const reach = Math.min(most, least + days * perDay) * (isOfInterest ? timesForAnInterest : 1);
-    const centre = centres.find(
-      one => one.countryCode === spot.countryCode && roads.minutes(one, spot) <= reach,
-    );
-    if (this.asked.includes(spot) || (centre && isOfInterest)) {
+  private shareAsGoal(spot: Spot, centres: Spot[], reach: number): number {
+    if (this.asked.includes(spot) || (this.asked.length < ENOUGH_ASKED && this.inRegions(spot))) {
       return 1;
     }
-    if (centre) {
-      return !centre.tags.length || centre.tags.some(tag => spot.tags.includes(tag))
-        ? SHARE.unasked
-        : SHARE.unlike;
+    const centre = centres.find(
+      one => one.countryCode === spot.countryCode && this.task.roads.minutes(one, spot) <= reach,
+    );
+    if (!centre) {
+      return 0;
     }
-    return this.asked.length < ENOUGH_ASKED && this.inRegions(spot) ? SHARE.unasked : 0;
+    const isAlike = !centre.tags.length || centre.tags.some(tag => spot.tags.includes(tag));
+    return isAlike || this.isOfInterest(spot) ? 1 : SHARE.unlike;
+  }
+
+  private isOfInterest(spot: Spot): boolean {
+    return this.task.wish.interests.some(({ has }) => has(spot));
   }
 
   private inRegions(spot: Spot): boolean {
@@ -103,7 +158,7 @@ export class Candidates {
   }
 
   private ofInterest(spots: Spot[]): Spot[] {
-    const matching = spots.filter(spot => this.task.wish.interests.some(({ has }) => has(spot)));
+    const matching = spots.filter(spot => this.isOfInterest(spot));
     return matching.length ? matching : spots;
   }
 

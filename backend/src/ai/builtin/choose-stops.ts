@@ -12,9 +12,11 @@ const NOVELTY = 8;
 const STAY_COSTS = [0.8, 0.9, 1.4];
 /** A stop worth less than this for each day of driving that it adds is not worth the drive. */
 const LEAST_WORTH_PER_DAY = 0.9;
+/** In comparing whole routes. */
 const MISSED_THEME_WORTH = 20;
-/** Routes are grown from several spots this many minutes apart, and the best is kept. */
-const SEEDS = { minutesApart: 300, most: 6, dayBudget: 120 };
+const DRIVING_DAY_WORTH = 2.5;
+/** Routes are grown from several spots this many minutes apart, fewer on long trips. */
+const SEEDS = { minutesApart: 300, most: 6, dayBudget: 60 };
 
 interface Bid {
   spot: Spot;
@@ -60,11 +62,12 @@ function grow(task: Task, candidates: Candidates, ends: Ends, named: readonly Sp
   function bidOf(spot: Spot, missed: Theme[]): Bid | [] {
     const offer = offers.get(spot)!;
     const { at, minutes } = route.cheapestPlace(stops, spot);
-    const worth = offer.worth * (missed.some(({ has }) => has(spot)) ? NOVELTY : 1);
+    const isNovel = missed.some(({ has }) => has(spot));
+    const worth = offer.worth * (isNovel ? NOVELTY : 1);
     const driving = Math.max(0, minutes) / dayMinutes;
     const isWorthIt = minutes <= offer.mostDetourMinutes && worth >= driving * LEAST_WORTH_PER_DAY;
     const merit = worth / (driving + STAY_COSTS[Math.min(nightsAt(spot), STAY_COSTS.length - 1)]!);
-    return isWorthIt || visits.length < 2 ? { spot, at, merit } : [];
+    return isWorthIt || isNovel || visits.length < 2 ? { spot, at, merit } : [];
   }
 
   function hasRoomFor({ spot, at }: Bid): boolean {
@@ -85,7 +88,7 @@ function grow(task: Task, candidates: Candidates, ends: Ends, named: readonly Sp
       .find(hasRoomFor);
     if (!taken) {
       const seen = sumBy(stops, spot => offers.get(spot)?.worth ?? 0);
-      const driving = route.minutesOf(stops) / dayMinutes;
+      const driving = (route.minutesOf(stops) / dayMinutes) * DRIVING_DAY_WORTH;
       return { visits, worth: seen - missed.length * MISSED_THEME_WORTH - driving };
     }
     waiting.delete(taken.spot);
@@ -104,7 +107,7 @@ function seedsOf({ roads, days, wish }: Task, candidates: Candidates): Spot[] {
       seeds.push(spot);
     }
   }
-  return seeds.slice(0, Math.min(SEEDS.most, Math.floor(SEEDS.dayBudget / days)));
+  return seeds.slice(0, Math.min(SEEDS.most, Math.ceil(SEEDS.dayBudget / days)));
 }
 
 /** The best route that starts at one of `starts`, or anywhere if there are none. */
@@ -120,8 +123,9 @@ export function chooseStops(task: Task, candidates: Candidates, starts: readonly
   }
 
   const seeds = named.length || end ? [] : seedsOf(task, candidates);
-  const outcomes = [named, ...seeds.map(seed => [seed])].map(stops =>
-    grow(task, candidates, endsAround(stops[0]), stops),
-  );
-  return leastBy(outcomes, outcome => -outcome.worth)!.visits;
+  const outcomes = seeds
+    .map(seed => grow(task, candidates, endsAround(seed), [seed]))
+    .filter(({ visits }) => visits.length > 1);
+  const best = leastBy(outcomes, outcome => -outcome.worth);
+  return (best ?? grow(task, candidates, endsAround(named[0]), named)).visits;
 }

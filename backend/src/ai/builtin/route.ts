@@ -23,9 +23,9 @@ export class RouteBuilder {
 
   /** The stops with both ends. The start, and a return to it, get no nights. */
   visitsOf(stops: readonly Spot[], nightsAt: (spot: Spot) => number): Visit[] {
-    const { end } = this.ends;
+    const { starts, end } = this.ends;
     const spots = end ? [...stops, end] : stops;
-    const start = spots[0] ? this.startFor(spots[0]) : this.ends.starts[0];
+    const start = starts.length === 1 ? starts[0] : spots[0] && this.startFor(spots[0]);
     const visits = spots.map(spot => ({ spot, nights: nightsAt(spot) }));
     if (end && start === end) {
       visits.at(-1)!.nights = 0;

@@ -11,11 +11,12 @@ export const CUES = {
   not: `sem, não, nem, nada de, evitar, evitando, evite, exceto, menos, fora, pular, odeio, já conheço,
     já conhecemos, já fui, sin, ni, excepto, salvo, ya conozco, without, not, don't, nor, avoid,
     avoiding, skip, skipping, except, excluding, hate`,
-  /** Ends a negation, or only looks like one. */
+  /** Ends a negation, or only looks like one, or like a place. */
   but: `mas, porém, só, apenas, pero, solo, but, just, only, pelo menos, ao menos, mais ou menos,
     al menos, por lo menos, não posso perder, não quero perder, não pode faltar, não abro mão,
     sem deixar de, sem esquecer, sem falta, não sei, não conheço, não conhecemos, não só,
-    no puede faltar, sin dejar de, not miss, don't want to miss, without missing, not only`,
+    no puede faltar, sin dejar de, not miss, don't want to miss, without missing, not only,
+    o natal, no natal, do natal, férias de natal`,
   relaxed: `sem pressa, sem correria, devagar, com calma, tranquila, tranquilo, dirigir pouco,
     sin prisa, sin apuro, despacio, con calma, slow, slowly, relaxed, leisurely, no rush, short drive`,
   ferries: 'balsa, ferry, ferries, ferryboat, transbordador, barcaza',
@@ -39,6 +40,9 @@ export const TO = wordSet('a ao aos as al para pra pro to');
 export const AND = wordSet('e ou y o and or');
 export const IN = wordSet('em no na en in');
 
+export const COMPANY =
+  /\b(com [ao]|espos[ao]|marido|namorad[ao]|filh[ao]|hij[ao]|amig[ao]|wife|husband|son|daughter|friend)$/;
+
 /** Words that lead up to a place. A cue holds across them, and a name is likely after one. */
 export const LEAD_INS = [OF, TO, AND, IN].reduce(
   (all, more) => all.union(more),
@@ -50,6 +54,9 @@ export const LEAD_INS = [OF, TO, AND, IN].reduce(
     want like go going see seeing visit visiting include including explore cross crossing take
     depois tambem luego despues then also plus any`),
 );
+
+/** Everyday words that are well-known places only after a preposition, or with a capital. */
+export const TWO_FACED = wordSet('bonito canela colonia fortaleza foz gramado lima pipa rio salta');
 
 /** Everyday words that some town is named after, or that are written with a capital. */
 export const ORDINARY =

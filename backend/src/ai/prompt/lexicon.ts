@@ -1,7 +1,7 @@
 import { BRAZILIAN_STATES, COUNTRY_NAMES, foldWords, slipsOf } from '@sulear/core/places';
 import type { Spot } from '../tour/spot.ts';
 import { CUES, type Cue } from './cues.ts';
-import { AREAS, BLOCS, DEMONYMS, INTERESTS } from './subjects.ts';
+import { AREAS, BLOCS, DEMONYMS, FARAWAY, INTERESTS } from './subjects.ts';
 
 /** Something asked for that many spots could satisfy. */
 export interface Subject {
@@ -12,7 +12,8 @@ export interface Subject {
   nameIn?: (language: string) => string | undefined;
 }
 
-export type Meaning = Subject | { type: 'cue'; cue: Cue };
+/** `unknown` is a name of somewhere that no draft can go. */
+export type Meaning = Subject | { type: 'cue'; cue: Cue } | { type: 'unknown' };
 
 /** States named like their capital, or like a preposition, are read as those. */
 const SHADOWED_STATES = ['sp', 'rj', 'pa'];
@@ -48,6 +49,17 @@ function defineTerritory(code: string, names: string[], nameIn: Subject['nameIn'
   }
 }
 
+/** The world's countries, lest a village called Japão be taken for the one asked for. */
+function farawayNames(): string[] {
+  const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+  const codes = letters.flatMap(first => letters.map(second => first + second));
+  return ['pt', 'es', 'en']
+    .map(language => new Intl.DisplayNames(language, { type: 'region', fallback: 'none' }))
+    .flatMap(names => codes.flatMap(code => names.of(code) ?? []))
+    .filter(name => !/^S(an|ão)/.test(name));
+}
+
+define([...farawayNames(), FARAWAY].join(), { type: 'unknown' });
 for (const [cue, phrases] of Object.entries(CUES)) {
   define(phrases, { type: 'cue', cue: cue as Cue });
 }

@@ -1,13 +1,14 @@
-import { BRAZILIAN_STATES, FILLERS, prominenceOf, type PlaceMatch } from '@sulear/core/places';
+import { prominenceOf, type PlaceMatch } from '@sulear/core/places';
 import type { PlacesService } from '../../places/places.service.ts';
 import { isSameSpot, toSpot, type Spot } from '../tour/spot.ts';
-import { AND, LEAD_INS, ORDINARY, TO } from './cues.ts';
-import { LONGEST_PHRASE, meaningOf, misspeltRegion, type Meaning } from './lexicon.ts';
+import { COMPANY, LEAD_INS, TWO_FACED } from './cues.ts';
+import { meaningOf, misspeltRegion, type Meaning } from './lexicon.ts';
+import { goesByOneWord, isNameLike, mayNameAPlace, runsAt, wholeName } from './name-shapes.ts';
 import { textOf, type Token } from './tokens.ts';
 
-/** A run of tokens and what it means. `unknown` looks like a name; `word` is any other word. */
+/** A run of tokens and what it means. */
 export type Mention = { tokens: Token[] } & (
-  Meaning | { type: 'place'; spot: Spot } | { type: 'unknown' | 'word' }
+  Meaning | { type: 'place'; spot: Spot } | { type: 'word' }
 );
 
 /** Nearly any word names some hamlet, so the less it looks like a name, the larger the place. */
@@ -19,30 +20,6 @@ const HOME_ADVANTAGE = 0.5;
 const SHORTEST_MISSPELT_PLACE = 6;
 /** Forgiving a typo is the slow search, so a prompt gets only so many. */
 const MAX_CORRECTIONS = 12;
-
-function isNameLike({ word }: Token): boolean {
-  return !ORDINARY.has(word) && !LEAD_INS.has(word) && !/^\d/.test(word);
-}
-
-/** The runs that start at a token and cross no punctuation, longest first. */
-function runsAt(tokens: Token[], start: number): Token[][] {
-  const runs = [tokens.slice(start, start + 1)];
-  for (const next of tokens.slice(start + 1, start + LONGEST_PHRASE)) {
-    const isStateCode = next.proper && BRAZILIAN_STATES.has(next.word);
-    if (next.after !== 'space' && !isStateCode) {
-      break;
-    }
-    runs.unshift([...runs[0]!, next]);
-  }
-  return runs;
-}
-
-function mayNameAPlace(run: Token[]): boolean {
-  const [first, last] = [run[0]!, run.at(-1)!];
-  const opensWell = !LEAD_INS.has(first.word) || /^(el|l[ao]s?|cidade|ciudad)$/.test(first.word);
-  const closesWell = run.length > 1 ? !LEAD_INS.has(last.word) || last.proper : isNameLike(last);
-  return opensWell && closesWell && !run.slice(0, -1).some(({ word }) => TO.has(word));
-}
 
 /** Reads a prompt from left to right, taking the longest phrase or name at each point. */
 export class MentionReader {
@@ -68,6 +45,12 @@ export class MentionReader {
     return after !== 'space' || before?.type !== 'word' || LEAD_INS.has(before.tokens[0]!.word);
   }
 
+  /** In "com a Vitória" and "minha filha Rosário", the name is a person's. */
+  private isCompanion({ after }: Token): boolean {
+    const before = this.mentions.slice(-2).map(({ tokens }) => tokens.at(-1)!.word);
+    return after === 'space' && COMPANY.test(before.join(' '));
+  }
+
   private asWritten(runs: Token[][]): Mention | null {
     for (const tokens of runs) {
       const meaning = meaningOf(tokens.map(token => token.word));
@@ -80,14 +63,18 @@ export class MentionReader {
   }
 
   private asPlace(tokens: Token[]): Mention | null {
-    if (!mayNameAPlace(tokens)) {
+    if (!mayNameAPlace(tokens) || this.isCompanion(tokens[0]!)) {
       return null;
     }
     const [first, last] = [tokens[0]!, tokens.at(-1)!];
     const isProper = last.proper && (first.proper || first.after === 'stop');
     // "Praias do Uruguai" is two subjects, even if some campsite is called that.
     const isMadeOfSubjects = tokens.every(({ word }) => LEAD_INS.has(word) || meaningOf([word]));
-    const look = isProper ? 'proper' : this.isLedUpTo(first) ? 'ledUpTo' : 'bare';
+    const isLong = tokens.filter(isNameLike).length > 1;
+    const look = isProper || isLong ? 'proper' : this.isLedUpTo(first) ? 'ledUpTo' : 'bare';
+    if (look === 'bare' && TWO_FACED.has(last.word)) {
+      return null;
+    }
     const least = LEAST_PROMINENCE[isMadeOfSubjects ? 'bare' : look];
     const mostCost = isProper && !isMadeOfSubjects ? MOST_COST.proper : MOST_COST.lowerCase;
     return this.find(
@@ -100,20 +87,14 @@ export class MentionReader {
   private asMisspelt(runs: Token[][]): Mention {
     const single = runs.at(-1)!;
     const first = single[0]!;
-    if (!isNameLike(first) || !(first.proper || this.isLedUpTo(first))) {
+    if (!isNameLike(first) || this.isCompanion(first) || !(first.proper || this.isLedUpTo(first))) {
       return { type: 'word', tokens: single };
     }
     const region = misspeltRegion(first.word);
     if (region) {
       return { ...region, tokens: single };
     }
-    const isPart = (token: Token): boolean =>
-      first.proper ? token.proper : isNameLike(token) && !meaningOf([token.word]);
-    const isLink = ({ word }: Token): boolean =>
-      FILLERS.has(word) && !AND.has(word) && !TO.has(word);
-    const tokens = runs.find(
-      run => isPart(run.at(-1)!) && run.every(token => isPart(token) || isLink(token)),
-    )!;
+    const tokens = wholeName(runs);
     const least = first.proper ? LEAST_PROMINENCE.ledUpTo : LEAST_PROMINENCE.misspelt;
     const corrected =
       textOf(tokens).length >= SHORTEST_MISSPELT_PLACE &&
@@ -140,6 +121,7 @@ export class MentionReader {
     const [best] = this.places
       .match(textOf(tokens), { literal, near: this.spots.at(-1), limit: 5 })
       .filter(match => match.place.kind !== 'fuel' && isConvincing(match))
+      .filter(({ place }) => tokens.length > 1 || goesByOneWord(place, tokens[0]!.word))
       .sort((a, b) => rank(b) - rank(a));
     // A place named twice must be one spot, for a trip that ends where it began.
     const spot =

@@ -91,3 +91,7 @@ export const INTERESTS: Record<string, string> = {
   cities: 'capitais, capitales, capital cities, big cities, cidade grande, vida noturna, nightlife',
   roads: 'curva, estrada cênica, estrada sinuosa, ruta escénica, scenic road, twisty, winding road',
 };
+
+/** Often asked for, and beyond every road of the continent. */
+export const FARAWAY = `Europa, Europe, África, Ásia, Alasca, Alaska, EUA, Coreia, Korea, Galápagos,
+  Ilha de Páscoa, Isla de Pascua, Easter Island, Fernando de Noronha, Noronha`;

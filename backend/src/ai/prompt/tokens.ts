@@ -31,10 +31,11 @@ function partingOf(gap: string): Token['after'] {
 
 export function tokenize(prompt: string): Token[] {
   const pieces = [...prompt.matchAll(/([^\p{L}\p{N}]*)(\d+x\d+|\d+|\p{L}[\p{L}\p{M}'’]*)/giu)];
-  const isShouted = prompt === prompt.toUpperCase();
+  // In ALL CAPITALS or Title Case, a capital says nothing.
+  const capitalsTell = !/^\P{Ll}*$|\s(Com|Pel[ao]|Em|Con|Por|With|Through|And)\s/u.test(prompt);
   return pieces.map(([, gap, text], at) => {
     const after = at ? partingOf(gap!) : 'stop';
-    const proper = !isShouted && after !== 'stop' && /^\p{Lu}/u.test(text!);
+    const proper = capitalsTell && after !== 'stop' && /^\p{Lu}/u.test(text!);
     return { text: text!, word: foldWords(text!).join(''), after, proper };
   });
 }

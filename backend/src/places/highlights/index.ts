@@ -14,7 +14,7 @@ export interface Highlight extends KnownPlace {
   stars: number;
   /** Suggested; 0 for what is seen in passing. */
   nights: number;
-  /** Its interests, and the travel regions that it belongs to. */
+  /** Its interests, its travel regions, and `rough` where the road is no place for a car. */
   tags: string[];
   /** By language, where the name is not the local one. */
   translations: Partial<Record<string, string>>;

@@ -1,0 +1,50 @@
+import { BRAZILIAN_STATES, FILLERS, foldWords, type KnownPlace } from '@sulear/core/places';
+import { AND, LEAD_INS, OF, ORDINARY, TO } from './cues.ts';
+import { LONGEST_PHRASE, meaningOf } from './lexicon.ts';
+import type { Token } from './tokens.ts';
+
+export function isNameLike({ word }: Token): boolean {
+  return !ORDINARY.has(word) && !LEAD_INS.has(word) && !/^\d/.test(word);
+}
+
+/** The runs that start at a token and cross no punctuation, longest first. */
+export function runsAt(tokens: Token[], start: number): Token[][] {
+  const runs = [tokens.slice(start, start + 1)];
+  for (const next of tokens.slice(start + 1, start + LONGEST_PHRASE)) {
+    const isStateCode = next.text === next.word.toUpperCase() && BRAZILIAN_STATES.has(next.word);
+    if (next.after !== 'space' && !isStateCode) {
+      break;
+    }
+    runs.unshift([...runs[0]!, next]);
+  }
+  return runs;
+}
+
+export function mayNameAPlace(run: Token[]): boolean {
+  const [first, last] = [run[0]!, run.at(-1)!];
+  const opensWell = !LEAD_INS.has(first.word) || /^(el|l[ao]s?|cidade|ciudad)$/.test(first.word);
+  const closesWell = run.length > 1 ? !LEAD_INS.has(last.word) || last.proper : isNameLike(last);
+  return opensWell && closesWell && !run.slice(0, -1).some(({ word }) => TO.has(word));
+}
+
+/** The longest of the runs that could all be one name. */
+export function wholeName(runs: Token[][]): Token[] {
+  const { proper } = runs[0]![0]!;
+  const isPart = (token: Token): boolean =>
+    proper ? token.proper : isNameLike(token) && !meaningOf([token.word]);
+  const isLink = ({ word }: Token): boolean => FILLERS.has(word) && !AND.has(word) && !TO.has(word);
+  return runs.find(
+    run => isPart(run.at(-1)!) && run.every(token => isPart(token) || isLink(token)),
+  )!;
+}
+
+/** One word may stand for San Salvador de Jujuy, but "Fernando" is not Fernando de la Mora. */
+export function goesByOneWord({ name, aliases = [], fame }: KnownPlace, word: string): boolean {
+  return (
+    Boolean(fame) ||
+    [name, ...aliases].map(foldWords).some(words => {
+      const isSurname = words.at(-1) === word && OF.has(words.at(-2) ?? '');
+      return isSurname || words.filter(part => !FILLERS.has(part)).length === 1;
+    })
+  );
+}
