@@ -25,3 +25,11 @@ export async function createTrip(phone: Phone, name: string, fields: Record<stri
   }
   await phone.tap('Create trip');
 }
+
+/** On the Route segment: finds a name or coordinates, and adds the best match at the end. */
+export async function addStop(phone: Phone, search: string) {
+  await phone.field('Search or tap the map').fill(search);
+  await phone.page.keyboard.press('Enter');
+  await phone.tap(/^(Add stop|Add at the end)/);
+  await phone.page.getByTestId('place-card').waitFor({ state: 'detached' });
+}

@@ -1,4 +1,10 @@
-import { legsAnswerSchema, type LegAnswer, type LegsRequest } from '@sulear/core/contract';
+import {
+  healthSchema,
+  legsAnswerSchema,
+  type Health,
+  type LegAnswer,
+  type LegsRequest,
+} from '@sulear/core/contract';
 import { request } from './client';
 
 // Fifty long legs are a megabyte, over a roadside signal.
@@ -15,4 +21,8 @@ export async function fetchLegs(data: LegsRequest, signal?: AbortSignal): Promis
       timeout: LEGS_TIMEOUT_MS,
     })
   ).legs;
+}
+
+export async function fetchRoads(signal: AbortSignal): Promise<Health['roads']> {
+  return (await request(healthSchema, { url: '/health', signal })).roads;
 }

@@ -1,6 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { AccountFormScreen } from '../screens/settings/AccountFormScreen';
+import { CreditsScreen } from '../screens/settings/CreditsScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { SignInAgainScreen } from '../screens/settings/SignInAgainScreen';
+import { SubscriptionScreen } from '../screens/settings/SubscriptionScreen';
+import { SyncScreen } from '../screens/settings/SyncScreen';
+import { PlacePickerScreen } from '../screens/route/PlacePickerScreen';
 import { TripFormScreen } from '../screens/trips/TripFormScreen';
+import { ChecklistItemScreen } from '../screens/vehicle/ChecklistItemScreen';
 import { screenOptions, Tabs } from './tabs';
 
 /** Forms and other tasks, which cover the tabs until they are saved or closed. */
@@ -9,7 +17,15 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs,
     TripForm: TripFormScreen,
+    PlacePicker: PlacePickerScreen,
+    ChecklistItem: ChecklistItemScreen,
     Paywall: PaywallScreen,
+    AccountForm: AccountFormScreen,
+    Credits: CreditsScreen,
+    Privacy: PrivacyScreen,
+    SignInAgain: SignInAgainScreen,
+    Subscription: SubscriptionScreen,
+    Sync: SyncScreen,
   },
 });
 

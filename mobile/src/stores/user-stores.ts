@@ -1,6 +1,9 @@
 import { forgetSharedFiles } from '../platform/share-file';
+import type { Eraser } from './erase';
 import { attachLegs } from './legs';
 import { attachLibrary } from './library';
+import { attachPlaces } from './places';
+import { attachRoads } from './roads';
 import { attachSubscription } from './subscription';
 import { attachServerData } from './server-data';
 import { attachSync } from './sync';
@@ -11,6 +14,8 @@ export const USER_STORES: Attach[] = [
   attachLibrary,
   attachSync,
   attachLegs,
+  attachPlaces,
+  attachRoads,
   attachServerData,
   attachSubscription,
 ];
@@ -19,4 +24,4 @@ export const USER_STORES: Attach[] = [
  * Erases what a deleted account left outside its database and preferences. Each runs with the
  * stores closed, and again if the app was quit meanwhile.
  */
-export const USER_ERASERS: ((userId: string) => Promise<void>)[] = [forgetSharedFiles];
+export const USER_ERASERS: Eraser[] = [forgetSharedFiles];

@@ -1,24 +1,32 @@
 import type { Bbox } from '@sulear/core/geo';
-import type { Itinerary } from '@sulear/core/itinerary';
+import type { Point } from '@sulear/core/records';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { MapCanvas } from '../../platform/map/MapCanvas';
 import type { MapCanvasProps, Overlay } from '../../platform/map/types';
 import { colors, radius, space } from '../../theme';
+import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { cameraOn, tripBounds } from './camera';
+import { tripBounds } from './camera';
 import { routeOverlay } from './route-overlay';
+import { detailAt, type DrawnRoute } from './route-shapes';
+import { spotOverlay } from './spot-overlay';
 import { StopPins } from './stop-pins';
+import { useCamera } from './use-camera';
 
 interface TripMapProps {
-  plan: Itinerary;
+  plan: DrawnRoute;
   /** How much of the map's top and bottom other things cover. */
   covered?: { top: number; bottom: number };
   /** What to frame instead of the whole route. The map moves whenever it is a new box. */
   focus?: Bbox | null;
+  /** A point that the traveller is deciding about. */
+  spot?: Point | null;
   /** Drawn between the route and its pins. Always the same ids, with empty data to hide one. */
   overlays?: Overlay[];
+  /** They float on the right, over the one that frames the route. */
+  buttons?: ReactNode;
   /** Asked for by a tap on a cluster. Without it the map is a still picture. */
   onFocus?: (focus: Bbox | null) => void;
   /** A pin's feature has a `stopId`. */
@@ -28,58 +36,80 @@ interface TripMapProps {
 export function TripMap({
   plan,
   covered,
-  focus,
-  overlays,
+  focus = null,
+  spot = null,
+  overlays = [],
+  buttons,
   onFocus,
   onPress,
 }: TripMapProps): ReactNode {
   const { t } = useTranslation();
   const [zoom, setZoom] = useState(4);
   const { top = 0, bottom = 0 } = covered ?? {};
+  const detail = detailAt(zoom);
 
-  const route = useMemo(() => routeOverlay(plan), [plan]);
+  const route = useMemo(() => routeOverlay(plan, detail), [plan, detail]);
   const pins = useMemo(() => new StopPins(plan.stops), [plan]);
   const pinOverlays = useMemo(() => pins.overlaysAt(zoom), [pins, zoom]);
-  const [west, south, east, north] = useMemo(() => tripBounds(plan), [plan]);
-  const whole = useMemo((): Bbox => [west, south, east, north], [west, south, east, north]);
-  const framed = focus ?? whole;
-  const camera = useMemo(() => cameraOn(framed, top, bottom), [framed, top, bottom]);
+  const marker = useMemo(() => spotOverlay(spot), [spot]);
+  const whole = useMemo(() => tripBounds(plan), [plan]);
+  const { camera, hold, release } = useCamera(whole, focus, top, bottom);
+
+  const press: MapCanvasProps['onPress'] = (point, features) => {
+    const clusterId = features[0]?.properties?.cluster_id;
+    Keyboard.dismiss();
+    if (clusterId) {
+      return onFocus?.(pins.boundsOfCluster(clusterId));
+    }
+    hold();
+    onPress?.(point, features);
+  };
 
   return (
     <View style={styles.map}>
       <MapCanvas
         label={t('common.map')}
-        overlays={[route, ...(overlays ?? []), ...pinOverlays]}
+        overlays={[route, ...overlays, ...pinOverlays, marker]}
         camera={camera}
         interactive={onFocus !== undefined}
         onZoom={level => setZoom(Math.floor(level))}
-        onPress={(point, features) => {
-          const clusterId = features[0]?.properties?.cluster_id;
-          return clusterId
-            ? onFocus?.(pins.boundsOfCluster(clusterId))
-            : onPress?.(point, features);
-        }}
+        onGesture={onFocus && hold}
+        onPress={onFocus && press}
       />
-      <Text
-        variant="caption"
-        color="onShellMuted"
-        allowFontScaling={false}
-        style={[styles.credit, { bottom: bottom + space.xs }]}>
-        © OpenMapTiles © OpenStreetMap
-      </Text>
+      <View style={[styles.corner, { bottom: bottom + space.xs }]}>
+        {buttons}
+        {onFocus && plan.stops.length > 0 && !spot && (
+          <IconButton
+            look="floating"
+            icon="fit-to-screen-outline"
+            label={t('places.fitRoute')}
+            onPress={() => {
+              onFocus(null);
+              release();
+            }}
+          />
+        )}
+        <Text variant="caption" color="onShellMuted" allowFontScaling={false} style={styles.credit}>
+          © OpenMapTiles © OpenStreetMap
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden', backgroundColor: colors.shell },
-  credit: {
+  corner: {
     position: 'absolute',
-    right: space.s,
+    right: space.l,
+    alignItems: 'flex-end',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+  credit: {
     paddingHorizontal: space.xs,
     borderRadius: radius.badge,
     fontSize: 12,
-    pointerEvents: 'none',
     backgroundColor: colors.scrim,
   },
 });

@@ -1,24 +1,35 @@
-import { bboxOf, toLonLat, type Bbox } from '@sulear/core/geo';
-import { pieceLine, type Itinerary } from '@sulear/core/itinerary';
+import { bboxOf, toLonLat, type Bbox, type LonLat } from '@sulear/core/geo';
+import type { Point } from '@sulear/core/records';
 import type { MapCamera } from '../../platform/map/types';
 import { space } from '../../theme';
+import { legBounds, type DrawnRoute } from './route-shapes';
 
 const SOUTHERN_CONE: Bbox = [-76, -50, -44, -14];
 
 // A lone pin shows with its town round it, not with one street.
 const SMALLEST_SPAN_DEGREES = 0.06;
+// A trip's only stop shows with room to tap the next one.
+const A_DAYS_DRIVE_DEGREES = 3;
 
-export function tripBounds({ stops, legs }: Itinerary): Bbox {
-  const corners = legs
-    .flatMap(leg => leg.pieces)
-    .flatMap(piece => {
-      const [west, south, east, north] = bboxOf(pieceLine(piece))!;
-      return [
-        { lon: west, lat: south },
-        { lon: east, lat: north },
-      ];
-    });
-  return bboxOf([...stops.map(({ stop }) => stop), ...corners].map(toLonLat)) ?? SOUTHERN_CONE;
+export function tripBounds({ stops, legs }: DrawnRoute): Bbox {
+  const corners = legs.flatMap((leg): LonLat[] => {
+    const box = legBounds(leg);
+    return box
+      ? [
+          [box[0], box[1]],
+          [box[2], box[3]],
+        ]
+      : [];
+  });
+  if (stops.length === 1) {
+    return boxAround(stops[0]!.stop, A_DAYS_DRIVE_DEGREES);
+  }
+  return bboxOf([...stops.map(({ stop }) => toLonLat(stop)), ...corners]) ?? SOUTHERN_CONE;
+}
+
+/** A box that reaches `degrees` from the point on every side. */
+export function boxAround({ lat, lon }: Point, degrees = 0): Bbox {
+  return [lon - degrees, lat - degrees, lon + degrees, lat + degrees];
 }
 
 /** Frames the bounds in the part of the map that `top` and `bottom` leave showing. */

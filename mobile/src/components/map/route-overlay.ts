@@ -1,6 +1,6 @@
-import { pieceLine, type Itinerary } from '@sulear/core/itinerary';
 import type { Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors } from '../../theme';
+import { drawnLine, type Detail, type DrawnRoute } from './route-shapes';
 
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
@@ -34,12 +34,12 @@ const LAYERS: OverlayLayer[] = [
   },
 ];
 
-export function routeOverlay({ legs }: Itinerary): Overlay {
+export function routeOverlay({ legs }: DrawnRoute, detail: Detail): Overlay {
   const features = legs.flatMap(leg =>
     leg.pieces.map(piece => ({
       type: 'Feature' as const,
       properties: { way: leg.approximate ? 'approximate' : piece.ferry ? 'ferry' : 'road' },
-      geometry: { type: 'LineString' as const, coordinates: pieceLine(piece) },
+      geometry: { type: 'LineString' as const, coordinates: drawnLine(piece, detail) },
     })),
   );
   return { id: 'route', data: { type: 'FeatureCollection', features }, layers: LAYERS };

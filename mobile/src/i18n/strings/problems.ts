@@ -18,6 +18,7 @@ export const problems = defineStrings({
     badEmail: 'This does not look like an e-mail address.',
     badCode: 'The code has 6 digits.',
     unknownCountry: 'Choose a country.',
+    tooManyStops: 'A trip holds up to {{first}} stops. Delete one, or start another trip.',
     unknownCurrency: 'Choose a currency from the list.',
   },
   pt: {
@@ -36,6 +37,7 @@ export const problems = defineStrings({
     badEmail: 'Isso não parece um endereço de e-mail.',
     badCode: 'O código tem 6 dígitos.',
     unknownCountry: 'Escolha um país.',
+    tooManyStops: 'Uma viagem comporta até {{first}} paradas. Exclua uma ou comece outra viagem.',
     unknownCurrency: 'Escolha uma moeda da lista.',
   },
 });

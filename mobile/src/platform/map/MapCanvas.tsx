@@ -20,6 +20,7 @@ export function MapCanvas({
   camera,
   interactive,
   onPress,
+  onGesture,
   onZoom,
 }: MapCanvasProps): ReactNode {
   const map = useRef<MapRef>(null);
@@ -63,6 +64,7 @@ export function MapCanvas({
       doubleTapZoom={interactive}
       doubleTapHoldZoom={interactive}
       onPress={event => press(event.nativeEvent)}
+      onRegionWillChange={event => event.nativeEvent.userInteraction && onGesture?.()}
       onRegionDidChange={event => onZoom?.(event.nativeEvent.zoom)}
       onDidFinishLoadingStyle={() => setReady(true)}
       onDidFailLoadingMap={() => ready || onStyleFailure()}>

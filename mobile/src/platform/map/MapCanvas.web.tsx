@@ -28,6 +28,7 @@ export function MapCanvas({
   camera,
   interactive,
   onPress,
+  onGesture,
   onZoom,
 }: MapCanvasProps): ReactNode {
   const container = useRef<HTMLDivElement>(null);
@@ -39,6 +40,7 @@ export function MapCanvas({
     (target: Map) => styleReady.current && overlays.forEach(overlay => draw(target, overlay)),
   );
   const reportZoom = useEffectEvent((target: Map) => onZoom?.(target.getZoom()));
+  const reportGesture = useEffectEvent(() => onGesture?.());
   const press = useEffectEvent((target: Map, x: number, y: number) => {
     const layers = overlays.flatMap(overlay => overlay.layers.map(layer => layer.id));
     const { lat, lng } = target.unproject([x, y]).wrap();
@@ -71,6 +73,8 @@ export function MapCanvas({
     // Once the style is in, an error is a tile out of reach, which is ordinary with no signal.
     created.on('error', () => styleReady.current || onStyleFailure());
     created.on('click', ({ point }) => press(created, point.x, point.y));
+    created.on('movestart', ({ originalEvent }) => originalEvent && reportGesture());
+    created.on('wheel', () => reportGesture());
     created.on('moveend', () => reportZoom(created));
     fit(created, 0);
     setMap(created);

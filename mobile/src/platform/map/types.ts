@@ -33,5 +33,7 @@ export interface MapCanvasProps {
   interactive: boolean;
   /** With the overlays' features under the finger, topmost first. */
   onPress?: (point: Point, features: Feature[]) => void;
+  /** The traveller has begun to pan or zoom. */
+  onGesture?: () => void;
   onZoom?: (zoom: number) => void;
 }

@@ -1,0 +1,37 @@
+import type { Bbox } from '@sulear/core/geo';
+import { useMemo, useState } from 'react';
+import type { MapCamera } from '../../platform/map/types';
+import { cameraOn } from './camera';
+
+interface Lens {
+  camera: MapCamera;
+  /** Leaves the map where the traveller has it, until `release` or a new focus. */
+  hold: () => void;
+  release: () => void;
+}
+
+/** Frames the focus or else the whole route, following edits and the drawer. */
+export function useCamera(
+  [west, south, east, north]: Bbox,
+  focus: Bbox | null,
+  top: number,
+  bottom: number,
+): Lens {
+  const [frame, setFrame] = useState({ focus });
+  const [held, setHeld] = useState<MapCamera | null>(null);
+  const whole = useMemo((): Bbox => [west, south, east, north], [west, south, east, north]);
+  const box = frame.focus ?? whole;
+  // A new `frame` makes a new camera, so the map comes back even to the box that it last framed.
+  const wanted = useMemo(() => frame && cameraOn(box, top, bottom), [frame, box, top, bottom]);
+
+  function release(): void {
+    setFrame({ focus });
+    setHeld(null);
+  }
+
+  if (frame.focus !== focus) {
+    release();
+  }
+  const camera = held ?? wanted;
+  return { camera, hold: () => setHeld(camera), release };
+}

@@ -1,0 +1,72 @@
+import type { Place } from '@sulear/core/contract';
+import type { Point } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../i18n/format';
+import { ApiError, describeFailure } from '../../stores/feedback';
+import type { PlaceSearch } from '../../stores/places';
+import { Flag } from '../ui/Flag';
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Skeleton } from '../ui/Skeleton';
+import { coordinatesText } from './coordinates-text';
+import { PlaceRow } from './PlaceRow';
+
+interface PlaceResultsProps {
+  search: PlaceSearch;
+  onChoose: (spot: Place | Point) => void;
+  renderAction?: (place: Place) => ReactNode;
+}
+
+export function PlaceResults({ search, onChoose, renderAction }: PlaceResultsProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  function describe({ kind, region, countryCode }: Place): string {
+    const where = [region, countryCode && format.country(countryCode)].filter(Boolean).join(', ');
+    return [t(`places.kinds.${kind}`), where].filter(Boolean).join(' · ');
+  }
+
+  switch (search.status) {
+    case 'blank':
+      return null;
+    case 'searching':
+      return <Skeleton cards={1} />;
+    case 'badCoordinates':
+      return <Notice tone="danger" message={t(`places.problems.${search.problem}`)} />;
+    case 'coordinates':
+      return (
+        <PlaceRow
+          mark={<Icon name="crosshairs" />}
+          name={coordinatesText(search.point)}
+          detail={t('places.coordinates')}
+          onPress={() => onChoose(search.point)}
+        />
+      );
+    case 'failed': {
+      const offline = search.error instanceof ApiError && search.error.code === 'offline';
+      return (
+        <Notice
+          icon="cloud-off-outline"
+          message={offline ? t('places.offline') : describeFailure(search.error)}
+          action={{ label: t('common.retry'), onPress: search.retry }}
+        />
+      );
+    }
+    case 'found':
+      return search.places.length === 0 ? (
+        <Notice icon="map-search-outline" message={t('places.none')} />
+      ) : (
+        search.places.map((place, index) => (
+          <PlaceRow
+            key={index}
+            mark={<Flag country={place.countryCode} />}
+            name={place.name}
+            detail={describe(place)}
+            onPress={() => onChoose(place)}
+            action={renderAction?.(place)}
+          />
+        ))
+      );
+  }
+}

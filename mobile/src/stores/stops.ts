@@ -1,0 +1,74 @@
+import { itinerary, markReached } from '@sulear/core/itinerary';
+import {
+  MAX_STOPS,
+  placeAt,
+  type BodyInputOf,
+  type CalendarDay,
+  type Stop,
+} from '@sulear/core/records';
+import { z } from 'zod';
+import { RecordGoneError, type RecordEdit } from '../db/record-edit';
+import { editRecords, type Library, type TripContent } from './library';
+
+export type StopFields = Omit<BodyInputOf<'stop'>, 'tripId' | 'order'>;
+
+const stopCountSchema = z.number().max(MAX_STOPS, `tooManyStops:${MAX_STOPS}`);
+
+function contentOf(library: Library, tripId: string): TripContent {
+  const content = library[tripId];
+  if (!content) {
+    throw new RecordGoneError();
+  }
+  return content;
+}
+
+function putAt(edit: RecordEdit, stops: Stop[], stop: Stop, index: number): void {
+  placeAt(stops, stop, index).forEach(({ id, order }) => edit.update('stop', id, { order }));
+}
+
+function setReached(
+  edit: RecordEdit,
+  { trip, stops }: TripContent,
+  stopId: string,
+  day: CalendarDay | null,
+): void {
+  // Progress depends on the stops' order alone, so no roads are needed.
+  const plan = itinerary(trip, stops, new Map(), []);
+  const progress = markReached(
+    plan,
+    plan.stops.find(({ stop }) => stop.id === stopId)!,
+    day,
+  );
+  progress.stops.forEach(({ id, reachedOn }) => edit.update('stop', id, { reachedOn }));
+  if (progress.status !== trip.status) {
+    edit.update('trip', trip.id, { status: progress.status });
+  }
+}
+
+/** Adds it at `index`, or else at the end, and gives its id. */
+export function addStop(tripId: string, fields: StopFields, index = Infinity): Promise<string> {
+  return editRecords((edit, library) => {
+    const { stops } = contentOf(library, tripId);
+    stopCountSchema.parse(stops.length + 1);
+    const stop = edit.create('stop', { ...fields, tripId, order: 0 });
+    putAt(edit, stops, stop, index);
+    return stop.id;
+  });
+}
+
+/** An `index` moves the stop there. Reaching it, or taking that back, also sets the trip's status. */
+export function updateStop(
+  { id, tripId }: Stop,
+  { index, ...change }: Partial<StopFields> & { index?: number },
+): Promise<void> {
+  return editRecords((edit, library) => {
+    const content = contentOf(library, tripId);
+    const stop = edit.update('stop', id, change);
+    if (change.reachedOn !== undefined) {
+      setReached(edit, content, id, change.reachedOn);
+    }
+    if (index !== undefined) {
+      putAt(edit, content.stops, stop, index);
+    }
+  });
+}
