@@ -10,7 +10,6 @@ import {
 } from '@sulear/core/contract';
 import { UserId } from '../auth/auth.decorators.ts';
 import { HangUp } from '../http/hang-up.ts';
-import { Refusal } from '../http/refusal.ts';
 import { DraftsService } from './drafts.service.ts';
 import { QuotaService } from './quota.service.ts';
 
@@ -37,13 +36,8 @@ export class AiController {
     @Body({ schema: draftRequestSchema }) request: DraftRequest,
     @HangUp() hangUp: AbortSignal,
   ): Promise<DraftAnswer> {
-    return this.quota.spend(userId, async () => {
-      const draft = await this.drafts.draft(request);
-      // A phone that lost its signal meanwhile never sees the draft, so it must not pay for it.
-      if (hangUp.aborted) {
-        throw new Refusal('ai_failed', 'The connection closed before the draft was ready.');
-      }
-      return { draft };
-    });
+    return this.quota.spend(userId, async () => ({
+      draft: await this.drafts.draft(request, hangUp),
+    }));
   }
 }

@@ -51,15 +51,16 @@ export class DraftsService {
     private readonly legs: LegsService,
   ) {}
 
-  async draft(request: DraftRequest): Promise<Draft> {
+  async draft(request: DraftRequest, hangUp: AbortSignal): Promise<Draft> {
     const wish = readWish(request, this.places);
     const { avoid, dailyHours, language } = wish;
     const roads = new Roads(this.chart, pairs =>
       this.legs.legs({ vehicle: request.vehicle, avoid, pairs }),
     );
-    const task = { request, wish, roads, dailyHours, days: request.days };
+    const task = { request, wish, roads, dailyHours, days: request.days, hangUp };
     const plan = await this.planner.plan(task);
-    if (!plan) {
+    // A phone that lost its signal meanwhile never sees the draft, so it must not pay for it.
+    if (!plan || hangUp.aborted) {
       throw new Refusal('ai_failed', "Couldn't build a suggestion");
     }
     return {

@@ -5,6 +5,8 @@ import type { Allowance, Visit } from './tour/schedule.ts';
 export interface Task extends Allowance {
   request: DraftRequest;
   wish: Wish;
+  /** Fires when nobody waits for the draft any more. */
+  hangUp: AbortSignal;
 }
 
 /** At least two stops, joined by routed roads, that fit the days. */

@@ -9,6 +9,12 @@ const completionSchema = z.object({
   choices: z.array(z.object({ message: z.object({ content: z.string().nullish() }) })),
 });
 
+interface Question<Answer> {
+  system: string;
+  user: string;
+  schema: z.ZodType<Answer>;
+}
+
 /** Asks a self-hosted server that speaks OpenAI's chat completions, such as llama.cpp or Ollama. */
 export class ChatClient {
   private readonly endpoint: URL;
@@ -25,11 +31,10 @@ export class ChatClient {
 
   /** The model's answer, or null when it is not JSON of the schema. */
   async ask<Answer>(
-    system: string,
-    user: string,
-    schema: z.ZodType<Answer>,
+    { system, user, schema }: Question<Answer>,
+    hangUp: AbortSignal,
   ): Promise<Answer | null> {
-    const content = await this.complete({
+    const content = await this.complete(hangUp, {
       model: this.settings.AI_MODEL,
       messages: [
         { role: 'system', content: system },
@@ -56,7 +61,7 @@ export class ChatClient {
     }
   }
 
-  private async complete(body: object): Promise<string> {
+  private async complete(hangUp: AbortSignal, body: object): Promise<string> {
     const { AI_API_KEY, AI_TIMEOUT_SECONDS } = this.settings;
     const response = await fetch(this.endpoint, {
       method: 'POST',
@@ -65,7 +70,7 @@ export class ChatClient {
         ...(AI_API_KEY && { authorization: `Bearer ${AI_API_KEY}` }),
       },
       body: JSON.stringify(body),
-      signal: AbortSignal.timeout(AI_TIMEOUT_SECONDS * 1000),
+      signal: AbortSignal.any([hangUp, AbortSignal.timeout(AI_TIMEOUT_SECONDS * 1000)]),
     });
     if (!response.ok) {
       await response.body?.cancel();

@@ -95,12 +95,13 @@ export class ModelPlanner extends Planner {
   }
 
   async plan(task: Task): Promise<Plan | null> {
+    const question = {
+      system: instructionsFor(task),
+      user: task.request.prompt,
+      schema: proposalSchema,
+    };
     for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-      const proposal = await this.chat.ask(
-        instructionsFor(task),
-        task.request.prompt,
-        proposalSchema,
-      );
+      const proposal = await this.chat.ask(question, task.hangUp);
       const plan = proposal && (await this.ground(proposal, task));
       if (plan) {
         return plan;
