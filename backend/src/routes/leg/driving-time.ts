@@ -3,15 +3,27 @@ import type { VehicleType } from '@sulear/core/records';
 
 const WINDOW_KM = 2;
 const BEND_WEIGHT = 4;
+/** The engine takes a rough track at walking pace, which would turn 25 km into a day and a half. */
+const SLOWEST_KM_PER_HOUR = 15;
 
 /** Driving time, as a multiple of a car's. */
-export const VEHICLE_PACE: Record<VehicleType, number> = {
+const VEHICLE_PACE: Record<VehicleType, number> = {
   car: 1,
   motorcycle: 1,
   '4x4': 1,
   other: 1,
   motorhome: 1.2,
 };
+
+/** The time that a traveller takes for a piece of road, given the engine's. */
+export function drivingMinutes(
+  road: MeasuredLine,
+  { fromKm, toKm, minutes }: { fromKm: number; toKm: number; minutes: number },
+  vehicle: VehicleType,
+): number {
+  const crawling = ((toKm - fromKm) / SLOWEST_KM_PER_HOUR) * 60;
+  return Math.min(minutes * windingFactor(road, fromKm, toKm), crawling) * VEHICLE_PACE[vehicle];
+}
 
 /**
  * How many times longer a piece of road takes than its speed says. The engine drives hairpins as

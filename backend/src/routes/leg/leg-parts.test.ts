@@ -32,6 +32,11 @@ it('slows a motorhome, but not the ferry under it', () => {
   expect(legParts(road, runs, 'motorhome').map(part => part.minutes)).toEqual([48, 60, 20, 36]);
 });
 
+it('drives a rough track at 15 km/h, not at walking pace', () => {
+  const track = { ...road, sections: [{ fromKm: 0, toKm: 30, minutes: 900, ferry: false }] };
+  expect(legParts(track, runs, '4x4')).toMatchObject([{ km: 30, minutes: 120 }]);
+});
+
 it('takes three times as long on hairpins that double the length', () => {
   const [across, ahead] = [Math.sqrt(3) / 20, 1 / 20].map(km => km / KM_PER_DEGREE);
   const hairpins = measureLine(

@@ -1,7 +1,7 @@
 import type { LegPart } from '@sulear/core/contract';
 import type { VehicleType } from '@sulear/core/records';
 import type { CountryRun } from '../../countries/index.ts';
-import { VEHICLE_PACE, windingFactor } from './driving-time.ts';
+import { drivingMinutes } from './driving-time.ts';
 import type { Road } from './find-road.ts';
 import { roundKm } from './round-km.ts';
 
@@ -16,8 +16,10 @@ export function legParts(road: Road, runs: readonly CountryRun[], vehicle: Vehic
       if (km <= 0) {
         continue;
       }
-      const slowing = ferry ? 1 : windingFactor(road, fromKm, toKm) * VEHICLE_PACE[vehicle];
-      const minutes = (section.minutes * slowing * km) / (section.toKm - section.fromKm);
+      const share = (section.minutes * km) / (section.toKm - section.fromKm);
+      const minutes = ferry
+        ? share
+        : drivingMinutes(road, { fromKm, toKm, minutes: share }, vehicle);
       const last = parts.at(-1);
       if (last?.countryCode === countryCode && last.ferry === ferry) {
         last.km += km;
