@@ -58,7 +58,8 @@ export async function openPhone(
     text,
     field,
     control,
-    tap: (name: string | RegExp) => control(name).click(),
+    // Home has a button and a tab for the Community, and either will do.
+    tap: (name: string | RegExp) => control(name).last().click(),
     see: (words: string | RegExp) => text(words).first().waitFor(),
     seeNo: (words: string | RegExp) => text(words).first().waitFor({ state: 'detached' }),
 

@@ -1,10 +1,10 @@
 export type * from './imported-route.ts';
 export * from './read-route-file.ts';
 export {
-  MAX_IMPORTED_LODGINGS,
+  explainRefusal,
   MAX_ROUTE_FILE_BYTES,
-  MAX_ROUTE_FILE_MB,
   type RouteRefusal,
   type RouteRefusalCause,
 } from './refusal.ts';
+export * from './track-length.ts';
 export * from './write-gpx.ts';

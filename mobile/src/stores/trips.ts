@@ -1,5 +1,13 @@
-import { ORDER_GAP, type BodyInputOf, type Trip } from '@sulear/core/records';
-import { editRecords, useLibrary } from './library';
+import {
+  ORDER_GAP,
+  stopBodySchema,
+  tripBodySchema,
+  type BodyInputOf,
+  type Trip,
+} from '@sulear/core/records';
+import type { ImportedLodging } from '@sulear/core/route-file';
+import { newId } from '../platform/ids';
+import { editRecords, useLibrary, type TripContent } from './library';
 import { requirePlan } from './subscription';
 
 const FREE_TRIPS = 1;
@@ -7,7 +15,7 @@ const FREE_TRIPS = 1;
 export interface NewTrip {
   trip: BodyInputOf<'trip'>;
   stops?: Omit<BodyInputOf<'stop'>, 'tripId' | 'order'>[];
-  lodgings?: Omit<BodyInputOf<'lodging'>, 'tripId'>[];
+  lodgings?: ImportedLodging[];
 }
 
 /** The one way to make a trip, typed, imported or drafted. Null if the Paywall was declined. */
@@ -23,12 +31,27 @@ export async function createTrip({
   return editRecords(edit => {
     const created = edit.create('trip', trip);
     const tripId = created.id;
-    stops.forEach((stop, index) =>
+    const saved = stops.map((stop, index) =>
       edit.create('stop', { ...stop, tripId, order: (index + 1) * ORDER_GAP }),
     );
-    lodgings.forEach(lodging => edit.create('lodging', { ...lodging, tripId }));
+    for (const lodging of lodgings) {
+      edit.create('lodging', { ...lodging, tripId, stopId: saved[lodging.stopIndex ?? -1]?.id });
+    }
     return created;
   });
+}
+
+/** The records that `createTrip` would make, to draw a trip before it is saved. */
+export function previewTrip({ trip, stops = [] }: NewTrip): Pick<TripContent, 'trip' | 'stops'> {
+  const tripId = newId();
+  return {
+    trip: { ...tripBodySchema.parse(trip), id: tripId, updatedAt: 0 },
+    stops: stops.map((stop, order) => ({
+      ...stopBodySchema.parse({ ...stop, tripId, order }),
+      id: String(order),
+      updatedAt: 0,
+    })),
+  };
 }
 
 export function updateTrip(tripId: string, change: Partial<BodyInputOf<'trip'>>): Promise<Trip> {

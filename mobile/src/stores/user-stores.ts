@@ -1,5 +1,6 @@
 import { forgetSharedFiles } from '../platform/share-file';
 import type { Eraser } from './erase';
+import { attachDraft } from './drafts';
 import { attachLegs } from './legs';
 import { attachLibrary } from './library';
 import { attachPlaces } from './places';
@@ -14,6 +15,7 @@ export const USER_STORES: Attach[] = [
   attachLibrary,
   attachSync,
   attachLegs,
+  attachDraft,
   attachPlaces,
   attachRoads,
   attachServerData,

@@ -7,17 +7,23 @@ import { Text } from './Text';
 
 interface EmptyStateProps {
   icon: IconName;
+  title?: string;
   message: string;
   /** The next action. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
   return (
     <Column gap="m" style={styles.empty}>
       <View style={styles.disc}>
         <Icon name={icon} size={32} />
       </View>
+      {title ? (
+        <Text role="heading" variant="button" centered>
+          {title}
+        </Text>
+      ) : null}
       <Text variant="field" color="body" centered style={styles.message}>
         {message}
       </Text>

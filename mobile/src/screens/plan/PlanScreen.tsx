@@ -1,6 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { draftRequestSchema } from '@sulear/core/contract';
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { NumberField } from '../../components/form/NumberField';
+import { TextField } from '../../components/form/TextField';
+import { typedNumber } from '../../components/form/typed-values';
+import { useSchemaForm } from '../../components/form/use-schema-form';
+import { useSubmit } from '../../components/form/use-submit';
+import { CountryField } from '../../components/places/CountryField';
+import { VehicleField } from '../../components/trips/VehicleField';
+import { Button } from '../../components/ui/Button';
+import { Column } from '../../components/ui/Column';
+import { Notice } from '../../components/ui/Notice';
+import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { Text } from '../../components/ui/Text';
+import { useFormat } from '../../i18n/format';
+import { requestDraft, useDraftQuota } from '../../stores/drafts';
+import { requirePlan } from '../../stores/subscription';
+import { LastDraftCard } from './LastDraftCard';
+
+const schema = draftRequestSchema.extend({ days: typedNumber(draftRequestSchema.shape.days) });
 
 export function PlanScreen(): ReactNode {
-  return <Screen title="Plan">{null}</Screen>;
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const navigation = useNavigation();
+  const quota = useDraftQuota().data;
+  const form = useSchemaForm(schema, { prompt: '', vehicle: 'car', days: '10', country: 'BR' });
+  const showDraft = (): void =>
+    navigation.navigate('Tabs', { screen: 'PlanTab', params: { screen: 'Draft' } });
+
+  const { submit, failure } = useSubmit(form, async wish => {
+    const usedUpFree = quota?.period === 'total' && quota.draftsLeft === 0;
+    if (!usedUpFree || (await requirePlan('drafts'))) {
+      await requestDraft({ ...wish, language });
+      // A slow answer must not pull the traveller away from what they went on to do.
+      if (navigation.isFocused()) {
+        showDraft();
+      }
+    }
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen title={t('drafts.title')}>
+        <ScrollContent>
+          <TextField
+            name="prompt"
+            label={t('drafts.prompt')}
+            placeholder={t('drafts.example')}
+            multiline
+          />
+          <VehicleField name="vehicle" />
+          <Row gap="m" style={styles.pair}>
+            <View style={styles.days}>
+              <NumberField name="days" label={t('drafts.days')} inputMode="numeric" />
+            </View>
+            <Column grow>
+              <CountryField name="country" label={t('drafts.country')} />
+            </Column>
+          </Row>
+          {failure && <Notice tone="danger" message={failure} />}
+          <Button
+            icon="creation"
+            label={t('drafts.suggest')}
+            busy={form.formState.isSubmitting}
+            onPress={submit}
+          />
+          {quota && (
+            <Text variant="caption" centered>
+              {t(`drafts.left.${quota.period}`, { count: quota.draftsLeft })}
+            </Text>
+          )}
+          <LastDraftCard onPress={showDraft} />
+        </ScrollContent>
+      </Screen>
+    </FormProvider>
+  );
 }
+
+const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' }, days: { width: 96 } });

@@ -10,6 +10,7 @@ import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { useContentPadding } from '../../components/ui/use-content-padding';
 import { useLibrary } from '../../stores/library';
+import { startImport } from '../import/start-import';
 import { TripCard } from './TripCard';
 
 const RANK: Record<TripStatus, number> = { active: 0, planning: 1, done: 2 };
@@ -41,6 +42,14 @@ export function MyTripsScreen(): ReactNode {
               icon="plus"
               label={t('trips.newTrip')}
               onPress={() => navigation.navigate('TripForm')}
+              style={styles.action}
+            />
+            <Button
+              small
+              look="outline"
+              icon="file-import-outline"
+              label={t('routeFiles.import')}
+              onPress={startImport}
               style={styles.action}
             />
           </Row>

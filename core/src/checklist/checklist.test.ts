@@ -1,0 +1,45 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { VEHICLE_TYPES } from '../records/index.ts';
+import { borderSuggestions, readiness, vehicleSuggestions } from './index.ts';
+
+const keys = suggestions => suggestions.map(({ key }) => key);
+
+test('no series of suggested sets adds an item twice', () => {
+  const offer = fc.tuple(
+    fc.constantFrom(...VEHICLE_TYPES),
+    fc.option(fc.constantFrom('AR', 'CL', 'UY', 'PY', 'BO', 'PE', 'EC')),
+  );
+  fc.assert(
+    fc.property(fc.array(offer, { minLength: 1 }), offers => {
+      const listed = [];
+      for (const [vehicle, country] of offers) {
+        const added = country
+          ? borderSuggestions(country, vehicle, listed)
+          : vehicleSuggestions(vehicle, listed);
+        listed.push(...added.map(({ key }) => ({ suggestion: key })));
+      }
+      expect(listed.length).toBeGreaterThan(0);
+      expect(new Set(listed.map(item => item.suggestion)).size).toBe(listed.length);
+    }),
+  );
+});
+
+test('each border asks for its own papers, and home for none', () => {
+  expect(keys(borderSuggestions('CL', 'car', []))).toContain('soapex');
+  expect(keys(borderSuggestions('AR', 'car', []))).toContain('triangles');
+  expect(keys(borderSuggestions('AR', 'motorcycle', []))).not.toContain('triangles');
+  expect(keys(borderSuggestions('EC', 'car', []))).toContain('identity');
+  expect(borderSuggestions('BR', 'car', [])).toEqual([]);
+});
+
+test.each([
+  [0, 0, 0],
+  [1, 4, 25],
+  [2, 3, 67],
+  [299, 300, 99],
+  [5, 5, 100],
+])('%i of %i ready is %i%%', (ready, count, percent) => {
+  const items = Array.from({ length: count }, (_, index) => ({ done: index < ready }));
+  expect(readiness(items)).toEqual({ ready, pending: count - ready, percent });
+});

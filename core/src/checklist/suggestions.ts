@@ -1,0 +1,152 @@
+import type { ChecklistItem, VehicleType } from '../records/index.ts';
+
+/** Stored as these keys and worded by the app. Any other section is the traveller's own text. */
+export const CHECKLIST_SECTIONS = ['papers', 'mechanics', 'gear', 'living'] as const;
+export type ChecklistSection = (typeof CHECKLIST_SECTIONS)[number];
+
+const BY_SECTION = {
+  papers: [
+    'registration',
+    'licence',
+    'identity',
+    'ownerConsent',
+    'travelInsurance',
+    'cartaVerde',
+    'soapex',
+    'chileImport',
+    'chileFood',
+    'internationalPermit',
+    'sivetur',
+    'boliviaCover',
+    'printedLicence',
+    'ownerAboard',
+    'soat',
+    'sunat',
+    'uruguayTolls',
+    'paraguayStamp',
+  ],
+  mechanics: [
+    'service',
+    'tyres',
+    'brakes',
+    'battery',
+    'lights',
+    'coolant',
+    'suspension',
+    'chain',
+    'cables',
+    'fourWheelDrive',
+  ],
+  gear: [
+    'tools',
+    'firstAid',
+    'extinguisher',
+    'spareTyre',
+    'triangles',
+    'snowChains',
+    'towBar',
+    'vest',
+    'jumpLeads',
+    'fuelCan',
+    'punctureKit',
+    'ridingGear',
+    'luggage',
+    'recoveryKit',
+    'compressor',
+  ],
+  living: ['gas', 'water', 'houseBattery', 'hookUp', 'seals', 'levellers'],
+} as const satisfies Record<ChecklistSection, readonly string[]>;
+
+export type SuggestionKey = (typeof BY_SECTION)[ChecklistSection][number];
+
+export interface Suggestion {
+  key: SuggestionKey;
+  section: ChecklistSection;
+}
+
+const ANY_VEHICLE: SuggestionKey[] = [
+  'registration',
+  'licence',
+  'travelInsurance',
+  'service',
+  'tyres',
+  'brakes',
+  'battery',
+  'lights',
+  'tools',
+  'firstAid',
+];
+const FOUR_WHEELS: SuggestionKey[] = [
+  ...ANY_VEHICLE,
+  'coolant',
+  'suspension',
+  'spareTyre',
+  'jumpLeads',
+];
+
+const FOR_VEHICLE: Record<VehicleType, SuggestionKey[]> = {
+  car: FOUR_WHEELS,
+  motorcycle: [
+    ...ANY_VEHICLE,
+    'chain',
+    'cables',
+    'punctureKit',
+    'ridingGear',
+    'luggage',
+    'fuelCan',
+  ],
+  motorhome: [...FOUR_WHEELS, ...BY_SECTION.living],
+  '4x4': [...FOUR_WHEELS, 'fourWheelDrive', 'recoveryKit', 'compressor', 'fuelCan'],
+  other: ANY_VEHICLE,
+};
+
+// For a vehicle with Brazilian plates. docs/credits.md lists the sources.
+const ANY_BORDER: SuggestionKey[] = [
+  'registration',
+  'licence',
+  'identity',
+  'ownerConsent',
+  'extinguisher',
+];
+const FOR_COUNTRY: Record<string, SuggestionKey[]> = {
+  AR: ['cartaVerde', 'triangles', 'snowChains', 'towBar', 'firstAid'],
+  BO: ['sivetur', 'boliviaCover', 'printedLicence', 'ownerAboard'],
+  CL: ['soapex', 'chileImport', 'vest', 'chileFood', 'internationalPermit'],
+  PE: ['soat', 'sunat'],
+  PY: ['cartaVerde', 'paraguayStamp', 'triangles', 'spareTyre'],
+  UY: ['cartaVerde', 'uruguayTolls'],
+};
+const NOT_ON_A_MOTORCYCLE: SuggestionKey[] = [
+  'extinguisher',
+  'triangles',
+  'snowChains',
+  'towBar',
+  'spareTyre',
+];
+
+type Listed = readonly Pick<ChecklistItem, 'suggestion'>[];
+
+function notYetListed(wanted: SuggestionKey[], listed: Listed): Suggestion[] {
+  const taken = new Set(listed.map(item => item.suggestion));
+  return CHECKLIST_SECTIONS.flatMap(section =>
+    BY_SECTION[section]
+      .filter(key => wanted.includes(key) && !taken.has(key))
+      .map(key => ({ key, section })),
+  );
+}
+
+export function vehicleSuggestions(vehicle: VehicleType, listed: Listed): Suggestion[] {
+  return notYetListed(FOR_VEHICLE[vehicle], listed);
+}
+
+export function borderSuggestions(
+  country: string,
+  vehicle: VehicleType,
+  listed: Listed,
+): Suggestion[] {
+  const wanted = country === 'BR' ? [] : [...ANY_BORDER, ...(FOR_COUNTRY[country] ?? [])];
+  return notYetListed(
+    wanted.filter(key => vehicle !== 'motorcycle' || !NOT_ON_A_MOTORCYCLE.includes(key)),
+    listed,
+  );
+}

@@ -1,0 +1,43 @@
+import { defineStrings } from '../define-strings';
+
+export const vehicle = defineStrings({
+  en: {
+    empty: 'List what the vehicle needs before you leave, or start from a suggested set.',
+    preparation: 'Preparation',
+    counts: 'Ready: {{ready}} · Pending: {{pending}}',
+    addItem: 'Add item',
+    item: 'Item',
+    section: 'Section',
+    newSection: 'Or a new section',
+    deleteItem: 'Delete {{title}}',
+    deleted: 'Item deleted.',
+    setFor: 'Suggested set: {{vehicle}}',
+    papersFor: 'Papers: {{country}}',
+    items_one: '{{count}} item',
+    items_other: '{{count}} items',
+    confirmRules: 'Border rules change. Confirm them with each consulate.',
+    sections: { papers: 'Papers', mechanics: 'Mechanics', gear: 'Gear', living: 'Living aboard' },
+  },
+  pt: {
+    empty: 'Liste o que o veículo precisa antes de sair, ou comece por uma lista sugerida.',
+    preparation: 'Preparação',
+    counts: 'Prontos: {{ready}} · Pendentes: {{pending}}',
+    addItem: 'Adicionar item',
+    item: 'Item',
+    section: 'Seção',
+    newSection: 'Ou uma nova seção',
+    deleteItem: 'Excluir {{title}}',
+    deleted: 'Item excluído.',
+    setFor: 'Lista sugerida: {{vehicle}}',
+    papersFor: 'Documentos: {{country}}',
+    items_one: '{{count}} item',
+    items_other: '{{count}} itens',
+    confirmRules: 'As regras de fronteira mudam. Confirme com cada consulado.',
+    sections: {
+      papers: 'Documentos',
+      mechanics: 'Mecânica',
+      gear: 'Equipamentos',
+      living: 'Vida a bordo',
+    },
+  },
+});

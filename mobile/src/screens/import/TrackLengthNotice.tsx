@@ -1,0 +1,30 @@
+import { kmIfUnlikeTrack } from '@sulear/core/route-file';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TripView } from '../../components/trips/WithTrip';
+import { Notice } from '../../components/ui/Notice';
+import { useFormat } from '../../i18n/format';
+import { attempt } from '../../stores/feedback';
+import { updateTrip } from '../../stores/trips';
+
+export function TrackLengthNotice({ content: { trip }, plan }: TripView): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const routedKm = trip.trackKm && kmIfUnlikeTrack(plan.totals, trip.trackKm);
+  if (!trip.trackKm || !routedKm) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      message={t('routeFiles.trackDiffers', {
+        track: format.km(trip.trackKm),
+        routed: format.km(routedKm),
+      })}
+      action={{
+        label: t('routeFiles.dismiss'),
+        onPress: () => attempt(updateTrip(trip.id, { trackKm: null })),
+      }}
+    />
+  );
+}

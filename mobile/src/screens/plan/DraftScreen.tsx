@@ -1,0 +1,100 @@
+import { useMutation } from '@tanstack/react-query';
+import { FlashList } from '@shopify/flash-list';
+import type { Bbox } from '@sulear/core/geo';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { DrawerRest } from '../../components/map/Drawer';
+import { MapWithDrawer } from '../../components/map/MapWithDrawer';
+import { TripMap } from '../../components/map/TripMap';
+import { Button } from '../../components/ui/Button';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Text } from '../../components/ui/Text';
+import { useContentPadding } from '../../components/ui/use-content-padding';
+import { useFormat } from '../../i18n/format';
+import { showTrip } from '../../navigation/show-trip';
+import {
+  createTripFromDraft,
+  useDraft,
+  useDraftItinerary,
+  type AiDraft,
+} from '../../stores/drafts';
+import { attempt } from '../../stores/feedback';
+import { colors, size } from '../../theme';
+import { DraftLeg } from './DraftLeg';
+import { DraftNotes } from './DraftNotes';
+import { DraftStopCard } from './DraftStopCard';
+
+export function DraftScreen(): ReactNode {
+  const draft = useDraft(state => state.kept);
+  return draft && <DraftView draft={draft} />;
+}
+
+function DraftView({ draft }: { draft: AiDraft }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const top = useSafeAreaInsets().top + size.tabBar;
+  const [rest, setRest] = useState<DrawerRest>('middle');
+  const [focus, setFocus] = useState<Bbox | null>(null);
+  const plan = useDraftItinerary(draft);
+  const { km, minutes, days } = plan.totals;
+  const creation = useMutation({
+    mutationFn: () => attempt(createTripFromDraft(draft).then(trip => trip && showTrip(trip.id))),
+  });
+
+  return (
+    <MapWithDrawer
+      rest={rest}
+      onRest={setRest}
+      renderMap={bottom => (
+        <>
+          <TripMap plan={plan} covered={{ top, bottom }} focus={focus} onFocus={setFocus} />
+          <View style={styles.title}>
+            <ScreenHeader title={t('drafts.suggestion')} leave="back" />
+          </View>
+        </>
+      )}
+      header={
+        <>
+          <View>
+            <Text role="heading" variant="drawerTitle" numberOfLines={1}>
+              {draft.response.name}
+            </Text>
+            <Text variant="caption">
+              {[format.km(km), format.duration(minutes), t('common.days', { count: days })].join(
+                ' · ',
+              )}
+            </Text>
+          </View>
+          <Button
+            small
+            icon="check"
+            label={t('trips.createTrip')}
+            busy={creation.isPending}
+            onPress={() => creation.mutate()}
+          />
+        </>
+      }>
+      <FlashList
+        data={plan.stops}
+        keyExtractor={({ stop }) => stop.id}
+        contentContainerStyle={useContentPadding()}
+        ListHeaderComponent={<DraftNotes draft={draft.response} />}
+        renderItem={({ item, index }) => {
+          const leg = plan.legs[index];
+          return (
+            <>
+              <DraftStopCard planned={item} stop={draft.response.stops[index]!} />
+              {leg && <DraftLeg leg={leg} />}
+            </>
+          );
+        }}
+      />
+    </MapWithDrawer>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.scrim },
+});

@@ -1,0 +1,41 @@
+import type { ChecklistItem } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CheckRow } from '../../components/ui/CheckRow';
+import { Column } from '../../components/ui/Column';
+import { IconButton } from '../../components/ui/IconButton';
+import { Row } from '../../components/ui/Row';
+import { tickChecklistItem } from '../../stores/checklist';
+import { deleteWithUndo } from '../../stores/delete-with-undo';
+import { attempt } from '../../stores/feedback';
+import { colors, space } from '../../theme';
+
+interface ChecklistRowProps {
+  item: ChecklistItem;
+}
+
+export function ChecklistRow({ item }: ChecklistRowProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs" style={styles.row}>
+      <Column grow>
+        <CheckRow
+          label={item.title}
+          checked={item.done}
+          onChange={done => attempt(tickChecklistItem(item.id, done))}
+        />
+      </Column>
+      <IconButton
+        icon="trash-can-outline"
+        color="muted"
+        label={t('vehicle.deleteItem', { title: item.title })}
+        onPress={() => attempt(deleteWithUndo('checklistItem', item, t('vehicle.deleted')))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: colors.hairline },
+});

@@ -1,0 +1,63 @@
+import { expect, test } from 'vitest';
+import { useProduct } from '../support/journey.ts';
+
+const product = useProduct();
+
+test('acceptance check 12: Community', async () => {
+  const author = await product.signedInPhone();
+  await author.tap('Community');
+  await author.tap('New Post');
+  await author.field('Title').fill('Fuel at <b>Susques</b>');
+  await author.field('Body').fill('Fill up before the pass.');
+  await author.field('Country').selectOption('AR');
+  await author.setOffline(true);
+  await author.tap('Post');
+  await author.see('No connection');
+  expect(await author.accessibilityFaults()).toEqual([]);
+  await author.setOffline(false);
+  await author.tap('Post');
+  await author.see('No replies');
+
+  const reader = await product.signedInPhone();
+  await reader.tap('Community');
+  await reader.field('Country').selectOption('CL');
+  await reader.see('Nothing here yet');
+  await reader.field('Country').selectOption('AR');
+  await reader.tap('Tips');
+  await reader.tap(/Fuel at <b>Susques<\/b>/);
+  await reader.tap('Reply');
+  await reader.field('Your reply').fill('Cash only last week.');
+  await reader.tap('Send');
+  await reader.see('1 reply');
+  expect(await reader.control('Delete post').count()).toBe(0);
+  expect(await reader.accessibilityFaults()).toEqual([]);
+  await reader.tap('Report post');
+  await reader.tap('Report');
+  await reader.see('The post was reported.');
+
+  await author.tap('Settings');
+  await author.tap('Community');
+  await author.see('1 reply');
+  expect(await author.accessibilityFaults()).toEqual([]);
+  await author.tap(/Fuel at/);
+  await author.see('Cash only last week.');
+  await author.tap('Delete post');
+  await author.tap('Delete');
+  await author.see('Nothing here yet');
+});
+
+test('the feed pages back to its oldest post', async () => {
+  const user = await product.api.signIn();
+  for (let day = 1; day <= 25; day++) {
+    await user.post('/posts', { kind: 'report', title: `Day ${day}.`, body: 'Wind.' });
+  }
+  const phone = await product.signedInPhone();
+  await phone.tap('Community');
+  await phone.text('Day 25.').hover();
+  await expect
+    .poll(async () => {
+      await phone.page.mouse.wheel(0, 800);
+      return phone.text('Day 1.').count();
+    })
+    .toBe(1);
+});

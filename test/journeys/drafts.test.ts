@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { useProduct } from '../support/journey.ts';
+
+const product = useProduct();
+
+async function askFor(phone, prompt) {
+  await phone.tap('Plan');
+  await phone.field('Describe your dream trip').fill(prompt);
+  await phone.tap('4x4');
+  await phone.see(/drafts? left/);
+  await phone.tap('Suggest an itinerary');
+}
+
+test('acceptance check 10: AI draft', async () => {
+  const user = await product.api.signIn();
+  const phone = await product.signedInPhone({ email: user.email });
+  await askFor(phone, '10 days in Patagonia by 4x4');
+  await phone.see('built-in planner');
+  expect(await phone.accessibilityFaults()).toEqual([]);
+  await phone
+    .control(/^Edit /)
+    .first()
+    .click();
+  await phone.field('Name').fill('Base camp');
+  await phone.tap('Save');
+  await phone.control('Edit Base camp').waitFor();
+
+  await phone.restart();
+  await phone.tap('Plan');
+  await phone.see('2 free drafts left');
+  expect(await phone.accessibilityFaults()).toEqual([]);
+  await phone.tap(/Base camp/);
+  await phone.tap('Create trip');
+  await phone.control('Costs').waitFor();
+  await phone.see('Base camp');
+
+  const syncedTrip = async () =>
+    (await user.post('/sync', { protocol: 1 })).body.records.find(({ kind }) => kind === 'trip')
+      ?.body;
+  await expect.poll(syncedTrip).toMatchObject({ source: 'ai', vehicleType: '4x4' });
+});
+
+test('with the free drafts used up, a purchase lets the same request go on', async () => {
+  const user = await product.api.signIn();
+  const wish = { prompt: 'praias do Uruguai', vehicle: 'car', days: 5, country: 'UY' };
+  await Promise.all([1, 2, 3].map(() => user.post('/ai/draft', wish)));
+  const phone = await product.signedInPhone({ email: user.email });
+  await askFor(phone, wish.prompt);
+  await phone.tap('Start free trial');
+  await phone.see('built-in planner');
+  await phone.tap('Back');
+  await phone.see(/drafts left today/);
+});
