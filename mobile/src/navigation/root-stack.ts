@@ -1,4 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { NewPostScreen } from '../screens/community/NewPostScreen';
+import { ReplyScreen } from '../screens/community/ReplyScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
+import { DraftStopScreen } from '../screens/plan/DraftStopScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { AccountFormScreen } from '../screens/settings/AccountFormScreen';
 import { CreditsScreen } from '../screens/settings/CreditsScreen';
@@ -7,6 +11,8 @@ import { SignInAgainScreen } from '../screens/settings/SignInAgainScreen';
 import { SubscriptionScreen } from '../screens/settings/SubscriptionScreen';
 import { SyncScreen } from '../screens/settings/SyncScreen';
 import { PlacePickerScreen } from '../screens/route/PlacePickerScreen';
+import { RouteOptionsScreen } from '../screens/route/RouteOptionsScreen';
+import { StopScreen } from '../screens/route/StopScreen';
 import { TripFormScreen } from '../screens/trips/TripFormScreen';
 import { ChecklistItemScreen } from '../screens/vehicle/ChecklistItemScreen';
 import { screenOptions, Tabs } from './tabs';
@@ -17,8 +23,14 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs,
     TripForm: TripFormScreen,
+    Stop: StopScreen,
+    RouteOptions: RouteOptionsScreen,
     PlacePicker: PlacePickerScreen,
     ChecklistItem: ChecklistItemScreen,
+    Import: ImportScreen,
+    DraftStop: DraftStopScreen,
+    NewPost: NewPostScreen,
+    Reply: ReplyScreen,
     Paywall: PaywallScreen,
     AccountForm: AccountFormScreen,
     Credits: CreditsScreen,

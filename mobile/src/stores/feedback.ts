@@ -17,7 +17,8 @@ export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null for a message that asks nothing. */
+  cancelLabel?: string | null;
   destructive?: boolean;
 }
 

@@ -1,10 +1,15 @@
 import { create } from 'zustand';
+import { ApiError } from '../api/client';
 import { saveLegs, selectLegs, type LegEntry } from '../db/leg-queries';
+import type { RecordBook } from '../db/record-book';
 import { fetchMissingLegs, unusedLegs, type Legs } from '../jobs/legs';
 import { startNetworkJob, type NetworkJob } from '../jobs/network-job';
 import { workspace, type Attach } from './workspace';
 
 export const useLegs = create<Legs>(() => new Map());
+
+/** The server was reached, but its last try at the missing legs came to nothing. */
+export const useRoutingFailed = create<boolean>(() => false);
 
 let job: NetworkJob | undefined;
 
@@ -15,15 +20,26 @@ async function record(saved: LegEntry[], forgotten: string[]): Promise<void> {
   useLegs.setState(legs, true);
 }
 
+async function fillLegs(book: RecordBook, signal: AbortSignal): Promise<void> {
+  let answers;
+  while (
+    (answers = await fetchMissingLegs(Object.values(book.library), useLegs.getState(), signal))
+      .length > 0
+  ) {
+    // Old roads are dropped only here, with a signal, where an Undo can fetch them again.
+    await record(answers, unusedLegs(book.library, new Map([...useLegs.getState(), ...answers])));
+  }
+}
+
 export const attachLegs: Attach = async ({ db, book }) => {
   useLegs.setState(new Map(await selectLegs(db)), true);
   job = startNetworkJob(async signal => {
-    let answers;
-    while (
-      (answers = await fetchMissingLegs(book.library, useLegs.getState(), signal)).length > 0
-    ) {
-      // Old roads are dropped only here, with a signal, where an Undo can fetch them again.
-      await record(answers, unusedLegs(book.library, new Map([...useLegs.getState(), ...answers])));
+    try {
+      await fillLegs(book, signal);
+      useRoutingFailed.setState(false, true);
+    } catch (error) {
+      useRoutingFailed.setState(error instanceof ApiError && error.code !== 'offline', true);
+      throw error;
     }
   });
   const unsubscribe = book.subscribe(job.wake);

@@ -2,12 +2,18 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, floating, radius, space } from '../../theme';
 import { useBottomClearance } from '../ui/use-content-padding';
+import { useCloseOnBack } from './use-close-on-back';
+
+interface FloatingCardProps extends ViewProps {
+  onClose: () => void;
+}
 
 /** About how much of the map a card covers. */
 export const CARD_ROOM = 220;
 
 /** A white card over the foot of a map, clear of the tab bar. */
-export function FloatingCard({ style, ...rest }: ViewProps): ReactNode {
+export function FloatingCard({ onClose, style, ...rest }: FloatingCardProps): ReactNode {
+  useCloseOnBack(true, onClose);
   return (
     <View style={[styles.card, { bottom: useBottomClearance() + space.m }, style]} {...rest} />
   );

@@ -26,8 +26,8 @@ export function MapWithDrawer({
   const { top } = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const cardRoom = clearance + CARD_ROOM;
-  const low = Math.round(Math.max(height * 0.38, clearance + HEADER_ROOM));
-  const middle = Math.round(Math.max(low + 1, Math.min(height * 0.62, height - top - LEAST_MAP)));
+  const low = Math.round(Math.max(height * 0.44, clearance + HEADER_ROOM));
+  const middle = Math.round(Math.max(low + 1, Math.min(height * 0.66, height - top - LEAST_MAP)));
   const full = Math.max(middle + 1, height - top - space.s);
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(stowed ? full : 0) }],

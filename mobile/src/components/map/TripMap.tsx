@@ -77,7 +77,7 @@ export function TripMap({
         onPress={onFocus && press}
       />
       <View style={[styles.corner, { bottom: bottom + space.xs }]}>
-        {buttons}
+        {!spot && buttons}
         {onFocus && plan.stops.length > 0 && !spot && (
           <IconButton
             look="floating"

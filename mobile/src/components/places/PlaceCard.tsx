@@ -48,7 +48,7 @@ export function PlaceCard({ spot, stops, onClose, children }: PlaceCardProps): R
   const details = found ? [found.region, country] : [country, coordinatesText(spot)];
 
   return (
-    <FloatingCard testID="place-card">
+    <FloatingCard testID="place-card" onClose={onClose}>
       <Row gap="m">
         <Flag country={countryCode} />
         <Column grow aria-live="polite">

@@ -9,11 +9,13 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePlaceSearch, type PlaceSearch } from '../../stores/places';
 import { colors, floating, fonts, radius, size, space, typography } from '../../theme';
+import { Backdrop } from '../map/Backdrop';
+import { useCloseOnBack } from '../map/use-close-on-back';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Row';
@@ -55,6 +57,7 @@ export function SearchPill({ near, onBack, onChoose, onQuickAdd }: SearchPillPro
   const keyboard = useKeyboardState(state => state.height);
   const bottom = Math.max(keyboard, useBottomClearance()) + space.m;
   const open = search.status !== 'blank';
+  useCloseOnBack(open, close);
 
   function type(next: string): void {
     setText(next);
@@ -96,7 +99,7 @@ export function SearchPill({ near, onBack, onChoose, onQuickAdd }: SearchPillPro
 
   return (
     <>
-      {open && <Pressable aria-hidden tabIndex={-1} onPress={close} style={styles.backdrop} />}
+      {open && <Backdrop onPress={close} />}
       <View style={[styles.place, { top, bottom }]}>
         <Row gap="xs" style={styles.pill}>
           <IconButton icon="arrow-left" label={t('common.back')} onPress={open ? close : onBack} />
@@ -135,7 +138,6 @@ export function SearchPill({ near, onBack, onChoose, onQuickAdd }: SearchPillPro
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', inset: 0, zIndex: 1, backgroundColor: colors.scrim },
   place: {
     position: 'absolute',
     left: space.l,

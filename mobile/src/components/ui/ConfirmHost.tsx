@@ -36,12 +36,14 @@ export function ConfirmHost(): ReactNode {
           label={question.confirmLabel}
           onPress={() => answerQuestion(true)}
         />
-        <Button
-          small
-          look="outline"
-          label={question.cancelLabel ?? t('common.cancel')}
-          onPress={decline}
-        />
+        {question.cancelLabel !== null && (
+          <Button
+            small
+            look="outline"
+            label={question.cancelLabel ?? t('common.cancel')}
+            onPress={decline}
+          />
+        )}
       </Column>
     </Dialog.Container>
   );

@@ -6,10 +6,8 @@ export const stopForm = defineStrings({
     name: 'Name',
     location: 'Location',
     nights: 'Nights',
-    nightsHere: 'Nights here',
     automatic: 'Automatic',
-    chosen: 'I choose',
-    automaticHint: 'A night is added when the day’s driving ends here. Now: {{nights}}.',
+    automaticHint: 'One night if the day’s driving ends here.',
     driveThroughHint: 'A drive-through: the route passes here without sleeping.',
     style: 'Where you sleep',
     styles: {
@@ -23,17 +21,15 @@ export const stopForm = defineStrings({
     reached: 'Mark as reached',
     reachedHint: 'Covers the stops before it. Later dates follow from it.',
     reachedOn: 'Reached on',
-    position: 'Stop {{number}} of {{count}}',
+    position: 'Stop {{number}} of {{total}}',
   },
   pt: {
     gone: 'Esta parada foi excluída.',
     name: 'Nome',
     location: 'Local',
     nights: 'Noites',
-    nightsHere: 'Noites aqui',
     automatic: 'Automático',
-    chosen: 'Eu escolho',
-    automaticHint: 'Entra uma noite quando o dia de estrada termina aqui. Agora: {{nights}}.',
+    automaticHint: 'Uma noite se o dia de estrada terminar aqui.',
     driveThroughHint: 'De passagem: a rota passa por aqui sem dormir.',
     style: 'Onde você dorme',
     styles: {
@@ -47,7 +43,7 @@ export const stopForm = defineStrings({
     reached: 'Marcar como visitada',
     reachedHint: 'Vale para as paradas anteriores. As próximas datas partem daqui.',
     reachedOn: 'Cheguei em',
-    position: 'Parada {{number}} de {{count}}',
+    position: 'Parada {{number}} de {{total}}',
   },
 });
 

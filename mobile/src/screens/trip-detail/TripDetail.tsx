@@ -1,19 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Place } from '@sulear/core/contract';
 import type { Bbox } from '@sulear/core/geo';
-import { useState, type ComponentType, type ReactNode } from 'react';
+import type { Point } from '@sulear/core/records';
+import type { Feature } from 'geojson';
+import { Fragment, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { boxAround } from '../../components/map/camera';
 import type { DrawerRest } from '../../components/map/Drawer';
 import { MapWithDrawer } from '../../components/map/MapWithDrawer';
 import { TripMap } from '../../components/map/TripMap';
+import { SearchPill, usePillClearance } from '../../components/places/SearchPill';
 import type { TripView } from '../../components/trips/WithTrip';
 import { CapsuleBar } from '../../components/ui/CapsuleBar';
-import { Text } from '../../components/ui/Text';
+import { Column } from '../../components/ui/Column';
 import { TRIP_SEGMENTS, type TripSegment } from '../../navigation/show-trip';
 import { CostsSegment } from '../costs/CostsSegment';
 import { LodgingSegment } from '../lodging/LodgingSegment';
+import { AddStopCard } from '../route/AddStopCard';
 import { RouteSegment } from '../route/RouteSegment';
+import { addAndAnnounce } from '../route/stop-actions';
 import { VehicleSegment } from '../vehicle/VehicleSegment';
+import { FloatingBack } from './FloatingBack';
+import { SampleRoadsBadge } from './SampleRoadsBadge';
 import type { SegmentProps } from './segment-props';
+import { TripHeader } from './TripHeader';
+import { TripMenu } from './TripMenu';
+import { useMapExtras } from './use-map-extras';
 
 interface TripDetailProps extends TripView {
   segment: TripSegment;
@@ -21,46 +33,102 @@ interface TripDetailProps extends TripView {
 }
 
 const SEGMENTS: Record<TripSegment, { Content: ComponentType<SegmentProps>; rest: DrawerRest }> = {
-  route: { Content: RouteSegment, rest: 'middle' },
+  route: { Content: RouteSegment, rest: 'low' },
   costs: { Content: CostsSegment, rest: 'full' },
   lodging: { Content: LodgingSegment, rest: 'middle' },
   vehicle: { Content: VehicleSegment, rest: 'full' },
 };
 
-export function TripDetail({ content, plan, segment, onSegment }: TripDetailProps): ReactNode {
+// Enough of its region to tell a place from its namesake.
+const FOUND_PLACE_DEGREES = 1;
+
+export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): ReactNode {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const top = usePillClearance();
   const [rests, setRests] = useState<Partial<Record<TripSegment, DrawerRest>>>({});
   const [focus, setFocus] = useState<Bbox | null>(null);
+  const [offer, setOffer] = useState<{ spot: Place | Point; searched: boolean } | null>(null);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const extras = useMapExtras({ ...view, segment, onShowOnMap: showOnMap });
   const { Content } = SEGMENTS[segment];
   const rest = rests[segment] ?? SEGMENTS[segment].rest;
   const setRest = (next: DrawerRest): void => setRests({ ...rests, [segment]: next });
+  const planning = segment === 'route';
+  const offered = planning && offer ? offer.spot : null;
 
   function showOnMap(place: Bbox): void {
     setFocus(place);
     setRest(rest === 'full' ? 'middle' : rest);
   }
 
+  function pressMap(point: Point, features: Feature[]): void {
+    const taken = extras.some(extra => extra.onPress?.(features));
+    setOffer(taken || !planning ? null : { spot: point, searched: false });
+  }
+
+  function offerFound(found: Place | Point): void {
+    setOffer({ spot: found, searched: true });
+    setFocus(boxAround(found, FOUND_PLACE_DEGREES));
+  }
+
+  function closeOffer(): void {
+    setOffer(null);
+    // A search took the map away from the route; a tap left it where the traveller had it.
+    if (offer?.searched) {
+      setFocus(null);
+    }
+  }
+
+  const renderMap = (bottom: number): ReactNode => (
+    <>
+      <TripMap
+        plan={view.plan}
+        covered={{ top, bottom }}
+        focus={focus}
+        spot={offered}
+        overlays={extras.flatMap(extra => extra.overlays)}
+        buttons={extras.map(({ button }, index) => (
+          <Fragment key={index}>{button}</Fragment>
+        ))}
+        onFocus={setFocus}
+        onPress={pressMap}
+      />
+      {planning ? <SampleRoadsBadge top={top} /> : <FloatingBack />}
+    </>
+  );
+
+  const header = (
+    <>
+      <TripHeader {...view} onMore={() => setMenuOpen(true)} />
+      <CapsuleBar
+        items={TRIP_SEGMENTS.map(key => ({ key, label: t(`trips.segments.${key}`) }))}
+        selected={segment}
+        onSelect={onSegment}
+      />
+    </>
+  );
+
   return (
-    <MapWithDrawer
-      rest={rest}
-      onRest={setRest}
-      renderMap={bottom => (
-        <TripMap plan={plan} covered={{ top, bottom }} focus={focus} onFocus={setFocus} />
+    <Column grow>
+      <MapWithDrawer
+        rest={rest}
+        onRest={setRest}
+        stowed={offered !== null}
+        renderMap={renderMap}
+        header={header}>
+        <Content {...view} onShowOnMap={showOnMap} />
+      </MapWithDrawer>
+      {offered && <AddStopCard {...view} spot={offered} onClose={closeOffer} />}
+      {planning && rest !== 'full' && (
+        <SearchPill
+          near={view.content.stops.at(-1)}
+          onBack={() => navigation.goBack()}
+          onChoose={offerFound}
+          onQuickAdd={place => addAndAnnounce(view.content.trip.id, place)}
+        />
       )}
-      header={
-        <>
-          <Text role="heading" variant="drawerTitle" numberOfLines={1}>
-            {content.trip.name}
-          </Text>
-          <CapsuleBar
-            items={TRIP_SEGMENTS.map(key => ({ key, label: t(`trips.segments.${key}`) }))}
-            selected={segment}
-            onSelect={onSegment}
-          />
-        </>
-      }>
-      <Content content={content} plan={plan} onShowOnMap={showOnMap} />
-    </MapWithDrawer>
+      {menuOpen && <TripMenu {...view} onClose={() => setMenuOpen(false)} />}
+    </Column>
   );
 }

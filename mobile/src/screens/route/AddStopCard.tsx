@@ -1,0 +1,58 @@
+import type { Place } from '@sulear/core/contract';
+import { bestInsertion } from '@sulear/core/itinerary';
+import type { Point } from '@sulear/core/records';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PlaceCard } from '../../components/places/PlaceCard';
+import { stopName } from '../../components/places/stop-name';
+import type { TripView } from '../../components/trips/WithTrip';
+import { Button } from '../../components/ui/Button';
+import { Column } from '../../components/ui/Column';
+import type { PickedPlace } from '../../stores/places';
+import { PlacementButton } from './PlacementButton';
+import { addAndAnnounce } from './stop-actions';
+
+interface AddStopCardProps extends TripView {
+  spot: Place | Point;
+  onClose: () => void;
+}
+
+export function AddStopCard({ content, plan, spot, onClose }: AddStopCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { stops } = plan;
+  const best = useMemo(() => bestInsertion(plan, spot).index, [plan, spot]);
+
+  function add(place: PickedPlace, index?: number): void {
+    onClose();
+    void addAndAnnounce(content.trip.id, place, index);
+  }
+
+  return (
+    <PlaceCard spot={spot} stops={stops} onClose={onClose}>
+      {place =>
+        best === stops.length ? (
+          <Button icon="plus" label={t('route.addStop')} onPress={() => add(place)} />
+        ) : (
+          <Column gap="s">
+            <PlacementButton
+              leading
+              icon="map-marker-plus-outline"
+              label={t('route.addOnTheWay')}
+              detail={t('route.between', {
+                from: stopName(stops[best - 1]!),
+                to: stopName(stops[best]!),
+              })}
+              onPress={() => add(place, best)}
+            />
+            <PlacementButton
+              icon="flag-checkered"
+              label={t('route.addAtEnd')}
+              detail={t('route.after', { name: stopName(stops.at(-1)!) })}
+              onPress={() => add(place)}
+            />
+          </Column>
+        )
+      }
+    </PlaceCard>
+  );
+}

@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { straightLineKm } from '@sulear/core/geo';
+import type { Itinerary, PlannedStop } from '@sulear/core/itinerary';
+import { LODGING_TYPES, pointSchema, stopBodySchema } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ChipsField } from '../../components/form/ChipsField';
+import { DateField } from '../../components/form/DateField';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextField';
+import { useSchemaForm } from '../../components/form/use-schema-form';
+import { CountryField } from '../../components/places/CountryField';
+import { PlaceField } from '../../components/places/PlaceField';
+import { stopName } from '../../components/places/stop-name';
+import { NavigateButton } from '../../components/trips/NavigateButton';
+import type { PickedPlace } from '../../stores/places';
+import { updateStop } from '../../stores/stops';
+import { NightsField } from './NightsField';
+import { PositionField } from './PositionField';
+import { ReachedField } from './ReachedField';
+import { deleteStop } from './stop-actions';
+
+interface StopFormProps {
+  planned: PlannedStop;
+  plan: Itinerary;
+}
+
+// A pin that is only nudged is still the same place, and keeps its name.
+const SAME_PLACE_KM = 5;
+
+const schema = stopBodySchema
+  .omit({ tripId: true, order: true, lat: true, lon: true })
+  .extend({ point: pointSchema, index: z.int() });
+type Values = z.output<typeof schema>;
+
+export function StopForm({ planned, plan }: StopFormProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { stop, index } = planned;
+  const form = useSchemaForm(schema, schema.parse({ ...stop, point: stop, index }));
+  const { dirtyFields } = useFormState({ control: form.control });
+
+  function follow(place: PickedPlace): void {
+    const change = { shouldDirty: true };
+    form.setValue('countryCode', place.countryCode, change);
+    if (straightLineKm(stop, place) > SAME_PLACE_KM && !form.getFieldState('name').isTouched) {
+      form.setValue('name', place.name, change);
+    }
+  }
+
+  async function save(values: Values): Promise<void> {
+    // Only what was changed here, so that a name or a move that arrived meanwhile stays.
+    const { point, ...change }: Partial<Values> = Object.fromEntries(
+      Object.entries(values).filter(([field]) => dirtyFields[field as keyof Values]),
+    );
+    await updateStop(stop, { ...change, ...point });
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={stopName(planned)}
+      form={form}
+      onSubmit={save}
+      removal={{
+        label: t('route.deleteStop'),
+        run: () => deleteStop(planned).then(() => navigation.goBack()),
+      }}>
+      <NavigateButton place={{ ...stop, name: stopName(planned) }} />
+      <ReachedField name="reachedOn" />
+      <NightsField name="nights" planned={planned} />
+      <ChipsField
+        name="lodgingStyle"
+        label={t('stopForm.style')}
+        choices={[null, ...LODGING_TYPES].map(value => ({
+          value,
+          label: t(`stopForm.styles.${value ?? 'trip'}`),
+        }))}
+      />
+      <TextField name="name" label={t('stopForm.name')} />
+      <PlaceField name="point" label={t('stopForm.location')} plan={plan} onPick={follow} />
+      <CountryField name="countryCode" label={t('places.country')} />
+      <DateField
+        name="plannedDate"
+        label={t('stopForm.pinnedDate')}
+        hint={t('stopForm.pinnedHint')}
+        optional
+      />
+      <PositionField name="index" count={plan.stops.length} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WithTrip, type TripView } from '../../components/trips/WithTrip';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { StopForm } from './StopForm';
+
+export function StopScreen({
+  route: { params },
+}: StaticScreenProps<{ tripId: string; stopId: string }>): ReactNode {
+  return (
+    <WithTrip tripId={params.tripId}>
+      {view => <OpenedStop {...view} stopId={params.stopId} />}
+    </WithTrip>
+  );
+}
+
+function OpenedStop({ plan, stopId }: TripView & { stopId: string }): ReactNode {
+  const { t } = useTranslation();
+  // As it was when opened, so that what is typed outlives a deletion on another phone.
+  const [planned] = useState(() => plan.stops.find(({ stop }) => stop.id === stopId));
+  return planned ? (
+    <StopForm planned={planned} plan={plan} />
+  ) : (
+    <Screen title={t('trips.segments.route')} leave="close">
+      <EmptyState icon="trash-can-outline" message={t('stopForm.gone')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { Leg, Run } from '@sulear/core/itinerary';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../components/ui/Badge';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../i18n/format';
+import { facts, useRouteWords } from '../use-route-words';
+import { ApproximateReason } from './ApproximateReason';
+import { Rail } from './Rail';
+
+interface LegRowProps {
+  leg: Leg;
+  /** The run that this leg ends, if it ends one. */
+  run?: Run;
+}
+
+export function LegRow({ leg, run }: LegRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useRouteWords();
+  const km = format.km(leg.km);
+  const countries = leg.through.map(words.country).join(', ');
+
+  const describeGap = (gap: Leg['fuelGaps'][number]): string =>
+    [
+      t('route.fuelGap', { km: words.atLeast(format.km(gap.km), gap.atLeast) }),
+      gap.kmOnLeg < gap.km && t('route.onThisLeg', { km: format.km(gap.kmOnLeg) }),
+      gap.spareLitres && t('route.spareLitres', { litres: format.number(gap.spareLitres) }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <Rail testID="leg">
+      <Row wrap>
+        {leg.approximate ? (
+          <Badge tone="warning" label={t('route.approx', { km })} />
+        ) : (
+          <Badge tone="distance" label={km} />
+        )}
+        <Text variant="caption">
+          {facts(format.duration(leg.minutes), countries && t('route.through', { countries }))}
+        </Text>
+        {run?.long && (
+          <Badge
+            tone="warning"
+            icon="clock-alert-outline"
+            label={t('route.longDay', { time: format.duration(run.minutesPerDay) })}
+          />
+        )}
+      </Row>
+      {leg.approximate && <ApproximateReason leg={leg} />}
+      {leg.fuelGaps.map((gap, index) => (
+        <Row key={index}>
+          <Badge
+            tone="warning"
+            icon={gap.spareLitres ? 'alert-outline' : 'gas-station-outline'}
+            label={describeGap(gap)}
+          />
+        </Row>
+      ))}
+    </Rail>
+  );
+}
