@@ -18,8 +18,10 @@ export function widen([west, south, east, north]: Bbox, km: number): Bbox {
 }
 
 const LEAF_SEGMENTS = 8;
-/** A piece of line is opened only if it could come this much nearer, which bounds the work. */
+/** A piece of line is opened only if it could come this much nearer. */
 const WORTHWHILE_SHARE = 0.99;
+/** A line that passes a place over and over gets the nearest of its first so many pieces. */
+const MOST_REFINEMENTS = 400;
 
 /**
  * Where a line comes nearest to a position, if that is within `withinKm`. It halves the line
@@ -33,10 +35,14 @@ export function nearestWithin(
   const { line, kmAt } = measured;
   const kmTo = (vertex: number): number => kmBetween(position, line[vertex]!);
   let nearest: Projection | null = null;
+  let refinements = 0;
 
   function visit(first: number, last: number, firstKm: number, lastKm: number): void {
     const atLeastKm = (firstKm + lastKm - (kmAt[last]! - kmAt[first]!)) / 2;
     if (nearest ? atLeastKm >= nearest.offKm * WORTHWHILE_SHARE : atLeastKm > withinKm) {
+      return;
+    }
+    if (nearest && refinements++ > MOST_REFINEMENTS) {
       return;
     }
     if (last - first <= LEAF_SEGMENTS) {

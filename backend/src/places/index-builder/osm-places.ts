@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { bboxOf, type LonLat } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import { OSMTransform } from 'osm-pbf-parser-node';
-import { describe, TAG_KEYS, type Description, type Tags } from './osm-tags.ts';
+import { describeTags, TAG_KEYS, type Description, type Tags } from './osm-tags.ts';
 
 export type MappedPlace = Description & Point & { isArea: boolean };
 
@@ -102,7 +102,7 @@ export async function readMappedPlaces(extract: string): Promise<MappedPlace[]> 
   const points: MappedPlace[] = [];
   const areas: Area[] = [];
   await scan(extract, TAG_KEYS, element => {
-    const description = element.tags && describe(element.tags);
+    const description = element.tags && describeTags(element.tags);
     if (!description) {
       return;
     }

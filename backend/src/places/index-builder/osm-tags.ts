@@ -50,7 +50,7 @@ function readPopulation(value = ''): number {
   return digits.length <= 8 ? Number(digits) : 0;
 }
 
-export function describe(tags: Tags): Description | null {
+export function describeTags(tags: Tags): Description | null {
   const kind = KIND_RULES.find(([, key, values]) => values.includes(tags[key] ?? ''))?.[0];
   if (!kind) {
     return null;

@@ -1,0 +1,31 @@
+import { expect, it } from 'vitest';
+import { countryAt } from '../../countries/index.ts';
+import { HIGHLIGHTS } from '../../places/highlights/index.ts';
+import { AREAS, INTERESTS } from '../prompt/subjects.ts';
+import { CHARTED, RoadChart } from './road-chart.ts';
+import { isSameSpot } from './spot.ts';
+
+const namesOf = spots => spots.map(({ name }) => name);
+const named = name => HIGHLIGHTS.find(spot => spot.name === name);
+
+it('has each highlight once, in its own country', () => {
+  expect(new Set(namesOf(HIGHLIGHTS)).size).toBe(HIGHLIGHTS.length);
+  expect(HIGHLIGHTS.filter(a => HIGHLIGHTS.some(b => a !== b && isSameSpot(a, b)))).toEqual([]);
+  expect(HIGHLIGHTS.filter(spot => countryAt(spot.lon, spot.lat) !== spot.countryCode)).toEqual([]);
+});
+
+it('has words for every tag, and a highlight for every word', () => {
+  const tags = new Set(HIGHLIGHTS.flatMap(spot => spot.tags));
+  expect(tags).toEqual(new Set([...Object.keys({ ...AREAS, ...INTERESTS }), 'rough']));
+});
+
+it('has measured driving times for every highlight that the map joins to another', () => {
+  expect(namesOf(HIGHLIGHTS.filter(spot => !CHARTED.includes(spot)))).toEqual([]);
+});
+
+it('knows that neighbours across the ice field are days apart by road', () => {
+  const chart = new RoadChart();
+  const hours = (from, to) => chart.minutes(named(from), named(to)) / 60;
+  expect(hours('El Chaltén', "Villa O'Higgins")).toBeGreaterThan(12);
+  expect(hours('El Chaltén', 'El Calafate')).toBeLessThan(4);
+});

@@ -1,0 +1,108 @@
+import { existsSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { PLACE_KINDS } from '@sulear/core/contract';
+import { searchPlaces } from '@sulear/core/places';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { encodeOsmPbf } from '../../../../dev/sample-roads/osm-pbf.ts';
+import { hasGeo, sharedPath } from '../../../../test/support/shared.ts';
+import { tempDir } from '../../../../test/support/temp-dir.ts';
+import { PlaceIndex } from '../place-index.ts';
+import { buildPlaceIndex } from './index.ts';
+import { describeTags } from './osm-tags.ts';
+
+const BUILD_TIMEOUT = 120_000;
+const dir = tempDir('places');
+afterAll(dir.remove);
+
+function fileOf(name, bytes) {
+  writeFileSync(path.join(dir.path, name), bytes);
+  return path.join(dir.path, name);
+}
+
+let index;
+
+async function build(extract) {
+  await buildPlaceIndex(extract, path.join(dir.path, 'places'));
+  index = await PlaceIndex.load(path.join(dir.path, 'places'));
+}
+
+const first = query => searchPlaces([index.gazetteer], query)[0]?.place;
+
+describe('the place index of a small extract', () => {
+  const nodes = [
+    [-71.3, -41.14, { place: 'city', name: 'Bariloche', 'name:pt': 'Brasiloche' }],
+    [-70.0001, -45.0001, { amenity: 'fuel' }],
+    [-70, -45],
+    [-70.0002, -45],
+    [-70.0002, -45.0002],
+    [-70.02, -45, { amenity: 'fuel', access: 'private' }],
+    [-70.01, -45, { tourism: 'camp_site' }],
+    [-70.03, -45, { tourism: 'viewpoint' }],
+    [-70.04, -45, { mountain_pass: 'yes', name: 'Abra Ventosa' }],
+  ].map(([lon, lat, tags], at) => ({ id: at + 1, position: [lon, lat], tags }));
+  const extract = encodeOsmPbf(nodes, [
+    { id: 1, nodeIds: [3, 4, 5, 3], tags: { amenity: 'fuel', brand: 'YPF' } },
+    { id: 2, nodeIds: [3, 6, 5, 99, 3], tags: { leisure: 'nature_reserve', name: 'Estepa' } },
+    { id: 3, nodeIds: [97, 98, 99], tags: { leisure: 'nature_reserve', name: 'Cut off' } },
+  ]);
+  beforeAll(() => build(fileOf('small.osm.pbf', extract)), BUILD_TIMEOUT);
+
+  it('keeps public services named or not, each once, and areas at their middle', () => {
+    expect(index.around([-70, -45], 10, PLACE_KINDS)).toMatchObject([
+      { kind: 'fuel', name: 'YPF', countryCode: 'AR', region: 'Chubut' },
+      { kind: 'campsite', name: '' },
+      { kind: 'park', name: 'Estepa', lon: -70.01, lat: -45.0001 },
+      { kind: 'pass', name: 'Abra Ventosa' },
+    ]);
+  });
+
+  it("merges a town with GeoNames' under its longer name", () => {
+    const [town, twin] = index.around([-71.3, -41.14], 5, ['city', 'town']);
+    expect(twin).toBeUndefined();
+    expect(town).toMatchObject({ name: 'Bariloche', region: 'Río Negro' });
+    expect(town.population).toBeGreaterThan(50_000);
+    expect(['san carlos de bariloche', 'brasiloche'].map(query => first(query).name)).toEqual([
+      'Bariloche',
+      'Bariloche',
+    ]);
+  });
+
+  it('adds the towns of South America beyond the extract', () => {
+    expect(first('manaus')).toMatchObject({ kind: 'city', countryCode: 'BR', region: 'Amazonas' });
+  });
+
+  it('writes nothing from an extract that was cut short', async () => {
+    const out = path.join(dir.path, 'never');
+    await expect(
+      buildPlaceIndex(fileOf('cut.osm.pbf', extract.subarray(0, -9)), out),
+    ).rejects.toThrow();
+    expect(existsSync(out)).toBe(false);
+  });
+});
+
+describe.skipIf(!hasGeo)('the place index of Andorra', () => {
+  beforeAll(() => build(sharedPath('geo', 'andorra.osm.pbf')), BUILD_TIMEOUT);
+
+  it('has its towns, passes, fuel and campsites', () => {
+    expect(first('andora la vela')).toMatchObject({ name: 'Andorra la Vella', countryCode: 'AD' });
+    expect(first("port d'envalira")).toMatchObject({ kind: 'pass' });
+    expect(index.around([1.55, 42.53], 20, ['fuel']).length).toBeGreaterThan(10);
+    expect(index.around([1.55, 42.53], 20, ['campsite'])).toHaveLength(3);
+  });
+
+  it('has the parks drawn as a way and as a multipolygon', () => {
+    expect(first('vall de sorteny')).toMatchObject({ kind: 'park', lat: expect.closeTo(42.62, 1) });
+    expect(first("l'alt pirineu")).toMatchObject({ kind: 'park', countryCode: 'ES' });
+  });
+});
+
+it.each([
+  ['12345', 12_345],
+  ['1.234.567', 1_234_567],
+  ['12 345 (2010)', 12_345],
+  ['~800', 800],
+  ['500;620', 500],
+  ['many', 0],
+])('reads a population of "%s"', (population, people) => {
+  expect(describeTags({ place: 'town', name: 'Town', population }).population).toBe(people);
+});

@@ -1,0 +1,87 @@
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { gazetteerOf, searchPlaces, slipsOf } from './index.ts';
+
+const PLACES = [
+  ['Montevideo', 'city', 'UY', 'Montevideo', -34.9, -56.2, 1_300_000],
+  ['Santa Maria', 'city', 'BR', 'Rio Grande do Sul', -29.7, -53.8, 280_000],
+  ['Santa Maria', 'town', 'BR', 'Rio Grande do Norte', -5.8, -35.7, 5000],
+  ['Santa María', 'town', 'AR', 'Catamarca', -26.7, -66, 17_000],
+  ['Assis', 'city', 'BR', 'São Paulo', -22.7, -50.4, 100_000],
+  ['Assis Brasil', 'village', 'BR', 'Acre', -10.9, -69.6, 7000],
+  ['Puerto Natales', 'town', 'CL', 'Magallanes', -51.7, -72.5, 19_000],
+  ["Villa O'Higgins", 'village', 'CL', 'Aysén', -48.5, -72.6, 500],
+  ['Coyhaique', 'town', 'CL', 'Aysén', -45.6, -72.1, 50_000],
+  ['Osorno', 'city', 'CL', 'Los Lagos', -40.6, -73.1, 150_000],
+  ['Parque Nacional Lanín', 'park', 'AR', 'Neuquén', -39.9, -71.4, 0],
+  ['Jama', 'village', 'AR', 'Jujuy', -23.24, -67.02, 300],
+  ['Paso de Jama', 'pass', 'AR', 'Jujuy', -23.23, -67.06, 0],
+  ['Tres Lagos', 'village', 'AR', 'Santa Cruz', -49.6, -71.45, 300],
+  ['YPF', 'fuel', 'AR', 'Jujuy', -23.24, -67.02, 0],
+  ['YPF', 'fuel', 'AR', 'Santa Cruz', -49.61, -71.48, 0],
+  ['', 'campsite', 'AR', 'Santa Cruz', -49.6, -71.4, 0],
+].map(([name, kind, countryCode, region, lat, lon, population]) => {
+  return { name, kind, countryCode, region, lat, lon, population };
+});
+const GAZETTEER = gazetteerOf(PLACES);
+
+const search = (query, options) =>
+  searchPlaces([GAZETTEER], query, options).map(({ place }) => `${place.name}, ${place.region}`);
+
+describe('searchPlaces', () => {
+  it.each([
+    ['MONTEVIDÉU', 'Montevideo, Montevideo'],
+    ['monte', 'Montevideo, Montevideo'],
+    ['montvide', 'Montevideo, Montevideo'],
+    ['koiaike', 'Coyhaique, Aysén'],
+    ['porto nat', 'Puerto Natales, Magallanes'],
+    ['natales', 'Puerto Natales, Magallanes'],
+    ['puertonatales', 'Puerto Natales, Magallanes'],
+    ['vila o higgins', "Villa O'Higgins, Aysén"],
+    ['lanin national park', 'Parque Nacional Lanín, Neuquén'],
+    ['jama', 'Jama, Jujuy'],
+    ['passo jama', 'Paso de Jama, Jujuy'],
+    ['cidade de osorno', 'Osorno, Los Lagos'],
+    ['osorno, los lagos', 'Osorno, Los Lagos'],
+    ['osorno, patagonia', 'Osorno, Los Lagos'],
+    ['santa maria', 'Santa Maria, Rio Grande do Sul'],
+    ['sta. maria/RN', 'Santa Maria, Rio Grande do Norte'],
+    ['santa maria, rio grande do norte, brasil', 'Santa Maria, Rio Grande do Norte'],
+    ['santa maria na argentina', 'Santa María, Catamarca'],
+    ['santa maria cata', 'Santa María, Catamarca'],
+    ['assis brasil', 'Assis Brasil, Acre'],
+    ['assis, brasil', 'Assis, São Paulo'],
+    ['ypf tres lagos', 'YPF, Santa Cruz'],
+  ])('takes "%s" for %s', (query, intended) => {
+    expect(search(query)[0]).toBe(intended);
+  });
+
+  it('leans towards the namesake nearby', () => {
+    expect(search('santa maria', { near: { lat: -26.1, lon: -66 } })[0]).toBe(
+      'Santa María, Catamarca',
+    );
+  });
+
+  it('forgives every single typo', () => {
+    expect(slipsOf('coyhaique').filter(slip => search(slip)[0] !== 'Coyhaique, Aysén')).toEqual([]);
+  });
+
+  it('neither completes nor corrects a literal query', () => {
+    expect(['monte', 'montevidoe'].flatMap(query => search(query, { literal: true }))).toEqual([]);
+  });
+
+  it('lists once a place that two gazetteers hold', () => {
+    expect(
+      searchPlaces([GAZETTEER, gazetteerOf(PLACES), gazetteerOf([])], 'santa maria'),
+    ).toHaveLength(3);
+  });
+
+  it('answers any text within the limit, and never with an unnamed place', () => {
+    fc.assert(
+      fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), query => {
+        const found = searchPlaces([GAZETTEER], query, { limit: 2 });
+        return found.length <= 2 && found.every(({ place }) => place.name);
+      }),
+    );
+  });
+});
