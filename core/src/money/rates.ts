@@ -34,6 +34,26 @@ export function rateOf({ direction, value }: Quote): Decimal {
   return direction === 'inReais' ? value : Exact(1).div(value).toFixed();
 }
 
+/** A quote that is left as it was shown keeps the stored rate, to its last digit. */
+export function rateAfterEdit(stored: Decimal | null, quote: Quote): Decimal {
+  const shown = stored && quoteOf(stored);
+  return shown && shown.direction === quote.direction && Exact(shown.value).eq(quote.value)
+    ? stored
+    : rateOf(quote);
+}
+
+/** The value of the same rate, quoted the other way round. */
+export function reciprocal(value: Decimal): Decimal {
+  return Exact(1).div(value).prec(PUBLISHED_DIGITS).toFixed();
+}
+
+const DEARER_THAN_THE_REAL = new Set('USD EUR PEN GBP CHF CAD AUD NZD'.split(' '));
+
+/** How to ask for a rate when there is none to go by. */
+export function usualDirection(currency: string): Quote['direction'] {
+  return DEARER_THAN_THE_REAL.has(currency) ? 'inReais' : 'perReal';
+}
+
 /** The `rateToBRL` that the cached rates give, or null when the traveller must type one. */
 export function cachedRate(rates: Rates | null, currency: string): Decimal | null {
   if (currency === HOME_CURRENCY) {

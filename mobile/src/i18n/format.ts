@@ -1,4 +1,4 @@
-import { formatMoney, formatNumber, type Language } from '@sulear/core/money';
+import { Exact, formatMoney, formatNumber, type Language } from '@sulear/core/money';
 import type { CalendarDay, Decimal } from '@sulear/core/records';
 import dayjs from 'dayjs';
 import 'dayjs/locale/pt-br';
@@ -33,6 +33,11 @@ export class Format {
     return formatMoney(amount, currency, this.language);
   }
 
+  /** With every decimal that it has, since a sum is worked from it. */
+  unitPrice(price: Decimal, currency = 'BRL'): string {
+    return formatMoney(price, currency, this.language, { maxDecimals: Exact.DP });
+  }
+
   km(km: number): string {
     return `${this.number(km, km < 10 ? 1 : 0)}${NBSP}km`;
   }
@@ -55,6 +60,11 @@ export class Format {
   /** "1 Feb 2027", of a calendar day or an instant */
   date(when: string | number): string {
     return this.dayjs(when).format(`D${NBSP}MMM${NBSP}YYYY`);
+  }
+
+  /** "Feb 2027" */
+  month(day: CalendarDay): string {
+    return this.dayjs(day).format(`MMM${NBSP}YYYY`);
   }
 
   /** "1 Feb, 14:05" */

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { tripScreen } from '../components/trips/trip-screen';
 import { NewPostScreen } from '../screens/community/NewPostScreen';
 import { ReplyScreen } from '../screens/community/ReplyScreen';
+import { ExpenseForm } from '../screens/costs/ExpenseForm';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { DraftStopScreen } from '../screens/plan/DraftStopScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
@@ -26,6 +28,7 @@ export const RootStack = createNativeStackNavigator({
     Stop: StopScreen,
     RouteOptions: RouteOptionsScreen,
     PlacePicker: PlacePickerScreen,
+    ExpenseForm: tripScreen(ExpenseForm),
     ChecklistItem: ChecklistItemScreen,
     Import: ImportScreen,
     DraftStop: DraftStopScreen,

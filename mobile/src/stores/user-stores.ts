@@ -4,6 +4,7 @@ import { attachDraft } from './drafts';
 import { attachLegs } from './legs';
 import { attachLibrary } from './library';
 import { attachPlaces } from './places';
+import { attachRates } from './rates';
 import { attachRoads } from './roads';
 import { attachSubscription } from './subscription';
 import { attachServerData } from './server-data';
@@ -17,6 +18,7 @@ export const USER_STORES: Attach[] = [
   attachLegs,
   attachDraft,
   attachPlaces,
+  attachRates,
   attachRoads,
   attachServerData,
   attachSubscription,

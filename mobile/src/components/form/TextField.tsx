@@ -8,6 +8,8 @@ import { fieldBox, FieldFrame, type FieldProps } from './FieldFrame';
 export interface TextFieldProps extends FieldProps, TextInputProps {
   prefix?: string;
   suffix?: string;
+  /** An icon button at the end of the box. */
+  action?: ReactNode;
   /** Inside a drawer this is BottomSheetTextInput, which lifts the drawer over the keyboard. */
   as?: ComponentType<TextInputProps>;
 }
@@ -19,6 +21,7 @@ export function TextField({
   hint,
   prefix,
   suffix,
+  action,
   as = TextInput,
   style,
   onBlur,
@@ -61,6 +64,7 @@ export function TextField({
             {suffix}
           </Text>
         ) : null}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
     </FieldFrame>
   );
@@ -80,4 +84,5 @@ const styles = StyleSheet.create({
   },
   multiline: { minHeight: 112, paddingVertical: space.m, textAlignVertical: 'top' },
   unit: { flexShrink: 0 },
+  action: { marginRight: -space.m },
 });

@@ -20,6 +20,10 @@ export const problems = defineStrings({
     unknownCountry: 'Choose a country.',
     tooManyStops: 'A trip holds up to {{first}} stops. Delete one, or start another trip.',
     unknownCurrency: 'Choose a currency from the list.',
+    missingRate: 'Type the exchange rate.',
+    noCents: 'This currency has no cents.',
+    tooManyDecimals: 'Use at most {{first}} decimal places.',
+    whichVisit: 'The route passes here more than once. Choose the visit.',
   },
   pt: {
     required: 'Preencha este campo.',
@@ -39,5 +43,9 @@ export const problems = defineStrings({
     unknownCountry: 'Escolha um país.',
     tooManyStops: 'Uma viagem comporta até {{first}} paradas. Exclua uma ou comece outra viagem.',
     unknownCurrency: 'Escolha uma moeda da lista.',
+    missingRate: 'Digite a cotação.',
+    noCents: 'Esta moeda não tem centavos.',
+    tooManyDecimals: 'Use no máximo {{first}} casas decimais.',
+    whichVisit: 'A rota passa por aqui mais de uma vez. Escolha a passagem.',
   },
 });

@@ -1,5 +1,4 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { estimate } from '@sulear/core/estimate';
 import type { PlannedStop } from '@sulear/core/itinerary';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { boxAround } from '../../components/map/camera';
 import { stopName } from '../../components/places/stop-name';
 import { Column } from '../../components/ui/Column';
 import { useContentPadding } from '../../components/ui/use-content-padding';
+import { useEstimate } from '../../stores/estimate';
 import type { SegmentProps } from '../trip-detail/segment-props';
 import { CrossingRow } from './list/CrossingRow';
 import { DraggedStop } from './list/DraggedStop';
@@ -31,7 +31,7 @@ export function RouteSegment({ content, plan, onShowOnMap }: SegmentProps): Reac
   const padding = useContentPadding();
   const list = useRef<FlashListRef<RouteItem>>(null);
   const [toolsFor, setToolsFor] = useState<string | null>(null);
-  const costs = useMemo(() => estimate(content.trip, plan, null), [content.trip, plan]);
+  const costs = useEstimate({ content, plan });
   const items = useMemo(() => routeItems(plan, costs.stretchCostsBRL), [plan, costs]);
   const drag = useStopDrag(list, items);
   useKeepInSight(list, items, content.stops, toolsFor);

@@ -1,0 +1,82 @@
+import {
+  balance,
+  estimate,
+  projection,
+  spending,
+  type Balance,
+  type Estimate,
+  type Projection,
+  type Spending,
+} from '@sulear/core/estimate';
+import type { Itinerary } from '@sulear/core/itinerary';
+import type { CountryFuelPrice, Decimal, NightPrices, Trip } from '@sulear/core/records';
+import { useMemo } from 'react';
+import { editRecords, type TripContent } from './library';
+import { useRates } from './rates';
+
+interface PlannedTrip {
+  content: TripContent;
+  plan: Itinerary;
+}
+
+export interface Costs {
+  estimate: Estimate;
+  budgetBRL: Decimal | null;
+  spent: Spending;
+  projected: Projection;
+  /** Both are null with no budget. */
+  balanceNow: Balance | null;
+  balanceAtEnd: Balance | null;
+}
+
+export function useEstimate({ content: { trip }, plan }: PlannedTrip): Estimate {
+  const rates = useRates(cached => cached?.rates ?? null);
+  return useMemo(() => estimate(trip, plan, rates), [trip, plan, rates]);
+}
+
+/** The estimate and the expenses, held against the budget. */
+export function useCosts(view: PlannedTrip): Costs {
+  const { trip, expenses } = view.content;
+  const estimated = useEstimate(view);
+  const spent = useMemo(() => spending(expenses), [expenses]);
+  const projected = projection(estimated, spent);
+  return {
+    estimate: estimated,
+    budgetBRL: trip.budgetBRL,
+    spent,
+    projected,
+    balanceNow: balance(trip.budgetBRL, spent.totalBRL),
+    balanceAtEnd: balance(trip.budgetBRL, projected.totalBRL),
+  };
+}
+
+function changeCountries(
+  tripId: string,
+  field: 'countryFuelPrices' | 'countryNightPrices',
+  change: Record<string, object | null>,
+): Promise<Trip> {
+  return editRecords((edit, library) => {
+    const countries = Object.entries({ ...library[tripId]?.trip[field], ...change });
+    return edit.update('trip', tripId, {
+      [field]: Object.fromEntries(countries.filter(([, prices]) => prices)),
+    });
+  });
+}
+
+/** By country. Null puts one back on the trip's price. */
+export function setFuelPrices(
+  tripId: string,
+  prices: Record<string, CountryFuelPrice | null>,
+): Promise<Trip> {
+  return changeCountries(tripId, 'countryFuelPrices', prices);
+}
+
+export function setNightPricesIn(
+  tripId: string,
+  countryCode: string,
+  prices: NightPrices,
+): Promise<Trip> {
+  return changeCountries(tripId, 'countryNightPrices', {
+    [countryCode]: prices.camping || prices.lodging ? prices : null,
+  });
+}
