@@ -15,25 +15,26 @@ export class QuotaRepository {
   }
 
   /** Takes one draft under the user's lock, unless `limit` are taken, and gives the new count. */
-  reserve(userId: string, period: string, limit: number): Promise<number | 'spent' | 'noUser'> {
-    return this.database.transaction(async sql => {
-      const user = await sql.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-      if (!user.rowCount) {
-        return 'noUser';
-      }
-      await sql.query(
-        `DELETE FROM draft_counts
-         WHERE user_id = $1 AND period <> 'free' AND $2 <> 'free' AND period < $2`,
-        [userId, period],
-      );
-      const { rows } = await sql.query<{ used: number }>(
-        `INSERT INTO draft_counts AS counts (user_id, period, used) VALUES ($1, $2, 1)
+  async reserve(
+    userId: string,
+    period: string,
+    limit: number,
+  ): Promise<number | 'spent' | 'noUser'> {
+    const { rows } = await this.database.query<{ used: number | null }>(
+      `WITH owner AS (
+         SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE
+       ), earlier_days AS (
+         DELETE FROM draft_counts USING owner
+         WHERE user_id = owner.id AND 'free' NOT IN (period, $2) AND period < $2
+       ), taken AS (
+         INSERT INTO draft_counts AS counts (user_id, period, used) SELECT id, $2, 1 FROM owner
          ON CONFLICT (user_id, period) DO UPDATE SET used = counts.used + 1 WHERE counts.used < $3
-         RETURNING used`,
-        [userId, period, limit],
-      );
-      return rows[0]?.used ?? 'spent';
-    });
+         RETURNING used
+       )
+       SELECT (SELECT used FROM taken) FROM owner`,
+      [userId, period, limit],
+    );
+    return rows[0] ? (rows[0].used ?? 'spent') : 'noUser';
   }
 
   async giveBack(userId: string, period: string): Promise<void> {

@@ -1,5 +1,4 @@
 import { straightLineKm, toLonLat } from '@sulear/core/geo';
-import { sumBy } from '@sulear/core/itinerary';
 import { prominenceOf } from '@sulear/core/places';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import type { PlaceIndex } from '../../places/place-index.ts';
@@ -57,7 +56,10 @@ export class BuiltinPlanner extends Planner {
   }
 
   async plan(task: Task): Promise<Plan | null> {
-    const towns = this.townsAround(destinationsOf(task.wish).concat(task.wish.start ?? []));
+    const { wish } = task;
+    const towns = wish.regions.length
+      ? []
+      : this.townsAround(destinationsOf(wish).concat(wish.start ?? []));
     for (let round = 0; round < MAX_ROUNDS; round++) {
       const candidates = new Candidates(task, towns);
       const wanted = withStopovers(sketch(task, candidates), task);

@@ -33,14 +33,27 @@ export function themesMissedBy(visits: readonly Visit[], themes: Theme[]): Theme
   return themes.filter(({ has }) => !visits.some(({ spot }) => has(spot)));
 }
 
-/** The named places that the days allow, taken in the order named, with a night at each. */
-function takeNamed(task: Task, route: RouteBuilder, named: readonly Spot[]): Spot[] {
+/** The spots that the days allow, taken in turn, with a night at each. */
+function takeInTurn(task: Task, route: RouteBuilder, named: readonly Spot[]): Spot[] {
   return named.reduce((stops: Spot[], spot) => {
     const longer = route.shortened(route.including(stops, spot));
     const visits = route.visitsOf(longer, ({ nights }) => (task.days > 2 && nights ? 1 : 0));
     visits[0]!.nights = visits.at(-1)!.nights = 0;
     return fits(visits, task) ? longer : stops;
   }, []);
+}
+
+/** When not all named places fit, those far from the others are the ones to go. */
+function takeNamed(task: Task, route: RouteBuilder, named: readonly Spot[]): Spot[] {
+  const remoteness = (spot: Spot): number => sumBy(named, other => task.roads.minutes(spot, other));
+  const stops = takeInTurn(task, route, named);
+  return stops.length === named.length
+    ? stops
+    : takeInTurn(
+        task,
+        route,
+        named.toSorted((a, b) => remoteness(a) - remoteness(b)),
+      );
 }
 
 /** Adds whichever candidate gives the most for its time, again and again, while the days last. */

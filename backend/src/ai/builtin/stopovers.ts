@@ -1,13 +1,18 @@
 import { leastBy } from '@sulear/core/itinerary';
 import type { Task } from '../planner.ts';
 import { CHARTED } from '../tour/road-chart.ts';
-import { hopsOf } from '../tour/roads.ts';
+import { hopsOf, type Hop } from '../tour/roads.ts';
 import { daysOf, roadNights, type Visit } from '../tour/schedule.ts';
+import type { Spot } from '../tour/spot.ts';
 import { isOpenTo } from './candidates.ts';
 
 const MOST_DETOUR_MINUTES = 60;
 /** A better town is worth this much more driving for each star. */
 const MINUTES_PER_STAR = 20;
+
+function addsNoBorder({ from, to }: Hop, spot: Spot): boolean {
+  return from.countryCode !== to.countryCode || spot.countryCode === to.countryCode;
+}
 
 /** Turns nights on the road into nights in towns on the way, where that takes no more days. */
 export function withStopovers(visits: Visit[], task: Task): Visit[] {
@@ -20,7 +25,7 @@ export function withStopovers(visits: Visit[], task: Task): Visit[] {
   const towns = CHARTED.filter(spot => spot.nights > 0 && isOpenTo(task, spot));
   const options = hopsOf(stops).flatMap((hop, at) =>
     towns
-      .filter(spot => spot !== hop.from && spot !== hop.to)
+      .filter(spot => spot !== hop.from && spot !== hop.to && addsNoBorder(hop, spot))
       .filter(spot => task.roads.detour(hop, spot) <= MOST_DETOUR_MINUTES)
       .map(spot => ({
         visits: visits.toSpliced(at + 1, 0, { spot, nights: 1 }),

@@ -3,7 +3,14 @@ import type { PlacesService } from '../../places/places.service.ts';
 import { isSameSpot, toSpot, type Spot } from '../tour/spot.ts';
 import { COMPANY, LEAD_INS, TWO_FACED } from './cues.ts';
 import { meaningOf, misspeltRegion, type Meaning } from './lexicon.ts';
-import { goesByOneWord, isNameLike, mayNameAPlace, runsAt, wholeName } from './name-shapes.ts';
+import {
+  goesByOneWord,
+  isNameLike,
+  mayNameAPlace,
+  runsAt,
+  SHORTEST_MISSPELT_PLACE,
+  wholeName,
+} from './name-shapes.ts';
 import { textOf, type Token } from './tokens.ts';
 
 /** A run of tokens and what it means. */
@@ -17,7 +24,6 @@ const LEAST_PROMINENCE = { proper: 2.2, ledUpTo: 3.9, misspelt: 4.5, bare: 4.9 }
 const MOST_COST = { lowerCase: 0.8, proper: 2.2, misspelt: 3.4 };
 /** Among namesakes, as much as a town three times as large. */
 const HOME_ADVANTAGE = 0.5;
-const SHORTEST_MISSPELT_PLACE = 6;
 /** Forgiving a typo is the slow search, so a prompt gets only so many. */
 const MAX_CORRECTIONS = 12;
 

@@ -3,6 +3,9 @@ import { AND, LEAD_INS, OF, ORDINARY, TO } from './cues.ts';
 import { LONGEST_PHRASE, meaningOf } from './lexicon.ts';
 import type { Token } from './tokens.ts';
 
+/** Any shorter word is one letter away from some town. */
+export const SHORTEST_MISSPELT_PLACE = 6;
+
 export function isNameLike({ word }: Token): boolean {
   return !ORDINARY.has(word) && !LEAD_INS.has(word) && !/^\d/.test(word);
 }
@@ -44,7 +47,8 @@ export function goesByOneWord({ name, aliases = [], fame }: KnownPlace, word: st
     Boolean(fame) ||
     [name, ...aliases].map(foldWords).some(words => {
       const isSurname = words.at(-1) === word && OF.has(words.at(-2) ?? '');
-      return isSurname || words.filter(part => !FILLERS.has(part)).length === 1;
+      const [only, more] = words.filter(part => !FILLERS.has(part));
+      return isSurname || (!more && (only === word || word.length >= SHORTEST_MISSPELT_PLACE));
     })
   );
 }

@@ -11,7 +11,8 @@ export const AREAS: Record<string, string> = {
   ruta3: 'Ruta 3, Ruta 3, rota 3, route 3, rn 3',
   cuyo: 'Cuyo, Cuyo',
   noa: `Noroeste Argentino, Northwest Argentina, noa, noroeste da argentina, noroeste de argentina,
-    norte argentino, norte da argentina, norte de argentina, northern argentina, valles calchaquíes`,
+    norte argentino, norte da argentina, norte de argentina, northern argentina, valles calchaquíes,
+    north west argentina, northwestern argentina, north of argentina`,
   atacama: 'Atacama, Atacama, deserto do atacama, desierto de atacama, atacama desert',
   altiplano: 'Altiplano, Altiplano, puna',
   andes: 'Andes, Andes, cordilheira, cordillera, andino, andina, andean',
@@ -89,6 +90,7 @@ export const INTERESTS: Record<string, string> = {
     coloniales, ruína, arqueologia, arqueológico, cultura, museu, museo, history, historic,
     historical, ruin, archaeology, culture, museum`,
   cities: 'capitais, capitales, capital cities, big cities, cidade grande, vida noturna, nightlife',
+  parks: 'parques nacionais, parques nacionales, national park',
   roads: 'curva, estrada cênica, estrada sinuosa, ruta escénica, scenic road, twisty, winding road',
 };
 

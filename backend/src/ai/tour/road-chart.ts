@@ -45,47 +45,47 @@ function guessMinutes(from: Spot, to: Spot): number {
   return straightLineKm(from, to) * MINUTES_PER_STRAIGHT_KM;
 }
 
-interface Access {
-  id: number;
-  minutes: number;
-}
-
 /**
  * Driving times without the router, from those measured between neighbouring highlights. Choosing
  * and ordering stops takes thousands of them, where routing could afford a few dozen.
  */
 export class RoadChart {
   private readonly table = quickestWays();
-  private readonly accesses = new WeakMap<Spot, Access[]>(
-    CHARTED.map((spot, id) => [spot, [{ id, minutes: 0 }]]),
-  );
+  private readonly ids = new Map(CHARTED.map((spot, id) => [spot, id]));
+  private readonly junctions = new WeakMap(CHARTED.map(spot => [spot, [spot]]));
 
   minutes(from: Spot, to: Spot): number {
-    const [entries, exits] = [this.accessesOf(from), this.accessesOf(to)];
+    const charted = this.charted(from, to);
+    return charted < Infinity ? charted : this.estimate(from, to);
+  }
+
+  private charted(from: Spot, to: Spot): number {
+    const row = this.ids.get(from);
+    const column = this.ids.get(to);
+    return row === undefined || column === undefined ? Infinity : this.table[row]![column]!;
+  }
+
+  /** For a spot off the chart: straight to the other, or by way of the highlights nearest to it. */
+  private estimate(from: Spot, to: Spot): number {
     const isGuessable =
-      entries[0]!.minutes + exits[0]!.minutes > 0 &&
-      from.countryCode === to.countryCode &&
-      straightLineKm(from, to) < STRAIGHT_LINE_TRUSTED_KM;
+      from.countryCode === to.countryCode && straightLineKm(from, to) < STRAIGHT_LINE_TRUSTED_KM;
     let least = isGuessable ? guessMinutes(from, to) : Infinity;
-    for (const entry of entries) {
-      for (const exit of exits) {
-        least = Math.min(least, entry.minutes + this.table[entry.id]![exit.id]! + exit.minutes);
+    for (const entry of this.junctionsOf(from)) {
+      for (const exit of this.junctionsOf(to)) {
+        const ends = guessMinutes(from, entry) + guessMinutes(exit, to);
+        least = Math.min(least, ends + this.charted(entry, exit));
       }
     }
     return least < Infinity ? least : guessMinutes(from, to);
   }
 
-  private accessesOf(spot: Spot): Access[] {
-    let accesses = this.accesses.get(spot);
-    if (!accesses) {
+  private junctionsOf(spot: Spot): Spot[] {
+    let junctions = this.junctions.get(spot);
+    if (!junctions) {
       const compatriots = CHARTED.filter(other => other.countryCode === spot.countryCode);
-      accesses = nearestOf(
-        compatriots.length ? compatriots : CHARTED,
-        spot,
-        WAYS_ONTO_THE_CHART,
-      ).map(other => ({ id: CHARTED.indexOf(other), minutes: guessMinutes(spot, other) }));
-      this.accesses.set(spot, accesses);
+      junctions = nearestOf(compatriots.length ? compatriots : CHARTED, spot, WAYS_ONTO_THE_CHART);
+      this.junctions.set(spot, junctions);
     }
-    return accesses;
+    return junctions;
   }
 }

@@ -1,5 +1,6 @@
 import type { LegAnswer } from '@sulear/core/contract';
 import { straightLineKm } from '@sulear/core/geo';
+import { leastBy } from '@sulear/core/itinerary';
 import { CHARTED, type RoadChart } from './road-chart.ts';
 import { nearestOf, type Spot } from './spot.ts';
 
@@ -45,13 +46,14 @@ export class Roads {
     const suspects = new Set(broken.flatMap(({ from, to }) => [from, to])).difference(this.reached);
     await this.route([...suspects].flatMap(suspect => this.probesOf(suspect)));
     suspects.difference(this.reached).forEach(suspect => this.unreachable.add(suspect));
-    for (const { from, to } of broken) {
-      // Both may be on roads, but on networks that never meet.
-      if (!this.unreachable.has(from)) {
-        this.unreachable.add(to);
-      }
+    const hasCulprit = stops.some(stop => this.unreachable.has(stop));
+    if (broken.length && !hasCulprit) {
+      // All are on roads, but on networks that never meet: the smallest group of stops gives way.
+      const cuts = [0, ...broken.map(hop => hops.indexOf(hop) + 1)];
+      const groups = cuts.map((cut, at) => stops.slice(cut, cuts[at + 1])).reverse();
+      leastBy(groups, group => group.length)!.forEach(stop => this.unreachable.add(stop));
     }
-    return !stops.some(stop => this.unreachable.has(stop));
+    return !broken.length && !hasCulprit;
   }
 
   /** A failed leg does not say which end is at fault, so each end tries other neighbours. */

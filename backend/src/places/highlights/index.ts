@@ -38,7 +38,7 @@ function readRow(heading: string, row: string): Highlight {
     stars,
     nights,
     fame: FAME_OF_STARS[stars],
-    tags: tags?.split(' ') ?? [],
+    tags: (tags?.split(' ') ?? []).concat(kind === 'park' ? 'parks' : []),
     aliases: names.map(parts => parts.at(-1)!),
     translations: Object.fromEntries(names.filter(parts => parts.length > 1)),
   };
