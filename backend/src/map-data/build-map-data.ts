@@ -9,6 +9,7 @@ import { downloadExtract } from './download-extract.ts';
 import { checkExtract, hashExtract } from './extract-file.ts';
 import { lockFolder } from './folder-lock.ts';
 import { publishManifest, readManifest, type Manifest, type Roads } from './manifest.ts';
+import { MapDataError } from './map-data-error.ts';
 
 export interface BuildOptions {
   /** An `.osm.pbf`: a file, or an http(s) URL. */
