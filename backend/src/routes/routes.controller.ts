@@ -2,6 +2,7 @@ import { Body, Controller, HttpCode, Post, Res } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { legsAnswerSchema, legsRequestSchema, type LegsRequest } from '@sulear/core/contract';
 import type { FastifyReply } from 'fastify';
+import { HangUp } from '../http/hang-up.ts';
 import { LegsService } from './legs.service.ts';
 
 @Controller('routes')
@@ -14,11 +15,10 @@ export class RoutesController {
   @ApiOkResponse({ standardSchema: legsAnswerSchema })
   async legs(
     @Body({ schema: legsRequestSchema }) request: LegsRequest,
+    @HangUp() signal: AbortSignal,
     @Res({ passthrough: true }) reply: FastifyReply,
   ): Promise<Buffer> {
-    const hangUp = new AbortController();
-    reply.raw.once('close', () => hangUp.abort());
-    const json = await this.service.legsAsJson(request, hangUp.signal);
+    const json = await this.service.legsAsJson(request, signal);
     reply.type('application/json; charset=utf-8');
     return json;
   }
