@@ -1,10 +1,10 @@
+import { dailyHoursIn, daysIn } from '@sulear/core/prompt';
 import type { DraftRequest } from '@sulear/core/contract';
 import { AVOIDABLE, tripBodySchema, type Avoidable } from '@sulear/core/records';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import type { PlacesService } from '../../places/places.service.ts';
 import type { Spot } from '../tour/spot.ts';
 import type { Cue } from './cues.ts';
-import { dailyHoursIn, daysIn } from './figures.ts';
 import type { Subject } from './lexicon.ts';
 import { MentionReader, type Mention } from './mentions.ts';
 import { castMentions, type Cast, type Role } from './roles.ts';

@@ -19,3 +19,6 @@ export * from './route-refusals';
 export * from './home';
 export * from './money';
 export * from './costs';
+export * from './estimate';
+export * from './offline-maps';
+export * from './position';

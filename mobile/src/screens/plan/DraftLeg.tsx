@@ -1,13 +1,11 @@
 import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/ui/Badge';
-import { Column } from '../../components/ui/Column';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { useFormat } from '../../i18n/format';
-import { colors, space } from '../../theme';
+import { Rail } from '../route/list/Rail';
 
 interface DraftLegProps {
   leg: Leg;
@@ -18,10 +16,10 @@ export function DraftLeg({ leg }: DraftLegProps): ReactNode {
   const format = useFormat();
   const km = format.km(leg.km);
   return (
-    <Column gap="xs" style={styles.leg}>
+    <Rail testID="draft-leg">
       <Row>
         {leg.approximate ? (
-          <Badge tone="warning" label={t('drafts.approximate', { km })} />
+          <Badge tone="warning" label={t('route.approx', { km })} />
         ) : (
           <Badge tone="distance" label={km} />
         )}
@@ -32,16 +30,6 @@ export function DraftLeg({ leg }: DraftLegProps): ReactNode {
           {[t('drafts.roadNight', { day }), town?.name].filter(Boolean).join(' · ')}
         </Text>
       ))}
-    </Column>
+    </Rail>
   );
 }
-
-const styles = StyleSheet.create({
-  leg: {
-    marginLeft: 26,
-    paddingLeft: space.xl,
-    paddingVertical: space.s,
-    borderLeftWidth: 2,
-    borderColor: colors.hairline,
-  },
-});

@@ -12,7 +12,6 @@ import { Button } from '../../components/ui/Button';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Text } from '../../components/ui/Text';
 import { useContentPadding } from '../../components/ui/use-content-padding';
-import { useFormat } from '../../i18n/format';
 import { showTrip } from '../../navigation/show-trip';
 import {
   createTripFromDraft,
@@ -22,6 +21,7 @@ import {
 } from '../../stores/drafts';
 import { attempt } from '../../stores/feedback';
 import { colors, size } from '../../theme';
+import { facts, useRouteWords } from '../route/use-route-words';
 import { DraftLeg } from './DraftLeg';
 import { DraftNotes } from './DraftNotes';
 import { DraftStopCard } from './DraftStopCard';
@@ -33,12 +33,11 @@ export function DraftScreen(): ReactNode {
 
 function DraftView({ draft }: { draft: AiDraft }): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
+  const words = useRouteWords();
   const top = useSafeAreaInsets().top + size.tabBar;
   const [rest, setRest] = useState<DrawerRest>('middle');
   const [focus, setFocus] = useState<Bbox | null>(null);
   const plan = useDraftItinerary(draft);
-  const { km, minutes, days } = plan.totals;
   const creation = useMutation({
     mutationFn: () => attempt(createTripFromDraft(draft).then(trip => trip && showTrip(trip.id))),
   });
@@ -58,13 +57,11 @@ function DraftView({ draft }: { draft: AiDraft }): ReactNode {
       header={
         <>
           <View>
-            <Text role="heading" variant="drawerTitle" numberOfLines={1}>
+            <Text role="heading" variant="button" numberOfLines={2}>
               {draft.response.name}
             </Text>
             <Text variant="caption">
-              {[format.km(km), format.duration(minutes), t('common.days', { count: days })].join(
-                ' · ',
-              )}
+              {facts(words.travel(plan.totals), t('common.days', { count: plan.totals.days }))}
             </Text>
           </View>
           <Button

@@ -42,7 +42,7 @@ export function DraftStopCard({
       <Column grow style={styles.words}>
         <Text variant="cardTitle">{name}</Text>
         <Text variant="caption">
-          {[t('drafts.day', { day }), nights && t('common.nights', { count: nights })]
+          {[t('route.day', { day }), nights && t('common.nights', { count: nights })]
             .filter(Boolean)
             .join(' · ')}
         </Text>
@@ -68,7 +68,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,
-    padding: space.m,
+    paddingVertical: space.m,
+    paddingLeft: space.m,
     paddingRight: space.xs,
   },
   words: { marginLeft: space.m },

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { draftRequestSchema } from '@sulear/core/contract';
-import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { foldName } from '@sulear/core/places';
+import { daysIn } from '@sulear/core/prompt';
+import { useEffect, type ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NumberField } from '../../components/form/NumberField';
@@ -33,6 +35,15 @@ export function PlanScreen(): ReactNode {
   const form = useSchemaForm(schema, { prompt: '', vehicle: 'car', days: '10', country: 'BR' });
   const showDraft = (): void =>
     navigation.navigate('Tabs', { screen: 'PlanTab', params: { screen: 'Draft' } });
+
+  // "15 dias pelo Atacama" fills in the days, so that no draft is spent on the wrong length.
+  const daysWritten = daysIn(foldName(useWatch({ control: form.control, name: 'prompt' })));
+  const { setValue } = form;
+  useEffect(() => {
+    if (daysWritten) {
+      setValue('days', String(daysWritten));
+    }
+  }, [daysWritten, setValue]);
 
   const { submit, failure } = useSubmit(form, async wish => {
     const usedUpFree = quota?.period === 'total' && quota.draftsLeft === 0;

@@ -1,0 +1,80 @@
+import { readiness } from '@sulear/core/checklist';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TripMap } from '../../components/map/TripMap';
+import { BudgetBar } from '../../components/money/BudgetBar';
+import type { TripView } from '../../components/trips/WithTrip';
+import { Row } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useBottomClearance } from '../../components/ui/use-content-padding';
+import { showOfflineMaps } from '../../navigation/show-offline-maps';
+import { showTrip } from '../../navigation/show-trip';
+import { useMapsStatus } from '../../stores/trip-maps';
+import { colors, radius, space } from '../../theme';
+import { NextStop } from './NextStop';
+import { ReadinessLink } from './ReadinessLink';
+import { TripStage } from './TripStage';
+
+// The map takes the height that the rest of Home leaves, so that its buttons stay in sight.
+const BESIDE_THE_MAP = 480;
+const LEAST_MAP = 140;
+
+export function ActiveTripCard(view: TripView): ReactNode {
+  const { t } = useTranslation();
+  const { trip, checklist } = view.content;
+  const { percent } = readiness(checklist);
+  const { top } = useSafeAreaInsets();
+  const maps = useMapsStatus(view);
+  const mapHeight = useSafeAreaFrame().height - top - useBottomClearance() - BESIDE_THE_MAP;
+
+  return (
+    <View style={styles.card}>
+      <Touchable onPress={() => showTrip(trip.id)}>
+        {mapHeight >= LEAST_MAP && (
+          <View aria-hidden style={[styles.map, { height: mapHeight }]}>
+            <TripMap plan={view.plan} />
+          </View>
+        )}
+        <View style={styles.heading}>
+          <TripStage {...view} />
+          <Text variant="drawerTitle">{trip.name}</Text>
+          <NextStop plan={view.plan} />
+        </View>
+      </Touchable>
+      <Touchable onPress={() => showTrip(trip.id, 'costs')} style={styles.budget}>
+        <BudgetBar {...view} />
+      </Touchable>
+      <Row spread wrap style={styles.links}>
+        <ReadinessLink
+          icon="car-wrench"
+          label={t('home.vehicle', { percent })}
+          ready={percent === 100}
+          onPress={() => showTrip(trip.id, 'vehicle')}
+        />
+        <ReadinessLink
+          icon="download-outline"
+          label={t(`offlineMaps.status.${maps}`)}
+          ready={maps === 'ready'}
+          onPress={() => showOfflineMaps(trip.id)}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.drawer,
+    borderWidth: 1,
+    borderColor: colors.shellHairline,
+    backgroundColor: colors.sheet,
+  },
+  map: { margin: -1, pointerEvents: 'none' },
+  heading: { gap: space.xs, padding: space.l, paddingBottom: space.s },
+  budget: { justifyContent: 'center', paddingHorizontal: space.l },
+  links: { paddingHorizontal: space.l, paddingBottom: space.xs },
+});
