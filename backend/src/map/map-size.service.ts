@@ -33,6 +33,7 @@ export class MapSizeService {
       tiles: countTiles(ranges),
       bytes: await this.bytesIn(ranges),
       styleBytes: this.map.styleBytes(),
+      maxZoom: this.tiles.tileset.maxZoom,
     };
   }
 

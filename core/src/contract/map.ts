@@ -36,6 +36,7 @@ export const mapSizeSchema = z.object({
   tiles: z.int().describe('Distinct tiles to fetch, empty ones too, at the zooms that the map has'),
   bytes: z.int().describe('Their size as sent'),
   styleBytes: z.int().describe('The style, glyphs and sprites, which a phone fetches only once'),
+  maxZoom: zoomSchema.describe('The last zoom that the map has'),
 });
 export type MapSize = z.infer<typeof mapSizeSchema>;
 
