@@ -13,6 +13,8 @@ const MIGRATIONS: string[][] = [
        rejection TEXT
      )`,
     `CREATE TABLE sync (id INTEGER PRIMARY KEY CHECK (id = 1), progress TEXT NOT NULL)`,
+    `CREATE TABLE map_regions (id TEXT PRIMARY KEY, region TEXT NOT NULL)`,
+    `CREATE TABLE map_places (id TEXT PRIMARY KEY, places TEXT NOT NULL)`,
     `CREATE TABLE legs (key TEXT PRIMARY KEY, answer TEXT NOT NULL, computed_at INTEGER NOT NULL)`,
   ],
 ];

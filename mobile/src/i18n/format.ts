@@ -33,6 +33,11 @@ export class Format {
     return formatMoney(amount, currency, this.language);
   }
 
+  /** Without the cents when there are none. */
+  roundMoney(amount: Decimal, currency = 'BRL'): string {
+    return this.money(amount, currency).replace(/[.,]00$/, '');
+  }
+
   /** With every decimal that it has, since a sum is worked from it. */
   unitPrice(price: Decimal, currency = 'BRL'): string {
     return formatMoney(price, currency, this.language, { maxDecimals: Exact.DP });
@@ -40,6 +45,16 @@ export class Format {
 
   km(km: number): string {
     return `${this.number(km, km < 10 ? 1 : 0)}${NBSP}km`;
+  }
+
+  litres(litres: number): string {
+    return `${this.number(litres, 1)}${NBSP}L`;
+  }
+
+  /** "0.4 MB", "14 MB", "1.2 GB". Only nothing reads as 0. */
+  bytes(bytes: number): string {
+    const [amount, unit] = bytes < 999.5e6 ? [bytes / 1e6, 'MB'] : [bytes / 1e9, 'GB'];
+    return `${this.number(amount && Math.max(0.1, amount), amount < 10 ? 1 : 0)}${NBSP}${unit}`;
   }
 
   /** "45 min", "8 h 05", "29 h" */

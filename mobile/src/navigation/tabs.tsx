@@ -1,7 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { FeedScreen } from '../screens/community/FeedScreen';
+import { PostScreen } from '../screens/community/PostScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { OfflineMapsScreen } from '../screens/offline-maps/OfflineMapsScreen';
+import { SavedMapsScreen } from '../screens/offline-maps/SavedMapsScreen';
+import { DraftScreen } from '../screens/plan/DraftScreen';
 import { PlanScreen } from '../screens/plan/PlanScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TripDetailScreen } from '../screens/trip-detail/TripDetailScreen';
@@ -10,11 +14,14 @@ import { TabBar } from './TabBar';
 
 export const screenOptions = { headerShown: false };
 
+const MAPS_SCREENS = { OfflineMaps: OfflineMapsScreen, SavedMaps: SavedMapsScreen };
+
 const TripsTab = createNativeStackNavigator({
   screenOptions,
   screens: {
     MyTrips: MyTripsScreen,
     TripDetail: TripDetailScreen,
+    ...MAPS_SCREENS,
   },
 });
 
@@ -22,6 +29,7 @@ const PlanTab = createNativeStackNavigator({
   screenOptions,
   screens: {
     Plan: PlanScreen,
+    Draft: DraftScreen,
   },
 });
 
@@ -29,6 +37,7 @@ const CommunityTab = createNativeStackNavigator({
   screenOptions,
   screens: {
     Feed: FeedScreen,
+    Post: PostScreen,
   },
 });
 
@@ -36,6 +45,7 @@ const SettingsTab = createNativeStackNavigator({
   screenOptions,
   screens: {
     Settings: SettingsScreen,
+    ...MAPS_SCREENS,
   },
 });
 

@@ -6,6 +6,8 @@ import { useEffect, useState } from 'react';
 import { fetchPlaceAt, fetchPlaces } from '../api/places';
 import { completePlaces, type KnownPoints } from '../jobs/geocode';
 import { startNetworkJob } from '../jobs/network-job';
+import { useNetwork } from './network';
+import { searchSavedPlaces } from './saved-places';
 import type { Attach } from './workspace';
 
 const TYPING_PAUSE_MS = 180;
@@ -34,9 +36,20 @@ export const attachPlaces: Attach = ({ book }) => {
   };
 };
 
-/** Where every search by name is answered. */
-function findPlaces(q: string, near: Point | undefined, signal: AbortSignal): Promise<Place[]> {
-  return fetchPlaces({ q, ...near }, signal);
+/** The server answers a search if it can, and else the places saved with the maps do. */
+async function findPlaces(
+  q: string,
+  near: Point | undefined,
+  signal: AbortSignal,
+): Promise<Place[]> {
+  const fromServer = (): Promise<Place[]> => fetchPlaces({ q, ...near }, signal);
+  const savedOr = async (otherwise: () => Promise<Place[]>): Promise<Place[]> => {
+    const saved = await searchSavedPlaces(q, near);
+    return saved.length > 0 ? saved : otherwise();
+  };
+  return useNetwork.getState().online
+    ? fromServer().catch(error => (signal.aborted ? [] : savedOr(() => Promise.reject(error))))
+    : savedOr(fromServer);
 }
 
 function useAfterPause(text: string): string {

@@ -1,9 +1,13 @@
+import { freeAllPacks } from '../jobs/map-downloads/packs';
 import { forgetSharedFiles } from '../platform/share-file';
 import type { Eraser } from './erase';
 import { attachDraft } from './drafts';
 import { attachLegs } from './legs';
 import { attachLibrary } from './library';
+import { attachMapRegions } from './map-regions';
+import { attachMapSizes } from './map-sizes';
 import { attachPlaces } from './places';
+import { attachPosition } from './position';
 import { attachRates } from './rates';
 import { attachRoads } from './roads';
 import { attachSubscription } from './subscription';
@@ -17,7 +21,10 @@ export const USER_STORES: Attach[] = [
   attachSync,
   attachLegs,
   attachDraft,
+  attachMapRegions,
+  attachMapSizes,
   attachPlaces,
+  attachPosition,
   attachRates,
   attachRoads,
   attachServerData,
@@ -28,4 +35,4 @@ export const USER_STORES: Attach[] = [
  * Erases what a deleted account left outside its database and preferences. Each runs with the
  * stores closed, and again if the app was quit meanwhile.
  */
-export const USER_ERASERS: Eraser[] = [forgetSharedFiles];
+export const USER_ERASERS: Eraser[] = [freeAllPacks, forgetSharedFiles];

@@ -43,6 +43,14 @@ vi.mock('react-native', async () => {
   };
 });
 
+vi.mock('@maplibre/maplibre-react-native', async () => (await import('./maplibre')).maplibre);
+
+vi.mock('../platform/free-space', () => ({ freeSpace: vi.fn(async () => 64e9) }));
+
+vi.mock('@sentry/react-native', () => ({ init: vi.fn(), captureException: vi.fn() }));
+
+vi.mock('react-native-device-info', () => ({}));
+
 vi.mock('../platform/share-file', () => ({ shareFile: vi.fn(), forgetSharedFiles: vi.fn() }));
 
 vi.mock('react-native-keychain', () => {

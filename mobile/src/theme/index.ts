@@ -18,6 +18,7 @@ export const colors = {
 
   distance: '#1D4ED8',
   distanceGround: '#EFF6FF',
+  distanceOnShell: '#3B82F6',
   warning: '#B45309',
   warningGround: '#FFFBEB',
   warningOnShell: '#FBBF24',

@@ -22,3 +22,4 @@ export * from './costs';
 export * from './estimate';
 export * from './offline-maps';
 export * from './position';
+export * from './lodging';

@@ -3,6 +3,7 @@ import { Map, setWorkerUrl, type GeoJSONSource, type LayerSpecification } from '
 import 'maplibre-gl/dist/maplibre-gl.css';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { savedFirst } from '../map-packs/saved-first.web';
 import { BLANK_STYLE, CAMERA_MS, STYLE_URL, touchBox } from './base-style';
 import type { MapCanvasProps, Overlay } from './types';
 import { useStyleFailure } from './use-style-failure';
@@ -60,6 +61,7 @@ export function MapCanvas({
     const created = new Map({
       container: container.current!,
       interactive,
+      transformRequest: savedFirst,
       attributionControl: false,
       dragRotate: false,
       touchPitch: false,

@@ -64,7 +64,8 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
 
   function pressMap(point: Point, features: Feature[]): void {
     const taken = extras.some(extra => extra.onPress?.(features));
-    setOffer(taken || !planning ? null : { spot: point, searched: false });
+    const spot = extras.map(extra => extra.placeAt?.(features)).find(Boolean) ?? point;
+    setOffer(taken || !planning ? null : { spot, searched: false });
   }
 
   function offerFound(found: Place | Point): void {

@@ -5,6 +5,7 @@ import { Column } from '../../components/ui/Column';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
+import { OfflineMapsButton } from '../offline-maps/OfflineMapsButton';
 import { facts, useRouteWords } from '../route/use-route-words';
 
 interface TripHeaderProps extends TripView {
@@ -31,6 +32,7 @@ export function TripHeader({ content, plan, onMore }: TripHeaderProps): ReactNod
               )}
         </Text>
       </Column>
+      <OfflineMapsButton tripId={content.trip.id} />
       <IconButton look="outline" icon="dots-horizontal" label={t('route.more')} onPress={onMore} />
     </Row>
   );

@@ -1,3 +1,4 @@
+import type { Place } from '@sulear/core/contract';
 import type { Feature } from 'geojson';
 import type { ReactNode } from 'react';
 import type { TripSegment } from '../../navigation/show-trip';
@@ -14,5 +15,7 @@ export interface MapExtra {
   overlays: Overlay[];
   /** Tells whether it took the tap, which otherwise offers a new stop. */
   onPress?: (features: Feature[]) => boolean;
+  /** Its own place under a tap that nothing took, to offer instead of the bare point. */
+  placeAt?: (features: Feature[]) => Place | undefined;
   button?: ReactNode;
 }

@@ -1,0 +1,94 @@
+import { groupBy, leastBy, sumBy } from '../itinerary/index.ts';
+import { overlap, type Ground } from './ground.ts';
+import {
+  boxesOf,
+  isOverview,
+  tilesIn,
+  withBoxes,
+  type MapRegion,
+  type RegionBox,
+  type RegionState,
+} from './region.ts';
+
+interface Claim {
+  stretch: number | null;
+  boxes: RegionBox[];
+}
+
+/** Regions that merge take the first of these that any of them has. */
+const LEADING_STATES: RegionState[] = ['downloading', 'queued', 'failed', 'paused', 'ready'];
+
+/**
+ * The fewest stretches that between them use the region's boxes. So a stretch that was split keeps
+ * its maps on both sides, while a return by the same road takes nothing from the way out.
+ */
+function claimsOn(region: MapRegion, grounds: Ground[]): Claim[] {
+  const own = region.boxes.filter(box => !isOverview(box));
+  const shift = (stretch: number): number => Math.abs(stretch - (region.stretch ?? 0));
+  const candidates = grounds
+    .map(({ stretch: { countryCode }, footprint }, stretch) => ({
+      stretch,
+      boxes:
+        countryCode === (region.countryCode ?? countryCode)
+          ? own.filter(box => footprint.some(part => overlap(part, box.bbox)))
+          : [],
+    }))
+    .sort((a, b) => shift(a.stretch) - shift(b.stretch));
+
+  const unclaimed = new Set(own);
+  const gain = ({ boxes }: Claim): number => boxes.filter(box => unclaimed.has(box)).length;
+  const claims: Claim[] = [];
+  let best;
+  while ((best = leastBy(candidates.filter(gain), claim => -gain(claim)))) {
+    best.boxes.forEach(box => unclaimed.delete(box));
+    claims.push({ ...best, boxes: [...region.boxes.filter(isOverview), ...best.boxes] });
+  }
+  const left = (claims.length > 0 ? [...unclaimed] : region.boxes).filter(box => box.saved);
+  return left.length > 0 ? [...claims, { stretch: null, boxes: left }] : claims;
+}
+
+function partOf(region: MapRegion, boxes: RegionBox[]): MapRegion {
+  if (boxes.length === region.boxes.length) {
+    return region;
+  }
+  const sizeMB = (region.sizeMB * tilesIn(boxes)) / tilesIn(region.boxes);
+  const part = withBoxes({ ...region, sizeMB }, boxes);
+  return boxes.every(box => box.saved)
+    ? {
+        ...part,
+        state: 'ready',
+        reason: null,
+        places: part.places.filter(batch => !batch.polyline),
+      }
+    : part;
+}
+
+function split(region: MapRegion, grounds: Ground[], newId: () => string): MapRegion[] {
+  const waiting = region.state === 'downloading' ? 'queued' : region.state;
+  return claimsOn(region, grounds).map(({ stretch, boxes }, index) =>
+    partOf({ ...region, stretch, ...(index > 0 && { id: newId(), state: waiting }) }, boxes),
+  );
+}
+
+function merge(regions: MapRegion[]): MapRegion {
+  const leader = leastBy(regions, ({ state }) => LEADING_STATES.indexOf(state))!;
+  if (regions.length === 1) {
+    return leader;
+  }
+  const batches = new Map(regions.flatMap(({ places }) => places.map(batch => [batch.id, batch])));
+  const sizeMB = sumBy(regions, region => region.sizeMB);
+  return withBoxes({ ...leader, sizeMB, places: [...batches.values()] }, boxesOf(regions));
+}
+
+/**
+ * Deals a trip's boxes out to its present stretches: at most one region for each, and one for each
+ * country's maps that the route has left. No saved box is lost.
+ */
+export function regroup(
+  regions: readonly MapRegion[],
+  grounds: Ground[],
+  newId: () => string,
+): MapRegion[] {
+  const parts = regions.flatMap(region => split(region, grounds, newId));
+  return [...groupBy(parts, part => part.stretch ?? part.countryCode).values()].map(merge);
+}

@@ -1,0 +1,93 @@
+import { corridorBoxes, SavedTiles, type CorridorBox } from '../corridor/index.ts';
+import { RECIPE } from '../corridor/recipe.ts';
+import type { Itinerary, Stretch } from '../itinerary/index.ts';
+import { groundsOf, type Ground } from './ground.ts';
+import { isOverview, type MapRegion, type RegionBox, type RegionState } from './region.ts';
+import { regroup } from './regroup.ts';
+
+/** `outdated` was ready, until the route or the detail changed. */
+export type StretchStatus = RegionState | 'none' | 'outdated';
+
+export interface StretchMap {
+  index: number;
+  stretch: Stretch;
+  status: StretchStatus;
+  region: MapRegion | null;
+  /** The region's boxes that are saved or still wanted. */
+  kept: RegionBox[];
+  /** What the stretch needs beyond those. */
+  missing: CorridorBox[];
+}
+
+export interface TripMaps {
+  stretches: StretchMap[];
+  /** Saved maps that the route no longer passes, by country. */
+  offRoute: MapRegion[];
+  /** All of the above, to store in place of the trip's regions before any is changed. */
+  regions: MapRegion[];
+}
+
+export interface TripMapsOptions {
+  streetDetail: boolean;
+  newId: () => string;
+}
+
+// A download changes its region at every box, but not what the stretch lacks beyond them.
+const lastMissing = new WeakMap<Ground, { question: string; missing: CorridorBox[] }>();
+
+function missingBoxes(ground: Ground, kept: RegionBox[], streetDetail: boolean): CorridorBox[] {
+  const question = [streetDetail, ...kept.map(box => box.key)].join();
+  const last = lastMissing.get(ground);
+  if (last?.question === question) {
+    return last.missing;
+  }
+  const boxes = corridorBoxes(ground.corridor, { streetDetail, saved: new SavedTiles(kept) });
+  // A trip that grew elsewhere has a wider overview, which comes with the stretch that grew.
+  const missing = boxes.every(isOverview) && kept.some(isOverview) ? [] : boxes;
+  lastMissing.set(ground, { question, missing });
+  return missing;
+}
+
+/** How a trip's stored regions serve its route as it is now. */
+export function tripMaps(
+  plan: Itinerary,
+  stored: readonly MapRegion[],
+  { streetDetail, newId }: TripMapsOptions,
+): TripMaps {
+  const grounds = groundsOf(plan);
+  const regions = regroup(stored, grounds, newId);
+  const stretches = grounds.map((ground, index): StretchMap => {
+    const region = regions.find(({ stretch }) => stretch === index) ?? null;
+    const kept = (region?.boxes ?? []).filter(
+      box => box.saved || streetDetail || box.minZoom < RECIPE.streets.minZoom,
+    );
+    const missing = missingBoxes(ground, kept, streetDetail);
+    const state = region?.state ?? 'none';
+    const status = state === 'ready' && missing.length > 0 ? 'outdated' : state;
+    return { index, stretch: ground.stretch, status, region, kept, missing };
+  });
+  return { stretches, offRoute: regions.filter(({ stretch }) => stretch === null), regions };
+}
+
+export function canDownload({ status }: StretchMap): boolean {
+  return status !== 'ready' && status !== 'queued' && status !== 'downloading';
+}
+
+/** What a download of the stretch would fetch. */
+export function unsavedBoxes({ kept, missing }: StretchMap): CorridorBox[] {
+  return [...kept.filter(box => !box.saved), ...missing];
+}
+
+/** Every stretch is saved, and no leg's road is unknown. */
+export function isAllSaved({ legs }: Itinerary, { stretches }: TripMaps): boolean {
+  return (
+    stretches.length > 0 &&
+    stretches.every(({ status }) => status === 'ready') &&
+    legs.every(leg => leg.onRoad)
+  );
+}
+
+/** Whether "Street detail all the way" adds anything on a map that ends at this zoom. */
+export function hasStreets(deepestZoom: number): boolean {
+  return deepestZoom >= RECIPE.streets.minZoom;
+}

@@ -1,0 +1,78 @@
+import pLimit from 'p-limit';
+import { STYLE_URL } from '../map/base-style';
+import { filesOf, type Style } from './pack-files.web';
+import { fetchFile, packStore, readJson, RefusedFile, savedFile } from './pack-store.web';
+import type { MapPacks, PackTrouble, PackWatcher } from './types';
+
+const FILES_AT_ONCE = 16;
+const RETRY_MS = 2_000;
+
+function troubleOf(error: unknown): PackTrouble {
+  if (error instanceof RefusedFile) {
+    return 'server';
+  }
+  return (error as Error).name === 'QuotaExceededError' ? 'diskFull' : 'network';
+}
+
+function waitToRetry(signal: AbortSignal): Promise<unknown> {
+  return new Promise(resolve => {
+    setTimeout(resolve, RETRY_MS);
+    signal.addEventListener('abort', resolve);
+  });
+}
+
+async function saveFile(url: string, { signal, onTrouble }: PackWatcher): Promise<void> {
+  const store = await packStore();
+  while (!signal.aborted && !(await store.getKey('files', url))) {
+    try {
+      await store.put('files', await fetchFile(url, { signal, cache: 'no-store' }), url);
+      return;
+    } catch (error) {
+      if (!signal.aborted) {
+        onTrouble(troubleOf(error));
+        await waitToRetry(signal);
+      }
+    }
+  }
+}
+
+export const mapPacks: MapPacks = {
+  async save(owner, box, watcher) {
+    const { signal, onProgress } = watcher;
+    await (await packStore()).put('packs', { owner, box });
+    await saveFile(STYLE_URL, watcher);
+    const style = await savedFile(STYLE_URL);
+    const urls = style ? filesOf(readJson<Style>(style), [box]) : [];
+    const inTurn = pLimit(FILES_AT_ONCE);
+    let stored = 0;
+    await Promise.all(
+      urls.map(async url => {
+        await inTurn(saveFile, url, watcher);
+        if (!signal.aborted) {
+          onProgress(++stored / urls.length);
+        }
+      }),
+    );
+    return !signal.aborted;
+  },
+
+  async keepOnly(owner, keys) {
+    const change = (await packStore()).transaction(['packs', 'files'], 'readwrite');
+    const packs = change.objectStore('packs');
+    const files = change.objectStore('files');
+    const all = await packs.getAll();
+    const unwanted = all.filter(pack => pack.owner === owner && !keys.has(pack.box.key));
+    if (unwanted.length === 0) {
+      return;
+    }
+    const boxes = all.filter(pack => !unwanted.includes(pack)).map(pack => pack.box);
+    const style = boxes.length > 0 && (await files.get(STYLE_URL));
+    const used = new Set(style ? [STYLE_URL, ...filesOf(readJson<Style>(style), boxes)] : []);
+    const unused = (await files.getAllKeys()).filter(url => !used.has(url));
+    await Promise.all([
+      ...unwanted.map(pack => packs.delete([owner, pack.box.key])),
+      ...unused.map(url => files.delete(url)),
+      change.done,
+    ]);
+  },
+};

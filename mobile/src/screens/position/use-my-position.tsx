@@ -1,0 +1,82 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { boxAround } from '../../components/map/camera';
+import { spotOverlay } from '../../components/map/spot-overlay';
+import { IconButton } from '../../components/ui/IconButton';
+import type { OverlayLayer } from '../../platform/map/types';
+import { attempt, showToast } from '../../stores/feedback';
+import { followPosition, requestPosition, usePosition } from '../../stores/position';
+import { colors } from '../../theme';
+import type { MapContext, MapExtra } from '../trip-detail/map-extra';
+
+const LAYERS: OverlayLayer[] = [
+  {
+    id: 'position-halo',
+    type: 'circle',
+    paint: { 'circle-radius': 20, 'circle-color': colors.distanceOnShell, 'circle-opacity': 0.3 },
+  },
+  {
+    id: 'position-dot',
+    type: 'circle',
+    paint: {
+      'circle-radius': 6,
+      'circle-color': colors.distanceOnShell,
+      'circle-stroke-color': colors.onShell,
+      'circle-stroke-width': 2.5,
+    },
+  },
+];
+
+const ROUND_ME_DEGREES = 0.08;
+const ROUND_FIRST_STOP_DEGREES = 2;
+
+/** The "my position" button and dot. Where that is not allowed, the map starts at the first stop. */
+export function useMyPosition({ content, onShowOnMap }: MapContext): MapExtra {
+  const { t } = useTranslation();
+  const { permission, position } = usePosition();
+  const [seeking, setSeeking] = useState(false);
+  const following = useIsFocused() && permission === 'granted';
+  const denied = permission === 'denied';
+  const found = position !== null;
+
+  useEffect(() => (following ? followPosition() : undefined), [following]);
+
+  const showMe = useEffectEvent(() => {
+    if (position) {
+      onShowOnMap(boxAround(position, ROUND_ME_DEGREES));
+      setSeeking(false);
+    }
+  });
+  useEffect(() => void (seeking && found && showMe()), [seeking, found]);
+
+  const showFirstStop = useEffectEvent(
+    () => content.stops[0] && onShowOnMap(boxAround(content.stops[0], ROUND_FIRST_STOP_DEGREES)),
+  );
+  useEffect(() => void (denied && showFirstStop()), [denied]);
+
+  async function locate(): Promise<void> {
+    if (permission === 'granted' || (await requestPosition())) {
+      setSeeking(true);
+    } else {
+      showToast({ message: t('position.denied') });
+    }
+  }
+
+  const dot = useMemo(
+    () => ({ ...spotOverlay(position), id: 'position', layers: LAYERS }),
+    [position],
+  );
+  return {
+    overlays: [dot],
+    button: !denied && (
+      <IconButton
+        look="floating"
+        icon={found ? 'crosshairs-gps' : 'crosshairs'}
+        color={found ? 'distance' : 'heading'}
+        label={t('position.button')}
+        onPress={() => attempt(locate())}
+      />
+    ),
+  };
+}

@@ -1,0 +1,111 @@
+import { mapSizeSchema, type MapSize } from '@sulear/core/contract';
+import type { CorridorBox } from '@sulear/core/corridor';
+import { sumBy } from '@sulear/core/itinerary';
+import {
+  boxesOf,
+  BYTES_PER_MB,
+  isUnderWay,
+  savedBoxesOf,
+  type MapRegion,
+} from '@sulear/core/map-regions';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { NIL, v5 } from 'uuid';
+import { z } from 'zod';
+import { create } from 'zustand';
+import { fetchMapSize } from '../api/map';
+import { reportError } from '../platform/crash-reports';
+import { preference, type Preference } from '../platform/preferences';
+import { percentSaved, useMapRegions } from './map-regions';
+import type { Attach } from './workspace';
+
+type Boxes = readonly CorridorBox[];
+type Sizes = Record<string, MapSize>;
+
+const SIZES_KEPT = 200;
+const FRESH_MS = 10 * 60_000;
+
+/** The server's latest answers, so that sizes show at once, and with no signal. */
+const useKnownSizes = create<Sizes>(() => ({}));
+let stored: Preference<Sizes> | null = null;
+
+export const attachMapSizes: Attach = async ({ userId }) => {
+  stored = preference(`mapSizes.${userId}`, z.record(z.string(), mapSizeSchema));
+  useKnownSizes.setState((await stored.read()) ?? {}, true);
+  return () => (stored = null);
+};
+
+function questionOf(boxes: Boxes, saved: Boxes): string {
+  return [boxes, saved]
+    .map(list => [...new Set(list.map(box => box.key))].sort().join())
+    .join(' less ');
+}
+
+/** Asks the server for the size of the tiles of `boxes` that `saved` lacks. */
+export async function measure(boxes: Boxes, saved: Boxes = []): Promise<MapSize> {
+  const size = await fetchMapSize(boxes, saved);
+  const id = v5(questionOf(boxes, saved), NIL);
+  const others = Object.entries(useKnownSizes.getState()).filter(([other]) => other !== id);
+  const sizes = Object.fromEntries([...others.slice(1 - SIZES_KEPT), [id, size]]);
+  useKnownSizes.setState(sizes, true);
+  stored?.save(sizes).catch(reportError);
+  return size;
+}
+
+/** Undefined until the server has been asked once, and for no boxes. */
+export function useMapSize(boxes: Boxes, saved: Boxes = []): MapSize | undefined {
+  const question = boxes.length > 0 ? questionOf(boxes, saved) : '';
+  const id = useMemo(() => v5(question, NIL), [question]);
+  useQuery({
+    queryKey: ['mapSize', id],
+    queryFn: question ? () => measure(boxes, saved) : skipToken,
+    staleTime: FRESH_MS,
+  });
+  return useKnownSizes(sizes => sizes[id]);
+}
+
+/** The boxes that are saved or on their way. It holds still while a download runs. */
+export function securedBoxes(regions: readonly MapRegion[]): Boxes {
+  return [
+    ...savedBoxesOf(regions.filter(region => !isUnderWay(region))),
+    ...boxesOf(regions.filter(isUnderWay)),
+  ];
+}
+
+/** The style comes with the first map. */
+export function bytesToFetch({ bytes, styleBytes }: MapSize, secured: Boxes): number {
+  return bytes + (secured.length > 0 ? 0 : styleBytes);
+}
+
+/** What downloading the boxes would fetch, beyond what the phone has or is getting. */
+export function useDownloadBytes(boxes: Boxes): number | undefined {
+  const secured = securedBoxes(useMapRegions(state => state.regions));
+  const size = useMapSize(boxes, secured);
+  return size && bytesToFetch(size, secured);
+}
+
+/**
+ * The space that some regions take, each tile counted once. Until the server has been asked about
+ * just these regions, it is the sum of their sizes, which is more.
+ */
+export function useSpaceUsed(regions: readonly MapRegion[]): number {
+  const size = useMapSize(boxesOf(regions));
+  const wholeMB = sumBy(regions, region => region.sizeMB);
+  const savedMB = useMapRegions(state =>
+    sumBy(regions, region => (region.sizeMB * percentSaved(state, region)) / 100),
+  );
+  return size && wholeMB > 0
+    ? (bytesToFetch(size, []) * savedMB) / wholeMB
+    : savedMB * BYTES_PER_MB;
+}
+
+/** A region's size by itself. The stored one is only an estimate once a route change has split it. */
+export function useRegionBytes(region: MapRegion | null): number {
+  const size = useMapSize(region?.boxes ?? []);
+  return size ? bytesToFetch(size, []) : (region?.sizeMB ?? 0) * BYTES_PER_MB;
+}
+
+/** The last zoom of the server's map, as it last said. */
+export function useDeepestZoom(): number {
+  return useKnownSizes(sizes => Object.values(sizes).at(-1)?.maxZoom ?? Infinity);
+}
