@@ -5,6 +5,7 @@ import {
   feedQuerySchema,
   newPostSchema,
   newReplySchema,
+  ownWritingSchema,
   pageQuerySchema,
   postSchema,
   repliesPageSchema,
@@ -14,6 +15,7 @@ import {
   type FeedQuery,
   type NewPost,
   type NewReply,
+  type OwnWriting,
   type PageQuery,
   type RepliesPage,
   type Reply,
@@ -43,6 +45,13 @@ export class PostsController {
     @Body({ schema: newPostSchema }) post: NewPost,
   ): Promise<CommunityPost> {
     return this.posts.publish(userId, post);
+  }
+
+  @Get('mine')
+  @ApiOperation({ summary: 'All your posts and replies, hidden ones too, for an export' })
+  @ApiOkResponse({ standardSchema: ownWritingSchema })
+  mine(@UserId() userId: string): Promise<OwnWriting> {
+    return this.posts.writtenBy(userId);
   }
 
   @Get(':id')

@@ -36,6 +36,14 @@ export class PostsRepository {
     return rows[0];
   }
 
+  async listBy(authorId: string): Promise<Post[]> {
+    const { rows } = await this.database.query<Post>(
+      `SELECT ${POST} FROM posts WHERE author_id = $1 ORDER BY position`,
+      [authorId],
+    );
+    return rows;
+  }
+
   async listHidden(): Promise<Post[]> {
     const { rows } = await this.database.query<Post>(
       `SELECT ${POST} FROM posts WHERE hidden ORDER BY position`,

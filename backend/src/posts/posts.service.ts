@@ -5,6 +5,7 @@ import type {
   FeedQuery,
   NewPost,
   NewReply,
+  OwnWriting,
   Post,
   RepliesPage,
   Reply,
@@ -34,6 +35,10 @@ export class PostsService {
   async feed(query: FeedQuery): Promise<FeedPage> {
     const { items, cursor } = await this.posts.list(query);
     return { posts: items, cursor };
+  }
+
+  async writtenBy(userId: string): Promise<OwnWriting> {
+    return { posts: await this.posts.listBy(userId), replies: await this.replies.listBy(userId) };
   }
 
   async read(id: string): Promise<Post> {

@@ -22,6 +22,14 @@ export class RepliesRepository {
     return toPage(rows, PAGE_SIZE);
   }
 
+  async listBy(authorId: string): Promise<Reply[]> {
+    const { rows } = await this.database.query<Reply>(
+      `SELECT ${REPLY} FROM replies WHERE author_id = $1 ORDER BY position`,
+      [authorId],
+    );
+    return rows;
+  }
+
   /** Gives nothing if the post is hidden or gone, or if the id is another reply's. */
   async put({
     id,

@@ -69,3 +69,9 @@ export const repliesPageSchema = z.object({
   cursor: nextPageSchema,
 });
 export type RepliesPage = z.infer<typeof repliesPageSchema>;
+
+export const ownWritingSchema = z.object({
+  posts: z.array(postSchema),
+  replies: z.array(replySchema),
+});
+export type OwnWriting = z.infer<typeof ownWritingSchema>;
