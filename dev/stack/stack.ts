@@ -25,7 +25,9 @@ export async function startStack(ports: Ports): Promise<Program[]> {
     SMTP_URL: inbox.smtpUrl,
     ...settings,
     ...map,
-    PUBLIC_URL: localUrl(ports.api),
+    PUBLIC_URL: settings.LAN_HOST
+      ? `http://${settings.LAN_HOST}:${ports.api}`
+      : localUrl(ports.api),
     CORS_ORIGINS: origins.filter(Boolean).join(),
   };
   const servers = await step('Starting the API and building the app', say => {
@@ -33,7 +35,7 @@ export async function startStack(ports: Ports): Promise<Program[]> {
       say(`Using your ${name}`);
     }
     return Promise.all([
-      startApiServer(ports.api, { env, onLine: logTo('api.log') }),
+      startApiServer(ports.api, { env, onLine: logTo('api.log') }, settings.LAN_HOST && '0.0.0.0'),
       startPreview(ports),
     ]);
   });
@@ -59,6 +61,7 @@ async function startPreview(ports: Ports): Promise<Program> {
       PORT: String(ports.app),
       API_URL: localUrl(ports.api),
       INBOX_URL: localUrl(ports.inbox),
+      SENTRY_DSN: settings.SENTRY_DSN,
       OUT_DIR: path.join(STATE_DIR, 'preview'),
     },
     onLine: logTo('preview.log'),

@@ -5,12 +5,16 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from './components/ui/ConfirmHost';
+import { CrashBoundary } from './components/ui/CrashBoundary';
 import { ToastHost } from './components/ui/ToastHost';
 import { SessionGate } from './navigation/SessionGate';
 import type { Billing } from './platform/billing';
+import { startCrashReports } from './platform/crash-reports';
 import { queryClient } from './stores/server-data';
 import { startApp } from './stores/startup';
 import { colors } from './theme';
+
+startCrashReports();
 
 interface AppProps {
   billing?: Billing;
@@ -25,7 +29,9 @@ export function App({ billing }: AppProps): ReactNode {
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <StatusBar barStyle="light-content" />
-            <SessionGate />
+            <CrashBoundary>
+              <SessionGate />
+            </CrashBoundary>
             <ConfirmHost />
             <ToastHost />
           </QueryClientProvider>

@@ -1,9 +1,25 @@
-import { openSqlite, type Sqlite } from '../platform/sqlite';
+import { openSqlite, type Sqlite, type Statement } from '../platform/sqlite';
 import { migrate } from './migrations';
+import { asPending, putRecords, selectRecords } from './record-queries';
 
 /** Each account has its own file, so two people who share a phone never see each other's trips. */
+function openFile(userId: string): Promise<Sqlite> {
+  return openSqlite(`user-${userId}.sqlite`);
+}
+
+async function thenClose<Result>(
+  db: Sqlite,
+  work: (db: Sqlite) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work(db);
+  } finally {
+    await db.close();
+  }
+}
+
 export async function openUserDatabase(userId: string): Promise<Sqlite> {
-  const db = await openSqlite(`user-${userId}.sqlite`);
+  const db = await openFile(userId);
   try {
     await migrate(db);
   } catch (error) {
@@ -11,4 +27,26 @@ export async function openUserDatabase(userId: string): Promise<Sqlite> {
     throw error;
   }
   return db;
+}
+
+/** Adds the records that the second user lacks, as unsent. */
+export async function copyUserRecords(fromUserId: string, toUserId: string): Promise<void> {
+  const records = await thenClose(await openUserDatabase(fromUserId), selectRecords);
+  await thenClose(await openUserDatabase(toUserId), async db => {
+    const held = new Set((await selectRecords(db)).map(record => record.id));
+    await db.write([putRecords(records.filter(record => !held.has(record.id)).map(asPending))]);
+  });
+}
+
+/** Drops whatever tables there are, so none added later can be missed. SQLite zeroes their pages. */
+export async function eraseUserDatabase(userId: string): Promise<void> {
+  await thenClose(await openFile(userId), async db => {
+    const tables = await db.select<{ name: string }>(
+      `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'`,
+    );
+    await db.write([
+      ...tables.map(({ name }): Statement => [`DROP TABLE IF EXISTS "${name}"`]),
+      ['PRAGMA user_version = 0'],
+    ]);
+  });
 }

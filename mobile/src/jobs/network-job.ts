@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { ApiError, watchApi } from '../api/client';
 import { watchConnectivity } from '../platform/connectivity';
+import { reportError } from '../platform/crash-reports';
 
 const FIRST_RETRY_MS = 2_000;
 const LONGEST_RETRY_MS = 60_000;
@@ -35,9 +36,9 @@ export function startNetworkJob(work: (signal: AbortSignal) => Promise<void>): N
         return;
       }
       if (error instanceof ApiError) {
-        cutOff = error.code === 'offline';
+        cutOff = error.code === 'offline' || error.code === 'unauthorized';
       } else {
-        console.error(error);
+        reportError(error);
       }
       retry = setTimeout(wake, retryMs);
       retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);

@@ -1,5 +1,6 @@
 import { createStaticNavigation, DarkTheme } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
+import { WithSyncBanner } from '../screens/settings/WithSyncBanner';
 import { useSubscription } from '../stores/subscription';
 import { colors } from '../theme';
 import { RootStack } from './root-stack';
@@ -20,5 +21,9 @@ export function SignedIn(): ReactNode {
     [],
   );
 
-  return <Navigation ref={navigationRef} theme={theme} documentTitle={{ enabled: false }} />;
+  return (
+    <WithSyncBanner>
+      <Navigation ref={navigationRef} theme={theme} documentTitle={{ enabled: false }} />
+    </WithSyncBanner>
+  );
 }

@@ -2,7 +2,15 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { tripScreen } from '../components/trips/trip-screen';
 import { NewPostScreen } from '../screens/community/NewPostScreen';
 import { ReplyScreen } from '../screens/community/ReplyScreen';
+import { Converter } from '../screens/costs/Converter';
+import { CountryEstimate } from '../screens/costs/estimate/CountryEstimate';
+import { FuelEstimate } from '../screens/costs/estimate/FuelEstimate';
+import { FuelPriceForm } from '../screens/costs/estimate/FuelPriceForm';
+import { LodgingEstimate } from '../screens/costs/estimate/LodgingEstimate';
+import { NightPricesForm } from '../screens/costs/estimate/NightPricesForm';
 import { ExpenseForm } from '../screens/costs/ExpenseForm';
+import { ProjectionDetail } from '../screens/costs/ProjectionDetail';
+import { LodgingForm } from '../screens/lodging/LodgingForm';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { DraftStopScreen } from '../screens/plan/DraftStopScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
@@ -29,6 +37,14 @@ export const RootStack = createNativeStackNavigator({
     RouteOptions: RouteOptionsScreen,
     PlacePicker: PlacePickerScreen,
     ExpenseForm: tripScreen(ExpenseForm),
+    Converter: tripScreen(Converter),
+    Projection: tripScreen(ProjectionDetail),
+    CountryEstimate: tripScreen(CountryEstimate),
+    FuelEstimate: tripScreen(FuelEstimate),
+    FuelPrice: tripScreen(FuelPriceForm),
+    LodgingEstimate: tripScreen(LodgingEstimate),
+    NightPrices: tripScreen(NightPricesForm),
+    LodgingForm: tripScreen(LodgingForm),
     ChecklistItem: ChecklistItemScreen,
     Import: ImportScreen,
     DraftStop: DraftStopScreen,

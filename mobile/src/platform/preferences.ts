@@ -18,3 +18,9 @@ export function preference<Value>(key: string, schema: z.ZodType<Value>): Prefer
     forget: () => storage.removeItem(key),
   };
 }
+
+/** A preference that belongs to one account has a key that ends in a dot and that user's id. */
+export async function forgetPreferencesOf(userId: string): Promise<void> {
+  const keys = (await storage.getAllKeys()).filter(key => key.endsWith(`.${userId}`));
+  await Promise.all(keys.map(key => storage.removeItem(key)));
+}

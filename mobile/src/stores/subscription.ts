@@ -33,7 +33,7 @@ export const useSubscription = create<SubscriptionState>(() => ({
   waiting: null,
 }));
 
-export function savedGrants(userId: string): Preference<Grants> {
+function savedGrants(userId: string): Preference<Grants> {
   return preference(`entitlement.${userId}`, grantsSchema);
 }
 

@@ -6,11 +6,13 @@ import type { RecordBook } from '../db/record-book';
 import { asPending, type LocalRecord } from '../db/record-queries';
 import { startNetworkJob, type NetworkJob } from '../jobs/network-job';
 import { SyncEngine } from '../jobs/sync/sync-engine';
+import { useSessionExpired } from './expired-session';
 import { workspace, type Attach } from './workspace';
 
 const LOOK_FOR_CHANGES_MS = 60_000;
+const WAIT_BEFORE_LEAVING_MS = 10_000;
 
-export interface SyncState {
+interface SyncState {
   running: boolean;
   /** Why the last run stopped short. */
   failure: FailureCode | 'device' | null;
@@ -40,7 +42,7 @@ function publish({ pending, progress: { syncedAt, rescuedTripIds } }: RecordBook
 export const attachSync: Attach = ({ book }) => {
   const engine = new SyncEngine(book, postSync);
   const { wake, stop } = (job = startNetworkJob(async signal => {
-    if (useSync.getState().failure === 'unauthorized') {
+    if (useSessionExpired.getState()) {
       return;
     }
     useSync.setState({ running: true });
@@ -62,6 +64,7 @@ export const attachSync: Attach = ({ book }) => {
       void wake();
     }
   });
+  const unwatchSession = useSessionExpired.subscribe(wake);
   const timer = setInterval(
     () => AppState.currentState === 'active' && !useSync.getState().failure && wake(),
     LOOK_FOR_CHANGES_MS,
@@ -69,17 +72,24 @@ export const attachSync: Attach = ({ book }) => {
   return async () => {
     clearInterval(timer);
     unsubscribe();
+    unwatchSession();
     await stop();
     useSync.setState(useSync.getInitialState());
   };
 };
 
-/** Syncs at once, even if paused, and gives refused records another try. */
+/** Syncs at once, and gives refused records another try. */
 export async function syncNow(): Promise<void> {
   const { book } = workspace();
-  useSync.setState({ failure: null });
   await book.commit(() => ({ put: useSync.getState().refused.map(asPending) }));
   await job?.wake();
+}
+
+/** Tries one sync, not for long, and tells how many changes are still only on this phone. */
+export async function syncBeforeLeaving(): Promise<number> {
+  const { book } = workspace();
+  await Promise.race([job?.wake(), new Promise(done => setTimeout(done, WAIT_BEFORE_LEAVING_MS))]);
+  return book.pending.size;
 }
 
 export async function acknowledgeRescue(tripId: string): Promise<void> {

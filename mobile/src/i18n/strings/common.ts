@@ -25,6 +25,7 @@ export const common = defineStrings({
       confirm: 'Discard',
       cancel: 'Keep editing',
     },
+    crashed: 'Something went wrong. Your trips are safe.',
     unreadable: 'Your trips could not be opened. Nothing was erased.',
     tabs: {
       HomeTab: 'Home',
@@ -74,6 +75,7 @@ export const common = defineStrings({
       confirm: 'Descartar',
       cancel: 'Continuar editando',
     },
+    crashed: 'Algo deu errado. Suas viagens estão a salvo.',
     unreadable: 'Não foi possível abrir suas viagens. Nada foi apagado.',
     tabs: {
       HomeTab: 'Início',

@@ -13,9 +13,13 @@ const typedCodeSchema = z
   .transform(text => text.replace(/[\s-]/g, ''))
   .pipe(signInCodeSchema);
 
-export function SignInSteps(): ReactNode {
+interface SignInStepsProps {
+  knownEmail?: string;
+}
+
+export function SignInSteps({ knownEmail = '' }: SignInStepsProps): ReactNode {
   const { t } = useTranslation();
-  const [email, setEmail] = useState('');
+  const [email, setEmail] = useState(knownEmail);
   const [sent, setSent] = useState(false);
   const lifetime = useRef(new AbortController());
   useEffect(() => {

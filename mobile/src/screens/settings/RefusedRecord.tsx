@@ -1,0 +1,49 @@
+import type { RecordKind } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/ui/Card';
+import { Text } from '../../components/ui/Text';
+import type { LocalRecord } from '../../db/record-queries';
+import { useFormat } from '../../i18n/format';
+import { describeProblem } from '../../i18n/problems';
+import { showTrip, type TripSegment } from '../../navigation/show-trip';
+import { useTripContent } from '../../stores/library';
+import { space } from '../../theme';
+
+const SEGMENTS: Record<RecordKind, TripSegment> = {
+  trip: 'route',
+  stop: 'route',
+  expense: 'costs',
+  lodging: 'lodging',
+  checklistItem: 'vehicle',
+};
+
+interface RefusedRecordProps {
+  record: LocalRecord;
+}
+
+export function RefusedRecord({ record }: RefusedRecordProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const trip = useTripContent(record.tripId)?.trip;
+  const { name, title, amount, currency } = (record.body ?? {}) as Record<string, string>;
+  const { reason, problem } = record.rejection!;
+  const label = amount ? format.money(amount, currency) : (name ?? title);
+
+  return (
+    <Card onPress={trip && (() => showTrip(trip.id, SEGMENTS[record.kind]))} style={styles.card}>
+      <Text variant="caption">
+        {[t(`sync.kinds.${record.kind}`), record.kind !== 'trip' && trip?.name]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+      {Boolean(label) && <Text variant="cardTitle">{label}</Text>}
+      <Text color="warning">
+        {t(`sync.reasons.${reason}`)} {problem && describeProblem(problem)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: space.xs, marginTop: space.m } });
