@@ -1,6 +1,6 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { BOLD, label, RANK, type LabelLayout } from './label.ts';
-import { byZoom, COLORS, IS_LINE, IS_POINT, isClass, NAME } from './tokens.ts';
+import { byZoom, COLORS, IS_POINT, isClass, NAME } from './tokens.ts';
 
 const IS_NAMED: ExpressionSpecification = ['!=', NAME, ''];
 

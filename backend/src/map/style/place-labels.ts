@@ -11,7 +11,7 @@ const CAPITALS: LabelLayout = {
   'symbol-sort-key': RANK,
 };
 
-const IS_MAJOR: ExpressionSpecification = ['any', ['==', ['get', 'capital'], 2], ['<=', RANK, 3]];
+const IS_MAJOR: ExpressionSpecification = ['any', ['==', ['get', 'capital'], 2], ['<=', RANK, 2]];
 
 function settlement(sizes: Record<number, number>): LabelLayout {
   return {
@@ -65,8 +65,8 @@ const PLACES: Omit<Label, 'layer'>[] = [
   },
   {
     id: 'city',
-    filter: ['all', isClass('city'), ['!', IS_MAJOR]],
-    minzoom: 4,
+    filter: ['all', isClass('city'), ['!', IS_MAJOR], ['<=', RANK, ['step', ['zoom'], 3, 4, 99]]],
+    minzoom: 3,
     maxzoom: 14,
     color: byZoom({ 5: COLORS.label, 7: COLORS.strongLabel }),
     layout: settlement({ 5: 12, 8: 14, 13: 19 }),

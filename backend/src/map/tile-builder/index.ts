@@ -26,8 +26,6 @@ export async function buildTiles(extract: string, outFile: string): Promise<void
       `--config=${packagePath('map-assets', 'tilemaker', 'config.json')}`,
       `--process=${packagePath('map-assets', 'tilemaker', 'process.lua')}`,
       `--store=${path.join(workDir, 'store')}`,
-      // Ways at the edge of an extract may have lost nodes.
-      '--skip-integrity',
     );
     await rename(draft, outFile);
   } finally {

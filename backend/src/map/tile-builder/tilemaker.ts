@@ -4,6 +4,13 @@ import { MapDataError } from '../../map-data/map-data-error.ts';
 
 const COMPLAINT_LENGTH = 1000;
 
+function explain(complaint: string, signal: string | null): string {
+  if (complaint.includes('Could not find node')) {
+    return 'The extract has ways with missing nodes: cut it with `osmium extract -s complete_ways`.';
+  }
+  return signal === 'SIGKILL' ? 'It may have run out of memory.' : complaint.trim();
+}
+
 export async function tilemaker(...args: string[]): Promise<void> {
   const child = spawn('tilemaker', args, { stdio: ['ignore', 'ignore', 'pipe'] });
   let complaint = '';
@@ -17,7 +24,6 @@ export async function tilemaker(...args: string[]): Promise<void> {
       : error;
   });
   if (code !== 0) {
-    const cause = signal === 'SIGKILL' ? 'It may have run out of memory.' : complaint.trim();
-    throw new MapDataError(`tilemaker failed (${signal ?? code}). ${cause}`);
+    throw new MapDataError(`tilemaker failed (${signal ?? code}). ${explain(complaint, signal)}`);
   }
 }
