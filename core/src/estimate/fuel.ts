@@ -1,5 +1,5 @@
 import { cachedRate, Exact, HOME_CURRENCY, toBRL, type Rates } from '../money/index.ts';
-import type { CalendarDay, Decimal, TripBody } from '../records/index.ts';
+import type { CalendarDay, CountryFuelPrice, Decimal, TripBody } from '../records/index.ts';
 
 export interface FuelPrice {
   kmPerLitre: Decimal;
@@ -18,6 +18,11 @@ export interface FuelLine extends FuelPrice {
   costBRL: Decimal;
 }
 
+/** A country's price follows the cached rate, unless the traveller typed one. */
+export function fuelRate(own: CountryFuelPrice, rates: Rates | null): Decimal {
+  return (own.ownRate ? null : cachedRate(rates, own.currency)) ?? own.rateToBRL;
+}
+
 /** Null until the trip has a consumption, and a price that holds in the country. */
 export function fuelPriceIn(
   trip: TripBody,
@@ -28,7 +33,7 @@ export function fuelPriceIn(
   const own = trip.countryFuelPrices[countryCode ?? ''];
   if (kmPerLitre && own) {
     const { pricePerLitre, currency, referenceDate } = own;
-    const rateToBRL = (own.ownRate ? null : cachedRate(rates, currency)) ?? own.rateToBRL;
+    const rateToBRL = fuelRate(own, rates);
     return { kmPerLitre, pricePerLitre, currency, rateToBRL, source: 'country', referenceDate };
   }
   if (kmPerLitre && fuelPriceBRL) {

@@ -1,11 +1,12 @@
 export * from './budget.ts';
+export * from './country-prices.ts';
 export * from './estimate.ts';
 export * from './expenses.ts';
-export type { FuelLine } from './fuel.ts';
+export { fuelRate, type FuelLine } from './fuel.ts';
 export {
   lodgingCostBRL,
   nightPriceIn,
-  STARTING_NIGHT_PRICES,
+  PRICED_STYLES,
   tripLodgingStyle,
   type EntryLine,
   type GuessLine,

@@ -3,7 +3,10 @@ import { Exact, fromCentavos, HOME_CURRENCY, roundBRL, toBRL, toCentavos } from 
 import type { Decimal, Lodging, LodgingBody, LodgingType, TripBody } from '../records/index.ts';
 
 /** Reais a night: for each person camping, for each room of two, and at an overnight spot. */
-export const STARTING_NIGHT_PRICES = { camping: '40', lodging: '280', overnight: '0' } as const;
+const STARTING_NIGHT_PRICES = { camping: '40', lodging: '280', overnight: '0' } as const;
+
+/** The styles whose price the traveller can set. An overnight spot is always free. */
+export const PRICED_STYLES = ['lodging', 'camping'] as const;
 
 export interface NightPrice {
   style: LodgingType;

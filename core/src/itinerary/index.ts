@@ -6,5 +6,5 @@ export { pieceLine } from './legs.ts';
 export { groupBy, leastBy, sumBy } from './lists.ts';
 export { homeTrip, markReached } from './progress.ts';
 export { bestInsertion, roadAhead, type RoadAhead } from './road-ahead.ts';
-export { staysByCountry, stopChoices } from './stays.ts';
+export { openNights, routePosition, staysByCountry, stopChoices } from './stays.ts';
 export type * from './types.ts';

@@ -1,6 +1,6 @@
 import { straightLineKm } from '../geo/index.ts';
 import type { Lodging, Point } from '../records/index.ts';
-import { groupBy, leastBy } from './lists.ts';
+import { groupBy, leastBy, sumBy } from './lists.ts';
 import { nearestFinder } from './nearby.ts';
 import type { Itinerary, Leg, PlannedStop, RoadNight, Stay } from './types.ts';
 
@@ -29,7 +29,8 @@ export function attachToStops(lodgings: readonly Lodging[], stops: readonly Plan
   return stays.sort((a, b) => byRoute(a, b) || (a.lodging.id < b.lodging.id ? -1 : 1));
 }
 
-function routePosition({ roadNight, nearestStop }: Stay): number {
+/** Its stop's index, or a fraction between two stops. */
+export function routePosition({ roadNight, nearestStop }: Stay): number {
   return roadNight
     ? roadNight.leg.from.index + roadNight.atKm / (roadNight.leg.course.lengthKm || 1)
     : (nearestStop?.index ?? 0);
@@ -102,4 +103,14 @@ export function staysByCountry({
       lodging.countryCode ?? (roadNight ?? nearestStop)?.countryCode ?? null,
   );
   return [...groups].map(([countryCode, own]) => ({ countryCode, stays: own }));
+}
+
+/** The stops with nights that no entry covers, and how many. */
+export function openNights({ stops, stays }: Itinerary): Map<PlannedStop, number> {
+  const staysAt = groupBy(stays, stay => stay.stop);
+  const open = stops.map(stop => {
+    const covered = sumBy(staysAt.get(stop) ?? [], stay => stay.lodging.nights);
+    return [stop, stop.nights - covered] as const;
+  });
+  return new Map(open.filter(([, nights]) => nights > 0));
 }

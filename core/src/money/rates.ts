@@ -75,6 +75,12 @@ export function toBRL(amount: Decimal, rateToBRL: Decimal, divisor: Decimal = '1
   return roundBRL(Exact(amount).div(Exact(quoteOf(rateToBRL).value).times(divisor)));
 }
 
+/** Round sums of a currency, worth from a few reais to a few hundred. */
+export function roundAmounts(rateToBRL: Decimal): Decimal[] {
+  const unit = Exact(10).pow(-Exact(rateToBRL).e);
+  return [1, 5, 10, 50, 100].map(multiple => unit.times(multiple).toFixed());
+}
+
 export function formatRate(rateToBRL: Decimal, currency: string, language: Language): string {
   const { direction, value } = quoteOf(rateToBRL);
   return direction === 'perReal'

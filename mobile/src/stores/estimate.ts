@@ -9,7 +9,7 @@ import {
   type Spending,
 } from '@sulear/core/estimate';
 import type { Itinerary } from '@sulear/core/itinerary';
-import type { CountryFuelPrice, Decimal, NightPrices, Trip } from '@sulear/core/records';
+import type { CountryFuelPrice, NightPrices, Trip } from '@sulear/core/records';
 import { useMemo } from 'react';
 import { editRecords, type TripContent } from './library';
 import { useRates } from './rates';
@@ -21,7 +21,6 @@ interface PlannedTrip {
 
 export interface Costs {
   estimate: Estimate;
-  budgetBRL: Decimal | null;
   spent: Spending;
   projected: Projection;
   /** Both are null with no budget. */
@@ -42,7 +41,6 @@ export function useCosts(view: PlannedTrip): Costs {
   const projected = projection(estimated, spent);
   return {
     estimate: estimated,
-    budgetBRL: trip.budgetBRL,
     spent,
     projected,
     balanceNow: balance(trip.budgetBRL, spent.totalBRL),

@@ -36,20 +36,27 @@ export const attachPlaces: Attach = ({ book }) => {
   };
 };
 
-/** The server answers a search if it can, and else the places saved with the maps do. */
-async function findPlaces(
-  q: string,
-  near: Point | undefined,
+/** The server answers if it can, and else the places saved with the maps do. */
+export function fromServerOrSaved(
+  fromServer: () => Promise<Place[]>,
+  fromSaved: () => Promise<Place[]>,
   signal: AbortSignal,
 ): Promise<Place[]> {
-  const fromServer = (): Promise<Place[]> => fetchPlaces({ q, ...near }, signal);
   const savedOr = async (otherwise: () => Promise<Place[]>): Promise<Place[]> => {
-    const saved = await searchSavedPlaces(q, near);
+    const saved = await fromSaved();
     return saved.length > 0 ? saved : otherwise();
   };
   return useNetwork.getState().online
     ? fromServer().catch(error => (signal.aborted ? [] : savedOr(() => Promise.reject(error))))
     : savedOr(fromServer);
+}
+
+function findPlaces(q: string, near: Point | undefined, signal: AbortSignal): Promise<Place[]> {
+  return fromServerOrSaved(
+    () => fetchPlaces({ q, ...near }, signal),
+    () => searchSavedPlaces(q, near),
+    signal,
+  );
 }
 
 function useAfterPause(text: string): string {

@@ -14,6 +14,8 @@ import type { Format } from '../../i18n/format';
 import { publishedRate } from '../../stores/rates';
 import { typedDecimal } from '../form/typed-values';
 
+export const PUMP_DECIMALS = 3;
+
 /** What a form holds under `money`, for MoneyFields and RateField. */
 export interface TypedMoney {
   amount: string;

@@ -1,8 +1,8 @@
 import { decimalSchema, type Decimal } from '@sulear/core/records';
 import { useWatch } from 'react-hook-form';
-import { typedMoney, type MoneyForm, type TypedMoney } from './typed-money';
+import { PUMP_DECIMALS, typedMoney, type MoneyForm, type TypedMoney } from './typed-money';
 
-const anyMoney = typedMoney(decimalSchema.nullable());
+const anyMoney = typedMoney(decimalSchema.nullable(), PUMP_DECIMALS);
 
 interface MoneyReading {
   typed: TypedMoney;

@@ -1,0 +1,92 @@
+import type { Decimal } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../i18n/format';
+import { colors, space, type ColorName } from '../../theme';
+import { Column } from '../ui/Column';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export interface SumRowProps {
+  mark?: ReactNode;
+  label: string;
+  /** The arithmetic that gives the amount. */
+  working?: string;
+  /** Where its figures come from. */
+  notes?: (string | false | undefined)[];
+  amountBRL?: Decimal;
+  color?: ColorName;
+  /** It adds up the rows above it. */
+  total?: boolean;
+  onPress?: () => void;
+}
+
+/** One line of a sum, under a rule. */
+export function SumRow({
+  mark,
+  label,
+  working,
+  notes = [],
+  amountBRL,
+  color,
+  total,
+  onPress,
+}: SumRowProps): ReactNode {
+  const format = useFormat();
+  const variant = total ? 'cardTitle' : 'strong';
+  const frame = {
+    testID: total ? 'sum-total' : 'sum-row',
+    style: [styles.row, total && styles.total],
+  };
+  const line = (
+    <>
+      {mark}
+      <Column grow>
+        <Row spread wrap>
+          <Text variant={variant} color={color}>
+            {label}
+          </Text>
+          {amountBRL !== undefined && (
+            <Text testID="amount" variant={variant} color={color} style={styles.amount}>
+              {format.money(amountBRL)}
+            </Text>
+          )}
+        </Row>
+        {working ? <Text testID="working">{working}</Text> : null}
+        {notes.filter(Boolean).map((note, index) => (
+          <Text key={index} variant="caption">
+            {note}
+          </Text>
+        ))}
+      </Column>
+    </>
+  );
+  return onPress ? (
+    <Touchable {...frame} onPress={onPress}>
+      {line}
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" color="muted" size={20} />
+      </View>
+    </Touchable>
+  ) : (
+    <View accessible {...frame}>
+      {line}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.m,
+    paddingVertical: space.m,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  total: { borderColor: colors.heading },
+  amount: { marginLeft: 'auto' },
+  chevron: { marginLeft: -space.s, marginRight: -space.s },
+});

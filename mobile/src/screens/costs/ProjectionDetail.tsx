@@ -1,0 +1,88 @@
+import type { Balance, ProjectionLine } from '@sulear/core/estimate';
+import type { Decimal } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SumCard } from '../../components/money/SumCard';
+import { SumRow } from '../../components/money/SumRow';
+import type { TripView } from '../../components/trips/WithTrip';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { useFormat } from '../../i18n/format';
+import { useCosts } from '../../stores/estimate';
+import { EstimateNotice } from './estimate/EstimateNotice';
+
+export function ProjectionDetail(view: TripView): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { budgetBRL } = view.content.trip;
+  const { estimate, spent, projected, balanceNow, balanceAtEnd } = useCosts(view);
+
+  function workingOf(line: ProjectionLine): string {
+    const working = t(estimate.underWay ? 'projection.underWay' : 'projection.greater', {
+      ahead: format.money(line.aheadBRL),
+      estimate: format.money(line.behindBRL),
+      spent: format.money(line.spentBRL),
+    });
+    return Number(line.paidAheadBRL) > 0
+      ? t('projection.paidAhead', { working, paid: format.money(line.paidAheadBRL) })
+      : working;
+  }
+
+  function balanceRow(label: string, usedBRL: Decimal, left: Balance | null): ReactNode {
+    if (!left || !budgetBRL) {
+      return null;
+    }
+    const terms = left.overspendBRL ? [usedBRL, budgetBRL] : [budgetBRL, usedBRL];
+    return (
+      <SumRow
+        label={left.overspendBRL ? t('costs.overspend') : label}
+        color={left.overspendBRL ? 'danger' : undefined}
+        working={terms.map(term => format.money(term)).join(' − ')}
+        amountBRL={left.overspendBRL ?? left.remainingBRL}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t('projection.title')} leave="back">
+      <ScrollContent>
+        <EstimateNotice estimate={estimate} />
+        <SumCard title={t('projection.atEnd')} testID="projection">
+          <SumRow
+            label={t('costs.categories.fuel')}
+            working={workingOf(projected.fuel)}
+            amountBRL={projected.fuel.projectedBRL}
+          />
+          <SumRow
+            label={t('costs.categories.lodging')}
+            working={workingOf(projected.lodging)}
+            amountBRL={projected.lodging.projectedBRL}
+          />
+          <SumRow
+            label={t('projection.rest')}
+            working={t('projection.restWorking')}
+            amountBRL={projected.otherSpentBRL}
+          />
+          <SumRow
+            total
+            label={t('costs.projected')}
+            notes={[t(estimate.fuel ? 'costs.leavesOut' : 'costs.leavesOutFuel')]}
+            amountBRL={projected.totalBRL}
+          />
+          {balanceRow(t('projection.leftAtEnd'), projected.totalBRL, balanceAtEnd)}
+        </SumCard>
+        <SumCard title={t('projection.soFar')}>
+          {spent.categories.map(({ category, amountBRL }) => (
+            <SumRow
+              key={category}
+              label={t(`costs.categories.${category}`)}
+              amountBRL={amountBRL}
+            />
+          ))}
+          <SumRow total label={t('costs.spent')} amountBRL={spent.totalBRL} />
+          {balanceRow(t('costs.remaining'), spent.totalBRL, balanceNow)}
+        </SumCard>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  fuelRate,
+  referencePrices,
+  typedFuelPrice,
+  type ReferencePrice,
+} from '@sulear/core/estimate';
+import { currencyOf } from '@sulear/core/money';
+import { positiveDecimalSchema, type CountryFuelPrice } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { useSchemaForm } from '../../../components/form/use-schema-form';
+import { MoneyFields } from '../../../components/money/MoneyFields';
+import { RateField } from '../../../components/money/RateField';
+import { SumCard } from '../../../components/money/SumCard';
+import { SumRow } from '../../../components/money/SumRow';
+import {
+  blankMoney,
+  moneyText,
+  PUMP_DECIMALS,
+  typedMoney,
+} from '../../../components/money/typed-money';
+import { ValueInReais } from '../../../components/money/ValueInReais';
+import type { TripView } from '../../../components/trips/WithTrip';
+import { useFormat } from '../../../i18n/format';
+import { setFuelPrices } from '../../../stores/estimate';
+import { useRates } from '../../../stores/rates';
+import { useWorkings } from './use-workings';
+
+interface FuelPriceFormProps extends TripView {
+  countryCode: string;
+}
+
+const schema = z.object({ money: typedMoney(positiveDecimalSchema, PUMP_DECIMALS) });
+
+export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const workings = useWorkings(trip);
+  const rates = useRates()?.rates ?? null;
+  const own = trip.countryFuelPrices[countryCode];
+  const references = referencePrices(countryCode);
+  const current = own && { ...own, amount: own.pricePerLitre, rateToBRL: fuelRate(own, rates) };
+  const form = useSchemaForm(schema, {
+    money: moneyText(current ?? blankMoney(currencyOf(countryCode)), format),
+  });
+
+  async function store(price: CountryFuelPrice | null): Promise<void> {
+    await setFuelPrices(trip.id, { [countryCode]: price });
+    navigation.goBack();
+  }
+
+  function take({ pricePerLitre, currency }: ReferencePrice): void {
+    const change = { shouldDirty: true, shouldValidate: true };
+    form.setValue('money.currency', currency, change);
+    form.setValue('money.amount', format.editable(pricePerLitre), change);
+  }
+
+  return (
+    <FormScreen
+      title={t('fuel.inCountry', { country: format.country(countryCode) })}
+      form={form}
+      onSubmit={({ money: { amount, ...typed } }) =>
+        store(typedFuelPrice(trip, countryCode, { ...typed, pricePerLitre: amount }, rates))
+      }
+      pinned={<ValueInReais />}
+      removal={own && { label: t('fuel.useTripPrice'), run: () => store(null) }}>
+      <MoneyFields label={t('fuel.price')} />
+      <RateField saved={own?.ownRate ? own : undefined} />
+      {references.length > 0 && (
+        <SumCard title={t('fuel.references')}>
+          {references.map(reference => (
+            <SumRow
+              key={reference.fuelKind}
+              {...workings.reference(reference, countryCode)}
+              onPress={() => take(reference)}
+            />
+          ))}
+        </SumCard>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,83 @@
+import { tripBodySchema, type Trip } from '@sulear/core/records';
+import { useEffect, type ReactNode } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { NumberField } from '../../../components/form/NumberField';
+import { typedDecimal } from '../../../components/form/typed-values';
+import { useDiscardGuard } from '../../../components/form/use-discard-guard';
+import { useSchemaForm } from '../../../components/form/use-schema-form';
+import { useSubmit } from '../../../components/form/use-submit';
+import { Button } from '../../../components/ui/Button';
+import { Column } from '../../../components/ui/Column';
+import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../i18n/format';
+import { updateTrip } from '../../../stores/trips';
+import { space } from '../../../theme';
+
+interface FuelQuestionsProps {
+  trip: Trip;
+}
+
+// A trip may lack either, but an estimate needs both.
+const schema = z.object({
+  kmPerLitre: typedDecimal(tripBodySchema.shape.kmPerLitre.unwrap().unwrap()),
+  fuelPriceBRL: typedDecimal(tripBodySchema.shape.fuelPriceBRL.unwrap().unwrap()),
+});
+
+/** The trip's consumption and fuel price, asked for and changed in place. */
+export function FuelQuestions({ trip }: FuelQuestionsProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const kmPerLitre = format.editable(trip.kmPerLitre);
+  const fuelPriceBRL = format.editable(trip.fuelPriceBRL);
+  const form = useSchemaForm(schema, { kmPerLitre, fuelPriceBRL });
+  const { reset, control } = form;
+  const { isDirty } = useFormState({ control });
+  const { submit, failure, isUnderWay } = useSubmit(form, async values => {
+    await updateTrip(trip.id, values);
+    reset(form.getValues());
+    Keyboard.dismiss();
+  });
+  useEffect(() => reset({ kmPerLitre, fuelPriceBRL }), [reset, kmPerLitre, fuelPriceBRL]);
+  useDiscardGuard(isDirty, isUnderWay);
+
+  return (
+    <FormProvider {...form}>
+      <Column gap="s" style={styles.questions}>
+        <Row style={styles.fields}>
+          <Column grow>
+            <NumberField name="kmPerLitre" label={t('fuel.consumption')} suffix="km/L" />
+          </Column>
+          <Column grow>
+            <NumberField
+              name="fuelPriceBRL"
+              label={t('fuel.price')}
+              prefix="R$"
+              returnKeyType="done"
+              onSubmitEditing={submit}
+            />
+          </Column>
+        </Row>
+        <Text variant="caption">{t('fuel.basisHint')}</Text>
+        {failure && <Notice tone="danger" message={failure} />}
+        {(isDirty || !kmPerLitre || !fuelPriceBRL) && (
+          <Button
+            small
+            look={isDirty ? 'black' : 'outline'}
+            label={t('fuel.calculate')}
+            onPress={submit}
+          />
+        )}
+      </Column>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  questions: { paddingBottom: space.m },
+  fields: { alignItems: 'flex-start' },
+});

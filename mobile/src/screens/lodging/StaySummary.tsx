@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { lodgingCostBRL } from '@sulear/core/estimate';
+import type { Stay } from '@sulear/core/itinerary';
+import { HOME_CURRENCY } from '@sulear/core/money';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { stopName } from '../../components/places/stop-name';
+import { Badge } from '../../components/ui/Badge';
+import { Column } from '../../components/ui/Column';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useFormat } from '../../i18n/format';
+import { colors, radius, space } from '../../theme';
+import { facts, useRouteWords } from '../route/use-route-words';
+import { LODGING_ICONS } from './lodging-icons';
+
+interface StaySummaryProps {
+  stay: Stay;
+  /** Its cost is among the expenses. */
+  logged: boolean;
+}
+
+/** What an entry is, when and for how much. It opens the entry's form. */
+export function StaySummary({
+  stay: { lodging, stop, roadNight },
+  logged,
+}: StaySummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useRouteWords();
+  const navigation = useNavigation();
+  const { id, tripId, type, name, nights, cost, currency, notes } = lodging;
+  const costBRL = lodgingCostBRL(lodging);
+  const moment = stop ?? roadNight;
+  const free = Number(cost) === 0;
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('LodgingForm', { tripId, lodgingId: id })}
+      style={styles.summary}>
+      <View style={styles.mark}>
+        <Icon name={LODGING_ICONS[type]} size={18} color="onShell" />
+      </View>
+      <Column grow style={styles.lines}>
+        <Text variant="cardTitle">{name}</Text>
+        <Text variant="caption">
+          {facts(
+            t(`lodging.types.${type}`),
+            nights > 0 ? t('common.nights', { count: nights }) : t('lodging.option'),
+            stop ? stopName(stop) !== name && stopName(stop) : roadNight && t('lodging.onTheRoad'),
+            moment && words.when(moment),
+          )}
+        </Text>
+        {cost !== null && (
+          <Row wrap>
+            <Text variant="strong">
+              {free ? t('lodging.free') : format.roundMoney(cost, currency)}
+            </Text>
+            {!free && costBRL !== null && currency !== HOME_CURRENCY && (
+              <Text variant="caption">{format.money(costBRL)}</Text>
+            )}
+            {logged && <Badge icon="check" label={t('lodging.logged')} />}
+          </Row>
+        )}
+        {notes ? <Text numberOfLines={3}>{notes}</Text> : null}
+      </Column>
+      <Icon name="pencil-outline" color="muted" size={20} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
+  mark: { padding: 5, borderRadius: radius.badge, backgroundColor: colors.shell },
+  lines: { gap: 2 },
+});

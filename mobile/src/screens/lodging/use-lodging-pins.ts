@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { MAP_FONTS } from '@sulear/core/contract';
+import { toLonLat } from '@sulear/core/geo';
+import type { Lodging } from '@sulear/core/records';
+import type { FeatureCollection } from 'geojson';
+import { useMemo } from 'react';
+import type { Overlay, OverlayLayer } from '../../platform/map/types';
+import { colors } from '../../theme';
+import type { MapContext, MapExtra } from '../trip-detail/map-extra';
+
+// The ring is wider than a stop's pin, so an entry at a stop shows round it.
+const RINGS: OverlayLayer[] = [
+  {
+    id: 'lodging-ring',
+    type: 'circle',
+    paint: {
+      'circle-radius': 15,
+      'circle-color': colors.shell,
+      'circle-stroke-color': colors.onShell,
+      'circle-stroke-width': 2,
+    },
+  },
+  {
+    id: 'lodging-dot',
+    type: 'circle',
+    paint: { 'circle-radius': 5, 'circle-color': colors.onShell },
+  },
+];
+
+const NAMES: OverlayLayer[] = [
+  {
+    id: 'lodging-name',
+    type: 'symbol',
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': [MAP_FONTS.regular],
+      'text-size': 12,
+      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-radial-offset': 1.7,
+    },
+    paint: {
+      'text-color': colors.onShell,
+      'text-halo-color': colors.shell,
+      'text-halo-width': 1.5,
+    },
+  },
+];
+
+function overlaysOf(lodgings: Lodging[]): Overlay[] {
+  const data: FeatureCollection = {
+    type: 'FeatureCollection',
+    features: lodgings.map(lodging => ({
+      type: 'Feature',
+      properties: { lodgingId: lodging.id, name: lodging.name },
+      geometry: { type: 'Point', coordinates: toLonLat(lodging) },
+    })),
+  };
+  return [
+    { id: 'lodging-rings', data, layers: RINGS },
+    { id: 'lodging-names', data, layers: NAMES },
+  ];
+}
+
+/** On the Lodging segment, the map shows each entry, and a tap on one opens it. */
+export function useLodgingPins({ content: { trip, lodgings }, segment }: MapContext): MapExtra {
+  const navigation = useNavigation();
+  const shown = segment === 'lodging';
+  return {
+    overlays: useMemo(() => overlaysOf(shown ? lodgings : []), [shown, lodgings]),
+    onPress: features => {
+      const lodgingId = features.map(feature => feature.properties?.lodgingId).find(Boolean);
+      if (lodgingId) {
+        navigation.navigate('LodgingForm', { tripId: trip.id, lodgingId });
+      }
+      return Boolean(lodgingId);
+    },
+  };
+}
