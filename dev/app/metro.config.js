@@ -1,20 +1,17 @@
-// Serves a debug build from phone.tsx in place of the app's own entry point: `npm run phone`.
+// The Metro config of `npm run phone`: the app's entry point gets PhoneApp.tsx as its App.
 import path from 'node:path';
 import shipped from '@sulear/mobile/metro.config.js';
 
-const DEV = path.dirname(import.meta.dirname);
-const SHIPPED_ENTRY = path.join(shipped.projectRoot, 'index.js');
+const ENTRY = path.join(shipped.projectRoot, 'index.js');
 
 export default {
   ...shipped,
-  watchFolders: [...shipped.watchFolders, DEV],
+  watchFolders: [...shipped.watchFolders, path.dirname(import.meta.dirname)],
   resolver: {
     ...shipped.resolver,
-    resolveRequest(...request) {
-      const found = shipped.resolver.resolveRequest(...request);
-      return found.filePath === SHIPPED_ENTRY
-        ? { ...found, filePath: path.join(DEV, 'app/phone.tsx') }
-        : found;
-    },
+    resolveRequest: (context, name, platform) =>
+      context.originModulePath === ENTRY && name === './src/App'
+        ? { type: 'sourceFile', filePath: path.join(import.meta.dirname, 'PhoneApp.tsx') }
+        : shipped.resolver.resolveRequest(context, name, platform),
   },
 };

@@ -9,10 +9,14 @@ export const LOCAL_SETTINGS = {
 };
 
 /** Runs the API's development entry point with the settings in `env`, and waits until it listens. */
-export async function startApiServer(port: number, options: ProgramOptions): Promise<Program> {
+export async function startApiServer(
+  port: number,
+  options: ProgramOptions,
+  host = LOOPBACK,
+): Promise<Program> {
   const api = startProgram('The API', typescript('dev/api/main.ts'), {
     ...options,
-    env: { ...options.env, HOST: LOOPBACK, PORT: String(port) },
+    env: { ...options.env, HOST: host, PORT: String(port) },
   });
   await api.until(() => isListening(port));
   return api;
