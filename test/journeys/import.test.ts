@@ -72,7 +72,7 @@ test('an import with no signal is named and routed later, and its export reads b
   await phone.see('Uspallata');
   await phone.seeNo('approx.');
 
-  await phone.tap('More');
+  await phone.tap('More actions');
   const [download] = await Promise.all([
     phone.page.waitForEvent('download'),
     phone.tap('Export as GPX'),

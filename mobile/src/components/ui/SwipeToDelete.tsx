@@ -5,7 +5,8 @@ import { colors, radius, space } from '../../theme';
 import { Icon } from './Icon';
 
 interface SwipeToDeleteProps {
-  children: ReactNode;
+  /** Told of a swipe, whose end would otherwise count as a tap. */
+  children: (swiping: boolean) => ReactNode;
   /** The row slides back when this settles. A button must offer the same. */
   onDelete: () => Promise<unknown>;
 }
@@ -29,9 +30,7 @@ export function SwipeToDelete({ children, onDelete }: SwipeToDeleteProps): React
       overshootRight={false}
       renderRightActions={renderBin}
       onSwipeableWillOpen={() => onDelete().finally(() => row.current?.close())}>
-      {children}
-      {/* Keeps the end of a swipe from counting as a tap. */}
-      {swiping && <View style={StyleSheet.absoluteFill} />}
+      {children(swiping)}
     </Swipeable>
   );
 }

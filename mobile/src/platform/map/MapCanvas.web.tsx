@@ -1,5 +1,11 @@
 /// <reference types="vite/client" />
-import { Map, setWorkerUrl, type GeoJSONSource, type LayerSpecification } from 'maplibre-gl';
+import {
+  Map,
+  prewarm,
+  setWorkerUrl,
+  type GeoJSONSource,
+  type LayerSpecification,
+} from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
@@ -9,6 +15,8 @@ import type { MapCanvasProps, Overlay } from './types';
 import { useStyleFailure } from './use-style-failure';
 
 setWorkerUrl(workerUrl);
+// A worker that had to be fetched for the first map would fail in airplane mode.
+prewarm();
 
 const drawnData = new WeakMap<GeoJSONSource, Overlay['data']>();
 

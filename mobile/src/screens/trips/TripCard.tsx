@@ -23,6 +23,7 @@ export function TripCard({ content: { trip, stops } }: TripCardProps): ReactNode
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const ends = [stops[0]?.name, stops.slice(1).at(-1)?.name].filter(Boolean);
   const facts = [
     trip.startDate && format.date(trip.startDate),
     t('common.stops', { count: stops.length }),
@@ -31,29 +32,34 @@ export function TripCard({ content: { trip, stops } }: TripCardProps): ReactNode
   return (
     <View style={styles.place}>
       <SwipeToDelete onDelete={() => confirmAndDeleteTrip(trip)}>
-        <Card testID="trip" onPress={() => showTrip(trip.id)}>
-          <Text variant="button" style={styles.name}>
-            {trip.name}
-          </Text>
-          <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
-          <Row wrap>
-            <Badge
-              label={t(`trips.statuses.${trip.status}`)}
-              tone={trip.status === 'active' ? 'strong' : 'neutral'}
+        {swiping => (
+          <>
+            <Card testID="trip" onPress={() => swiping || showTrip(trip.id)}>
+              <Text variant="button" style={styles.name}>
+                {trip.name}
+              </Text>
+              {ends.length === 2 && <Text numberOfLines={2}>{ends.join(' → ')}</Text>}
+              <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+              <Row wrap>
+                <Badge
+                  label={t(`trips.statuses.${trip.status}`)}
+                  tone={trip.status === 'active' ? 'strong' : 'neutral'}
+                />
+                <Badge
+                  label={t(`common.vehicles.${trip.vehicleType}`)}
+                  icon={VEHICLE_ICONS[trip.vehicleType]}
+                />
+              </Row>
+            </Card>
+            <IconButton
+              icon="pencil-outline"
+              color="muted"
+              label={t('trips.editNamed', { name: trip.name })}
+              onPress={() => navigation.navigate('TripForm', { tripId: trip.id })}
+              style={styles.edit}
             />
-            <Badge
-              label={t(`common.vehicles.${trip.vehicleType}`)}
-              icon={VEHICLE_ICONS[trip.vehicleType]}
-            />
-          </Row>
-        </Card>
-        <IconButton
-          icon="pencil-outline"
-          color="muted"
-          label={t('trips.editNamed', { name: trip.name })}
-          onPress={() => navigation.navigate('TripForm', { tripId: trip.id })}
-          style={styles.edit}
-        />
+          </>
+        )}
       </SwipeToDelete>
     </View>
   );
