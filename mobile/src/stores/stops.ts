@@ -22,8 +22,12 @@ function contentOf(library: Library, tripId: string): TripContent {
   return content;
 }
 
-function putAt(edit: RecordEdit, stops: Stop[], stop: Stop, index: number): void {
-  placeAt(stops, stop, index).forEach(({ id, order }) => edit.update('stop', id, { order }));
+/** Gives the stops as they then stand. */
+function putAt(edit: RecordEdit, stops: Stop[], stop: Stop, index: number): Stop[] {
+  const moved = new Map(
+    placeAt(stops, stop, index).map(({ id, order }) => [id, edit.update('stop', id, { order })]),
+  );
+  return stops.map(other => moved.get(other.id) ?? other);
 }
 
 function setReached(
@@ -64,11 +68,9 @@ export function updateStop(
   return editRecords((edit, library) => {
     const content = contentOf(library, tripId);
     const stop = edit.update('stop', id, change);
+    const stops = index === undefined ? content.stops : putAt(edit, content.stops, stop, index);
     if (change.reachedOn !== undefined) {
-      setReached(edit, content, id, change.reachedOn);
-    }
-    if (index !== undefined) {
-      putAt(edit, content.stops, stop, index);
+      setReached(edit, { ...content, stops }, id, change.reachedOn);
     }
   });
 }

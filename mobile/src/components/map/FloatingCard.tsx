@@ -6,16 +6,20 @@ import { useCloseOnBack } from './use-close-on-back';
 
 interface FloatingCardProps extends ViewProps {
   onClose: () => void;
+  /** Tells how much of the map's foot it covers. */
+  onCover?: (height: number) => void;
 }
 
-/** About how much of the map a card covers. */
-export const CARD_ROOM = 220;
-
 /** A white card over the foot of a map, clear of the tab bar. */
-export function FloatingCard({ onClose, style, ...rest }: FloatingCardProps): ReactNode {
+export function FloatingCard({ onClose, onCover, style, ...rest }: FloatingCardProps): ReactNode {
+  const bottom = useBottomClearance() + space.m;
   useCloseOnBack(true, onClose);
   return (
-    <View style={[styles.card, { bottom: useBottomClearance() + space.m }, style]} {...rest} />
+    <View
+      onLayout={event => onCover?.(bottom + event.nativeEvent.layout.height)}
+      style={[styles.card, { bottom }, style]}
+      {...rest}
+    />
   );
 }
 

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
 import { useBottomClearance } from '../ui/use-content-padding';
 import { Drawer, type DrawerProps } from './Drawer';
-import { CARD_ROOM } from './FloatingCard';
 
 interface MapWithDrawerProps extends Omit<DrawerProps, 'heights'> {
   /** Draws the map and what floats on it, given how much of its foot the drawer covers. */
@@ -14,8 +13,8 @@ interface MapWithDrawerProps extends Omit<DrawerProps, 'heights'> {
   stowed?: boolean;
 }
 
-const HEADER_ROOM = 170;
-const LEAST_MAP = 240;
+const HEADER_ROOM = 220;
+const LEAST_MAP = 210;
 
 export function MapWithDrawer({
   renderMap,
@@ -24,9 +23,7 @@ export function MapWithDrawer({
 }: MapWithDrawerProps): ReactNode {
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  const clearance = useBottomClearance();
-  const cardRoom = clearance + CARD_ROOM;
-  const low = Math.round(Math.max(height * 0.44, clearance + HEADER_ROOM));
+  const low = Math.round(Math.max(height * 0.44, useBottomClearance() + HEADER_ROOM));
   const middle = Math.round(Math.max(low + 1, Math.min(height * 0.66, height - top - LEAST_MAP)));
   const full = Math.max(middle + 1, height - top - space.s);
   const slide = useAnimatedStyle(() => ({
@@ -35,7 +32,7 @@ export function MapWithDrawer({
 
   return (
     <View style={styles.screen}>
-      {renderMap(stowed ? cardRoom : drawer.rest === 'low' ? low : middle)}
+      {renderMap(drawer.rest === 'low' ? low : middle)}
       <Animated.View aria-hidden={stowed} style={[styles.drawer, slide]}>
         <Drawer heights={{ low, middle, full }} {...drawer} />
       </Animated.View>

@@ -33,6 +33,8 @@ interface TripMapProps {
   onPress?: MapCanvasProps['onPress'];
 }
 
+const BUTTON_ROOM = 36;
+
 export function TripMap({
   plan,
   covered,
@@ -53,7 +55,8 @@ export function TripMap({
   const pinOverlays = useMemo(() => pins.overlaysAt(zoom), [pins, zoom]);
   const marker = useMemo(() => spotOverlay(spot), [spot]);
   const whole = useMemo(() => tripBounds(plan), [plan]);
-  const { camera, hold, release } = useCamera(whole, focus, top, bottom);
+  const right = onFocus ? BUTTON_ROOM : 0;
+  const { camera, hold, release } = useCamera(whole, focus, { top, right, bottom });
 
   const press: MapCanvasProps['onPress'] = (point, features) => {
     const clusterId = features[0]?.properties?.cluster_id;

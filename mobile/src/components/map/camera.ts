@@ -8,7 +8,6 @@ const SOUTHERN_CONE: Bbox = [-76, -50, -44, -14];
 
 // A lone pin shows with its town round it, not with one street.
 const SMALLEST_SPAN_DEGREES = 0.06;
-// A trip's only stop shows with room to tap the next one.
 const A_DAYS_DRIVE_DEGREES = 3;
 
 export function tripBounds({ stops, legs }: DrawnRoute): Bbox {
@@ -22,7 +21,7 @@ export function tripBounds({ stops, legs }: DrawnRoute): Bbox {
       : [];
   });
   if (stops.length === 1) {
-    return boxAround(stops[0]!.stop, A_DAYS_DRIVE_DEGREES);
+    return regionAround(stops[0]!.stop);
   }
   return bboxOf([...stops.map(({ stop }) => toLonLat(stop)), ...corners]) ?? SOUTHERN_CONE;
 }
@@ -32,8 +31,19 @@ export function boxAround({ lat, lon }: Point, degrees = 0): Bbox {
   return [lon - degrees, lat - degrees, lon + degrees, lat + degrees];
 }
 
-/** Frames the bounds in the part of the map that `top` and `bottom` leave showing. */
-export function cameraOn([west, south, east, north]: Bbox, top: number, bottom: number): MapCamera {
+/** A trip's first stop shows with room to tap the next one. */
+export function regionAround(point: Point): Bbox {
+  return boxAround(point, A_DAYS_DRIVE_DEGREES);
+}
+
+/** How much of each edge of the map other things cover. */
+export type Covered = Record<'top' | 'right' | 'bottom', number>;
+
+/** Frames the bounds in the part of the map left showing. */
+export function cameraOn(
+  [west, south, east, north]: Bbox,
+  { top, right, bottom }: Covered,
+): MapCamera {
   const grow = Math.max(0, SMALLEST_SPAN_DEGREES - Math.max(east - west, north - south)) / 2;
   const onMap = (lat: number): number => Math.max(-85, Math.min(85, lat));
   return {
@@ -42,7 +52,7 @@ export function cameraOn([west, south, east, north]: Bbox, top: number, bottom: 
       top: top + space.xl,
       bottom: bottom + space.xxl,
       left: space.huge,
-      right: space.huge,
+      right: right + space.huge,
     },
   };
 }

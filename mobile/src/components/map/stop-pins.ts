@@ -18,25 +18,30 @@ const DISCS: OverlayLayer[] = [
   },
 ];
 
-const LABELS: OverlayLayer[] = [
-  {
-    id: 'pin-name',
+/** A name goes to the right of its pin, unless the screen's edge is near on that side. */
+function nameLayer(farEast: boolean): OverlayLayer {
+  return {
+    id: farEast ? 'pin-name-east' : 'pin-name',
     type: 'symbol',
-    filter: ['!', ['has', 'cluster']],
+    filter: ['==', ['get', 'farEast'], farEast],
     layout: {
       'text-field': ['get', 'name'],
       'text-font': [MAP_FONTS.bold],
       'text-size': 12,
-      'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
+      'text-max-width': 7,
+      'text-variable-anchor': farEast
+        ? ['top', 'bottom', 'right']
+        : ['left', 'right', 'top', 'bottom'],
       'text-radial-offset': 1.45,
       'text-justify': 'auto',
     },
-    paint: {
-      'text-color': colors.onShell,
-      'text-halo-color': colors.shell,
-      'text-halo-width': 1.5,
-    },
-  },
+    paint: { 'text-color': colors.onShell, 'text-halo-color': colors.shell, 'text-halo-width': 2 },
+  };
+}
+
+const LABELS: OverlayLayer[] = [
+  nameLayer(false),
+  nameLayer(true),
   {
     id: 'pin-number',
     type: 'symbol',
@@ -58,10 +63,17 @@ export class StopPins {
   private readonly clusters = new Supercluster({ radius: 24, maxZoom: 11 });
 
   constructor(stops: PlannedStop[]) {
+    const [west, south, east, north] = bboxOf(stops.map(({ stop }) => toLonLat(stop))) ?? WORLD;
+    const lastQuarter = (west + east) / 2 + Math.max(east - west, north - south) / 4;
     this.clusters.load(
       stops.map(({ stop, index }) => ({
         type: 'Feature',
-        properties: { stopId: stop.id, number: index + 1, name: stop.name },
+        properties: {
+          stopId: stop.id,
+          number: index + 1,
+          name: stop.name,
+          farEast: stop.lon > lastQuarter,
+        },
         geometry: { type: 'Point', coordinates: toLonLat(stop) },
       })),
     );

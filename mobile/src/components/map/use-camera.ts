@@ -1,7 +1,7 @@
 import type { Bbox } from '@sulear/core/geo';
 import { useMemo, useState } from 'react';
 import type { MapCamera } from '../../platform/map/types';
-import { cameraOn } from './camera';
+import { cameraOn, type Covered } from './camera';
 
 interface Lens {
   camera: MapCamera;
@@ -14,15 +14,17 @@ interface Lens {
 export function useCamera(
   [west, south, east, north]: Bbox,
   focus: Bbox | null,
-  top: number,
-  bottom: number,
+  { top, right, bottom }: Covered,
 ): Lens {
   const [frame, setFrame] = useState({ focus });
   const [held, setHeld] = useState<MapCamera | null>(null);
   const whole = useMemo((): Bbox => [west, south, east, north], [west, south, east, north]);
   const box = frame.focus ?? whole;
   // A new `frame` makes a new camera, so the map comes back even to the box that it last framed.
-  const wanted = useMemo(() => frame && cameraOn(box, top, bottom), [frame, box, top, bottom]);
+  const wanted = useMemo(
+    () => frame && cameraOn(box, { top, right, bottom }),
+    [frame, box, top, right, bottom],
+  );
 
   function release(): void {
     setFrame({ focus });

@@ -25,13 +25,14 @@ interface PlaceCardProps {
   /** With no signal, the country offered is that of the nearest of these. */
   stops: PlannedStop[];
   onClose: () => void;
+  onCover: (height: number) => void;
   /** The buttons that take the place. They never wait for the look-up. */
   children: (place: PickedPlace) => ReactNode;
 }
 
 const HOME_COUNTRY = 'BR';
 
-export function PlaceCard({ spot, stops, onClose, children }: PlaceCardProps): ReactNode {
+export function PlaceCard({ spot, stops, onClose, onCover, children }: PlaceCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const countries = useCountryOptions();
@@ -48,7 +49,7 @@ export function PlaceCard({ spot, stops, onClose, children }: PlaceCardProps): R
   const details = found ? [found.region, country] : [country, coordinatesText(spot)];
 
   return (
-    <FloatingCard testID="place-card" onClose={onClose}>
+    <FloatingCard testID="place-card" onClose={onClose} onCover={onCover}>
       <Row gap="m">
         <Flag country={countryCode} />
         <Column grow aria-live="polite">

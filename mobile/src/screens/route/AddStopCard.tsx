@@ -15,20 +15,21 @@ import { addAndAnnounce } from './stop-actions';
 interface AddStopCardProps extends TripView {
   spot: Place | Point;
   onClose: () => void;
+  onCover: (height: number) => void;
 }
 
-export function AddStopCard({ content, plan, spot, onClose }: AddStopCardProps): ReactNode {
+export function AddStopCard({ content, plan, spot, ...card }: AddStopCardProps): ReactNode {
   const { t } = useTranslation();
   const { stops } = plan;
   const best = useMemo(() => bestInsertion(plan, spot).index, [plan, spot]);
 
   function add(place: PickedPlace, index?: number): void {
-    onClose();
+    card.onClose();
     void addAndAnnounce(content.trip.id, place, index);
   }
 
   return (
-    <PlaceCard spot={spot} stops={stops} onClose={onClose}>
+    <PlaceCard spot={spot} stops={stops} {...card}>
       {place =>
         best === stops.length ? (
           <Button icon="plus" label={t('route.addStop')} onPress={() => add(place)} />

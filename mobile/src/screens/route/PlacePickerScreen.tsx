@@ -4,7 +4,6 @@ import type { Point } from '@sulear/core/records';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { boxAround } from '../../components/map/camera';
-import { CARD_ROOM } from '../../components/map/FloatingCard';
 import { NO_ROUTE } from '../../components/map/route-shapes';
 import { TripMap } from '../../components/map/TripMap';
 import { PlaceCard } from '../../components/places/PlaceCard';
@@ -20,9 +19,10 @@ export function PlacePickerScreen(): ReactNode {
   const { title, plan = NO_ROUTE, around, resolve } = usePlaceRequest()!;
   const [focus, setFocus] = useState(around ? boxAround(around) : null);
   const [spot, setSpot] = useState<Place | Point | null>(null);
+  const [cardCover, setCardCover] = useState(0);
   const covered = {
     top: usePillClearance(),
-    bottom: useBottomClearance() + (spot ? CARD_ROOM : 0),
+    bottom: Math.max(useBottomClearance(), spot ? cardCover : 0),
   };
 
   useEffect(
@@ -41,7 +41,11 @@ export function PlacePickerScreen(): ReactNode {
         onPress={point => setSpot(point)}
       />
       {spot && (
-        <PlaceCard spot={spot} stops={plan.stops} onClose={() => setSpot(null)}>
+        <PlaceCard
+          spot={spot}
+          stops={plan.stops}
+          onClose={() => setSpot(null)}
+          onCover={setCardCover}>
           {place => (
             <Button
               label={t('places.use')}

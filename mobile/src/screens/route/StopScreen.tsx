@@ -1,20 +1,12 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WithTrip, type TripView } from '../../components/trips/WithTrip';
+import { tripScreen } from '../../components/trips/trip-screen';
+import type { TripView } from '../../components/trips/WithTrip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { StopForm } from './StopForm';
 
-export function StopScreen({
-  route: { params },
-}: StaticScreenProps<{ tripId: string; stopId: string }>): ReactNode {
-  return (
-    <WithTrip tripId={params.tripId}>
-      {view => <OpenedStop {...view} stopId={params.stopId} />}
-    </WithTrip>
-  );
-}
+export const StopScreen = tripScreen(OpenedStop);
 
 function OpenedStop({ plan, stopId }: TripView & { stopId: string }): ReactNode {
   const { t } = useTranslation();

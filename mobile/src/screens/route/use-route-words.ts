@@ -16,6 +16,11 @@ export function facts(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Keeps a short phrase on one line. */
+export function unbroken(phrase: string): string {
+  return phrase.replaceAll(' ', '\u00a0');
+}
+
 export function useRouteWords(): RouteWords {
   const { t } = useTranslation();
   const format = useFormat();
@@ -26,7 +31,7 @@ export function useRouteWords(): RouteWords {
     travel: totals =>
       facts(atLeast(format.km(totals.km), totals.atLeast), format.duration(totals.minutes)),
     when: ({ date, day }) => (date ? format.day(date) : t('route.day', { day })),
-    wait: minutes => minutes > 0 && t('route.wait', { time: format.duration(minutes) }),
+    wait: minutes => minutes > 0 && unbroken(t('route.wait', { time: format.duration(minutes) })),
     country: code => (code ? format.country(code) : t('route.unknownCountry')),
   };
 }

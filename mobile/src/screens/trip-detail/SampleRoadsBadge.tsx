@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/ui/Badge';
 import { Touchable } from '../../components/ui/Touchable';
 import { confirm } from '../../stores/feedback';
-import { useRoads } from '../../stores/roads';
 import { space } from '../../theme';
 
 interface SampleRoadsBadgeProps {
@@ -22,11 +21,9 @@ export function SampleRoadsBadge({ top }: SampleRoadsBadgeProps): ReactNode {
       cancelLabel: null,
     });
   return (
-    useRoads() === 'sample' && (
-      <Touchable onPress={explain} style={[styles.place, { top }]}>
-        <Badge tone="warning" icon="information-outline" label={title} />
-      </Touchable>
-    )
+    <Touchable onPress={explain} style={[styles.place, { top }]}>
+      <Badge tone="warning" icon="information-outline" label={title} />
+    </Touchable>
   );
 }
 

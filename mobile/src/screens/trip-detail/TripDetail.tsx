@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Place } from '@sulear/core/contract';
 import type { Bbox } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import type { Feature } from 'geojson';
 import { Fragment, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { boxAround } from '../../components/map/camera';
 import type { DrawerRest } from '../../components/map/Drawer';
 import { MapWithDrawer } from '../../components/map/MapWithDrawer';
 import { TripMap } from '../../components/map/TripMap';
@@ -14,11 +12,14 @@ import type { TripView } from '../../components/trips/WithTrip';
 import { CapsuleBar } from '../../components/ui/CapsuleBar';
 import { Column } from '../../components/ui/Column';
 import { TRIP_SEGMENTS, type TripSegment } from '../../navigation/show-trip';
+import { useRoads } from '../../stores/roads';
+import { space } from '../../theme';
 import { CostsSegment } from '../costs/CostsSegment';
 import { LodgingSegment } from '../lodging/LodgingSegment';
 import { AddStopCard } from '../route/AddStopCard';
 import { RouteSegment } from '../route/RouteSegment';
 import { addAndAnnounce } from '../route/stop-actions';
+import { useStopOffer } from '../route/use-stop-offer';
 import { VehicleSegment } from '../vehicle/VehicleSegment';
 import { FloatingBack } from './FloatingBack';
 import { SampleRoadsBadge } from './SampleRoadsBadge';
@@ -39,23 +40,22 @@ const SEGMENTS: Record<TripSegment, { Content: ComponentType<SegmentProps>; rest
   vehicle: { Content: VehicleSegment, rest: 'full' },
 };
 
-// Enough of its region to tell a place from its namesake.
-const FOUND_PLACE_DEGREES = 1;
-
 export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const top = usePillClearance();
   const [rests, setRests] = useState<Partial<Record<TripSegment, DrawerRest>>>({});
   const [focus, setFocus] = useState<Bbox | null>(null);
-  const [offer, setOffer] = useState<{ spot: Place | Point; searched: boolean } | null>(null);
+  const offer = useStopOffer(view.plan, setFocus);
+  const [cardCover, setCardCover] = useState(0);
   const [menuOpen, setMenuOpen] = useState(false);
   const extras = useMapExtras({ ...view, segment, onShowOnMap: showOnMap });
   const { Content } = SEGMENTS[segment];
   const rest = rests[segment] ?? SEGMENTS[segment].rest;
   const setRest = (next: DrawerRest): void => setRests({ ...rests, [segment]: next });
   const planning = segment === 'route';
-  const offered = planning && offer ? offer.spot : null;
+  const sampleRoads = useRoads() === 'sample' && planning;
+  const offered = planning ? offer.spot : null;
 
   function showOnMap(place: Bbox): void {
     setFocus(place);
@@ -63,21 +63,10 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
   }
 
   function pressMap(point: Point, features: Feature[]): void {
-    const taken = extras.some(extra => extra.onPress?.(features));
-    const spot = extras.map(extra => extra.placeAt?.(features)).find(Boolean) ?? point;
-    setOffer(taken || !planning ? null : { spot, searched: false });
-  }
-
-  function offerFound(found: Place | Point): void {
-    setOffer({ spot: found, searched: true });
-    setFocus(boxAround(found, FOUND_PLACE_DEGREES));
-  }
-
-  function closeOffer(): void {
-    setOffer(null);
-    // A search took the map away from the route; a tap left it where the traveller had it.
-    if (offer?.searched) {
-      setFocus(null);
+    if (extras.some(extra => extra.onPress?.(features))) {
+      offer.close();
+    } else if (planning) {
+      offer.offerTapped(extras.map(extra => extra.placeAt?.(features)).find(Boolean) ?? point);
     }
   }
 
@@ -85,7 +74,7 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
     <>
       <TripMap
         plan={view.plan}
-        covered={{ top, bottom }}
+        covered={{ top: top + (sampleRoads ? space.xl : 0), bottom: offered ? cardCover : bottom }}
         focus={focus}
         spot={offered}
         overlays={extras.flatMap(extra => extra.overlays)}
@@ -95,7 +84,8 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
         onFocus={setFocus}
         onPress={pressMap}
       />
-      {planning ? <SampleRoadsBadge top={top} /> : <FloatingBack />}
+      {sampleRoads && <SampleRoadsBadge top={top} />}
+      {!planning && rest !== 'full' && <FloatingBack />}
     </>
   );
 
@@ -120,12 +110,14 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
         header={header}>
         <Content {...view} onShowOnMap={showOnMap} />
       </MapWithDrawer>
-      {offered && <AddStopCard {...view} spot={offered} onClose={closeOffer} />}
+      {offered && (
+        <AddStopCard {...view} spot={offered} onClose={offer.close} onCover={setCardCover} />
+      )}
       {planning && rest !== 'full' && (
         <SearchPill
           near={view.content.stops.at(-1)}
           onBack={() => navigation.goBack()}
-          onChoose={offerFound}
+          onChoose={offer.offerFound}
           onQuickAdd={place => addAndAnnounce(view.content.trip.id, place)}
         />
       )}

@@ -12,28 +12,39 @@ interface TripHeaderProps extends TripView {
   onMore: () => void;
 }
 
-export function TripHeader({ content, plan, onMore }: TripHeaderProps): ReactNode {
+// The gutters and the two buttons, and a letter of the large title.
+const BESIDE_TITLE = 144;
+const LETTER_WIDTH = 13;
+
+export function TripHeader({ content: { trip }, plan, onMore }: TripHeaderProps): ReactNode {
   const { t } = useTranslation();
   const words = useRouteWords();
+  const { width, fontScale } = useWindowDimensions();
   const { totals, legs, stops } = plan;
+  const isShort = trip.name.length * LETTER_WIDTH * fontScale <= width - BESIDE_TITLE;
   return (
-    <Row>
-      <Column grow>
-        <Text role="heading" variant="drawerTitle" numberOfLines={1}>
-          {content.trip.name}
+    <Column>
+      <Row>
+        <Text role="heading" variant={isShort ? 'drawerTitle' : 'cardTitle'} numberOfLines={2} grow>
+          {trip.name}
         </Text>
-        <Text variant="caption" testID="totals">
-          {legs.length === 0
-            ? t('common.stops', { count: stops.length })
-            : facts(
-                words.travel(totals),
-                t('common.days', { count: totals.days }),
-                totals.borders > 0 && t('route.borders', { count: totals.borders }),
-              )}
-        </Text>
-      </Column>
-      <OfflineMapsButton tripId={content.trip.id} />
-      <IconButton look="outline" icon="dots-horizontal" label={t('route.more')} onPress={onMore} />
-    </Row>
+        <OfflineMapsButton tripId={trip.id} />
+        <IconButton
+          look="outline"
+          icon="dots-horizontal"
+          label={t('route.more')}
+          onPress={onMore}
+        />
+      </Row>
+      <Text variant="caption" testID="totals">
+        {legs.length === 0
+          ? t('common.stops', { count: stops.length })
+          : facts(
+              words.travel(totals),
+              unbroken(t('common.days', { count: totals.days })),
+              totals.borders > 0 && unbroken(t('route.borders', { count: totals.borders })),
+            )}
+      </Text>
+    </Column>
   );
 }

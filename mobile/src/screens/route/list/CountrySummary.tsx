@@ -42,7 +42,7 @@ export function CountrySummary({ plan, costs }: CountrySummaryProps): ReactNode 
           words.travel(totals),
           totals.ferryKm > 0 && t('route.byFerry', { km: format.km(totals.ferryKm) }),
           words.wait(totals.waitMinutes),
-          t('common.nights', { count: totals.nights }),
+          unbroken(t('common.nights', { count: totals.nights })),
         )}
       </Text>
     </Column>

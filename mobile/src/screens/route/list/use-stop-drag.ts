@@ -32,6 +32,8 @@ export function useStopDrag(
   const markTop = useSharedValue(0);
   const covered = useBottomClearance();
 
+  const heightInSight = (): number => list.current!.getWindowSize().height - covered;
+
   function slotsInWindow(): Slot[] {
     const view = list.current!;
     const shift = view.getFirstItemOffset() - view.getAbsoluteLastScrollOffset();
@@ -47,7 +49,7 @@ export function useStopDrag(
     const slots = slotsInWindow();
     const index = nearestSlot(slots, from.top + travel + from.height / 2);
     const { top, height } = slots[index]!;
-    cardTop.set(from.top + travel);
+    cardTop.set(Math.max(0, Math.min(from.top + travel, heightInSight() - from.height / 2)));
     markTop.set(index > planned.index ? top + height : top);
     return index;
   }
@@ -59,7 +61,8 @@ export function useStopDrag(
       const speed = scrollSpeed(
         from.top + travel + from.height / 2,
         travel,
-        view.getWindowSize().height - covered,
+        heightInSight(),
+        slotsInWindow().at(-1)!,
       );
       if (speed !== 0) {
         view.scrollToOffset({
