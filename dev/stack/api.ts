@@ -14,7 +14,8 @@ export async function startApiServer(
   options: ProgramOptions,
   host = LOOPBACK,
 ): Promise<Program> {
-  const api = startProgram('The API', typescript('dev/api/main.ts'), {
+  const entry = options.env?.API === 'fake' ? 'dev/fake-server/main.ts' : 'dev/api/main.ts';
+  const api = startProgram('The API', typescript(entry), {
     ...options,
     env: { ...options.env, HOST: host, PORT: String(port) },
   });

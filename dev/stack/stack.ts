@@ -12,10 +12,12 @@ import { settings, STATE_DIR } from './state.ts';
 
 /** Starts all that `make up` serves. */
 export async function startStack(ports: Ports): Promise<Program[]> {
-  const map = await prepareMap();
-  const postgres = settings.DATABASE_URL
-    ? undefined
-    : await step('Starting PostgreSQL', () => startPostgres(path.join(STATE_DIR, 'postgres')));
+  const fake = settings.API === 'fake';
+  const map = fake ? undefined : await prepareMap();
+  const postgres =
+    fake || settings.DATABASE_URL
+      ? undefined
+      : await step('Starting PostgreSQL', () => startPostgres(path.join(STATE_DIR, 'postgres')));
   const inbox = await step('Starting the mail inbox', () => startInbox(ports.inbox));
 
   const origins = [localUrl(ports.app), `http://${LOOPBACK}:${ports.app}`, settings.CORS_ORIGINS];
@@ -30,15 +32,22 @@ export async function startStack(ports: Ports): Promise<Program[]> {
       : localUrl(ports.api),
     CORS_ORIGINS: origins.filter(Boolean).join(),
   };
-  const servers = await step('Starting the API and building the app', say => {
-    for (const name of ['DATABASE_URL', 'SMTP_URL'].filter(name => settings[name])) {
-      say(`Using your ${name}`);
-    }
-    return Promise.all([
-      startApiServer(ports.api, { env, onLine: logTo('api.log') }, settings.LAN_HOST && '0.0.0.0'),
-      startPreview(ports),
-    ]);
-  });
+  const servers = await step(
+    `Starting the ${fake ? 'fake server' : 'API'} and building the app`,
+    say => {
+      for (const name of ['DATABASE_URL', 'SMTP_URL'].filter(name => settings[name])) {
+        say(`Using your ${name}`);
+      }
+      return Promise.all([
+        startApiServer(
+          ports.api,
+          { env, onLine: logTo('api.log') },
+          settings.LAN_HOST && '0.0.0.0',
+        ),
+        startPreview(ports),
+      ]);
+    },
+  );
   return postgres ? [postgres, ...servers] : servers;
 }
 

@@ -1,0 +1,107 @@
+import { countryAt } from '@sulear/backend/countries/index.ts';
+import { HIGHLIGHTS } from '@sulear/backend/places/highlights/index.ts';
+import { localDay } from '@sulear/core/calendar';
+import {
+  draftRequestSchema,
+  legsRequestSchema,
+  placeSchema,
+  pointQuerySchema,
+  reverseRequestSchema,
+  searchQuerySchema,
+  type DraftAnswer,
+  type DraftQuota,
+  type LegAnswer,
+  type MapSize,
+  type ReverseAnswer,
+} from '@sulear/core/contract';
+import { encodePolyline, straightLineKm, toLonLat } from '@sulear/core/geo';
+import { gazetteerOf, searchPlaces } from '@sulear/core/places';
+import type { Point } from '@sulear/core/records';
+import type { FastifyInstance } from 'fastify';
+import type { AccountOf, FakeAccount } from './accounts.ts';
+import { refuse } from './refusals.ts';
+
+const ROAD_PER_STRAIGHT_KM = 1.3;
+const KM_PER_MINUTE = 1.25;
+const RATES = {
+  BRL: 1,
+  USD: 0.2,
+  EUR: 0.16,
+  ARS: 250,
+  CLP: 180,
+  BOB: 1.25,
+  PEN: 0.7,
+  PYG: 1400,
+  UYU: 8,
+};
+const MAX_DRAFT_STOPS = 4;
+
+const gazetteer = gazetteerOf(HIGHLIGHTS);
+
+function reverse({ lat, lon }: Point): ReverseAnswer {
+  return { countryCode: countryAt(lon, lat), name: null };
+}
+
+function leg({ from, to }: Record<'from' | 'to', Point>): LegAnswer {
+  const countries = [...new Set([from, to].map(end => reverse(end).countryCode))];
+  if (!countries.every(country => country !== null)) {
+    return { state: 'noRoad' };
+  }
+  const distanceKm = straightLineKm(from, to) * ROAD_PER_STRAIGHT_KM;
+  const durationMin = Math.round(distanceKm / KM_PER_MINUTE);
+  const share = { km: distanceKm / countries.length, minutes: durationMin / countries.length };
+  return {
+    state: 'ok',
+    distanceKm,
+    durationMin,
+    polyline: encodePolyline([from, to].map(toLonLat)),
+    parts: countries.map(countryCode => ({ countryCode, ...share, ferry: false })),
+    fuelAtKm: [],
+    towns: [],
+    offRoadKm: { from: 0, to: 0 },
+  };
+}
+
+function quota({ draftsLeft, entitlement }: FakeAccount): DraftQuota {
+  return { draftsLeft, period: entitlement.active ? 'day' : 'total' };
+}
+
+/** Roads, places, rates and drafts, in the right shapes and with made-up figures. It has no map. */
+export function serveWorld(server: FastifyInstance, accountOf: AccountOf): void {
+  server.get('/health', () => ({ status: 'ok', roads: 'sample' }));
+  server.post('/map/size', (): MapSize => ({
+    tiles: 0,
+    bytes: 0,
+    placeBytes: 0,
+    styleBytes: 0,
+    maxZoom: 0,
+  }));
+  server.get('/fx', () => ({ base: 'BRL', date: localDay(), rates: RATES }));
+  server.post('/routes/legs', ({ body }) => ({
+    legs: legsRequestSchema.parse(body).pairs.map(leg),
+  }));
+  server.get('/geocode/reverse', ({ query }) => reverse(pointQuerySchema.parse(query)));
+  server.post('/geocode/reverse', ({ body }) =>
+    reverseRequestSchema.parse(body).points.map(reverse),
+  );
+  server.post('/places/along', () => []);
+  server.get('/places/search', ({ query }) => {
+    const matches = searchPlaces([gazetteer], searchQuerySchema.parse(query).q, {});
+    return matches.map(({ place }) => placeSchema.parse(place));
+  });
+
+  server.get('/ai/quota', request => quota(accountOf(request)));
+  server.post('/ai/draft', (request): DraftAnswer => {
+    const account = accountOf(request);
+    const { days, country } = draftRequestSchema.parse(request.body);
+    const stops = HIGHLIGHTS.filter(place => place.countryCode === country)
+      .slice(0, Math.min(days + 1, MAX_DRAFT_STOPS))
+      .map(({ name, lat, lon, countryCode }) => ({ name, lat, lon, countryCode, nights: 1 }));
+    const name = stops[0]?.name ?? refuse('ai_failed');
+    account.draftsLeft = account.draftsLeft > 0 ? account.draftsLeft - 1 : refuse('ai_quota');
+    return {
+      ...quota(account),
+      draft: { name, planner: 'builtin', stops, days, dailyDrivingHours: 8, avoid: [], notes: [] },
+    };
+  });
+}
