@@ -1,6 +1,6 @@
 import { openSqlite, type Sqlite, type Statement } from '../platform/sqlite';
 import { migrate } from './migrations';
-import { asPending, putRecords, selectRecords } from './record-queries';
+import { asPending, putRecords, selectRecords, type LocalRecord } from './record-queries';
 
 /** Each account has its own file, so two people who share a phone never see each other's trips. */
 function openFile(userId: string): Promise<Sqlite> {
@@ -29,10 +29,13 @@ export async function openUserDatabase(userId: string): Promise<Sqlite> {
   return db;
 }
 
-/** Adds the records that the second user lacks, as unsent. */
-export async function copyUserRecords(fromUserId: string, toUserId: string): Promise<void> {
-  const records = await thenClose(await openUserDatabase(fromUserId), selectRecords);
-  await thenClose(await openUserDatabase(toUserId), async db => {
+export async function readUserRecords(userId: string): Promise<LocalRecord[]> {
+  return thenClose(await openUserDatabase(userId), selectRecords);
+}
+
+/** Adds those that the user lacks, as unsent. */
+export async function addUserRecords(userId: string, records: LocalRecord[]): Promise<void> {
+  await thenClose(await openUserDatabase(userId), async db => {
     const held = new Set((await selectRecords(db)).map(record => record.id));
     await db.write([putRecords(records.filter(record => !held.has(record.id)).map(asPending))]);
   });

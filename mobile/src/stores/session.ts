@@ -7,8 +7,9 @@ import { i18n } from '../i18n';
 import { reportError } from '../platform/crash-reports';
 import { forgetToken, readToken, saveToken } from '../platform/keychain';
 import { preference } from '../platform/preferences';
+import { inheritEarlierAccount } from './earlier-account';
 import { finishErasing, markedForErasing, markForErasing } from './erase';
-import { endExpiry, markExpired, resumeExpiry, useSessionExpired } from './expired-session';
+import { hasExpired, setExpired, useSessionExpired } from './expired-session';
 import { showToast } from './feedback';
 import { USER_ERASERS, USER_STORES } from './user-stores';
 import { closeWorkspace, openWorkspace } from './workspace';
@@ -46,7 +47,7 @@ function watchSession(user: User): () => void {
     if (failure === 'account_deleted') {
       eraseAccount(user.id).catch(reportError);
     } else if (failure === 'unauthorized' && !useSessionExpired.getState()) {
-      markExpired(user).catch(reportError);
+      setExpired(user.id, true).catch(reportError);
     }
   });
 }
@@ -70,7 +71,7 @@ async function openSaved(): Promise<void> {
     await finishErasing(USER_ERASERS).catch(reportError);
     if (live) {
       setApiToken(token);
-      await resumeExpiry(user);
+      useSessionExpired.setState(await hasExpired(user.id), true);
       await openWorkspace(user.id, [() => watchSession(user), ...USER_STORES]);
     }
     useSession.setState(live ? { status: 'signedIn', user } : { status: 'signedOut' });
@@ -91,11 +92,12 @@ export async function signIn(email: string, code: string, signal: AbortSignal): 
     if (isSignedIn(user.id)) {
       await saveToken(token);
       setApiToken(token);
-      return endExpiry(user);
+      return setExpired(user.id, false);
     }
     try {
       await close();
-      await endExpiry(user);
+      await inheritEarlierAccount(user);
+      await setExpired(user.id, false);
       // In this order, a force-quit can never pair one account's trips with another's token.
       await savedUser.forget();
       await saveToken(token);

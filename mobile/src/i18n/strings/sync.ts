@@ -26,6 +26,13 @@ export const sync = defineStrings({
     signInAgain: 'Sign in again',
     rescued: '“{{name}}” was deleted on another phone. Your newer changes are kept as a new trip.',
     gotIt: 'Got it',
+    earlier: {
+      title_one: 'This phone holds {{count}} earlier trip',
+      title_other: 'This phone holds {{count}} earlier trips',
+      message: 'This e-mail address had another account, which the server no longer has.',
+      erase: 'Erase from this phone',
+      keep: 'Keep in this account',
+    },
     refused: 'Only on this phone',
     refusedHelp: 'The server refused these. Edit one and it is sent again.',
     kinds: {
@@ -68,6 +75,13 @@ export const sync = defineStrings({
     rescued:
       '“{{name}}” foi excluída em outro celular. Suas alterações mais recentes ficaram em uma nova viagem.',
     gotIt: 'Entendi',
+    earlier: {
+      title_one: 'Este celular guarda {{count}} viagem antiga',
+      title_other: 'Este celular guarda {{count}} viagens antigas',
+      message: 'Este e-mail tinha outra conta, que não existe mais no servidor.',
+      erase: 'Apagar deste celular',
+      keep: 'Manter nesta conta',
+    },
     refused: 'Só neste celular',
     refusedHelp: 'O servidor recusou estes itens. Edite um e ele é enviado de novo.',
     kinds: {
