@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { TripView } from '../../components/trips/WithTrip';
 import { Column } from '../../components/ui/Column';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { OfflineMapsButton } from '../offline-maps/OfflineMapsButton';
-import { facts, useRouteWords } from '../route/use-route-words';
+import { facts, unbroken, useRouteWords } from '../route/use-route-words';
 
 interface TripHeaderProps extends TripView {
   onMore: () => void;
