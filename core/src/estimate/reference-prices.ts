@@ -40,7 +40,7 @@ const SURVEYS: Record<string, Survey & { prices: Prices }> = {
     date: '2026-09-27',
     source: 'CNE (Santiago)',
     url: 'https://github.com/eduardoapatat/radar-bencina-cl/blob/081156e/src/data/prices.json',
-    prices: { petrol: ['93', '1444'], diesel: ['Diésel', '1368'] },
+    prices: { petrol: ['Gasolina 93', '1444'], diesel: ['Diésel', '1368'] },
   },
   // The price for local plates. Foreign ones may be charged more.
   BO: {

@@ -9,8 +9,10 @@ import {
   formatRate,
   fromCentavos,
   quoteOf,
+  rateAfterEdit,
   rateOf,
   readNumber,
+  roundAmounts,
   sumBRL,
   toBRL,
 } from './index.ts';
@@ -108,4 +110,16 @@ test('the region comes first, and each country has its currency', () => {
   expect(['AR', 'PE', 'EC', 'GF', 'VE', null].map(currencyOf).join(' ')).toBe(
     'ARS PEN USD EUR VES BRL',
   );
+});
+
+test('a rate that is shown and saved untouched keeps every digit', () => {
+  const rates = fc.integer({ min: 1, max: 9_999_999 }).map(units => (units / 1e6).toFixed(6));
+  fc.assert(fc.property(rates, rate => rateAfterEdit(rate, quoteOf(rate)) === rate));
+  expect(rateAfterEdit('0.0037', { direction: 'perReal', value: '250' })).toBe('0.004');
+  expect(rateAfterEdit('5', { direction: 'perReal', value: '5' })).toBe('0.2');
+});
+
+test('round amounts suit the currency', () => {
+  expect(roundAmounts('5.2')).toEqual(['1', '5', '10', '50', '100']);
+  expect(roundAmounts('0.0034')).toEqual(['1000', '5000', '10000', '50000', '100000']);
 });

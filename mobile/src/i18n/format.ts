@@ -1,4 +1,10 @@
-import { Exact, formatMoney, formatNumber, type Language } from '@sulear/core/money';
+import {
+  Exact,
+  formatMoney,
+  formatNumber,
+  type DecimalPlaces,
+  type Language,
+} from '@sulear/core/money';
 import type { CalendarDay, Decimal } from '@sulear/core/records';
 import dayjs from 'dayjs';
 import 'dayjs/locale/pt-br';
@@ -29,8 +35,13 @@ export class Format {
     return String(value ?? '').replace('.', this.language === 'pt' ? ',' : '.');
   }
 
-  money(amount: Decimal, currency = 'BRL'): string {
-    return formatMoney(amount, currency, this.language);
+  /** Likewise, with "6.20" for 6.2. */
+  editableMoney(amount: Decimal | null | undefined): string {
+    return this.editable(amount).replace(/[.,]\d$/, '$&0');
+  }
+
+  money(amount: Decimal, currency = 'BRL', places?: DecimalPlaces): string {
+    return formatMoney(amount, currency, this.language, places).replace(' ', NBSP);
   }
 
   /** Without the cents when there are none. */
@@ -40,7 +51,8 @@ export class Format {
 
   /** With every decimal that it has, since a sum is worked from it. */
   unitPrice(price: Decimal, currency = 'BRL'): string {
-    return formatMoney(price, currency, this.language, { maxDecimals: Exact.DP });
+    const minDecimals = /^\d{3,}$/.test(price) ? 0 : 2;
+    return this.money(price, currency, { minDecimals, maxDecimals: Exact.DP });
   }
 
   km(km: number): string {

@@ -8,6 +8,7 @@ import { FuelEstimate } from '../screens/costs/estimate/FuelEstimate';
 import { FuelPriceForm } from '../screens/costs/estimate/FuelPriceForm';
 import { LodgingEstimate } from '../screens/costs/estimate/LodgingEstimate';
 import { NightPricesForm } from '../screens/costs/estimate/NightPricesForm';
+import { ReferencePrices } from '../screens/costs/estimate/ReferencePrices';
 import { ExpenseForm } from '../screens/costs/ExpenseForm';
 import { ProjectionDetail } from '../screens/costs/ProjectionDetail';
 import { LodgingForm } from '../screens/lodging/LodgingForm';
@@ -42,6 +43,7 @@ export const RootStack = createNativeStackNavigator({
     CountryEstimate: tripScreen(CountryEstimate),
     FuelEstimate: tripScreen(FuelEstimate),
     FuelPrice: tripScreen(FuelPriceForm),
+    ReferencePrices: tripScreen(ReferencePrices),
     LodgingEstimate: tripScreen(LodgingEstimate),
     NightPrices: tripScreen(NightPricesForm),
     LodgingForm: tripScreen(LodgingForm),

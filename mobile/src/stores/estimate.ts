@@ -2,10 +2,12 @@ import {
   balance,
   estimate,
   projection,
+  referenceOffers,
   spending,
   type Balance,
   type Estimate,
   type Projection,
+  type ReferenceOffer,
   type Spending,
 } from '@sulear/core/estimate';
 import type { Itinerary } from '@sulear/core/itinerary';
@@ -31,6 +33,10 @@ export interface Costs {
 export function useEstimate({ content: { trip }, plan }: PlannedTrip): Estimate {
   const rates = useRates(cached => cached?.rates ?? null);
   return useMemo(() => estimate(trip, plan, rates), [trip, plan, rates]);
+}
+
+export function useReferenceOffers({ content, plan }: PlannedTrip): ReferenceOffer[] {
+  return referenceOffers(content.trip, plan, useRates()?.rates ?? null);
 }
 
 /** The estimate and the expenses, held against the budget. */

@@ -1,4 +1,3 @@
-import { addDays, localDay } from '@sulear/core/calendar';
 import {
   currencySymbol,
   formatRate,
@@ -11,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
-import { publishedRate, useRates } from '../../stores/rates';
+import { areRatesOld, publishedRate, useRates } from '../../stores/rates';
 import { NumberField } from '../form/NumberField';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Column';
@@ -28,6 +27,13 @@ interface RateFieldProps {
   history?: readonly RatedRecord[];
   /** Stays out of sight until there is an amount to convert. */
   onlyWithAmount?: boolean;
+}
+
+// Any nearer, and it is only an earlier day's published rate.
+const CASH_RATE_SPREAD = 0.015;
+
+function isApart(rate: Decimal, published: Decimal | null): boolean {
+  return !published || Math.abs(Number(rate) / Number(published) - 1) > CASH_RATE_SPREAD;
 }
 
 /** The rate of the form's `money`, as people quote it, with where it came from. */
@@ -62,7 +68,7 @@ export function RateField({ saved, history = [], onlyWithAmount }: RateFieldProp
     if (rateToBRL !== published) {
       return { words: t('money.ownRate') };
     }
-    const old = cached!.date < addDays(localDay(), -1);
+    const old = areRatesOld(cached!.date);
     return { words: t(old ? 'money.oldRate' : 'money.rateOf', { date }), warning: old };
   }
 
@@ -95,7 +101,9 @@ export function RateField({ saved, history = [], onlyWithAmount }: RateFieldProp
       {published
         ? offer(published, t('money.usePublished', { date, rate: quoted(published) }))
         : null}
-      {last && last !== published ? offer(last, t('money.useLast', { rate: quoted(last) })) : null}
+      {last && isApart(last, published)
+        ? offer(last, t('money.useLast', { rate: quoted(last) }))
+        : null}
     </Column>
   );
 }

@@ -1,20 +1,41 @@
-import { toBRL } from '@sulear/core/money';
+import { HOME_CURRENCY, toBRL } from '@sulear/core/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
+import { areRatesOld, publishedRate, useRates } from '../../stores/rates';
+import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { useTypedMoney } from './use-typed-money';
 
+interface ValueInReaisProps {
+  /** Gives an old rate's date here too, for a form whose rate field may be under the keyboard. */
+  dated?: boolean;
+}
+
 /** What the form's `money` comes to, as it is typed. */
-export function ValueInReais(): ReactNode {
+export function ValueInReais({ dated }: ValueInReaisProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { amount, rateToBRL } = useTypedMoney();
+  const date = useRates()?.date;
+  const {
+    typed: { currency },
+    amount,
+    rateToBRL,
+  } = useTypedMoney();
+  const published =
+    currency !== HOME_CURRENCY && rateToBRL !== null && rateToBRL === publishedRate(currency);
   const value = amount && rateToBRL && format.money(toBRL(amount, rateToBRL));
   return (
     <Row spread wrap accessible aria-live="polite">
-      <Text variant="section">{t('money.inReais')}</Text>
+      <Column>
+        <Text variant="section">{t('money.inReais')}</Text>
+        {dated && published && date && areRatesOld(date) ? (
+          <Text variant="small" color="warning">
+            {t('money.rateOf', { date: format.date(date) })}
+          </Text>
+        ) : null}
+      </Column>
       <Text testID="in-reais" variant="drawerTitle" color={value ? 'heading' : 'muted'}>
         {value || 'R$ –'}
       </Text>

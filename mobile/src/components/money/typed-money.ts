@@ -41,7 +41,7 @@ export function moneyText(
 ): TypedMoney {
   const quote = rateToBRL === null ? null : quoteOf(rateToBRL);
   return {
-    amount: format.editable(amount),
+    amount: format.editableMoney(amount),
     currency,
     rate: format.editable(quote?.value),
     direction: quote?.direction ?? usualDirection(currency),

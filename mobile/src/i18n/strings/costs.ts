@@ -78,24 +78,26 @@ export const costs = defineStrings({
 export const projection = defineStrings({
   en: {
     title: 'Projection',
-    soFar: 'So far',
+    soFar: 'Spent so far',
     atEnd: 'By the end of the trip',
     greater: 'The greater of {{estimate}} estimated and {{spent}} spent',
     underWay:
-      '{{ahead}} estimated ahead + the greater of {{estimate}} estimated so far and {{spent}} spent',
-    paidAhead: '{{working}} + {{paid}} paid in advance',
+      '{{ahead}} estimated ahead\n+ the greater of {{estimate}} estimated so far and {{spent}} spent',
+    paidAhead: '{{working}}\n+ {{paid}} paid in advance',
+    reached: '“So far” is the road up to {{name}}, and the nights there.',
     rest: 'Everything else',
     restWorking: 'Only what is spent so far',
     leftAtEnd: 'Left for the rest',
   },
   pt: {
     title: 'Projeção',
-    soFar: 'Até agora',
+    soFar: 'Gasto até agora',
     atEnd: 'Até o fim da viagem',
     greater: 'O maior entre {{estimate}} estimados e {{spent}} gastos',
     underWay:
-      '{{ahead}} estimados pela frente + o maior entre {{estimate}} estimados até aqui e {{spent}} gastos',
-    paidAhead: '{{working}} + {{paid}} pagos adiantado',
+      '{{ahead}} estimados pela frente\n+ o maior entre {{estimate}} estimados até aqui e {{spent}} gastos',
+    paidAhead: '{{working}}\n+ {{paid}} pagos adiantado',
+    reached: '“Até aqui” é a estrada até {{name}}, com as noites de lá.',
     rest: 'Todo o resto',
     restWorking: 'Só o que já foi gasto',
     leftAtEnd: 'Sobra para o resto',

@@ -29,7 +29,7 @@ const schema = z.object({
 /** Saves however it is left: by its button, by the keyboard's, or for another field or segment. */
 export function BudgetInput({ trip, onSaved }: BudgetInputProps): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(schema, { budgetBRL: useFormat().editable(trip.budgetBRL) });
+  const form = useSchemaForm(schema, { budgetBRL: useFormat().editableMoney(trip.budgetBRL) });
   const { isDirty } = useFormState({ control: form.control });
   const { submit, failure } = useSubmit(form, async ({ budgetBRL }) => {
     if (isDirty && budgetBRL !== trip.budgetBRL) {

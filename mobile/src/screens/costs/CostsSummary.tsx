@@ -47,7 +47,7 @@ export function CostsSummary({
           onPress={() => navigation.navigate('Converter', { tripId: trip.id })}
         />
       </Row>
-      <EstimateCard trip={trip} estimate={costs.estimate} />
+      <EstimateCard {...view} estimate={costs.estimate} />
       {costs.spent.categories.length > 0 && <CategoryChart spent={costs.spent} />}
       <Column gap="s" style={styles.expenses}>
         <Text role="heading" variant="section">

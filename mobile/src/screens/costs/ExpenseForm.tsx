@@ -59,7 +59,7 @@ export function ExpenseForm({ content, plan, expenseId }: ExpenseFormProps): Rea
       title={t(expense ? 'costs.editExpense' : 'costs.addExpense')}
       form={form}
       onSubmit={save}
-      pinned={<ValueInReais />}
+      pinned={<ValueInReais dated={!expense} />}
       removal={
         expense && {
           label: t('costs.deleteExpense'),

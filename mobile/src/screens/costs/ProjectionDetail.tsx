@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SumCard } from '../../components/money/SumCard';
 import { SumRow } from '../../components/money/SumRow';
+import { stopName } from '../../components/places/stop-name';
 import type { TripView } from '../../components/trips/WithTrip';
+import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useFormat } from '../../i18n/format';
@@ -15,6 +17,7 @@ export function ProjectionDetail(view: TripView): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { budgetBRL } = view.content.trip;
+  const { lastReached } = view.plan;
   const { estimate, spent, projected, balanceNow, balanceAtEnd } = useCosts(view);
 
   function workingOf(line: ProjectionLine): string {
@@ -71,6 +74,9 @@ export function ProjectionDetail(view: TripView): ReactNode {
           />
           {balanceRow(t('projection.leftAtEnd'), projected.totalBRL, balanceAtEnd)}
         </SumCard>
+        {lastReached && (
+          <Notice message={t('projection.reached', { name: stopName(lastReached) })} />
+        )}
         <SumCard title={t('projection.soFar')}>
           {spent.categories.map(({ category, amountBRL }) => (
             <SumRow

@@ -1,18 +1,18 @@
 import { lodgingCostBRL } from '@sulear/core/estimate';
 import type { Stay } from '@sulear/core/itinerary';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NavigateButton } from '../../components/trips/NavigateButton';
 import type { TripView } from '../../components/trips/WithTrip';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import type { IconName } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
 import { attempt } from '../../stores/feedback';
-import { logAsExpense } from '../../stores/lodgings';
-import { radius, space } from '../../theme';
-import { FarStayOffer } from './FarStayOffer';
+import { logAsExpense, makeStopOf } from '../../stores/lodgings';
+import { space } from '../../theme';
 import { StaySummary } from './StaySummary';
 
 interface StayCardProps extends TripView {
@@ -22,32 +22,46 @@ interface StayCardProps extends TripView {
 
 export function StayCard({ content, plan, stay, onShowOnMap }: StayCardProps): ReactNode {
   const { t } = useTranslation();
+  const underWay = useRef(false);
   const { lodging } = stay;
   const logged = content.expenses.some(({ lodgingId }) => lodgingId === lodging.id);
   const payable = !logged && Number(lodgingCostBRL(lodging)) > 0;
+
+  async function runOnce(run: () => Promise<unknown>): Promise<void> {
+    if (!underWay.current) {
+      underWay.current = true;
+      await attempt(run());
+      underWay.current = false;
+    }
+  }
+
+  const action = (icon: IconName, label: string, run: () => Promise<unknown>): ReactNode => (
+    <Button
+      small
+      look="outline"
+      icon={icon}
+      label={label}
+      onPress={() => runOnce(run)}
+      style={styles.action}
+    />
+  );
+
   return (
     <Card testID="stay" style={styles.card}>
-      <StaySummary stay={stay} logged={logged} />
-      {!stay.stop && <FarStayOffer stay={stay} plan={plan} />}
-      <Row wrap style={styles.actions}>
+      <Row gap="xs" style={styles.top}>
+        <StaySummary stay={stay} logged={logged} />
         <IconButton
-          look="outline"
           icon="map-marker-outline"
           label={t('lodging.showOnMap', { name: lodging.name })}
           onPress={onShowOnMap}
-          style={styles.square}
+          style={styles.corner}
         />
+      </Row>
+      <Row wrap style={styles.actions}>
         <NavigateButton place={lodging} style={styles.action} />
-        {payable && (
-          <Button
-            small
-            look="outline"
-            icon="cash-plus"
-            label={t('lodging.logExpense')}
-            onPress={() => attempt(logAsExpense(lodging))}
-            style={styles.action}
-          />
-        )}
+        {payable && action('cash-plus', t('lodging.logExpense'), () => logAsExpense(lodging))}
+        {!stay.stop &&
+          action('map-marker-plus-outline', t('lodging.makeStop'), () => makeStopOf(lodging, plan))}
       </Row>
     </Card>
   );
@@ -55,7 +69,8 @@ export function StayCard({ content, plan, stay, onShowOnMap }: StayCardProps): R
 
 const styles = StyleSheet.create({
   card: { marginTop: space.s, gap: space.m },
+  top: { alignItems: 'flex-start' },
+  corner: { marginTop: -space.s, marginRight: -space.s },
   actions: { rowGap: space.s },
-  action: { flexGrow: 1 },
-  square: { borderRadius: radius.field },
+  action: { flexGrow: 1, paddingHorizontal: space.s },
 });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { lodgingCostBRL } from '@sulear/core/estimate';
+import { straightLineKm } from '@sulear/core/geo';
 import type { Stay } from '@sulear/core/itinerary';
 import { HOME_CURRENCY } from '@sulear/core/money';
 import type { ReactNode } from 'react';
@@ -25,7 +26,7 @@ interface StaySummaryProps {
 
 /** What an entry is, when and for how much. It opens the entry's form. */
 export function StaySummary({
-  stay: { lodging, stop, roadNight },
+  stay: { lodging, stop, nearestStop, roadNight },
   logged,
 }: StaySummaryProps): ReactNode {
   const { t } = useTranslation();
@@ -65,15 +66,19 @@ export function StaySummary({
             {logged && <Badge icon="check" label={t('lodging.logged')} />}
           </Row>
         )}
+        {!stop && nearestStop && (
+          <Text variant="caption" color="warning">
+            {t('lodging.far', { km: format.km(straightLineKm(lodging, nearestStop.stop)) })}
+          </Text>
+        )}
         {notes ? <Text numberOfLines={3}>{notes}</Text> : null}
       </Column>
-      <Icon name="pencil-outline" color="muted" size={20} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
   mark: { padding: 5, borderRadius: radius.badge, backgroundColor: colors.shell },
   lines: { gap: 2 },
 });

@@ -8,22 +8,22 @@ import type { Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors } from '../../theme';
 import type { MapContext, MapExtra } from '../trip-detail/map-extra';
 
-// The ring is wider than a stop's pin, so an entry at a stop shows round it.
-const RINGS: OverlayLayer[] = [
+// The halo is wider than a stop's pin, so an entry at a stop shows round it.
+const DOTS: OverlayLayer[] = [
   {
-    id: 'lodging-ring',
+    id: 'lodging-halo',
     type: 'circle',
-    paint: {
-      'circle-radius': 15,
-      'circle-color': colors.shell,
-      'circle-stroke-color': colors.onShell,
-      'circle-stroke-width': 2,
-    },
+    paint: { 'circle-radius': 18, 'circle-color': colors.onShell, 'circle-opacity': 0.28 },
   },
   {
     id: 'lodging-dot',
     type: 'circle',
-    paint: { 'circle-radius': 5, 'circle-color': colors.onShell },
+    paint: {
+      'circle-radius': 5,
+      'circle-color': colors.onShell,
+      'circle-stroke-color': colors.shell,
+      'circle-stroke-width': 2,
+    },
   },
 ];
 
@@ -31,6 +31,7 @@ const NAMES: OverlayLayer[] = [
   {
     id: 'lodging-name',
     type: 'symbol',
+    minzoom: 4,
     layout: {
       'text-field': ['get', 'name'],
       'text-font': [MAP_FONTS.regular],
@@ -56,7 +57,7 @@ function overlaysOf(lodgings: Lodging[]): Overlay[] {
     })),
   };
   return [
-    { id: 'lodging-rings', data, layers: RINGS },
+    { id: 'lodging-dots', data, layers: DOTS },
     { id: 'lodging-names', data, layers: NAMES },
   ];
 }

@@ -4,6 +4,7 @@ import type { Point } from '@sulear/core/records';
 import type { Feature } from 'geojson';
 import { Fragment, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { DrawerRest } from '../../components/map/Drawer';
 import { MapWithDrawer } from '../../components/map/MapWithDrawer';
 import { TripMap } from '../../components/map/TripMap';
@@ -33,6 +34,8 @@ interface TripDetailProps extends TripView {
   onSegment: (segment: TripSegment) => void;
 }
 
+const ROOM_FOR_MAP_AND_LIST = 700;
+
 const SEGMENTS: Record<TripSegment, { Content: ComponentType<SegmentProps>; rest: DrawerRest }> = {
   route: { Content: RouteSegment, rest: 'low' },
   costs: { Content: CostsSegment, rest: 'full' },
@@ -51,7 +54,9 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
   const [menuOpen, setMenuOpen] = useState(false);
   const extras = useMapExtras({ ...view, segment, onShowOnMap: showOnMap });
   const { Content } = SEGMENTS[segment];
-  const rest = rests[segment] ?? SEGMENTS[segment].rest;
+  const usual = SEGMENTS[segment].rest;
+  const cramped = useWindowDimensions().height < ROOM_FOR_MAP_AND_LIST && usual === 'middle';
+  const rest = rests[segment] ?? (cramped ? 'full' : usual);
   const setRest = (next: DrawerRest): void => setRests({ ...rests, [segment]: next });
   const planning = segment === 'route';
   const sampleRoads = useRoads() === 'sample' && planning;

@@ -30,7 +30,8 @@ export function CountryEstimate({ countryCode, ...view }: CountryEstimateProps):
   const navigation = useNavigation();
   const { trip } = view.content;
   const workings = useWorkings(trip);
-  const country = useEstimate(view).countries.find(one => one.countryCode === countryCode);
+  const { countries, fuelNeeds } = useEstimate(view);
+  const country = countries.find(one => one.countryCode === countryCode);
   const travel = view.plan.countries.find(one => one.countryCode === countryCode);
 
   const setPrice = countryCode !== null && (
@@ -71,7 +72,7 @@ export function CountryEstimate({ countryCode, ...view }: CountryEstimateProps):
             {country.fuel ? (
               <SumRow {...workings.fuel(country.fuel, countryCode)} amountBRL={undefined} />
             ) : (
-              <FuelQuestions trip={trip} />
+              <FuelQuestions trip={trip} needs={fuelNeeds} />
             )}
           </SumCard>
           <CountryNights trip={trip} country={country} title={t('costs.categories.lodging')} />

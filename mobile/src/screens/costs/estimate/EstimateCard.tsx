@@ -1,35 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import { tripLodgingStyle, type Estimate } from '@sulear/core/estimate';
-import type { Trip } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SumCard } from '../../../components/money/SumCard';
 import { SumRow } from '../../../components/money/SumRow';
+import type { TripView } from '../../../components/trips/WithTrip';
 import { Column } from '../../../components/ui/Column';
 import { Flag } from '../../../components/ui/Flag';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
+import { useReferenceOffers } from '../../../stores/estimate';
 import { space } from '../../../theme';
 import { LODGING_ICONS } from '../../lodging/lodging-icons';
 import { facts, useRouteWords } from '../../route/use-route-words';
 import { CATEGORY_ICONS } from '../category-icons';
 import { EstimatePart } from './EstimatePart';
 import { FuelQuestions } from './FuelQuestions';
+import { ReferencesButton } from './ReferencesButton';
 
-interface EstimateCardProps {
-  trip: Trip;
+interface EstimateCardProps extends TripView {
   estimate: Estimate;
 }
 
-export function EstimateCard({ trip, estimate }: EstimateCardProps): ReactNode {
+export function EstimateCard({ estimate, ...view }: EstimateCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
   const navigation = useNavigation();
   const { fuel, lodging, countries } = estimate;
+  const { trip } = view.content;
   const tripId = trip.id;
+  const onePriceForAll =
+    useReferenceOffers(view).length > 0 && Object.keys(trip.countryFuelPrices).length === 0;
 
   return (
     <SumCard
@@ -54,8 +58,9 @@ export function EstimateCard({ trip, estimate }: EstimateCardProps): ReactNode {
           />
         </Row>
         {countries.length === 0 && <Text variant="caption">{t('estimate.noRoute')}</Text>}
+        {fuel && onePriceForAll && <ReferencesButton tripId={tripId} />}
       </Column>
-      {!fuel && <FuelQuestions trip={trip} />}
+      {!fuel && <FuelQuestions trip={trip} needs={estimate.fuelNeeds} />}
       {countries.map(({ countryCode, fuel: line, lodging: { nights }, totalBRL }) => (
         <SumRow
           key={countryCode}

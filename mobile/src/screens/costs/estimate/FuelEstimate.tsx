@@ -12,7 +12,7 @@ import { useEstimate } from '../../../stores/estimate';
 import { facts, useRouteWords } from '../../route/use-route-words';
 import { EstimateNotice } from './EstimateNotice';
 import { FuelQuestions } from './FuelQuestions';
-import { ReferenceOffers } from './ReferenceOffers';
+import { ReferencesButton } from './ReferencesButton';
 import { useWorkings } from './use-workings';
 
 export function FuelEstimate(view: TripView): ReactNode {
@@ -28,7 +28,8 @@ export function FuelEstimate(view: TripView): ReactNode {
   return (
     <Screen title={t('fuel.title')} leave="back">
       <ScrollContent>
-        <FuelQuestions trip={trip} />
+        <FuelQuestions trip={trip} needs={estimate.fuelNeeds} />
+        {view.plan.countries.length > 0 && <ReferencesButton tripId={trip.id} />}
         <EstimateNotice estimate={estimate} />
         {fuel && (
           <SumCard testID="fuel" title={t('estimate.byCountry')}>
@@ -56,7 +57,6 @@ export function FuelEstimate(view: TripView): ReactNode {
             />
           </SumCard>
         )}
-        {view.plan.countries.length > 0 && <ReferenceOffers {...view} />}
       </ScrollContent>
     </Screen>
   );

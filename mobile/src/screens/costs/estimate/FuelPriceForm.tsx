@@ -56,7 +56,7 @@ export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormP
   function take({ pricePerLitre, currency }: ReferencePrice): void {
     const change = { shouldDirty: true, shouldValidate: true };
     form.setValue('money.currency', currency, change);
-    form.setValue('money.amount', format.editable(pricePerLitre), change);
+    form.setValue('money.amount', format.editableMoney(pricePerLitre), change);
   }
 
   return (

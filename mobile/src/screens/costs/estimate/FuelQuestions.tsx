@@ -1,4 +1,5 @@
-import { tripBodySchema, type Trip } from '@sulear/core/records';
+import type { Estimate } from '@sulear/core/estimate';
+import { tripBodySchema, type Decimal, type Trip } from '@sulear/core/records';
 import { useEffect, type ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,23 +19,32 @@ import { useFormat } from '../../../i18n/format';
 import { updateTrip } from '../../../stores/trips';
 import { space } from '../../../theme';
 
+type FuelNeed = Estimate['fuelNeeds'][number];
+
 interface FuelQuestionsProps {
   trip: Trip;
+  needs: FuelNeed[];
 }
 
-// A trip may lack either, but an estimate needs both.
-const schema = z.object({
-  kmPerLitre: typedDecimal(tripBodySchema.shape.kmPerLitre.unwrap().unwrap()),
-  fuelPriceBRL: typedDecimal(tripBodySchema.shape.fuelPriceBRL.unwrap().unwrap()),
-});
+const { kmPerLitre: consumption, fuelPriceBRL: price } = tripBodySchema.shape;
+
+function fuelSchema(
+  needsPrice: boolean,
+): z.ZodType<Pick<Trip, FuelNeed>, Record<FuelNeed, string>> {
+  return z.object({
+    kmPerLitre: typedDecimal(consumption.unwrap().unwrap()),
+    fuelPriceBRL: typedDecimal<Decimal | null>(needsPrice ? price.unwrap().unwrap() : price),
+  });
+}
 
 /** The trip's consumption and fuel price, asked for and changed in place. */
-export function FuelQuestions({ trip }: FuelQuestionsProps): ReactNode {
+export function FuelQuestions({ trip, needs }: FuelQuestionsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const kmPerLitre = format.editable(trip.kmPerLitre);
-  const fuelPriceBRL = format.editable(trip.fuelPriceBRL);
-  const form = useSchemaForm(schema, { kmPerLitre, fuelPriceBRL });
+  const fuelPriceBRL = format.editableMoney(trip.fuelPriceBRL);
+  const needsPrice = trip.fuelPriceBRL !== null || needs.includes('fuelPriceBRL');
+  const form = useSchemaForm(fuelSchema(needsPrice), { kmPerLitre, fuelPriceBRL });
   const { reset, control } = form;
   const { isDirty } = useFormState({ control });
   const { submit, failure, isUnderWay } = useSubmit(form, async values => {
@@ -64,7 +74,7 @@ export function FuelQuestions({ trip }: FuelQuestionsProps): ReactNode {
         </Row>
         <Text variant="caption">{t('fuel.basisHint')}</Text>
         {failure && <Notice tone="danger" message={failure} />}
-        {(isDirty || !kmPerLitre || !fuelPriceBRL) && (
+        {(isDirty || needs.length > 0) && (
           <Button
             small
             look={isDirty ? 'black' : 'outline'}

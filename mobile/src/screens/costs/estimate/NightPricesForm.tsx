@@ -33,8 +33,8 @@ export function NightPricesForm({
   const own = countryCode ? trip.countryNightPrices[countryCode] : trip.nightPrices;
   const inheritsFrom = countryCode ? trip : { ...trip, nightPrices: UNPRICED };
   const form = useSchemaForm(schema, {
-    camping: format.editable(own?.camping),
-    lodging: format.editable(own?.lodging),
+    camping: format.editableMoney(own?.camping),
+    lodging: format.editableMoney(own?.lodging),
   });
 
   async function save(nightPrices: NightPrices): Promise<void> {

@@ -33,7 +33,7 @@ export function useWorkings(trip: Trip): Workings {
     const { direction, value } = quoteOf(rateToBRL);
     return currency === HOME_CURRENCY
       ? ''
-      : ` ${direction === 'perReal' ? '÷' : '×'} ${exact(value)}`;
+      : ` ${direction === 'perReal' ? '÷' : '×'}\u00a0${exact(value)}`;
   }
 
   function surveyDate(date: CalendarDay, countryCode: string): string {
@@ -62,7 +62,7 @@ export function useWorkings(trip: Trip): Workings {
     const price = format.unitPrice(pricePerLitre, currency) + conversion(rateToBRL, currency);
     return {
       label: format.litres(line.litres),
-      working: `${format.km(km)} ÷ ${exact(kmPerLitre)}\u00a0km/L × ${price}`,
+      working: `${format.km(km)} ÷ ${exact(kmPerLitre)}\u00a0km/L ×\u00a0${price}`,
       notes: [
         referenceDate
           ? t('fuel.referenceOf', { date: surveyDate(referenceDate, countryCode) })
