@@ -73,7 +73,6 @@ export function MapCanvas({
       attributionControl: false,
       dragRotate: false,
       touchPitch: false,
-      locale: { 'Map.Title': label },
     });
     created.touchZoomRotate.disableRotation();
     created.on('style.load', () => {
@@ -89,13 +88,14 @@ export function MapCanvas({
     fit(created, 0);
     setMap(created);
     return () => created.remove();
-  }, [interactive, label, onStyleFailure]);
+  }, [interactive, onStyleFailure]);
 
   useEffect(() => {
     styleReady.current = false;
     map?.setStyle(styleFailed ? BLANK_STYLE : STYLE_URL, { diff: false });
   }, [map, styleFailed]);
 
+  useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
   useEffect(() => void (map && drawAll(map)), [map, overlays]);
   useEffect(() => map && fit(map, CAMERA_MS), [map, camera]);
 
