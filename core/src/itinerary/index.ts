@@ -8,3 +8,4 @@ export { homeTrip, markReached } from './progress.ts';
 export { bestInsertion, roadAhead, type RoadAhead } from './road-ahead.ts';
 export { openNights, routePosition, staysByCountry, stopChoices } from './stays.ts';
 export type * from './types.ts';
+export { visitedCountries } from './visits.ts';

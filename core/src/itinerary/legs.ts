@@ -2,36 +2,10 @@ import type { Line } from '../geo/index.ts';
 import { courseLine } from './course.ts';
 import type { Route } from './routes.ts';
 import type { Leg, Piece, PlannedStop } from './types.ts';
-
-const MIN_VISIT_KM = 3;
-
-/**
- * Each part's country, without brief dips over a border that hold no stop. The server cannot settle
- * those at a leg's ends, since the traveller may have corrected the stop's country.
- */
-function partCountries({ course: { parts }, from, to }: Leg): (string | null)[] {
-  const countries: (string | null)[] = [];
-  let current = from.countryCode;
-  let visitKm = 0;
-  parts.forEach(({ countryCode, km }, index) => {
-    const next = parts[index + 1];
-    visitKm += km;
-    if (next?.countryCode === countryCode) {
-      return;
-    }
-    if (visitKm >= MIN_VISIT_KM || (!next && countryCode === to.countryCode)) {
-      current = countryCode ?? current;
-    }
-    while (countries.length <= index) {
-      countries.push(current);
-    }
-    visitKm = 0;
-  });
-  return countries;
-}
+import { visitedCountries } from './visits.ts';
 
 function cutIntoPieces(leg: Leg): Piece[] {
-  const countries = partCountries(leg);
+  const countries = visitedCountries(leg.course.parts, leg.from.countryCode, leg.to.countryCode);
   const pieces: Piece[] = [];
   let piece: Piece | undefined;
   let drivenKm = 0;

@@ -1,14 +1,14 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { LegAnswer } from '@sulear/core/contract';
 import { encodePolyline, measureLine, straightLineKm, toLonLat } from '@sulear/core/geo';
+import { visitedCountries } from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
-import { countryAt, countryRuns } from '../../countries/index.ts';
+import { countryAt, countryRuns, type CountryRun } from '../../countries/index.ts';
 import type { PlaceIndex } from '../../places/place-index.ts';
 import type { LegQuestion } from '../engine/route-query.ts';
 import type { RoutingEngine } from '../engine/routing-engine.ts';
 import { findRoad, type Road } from './find-road.ts';
 import { legParts } from './leg-parts.ts';
-import { mergeShortRuns } from './merge-short-runs.ts';
 import { roadside } from './roadside.ts';
 import { roundKm } from './round-km.ts';
 import { simplify } from './simplify.ts';
@@ -23,10 +23,7 @@ export async function computeLeg(
   const road =
     straightLineKm(from, to) === 0 ? standingStill(from) : await findRoad(engine, question);
   await letOthersRun();
-  const runs = mergeShortRuns(road ? countryRuns(road) : [], {
-    from: countryAt(from.lon, from.lat),
-    to: countryAt(to.lon, to.lat),
-  });
+  const runs = road ? visitedRuns(road, question) : [];
   if (!road || !runs[0]) {
     return { state: 'noRoad' };
   }
@@ -46,6 +43,18 @@ export async function computeLeg(
     ...roadside(road, places),
     offRoadKm: { from: roundKm(road.offRoadKm.from), to: roundKm(road.offRoadKm.to) },
   };
+}
+
+function visitedRuns(road: Road, { from, to }: LegQuestion): CountryRun[] {
+  const runs = countryRuns(road);
+  if (!runs[0]) {
+    return [];
+  }
+  return visitedCountries(
+    runs.map(({ countryCode, fromKm, toKm }) => ({ countryCode, km: toKm - fromKm })),
+    countryAt(from.lon, from.lat) ?? runs[0].countryCode,
+    countryAt(to.lon, to.lat),
+  ).map((countryCode, index) => ({ ...runs[index]!, countryCode }));
 }
 
 function standingStill(point: Point): Road {
