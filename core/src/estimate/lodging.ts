@@ -97,7 +97,7 @@ export function chargeNights(
 }
 
 export function chargesByStretch(trip: TripBody, plan: Itinerary): Map<Stretch, Charge[]> {
-  const staysAt = groupBy(plan.stays, stay => stay.stop ?? stay.roadNight);
+  const staysAt = groupBy(plan.stays, stay => stay.roadNight ?? stay.stop);
   // A far entry with no night to replace is still money to be paid.
   const extrasNear = groupBy(staysAt.get(null) ?? [], stay => stay.nearestStop);
   const usualStyle = tripLodgingStyle(trip);

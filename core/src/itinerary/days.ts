@@ -46,6 +46,7 @@ function spreadOverDays({ legs, days, minutes, long }: Run): void {
           countryCode,
           atKm,
           town,
+          townIndex: leg.to.index,
           day: firstDay + nights,
           date: null,
         });

@@ -93,6 +93,11 @@ describe('on the way', () => {
     });
   });
 
+  test('dating an earlier stop leaves a finished trip done', () => {
+    const done = along(kms, { at: { 4: { reachedOn: '2027-02-05' } } });
+    expect(markReached(done, done.stops[1], '2027-02-02').status).toBe('done');
+  });
+
   test('a new stop goes where it adds least, on the road ahead', () => {
     expect(bestInsertion(along(kms), south(100))).toEqual({ index: 1, addedKm: 0 });
     expect(bestInsertion(late, south(100))).toEqual({ index: 2, addedKm: 600 });

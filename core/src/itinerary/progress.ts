@@ -13,14 +13,15 @@ export function nextStopAfter(stops: readonly PlannedStop[], index: number): Pla
  * A null day takes the mark back, along with later ones, which would still cover it.
  */
 export function markReached(
-  { stops }: Itinerary,
+  { stops, lastReached }: Itinerary,
   { stop, index }: PlannedStop,
   day: CalendarDay | null,
 ): { stops: Stop[]; status: TripStatus } {
   if (day) {
+    const farthest = Math.max(index, lastReached?.index ?? 0);
     return {
       stops: [{ ...stop, reachedOn: day }],
-      status: index > 0 && index === stops.length - 1 ? 'done' : 'active',
+      status: farthest > 0 && farthest === stops.length - 1 ? 'done' : 'active',
     };
   }
   const marked = stops.filter(planned => planned.stop.reachedOn);

@@ -56,21 +56,33 @@ function roughPlace({ leg: { course, from, to }, atKm }: RoadNight): Point {
   };
 }
 
-/** Lets each entry that is far from every stop take the nearest free night on the road. */
+/** A bed at a drive-through serves for the night before it is passed, or the night after. */
+function canReplace({ stop }: Stay, night: RoadNight): boolean {
+  return !stop || night.day === stop.day || night.day === stop.day - 1;
+}
+
+/** Lets each entry that has no stop to sleep at take the nearest free night on the road. */
 export function attachToRoadNights(stays: Stay[], legs: readonly Leg[]): void {
-  const far = stays.filter(stay => !stay.stop && stay.lodging.nights > 0);
-  const nights = far.length > 0 ? legs.flatMap(leg => leg.roadNights) : [];
+  const isPassed = ({ nights, index }: PlannedStop): boolean =>
+    nights === 0 && index > 0 && index < legs.length;
+  const wayside = stays.filter(
+    ({ stop, lodging }) => lodging.nights > 0 && (!stop || isPassed(stop)),
+  );
+  const nights = wayside.length > 0 ? legs.flatMap(leg => leg.roadNights) : [];
   if (nights.length === 0) {
     return;
   }
   const free = new Set(nights);
   const nearestTo = nearestFinder(nights, roughPlace);
   // Of two entries that want one night, the nearer has it.
-  const claims = far
+  const claims = wayside
     .map(stay => ({ stay, km: straightLineKm(stay.lodging, roughPlace(nearestTo(stay.lodging)!)) }))
     .sort((a, b) => a.km - b.km);
-  for (const { stay } of claims.slice(0, nights.length)) {
-    stay.roadNight = nearestTo(stay.lodging, night => free.has(night));
+  for (const { stay } of claims) {
+    if (free.size === 0) {
+      break;
+    }
+    stay.roadNight = nearestTo(stay.lodging, night => free.has(night) && canReplace(stay, night));
     free.delete(stay.roadNight!);
   }
   stays.sort(byRoute);

@@ -79,8 +79,9 @@ export interface RoadNight extends Dated {
   piece: Piece;
   countryCode: string | null;
   atKm: number;
-  /** To offer as a stop with one night, at index `leg.to.index`. */
+  /** To offer as a stop with one night, at `townIndex` among the stops. */
   town: LegTown | null;
+  townIndex: number;
 }
 
 /** Where a lodging entry falls in the trip. */
@@ -89,7 +90,7 @@ export interface Stay {
   /** Null when it is far from every stop: offer to make it one. */
   stop: PlannedStop | null;
   nearestStop: PlannedStop | null;
-  /** The night that a far entry replaces. */
+  /** The night that it replaces, when it is far from every stop or at a drive-through. */
   roadNight: RoadNight | null;
 }
 
