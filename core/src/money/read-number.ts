@@ -7,14 +7,20 @@ const MAX_LENGTH = 64;
 const MINUS = /[-−–—]/;
 const TYPED = /^((?:bs|gs|s\/)\.|\D*?)([.,]?\d(?:[\d.,' ]*\d)?[.,]?)(\D*)$/i;
 // Only known labels are dropped: "5 mil" and "5k" must not be read as 5.
-const LABEL =
-  /^([a-z]{0,3}\$[su]?|[€£₲]|(bs|gs|s\/)\.?|real|reais|pesos?|soles|d[oó]lar(es)?|dollars?|euros?|km|l|litros?|litres?|liters?|h|horas?|hours?|)(\/l)?$/i;
+const LABELS = [
+  /^([a-z]{0,3}\$[dsu]?|[€£₲]|(bs|gs|s\/)\.?|)$/i,
+  /^(real|reais|pesos?|sol|soles|sóis|bolivianos?|guaran[ií](e?s)?|d[oó]lar(es)?|dollars?|euros?)$/i,
+  /^(km|l|lts?|litros?|litres?|liters?|h|horas?|hours?)$/i,
+];
+const PER_LITRE = /\/(l|lt|litro|litre|liter)$/i;
+/** Receipts in Chile and Argentina close a whole amount so: "$1.400.-". */
+const CLOSING_DASH = /[.,]-$/;
 const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(\1\d{3})*$/;
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function isLabel(text: string): boolean {
-  const label = text.replace(/ /g, '');
-  return LABEL.test(label) || isCurrency(label.toUpperCase());
+  const label = text.replace(/ /g, '').replace(PER_LITRE, '');
+  return LABELS.some(pattern => pattern.test(label)) || isCurrency(label.toUpperCase());
 }
 
 function readDigits(digits: string, language: Language): Decimal | null {
@@ -38,7 +44,10 @@ function readDigits(digits: string, language: Language): Decimal | null {
  * The language settles "5.000". A negative keeps its sign, so that a form can say what is wrong.
  */
 export function readNumber(text: string, language: Language): Decimal | null {
-  const typed = text.replace(/[\s\u200b-\u200f]+/g, ' ').trim();
+  const typed = text
+    .replace(/[\s\u200b-\u200f]+/g, ' ')
+    .trim()
+    .replace(CLOSING_DASH, '');
   const [, before = '', digits, after = ''] =
     (typed.length <= MAX_LENGTH && TYPED.exec(typed)) || [];
   if (!digits || !isLabel(before.replace(MINUS, '').replace('+', '')) || !isLabel(after)) {
