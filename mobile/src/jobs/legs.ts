@@ -2,17 +2,17 @@ import { MAX_PAIRS_PER_REQUEST, type LegAnswer } from '@sulear/core/contract';
 import { wantedPairs } from '@sulear/core/itinerary';
 import { fetchLegs } from '../api/routes';
 import type { LegEntry } from '../db/leg-queries';
-import type { Library } from '../db/library';
+import type { Library, TripContent } from '../db/library';
 
 export type Legs = ReadonlyMap<string, LegAnswer>;
 
 /** Routes the next batch of neighbouring stops that have no answer. Empty when none is left. */
 export async function fetchMissingLegs(
-  library: Library,
+  trips: Pick<TripContent, 'trip' | 'stops'>[],
   known: Legs,
   signal: AbortSignal,
 ): Promise<LegEntry[]> {
-  for (const { trip, stops } of Object.values(library)) {
+  for (const { trip, stops } of trips) {
     const missing = wantedPairs(trip, stops)
       .filter(pair => !known.has(pair.key))
       .slice(0, MAX_PAIRS_PER_REQUEST);

@@ -45,8 +45,12 @@ export function StopForm({ planned, plan }: StopFormProps): ReactNode {
   function follow(place: PickedPlace): void {
     const change = { shouldDirty: true };
     form.setValue('countryCode', place.countryCode, change);
-    if (straightLineKm(stop, place) > SAME_PLACE_KM && !form.getFieldState('name').isTouched) {
-      form.setValue('name', place.name, change);
+    if (!form.getFieldState('name').isTouched) {
+      form.setValue(
+        'name',
+        straightLineKm(stop, place) > SAME_PLACE_KM ? place.name : stop.name,
+        change,
+      );
     }
   }
 

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -45,6 +45,10 @@ export function DragHandle({
       setTimeout(() => (touch.current.dragged = false));
     },
   });
+
+  // The list may let go of this row in mid-drag, when another phone's edit shortens it.
+  const abandon = useEffectEvent(() => touch.current.dragged && onDrop(true));
+  useEffect(() => () => void abandon(), []);
 
   return (
     <GestureDetector gesture={pan}>

@@ -18,8 +18,8 @@ interface NightRowProps {
 export function NightRow({ night, lodgingName }: NightRowProps): ReactNode {
   const { t } = useTranslation();
   const words = useRouteWords();
-  const { town } = night;
-  const next = night.leg.to;
+  const { town, townIndex } = night;
+  const { tripId } = night.leg.to.stop;
   return (
     <Rail testID="night" icon="weather-night">
       <Row wrap>
@@ -33,7 +33,7 @@ export function NightRow({ night, lodgingName }: NightRowProps): ReactNode {
             look="outline"
             icon="plus"
             label={t('route.sleepIn', { town: town.name })}
-            onPress={() => addAndAnnounce(next.stop.tripId, { ...town, nights: 1 }, next.index)}
+            onPress={() => addAndAnnounce(tripId, { ...town, nights: 1 }, townIndex)}
             style={styles.button}
           />
         </Row>
