@@ -4,7 +4,7 @@ export const lodging = defineStrings({
   en: {
     empty: 'Keep your campsites, lodgings and overnight spots here. The list needs no signal.',
     add: 'Add lodging',
-    addAt: 'Add lodging at {{name}}, {{detail}}',
+    addAt: 'Add lodging at stop {{number}}, {{name}}, {{detail}}',
     edit: 'Edit lodging',
     delete: 'Delete lodging',
     deleted: '{{name}} deleted',
@@ -41,7 +41,7 @@ export const lodging = defineStrings({
   pt: {
     empty: 'Guarde aqui campings, hospedagens e pontos de pernoite. A lista funciona sem sinal.',
     add: 'Adicionar pernoite',
-    addAt: 'Adicionar pernoite em {{name}}, {{detail}}',
+    addAt: 'Adicionar pernoite na parada {{number}}, {{name}}, {{detail}}',
     edit: 'Editar pernoite',
     delete: 'Excluir pernoite',
     deleted: 'Pernoite excluído: {{name}}',

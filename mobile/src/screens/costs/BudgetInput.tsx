@@ -40,7 +40,7 @@ export function BudgetInput({ trip, onSaved }: BudgetInputProps): ReactNode {
   });
   // A refused submit would pull the focus back to a field that the traveller is leaving.
   const saveIfValid = async (): Promise<unknown> => (await form.trigger()) && submit();
-  const leave = useEffectEvent(saveIfValid);
+  const leave = useEffectEvent(() => isDirty && saveIfValid());
   useEffect(() => () => void leave(), []);
 
   return (

@@ -20,14 +20,15 @@ interface OpenNightsRowProps {
 /** A stop whose nights have no entry yet, and the quick way to give them one. */
 export function OpenNightsRow({ stop, nights, onPress }: OpenNightsRowProps): ReactNode {
   const { t } = useTranslation();
+  const number = stop.index + 1;
   const name = stopName(stop);
   const detail = facts(useRouteWords().when(stop), t('lodging.open', { count: nights }));
   return (
     <Touchable
-      aria-label={t('lodging.addAt', { name, detail })}
+      aria-label={t('lodging.addAt', { number, name, detail })}
       onPress={onPress}
       style={styles.row}>
-      <StopNumber number={stop.index + 1} reached={stop.reached} />
+      <StopNumber number={number} reached={stop.reached} />
       <Column grow>
         <Text variant="strong">{name}</Text>
         <Text variant="caption">{detail}</Text>

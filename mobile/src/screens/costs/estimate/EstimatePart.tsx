@@ -24,7 +24,7 @@ export function EstimatePart({
   onPress,
 }: EstimatePartProps): ReactNode {
   return (
-    <Touchable aria-label={`${name}: ${figure}, ${detail}`} onPress={onPress} style={styles.part}>
+    <Touchable aria-label={`${name}: ${detail}, ${figure}`} onPress={onPress} style={styles.part}>
       <Row gap="xs">
         <Icon name={icon} size={18} />
         <Text variant="caption" style={styles.detail}>

@@ -1,0 +1,86 @@
+import { expect, test } from 'vitest';
+import { figureOf, openSegment, phoneOnSegment, shown } from '../support/costs.ts';
+import { useProduct } from '../support/journey.ts';
+
+const product = useProduct();
+
+const stay = (phone, name) => shown(phone, 'stay').filter({ hasText: name });
+
+async function startEntryAt(phone, search) {
+  await phone.tap('Add lodging');
+  await phone.tap(/^Coordinates/);
+  await phone.field('Search or tap the map').fill(search);
+  await phone.page.keyboard.press('Enter');
+  await phone.tap('Use this place');
+}
+
+test('acceptance check 8: Lodging offline', async () => {
+  const stops = [{ search: 'Mendoza', nights: 2 }, 'Santiago'];
+  const phone = await phoneOnSegment(product, 'Lodging', { stops });
+  await startEntryAt(phone, '-33.4372, -70.6345');
+  await phone.field('Name').fill('Hostal Forestal');
+  await phone.tap('Save');
+  await phone.tap(/^Add lodging at .*Mendoza/);
+  await phone.field('Name').fill('Posada del Sol');
+  await phone.field('Notes').fill('Gate code 4471');
+  expect(await phone.accessibilityFaults()).toEqual([]);
+  await phone.tap('Save');
+  await stay(phone, 'Posada del Sol').waitFor();
+
+  await phone.setOffline(true);
+  await phone.restart();
+  await openSegment(phone, 'Lodging');
+  await stay(phone, 'Posada del Sol').getByText('2 nights · Mendoza').waitFor();
+  await stay(phone, 'Hostal Forestal').getByText('1 night · Santiago').waitFor();
+  const inOrder = ['Argentina', 'Posada del Sol', 'Gate code 4471', 'Chile', 'Hostal Forestal'];
+  const tops = await Promise.all(
+    inOrder.map(async words => (await phone.text(words).boundingBox()).y),
+  );
+  expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+  expect(await phone.accessibilityFaults()).toEqual([]);
+});
+
+test('a mapped campsite replaces the guess, and its cost is logged once', async () => {
+  const stops = [{ search: 'San Pedro de Atacama', nights: 3 }, 'Calama'];
+  const phone = await phoneOnSegment(product, 'Lodging', { stops });
+  await phone.see('3 nights with no place yet');
+  expect(await phone.accessibilityFaults()).toEqual([]);
+  await phone.tap(/^Add lodging at .*San Pedro/);
+  await phone.tap(/^Campsites near/);
+  await shown(phone, 'place').first().click();
+  expect(await phone.field('Currency').inputValue()).toBe('CLP');
+  await phone.field('Cost').fill('45000');
+  await phone.field('Exchange rate').fill('180');
+  await phone.tap('Save');
+  await stay(phone, 'Camping · 3 nights').getByText('R$ 250.00').waitFor();
+
+  await phone.control('Log as expense').evaluate((button: HTMLElement) => {
+    button.click();
+    button.click();
+  });
+  await phone.see('In expenses');
+  await phone.seeNo('Log as expense');
+  await phone.tap('Costs');
+  expect(await figureOf(shown(phone, 'spent'))).toBe(250);
+  await phone.control(/^Lodging estimate: 3 nights, R\$\s250\.00/).waitFor();
+});
+
+test('a town visited twice asks which visit, and a far entry becomes a stop', async () => {
+  const stops = ['Mendoza', { search: 'Santiago', nights: 2 }, 'Mendoza'];
+  const phone = await phoneOnSegment(product, 'Lodging', { stops });
+  await startEntryAt(phone, '-32.9, -68.85');
+  await phone.field('Name').fill('Hotel Plaza');
+  await phone.tap('Save');
+  await phone.see('Choose the visit.');
+  await phone.tap(/^3\. Mendoza/);
+  await phone.tap('Save');
+  await stay(phone, 'Hotel Plaza').getByText('Day 3').waitFor();
+
+  await startEntryAt(phone, 'Uspallata');
+  await phone.see('Far from every stop');
+  await phone.tap('Save');
+  await phone.tap('Make it a stop');
+  await phone.seeNo('from the nearest stop');
+  await phone.tap('Route');
+  await phone.control(/Uspallata.*1 night/).waitFor();
+});
