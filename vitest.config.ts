@@ -45,6 +45,16 @@ export default defineConfig({
           globalSetup: [...WITH_SERVERS.globalSetup, 'test/support/preview-setup.ts'],
         },
       },
+      {
+        extends: true,
+        test: {
+          name: 'release',
+          include: ['test/release/**/*.test.ts'],
+          ...WITH_SERVERS,
+          // A bundle takes minutes while Metro's cache is cold.
+          testTimeout: 900_000,
+        },
+      },
     ],
   },
 });
