@@ -1,0 +1,149 @@
+import { expect, test } from 'vitest';
+import { mapInFront } from '../support/drawn-map.ts';
+import { addStop, createTrip, useProduct } from '../support/journey.ts';
+import { phoneOnRoute, rows, TALL, totals } from '../support/route-screen.ts';
+
+const product = useProduct();
+
+const SEARCH = 'Search or tap the map';
+const ROAD_DISTANCE = /^\d+ km \d+ (h|min)/;
+
+test('acceptance check 2: Leg distances', async () => {
+  const phone = await product.signedInPhone();
+  await createTrip(phone, 'Andes');
+  await phone.see('add your first stop');
+  await addStop(phone, 'mendoza');
+  await addStop(phone, 'santiago');
+
+  await expect.poll(() => rows(phone, 'leg')).toEqual([expect.stringMatching(ROAD_DISTANCE)]);
+  // The straight line is 180 km.
+  const km = parseInt((await rows(phone, 'leg'))[0]);
+  expect(km).toBeGreaterThan(340);
+  expect(km).toBeLessThan(385);
+  expect((await rows(phone, 'stretch', 'stop-name', 'border')).join('\n')).toMatch(
+    /ARGENTINA.*\nMendoza\nBorder, after \d+ km 1 h wait\n.*CHILE.*\nSantiago$/,
+  );
+  expect(await totals(phone)).toMatch(new RegExp(`^${km} km .* 1 day · 1 border$`));
+  expect(await phone.accessibilityFaults()).toEqual([]);
+});
+
+test('acceptance check 3: Offline add', async () => {
+  const phone = await phoneOnRoute(product, { stops: ['San Luis', 'Mendoza'] });
+  await phone.see('Sample roads');
+  await phone.setOffline(true);
+  await phone.field(SEARCH).fill('santiago');
+  await phone.see('No signal to search with');
+  await phone.field(SEARCH).fill('-33.4378, -70.6505');
+  await phone.page.getByTestId('place').click();
+  expect(await phone.field('Country').inputValue()).toBe('AR');
+  await phone.field('Country').selectOption('CL');
+  expect(await phone.accessibilityFaults()).toEqual([]);
+  await phone.tap('Add stop');
+  await phone.see(/approx\. 1\d\d\skm/);
+
+  await phone.restart();
+  await phone.tap('My Trips');
+  await phone.page.getByTestId('trip').click();
+  await phone.see(/approx\. 1\d\d\skm/);
+  await phone.see('No signal. The road comes when it returns.');
+  await phone.see('Sample roads');
+  expect(await totals(phone)).toMatch(/^at least .* 1 border$/);
+
+  await phone.setOffline(false);
+  await expect.poll(async () => (await rows(phone, 'leg'))[1]).toMatch(/^3\d\d km/);
+  await expect.poll(() => rows(phone, 'stop-name')).toEqual(['San Luis', 'Mendoza', 'Santiago']);
+  expect(await totals(phone)).not.toContain('at least');
+});
+
+test('Río Gallegos to Ushuaia is Argentina, Chile with a ferry, and Argentina', async () => {
+  const phone = await product.signedInPhone({ context: TALL });
+  await createTrip(phone, 'Fim do Mundo');
+  await phone.field(SEARCH).fill('rio gallegos');
+  await phone.control('Add Río Gallegos at the end').waitFor();
+  expect(await phone.accessibilityFaults()).toEqual([]);
+  await phone.tap('Add Río Gallegos at the end');
+  await phone.page.keyboard.type('ushuaya');
+  await phone.tap('Add Ushuaia at the end');
+
+  await expect
+    .poll(() => rows(phone, 'stretch', 'stop-name', 'leg', 'border', 'ferry'))
+    .toEqual(
+      [
+        /ARGENTINA/,
+        /Río Gallegos/,
+        /through Chile/,
+        /Border/,
+        /CHILE.*transit/,
+        /Ferry, \d km .* 1 h wait/,
+        /Border/,
+        /ARGENTINA/,
+        /Ushuaia/,
+      ].map(row => expect.stringMatching(row)),
+    );
+  const [argentina, chile, whole] = [
+    ...(await rows(phone, 'by-country'))[0].matchAll(/(\d+) km ·/g),
+  ].map(match => Number(match[1]));
+  expect(argentina + chile).toBe(whole);
+});
+
+test('a stop is added where it adds least distance, or by a tap that leaves the map in place', async () => {
+  const phone = await phoneOnRoute(product, { stops: ['Mendoza', 'Santiago'] });
+  await phone.field(SEARCH).fill('uspallata');
+  await phone.page.getByTestId('place').first().click();
+  await phone.tap(/^Add on the way\s*Between Mendoza and Santiago/);
+  await expect.poll(() => rows(phone, 'stop-name')).toEqual(['Mendoza', 'Uspallata', 'Santiago']);
+
+  const map = await mapInFront(phone);
+  const view = async () => {
+    await phone.page.waitForFunction(drawn => !drawn.isMoving(), map);
+    return map.evaluate(drawn => drawn.getBounds().toArray());
+  };
+  const before = await view();
+  const { x, y } = await map.evaluate(drawn => drawn.project([-69.2, -33.4]));
+  await phone.page.mouse.click(x, y);
+  await phone.see(/Argentina · -33\.\d{4}, -69\.\d{4}/);
+  await phone.tap(/^(Add stop|Add at the end)/);
+  await expect.poll(() => totals(phone)).toMatch(/^\d.* 2 borders$/);
+  expect(await view()).toEqual(before);
+
+  const showsSantiago = () => map.evaluate(drawn => drawn.getBounds().contains([-70.65, -33.44]));
+  await phone.page.mouse.move(340, 200);
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(40, 200, { steps: 4 });
+  await phone.page.mouse.up();
+  await expect.poll(showsSantiago).toBe(false);
+  await phone.tap('Show the whole route');
+  await expect.poll(showsSantiago).toBe(true);
+});
+
+test('bad places and a dead routing engine get a clear message, and lose nothing', async () => {
+  const phone = await phoneOnRoute(product, { stops: ['San Luis', 'Mendoza'] });
+  await phone.field(SEARCH).fill('91, -68.8');
+  await phone.see('Latitude must be from -90 to 90.');
+  await phone.field(SEARCH).fill('xkcdwombat');
+  await phone.see('No place by that name');
+  await phone.field(SEARCH).fill('-35.5, -40.5');
+  await phone.page.keyboard.press('Enter');
+  await phone.see('This point is out at sea');
+  expect(await phone.control(/^Add /).count()).toBe(0);
+  await phone.tap('Close');
+
+  let engineIsDown = true;
+  await phone.page.route('**/routes/legs', route =>
+    engineIsDown
+      ? route.fulfill({
+          status: 503,
+          json: { code: 'unavailable', message: 'Down' },
+          headers: { 'Access-Control-Allow-Origin': product.url },
+        })
+      : route.continue(),
+  );
+  await addStop(phone, 'santiago');
+  await phone.see('The server could not work out the road');
+  engineIsDown = false;
+  await addStop(phone, '-3.1190, -60.0217');
+  await phone.see('No road found between these stops');
+  const askedAgain = phone.page.waitForRequest('**/routes/legs');
+  await phone.tap('Retry');
+  expect((await askedAgain).postDataJSON().pairs).toMatchObject([{ to: { lat: -3.119 } }]);
+});
