@@ -1,4 +1,5 @@
 import 'reflect-metadata';
+import compress from '@fastify/compress';
 import type { DynamicModule, Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
@@ -57,6 +58,8 @@ export async function createApp({
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
+  // A route asks for it with `reply.compress(answer)`.
+  await app.register(compress, { global: false, encodings: ['gzip'] });
   app.useGlobalPipes(validationPipe);
   app.useGlobalFilters(new ErrorFilter());
   return app;

@@ -1,25 +1,39 @@
 import { setImmediate } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
-import { MAX_TILES_PER_SIZE, type MapSize, type MapSizeRequest } from '@sulear/core/contract';
+import {
+  ALONG_LIMITS,
+  MAX_TILES_PER_SIZE,
+  PLACES_TO_SAVE,
+  type MapSize,
+  type MapSizeRequest,
+} from '@sulear/core/contract';
 import {
   countTiles,
+  decodePolyline,
   distinctTiles,
+  measureLine,
   tileRangesOf,
   type TileBox,
   type TileRange,
 } from '@sulear/core/geo';
+import { sumBy } from '@sulear/core/itinerary';
 import { Refusal } from '../http/refusal.ts';
+import { PlacesService } from '../places/places.service.ts';
 import { MapService } from './map.service.ts';
 import { TileRepository } from './tile.repository.ts';
 
 /** How long a count may run before other requests get their turn. */
 const TURN_MS = 4;
 
+/** Gzipped. Trips of 350 to 7,700 km in South America gave 30 to 35. */
+const BYTES_PER_PLACE = 33;
+
 @Injectable()
 export class MapSizeService {
   constructor(
     private readonly map: MapService,
     private readonly tiles: TileRepository,
+    private readonly places: PlacesService,
   ) {}
 
   async measure(request: MapSizeRequest): Promise<MapSize> {
@@ -33,8 +47,21 @@ export class MapSizeService {
       tiles: countTiles(ranges),
       bytes: await this.bytesIn(ranges),
       styleBytes: this.map.styleBytes(),
+      placeBytes: (await this.placesAlong(request.roads ?? [])) * BYTES_PER_PLACE,
       maxZoom: this.tiles.tileset.maxZoom,
     };
+  }
+
+  private async placesAlong(roads: string[]): Promise<number> {
+    if (sumBy(roads, road => measureLine(decodePolyline(road)).lengthKm) > ALONG_LIMITS.lineKm) {
+      throw new Refusal('too_large', `The roads add up to more than ${ALONG_LIMITS.lineKm} km.`);
+    }
+    let count = 0;
+    for (const polyline of roads) {
+      count += sumBy(PLACES_TO_SAVE, wanted => this.places.along({ ...wanted, polyline }).length);
+      await setImmediate();
+    }
+    return count;
   }
 
   /** MapLibre asks for no tile outside the style's zoom range. */

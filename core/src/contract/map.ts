@@ -1,11 +1,19 @@
 import { z } from 'zod';
 import { MAX_ZOOM } from '../geo/index.ts';
 import { pointSchema } from '../records/index.ts';
+import { ALONG_LIMITS, alongRequestSchema, type AlongRequest } from './places.ts';
 
 /** The only font stacks that the server has, and so the only ones that a saved map can draw. */
 export const MAP_FONTS = { regular: 'Geist Medium', bold: 'Geist Bold' } as const;
 export type MapFont = (typeof MAP_FONTS)[keyof typeof MAP_FONTS];
 
+/** The places that a phone saves with the map of a road. */
+export const PLACES_TO_SAVE: Omit<AlongRequest, 'polyline'>[] = [
+  { kinds: ['village', 'hamlet', 'fuel', 'campsite', 'park', 'sight', 'pass'], withinKm: 25 },
+  { kinds: ['city', 'town'], withinKm: ALONG_LIMITS.townsWithinKm },
+];
+
+const MAX_ROADS_PER_SIZE = 1000;
 export const MAX_BOXES_PER_SIZE = 5000;
 /** Added up box by box, at the zooms that the server's map has. */
 export const MAX_TILES_PER_SIZE = 5_000_000;
@@ -29,6 +37,11 @@ const tileBoxesSchema = z.array(tileBoxSchema).max(MAX_BOXES_PER_SIZE);
 export const mapSizeRequestSchema = z.object({
   boxes: tileBoxesSchema,
   saved: tileBoxesSchema.optional().describe('Already on the phone: their tiles are not counted'),
+  roads: z
+    .array(alongRequestSchema.shape.polyline)
+    .max(MAX_ROADS_PER_SIZE)
+    .optional()
+    .describe('Those whose places are to be saved'),
 });
 export type MapSizeRequest = z.infer<typeof mapSizeRequestSchema>;
 
@@ -36,6 +49,7 @@ export const mapSizeSchema = z.object({
   tiles: z.int().describe('Distinct tiles to fetch, empty ones too, at the zooms that the map has'),
   bytes: z.int().describe('Their size as sent'),
   styleBytes: z.int().describe('The style, glyphs and sprites, which a phone fetches only once'),
+  placeBytes: z.int().describe('About what the places along the roads weigh, gzipped'),
   maxZoom: zoomSchema.describe('The last zoom that the map has'),
 });
 export type MapSize = z.infer<typeof mapSizeSchema>;

@@ -2,11 +2,11 @@ export { queuedRegion } from './queue.ts';
 export {
   boxesOf,
   envelopeOf,
-  isOverview,
   isUnderWay,
   savedBoxesOf,
   savedShare,
   tilesIn,
+  unsavedRoadsOf,
   type MapRegion,
   type RegionReason,
 } from './region.ts';

@@ -77,6 +77,11 @@ export function savedBoxesOf(regions: readonly MapRegion[]): RegionBox[] {
   return boxesOf(regions).filter(box => box.saved);
 }
 
+/** The roads whose places are still to be saved. */
+export function unsavedRoadsOf(regions: readonly MapRegion[]): string[] {
+  return regions.flatMap(({ places }) => places.flatMap(({ polyline }) => polyline ?? []));
+}
+
 /** Added up box by box, on a map that ends at `deepestZoom`. */
 export function tilesIn(boxes: readonly TileBox[], deepestZoom = MAX_ZOOM): number {
   return sumBy(boxes, box =>

@@ -2,21 +2,33 @@ import { corridorBoxes, SavedTiles, type CorridorBox } from '../corridor/index.t
 import { RECIPE } from '../corridor/recipe.ts';
 import type { Itinerary, Stretch } from '../itinerary/index.ts';
 import { groundsOf, type Ground } from './ground.ts';
-import { isOverview, type MapRegion, type RegionBox, type RegionState } from './region.ts';
+import { newRoad } from './new-road.ts';
+import {
+  isOverview,
+  unsavedRoadsOf,
+  type MapRegion,
+  type RegionBox,
+  type RegionState,
+} from './region.ts';
 import { regroup } from './regroup.ts';
 
 /** `outdated` was ready, until the route or the detail changed. */
 export type StretchStatus = RegionState | 'none' | 'outdated';
 
-export interface StretchMap {
+/** What a stretch needs beyond what its region has. */
+interface Lack {
+  missing: CorridorBox[];
+  /** The road along those boxes, as a polyline, to save its places. */
+  newRoad: string | null;
+}
+
+export interface StretchMap extends Lack {
   index: number;
   stretch: Stretch;
   status: StretchStatus;
   region: MapRegion | null;
   /** The region's boxes that are saved or still wanted. */
   kept: RegionBox[];
-  /** What the stretch needs beyond those. */
-  missing: CorridorBox[];
 }
 
 export interface TripMaps {
@@ -33,19 +45,20 @@ export interface TripMapsOptions {
 }
 
 // A download changes its region at every box, but not what the stretch lacks beyond them.
-const lastMissing = new WeakMap<Ground, { question: string; missing: CorridorBox[] }>();
+const lastLack = new WeakMap<Ground, { question: string; lack: Lack }>();
 
-function missingBoxes(ground: Ground, kept: RegionBox[], streetDetail: boolean): CorridorBox[] {
+function lackOf(ground: Ground, kept: RegionBox[], streetDetail: boolean): Lack {
   const question = [streetDetail, ...kept.map(box => box.key)].join();
-  const last = lastMissing.get(ground);
+  const last = lastLack.get(ground);
   if (last?.question === question) {
-    return last.missing;
+    return last.lack;
   }
   const boxes = corridorBoxes(ground.corridor, { streetDetail, saved: new SavedTiles(kept) });
   // A trip that grew elsewhere has a wider overview, which comes with the stretch that grew.
   const missing = boxes.every(isOverview) && kept.some(isOverview) ? [] : boxes;
-  lastMissing.set(ground, { question, missing });
-  return missing;
+  const lack = { missing, newRoad: newRoad(ground.stretch, missing) };
+  lastLack.set(ground, { question, lack });
+  return lack;
 }
 
 /** How a trip's stored regions serve its route as it is now. */
@@ -61,10 +74,10 @@ export function tripMaps(
     const kept = (region?.boxes ?? []).filter(
       box => box.saved || streetDetail || box.minZoom < RECIPE.streets.minZoom,
     );
-    const missing = missingBoxes(ground, kept, streetDetail);
+    const lack = lackOf(ground, kept, streetDetail);
     const state = region?.state ?? 'none';
-    const status = state === 'ready' && missing.length > 0 ? 'outdated' : state;
-    return { index, stretch: ground.stretch, status, region, kept, missing };
+    const status = state === 'ready' && lack.missing.length > 0 ? 'outdated' : state;
+    return { index, stretch: ground.stretch, status, region, kept, ...lack };
   });
   return { stretches, offRoute: regions.filter(({ stretch }) => stretch === null), regions };
 }
@@ -73,9 +86,15 @@ export function canDownload({ status }: StretchMap): boolean {
   return status !== 'ready' && status !== 'queued' && status !== 'downloading';
 }
 
-/** What a download of the stretch would fetch. */
-export function unsavedBoxes({ kept, missing }: StretchMap): CorridorBox[] {
-  return [...kept.filter(box => !box.saved), ...missing];
+/** What a download of the stretches would fetch: boxes, and the places along roads. */
+export function unsavedOf(maps: readonly StretchMap[]): { boxes: CorridorBox[]; roads: string[] } {
+  return {
+    boxes: maps.flatMap(({ kept, missing }) => [...kept.filter(box => !box.saved), ...missing]),
+    roads: [
+      ...unsavedRoadsOf(maps.flatMap(map => map.region ?? [])),
+      ...maps.flatMap(map => map.newRoad ?? []),
+    ],
+  };
 }
 
 /** Every stretch is saved, and no leg's road is unknown. */

@@ -6,6 +6,7 @@ import {
   queuedRegion,
   savedBoxesOf,
   shortageOf,
+  unsavedRoadsOf,
   type MapRegion,
   type Shortage,
 } from '@sulear/core/map-regions';
@@ -44,8 +45,8 @@ async function findShortage({ queued, rest }: Order): Promise<Shortage | null> {
   const all = [...rest, ...queued];
   const saved = savedBoxesOf(all);
   const [total, coming, freeBytes] = await Promise.all([
-    measure(boxesOf(all)),
-    measure(boxesOf(all.filter(isUnderWay)), saved),
+    measure({ boxes: boxesOf(all) }),
+    measure({ boxes: boxesOf(all.filter(isUnderWay)), saved }),
     freeSpace(),
   ]);
   return shortageOf({
@@ -56,11 +57,11 @@ async function findShortage({ queued, rest }: Order): Promise<Shortage | null> {
 }
 
 async function askAboutMobileData({ queued }: Order): Promise<boolean> {
-  const secured = securedBoxes(useMapRegions.getState().regions);
-  const bytes = bytesToFetch(await measure(boxesOf(queued), secured), secured);
+  const saved = securedBoxes(useMapRegions.getState().regions);
+  const size = await measure({ boxes: boxesOf(queued), saved, roads: unsavedRoadsOf(queued) });
   return confirm({
     title: i18n.t('offlineMaps.mobileData.title', {
-      size: new Format(i18n.language as Language).bytes(bytes),
+      size: new Format(i18n.language as Language).bytes(bytesToFetch(size, saved)),
     }),
     message: i18n.t('offlineMaps.mobileData.message'),
     confirmLabel: i18n.t('offlineMaps.mobileData.confirm'),
@@ -72,7 +73,9 @@ async function placeOrder(trip: PlannedTrip, stretch?: number): Promise<Shortage
   const [shortage, sizes] = await Promise.all([
     findShortage(order),
     Promise.all(
-      order.queued.map(async region => [region.stretch, await measure(region.boxes)] as const),
+      order.queued.map(
+        async region => [region.stretch, await measure({ boxes: region.boxes })] as const,
+      ),
     ),
   ]);
   const mobileDataAllowed = useNetwork.getState().mobileData;

@@ -6,7 +6,9 @@ import {
   BYTES_PER_MB,
   isUnderWay,
   savedBoxesOf,
+  unsavedOf,
   type MapRegion,
+  type StretchMap,
 } from '@sulear/core/map-regions';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -19,7 +21,8 @@ import { preference, type Preference } from '../platform/preferences';
 import { percentSaved, useMapRegions } from './map-regions';
 import type { Attach } from './workspace';
 
-type Boxes = readonly CorridorBox[];
+type Boxes = CorridorBox[];
+type Question = { boxes: Boxes; saved?: Boxes; roads?: string[] };
 type Sizes = Record<string, MapSize>;
 
 const SIZES_KEPT = 200;
@@ -35,30 +38,32 @@ export const attachMapSizes: Attach = async ({ userId }) => {
   return () => (stored = null);
 };
 
-function questionOf(boxes: Boxes, saved: Boxes): string {
-  return [boxes, saved]
-    .map(list => [...new Set(list.map(box => box.key))].sort().join())
-    .join(' less ');
+function textOf({ boxes, saved = [], roads = [] }: Question): string {
+  const keys = (list: Boxes): string[] => [...new Set(list.map(box => box.key))].sort();
+  return [keys(boxes), keys(saved), roads].join(' ');
 }
 
 /** Asks the server for the size of the tiles of `boxes` that `saved` lacks. */
-export async function measure(boxes: Boxes, saved: Boxes = []): Promise<MapSize> {
-  const size = await fetchMapSize(boxes, saved);
-  const id = v5(questionOf(boxes, saved), NIL);
-  const others = Object.entries(useKnownSizes.getState()).filter(([other]) => other !== id);
-  const sizes = Object.fromEntries([...others.slice(1 - SIZES_KEPT), [id, size]]);
-  useKnownSizes.setState(sizes, true);
-  stored?.save(sizes).catch(reportError);
+export async function measure(question: Question): Promise<MapSize> {
+  const asker = stored;
+  const size = await fetchMapSize(question);
+  if (stored === asker) {
+    const id = v5(textOf(question), NIL);
+    const others = Object.entries(useKnownSizes.getState()).filter(([other]) => other !== id);
+    const sizes = Object.fromEntries([...others.slice(1 - SIZES_KEPT), [id, size]]);
+    useKnownSizes.setState(sizes, true);
+    stored?.save(sizes).catch(reportError);
+  }
   return size;
 }
 
 /** Undefined until the server has been asked once, and for no boxes. */
-export function useMapSize(boxes: Boxes, saved: Boxes = []): MapSize | undefined {
-  const question = boxes.length > 0 ? questionOf(boxes, saved) : '';
-  const id = useMemo(() => v5(question, NIL), [question]);
+function useMapSize(question: Question): MapSize | undefined {
+  const text = question.boxes.length > 0 ? textOf(question) : '';
+  const id = useMemo(() => v5(text, NIL), [text]);
   useQuery({
     queryKey: ['mapSize', id],
-    queryFn: question ? () => measure(boxes, saved) : skipToken,
+    queryFn: text ? () => measure(question) : skipToken,
     staleTime: FRESH_MS,
   });
   return useKnownSizes(sizes => sizes[id]);
@@ -73,14 +78,14 @@ export function securedBoxes(regions: readonly MapRegion[]): Boxes {
 }
 
 /** The style comes with the first map. */
-export function bytesToFetch({ bytes, styleBytes }: MapSize, secured: Boxes): number {
-  return bytes + (secured.length > 0 ? 0 : styleBytes);
+export function bytesToFetch({ bytes, placeBytes, styleBytes }: MapSize, secured: Boxes): number {
+  return bytes + placeBytes + (secured.length > 0 ? 0 : styleBytes);
 }
 
-/** What downloading the boxes would fetch, beyond what the phone has or is getting. */
-export function useDownloadBytes(boxes: Boxes): number | undefined {
+/** What downloading the stretches would fetch, beyond what the phone has or is getting. */
+export function useDownloadBytes(maps: StretchMap[]): number | undefined {
   const secured = securedBoxes(useMapRegions(state => state.regions));
-  const size = useMapSize(boxes, secured);
+  const size = useMapSize({ ...unsavedOf(maps), saved: secured });
   return size && bytesToFetch(size, secured);
 }
 
@@ -89,7 +94,7 @@ export function useDownloadBytes(boxes: Boxes): number | undefined {
  * just these regions, it is the sum of their sizes, which is more.
  */
 export function useSpaceUsed(regions: readonly MapRegion[]): number {
-  const size = useMapSize(boxesOf(regions));
+  const size = useMapSize({ boxes: boxesOf(regions) });
   const wholeMB = sumBy(regions, region => region.sizeMB);
   const savedMB = useMapRegions(state =>
     sumBy(regions, region => (region.sizeMB * percentSaved(state, region)) / 100),
@@ -101,7 +106,7 @@ export function useSpaceUsed(regions: readonly MapRegion[]): number {
 
 /** A region's size by itself. The stored one is only an estimate once a route change has split it. */
 export function useRegionBytes(region: MapRegion | null): number {
-  const size = useMapSize(region?.boxes ?? []);
+  const size = useMapSize({ boxes: region?.boxes ?? [] });
   return size ? bytesToFetch(size, []) : (region?.sizeMB ?? 0) * BYTES_PER_MB;
 }
 

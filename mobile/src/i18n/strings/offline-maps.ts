@@ -50,7 +50,7 @@ export const offlineMaps = defineStrings({
       delete: 'Delete the maps of {{name}}',
     },
     streetDetail: 'Street detail all the way',
-    streetDetailHint: 'Otherwise, only round stops, borders and lodging',
+    streetDetailHint: 'Otherwise, only near stops, borders and lodging',
     noStreets: 'This server’s map has main roads and towns, but no streets.',
     approximate_one: '{{leg}} is not covered: its road is unknown.',
     approximate_other: '{{count}} approximate legs are not covered: their roads are unknown.',

@@ -19,7 +19,8 @@ async function download(
   const set = (change: Partial<MapRegion>): Promise<void> =>
     regions.update(region => region.id === id && !signal.aborted, change);
   try {
-    const { bytes, maxZoom } = await fetchMapSize(boxes, savedBoxesOf(regions.regions), signal);
+    const saved = savedBoxesOf(regions.regions);
+    const { bytes, maxZoom } = await fetchMapSize({ boxes, saved }, signal);
     if (bytes + SPARE_BYTES > (await freeSpace())) {
       throw new DownloadFailure('diskFull');
     }

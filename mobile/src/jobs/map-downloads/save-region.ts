@@ -1,4 +1,4 @@
-import { ALONG_LIMITS, type AlongRequest } from '@sulear/core/contract';
+import { PLACES_TO_SAVE } from '@sulear/core/contract';
 import { savedShare, tilesIn, type MapRegion } from '@sulear/core/map-regions';
 import { fetchPlacesAlong } from '../../api/places';
 import { savePlaces, type SavedPlace } from '../../db/map-queries';
@@ -13,11 +13,6 @@ export interface Downloader {
   /** Finer than a region's own `progress`, which moves box by box. */
   onProgress: (regionId: string, progress: number) => void;
 }
-
-const PLACES_TO_SAVE: Omit<AlongRequest, 'polyline'>[] = [
-  { kinds: ['village', 'hamlet', 'fuel', 'campsite', 'park', 'sight', 'pass'], withinKm: 25 },
-  { kinds: ['city', 'town'], withinKm: ALONG_LIMITS.townsWithinKm },
-];
 
 async function fetchPlacesToSave(polyline: string, signal: AbortSignal): Promise<SavedPlace[]> {
   const answers = await Promise.all(

@@ -1,15 +1,30 @@
-import { addProtocol, type RequestParameters } from 'maplibre-gl';
+import { addProtocol, AJAXError, type RequestParameters, type ResourceType } from 'maplibre-gl';
+import type { Style } from './pack-files.web';
 import { fetchFile, readJson, savedFile } from './pack-store.web';
 
 const PROTOCOL = 'saved-first';
 
+// A phone enlarges the nearest saved tile in place of one that is out of reach. MapLibre GL does
+// so only for a 404 from a sparse source.
 addProtocol(PROTOCOL, async ({ url, type }, { signal }) => {
-  const address = decodeURIComponent(url.slice(`${PROTOCOL}://`.length));
-  const file = (await savedFile(address)) ?? (await fetchFile(address, { signal }));
+  const [, , kind, encoded] = url.split('/');
+  const address = decodeURIComponent(encoded!);
+  const file =
+    (await savedFile(address)) ??
+    (await fetchFile(address, { signal }).catch(error => {
+      throw kind === 'Tile' && !signal.aborted
+        ? new AJAXError(404, 'Not saved', address, new Blob())
+        : error;
+    }));
+  if (kind === 'Style') {
+    const style = readJson<Style>(file);
+    Object.values(style.sources).forEach(source => Object.assign(source, { sparse: true }));
+    return { data: style };
+  }
   return { data: type === 'json' ? readJson<object>(file) : file };
 });
 
 /** A map's `transformRequest`: it draws from the packs, and fetches only what they lack. */
-export function savedFirst(url: string): RequestParameters {
-  return { url: `${PROTOCOL}://${encodeURIComponent(url)}` };
+export function savedFirst(url: string, kind?: ResourceType): RequestParameters {
+  return { url: `${PROTOCOL}://${kind}/${encodeURIComponent(url)}` };
 }

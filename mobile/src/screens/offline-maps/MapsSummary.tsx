@@ -1,10 +1,4 @@
-import {
-  canDownload,
-  isAllSaved,
-  isUnderWay,
-  unsavedBoxes,
-  type TripMaps,
-} from '@sulear/core/map-regions';
+import { canDownload, isAllSaved, isUnderWay, type TripMaps } from '@sulear/core/map-regions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TripView } from '../../components/trips/WithTrip';
@@ -33,7 +27,7 @@ export function MapsSummary({ trip, maps, uncoveredKm }: MapsSummaryProps): Reac
   const wanted = stretches.filter(canDownload);
   const saved = stretches.filter(({ status }) => status === 'ready').length;
   const begun = stretches.some(({ region }) => region);
-  const bytes = useDownloadBytes(wanted.flatMap(unsavedBoxes));
+  const bytes = useDownloadBytes(wanted);
   const used = useMapsSpace();
   const { busy, download } = useDownload(trip);
   const count = begun

@@ -1,4 +1,4 @@
-import { unsavedBoxes, type StretchMap } from '@sulear/core/map-regions';
+import { type StretchMap } from '@sulear/core/map-regions';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
 import { useDownloadBytes, useRegionBytes } from '../../stores/map-sizes';
@@ -11,9 +11,7 @@ export function useRegionDetail(map: StretchMap, percent: number, uncoveredKm: n
   const format = useFormat();
   const { stretch, status, region } = map;
   const online = useNetwork(network => network.online);
-  const toFetch = useDownloadBytes(
-    status === 'none' || status === 'outdated' ? unsavedBoxes(map) : [],
-  );
+  const toFetch = useDownloadBytes(status === 'none' || status === 'outdated' ? [map] : []);
   const downloadSize = toFetch !== undefined && format.bytes(toFetch);
   const size = format.bytes(useRegionBytes(region));
   const progress = t('offlineMaps.states.progress', { percent, size });

@@ -32,7 +32,7 @@ const ROUND_ME_DEGREES = 0.08;
 const ROUND_FIRST_STOP_DEGREES = 2;
 
 /** The "my position" button and dot. Where that is not allowed, the map starts at the first stop. */
-export function useMyPosition({ content, onShowOnMap }: MapContext): MapExtra {
+export function useMyPosition({ content, segment, onShowOnMap }: MapContext): MapExtra {
   const { t } = useTranslation();
   const { permission, position } = usePosition();
   const [seeking, setSeeking] = useState(false);
@@ -50,16 +50,22 @@ export function useMyPosition({ content, onShowOnMap }: MapContext): MapExtra {
   });
   useEffect(() => void (seeking && found && showMe()), [seeking, found]);
 
-  const showFirstStop = useEffectEvent(
-    () => content.stops[0] && onShowOnMap(boxAround(content.stops[0], ROUND_FIRST_STOP_DEGREES)),
-  );
-  useEffect(() => void (denied && showFirstStop()), [denied]);
+  function showFirstStop(): void {
+    if (content.stops[0]) {
+      onShowOnMap(boxAround(content.stops[0], ROUND_FIRST_STOP_DEGREES));
+    }
+  }
+
+  // Elsewhere it would pull the drawer down over what the traveller came to read.
+  const open = useEffectEvent(() => denied && segment === 'route' && showFirstStop());
+  useEffect(() => void open(), []);
 
   async function locate(): Promise<void> {
     if (permission === 'granted' || (await requestPosition())) {
       setSeeking(true);
     } else {
       showToast({ message: t('position.denied') });
+      showFirstStop();
     }
   }
 

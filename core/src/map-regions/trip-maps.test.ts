@@ -1,0 +1,141 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { corridorBoxes, SavedTiles, tripCorridors } from '../corridor/index.ts';
+import { decodePolyline, measureLine } from '../geo/index.ts';
+import { itinerary } from '../itinerary/index.ts';
+import { answersFor, makeStop, makeTrip, part } from '../itinerary/testing/trips.ts';
+import { boxesOf, canDownload, isAllSaved, queuedRegion, shortageOf, tripMaps } from './index.ts';
+
+let lastId = 0;
+const newId = () => String(++lastId);
+
+/** Stops at these km down one road, which is in Argentina but for the km range `chile`. */
+function planOf(kms, { chile = [0, 0], routed = true } = {}) {
+  const trip = makeTrip();
+  const countryAt = km => (km > chile[0] && km < chile[1] ? 'CL' : 'AR');
+  const stops = kms.map((km, order) =>
+    makeStop(`S${order}`, km, { order, countryCode: countryAt(km) }),
+  );
+  const roads = kms.slice(1).map((to, index) => {
+    const from = kms[index];
+    const borders = chile.filter(km => (km - from) * (km - to) < 0);
+    const cuts = [from, ...(from < to ? borders : borders.reverse()), to];
+    const parts = cuts
+      .slice(1)
+      .map((km, at) => part(countryAt((km + cuts[at]) / 2), Math.abs(km - cuts[at])));
+    return routed ? { parts } : null;
+  });
+  return itinerary(trip, stops, answersFor(trip, stops, roads), []);
+}
+
+const mapsOf = (plan, regions, streetDetail = false) =>
+  tripMaps(plan, regions, { streetDetail, newId });
+const statuses = (...call) => mapsOf(...call).stretches.map(({ status }) => status);
+const keysOf = regions =>
+  boxesOf(regions)
+    .map(({ key }) => key)
+    .sort();
+
+const finished = region => ({
+  ...region,
+  state: 'ready',
+  boxes: region.boxes.map(box => ({ ...box, saved: true })),
+  places: region.places.map(batch => ({ ...batch, polyline: null })),
+});
+
+function saveAll(plan, regions = []) {
+  const { stretches, offRoute } = mapsOf(plan, regions);
+  return [
+    ...stretches.map(map =>
+      canDownload(map) ? finished(queuedRegion('trip', map, newId)) : map.region,
+    ),
+    ...offRoute,
+  ];
+}
+
+test('a stop at the end outdates only its stretch, and asks for the places of the new road', () => {
+  const options = { chile: [500, 9000] };
+  const saved = saveAll(planOf([100, 900], options));
+  const [argentina, chile] = mapsOf(planOf([100, 900, 1400], options), saved).stretches;
+
+  expect([argentina.status, chile.status]).toEqual(['ready', 'outdated']);
+  expect(measureLine(decodePolyline(chile.newRoad)).lengthKm).toBeCloseTo(500, -2);
+});
+
+test('a route driven the other way needs nothing new', () => {
+  const options = { chile: [500, 9000] };
+  expect(statuses(planOf([900, 100], options), saveAll(planOf([100, 900], options)))).toEqual([
+    'ready',
+    'ready',
+  ]);
+});
+
+test('a split stretch keeps its maps on both sides, and a merged one has those of both', () => {
+  const [whole, split] = [planOf([100, 3000]), planOf([100, 3000], { chile: [1000, 2100] })];
+  const afterSplit = mapsOf(split, saveAll(whole));
+  expect(afterSplit.stretches.map(({ status }) => status)).toEqual([
+    'outdated',
+    'none',
+    'outdated',
+  ]);
+  // Each side lacks only the streets round its new border.
+  expect([0, 2].map(index => afterSplit.stretches[index].missing.length)).toEqual([1, 1]);
+  expect(afterSplit.offRoute).toHaveLength(1);
+
+  const afterMerge = mapsOf(whole, saveAll(split, afterSplit.regions));
+  expect(afterMerge.stretches.map(({ status }) => status)).toEqual(['ready']);
+  expect(afterMerge.offRoute.map(({ countryCode }) => countryCode)).toEqual(['CL']);
+});
+
+test('the way out and the way back by one road can each be deleted', () => {
+  const plan = planOf([100, 900, 100], { chile: [500, 9000] });
+  const saved = saveAll(plan);
+  expect(statuses(plan, saved.slice(1))).toEqual(['none', 'ready', 'ready']);
+  expect(statuses(plan, saved.slice(0, 2))).toEqual(['ready', 'ready', 'none']);
+});
+
+test('street detail outdates what was saved without it', () => {
+  const plan = planOf([100, 400]);
+  expect(statuses(plan, saveAll(plan), true)).toEqual(['outdated']);
+});
+
+test('a leg with no road is never all saved, and keeps the maps along it', () => {
+  const plan = planOf([100, 2000], { routed: false });
+  const maps = mapsOf(plan, saveAll(planOf([100, 2000])));
+  expect([isAllSaved(plan, maps), maps.offRoute]).toEqual([false, []]);
+});
+
+test('through any changes of route no saved box is lost, and a download covers each stretch alone', () => {
+  const route = fc.uniqueArray(fc.integer({ min: 1, max: 3000 }), { minLength: 1, maxLength: 5 });
+  fc.assert(
+    fc.property(fc.array(route, { minLength: 2, maxLength: 4 }), routes => {
+      let regions = [];
+      for (const kms of routes) {
+        const plan = planOf(kms, { chile: [1000.5, 1800.5] });
+        expect(keysOf(mapsOf(plan, regions).regions)).toEqual(keysOf(regions));
+
+        regions = saveAll(plan, regions);
+        const maps = mapsOf(plan, regions);
+        expect(isAllSaved(plan, maps)).toBe(true);
+        expect(new Set(regions.map(({ id }) => id)).size).toBe(regions.length);
+        tripCorridors(plan).forEach((corridor, index) => {
+          const { region } = maps.stretches[index];
+          const lacking = corridorBoxes(corridor, { saved: new SavedTiles(region.boxes) });
+          expect(lacking.filter(box => box !== corridor.overview)).toEqual([]);
+          const afterDelete = maps.regions.filter(other => other !== region);
+          expect(statuses(plan, afterDelete)).toEqual(
+            plan.stretches.map((_, at) => (at === index ? 'none' : 'ready')),
+          );
+        });
+      }
+    }),
+    { numRuns: 30 },
+  );
+});
+
+test('a download that just fits is let through, and a byte more is not', () => {
+  const demand = { totalBytes: 2e9, fetchBytes: 10e6, freeBytes: 60e6 };
+  expect(shortageOf(demand)).toBeNull();
+  expect(shortageOf({ ...demand, totalBytes: 2e9 + 1 })).toEqual({ of: 'cap', bytesToFree: 1e6 });
+  expect(shortageOf({ ...demand, freeBytes: 60e6 - 1 })).toEqual({ of: 'phone', bytesToFree: 1e6 });
+});

@@ -1,0 +1,61 @@
+import { createServer, request } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { listen } from '../../dev/stack/ports.ts';
+
+/** How map files fare: they never arrive, or get this status. */
+type Fault = 'hang' | number;
+
+const sound = () => ({
+  cut: false,
+  /** It begins once this many more tiles have passed. */
+  fault: null as { kind: Fault; afterTiles: number } | null,
+  /** Multiplies the sizes that the API tells. */
+  sizeFactor: 1,
+  /** The paths of the tiles that passed. */
+  tiles: [] as string[],
+  /** Of every answer's body, as sent. */
+  bytes: 0,
+  faults: 0,
+});
+
+/** The network between a phone and the API, on `port`: it counts what passes, and breaks on request. */
+export async function startLink(port: number, apiUrl: string) {
+  const server = createServer((asked, answer) => {
+    const isTile = asked.url.startsWith('/map/tiles/');
+    if (link.cut) {
+      return asked.socket.destroy();
+    }
+    if (isTile && link.fault && link.fault.afterTiles-- <= 0) {
+      link.faults++;
+      return link.fault.kind === 'hang' || answer.writeHead(link.fault.kind).end();
+    }
+    const inflated = asked.url === '/map/size' && link.sizeFactor !== 1;
+    const headers = { ...asked.headers, ...(inflated && { 'accept-encoding': 'identity' }) };
+    const forwarded = request(
+      apiUrl + asked.url,
+      { method: asked.method, headers },
+      async reply => {
+        if (inflated) {
+          const size = await json(reply);
+          return answer.end(
+            JSON.stringify({ ...size, bytes: Math.round(size.bytes * link.sizeFactor) }),
+          );
+        }
+        reply.on('data', chunk => (link.bytes += chunk.length));
+        reply.pipe(answer.writeHead(reply.statusCode, reply.headers));
+      },
+    );
+    link.tiles.push(...(isTile ? [asked.url] : []));
+    asked.pipe(forwarded).on('error', () => answer.destroy());
+  });
+  server.keepAliveTimeout = 0;
+  await listen(server, port);
+
+  const link = {
+    ...sound(),
+    /** Mends it, and forgets what passed. */
+    reset: () => void Object.assign(link, sound()),
+    close: () => server.close().closeAllConnections(),
+  };
+  return link;
+}
