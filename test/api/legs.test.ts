@@ -19,9 +19,11 @@ const AT = {
   'Puerto Montt': { lat: -41.4693, lon: -72.9424 },
   'Río Gallegos': { lat: -51.6226, lon: -69.2181 },
   Rivera: { lat: -30.9053, lon: -55.5508 },
+  Salto: { lat: -31.3833, lon: -57.9667 },
   Santiago: { lat: -33.4569, lon: -70.6483 },
   'São Paulo': { lat: -23.5475, lon: -46.6361 },
   'Sete Quedas': { lat: -23.97, lon: -55.03 },
+  Tacuarembó: { lat: -31.7169, lon: -55.9811 },
   Ushuaia: { lat: -54.8108, lon: -68.3159 },
 };
 
@@ -139,6 +141,16 @@ describe.skipIf(!hasShared)('legs on the roads of South America', () => {
 
   it('counts no crossing on the road along the border with Paraguay', async () => {
     expect(partsOf(await leg('Ponta Porã', 'Sete Quedas'))).toBe('BR');
+  });
+
+  it('takes the shorter of two roads that take as long', async () => {
+    expect(errorOf((await leg('Salto', 'Tacuarembó')).distanceKm, 225)).toBeLessThan(0.05);
+  });
+
+  it('weighs a border that is crossed by ferry', async () => {
+    expect(partsOf(await leg('Porto Alegre', 'Buenos Aires'))).toBe('BR, AR');
+    expect(partsOf(await leg('Porto Alegre', 'Ushuaia'))).toBe('BR, AR, CL, CL ferry, CL, AR');
+    expect(partsOf(await leg('Montevideo', 'Buenos Aires'))).toBe('UY, UY ferry, AR ferry, AR');
   });
 
   it('agrees with published distances, times and countries', async () => {

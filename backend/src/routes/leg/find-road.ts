@@ -2,9 +2,11 @@ import {
   decodePolyline,
   kmBetween,
   measureLine,
+  positionAt,
   toLonLat,
   type MeasuredLine,
 } from '@sulear/core/geo';
+import { countryAt } from '../../countries/index.ts';
 import { routeQuery, type LegQuestion } from '../engine/route-query.ts';
 import type { RoutingEngine, ValhallaLeg } from '../engine/routing-engine.ts';
 
@@ -38,6 +40,9 @@ export async function findRoad(engine: RoutingEngine, question: LegQuestion): Pr
       return findRoad(engine, { ...question, [end]: { ...question[end], onLand: true } });
     }
   }
+  if (!question.borderFerry && sailsAbroad(road)) {
+    return findRoad(engine, { ...question, borderFerry: true });
+  }
   const gapsKm = Object.values(road.offRoadKm)
     .filter(km => km > ON_ROAD_KM)
     .reduce((sum, km) => sum + km, 0);
@@ -47,6 +52,14 @@ export async function findRoad(engine: RoutingEngine, question: LegQuestion): Pr
 /** A pin on a ferry's line asks for that ferry. Any other cannot be reached from its deck. */
 function endsAtSea({ sections, offRoadKm }: Road, end: 'from' | 'to'): boolean {
   return offRoadKm[end] > ON_ROAD_KM && sections.at(end === 'from' ? 0 : -1)?.ferry === true;
+}
+
+/** The engine weighs a border only at its post, and there is none on the water. */
+function sailsAbroad(road: Road): boolean {
+  const countryAtKm = (km: number): string | null => countryAt(...positionAt(road, km));
+  return road.sections.some(
+    ({ ferry, fromKm, toKm }) => ferry && countryAtKm(fromKm) !== countryAtKm(toKm),
+  );
 }
 
 function toRoad({ shape, maneuvers }: ValhallaLeg, { from, to }: LegQuestion): Road {
