@@ -6,8 +6,8 @@ import defaults from './valhalla-defaults.json' with { type: 'json' };
 /** More than half way round the Earth, so that no pair is refused for its distance. */
 const LONGEST_LEG_METRES = 21_000_000;
 
-/** Each routing thread keeps its own tiles and search labels, and is trimmed to these after a route. */
-const TILE_BYTES_PER_THREAD = 80 * 1024 * 1024;
+/** Each thread of Node's pool keeps its own tiles and search labels. More makes no route faster. */
+const TILE_BYTES_PER_THREAD = 40 * 1024 * 1024;
 const LABELS_KEPT_PER_THREAD = 200_000;
 
 export function builderConfig(graphDir: string, workDir: string): ValhallaConfig {
@@ -36,6 +36,8 @@ export function routerConfig(graphDir: string): ValhallaConfig {
       ...defaults.mjolnir,
       tile_dir: graphDir,
       use_lru_mem_cache: true,
+      // Otherwise the limit holds only between routes, and a long one loads half the continent.
+      lru_mem_cache_hard_control: true,
       max_cache_size: TILE_BYTES_PER_THREAD,
     },
     thor: { ...defaults.thor, max_reserved_labels_count_bidir_astar: LABELS_KEPT_PER_THREAD },
