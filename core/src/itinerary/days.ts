@@ -1,10 +1,7 @@
-import type { LegTown } from '../contract/index.ts';
-import { leastBy } from './lists.ts';
+import { townFinder } from './night-towns.ts';
 import type { Leg, Run } from './types.ts';
 
 const GRACE_MINUTES = 60;
-/** A town this near an end of its leg is a stop already. */
-const SAME_TOWN_KM = 5;
 
 /** The days that a run takes. Waits at borders and ferries are no part of `minutes`. */
 export function drivingDays(minutes: number, dailyDrivingHours: number): number {
@@ -19,18 +16,11 @@ function needsNight(runMinutes: number, next: Leg, hours: number): boolean {
   );
 }
 
-function nearestTown({ course }: Leg, atKm: number): LegTown | null {
-  return leastBy(course.towns, town =>
-    Math.min(town.atKm, course.lengthKm - town.atKm) < SAME_TOWN_KM
-      ? Infinity
-      : Math.abs(town.atKm - atKm),
-  );
-}
-
 /** Numbers the days of a run's stops, and puts a night where each day but the last ends. */
 function spreadOverDays({ legs, days, minutes, long }: Run): void {
   const start = legs[0]!.from;
   const firstDay = start.day + start.nights;
+  const townNear = townFinder(days > 1 ? legs : []);
   let nights = 0;
   let elapsed = 0;
   const dayEnd = (): number => (minutes * (nights + 1)) / days;
@@ -39,14 +29,12 @@ function spreadOverDays({ legs, days, minutes, long }: Run): void {
       while (dayEnd() < elapsed + piece.minutes) {
         const { countryCode, fromKm, toKm } = piece;
         const atKm = fromKm + ((toKm - fromKm) * (dayEnd() - elapsed)) / piece.minutes;
-        const town = nearestTown(leg, atKm);
         leg.roadNights.push({
           leg,
           piece,
           countryCode,
           atKm,
-          town,
-          townIndex: leg.to.index,
+          ...townNear(leg, atKm),
           day: firstDay + nights,
           date: null,
         });

@@ -56,6 +56,19 @@ describe('days', () => {
     });
   });
 
+  test('the town on offer may lie beyond a drive-through, but not at an end of the run', () => {
+    const townAt = (name, atKm) => ({ towns: [{ name, atKm }] });
+    const offer = roads =>
+      along([0, 390, 410, 800], { roads, at: { 1: { nights: 0 }, 2: { nights: 0 } } }).legs[1]
+        .roadNights[0];
+    expect(offer({ 0: townAt('behind', 300), 2: townAt('ahead', 2) })).toMatchObject({
+      town: { name: 'ahead' },
+      townIndex: 3,
+    });
+    expect(offer({ 0: townAt('behind', 300) })).toMatchObject({ townIndex: 1 });
+    expect(offer({ 0: townAt('start', 1), 2: townAt('end', 389) }).town).toBeNull();
+  });
+
   test('with no start date there are only day numbers', () => {
     const plan = along([0, 400, 800], { fields: { startDate: null } });
     expect([each(plan, 'day'), each(plan, 'date')]).toEqual([
@@ -174,6 +187,15 @@ describe('lodging entries', () => {
         ]),
       ),
     ).toEqual({ AR: [1, 2], CL: [undefined] });
+  });
+
+  test('skip the visit that only drives through', () => {
+    const plan = along([0, 200, 400, 200], {
+      at: { 1: { nights: 0 } },
+      lodgings: [makeLodging('inn', 201)],
+    });
+    expect(each(plan, 'nights')).toEqual([0, 0, 1, 1]);
+    expect(plan.stays[0].stop.index).toBe(3);
   });
 
   test('ask only when a town is visited twice', () => {

@@ -14,7 +14,12 @@ export function attachToStops(lodgings: readonly Lodging[], stops: readonly Plan
     return [];
   }
   const byId = new Map(stops.map(planned => [planned.stop.id, planned]));
-  const nearestTo = nearestFinder(stops, planned => planned.stop);
+  // Of two visits to one place, the one that only drives through comes second.
+  const drivesThrough = ({ stop }: PlannedStop): number => Number(stop.nights === 0);
+  const nearestTo = nearestFinder(
+    [...stops].sort((a, b) => drivesThrough(a) - drivesThrough(b) || a.index - b.index),
+    planned => planned.stop,
+  );
   const stays = lodgings.map((lodging): Stay => {
     const picked = byId.get(lodging.stopId ?? '');
     const nearestStop = picked ?? nearestTo(lodging);
