@@ -1,6 +1,6 @@
 import { MAX_STOPS } from '../records/index.ts';
 
-export const MAX_ROUTE_FILE_MB = 10;
+const MAX_ROUTE_FILE_MB = 10;
 export const MAX_ROUTE_FILE_BYTES = MAX_ROUTE_FILE_MB * 1024 * 1024;
 export const MAX_IMPORTED_LODGINGS = 2000;
 export const MAX_XML_DEPTH = 64;
