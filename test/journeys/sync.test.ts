@@ -122,10 +122,10 @@ test('an old app or an expired session pauses sync, and nothing else', async () 
   expect(await phone.accessibilityFaults()).toEqual([]);
 
   await phone.tap('Sign in again');
+  await phone.seeNo('Session expired');
   await phone.field('E-mail').press('Enter');
   await phone.field('Code').waitFor();
   await phone.field('Code').fill(await product.api.requestCode(user.email));
   await phone.tap('Sign in');
-  await phone.seeNo('Session expired');
   await seePill(phone, 'Synced');
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,11 +22,20 @@ interface Banner {
   onPress: () => void;
 }
 
+function watchRoute(listener: () => void): () => void {
+  return navigationRef.addListener('state', listener);
+}
+
+function isSigningIn(): boolean {
+  return navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'SignInAgain';
+}
+
 function useBanner(): Banner | undefined {
   const { t } = useTranslation();
   const rescuedIds = useSync(sync => sync.rescuedTripIds);
   const rescued = useLibrary(library => rescuedIds.map(id => library[id]?.trip).find(Boolean));
-  if (useSessionExpired()) {
+  const signingIn = useSyncExternalStore(watchRoute, isSigningIn);
+  if (useSessionExpired() && !signingIn) {
     return {
       message: t('sync.expired'),
       label: t('sync.signInAgain'),
