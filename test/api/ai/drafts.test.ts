@@ -40,6 +40,7 @@ function useApi(map) {
       legs.set(key, body.legs[0]);
     }
     expect(stops.length).toBeGreaterThan(1);
+    expect(stops.filter((stop, at) => stop.name === stops[at + 1]?.name)).toEqual([]);
     expect(itinerary(trip, stops, legs, []).totals.days).toBe(draft.days);
     expect(draft.days).toBeLessThanOrEqual(request.days);
     return { ...draft, names: draft.stops.map(stop => stop.name) };
@@ -119,6 +120,15 @@ describe('built-in drafts on the sample roads', () => {
     ['só a Serra Gaúcha', 60, { code: 'spareDays', days: expect.any(Number) }],
   ])('says what became of "%s" in %i days', async (prompt, days, note) => {
     expect((await draftOf({ prompt, days })).notes).toContainEqual(note);
+  });
+
+  it.each([
+    ['Salta', 'Mendoza'],
+    ['Mendoza', 'Salta'],
+  ])('goes to %s and comes back by %s', async (there, back) => {
+    const prompt = `${there} saindo de Curitiba, voltando por ${back}`;
+    const { names } = await draftOf({ prompt, days: 20 });
+    expect(names.filter(name => name === there || name === back)).toEqual([there, back]);
   });
 
   it('keeps to a daily limit and avoids what the prompt refuses', async () => {

@@ -3,41 +3,45 @@ import { prominenceOf } from '@sulear/core/places';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import type { PlaceIndex } from '../../places/place-index.ts';
 import { Planner, type Plan, type Task } from '../planner.ts';
-import { shareNights, type Visit } from '../tour/schedule.ts';
+import { daysOf, shareNights, type Visit } from '../tour/schedule.ts';
 import { toSpot, type Spot } from '../tour/spot.ts';
-import { Candidates, destinationsOf, isOpenTo } from './candidates.ts';
-import { chooseStops, themesMissedBy } from './choose-stops.ts';
+import { Candidates, destinationsOf, isAtHome, isOpenTo } from './candidates.ts';
+import { chooseStops } from './choose-stops.ts';
 import { namedIn, notesOn, titleOf } from './explain.ts';
+import { themesMissedBy } from './sketch.ts';
 import { withStopovers } from './stopovers.ts';
 
 /** Each round plans with what the rounds before learnt from the router. Most drafts take one. */
 const MAX_ROUNDS = 10;
 const NEARBY_TOWNS = { fromKm: 25, toKm: 120, count: 3 };
 
-/** How long getting from the start country to what was asked for may take: 1 day of 7, 3 of 15. */
-function mostApproachDays(days: number): number {
-  return Math.max(0.5, (days - 3) / 4);
+/**
+ * How long getting from the start country to what was asked for may take: 1 day of 7 or 3 of 15
+ * for a trip in a place, and half the days for a trip to it.
+ */
+function mostApproachDays({ days, wish }: Task): number {
+  return wish.isJourney && !wish.roundTrip ? days / 2 : Math.max(0.5, (days - 3) / 4);
 }
 
 /** With days to spare, a stay may grow to this many nights. */
 function longestStay({ spot, nights }: Visit): number {
-  return nights && (spot.stars ? spot.nights * 2 + 1 : 1);
+  return nights && (spot.stars ? Math.min(nights, spot.nights) + 2 : nights);
 }
 
 /** Starts in the start country, unless getting from there would cost the trip too much. */
-function sketch(task: Task, candidates: Candidates): Visit[] {
-  const { wish, request, roads } = task;
+function chooseRoute(task: Task, candidates: Candidates): Visit[] {
+  const { wish, roads } = task;
   if (wish.start && !roads.unreachable.has(wish.start)) {
     return chooseStops(task, candidates, [wish.start]);
   }
   const goals = [...destinationsOf(wish), ...candidates.asked];
-  const gateways = [...destinationsOf(wish), ...HIGHLIGHTS]
-    .filter(wish.origin?.has ?? (spot => spot.countryCode === request.country))
+  const gateways = [...new Set([...destinationsOf(wish), ...wish.towns, ...HIGHLIGHTS])]
+    .filter(spot => isAtHome(task, spot))
     .filter(spot => spot.nights > 0 && spot !== wish.end && isOpenTo(task, spot));
   const fromHome = chooseStops(task, candidates, gateways);
   const goal = fromHome.find(({ spot }) => goals.includes(spot))?.spot;
   const approachDays = goal ? roads.minutes(fromHome[0]!.spot, goal) / 60 / task.dailyHours : 0;
-  const isTooFar = !wish.origin && approachDays > mostApproachDays(task.days);
+  const isTooFar = !wish.origin && approachDays > mostApproachDays(task);
   const missesOf = (visits: Visit[]): number =>
     themesMissedBy(visits, [...namedIn(task), ...wish.interests]).length;
   if (!isTooFar && !missesOf(fromHome)) {
@@ -62,12 +66,15 @@ export class BuiltinPlanner extends Planner {
       : this.townsAround(destinationsOf(wish).concat(wish.start ?? []));
     for (let round = 0; round < MAX_ROUNDS; round++) {
       const candidates = new Candidates(task, towns);
-      const wanted = withStopovers(sketch(task, candidates), task);
+      const wanted = withStopovers(chooseRoute(task, candidates), task);
       if (wanted.length < 2) {
         return null;
       }
+      const expectedDays = daysOf(wanted, task);
       const isJoined = await task.roads.join(wanted.map(visit => visit.spot));
-      const visits = isJoined && shareNights(wanted, task, longestStay);
+      // Off the chart, the road may take days longer than was guessed, and another order be better.
+      const wasMisled = round < MAX_ROUNDS / 2 && daysOf(wanted, task) > expectedDays + 2;
+      const visits = isJoined && !wasMisled && shareNights(wanted, task, longestStay);
       if (visits) {
         return { name: titleOf(visits, task), visits, notes: notesOn(visits, task, candidates) };
       }

@@ -2,13 +2,23 @@ import type { DraftNote } from '@sulear/core/contract';
 import { MAX_TRIP_NAME } from '@sulear/core/records';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import { leftOut, type Task } from '../planner.ts';
-import type { Theme } from '../prompt/wish.ts';
+import type { Theme } from '../prompt/themes.ts';
 import { daysOf, type Visit } from '../tour/schedule.ts';
 import { nameOf, type Spot } from '../tour/spot.ts';
 import { destinationsOf, type Candidates } from './candidates.ts';
-import { themesMissedBy } from './choose-stops.ts';
+import { themesMissedBy } from './sketch.ts';
 
-const IN = { pt: 'em', es: 'en', en: 'in' };
+function wordingOf(language: string, within: string): (names: string[], days: number) => string {
+  const list = new Intl.ListFormat(language);
+  const length = new Intl.NumberFormat(language, {
+    style: 'unit',
+    unit: 'day',
+    unitDisplay: 'long',
+  });
+  return (names, days) => `${list.format(names)} ${within} ${length.format(days)}`;
+}
+
+const TITLE = { pt: wordingOf('pt', 'em'), es: wordingOf('es', 'en'), en: wordingOf('en', 'in') };
 
 function asTheme(place: Spot, language: string): Theme {
   return { name: nameOf(place, language), has: spot => spot === place };
@@ -24,11 +34,11 @@ export function namedIn({ wish }: Task): Theme[] {
 export function notesOn(visits: Visit[], task: Task, candidates: Candidates): DraftNote[] {
   const { wish, roads } = task;
   const namesOf = (themes: Theme[] = []): string[] => themes.map(theme => theme.name);
-  const offered = [...candidates.offersFor(visits.map(visit => visit.spot)).keys()];
-  const known = [...HIGHLIGHTS, ...destinationsOf(wish), ...roads.unreachable];
+  const known = [...HIGHLIGHTS, ...wish.towns, ...destinationsOf(wish), ...roads.unreachable];
+  const inBounds = wish.regions.length ? known.filter(spot => candidates.inRegions(spot)) : known;
 
   function reasonFor(theme: Theme): 'notThere' | 'noRoad' | 'noTime' {
-    const spots = wish.interests.includes(theme) ? [...offered, ...roads.unreachable] : known;
+    const spots = wish.interests.includes(theme) ? inBounds : known;
     const fitting = spots.filter(theme.has);
     if (!fitting.length) {
       return 'notThere';
@@ -49,19 +59,20 @@ export function notesOn(visits: Visit[], task: Task, candidates: Candidates): Dr
 
 /** "Atacama e Salar de Uyuni em 15 dias", after what was asked for or else the best stops. */
 export function titleOf(visits: Visit[], task: Task): string {
-  const { language, start, end } = task.wish;
+  const { language, start, end, regions } = task.wish;
   const stops = visits.map(visit => visit.spot).filter(spot => spot !== start);
-  const reached = namedIn(task).filter(({ has }) => stops.some(has));
+  // A region stands for the places in it.
+  const places = destinationsOf(task.wish).filter(place => !regions.some(({ has }) => has(place)));
+  const reached = [...regions, ...places.map(place => asTheme(place, language))].filter(({ has }) =>
+    stops.some(has),
+  );
   const best = stops.sort((a, b) => b.stars - a.stars).slice(0, 2);
   const subjects = reached.length ? reached : best.map(spot => asTheme(spot, language));
   const names = [...new Set(subjects.map(subject => subject.name.replace(/ \(.*/, '')))];
   if (start && end && visits[0]!.spot === start && visits.at(-1)!.spot === end) {
     return `${nameOf(start, language)} – ${nameOf(end, language)}`;
   }
-  const days = new Intl.NumberFormat(language, { style: 'unit', unit: 'day', unitDisplay: 'long' });
-  const length = `${IN[language]} ${days.format(daysOf(visits, task))}`;
-  const titles = [3, 2, 1].map(
-    count => `${new Intl.ListFormat(language).format(names.slice(0, count))} ${length}`,
-  );
+  const days = daysOf(visits, task);
+  const titles = [3, 2, 1].map(count => TITLE[language](names.slice(0, count), days));
   return titles.find(title => title.length <= MAX_TRIP_NAME) ?? names[0]!;
 }

@@ -5,8 +5,10 @@ import type { Spot } from '../tour/spot.ts';
 
 /** Nobody starts or ends a trip at a viewpoint, so doing so counts as this much more driving. */
 const BEDLESS_END_MINUTES = 300;
+/** So does each border, lest a route cross one and come back for little. */
+const BORDER_MINUTES = 90;
 
-export interface Ends {
+interface Ends {
   /** The route starts at whichever of these is nearest; with none, at its first stop. */
   starts: readonly Spot[];
   end: Spot | null;
@@ -31,6 +33,11 @@ export class RouteBuilder {
       visits.at(-1)!.nights = 0;
     }
     return start && start !== spots[0] ? [{ spot: start, nights: 0 }, ...visits] : visits;
+  }
+
+  isFixedEnd(spot: Spot): boolean {
+    const { starts, end } = this.ends;
+    return spot === end || (starts.length === 1 && spot === starts[0]);
   }
 
   /** Where a spot adds the least driving, and how many minutes that is. */
@@ -94,6 +101,10 @@ export class RouteBuilder {
     const opensBadly = !before && this.ends.starts.length !== 1 && to?.nights === 0;
     const closesBadly = !to && before?.nights === 0;
     const penalty = opensBadly || closesBadly ? BEDLESS_END_MINUTES : 0;
-    return penalty + (from && to ? this.roads.minutes(from, to) : 0);
+    if (!from || !to) {
+      return penalty;
+    }
+    const border = from.countryCode === to.countryCode ? 0 : BORDER_MINUTES;
+    return penalty + border + this.roads.minutes(from, to);
   }
 }

@@ -2,12 +2,15 @@
 export const CUES = {
   start: `saindo, sair, saio, saída, partindo, partir, partida, começando, começar, começa, iniciando,
     início, moro, moramos, sou de, somos de, estou em, desde, saliendo, salir, salida, partiendo,
-    empezando, comenzando, from, start, starting, leaving, departing, beginning, live in`,
+    empezando, comenzando, from, start, starting, leaving, departing, beginning, live in,
+    saímos, sai, sairemos, partimos, partiremos, mora, morando, vivo em, vivemos, estamos em,
+    salgo, salimos, vivo en, vivimos, soy de, estoy en, estamos en, arrancando, based in, leave`,
   end: `até, terminando, terminar, termina, acabando, chegando, chegar, chegada, rumo, destino, hasta,
     hacia, llegando, ending, end in, end at, finishing, finish, down to, up to`,
   back: `ida e volta, bate e volta, voltando, voltar, e volta, de volta, retornando, retorno, circuito,
     circular, ida y vuelta, volviendo, volver, regresando, regreso, round trip, roundtrip, loop,
-    and back, back to, returning, return`,
+    and back, back to, returning, return, voltamos,
+    retornar, volvemos, regresar, back home, coming back`,
   not: `sem, não, nem, nada de, evitar, evitando, evite, exceto, menos, fora, pular, odeio, já conheço,
     já conhecemos, já fui, sin, ni, excepto, salvo, ya conozco, without, not, don't, nor, avoid,
     avoiding, skip, skipping, except, excluding, hate`,
@@ -19,6 +22,8 @@ export const CUES = {
     o natal, no natal, do natal, férias de natal`,
   relaxed: `sem pressa, sem correria, devagar, com calma, tranquila, tranquilo, dirigir pouco,
     sin prisa, sin apuro, despacio, con calma, slow, slowly, relaxed, leisurely, no rush, short drive`,
+  whole: `ponta a ponta, inteira, inteiro, completa, completo, toda, punta a punta, entera, whole, entire,
+    full, end to end`,
   ferries: 'balsa, ferry, ferries, ferryboat, transbordador, barcaza',
   tolls: 'pedágio, peaje, toll',
   unpaved: `rípio, estrada de terra, estrada de chão, cascalho, camino de tierra, gravel, dirt, unpaved,
@@ -65,7 +70,7 @@ export const ORDINARY =
   road roteiro rota ruta route estrada tour volta vuelta passeio ferias feriado vacaciones holiday
   carro auto coche car moto motorcycle motorbike motorhome van kombi trailer camper rv jeep jipe 4x4
   bmw gs honda yamaha harley toyota hilux troller land rover defender suv
-  aventura natureza naturaleza nature paisagem paisagens descanso turismo familia casal amigos
+  aventura sossego alegria paisagem paisagens descanso turismo familia casal amigos
   camping sol lua mel luna paz paraiso feliz bela belo linda lindo bonita boa bom nova novo grande
   campo centro interior fronteira frontera capital parque parques floresta bosque vista vale valle
   porto puerto ilha isla barra ponte sonho esperanza libertad liberdade oeste leste este se

@@ -1,7 +1,8 @@
 import { BRAZILIAN_STATES, COUNTRY_NAMES, foldWords, slipsOf } from '@sulear/core/places';
 import type { Spot } from '../tour/spot.ts';
+import { townsOfArea, type AreaTown } from './area-towns.ts';
 import { CUES, type Cue } from './cues.ts';
-import { AREAS, BLOCS, DEMONYMS, FARAWAY, INTERESTS } from './subjects.ts';
+import { AREAS, BLOCS, DEMONYMS, FARAWAY, INTERESTS, PROVINCES } from './subjects.ts';
 
 /** Something asked for that many spots could satisfy. */
 export interface Subject {
@@ -10,6 +11,8 @@ export interface Subject {
   has: (spot: Spot) => boolean;
   /** Missing where the traveller's own word serves. */
   nameIn?: (language: string) => string | undefined;
+  /** In order along its road. */
+  towns?: AreaTown[];
 }
 
 /** `unknown` is a name of somewhere that no draft can go. */
@@ -32,9 +35,9 @@ function define(phrases: string, meaning: Meaning): void {
   }
 }
 
-function defineArea(names: string, has: Subject['has']): void {
+function defineArea(names: string, has: Subject['has'], towns?: AreaTown[]): void {
   const [pt, en] = names.split(', ');
-  define(names, { type: 'area', has, nameIn: language => ({ pt, en })[language] });
+  define(names, { type: 'area', has, towns, nameIn: language => ({ pt, en })[language] });
 }
 
 /** By a country's code in upper case, or a Brazilian state's in lower. */
@@ -63,11 +66,18 @@ define([...farawayNames(), FARAWAY].join(), { type: 'unknown' });
 for (const [cue, phrases] of Object.entries(CUES)) {
   define(phrases, { type: 'cue', cue: cue as Cue });
 }
-for (const [tag, phrases] of Object.entries(INTERESTS)) {
-  define(phrases, { type: 'interest', has: spot => spot.tags.includes(tag) });
+for (const [list, phrases] of Object.entries(INTERESTS)) {
+  const tags = list.split(' ');
+  define(phrases, { type: 'interest', has: spot => tags.some(tag => spot.tags.includes(tag)) });
 }
 for (const [tag, names] of Object.entries(AREAS)) {
-  defineArea(names, spot => spot.tags.includes(tag));
+  const towns = townsOfArea(tag);
+  const isTown = (spot: Spot): boolean =>
+    towns.some(({ name, code }) => spot.name === name && isIn(code, spot));
+  defineArea(names, spot => spot.tags.includes(tag) || isTown(spot), towns);
+}
+for (const name of PROVINCES) {
+  define(name, { type: 'area', has: spot => spot.region === name, nameIn: () => name });
 }
 for (const [list, names] of Object.entries(BLOCS)) {
   const codes = list.split(' ');

@@ -1,7 +1,6 @@
 import { prominenceOf, type PlaceMatch } from '@sulear/core/places';
-import type { PlacesService } from '../../places/places.service.ts';
-import { isSameSpot, toSpot, type Spot } from '../tour/spot.ts';
-import { COMPANY, LEAD_INS, TWO_FACED } from './cues.ts';
+import type { Spot } from '../tour/spot.ts';
+import { AND, COMPANY, LEAD_INS, TWO_FACED } from './cues.ts';
 import { meaningOf, misspeltRegion, type Meaning } from './lexicon.ts';
 import {
   goesByOneWord,
@@ -11,6 +10,7 @@ import {
   SHORTEST_MISSPELT_PLACE,
   wholeName,
 } from './name-shapes.ts';
+import { LEAST_PROMINENCE, MOST_COST, type PlaceFinder } from './place-finder.ts';
 import { textOf, type Token } from './tokens.ts';
 
 /** A run of tokens and what it means. */
@@ -18,32 +18,47 @@ export type Mention = { tokens: Token[] } & (
   Meaning | { type: 'place'; spot: Spot } | { type: 'word' }
 );
 
-/** Nearly any word names some hamlet, so the less it looks like a name, the larger the place. */
-const LEAST_PROMINENCE = { proper: 2.2, ledUpTo: 3.9, misspelt: 4.5, bare: 4.9 };
-/** Of the search's cost: a dropped article or a spelling by ear, and then a typo. */
-const MOST_COST = { lowerCase: 0.8, proper: 2.2, misspelt: 3.4 };
-/** Among namesakes, as much as a town three times as large. */
-const HOME_ADVANTAGE = 0.5;
 /** Forgiving a typo is the slow search, so a prompt gets only so many. */
 const MAX_CORRECTIONS = 12;
+const LONGEST_LIST_ITEM = 3;
+
+function isAnd(mention: Mention | undefined): boolean {
+  return mention?.type === 'word' && AND.has(mention.tokens[0]!.word);
+}
+
+/** Parts the mentions at punctuation and on both sides of "and". */
+function listItemsOf(mentions: Mention[]): Mention[][] {
+  const starts = [...mentions.keys()].filter(
+    at =>
+      mentions[at]!.tokens[0]!.after !== 'space' || isAnd(mentions[at]) || isAnd(mentions[at - 1]),
+  );
+  return starts.map((start, at) => mentions.slice(start, starts[at + 1]));
+}
 
 /** Reads a prompt from left to right, taking the longest phrase or name at each point. */
 export class MentionReader {
   private readonly mentions: Mention[] = [];
-  private readonly spots: Spot[] = [];
   private corrections = 0;
 
-  constructor(
-    private readonly places: PlacesService,
-    private readonly homeCountry: string,
-  ) {}
+  constructor(private readonly finder: PlaceFinder) {}
 
   read(tokens: Token[]): Mention[] {
     for (let at = 0; at < tokens.length; at += this.mentions.at(-1)!.tokens.length) {
       const runs = runsAt(tokens, at);
       this.mentions.push(this.asWritten(runs) ?? this.asMisspelt(runs));
     }
-    return this.mentions;
+    return listItemsOf(this.mentions).flatMap(item => this.asNeighbour(item) ?? item);
+  }
+
+  /** In "trancoso, caraiva e itacare", the town shows that the two words before it are villages. */
+  private asNeighbour(item: Mention[]): Mention | null {
+    const tokens = item.flatMap(mention => mention.tokens);
+    const isUnread =
+      tokens.length <= LONGEST_LIST_ITEM &&
+      item.some(mention => mention.type === 'word' && isNameLike(mention.tokens[0]!)) &&
+      item.every(({ type }) => type !== 'place' && type !== 'cue');
+    const spot = isUnread && mayNameAPlace(tokens) && this.finder.findNeighbour(tokens);
+    return spot ? { type: 'place', spot, tokens } : null;
   }
 
   private isLedUpTo({ after }: Token): boolean {
@@ -122,20 +137,11 @@ export class MentionReader {
     literal: boolean,
     isConvincing: (match: PlaceMatch) => boolean,
   ): Mention | null {
-    const rank = ({ score, place }: PlaceMatch): number =>
-      score + (place.countryCode === this.homeCountry ? HOME_ADVANTAGE : 0) + (place.fame ? 1 : 0);
-    const [best] = this.places
-      .match(textOf(tokens), { literal, near: this.spots.at(-1), limit: 5 })
-      .filter(match => match.place.kind !== 'fuel' && isConvincing(match))
-      .filter(({ place }) => tokens.length > 1 || goesByOneWord(place, tokens[0]!.word))
-      .sort((a, b) => rank(b) - rank(a));
-    // A place named twice must be one spot, for a trip that ends where it began.
-    const spot =
-      best && (this.spots.find(seen => isSameSpot(seen, best.place)) ?? toSpot(best.place));
-    if (!spot) {
-      return null;
-    }
-    this.spots.push(spot);
-    return { type: 'place', spot, tokens };
+    const isListed = tokens[0]!.after === 'comma' || isAnd(this.mentions.at(-1));
+    const regions = this.mentions.flatMap(one =>
+      isListed && (one.type === 'area' || one.type === 'territory') ? one : [],
+    );
+    const spot = this.finder.find(tokens, { literal, regions, isConvincing });
+    return spot && { type: 'place', spot, tokens };
   }
 }

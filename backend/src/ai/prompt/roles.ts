@@ -1,9 +1,17 @@
 import { AND, IN, LEAD_INS, OF, TO, type Cue } from './cues.ts';
 import type { Mention } from './mentions.ts';
-import type { PromptLanguage } from './tokens.ts';
+import { textOf, type PromptLanguage } from './tokens.ts';
 
 export type Role = 'start' | 'end' | 'back' | 'not' | 'visit';
-export type Cast = Mention & { role: Role; compass: 'north' | 'south' | null };
+type Compass = 'north' | 'south';
+
+export type Cast = Mention & {
+  role: Role;
+  /** With the words that say so: "sul do". */
+  compass: { side: Compass; words: string } | null;
+  /** The folded words since the mention before. */
+  lead: string[];
+};
 
 const ROLE_OF_CUE: Partial<Record<Cue, Role>> = {
   start: 'start',
@@ -28,9 +36,16 @@ function isLead(mention: Mention): boolean {
   );
 }
 
-function compassOf(mention: Mention): Cast['compass'] {
+function compassOf(mention: Mention): Compass | null {
   const cue = mention.type === 'cue' && mention.cue;
   return cue === 'north' || cue === 'south' ? cue : null;
+}
+
+function compassIn({ lead }: Clause): Cast['compass'] {
+  const nearest = lead.slice(-3);
+  const at = nearest.findLastIndex(compassOf);
+  const words = textOf(nearest.slice(at).flatMap(mention => mention.tokens));
+  return at < 0 ? null : { side: compassOf(nearest[at]!)!, words };
 }
 
 function clausesOf(mentions: Mention[]): Clause[] {
@@ -91,7 +106,7 @@ export function castMentions(mentions: Mention[], language: PromptLanguage): Cas
   );
   const cast: Cast[] = [];
   clauses.forEach((clause, at) => {
-    const { subject, lead } = clause;
+    const { subject } = clause;
     const [before, next, words] = [cast.at(-1), clauses[at + 1], wordsOf(clause)];
     const hasStarted = cast.some(({ role }) => role === 'start');
     let role = cuedRole(clause, language);
@@ -116,8 +131,7 @@ export function castMentions(mentions: Mention[], language: PromptLanguage): Cas
         role = 'end';
       }
     }
-    const compass = lead.slice(-3).map(compassOf).findLast(Boolean) ?? null;
-    cast.push({ ...subject, role, compass });
+    cast.push({ ...subject, role, compass: compassIn(clause), lead: words });
   });
   return cast;
 }

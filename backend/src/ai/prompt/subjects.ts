@@ -7,7 +7,7 @@ export const AREAS: Record<string, string> = {
   austral: 'Carretera Austral, Carretera Austral, carreteira austral, estrada austral, aysén',
   lakeland:
     'Lagos Andinos, Lake District, região dos lagos andinos, región de los lagos, araucanía',
-  ruta40: 'Ruta 40, Ruta 40, rota 40, route 40, rn 40',
+  ruta40: 'Ruta 40, Ruta 40, rota 40, route 40, rn 40, pela 40, la 40, la cuarenta',
   ruta3: 'Ruta 3, Ruta 3, rota 3, route 3, rn 3',
   cuyo: 'Cuyo, Cuyo',
   noa: `Noroeste Argentino, Northwest Argentina, noa, noroeste da argentina, noroeste de argentina,
@@ -29,7 +29,27 @@ export const AREAS: Record<string, string> = {
   chapadas: 'Chapadas, Chapadas, cerrado',
   emotions: 'Rota das Emoções, Rota das Emoções',
   amazon: 'Amazônia, Amazon, amazônica, selva, jungle, rainforest',
+  panamerican: 'Pan-Americana, Pan-American Highway, panamericana, pan american, panamerican',
+  interoceanic: 'Interoceânica, Interoceanic Highway, estrada do pacífico, transoceânica',
+  transamazon: 'Transamazônica, Trans-Amazonian Highway, br 230',
+  br319: 'BR-319, BR-319',
+  br101: 'BR-101, BR-101',
+  sun: 'Rota do Sol, Rota do Sol',
+  romantic: 'Rota Romântica, Rota Romântica',
+  sevenLakes:
+    'Rota dos Sete Lagos, Seven Lakes, siete lagos, sete lagos, 7 lagos, ruta de los siete lagos',
+  aparados: 'Cânions do Sul, Southern canyons, rota dos cânions, caminho dos cânions',
+  european: 'Vale Europeu, Vale Europeu',
+  spas: 'Circuito das Águas, Circuito das Águas',
+  capixaba: 'Montanhas Capixabas, Montanhas Capixabas, serra capixaba, rota do lagarto',
+  rioLakes: 'Região dos Lagos, Região dos Lagos, costa do sol',
+  cordoba: 'Serras de Córdoba, Sierras de Córdoba, sierras cordobesas, altas cumbres',
+  chiquitos: 'Chiquitania, Chiquitania',
+  caribbean: 'Caribe, Caribbean',
 };
+
+/** Provinces abroad that are asked for as a whole, rather than by a town of the same name. */
+export const PROVINCES = ['Chubut', 'Jujuy', 'Magallanes', 'Misiones', 'Rocha'];
 
 /** Parts of Brazil by their states' codes, and of the continent by its countries'. Named as areas. */
 export const BLOCS: Record<string, string> = {
@@ -63,7 +83,7 @@ export const DEMONYMS: Record<string, string> = {
   sp: 'paulista, estado de são paulo, interior de são paulo',
 };
 
-/** A plural in -s needs no entry of its own. */
+/** By the tags that satisfy them. A plural in -s needs no entry of its own. */
 export const INTERESTS: Record<string, string> = {
   beach: 'praia, litoral, mar, costa, playa, beach, beaches, coast, coastal, seaside, ocean',
   surf: 'surf, surfe, surfar, surfing, surfear, onda',
@@ -76,7 +96,8 @@ export const INTERESTS: Record<string, string> = {
   desert: 'deserto, desierto, desert, duna, dune',
   salt: 'salar, salares, salina, salt flat, deserto de sal',
   volcanoes: 'vulcão, vulcões, volcán, volcanes, volcano, volcanoes',
-  springs: 'terma, termal, termais, termales, hot spring, thermal, gêiser, gêiseres, geyser',
+  springs: `terma, termal, termais, termales, águas quentes, hot spring, thermal, gêiser, gêiseres,
+    geyser`,
   waterfalls: 'cachoeira, cascata, catarata, cascada, waterfall',
   canyons: 'cânion, cañón, cañones, canyon',
   wildlife: `fauna, animais, animales, animal, wildlife, vida selvagem, ave, pássaro, bird,
@@ -85,15 +106,19 @@ export const INTERESTS: Record<string, string> = {
   penguins: 'pinguim, pinguins, pingüino, penguin',
   stars: 'estrela, estrella, stargazing, astronomia, astronomy, observatório, céu estrelado',
   wine: 'vinho, vinícola, vinhedo, enoturismo, vino, bodega, viñedo, wine, winery, wineries, vineyard',
-  food: 'gastronomia, gastronômico, gastronômica, comida, culinária, queijo, cerveja, food, cuisine',
+  food: `gastronomia, gastronômico, gastronômica, comida, culinária, queijo, cerveja, carne, churrasco,
+    asado, parrilla, food, cuisine`,
   history: `história, histórico, histórica, cidade histórica, ciudades históricas, colonial, coloniais,
     coloniales, ruína, arqueologia, arqueológico, cultura, museu, museo, history, historic,
     historical, ruin, archaeology, culture, museum`,
   cities: 'capitais, capitales, capital cities, big cities, cidade grande, vida noturna, nightlife',
+  'parks hiking waterfalls wildlife lakes': 'natureza, naturaleza, nature, ecoturismo, outdoors',
+  shopping: 'compras, free shop, muamba, shopping',
   parks: 'parques nacionais, parques nacionales, national park',
   roads: 'curva, estrada cênica, estrada sinuosa, ruta escénica, scenic road, twisty, winding road',
 };
 
 /** Often asked for, and beyond every road of the continent. */
 export const FARAWAY = `Europa, Europe, África, Ásia, Alasca, Alaska, EUA, Coreia, Korea, Galápagos,
-  Ilha de Páscoa, Isla de Pascua, Easter Island, Fernando de Noronha, Noronha`;
+  Ilha de Páscoa, Isla de Pascua, Easter Island, Fernando de Noronha, Noronha, Antártida, Antarctica,
+  Disney, Miami, Nova York, New York, Cancún, Paris, Lisboa, London`;

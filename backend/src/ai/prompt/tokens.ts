@@ -14,7 +14,7 @@ export interface Token {
 }
 
 const MARKERS: Record<PromptLanguage, string> = {
-  pt: 'do da dos das em na no pelo pela pelos um uma com sem e quero ate ao nao viagem saindo',
+  pt: 'do da das em na pra pro pelo pela pelos um uma com sem e quero ate ao nao viagem saindo',
   es: 'del en el la los las un una con sin y quiero hasta al viaje saliendo conocer',
   en: 'the in to from and with without days week weeks trip of by through want i we but on for month near best',
 };

@@ -42,6 +42,19 @@ it.each([
   ['férias no Peru', 'regions: Peru'],
   ['a week in Chile, no Santiago or Pucón', 'regions: Chile'],
   ['Uruguai sem pedágio nem estrada de terra', 'regions: Uruguai; avoid: tolls, unpaved'],
+  ['a gente mora em Campinas e quer ver neve', 'start: Campinas; interests: neve'],
+  ['praia, praias e mais praia', 'interests: praia'],
+  ['Patagônia argentina e chilena', 'regions: Patagônia'],
+  ['Peru and Bolivia, with Lake Titicaca', 'regions: Lake Titicaca, Peru, Bolivia'],
+  [
+    'el calafate e el chalten no inverno e no Chile',
+    'places: El Calafate, El Chaltén; regions: Chile',
+  ],
+  ['o sul do Chile', 'regions: sul do Chile'],
+  [
+    'carretera austral completa',
+    "places: Puerto Montt, Villa O'Higgins; regions: Carretera Austral",
+  ],
   ['descanso num lugar bonito com a Vitória', ''],
   ['ir ao Japão ver Fernando', 'unknownNames: Japão, Fernando'],
 ])('reads "%s"', (prompt, gist) => {

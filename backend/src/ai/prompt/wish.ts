@@ -1,27 +1,21 @@
 import { dailyHoursIn, daysIn } from '@sulear/core/prompt';
 import type { DraftRequest } from '@sulear/core/contract';
 import { AVOIDABLE, tripBodySchema, type Avoidable } from '@sulear/core/records';
-import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import type { PlacesService } from '../../places/places.service.ts';
 import type { Spot } from '../tour/spot.ts';
 import type { Cue } from './cues.ts';
-import type { Subject } from './lexicon.ts';
 import { MentionReader, type Mention } from './mentions.ts';
+import { PlaceFinder } from './place-finder.ts';
 import { castMentions, type Cast, type Role } from './roles.ts';
+import { regionsOf, themesOf, type Theme } from './themes.ts';
 import { languageOf, textOf, tokenize, type PromptLanguage } from './tokens.ts';
 
 const USUAL_HOURS = tripBodySchema.shape.dailyDrivingHours.parse(undefined);
 const RELAXED_HOURS = 5;
 /** Whoever names only a start for so few days means to come home. */
 const LONG_WEEKEND_DAYS = 4;
-/** "The north of" a region is this share of its length. */
-const COMPASS_SHARE = 0.45;
-
-/** A region or an interest, named for the traveller. */
-export interface Theme {
-  name: string;
-  has: (spot: Spot) => boolean;
-}
+const BACK_BY = /\b(volt|volv|vuelta|regres|retorn|return|back)\w* (por|pel[oa]s?|via|through)\b/;
+const TOWARDS = /\b(ate|hasta|hacia|rumo|ao|al|para|pra|pro|to)( (a|o|ao|el|la|the))?$/;
 
 /** What a prompt asks for. */
 export interface Wish {
@@ -32,9 +26,15 @@ export interface Wish {
   origin: Theme | null;
   end: Spot | null;
   roundTrip: boolean;
+  /** What a round trip leaves for the way back. */
+  isHomeward: (spot: Spot) => boolean;
+  /** It is a trip to somewhere rather than in it, so getting there is part of it. */
+  isJourney: boolean;
   /** Besides the start and the end. */
   places: Spot[];
   regions: Theme[];
+  /** Those of the roads and areas named. */
+  towns: Spot[];
   interests: Theme[];
   isUnwanted: (spot: Spot) => boolean;
   avoid: Avoidable[];
@@ -43,28 +43,14 @@ export interface Wish {
   unknownNames: string[];
 }
 
-function themeOf(subject: Cast & Subject, language: string): Theme {
-  const name = subject.nameIn?.(language) ?? textOf(subject.tokens);
-  if (!subject.compass || subject.type === 'interest') {
-    return { name, has: subject.has };
-  }
-  const sign = subject.compass === 'north' ? 1 : -1;
-  const heights = HIGHLIGHTS.filter(subject.has).map(spot => spot.lat * sign);
-  const [top, bottom] = [Math.max(...heights), Math.min(...heights)];
-  const limit = top - (top - bottom) * COMPASS_SHARE;
-  return { name, has: spot => subject.has(spot) && spot.lat * sign >= limit };
+function spotsOf(cast: Cast[]): Spot[] {
+  return cast.flatMap(one => (one.type === 'place' ? one.spot : []));
 }
 
-/** A country that overlaps an area narrows it, as in "Patagônia chilena"; any other is added. */
-function combine(areas: Theme[], territories: Theme[]): Theme[] {
-  const overlap = (a: Theme, b: Theme): boolean =>
-    HIGHLIGHTS.some(spot => a.has(spot) && b.has(spot));
-  const narrowed = areas.map(area => {
-    const parts = territories.filter(territory => overlap(area, territory));
-    const has = (spot: Spot): boolean => area.has(spot) && parts.some(part => part.has(spot));
-    return parts.length ? { ...area, has } : area;
-  });
-  return [...narrowed, ...territories.filter(part => !areas.some(area => overlap(area, part)))];
+function isAnyOf(cast: Cast[], language: string): (spot: Spot) => boolean {
+  const spots = spotsOf(cast);
+  const themes = themesOf(cast, ['area', 'territory', 'interest'], language);
+  return spot => spots.includes(spot) || themes.some(({ has }) => has(spot));
 }
 
 function hasCue(mentions: Mention[], cue: Cue | Avoidable): boolean {
@@ -74,42 +60,51 @@ function hasCue(mentions: Mention[], cue: Cue | Avoidable): boolean {
 export function readWish(request: DraftRequest, places: PlacesService): Wish {
   const tokens = tokenize(request.prompt);
   const text = tokens.map(token => token.word).join(' ');
-  const written = languageOf(tokens);
+  const finder = new PlaceFinder(places, request.country);
+  const mentions = new MentionReader(finder).read(tokens);
+  // The articles in "el calafate e el chalten" say nothing of the writer's language.
+  const written = languageOf(mentions.flatMap(one => (one.type === 'place' ? [] : one.tokens)));
   const language = request.language ?? written;
-  const mentions = new MentionReader(places, request.country).read(tokens);
   const cast = castMentions(mentions, written);
 
   const castAs = (...roles: Role[]): Cast[] => cast.filter(({ role }) => roles.includes(role));
-  const spotsOf = (some: Cast[]): Spot[] =>
-    some.flatMap(one => (one.type === 'place' ? one.spot : []));
-  const themesOf = (some: Cast[], ...types: Subject['type'][]): Theme[] =>
-    some.flatMap(one => ('has' in one && types.includes(one.type) ? themeOf(one, language) : []));
 
   const [wanted, unwanted] = [castAs('start', 'visit', 'end', 'back'), castAs('not')];
   const start = spotsOf(castAs('start'))[0] ?? spotsOf(castAs('back'))[0] ?? null;
   const last = spotsOf(castAs('end')).at(-1) ?? null;
   const isOuting = start !== null && (last ? last === start : request.days <= LONG_WEEKEND_DAYS);
-  const roundTrip = isOuting || hasCue(mentions, 'back');
+  const homeward = wanted.filter(({ lead }) => BACK_BY.test(lead.join(' ')));
+  const roundTrip = isOuting || homeward.length > 0 || hasCue(mentions, 'back');
   const end = roundTrip ? null : last;
-  const unwantedSpots = spotsOf(unwanted);
-  const unwantedThemes = themesOf(unwanted, 'area', 'territory', 'interest');
+  const roads = wanted.map(one => (one.type === 'area' ? finder.townsOf(one) : []));
+  const roadEnds = hasCue(wanted, 'whole')
+    ? roads.flatMap(towns => towns.toSpliced(1, towns.length - 2))
+    : [];
   const avoided = {
     ferries: false,
     tolls: false,
     unpaved: hasCue(wanted, 'paved'),
-    borders: hasCue(mentions, 'home') || themesOf(unwanted, 'territory').length > 0,
+    borders: hasCue(mentions, 'home') || unwanted.some(({ type }) => type === 'territory'),
   };
 
   return {
     language,
     start,
-    origin: themesOf(castAs('start'), 'area', 'territory')[0] ?? null,
+    origin: themesOf(castAs('start'), ['area', 'territory'], language)[0] ?? null,
     end,
     roundTrip,
-    places: [...new Set(spotsOf(wanted))].filter(spot => spot !== start && spot !== end),
-    regions: combine(themesOf(wanted, 'area'), themesOf(castAs('visit', 'end'), 'territory')),
-    interests: themesOf(wanted, 'interest'),
-    isUnwanted: spot => unwantedSpots.includes(spot) || unwantedThemes.some(({ has }) => has(spot)),
+    isHomeward: isAnyOf(homeward, language),
+    isJourney: wanted.some(
+      ({ type, lead }) =>
+        ['place', 'area', 'territory'].includes(type) && TOWARDS.test(lead.join(' ')),
+    ),
+    places: [...new Set([...spotsOf(wanted), ...roadEnds])].filter(
+      spot => spot !== start && spot !== end,
+    ),
+    regions: regionsOf(wanted, language),
+    towns: [...new Set(roads.flat())],
+    interests: themesOf(wanted, ['interest'], language),
+    isUnwanted: isAnyOf(unwanted, language),
     avoid: AVOIDABLE.filter(kind => avoided[kind] || hasCue(unwanted, kind)),
     dailyHours: dailyHoursIn(text) ?? (hasCue(wanted, 'relaxed') ? RELAXED_HOURS : USUAL_HOURS),
     days: daysIn(text),

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { countryAt } from '../../countries/index.ts';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
+import { townsOfArea } from '../prompt/area-towns.ts';
 import { AREAS, INTERESTS } from '../prompt/subjects.ts';
 import { CHARTED, RoadChart } from './road-chart.ts';
 import { isSameSpot } from './spot.ts';
@@ -14,9 +15,17 @@ it('has each highlight once, in its own country', () => {
   expect(HIGHLIGHTS.filter(spot => countryAt(spot.lon, spot.lat) !== spot.countryCode)).toEqual([]);
 });
 
-it('has words for every tag, and a highlight for every word', () => {
-  const tags = new Set(HIGHLIGHTS.flatMap(spot => spot.tags));
-  expect(tags).toEqual(new Set([...Object.keys({ ...AREAS, ...INTERESTS }), 'rough']));
+it('has words for every tag, and a highlight or town for every word', () => {
+  const withTowns = Object.keys(AREAS).filter(tag => townsOfArea(tag).length);
+  const tags = new Set([...HIGHLIGHTS.flatMap(spot => spot.tags), ...withTowns]);
+  expect(tags).toEqual(
+    new Set([
+      ...Object.keys({ ...AREAS, ...INTERESTS })
+        .join(' ')
+        .split(' '),
+      'rough',
+    ]),
+  );
 });
 
 it('has measured driving times for every highlight that the map joins to another', () => {

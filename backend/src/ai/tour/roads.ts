@@ -31,7 +31,13 @@ export class Roads {
   ) {}
 
   minutes(from: Spot, to: Spot): number {
-    return from === to ? 0 : (this.routedMinutes(from, to) ?? this.chart.minutes(from, to));
+    if (from === to) {
+      return 0;
+    }
+    const routed = this.routed.size
+      ? (this.routedMinutes(from, to) ?? this.routedMinutes(to, from))
+      : null;
+    return routed ?? this.chart.minutes(from, to);
   }
 
   detour({ from, to }: Hop, through: Spot): number {

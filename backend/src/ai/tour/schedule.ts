@@ -37,9 +37,9 @@ export function fits(visits: readonly Visit[], allowance: Allowance): boolean {
   return daysOf(visits, allowance) <= allowance.days;
 }
 
-/** Lower comes first: a bed at every stop, then the nights that each lacks most, best stops first. */
+/** Lower comes first: a bed at every stop, the nights that each lacks most, and then spare ones. */
 function turnOf({ spot, nights }: Visit, wanted: number): number {
-  return nights / (wanted + 1) - spot.stars / 20;
+  return (nights < wanted ? nights / wanted : 1 + nights / (spot.nights || 1)) - spot.stars / 20;
 }
 
 /**

@@ -6,10 +6,12 @@ import { HIGHLIGHTS, type Highlight } from '../../places/highlights/index.ts';
 /** Somewhere that a draft may stop: a highlight, or another place described like one. */
 export type Spot = Highlight;
 
-const SAME_SPOT_KM = 2;
+/** Two sources may put a city's centre well apart. */
+const SAME_SPOT_KM = { namesake: 15, other: 2 };
 
 export function isSameSpot(a: Place, b: Place): boolean {
-  return a.countryCode === b.countryCode && straightLineKm(a, b) < SAME_SPOT_KM;
+  const withinKm = a.name === b.name ? SAME_SPOT_KM.namesake : SAME_SPOT_KM.other;
+  return a.countryCode === b.countryCode && straightLineKm(a, b) < withinKm;
 }
 
 /** Null for a place in no country. */

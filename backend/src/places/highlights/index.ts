@@ -20,7 +20,7 @@ export interface Highlight extends KnownPlace {
   translations: Partial<Record<string, string>>;
 }
 
-const FAME_OF_STARS = [4.2, 4.9, 5.5, 6.3];
+const FAME_OF_STARS = [4.2, 5.1, 5.5, 6.3];
 
 /** A row is `name | kind lat lon stars nights | tags | pt:translation; other name`. */
 function readRow(heading: string, row: string): Highlight {

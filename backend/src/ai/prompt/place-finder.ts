@@ -1,0 +1,92 @@
+import type { Place } from '@sulear/core/contract';
+import { straightLineKm } from '@sulear/core/geo';
+import { leastBy } from '@sulear/core/itinerary';
+import { prominenceOf, type PlaceMatch } from '@sulear/core/places';
+import type { PlacesService } from '../../places/places.service.ts';
+import { isSameSpot, toSpot, type Spot } from '../tour/spot.ts';
+import type { Subject } from './lexicon.ts';
+import { goesByOneWord } from './name-shapes.ts';
+import { textOf, type Token } from './tokens.ts';
+
+/** Nearly any word names some hamlet, so the less it looks like a name, the larger the place. */
+export const LEAST_PROMINENCE = { proper: 2.2, ledUpTo: 3.9, misspelt: 4.5, bare: 4.9 };
+/** Of the search's cost: a dropped article or a spelling by ear, and then a typo. */
+export const MOST_COST = { lowerCase: 0.8, proper: 2.2, misspelt: 3.4 };
+/** Among namesakes; 1 is as much as being ten times as large. */
+const ADVANTAGE = { atHome: 0.5, famous: 1, inRegion: 2 };
+const NEIGHBOURHOOD_KM = 300;
+
+interface Search {
+  literal: boolean;
+  /** Those that the name is listed under. */
+  regions: Subject[];
+  isConvincing: (match: PlaceMatch) => boolean;
+}
+
+function isNamesake({ place, cost }: PlaceMatch): boolean {
+  return cost <= MOST_COST.lowerCase && prominenceOf(place) >= LEAST_PROMINENCE.proper;
+}
+
+/** Decides which place a name in one prompt means, by the places found before it. */
+export class PlaceFinder {
+  private readonly found: Spot[] = [];
+
+  constructor(
+    private readonly places: PlacesService,
+    private readonly homeCountry: string,
+  ) {}
+
+  find(tokens: Token[], { literal, regions, isConvincing }: Search): Spot | null {
+    const matches = this.matchesOf(tokens, literal);
+    // Once a well-known place shows that the words are a name, its lesser namesakes have a chance.
+    const rivals = matches.filter(match => isConvincing(match) || isNamesake(match));
+    const best = rivals.some(isConvincing) && leastBy(rivals, one => -this.rankOf(one, regions));
+    return best ? this.spotOf(best.place) : null;
+  }
+
+  /** A small place, or part of a famous one's name, that counts for lying near those found. */
+  findNeighbour(tokens: Token[]): Spot | null {
+    const best = this.matchesOf(tokens, true).find(
+      match =>
+        (isNamesake(match) || (match.place.fame && match.cost <= MOST_COST.proper)) &&
+        this.found.some(spot => straightLineKm(spot, match.place) < NEIGHBOURHOOD_KM),
+    );
+    return best ? this.spotOf(best.place) : null;
+  }
+
+  /** Those of an area's towns that the map has. */
+  townsOf({ towns = [], has }: Subject): Spot[] {
+    return towns
+      .flatMap(({ name, code }) =>
+        this.places.match(`${name}, ${code}`, { literal: true, limit: 1 }),
+      )
+      .flatMap(({ place }) => this.spotOf(place) ?? [])
+      .filter(has);
+  }
+
+  private matchesOf(tokens: Token[], literal: boolean): PlaceMatch[] {
+    return this.places
+      .match(textOf(tokens), { literal, near: this.found.at(-1), limit: 5 })
+      .filter(({ place }) => place.kind !== 'fuel')
+      .filter(({ place }) => tokens.length > 1 || goesByOneWord(place, tokens[0]!.word));
+  }
+
+  private rankOf({ place, score }: PlaceMatch, regions: Subject[]): number {
+    const spot = regions.length ? toSpot(place) : null;
+    return (
+      score +
+      (place.countryCode === this.homeCountry ? ADVANTAGE.atHome : 0) +
+      (place.fame ? ADVANTAGE.famous : 0) +
+      (spot && regions.some(({ has }) => has(spot)) ? ADVANTAGE.inRegion : 0)
+    );
+  }
+
+  /** A place named twice must be one spot, for a trip that ends where it began. */
+  private spotOf(place: Place): Spot | null {
+    const spot = this.found.find(seen => isSameSpot(seen, place)) ?? toSpot(place);
+    if (spot) {
+      this.found.push(spot);
+    }
+    return spot;
+  }
+}
