@@ -1,0 +1,109 @@
+import { Platform } from 'react-native';
+import { pickPlace } from '../../navigation/pick-place';
+import { RootStack } from '../../navigation/root-stack';
+import { navigationRef } from '../../navigation/show-trip';
+import { requestDraft, useDraft } from '../../stores/drafts';
+import { useSessionExpired } from '../../stores/expired-session';
+import { useLibrary } from '../../stores/library';
+import { pickRouteFile } from '../../stores/route-files';
+
+export const { user, token, tripId, emptyTripId, post } = JSON.parse(process.env.TEST_SERVER)
+  .travellers[Platform.OS];
+
+/** Each screen of the navigators, as the route names that lead to it. */
+export function screenPaths(navigator = RootStack): string[][] {
+  return Object.entries(navigator.config.screens).flatMap(([name, entry]) => {
+    const screen = entry.screen ?? entry;
+    return screen.config ? screenPaths(screen).map(path => [name, ...path]) : [[name]];
+  });
+}
+
+export function navigate([name, ...nested]: string[], params?: object) {
+  navigationRef.navigate(
+    name,
+    nested.reduceRight((inner, screen) => ({ screen, params: inner }), params),
+  );
+}
+
+const trip = () => useLibrary.getState()[tripId];
+
+async function draft() {
+  if (!useDraft.getState().kept) {
+    await requestDraft({
+      prompt: 'From Mendoza to Santiago',
+      vehicle: '4x4',
+      days: 5,
+      country: 'AR',
+    });
+  }
+  return useDraft.getState().kept.response;
+}
+
+interface Visit {
+  /** Does what the app does before it opens the screen, and gives the screen's params. */
+  prepare?: () => unknown;
+  /** Text that shows once the screen has its data. */
+  shows?: string;
+}
+
+const plain = [{}];
+const withNoTrips = { prepare: () => useLibrary.setState({}, true) };
+const ofTrip = (shows?: string, more = () => ({})) => ({
+  prepare: () => ({ tripId, ...more() }),
+  shows,
+});
+/** An empty trip too, since a count of 0 is the likeliest text to land outside <Text>. */
+const ofBothTrips = (shows?: string, more = {}) => [
+  ofTrip(shows, () => more),
+  ofTrip(undefined, () => ({ ...more, tripId: emptyTripId })),
+];
+
+/** The ways to open each screen. A screen that is missing here fails the test. */
+export const VISITS: Record<string, Visit[]> = {
+  HomeTab: [{ shows: 'Andes crossing' }, withNoTrips],
+  MyTrips: [{ shows: 'Andes crossing' }, withNoTrips],
+  TripForm: [{}, ofTrip('Andes crossing')],
+  TripDetail: [
+    ...ofBothTrips('Mendoza', { segment: 'route' }),
+    ...ofBothTrips('500', { segment: 'costs' }),
+    ...ofBothTrips('Camping del Río', { segment: 'lodging' }),
+    ...ofBothTrips('Snow chains', { segment: 'vehicle' }),
+  ],
+  Stop: [ofTrip('Mendoza', () => ({ stopId: trip().stops[1].id }))],
+  RouteOptions: [ofTrip()],
+  PlacePicker: [{ prepare: () => void pickPlace({ title: 'Campsite' }) }],
+  ExpenseForm: [ofTrip(), ofTrip('100', () => ({ expenseId: trip().expenses[0].id }))],
+  Converter: ofBothTrips(),
+  Projection: ofBothTrips(),
+  CountryEstimate: [ofTrip('Chile', () => ({ countryCode: 'CL' }))],
+  FuelEstimate: ofBothTrips('Chile'),
+  FuelPrice: [ofTrip('Chile', () => ({ countryCode: 'CL' }))],
+  ReferencePrices: ofBothTrips('Chile'),
+  LodgingEstimate: ofBothTrips('Argentina'),
+  NightPrices: [ofTrip(), ofTrip('Chile', () => ({ countryCode: 'CL' }))],
+  LodgingForm: [
+    ...ofBothTrips(),
+    ofTrip('Camping del Río', () => ({ lodgingId: trip().lodgings[0].id })),
+  ],
+  ChecklistItem: [ofTrip()],
+  Import: [{ prepare: async () => void (await pickRouteFile()), shows: 'Uspallata' }],
+  OfflineMaps: ofBothTrips('Argentina'),
+  SavedMaps: plain,
+  Plan: plain,
+  Draft: [{ prepare: async () => void (await draft()), shows: 'Mendoza' }],
+  DraftStop: [
+    { prepare: async () => ({ index: 0, stop: (await draft()).stops[0] }), shows: 'Mendoza' },
+  ],
+  Feed: [{ shows: post.title }],
+  Post: [{ prepare: () => ({ postId: post.id }), shows: 'It opens at six.' }],
+  NewPost: plain,
+  Reply: [{ prepare: () => ({ post }) }],
+  Paywall: plain,
+  Settings: [{ shows: user.email }],
+  AccountForm: plain,
+  Credits: [{ shows: 'OpenStreetMap' }],
+  Privacy: plain,
+  SignInAgain: [{ prepare: () => useSessionExpired.setState(true, true), shows: user.email }],
+  Subscription: plain,
+  Sync: plain,
+};
