@@ -153,6 +153,18 @@ describe.skipIf(!hasShared)('legs on the roads of South America', () => {
     expect(partsOf(await leg('Montevideo', 'Buenos Aires'))).toBe('UY, UY ferry, AR ferry, AR');
   });
 
+  it.each([
+    ['Brazilian', 'Porto Alegre', { lat: -29.478, lon: -56.79 }, 'BR'],
+    ['Uruguayan', 'Salto', { lat: -32.22, lon: -58.1 }, 'UY'],
+  ])('reaches and leaves the %s bank without crossing the river', async (_, town, bank, parts) => {
+    const legs = await askLegs(traveller, [
+      { from: AT[town], to: bank },
+      { from: bank, to: AT[town] },
+    ]);
+    expect(legs.map(partsOf)).toEqual([parts, parts]);
+    expect(legs[0].offRoadKm.to).toBeGreaterThan(1);
+  });
+
   it('agrees with published distances, times and countries', async () => {
     const kmErrors = [];
     const timeErrors = [];

@@ -4,6 +4,8 @@ import type { Query } from '@valhallajs/valhallajs';
 export interface Pin extends Point {
   /** Join the nearest road on land, even where a ferry passes closer. */
   onLand?: boolean;
+  /** Join the road nearest to this point, instead of the one nearest to the pin. */
+  joinNear?: Point;
 }
 
 export interface LegQuestion {
@@ -42,9 +44,8 @@ const AVOIDING_COSTS: Record<Avoidable, object> = {
 export function routeQuery({ from, to, vehicle, avoid, borderFerry }: LegQuestion): Query {
   const costing = vehicle === 'motorcycle' ? 'motorcycle' : 'auto';
   return {
-    locations: [from, to].map(({ lat, lon, onLand }) => ({
-      lat,
-      lon,
+    locations: [from, to].map(({ lat, lon, onLand, joinNear }) => ({
+      ...(joinNear ?? { lat, lon }),
       ...(onLand && { search_filter: { exclude_ferry: true } }),
     })),
     costing,

@@ -7,8 +7,9 @@ import { countryAt, countryRuns, type CountryRun } from '../../countries/index.t
 import type { PlaceIndex } from '../../places/place-index.ts';
 import type { LegQuestion } from '../engine/route-query.ts';
 import type { RoutingEngine } from '../engine/routing-engine.ts';
-import { findRoad, type Road } from './find-road.ts';
+import { findRoad } from './find-road.ts';
 import { legParts } from './leg-parts.ts';
+import type { Road } from './road.ts';
 import { roadside } from './roadside.ts';
 import { roundKm } from './round-km.ts';
 import { simplify } from './simplify.ts';

@@ -2,7 +2,7 @@ import type { LegPart } from '@sulear/core/contract';
 import type { VehicleType } from '@sulear/core/records';
 import type { CountryRun } from '../../countries/index.ts';
 import { drivingMinutes } from './driving-time.ts';
-import type { Road } from './find-road.ts';
+import type { Road } from './road.ts';
 import { roundKm } from './round-km.ts';
 
 /** Cuts a road wherever the country changes or a ferry starts or ends, and times each part. */

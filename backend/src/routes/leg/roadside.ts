@@ -1,6 +1,6 @@
 import type { LegTown, RoadLeg, PlaceOnLine } from '@sulear/core/contract';
 import type { PlaceIndex } from '../../places/place-index.ts';
-import type { Road } from './find-road.ts';
+import type { Road } from './road.ts';
 import { roundKm } from './round-km.ts';
 
 const ROADSIDE_KM = 2;
