@@ -44,6 +44,7 @@ describe('text', () => {
 
   test.each([
     ['<![CDATA[Água &amp; <Luz>]]> &amp;lt;', 'Água &amp; <Luz> &lt;'],
+    ['S&atilde;o Jos&eacute; &ndash; Igua&ccedil;u, Vi&ntilde;a', 'São José – Iguaçu, Viña'],
     ['a\0b&#0;c', 'abc'],
     ['🏕'.repeat(9000), '🏕'.repeat(120)],
   ])('makes name %# fit for a stop', async (written, name) => {

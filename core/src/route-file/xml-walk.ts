@@ -1,3 +1,10 @@
+import {
+  BASIC_LATIN,
+  COMMON_HTML,
+  CURRENCY,
+  EntityDecoder,
+  LATIN_ACCENTS,
+} from '@nodable/entities';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import type { Steps } from './pacing.ts';
 import { Refused } from './refusal.ts';
@@ -27,7 +34,10 @@ const DECLARATION = /^\s*<\?xml\s[^<>]*>/;
 const parser = new XMLParser({
   preserveOrder: true,
   removeNSPrefix: true,
-  htmlEntities: true,
+  // Web sites write "S&atilde;o" in their exports, though XML has no such entity.
+  entityDecoder: new EntityDecoder({
+    namedEntities: { ...BASIC_LATIN, ...COMMON_HTML, ...CURRENCY, ...LATIN_ACCENTS },
+  }),
   ignoreAttributes: false,
   attributeNamePrefix: '',
   ignorePiTags: true,
