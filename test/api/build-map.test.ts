@@ -70,6 +70,13 @@ beforeEach(() => {
   return dir.remove;
 });
 
+it('says so when the data folder is a file', async () => {
+  const extract = save('roads.osm.pbf', EXTRACT);
+  await expect(buildMapData({ extract, dataDir: extract, roads: 'osm' })).rejects.toThrow(
+    /^Could not make the folder .*roads/,
+  );
+});
+
 it('tells the operator what to do when there is no map data', () => {
   expect(published).toThrow(/^MAP_DATA_DIR: .* holds no map data\. Run the build-map command/);
 });

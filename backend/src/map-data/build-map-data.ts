@@ -32,7 +32,11 @@ const OWN_NAME = /^(\.building-|(graph|places|tiles)-[0-9a-f]{16}\b)/;
 export async function buildMapData(options: BuildOptions): Promise<void> {
   const { roads, onProgress } = options;
   const dataDir = path.resolve(options.dataDir);
-  await mkdir(dataDir, { recursive: true });
+  await mkdir(dataDir, { recursive: true }).catch((cause: NodeJS.ErrnoException) => {
+    throw new MapDataError(`Could not make the folder ${options.dataDir} (${cause.code}).`, {
+      cause,
+    });
+  });
   const release = await lockFolder(dataDir, () => onProgress?.('Waiting for another map build'));
   try {
     await removeUnused(dataDir, name => !name.startsWith(WORK_PREFIX));
