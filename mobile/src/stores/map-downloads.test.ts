@@ -167,6 +167,22 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     },
   );
 
+  test('a retry after a stall waits longer, in case the link is only slow', async () => {
+    await downloadUntil('hang', 0);
+    await quietFor(30);
+    await trip.reach('failed', 'none');
+    link.faults = 0;
+    await trip.download(0);
+    await expect.poll(() => link.faults).toBeGreaterThan(0);
+    await trip.reach('downloading', 'none');
+
+    await quietFor(299);
+    await measure({ boxes: [] });
+    expect(trip.statuses()).toEqual(['downloading', 'none']);
+    await quietFor(300);
+    await trip.reach('failed', 'none');
+  });
+
   test('a changed route keeps its maps, fetches the new part, and offers up the old', async () => {
     await trip.saveAll();
     const had = await storedTiles();

@@ -36,7 +36,7 @@ export const offlineMaps = defineStrings({
     },
     reasons: {
       network: 'Failed: the connection dropped',
-      stalled: 'Failed: nothing arrived for 30 seconds',
+      stalled: 'Failed: the download stalled',
       server: 'Failed: the server had a problem',
       diskFull: 'Failed: the phone is full',
       device: 'Failed: the phone could not store it',
@@ -57,7 +57,7 @@ export const offlineMaps = defineStrings({
     offRoute: 'No longer on the route',
     offRouteName: '{{country}}, off the route',
     noStops: 'Add stops to the route, and the map along it can be saved here.',
-    noSignal: 'No connection. Saved maps work; downloads need a signal.',
+    noSignal: 'Downloading needs a connection.',
     shortage: {
       title: 'Not enough space',
       manage: 'See saved maps',
@@ -110,7 +110,7 @@ export const offlineMaps = defineStrings({
     },
     reasons: {
       network: 'Falhou: a conexão caiu',
-      stalled: 'Falhou: nada chegou por 30 segundos',
+      stalled: 'Falhou: o download travou',
       server: 'Falhou: o servidor teve um problema',
       diskFull: 'Falhou: o celular está cheio',
       device: 'Falhou: o celular não conseguiu gravar',
@@ -126,13 +126,13 @@ export const offlineMaps = defineStrings({
     streetDetail: 'Ruas no caminho todo',
     streetDetailHint: 'Sem isso, só perto de paradas, fronteiras e hospedagens',
     noStreets: 'O mapa deste servidor tem rodovias e cidades, mas não tem ruas.',
-    approximate_one: 'O trecho {{leg}} fica sem mapa: a estrada é desconhecida.',
+    approximate_one: '{{leg}} fica sem mapa: estrada desconhecida.',
     approximate_other:
       '{{count}} trechos aproximados ficam sem mapa: as estradas são desconhecidas.',
     offRoute: 'Fora da rota atual',
     offRouteName: '{{country}}, fora da rota',
     noStops: 'Adicione paradas à rota para salvar aqui o mapa do caminho.',
-    noSignal: 'Sem conexão. Os mapas salvos funcionam; para baixar, é preciso sinal.',
+    noSignal: 'Sem conexão para baixar.',
     shortage: {
       title: 'Falta espaço',
       manage: 'Ver mapas salvos',

@@ -1,4 +1,4 @@
-import { savedBoxesOf, SPARE_BYTES, type MapRegion } from '@sulear/core/map-regions';
+import { isUnderWay, savedBoxesOf, SPARE_BYTES, type MapRegion } from '@sulear/core/map-regions';
 import { ApiError, type FailureCode } from '../../api/client';
 import { fetchMapSize } from '../../api/map';
 import { freeSpace } from '../../platform/free-space';
@@ -44,7 +44,7 @@ async function download(
 /** Downloads the queued regions one after another. Pausing or deleting a region stops it. */
 export function startMapDownloads(downloader: Downloader): NetworkJob {
   const { regions } = downloader;
-  const next = (): MapRegion | undefined => regions.regions.find(({ state }) => state === 'queued');
+  const next = (): MapRegion | undefined => regions.regions.find(isUnderWay);
 
   return startNetworkJob(async lifetime => {
     for (let region = next(); region && !lifetime.aborted; region = next()) {
@@ -52,8 +52,8 @@ export function startMapDownloads(downloader: Downloader): NetworkJob {
       const turn = new AbortController();
       const stop = (): void => turn.abort();
       const unsubscribe = regions.subscribe(() => {
-        const state = regions.find(id)?.state;
-        if (state !== 'queued' && state !== 'downloading') {
+        const latest = regions.find(id);
+        if (!latest || !isUnderWay(latest)) {
           stop();
         }
       });

@@ -8,6 +8,10 @@ import type { PackWatcher } from '../../platform/map-packs/types';
 import { DownloadFailure } from './failure';
 
 const STALL_SECONDS = 30;
+// A phone stores and reports tiles in batches. On a slow link a city's batch outlasts the first
+// wait, and with no longer one a retry would never get past it.
+const SECOND_STALL_SECONDS = 300;
+const stalledPacks = new Set<string>();
 
 // Regions share packs, so one is never deleted while another is being saved.
 const inTurn = pLimit(1);
@@ -22,9 +26,11 @@ async function saveOrGiveUp(
   const stop = (): void => attempt.abort();
   let reason: RegionReason = 'stalled';
   let quietSeconds = 0;
+  const pack = `${owner} ${box.key}`;
+  const patience = stalledPacks.has(pack) ? SECOND_STALL_SECONDS : STALL_SECONDS;
 
   // Ticks, not the clock: the time that the app spends suspended is no stall.
-  const ticker = setInterval(() => ++quietSeconds >= STALL_SECONDS && stop(), 1000);
+  const ticker = setInterval(() => ++quietSeconds >= patience && stop(), 1000);
   let disconnected = false;
   const unwatch = watchConnectivity(({ connected }) => (disconnected ||= !connected) && stop());
   signal.addEventListener('abort', stop);
@@ -40,6 +46,9 @@ async function saveOrGiveUp(
           onProgress(share);
         },
       }));
+    if (quietSeconds >= patience && reason === 'stalled') {
+      stalledPacks.add(pack);
+    }
     if (!complete) {
       throw new DownloadFailure(disconnected ? 'network' : reason);
     }

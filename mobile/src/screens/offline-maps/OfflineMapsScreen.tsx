@@ -1,27 +1,24 @@
-import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WithTrip } from '../../components/trips/WithTrip';
+import { tripScreen } from '../../components/trips/trip-screen';
+import type { TripView } from '../../components/trips/WithTrip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { OfflineMaps } from './OfflineMaps';
 
-export function OfflineMapsScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactNode {
+function MapsOrHint(trip: TripView): ReactNode {
   const { t } = useTranslation();
+  if (trip.plan.stops.length > 0) {
+    return <OfflineMaps {...trip} />;
+  }
   return (
-    <WithTrip tripId={route.params.tripId}>
-      {trip =>
-        trip.plan.stops.length > 0 ? (
-          <OfflineMaps {...trip} />
-        ) : (
-          <Screen title={t('offlineMaps.title')} leave="back">
-            <ScrollContent>
-              <EmptyState icon="map-marker-path" message={t('offlineMaps.noStops')} />
-            </ScrollContent>
-          </Screen>
-        )
-      }
-    </WithTrip>
+    <Screen title={t('offlineMaps.title')} leave="back">
+      <ScrollContent>
+        <EmptyState icon="map-marker-path" message={t('offlineMaps.noStops')} />
+      </ScrollContent>
+    </Screen>
   );
 }
+
+export const OfflineMapsScreen = tripScreen(MapsOrHint);
