@@ -44,6 +44,7 @@ export function Drawer({
     () => Math.ceil(position.get() - 0.01),
     above => scheduleOnRN(setReach, above),
   );
+  const contentRoom = snapPoints[reach] ?? full;
 
   const handle = (
     <View style={styles.header}>
@@ -74,7 +75,9 @@ export function Drawer({
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}>
-        <View style={[styles.content, { marginBottom: full - (snapPoints[reach] ?? full) }]}>
+        {/* The sheet has no height until it is measured, and an unbounded list draws every row. */}
+        <View
+          style={[styles.content, { maxHeight: contentRoom, marginBottom: full - contentRoom }]}>
           {children}
         </View>
       </BottomSheet>

@@ -53,7 +53,7 @@ export const route = defineStrings({
     onThisLeg: '{{km}} on this leg',
     spareLitres: 'carry {{litres}} L extra',
     rangeWarning:
-      'The longest run with no mapped fuel is {{km}}, and your range is {{range}}. Carry {{litres}} L extra.',
+      'Up to {{km}} with no mapped fuel, and your range is {{range}}. Carry {{litres}} L extra.',
     border: 'Border',
     borderAfter: 'Border, after {{km}}',
     ferry: 'Ferry, {{km}}',
@@ -118,7 +118,7 @@ export const route = defineStrings({
     onThisLeg: '{{km}} neste trecho',
     spareLitres: 'leve {{litres}} L a mais',
     rangeWarning:
-      'O maior trecho sem posto no mapa tem {{km}}, e sua autonomia é de {{range}}. Leve {{litres}} L a mais.',
+      'Até {{km}} sem posto no mapa, e sua autonomia é de {{range}}. Leve {{litres}} L a mais.',
     border: 'Fronteira',
     borderAfter: 'Fronteira, após {{km}}',
     ferry: 'Balsa, {{km}}',
