@@ -10,6 +10,7 @@ import {
 } from '@sulear/core/contract';
 import { decodePolyline, measureLine } from '@sulear/core/geo';
 import {
+  foldName,
   gazetteerOf,
   searchPlaces,
   type PlaceMatch,
@@ -21,6 +22,9 @@ import { Refusal } from '../http/refusal.ts';
 import { HIGHLIGHTS } from './highlights/index.ts';
 import { nearestTown } from './nearest-town.ts';
 import { PlaceIndex } from './place-index.ts';
+import { readServiceQuery, servicesNear } from './services-near.ts';
+
+const MAX_RESULTS = 10;
 
 @Injectable()
 export class PlacesService {
@@ -35,7 +39,10 @@ export class PlacesService {
 
   search({ q, lat, lon }: SearchQuery): Place[] {
     const near = lat === undefined || lon === undefined ? null : { lat, lon };
-    return this.match(q, { near }).map(({ place }) => placeSchema.parse(place));
+    const named = this.match(q, { near, limit: MAX_RESULTS }).map(({ place }) => place);
+    return [...this.servicesFor(q, named[0], near), ...named]
+      .slice(0, MAX_RESULTS)
+      .map(place => placeSchema.parse(place));
   }
 
   along({ polyline, withinKm, kinds }: AlongRequest): PlaceOnLine[] {
@@ -53,5 +60,16 @@ export class PlacesService {
     const countryCode = countryAt(lon, lat);
     const town = countryCode ? nearestTown(this.index, [lon, lat], countryCode) : null;
     return { countryCode, name: town?.name ?? null };
+  }
+
+  /** The campsites or fuel round a place, unless the query names one. */
+  private servicesFor(query: string, best: Place | undefined, near: Point | null): Place[] {
+    const wanted = readServiceQuery(query);
+    if (!wanted || (best?.kind === wanted.kind && foldName(best.name).includes(wanted.where))) {
+      return [];
+    }
+    return this.match(wanted.where, { near, limit: 1 }).flatMap(({ place }) =>
+      servicesNear(this.index, place, wanted.kind, MAX_RESULTS - 1),
+    );
   }
 }

@@ -49,12 +49,17 @@ export const ALONG_LIMITS = {
   othersWithinKm: 50,
 };
 
+/** A number ends with a character up to `^`, and a point is two numbers. */
+function isPolyline(encoded: string): boolean {
+  return /^[?-~]+[?-^]$/.test(encoded) && encoded.replace(/[_-~]+/g, '').length % 2 === 0;
+}
+
 export const alongRequestSchema = z
   .object({
     polyline: z
       .string()
       .max(ALONG_LIMITS.polylineCharacters, `tooLong:${ALONG_LIMITS.polylineCharacters}`)
-      .regex(/^[?-~]+[?-^]$/, 'Not an encoded polyline')
+      .refine(isPolyline, 'Not an encoded polyline')
       .describe('Encoded, precision 5'),
     withinKm: numberBetween(0, ALONG_LIMITS.townsWithinKm),
     kinds: z.array(z.enum(PLACE_KINDS)).min(1).max(PLACE_KINDS.length),

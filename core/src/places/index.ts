@@ -3,4 +3,4 @@ export * from './prominence.ts';
 export * from './search.ts';
 export * from './spelling.ts';
 export { BRAZILIAN_STATES, COUNTRY_NAMES } from './territories.ts';
-export { FILLERS } from './vocabulary.ts';
+export { FILLERS, GENERICS } from './vocabulary.ts';

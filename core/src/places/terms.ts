@@ -55,9 +55,10 @@ export function termOf(index: NameIndex, word: string, { unfinished, slips }: Le
 
   const { length } = word;
   const sound = soundOf(word);
-  accept(index.words, word, 0, unfinished);
+  const isInitial = slips && length === 1 && !FILLERS.has(word);
+  accept(index.words, word, 0, unfinished || isInitial);
   equivalentsOf(word).forEach(other => accept(index.words, other, COSTS.equivalent));
-  if (length >= SHORTEST.sound && sound) {
+  if (sound.length >= SHORTEST.sound) {
     accept(
       index.sounds,
       sound,
@@ -68,7 +69,7 @@ export function termOf(index: NameIndex, word: string, { unfinished, slips }: Le
   if (slips && length >= SHORTEST.slip && length <= LONGEST_WORD && !FILLERS.has(word)) {
     const alsoLonger = unfinished && length >= SHORTEST.unfinishedSlip;
     slipsOf(word).forEach(slip => accept(index.words, slip, COSTS.slip, alsoLonger));
-    if (!hasWord(index, word)) {
+    if (sound.length >= SHORTEST.slip && !hasWord(index, word)) {
       slipsOf(sound).forEach(slip => accept(index.sounds, slip, COSTS.slip + COSTS.sound));
     }
   }

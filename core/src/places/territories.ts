@@ -69,29 +69,35 @@ function costOfTyping(typed: string, name: string): number {
   return typed.length >= SHORTEST_PREFIX && name.startsWith(typed) ? COSTS.unfinished : Infinity;
 }
 
+const COUNTRY_SPELLINGS = Object.entries(COUNTRY_NAMES).flatMap(([code, names]) =>
+  [code.toLowerCase(), ...names].map(name => ({ code, name })),
+);
+
 function countryTests(words: string[]): TerritoryTest[] {
   const typed = words.join(' ');
-  return Object.entries(COUNTRY_NAMES).flatMap(([code, names]) => {
-    const cost = Math.min(...[code.toLowerCase(), ...names].map(name => costOfTyping(typed, name)));
-    return cost < Infinity ? (place: Place) => (place.countryCode === code ? cost : Infinity) : [];
-  });
+  return COUNTRY_SPELLINGS.filter(({ name }) => costOfTyping(typed, name) < Infinity).map(
+    ({ code, name }) =>
+      place =>
+        place.countryCode === code ? costOfTyping(typed, name) : Infinity,
+  );
 }
 
 function regionTests(words: string[], regions: Region[]): TerritoryTest[] {
   const state = BRAZILIAN_STATES.get(words.join(' '));
   const typed = FILLERS.has(words[0]!) ? '' : keyOf(words);
-  return regions.flatMap(({ countryCode, name, key }) => {
-    const cost = name === state && countryCode === 'BR' ? COSTS.whole : costOfTyping(typed, key);
-    if (cost === Infinity) {
-      return [];
-    }
-    return (place: Place) => {
-      if (place.countryCode !== countryCode || (place.region ?? name) !== name) {
+  const costOf = ({ countryCode, name, key }: Region): number =>
+    name === state && countryCode === 'BR' ? COSTS.whole : costOfTyping(typed, key);
+  return regions
+    .filter(region => costOf(region) < Infinity)
+    .map(region => place => {
+      if (
+        place.countryCode !== region.countryCode ||
+        (place.region ?? region.name) !== region.name
+      ) {
         return Infinity;
       }
-      return place.region ? cost : cost + COSTS.regionUnknown;
-    };
-  });
+      return costOf(region) + (place.region ? 0 : COSTS.regionUnknown);
+    });
 }
 
 /** Reads words as a region, a country, or both in that order; null when they are neither. */

@@ -63,6 +63,15 @@ describe.skipIf(!hasGeo)('places on the map of South America', () => {
     },
   );
 
+  it.each([
+    ['campings em Mendoza', 'campsite'],
+    ['posto perto de mendoza argentina', 'fuel'],
+  ])('lists the services that "%s" asks for, each with a name', async (q, kind) => {
+    const found = (await search({ q })).slice(0, 3);
+    expect(found.map(place => place.kind)).toEqual([kind, kind, kind]);
+    expect(found.filter(place => !place.name || straightLineKm(place, MENDOZA) > 25)).toEqual([]);
+  });
+
   it('pins every highlight that is not a town within 4 km of a road', async () => {
     const cities = HIGHLIGHTS.filter(({ kind }) => kind === 'city');
     const sights = HIGHLIGHTS.filter(
@@ -138,6 +147,7 @@ describe('places on the sample roads', () => {
   it.each([
     ['/places/search', {}],
     ['/places/search', { q: ' ' }],
+    ['/places/search', { q: 'li\0ma' }],
     ['/places/search', { q: 'a'.repeat(201) }],
     ['/places/search', { q: 'lima', lat: -12 }],
     ['/geocode/reverse', { lat: 91, lon: 0 }],
@@ -150,6 +160,7 @@ describe('places on the sample roads', () => {
   const zigzag = Array.from({ length: 20 }, (_, at) => [-60, at % 2 ? -50 : 0]);
   it.each([
     [{ polyline: 'não' }, 'invalid_request'],
+    [{ polyline: `${encodePolyline([[-68.8, -32.8]])}A` }, 'invalid_request'],
     [{ polyline: encodePolyline([[-688, -328]]) }, 'invalid_request'],
     [{ withinKm: 301 }, 'invalid_request'],
     [{ withinKm: 51, kinds: ['town', 'fuel'] }, 'invalid_request'],
