@@ -78,6 +78,11 @@ describe.skipIf(!hasGeo)('built-in drafts on the map of South America', () => {
     );
   });
 
+  it('leaves the region for an interest that is asked for beside it', async () => {
+    const { names } = await draftOf({ prompt: 'missoes e cataratas', days: 7 });
+    expect(names.join()).toMatch(/Iguaçu|Iguazú/);
+  });
+
   it('takes towns from the map where the catalogue has nothing', async () => {
     const { names } = await draftOf({ prompt: 'uns dias em Sinop e arredores', days: 5 });
     expect(names).toEqual(expect.arrayContaining(['Sinop', 'Sorriso']));

@@ -13,6 +13,8 @@ import { withStopovers } from './stopovers.ts';
 
 /** Each round plans with what the rounds before learnt from the router. Most drafts take one. */
 const MAX_ROUNDS = 10;
+/** How far a route's real length may pass its guessed one before it is planned again. */
+const MISJUDGEMENT = { factor: 1.1, days: 1 };
 const NEARBY_TOWNS = { fromKm: 25, toKm: 120, count: 3 };
 
 /**
@@ -70,10 +72,13 @@ export class BuiltinPlanner extends Planner {
       if (wanted.length < 2) {
         return null;
       }
-      const expectedDays = daysOf(wanted, task);
+      const mostExpected = daysOf(wanted, task) * MISJUDGEMENT.factor + MISJUDGEMENT.days;
       const isJoined = await task.roads.join(wanted.map(visit => visit.spot));
       // Off the chart, the road may take days longer than was guessed, and another order be better.
-      const wasMisled = round < MAX_ROUNDS / 2 && daysOf(wanted, task) > expectedDays + 2;
+      const wasMisled =
+        round < MAX_ROUNDS / 2 &&
+        wanted.some(({ spot }) => !HIGHLIGHTS.includes(spot)) &&
+        daysOf(wanted, task) > mostExpected;
       const visits = isJoined && !wasMisled && shareNights(wanted, task, longestStay);
       if (visits) {
         return { name: titleOf(visits, task), visits, notes: notesOn(visits, task, candidates) };

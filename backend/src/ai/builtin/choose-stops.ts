@@ -95,10 +95,12 @@ export function chooseStops(task: Task, candidates: Candidates, starts: readonly
 
   // What was asked for gets its full stay before its surroundings, and a night more before the way.
   const goals = [...task.wish.places, ...candidates.asked.filter(spot => spot.stars > 1)];
-  sketch.setAside(spot => spot.nights);
+  sketch.setAside(spot => (spot === task.wish.end ? 0 : spot.nights));
   sketch.grow(offers.around(sketch.spots));
-  sketch.setAside(spot => spot.nights && spot.nights + Number(goals.includes(spot)));
-  sketch.grow(offers.onTheWay(sketch.spots, sketch.spareDays + roadNights(sketch.visits, task)));
+  sketch.setAside(spot => (spot.nights && goals.includes(spot) ? spot.nights + 1 : 0));
+  const wayside = offers.onTheWay(sketch.spots, sketch.spareDays + roadNights(sketch.visits, task));
+  sketch.grow(wayside.filter(({ spot }) => candidates.isOfInterest(spot)));
+  sketch.grow(wayside);
   sketch.grow(offers.afield(sketch.spots, sketch.spareDays));
   return inDirection(sketch.visits, task.wish);
 }

@@ -11,12 +11,13 @@ const WAYSIDE_SHARE = { atHome: 0.2, atFarthest: 0.8 };
 const NEXT_DOOR_SHARE = 0.2;
 /** The detour that a spot on the way is worth, in minutes. */
 const DETOUR_OF_STARS = [0, 45, 100, 240];
-/** With both ends named, the longest detour for a spot between them, and for one past either. */
-const DETOUR_WITH_ENDS = { between: 600, past: 240 };
+const BEDLESS_DETOUR = 180;
+/** With both ends named, even a spot that was asked for is worth no longer a detour. */
+const DETOUR_BETWEEN_ENDS = 600;
 /** How far the surroundings of a named place reach, in minutes: farther on a longer trip. */
 const SURROUNDINGS = { least: 120, perDay: 15, most: 420 };
-/** No spot is worth more than this share of the trip in driving, or a day on a short one. */
-const LEAP_SHARE = 1 / 6;
+/** The days of driving that one spot may add, for the root of the trip's days, short of an expedition. */
+const LEAP = { days: 0.52, expeditionDays: 60 };
 const AFIELD = { minutesPerSpareDay: 90, most: 900 };
 /** Each few days to spare make the way worth longer detours, and another night. */
 const LEISURE = { daysEach: 4, most: 4 };
@@ -40,14 +41,14 @@ export class Offers {
     private readonly candidates: Candidates,
   ) {}
 
-  /** Unless a region bounds the trip, an interest is also met by its nearest spot, however far. */
+  /** An interest that none of these meets is met by its nearest spot, however far. */
   asked(): Offer[] {
     const { asked, open } = this.candidates;
     const isMinor = (spot: Spot): boolean =>
       asked.length > MANY_ASKED && spot.stars < 2 && !this.task.wish.towns.includes(spot);
-    const elsewhere = this.task.wish.regions.length
-      ? []
-      : open.filter(spot => this.candidates.isOfInterest(spot) && !asked.includes(spot));
+    const elsewhere = this.task.wish.sideInterests
+      .filter(({ has }) => !asked.some(has))
+      .flatMap(({ has }) => open.filter(has));
     return [
       ...asked.map(spot => this.offer(spot, 1, isMinor(spot) ? SURROUNDINGS.least : this.leap)),
       ...elsewhere.map(spot => ({
@@ -62,7 +63,8 @@ export class Offers {
   /** The surroundings of the places named, and the rest of the regions. */
   around(stops: readonly Spot[]): Offer[] {
     const { least, perDay, most } = SURROUNDINGS;
-    const reach = Math.min(most, least + this.task.days * perDay);
+    const { wish, days } = this.task;
+    const reach = wish.start && wish.end ? least : Math.min(most, least + days * perDay);
     const centres = this.centresOf(stops);
     const hasEnough = this.candidates.asked.length >= ENOUGH_ASKED;
     return this.candidates.open.flatMap(spot => {
@@ -87,15 +89,18 @@ export class Offers {
     const farthest = Math.max(1, ...stops.map(minutesOut));
     const { atHome, atFarthest } = WAYSIDE_SHARE;
     return this.candidates.open.flatMap(spot => {
-      const appeal = this.candidates.isOfInterest(spot) ? 3 : 1;
-      const detour = DETOUR_OF_STARS[wish.interests.length ? appeal : spot.stars]! * leisure;
+      const isOfInterest = this.candidates.isOfInterest(spot);
+      const stars = wish.interests.length && leisure < 2 ? 1 : spot.stars;
+      const detour = DETOUR_OF_STARS[isOfInterest ? 3 : stars]! * leisure;
       const isNextDoor = wish.roundTrip && minutesOut(spot) < farthest * NEXT_DOOR_SHARE;
       if (isNextDoor || !hops.some(hop => roads.detour(hop, spot) <= detour)) {
         return [];
       }
       const share = atHome + (atFarthest - atHome) * Math.min(1, minutesOut(spot) / farthest);
-      const nights = appeal > 1 ? spot.nights : Math.min(Math.floor(leisure), spot.nights);
-      return { ...this.offer(spot, share, detour), nights };
+      const nights = isOfInterest ? spot.nights : Math.min(Math.floor(leisure), spot.nights);
+      // A sight with no bed only lengthens a day that is long already.
+      const most = nights ? detour : Math.min(detour, BEDLESS_DETOUR);
+      return { ...this.offer(spot, share, most), nights };
     });
   }
 
@@ -111,7 +116,8 @@ export class Offers {
 
   /** The most driving that one spot may add, in minutes. */
   private get leap(): number {
-    return Math.max(1, this.task.days * LEAP_SHARE) * this.task.dailyHours * 60;
+    const { days, dailyHours } = this.task;
+    return days < LEAP.expeditionDays ? LEAP.days * Math.sqrt(days) * dailyHours * 60 : Infinity;
   }
 
   private centresOf(stops: readonly Spot[]): readonly Spot[] {
@@ -142,7 +148,10 @@ export class Offers {
     if (!wish.start || !wish.end) {
       return Infinity;
     }
-    const farther = Math.max(roads.minutes(wish.start, spot), roads.minutes(spot, wish.end));
-    return DETOUR_WITH_ENDS[farther > roads.minutes(wish.start, wish.end) ? 'past' : 'between'];
+    const toEnds = [roads.minutes(wish.start, spot), roads.minutes(spot, wish.end)];
+    const isBetween = Math.max(...toEnds) <= roads.minutes(wish.start, wish.end);
+    return isBetween || Math.min(...toEnds) <= SURROUNDINGS.least
+      ? DETOUR_BETWEEN_ENDS
+      : DETOUR_OF_STARS[1]!;
   }
 }

@@ -51,7 +51,12 @@ export class Sketch {
 
   worth(worthOf: (spot: Spot) => number): number {
     const driving = this.asDays(this.route.minutesOf(this.stops)) * DRIVING_DAY_WORTH;
-    return sumBy(this.stops, worthOf) - this.missedThemes().length * MISSED_THEME_WORTH - driving;
+    // A stay cut short is worth less.
+    const seen = sumBy(
+      this.stops,
+      spot => (worthOf(spot) * (this.nightsAt(spot) + 1)) / (this.briefly(spot.nights) + 1),
+    );
+    return seen - this.missedThemes().length * MISSED_THEME_WORTH - driving;
   }
 
   /** Keeps more nights for the present stops, so that those added later cannot take them. */

@@ -26,6 +26,8 @@ const LISTS: Record<string, string> = {
   rioLakes: 'Saquarema rj; Arraial do Cabo rj; Cabo Frio rj; Armação dos Búzios rj',
   cordoba: 'Capilla del Monte AR; Villa Carlos Paz AR; Mina Clavero AR; Villa General Belgrano AR',
   chiquitos: 'San José de Chiquitos BO; San Ignacio de Velasco BO; Concepción BO',
+  llanos: 'Villavicencio CO; Barinas VE; San Fernando de Apure VE',
+  amazon: 'Tena EC',
   caribbean: 'Cartagena CO; Santa Marta CO; Riohacha CO',
 };
 

@@ -10,7 +10,7 @@ export const CUES = {
   back: `ida e volta, bate e volta, voltando, voltar, e volta, de volta, retornando, retorno, circuito,
     circular, ida y vuelta, volviendo, volver, regresando, regreso, round trip, roundtrip, loop,
     and back, back to, returning, return, voltamos,
-    retornar, volvemos, regresar, back home, coming back`,
+    bate volta, ida volta, retornar, volvemos, regresar, back home, coming back`,
   not: `sem, não, nem, nada de, evitar, evitando, evite, exceto, menos, fora, pular, odeio, já conheço,
     já conhecemos, já fui, sin, ni, excepto, salvo, ya conozco, without, not, don't, nor, avoid,
     avoiding, skip, skipping, except, excluding, hate`,

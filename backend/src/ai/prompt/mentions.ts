@@ -1,9 +1,9 @@
+import { straightLineKm } from '@sulear/core/geo';
 import { prominenceOf, type PlaceMatch } from '@sulear/core/places';
 import type { Spot } from '../tour/spot.ts';
 import { AND, COMPANY, LEAD_INS, TWO_FACED } from './cues.ts';
-import { meaningOf, misspeltRegion, type Meaning } from './lexicon.ts';
+import { meaningOf, misspeltRegion, type Meaning, type Subject } from './lexicon.ts';
 import {
-  goesByOneWord,
   isNameLike,
   mayNameAPlace,
   runsAt,
@@ -21,16 +21,18 @@ export type Mention = { tokens: Token[] } & (
 /** Forgiving a typo is the slow search, so a prompt gets only so many. */
 const MAX_CORRECTIONS = 12;
 const LONGEST_LIST_ITEM = 3;
+const STRAY_KM = 800;
 
 function isAnd(mention: Mention | undefined): boolean {
   return mention?.type === 'word' && AND.has(mention.tokens[0]!.word);
 }
 
-/** Parts the mentions at punctuation and on both sides of "and". */
+/** Parts the mentions at punctuation, on both sides of "and", and before a cue. */
 function listItemsOf(mentions: Mention[]): Mention[][] {
-  const starts = [...mentions.keys()].filter(
-    at =>
-      mentions[at]!.tokens[0]!.after !== 'space' || isAnd(mentions[at]) || isAnd(mentions[at - 1]),
+  const starts = mentions.flatMap((one, at) =>
+    one.tokens[0]!.after !== 'space' || one.type === 'cue' || isAnd(one) || isAnd(mentions[at - 1])
+      ? at
+      : [],
   );
   return starts.map((start, at) => mentions.slice(start, starts[at + 1]));
 }
@@ -97,7 +99,9 @@ export class MentionReader {
       return null;
     }
     const least = LEAST_PROMINENCE[isMadeOfSubjects ? 'bare' : look];
-    const mostCost = isProper && !isMadeOfSubjects ? MOST_COST.proper : MOST_COST.lowerCase;
+    const leeway = isProper && !isMadeOfSubjects ? MOST_COST.proper : MOST_COST.lowerCase;
+    // "Arraial e Cabo Frio" does not open with Arraial do Cabo.
+    const mostCost = tokens.some(({ word }) => /^(e|y|and)$/.test(word)) ? 0 : leeway;
     return this.find(
       tokens,
       true,
@@ -142,6 +146,21 @@ export class MentionReader {
       isListed && (one.type === 'area' || one.type === 'territory') ? one : [],
     );
     const spot = this.finder.find(tokens, { literal, regions, isConvincing });
-    return spot && { type: 'place', spot, tokens };
+    return (
+      spot &&
+      (this.isStray(spot, regions) ? { type: 'unknown', tokens } : { type: 'place', spot, tokens })
+    );
+  }
+
+  /** In "Paraná: Morretes e Vila Velha", the far city is only a namesake of what the map lacks. */
+  private isStray(spot: Spot, regions: Subject[]): boolean {
+    const before = this.mentions.findLast(one => !isAnd(one));
+    return (
+      !spot.fame &&
+      before?.type === 'place' &&
+      regions.some(({ has }) => has(before.spot)) &&
+      !regions.some(({ has }) => has(spot)) &&
+      straightLineKm(before.spot, spot) > STRAY_KM
+    );
   }
 }

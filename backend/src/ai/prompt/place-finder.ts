@@ -1,7 +1,7 @@
 import type { Place } from '@sulear/core/contract';
 import { straightLineKm } from '@sulear/core/geo';
 import { leastBy } from '@sulear/core/itinerary';
-import { prominenceOf, type PlaceMatch } from '@sulear/core/places';
+import { prominenceOf, SETTLEMENT_KINDS, type PlaceMatch } from '@sulear/core/places';
 import type { PlacesService } from '../../places/places.service.ts';
 import { isSameSpot, toSpot, type Spot } from '../tour/spot.ts';
 import type { Subject } from './lexicon.ts';
@@ -13,7 +13,7 @@ export const LEAST_PROMINENCE = { proper: 2.2, ledUpTo: 3.9, misspelt: 4.5, bare
 /** Of the search's cost: a dropped article or a spelling by ear, and then a typo. */
 export const MOST_COST = { lowerCase: 0.8, proper: 2.2, misspelt: 3.4 };
 /** Among namesakes; 1 is as much as being ten times as large. */
-const ADVANTAGE = { atHome: 0.5, famous: 1, inRegion: 2 };
+const ADVANTAGE = { atHome: 0.5, town: 0.5, famous: 1.5, inRegion: 2 };
 const NEIGHBOURHOOD_KM = 300;
 
 interface Search {
@@ -23,8 +23,25 @@ interface Search {
   isConvincing: (match: PlaceMatch) => boolean;
 }
 
+/** The search gives a large city as the map has it, without the fame that the catalogue gives it. */
+function withFame(match: PlaceMatch): PlaceMatch {
+  const { place } = match;
+  return place.kind === 'city'
+    ? { ...match, place: { ...place, fame: toSpot(place)?.fame } }
+    : match;
+}
+
 function isNamesake({ place, cost }: PlaceMatch): boolean {
   return cost <= MOST_COST.lowerCase && prominenceOf(place) >= LEAST_PROMINENCE.proper;
+}
+
+function isFamousInShort({ place, cost }: PlaceMatch): boolean {
+  return Boolean(place.fame) && cost <= MOST_COST.proper;
+}
+
+function liesIn(regions: Subject[], place: Place): boolean {
+  const spot = regions.length > 0 && toSpot(place);
+  return regions.some(({ has }) => spot && has(spot));
 }
 
 /** Decides which place a name in one prompt means, by the places found before it. */
@@ -39,7 +56,12 @@ export class PlaceFinder {
   find(tokens: Token[], { literal, regions, isConvincing }: Search): Spot | null {
     const matches = this.matchesOf(tokens, literal);
     // Once a well-known place shows that the words are a name, its lesser namesakes have a chance.
-    const rivals = matches.filter(match => isConvincing(match) || isNamesake(match));
+    const rivals = matches.filter(
+      match =>
+        isConvincing(match) ||
+        isNamesake(match) ||
+        (isFamousInShort(match) && (liesIn(regions, match.place) || this.isNeighbour(match.place))),
+    );
     const best = rivals.some(isConvincing) && leastBy(rivals, one => -this.rankOf(one, regions));
     return best ? this.spotOf(best.place) : null;
   }
@@ -47,9 +69,7 @@ export class PlaceFinder {
   /** A small place, or part of a famous one's name, that counts for lying near those found. */
   findNeighbour(tokens: Token[]): Spot | null {
     const best = this.matchesOf(tokens, true).find(
-      match =>
-        (isNamesake(match) || (match.place.fame && match.cost <= MOST_COST.proper)) &&
-        this.found.some(spot => straightLineKm(spot, match.place) < NEIGHBOURHOOD_KM),
+      match => (isNamesake(match) || isFamousInShort(match)) && this.isNeighbour(match.place),
     );
     return best ? this.spotOf(best.place) : null;
   }
@@ -64,20 +84,26 @@ export class PlaceFinder {
       .filter(has);
   }
 
+  private isNeighbour(place: Place): boolean {
+    return this.found.some(spot => straightLineKm(spot, place) < NEIGHBOURHOOD_KM);
+  }
+
   private matchesOf(tokens: Token[], literal: boolean): PlaceMatch[] {
     return this.places
       .match(textOf(tokens), { literal, near: this.found.at(-1), limit: 5 })
       .filter(({ place }) => place.kind !== 'fuel')
-      .filter(({ place }) => tokens.length > 1 || goesByOneWord(place, tokens[0]!.word));
+      .filter(({ place }) => tokens.length > 1 || goesByOneWord(place, tokens[0]!.word))
+      .map(withFame);
   }
 
   private rankOf({ place, score }: PlaceMatch, regions: Subject[]): number {
-    const spot = regions.length ? toSpot(place) : null;
     return (
       score +
       (place.countryCode === this.homeCountry ? ADVANTAGE.atHome : 0) +
-      (place.fame ? ADVANTAGE.famous : 0) +
-      (spot && regions.some(({ has }) => has(spot)) ? ADVANTAGE.inRegion : 0)
+      (place.fame
+        ? ADVANTAGE.famous
+        : Number(SETTLEMENT_KINDS.includes(place.kind)) * ADVANTAGE.town) +
+      (liesIn(regions, place) ? ADVANTAGE.inRegion : 0)
     );
   }
 

@@ -7,8 +7,8 @@ type Compass = 'north' | 'south';
 
 export type Cast = Mention & {
   role: Role;
-  /** With the words that say so: "sul do". */
-  compass: { side: Compass; words: string } | null;
+  /** `around` puts the traveller's words for that side round a region's name. */
+  compass: { side: Compass; around: (name: string) => string } | null;
   /** The folded words since the mention before. */
   lead: string[];
 };
@@ -41,11 +41,21 @@ function compassOf(mention: Mention): Compass | null {
   return cue === 'north' || cue === 'south' ? cue : null;
 }
 
-function compassIn({ lead }: Clause): Cast['compass'] {
-  const nearest = lead.slice(-3);
-  const at = nearest.findLastIndex(compassOf);
-  const words = textOf(nearest.slice(at).flatMap(mention => mention.tokens));
-  return at < 0 ? null : { side: compassOf(nearest[at]!)!, words };
+/** Before the subject, as in "sul do Chile", or after it, as in "Pantanal norte". */
+function compassIn({ lead, subject }: Clause, mentions: Mention[]): Cast['compass'] {
+  const at = lead.findLastIndex(({ tokens }) => !OF.has(tokens[0]!.word));
+  const before = lead[at] && compassOf(lead[at]);
+  if (before) {
+    const words = textOf(lead.slice(at).flatMap(mention => mention.tokens));
+    return { side: before, around: name => `${words} ${name}` };
+  }
+  const [next, beyond] = mentions.slice(mentions.indexOf(subject) + 1);
+  const after = next?.tokens[0]!.after === 'space' && compassOf(next);
+  const { word = '', after: gap = 'stop' } = beyond?.tokens[0] ?? {};
+  const leadsOn = gap === 'space' && (OF.has(word) || TO.has(word) || (beyond && 'has' in beyond));
+  return after && !leadsOn
+    ? { side: after, around: name => `${name} ${textOf(next.tokens)}` }
+    : null;
 }
 
 function clausesOf(mentions: Mention[]): Clause[] {
@@ -131,7 +141,7 @@ export function castMentions(mentions: Mention[], language: PromptLanguage): Cas
         role = 'end';
       }
     }
-    cast.push({ ...subject, role, compass: compassIn(clause), lead: words });
+    cast.push({ ...subject, role, compass: compassIn(clause, mentions), lead: words });
   });
   return cast;
 }

@@ -23,7 +23,8 @@ export const AREAS: Record<string, string> = {
   gaucha: 'Serra Gaúcha, Serra Gaúcha',
   catarinense: 'Serra Catarinense, Serra Catarinense',
   mantiqueira: 'Serra da Mantiqueira, Mantiqueira',
-  costaVerde: 'Costa Verde, Costa Verde, rio santos, litoral norte de são paulo',
+  costaVerde: `Costa Verde, Costa Verde, rio santos, litoral norte de são paulo, litoral norte de sp,
+    litoral de são paulo, litoral de sp`,
   real: 'Estrada Real, Estrada Real',
   pantanal: 'Pantanal, Pantanal',
   chapadas: 'Chapadas, Chapadas, cerrado',
@@ -45,7 +46,8 @@ export const AREAS: Record<string, string> = {
   rioLakes: 'Região dos Lagos, Região dos Lagos, costa do sol',
   cordoba: 'Serras de Córdoba, Sierras de Córdoba, sierras cordobesas, altas cumbres',
   chiquitos: 'Chiquitania, Chiquitania',
-  caribbean: 'Caribe, Caribbean',
+  llanos: 'Los Llanos, Los Llanos, llanos',
+  caribbean: 'Caribe, Caribbean, caribenho, caribenha, caribeño, caribeña',
 };
 
 /** Provinces abroad that are asked for as a whole, rather than by a town of the same name. */
@@ -75,19 +77,21 @@ export const DEMONYMS: Record<string, string> = {
   ba: 'baiano, baiana',
   ce: 'cearense',
   es: 'capixaba',
-  mg: 'minas, mineiro, mineira',
-  pr: 'paranaense',
+  mg: 'minas, mineiro, mineira, mg',
+  ms: 'ms',
+  mt: 'mt',
+  pr: 'paranaense, pr',
   rj: 'fluminense, estado do rio, estado do rio de janeiro',
   rs: 'gaúcho, gaúcha, rs',
   sc: 'catarinense, sc',
-  sp: 'paulista, estado de são paulo, interior de são paulo',
+  sp: 'paulista, estado de são paulo, interior de são paulo, interior de sp',
 };
 
 /** By the tags that satisfy them. A plural in -s needs no entry of its own. */
 export const INTERESTS: Record<string, string> = {
   beach: 'praia, litoral, mar, costa, playa, beach, beaches, coast, coastal, seaside, ocean',
   surf: 'surf, surfe, surfar, surfing, surfear, onda',
-  mountains: 'montanha, serra, montaña, sierra, mountain, peak, highland',
+  'mountains volcanoes': 'montanha, serra, montaña, sierra, mountain, peak, highland',
   hiking:
     'trilha, caminhada, trekking, senderismo, sendero, caminata, hike, hiking, trail, escalada',
   glaciers: 'geleira, glaciar, glaciares, glacier, gelo, hielo, ice',
@@ -107,7 +111,7 @@ export const INTERESTS: Record<string, string> = {
   stars: 'estrela, estrella, stargazing, astronomia, astronomy, observatório, céu estrelado',
   wine: 'vinho, vinícola, vinhedo, enoturismo, vino, bodega, viñedo, wine, winery, wineries, vineyard',
   food: `gastronomia, gastronômico, gastronômica, comida, culinária, queijo, cerveja, carne, churrasco,
-    asado, parrilla, food, cuisine`,
+    asado, parrilla, café, coffee, food, cuisine`,
   history: `história, histórico, histórica, cidade histórica, ciudades históricas, colonial, coloniais,
     coloniales, ruína, arqueologia, arqueológico, cultura, museu, museo, history, historic,
     historical, ruin, archaeology, culture, museum`,

@@ -24,7 +24,7 @@ function themeOf(subject: Cast & Subject, language: string): Theme {
   const [top, bottom] = [Math.max(...heights), Math.min(...heights)];
   const limit = heights.length ? top - (top - bottom) * COMPASS_SHARE : -Infinity;
   return {
-    name: `${subject.compass.words} ${name}`,
+    name: subject.compass.around(name),
     has: spot => subject.has(spot) && spot.lat * sign >= limit,
   };
 }

@@ -67,6 +67,9 @@ it.each([
   ['Patagônia chilena', 'Torres del Paine', 'El Calafate'],
   ['Patagônia chilena', 'Coyhaique', 'Santiago'],
   ['o norte do Chile', 'Iquique', 'Pucón'],
+  ['pantanal norte e Bolívia', 'Poconé', 'Miranda'],
+  ['pantanal norte e Bolívia', 'Tupiza', 'Miranda'],
+  ['Chile north to south', 'Punta Arenas', 'Lima'],
   ['southern Peru', 'Arequipa', 'Máncora'],
 ])('takes "%s" to hold %s but not %s', (prompt, inside, outside) => {
   const { regions } = wishOf(prompt);

@@ -3,7 +3,7 @@ import type { DraftRequest } from '@sulear/core/contract';
 import { AVOIDABLE, tripBodySchema, type Avoidable } from '@sulear/core/records';
 import type { PlacesService } from '../../places/places.service.ts';
 import type { Spot } from '../tour/spot.ts';
-import type { Cue } from './cues.ts';
+import { AND, type Cue } from './cues.ts';
 import { MentionReader, type Mention } from './mentions.ts';
 import { PlaceFinder } from './place-finder.ts';
 import { castMentions, type Cast, type Role } from './roles.ts';
@@ -36,6 +36,8 @@ export interface Wish {
   /** Those of the roads and areas named. */
   towns: Spot[];
   interests: Theme[];
+  /** The interests that may lie outside the regions, as in "Missões e cataratas". */
+  sideInterests: Theme[];
   isUnwanted: (spot: Spot) => boolean;
   avoid: Avoidable[];
   dailyHours: number;
@@ -55,6 +57,14 @@ function isAnyOf(cast: Cast[], language: string): (spot: Spot) => boolean {
 
 function hasCue(mentions: Mention[], cue: Cue | Avoidable): boolean {
   return mentions.some(mention => mention.type === 'cue' && mention.cue === cue);
+}
+
+function avoidedBy(mentions: Mention[], wanted: Cast[], unwanted: Cast[]): Avoidable[] {
+  const implied: Partial<Record<Avoidable, boolean>> = {
+    unpaved: hasCue(wanted, 'paved'),
+    borders: hasCue(mentions, 'home') || unwanted.some(({ type }) => type === 'territory'),
+  };
+  return AVOIDABLE.filter(kind => implied[kind] || hasCue(unwanted, kind));
 }
 
 export function readWish(request: DraftRequest, places: PlacesService): Wish {
@@ -78,14 +88,12 @@ export function readWish(request: DraftRequest, places: PlacesService): Wish {
   const end = roundTrip ? null : last;
   const roads = wanted.map(one => (one.type === 'area' ? finder.townsOf(one) : []));
   const roadEnds = hasCue(wanted, 'whole')
-    ? roads.flatMap(towns => towns.toSpliced(1, towns.length - 2))
+    ? roads.flatMap(towns => (towns.length > 1 ? [towns[0]!, towns.at(-1)!] : []))
     : [];
-  const avoided = {
-    ferries: false,
-    tolls: false,
-    unpaved: hasCue(wanted, 'paved'),
-    borders: hasCue(mentions, 'home') || unwanted.some(({ type }) => type === 'territory'),
-  };
+  const regions = regionsOf(wanted, language);
+  const besides = wanted.filter(
+    ({ lead }, at) => AND.has(lead[0] ?? '') && wanted[at - 1]?.type !== 'interest',
+  );
 
   return {
     language,
@@ -101,11 +109,12 @@ export function readWish(request: DraftRequest, places: PlacesService): Wish {
     places: [...new Set([...spotsOf(wanted), ...roadEnds])].filter(
       spot => spot !== start && spot !== end,
     ),
-    regions: regionsOf(wanted, language),
+    regions,
     towns: [...new Set(roads.flat())],
     interests: themesOf(wanted, ['interest'], language),
+    sideInterests: themesOf(regions.length ? besides : wanted, ['interest'], language),
     isUnwanted: isAnyOf(unwanted, language),
-    avoid: AVOIDABLE.filter(kind => avoided[kind] || hasCue(unwanted, kind)),
+    avoid: avoidedBy(mentions, wanted, unwanted),
     dailyHours: dailyHoursIn(text) ?? (hasCue(wanted, 'relaxed') ? RELAXED_HOURS : USUAL_HOURS),
     days: daysIn(text),
     unknownNames: wanted.filter(({ type }) => type === 'unknown').map(one => textOf(one.tokens)),
