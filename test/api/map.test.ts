@@ -1,8 +1,8 @@
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { writeMbtiles } from '@sulear/backend/map/mbtiles.ts';
-import { MAP_FONTS } from '@sulear/core/contract';
-import { eachTile, tileRangesOf } from '@sulear/core/geo';
+import { MAP_FONTS, PLACES_TO_SAVE } from '@sulear/core/contract';
+import { eachTile, encodePolyline, tileRangesOf } from '@sulear/core/geo';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startApi } from '../support/api.ts';
 import { tempDir } from '../support/temp-dir.ts';
@@ -130,6 +130,35 @@ describe('POST /map/size', () => {
   test('refuses too large an area', async () => {
     const boxes = Array(20).fill({ ...west, bbox: [-180, -90, 180, 90] });
     expect(await sizeOf({ boxes })).toMatchObject({ code: 'too_large' });
+  });
+
+  test('weighs the places along a road, which come gzipped', async () => {
+    const polyline = encodePolyline([
+      [-58.4, -34.6],
+      [-68.8, -32.9],
+      [-70.7, -33.4],
+    ]);
+    const answers = await Promise.all(
+      PLACES_TO_SAVE.map(wanted => user.post('/places/along', { ...wanted, polyline })),
+    );
+    const sent = answers.reduce((sum, { body }) => sum + gzipSync(JSON.stringify(body)).length, 0);
+    const { placeBytes } = await sizeOf({ boxes: [], roads: [polyline] });
+
+    expect(answers.map(({ headers }) => new Headers(headers).get('content-encoding'))).toEqual([
+      'gzip',
+      'gzip',
+    ]);
+    expect(placeBytes / sent).toBeCloseTo(1, 0);
+  });
+
+  test('refuses too much road', async () => {
+    const roads = Array(10).fill(
+      encodePolyline([
+        [-70, 10],
+        [-70, -55],
+      ]),
+    );
+    expect(await sizeOf({ boxes: [], roads })).toMatchObject({ code: 'too_large' });
   });
 
   test('needs a session', async () => {

@@ -11,13 +11,13 @@ import { mapPacks } from '../platform/map-packs/map-packs';
 import { device } from '../testing/device';
 import { PLATFORMS, quietFor } from '../testing/map-platforms';
 import { forceQuit, planTrip, setPaid, signInAfresh, TOWNS } from '../testing/map-phone';
-import { deleteAccount } from './account';
 import { answerQuestion, useFeedback } from './feedback';
 import { editRecords } from './library';
 import { deleteRegion, pauseMaps } from './map-downloads';
 import { bytesToFetch, measure } from './map-sizes';
 import { watchNetwork } from './network';
 import { savedPlaces, searchSavedPlaces } from './saved-places';
+import { eraseAccount } from './session';
 import { addStop } from './stops';
 import { leavePaywall, useSubscription } from './subscription';
 import { syncNow } from './sync';
@@ -76,7 +76,7 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     link.reset();
     device.setNetwork('wifi');
     freeSpace.mockResolvedValue(64e9);
-    await deleteAccount();
+    await eraseAccount(workspace().userId);
     expect(await files(), 'what a deleted account leaves').toEqual([]);
   });
 
