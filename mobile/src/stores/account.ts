@@ -5,7 +5,7 @@ import { changeAccount, fetchAccount, fetchOwnWriting, removeAccount } from '../
 import { ApiError } from '../api/client';
 import { shareFile } from '../platform/share-file';
 import { useLibrary } from './library';
-import { eraseAccount, updateUser, useSession } from './session';
+import { eraseAccount, isSignedIn, updateUser, useSession } from './session';
 import { activeEntitlement, useSubscription } from './subscription';
 import { workspace } from './workspace';
 
@@ -27,7 +27,14 @@ export async function renameAccount(change: AccountChange): Promise<void> {
 
 export async function deleteAccount(): Promise<void> {
   const { userId } = workspace();
-  await removeAccount();
+  try {
+    await removeAccount();
+  } catch (error) {
+    // A job's request can hear of the deletion first, and the erase then takes the token away.
+    if (isSignedIn(userId)) {
+      throw error;
+    }
+  }
   await eraseAccount(userId);
 }
 

@@ -4,12 +4,14 @@ import { z } from 'zod';
 import { startApi, type TestApi } from '../../../test/support/api.ts';
 import { createClient } from '../../../test/support/client.ts';
 import { seedTrip } from '../../../test/support/seed-trip.ts';
+import * as accountApi from '../api/account';
 import { config } from '../platform/config';
 import { readToken } from '../platform/keychain';
 import { preference } from '../platform/preferences';
 import { forgetSharedFiles } from '../platform/share-file';
 import { openSqlite } from '../platform/sqlite';
 import { device } from '../testing/device';
+import { deleteAccount } from './account';
 import { markForErasing } from './erase';
 import { useSessionExpired } from './expired-session';
 import { answerQuestion, useFeedback } from './feedback';
@@ -152,6 +154,18 @@ test('an account deleted on another phone is erased here, and its address starts
   await enter(other.email);
   await syncNow();
   expect([names(), useSync.getState().failure]).toEqual([[], null]);
+});
+
+test('deleting the account succeeds when a sync hears of it first', async () => {
+  const { other, userId } = await signedInWithTrip();
+  vi.spyOn(accountApi, 'removeAccount').mockImplementationOnce(async () => {
+    await other.delete('/account');
+    device.returnToApp();
+    await expect.poll(readToken).toBeNull();
+    await accountApi.fetchAccount();
+  });
+  await deleteAccount();
+  await expectErased(userId);
 });
 
 test('an erase that was cut short, and then failed, is finished at the next launch', async () => {

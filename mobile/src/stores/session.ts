@@ -28,7 +28,7 @@ const savedUser = preference('user', userSchema);
 /** Each change of account ends before the next begins. */
 const inTurn = pLimit(1);
 
-function isSignedIn(userId: string): boolean {
+export function isSignedIn(userId: string): boolean {
   return useSession.getState().user?.id === userId;
 }
 
