@@ -62,6 +62,12 @@ describe('legs on the sample roads', () => {
     expect(quantile(errors, 0.8)).toBeLessThan(0.05);
   });
 
+  it('finds fuel at the km that the chart marks', async () => {
+    const { from, to, fuelAtKm } = stretches.find(one => one.fuelAtKm.length > 1);
+    const leg = await legBetween(toPoint(from.position), toPoint(to.position));
+    expect(leg.fuelAtKm.map(Math.round)).toEqual(expect.arrayContaining(fuelAtKm));
+  });
+
   it('goes round the gravel when asked to', async () => {
     const ends = [pin('Cafayate'), pin('Cachi')];
     const [direct, paved] = [await legBetween(...ends), await legBetween(...ends, ['unpaved'])];
