@@ -122,6 +122,7 @@ test('a rate that is shown and saved untouched keeps every digit', () => {
   const rates = fc.integer({ min: 1, max: 9_999_999 }).map(units => (units / 1e6).toFixed(6));
   fc.assert(fc.property(rates, rate => rateAfterEdit(rate, quoteOf(rate)) === rate));
   expect(rateAfterEdit('0.0037', { direction: 'perReal', value: '250' })).toBe('0.004');
+  expect(rateAfterEdit('5.2', { direction: 'perReal', value: '0.19231' })).toBe('5.2');
   expect(rateAfterEdit('5', { direction: 'perReal', value: '5' })).toBe('0.2');
 });
 

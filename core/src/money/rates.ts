@@ -34,12 +34,14 @@ export function rateOf({ direction, value }: Quote): Decimal {
   return direction === 'inReais' ? value : Exact(1).div(value).toFixed();
 }
 
-/** A quote that is left as it was shown keeps the stored rate, to its last digit. */
+/** A quote that is left as it was shown, either way round, keeps the stored rate to its last digit. */
 export function rateAfterEdit(stored: Decimal | null, quote: Quote): Decimal {
-  const shown = stored && quoteOf(stored);
-  return shown && shown.direction === quote.direction && Exact(shown.value).eq(quote.value)
-    ? stored
-    : rateOf(quote);
+  if (stored === null) {
+    return rateOf(quote);
+  }
+  const { direction, value } = quoteOf(stored);
+  const shown = direction === quote.direction ? value : reciprocal(value);
+  return Exact(shown).eq(quote.value) ? stored : rateOf(quote);
 }
 
 /** The value of the same rate, quoted the other way round. */

@@ -1,10 +1,4 @@
-import {
-  currencySymbol,
-  formatRate,
-  HOME_CURRENCY,
-  readNumber,
-  reciprocal,
-} from '@sulear/core/money';
+import { currencySymbol, formatRate, HOME_CURRENCY, quoteOf, reciprocal } from '@sulear/core/money';
 import type { Decimal } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
@@ -73,10 +67,15 @@ export function RateField({ saved, history = [], onlyWithAmount }: RateFieldProp
   }
 
   function turn(): void {
-    const value = rateToBRL && readNumber(typed.rate, format.language);
-    setValue('money.direction', direction === 'perReal' ? 'inReais' : 'perReal');
-    if (value) {
-      setValue('money.rate', format.editable(reciprocal(value)), { shouldDirty: true });
+    const turned = direction === 'perReal' ? 'inReais' : 'perReal';
+    setValue('money.direction', turned);
+    if (rateToBRL) {
+      const usual = quoteOf(rateToBRL);
+      setValue('money.filledRate', rateToBRL);
+      setValue(
+        'money.rate',
+        format.editable(usual.direction === turned ? usual.value : reciprocal(usual.value)),
+      );
     }
   }
 

@@ -21,6 +21,8 @@ export interface SumRowProps {
   /** It adds up the rows above it. */
   total?: boolean;
   onPress?: () => void;
+  /** Makes the row a choice, in place of a way to another screen. */
+  checked?: boolean;
 }
 
 /** One line of a sum, under a rule. */
@@ -33,6 +35,7 @@ export function SumRow({
   color,
   total,
   onPress,
+  checked,
 }: SumRowProps): ReactNode {
   const format = useFormat();
   const variant = total ? 'cardTitle' : 'strong';
@@ -63,11 +66,21 @@ export function SumRow({
       </Column>
     </>
   );
+  const isChoice = checked !== undefined;
+  const radio = checked ? 'radiobox-marked' : 'radiobox-blank';
   return onPress ? (
-    <Touchable {...frame} onPress={onPress}>
+    <Touchable
+      {...frame}
+      role={isChoice ? 'radio' : 'button'}
+      aria-checked={checked}
+      onPress={onPress}>
       {line}
-      <View style={styles.chevron}>
-        <Icon name="chevron-right" color="muted" size={20} />
+      <View style={!isChoice && styles.chevron}>
+        <Icon
+          name={isChoice ? radio : 'chevron-right'}
+          color={checked ? 'shell' : 'muted'}
+          size={20}
+        />
       </View>
     </Touchable>
   ) : (

@@ -44,7 +44,7 @@ export const costs = defineStrings({
     budgetPlaceholder: 'Defina um valor',
     spent: 'Gasto',
     remaining: 'Restante',
-    overspend: 'Estourou em',
+    overspend: 'Estouro',
     projected: 'Projeção',
     under: '{{amount}} abaixo do orçamento',
     leavesOut: 'Sem comida, pedágios e balsas futuros',

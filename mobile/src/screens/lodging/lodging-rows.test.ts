@@ -14,12 +14,16 @@ test('entries and the nights ahead without one go by country, in route order', (
     makeLodging('last hotel', 601),
     makeLodging('an option', 399, { nights: 0 }),
     makeLodging('first hotel', 201),
+    makeLodging('a lay-by', 260),
+    makeLodging('wild camp', 540),
   ];
   const rows = lodgingRows(itinerary(makeTrip(), stops, new Map(), lodgings));
   expect(rows.map(row => (row.kind === 'open' ? `${row.key}: ${row.nights}` : row.key))).toEqual([
     'country AR',
     'first hotel',
     'here: 2',
+    'a lay-by',
+    'wild camp',
     'last hotel',
     'country CL',
     'an option',

@@ -1,4 +1,5 @@
 import {
+  bestInsertion,
   groupBy,
   openNights,
   routePosition,
@@ -14,11 +15,20 @@ export type LodgingRow = { key: string; countryCode: string | null } & (
   | { kind: 'open'; stop: PlannedStop; nights: number }
 );
 
+/** A far entry with no night of its own goes on the side of its nearest stop where it lies. */
+function listPosition(plan: Itinerary, stay: Stay): number {
+  const at = routePosition(stay);
+  if (stay.stop || stay.roadNight) {
+    return at;
+  }
+  return at + (bestInsertion(plan, stay.lodging).index > at ? 0.25 : -0.25);
+}
+
 /** By country, in route order: the entries, and among them the stops ahead that still need one. */
 export function lodgingRows(plan: Itinerary): LodgingRow[] {
   const stays = staysByCountry(plan).flatMap(({ countryCode, stays: own }) =>
     own.map(stay => ({
-      at: routePosition(stay),
+      at: listPosition(plan, stay),
       row: { kind: 'stay', key: stay.lodging.id, countryCode, stay } as const,
     })),
   );

@@ -31,7 +31,7 @@ const NAMES: OverlayLayer[] = [
   {
     id: 'lodging-name',
     type: 'symbol',
-    minzoom: 4,
+    minzoom: 7,
     layout: {
       'text-field': ['get', 'name'],
       'text-font': [MAP_FONTS.regular],

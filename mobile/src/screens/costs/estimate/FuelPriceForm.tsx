@@ -5,9 +5,10 @@ import {
   typedFuelPrice,
   type ReferencePrice,
 } from '@sulear/core/estimate';
-import { currencyOf } from '@sulear/core/money';
+import { currencyOf, readNumber } from '@sulear/core/money';
 import { positiveDecimalSchema, type CountryFuelPrice } from '@sulear/core/records';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { FormScreen } from '../../../components/form/FormScreen';
@@ -47,6 +48,7 @@ export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormP
   const form = useSchemaForm(schema, {
     money: moneyText(current ?? blankMoney(currencyOf(countryCode)), format),
   });
+  const typed = useWatch({ control: form.control, name: 'money' });
 
   async function store(price: CountryFuelPrice | null): Promise<void> {
     await setFuelPrices(trip.id, { [countryCode]: price });
@@ -63,8 +65,8 @@ export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormP
     <FormScreen
       title={t('fuel.inCountry', { country: format.country(countryCode) })}
       form={form}
-      onSubmit={({ money: { amount, ...typed } }) =>
-        store(typedFuelPrice(trip, countryCode, { ...typed, pricePerLitre: amount }, rates))
+      onSubmit={({ money: { amount, ...rated } }) =>
+        store(typedFuelPrice(trip, countryCode, { ...rated, pricePerLitre: amount }, rates))
       }
       pinned={<ValueInReais />}
       removal={own && { label: t('fuel.useTripPrice'), run: () => store(null) }}>
@@ -76,6 +78,10 @@ export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormP
             <SumRow
               key={reference.fuelKind}
               {...workings.reference(reference, countryCode)}
+              checked={
+                typed.currency === reference.currency &&
+                readNumber(typed.amount, format.language) === reference.pricePerLitre
+              }
               onPress={() => take(reference)}
             />
           ))}
