@@ -23,7 +23,7 @@ it.for([
   ['Debug', EXAMPLE],
   ['DebugOptimized', EXAMPLE],
   ['Release', GOOD],
-  ['Release', 'API_URL = "https://api.sulear.test"\r\nSENTRY_DSN=https://key@sentry.test/1\r\n'],
+  ['Release', 'API_URL = https://api.sulear.test\r\nSENTRY_DSN=https://key@sentry.test/1\r\n'],
 ])('lets a %s build go on with good settings', async ([variant, settings]) => {
   await expect(check(variant, settings)).resolves.toBe('');
 });

@@ -9,4 +9,7 @@ if (!Config.API_URL) {
   throw new Error('API_URL was not set when this app was built.');
 }
 
-export const config: BuildConfig = { apiUrl: Config.API_URL, sentryDsn: Config.SENTRY_DSN };
+export const config: BuildConfig = {
+  apiUrl: Config.API_URL.replace(/\/$/, ''),
+  sentryDsn: Config.SENTRY_DSN,
+};
