@@ -167,7 +167,7 @@ describe('built-in drafts on the sample roads', () => {
         const { body } = await ask({ prompt, days });
         expect(body.draft?.days <= days || body.code).toBeOneOf([true, 'ai_failed']);
       }),
-      { numRuns: 40 },
+      { numRuns: 40, examples: [[{ prompt: 'ida e volta pela Bahia', days: 3 }]] },
     );
   });
 });

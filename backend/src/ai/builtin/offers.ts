@@ -84,6 +84,9 @@ export class Offers {
     const hops = hopsOf(stops).filter(
       ({ from, to }) => !this.candidates.inRegions(from) || !this.candidates.inRegions(to),
     );
+    if (!hops.length) {
+      return [];
+    }
     const leisure = Math.max(1, Math.min(LEISURE.most, spareNights / LEISURE.daysEach));
     const minutesOut = (spot: Spot): number => roads.minutes(stops[0]!, spot);
     const farthest = Math.max(1, ...stops.map(minutesOut));
