@@ -94,13 +94,16 @@ export function useDownloadBytes(maps: StretchMap[]): number | undefined {
  * just these regions, it is the sum of their sizes, which is more.
  */
 export function useSpaceUsed(regions: readonly MapRegion[]): number {
-  const size = useMapSize({ boxes: boxesOf(regions) });
-  const wholeMB = sumBy(regions, region => region.sizeMB);
-  const savedMB = useMapRegions(state =>
-    sumBy(regions, region => (region.sizeMB * percentSaved(state, region)) / 100),
+  const size = useMapSize({ boxes: securedBoxes(regions) });
+  const state = useMapRegions();
+  const savedOf = (region: MapRegion): number =>
+    (region.sizeMB * percentSaved(state, region)) / 100;
+  const savedMB = sumBy(regions, savedOf);
+  const securedMB = sumBy(regions, region =>
+    isUnderWay(region) ? region.sizeMB : savedOf(region),
   );
-  return size && wholeMB > 0
-    ? (bytesToFetch(size, []) * savedMB) / wholeMB
+  return size && securedMB > 0
+    ? (bytesToFetch(size, []) * savedMB) / securedMB
     : savedMB * BYTES_PER_MB;
 }
 

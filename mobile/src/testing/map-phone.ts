@@ -15,8 +15,8 @@ import { restartMaplibre } from './maplibre';
 export const TOWNS = {
   mendoza: { name: 'Mendoza', lat: -32.8895, lon: -68.8458, countryCode: 'AR' },
   uspallata: { name: 'Uspallata', lat: -32.5935, lon: -69.3475, countryCode: 'AR' },
-  santiago: { name: 'Santiago', lat: -33.4378, lon: -70.6505, countryCode: 'CL' },
-  valparaiso: { name: 'Valparaíso', lat: -33.0458, lon: -71.6197, countryCode: 'CL' },
+  santiago: { name: 'Santiago', lat: -33.4569, lon: -70.6483, countryCode: 'CL' },
+  valparaiso: { name: 'Valparaíso', lat: -33.036, lon: -71.6296, countryCode: 'CL' },
 };
 
 export function setPaid(active: boolean) {

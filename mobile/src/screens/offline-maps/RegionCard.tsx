@@ -24,8 +24,6 @@ interface RegionCardProps {
   onShow: (place: Bbox) => void;
 }
 
-const SIGN_SIZE = 24;
-
 const BUTTONS = {
   none: { action: 'download', icon: 'tray-arrow-down' },
   outdated: { action: 'download', icon: 'tray-arrow-down' },
@@ -66,7 +64,7 @@ export function RegionCard({ trip, map, uncoveredKm, onShow }: RegionCardProps):
           {busy ? (
             <ActivityIndicator color={colors.heading} />
           ) : (
-            <Icon name="check-circle" size={SIGN_SIZE} />
+            <Icon name="check-circle" size={24} />
           )}
         </View>
       )}
@@ -74,4 +72,4 @@ export function RegionCard({ trip, map, uncoveredKm, onShow }: RegionCardProps):
   );
 }
 
-const styles = StyleSheet.create({ sign: { marginRight: (size.target - SIGN_SIZE) / 2 } });
+const styles = StyleSheet.create({ sign: { width: size.target, alignItems: 'center' } });
