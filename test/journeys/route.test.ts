@@ -33,7 +33,7 @@ test('acceptance check 3: Offline add', async () => {
   await phone.setOffline(true);
   await phone.field(SEARCH).fill('santiago');
   await phone.see('No signal to search with');
-  await phone.field(SEARCH).fill('-33.4378, -70.6505');
+  await phone.field(SEARCH).fill('-33.4569, -70.6483');
   await phone.page.getByTestId('place').click();
   expect(await phone.field('Country').inputValue()).toBe('AR');
   await phone.field('Country').selectOption('CL');

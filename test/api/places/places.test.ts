@@ -8,7 +8,7 @@ import { hasGeo } from '../../support/shared.ts';
 import { readQueries } from './queries.ts';
 
 const MENDOZA = { lat: -32.8895, lon: -68.8458 };
-const SANTIAGO = { lat: -33.4378, lon: -70.6505 };
+const SANTIAGO = { lat: -33.4569, lon: -70.6483 };
 
 let api;
 let user;
