@@ -25,6 +25,7 @@ import { deleteTrip } from './trips';
 import { workspace } from './workspace';
 
 const { mendoza, santiago, uspallata, valparaiso } = TOWNS;
+const TILE = /\/map\/tiles\/.+/;
 const SAVED = ['queued', 'downloading', 'ready'];
 let api, link, trip, email;
 
@@ -36,11 +37,7 @@ beforeAll(async () => {
 afterAll(() => Promise.all([link.close(), api.stop()]));
 
 describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
-  const storedTiles = async () =>
-    (await files())
-      .map(url => new URL(url).pathname)
-      .filter(path => path.includes('/tiles/'))
-      .sort();
+  const storedTiles = async () => (await files()).flatMap(url => url.match(TILE) ?? []).sort();
 
   async function expectToHoldJust(regions) {
     const { maxZoom } = await measure({ boxes: [] });
