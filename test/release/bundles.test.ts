@@ -3,7 +3,7 @@ import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { ROOT } from '../../dev/stack/paths.ts';
 import { tempDir } from '../support/temp-dir.ts';
-import { run } from './run.ts';
+import { reactNative, run } from './run.ts';
 
 const HERMESC_BUILD = { 'linux x64': 'linux64-bin', 'darwin arm64': 'osx-bin' }[
   `${process.platform} ${process.arch}`
@@ -18,12 +18,9 @@ afterAll(out.remove);
 /** As Gradle and Xcode ask for it: Hermes needs no minifying. */
 async function releaseBundle(platform: string, ...options: string[]) {
   const file = path.join(out.path, `${platform}.js`);
-  const command = `npx react-native bundle --entry-file index.js --dev false --minify false`;
+  const command = 'bundle --entry-file index.js --dev false --minify false';
   const outputs = ['--bundle-output', file, '--sourcemap-output', `${file}.map`];
-  await run([...command.split(' '), '--platform', platform, ...outputs, ...options], {
-    cwd: path.join(ROOT, 'mobile'),
-    env: { NODE_ENV: 'production' },
-  });
+  await reactNative(...command.split(' '), '--platform', platform, ...outputs, ...options);
   const { sections } = JSON.parse(readFileSync(`${file}.map`, 'utf8'));
   const sources = sections.flatMap(({ map }) => map.sources);
   return { file, sources: sources.map(source => path.relative(ROOT, source)) };

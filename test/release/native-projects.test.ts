@@ -6,7 +6,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { ROOT } from '../../dev/stack/paths.ts';
 import { fonts } from '../../mobile/src/theme/index.ts';
 import { tempDir } from '../support/temp-dir.ts';
-import { run } from './run.ts';
+import { reactNative, run } from './run.ts';
 
 const MOBILE = path.join(ROOT, 'mobile');
 const read = (file: string) => readFileSync(path.join(MOBILE, file), 'utf8');
@@ -23,7 +23,7 @@ it('links every native library on both platforms, and generates its bindings', a
   const native = Object.keys(dependencies).filter(name =>
     existsSync(path.join(ROOT, 'node_modules', name, 'android')),
   );
-  const config = JSON.parse(await run(['npx', 'react-native', 'config'], { cwd: MOBILE }));
+  const config = JSON.parse(await reactNative('config'));
   const linked = Object.values(config.dependencies).filter(
     ({ platforms }) => platforms.ios?.podspecPath && platforms.android?.packageInstance,
   );

@@ -36,7 +36,7 @@ function postgres(tool: string, ...args: string[]) {
 
 beforeAll(async () => {
   await run(['npm', 'pack', '--workspace', 'backend', '--pack-destination', cwd]);
-  // With the lockfile beside it, npm picks the tested versions, which its cache already has.
+  // With the lockfile beside it, npm prefers the tested versions, which its cache already has.
   copyFileSync(path.join(ROOT, 'package-lock.json'), path.join(cwd, 'package-lock.json'));
   const tarball = globSync(path.join(cwd, '*.tgz'));
   await run(['npm', 'install', '--prefix', cwd, '--prefer-offline', '--no-audit', ...tarball], {
