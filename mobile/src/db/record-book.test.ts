@@ -80,3 +80,12 @@ test('a file from a newer app is refused, not rewritten', async () => {
   await (await openUserDatabase(userId)).write([['PRAGMA user_version = 99']]);
   await expect(openUserDatabase(userId)).rejects.toThrow('newer version');
 });
+
+test("the app's own change is dated just after the version that it was made on", async () => {
+  let clock = 5_000;
+  const { book, stopBody } = await bookWithTrip(() => clock);
+  const { id } = await book.edit(edit => edit.create('stop', stopBody));
+  clock = 9_000;
+  await book.amend(edit => edit.update('stop', id, { countryCode: 'AR' }));
+  expect(book.records.get(id)).toMatchObject({ updatedAt: 5_001, syncState: 'pending' });
+});

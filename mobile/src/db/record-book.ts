@@ -59,14 +59,22 @@ export class RecordBook {
   }
 
   /** Makes the traveller's own changes, all or none. */
-  async edit<Result>(change: (edit: RecordEdit, library: Library) => Result): Promise<Result> {
+  async edit<Result>(
+    change: (edit: RecordEdit, library: Library) => Result,
+    now = this.now,
+  ): Promise<Result> {
     let result!: Result;
     await this.commit(() => {
-      const edit = new RecordEdit(this.byId, this.now());
+      const edit = new RecordEdit(this.byId, now());
       result = change(edit, this.library);
       return { put: [...edit.written.values()] };
     });
     return result;
+  }
+
+  /** Makes the app's own changes, dated so that any edit or delete on another phone beats them. */
+  amend(change: (edit: RecordEdit, library: Library) => void): Promise<void> {
+    return this.edit(change, () => 0);
   }
 
   commit(plan: () => Changes): Promise<void> {

@@ -52,7 +52,7 @@ export async function completePlaces(
     }
     if (findCompletions(book.library, known).length > 0) {
       // Found again inside the edit, since the traveller may have moved or renamed one meanwhile.
-      await book.edit((edit, library) =>
+      await book.amend((edit, library) =>
         findCompletions(library, known).forEach(({ kind, record }) =>
           edit.put(kind, record.id, record),
         ),
