@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import net from 'node:net';
 
@@ -9,9 +10,13 @@ export async function listen(server: net.Server, port: number): Promise<number> 
   return (server.address() as net.AddressInfo).port;
 }
 
+/** Below the range that the system hands out, so that it stays free until its server starts. */
 export async function freePort(): Promise<number> {
   const server = net.createServer();
-  const port = await listen(server, 0);
+  const port = await listen(server, randomInt(11_000, 32_000)).catch(() => null);
+  if (port === null) {
+    return freePort();
+  }
   await once(server.close(), 'close');
   return port;
 }
