@@ -11,7 +11,7 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useFormat } from '../../i18n/format';
 import { colors, radius, space } from '../../theme';
-import { facts } from '../route/use-route-words';
+import { facts } from '../../i18n/route-words';
 import { CATEGORY_ICONS } from './category-icons';
 
 interface ExpenseRowProps {

@@ -9,7 +9,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { colors, radius, space } from '../../theme';
-import { facts, useRouteWords } from '../route/use-route-words';
+import { facts, useRouteWords } from '../../i18n/route-words';
 
 interface OpenNightsRowProps {
   stop: PlannedStop;

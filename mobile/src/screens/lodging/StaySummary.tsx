@@ -15,7 +15,7 @@ import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useFormat } from '../../i18n/format';
 import { colors, radius, space } from '../../theme';
-import { facts, useRouteWords } from '../route/use-route-words';
+import { facts, useRouteWords } from '../../i18n/route-words';
 import { LODGING_ICONS } from './lodging-icons';
 
 interface StaySummaryProps {

@@ -10,7 +10,7 @@ import { stopName } from '../../components/places/stop-name';
 import { Chips } from '../../components/ui/Chips';
 import { Column } from '../../components/ui/Column';
 import type { Option } from '../../platform/OptionPicker';
-import { facts, useRouteWords } from '../route/use-route-words';
+import { facts, useRouteWords } from '../../i18n/route-words';
 import { findStop, type TypedLodging } from './lodging-schema';
 import { NearbyCampsites } from './NearbyCampsites';
 import { usePlacing } from './use-placing';

@@ -6,7 +6,7 @@ import type { FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
 import type { Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors } from '../../theme';
-import type { MapContext, MapExtra } from '../trip-detail/map-extra';
+import type { MapContext, MapExtra } from '../../components/trips/map-extra';
 
 // The halo is wider than a stop's pin, so an entry at a stop shows round it.
 const DOTS: OverlayLayer[] = [

@@ -9,7 +9,7 @@ import { useFormat } from '../../i18n/format';
 import { attempt } from '../../stores/feedback';
 import { pauseMaps } from '../../stores/map-downloads';
 import { useDownloadBytes } from '../../stores/map-sizes';
-import { facts } from '../route/use-route-words';
+import { facts } from '../../i18n/route-words';
 import { useDownload } from './use-download';
 import { useMapsSpace } from './use-maps-space';
 

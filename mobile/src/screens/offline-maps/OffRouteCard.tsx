@@ -7,7 +7,7 @@ import { Flag } from '../../components/ui/Flag';
 import { useFormat } from '../../i18n/format';
 import { deleteRegion } from '../../stores/map-downloads';
 import { useRegionBytes } from '../../stores/map-sizes';
-import { facts } from '../route/use-route-words';
+import { facts } from '../../i18n/route-words';
 import { DeleteMapsButton } from './DeleteMapsButton';
 import { MapsCard } from './MapsCard';
 

@@ -7,7 +7,7 @@ import type { TripContent } from '../../stores/library';
 import { deleteTripMaps } from '../../stores/map-downloads';
 import { useSpaceUsed } from '../../stores/map-sizes';
 import { useMapsStatus, useTripRegions } from '../../stores/trip-maps';
-import { facts } from '../route/use-route-words';
+import { facts } from '../../i18n/route-words';
 import { DeleteMapsButton } from './DeleteMapsButton';
 import { MapsCard } from './MapsCard';
 import { useMapsNavigation } from './use-maps-navigation';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
 import { useDownloadBytes, useRegionBytes } from '../../stores/map-sizes';
 import { useNetwork } from '../../stores/network';
-import { facts } from '../route/use-route-words';
+import { facts } from '../../i18n/route-words';
 
 /** The line under a region's name: its state, with the figures that matter in that state. */
 export function useRegionDetail(map: StretchMap, percent: number, uncoveredKm: number): string {

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../stores/feedback';
 import { useSavedServices, type SavedPlace } from '../../stores/saved-places';
-import type { MapContext, MapExtra } from '../trip-detail/map-extra';
+import type { MapContext, MapExtra } from '../../components/trips/map-extra';
 import { serviceOverlay } from './service-overlay';
 
 /** The saved fuel and campsites on the trip's map. A tap names one and, on the route, offers it. */

@@ -5,7 +5,7 @@ import { Badge } from '../../components/ui/Badge';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { useFormat } from '../../i18n/format';
-import { Rail } from '../route/list/Rail';
+import { Rail } from '../../components/trips/Rail';
 
 interface DraftLegProps {
   leg: Leg;

@@ -21,7 +21,7 @@ import {
 } from '../../stores/drafts';
 import { attempt } from '../../stores/feedback';
 import { colors, size } from '../../theme';
-import { facts, useRouteWords } from '../route/use-route-words';
+import { facts, useRouteWords } from '../../i18n/route-words';
 import { DraftLeg } from './DraftLeg';
 import { DraftNotes } from './DraftNotes';
 import { DraftStopCard } from './DraftStopCard';

@@ -8,7 +8,7 @@ import type { OverlayLayer } from '../../platform/map/types';
 import { attempt, showToast } from '../../stores/feedback';
 import { followPosition, requestPosition, usePosition } from '../../stores/position';
 import { colors } from '../../theme';
-import type { MapContext, MapExtra } from '../trip-detail/map-extra';
+import type { MapContext, MapExtra } from '../../components/trips/map-extra';
 
 const LAYERS: OverlayLayer[] = [
   {

@@ -8,7 +8,7 @@ import { stopName } from '../../components/places/stop-name';
 import { Column } from '../../components/ui/Column';
 import { useContentPadding } from '../../components/ui/use-content-padding';
 import { useEstimate } from '../../stores/estimate';
-import type { SegmentProps } from '../trip-detail/segment-props';
+import type { SegmentProps } from '../../components/trips/segment-props';
 import { CrossingRow } from './list/CrossingRow';
 import { DraggedStop } from './list/DraggedStop';
 import { DragHandle } from './list/DragHandle';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { MapContext, MapExtra } from '../trip-detail/map-extra';
+import type { MapContext, MapExtra } from '../../components/trips/map-extra';
 
 /** On the Route segment, a tap on a pin opens its stop. */
 export function useStopPinTaps({ content, segment }: MapContext): MapExtra {

@@ -24,7 +24,7 @@ import { useStopOffer } from '../route/use-stop-offer';
 import { VehicleSegment } from '../vehicle/VehicleSegment';
 import { FloatingBack } from './FloatingBack';
 import { SampleRoadsBadge } from './SampleRoadsBadge';
-import type { SegmentProps } from './segment-props';
+import type { SegmentProps } from '../../components/trips/segment-props';
 import { TripHeader } from './TripHeader';
 import { TripMenu } from './TripMenu';
 import { useMapExtras } from './use-map-extras';

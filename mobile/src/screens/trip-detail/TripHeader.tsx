@@ -7,7 +7,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { OfflineMapsButton } from '../offline-maps/OfflineMapsButton';
-import { facts, unbroken, useRouteWords } from '../route/use-route-words';
+import { facts, unbroken, useRouteWords } from '../../i18n/route-words';
 
 interface TripHeaderProps extends TripView {
   onMore: () => void;

@@ -1,7 +1,1 @@
-import type { Bbox } from '@sulear/core/geo';
-import type { TripView } from '../../components/trips/WithTrip';
-
-export interface SegmentProps extends TripView {
-  /** Frames a place on the map, lowering the drawer if it hides it. */
-  onShowOnMap: (focus: Bbox) => void;
-}
+export * from '../../components/trips/segment-props';

@@ -9,7 +9,7 @@ import { Column } from '../../components/ui/Column';
 import { Text } from '../../components/ui/Text';
 import { useContentPadding } from '../../components/ui/use-content-padding';
 import { space } from '../../theme';
-import type { SegmentProps } from '../trip-detail/segment-props';
+import type { SegmentProps } from '../../components/trips/segment-props';
 import { ChecklistRow } from './ChecklistRow';
 import { ReadinessCard } from './ReadinessCard';
 import { sectionName } from './section-name';

@@ -14,7 +14,7 @@ import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { useEstimate } from '../../../stores/estimate';
-import { facts, useRouteWords } from '../../route/use-route-words';
+import { facts, useRouteWords } from '../../../i18n/route-words';
 import { CountryNights } from './CountryNights';
 import { FuelQuestions } from './FuelQuestions';
 import { useWorkings } from './use-workings';

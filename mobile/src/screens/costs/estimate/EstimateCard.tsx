@@ -14,7 +14,7 @@ import { useFormat } from '../../../i18n/format';
 import { useReferenceOffers } from '../../../stores/estimate';
 import { space } from '../../../theme';
 import { LODGING_ICONS } from '../../lodging/lodging-icons';
-import { facts, useRouteWords } from '../../route/use-route-words';
+import { facts, useRouteWords } from '../../../i18n/route-words';
 import { CATEGORY_ICONS } from '../category-icons';
 import { EstimatePart } from './EstimatePart';
 import { FuelQuestions } from './FuelQuestions';

@@ -9,7 +9,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { useFormat } from '../../../i18n/format';
 import { useEstimate } from '../../../stores/estimate';
-import { facts, useRouteWords } from '../../route/use-route-words';
+import { facts, useRouteWords } from '../../../i18n/route-words';
 import { EstimateNotice } from './EstimateNotice';
 import { FuelQuestions } from './FuelQuestions';
 import { ReferencesButton } from './ReferencesButton';

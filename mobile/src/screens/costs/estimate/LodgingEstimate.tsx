@@ -17,7 +17,7 @@ import { useEstimate } from '../../../stores/estimate';
 import { attempt } from '../../../stores/feedback';
 import { updateTrip } from '../../../stores/trips';
 import { LODGING_ICONS } from '../../lodging/lodging-icons';
-import { facts, useRouteWords } from '../../route/use-route-words';
+import { facts, useRouteWords } from '../../../i18n/route-words';
 import { CountryNights } from './CountryNights';
 import { EstimateNotice } from './EstimateNotice';
 

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import type { SumRowProps } from '../../../components/money/SumRow';
 import { useFormat } from '../../../i18n/format';
 import { publishedRate, useRates } from '../../../stores/rates';
-import { facts } from '../../route/use-route-words';
+import { facts } from '../../../i18n/route-words';
 
 interface Workings {
   fuel(line: FuelLine, countryCode: string | null): SumRowProps;

@@ -11,7 +11,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { colors, space } from '../../../theme';
-import { facts, unbroken, useRouteWords } from '../use-route-words';
+import { facts, unbroken, useRouteWords } from '../../../i18n/route-words';
 
 interface CountrySummaryProps {
   plan: Itinerary;

@@ -7,8 +7,8 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { colors } from '../../../theme';
-import { facts, useRouteWords } from '../use-route-words';
-import { Rail } from './Rail';
+import { facts, useRouteWords } from '../../../i18n/route-words';
+import { Rail } from '../../../components/trips/Rail';
 
 interface CrossingRowProps {
   crossing: Extract<PlanRow, { kind: 'border' | 'ferry' }>;

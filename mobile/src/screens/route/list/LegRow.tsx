@@ -5,9 +5,9 @@ import { Badge } from '../../../components/ui/Badge';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
-import { facts, useRouteWords } from '../use-route-words';
+import { facts, useRouteWords } from '../../../i18n/route-words';
 import { ApproximateReason } from './ApproximateReason';
-import { Rail } from './Rail';
+import { Rail } from '../../../components/trips/Rail';
 
 interface LegRowProps {
   leg: Leg;

@@ -6,8 +6,8 @@ import { Button } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { addAndAnnounce } from '../stop-actions';
-import { facts, useRouteWords } from '../use-route-words';
-import { Rail } from './Rail';
+import { facts, useRouteWords } from '../../../i18n/route-words';
+import { Rail } from '../../../components/trips/Rail';
 
 interface NightRowProps {
   night: RoadNight;

@@ -9,7 +9,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { space } from '../../../theme';
-import { facts, useRouteWords } from '../use-route-words';
+import { facts, useRouteWords } from '../../../i18n/route-words';
 
 interface StopSummaryProps {
   planned: PlannedStop;

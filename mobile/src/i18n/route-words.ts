@@ -1,0 +1,37 @@
+import type { Dated, Totals } from '@sulear/core/itinerary';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from './format';
+
+interface RouteWords {
+  /** The figure, marked when it is only a lower bound. */
+  atLeast(figure: string, isBound: boolean): string;
+  travel(totals: Totals): string;
+  when(moment: Dated): string;
+  wait(minutes: number): string | false;
+  country(code: string | null): string;
+}
+
+/** Short facts on one line, without those that do not apply. */
+export function facts(...parts: (string | false | null)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Keeps a short phrase on one line. */
+export function unbroken(phrase: string): string {
+  return phrase.replaceAll(' ', '\u00a0');
+}
+
+export function useRouteWords(): RouteWords {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const atLeast: RouteWords['atLeast'] = (figure, isBound) =>
+    isBound ? t('route.atLeast', { figure }) : figure;
+  return {
+    atLeast,
+    travel: totals =>
+      facts(atLeast(format.km(totals.km), totals.atLeast), format.duration(totals.minutes)),
+    when: ({ date, day }) => (date ? format.day(date) : t('route.day', { day })),
+    wait: minutes => minutes > 0 && unbroken(t('route.wait', { time: format.duration(minutes) })),
+    country: code => (code ? format.country(code) : t('route.unknownCountry')),
+  };
+}
