@@ -1,5 +1,6 @@
 import type { Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors } from '../../theme';
+import { overlayOf } from './overlays';
 import { drawnLine, type Detail, type DrawnRoute } from './route-shapes';
 
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
@@ -42,5 +43,5 @@ export function routeOverlay({ legs }: DrawnRoute, detail: Detail): Overlay {
       geometry: { type: 'LineString' as const, coordinates: drawnLine(piece, detail) },
     })),
   );
-  return { id: 'route', data: { type: 'FeatureCollection', features }, layers: LAYERS };
+  return overlayOf('route', LAYERS, features);
 }

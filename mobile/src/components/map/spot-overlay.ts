@@ -1,7 +1,7 @@
-import { toLonLat } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import type { Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors } from '../../theme';
+import { overlayOf, pointFeature } from './overlays';
 
 const LAYERS: OverlayLayer[] = [
   {
@@ -23,10 +23,5 @@ const LAYERS: OverlayLayer[] = [
 
 /** Marks the point that the traveller is deciding about. */
 export function spotOverlay(spot: Point | null): Overlay {
-  const features = (spot ? [spot] : []).map(point => ({
-    type: 'Feature' as const,
-    properties: {},
-    geometry: { type: 'Point' as const, coordinates: toLonLat(point) },
-  }));
-  return { id: 'spot', data: { type: 'FeatureCollection', features }, layers: LAYERS };
+  return overlayOf('spot', LAYERS, spot ? [pointFeature(spot)] : []);
 }

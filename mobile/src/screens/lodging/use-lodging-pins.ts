@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { MAP_FONTS } from '@sulear/core/contract';
-import { toLonLat } from '@sulear/core/geo';
 import type { Lodging } from '@sulear/core/records';
-import type { FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
+import { overlayOf, pointFeature } from '../../components/map/overlays';
 import type { Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors } from '../../theme';
 import type { MapContext, MapExtra } from '../../components/trips/map-extra';
@@ -48,18 +47,10 @@ const NAMES: OverlayLayer[] = [
 ];
 
 function overlaysOf(lodgings: Lodging[]): Overlay[] {
-  const data: FeatureCollection = {
-    type: 'FeatureCollection',
-    features: lodgings.map(lodging => ({
-      type: 'Feature',
-      properties: { lodgingId: lodging.id, name: lodging.name },
-      geometry: { type: 'Point', coordinates: toLonLat(lodging) },
-    })),
-  };
-  return [
-    { id: 'lodging-dots', data, layers: DOTS },
-    { id: 'lodging-names', data, layers: NAMES },
-  ];
+  const pins = lodgings.map(lodging =>
+    pointFeature(lodging, { lodgingId: lodging.id, name: lodging.name }),
+  );
+  return [overlayOf('lodging-dots', DOTS, pins), overlayOf('lodging-names', NAMES, pins)];
 }
 
 /** On the Lodging segment, the map shows each entry, and a tap on one opens it. */

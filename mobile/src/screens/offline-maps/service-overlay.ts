@@ -1,6 +1,5 @@
 import { MAP_FONTS } from '@sulear/core/contract';
-import { toLonLat } from '@sulear/core/geo';
-import type { Feature } from 'geojson';
+import { overlayOf, pointFeature } from '../../components/map/overlays';
 import type { Overlay, OverlayLayer } from '../../platform/map/types';
 import type { SavedPlace } from '../../stores/saved-places';
 import { colors } from '../../theme';
@@ -52,10 +51,13 @@ export function serviceOverlay(services: SavedPlace[]): Overlay {
     return FIRST_ZOOM;
   }
 
-  const features = services.map((place, service): Feature => ({
-    type: 'Feature',
-    properties: { service, kind: place.kind, name: place.name, fromZoom: firstFreeZoom(place) },
-    geometry: { type: 'Point', coordinates: toLonLat(place) },
-  }));
-  return { id: 'services', data: { type: 'FeatureCollection', features }, layers: LAYERS };
+  const features = services.map((place, service) =>
+    pointFeature(place, {
+      service,
+      kind: place.kind,
+      name: place.name,
+      fromZoom: firstFreeZoom(place),
+    }),
+  );
+  return overlayOf('services', LAYERS, features);
 }

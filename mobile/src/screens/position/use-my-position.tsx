@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { boxAround } from '../../components/map/camera';
-import { spotOverlay } from '../../components/map/spot-overlay';
+import { overlayOf, pointFeature } from '../../components/map/overlays';
 import { IconButton } from '../../components/ui/IconButton';
 import type { OverlayLayer } from '../../platform/map/types';
 import { attempt, showToast } from '../../stores/feedback';
@@ -70,7 +70,7 @@ export function useMyPosition({ content, segment, onShowOnMap }: MapContext): Ma
   }
 
   const dot = useMemo(
-    () => ({ ...spotOverlay(position), id: 'position', layers: LAYERS }),
+    () => overlayOf('position', LAYERS, position ? [pointFeature(position)] : []),
     [position],
   );
   return {

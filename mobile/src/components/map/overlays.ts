@@ -1,0 +1,15 @@
+import { toLonLat } from '@sulear/core/geo';
+import type { Point } from '@sulear/core/records';
+import type { Feature, Point as PointGeometry } from 'geojson';
+import type { Overlay, OverlayLayer } from '../../platform/map/types';
+
+export function pointFeature(
+  point: Point,
+  properties: object = {},
+): Feature<PointGeometry, object> {
+  return { type: 'Feature', properties, geometry: { type: 'Point', coordinates: toLonLat(point) } };
+}
+
+export function overlayOf(id: string, layers: OverlayLayer[], features: Feature[]): Overlay {
+  return { id, layers, data: { type: 'FeatureCollection', features } };
+}
