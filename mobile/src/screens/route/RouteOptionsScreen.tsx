@@ -3,6 +3,7 @@ import { AVOIDABLE, tripBodySchema } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { changedValues } from '../../components/form/changed-values';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { FormScreen } from '../../components/form/FormScreen';
 import { NumberField } from '../../components/form/NumberField';
@@ -46,7 +47,9 @@ function RouteOptions({ content: { trip } }: TripView): ReactNode {
     <FormScreen
       title={t('routeOptions.title')}
       form={form}
-      onSubmit={values => updateTrip(trip.id, values).then(() => navigation.goBack())}>
+      onSubmit={values =>
+        updateTrip(trip.id, changedValues(form, values)).then(() => navigation.goBack())
+      }>
       <Card>
         <Stepper
           label={t('routeOptions.dailyLimit')}

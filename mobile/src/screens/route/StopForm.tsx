@@ -3,9 +3,9 @@ import { straightLineKm } from '@sulear/core/geo';
 import type { Itinerary, PlannedStop } from '@sulear/core/itinerary';
 import { LODGING_TYPES, pointSchema, stopBodySchema } from '@sulear/core/records';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { changedValues } from '../../components/form/changed-values';
 import { ChipsField } from '../../components/form/ChipsField';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -33,14 +33,12 @@ const SAME_PLACE_KM = 5;
 const schema = stopBodySchema
   .omit({ tripId: true, order: true, lat: true, lon: true })
   .extend({ point: pointSchema, index: z.int() });
-type Values = z.output<typeof schema>;
 
 export function StopForm({ planned, plan }: StopFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { stop, index } = planned;
   const form = useSchemaForm(schema, schema.parse({ ...stop, point: stop, index }));
-  const { dirtyFields } = useFormState({ control: form.control });
 
   function follow(place: PickedPlace): void {
     const change = { shouldDirty: true };
@@ -54,11 +52,8 @@ export function StopForm({ planned, plan }: StopFormProps): ReactNode {
     }
   }
 
-  async function save(values: Values): Promise<void> {
-    // Only what was changed here, so that a name or a move that arrived meanwhile stays.
-    const { point, ...change }: Partial<Values> = Object.fromEntries(
-      Object.entries(values).filter(([field]) => dirtyFields[field as keyof Values]),
-    );
+  async function save(values: z.output<typeof schema>): Promise<void> {
+    const { point, ...change } = changedValues(form, values);
     await updateStop(stop, { ...change, ...point });
     navigation.goBack();
   }

@@ -3,6 +3,7 @@ import { TRIP_STATUSES, tripBodySchema } from '@sulear/core/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { changedValues } from '../../components/form/changed-values';
 import { ChipsField } from '../../components/form/ChipsField';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -43,7 +44,7 @@ export function TripFormScreen({
 
   async function save(values: z.output<typeof schema>): Promise<void> {
     if (trip) {
-      await updateTrip(trip.id, values);
+      await updateTrip(trip.id, changedValues(form, values));
       return navigation.goBack();
     }
     const created = await createTrip({ trip: values });
