@@ -13,6 +13,8 @@ export async function openSqlite(name: string): Promise<Sqlite> {
   const connection = await openAsync({ name });
   // Otherwise deleted content stays readable in the file's free pages.
   await connection.execute('PRAGMA secure_delete = ON');
+  // A large write keeps a scratch journal, and Android may have no folder where SQLite looks for one.
+  await connection.execute('PRAGMA temp_store = MEMORY');
   return {
     select: async <Row>(sql: string, values?: Scalar[]) =>
       (await connection.execute(sql, values)).rows as Row[],
