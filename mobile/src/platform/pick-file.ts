@@ -15,6 +15,10 @@ async function readCopy(uri: string, maxBytes: number): Promise<Uint8Array | nul
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') {
+    // Android will not copy an empty file.
+    if (copy.copyError.startsWith('No data was copied')) {
+      return new Uint8Array();
+    }
     throw new Error(copy.copyError);
   }
   try {
