@@ -50,6 +50,7 @@ async function send<Answer>(
   schema: z.ZodType<Answer>,
   call: AxiosRequestConfig,
 ): Promise<Answer | ApiError> {
+  const deadline = Date.now() + (call.timeout ?? SLOW_MS);
   try {
     const response = await http.request(call);
     const answer = schema.safeParse(response.data === '' ? undefined : response.data);
@@ -60,7 +61,9 @@ async function send<Answer>(
     if (axios.isCancel(error) || !axios.isAxiosError(error)) {
       throw error;
     }
-    return new ApiError(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+    // Android reports a call that ran out of time as a plain network error.
+    const late = error.code === 'ETIMEDOUT' || Date.now() >= deadline;
+    return new ApiError(late ? 'timeout' : 'offline');
   }
 }
 
