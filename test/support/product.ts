@@ -14,8 +14,9 @@ export type Product = Awaited<ReturnType<typeof startProduct>>;
 /** The real API, the app's browser preview, and a Chromium to open phones in. */
 export async function startProduct({
   sentryDsn,
+  browserArgs = [],
   ...options
-}: ApiOptions & { sentryDsn?: string } = {}) {
+}: ApiOptions & { sentryDsn?: string; browserArgs?: string[] } = {}) {
   const removeBuild = process.env.PREVIEW_DIR ? null : await buildOnce();
   const port = await freePort();
   const url = `http://${LOOPBACK}:${port}`;
@@ -28,7 +29,7 @@ export async function startProduct({
   });
   const browser = await chromium.launch({
     executablePath: execFileSync('bash', [SETUP, 'chromium-path'], { encoding: 'utf8' }).trim(),
-    args: ['--use-angle=swiftshader-webgl', '--enable-unsafe-swiftshader'],
+    args: ['--use-angle=swiftshader-webgl', '--enable-unsafe-swiftshader', ...browserArgs],
   });
   const phones: Phone[] = [];
 
