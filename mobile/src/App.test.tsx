@@ -15,7 +15,7 @@ import { localBilling } from '../../dev/app/local-billing';
 import { App } from './App';
 import { i18n } from './i18n';
 import { navigationRef } from './navigation/show-trip';
-import { forgetToken, saveToken } from './platform/keychain';
+import { saveToken } from './platform/keychain';
 import { preference } from './platform/preferences';
 import { answerQuestion, confirm } from './stores/feedback';
 import { chooseLanguage } from './stores/language';
@@ -30,6 +30,7 @@ const UNFINISHED_TEXT = /undefined|\bnull\b|NaN|Invalid Date|\[object|\{\{/;
 // @gorhom/bottom-sheet passes them for its web build.
 const HARMLESS = /^\[Reanimated\] Dependencies should only be used on the web/;
 const PHONE = { x: 0, y: 0, width: 390, height: 844 };
+const savedUser = preference('user', userSchema);
 
 configure({ asyncUtilTimeout: 60_000 });
 // The API and the timers are real, so state also changes outside `act`.
@@ -104,7 +105,7 @@ describe.each(['en', 'pt'])('in %s', language => {
   beforeAll(() => chooseLanguage(language));
 
   it('mounts Sign-in', async () => {
-    await forgetToken();
+    await savedUser.forget();
     await render(<App />);
     await fireEvent.press(await screen.findByRole('button'));
     await expectSoundScreen(i18n.t('signIn.email'));
@@ -128,7 +129,7 @@ describe.each(['en', 'pt'])('in %s', language => {
 
   it.each(visits)('mounts %s', async (_title, path, { prepare, shows }) => {
     await saveToken(token);
-    await preference('user', userSchema).save(user);
+    await savedUser.save(user);
     await render(<App billing={localBilling} />);
     await eventually(() => {
       expect(navigationRef.isReady()).toBe(true);

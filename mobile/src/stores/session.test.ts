@@ -1,4 +1,5 @@
 import { AppState } from 'react-native';
+import * as keychain from 'react-native-keychain';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { startApi, type TestApi } from '../../../test/support/api.ts';
@@ -96,6 +97,25 @@ test('an expired session hides nothing, and signing in again sends what waited',
   await expect.poll(namesOnServer).toEqual(['While expired']);
   await resumeSession();
   expect(useSessionExpired.getState()).toBe(false);
+});
+
+test('a keychain that fails, or loses the token, keeps nobody from their trips', async () => {
+  const { other, trip } = await signedInWithTrip();
+  vi.spyOn(keychain, 'getGenericPassword').mockRejectedValueOnce(new Error('E_CRYPTO_FAILED'));
+  const logged = vi.spyOn(console, 'error').mockImplementationOnce(() => {});
+  await resumeSession();
+  logged.mockRestore();
+  await syncNow();
+  expect([useSessionExpired.getState(), names()]).toEqual([true, ['Andes']]);
+  await resumeSession();
+  expect(useSessionExpired.getState()).toBe(false);
+
+  await keychain.resetGenericPassword();
+  await resumeSession();
+  await updateTrip(trip.id, { name: 'With no token' });
+  expect(useSessionExpired.getState()).toBe(true);
+  await enter(other.email);
+  await expect.poll(namesOnServer).toEqual(['With no token']);
 });
 
 test("unsent changes outlast a sign-out, unseen by the phone's next user", async () => {

@@ -58,20 +58,21 @@ async function openSaved(): Promise<void> {
     await close();
     const [user, token, erased] = await Promise.all([
       savedUser.read(),
-      readToken(),
+      // A keychain that fails or has lost its entry ends the session, and still shows the trips.
+      readToken().catch(reportError),
       markedForErasing(),
     ]);
-    const live = user && token && !erased.includes(user.id);
+    const live = user && !erased.includes(user.id);
     if (!live) {
       await savedUser.forget();
       // On iOS a token also outlives the app that saved it.
-      await forgetToken();
+      await forgetToken().catch(reportError);
     }
     // An erase that fails is tried at the next launch, and keeps nobody out meanwhile.
     await finishErasing(USER_ERASERS).catch(reportError);
     if (live) {
-      setApiToken(token);
-      useSessionExpired.setState(await hasExpired(user.id), true);
+      setApiToken(token ?? null);
+      useSessionExpired.setState(!token || (await hasExpired(user.id)), true);
       await openWorkspace(user.id, [() => watchSession(user), ...USER_STORES]);
     }
     useSession.setState(live ? { status: 'signedIn', user } : { status: 'signedOut' });
