@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { localDay } from '@sulear/core/calendar';
 import type { CalendarDay } from '@sulear/core/records';
 import { useState, type ReactNode } from 'react';
@@ -14,6 +14,7 @@ export interface DayPickerProps {
   children: ReactNode;
 }
 
+/** Android's calendar is a dialog. iOS's unfolds under the field. */
 export function DayPicker({
   label,
   language,
@@ -21,39 +22,39 @@ export function DayPicker({
   onChange,
   children,
 }: DayPickerProps): ReactNode {
-  const [open, setOpen] = useState(false);
-  const inline = Platform.OS === 'ios';
+  const [unfolded, setUnfolded] = useState(false);
+  const calendar = {
+    mode: 'date' as const,
+    // At noon, because where clocks change at midnight some days have none.
+    value: new Date(`${value ?? localDay()}T12:00:00`),
+    onValueChange: (_: unknown, date: Date) => onChange(localDay(date)),
+  };
 
-  function toggle(): void {
+  function press(): void {
     Keyboard.dismiss();
-    setOpen(!open);
+    if (Platform.OS === 'android') {
+      // As a component, the open dialog would jump back to `value` whenever the form redraws.
+      return DateTimePickerAndroid.open(calendar);
+    }
+    setUnfolded(!unfolded);
     // iOS's calendar opens on today, and reports no tap on the day that it already shows.
-    if (inline && !open && !value) {
+    if (!unfolded && !value) {
       onChange(localDay());
     }
   }
 
   return (
     <View>
-      <Pressable role="button" accessibilityHint={label} aria-expanded={open} onPress={toggle}>
+      <Pressable role="button" accessibilityHint={label} aria-expanded={unfolded} onPress={press}>
         {children}
       </Pressable>
-      {open && (
+      {unfolded && (
         <DateTimePicker
-          mode="date"
-          // At noon, because where clocks change at midnight some days have none.
-          value={new Date(`${value ?? localDay()}T12:00:00`)}
-          onValueChange={(_, date) => {
-            setOpen(inline);
-            onChange(localDay(date));
-          }}
-          onDismiss={() => setOpen(false)}
-          {...(inline && {
-            display: 'inline',
-            locale: language,
-            themeVariant: 'light',
-            accentColor: colors.shell,
-          })}
+          {...calendar}
+          display="inline"
+          locale={language}
+          themeVariant="light"
+          accentColor={colors.shell}
         />
       )}
     </View>

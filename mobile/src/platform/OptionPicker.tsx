@@ -69,6 +69,12 @@ export function OptionPicker({
 }
 
 const styles = StyleSheet.create({
-  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  unseen: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // TalkBack skips what is wholly transparent.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
   wheel: { color: colors.heading },
 });

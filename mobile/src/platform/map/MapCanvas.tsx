@@ -8,13 +8,37 @@ import {
   type PressEvent,
 } from '@maplibre/maplibre-react-native';
 import { toPoint } from '@sulear/core/geo';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BLANK_STYLE, CAMERA_MS, STYLE_URL, touchBox } from './base-style';
-import type { MapCanvasProps } from './types';
+import type { MapCanvasProps, Overlay } from './types';
 import { useStyleFailure } from './use-style-failure';
 
-export function MapCanvas({
+// A source writes all its data out as JSON each time that it renders.
+const OverlaySource = memo(function OverlaySource({ id, data, layers }: Overlay): ReactNode {
+  return (
+    <GeoJSONSource id={id} data={data}>
+      {layers.map(layer => (
+        <Layer key={layer.id} {...layer} />
+      ))}
+    </GeoJSONSource>
+  );
+});
+
+export function MapCanvas(props: MapCanvasProps): ReactNode {
+  const [blank, onStyleFailure] = useStyleFailure();
+  // Each style gets a new map: on Android a change of style drops or shuffles the overlays' layers.
+  return <StyledMap key={String(blank)} {...props} blank={blank} onStyleFailure={onStyleFailure} />;
+}
+
+interface StyledMapProps extends MapCanvasProps {
+  blank: boolean;
+  onStyleFailure: () => void;
+}
+
+function StyledMap({
+  blank,
+  onStyleFailure,
   label,
   overlays,
   camera,
@@ -22,12 +46,11 @@ export function MapCanvas({
   onPress,
   onGesture,
   onZoom,
-}: MapCanvasProps): ReactNode {
+}: StyledMapProps): ReactNode {
   const map = useRef<MapRef>(null);
   const lens = useRef<CameraRef>(null);
   const [firstCamera] = useState(camera);
   const [ready, setReady] = useState(false);
-  const [styleFailed, onStyleFailure] = useStyleFailure();
 
   useEffect(() => {
     // The camera throws until its native view exists.
@@ -51,7 +74,7 @@ export function MapCanvas({
       ref={map}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
-      mapStyle={styleFailed ? BLANK_STYLE : STYLE_URL}
+      mapStyle={blank ? BLANK_STYLE : STYLE_URL}
       // Only a texture follows a card's round corners and its scrolling.
       androidView={interactive ? 'surface' : 'texture'}
       attribution={false}
@@ -69,12 +92,8 @@ export function MapCanvas({
       onDidFinishLoadingStyle={() => setReady(true)}
       onDidFailLoadingMap={() => ready || onStyleFailure()}>
       <Camera ref={lens} initialViewState={firstCamera} />
-      {overlays.map(({ id, data, layers }) => (
-        <GeoJSONSource key={id} id={id} data={data}>
-          {layers.map(layer => (
-            <Layer key={layer.id} {...layer} />
-          ))}
-        </GeoJSONSource>
+      {overlays.map(overlay => (
+        <OverlaySource key={overlay.id} {...overlay} />
       ))}
     </Map>
   );
