@@ -36,6 +36,11 @@ function createAdapter(settings: Settings): FastifyAdapter {
     clientErrorHandler: refuseBadHttp,
   });
   const server = adapter.getInstance();
+  // A phone's HTTP cache would otherwise keep searches and account data on disk. Map files opt in.
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   limitClients(server, settings.REQUESTS_PER_ADDRESS_PER_MINUTE);
   limitBodies(server, settings);
   logRequests(server);

@@ -49,6 +49,18 @@ it('logs route patterns, and nothing that a traveller sent', async () => {
   expect(foundIn(everything, [...secrets, user.token, user.user.id])).toEqual([]);
 });
 
+it("lets a phone's cache keep map files, and nothing else", async () => {
+  const { token } = await api.signIn();
+  const caching = async (path: string) => {
+    const answer = await fetch(api.url + path, { headers: { authorization: `Bearer ${token}` } });
+    return answer.headers.get('cache-control');
+  };
+  for (const path of ['/account', '/posts', '/places/search?q=uspallata', '/map/nothing']) {
+    expect(await caching(path), path).toBe('no-store');
+  }
+  expect(await caching('/map/style.json')).toBe('public, max-age=86400');
+});
+
 it('answers 503 while mail is refused, without logging or locking out the address', async () => {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
