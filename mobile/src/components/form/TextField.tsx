@@ -1,4 +1,4 @@
-import { useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fonts, size, space, typography } from '../../theme';
@@ -10,8 +10,6 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   suffix?: string;
   /** An icon button at the end of the box. */
   action?: ReactNode;
-  /** Inside a drawer this is BottomSheetTextInput, which lifts the drawer over the keyboard. */
-  as?: ComponentType<TextInputProps>;
 }
 
 export function TextField({
@@ -22,14 +20,12 @@ export function TextField({
   prefix,
   suffix,
   action,
-  as = TextInput,
   style,
   onBlur,
   ...input
 }: TextFieldProps): ReactNode {
   const { field, fieldState } = useController({ name });
   const [focused, setFocused] = useState(false);
-  const Input: ComponentType<TextInputProps & { ref?: Ref<unknown> }> = as;
 
   return (
     <FieldFrame label={label} optional={optional} hint={hint} problem={fieldState.error?.message}>
@@ -44,7 +40,7 @@ export function TextField({
             {prefix}
           </Text>
         ) : null}
-        <Input
+        <TextInput
           ref={field.ref}
           aria-label={label}
           value={field.value}

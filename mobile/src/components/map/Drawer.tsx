@@ -19,9 +19,11 @@ export interface DrawerProps {
   children: ReactNode;
 }
 
+type DrawerState = Pick<DrawerProps, 'rest' | 'onRest'> & { handle: ReactNode };
+export const DrawerContext = createContext<DrawerState | null>(null);
+
 // The sheet takes its handle as a component, and remounts it whenever that is a new one.
-const HandleContent = createContext<ReactNode>(null);
-const Handle = (): ReactNode => useContext(HandleContent);
+const Handle = (): ReactNode => useContext(DrawerContext)?.handle;
 const Background = (): ReactNode => <View style={[StyleSheet.absoluteFill, styles.sheet]} />;
 
 const MOTION = { ...spring, overshootClamping: true };
@@ -59,7 +61,7 @@ export function Drawer({
   );
 
   return (
-    <HandleContent value={handle}>
+    <DrawerContext value={{ rest, onRest, handle }}>
       <BottomSheet
         index={index}
         snapPoints={snapPoints}
@@ -81,7 +83,7 @@ export function Drawer({
           {children}
         </View>
       </BottomSheet>
-    </HandleContent>
+    </DrawerContext>
   );
 }
 

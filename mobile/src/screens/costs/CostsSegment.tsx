@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { DrawerScrollView } from '../../components/map/DrawerScrollView';
 import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Column';
 import { useBottomClearance } from '../../components/ui/use-content-padding';
@@ -19,7 +19,7 @@ const TOP = space.m;
 const KEYBOARD_ROOM = 2 * size.target;
 
 function Scroller(props: ScrollViewProps): ReactNode {
-  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_ROOM} {...props} />;
+  return <DrawerScrollView bottomOffset={KEYBOARD_ROOM} {...props} />;
 }
 
 export function CostsSegment({ content, plan }: SegmentProps): ReactNode {
