@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
 import { answerQuestion, useFeedback } from '../../stores/feedback';
 import { colors, radius, space } from '../../theme';
 import { Button } from './Button';
-import { Column } from './Column';
 import { Text } from './Text';
 
 const decline = (): void => answerQuestion(false);
@@ -13,6 +12,8 @@ const decline = (): void => answerQuestion(false);
 export function ConfirmHost(): ReactNode {
   const { t } = useTranslation();
   const question = useFeedback(state => state.question);
+  // The largest text would push the buttons off the screen.
+  const maxHeight = useWindowDimensions().height * 0.75;
   if (!question) {
     return null;
   }
@@ -25,7 +26,11 @@ export function ConfirmHost(): ReactNode {
       contentStyle={styles.dialog}
       headerStyle={styles.absent}
       blurStyle={styles.absent}>
-      <Column gap="s">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        style={[styles.scroller, { maxHeight }]}
+        contentContainerStyle={styles.content}>
         <Text role="heading" variant="button">
           {question.title}
         </Text>
@@ -44,7 +49,7 @@ export function ConfirmHost(): ReactNode {
             onPress={decline}
           />
         )}
-      </Column>
+      </ScrollView>
     </Dialog.Container>
   );
 }
@@ -58,6 +63,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.drawer,
     backgroundColor: colors.sheet,
   },
+  scroller: { flexGrow: 0 },
+  content: { gap: space.s },
   absent: { display: 'none' },
   message: { marginBottom: space.s },
 });
