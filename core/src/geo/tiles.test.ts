@@ -21,13 +21,11 @@ it('counts the whole world at street level without listing it', () => {
 
 it('gives each tile of the boxes once, and none of those excepted', () => {
   const corner = fc.tuple(fc.integer({ min: -80, max: -30 }), fc.integer({ min: -56, max: 12 }));
-  const box = fc
-    .tuple(corner, corner, fc.nat(6), fc.nat(2))
-    .map(([a, b, minZoom, more]) => ({
-      bbox: bboxOf([a, b]),
-      minZoom,
-      maxZoom: Math.max(minZoom, 5 + more),
-    }));
+  const box = fc.tuple(corner, corner, fc.nat(6), fc.nat(2)).map(([a, b, minZoom, more]) => ({
+    bbox: bboxOf([a, b]),
+    minZoom,
+    maxZoom: Math.max(minZoom, 5 + more),
+  }));
   const names = ranges => [...eachTile(ranges)].map(({ z, x, y }) => `${z}/${x}/${y}`);
   const setOf = boxes => new Set(names(boxes.flatMap(tileRangesOf)));
   fc.assert(
