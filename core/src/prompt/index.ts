@@ -1,28 +1,33 @@
-import { tripBodySchema } from '@sulear/core/records';
+import { tripBodySchema } from '../records/index.ts';
 
 // These read a prompt's folded words, joined by spaces.
 
-const NUMBER_WORDS = [
-  'um uma un una one a',
-  'dois duas dos two',
-  'tres three',
-  'quatro cuatro four',
-  'cinco five',
-  'seis six',
-  'sete siete seven',
-  'oito ocho eight',
-  'nove nueve nine',
-  'dez diez ten',
-].map(words => words.split(' '));
+const NUMBER_WORDS = new Map(
+  `1 um uma un una one a; 2 dois duas dos two; 3 tres three; 4 quatro cuatro four; 5 cinco five;
+  6 seis six; 7 sete siete seven; 8 oito ocho eight; 9 nove nueve nine; 10 dez diez ten;
+  11 onze eleven; 12 doze doce twelve; 13 treze trece thirteen; 14 catorze quatorze catorce fourteen;
+  15 quinze quince fifteen; 16 dezesseis dieciseis sixteen; 17 dezessete diecisiete seventeen;
+  18 dezoito dieciocho eighteen; 19 dezenove diecinueve nineteen; 20 vinte veinte twenty;
+  30 trinta treinta thirty; 40 quarenta cuarenta forty; 50 cinquenta cincuenta fifty;
+  60 sessenta sesenta sixty`
+    .split(/;\s+/)
+    .map(row => row.split(' '))
+    .flatMap(([value, ...words]) => words.map(word => [word, Number(value)] as const)),
+);
 
-const NUMBER = `\\b(\\d{1,3}|${NUMBER_WORDS.flat().join('|')})`;
+const WORDS = [...NUMBER_WORDS.keys()];
+const TENS = WORDS.filter(word => numberOf(word) >= 20);
+const NUMBER = `\\b(\\d{1,3}|(?:(?:${TENS.join('|')}) (?:[ey] )?)?(?:${WORDS.join('|')}))`;
 const HOURS_A_DAY = new RegExp(
   `${NUMBER} (?:h|hs|hrs|horas?|hours?)(?: \\w+){0,3}? (?:(?:por|ao|al|a|per|each) (?:dia|day)|diarias|daily)\\b`,
 );
 const DURATION = new RegExp(`${NUMBER} (?:dias?|days?|(semanas?|weeks?))\\b`, 'g');
 
-function numberOf(word: string): number {
-  return Number(word) || NUMBER_WORDS.findIndex(words => words.includes(word)) + 1;
+/** "25" or "vinte e cinco"; 0 for other words. */
+export function numberOf(text: string): number {
+  return (
+    Number(text) || text.split(' ').reduce((sum, word) => sum + (NUMBER_WORDS.get(word) ?? 0), 0)
+  );
 }
 
 /** "no máximo 5 horas por dia", if a trip can have that limit. */
