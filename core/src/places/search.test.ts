@@ -62,6 +62,22 @@ describe('searchPlaces', () => {
     );
   });
 
+  it.each([
+    ['uyuni', 'Uyuni'],
+    ['poa', 'Porto Alegre'],
+    ['Poá', 'Poá'],
+    ['qqqzzz', undefined],
+  ])('prefers what is called exactly "%s"', (query, intended) => {
+    const rivals = [
+      { name: 'Salar de Uyuni', kind: 'sight', fame: 6.3 },
+      { name: 'Uyuni', fame: 5.5 },
+      { name: 'Porto Alegre', fame: 5.1, aliases: ['poa'] },
+      { name: 'Poá' },
+      { name: 'José C. Paz' },
+    ].map((place, lat) => ({ kind: 'city', lat, lon: 0, ...place }));
+    expect(searchPlaces([gazetteerOf(rivals)], query)[0]?.place.name).toBe(intended);
+  });
+
   it('forgives every single typo', () => {
     expect(slipsOf('coyhaique').filter(slip => search(slip)[0] !== 'Coyhaique, Aysén')).toEqual([]);
   });

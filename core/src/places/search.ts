@@ -24,7 +24,7 @@ export interface PlaceMatch<Item extends KnownPlace = KnownPlace> {
   place: Item;
   /** How far the query is from the name: 0 when it is the name, 3 with a typo. */
   cost: number;
-  /** Prominence, plus the pull of `near`, less the cost. */
+  /** Prominence, plus the pull of `near` and of a name typed verbatim, less the cost. */
   score: number;
 }
 
@@ -38,6 +38,8 @@ const TWINS_WITHIN_KM = { service: 0.1, other: 8 };
 const BESIDE = { withinKm: 120, mostWords: 7 };
 /** Keeps Assis Brasil ahead of the larger Assis, in Brasil. */
 const SPLITTING_A_NAME = 2.4;
+/** For a name typed letter for letter: `uyuni` is the town, and `poa` is not Poá. */
+const VERBATIM = 0.5;
 
 export function gazetteerOf<Item extends KnownPlace>(places: readonly Item[]): Gazetteer<Item> {
   return { index: indexNames(places), placeAt: position => places[position]! };
@@ -66,6 +68,10 @@ function isWholeTownName({ place, cost }: PlaceMatch): boolean {
   return cost === 0 && groupOf(place) === 'settlement' && place.kind !== 'hamlet';
 }
 
+function isCalled({ name, aliases = [] }: KnownPlace, typed: string): boolean {
+  return [name, ...aliases].some(one => one.toLowerCase() === typed);
+}
+
 /** Puts a match in its place among the best, where each place stands once. */
 function admit<Match extends PlaceMatch>(best: Match[], match: Match, limit: number): void {
   const twin = best.findIndex(other => areTwins(other.place, match.place));
@@ -81,7 +87,7 @@ function matchWords<Item extends KnownPlace>(
   gazetteers: readonly Gazetteer<Item>[],
   words: string[],
   { near, limit = DEFAULT_LIMIT, literal }: SearchOptions,
-  punctuated = false,
+  typed = '',
 ): PlaceMatch<Item>[] {
   const best: PlaceMatch<Item>[] = [];
   // A doubtful name is pulled less, or every town nearby would pass for a typo of the far one.
@@ -95,22 +101,22 @@ function matchWords<Item extends KnownPlace>(
     .sort((a, b) => Number(Boolean(a.territory)) - Number(Boolean(b.territory)));
 
   for (const { index, placeAt, terms, territory, cost: ownCost } of readings) {
-    const isOutdone = territory && !punctuated && best.some(isWholeTownName);
+    const isOutdone = territory && !typed.includes(',') && best.some(isWholeTownName);
     const readingCost = isOutdone ? ownCost + SPLITTING_A_NAME : ownCost;
     for (const entry of candidatesOf(index, terms)) {
       const prominence = index.prominenceOfEntry[entry]!;
-      if (prominence + mostPull(0) <= toBeat()) {
+      if (prominence + mostPull(0) + VERBATIM <= toBeat()) {
         break;
       }
       const position = index.placeOfEntry[entry]!;
       let cost = readingCost + costOfName(index, entry, terms, () => placeAt(position).kind);
-      if (prominence + mostPull(cost) - cost <= toBeat()) {
+      if (prominence + mostPull(cost) + VERBATIM - cost <= toBeat()) {
         continue;
       }
       const place = placeAt(position);
       cost += territory?.(place) ?? 0;
       const pull = near ? mostPull(cost) / (1 + straightLineKm(near, place) / PULL.halvesAtKm) : 0;
-      const score = prominence + pull - cost;
+      const score = prominence + pull + (isCalled(place, typed) ? VERBATIM : 0) - cost;
       if (score > toBeat()) {
         admit(best, { place, cost, score }, limit);
       }
@@ -160,7 +166,7 @@ export function searchPlaces<Item extends KnownPlace>(
 ): PlaceMatch<Item>[] {
   const words = foldWords(query).slice(0, MAX_WORDS);
   const comma = query.indexOf(',');
-  const matches = matchWords(gazetteers, words, options, comma >= 0);
+  const matches = matchWords(gazetteers, words, options, query.trim().toLowerCase().normalize());
   if (matches.length || options.literal) {
     return matches;
   }
