@@ -8,6 +8,10 @@ import { hasGeo } from '../../support/shared.ts';
 import { PROMPTS } from './prompts.ts';
 
 const PATAGONIA = PROMPTS[0];
+/** A list of its own, so that adding a prompt does not change what the seed draws. */
+const JUMBLE_WORDS = `de a até e pela sem saindo voltando ida volta sul norte inteira from to skip ,
+  Ushuaia Curitiba salta gramado Manaus Chapecó Alegre Quito Patagônia Atacama Bahia Nordeste Chile
+  Colombia Ruta 40 interoceânica praias geleiras vinho balsa constructor __proto__`.split(/\s+/);
 
 function useApi(map) {
   let api;
@@ -41,7 +45,9 @@ function useApi(map) {
     }
     expect(stops.length).toBeGreaterThan(1);
     expect(stops.filter((stop, at) => stop.name === stops[at + 1]?.name)).toEqual([]);
-    expect(itinerary(trip, stops, legs, []).totals.days).toBe(draft.days);
+    const plan = itinerary(trip, stops, legs, []);
+    expect(plan.totals.days).toBe(draft.days);
+    expect(plan.legs.flatMap(leg => leg.roadNights).map(night => night.town)).not.toContain(null);
     expect(draft.days).toBeLessThanOrEqual(request.days);
     return { ...draft, names: draft.stops.map(stop => stop.name) };
   }
@@ -109,6 +115,16 @@ describe('built-in drafts on the sample roads', () => {
     },
   );
 
+  it('enters a far region at the end nearer to the start country', async () => {
+    const { stops } = await draftOf({ ...PATAGONIA.request, country: 'BR' });
+    expect(stops[0].lat).toBe(Math.max(...stops.map(stop => stop.lat)));
+  });
+
+  it('refuses rather than go elsewhere when no road reaches anything named', async () => {
+    const { body } = await ask({ prompt: 'Quito to Cartagena with coffee farms', days: 18 });
+    expect(body.code).toBe('ai_failed');
+  });
+
   it('starts in the start country when the days allow', async () => {
     const { stops } = await draftOf({ prompt: 'Patagônia de moto', days: 35 });
     expect(stops[0].countryCode).toBe('BR');
@@ -151,9 +167,8 @@ describe('built-in drafts on the sample roads', () => {
   });
 
   it('answers any jumble of words with a draft that fits, or with ai_failed', async () => {
-    const words = PROMPTS.flatMap(({ request }) => request.prompt.split(' '));
     const word = fc.oneof(
-      { weight: 9, arbitrary: fc.constantFrom(...words, 'constructor', '__proto__') },
+      { weight: 9, arbitrary: fc.constantFrom(...JUMBLE_WORDS) },
       { weight: 1, arbitrary: fc.string({ unit: 'grapheme', maxLength: 4 }) },
     );
     const request = fc.record({

@@ -30,17 +30,22 @@ function longestStay({ spot, nights }: Visit): number {
   return nights && (spot.stars ? Math.min(nights, spot.nights) + 2 : nights);
 }
 
+function missesAllNamed(visits: Visit[], task: Task): boolean {
+  const named = namedIn(task);
+  return named.length > 0 && themesMissedBy(visits, named).length === named.length;
+}
+
 /** Starts in the start country, unless getting from there would cost the trip too much. */
 function chooseRoute(task: Task, candidates: Candidates): Visit[] {
   const { wish, roads } = task;
   if (wish.start && !roads.unreachable.has(wish.start)) {
-    return chooseStops(task, candidates, [wish.start]);
+    return chooseStops(task, candidates, { starts: [wish.start] });
   }
   const goals = [...destinationsOf(wish), ...candidates.asked];
   const gateways = [...new Set([...destinationsOf(wish), ...wish.towns, ...HIGHLIGHTS])]
     .filter(spot => isAtHome(task, spot))
     .filter(spot => spot.nights > 0 && spot !== wish.end && isOpenTo(task, spot));
-  const fromHome = chooseStops(task, candidates, gateways);
+  const fromHome = chooseStops(task, candidates, { starts: gateways });
   const goal = fromHome.find(({ spot }) => goals.includes(spot))?.spot;
   const approachDays = goal ? roads.minutes(fromHome[0]!.spot, goal) / 60 / task.dailyHours : 0;
   const isTooFar = !wish.origin && approachDays > mostApproachDays(task);
@@ -49,7 +54,7 @@ function chooseRoute(task: Task, candidates: Candidates): Visit[] {
   if (!isTooFar && !missesOf(fromHome)) {
     return fromHome;
   }
-  const fromAnywhere = chooseStops(task, candidates, []);
+  const fromAnywhere = chooseStops(task, candidates, { starts: [], home: gateways });
   return isTooFar || missesOf(fromAnywhere) < missesOf(fromHome) ? fromAnywhere : fromHome;
 }
 
@@ -69,7 +74,7 @@ export class BuiltinPlanner extends Planner {
     for (let round = 0; round < MAX_ROUNDS; round++) {
       const candidates = new Candidates(task, towns);
       const wanted = withStopovers(chooseRoute(task, candidates), task);
-      if (wanted.length < 2) {
+      if (wanted.length < 2 || missesAllNamed(wanted, task)) {
         return null;
       }
       const mostExpected = daysOf(wanted, task) * MISJUDGEMENT.factor + MISJUDGEMENT.days;

@@ -5,7 +5,7 @@ import { fits, roadNights, type Visit } from '../tour/schedule.ts';
 import type { Spot } from '../tour/spot.ts';
 import type { Candidates } from './candidates.ts';
 import { Offers } from './offers.ts';
-import { RouteBuilder } from './route.ts';
+import { RouteBuilder, type Opening } from './route.ts';
 import { Sketch } from './sketch.ts';
 
 /** Routes are grown from several spots this many minutes apart, fewer on long trips. */
@@ -48,12 +48,13 @@ function seedsOf({ roads, days, wish }: Task, candidates: Candidates): Spot[] {
 }
 
 /** The beginnings to choose from: the places named, or else each of a few good spots. */
-function outlinesOf(task: Task, candidates: Candidates, starts: readonly Spot[]): Sketch[] {
+function outlinesOf(task: Task, candidates: Candidates, opening: Opening): Sketch[] {
+  const { starts } = opening;
   const { wish, roads } = task;
   const named = wish.places.filter(spot => !roads.unreachable.has(spot));
   const direct = new RouteBuilder(roads, { starts, end: wish.end }).visitsOf([], () => 0);
   const end = wish.end && !roads.unreachable.has(wish.end) && fits(direct, task) ? wish.end : null;
-  const oneWay = new RouteBuilder(roads, { starts, end });
+  const oneWay = new RouteBuilder(roads, { ...opening, end });
 
   function routeBy(first: Spot | undefined): RouteBuilder {
     const base = leastBy(starts, start => (first ? roads.minutes(start, first) : 0)) ?? first;
@@ -81,11 +82,10 @@ function inDirection(visits: Visit[], { isHomeward }: Wish): Visit[] {
   return lateness < 0 && visits[0]!.spot === visits.at(-1)!.spot ? visits.toReversed() : visits;
 }
 
-/** The best route that starts at one of `starts`, or anywhere if there are none. */
-export function chooseStops(task: Task, candidates: Candidates, starts: readonly Spot[]): Visit[] {
+export function chooseStops(task: Task, candidates: Candidates, opening: Opening): Visit[] {
   const offers = new Offers(task, candidates);
   const asked = offers.asked();
-  const outlines = outlinesOf(task, candidates, starts);
+  const outlines = outlinesOf(task, candidates, opening);
   outlines.forEach(outline => outline.grow(asked));
   const trips = outlines.filter(({ spots }) => spots.length > 1);
   const sketch = leastBy(
@@ -96,7 +96,12 @@ export function chooseStops(task: Task, candidates: Candidates, starts: readonly
   // What was asked for gets its full stay before its surroundings, and a night more before the way.
   const goals = [...task.wish.places, ...candidates.asked.filter(spot => spot.stars > 1)];
   sketch.setAside(spot => (spot === task.wish.end ? 0 : spot.nights));
-  sketch.grow(offers.around(sketch.spots));
+  const around = offers.around(sketch.spots);
+  // Whoever names Salta or Córdoba may well mean the province.
+  sketch.grow(
+    around.filter(({ spot }) => task.wish.places.some(({ name }) => name === spot.region)),
+  );
+  sketch.grow(around);
   sketch.setAside(spot => (spot.nights && goals.includes(spot) ? spot.nights + 1 : 0));
   const wayside = offers.onTheWay(sketch.spots, sketch.spareDays + roadNights(sketch.visits, task));
   sketch.grow(wayside.filter(({ spot }) => candidates.isOfInterest(spot)));

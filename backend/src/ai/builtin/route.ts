@@ -7,10 +7,17 @@ import type { Spot } from '../tour/spot.ts';
 const BEDLESS_END_MINUTES = 300;
 /** So does each border, lest a route cross one and come back for little. */
 const BORDER_MINUTES = 90;
+/** The drive from home to a route that starts elsewhere is no part of it, but counts for this much. */
+const APPROACH_SHARE = 0.5;
 
-interface Ends {
+export interface Opening {
   /** The route starts at whichever of these is nearest; with none, at its first stop. */
   starts: readonly Spot[];
+  /** With no starts, where the traveller comes from. */
+  home?: readonly Spot[];
+}
+
+interface Ends extends Opening {
   end: Spot | null;
 }
 
@@ -27,7 +34,8 @@ export class RouteBuilder {
   visitsOf(stops: readonly Spot[], nightsAt: (spot: Spot) => number): Visit[] {
     const { starts, end } = this.ends;
     const spots = end ? [...stops, end] : stops;
-    const start = starts.length === 1 ? starts[0] : spots[0] && this.startFor(spots[0]);
+    const start =
+      starts.length === 1 ? starts[0] : starts[0] && spots[0] && this.startFor(spots[0]);
     const visits = spots.map(spot => ({ spot, nights: nightsAt(spot) }));
     if (end && start === end) {
       visits.at(-1)!.nights = 0;
@@ -88,7 +96,7 @@ export class RouteBuilder {
   private startFor(first: Spot): Spot | null {
     let start = this.nearestStarts.get(first);
     if (start === undefined) {
-      start = leastBy(this.ends.starts, spot => this.roads.minutes(spot, first));
+      start = leastBy(this.ends.home ?? this.ends.starts, spot => this.roads.minutes(spot, first));
       this.nearestStarts.set(first, start);
     }
     return start;
@@ -105,6 +113,7 @@ export class RouteBuilder {
       return penalty;
     }
     const border = from.countryCode === to.countryCode ? 0 : BORDER_MINUTES;
-    return penalty + border + this.roads.minutes(from, to);
+    const share = !before && this.ends.home ? APPROACH_SHARE : 1;
+    return penalty + (border + this.roads.minutes(from, to)) * share;
   }
 }

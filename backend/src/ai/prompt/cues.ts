@@ -46,8 +46,13 @@ export const TO = wordSet('a ao aos as al para pra pro to');
 export const AND = wordSet('e ou y o and or');
 export const IN = wordSet('em no na en in');
 
+/** In "com a Vitória" and "minha filha Rosário", the name is a person's. */
 export const COMPANY =
   /\b(com [ao]|espos[ao]|marido|namorad[ao]|filh[ao]|hij[ao]|amig[ao]|wife|husband|son|daughter|friend)$/;
+
+/** What follows these is a name, with or without its capital. */
+export const ANNOUNCEMENT =
+  /\b(ate|hasta|via|rumo ao?|(saindo|partindo|saliendo) de|pass?a(r|ndo) por|(starting|leaving) from)$/;
 
 /** Words that lead up to a place. A cue holds across them, and a name is likely after one. */
 export const LEAD_INS = [OF, TO, AND, IN].reduce(
@@ -64,6 +69,9 @@ export const LEAD_INS = [OF, TO, AND, IN].reduce(
 /** Everyday words that are well-known places only after a preposition, or with a capital. */
 export const TWO_FACED = wordSet('bonito canela colonia fortaleza foz gramado lima pipa rio salta');
 
+/** Everyday words that many names begin with. */
+export const NAME_OPENERS = wordSet('barra campo ilha isla parque ponte porto puerto vale valle');
+
 /** Everyday words that some town is named after, or that are written with a capital. */
 export const ORDINARY =
   wordSet(`i eu um uma un una com con with que for my we our meu minha mi nossa
@@ -73,9 +81,13 @@ export const ORDINARY =
   bmw gs honda yamaha harley toyota hilux troller land rover defender suv
   aventura sossego alegria paisagem paisagens descanso turismo familia casal amigos
   camping sol lua mel luna paz paraiso feliz bela belo linda lindo bonita boa bom nova novo grande
-  campo centro interior fronteira frontera capital parque parques floresta bosque vista vale valle
-  porto puerto ilha isla barra ponte sonho esperanza libertad liberdade oeste leste este se
+  centro interior fronteira frontera capital parques floresta bosque vista
+  sonho esperanza libertad liberdade oeste leste este se
   verao inverno outono primavera verano invierno summer winter carnaval pascoa reveillon christmas
   easter pacifico pacific atlantico atlantic janeiro fevereiro marco abril maio junho julho agosto
   setembro outubro novembro dezembro january february march april may june july august september
-  october november december`);
+  october november december segunda terca quarta quinta sexta sabado domingo casa onde
+  lugar lugares cidades ciudades pueblos alguma algumas alguns uns umas varios varias todos todas mesmo
+  manha madrugada tarde arredores alrededores surroundings vilarejos terrestre barato sozinho sozinha
+  muito muita pouco pouca mais etc oi ola hola hi hello obrigado obrigada gracias thanks please
+  forte verde seguro general tierra fronteiras reserva parada entrada dentro`).union(NAME_OPENERS);

@@ -1,10 +1,11 @@
 import { straightLineKm } from '@sulear/core/geo';
 import { prominenceOf, type PlaceMatch } from '@sulear/core/places';
 import type { Spot } from '../tour/spot.ts';
-import { AND, COMPANY, LEAD_INS, TWO_FACED } from './cues.ts';
+import { AND, ANNOUNCEMENT, COMPANY, LEAD_INS, NAME_OPENERS, TWO_FACED } from './cues.ts';
 import { meaningOf, misspeltRegion, type Meaning, type Subject } from './lexicon.ts';
 import {
   isNameLike,
+  looksLikeAName,
   mayNameAPlace,
   runsAt,
   SHORTEST_MISSPELT_PLACE,
@@ -37,6 +38,20 @@ function listItemsOf(mentions: Mention[]): Mention[][] {
   return starts.map((start, at) => mentions.slice(start, starts[at + 1]));
 }
 
+/** In "gramado, canela e xyz", the places beside the last word show that it is meant as one too. */
+function asUnknown(item: Mention[], list: Mention[][]): Mention | null {
+  const tokens = item.flatMap(mention => mention.tokens);
+  const at = list.indexOf(item);
+  const [before, after] = [list[at - 1]?.at(-1), list[at + 1]?.[0]];
+  const isListed = (one: Mention | undefined, later: Mention | undefined): boolean =>
+    one?.type === 'place' && !one.tokens[0]!.proper && later!.tokens[0]!.after !== 'stop';
+  return item.every(({ type }) => type === 'word') &&
+    looksLikeAName(tokens) &&
+    (isListed(before, item[0]) || isListed(after, after))
+    ? { type: 'unknown', tokens }
+    : null;
+}
+
 /** Reads a prompt from left to right, taking the longest phrase or name at each point. */
 export class MentionReader {
   private readonly mentions: Mention[] = [];
@@ -49,7 +64,9 @@ export class MentionReader {
       const runs = runsAt(tokens, at);
       this.mentions.push(this.asWritten(runs) ?? this.asMisspelt(runs));
     }
-    return listItemsOf(this.mentions).flatMap(item => this.asNeighbour(item) ?? item);
+    const items = listItemsOf(this.mentions).map(item => [this.asNeighbour(item) ?? item].flat());
+    const entries = items.filter(item => !isAnd(item[0]));
+    return items.flatMap(item => asUnknown(item, entries) ?? item);
   }
 
   /** In "trancoso, caraiva e itacare", the town shows that the two words before it are villages. */
@@ -68,10 +85,9 @@ export class MentionReader {
     return after !== 'space' || before?.type !== 'word' || LEAD_INS.has(before.tokens[0]!.word);
   }
 
-  /** In "com a Vitória" and "minha filha Rosário", the name is a person's. */
-  private isCompanion({ after }: Token): boolean {
-    const before = this.mentions.slice(-2).map(({ tokens }) => tokens.at(-1)!.word);
-    return after === 'space' && COMPANY.test(before.join(' '));
+  private follows(words: RegExp, { after }: Token): boolean {
+    const before = this.mentions.slice(-2).flatMap(({ tokens }) => tokens.map(({ word }) => word));
+    return after === 'space' && words.test(before.join(' '));
   }
 
   private asWritten(runs: Token[][]): Mention | null {
@@ -86,7 +102,7 @@ export class MentionReader {
   }
 
   private asPlace(tokens: Token[]): Mention | null {
-    if (!mayNameAPlace(tokens) || this.isCompanion(tokens[0]!)) {
+    if (!mayNameAPlace(tokens) || this.follows(COMPANY, tokens[0]!)) {
       return null;
     }
     const [first, last] = [tokens[0]!, tokens.at(-1)!];
@@ -94,7 +110,8 @@ export class MentionReader {
     // "Praias do Uruguai" is two subjects, even if some campsite is called that.
     const isMadeOfSubjects = tokens.every(({ word }) => LEAD_INS.has(word) || meaningOf([word]));
     const isLong = tokens.filter(isNameLike).length > 1;
-    const look = isProper || isLong ? 'proper' : this.isLedUpTo(first) ? 'ledUpTo' : 'bare';
+    const isName = isProper || isLong || this.follows(ANNOUNCEMENT, first);
+    const look = isName ? 'proper' : this.isLedUpTo(first) ? 'ledUpTo' : 'bare';
     if (look === 'bare' && TWO_FACED.has(last.word)) {
       return null;
     }
@@ -112,7 +129,10 @@ export class MentionReader {
   private asMisspelt(runs: Token[][]): Mention {
     const single = runs.at(-1)!;
     const first = single[0]!;
-    if (!isNameLike(first) || this.isCompanion(first) || !(first.proper || this.isLedUpTo(first))) {
+    const opensAName =
+      isNameLike(first) ||
+      (first.proper && NAME_OPENERS.has(first.word) && wholeName(runs).length > 1);
+    if (!opensAName || this.follows(COMPANY, first) || !(first.proper || this.isLedUpTo(first))) {
       return { type: 'word', tokens: single };
     }
     const region = misspeltRegion(first.word);
@@ -131,9 +151,8 @@ export class MentionReader {
           cost <= MOST_COST.misspelt &&
           (first.proper ? prominenceOf(place) : (place.fame ?? 0)) >= least,
       );
-    return (
-      corrected || (first.proper ? { type: 'unknown', tokens } : { type: 'word', tokens: single })
-    );
+    const isName = first.proper || (this.follows(ANNOUNCEMENT, first) && looksLikeAName(tokens));
+    return corrected || (isName ? { type: 'unknown', tokens } : { type: 'word', tokens: single });
   }
 
   private find(

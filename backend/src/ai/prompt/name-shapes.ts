@@ -1,13 +1,37 @@
-import { BRAZILIAN_STATES, FILLERS, foldWords, type KnownPlace } from '@sulear/core/places';
-import { AND, LEAD_INS, OF, ORDINARY, TO } from './cues.ts';
+import {
+  BRAZILIAN_STATES,
+  FILLERS,
+  foldWords,
+  GENERICS,
+  slipsOf,
+  soundOf,
+  type KnownPlace,
+} from '@sulear/core/places';
+import { numberOf } from '@sulear/core/prompt';
+import { AND, LEAD_INS, NAME_OPENERS, OF, ORDINARY, TO } from './cues.ts';
 import { LONGEST_PHRASE, meaningOf } from './lexicon.ts';
 import type { Token } from './tokens.ts';
 
 /** Any shorter word is one letter away from some town. */
 export const SHORTEST_MISSPELT_PLACE = 6;
+const VERB_ENDING = /([aei]r|ndo|mos|ing)$/;
 
 export function isNameLike({ word }: Token): boolean {
   return !ORDINARY.has(word) && !LEAD_INS.has(word) && !/^\d/.test(word);
+}
+
+/** A few words, none of them an everyday one, that do not open with a verb or a number. */
+export function looksLikeAName(tokens: Token[]): boolean {
+  const [first, ...others] = tokens as [Token, ...Token[]];
+  const rest = others.filter(({ word }) => !OF.has(word));
+  const opensWell = isNameLike(first) || (rest.length > 0 && NAME_OPENERS.has(first.word));
+  return (
+    opensWell &&
+    rest.length < 2 &&
+    rest.every(isNameLike) &&
+    !VERB_ENDING.test(first.word) &&
+    !numberOf(first.word)
+  );
 }
 
 /** The runs that start at a token and cross no punctuation, longest first. */
@@ -41,14 +65,25 @@ export function wholeName(runs: Token[][]): Token[] {
   )!;
 }
 
-/** One word may stand for San Salvador de Jujuy, but "Fernando" is not Fernando de la Mora. */
-export function goesByOneWord({ name, aliases = [], fame }: KnownPlace, word: string): boolean {
-  return (
-    Boolean(fame) ||
-    [name, ...aliases].map(foldWords).some(words => {
-      const isSurname = words.at(-1) === word && OF.has(words.at(-2) ?? '');
-      const [only, more] = words.filter(part => !FILLERS.has(part));
-      return isSurname || (!more && (only === word || word.length >= SHORTEST_MISSPELT_PLACE));
-    })
-  );
+function resembles(word: string, other: string): boolean {
+  return soundOf(word) === soundOf(other) || slipsOf(other).includes(word);
+}
+
+/**
+ * One word may stand for San Salvador de Jujuy, but "Fernando" is not Fernando de la Mora, nor is
+ * "camino" the town that is also known for the Camino de la Muerte.
+ */
+export function goesByOneWord(place: KnownPlace, { word, proper }: Token): boolean {
+  const { name, aliases = [], fame } = place;
+  if (fame && (proper || foldWords(name).some(part => resembles(word, part)))) {
+    return true;
+  }
+  return [name, ...aliases].map(foldWords).some(words => {
+    const isSurname = !fame && words.at(-1) === word && OF.has(words.at(-2) ?? '');
+    const [only = '', more] = words.filter(
+      part => !FILLERS.has(part) && !(fame && GENERICS.has(part)),
+    );
+    const isMisspelt = word.length >= SHORTEST_MISSPELT_PLACE && (proper || resembles(word, only));
+    return isSurname || (!more && (only === word || isMisspelt));
+  });
 }

@@ -92,7 +92,7 @@ export class PlaceFinder {
     return this.places
       .match(textOf(tokens), { literal, near: this.found.at(-1), limit: 5 })
       .filter(({ place }) => place.kind !== 'fuel')
-      .filter(({ place }) => tokens.length > 1 || goesByOneWord(place, tokens[0]!.word))
+      .filter(({ place }) => tokens.length > 1 || goesByOneWord(place, tokens[0]!))
       .map(withFame);
   }
 

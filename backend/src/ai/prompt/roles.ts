@@ -22,6 +22,8 @@ const ROLE_OF_CUE: Partial<Record<Cue, Role>> = {
   home: 'visit',
 };
 const THROUGH = /^(por|pel[oa]s?|via|through|passando|pasando)$/;
+/** A cue holds across these, as in "saindo de moto de Curitiba". */
+const VEHICLE = /^(carro|auto|moto|motorhome|kombi|van)$/;
 
 /** A mention that matters, with the plain words and cues since the one before. */
 interface Clause {
@@ -71,6 +73,7 @@ function wordsOf({ lead }: Clause): string[] {
 
 /** The role that a clause's own cues give. A cue lapses at punctuation and at unrelated words. */
 function cuedRole({ lead, subject }: Clause, language: PromptLanguage): Role {
+  const isFrom = OF.has(lead.at(-1)?.tokens[0]!.word ?? '');
   let role: Role = 'visit';
   for (const mention of [...lead, subject]) {
     const { word, after } = mention.tokens[0]!;
@@ -82,7 +85,7 @@ function cuedRole({ lead, subject }: Clause, language: PromptLanguage): Role {
       role = role === 'not' && cued !== 'visit' ? role : cued;
     } else if (word === 'no' && language !== 'pt') {
       role = 'not';
-    } else if (mention.type === 'word') {
+    } else if (mention.type === 'word' && !(VEHICLE.test(word) && isFrom)) {
       role = LEAD_INS.has(word) && (role === 'not' || !THROUGH.test(word)) ? role : 'visit';
     }
   }

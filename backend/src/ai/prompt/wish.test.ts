@@ -57,6 +57,15 @@ it.each([
   ],
   ['descanso num lugar bonito com a Vitória', ''],
   ['ir ao Japão ver Fernando', 'unknownNames: Japão, Fernando'],
+  ['gramado, canela e xyzzqwv', 'places: Gramado, Canela; unknownNames: xyzzqwv'],
+  ['Mendoza passando por xyzzqwv', 'places: Mendoza; unknownNames: xyzzqwv'],
+  ['de Curitiba pra Ilha do Mel', 'start: Curitiba; unknownNames: Ilha do Mel'],
+  ['cusco e arredores, até quinze dias', 'places: Cusco'],
+  ['gramado e descansar', 'places: Gramado'],
+  ['Salta, dormindo no caminho ou en el camino', 'places: Salta'],
+  ['Salta saindo de moto de Curitiba', 'start: Curitiba; places: Salta'],
+  ['descendo pela ruta 3 e subindo pela 40', 'roundTrip: true; regions: Ruta 3, Ruta 40'],
+  ['subindo pela 40', 'regions: Ruta 40'],
 ])('reads "%s"', (prompt, gist) => {
   expect(gistOf(prompt)).toBe(gist);
 });
@@ -86,6 +95,8 @@ it('carries a negation along a list, and no farther', () => {
 
 it.each([
   ['15 dias, no máximo 6h de estrada por dia', 15, 6],
+  ['quinze dias no Chile', 15, 8],
+  ['vinte e cinco dias no Chile', 25, 8],
   ['two weeks, five hours a day', 14, 5],
   ['3 dias em Salta e 2 dias em Cachi, com calma', null, 5],
   ['Peru, 40 horas por dia', null, 8],

@@ -1,5 +1,6 @@
 import { dailyHoursIn, daysIn } from '@sulear/core/prompt';
 import type { DraftRequest } from '@sulear/core/contract';
+import { straightLineKm } from '@sulear/core/geo';
 import { AVOIDABLE, tripBodySchema, type Avoidable } from '@sulear/core/records';
 import type { PlacesService } from '../../places/places.service.ts';
 import type { Spot } from '../tour/spot.ts';
@@ -15,6 +16,9 @@ const RELAXED_HOURS = 5;
 /** Whoever names only a start for so few days means to come home. */
 const LONG_WEEKEND_DAYS = 4;
 const BACK_BY = /\b(volt|volv|vuelta|regres|retorn|return|back)\w* (por|pel[oa]s?|via|through)\b/;
+/** In "descendo pela Ruta 3 e subindo pela 40", the way up is the way back. */
+const UP_BY = /\bsubi\w* (por|pel[oa]s?)\b/;
+const DOWN_AND_UP = /\b(descendo|descer|bajando|bajar) (por|pel[oa]s?) .* subi/;
 const TOWARDS = /\b(ate|hasta|hacia|rumo|ao|al|para|pra|pro|to)( (a|o|ao|el|la|the))?$/;
 
 /** What a prompt asks for. */
@@ -67,6 +71,10 @@ function avoidedBy(mentions: Mention[], wanted: Cast[], unwanted: Cast[]): Avoid
   return AVOIDABLE.filter(kind => implied[kind] || hasCue(unwanted, kind));
 }
 
+function liesBetween(from: Spot, to: Spot, spot: Spot): boolean {
+  return Math.max(straightLineKm(from, spot), straightLineKm(spot, to)) < straightLineKm(from, to);
+}
+
 export function readWish(request: DraftRequest, places: PlacesService): Wish {
   const tokens = tokenize(request.prompt);
   const text = tokens.map(token => token.word).join(' ');
@@ -83,13 +91,19 @@ export function readWish(request: DraftRequest, places: PlacesService): Wish {
   const start = spotsOf(castAs('start'))[0] ?? spotsOf(castAs('back'))[0] ?? null;
   const last = spotsOf(castAs('end')).at(-1) ?? null;
   const isOuting = start !== null && (last ? last === start : request.days <= LONG_WEEKEND_DAYS);
-  const homeward = wanted.filter(({ lead }) => BACK_BY.test(lead.join(' ')));
+  const backBy = DOWN_AND_UP.test(text) ? UP_BY : BACK_BY;
+  const homeward = wanted.filter(({ lead, tokens }) =>
+    backBy.test([...lead, tokens[0]!.word].join(' ')),
+  );
   const roundTrip = isOuting || homeward.length > 0 || hasCue(mentions, 'back');
   const end = roundTrip ? null : last;
   const roads = wanted.map(one => (one.type === 'area' ? finder.townsOf(one) : []));
   const roadEnds = hasCue(wanted, 'whole')
     ? roads.flatMap(towns => (towns.length > 1 ? [towns[0]!, towns.at(-1)!] : []))
     : [];
+  // The router takes the quickest way, so only a road's towns can hold a trip to that road.
+  const goal = last ?? spotsOf(castAs('visit')).at(-1);
+  const waypoints = roads.flat().filter(town => start && goal && liesBetween(start, goal, town));
   const regions = regionsOf(wanted, language);
   const besides = wanted.filter(
     ({ lead }, at) => AND.has(lead[0] ?? '') && wanted[at - 1]?.type !== 'interest',
@@ -106,7 +120,7 @@ export function readWish(request: DraftRequest, places: PlacesService): Wish {
       ({ type, lead }) =>
         ['place', 'area', 'territory'].includes(type) && TOWARDS.test(lead.join(' ')),
     ),
-    places: [...new Set([...spotsOf(wanted), ...roadEnds])].filter(
+    places: [...new Set([...spotsOf(wanted), ...roadEnds, ...waypoints])].filter(
       spot => spot !== start && spot !== end,
     ),
     regions,

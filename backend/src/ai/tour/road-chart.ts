@@ -5,8 +5,8 @@ import { nearestOf, type Spot } from './spot.ts';
 
 /** Roads run about 1.3 times the straight line, at about 70 km/h. */
 const MINUTES_PER_STRAIGHT_KM = 1.1;
-/** Farther apart, or across a border, the straight line may well cross a range or a sea. */
-const STRAIGHT_LINE_TRUSTED_KM = 400;
+/** Farther apart, the straight line may well cross a range or a sea. */
+const STRAIGHT_LINE_TRUSTED_KM = { inCountry: 400, acrossBorder: 200 };
 const WAYS_ONTO_THE_CHART = 4;
 
 /** A row is `from: to minutes, to minutes`. */
@@ -45,6 +45,10 @@ function guessMinutes(from: Spot, to: Spot): number {
   return straightLineKm(from, to) * MINUTES_PER_STRAIGHT_KM;
 }
 
+function remembered<Value>(memory: WeakMap<Spot, Value>, spot: Spot, find: () => Value): Value {
+  return memory.get(spot) ?? memory.set(spot, find()).get(spot)!;
+}
+
 /**
  * Driving times without the router, from those measured between neighbouring highlights. Choosing
  * and ordering stops takes thousands of them, where routing could afford a few dozen.
@@ -53,10 +57,15 @@ export class RoadChart {
   private readonly table = quickestWays();
   private readonly ids = new Map(CHARTED.map((spot, id) => [spot, id]));
   private readonly junctions = new WeakMap(CHARTED.map(spot => [spot, [spot]]));
+  private readonly estimates = new WeakMap<Spot, WeakMap<Spot, number>>();
 
   minutes(from: Spot, to: Spot): number {
     const charted = this.charted(from, to);
-    return charted < Infinity ? charted : this.estimate(from, to);
+    if (charted < Infinity) {
+      return charted;
+    }
+    const onward = remembered(this.estimates, from, () => new WeakMap<Spot, number>());
+    return remembered(onward, to, () => this.estimate(from, to));
   }
 
   private charted(from: Spot, to: Spot): number {
@@ -67,9 +76,9 @@ export class RoadChart {
 
   /** For a spot off the chart: straight to the other, or by way of the highlights nearest to it. */
   private estimate(from: Spot, to: Spot): number {
-    const isGuessable =
-      from.countryCode === to.countryCode && straightLineKm(from, to) < STRAIGHT_LINE_TRUSTED_KM;
-    let least = isGuessable ? guessMinutes(from, to) : Infinity;
+    const { inCountry, acrossBorder } = STRAIGHT_LINE_TRUSTED_KM;
+    const trustedKm = from.countryCode === to.countryCode ? inCountry : acrossBorder;
+    let least = straightLineKm(from, to) < trustedKm ? guessMinutes(from, to) : Infinity;
     for (const entry of this.junctionsOf(from)) {
       for (const exit of this.junctionsOf(to)) {
         const ends = guessMinutes(from, entry) + guessMinutes(exit, to);
@@ -80,12 +89,9 @@ export class RoadChart {
   }
 
   private junctionsOf(spot: Spot): Spot[] {
-    let junctions = this.junctions.get(spot);
-    if (!junctions) {
+    return remembered(this.junctions, spot, () => {
       const compatriots = CHARTED.filter(other => other.countryCode === spot.countryCode);
-      junctions = nearestOf(compatriots.length ? compatriots : CHARTED, spot, WAYS_ONTO_THE_CHART);
-      this.junctions.set(spot, junctions);
-    }
-    return junctions;
+      return nearestOf(compatriots.length ? compatriots : CHARTED, spot, WAYS_ONTO_THE_CHART);
+    });
   }
 }
