@@ -1,11 +1,11 @@
 import 'reflect-metadata';
-import compress from '@fastify/compress';
 import type { DynamicModule, Type } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module.ts';
 import { limitBodies } from './http/bodies.ts';
 import { ErrorFilter, refuseBadHttp, refuseBadUrl } from './http/error.filter.ts';
+import { gzipLongAnswers } from './http/gzip.ts';
 import { OpenApiModule } from './http/openapi.module.ts';
 import { describeApi } from './http/openapi.ts';
 import { limitClients } from './http/rate-limit.ts';
@@ -63,8 +63,7 @@ export async function createApp({
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
     maxAge: 7200,
   });
-  // A route asks for it with `reply.compress(answer)`.
-  await app.register(compress, { global: false, encodings: ['gzip'] });
+  await gzipLongAnswers(app.getHttpAdapter().getInstance());
   app.useGlobalPipes(validationPipe);
   app.useGlobalFilters(new ErrorFilter());
   return app;

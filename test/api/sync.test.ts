@@ -30,6 +30,13 @@ async function outcomes(...records: unknown[]) {
   return results.map(result => (result.status === 'rejected' ? result.reason : result.status));
 }
 
+it('sends a long answer gzipped, and a short one as it is', async () => {
+  const encodingAfter = async records =>
+    (await trySync(user, records)).headers.get('content-encoding');
+  expect(await encodingAfter([])).toBeNull();
+  expect(await encodingAfter(tripWithExpenses(20))).toBe('gzip');
+});
+
 describe('a push', () => {
   it('reaches another phone exactly as written', async () => {
     const records = [trip, expenseRecord(trip, `Ñandú 🦙 '); DROP TABLE records; -- \\u0000 "$1"`)];

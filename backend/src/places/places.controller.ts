@@ -1,4 +1,4 @@
-import { Body, Controller, Get, HttpCode, Post, Query, Res } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import {
   alongRequestSchema,
@@ -7,9 +7,9 @@ import {
   searchQuerySchema,
   type AlongRequest,
   type Place,
+  type PlaceOnLine,
   type SearchQuery,
 } from '@sulear/core/contract';
-import type { FastifyReply } from 'fastify';
 import { PlacesService } from './places.service.ts';
 
 @Controller('places')
@@ -27,10 +27,7 @@ export class PlacesController {
   @HttpCode(200)
   @ApiOperation({ summary: 'The places near a line, in order along it' })
   @ApiOkResponse({ standardSchema: placesOnLineSchema })
-  along(
-    @Body({ schema: alongRequestSchema }) request: AlongRequest,
-    @Res() reply: FastifyReply,
-  ): void {
-    reply.type('application/json').compress(JSON.stringify(this.places.along(request)));
+  along(@Body({ schema: alongRequestSchema }) request: AlongRequest): PlaceOnLine[] {
+    return this.places.along(request);
   }
 }
