@@ -1,4 +1,4 @@
-import { toLonLat, type LonLat } from '../geo/index.ts';
+import { cornersOf, lineBbox, toLonLat, type LonLat } from '../geo/index.ts';
 import { pieceLine, type Itinerary, type Stay, type Stretch } from '../itinerary/index.ts';
 import { boxRound } from './box.ts';
 import type { Corridor } from './corridor-boxes.ts';
@@ -36,7 +36,10 @@ export function tripCorridors({ stretches, stays }: Itinerary): Corridor[] {
   if (parts.length === 0) {
     return [];
   }
-  const everywhere = parts.flatMap(({ roads, spots }) => [...roads, spots]).flat();
+  const everywhere = parts.flatMap(({ roads, spots }) => [
+    ...roads.map(lineBbox).flatMap(cornersOf),
+    ...spots,
+  ]);
   const overview = boxRound(everywhere, RECIPE.overview);
   return parts.map(part => ({ ...part, overview }));
 }

@@ -1,15 +1,29 @@
-import type { LonLat } from './distance.ts';
+import type { Line, LonLat } from './distance.ts';
+import { onceEach } from './once-each.ts';
 
 export type Bbox = [west: number, south: number, east: number, north: number];
 
 /** The smallest box round the positions, or null when there are none. */
 export function bboxOf(positions: Iterable<LonLat>): Bbox | null {
-  const box: Bbox = [Infinity, Infinity, -Infinity, -Infinity];
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const position of positions) {
-    box[0] = Math.min(box[0], position[0]);
-    box[1] = Math.min(box[1], position[1]);
-    box[2] = Math.max(box[2], position[0]);
-    box[3] = Math.max(box[3], position[1]);
+    const lon = position[0];
+    const lat = position[1];
+    // Without a JIT, comparing is several times quicker than calling Math.min.
+    west = lon < west ? lon : west;
+    south = lat < south ? lat : south;
+    east = lon > east ? lon : east;
+    north = lat > north ? lat : north;
   }
-  return box[0] === Infinity ? null : box;
+  return west === Infinity ? null : [west, south, east, north];
 }
+
+/** The two positions that span a box. */
+export function cornersOf([west, south, east, north]: Bbox): LonLat[] {
+  return [
+    [west, south],
+    [east, north],
+  ];
+}
+
+export const lineBbox = onceEach((line: Line) => bboxOf(line)!);

@@ -1,6 +1,7 @@
 export * from './bbox.ts';
 export * from './distance.ts';
 export * from './measured-line.ts';
+export * from './once-each.ts';
 export * from './polyline.ts';
 export * from './tiles.ts';
 export * from './typed-coordinates.ts';

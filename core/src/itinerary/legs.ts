@@ -1,4 +1,4 @@
-import type { Line } from '../geo/index.ts';
+import { onceEach, type Line } from '../geo/index.ts';
 import { courseLine } from './course.ts';
 import type { Route } from './routes.ts';
 import type { Leg, Piece, PlannedStop } from './types.ts';
@@ -79,7 +79,14 @@ export function drivenKmAt({ pieces, ferryKm }: Leg, atKm: number): number {
   );
 }
 
-/** Decodes the leg's road on first use, and remembers it for as long as the answer lives. */
+// Pieces are made anew at every edit, but an unchanged leg keeps its course.
+const linesOf = onceEach(() => new Map<string, Line>());
+
+/** Decoded on first use. An unchanged piece gives the very same line, so work on it can be kept. */
 export function pieceLine({ leg, fromKm, toKm }: Piece): Line {
-  return courseLine(leg.course, fromKm, toKm);
+  const lines = linesOf(leg.course);
+  const range = `${fromKm} ${toKm}`;
+  const line = lines.get(range) ?? courseLine(leg.course, fromKm, toKm);
+  lines.set(range, line);
+  return line;
 }

@@ -1,11 +1,11 @@
 import type { CorridorBox } from '../corridor/index.ts';
 import {
   bboxOf,
+  cornersOf,
   countTiles,
   MAX_ZOOM,
   tileRangesOf,
   type Bbox,
-  type LonLat,
   type TileBox,
 } from '../geo/index.ts';
 import { sumBy } from '../itinerary/index.ts';
@@ -56,9 +56,7 @@ export function isOverview(box: TileBox): boolean {
 
 /** Of one box or more. */
 export function envelopeOf(boxes: readonly TileBox[]): Bbox {
-  const corners = boxes
-    .filter(box => !isOverview(box))
-    .flatMap(({ bbox }) => [bbox.slice(0, 2), bbox.slice(2)] as LonLat[]);
+  const corners = boxes.filter(box => !isOverview(box)).flatMap(({ bbox }) => cornersOf(bbox));
   return bboxOf(corners) ?? boxes[0]!.bbox;
 }
 

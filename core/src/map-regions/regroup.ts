@@ -1,5 +1,5 @@
 import { groupBy, leastBy, sumBy } from '../itinerary/index.ts';
-import { overlap, type Ground } from './ground.ts';
+import { passesThrough, type Ground } from './ground.ts';
 import {
   boxesOf,
   isOverview,
@@ -24,16 +24,20 @@ const LEADING_STATES: RegionState[] = ['downloading', 'queued', 'failed', 'pause
  */
 function claimsOn(region: MapRegion, grounds: Ground[]): Claim[] {
   const own = region.boxes.filter(box => !isOverview(box));
+  const usedBy = (ground: Ground): RegionBox[] =>
+    ground.stretch.countryCode === (region.countryCode ?? ground.stretch.countryCode)
+      ? own.filter(box => passesThrough(ground, box.bbox))
+      : [];
   const shift = (stretch: number): number => Math.abs(stretch - (region.stretch ?? 0));
-  const candidates = grounds
-    .map(({ stretch: { countryCode }, footprint }, stretch) => ({
-      stretch,
-      boxes:
-        countryCode === (region.countryCode ?? countryCode)
-          ? own.filter(box => footprint.some(part => overlap(part, box.bbox)))
-          : [],
-    }))
-    .sort((a, b) => shift(a.stretch) - shift(b.stretch));
+  const candidates: Claim[] = [];
+  for (const stretch of [...grounds.keys()].sort((a, b) => shift(a) - shift(b))) {
+    const boxes = usedBy(grounds[stretch]!);
+    candidates.push({ stretch, boxes });
+    // No later stretch can do better, and this is nearly always the first.
+    if (boxes.length === own.length) {
+      break;
+    }
+  }
 
   const unclaimed = new Set(own);
   const gain = ({ boxes }: Claim): number => boxes.filter(box => unclaimed.has(box)).length;

@@ -139,3 +139,23 @@ test('a download that just fits is let through, and a byte more is not', () => {
   expect(shortageOf({ ...demand, totalBytes: 2e9 + 1 })).toEqual({ of: 'cap', bytesToFree: 1e6 });
   expect(shortageOf({ ...demand, freeBytes: 60e6 - 1 })).toEqual({ of: 'phone', bytesToFree: 1e6 });
 });
+
+test('an edit works out again only the stretch whose road or stops it changed', () => {
+  const trip = makeTrip();
+  const stops = [100, 400, 700, 900].map((km, order) =>
+    makeStop(`S${order}`, km, { order, countryCode: order < 2 ? 'AR' : 'CL' }),
+  );
+  const roads = [[part('AR', 300)], [part('AR', 100), part('CL', 200)], [part('CL', 200)]];
+  const answers = answersFor(
+    trip,
+    stops,
+    roads.map(parts => ({ parts })),
+  );
+  const missingWith = known =>
+    mapsOf(itinerary(trip, stops, new Map(known), []), []).stretches.map(map => map.missing);
+
+  const [before, after] = [missingWith([...answers].slice(0, 2)), missingWith(answers)];
+  expect(after[0]).toBe(before[0]);
+  expect(after[1]).not.toEqual(before[1]);
+  expect(after).toEqual(missingWith(structuredClone(answers)));
+});

@@ -1,5 +1,6 @@
 import { corridorBoxes, SavedTiles, type CorridorBox } from '../corridor/index.ts';
 import { RECIPE } from '../corridor/recipe.ts';
+import { onceEach, type Line } from '../geo/index.ts';
 import type { Itinerary, Stretch } from '../itinerary/index.ts';
 import { groundsOf, type Ground } from './ground.ts';
 import { newRoad } from './new-road.ts';
@@ -44,20 +45,30 @@ export interface TripMapsOptions {
   newId: () => string;
 }
 
-// A download changes its region at every box, but not what the stretch lacks beyond them.
-const lastLack = new WeakMap<Ground, { question: string; lack: Lack }>();
+// A download changes its region at every box and an edit makes every stretch anew, but what a
+// stretch lacks stays the same until its own road, stops or boxes change.
+const lacksFrom = onceEach(
+  () => new Map<number, { lines: Line[]; question: string; lack: Lack }>(),
+);
 
-function lackOf(ground: Ground, kept: RegionBox[], streetDetail: boolean): Lack {
-  const question = [streetDetail, ...kept.map(box => box.key)].join();
-  const last = lastLack.get(ground);
-  if (last?.question === question) {
+function lackOf(ground: Ground, index: number, kept: RegionBox[], streetDetail: boolean): Lack {
+  const { stretch, corridor, lines } = ground;
+  const keys = [corridor.overview, ...kept].map(box => box.key);
+  const question = [streetDetail, corridor.spots, keys].join();
+  const lacks = lacksFrom(lines[0] ?? ground);
+  const last = lacks.get(index);
+  if (
+    last?.question === question &&
+    last.lines.length === lines.length &&
+    last.lines.every((line, index) => line === lines[index])
+  ) {
     return last.lack;
   }
-  const boxes = corridorBoxes(ground.corridor, { streetDetail, saved: new SavedTiles(kept) });
+  const boxes = corridorBoxes(corridor, { streetDetail, saved: new SavedTiles(kept) });
   // A trip that grew elsewhere has a wider overview, which comes with the stretch that grew.
   const missing = boxes.every(isOverview) && kept.some(isOverview) ? [] : boxes;
-  const lack = { missing, newRoad: newRoad(ground.stretch, missing) };
-  lastLack.set(ground, { question, lack });
+  const lack = { missing, newRoad: newRoad(stretch, missing) };
+  lacks.set(index, { lines, question, lack });
   return lack;
 }
 
@@ -74,7 +85,7 @@ export function tripMaps(
     const kept = (region?.boxes ?? []).filter(
       box => box.saved || streetDetail || box.minZoom < RECIPE.streets.minZoom,
     );
-    const lack = lackOf(ground, kept, streetDetail);
+    const lack = lackOf(ground, index, kept, streetDetail);
     const state = region?.state ?? 'none';
     const status = state === 'ready' && lack.missing.length > 0 ? 'outdated' : state;
     return { index, stretch: ground.stretch, status, region, kept, ...lack };

@@ -1,4 +1,4 @@
-import { bboxOf, toLonLat, type Bbox, type LonLat } from '@sulear/core/geo';
+import { bboxOf, cornersOf, toLonLat, type Bbox } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import type { MapCamera } from '../../platform/map/types';
 import { space } from '../../theme';
@@ -11,15 +11,7 @@ const SMALLEST_SPAN_DEGREES = 0.06;
 const A_DAYS_DRIVE_DEGREES = 3;
 
 export function tripBounds({ stops, legs }: DrawnRoute): Bbox {
-  const corners = legs.flatMap((leg): LonLat[] => {
-    const box = legBounds(leg);
-    return box
-      ? [
-          [box[0], box[1]],
-          [box[2], box[3]],
-        ]
-      : [];
-  });
+  const corners = legs.map(legBounds).flatMap(box => (box ? cornersOf(box) : []));
   if (stops.length === 1) {
     return regionAround(stops[0]!.stop);
   }

@@ -1,4 +1,4 @@
-import { bboxOf, type Bbox, type Line } from '@sulear/core/geo';
+import { bboxOf, cornersOf, lineBbox, onceEach, type Bbox, type Line } from '@sulear/core/geo';
 import { pieceLine, type Itinerary, type Leg, type Piece } from '@sulear/core/itinerary';
 
 /** The part of an itinerary that a map draws. */
@@ -24,17 +24,13 @@ function thin(line: Line, step: number): Line {
   });
 }
 
-// Pieces are made anew at every edit, but an unchanged leg keeps its course.
-const drawnLines = new WeakMap<Leg['course'], Map<string, Line>>();
+const thinnedLines = onceEach((): Partial<Record<Detail, Line>> => ({}));
 
 export function drawnLine(piece: Piece, detail: Detail): Line {
-  const lines = drawnLines.get(piece.leg.course) ?? new Map<string, Line>();
-  const key = `${detail} ${piece.fromKm} ${piece.toKm}`;
-  const line = lines.get(key) ?? thin(pieceLine(piece), STEPS[detail]);
-  drawnLines.set(piece.leg.course, lines.set(key, line));
-  return line;
+  const line = pieceLine(piece);
+  return (thinnedLines(line)[detail] ??= thin(line, STEPS[detail]));
 }
 
 export function legBounds({ pieces }: Leg): Bbox | null {
-  return bboxOf(pieces.flatMap(piece => drawnLine(piece, 'continent')));
+  return bboxOf(pieces.map(pieceLine).map(lineBbox).flatMap(cornersOf));
 }
