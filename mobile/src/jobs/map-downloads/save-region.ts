@@ -56,7 +56,7 @@ export async function saveRegion(
       }
       await amend(latest => {
         const boxes = latest.boxes.map(own =>
-          own.key === box.key ? { ...own, saved: true } : own,
+          own.key === box.key || own.minZoom > deepestZoom ? { ...own, saved: true } : own,
         );
         return { boxes, progress: savedShare(boxes, deepestZoom) };
       });
