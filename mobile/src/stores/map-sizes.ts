@@ -1,5 +1,6 @@
 import { mapSizeSchema, type MapSize } from '@sulear/core/contract';
 import type { CorridorBox } from '@sulear/core/corridor';
+import { onceEach } from '@sulear/core/geo';
 import { sumBy } from '@sulear/core/itinerary';
 import {
   boxesOf,
@@ -70,12 +71,10 @@ function useMapSize(question: Question): MapSize | undefined {
 }
 
 /** The boxes that are saved or on their way. It holds still while a download runs. */
-export function securedBoxes(regions: readonly MapRegion[]): Boxes {
-  return [
-    ...savedBoxesOf(regions.filter(region => !isUnderWay(region))),
-    ...boxesOf(regions.filter(isUnderWay)),
-  ];
-}
+export const securedBoxes = onceEach((regions: readonly MapRegion[]): Boxes => [
+  ...savedBoxesOf(regions.filter(region => !isUnderWay(region))),
+  ...boxesOf(regions.filter(isUnderWay)),
+]);
 
 /** The style comes with the first map. */
 export function bytesToFetch({ bytes, placeBytes, styleBytes }: MapSize, secured: Boxes): number {
