@@ -26,8 +26,10 @@ export interface Balance {
 
 /** aheadBRL + paidAheadBRL + the greater of spentBRL and behindBRL. */
 export interface ProjectionLine {
-  /** The estimate for the road ahead, less what is paid already. Zero until a stop is reached. */
+  /** The whole estimate less `behindBRL` and `settledBRL`. Zero until a stop is reached. */
   aheadBRL: Decimal;
+  /** The share of the estimate that `paidAheadBRL` has paid: for each stay, at most its cost. */
+  settledBRL: Decimal;
   /** Spent on stays that are still ahead. */
   paidAheadBRL: Decimal;
   /** The rest of what was spent. */
@@ -95,10 +97,11 @@ function projectionLine(
   const whole = toCentavos(part?.costBRL ?? '0');
   const behind = underWay ? toCentavos(part?.behindBRL ?? '0') : whole;
   const paidAhead = sumBy(advances, ({ paid }) => paid);
-  const ahead =
-    whole - behind - sumBy(advances, ({ paid, estimated }) => Math.min(paid, estimated));
+  const settled = sumBy(advances, ({ paid, estimated }) => Math.min(paid, estimated));
+  const ahead = whole - behind - settled;
   return {
     aheadBRL: fromCentavos(ahead),
+    settledBRL: fromCentavos(settled),
     paidAheadBRL: fromCentavos(paidAhead),
     spentBRL: fromCentavos(spent - paidAhead),
     behindBRL: fromCentavos(behind),

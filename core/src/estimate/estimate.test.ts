@@ -117,6 +117,19 @@ describe('a trip through Argentina and Chile, worked by hand', () => {
   });
 });
 
+test('the estimate up to the last stop reached has its own lines, by country', () => {
+  const at = { C: { reachedOn: '2027-02-03' } };
+  const { behind, fuel, lodging } = example({ fields: chile(), lodgings: [hotel], at });
+  expect(behind).toMatchObject([
+    {
+      fuel: { km: 1565, costBRL: '939.00' },
+      lodging: { lines: [{ nights: 3, costBRL: '240.00' }, { costBRL: '500.00' }] },
+    },
+    { fuel: { km: 210, costBRL: '147.00' }, lodging: { lines: [] } },
+  ]);
+  expect([fuel.behindBRL, lodging.behindBRL]).toEqual(['1086.00', '740.00']);
+});
+
 test('fuel says what it lacks', () => {
   expect(example({ fields: { ...chile(), fuelPriceBRL: null } })).toMatchObject({
     fuel: null,
@@ -157,12 +170,12 @@ test.each([
 });
 
 test.each([
-  ['500', '740.00'],
-  ['100', '740.00'],
-  ['560', '800.00'],
+  ['500', { projectedBRL: '740.00', settledBRL: '500.00', aheadBRL: '80.00' }],
+  ['100', { projectedBRL: '740.00', settledBRL: '100.00', aheadBRL: '480.00' }],
+  ['560', { projectedBRL: '800.00', settledBRL: '500.00', aheadBRL: '80.00' }],
 ])('R$ %s paid ahead for a R$ 500 stay counts once', (paid, expected) => {
   const spent = spending([expense('lodging', paid, hotel.id)]);
-  expect(projection(example({ lodgings: [hotel], at: reachedB }), spent).lodging.projectedBRL).toBe(
+  expect(projection(example({ lodgings: [hotel], at: reachedB }), spent).lodging).toMatchObject(
     expected,
   );
 });

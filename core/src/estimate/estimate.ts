@@ -1,7 +1,7 @@
 import { groupBy, sumBy, type Itinerary, type Stretch } from '../itinerary/index.ts';
 import { fromCentavos, sumBRL, toCentavos, type Rates } from '../money/index.ts';
 import type { Decimal, TripBody } from '../records/index.ts';
-import { fuelCost, fuelLine, fuelPriceIn, type FuelLine } from './fuel.ts';
+import { fuelLine, fuelPriceIn, type FuelLine } from './fuel.ts';
 import {
   chargeNights,
   chargesByStretch,
@@ -37,6 +37,8 @@ export interface Estimate {
     entriesAheadBRL: ReadonlyMap<string, Decimal>;
   };
   countries: CountryEstimate[];
+  /** The same, up to the last stop reached: the lines that make each part's `behindBRL`. */
+  behind: CountryEstimate[];
   /** In the order of the itinerary's stretches. */
   stretchCostsBRL: Decimal[];
   totalBRL: Decimal;
@@ -57,20 +59,13 @@ function findFuelNeeds(trip: TripBody, { countries }: Itinerary): Estimate['fuel
   return needed.filter(field => !trip[field]);
 }
 
-function addUpFuel({ legs, lastReached }: Itinerary, fuel: FuelLines): Estimate['fuel'] {
+function addUpFuel(fuel: FuelLines, behind: readonly CountryEstimate[]): Estimate['fuel'] {
   const lines = [...fuel.values()];
-  const driven = legs.slice(0, lastReached?.index ?? 0).flatMap(leg => leg.pieces);
-  const behind = [...groupBy(driven, piece => piece.countryCode)].map(([countryCode, pieces]) =>
-    fuelCost(
-      sumBy(pieces, piece => piece.km),
-      fuel.get(countryCode)!,
-    ),
-  );
   return {
     km: sumBy(lines, line => line.km),
     litres: Math.round(sumBy(lines, line => line.litres * 10)) / 10,
     costBRL: sumBRL(lines.map(line => line.costBRL)),
-    behindBRL: sumBRL(behind),
+    behindBRL: sumBRL(behind.map(country => country.fuel?.costBRL ?? '0')),
   };
 }
 
@@ -140,6 +135,26 @@ function chargesByCountry(
   );
 }
 
+function estimateBehind(
+  { legs, lastReached }: Itinerary,
+  fuel: FuelLines,
+  byCountry: readonly [string | null, Charge[]][],
+): CountryEstimate[] {
+  const pieces = legs.slice(0, lastReached?.index ?? 0).flatMap(leg => leg.pieces);
+  const driven = groupBy(pieces, piece => piece.countryCode);
+  return byCountry.map(([countryCode, charges]) => {
+    const own = driven.get(countryCode) ?? [];
+    const km = sumBy(own, piece => piece.km);
+    const price = fuel.get(countryCode);
+    return countryEstimate(
+      countryCode,
+      price && km > 0 ? fuelLine(km, price) : null,
+      charges.filter(charge => charge.behind),
+      own.some(piece => piece.leg.approximate),
+    );
+  });
+}
+
 /** What fuel and lodging should cost. Each line is rounded once, and totals are sums of lines. */
 export function estimate(trip: TripBody, plan: Itinerary, rates: Rates | null): Estimate {
   const fuelNeeds = findFuelNeeds(trip, plan);
@@ -160,11 +175,13 @@ export function estimate(trip: TripBody, plan: Itinerary, rates: Rates | null): 
       plan.countries[index]?.atLeast ?? false,
     ),
   );
+  const behind = estimateBehind(plan, fuelLines, byCountry);
   return {
-    fuel: priced ? addUpFuel(plan, fuelLines) : null,
+    fuel: priced ? addUpFuel(fuelLines, behind) : null,
     fuelNeeds,
     lodging: addUpLodging(byCountry.flatMap(([, own]) => own)),
     countries,
+    behind,
     stretchCostsBRL: stretchCosts(plan.stretches, fuelLines, charges),
     totalBRL: sumBRL(countries.map(country => country.totalBRL)),
     atLeast: plan.totals.atLeast,

@@ -49,7 +49,7 @@ export function fuelPriceIn(
   return null;
 }
 
-export function fuelCost(km: number, price: FuelPrice): Decimal {
+function fuelCost(km: number, price: FuelPrice): Decimal {
   return toBRL(Exact(price.pricePerLitre).times(km).toFixed(), price.rateToBRL, price.kmPerLitre);
 }
 

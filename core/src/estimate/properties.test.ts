@@ -79,7 +79,11 @@ test('lines, stretches and countries add up to the trip in money', () => {
     fc.property(trips, rates, (input, cached) => {
       const plan = itinerary(...input);
       const costs = estimate(input[0], plan, cached);
-      const lines = costs.countries.flatMap(each => [each.fuel, ...each.lodging.lines]);
+      const linesOf = list => list.flatMap(each => [each.fuel ?? [], each.lodging.lines].flat());
+      const lines = linesOf(costs.countries);
+      expect(sumBRL(linesOf(costs.behind).map(line => line.costBRL))).toBe(
+        sumBRL([costs.fuel.behindBRL, costs.lodging.behindBRL]),
+      );
       expect(sumBRL(lines.map(line => line.costBRL))).toBe(costs.totalBRL);
       expect(sumBRL(costs.stretchCostsBRL)).toBe(costs.totalBRL);
       expect(sumBRL([costs.fuel.costBRL, costs.lodging.costBRL])).toBe(costs.totalBRL);

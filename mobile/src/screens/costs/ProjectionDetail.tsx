@@ -4,21 +4,22 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SumCard } from '../../components/money/SumCard';
 import { SumRow } from '../../components/money/SumRow';
-import { stopName } from '../../components/places/stop-name';
 import type { TripView } from '../../components/trips/WithTrip';
-import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useFormat } from '../../i18n/format';
 import { useCosts } from '../../stores/estimate';
 import { EstimateNotice } from './estimate/EstimateNotice';
+import { EstimateSplit } from './estimate/EstimateSplit';
 
 export function ProjectionDetail(view: TripView): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { budgetBRL } = view.content.trip;
+  const { trip } = view.content;
+  const { budgetBRL } = trip;
   const { lastReached } = view.plan;
-  const { estimate, spent, projected, balanceNow, balanceAtEnd } = useCosts(view);
+  const costs = useCosts(view);
+  const { estimate, spent, projected, balanceNow, balanceAtEnd } = costs;
 
   function workingOf(line: ProjectionLine): string {
     const working = t(estimate.underWay ? 'projection.underWay' : 'projection.greater', {
@@ -75,7 +76,10 @@ export function ProjectionDetail(view: TripView): ReactNode {
           {balanceRow(t('projection.leftAtEnd'), projected.totalBRL, balanceAtEnd)}
         </SumCard>
         {lastReached && (
-          <Notice message={t('projection.reached', { name: stopName(lastReached) })} />
+          <>
+            <EstimateSplit trip={trip} costs={costs} part="fuel" reached={lastReached} />
+            <EstimateSplit trip={trip} costs={costs} part="lodging" reached={lastReached} />
+          </>
         )}
         <SumCard title={t('projection.soFar')}>
           {spent.categories.map(({ category, amountBRL }) => (
