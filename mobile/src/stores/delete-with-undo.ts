@@ -1,7 +1,13 @@
 import type { BodyInputOf, ChildKind, RecordOf } from '@sulear/core/records';
+import type { RecordEdit } from '../db/record-edit';
 import { i18n } from '../i18n';
 import { showToast } from './feedback';
 import { editRecords } from './library';
+
+/** Says what was done, in a toast whose button makes the edit that takes it back. */
+export function offerUndo(message: string, undo: (edit: RecordEdit) => unknown): void {
+  showToast({ message, action: { label: i18n.t('common.undo'), run: () => editRecords(undo) } });
+}
 
 /** Deletes at once, without a question, and offers the record back in a toast. */
 export async function deleteWithUndo<K extends ChildKind>(
@@ -10,7 +16,5 @@ export async function deleteWithUndo<K extends ChildKind>(
   message: string,
 ): Promise<void> {
   await editRecords(edit => edit.remove(record.id));
-  const restore = (): Promise<unknown> =>
-    editRecords(edit => edit.put(kind, record.id, record as BodyInputOf<K>));
-  showToast({ message, action: { label: i18n.t('common.undo'), run: restore } });
+  offerUndo(message, edit => edit.put(kind, record.id, record as BodyInputOf<K>));
 }

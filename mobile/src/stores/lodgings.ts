@@ -1,14 +1,13 @@
 import { localDay } from '@sulear/core/calendar';
 import type { Place } from '@sulear/core/contract';
-import { expenseForLodging } from '@sulear/core/estimate';
+import { expenseForLodging, repricedExpense } from '@sulear/core/estimate';
 import { encodePolyline, straightLineKm, toLonLat } from '@sulear/core/geo';
 import { bestInsertion, type Itinerary } from '@sulear/core/itinerary';
 import type { Lodging, LodgingBody, Point } from '@sulear/core/records';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchPlacesAlong } from '../api/places';
 import { i18n } from '../i18n';
-import { deleteWithUndo } from './delete-with-undo';
-import { showToast } from './feedback';
+import { deleteWithUndo, offerUndo } from './delete-with-undo';
 import { editRecords } from './library';
 import { fromServerOrSaved } from './places';
 import { savedPlaces } from './saved-places';
@@ -18,11 +17,25 @@ export const CAMPSITE_REACH_KM = 40;
 
 export type NearbyPlace = Place & { km: number };
 
-/** Changes the entry `id`, or else adds one. */
-export function saveLodging(body: LodgingBody, id?: string): Promise<Lodging> {
-  return editRecords(edit =>
-    id ? edit.update('lodging', id, body) : edit.create('lodging', body),
-  );
+async function changeLodging(id: string, body: LodgingBody): Promise<void> {
+  const earlier = await editRecords((edit, library) => {
+    const { lodgings = [], expenses = [] } = library[body.tripId] ?? {};
+    const before = lodgings.find(lodging => lodging.id === id);
+    const after = edit.update('lodging', id, body);
+    const repriced = before && repricedExpense(before, after, expenses);
+    if (repriced) {
+      edit.update('expense', repriced.expense.id, repriced.payment);
+    }
+    return repriced?.expense;
+  });
+  if (earlier) {
+    offerUndo(i18n.t('lodging.repriced'), edit => edit.put('expense', earlier.id, earlier));
+  }
+}
+
+/** Changes the entry `id`, and with it the expense that it was logged as, or else adds one. */
+export async function saveLodging(body: LodgingBody, id?: string): Promise<void> {
+  await (id ? changeLodging(id, body) : editRecords(edit => edit.create('lodging', body)));
 }
 
 export function deleteLodging(lodging: Lodging): Promise<void> {
@@ -36,13 +49,7 @@ export async function logAsExpense(lodging: Lodging): Promise<void> {
     return body && edit.create('expense', body);
   });
   if (logged) {
-    showToast({
-      message: i18n.t('lodging.loggedNow', { name: lodging.name }),
-      action: {
-        label: i18n.t('common.undo'),
-        run: () => editRecords(edit => edit.remove(logged.id)),
-      },
-    });
+    offerUndo(i18n.t('lodging.loggedNow', { name: lodging.name }), edit => edit.remove(logged.id));
   }
 }
 

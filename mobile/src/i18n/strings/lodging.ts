@@ -18,6 +18,8 @@ export const lodging = defineStrings({
     makeStop: 'Make it a stop',
     logExpense: 'Log as expense',
     logged: 'In expenses',
+    loggedOther: '{{amount}} in expenses',
+    repriced: 'Its expense changed to the new cost too',
     loggedNow: '{{name}} added to the expenses',
     showOnMap: 'Show {{name}} on the map',
 
@@ -55,6 +57,8 @@ export const lodging = defineStrings({
     makeStop: 'Virar parada',
     logExpense: 'Anotar gasto',
     logged: 'Nos gastos',
+    loggedOther: '{{amount}} nos gastos',
+    repriced: 'O gasto anotado também mudou de valor',
     loggedNow: 'Gasto anotado: {{name}}',
     showOnMap: 'Ver {{name}} no mapa',
 

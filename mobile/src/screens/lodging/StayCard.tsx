@@ -1,5 +1,6 @@
 import { lodgingCostBRL } from '@sulear/core/estimate';
 import type { Stay } from '@sulear/core/itinerary';
+import { sumBRL } from '@sulear/core/money';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,8 +25,9 @@ export function StayCard({ content, plan, stay, onShowOnMap }: StayCardProps): R
   const { t } = useTranslation();
   const underWay = useRef(false);
   const { lodging } = stay;
-  const logged = content.expenses.some(({ lodgingId }) => lodgingId === lodging.id);
-  const payable = !logged && Number(lodgingCostBRL(lodging)) > 0;
+  const logged = content.expenses.filter(({ lodgingId }) => lodgingId === lodging.id);
+  const loggedBRL = logged.length > 0 ? sumBRL(logged.map(({ amountBRL }) => amountBRL)) : null;
+  const payable = loggedBRL === null && Number(lodgingCostBRL(lodging)) > 0;
 
   async function runOnce(run: () => Promise<unknown>): Promise<void> {
     if (!underWay.current) {
@@ -49,7 +51,7 @@ export function StayCard({ content, plan, stay, onShowOnMap }: StayCardProps): R
   return (
     <Card testID="stay" style={styles.card}>
       <Row gap="xs" style={styles.top}>
-        <StaySummary stay={stay} logged={logged} />
+        <StaySummary stay={stay} loggedBRL={loggedBRL} />
         <IconButton
           icon="map-marker-outline"
           label={t('lodging.showOnMap', { name: lodging.name })}

@@ -3,6 +3,7 @@ import { lodgingCostBRL } from '@sulear/core/estimate';
 import { straightLineKm } from '@sulear/core/geo';
 import type { Stay } from '@sulear/core/itinerary';
 import { HOME_CURRENCY } from '@sulear/core/money';
+import type { Decimal } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -20,14 +21,14 @@ import { LODGING_ICONS } from './lodging-icons';
 
 interface StaySummaryProps {
   stay: Stay;
-  /** Its cost is among the expenses. */
-  logged: boolean;
+  /** What the expenses hold for it, if it was logged. */
+  loggedBRL: Decimal | null;
 }
 
 /** What an entry is, when and for how much. It opens the entry's form. */
 export function StaySummary({
   stay: { lodging, stop, nearestStop, roadNight },
-  logged,
+  loggedBRL,
 }: StaySummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -63,7 +64,18 @@ export function StaySummary({
             {!free && costBRL !== null && currency !== HOME_CURRENCY && (
               <Text variant="caption">{format.money(costBRL)}</Text>
             )}
-            {logged && <Badge icon="check" label={t('lodging.logged')} />}
+          </Row>
+        )}
+        {loggedBRL !== null && (
+          <Row>
+            {loggedBRL === costBRL ? (
+              <Badge icon="check" label={t('lodging.logged')} />
+            ) : (
+              <Badge
+                tone="warning"
+                label={t('lodging.loggedOther', { amount: format.money(loggedBRL) })}
+              />
+            )}
           </Row>
         )}
         {!stop && nearestStop && (

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { saveExpense } from './expenses';
+import { useFeedback } from './feedback';
+import { attachLibrary, editRecords, useLibrary } from './library';
+import { logAsExpense, saveLodging } from './lodgings';
+import { closeWorkspace, openWorkspace } from './workspace';
+
+let entry, logged;
+const content = () => useLibrary.getState()[entry.tripId];
+const change = fields => saveLodging({ ...entry, ...fields }, entry.id);
+
+beforeEach(async () => {
+  await openWorkspace(randomUUID(), [attachLibrary]);
+  entry = await editRecords(edit =>
+    edit.create('lodging', {
+      tripId: edit.create('trip', { name: 'Puna', vehicleType: 'motorhome' }).id,
+      type: 'camping',
+      name: 'By the river',
+      lat: -25,
+      lon: -65,
+      nights: 1,
+      cost: '30000',
+      currency: 'ARS',
+      rateToBRL: '0.004',
+    }),
+  );
+  await logAsExpense(entry);
+  [logged] = content().expenses;
+});
+afterEach(closeWorkspace);
+
+test.each([
+  [{ cost: '45000' }, { amount: '45000', amountBRL: '180.00' }],
+  [{ rateToBRL: '0.005' }, { amount: '30000', amountBRL: '150.00' }],
+  [
+    { cost: '20', currency: 'USD', rateToBRL: '5' },
+    { currency: 'USD', amountBRL: '100.00' },
+  ],
+])('a logged expense follows its entry to %o, unless that is undone', async (fields, expected) => {
+  await change(fields);
+  expect(content().expenses).toMatchObject([{ ...expected, id: logged.id, date: logged.date }]);
+
+  await useFeedback.getState().toast.action.run();
+  expect(content().expenses).toMatchObject([{ currency: 'ARS', amountBRL: '120.00' }]);
+  expect(content().lodgings).toMatchObject([fields]);
+});
+
+test.each([{ notes: 'Hot showers' }, { cost: null, rateToBRL: null }, { cost: '0' }])(
+  'money that was spent stays as it is after %o',
+  async fields => {
+    await change(fields);
+    expect(content().expenses).toEqual([logged]);
+  },
+);
+
+test('an expense that was cut down to a deposit does not follow its entry', async () => {
+  await saveExpense({ ...logged, amount: '10000' }, logged.id);
+  await change({ cost: '45000' });
+  expect(content().expenses).toMatchObject([{ amountBRL: '40.00' }]);
+});
