@@ -54,25 +54,39 @@ export function useCosts(view: PlannedTrip): Costs {
   };
 }
 
-function changeCountries(
+function setCountryPrices(
   tripId: string,
   field: 'countryFuelPrices' | 'countryNightPrices',
-  change: Record<string, object | null>,
+  countryCode: string,
+  prices: object | null,
 ): Promise<Trip> {
   return editRecords((edit, library) => {
-    const countries = Object.entries({ ...library[tripId]?.trip[field], ...change });
+    const countries = Object.entries({ ...library[tripId]?.trip[field], [countryCode]: prices });
     return edit.update('trip', tripId, {
-      [field]: Object.fromEntries(countries.filter(([, prices]) => prices)),
+      [field]: Object.fromEntries(countries.filter(([, own]) => own)),
     });
   });
 }
 
-/** By country. Null puts one back on the trip's price. */
-export function setFuelPrices(
+/** Null puts the country back on the trip's price. */
+export function setFuelPriceIn(
   tripId: string,
-  prices: Record<string, CountryFuelPrice | null>,
+  countryCode: string,
+  price: CountryFuelPrice | null,
 ): Promise<Trip> {
-  return changeCountries(tripId, 'countryFuelPrices', prices);
+  return setCountryPrices(tripId, 'countryFuelPrices', countryCode, price);
+}
+
+/** The offers are those of the trip as it is when written, so a fuel chosen a moment ago counts. */
+export function takeReferencePrices({ content, plan }: PlannedTrip): Promise<Trip> {
+  return editRecords((edit, library) => {
+    const { trip } = library[content.trip.id] ?? content;
+    const offers = referenceOffers(trip, plan, useRates.getState()?.rates ?? null);
+    const taken = Object.fromEntries(offers.map(({ countryCode, price }) => [countryCode, price]));
+    return edit.update('trip', trip.id, {
+      countryFuelPrices: { ...trip.countryFuelPrices, ...taken },
+    });
+  });
 }
 
 export function setNightPricesIn(
@@ -80,7 +94,6 @@ export function setNightPricesIn(
   countryCode: string,
   prices: NightPrices,
 ): Promise<Trip> {
-  return changeCountries(tripId, 'countryNightPrices', {
-    [countryCode]: prices.camping || prices.lodging ? prices : null,
-  });
+  const own = prices.camping || prices.lodging ? prices : null;
+  return setCountryPrices(tripId, 'countryNightPrices', countryCode, own);
 }

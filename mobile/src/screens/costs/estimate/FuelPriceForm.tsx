@@ -26,7 +26,7 @@ import {
 import { ValueInReais } from '../../../components/money/ValueInReais';
 import type { TripView } from '../../../components/trips/WithTrip';
 import { useFormat } from '../../../i18n/format';
-import { setFuelPrices } from '../../../stores/estimate';
+import { setFuelPriceIn } from '../../../stores/estimate';
 import { useRates } from '../../../stores/rates';
 import { useWorkings } from './use-workings';
 
@@ -51,7 +51,7 @@ export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormP
   const typed = useWatch({ control: form.control, name: 'money' });
 
   async function store(price: CountryFuelPrice | null): Promise<void> {
-    await setFuelPrices(trip.id, { [countryCode]: price });
+    await setFuelPriceIn(trip.id, countryCode, price);
     navigation.goBack();
   }
 

@@ -14,7 +14,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { useFormat } from '../../../i18n/format';
-import { setFuelPrices, useReferenceOffers } from '../../../stores/estimate';
+import { takeReferencePrices, useReferenceOffers } from '../../../stores/estimate';
 import { attempt } from '../../../stores/feedback';
 import { updateTrip } from '../../../stores/trips';
 import { useWorkings } from './use-workings';
@@ -29,8 +29,7 @@ export function ReferencePrices(view: TripView): ReactNode {
   const offers = useReferenceOffers(view);
 
   async function takeAll(): Promise<void> {
-    const prices = Object.fromEntries(offers.map(({ countryCode, price }) => [countryCode, price]));
-    if ((await attempt(setFuelPrices(trip.id, prices))) && navigation.isFocused()) {
+    if ((await attempt(takeReferencePrices(view))) && navigation.isFocused()) {
       navigation.goBack();
     }
   }
