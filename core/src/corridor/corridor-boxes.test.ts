@@ -164,6 +164,14 @@ describe('after a route changes', () => {
     ]);
   });
 
+  it('new road is cut closer than a first download, sparing the corners of its boxes', () => {
+    const onward = corridorOf([drive(line.line[1], [800, 45])]);
+    const [patched, whole] = [{ saved }, {}].map(options =>
+      countTiles(distinctTiles(corridorBoxes(onward, options), boxes)),
+    );
+    expect(patched).toBeLessThan(whole * 0.75);
+  });
+
   it('road with only its wide views saved is not covered', () => {
     const wide = new SavedTiles(boxes.filter(box => box.maxZoom <= 10));
     expect(lineCoverage(line, wide)).toEqual([{ fromKm: 0, toKm: line.lengthKm, covered: false }]);

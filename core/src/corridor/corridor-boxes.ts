@@ -40,7 +40,7 @@ function equalParts(lengthKm: number, atMostKm: number): KmRange[] {
  * would fetch new corners all along road that is already saved.
  */
 function roadBoxes(road: MeasuredLine, band: RoadBand, saved: SavedTiles): CorridorBox[] {
-  return equalParts(road.lengthKm, band.kmPerBox)
+  return equalParts(road.lengthKm, saved.isEmpty ? band.kmPerBox : band.kmPerPatch)
     .flatMap(part => bandCoverage(road, part, band, saved))
     .filter(range => !range.covered)
     .map(({ fromKm, toKm }) => boxRound(sliceLine(road, fromKm, toKm), band));

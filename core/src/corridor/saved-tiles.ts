@@ -21,6 +21,10 @@ export class SavedTiles {
     }
   }
 
+  get isEmpty(): boolean {
+    return this.zooms.size === 0;
+  }
+
   /** Every tile of the box is saved, in one box or across several. */
   covers(box: TileBox): boolean {
     return tileRangesOf(box).every(range => this.countIn(range) === countTiles([range]));
