@@ -1,5 +1,7 @@
 import { tripBodySchema } from '../records/index.ts';
 
+export * from './vehicle.ts';
+
 // These read a prompt's folded words, joined by spaces.
 
 const NUMBER_WORDS = new Map(

@@ -24,6 +24,8 @@ const aiDraftSchema = z.object({
   prompt: z.string(),
   vehicle: z.enum(VEHICLE_TYPES),
   response: draftSchema,
+  /** The response's stops, as the traveller has edited them. */
+  stops: draftSchema.shape.stops,
   createdAt: z.number(),
 });
 export type AiDraft = z.infer<typeof aiDraftSchema>;
@@ -61,6 +63,7 @@ export async function requestDraft(wish: DraftRequest): Promise<void> {
       prompt: wish.prompt,
       vehicle: wish.vehicle,
       response: draft,
+      stops: draft.stops,
       createdAt: Date.now(),
     });
   }
@@ -69,13 +72,26 @@ export async function requestDraft(wish: DraftRequest): Promise<void> {
 export async function editDraftStops(change: (stops: DraftStop[]) => DraftStop[]): Promise<void> {
   const { kept } = useDraft.getState();
   if (kept) {
-    await keep({ ...kept, response: { ...kept.response, stops: change(kept.response.stops) } });
+    await keep({ ...kept, stops: change(kept.stops) });
   }
+}
+
+/** Gives a way to undo it, which leaves alone a draft that has changed since. */
+export async function removeDraftStop(stop: DraftStop): Promise<() => Promise<void>> {
+  const before = useDraft.getState().kept;
+  await editDraftStops(stops => stops.filter(other => other !== stop));
+  const after = useDraft.getState().kept;
+  return async () => {
+    if (before && useDraft.getState().kept === after) {
+      await keep(before);
+    }
+  };
 }
 
 function tripOf({
   vehicle,
-  response: { name, dailyDrivingHours, avoid, stops },
+  stops,
+  response: { name, dailyDrivingHours, avoid },
 }: AiDraft): NewTrip {
   return { trip: { name, vehicleType: vehicle, dailyDrivingHours, avoid, source: 'ai' }, stops };
 }

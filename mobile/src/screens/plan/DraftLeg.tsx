@@ -5,6 +5,7 @@ import { Badge } from '../../components/ui/Badge';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { useFormat } from '../../i18n/format';
+import { facts } from '../../i18n/route-words';
 import { Rail } from '../../components/trips/Rail';
 
 interface DraftLegProps {
@@ -15,21 +16,39 @@ export function DraftLeg({ leg }: DraftLegProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const km = format.km(leg.km);
+  const { roadNights } = leg;
+  const dayEnds = [
+    ...roadNights.map(({ day, atKm, town }) => ({
+      day,
+      atKm,
+      night: town ? t('drafts.nightIn', { town: town.name }) : t('route.roadNight'),
+    })),
+    { day: leg.to.day, atKm: leg.km, night: null },
+  ];
+  const inOneDay = roadNights.length === 0;
+
   return (
     <Rail testID="draft-leg">
-      <Row>
+      <Row wrap>
         {leg.approximate ? (
           <Badge tone="warning" label={t('route.approx', { km })} />
         ) : (
           <Badge tone="distance" label={km} />
         )}
-        <Text variant="caption">{format.duration(leg.minutes)}</Text>
-      </Row>
-      {leg.roadNights.map(({ day, town }) => (
-        <Text key={day} variant="caption">
-          {[t('drafts.roadNight', { day }), town?.name].filter(Boolean).join(' · ')}
+        <Text variant="caption">
+          {facts(format.duration(leg.minutes), inOneDay && t('route.day', { day: leg.to.day }))}
         </Text>
-      ))}
+      </Row>
+      {!inOneDay &&
+        dayEnds.map(({ day, atKm, night }, index) => (
+          <Text key={day} variant="caption">
+            {facts(
+              t('route.day', { day }),
+              format.km(atKm - (dayEnds[index - 1]?.atKm ?? 0)),
+              night,
+            )}
+          </Text>
+        ))}
     </Rail>
   );
 }

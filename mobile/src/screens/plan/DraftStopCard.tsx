@@ -9,7 +9,8 @@ import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Column';
 import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
-import { editDraftStops } from '../../stores/drafts';
+import { facts } from '../../i18n/route-words';
+import { removeDraftStop } from '../../stores/drafts';
 import { attempt, showToast } from '../../stores/feedback';
 import { space } from '../../theme';
 
@@ -27,9 +28,7 @@ export function DraftStopCard({
   const { name } = stop;
 
   async function remove(): Promise<void> {
-    await editDraftStops(stops => stops.filter(other => other !== stop));
-    const restore = (): Promise<void> =>
-      editDraftStops(stops => [...stops.slice(0, index), stop, ...stops.slice(index)]);
+    const restore = await removeDraftStop(stop);
     showToast({
       message: t('drafts.removed', { name }),
       action: { label: t('common.undo'), run: restore },
@@ -42,9 +41,7 @@ export function DraftStopCard({
       <Column grow style={styles.words}>
         <Text variant="cardTitle">{name}</Text>
         <Text variant="caption">
-          {[t('route.day', { day }), nights && t('common.nights', { count: nights })]
-            .filter(Boolean)
-            .join(' · ')}
+          {facts(t('route.day', { day }), nights > 0 && t('common.nights', { count: nights }))}
         </Text>
       </Column>
       <IconButton

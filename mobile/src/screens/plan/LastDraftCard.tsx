@@ -10,12 +10,12 @@ interface LastDraftCardProps {
 
 export function LastDraftCard({ onPress }: LastDraftCardProps): ReactNode {
   const { t } = useTranslation();
-  const draft = useDraft(state => state.kept?.response);
+  const draft = useDraft(state => state.kept);
   return (
     draft && (
       <Card onPress={onPress}>
         <Text variant="section">{t('drafts.last')}</Text>
-        <Text variant="cardTitle">{draft.name}</Text>
+        <Text variant="cardTitle">{draft.response.name}</Text>
         <Text numberOfLines={2}>{draft.stops.map(stop => stop.name).join(' · ')}</Text>
       </Card>
     )

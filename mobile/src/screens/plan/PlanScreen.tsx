@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { draftRequestSchema } from '@sulear/core/contract';
 import { foldName } from '@sulear/core/places';
-import { daysIn } from '@sulear/core/prompt';
+import { daysIn, vehicleIn } from '@sulear/core/prompt';
 import { useEffect, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { NumberField } from '../../components/form/NumberField';
 import { TextField } from '../../components/form/TextField';
 import { typedNumber } from '../../components/form/typed-values';
@@ -27,23 +27,34 @@ import { LastDraftCard } from './LastDraftCard';
 
 const schema = draftRequestSchema.extend({ days: typedNumber(draftRequestSchema.shape.days) });
 
+/** Of the screen's height. On the smallest phones it leaves the button in sight. */
+const PROMPT_SHARE = 0.125;
+
 export function PlanScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const navigation = useNavigation();
+  const { height } = useWindowDimensions();
   const quota = useDraftQuota().data;
   const form = useSchemaForm(schema, { prompt: '', vehicle: 'car', days: '10', country: 'BR' });
   const showDraft = (): void =>
     navigation.navigate('Tabs', { screen: 'PlanTab', params: { screen: 'Draft' } });
 
-  // "15 dias pelo Atacama" fills in the days, so that no draft is spent on the wrong length.
-  const daysWritten = daysIn(foldName(useWatch({ control: form.control, name: 'prompt' })));
+  // "15 dias de moto" fills in the days and the vehicle, so that no draft is spent on the wrong ones.
+  const written = foldName(useWatch({ control: form.control, name: 'prompt' }));
+  const daysWritten = daysIn(written);
+  const vehicleWritten = vehicleIn(written);
   const { setValue } = form;
   useEffect(() => {
     if (daysWritten) {
       setValue('days', String(daysWritten));
     }
   }, [daysWritten, setValue]);
+  useEffect(() => {
+    if (vehicleWritten) {
+      setValue('vehicle', vehicleWritten);
+    }
+  }, [vehicleWritten, setValue]);
 
   const { submit, failure } = useSubmit(form, async wish => {
     const usedUpFree = quota?.period === 'total' && quota.draftsLeft === 0;
@@ -65,6 +76,7 @@ export function PlanScreen(): ReactNode {
             label={t('drafts.prompt')}
             placeholder={t('drafts.example')}
             multiline
+            style={{ minHeight: height * PROMPT_SHARE }}
           />
           <VehicleField name="vehicle" />
           <Row gap="m" style={styles.pair}>
