@@ -5,6 +5,7 @@ import { describeProblem } from '../../i18n/problems';
 import { colors, radius, size, space } from '../../theme';
 import { Column } from '../ui/Column';
 import { Text } from '../ui/Text';
+import { useFlagField } from './flagged-fields';
 
 export interface FieldProps {
   /** Its key in the form. */
@@ -29,6 +30,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactNode {
   const { t } = useTranslation();
+  useFlagField(label, Boolean(problem));
   return (
     <Column style={styles.frame}>
       <Text variant="strong">

@@ -9,7 +9,9 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
+import { Text } from '../ui/Text';
 import { useBottomClearance } from '../ui/use-content-padding';
+import { FlaggedFields } from './flagged-fields';
 import { useDiscardGuard } from './use-discard-guard';
 import { useSubmit } from './use-submit';
 
@@ -38,6 +40,7 @@ export function FormScreen<Typed extends FieldValues, Values>({
   const { t } = useTranslation();
   const clearance = useBottomClearance();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [flagged, setFlagged] = useState<string[]>([]);
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const { submit, failure, isUnderWay } = useSubmit(form, onSubmit);
   const removing = useRef(false);
@@ -53,7 +56,7 @@ export function FormScreen<Typed extends FieldValues, Values>({
     <FormProvider {...form}>
       <Screen title={title} leave="close">
         <ScrollContent keyboardAccessory={footerHeight} style={styles.fields}>
-          {children}
+          <FlaggedFields value={setFlagged}>{children}</FlaggedFields>
           {removal && (
             <Button
               look="dangerPlain"
@@ -68,6 +71,11 @@ export function FormScreen<Typed extends FieldValues, Values>({
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: clearance }]}>
           {pinned}
+          {flagged.length > 0 && (
+            <Text variant="caption" color="danger" centered numberOfLines={1}>
+              {t('common.checkFields', { labels: flagged.join(', ') })}
+            </Text>
+          )}
           {failure && <Notice tone="danger" message={failure} />}
           <Button label={submitLabel ?? t('common.save')} busy={isSubmitting} onPress={submit} />
         </KeyboardStickyView>

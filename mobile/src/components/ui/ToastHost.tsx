@@ -52,8 +52,13 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Taps go through to the header and the search pill that it covers.
-  place: { position: 'absolute', left: space.m, right: space.m, pointerEvents: 'box-none' },
+  // It leaves Close and Back in sight, and taps go through to the rest of the header.
+  place: {
+    position: 'absolute',
+    left: size.target + space.l,
+    right: space.m,
+    pointerEvents: 'box-none',
+  },
   toast: {
     ...floating,
     pointerEvents: 'box-none',
