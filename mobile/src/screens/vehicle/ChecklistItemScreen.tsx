@@ -11,7 +11,7 @@ import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../components/form/use-schema-form';
 import { addChecklistItem } from '../../stores/checklist';
 import { useTripContent } from '../../stores/library';
-import { sectionName } from './section-name';
+import { sectionName } from './checklist-words';
 
 const schema = checklistItemBodySchema.pick({ title: true, section: true }).extend({
   newSection: z

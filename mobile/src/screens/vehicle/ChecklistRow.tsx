@@ -10,6 +10,7 @@ import { tickChecklistItem } from '../../stores/checklist';
 import { deleteWithUndo } from '../../stores/delete-with-undo';
 import { attempt } from '../../stores/feedback';
 import { colors, space } from '../../theme';
+import { itemTitle } from './checklist-words';
 
 interface ChecklistRowProps {
   item: ChecklistItem;
@@ -17,11 +18,12 @@ interface ChecklistRowProps {
 
 export function ChecklistRow({ item }: ChecklistRowProps): ReactNode {
   const { t } = useTranslation();
+  const title = itemTitle(item);
   return (
     <Row gap="xs" style={styles.row}>
       <Column grow>
         <CheckRow
-          label={item.title}
+          label={title}
           checked={item.done}
           onChange={done => attempt(tickChecklistItem(item.id, done))}
         />
@@ -29,7 +31,7 @@ export function ChecklistRow({ item }: ChecklistRowProps): ReactNode {
       <IconButton
         icon="trash-can-outline"
         color="muted"
-        label={t('vehicle.deleteItem', { title: item.title })}
+        label={t('vehicle.deleteItem', { title })}
         onPress={() => attempt(deleteWithUndo('checklistItem', item, t('vehicle.deleted')))}
       />
     </Row>

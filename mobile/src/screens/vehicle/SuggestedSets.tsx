@@ -13,7 +13,7 @@ import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { useFormat } from '../../i18n/format';
 import { addSuggestions } from '../../stores/checklist';
-import { attempt } from '../../stores/feedback';
+import { attempt, showToast } from '../../stores/feedback';
 import { space } from '../../theme';
 
 /** The vehicle's set, and the papers of each country on the route, while they have more to add. */
@@ -38,11 +38,12 @@ export function SuggestedSets({ content: { trip, checklist }, plan }: TripView):
 
   return sets.map(({ title, picture, suggest }) => {
     const count = suggest(checklist).length;
+    const tell = (): void => showToast({ message: t('vehicle.added', { count }) });
     return (
       count > 0 && (
         <Card
           key={title}
-          onPress={() => attempt(addSuggestions(trip.id, suggest))}
+          onPress={() => attempt(addSuggestions(trip.id, suggest).then(tell))}
           style={styles.set}>
           <Row gap="m">
             {picture}

@@ -12,7 +12,7 @@ import { space } from '../../theme';
 import type { SegmentProps } from '../../components/trips/segment-props';
 import { ChecklistRow } from './ChecklistRow';
 import { ReadinessCard } from './ReadinessCard';
-import { sectionName } from './section-name';
+import { sectionName } from './checklist-words';
 import { SuggestedSets } from './SuggestedSets';
 
 export function VehicleSegment({ content, plan }: SegmentProps): ReactNode {
