@@ -6,9 +6,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { ApiError } from '../api/client';
 import { fetchFeed, fetchPost, fetchReplies, removePost, sendPost, sendReply } from '../api/posts';
 import { newId } from '../platform/ids';
 import { queryClient } from './server-data';
+import type { Attach } from './workspace';
 
 export { reportPost } from '../api/posts';
 
@@ -29,8 +31,16 @@ export function useFeed(): UseInfiniteQueryResult<Post[]> {
   });
 }
 
-export function usePost(id: string): UseQueryResult<Post> {
-  return useQuery({ queryKey: ['community', 'post', id], queryFn: () => fetchPost(id) });
+function isGone(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'not_found';
+}
+
+/** Null once the post is deleted or hidden. */
+export function usePost(id: string): UseQueryResult<Post | null> {
+  return useQuery({
+    queryKey: ['community', 'post', id],
+    queryFn: () => fetchPost(id).catch(error => (isGone(error) ? null : Promise.reject(error))),
+  });
 }
 
 export function useReplies(id: string): UseInfiniteQueryResult<Reply[]> {
@@ -48,13 +58,17 @@ export function refreshCommunity(): void {
 
 let unanswered: { content: string; id: string } | null = null;
 
+export const attachCommunity: Attach = () => () => {
+  unanswered = null;
+  useFeedFilter.setState({}, true);
+};
+
 /** The same text sent again after a failure keeps its id, in case the first one did arrive. */
 async function sendOnce(text: unknown, send: (id: string) => Promise<unknown>): Promise<void> {
   const content = JSON.stringify(text);
   unanswered = unanswered?.content === content ? unanswered : { content, id: newId() };
-  await send(unanswered.id);
+  await send(unanswered.id).finally(refreshCommunity);
   unanswered = null;
-  refreshCommunity();
 }
 
 export async function publishPost(post: NewPost): Promise<void> {

@@ -1,6 +1,7 @@
 import { freeAllPacks } from '../jobs/map-downloads/packs';
 import { forgetSharedFiles } from '../platform/share-file';
 import type { Eraser } from './erase';
+import { attachCommunity } from './community';
 import { attachDraft } from './drafts';
 import { attachLegs } from './legs';
 import { attachLibrary } from './library';
@@ -20,6 +21,7 @@ export const USER_STORES: Attach[] = [
   attachLibrary,
   attachSync,
   attachLegs,
+  attachCommunity,
   attachDraft,
   attachMapRegions,
   attachMapSizes,

@@ -16,6 +16,7 @@ export const community = defineStrings({
     shownAs:
       'Other travellers see this with your display name, {{name}}. Your location is never attached.',
     post: 'Post',
+    gone: 'This post was deleted, or is hidden while it is reviewed.',
     replies_zero: 'No replies',
     replies_one: '{{count}} reply',
     replies_other: '{{count}} replies',
@@ -44,8 +45,9 @@ export const community = defineStrings({
     country: 'País',
     publish: 'Publicar',
     shownAs:
-      'Os outros viajantes veem isto com o seu nome de exibição, {{name}}. Sua localização nunca vai junto.',
+      'Os outros viajantes veem isto com o seu nome público, {{name}}. Sua localização nunca vai junto.',
     post: 'Publicação',
+    gone: 'Esta publicação foi excluída ou está oculta para revisão.',
     replies_zero: 'Sem respostas',
     replies_one: '{{count}} resposta',
     replies_other: '{{count}} respostas',

@@ -21,7 +21,7 @@ export function PostCard({ post }: PostCardProps): ReactNode {
       testID="post"
       onPress={() => navigation.navigate('Tabs', { screen: 'CommunityTab', params })}>
       <PostHeading post={post} />
-      <Text numberOfLines={3}>{post.body}</Text>
+      <Text numberOfLines={3}>{post.body.replace(/\s+/g, ' ')}</Text>
       <Row spread wrap>
         <Byline of={post} />
         <Text variant="small">{t('community.replies', { count: post.replyCount })}</Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Column';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
@@ -21,6 +22,17 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
   const navigation = useNavigation();
   const { data: post, error, refetch } = usePost(route.params.postId);
   const replies = useReplies(route.params.postId);
+
+  function renderState(): ReactNode {
+    if (post === null) {
+      return <EmptyState icon="forum-remove-outline" message={t('community.gone')} />;
+    }
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <Skeleton cards={1} linesPerCard={5} />
+    );
+  }
 
   return (
     <Screen title={t('community.post')} leave="back" actions={post && <PostAction post={post} />}>
@@ -55,13 +67,7 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
           )}
         />
       ) : (
-        <ScrollContent>
-          {error ? (
-            <ErrorState error={error} onRetry={refetch} />
-          ) : (
-            <Skeleton cards={1} linesPerCard={5} />
-          )}
-        </ScrollContent>
+        <ScrollContent>{renderState()}</ScrollContent>
       )}
     </Screen>
   );
