@@ -1,6 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormat } from '@sulear/mobile/src/i18n/format';
+import { useSessionExpired } from '@sulear/mobile/src/stores/expired-session';
 import { useSession } from '@sulear/mobile/src/stores/session';
+import { WORDS } from './words';
 
 interface Message {
   to: string;
@@ -12,22 +14,12 @@ interface InboxPanelProps {
   inboxUrl: string;
 }
 
-const WORDS = {
-  en: {
-    title: 'Local inbox',
-    help: 'Sign in with any address. No mail leaves this machine: the code arrives here.',
-  },
-  pt: {
-    title: 'Caixa de entrada local',
-    help: 'Entre com qualquer endereço. Nenhum e-mail sai desta máquina: o código chega aqui.',
-  },
-};
-
 const POLL_MS = 1_000;
 
 export function InboxPanel({ inboxUrl }: InboxPanelProps): ReactNode {
   const words = WORDS[useFormat().language];
-  const signingIn = useSession(session => session.status === 'signedOut');
+  const expired = useSessionExpired();
+  const signingIn = useSession(session => session.status === 'signedOut') || expired;
   const [messages, setMessages] = useState<Message[]>([]);
 
   useEffect(() => {
@@ -50,8 +42,8 @@ export function InboxPanel({ inboxUrl }: InboxPanelProps): ReactNode {
     signingIn && (
       <>
         <header>
-          <h2>{words.title}</h2>
-          <p>{words.help}</p>
+          <h2>{words.inbox}</h2>
+          <p>{words.inboxHelp}</p>
         </header>
         {messages.map(({ to, text, receivedAt }) => (
           <article key={receivedAt + to}>

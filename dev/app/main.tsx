@@ -4,6 +4,8 @@ import { i18n } from '@sulear/mobile/src/i18n';
 import { createRoot } from 'react-dom/client';
 import { InboxPanel } from './InboxPanel';
 import { localBilling } from './local-billing';
+import './other-tab.css';
+import { WORDS } from './words';
 
 declare const BUILD_CONFIG: { inboxUrl?: string };
 
@@ -12,7 +14,16 @@ i18n.on('languageChanged', language => (document.documentElement.lang = language
 // `?billing=none` shows the app as it ships, with no store.
 const billing =
   new URLSearchParams(location.search).get('billing') === 'none' ? undefined : localBilling;
-createRoot(document.getElementById('phone')!).render(<App billing={billing} />);
+const phone = createRoot(document.getElementById('phone')!);
+
+// Only one tab can have the phone's database open, so a second one waits for its turn.
+phone.render(
+  <p id="other-tab">{WORDS[navigator.language.startsWith('pt') ? 'pt' : 'en'].otherTab}</p>,
+);
+void navigator.locks.request('phone', () => {
+  phone.render(<App billing={billing} />);
+  return new Promise(() => undefined);
+});
 
 if (BUILD_CONFIG.inboxUrl) {
   createRoot(document.getElementById('inbox')!).render(
