@@ -1,14 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { boxAround } from '../../components/map/camera';
 import { overlayOf, pointFeature } from '../../components/map/overlays';
 import { IconButton } from '../../components/ui/IconButton';
+import { Row } from '../../components/ui/Row';
 import type { OverlayLayer } from '../../platform/map/types';
 import { attempt, showToast } from '../../stores/feedback';
 import { followPosition, requestPosition, usePosition } from '../../stores/position';
 import { colors } from '../../theme';
 import type { MapContext, MapExtra } from '../../components/trips/map-extra';
+import { RoadAheadPill } from './RoadAheadPill';
 
 const LAYERS: OverlayLayer[] = [
   {
@@ -32,10 +35,11 @@ const ROUND_ME_DEGREES = 0.08;
 const ROUND_FIRST_STOP_DEGREES = 2;
 
 /** The "my position" button and dot. Where that is not allowed, the map starts at the first stop. */
-export function useMyPosition({ content, segment, onShowOnMap }: MapContext): MapExtra {
+export function useMyPosition({ content, plan, segment, onShowOnMap }: MapContext): MapExtra {
   const { t } = useTranslation();
   const { permission, position } = usePosition();
   const [seeking, setSeeking] = useState(false);
+  const [asked, setAsked] = useState(false);
   const following = useIsFocused() && permission === 'granted';
   const denied = permission === 'denied';
   const found = position !== null;
@@ -63,6 +67,7 @@ export function useMyPosition({ content, segment, onShowOnMap }: MapContext): Ma
   async function locate(): Promise<void> {
     if (permission === 'granted' || (await requestPosition())) {
       setSeeking(true);
+      setAsked(true);
     } else {
       showToast({ message: t('position.denied') });
       showFirstStop();
@@ -76,13 +81,22 @@ export function useMyPosition({ content, segment, onShowOnMap }: MapContext): Ma
   return {
     overlays: [dot],
     button: !denied && (
-      <IconButton
-        look="floating"
-        icon={found ? 'crosshairs-gps' : 'crosshairs'}
-        color={found ? 'distance' : 'heading'}
-        label={t('position.button')}
-        onPress={() => attempt(locate())}
-      />
+      <Row style={styles.control}>
+        {permission === 'granted' && segment === 'route' && (
+          <RoadAheadPill plan={plan} position={position} asked={asked} />
+        )}
+        <IconButton
+          look="floating"
+          icon={found ? 'crosshairs-gps' : 'crosshairs'}
+          color={found ? 'distance' : 'heading'}
+          label={t('position.button')}
+          onPress={() => attempt(locate())}
+        />
+      </Row>
     ),
   };
 }
+
+const styles = StyleSheet.create({
+  control: { alignItems: 'flex-end', pointerEvents: 'box-none' },
+});

@@ -5,7 +5,6 @@ import { Column } from '../../components/ui/Column';
 import { Notice } from '../../components/ui/Notice';
 import { useFormat } from '../../i18n/format';
 import { TrackLengthNotice } from '../import/TrackLengthNotice';
-import { RoadAheadNotice } from '../position/RoadAheadNotice';
 
 /** What concerns the whole route, above its first stop. */
 export function RouteNotices(view: TripView): ReactNode {
@@ -14,7 +13,6 @@ export function RouteNotices(view: TripView): ReactNode {
   const { longestFuelGap: gap, rangeKm } = view.plan;
   return (
     <Column gap="s">
-      <RoadAheadNotice {...view} />
       <TrackLengthNotice {...view} />
       {gap?.spareLitres && rangeKm ? (
         <Notice
