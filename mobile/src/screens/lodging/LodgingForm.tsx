@@ -10,6 +10,7 @@ import { useSchemaForm } from '../../components/form/use-schema-form';
 import { MoneyFields } from '../../components/money/MoneyFields';
 import { RateField } from '../../components/money/RateField';
 import { ValueInReais } from '../../components/money/ValueInReais';
+import { LODGING_ICONS } from '../../components/places/lodging-icons';
 import type { TripView } from '../../components/trips/WithTrip';
 import { Column } from '../../components/ui/Column';
 import { Stepper } from '../../components/ui/Stepper';
@@ -17,7 +18,6 @@ import { Text } from '../../components/ui/Text';
 import { useFormat } from '../../i18n/format';
 import { deleteLodging, saveLodging } from '../../stores/lodgings';
 import { entryText, lodgingSchema, newEntryText, type LodgingValues } from './lodging-schema';
-import { LODGING_ICONS } from './lodging-icons';
 import { WhereFields } from './WhereFields';
 
 interface LodgingFormProps extends TripView {

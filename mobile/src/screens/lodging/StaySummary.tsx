@@ -7,6 +7,7 @@ import type { Decimal } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LODGING_ICONS } from '../../components/places/lodging-icons';
 import { stopName } from '../../components/places/stop-name';
 import { Badge } from '../../components/ui/Badge';
 import { Column } from '../../components/ui/Column';
@@ -17,7 +18,6 @@ import { Touchable } from '../../components/ui/Touchable';
 import { useFormat } from '../../i18n/format';
 import { colors, radius, space } from '../../theme';
 import { facts, useRouteWords } from '../../i18n/route-words';
-import { LODGING_ICONS } from './lodging-icons';
 
 interface StaySummaryProps {
   stay: Stay;

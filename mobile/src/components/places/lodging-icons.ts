@@ -1,5 +1,5 @@
 import type { LodgingType } from '@sulear/core/records';
-import type { IconName } from '../../components/ui/Icon';
+import type { IconName } from '../ui/Icon';
 
 export const LODGING_ICONS: Record<LodgingType, IconName> = {
   camping: 'tent',
