@@ -105,6 +105,13 @@ test('a leg with no road is never all saved, and keeps the maps along it', () =>
   expect([isAllSaved(plan, maps), maps.offRoute]).toEqual([false, []]);
 });
 
+test('no map is called off the route until the new road is known', () => {
+  const saved = saveAll(planOf([100, 3000]));
+  const waiting = mapsOf(planOf([100, 600], { routed: false }), saved);
+  expect([waiting.offRoute, keysOf(waiting.regions)]).toEqual([[], keysOf(saved)]);
+  expect(mapsOf(planOf([100, 600]), saved).offRoute).toHaveLength(1);
+});
+
 test('through any changes of route no saved box is lost, and a download covers each stretch alone', () => {
   const route = fc.uniqueArray(fc.integer({ min: 1, max: 3000 }), { minLength: 1, maxLength: 5 });
   fc.assert(

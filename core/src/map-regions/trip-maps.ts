@@ -34,9 +34,9 @@ export interface StretchMap extends Lack {
 
 export interface TripMaps {
   stretches: StretchMap[];
-  /** Saved maps that the route no longer passes, by country. */
+  /** Saved maps that the route no longer passes, by country. None while a road is awaited. */
   offRoute: MapRegion[];
-  /** All of the above, to store in place of the trip's regions before any is changed. */
+  /** Every region, to store in place of the trip's regions before any is changed. */
   regions: MapRegion[];
 }
 
@@ -90,7 +90,10 @@ export function tripMaps(
     const status = state === 'ready' && lack.missing.length > 0 ? 'outdated' : state;
     return { index, stretch: ground.stretch, status, region, kept, ...lack };
   });
-  return { stretches, offRoute: regions.filter(({ stretch }) => stretch === null), regions };
+  // The road that a straight line stands for may well run through them.
+  const awaitsRoad = plan.legs.some(leg => !leg.onRoad && leg.approximate === 'offline');
+  const offRoute = awaitsRoad ? [] : regions.filter(({ stretch }) => stretch === null);
+  return { stretches, offRoute, regions };
 }
 
 export function canDownload({ status }: StretchMap): boolean {

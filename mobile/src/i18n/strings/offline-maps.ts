@@ -28,6 +28,7 @@ export const offlineMaps = defineStrings({
     states: {
       ready: 'Ready',
       outdated: 'Needs an update',
+      lacksDetail: 'Road saved, some detail missing',
       queued: 'Queued',
       waiting: 'Waiting for a connection',
       downloading: 'Downloading',
@@ -49,6 +50,7 @@ export const offlineMaps = defineStrings({
       retry: 'Retry {{name}}',
       delete: 'Delete the maps of {{name}}',
     },
+    shared: 'Regions share part of the map, so the total is less than their sum.',
     streetDetail: 'Street detail all the way',
     streetDetailHint: 'Otherwise, only near stops, borders and lodging',
     noStreets: 'This server’s map has main roads and towns, but no streets.',
@@ -102,6 +104,7 @@ export const offlineMaps = defineStrings({
     states: {
       ready: 'Pronto',
       outdated: 'Precisa atualizar',
+      lacksDetail: 'Estrada salva, faltam detalhes',
       queued: 'Na fila',
       waiting: 'Aguardando conexão',
       downloading: 'Baixando',
@@ -123,6 +126,7 @@ export const offlineMaps = defineStrings({
       retry: 'Tentar de novo: {{name}}',
       delete: 'Excluir os mapas de {{name}}',
     },
+    shared: 'As regiões dividem parte do mapa, por isso o total é menor que a soma.',
     streetDetail: 'Ruas no caminho todo',
     streetDetailHint: 'Sem isso, só perto de paradas, fronteiras e hospedagens',
     noStreets: 'O mapa deste servidor tem rodovias e cidades, mas não tem ruas.',

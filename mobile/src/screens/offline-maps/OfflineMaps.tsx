@@ -1,10 +1,12 @@
 import type { Bbox } from '@sulear/core/geo';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { DrawerRest } from '../../components/map/Drawer';
 import { MapWithDrawer } from '../../components/map/MapWithDrawer';
 import type { TripView } from '../../components/trips/WithTrip';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { Text } from '../../components/ui/Text';
 import { useTripMaps } from '../../stores/trip-maps';
 import { space } from '../../theme';
 import { CoverageMap } from './CoverageMap';
@@ -16,6 +18,7 @@ import { StreetDetailRow } from './StreetDetailRow';
 import { uncoveredKm, useCoverage } from './use-coverage';
 
 export function OfflineMaps(trip: TripView): ReactNode {
+  const { t } = useTranslation();
   const { content, plan } = trip;
   const maps = useTripMaps(trip);
   const coverage = useCoverage(plan);
@@ -53,6 +56,7 @@ export function OfflineMaps(trip: TripView): ReactNode {
             onShow={show}
           />
         ))}
+        {maps.stretches.length > 1 && <Text variant="caption">{t('offlineMaps.shared')}</Text>}
         <StreetDetailRow tripId={content.trip.id} />
         {maps.offRoute.map(region => (
           <OffRouteCard key={region.countryCode} trip={trip} region={region} onShow={show} />

@@ -15,6 +15,7 @@ export function useRegionDetail(map: StretchMap, percent: number, uncoveredKm: n
   const downloadSize = toFetch !== undefined && format.bytes(toFetch);
   const size = format.bytes(useRegionBytes(region));
   const progress = t('offlineMaps.states.progress', { percent, size });
+  const roadKnown = stretch.km > 0 && stretch.pieces.every(({ leg }) => leg.onRoad);
 
   if (region?.reason) {
     return t(`offlineMaps.reasons.${region.reason}`);
@@ -30,7 +31,7 @@ export function useRegionDetail(map: StretchMap, percent: number, uncoveredKm: n
       return facts(
         uncoveredKm > 0
           ? t('offlineMaps.uncovered', { km: format.km(uncoveredKm) })
-          : t('offlineMaps.states.outdated'),
+          : t(roadKnown ? 'offlineMaps.states.lacksDetail' : 'offlineMaps.states.outdated'),
         downloadSize,
       );
     case 'ready':
