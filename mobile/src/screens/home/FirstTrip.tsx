@@ -8,7 +8,7 @@ import { Column } from '../../components/ui/Column';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { colors, radius, space } from '../../theme';
-import { startImport } from '../import/start-import';
+import { startImport } from '../../navigation/start-import';
 
 export function FirstTrip(): ReactNode {
   const { t } = useTranslation();

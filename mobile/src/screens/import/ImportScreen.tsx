@@ -9,7 +9,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { usePickedRouteFile, useRouteReading } from '../../stores/route-files';
 import { ImportPreview } from './ImportPreview';
-import { startImport } from './start-import';
+import { startImport } from '../../navigation/start-import';
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
