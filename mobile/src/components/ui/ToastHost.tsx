@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   // It leaves Close and Back in sight, and taps go through to the rest of the header.
   place: {
     position: 'absolute',
-    left: size.target + space.l,
+    left: size.target + space.m,
     right: space.m,
     pointerEvents: 'box-none',
   },
