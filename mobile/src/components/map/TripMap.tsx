@@ -4,7 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MapCanvas } from '../../platform/map/MapCanvas';
-import type { MapCanvasProps, Overlay } from '../../platform/map/types';
+import type { MapCanvasProps, MapView, Overlay } from '../../platform/map/types';
 import { colors, radius, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -12,7 +12,7 @@ import { tripBounds } from './camera';
 import { routeOverlay } from './route-overlay';
 import { detailAt, type DrawnRoute } from './route-shapes';
 import { spotOverlay } from './spot-overlay';
-import { StopPins } from './stop-pins';
+import { StopPins, WORLD } from './stop-pins';
 import { useCamera } from './use-camera';
 
 interface TripMapProps {
@@ -46,16 +46,16 @@ export function TripMap({
   onPress,
 }: TripMapProps): ReactNode {
   const { t } = useTranslation();
-  const [zoom, setZoom] = useState(4);
+  const [view, setView] = useState<MapView>({ zoom: 4, bounds: WORLD });
   const { top = 0, bottom = 0 } = covered ?? {};
-  const detail = detailAt(zoom);
+  const detail = detailAt(view.zoom);
+  const right = onFocus ? BUTTON_ROOM : 0;
 
   const route = useMemo(() => routeOverlay(plan, detail), [plan, detail]);
   const pins = useMemo(() => new StopPins(plan.stops), [plan]);
-  const pinOverlays = useMemo(() => pins.overlaysAt(zoom), [pins, zoom]);
+  const pinOverlays = useMemo(() => pins.overlaysIn(view, right), [pins, view, right]);
   const marker = useMemo(() => spotOverlay(spot), [spot]);
   const whole = useMemo(() => tripBounds(plan), [plan]);
-  const right = onFocus ? BUTTON_ROOM : 0;
   const { camera, hold, release } = useCamera(whole, focus, { top, right, bottom });
 
   const press: MapCanvasProps['onPress'] = (point, features) => {
@@ -75,7 +75,7 @@ export function TripMap({
         overlays={[route, ...overlays, ...pinOverlays, marker]}
         camera={camera}
         interactive={onFocus !== undefined}
-        onZoom={level => setZoom(Math.floor(level))}
+        onSettle={setView}
         onGesture={onFocus && hold}
         onPress={onFocus && press}
       />

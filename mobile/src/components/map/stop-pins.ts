@@ -1,9 +1,10 @@
 import { MAP_FONTS } from '@sulear/core/contract';
-import { bboxOf, toLonLat, type Bbox, type LonLat } from '@sulear/core/geo';
+import { bboxOf, type Bbox, type LonLat } from '@sulear/core/geo';
 import type { PlannedStop } from '@sulear/core/itinerary';
 import Supercluster from 'supercluster';
-import type { Overlay, OverlayLayer } from '../../platform/map/types';
+import type { MapView, Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors } from '../../theme';
+import { overlayOf, pointFeature } from './overlays';
 
 const DISCS: OverlayLayer[] = [
   {
@@ -11,27 +12,60 @@ const DISCS: OverlayLayer[] = [
     type: 'circle',
     paint: {
       'circle-radius': ['case', ['has', 'cluster'], 16, 11],
-      'circle-color': ['case', ['has', 'cluster'], colors.shell, colors.onShell],
+      'circle-color': [
+        'case',
+        ['has', 'cluster'],
+        colors.shell,
+        ['get', 'reached'],
+        colors.onShellMuted,
+        colors.onShell,
+      ],
       'circle-stroke-color': ['case', ['has', 'cluster'], colors.onShell, colors.shell],
       'circle-stroke-width': 2,
     },
   },
 ];
 
-/** A name goes to the right of its pin, unless the screen's edge is near on that side. */
-function nameLayer(farEast: boolean): OverlayLayer {
+/** By the edge of the screen that a pin is near: its name never runs towards it. */
+const NAME_ANCHORS = {
+  west: ['left', 'top-left', 'bottom-left'],
+  east: ['right', 'top-right', 'bottom-right'],
+  neither: ['left', 'right', 'top', 'bottom'],
+} as const;
+type Edge = keyof typeof NAME_ANCHORS;
+
+const NAME_ROOM = 120;
+const WORLD_WIDTH = 512;
+
+/** Null off the screen, where half a name would show. */
+function edgeNear(
+  lon: number,
+  { zoom, bounds: [west, , east] }: MapView,
+  coveredRight: number,
+): Edge | null {
+  const degreesPerPoint = 360 / (WORLD_WIDTH * 2 ** zoom);
+  const roomLeft = (lon - west) / degreesPerPoint;
+  const roomRight = (east - lon) / degreesPerPoint - coveredRight;
+  if (lon < west || lon > east) {
+    return null;
+  }
+  if (Math.min(roomLeft, roomRight) >= NAME_ROOM) {
+    return 'neither';
+  }
+  return roomLeft < roomRight ? 'west' : 'east';
+}
+
+function nameLayer(edge: Edge): OverlayLayer {
   return {
-    id: farEast ? 'pin-name-east' : 'pin-name',
+    id: `pin-name-${edge}`,
     type: 'symbol',
-    filter: ['==', ['get', 'farEast'], farEast],
+    filter: ['==', ['get', 'edge'], edge],
     layout: {
       'text-field': ['get', 'name'],
       'text-font': [MAP_FONTS.bold],
       'text-size': 12,
       'text-max-width': 7,
-      'text-variable-anchor': farEast
-        ? ['top', 'bottom', 'right']
-        : ['left', 'right', 'top', 'bottom'],
+      'text-variable-anchor': [...NAME_ANCHORS[edge]],
       'text-radial-offset': 1.45,
       'text-justify': 'auto',
     },
@@ -40,55 +74,64 @@ function nameLayer(farEast: boolean): OverlayLayer {
 }
 
 const LABELS: OverlayLayer[] = [
-  nameLayer(false),
-  nameLayer(true),
+  nameLayer('west'),
+  nameLayer('east'),
+  nameLayer('neither'),
   {
     id: 'pin-number',
     type: 'symbol',
     layout: {
-      'text-field': ['to-string', ['coalesce', ['get', 'point_count'], ['get', 'number']]],
+      // The sign keeps a count from reading as a stop's number.
+      'text-field': [
+        'case',
+        ['has', 'cluster'],
+        ['concat', '+', ['to-string', ['get', 'point_count']]],
+        ['to-string', ['get', 'number']],
+      ],
       'text-font': [MAP_FONTS.bold],
       'text-size': 12,
-      // Where a trip comes back to a place, the first visit's number shows.
       'symbol-sort-key': ['coalesce', ['get', 'number'], 0],
     },
     paint: { 'text-color': ['case', ['has', 'cluster'], colors.onShell, colors.shell] },
   },
 ];
 
-const WORLD: Bbox = [-180, -90, 180, 90];
+export const WORLD: Bbox = [-180, -90, 180, 90];
+
+/** A place that the trip comes back to has one pin, that of the next visit. */
+function oneVisitEach(stops: PlannedStop[]): PlannedStop[] {
+  const visits = new Map<string, PlannedStop>();
+  for (const planned of stops) {
+    const place = `${planned.stop.lat} ${planned.stop.lon}`;
+    if (visits.get(place)?.reached !== false) {
+      visits.set(place, planned);
+    }
+  }
+  return [...visits.values()];
+}
 
 /** A trip's numbered pins, grouped wherever they would cover each other. */
 export class StopPins {
   private readonly clusters = new Supercluster({ radius: 24, maxZoom: 11 });
 
   constructor(stops: PlannedStop[]) {
-    const [west, south, east, north] = bboxOf(stops.map(({ stop }) => toLonLat(stop))) ?? WORLD;
-    const lastQuarter = (west + east) / 2 + Math.max(east - west, north - south) / 4;
     this.clusters.load(
-      stops.map(({ stop, index }) => ({
-        type: 'Feature',
-        properties: {
-          stopId: stop.id,
-          number: index + 1,
-          name: stop.name,
-          farEast: stop.lon > lastQuarter,
-        },
-        geometry: { type: 'Point', coordinates: toLonLat(stop) },
-      })),
+      oneVisitEach(stops).map(({ stop, index, reached }) =>
+        pointFeature(stop, { stopId: stop.id, number: index + 1, name: stop.name, reached }),
+      ),
     );
   }
 
   /** Two overlays, because a source draws nothing while it waits for glyphs. */
-  overlaysAt(zoom: number): Overlay[] {
-    const data = {
-      type: 'FeatureCollection' as const,
-      features: this.clusters.getClusters(WORLD, zoom),
-    };
-    return [
-      { id: 'pin-discs', data, layers: DISCS },
-      { id: 'pin-labels', data, layers: LABELS },
-    ];
+  overlaysIn(view: MapView, coveredRight: number): Overlay[] {
+    const pins = this.clusters.getClusters(WORLD, Math.floor(view.zoom)).map(pin => ({
+      ...pin,
+      properties: {
+        ...pin.properties,
+        edge: edgeNear(pin.geometry.coordinates[0]!, view, coveredRight),
+      },
+    }));
+    return [overlayOf('pin-discs', DISCS, pins), overlayOf('pin-labels', LABELS, pins)];
   }
 
   boundsOfCluster(clusterId: number): Bbox | null {

@@ -45,7 +45,7 @@ function StyledMap({
   interactive,
   onPress,
   onGesture,
-  onZoom,
+  onSettle,
 }: StyledMapProps): ReactNode {
   const map = useRef<MapRef>(null);
   const lens = useRef<CameraRef>(null);
@@ -88,7 +88,7 @@ function StyledMap({
       doubleTapHoldZoom={interactive}
       onPress={event => press(event.nativeEvent)}
       onRegionWillChange={event => event.nativeEvent.userInteraction && onGesture?.()}
-      onRegionDidChange={event => onZoom?.(event.nativeEvent.zoom)}
+      onRegionDidChange={event => onSettle?.(event.nativeEvent)}
       onDidFinishLoadingStyle={() => setReady(true)}
       onDidFailLoadingMap={() => ready || onStyleFailure()}>
       <Camera ref={lens} initialViewState={firstCamera} />

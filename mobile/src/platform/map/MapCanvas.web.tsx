@@ -38,7 +38,7 @@ export function MapCanvas({
   interactive,
   onPress,
   onGesture,
-  onZoom,
+  onSettle,
 }: MapCanvasProps): ReactNode {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
@@ -48,7 +48,10 @@ export function MapCanvas({
   const drawAll = useEffectEvent(
     (target: Map) => styleReady.current && overlays.forEach(overlay => draw(target, overlay)),
   );
-  const reportZoom = useEffectEvent((target: Map) => onZoom?.(target.getZoom()));
+  const reportView = useEffectEvent((target: Map) => {
+    const [southWest, northEast] = target.getBounds().toArray();
+    onSettle?.({ zoom: target.getZoom(), bounds: [...southWest, ...northEast] });
+  });
   const reportGesture = useEffectEvent(() => onGesture?.());
   const press = useEffectEvent((target: Map, x: number, y: number) => {
     const layers = overlays.flatMap(overlay => overlay.layers.map(layer => layer.id));
@@ -84,7 +87,7 @@ export function MapCanvas({
     created.on('click', ({ point }) => press(created, point.x, point.y));
     created.on('movestart', ({ originalEvent }) => originalEvent && reportGesture());
     created.on('wheel', () => reportGesture());
-    created.on('moveend', () => reportZoom(created));
+    created.on('moveend', () => reportView(created));
     fit(created, 0);
     setMap(created);
     return () => created.remove();

@@ -24,6 +24,12 @@ export interface MapCamera {
   padding: { top: number; right: number; bottom: number; left: number };
 }
 
+/** What the map shows once it has come to rest. */
+export interface MapView {
+  zoom: number;
+  bounds: Bbox;
+}
+
 export interface MapCanvasProps {
   label: string;
   /** From the bottom up. */
@@ -35,5 +41,5 @@ export interface MapCanvasProps {
   onPress?: (point: Point, features: Feature[]) => void;
   /** The traveller has begun to pan or zoom. */
   onGesture?: () => void;
-  onZoom?: (zoom: number) => void;
+  onSettle?: (view: MapView) => void;
 }

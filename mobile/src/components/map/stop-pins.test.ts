@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { StopPins } from './stop-pins';
+
+// 455 points wide.
+const VIEW = { zoom: 5, bounds: [-70, -40, -60, -30] };
+
+function pinsAt(lons, reachedCount = 0) {
+  const stops = lons.map((lon, index) => ({
+    stop: { id: String(index), name: 'Halt', lat: -35, lon },
+    index,
+    reached: index < reachedCount,
+  }));
+  return new StopPins(stops)
+    .overlaysIn(VIEW, 0)[0]
+    .data.features.map(pin => pin.properties)
+    .sort((a, b) => a.number - b.number);
+}
+
+test('a name keeps away from the edge that its pin is near', () => {
+  expect(pinsAt([-71, -69, -65, -61]).map(pin => pin.edge)).toEqual([
+    null,
+    'west',
+    'neither',
+    'east',
+  ]);
+});
+
+test('the start of a round trip is one pin, which becomes its end once the trip is under way', () => {
+  expect(pinsAt([-62, -68, -62]).map(pin => pin.number)).toEqual([1, 2]);
+  expect(pinsAt([-62, -68, -62], 1).map(pin => pin.number)).toEqual([2, 3]);
+});
