@@ -38,6 +38,8 @@ export function Drawer({
   const { t } = useTranslation();
   const snapPoints = useMemo(() => [low, middle, full], [low, middle, full]);
   const index = RESTS.indexOf(rest);
+  // On a short screen, the middle rest is all but the lowest.
+  const nextRest = RESTS.find((_, at) => snapPoints[at]! > snapPoints[index]! + 1) ?? 'low';
 
   // The content is as tall as the rest at or above the drawer, so that a list's end is in sight.
   const position = useSharedValue(index);
@@ -52,7 +54,7 @@ export function Drawer({
     <View style={styles.header}>
       <Touchable
         aria-label={t('common.resizeDrawer')}
-        onPress={() => onRest(RESTS[(index + 1) % RESTS.length]!)}
+        onPress={() => onRest(nextRest)}
         style={styles.grip}>
         <View style={styles.bar} />
       </Touchable>
@@ -94,8 +96,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.sheet,
   },
   header: {
-    gap: space.m,
-    paddingTop: space.gutter,
+    gap: space.s,
+    paddingTop: space.l,
     paddingHorizontal: space.gutter,
     paddingBottom: space.xs,
   },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space } from '../../theme';
+import { colors, radius, space } from '../../theme';
 import { useBottomClearance } from '../ui/use-content-padding';
 import { Drawer, type DrawerProps } from './Drawer';
 
@@ -13,7 +13,9 @@ interface MapWithDrawerProps extends Omit<DrawerProps, 'heights'> {
   stowed?: boolean;
 }
 
-const HEADER_ROOM = 220;
+// The header, and a heading with one card under it.
+const LEAST_DRAWER = 250;
+const LEAST_STEP = 64;
 const LEAST_MAP = 210;
 
 export function MapWithDrawer({
@@ -23,8 +25,9 @@ export function MapWithDrawer({
 }: MapWithDrawerProps): ReactNode {
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  const low = Math.round(Math.max(height * 0.44, useBottomClearance() + HEADER_ROOM));
-  const middle = Math.round(Math.max(low + 1, Math.min(height * 0.66, height - top - LEAST_MAP)));
+  const low = Math.round(Math.max(height * 0.44, useBottomClearance() + LEAST_DRAWER));
+  const twoThirds = Math.round(Math.min(height * 0.66, height - top - LEAST_MAP));
+  const middle = twoThirds - low < LEAST_STEP ? low + 1 : twoThirds;
   const full = Math.max(middle + 1, height - top - space.s);
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(stowed ? full : 0) }],
@@ -33,6 +36,9 @@ export function MapWithDrawer({
   return (
     <View style={styles.screen}>
       {renderMap(drawer.rest === 'low' ? low : middle)}
+      {drawer.rest === 'full' && !stowed && (
+        <View style={[styles.lid, { height: top + space.s + radius.drawer }]} />
+      )}
       <Animated.View aria-hidden={stowed} style={[styles.drawer, slide]}>
         <Drawer heights={{ low, middle, full }} {...drawer} />
       </Animated.View>
@@ -42,5 +48,7 @@ export function MapWithDrawer({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.shell },
+  // Hides the sliver of map over a full drawer.
+  lid: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.shell },
   drawer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });
