@@ -47,12 +47,14 @@ test("Home shows the active trip's day, next stop, budget, checklist and maps", 
   await seedTrip(user, { name: 'Only an idea' });
   const phone = await product.signedInPhone({ email: user.email });
 
-  await expect
-    .poll(() => phone.control(/Fim do Mundo/).innerText())
-    .toMatch(/DAY \d OF \d.*Ushuaia\s+5\d\d\skm$/is);
+  await phone.see(/Day \d of \d/);
+  await expect.poll(() => phone.control(/Next stop/).innerText()).toMatch(/Ushuaia\s+5\d\d\skm$/);
   await phone.see(/3,820.00 left/);
   await phone.see('Vehicle 75%');
   expect(await phone.accessibilityFaults()).toEqual([]);
+  await phone.tap('Arrived: Ushuaia');
+  await phone.tap('Undo');
+  await phone.see('Next stop');
   await phone.tap(/maps/i);
   await phone.see('Offline Maps');
 });

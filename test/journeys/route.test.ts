@@ -47,7 +47,7 @@ test('acceptance check 3: Offline add', async () => {
   await phone.see(/approx\. 1\d\d\skm/);
   await phone.see('No signal. The road comes when it returns.');
   await phone.see('Sample roads');
-  expect(await totals(phone)).toMatch(/^at least .* 1 border$/);
+  expect(await totals(phone)).toMatch(/^at least .* 1 day$/);
 
   await phone.setOffline(false);
   await expect.poll(async () => (await rows(phone, 'leg'))[1]).toMatch(/^3\d\d km/);
@@ -128,6 +128,15 @@ test('bad places and a dead routing engine get a clear message, and lose nothing
   expect(await phone.control(/^Add /).count()).toBe(0);
   await phone.tap('Close');
 
+  const lookUp = Promise.withResolvers<void>();
+  await phone.page.route('**/geocode/reverse*', route =>
+    lookUp.promise.then(() => route.continue()),
+  );
+  await addStop(phone, '-36.5, -41.5');
+  lookUp.resolve();
+  await phone.text('Out at sea: move or delete it').click();
+  await phone.tap('Delete stop');
+
   let engineIsDown = true;
   await phone.page.route('**/routes/legs', route =>
     engineIsDown
@@ -143,6 +152,9 @@ test('bad places and a dead routing engine get a clear message, and lose nothing
   engineIsDown = false;
   await addStop(phone, '-3.1190, -60.0217');
   await phone.see('No road found between these stops');
+  await phone.tap('How to load the full map');
+  await phone.see('OSM_EXTRACT');
+  await phone.tap('Close');
   const askedAgain = phone.page.waitForRequest('**/routes/legs');
   await phone.tap('Retry');
   expect((await askedAgain).postDataJSON().pairs).toMatchObject([{ to: { lat: -3.119 } }]);

@@ -96,6 +96,10 @@ test('nights, dates and progress follow each edit of a stop, with no signal', as
     expect.stringMatching(/^Night on the road Mon 1 Feb Sleep in /),
   ]);
 
+  const drawerTop = async () => (await phone.control('Resize the panel').boundingBox()).y;
+  await phone.tap('Resize the panel');
+  await expect.poll(drawerTop).toBeLessThan(700);
+
   await openStop(phone, 'Mendoza');
   await phone.field('Name').fill('Bodegas <b>');
   await phone.field('Pinned date').fill('2027-02-02');
@@ -113,6 +117,7 @@ test('nights, dates and progress follow each edit of a stop, with no signal', as
         '3 Santiago Sat 6 Feb · end',
       ].map(row => expect.stringContaining(row)),
     );
+  expect(await drawerTop()).toBeLessThan(700);
 
   await phone.setOffline(false);
   await openStop(phone, 'Santiago');

@@ -37,17 +37,22 @@ export function setDates(
   }
 }
 
-/** "Day 2 of 9", or null when the trip has no dates or today is outside them. */
-export function dayOfTrip(
-  { stops }: Itinerary,
-  today: CalendarDay,
-): { day: number; of: number } | null {
+/** The day of the trip that a date is, or null when the trip has no dates. */
+function dayNumber({ stops }: Itinerary, date: CalendarDay | null): number | null {
   const first = stops.find(stop => stop.date);
-  const last = stops.at(-1);
-  if (!first?.date || !last?.date) {
-    return null;
-  }
-  const day = first.day + daysBetween(first.date, today);
-  const of = first.day + daysBetween(first.date, last.date) + last.nights;
+  return first?.date && date ? first.day + daysBetween(first.date, date) : null;
+}
+
+/** The trip's days, with those lost or gained on the way so far. */
+export function daysInAll(plan: Itinerary): number {
+  const last = plan.stops.at(-1);
+  const arrival = dayNumber(plan, last?.date ?? null);
+  return last && arrival !== null ? arrival + last.nights : plan.totals.days;
+}
+
+/** "Day 2 of 9", or null when the trip has no dates or today is outside them. */
+export function dayOfTrip(plan: Itinerary, today: CalendarDay): { day: number; of: number } | null {
+  const day = dayNumber(plan, today) ?? 0;
+  const of = daysInAll(plan);
   return day >= 1 && day <= of ? { day, of } : null;
 }

@@ -1,10 +1,10 @@
-export { dayOfTrip } from './dates.ts';
+export { dayOfTrip, daysInAll } from './dates.ts';
 export { drivingDays } from './days.ts';
 export { itinerary } from './itinerary.ts';
 export { legKey, wantedPairs, type RoutingOptions } from './leg-key.ts';
 export { pieceLine } from './legs.ts';
 export { groupBy, leastBy, sumBy } from './lists.ts';
-export { homeTrip, markReached } from './progress.ts';
+export { homeTrip, mayBeUnderWay, markReached } from './progress.ts';
 export { bestInsertion, roadAhead, type RoadAhead } from './road-ahead.ts';
 export { openNights, routePosition, staysByCountry, stopChoices } from './stays.ts';
 export type * from './types.ts';

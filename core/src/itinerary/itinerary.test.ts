@@ -2,9 +2,11 @@ import { describe, expect, test } from 'vitest';
 import {
   bestInsertion,
   dayOfTrip,
+  daysInAll,
   homeTrip,
   itinerary,
   markReached,
+  mayBeUnderWay,
   roadAhead,
   staysByCountry,
   stopChoices,
@@ -89,6 +91,20 @@ describe('on the way', () => {
     expect(each(late, 'reached')).toEqual([true, true, false, false, false]);
     expect(late.nextStop).toMatchObject({ index: 3, date: '2027-02-04', daysLate: 2 });
     expect(dayOfTrip(late, '2027-02-04')).toEqual({ day: 4, of: 5 });
+    expect(daysInAll(late)).toBe(5);
+  });
+
+  test('a planned trip may be under way from its start date, and a finished one never', () => {
+    const trips = [
+      ['planning', '2027-02-01'],
+      ['active', null],
+      ['planning', '2027-02-02'],
+      ['planning', null],
+      ['done', '2027-02-01'],
+    ];
+    expect(
+      trips.filter(([status, startDate]) => mayBeUnderWay({ status, startDate }, '2027-02-01')),
+    ).toEqual(trips.slice(0, 2));
   });
 
   test('arriving early leaves no earlier stop with a later date', () => {

@@ -32,6 +32,14 @@ export function markReached(
   };
 }
 
+/** Active, or still being planned although its start has come. */
+export function mayBeUnderWay(
+  { status, startDate }: Pick<Trip, 'status' | 'startDate'>,
+  today: CalendarDay,
+): boolean {
+  return status === 'active' || (status === 'planning' && startDate !== null && startDate <= today);
+}
+
 /** The latest active trip, else the next to start, else the last edited. */
 export function homeTrip<T extends Pick<Trip, 'status' | 'startDate' | 'updatedAt'>>(
   trips: readonly T[],

@@ -12,7 +12,7 @@ interface Incomplete {
 /** By point. An empty answer is kept too, so that a pin at sea is asked about only once. */
 export type KnownPoints = Map<string, ReverseAnswer>;
 
-function keyOf({ lat, lon }: Point): string {
+export function pointKey({ lat, lon }: Point): string {
   return `${lat},${lon}`;
 }
 
@@ -26,7 +26,7 @@ function findIncomplete(library: Library): Incomplete[] {
 
 function findCompletions(library: Library, known: KnownPoints): Incomplete[] {
   return findIncomplete(library).flatMap(({ kind, record }) => {
-    const answer = known.get(keyOf(record));
+    const answer = known.get(pointKey(record));
     const name = record.name || (answer?.name ?? '');
     const countryCode = record.countryCode ?? answer?.countryCode ?? null;
     const adds = name !== record.name || countryCode !== record.countryCode;
@@ -44,11 +44,11 @@ export async function completePlaces(
   do {
     points = findIncomplete(book.library)
       .map(({ record }) => record)
-      .filter(point => !known.has(keyOf(point)))
+      .filter(point => !known.has(pointKey(point)))
       .slice(0, MAX_POINTS_PER_REVERSE);
     if (points.length > 0) {
       const answers = await fetchPlacesAt(points, signal);
-      points.forEach((point, index) => known.set(keyOf(point), answers[index]!));
+      points.forEach((point, index) => known.set(pointKey(point), answers[index]!));
     }
     if (findCompletions(book.library, known).length > 0) {
       // Found again inside the edit, since the traveller may have moved or renamed one meanwhile.

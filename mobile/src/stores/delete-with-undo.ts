@@ -2,10 +2,13 @@ import type { BodyInputOf, ChildKind, RecordOf } from '@sulear/core/records';
 import type { RecordEdit } from '../db/record-edit';
 import { i18n } from '../i18n';
 import { showToast } from './feedback';
-import { editRecords } from './library';
+import { editRecords, type Library } from './library';
 
 /** Says what was done, in a toast whose button makes the edit that takes it back. */
-export function offerUndo(message: string, undo: (edit: RecordEdit) => unknown): void {
+export function offerUndo(
+  message: string,
+  undo: (edit: RecordEdit, library: Library) => unknown,
+): void {
   showToast({ message, action: { label: i18n.t('common.undo'), run: () => editRecords(undo) } });
 }
 

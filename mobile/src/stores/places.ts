@@ -3,8 +3,9 @@ import { readCoordinates, type CoordinatesProblem } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { create } from 'zustand';
 import { fetchPlaceAt, fetchPlaces } from '../api/places';
-import { completePlaces, type KnownPoints } from '../jobs/geocode';
+import { completePlaces, pointKey, type KnownPoints } from '../jobs/geocode';
 import { startNetworkJob } from '../jobs/network-job';
 import { useNetwork } from './network';
 import { searchSavedPlaces } from './saved-places';
@@ -26,13 +27,24 @@ export type PlaceSearch =
   /** `stale` places answer what was typed a moment ago. */
   | { status: 'found'; places: Place[]; stale: boolean };
 
+const useKnownPoints = create<KnownPoints>(() => new Map());
+
+/** For a place that was taken before it could be looked up: in haste, or with no signal. */
+export function useIsAtSea(point: Point): boolean {
+  return useKnownPoints(known => known.get(pointKey(point))?.countryCode === null);
+}
+
 export const attachPlaces: Attach = ({ book }) => {
   const known: KnownPoints = new Map();
-  const job = startNetworkJob(signal => completePlaces(book, known, signal));
+  const job = startNetworkJob(async signal => {
+    await completePlaces(book, known, signal);
+    useKnownPoints.setState(new Map(known), true);
+  });
   const unsubscribe = book.subscribe(job.wake);
-  return () => {
+  return async () => {
     unsubscribe();
-    return job.stop();
+    await job.stop();
+    useKnownPoints.setState(new Map(), true);
   };
 };
 

@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { MAX_STOPS, ORDER_GAP } from '@sulear/core/records';
 import { afterEach, expect, test } from 'vitest';
 import { i18n } from '../i18n';
-import { describeFailure } from './feedback';
+import { describeFailure, useFeedback } from './feedback';
 import { attachLibrary, editRecords, useLibrary } from './library';
-import { addStop, updateStop } from './stops';
+import { addStop, reachToday, removeStop, updateStop } from './stops';
 import { closeWorkspace, openWorkspace } from './workspace';
 
 afterEach(closeWorkspace);
 
 const place = name => ({ name, lat: -30, lon: -60 });
+const undo = () => useFeedback.getState().toast.action.run();
 
 async function tripWith(names) {
   await openWorkspace(randomUUID(), [attachLibrary]);
@@ -30,13 +31,17 @@ test('stops keep their places when many are squeezed into one gap at once', asyn
   expect(content().stops.map(stop => stop.name)).toEqual(['first', ...names.reverse(), 'last']);
 });
 
-test('one stop past the limit is refused in words', async () => {
+test('one stop past the limit is refused in words, even by Undo', async () => {
   await i18n.changeLanguage('en');
   const { tripId, content } = await tripWith(Array(MAX_STOPS - 1).fill('halt'));
   await addStop(tripId, place('the last that fits'));
   expect(await addStop(tripId, place('too many')).catch(describeFailure)).toMatch(
     /up to 500 stops/,
   );
+
+  await removeStop(content().stops[0], 'deleted');
+  await addStop(tripId, place('in its place'));
+  expect(await undo().catch(describeFailure)).toMatch(/up to 500 stops/);
   expect(content().stops).toHaveLength(MAX_STOPS);
 });
 
@@ -56,4 +61,13 @@ test('a last stop that is moved up and reached in one save does not end the trip
   const { content } = await tripWith(['A', 'B', 'C']);
   await updateStop(content().stops[2], { index: 1, reachedOn: '2027-02-02' });
   expect(content().trip.status).toBe('active');
+});
+
+test('undoing an arrival gives the trip back the status that it had', async () => {
+  const { tripId, content } = await tripWith(['A', 'B']);
+  await editRecords(edit => edit.update('trip', tripId, { status: 'active' }));
+  await reachToday(content().stops[1], 'reached');
+  expect(content().trip.status).toBe('done');
+  await undo();
+  expect([content().trip.status, content().stops[1].reachedOn]).toEqual(['active', null]);
 });

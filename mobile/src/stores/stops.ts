@@ -1,3 +1,4 @@
+import { localDay } from '@sulear/core/calendar';
 import { itinerary, markReached } from '@sulear/core/itinerary';
 import {
   MAX_STOPS,
@@ -8,6 +9,7 @@ import {
 } from '@sulear/core/records';
 import { z } from 'zod';
 import { RecordGoneError, type RecordEdit } from '../db/record-edit';
+import { offerUndo } from './delete-with-undo';
 import { editRecords, type Library, type TripContent } from './library';
 
 export type StopFields = Omit<BodyInputOf<'stop'>, 'tripId' | 'order'>;
@@ -72,5 +74,26 @@ export function updateStop(
     if (change.reachedOn !== undefined) {
       setReached(edit, { ...content, stops }, id, change.reachedOn);
     }
+  });
+}
+
+export async function reachToday({ id, tripId }: Stop, message: string): Promise<void> {
+  const status = await editRecords((edit, library) => {
+    const content = contentOf(library, tripId);
+    setReached(edit, content, id, localDay());
+    return content.trip.status;
+  });
+  offerUndo(message, edit => {
+    edit.update('stop', id, { reachedOn: null });
+    edit.update('trip', tripId, { status });
+  });
+}
+
+/** Undo is refused if another stop has filled the trip meanwhile. */
+export async function removeStop(stop: Stop, message: string): Promise<void> {
+  await editRecords(edit => edit.remove(stop.id));
+  offerUndo(message, (edit, library) => {
+    stopCountSchema.parse(contentOf(library, stop.tripId).stops.length + 1);
+    edit.put('stop', stop.id, stop);
   });
 }

@@ -1,4 +1,6 @@
+import { localDay } from '@sulear/core/calendar';
 import { readiness } from '@sulear/core/checklist';
+import { mayBeUnderWay } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -41,9 +43,10 @@ export function ActiveTripCard(view: TripView): ReactNode {
         <View style={styles.heading}>
           <TripStage {...view} />
           <Text variant="drawerTitle">{trip.name}</Text>
-          <NextStop plan={view.plan} />
+          {view.plan.legs.length === 0 && <Text>{t('home.addStops')}</Text>}
         </View>
       </Touchable>
+      <NextStop plan={view.plan} underWay={mayBeUnderWay(trip, localDay())} />
       <Touchable onPress={() => showTrip(trip.id, 'costs')} style={styles.budget}>
         <BudgetBar {...view} />
       </Touchable>
@@ -74,7 +77,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.sheet,
   },
   map: { margin: -1, pointerEvents: 'none' },
-  heading: { gap: space.xs, padding: space.l, paddingBottom: space.s },
+  heading: { gap: space.xs, padding: space.l, paddingBottom: space.m },
   budget: { justifyContent: 'center', paddingHorizontal: space.l },
   links: { paddingHorizontal: space.l, paddingBottom: space.xs },
 });

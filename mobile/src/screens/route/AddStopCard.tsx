@@ -8,6 +8,7 @@ import { stopName } from '../../components/places/stop-name';
 import type { TripView } from '../../components/trips/WithTrip';
 import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Column';
+import { useFormat } from '../../i18n/format';
 import type { PickedPlace } from '../../stores/places';
 import { PlacementButton } from './PlacementButton';
 import { addAndAnnounce } from './stop-actions';
@@ -18,10 +19,13 @@ interface AddStopCardProps extends TripView {
   onCover: (height: number) => void;
 }
 
+const LEAST_DETOUR_KM = 20;
+
 export function AddStopCard({ content, plan, spot, ...card }: AddStopCardProps): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const { stops } = plan;
-  const best = useMemo(() => bestInsertion(plan, spot).index, [plan, spot]);
+  const { index: best, addedKm } = useMemo(() => bestInsertion(plan, spot), [plan, spot]);
 
   function add(place: PickedPlace, index?: number): void {
     card.onClose();
@@ -43,6 +47,11 @@ export function AddStopCard({ content, plan, spot, ...card }: AddStopCardProps):
                 from: stopName(stops[best - 1]!),
                 to: stopName(stops[best]!),
               })}
+              note={
+                addedKm >= LEAST_DETOUR_KM
+                  ? t('route.detour', { km: format.km(addedKm) })
+                  : undefined
+              }
               onPress={() => add(place, best)}
             />
             <PlacementButton

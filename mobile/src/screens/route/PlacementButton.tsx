@@ -10,6 +10,7 @@ interface PlacementButtonProps {
   icon: IconName;
   label: string;
   detail: string;
+  note?: string;
   leading?: boolean;
   onPress: () => void;
 }
@@ -19,6 +20,7 @@ export function PlacementButton({
   icon,
   label,
   detail,
+  note,
   leading,
   onPress,
 }: PlacementButtonProps): ReactNode {
@@ -33,6 +35,11 @@ export function PlacementButton({
         <Text variant="caption" color={leading ? 'onShellMuted' : 'body'} numberOfLines={2}>
           {detail}
         </Text>
+        {note !== undefined && (
+          <Text variant="small" color={ink}>
+            {note}
+          </Text>
+        )}
       </Column>
     </Touchable>
   );

@@ -34,7 +34,7 @@ export function RouteSegment({ content, plan, onShowOnMap }: SegmentProps): Reac
   const costs = useEstimate({ content, plan });
   const items = useMemo(() => routeItems(plan, costs.stretchCostsBRL), [plan, costs]);
   const drag = useStopDrag(list, items);
-  useKeepInSight(list, items, content.stops, toolsFor);
+  const showCurrentStop = useKeepInSight(list, items, plan, toolsFor);
 
   function renderStop(planned: PlannedStop): ReactElement {
     const { stop, index } = planned;
@@ -94,6 +94,7 @@ export function RouteSegment({ content, plan, onShowOnMap }: SegmentProps): Reac
         ref={list}
         testID="route"
         data={items}
+        onLoad={showCurrentStop}
         keyExtractor={item => item.key}
         getItemType={item => item.kind}
         renderItem={renderItem}

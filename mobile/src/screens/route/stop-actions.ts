@@ -2,9 +2,8 @@ import type { PlannedStop } from '@sulear/core/itinerary';
 import { AccessibilityInfo } from 'react-native';
 import { stopName } from '../../components/places/stop-name';
 import { i18n } from '../../i18n';
-import { deleteWithUndo } from '../../stores/delete-with-undo';
 import { attempt } from '../../stores/feedback';
-import { addStop, type StopFields } from '../../stores/stops';
+import { addStop, removeStop, type StopFields } from '../../stores/stops';
 
 /** With no toast, which would cover the search pill just when the next name is typed. */
 export async function addAndAnnounce(
@@ -20,5 +19,5 @@ export async function addAndAnnounce(
 }
 
 export function deleteStop(planned: PlannedStop): Promise<void> {
-  return deleteWithUndo('stop', planned.stop, i18n.t('route.deleted', { name: stopName(planned) }));
+  return removeStop(planned.stop, i18n.t('route.deleted', { name: stopName(planned) }));
 }

@@ -1,3 +1,4 @@
+import { daysInAll } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -42,8 +43,11 @@ export function TripHeader({ content: { trip }, plan, onMore }: TripHeaderProps)
           ? t('common.stops', { count: stops.length })
           : facts(
               words.travel(totals),
-              unbroken(t('common.days', { count: totals.days })),
-              totals.borders > 0 && unbroken(t('route.borders', { count: totals.borders })),
+              unbroken(t('common.days', { count: daysInAll(plan) })),
+              // A straight line misses the borders that its road would cross.
+              !totals.atLeast &&
+                totals.borders > 0 &&
+                unbroken(t('route.borders', { count: totals.borders })),
             )}
       </Text>
     </Column>

@@ -1,4 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { straightLineKm } from '@sulear/core/geo';
+import { leastBy } from '@sulear/core/itinerary';
+import type { Stop } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +13,7 @@ import { Row } from '../../components/ui/Row';
 import { SwipeToDelete } from '../../components/ui/SwipeToDelete';
 import { Text } from '../../components/ui/Text';
 import { useFormat } from '../../i18n/format';
+import { facts } from '../../i18n/route-words';
 import { showTrip } from '../../navigation/show-trip';
 import type { TripContent } from '../../stores/library';
 import { space } from '../../theme';
@@ -19,15 +23,23 @@ interface TripCardProps {
   content: TripContent;
 }
 
+/** The two ends, and between them the farthest stop of a round trip. */
+function outline(stops: Stop[]): string[] {
+  const [first, ...rest] = stops;
+  const last = rest.pop();
+  if (!first?.name || !last?.name) {
+    return [];
+  }
+  const turn =
+    first.name === last.name ? leastBy(rest, stop => -straightLineKm(first, stop)) : null;
+  return turn?.name ? [first.name, turn.name, last.name] : [first.name, last.name];
+}
+
 export function TripCard({ content: { trip, stops } }: TripCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const ends = [stops[0]?.name, stops.slice(1).at(-1)?.name].filter(Boolean);
-  const facts = [
-    trip.startDate && format.date(trip.startDate),
-    t('common.stops', { count: stops.length }),
-  ];
+  const names = outline(stops);
 
   return (
     <View style={styles.place}>
@@ -38,8 +50,13 @@ export function TripCard({ content: { trip, stops } }: TripCardProps): ReactNode
               <Text variant="button" style={styles.name}>
                 {trip.name}
               </Text>
-              {ends.length === 2 && <Text numberOfLines={2}>{ends.join(' → ')}</Text>}
-              <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+              {names.length > 0 && <Text numberOfLines={2}>{names.join(' → ')}</Text>}
+              <Text variant="caption">
+                {facts(
+                  trip.startDate && format.date(trip.startDate),
+                  t('common.stops', { count: stops.length }),
+                )}
+              </Text>
               <Row wrap>
                 <Badge
                   label={t(`trips.statuses.${trip.status}`)}

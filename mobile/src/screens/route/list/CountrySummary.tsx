@@ -40,11 +40,17 @@ export function CountrySummary({ plan, costs }: CountrySummaryProps): ReactNode 
       <Text variant="caption">
         {facts(
           words.travel(totals),
-          totals.ferryKm > 0 && t('route.byFerry', { km: format.km(totals.ferryKm) }),
-          words.wait(totals.waitMinutes),
-          unbroken(t('common.nights', { count: totals.nights })),
+          totals.nights > 0 && unbroken(t('common.nights', { count: totals.nights })),
         )}
       </Text>
+      {totals.waitMinutes + totals.ferryKm > 0 && (
+        <Text variant="caption">
+          {facts(
+            totals.ferryKm > 0 && t('route.byFerry', { km: format.km(totals.ferryKm) }),
+            words.wait(totals.waitMinutes),
+          )}
+        </Text>
+      )}
     </Column>
   );
 

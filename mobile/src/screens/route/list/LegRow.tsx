@@ -1,12 +1,14 @@
 import type { Leg, Run } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DistanceBadge } from '../../../components/trips/DistanceBadge';
 import { Badge } from '../../../components/ui/Badge';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { facts, useRouteWords } from '../../../i18n/route-words';
 import { ApproximateReason } from './ApproximateReason';
+import { BeyondSampleRoads } from './BeyondSampleRoads';
 import { Rail } from '../../../components/trips/Rail';
 
 interface LegRowProps {
@@ -19,26 +21,20 @@ export function LegRow({ leg, run }: LegRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
-  const km = format.km(leg.km);
   const countries = leg.through.map(words.country).join(', ');
 
   const describeGap = (gap: Leg['fuelGaps'][number]): string =>
-    [
+    facts(
       t('route.fuelGap', { km: words.atLeast(format.km(gap.km), gap.atLeast) }),
       gap.kmOnLeg < gap.km && t('route.onThisLeg', { km: format.km(gap.kmOnLeg) }),
-      gap.spareLitres && t('route.spareLitres', { litres: format.number(gap.spareLitres) }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+      gap.spareLitres !== null &&
+        t('route.spareLitres', { litres: format.number(gap.spareLitres) }),
+    );
 
   return (
     <Rail testID="leg">
       <Row wrap>
-        {leg.approximate ? (
-          <Badge tone="warning" label={t('route.approx', { km })} />
-        ) : (
-          <Badge tone="distance" label={km} />
-        )}
+        <DistanceBadge km={leg.km} approximate={Boolean(leg.approximate)} />
         <Text variant="caption">
           {facts(format.duration(leg.minutes), countries && t('route.through', { countries }))}
         </Text>
@@ -51,6 +47,7 @@ export function LegRow({ leg, run }: LegRowProps): ReactNode {
         )}
       </Row>
       {leg.approximate && <ApproximateReason leg={leg} />}
+      <BeyondSampleRoads leg={leg} />
       {leg.fuelGaps.map((gap, index) => (
         <Row key={index}>
           <Badge

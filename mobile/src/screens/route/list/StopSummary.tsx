@@ -8,6 +8,7 @@ import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
+import { useIsAtSea } from '../../../stores/places';
 import { space } from '../../../theme';
 import { facts, useRouteWords } from '../../../i18n/route-words';
 
@@ -23,7 +24,9 @@ export function StopSummary({ planned, plan: { legs } }: StopSummaryProps): Reac
   const { index, nights, daysLate, reached, stop } = planned;
   const offRoadKm = legs[index - 1]?.offRoadKm.to ?? legs[index]?.offRoadKm.from;
   const role = index === 0 ? 'start' : index === legs.length ? 'end' : 'driveThrough';
+  const atSea = useIsAtSea(stop);
   const warnings = [
+    atSea && t('route.atSea'),
     daysLate > 0 && t('route.late', { count: daysLate }),
     offRoadKm && t('route.offRoad', { km: format.km(offRoadKm) }),
   ].filter(warning => typeof warning === 'string');

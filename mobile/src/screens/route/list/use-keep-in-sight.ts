@@ -1,29 +1,64 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Stop } from '@sulear/core/records';
+import type { Itinerary } from '@sulear/core/itinerary';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { RouteItem } from './route-items';
 
-/** Scrolls to a stop that has just been added, and follows the one that buttons are moving. */
+// Its leg or its country stays in sight over a stop.
+const ROW_ABOVE = 40;
+// Its road comes a moment later, with rows that would push it out of sight.
+const FOLLOW_MS = 3000;
+
+/** The last stop reached, until the trip is over. */
+function currentStopId({ lastReached, nextStop }: Itinerary): string | undefined {
+  return nextStop ? lastReached?.stop.id : undefined;
+}
+
+/** The one stop that was just added, moved by its buttons or reached. */
+function changedStopId(
+  before: Itinerary,
+  plan: Itinerary,
+  movingId: string | null,
+): string | undefined {
+  const indexes = new Map(before.stops.map(({ stop, index }) => [stop.id, index]));
+  const placed = plan.stops.filter(
+    ({ stop: { id }, index }) => !indexes.has(id) || (id === movingId && indexes.get(id) !== index),
+  );
+  if (placed.length === 1) {
+    return placed[0]!.stop.id;
+  }
+  return currentStopId(plan) === currentStopId(before) ? undefined : currentStopId(plan);
+}
+
+/** Scrolls to a stop when it changes. Gives the function that shows where the traveller is. */
 export function useKeepInSight(
   list: RefObject<FlashListRef<RouteItem> | null>,
   items: RouteItem[],
-  stops: Stop[],
+  plan: Itinerary,
   movingId: string | null,
-): void {
-  const seen = useRef(stops);
-  const follow = useEffectEvent((before: Stop[]) => {
-    const indexes = new Map(before.map(({ id }, index) => [id, index]));
-    const [changed, ...others] = stops.filter(
-      ({ id }, index) => !indexes.has(id) || (id === movingId && indexes.get(id) !== index),
-    );
-    if (changed && others.length === 0) {
-      // The row above it is its leg, or its country.
-      const index = items.findIndex(item => item.key === changed.id) - 1;
-      void list.current?.scrollToIndex({ index, animated: true });
+): () => void {
+  const seen = useRef(plan);
+  const followed = useRef({ id: '', until: 0 });
+
+  function show(stopId: string | undefined, how: { viewOffset?: number; animated: boolean }): void {
+    const index = items.findIndex(item => item.key === stopId);
+    if (index >= 0) {
+      void list.current?.scrollToIndex({ index, ...how });
+    }
+  }
+
+  const follow = useEffectEvent((before: Itinerary) => {
+    const id = changedStopId(before, plan, movingId);
+    if (id) {
+      followed.current = { id, until: Date.now() + FOLLOW_MS };
+    }
+    if (Date.now() < followed.current.until) {
+      show(followed.current.id, { viewOffset: -ROW_ABOVE, animated: true });
     }
   });
   useEffect(() => {
     follow(seen.current);
-    seen.current = stops;
-  }, [stops]);
+    seen.current = plan;
+  }, [plan]);
+
+  return () => show(currentStopId(plan), { animated: false });
 }
