@@ -36,6 +36,12 @@ body {
   background: #000;
 }
 
+/* A covered screen keeps its size, as on a phone. A list whose rows have none draws them all. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #inbox {
   position: fixed;
   color: #111827;

@@ -5,6 +5,7 @@ import { listen, LOOPBACK } from '../../dev/stack/ports.ts';
 import { startApi } from '../support/api.ts';
 import { figureOf, openSegment, phoneOnSegment, problemAt, shown } from '../support/costs.ts';
 import { createTrip, useProduct } from '../support/journey.ts';
+import { expenseRecord, tripRecord } from '../support/sync-records.ts';
 
 const HOUR_MS = 3_600_000;
 const published = { date: addDays(localDay(), -3), rates: { USD: 0.2, ARS: 250 } };
@@ -120,4 +121,14 @@ test('with no signal, a fill-up takes two taps, bad input is named, and a delete
   await shown(phone, 'expense').filter({ hasText: 'ARS' }).click();
   await phone.tap('Delete expense');
   await expectFigure(phone, 'spent', 50);
+});
+
+test('a long list under a form still draws only a screenful of rows', async () => {
+  const expenses = Array(200).fill(expenseRecord(tripRecord()).body);
+  const phone = await phoneOnSegment(product, 'Costs', { expenses });
+  await phone.tap('Add expense');
+  await phone.field('Amount').fill('10');
+  await phone.tap('Save');
+  await shown(phone, 'spent').waitFor();
+  expect(await phone.page.getByTestId('expense').count()).toBeLessThan(50);
 });
