@@ -1,7 +1,7 @@
 import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/ui/Badge';
+import { DistanceBadge } from '../../components/trips/DistanceBadge';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { useFormat } from '../../i18n/format';
@@ -15,7 +15,6 @@ interface DraftLegProps {
 export function DraftLeg({ leg }: DraftLegProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const km = format.km(leg.km);
   const { roadNights } = leg;
   const dayEnds = [
     ...roadNights.map(({ day, atKm, town }) => ({
@@ -30,11 +29,7 @@ export function DraftLeg({ leg }: DraftLegProps): ReactNode {
   return (
     <Rail testID="draft-leg">
       <Row wrap>
-        {leg.approximate ? (
-          <Badge tone="warning" label={t('route.approx', { km })} />
-        ) : (
-          <Badge tone="distance" label={km} />
-        )}
+        <DistanceBadge km={leg.km} approximate={Boolean(leg.approximate)} />
         <Text variant="caption">
           {facts(format.duration(leg.minutes), inOneDay && t('route.day', { day: leg.to.day }))}
         </Text>
