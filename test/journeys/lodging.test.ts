@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
-import { figureOf, openSegment, phoneOnSegment, shown } from '../support/costs.ts';
+import { figureOf, openSegment, phoneOnSegment, problemAt, shown } from '../support/costs.ts';
 import { lookAt } from '../support/drawn-map.ts';
 import { useProduct } from '../support/journey.ts';
+import { seedTrip } from '../support/seed-trip.ts';
 
 const product = useProduct();
 
@@ -64,6 +65,44 @@ test('a mapped campsite replaces the guess, and its cost is logged once', async 
   await phone.tap('Costs');
   expect(await figureOf(shown(phone, 'spent'))).toBe(250);
   await phone.control(/^Lodging estimate: 3 nights, R\$\s250\.00/).waitFor();
+
+  await phone.tap('Lodging');
+  await phone.text('Camping · 3 nights').click();
+  await phone.field('Cost').fill('54000');
+  await phone.tap('Save');
+  await stay(phone, 'R$ 300.00').getByText('In expenses', { exact: true }).waitFor();
+  await phone.text('Camping · 3 nights').click();
+  await phone.field('Cost').fill('');
+  await phone.tap('Save');
+  await phone.see('R$ 300.00 in expenses');
+});
+
+test('a phone that never had rates picks a saved campsite with no signal, at a typed rate', async () => {
+  const user = await product.api.signIn();
+  await seedTrip(user, { stops: [{ search: 'San Pedro de Atacama', nights: 1 }, 'Calama'] });
+  const phone = await product.newPhone();
+  await phone.page.route(/\/fx\b/, route => route.abort());
+  await phone.signIn(user.email);
+  await openSegment(phone, 'Lodging');
+  await phone.see(/^\d+\skm · /);
+  await phone.tap('Download for offline');
+  await phone.tap(/^Download all/);
+  await phone.tap('Start free trial');
+  await phone.text('You’re covered').waitFor({ timeout: 120_000 });
+
+  await phone.setOffline(true);
+  await phone.restart();
+  await openSegment(phone, 'Lodging');
+  await phone.tap(/^Add lodging at .*San Pedro/);
+  await phone.tap(/^Campsites near/);
+  await shown(phone, 'place').first().click();
+  await phone.field('Cost').fill('18000');
+  await phone.see('This phone has no rate for CLP');
+  await phone.tap('Save');
+  expect(await problemAt(phone, 'Exchange rate')).toBe('Type the exchange rate.');
+  await phone.field('Exchange rate').fill('180');
+  await phone.tap('Save');
+  await stay(phone, 'Camping · 1 night').getByText('R$ 100.00').waitFor();
 });
 
 test('a town visited twice asks which visit, and a far entry becomes a stop', async () => {

@@ -165,7 +165,12 @@ test('my position shows the road ahead, and is never sent', async () => {
   expect(await phone.text(/km to Santiago/).count()).toBe(0);
 
   await phone.tap('My position');
-  await phone.see(/2[2-5]\d\skm to Santiago\sNext mapped fuel in/);
+  await phone.see(/2[2-5]\d\skm to Santiago/);
+  await phone.see('Next mapped fuel in');
+  const topOf = async element => (await element.boundingBox()).y;
+  expect(await topOf(phone.page.getByTestId('road-ahead'))).toBeLessThan(
+    await topOf(phone.control('Route')),
+  );
   await expect
     .poll(await lookAt(phone, USPALLATA, 9))
     .toContainEqual(expect.objectContaining({ layer: 'position-dot' }));
