@@ -8,7 +8,11 @@ import { MapCanvas } from './map/MapCanvas';
 
 const having = prop => screen.container.queryAll(({ props }) => props[prop])[0];
 const layOut = () => fireEvent.layout(having('onLayout'), { width: 390, height: 844 });
-const camera = cameraOn([-70, -33, -68, -32], { top: 0, right: 0, bottom: 0 });
+const camera = cameraOn(
+  [-70, -33, -68, -32],
+  { top: 0, right: 0, bottom: 0 },
+  { width: 390, height: 844 },
+);
 const map = overlay => <MapCanvas label="Map" overlays={[overlay]} camera={camera} interactive />;
 
 it('draws the overlays on a new, blank map when the style cannot be had', async () => {

@@ -31,20 +31,42 @@ export function regionAround(point: Point): Bbox {
 /** How much of each edge of the map other things cover. */
 export type Covered = Record<'top' | 'right' | 'bottom', number>;
 
+type Size = Record<'width' | 'height', number>;
+
+const RADIANS = Math.PI / 180;
+const mercatorY = (lat: number): number => Math.asinh(Math.tan(lat * RADIANS));
+const latitudeAt = (y: number): number => Math.atan(Math.sinh(y)) / RADIANS;
+
+/**
+ * The map never scrolls past the world's southern edge, even under a drawer: zoomed too far out,
+ * it would show North America instead. This gives the middle of the box, as much as can be framed.
+ */
+function framablePart(box: Bbox, padding: MapCamera['padding'], screen: Size): Bbox {
+  const [west, south, east, north] = box;
+  const [low, high] = [mercatorY(south), mercatorY(north)];
+  const [lon, y] = [(west + east) / 2, (low + high) / 2];
+  const width = screen.width - padding.left - padding.right;
+  const height = Math.max(1, screen.height - padding.top - padding.bottom);
+  const leastScale = (padding.bottom + height / 2) / (Math.PI + y);
+  const share = Math.min(width / ((east - west) * RADIANS), height / (high - low)) / leastScale;
+  const [across, up] = [(east - lon) * share, (high - y) * share];
+  return share < 1 ? [lon - across, latitudeAt(y - up), lon + across, latitudeAt(y + up)] : box;
+}
+
 /** Frames the bounds in the part of the map left showing. */
 export function cameraOn(
   [west, south, east, north]: Bbox,
   { top, right, bottom }: Covered,
+  screen: Size,
 ): MapCamera {
   const grow = Math.max(0, SMALLEST_SPAN_DEGREES - Math.max(east - west, north - south)) / 2;
   const onMap = (lat: number): number => Math.max(-85, Math.min(85, lat));
-  return {
-    bounds: [west - grow, onMap(south) - grow, east + grow, onMap(north) + grow],
-    padding: {
-      top: top + space.xl,
-      bottom: bottom + space.xxl,
-      left: space.huge,
-      right: right + space.huge,
-    },
+  const box: Bbox = [west - grow, onMap(south) - grow, east + grow, onMap(north) + grow];
+  const padding = {
+    top: top + space.xl,
+    bottom: bottom + space.xxl,
+    left: space.huge,
+    right: right + space.huge,
   };
+  return { bounds: framablePart(box, padding, screen), padding };
 }

@@ -1,5 +1,6 @@
 import type { Bbox } from '@sulear/core/geo';
 import { useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { MapCamera } from '../../platform/map/types';
 import { cameraOn, type Covered } from './camera';
 
@@ -16,14 +17,15 @@ export function useCamera(
   focus: Bbox | null,
   { top, right, bottom }: Covered,
 ): Lens {
+  const { width, height } = useWindowDimensions();
   const [frame, setFrame] = useState({ focus });
   const [held, setHeld] = useState<MapCamera | null>(null);
   const whole = useMemo((): Bbox => [west, south, east, north], [west, south, east, north]);
   const box = frame.focus ?? whole;
   // A new `frame` makes a new camera, so the map comes back even to the box that it last framed.
   const wanted = useMemo(
-    () => frame && cameraOn(box, { top, right, bottom }),
-    [frame, box, top, right, bottom],
+    () => frame && cameraOn(box, { top, right, bottom }, { width, height }),
+    [frame, box, top, right, bottom, width, height],
   );
 
   function release(): void {

@@ -52,7 +52,7 @@ export function useKeepInSight(
       followed.current = { id, until: Date.now() + FOLLOW_MS };
     }
     if (Date.now() < followed.current.until) {
-      show(followed.current.id, { viewOffset: -ROW_ABOVE, animated: true });
+      show(followed.current.id, { viewOffset: -ROW_ABOVE, animated: id !== undefined });
     }
   });
   useEffect(() => {
