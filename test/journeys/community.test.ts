@@ -27,6 +27,7 @@ test('acceptance check 12: Community', async () => {
   await reader.tap(/Fuel at <b>Susques<\/b>/);
   await reader.tap('Reply');
   await reader.field('Your reply').fill('Cash only last week.');
+  expect(await reader.accessibilityFaults()).toEqual([]);
   await reader.tap('Send');
   await reader.see('1 reply');
   expect(await reader.control('Delete post').count()).toBe(0);
@@ -44,6 +45,20 @@ test('acceptance check 12: Community', async () => {
   await author.tap('Delete post');
   await author.tap('Delete');
   await author.see('Nothing here yet');
+
+  await reader.tap('Reply');
+  await reader.field('Your reply').fill('Too late.');
+  await reader.tap('Send');
+  await reader.see('This is no longer there.');
+  await reader.tap('Close');
+  await reader.tap('Discard');
+  await reader.see('This post was deleted');
+
+  await reader.tap('Settings');
+  await reader.tap('Sign out');
+  await reader.signIn();
+  await reader.tap('Community');
+  expect(await reader.field('Country').inputValue()).toBe('');
 });
 
 test('the feed pages back to its oldest post', async () => {

@@ -6,7 +6,6 @@ const product = useProduct();
 async function askFor(phone, prompt) {
   await phone.tap('Plan');
   await phone.field('Describe your dream trip').fill(prompt);
-  await phone.tap('4x4');
   await phone.see(/drafts? left/);
   await phone.tap('Suggest an itinerary');
 }
@@ -21,6 +20,10 @@ test('acceptance check 10: AI draft', async () => {
     .control(/^Edit /)
     .first()
     .click();
+  await phone.field('Name').fill('');
+  await phone.tap('Save');
+  await phone.see('Check: Name');
+  expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.field('Name').fill('Base camp');
   await phone.tap('Save');
   await phone.control('Edit Base camp').waitFor();
@@ -33,6 +36,8 @@ test('acceptance check 10: AI draft', async () => {
   await phone.tap('Create trip');
   await phone.control('Costs').waitFor();
   await phone.see('Base camp');
+  await phone.tap('Plan');
+  await phone.see('Last suggestion');
 
   const syncedTrip = async () =>
     (await user.post('/sync', { protocol: 1 })).body.records.find(({ kind }) => kind === 'trip')
@@ -48,6 +53,21 @@ test('with the free drafts used up, a purchase lets the same request go on', asy
   await askFor(phone, wish.prompt);
   await phone.tap('Start free trial');
   await phone.see('built-in planner');
-  await phone.tap('Back');
+  const removals = phone.control(/^Remove /);
+  const first = await removals.first().getAttribute('aria-label');
+  await phone.tap(first);
+  await phone.tap('Undo');
+  await phone.control(first).waitFor();
+  const restore = phone.control('Restore the suggestion');
+  while (!(await restore.isVisible())) {
+    const name = await removals.first().getAttribute('aria-label');
+    await phone.tap(name);
+    await phone.control(name).waitFor({ state: 'detached' });
+    await removals.or(restore).first().waitFor();
+  }
+  expect(await phone.control('Create trip').isDisabled()).toBe(true);
+  await restore.click();
+  await phone.control(first).waitFor();
+  await phone.tap('Plan');
   await phone.see(/drafts left today/);
 });

@@ -27,6 +27,7 @@ test('a traveller renames the account, starts a plan, exports and changes langua
   await phone.see('Synced');
   await phone.tap(/^Viajante/);
   await phone.field('Display name').fill('Ana & Zé');
+  expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.tap('Save');
   await phone.tap(/^Free plan/);
   await phone.tap('Start free trial');

@@ -30,6 +30,12 @@ test('a bad address and a wrong code are refused, and a pasted code signs in', a
   await phone.field('Code').fill(`${code.slice(0, 3)} ${code.slice(3)} `);
   await phone.tap('Sign in');
   await phone.control('My Trips').waitFor();
+
+  const secondTab = await phone.context.newPage();
+  await secondTab.goto(product.url);
+  await secondTab.getByText('Sulear is open in another tab').waitFor();
+  await phone.page.close();
+  await secondTab.getByText('Create your first trip').waitFor();
 });
 
 test('a server that takes over 10 s gets the retry message', async () => {

@@ -123,6 +123,7 @@ test('an old app or an expired session pauses sync, and nothing else', async () 
 
   await phone.tap('Sign in again');
   await phone.seeNo('Session expired');
+  expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.field('E-mail').press('Enter');
   await phone.field('Code').waitFor();
   await phone.field('Code').fill(await product.api.requestCode(user.email));

@@ -11,6 +11,7 @@ test('acceptance check 9: Checklist', async () => {
   for (const item of ['Oil', 'Tyres', 'Brakes', 'Chains']) {
     await phone.tap('Add item');
     await phone.field('Item').fill(item);
+    expect(await phone.accessibilityFaults()).toEqual([]);
     await phone.tap('Save');
   }
   await phone.tap('Tyres');
@@ -36,4 +37,9 @@ test('papers are offered for a country that is only driven through, and added on
   await phone.tap(/^Suggested set: Car/);
   await phone.seeNo('Suggested set');
   expect(await phone.text('Vehicle registration').count()).toBe(1);
+
+  await phone.tap('Settings');
+  await phone.tap('Português');
+  await phone.tap('Viagens');
+  await phone.see('Documento do veículo');
 });
