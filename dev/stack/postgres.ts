@@ -46,6 +46,8 @@ export async function startPostgres(dir: string, options: PostgresOptions = {}):
   const server = run(binDir, 'postgres', ['-D', dataDir, ...settings.map(pair => `--${pair}`)]);
   const url = clusterUrl(password, port);
   await server.until(async () => (await probe(url)) === 'ready');
+  // For operator commands, since the port changes at each start.
+  await writeFile(path.resolve(dir, 'url'), url, { mode: 0o600 });
   return { ...server, port, url };
 }
 

@@ -16,7 +16,9 @@ test('needs a password that only its owner can read', async () => {
   url.password = 'wrong';
 
   await expect(query(url.href, 'SELECT 1')).rejects.toThrow('password authentication failed');
-  expect(statSync(path.join(dir.path, 'password')).mode & 0o077).toBe(0);
+  for (const file of ['password', 'url']) {
+    expect(statSync(path.join(dir.path, file)).mode & 0o077).toBe(0);
+  }
 });
 
 test('recovers its data after a crash, sparing the program that now has its pid', async () => {
