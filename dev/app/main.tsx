@@ -4,7 +4,6 @@ import { i18n } from '@sulear/mobile/src/i18n';
 import { createRoot } from 'react-dom/client';
 import { InboxPanel } from './InboxPanel';
 import { localBilling } from './local-billing';
-import './other-tab.css';
 import { WORDS } from './words';
 
 declare const BUILD_CONFIG: { inboxUrl?: string };
