@@ -52,6 +52,16 @@ async function checkByHand(phone) {
   return fuel + lodging;
 }
 
+/** The lines up to the stop reached add up to "so far", and "ahead" is the rest of the whole. */
+async function checkSplit(card, whole) {
+  await card.waitFor();
+  const workings = (await card.getByTestId('working').allInnerTexts()).slice(0, -1);
+  const [soFar, ahead] = (await figures(card.getByTestId('amount'))).slice(-2);
+  expect(soFar).toBeGreaterThan(0);
+  expect(sum(workings.map(calculate))).toBeCloseTo(soFar);
+  expect(soFar + ahead).toBeCloseTo(whole);
+}
+
 test(
   'São Paulo to Cusco is priced by country, budgeted, and edited offline',
   { timeout: 360_000 },
@@ -115,6 +125,18 @@ test(
     expect([fuel + lodging + rest, total, over + 9000]).toEqual(
       Array(3).fill(expect.closeTo(edited)),
     );
+    await phone.tap('Back');
+
+    await phone.tap('Route');
+    await phone.tap(/Salta.*night/);
+    await phone.tap(/^Mark as reached/);
+    await phone.tap('Save');
+    await phone.tap('Costs');
+    await phone.tap(/^Projected/);
+    await checkSplit(shown(phone, 'fuel-split'), fuel);
+    await checkSplit(shown(phone, 'lodging-split'), lodging);
     await expectAccessible();
+    await phone.tap(/^Fuel R\$/);
+    expect(await figureOf(shown(phone, 'fuel').getByTestId('amount').last())).toBe(fuel);
   },
 );

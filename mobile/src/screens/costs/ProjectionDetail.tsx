@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Balance, ProjectionLine } from '@sulear/core/estimate';
 import type { Decimal } from '@sulear/core/records';
 import type { ReactNode } from 'react';
@@ -15,6 +16,7 @@ import { EstimateSplit } from './estimate/EstimateSplit';
 export function ProjectionDetail(view: TripView): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const { trip } = view.content;
   const { budgetBRL } = trip;
   const { lastReached } = view.plan;
@@ -56,11 +58,13 @@ export function ProjectionDetail(view: TripView): ReactNode {
             label={t('costs.categories.fuel')}
             working={workingOf(projected.fuel)}
             amountBRL={projected.fuel.projectedBRL}
+            onPress={() => navigation.navigate('FuelEstimate', { tripId: trip.id })}
           />
           <SumRow
             label={t('costs.categories.lodging')}
             working={workingOf(projected.lodging)}
             amountBRL={projected.lodging.projectedBRL}
+            onPress={() => navigation.navigate('LodgingEstimate', { tripId: trip.id })}
           />
           <SumRow
             label={t('projection.rest')}
