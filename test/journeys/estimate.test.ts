@@ -87,6 +87,10 @@ test(
     const planned = await checkByHand(phone);
     const projected = shown(phone, 'sum-row').filter({ hasText: 'Projected' });
     expect(await figureOf(projected.getByText('under budget'))).toBeCloseTo(9000 - planned);
+    await shown(phone, 'sum-row').filter({ hasText: 'Chile' }).click();
+    await shown(phone, 'country-total').waitFor();
+    await expectAccessible();
+    await phone.tap('Back');
 
     await phone.setOffline(true);
     await phone.tap(/^Fuel estimate/);
