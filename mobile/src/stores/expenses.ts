@@ -4,14 +4,23 @@ import { i18n } from '../i18n';
 import { deleteWithUndo } from './delete-with-undo';
 import { editRecords } from './library';
 
-type ExpenseFields = Omit<ExpenseBody, 'amountBRL' | 'lodgingId'>;
+type Money = Pick<ExpenseBody, 'amount' | 'currency' | 'rateToBRL'>;
+type ExpenseFields = Pick<ExpenseBody, 'category' | 'date' | 'note'> & { money: Money };
 
-/** Changes the expense `id`, or else adds one. Its value in reais is fixed here, once. */
-export function saveExpense(fields: ExpenseFields, id?: string): Promise<Expense> {
-  const body = { ...fields, amountBRL: toBRL(fields.amount, fields.rateToBRL) };
-  return editRecords(edit =>
-    id ? edit.update('expense', id, body) : edit.create('expense', body),
-  );
+/** The value in reais is fixed here, and only ever written with the three that give it. */
+function valued(money: Money): Money & Pick<ExpenseBody, 'amountBRL'> {
+  return { ...money, amountBRL: toBRL(money.amount, money.rateToBRL) };
+}
+
+export function addExpense(tripId: string, { money, ...rest }: ExpenseFields): Promise<Expense> {
+  return editRecords(edit => edit.create('expense', { ...rest, ...valued(money), tripId }));
+}
+
+export function updateExpense(
+  id: string,
+  { money, ...rest }: Partial<ExpenseFields>,
+): Promise<Expense> {
+  return editRecords(edit => edit.update('expense', id, { ...rest, ...(money && valued(money)) }));
 }
 
 export function deleteExpense(expense: Expense): Promise<void> {

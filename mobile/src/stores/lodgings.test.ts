@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { saveExpense } from './expenses';
+import { updateExpense } from './expenses';
 import { useFeedback } from './feedback';
 import { attachLibrary, editRecords, useLibrary } from './library';
-import { logAsExpense, saveLodging } from './lodgings';
+import { logAsExpense, updateLodging } from './lodgings';
 import { closeWorkspace, openWorkspace } from './workspace';
 
+const DEPOSIT = { amount: '10000', currency: 'ARS', rateToBRL: '0.004' };
 let entry, logged;
 const content = () => useLibrary.getState()[entry.tripId];
-const change = fields => saveLodging({ ...entry, ...fields }, entry.id);
+const change = fields => updateLodging(entry, fields);
 
 beforeEach(async () => {
   await openWorkspace(randomUUID(), [attachLibrary]);
@@ -54,8 +55,17 @@ test.each([{ notes: 'Hot showers' }, { cost: null, rateToBRL: null }, { cost: '0
   },
 );
 
+test('a note saved from a form that was opened earlier keeps the money changed meanwhile', async () => {
+  await updateExpense(logged.id, { money: DEPOSIT });
+  await change({ cost: '45000' });
+  await updateExpense(logged.id, { note: 'Cash' });
+  await change({ notes: 'Hot showers' });
+  expect(content().expenses).toMatchObject([{ ...DEPOSIT, amountBRL: '40.00', note: 'Cash' }]);
+  expect(content().lodgings).toMatchObject([{ cost: '45000', notes: 'Hot showers' }]);
+});
+
 test('an expense that was cut down to a deposit does not follow its entry', async () => {
-  await saveExpense({ ...logged, amount: '10000' }, logged.id);
+  await updateExpense(logged.id, { money: DEPOSIT });
   await change({ cost: '45000' });
   expect(content().expenses).toMatchObject([{ amountBRL: '40.00' }]);
 });

@@ -17,11 +17,19 @@ export const CAMPSITE_REACH_KM = 40;
 
 export type NearbyPlace = Place & { km: number };
 
-async function changeLodging(id: string, body: LodgingBody): Promise<void> {
+export function addLodging(body: LodgingBody): Promise<Lodging> {
+  return editRecords(edit => edit.create('lodging', body));
+}
+
+/** A new cost also goes to the expense that the entry was logged as. */
+export async function updateLodging(
+  { id, tripId }: Lodging,
+  change: Partial<LodgingBody>,
+): Promise<void> {
   const earlier = await editRecords((edit, library) => {
-    const { lodgings = [], expenses = [] } = library[body.tripId] ?? {};
+    const { lodgings = [], expenses = [] } = library[tripId] ?? {};
     const before = lodgings.find(lodging => lodging.id === id);
-    const after = edit.update('lodging', id, body);
+    const after = edit.update('lodging', id, change);
     const repriced = before && repricedExpense(before, after, expenses);
     if (repriced) {
       edit.update('expense', repriced.expense.id, repriced.payment);
@@ -31,11 +39,6 @@ async function changeLodging(id: string, body: LodgingBody): Promise<void> {
   if (earlier) {
     offerUndo(i18n.t('lodging.repriced'), edit => edit.put('expense', earlier.id, earlier));
   }
-}
-
-/** Changes the entry `id`, and with it the expense that it was logged as, or else adds one. */
-export async function saveLodging(body: LodgingBody, id?: string): Promise<void> {
-  await (id ? changeLodging(id, body) : editRecords(edit => edit.create('lodging', body)));
 }
 
 export function deleteLodging(lodging: Lodging): Promise<void> {

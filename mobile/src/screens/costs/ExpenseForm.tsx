@@ -5,6 +5,7 @@ import { EXPENSE_CATEGORIES, expenseBodySchema } from '@sulear/core/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { changedValues } from '../../components/form/changed-values';
 import { ChipsField } from '../../components/form/ChipsField';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -16,7 +17,7 @@ import { blankMoney, moneyText, typedMoney } from '../../components/money/typed-
 import { ValueInReais } from '../../components/money/ValueInReais';
 import type { TripView } from '../../components/trips/WithTrip';
 import { useFormat } from '../../i18n/format';
-import { deleteExpense, saveExpense } from '../../stores/expenses';
+import { addExpense, deleteExpense, updateExpense } from '../../stores/expenses';
 import { showToast } from '../../stores/feedback';
 import { CATEGORY_ICONS } from './category-icons';
 
@@ -25,8 +26,11 @@ interface ExpenseFormProps extends TripView {
 }
 
 const schema = expenseBodySchema
-  .pick({ category: true, date: true, note: true })
-  .extend({ money: typedMoney(expenseBodySchema.shape.amount) });
+  .pick({ category: true, date: true })
+  .extend({
+    note: expenseBodySchema.shape.note.transform(note => note || null),
+    money: typedMoney(expenseBodySchema.shape.amount),
+  });
 
 /** It opens ready for a fill-up: only the amount is missing. */
 export function ExpenseForm({ content, plan, expenseId }: ExpenseFormProps): ReactNode {
@@ -41,17 +45,15 @@ export function ExpenseForm({ content, plan, expenseId }: ExpenseFormProps): Rea
     note: expense?.note ?? '',
   });
 
-  async function save({ money, note, ...rest }: z.output<typeof schema>): Promise<void> {
-    const fields = { ...rest, ...money, note: note || null, tripId: content.trip.id };
-    const { category, amountBRL } = await saveExpense(fields, expense?.id);
+  async function add(values: z.output<typeof schema>): Promise<void> {
+    const { category, amountBRL } = await addExpense(content.trip.id, values);
+    const words = { category: t(`costs.categories.${category}`), amount: format.money(amountBRL) };
+    showToast({ message: t('costs.expenseAdded', words) });
+  }
+
+  async function save(values: z.output<typeof schema>): Promise<void> {
+    await (expense ? updateExpense(expense.id, changedValues(form, values)) : add(values));
     navigation.goBack();
-    if (!expense) {
-      const words = {
-        category: t(`costs.categories.${category}`),
-        amount: format.money(amountBRL),
-      };
-      showToast({ message: t('costs.expenseAdded', words) });
-    }
   }
 
   return (

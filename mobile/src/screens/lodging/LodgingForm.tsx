@@ -3,6 +3,7 @@ import { LODGING_TYPES, nightsSchema } from '@sulear/core/records';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { changedValues } from '../../components/form/changed-values';
 import { ChipsField } from '../../components/form/ChipsField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
@@ -16,7 +17,7 @@ import { Column } from '../../components/ui/Column';
 import { Stepper } from '../../components/ui/Stepper';
 import { Text } from '../../components/ui/Text';
 import { useFormat } from '../../i18n/format';
-import { deleteLodging, saveLodging } from '../../stores/lodgings';
+import { addLodging, deleteLodging, updateLodging } from '../../stores/lodgings';
 import { entryText, lodgingSchema, newEntryText, type LodgingValues } from './lodging-schema';
 import { WhereFields } from './WhereFields';
 
@@ -39,13 +40,14 @@ export function LodgingForm({ content, plan, lodgingId, stopId }: LodgingFormPro
   const nights = useController({ control: form.control, name: 'nights' }).field;
   const priced = useWatch({ control: form.control, name: 'money.amount' }) !== '';
 
-  async function save({ point, money, notes, ...rest }: LodgingValues): Promise<void> {
-    const { amount: cost, currency, rateToBRL } = money;
-    const price = { cost, currency, rateToBRL: cost && rateToBRL };
-    await saveLodging(
-      { ...rest, ...point, ...price, notes: notes || null, tripId: trip.id },
-      entry?.id,
-    );
+  async function save(values: LodgingValues): Promise<void> {
+    if (entry) {
+      const { point, money, ...rest } = changedValues(form, values);
+      await updateLodging(entry, { ...rest, ...point, ...money });
+    } else {
+      const { point, money, ...rest } = values;
+      await addLodging({ ...rest, ...point, ...money, tripId: trip.id });
+    }
     navigation.goBack();
   }
 

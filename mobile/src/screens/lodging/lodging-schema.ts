@@ -9,10 +9,17 @@ import type { Format } from '../../i18n/format';
 import { publishedRate } from '../../stores/rates';
 
 const fields = lodgingBodySchema
-  .pick({ type: true, name: true, nights: true, notes: true, countryCode: true, stopId: true })
+  .pick({ type: true, name: true, nights: true, countryCode: true, stopId: true })
   .extend({
     point: pointSchema.nullable().pipe(pointSchema),
-    money: typedMoney(lodgingBodySchema.shape.cost),
+    money: typedMoney(lodgingBodySchema.shape.cost).transform(
+      ({ amount, currency, rateToBRL }) => ({
+        cost: amount,
+        currency,
+        rateToBRL: amount && rateToBRL,
+      }),
+    ),
+    notes: lodgingBodySchema.shape.notes.transform(notes => notes || null),
   });
 
 export type TypedLodging = z.input<typeof fields>;
