@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type Rolldown } from 'vite';
 import { workletsPlugin } from './worklets-plugin.ts';
@@ -6,6 +7,7 @@ const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
 
 /** Bundles the phone app's own source for a browser. With `watch`, it does so on every change. */
 export async function buildPreview(outDir: string, { watch = false } = {}): Promise<void> {
+  await rm(outDir, { recursive: true, force: true });
   const result = await build({
     configFile: false,
     envDir: false,
@@ -24,7 +26,8 @@ export async function buildPreview(outDir: string, { watch = false } = {}): Prom
     worker: { format: 'es' },
     build: {
       outDir,
-      emptyOutDir: true,
+      // A rebuild that fails leaves the last good one to be served.
+      emptyOutDir: false,
       minify: false,
       reportCompressedSize: false,
       watch: watch ? {} : null,

@@ -14,7 +14,7 @@ import { startImport } from '../../navigation/start-import';
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const file = usePickedRouteFile(picked => picked.file)!;
-  const [{ data: reading, error, refetch }, progress] = useRouteReading(file);
+  const [{ data: reading, error }, progress] = useRouteReading(file);
 
   if (reading?.outcome === 'read') {
     return <ImportPreview route={reading.route} />;
@@ -22,7 +22,8 @@ export function ImportScreen(): ReactNode {
 
   function renderState(): ReactNode {
     if (error) {
-      return <ErrorState error={error} onRetry={refetch} />;
+      // iOS hands a picked file over only once, so Retry picks it again.
+      return <ErrorState error={error} onRetry={startImport} />;
     }
     if (reading?.outcome === 'refused') {
       const { headline, figures } = explainRefusal(reading);

@@ -35,9 +35,7 @@ export function MapsCard({
         <Touchable onPress={onPress} style={styles.words}>
           {mark}
           <Column grow>
-            <Text variant="cardTitle" numberOfLines={2}>
-              {name}
-            </Text>
+            <Text variant="cardTitle">{name}</Text>
             <Text variant="caption" color={tone}>
               {detail}
             </Text>
