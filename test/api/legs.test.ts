@@ -3,7 +3,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { median } from '../bench/measure.ts';
 import { startApi } from '../support/api.ts';
 import { askLeg, askLegs, errorOf, partsOf } from '../support/legs.ts';
-import { publishedLegs } from '../support/published-legs.ts';
+import { routePublishedLegs, shareWithin } from '../support/published-legs.ts';
 import { hasShared } from '../support/shared.ts';
 
 const AT = {
@@ -166,16 +166,11 @@ describe.skipIf(!hasShared)('legs on the roads of South America', () => {
   });
 
   it('agrees with published distances, times and countries', async () => {
-    const kmErrors = [];
-    const timeErrors = [];
-    for (const { name, pair, countries, km, hours } of publishedLegs()) {
-      const { distanceKm, durationMin, parts } = await askLeg(traveller, pair.from, pair.to);
+    const { legs, coverage, kmErrors, timeErrors } = await routePublishedLegs(traveller);
+    expect(coverage).toBe(1);
+    for (const { name, parts, countries } of legs) {
       expect([parts[0].countryCode, parts.at(-1).countryCode], name).toEqual(countries);
-      kmErrors.push(errorOf(distanceKm, km));
-      timeErrors.push(...(hours ? [errorOf(durationMin / 60, hours)] : []));
     }
-    const shareWithin = (errors, limit) =>
-      errors.filter(error => error <= limit).length / errors.length;
     expect(median(kmErrors)).toBeLessThanOrEqual(0.02);
     expect(shareWithin(kmErrors, 0.1)).toBeGreaterThanOrEqual(0.95);
     expect(shareWithin(timeErrors, 0.25)).toBeGreaterThanOrEqual(0.75);

@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
 import { toPoint } from '@sulear/core/geo';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { readChart } from '../../dev/sample-roads/chart.ts';
 import { startApi } from '../support/api.ts';
-import { hasShared, sharedPath } from '../support/shared.ts';
+import { routePublishedLegs } from '../support/published-legs.ts';
+import { hasShared } from '../support/shared.ts';
 
 const { places, stretches } = readChart();
 let api;
@@ -82,22 +82,8 @@ describe('legs on the sample roads', () => {
 
 describe.skipIf(!hasShared)('the sample roads against published legs', () => {
   it('are within 5% in distance and 25% in time, at the median', async () => {
-    const rows = readFileSync(sharedPath('reference', 'road-distances.csv'), 'utf8')
-      .trim()
-      .split('\n');
-    const kmErrors = [];
-    const timeErrors = [];
-    for (const cells of rows.slice(1).map(row => row.split(',').map(Number))) {
-      const leg = await legBetween(
-        { lat: cells[2], lon: cells[3] },
-        { lat: cells[6], lon: cells[7] },
-      );
-      if (leg.state === 'ok') {
-        kmErrors.push(errorOf(leg.distanceKm, cells[8]));
-        timeErrors.push(...(cells[9] ? [errorOf(leg.durationMin / 60, cells[9])] : []));
-      }
-    }
-    expect(kmErrors.length).toBeGreaterThan(rows.length * 0.8);
+    const { coverage, kmErrors, timeErrors } = await routePublishedLegs(traveller);
+    expect(coverage).toBeGreaterThan(0.8);
     expect(quantile(kmErrors, 0.5)).toBeLessThan(0.05);
     expect(quantile(timeErrors, 0.5)).toBeLessThan(0.25);
   });
