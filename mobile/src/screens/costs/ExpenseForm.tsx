@@ -25,12 +25,10 @@ interface ExpenseFormProps extends TripView {
   expenseId?: string;
 }
 
-const schema = expenseBodySchema
-  .pick({ category: true, date: true })
-  .extend({
-    note: expenseBodySchema.shape.note.transform(note => note || null),
-    money: typedMoney(expenseBodySchema.shape.amount),
-  });
+const schema = expenseBodySchema.pick({ category: true, date: true }).extend({
+  note: expenseBodySchema.shape.note.transform(note => note || null),
+  money: typedMoney(expenseBodySchema.shape.amount),
+});
 
 /** It opens ready for a fill-up: only the amount is missing. */
 export function ExpenseForm({ content, plan, expenseId }: ExpenseFormProps): ReactNode {
