@@ -32,7 +32,7 @@ export default defineConfig({
         test: {
           name: 'phone',
           include: ['mobile/src/**/*.test.ts'],
-          setupFiles: ['mobile/src/testing/node-setup.ts'],
+          setupFiles: ['test/support/native-stand-ins.ts'],
           ...WITH_SERVERS,
         },
       },

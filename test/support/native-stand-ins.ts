@@ -4,7 +4,7 @@ import { vi } from 'vitest';
 
 vi.mock('@op-engineering/op-sqlite', async importOriginal => {
   const { open } = await importOriginal();
-  const { tempDir } = await import('../../../test/support/temp-dir.ts');
+  const { tempDir } = await import('./temp-dir.ts');
   const location = tempDir('phone').path;
   return {
     openAsync: async ({ name }) => {
@@ -27,14 +27,14 @@ vi.mock('@react-native-async-storage/async-storage', () => {
 });
 
 vi.mock('@react-native-community/netinfo', async () => {
-  const { device } = await import('./device');
+  const { device } = await import('../../mobile/src/testing/device');
   return {
     default: { configure() {}, addEventListener: listener => device.watch('network', listener) },
   };
 });
 
 vi.mock('react-native', async () => {
-  const { device } = await import('./device');
+  const { device } = await import('../../mobile/src/testing/device');
   return {
     Platform: { OS: 'android' },
     AppState: {
@@ -43,15 +43,21 @@ vi.mock('react-native', async () => {
   };
 });
 
-vi.mock('@maplibre/maplibre-react-native', async () => (await import('./maplibre')).maplibre);
+vi.mock(
+  '@maplibre/maplibre-react-native',
+  async () => (await import('../../mobile/src/testing/maplibre')).maplibre,
+);
 
-vi.mock('../platform/free-space', () => ({ freeSpace: vi.fn(async () => 64e9) }));
+vi.mock('../../mobile/src/platform/free-space', () => ({ freeSpace: vi.fn(async () => 64e9) }));
 
 vi.mock('@sentry/react-native', () => ({ init: vi.fn(), captureException: vi.fn() }));
 
 vi.mock('react-native-device-info', () => ({}));
 
-vi.mock('../platform/share-file', () => ({ shareFile: vi.fn(), forgetSharedFiles: vi.fn() }));
+vi.mock('../../mobile/src/platform/share-file', () => ({
+  shareFile: vi.fn(),
+  forgetSharedFiles: vi.fn(),
+}));
 
 vi.mock('react-native-keychain', () => {
   let entry = null;
@@ -67,6 +73,6 @@ vi.mock('react-native-get-random-values', () => ({}));
 
 // A test that calls the API starts one on this address's port.
 vi.mock('react-native-config', async () => {
-  const { freePort, LOOPBACK } = await import('../../../dev/stack/ports.ts');
+  const { freePort, LOOPBACK } = await import('../../dev/stack/ports.ts');
   return { default: { API_URL: `http://${LOOPBACK}:${await freePort()}` } };
 });
