@@ -1,21 +1,10 @@
 import {
-  KM_PER_DEGREE,
   kmBetween,
   projectOnLine,
-  RADIANS_PER_DEGREE,
-  type Bbox,
   type LonLat,
   type MeasuredLine,
   type Projection,
 } from '@sulear/core/geo';
-
-/** A box that holds everything within `km` of the given one. */
-export function widen([west, south, east, north]: Bbox, km: number): Bbox {
-  const latMargin = km / KM_PER_DEGREE;
-  const farthestLat = Math.min(89, Math.max(-south, north) + latMargin);
-  const lonMargin = latMargin / Math.cos(farthestLat * RADIANS_PER_DEGREE);
-  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
-}
 
 const LEAF_SEGMENTS = 8;
 /** A piece of line is opened only if it could come this much nearer. */

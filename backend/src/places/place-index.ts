@@ -3,13 +3,14 @@ import {
   bboxOf,
   kmBetween,
   sliceLine,
+  widenBox,
   type Bbox,
   type LonLat,
   type MeasuredLine,
 } from '@sulear/core/geo';
 import type { Gazetteer } from '@sulear/core/places';
 import Flatbush from 'flatbush';
-import { nearestWithin, widen } from './nearness.ts';
+import { nearestWithin } from './nearness.ts';
 import { readPlaceFile, UNITS_PER_DEGREE, type PlaceFile } from './place-file.ts';
 
 export interface IndexedPlace extends Place {
@@ -51,7 +52,7 @@ export class PlaceIndex {
     const pieceKm = Math.max(MIN_PIECE_KM, withinKm);
     const candidates = new Set<number>();
     for (let km = 0; km <= line.lengthKm; km += pieceKm) {
-      const box = widen(bboxOf(sliceLine(line, km, km + pieceKm))!, withinKm);
+      const box = widenBox(bboxOf(sliceLine(line, km, km + pieceKm))!, withinKm);
       this.visitBox(box, kinds, id => candidates.add(id));
     }
     const found: PlaceOnLine[] = [];
@@ -67,7 +68,7 @@ export class PlaceIndex {
   /** The places within `withinKm` of a position, nearest first. */
   around(position: LonLat, withinKm: number, kinds: readonly PlaceKind[]): PlaceAround[] {
     const found: PlaceAround[] = [];
-    this.visitBox(widen([...position, ...position], withinKm), kinds, id => {
+    this.visitBox(widenBox([...position, ...position], withinKm), kinds, id => {
       const offKm = kmBetween(position, this.positionOf(id));
       if (offKm <= withinKm) {
         found.push(Object.assign(this.placeAt(id), { offKm }));

@@ -1,12 +1,4 @@
-import {
-  bboxOf,
-  KM_PER_DEGREE,
-  RADIANS_PER_DEGREE,
-  tileRange,
-  type Bbox,
-  type LonLat,
-  type TileBox,
-} from '../geo/index.ts';
+import { bboxOf, tileRange, widenBox, type Bbox, type LonLat, type TileBox } from '../geo/index.ts';
 import type { Band } from './recipe.ts';
 
 export interface CorridorBox extends TileBox {
@@ -16,19 +8,16 @@ export interface CorridorBox extends TileBox {
 
 const STEPS_PER_DEGREE = 1e4;
 
-function widen([west, south, east, north]: Bbox, km: number): Bbox {
+function widen(bbox: Bbox, km: number): Bbox {
   const down = (degrees: number): number =>
     Math.floor(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
   const up = (degrees: number): number => Math.ceil(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
-  const latMargin = km / KM_PER_DEGREE;
-  // Degrees of longitude are shortest on the side nearest a pole.
-  const farthestLat = Math.min(90, Math.max(-south, north) + latMargin);
-  const lonMargin = latMargin / Math.cos(farthestLat * RADIANS_PER_DEGREE);
+  const [west, south, east, north] = widenBox(bbox, km);
   return [
-    Math.max(-180, down(west - lonMargin)),
-    Math.max(-90, down(south - latMargin)),
-    Math.min(180, up(east + lonMargin)),
-    Math.min(90, up(north + latMargin)),
+    Math.max(-180, down(west)),
+    Math.max(-90, down(south)),
+    Math.min(180, up(east)),
+    Math.min(90, up(north)),
   ];
 }
 

@@ -1,4 +1,4 @@
-import type { Line, LonLat } from './distance.ts';
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE, type Line, type LonLat } from './distance.ts';
 import { onceEach } from './once-each.ts';
 
 export type Bbox = [west: number, south: number, east: number, north: number];
@@ -27,3 +27,12 @@ export function cornersOf([west, south, east, north]: Bbox): LonLat[] {
 }
 
 export const lineBbox = onceEach((line: Line) => bboxOf(line)!);
+
+/** A box that holds everything within `km` of the given one. It may reach past the world's edges. */
+export function widenBox([west, south, east, north]: Bbox, km: number): Bbox {
+  const latMargin = km / KM_PER_DEGREE;
+  // Degrees of longitude are shortest on the side nearest a pole.
+  const farthestLat = Math.min(90, Math.max(-south, north) + latMargin);
+  const lonMargin = latMargin / Math.cos(farthestLat * RADIANS_PER_DEGREE);
+  return [west - lonMargin, south - latMargin, east + lonMargin, north + latMargin];
+}

@@ -1,13 +1,11 @@
 import Flatbush from 'flatbush';
-import { KM_PER_DEGREE, RADIANS_PER_DEGREE, straightLineKm, type Bbox } from '../geo/index.ts';
+import { straightLineKm, widenBox, type Bbox } from '../geo/index.ts';
 import type { Point } from '../records/index.ts';
 import { leastBy } from './lists.ts';
 
 /** A box that holds everything within `km` of the point. */
 export function boxAround({ lat, lon }: Point, km: number): Bbox {
-  const height = km / KM_PER_DEGREE;
-  const width = height / Math.cos(Math.min(90, Math.abs(lat) + height) * RADIANS_PER_DEGREE);
-  return [lon - width, lat - height, lon + width, lat + height];
+  return widenBox([lon, lat, lon, lat], km);
 }
 
 /** Null for no boxes, which Flatbush refuses. */

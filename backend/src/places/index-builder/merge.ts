@@ -1,4 +1,4 @@
-import { straightLineKm, toLonLat } from '@sulear/core/geo';
+import { straightLineKm, toLonLat, widenBox } from '@sulear/core/geo';
 import {
   foldName,
   foldWords,
@@ -9,7 +9,6 @@ import {
 } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
 import Flatbush from 'flatbush';
-import { widen } from '../nearness.ts';
 
 /** A station is often mapped twice, as a node and as its roof; so is a campsite. */
 const SAME_SERVICE_KM = 0.06;
@@ -33,7 +32,7 @@ function finderOf<Item extends Point>(items: Item[]): (point: Point, km: number)
   tree.finish();
   return (point, km) =>
     tree
-      .search(...widen([...toLonLat(point), ...toLonLat(point)], km))
+      .search(...widenBox([...toLonLat(point), ...toLonLat(point)], km))
       .map(id => items[id]!)
       .filter(item => straightLineKm(item, point) <= km);
 }
