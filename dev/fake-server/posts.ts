@@ -3,14 +3,13 @@ import {
   feedQuerySchema,
   newPostSchema,
   newReplySchema,
+  REPORTS_TO_HIDE,
   type Post,
   type Reply,
 } from '@sulear/core/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { AccountOf, FakeAccount } from './accounts.ts';
 import { refuse } from './refusals.ts';
-
-const REPORTS_TO_HIDE = 3;
 
 type Byline = Pick<Post, 'id' | 'authorId' | 'authorName' | 'createdAt'>;
 

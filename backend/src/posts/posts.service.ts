@@ -1,21 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type {
-  FeedPage,
-  FeedQuery,
-  NewPost,
-  NewReply,
-  OwnWriting,
-  Post,
-  RepliesPage,
-  Reply,
+import {
+  REPORTS_TO_HIDE,
+  type FeedPage,
+  type FeedQuery,
+  type NewPost,
+  type NewReply,
+  type OwnWriting,
+  type Post,
+  type RepliesPage,
+  type Reply,
 } from '@sulear/core/contract';
 import { Refusal } from '../http/refusal.ts';
 import { PostsRepository } from './posts.repository.ts';
 import { RepliesRepository } from './replies.repository.ts';
 import { ReportsRepository } from './reports.repository.ts';
-
-const REPORTS_TO_HIDE = 3;
 
 function found<Item>(item: Item | undefined): Item {
   if (!item) {

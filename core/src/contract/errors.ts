@@ -24,4 +24,3 @@ export const errorSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
 });
-export type ErrorBody = z.infer<typeof errorSchema>;

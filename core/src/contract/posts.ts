@@ -7,6 +7,7 @@ export type PostKind = (typeof POST_KINDS)[number];
 export const MAX_POST_TITLE = 100;
 export const MAX_POST_BODY = 5000;
 export const MAX_REPLY_BODY = 2000;
+export const REPORTS_TO_HIDE = 3;
 
 const resendIdSchema = idSchema
   .optional()

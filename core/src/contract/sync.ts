@@ -26,7 +26,6 @@ export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
 /** Why a record was refused. The app words each. */
 export const REJECTION_REASONS = ['invalid', 'tooLarge', 'idInUse', 'accountFull'] as const;
-export type RejectionReason = (typeof REJECTION_REASONS)[number];
 
 const rejectionSchema = z.object({
   id: z.string().nullable(),

@@ -1,7 +1,7 @@
 export { dayOfTrip, daysInAll } from './dates.ts';
 export { drivingDays } from './days.ts';
 export { itinerary } from './itinerary.ts';
-export { legKey, wantedPairs, type RoutingOptions } from './leg-key.ts';
+export { legKey, wantedPairs } from './leg-key.ts';
 export { pieceLine } from './legs.ts';
 export { groupBy, leastBy, sumBy } from './lists.ts';
 export { homeTrip, mayBeUnderWay, markReached } from './progress.ts';

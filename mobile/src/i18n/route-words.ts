@@ -12,7 +12,7 @@ interface RouteWords {
 }
 
 /** Short facts on one line, without those that do not apply. */
-export function facts(...parts: (string | false | null)[]): string {
+export function facts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 

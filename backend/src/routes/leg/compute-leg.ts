@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { LegAnswer } from '@sulear/core/contract';
 import { encodePolyline, measureLine, straightLineKm, toLonLat } from '@sulear/core/geo';
-import { visitedCountries } from '@sulear/core/itinerary';
+import { visitedCountries, sumBy } from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
 import { countryAt, countryRuns, type CountryRun } from '../../countries/index.ts';
 import type { PlaceIndex } from '../../places/place-index.ts';
@@ -37,8 +37,8 @@ export async function computeLeg(
   await letOthersRun();
   return {
     state: 'ok',
-    distanceKm: roundKm(parts.reduce((km, part) => km + part.km, 0)),
-    durationMin: parts.reduce((minutes, part) => minutes + part.minutes, 0),
+    distanceKm: roundKm(sumBy(parts, part => part.km)),
+    durationMin: sumBy(parts, part => part.minutes),
     polyline,
     parts,
     ...roadside(road, places),

@@ -6,6 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../i18n/format';
+import { facts } from '../../i18n/route-words';
 import { usePlaceAt, type PickedPlace } from '../../stores/places';
 import { space } from '../../theme';
 import { Select } from '../form/Select';
@@ -56,9 +57,7 @@ export function PlaceCard({ spot, stops, onClose, onCover, children }: PlaceCard
           <Text role="heading" variant="button" numberOfLines={2}>
             {name || t('places.pin')}
           </Text>
-          <Text variant="caption">
-            {lookUp.isLoading ? t('places.naming') : details.filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="caption">{lookUp.isLoading ? t('places.naming') : facts(...details)}</Text>
         </Column>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
       </Row>

@@ -3,6 +3,7 @@ import type { Point } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
+import { facts } from '../../i18n/route-words';
 import { ApiError, describeFailure } from '../../stores/feedback';
 import type { PlaceSearch } from '../../stores/places';
 import { Flag } from '../ui/Flag';
@@ -24,7 +25,7 @@ export function PlaceResults({ search, onChoose, renderAction }: PlaceResultsPro
 
   function describe({ kind, region, countryCode }: Place): string {
     const where = [region, countryCode && format.country(countryCode)].filter(Boolean).join(', ');
-    return [t(`places.kinds.${kind}`), where].filter(Boolean).join(' · ');
+    return facts(t(`places.kinds.${kind}`), where);
   }
 
   switch (search.status) {

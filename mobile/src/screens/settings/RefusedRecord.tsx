@@ -6,6 +6,7 @@ import { Card } from '../../components/ui/Card';
 import { Text } from '../../components/ui/Text';
 import type { LocalRecord } from '../../db/record-queries';
 import { useFormat } from '../../i18n/format';
+import { facts } from '../../i18n/route-words';
 import { describeProblem } from '../../i18n/problems';
 import { showTrip, type TripSegment } from '../../navigation/show-trip';
 import { useTripContent } from '../../stores/library';
@@ -34,9 +35,7 @@ export function RefusedRecord({ record }: RefusedRecordProps): ReactNode {
   return (
     <Card onPress={trip && (() => showTrip(trip.id, SEGMENTS[record.kind]))} style={styles.card}>
       <Text variant="caption">
-        {[t(`sync.kinds.${record.kind}`), record.kind !== 'trip' && trip?.name]
-          .filter(Boolean)
-          .join(' · ')}
+        {facts(t(`sync.kinds.${record.kind}`), record.kind !== 'trip' && trip?.name)}
       </Text>
       {Boolean(label) && <Text variant="cardTitle">{label}</Text>}
       <Text color="warning">
