@@ -7,6 +7,8 @@ import tseslint from 'typescript-eslint';
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**'];
 
 const NO_DEV = { group: ['**/dev/**', '@sulear/dev'], message: 'Nothing in dev/ may ship.' };
+const NO_MOBILE = { group: ['@sulear/mobile'], message: 'Share it through core/.' };
+const NO_MAP_BUILD = { group: ['**/map-build/**'], message: 'Only build-map runs the builders.' };
 
 const NATIVE_MODULES = {
   group: [
@@ -75,10 +77,14 @@ export default defineConfig(
     ['core/src/**'],
     [{ group: ['node:*', 'react', 'react-*', '@sulear/*'], message: 'core/ is plain TypeScript.' }],
   ),
-  forbid(['backend/src/**'], [{ group: ['@sulear/mobile'], message: 'Share it through core/.' }]),
+  forbid(['backend/src/**'], [NO_MOBILE, NO_MAP_BUILD]),
+  forbid(['backend/src/cli/build-map.command.ts'], [NO_MOBILE]),
   forbid(
     ['backend/src/**/*.controller.ts'],
-    [{ group: ['pg', '*.repository.ts', '**/database/**'], message: 'Controllers call services.' }],
+    [
+      NO_MAP_BUILD,
+      { group: ['pg', '*.repository.ts', '**/database/**'], message: 'Controllers call services.' },
+    ],
   ),
   forbid(['mobile/src/**'], [NATIVE_MODULES]),
   forbid(

@@ -1,6 +1,6 @@
 // The program behind prepareMapData. The builder holds the folder's lock and skips what is current.
-import { buildMapData } from '@sulear/backend/map-data/build-map-data.ts';
-import { MapDataError } from '@sulear/backend/map-data/map-data-error.ts';
+import { buildMapData } from '@sulear/backend/map-build/build-map-data.ts';
+import { MapDataError } from '@sulear/backend/map-build/map-data-error.ts';
 import { writeSampleMap } from '../sample-roads/index.ts';
 import { RESULT_MARK, type MapBuild, type MapSettings } from './map-data.ts';
 import { setUp, SetupError } from './setup.ts';

@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
-import { lockFolder } from '@sulear/backend/map-data/folder-lock.ts';
+import { lockFolder } from '@sulear/backend/map-build/folder-lock.ts';
 import { LOCAL_DIR, ROOT } from './paths.ts';
 import type { Environment } from './program.ts';
 

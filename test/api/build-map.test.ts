@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
-import { buildMapData } from '@sulear/backend/map-data/build-map-data.ts';
+import { buildMapData } from '@sulear/backend/map-build/build-map-data.ts';
 import { MapData } from '@sulear/backend/map-data/map-data.ts';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { listen } from '../../dev/stack/ports.ts';

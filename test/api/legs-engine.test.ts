@@ -2,7 +2,7 @@ import { renameSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { json } from 'node:stream/consumers';
-import { buildMapData } from '@sulear/backend/map-data/build-map-data.ts';
+import { buildMapData } from '@sulear/backend/map-build/build-map-data.ts';
 import { MapData } from '@sulear/backend/map-data/map-data.ts';
 import { routerConfig } from '@sulear/backend/map-data/valhalla-config.ts';
 import { Actor } from '@valhallajs/valhallajs';

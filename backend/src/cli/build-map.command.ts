@@ -13,7 +13,7 @@ export const buildMapCommand = new Command('build-map')
     if (!extract) {
       throw new Error('Name an .osm.pbf file or URL, or set OSM_EXTRACT.');
     }
-    const { buildMapData } = await import('../map-data/build-map-data.ts');
+    const { buildMapData } = await import('../map-build/build-map-data.ts');
     await buildMapData({ ...options, extract, roads: 'osm', onProgress: console.log });
     console.log(
       `The map data is ready in ${options.dataDir}. The API reads it when it next starts.`,

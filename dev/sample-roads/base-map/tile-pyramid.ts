@@ -1,7 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import type { StoredTile } from '@sulear/backend/map/mbtiles.ts';
-import { areaOf, toPaths, toRings, untangle } from '@sulear/backend/map/tile-builder/polygons.ts';
+import { areaOf, toPaths, toRings, untangle } from '@sulear/backend/map-build/tiles/polygons.ts';
 import { distinctTiles, eachTile, type TileBox } from '@sulear/core/geo';
 import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
 import type { Layers } from './layer.ts';

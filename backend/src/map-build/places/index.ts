@@ -1,12 +1,12 @@
 import { bboxOf, toLonLat } from '@sulear/core/geo';
 import { COUNTRY_NAMES } from '@sulear/core/places';
 import { countryAt } from '../../countries/index.ts';
-import { writePlaceFile } from '../place-file.ts';
+import { writePlaceFile } from '../../places/place-file.ts';
 import { readGeoNames } from './geonames.ts';
 import { withGeoNames, withoutDuplicates } from './merge.ts';
 import { readMappedPlaces } from './osm-places.ts';
 
-export { PLACE_INDEX_VERSION } from '../place-file.ts';
+export { PLACE_INDEX_VERSION } from '../../places/place-file.ts';
 
 /**
  * Writes the place index of an .osm.pbf. GeoNames adds the towns of all South America, so that a

@@ -2,14 +2,14 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
-import { buildTiles } from '../map/tile-builder/index.ts';
-import { buildPlaceIndex, PLACE_INDEX_VERSION } from '../places/index-builder/index.ts';
-import { buildGraph, GRAPH_VERSION } from './build-graph.ts';
+import { publishManifest, readManifest, type Manifest, type Roads } from '../map-data/manifest.ts';
 import { downloadExtract } from './download-extract.ts';
 import { checkExtract, hashExtract } from './extract-file.ts';
 import { lockFolder } from './folder-lock.ts';
-import { publishManifest, readManifest, type Manifest, type Roads } from './manifest.ts';
+import { buildGraph, GRAPH_VERSION } from './graph/index.ts';
 import { MapDataError } from './map-data-error.ts';
+import { buildPlaceIndex, PLACE_INDEX_VERSION } from './places/index.ts';
+import { buildTiles } from './tiles/index.ts';
 
 export interface BuildOptions {
   /** An `.osm.pbf`: a file, or an http(s) URL. */

@@ -3,7 +3,7 @@ import { mkdir, symlink, writeFile } from 'node:fs/promises';
 import { createRequire, findPackageJSON } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { builderConfig } from './valhalla-config.ts';
+import { builderConfig } from '../../map-data/valhalla-config.ts';
 
 /** Raise it when the builder's settings or Valhalla's tile format change. */
 export const GRAPH_VERSION = 2;

@@ -1,6 +1,6 @@
 import { bboxOf, type Bbox } from '@sulear/core/geo';
 import { createOSMStream } from 'osm-pbf-parser-node';
-import { MapDataError } from '../../map-data/map-data-error.ts';
+import { MapDataError } from '../map-data-error.ts';
 
 type Item =
   | { type?: undefined; bbox: Record<'left' | 'bottom' | 'right' | 'top', number> | null }

@@ -3,7 +3,7 @@ import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import { eachTile, tileRange, type Bbox, type Tile } from '@sulear/core/geo';
 import type { Paths } from 'clipper-lib';
 import GeoJSONVT from 'geojson-vt';
-import type { StoredTile } from '../mbtiles.ts';
+import type { StoredTile } from '../../map/mbtiles.ts';
 import { areaOf, toPaths, toRings, untangle } from './polygons.ts';
 import { seaShapes } from './sea-shapes.ts';
 

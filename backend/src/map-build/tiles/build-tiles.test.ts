@@ -9,7 +9,7 @@ import { PbfReader } from 'pbf';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import whichPolygon from 'which-polygon';
 import { packagePath } from '../../settings/package-path.ts';
-import { TileRepository } from '../tile.repository.ts';
+import { TileRepository } from '../../map/tile.repository.ts';
 import { buildTiles } from './index.ts';
 import { seaTiles } from './sea.ts';
 

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { MapDataError } from '../../map-data/map-data-error.ts';
+import { MapDataError } from '../map-data-error.ts';
 
 const COMPLAINT_LENGTH = 1000;
 

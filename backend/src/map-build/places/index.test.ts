@@ -6,7 +6,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { encodeOsmPbf } from '../../../../dev/sample-roads/osm-pbf.ts';
 import { hasGeo, sharedPath } from '../../../../test/support/shared.ts';
 import { tempDir } from '../../../../test/support/temp-dir.ts';
-import { PlaceIndex } from '../place-index.ts';
+import { PlaceIndex } from '../../places/place-index.ts';
 import { buildPlaceIndex } from './index.ts';
 import { describeTags } from './osm-tags.ts';
 
