@@ -43,7 +43,7 @@ export function servePosts(server: FastifyInstance, accountOf: AccountOf): void 
   });
   server.get('/posts/mine', request => {
     const isMine = ({ authorId }: Byline): boolean => authorId === accountOf(request).user.id;
-    return { posts: posts().filter(isMine), replies: replies().filter(isMine) };
+    return { posts: posts().filter(isMine), replies: replies().filter(isMine), cursor: null };
   });
   server.post('/posts', (request, answer) => {
     const typed = newPostSchema.parse(request.body);

@@ -43,7 +43,7 @@ test('every answer fits its shared schema', async () => {
   await fitting(contract.repliesPageSchema, get(`/posts/${tip.id}/replies`));
   await fitting(contract.postSchema, get(`/posts/${tip.id}`));
   await fitting(contract.feedPageSchema, get('/posts', { kind: 'tip' }));
-  await fitting(contract.ownWritingSchema, get('/posts/mine'));
+  await fitting(contract.ownWritingPageSchema, get('/posts/mine'));
   await fitting(contract.healthSchema, anonymous.get('/health'));
   await fitting(contract.entitlementSchema, post('/dev/purchase', { plan: 'annual' }));
   await fitting(contract.accountSchema, get('/account'));

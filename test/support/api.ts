@@ -39,6 +39,7 @@ export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOpt
       DATABASE_URL: database.url,
       SMTP_URL: inbox.smtpUrl,
       REQUESTS_PER_ACCOUNT_PER_MINUTE: '0',
+      POSTS_PER_EMAIL_PER_DAY: '0',
       ...mapSettings,
       ...env,
     },

@@ -1,10 +1,11 @@
 import { HttpException } from '@nestjs/common';
-import { ERROR_STATUS, type ErrorCode } from '@sulear/core/contract';
+import { ERROR_STATUS, type ErrorCode, type NamedLimit } from '@sulear/core/contract';
 
 interface RefusalOptions {
   /** The fault behind a 5xx, for the log. */
   cause?: unknown;
   retryAfterSeconds?: number;
+  limit?: NamedLimit;
 }
 
 /** Thrown by a service to answer `{code, message}` with the code's status. */
@@ -14,9 +15,9 @@ export class Refusal extends HttpException {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    { cause, retryAfterSeconds }: RefusalOptions = {},
+    { cause, retryAfterSeconds, limit }: RefusalOptions = {},
   ) {
-    super({ code, message }, ERROR_STATUS[code], { cause });
+    super({ code, message, limit }, ERROR_STATUS[code], { cause });
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }

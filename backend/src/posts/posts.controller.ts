@@ -5,7 +5,8 @@ import {
   feedQuerySchema,
   newPostSchema,
   newReplySchema,
-  ownWritingSchema,
+  ownWritingPageSchema,
+  ownWritingQuerySchema,
   pageQuerySchema,
   postSchema,
   repliesPageSchema,
@@ -15,20 +16,24 @@ import {
   type FeedQuery,
   type NewPost,
   type NewReply,
-  type OwnWriting,
+  type OwnWritingPage,
   type PageQuery,
   type RepliesPage,
   type Reply,
 } from '@sulear/core/contract';
 import { z } from 'zod';
 import { UserId } from '../auth/auth.decorators.ts';
+import { OwnWritingService } from './own-writing.service.ts';
 import { PostsService } from './posts.service.ts';
 
 const PostId = (): ParameterDecorator => Param('id', { schema: z.guid() });
 
 @Controller('posts')
 export class PostsController {
-  constructor(private readonly posts: PostsService) {}
+  constructor(
+    private readonly posts: PostsService,
+    private readonly own: OwnWritingService,
+  ) {}
 
   @Get()
   @ApiOperation({ summary: 'A page of the feed, newest first' })
@@ -48,10 +53,13 @@ export class PostsController {
   }
 
   @Get('mine')
-  @ApiOperation({ summary: 'All your posts and replies, hidden ones too, for an export' })
-  @ApiOkResponse({ standardSchema: ownWritingSchema })
-  mine(@UserId() userId: string): Promise<OwnWriting> {
-    return this.posts.writtenBy(userId);
+  @ApiOperation({ summary: 'Your posts and replies, hidden ones too, whole or in pages' })
+  @ApiOkResponse({ standardSchema: ownWritingPageSchema })
+  mine(
+    @UserId() userId: string,
+    @Query({ schema: ownWritingQuerySchema }) { cursor }: PageQuery,
+  ): Promise<OwnWritingPage> {
+    return cursor === undefined ? this.own.whole(userId) : this.own.page(userId, cursor);
   }
 
   @Get(':id')

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { OwnWritingService } from './own-writing.service.ts';
+import { PostingLimitRepository } from './posting-limit.repository.ts';
 import { PostsController } from './posts.controller.ts';
 import { PostsRepository } from './posts.repository.ts';
 import { PostsService } from './posts.service.ts';
@@ -7,6 +9,13 @@ import { ReportsRepository } from './reports.repository.ts';
 
 @Module({
   controllers: [PostsController],
-  providers: [PostsRepository, PostsService, RepliesRepository, ReportsRepository],
+  providers: [
+    OwnWritingService,
+    PostingLimitRepository,
+    PostsRepository,
+    PostsService,
+    RepliesRepository,
+    ReportsRepository,
+  ],
 })
 export class PostsModule {}

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { FeedQuery, NewPost, Post } from '@sulear/core/contract';
-import { Database } from '../database/database.ts';
+import { Database, type Sql } from '../database/database.ts';
 import { toPage, type Page, type Positioned } from './page.ts';
 import { WRITTEN } from './written.ts';
 
@@ -9,6 +9,11 @@ const PAGE_SIZE = 20;
 // Replies are counted on reading, so no deleted account can leave the count wrong.
 const POST = `${WRITTEN}, kind, title, country_code AS "countryCode",
   (SELECT count(*)::int FROM replies WHERE post_id = posts.id) AS "replyCount"`;
+
+interface WritingSize {
+  items: number;
+  bodyBytes: number;
+}
 
 @Injectable()
 export class PostsRepository {
@@ -36,12 +41,25 @@ export class PostsRepository {
     return rows[0];
   }
 
-  async listBy(authorId: string): Promise<Post[]> {
-    const { rows } = await this.database.query<Post>(
-      `SELECT ${POST} FROM posts WHERE author_id = $1 ORDER BY position`,
-      [authorId],
+  async listBy(authorId: string, after: string, size = PAGE_SIZE): Promise<Page<Post>> {
+    const { rows } = await this.database.query<Positioned<Post>>(
+      `SELECT ${POST}, position FROM posts
+       WHERE author_id = $1 AND position > $2 ORDER BY position LIMIT $3`,
+      [authorId, after, size + 1],
     );
-    return rows;
+    return toPage(rows, size);
+  }
+
+  /** Sizes up an author's posts and replies, at most `most` of each, without reading their text. */
+  async measureWriting(authorId: string, most: number): Promise<WritingSize> {
+    const { rows } = await this.database.query<WritingSize>(
+      `SELECT count(*)::int AS items, coalesce(sum(bytes), 0)::int AS "bodyBytes" FROM (
+         (SELECT octet_length(body) AS bytes FROM posts WHERE author_id = $1 LIMIT $2)
+         UNION ALL (SELECT octet_length(body) FROM replies WHERE author_id = $1 LIMIT $2)
+       ) AS written`,
+      [authorId, most],
+    );
+    return rows[0]!;
   }
 
   async listHidden(): Promise<Post[]> {
@@ -52,8 +70,8 @@ export class PostsRepository {
   }
 
   /** A resend may carry a mended text. It replaces the first, unless someone has reported that. */
-  async put(id: string, authorId: string, post: NewPost): Promise<void> {
-    await this.database.query(
+  async put(sql: Sql, id: string, authorId: string, post: NewPost): Promise<void> {
+    await sql.query(
       `INSERT INTO posts (id, author_id, kind, country_code, title, body)
        SELECT $1, id, $3, $4, $5, $6 FROM users WHERE id = $2 FOR KEY SHARE
        ON CONFLICT (id) DO UPDATE SET kind = $3, country_code = $4, title = $5, body = $6

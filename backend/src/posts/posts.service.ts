@@ -6,12 +6,12 @@ import {
   type FeedQuery,
   type NewPost,
   type NewReply,
-  type OwnWriting,
   type Post,
   type RepliesPage,
   type Reply,
 } from '@sulear/core/contract';
 import { Refusal } from '../http/refusal.ts';
+import { PostingLimitRepository } from './posting-limit.repository.ts';
 import { PostsRepository } from './posts.repository.ts';
 import { RepliesRepository } from './replies.repository.ts';
 import { ReportsRepository } from './reports.repository.ts';
@@ -29,15 +29,12 @@ export class PostsService {
     private readonly posts: PostsRepository,
     private readonly replies: RepliesRepository,
     private readonly reports: ReportsRepository,
+    private readonly limit: PostingLimitRepository,
   ) {}
 
   async feed(query: FeedQuery): Promise<FeedPage> {
     const { items, cursor } = await this.posts.list(query);
     return { posts: items, cursor };
-  }
-
-  async writtenBy(userId: string): Promise<OwnWriting> {
-    return { posts: await this.posts.listBy(userId), replies: await this.replies.listBy(userId) };
   }
 
   async read(id: string): Promise<Post> {
@@ -46,7 +43,9 @@ export class PostsService {
 
   async publish(userId: string, post: NewPost): Promise<Post> {
     const id = post.id ?? randomUUID();
-    await this.posts.put(id, userId, post);
+    await this.limit.within({ table: 'posts', userId, id }, sql =>
+      this.posts.put(sql, id, userId, post),
+    );
     return this.readOwn(userId, id);
   }
 
@@ -68,7 +67,10 @@ export class PostsService {
     postId: string,
     { id = randomUUID(), body }: NewReply,
   ): Promise<Reply> {
-    return found(await this.replies.put({ id, postId, authorId, body }));
+    const reply = await this.limit.within({ table: 'replies', userId: authorId, id }, sql =>
+      this.replies.put(sql, { id, postId, authorId, body }),
+    );
+    return found(reply);
   }
 
   async report(userId: string, id: string): Promise<void> {
@@ -76,7 +78,9 @@ export class PostsService {
     if (post.authorId === userId) {
       throw new Refusal('forbidden', 'An author can delete a post, but not report it.');
     }
-    await this.reports.add(id, userId, REPORTS_TO_HIDE);
+    await this.limit.within({ table: 'reports', userId, id }, sql =>
+      this.reports.add(sql, id, userId, REPORTS_TO_HIDE),
+    );
   }
 
   private async readOwn(userId: string, id: string): Promise<Post> {

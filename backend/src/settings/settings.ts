@@ -19,6 +19,7 @@ export const environmentSchema = z.object({
   // A mobile carrier puts thousands of phones behind one address.
   REQUESTS_PER_ADDRESS_PER_MINUTE: limit.default(12_000),
   SIGN_INS_PER_ADDRESS_PER_HOUR: limit.default(300),
+  POSTS_PER_EMAIL_PER_DAY: limit.default(100),
   CODES_PER_EMAIL_PER_HOUR: limit.default(5),
   CODES_PER_EMAIL_PER_DAY: limit.default(20),
 

@@ -76,3 +76,14 @@ export const ownWritingSchema = z.object({
   replies: z.array(replySchema),
 });
 export type OwnWriting = z.infer<typeof ownWritingSchema>;
+
+export const ownWritingQuerySchema = z.object({
+  cursor: z
+    .string()
+    .regex(/^(\d{1,18}-\d{1,18})?$/, 'badCursor')
+    .optional()
+    .describe('Empty for the first page. Without it, the answer is whole or refused.'),
+});
+
+export const ownWritingPageSchema = ownWritingSchema.extend({ cursor: nextPageSchema });
+export type OwnWritingPage = z.infer<typeof ownWritingPageSchema>;
