@@ -52,7 +52,12 @@ services:
       - -ec
       - |
         graph=$$(python3 -c 'import json; print(json.load(open("/data/current.json"))["parts"]["graph"])')
-        valhalla_build_config --mjolnir-tile-dir "/data/$$graph" \
+        archive=/data/$$graph/tiles.tar
+        # Valhalla would take a damaged archive for a map with no roads.
+        [ ! -e "$$archive.crc32" ] || python3 -c 'import mmap, sys, zlib
+        sys.exit(zlib.crc32(mmap.mmap(0, 0, prot=mmap.PROT_READ)) != int(sys.argv[1], 16))
+        ' "$$(cat "$$archive.crc32")" < "$$archive"
+        valhalla_build_config --mjolnir-tile-extract "$$archive" --mjolnir-tile-dir "/data/$$graph" \
           --service-limits-auto-max-distance 21000000 \
           --service-limits-motorcycle-max-distance 21000000 > /tmp/valhalla.json
         exec valhalla_service /tmp/valhalla.json

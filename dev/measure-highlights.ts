@@ -36,7 +36,7 @@ function linksOf(from: Highlight): Link[] {
 
 const mapData = new MapData(readSomeSettings(process.env, 'MAP_DATA_DIR') as Settings);
 const router = new LegsService(
-  new LocalValhalla(mapData.graphDir),
+  await LocalValhalla.open(mapData.graphDir),
   await PlaceIndex.load(mapData.placesFile),
 );
 

@@ -10,7 +10,7 @@ import { startApi } from '../support/api.ts';
 import { askLeg, errorOf, partsOf } from '../support/legs.ts';
 import { hasShared, sharedPath } from '../support/shared.ts';
 import { tempDir } from '../support/temp-dir.ts';
-import { toyExtract } from '../support/toy-extract.ts';
+import { toyExtract, toyPoint } from '../support/toy-extract.ts';
 
 const roadOf = km => toyExtract([[{ highway: 'primary' }, [0, 0], [km, 0]]]);
 const EXTRACT = roadOf(10);
@@ -32,10 +32,10 @@ async function build(extract) {
   return steps.filter(step => step.startsWith('Building'));
 }
 
-const command = (extract, options) =>
+const command = (extract, options, ...flags) =>
   startProgram(
     'build-map',
-    typescript('backend/src/cli/main.ts', 'build-map', extract, '--data-dir', dataDir),
+    typescript('backend/src/cli/main.ts', 'build-map', extract, '--data-dir', dataDir, ...flags),
     options,
   );
 
@@ -150,6 +150,41 @@ it('keeps the good data when the command is killed, and tidies up at the next ru
   expect(await command(extract).exited).toBe(0);
   expect(published().graphDir).not.toBe(good.graphDir);
   expect(named('.building-')).toEqual([]);
+});
+
+it('leaves a server that routes and searches when it is killed during the tiles', async () => {
+  await build(save('old.osm.pbf', EXTRACT));
+  const inUse = published();
+  const extract = save('new.osm.pbf', toyExtract([[{ highway: 'primary' }, [0, 0], [12, 16]]]));
+  const onLine = line => line.endsWith('drawing the sea') && killed.kill();
+  const killed = command(extract, { onLine }, '--tiles');
+  expect(await killed.exited).toBeNull();
+  expect(killed.logs()).toMatch(/finding places.*\(8 of 8\).*Roads and places are ready/s);
+
+  const api = await startApi({ env: { MAP_DATA_DIR: dataDir } });
+  onTestFinished(() => api.stop());
+  const traveller = await api.signIn();
+  const { distanceKm } = await askLeg(traveller, toyPoint(0, 0), toyPoint(12, 16));
+  expect(distanceKm).toBeCloseTo(20, 0);
+  expect((await traveller.get('/places/search', { q: 'mendoza' })).body[0].name).toBe('Mendoza');
+  expect((await api.get('/map/style.json')).status).toBe(200);
+  expect((await api.get('/map/tiles/0/0/0.pbf')).status).toBe(204);
+  expect((await traveller.post('/map/size', { boxes: [] })).status).toBe(503);
+
+  const resumed = command(extract, {}, '--tiles');
+  expect(await resumed.exited).toBe(0);
+  expect(resumed.logs().match(/^Building.*/gm)).toEqual(['Building the map tiles']);
+  expect(published().tilesFile).toMatch(/tiles-.*mbtiles$/);
+  expect(named('graph-'), 'an API may run since before both').toContain(
+    path.basename(inUse.graphDir),
+  );
+});
+
+it('says how to get a missing tilemaker before it downloads or builds anything', async () => {
+  const failed = command(`${origin}/roads`, { env: { PATH: dataDir } }, '--tiles');
+  expect(await failed.exited).toBe(1);
+  expect(failed.logs()).toContain('apt install tilemaker');
+  expect([statuses, readdirSync(dataDir)]).toEqual([[], []]);
 });
 
 it('ends the command with a message and no stack trace', async () => {

@@ -1,15 +1,16 @@
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { isDeepStrictEqual } from 'node:util';
 import { publishManifest, readManifest, type Manifest, type Roads } from '../map-data/manifest.ts';
 import { downloadExtract } from './download-extract.ts';
 import { checkExtract, hashExtract } from './extract-file.ts';
 import { lockFolder } from './folder-lock.ts';
-import { buildGraph, GRAPH_VERSION } from './graph/index.ts';
+import { graphPart } from './graph/index.ts';
 import { MapDataError } from './map-data-error.ts';
-import { buildPlaceIndex, PLACE_INDEX_VERSION } from './places/index.ts';
-import { buildTiles } from './tiles/index.ts';
+import type { MapPart } from './part.ts';
+import { placesPart } from './places/index.ts';
+import { progressLines } from './progress.ts';
+import { tilesPart } from './tiles/index.ts';
 
 export interface BuildOptions {
   /** An `.osm.pbf`: a file, or an http(s) URL. */
@@ -18,96 +19,136 @@ export interface BuildOptions {
   roads: Roads;
   /** Make the extract's map tiles too. Without it, tiles made earlier stay in use. */
   tiles?: boolean;
-  onProgress?: (message: string) => void;
+  onProgress?: (line: string) => void;
 }
 
+interface Build {
+  /** The extract as the operator named it. */
+  source: string;
+  extract: string;
+  hash: string;
+  dataDir: string;
+  roads: Roads;
+  say: (line: string) => void;
+}
+
+/** The API cannot start without these, and they must be of one extract, so they go out together. */
+const ROUTING_PARTS = [placesPart, graphPart];
+const ALL_PARTS = [...ROUTING_PARTS, tilesPart];
+
 const WORK_PREFIX = '.building-';
-/** The only names that a build may delete: the folder can hold the operator's files too. */
-const OWN_NAME = /^(\.building-|(graph|places|tiles)-[0-9a-f]{16}\b)/;
+/** With work folders, the only names that a build may delete: the rest are the operator's. */
+const PART_NAME = new RegExp(`^(${ALL_PARTS.map(part => part.kind).join('|')})-[0-9a-f]{16}\\b`);
+
+const kindOf = (name: string): string | undefined => PART_NAME.exec(name)?.[1];
+const remove = (file: string): Promise<void> =>
+  rm(file, { recursive: true, force: true, maxRetries: 5 });
 
 /**
  * Turns an extract into what the API serves. Each part is named after the extract's hash and its
- * own format, and is made only if it is missing. The API sees nothing until all are ready.
+ * own format, and is made only if it is missing. Tiles take longest and the API can do without
+ * them, so all else is published before they start.
  */
 export async function buildMapData(options: BuildOptions): Promise<void> {
-  const { roads, onProgress } = options;
+  const { extract: source, roads, tiles, onProgress: say = () => {} } = options;
+  for (const part of tiles ? ALL_PARTS : ROUTING_PARTS) {
+    await part.checkTools?.();
+  }
   const dataDir = path.resolve(options.dataDir);
   await mkdir(dataDir, { recursive: true }).catch((cause: NodeJS.ErrnoException) => {
     throw new MapDataError(`Could not make the folder ${options.dataDir} (${cause.code}).`, {
       cause,
     });
   });
-  const release = await lockFolder(dataDir, () => onProgress?.('Waiting for another map build'));
+  const release = await lockFolder(dataDir, () => say('Waiting for another map build'));
   try {
-    await removeUnused(dataDir, name => !name.startsWith(WORK_PREFIX));
-    const before = readManifest(dataDir);
-    const parts = { ...before?.parts, ...(await buildParts({ ...options, dataDir })) };
-    const isSame = before && isDeepStrictEqual(parts, before.parts);
-    const retired = isSame ? before.retired : Object.values(before?.parts ?? {});
-    await publishManifest(dataDir, { roads, parts, retired });
-    await removeUnused(dataDir, name => [...Object.values(parts), ...retired].includes(name));
+    await removeFrom(dataDir, name => name.startsWith(WORK_PREFIX));
+    const extract = await obtainExtract(source, dataDir, say);
+    const build = { source, extract, hash: await hashExtract(extract), dataDir, roads, say };
+    await buildAndPublish(ROUTING_PARTS, build);
+    if (tiles) {
+      if (!(await isBuilt(tilesPart, build))) {
+        say('Roads and places are ready: the API can start, and route, before the tiles are done.');
+      }
+      await buildAndPublish([tilesPart], build);
+    }
   } finally {
     release();
   }
 }
 
-async function buildParts(options: BuildOptions): Promise<Manifest['parts']> {
-  const { dataDir, onProgress } = options;
-  const workDir = await mkdtemp(path.join(dataDir, WORK_PREFIX));
+async function obtainExtract(source: string, dataDir: string, say: Build['say']): Promise<string> {
+  if (/^https?:\/\//i.test(source)) {
+    say(`Fetching ${source}`);
+    return inWorkDir(dataDir, workDir =>
+      downloadExtract(source, dataDir, workDir, progressLines(say)),
+    );
+  }
+  await checkExtract(source);
+  return source;
+}
 
-  async function part(
-    name: string,
-    label: string,
-    build: (out: string) => Promise<unknown>,
-  ): Promise<string> {
-    if (!existsSync(path.join(dataDir, name))) {
-      onProgress?.(`Building the ${label}`);
-      await build(path.join(workDir, name)).catch((cause: Error) => {
-        throw new MapDataError(
-          `Could not build the ${label} from ${options.extract}: ${cause.message}`,
-          { cause },
-        );
+const nameOf = (part: MapPart, { hash }: Build): string => `${part.kind}-${hash}${part.suffix}`;
+
+async function isBuilt(part: MapPart, build: Build): Promise<boolean> {
+  const built = path.join(build.dataDir, nameOf(part, build));
+  return existsSync(built) && (part.isWhole?.(built) ?? true);
+}
+
+async function buildAndPublish(parts: MapPart[], build: Build): Promise<void> {
+  for (const part of parts) {
+    if (!(await isBuilt(part, build))) {
+      await buildPart(part, build);
+    }
+  }
+  await publish(Object.fromEntries(parts.map(part => [part.kind, nameOf(part, build)])), build);
+}
+
+async function buildPart(part: MapPart, build: Build): Promise<void> {
+  const { source, extract, dataDir, say } = build;
+  const name = nameOf(part, build);
+  say(`Building the ${part.label}`);
+  const report = progressLines(say);
+  await inWorkDir(dataDir, async workDir => {
+    const out = path.join(workDir, name);
+    const scratchDir = path.join(workDir, 'scratch');
+    await mkdir(scratchDir);
+    await part.build({ extract, out, scratchDir, report }).catch((cause: Error) => {
+      throw new MapDataError(`Could not build the ${part.label} from ${source}: ${cause.message}`, {
+        cause,
       });
-      await rename(path.join(workDir, name), path.join(dataDir, name));
-    }
-    return name;
-  }
-
-  try {
-    const extract = await obtainExtract(options, workDir);
-    const hash = await hashExtract(extract);
-    // Tiles come first: they need a program that may be missing, which is best heard at once.
-    const tiles =
-      options.tiles &&
-      (await part(`tiles-${hash}.mbtiles`, 'map tiles', out => buildTiles(extract, out)));
-    const places = await part(`places-${hash}-v${PLACE_INDEX_VERSION}`, 'place index', out =>
-      buildPlaceIndex(extract, out),
-    );
-    const graph = await part(`graph-${hash}-v${GRAPH_VERSION}`, 'routing graph', out =>
-      buildGraph(extract, out, workDir),
-    );
-    return { graph, places, ...(tiles && { tiles }) };
-  } finally {
-    await rm(workDir, { recursive: true, force: true });
-  }
+    });
+    // A damaged one may be in the way.
+    await remove(path.join(dataDir, name));
+    await rename(out, path.join(dataDir, name));
+  });
+  report('done');
 }
 
-async function obtainExtract(
-  { extract, dataDir, onProgress }: BuildOptions,
-  workDir: string,
-): Promise<string> {
-  if (/^https?:\/\//i.test(extract)) {
-    onProgress?.(`Fetching ${extract}`);
-    return downloadExtract(extract, dataDir, workDir);
-  }
-  await checkExtract(extract);
-  return extract;
+/** Of each kind it keeps the part that was replaced last, which a running API may still read. */
+async function publish(built: Partial<Manifest['parts']>, build: Build): Promise<void> {
+  const { dataDir, roads } = build;
+  const before = readManifest(dataDir);
+  const parts = { ...before?.parts, ...built } as Manifest['parts'];
+  const inUse = Object.values(parts);
+  const replaced = Object.values(before?.parts ?? {}).filter(name => !inUse.includes(name));
+  const retired = (before?.retired ?? [])
+    .filter(name => !replaced.map(kindOf).includes(kindOf(name)))
+    .concat(replaced);
+  await publishManifest(dataDir, { roads, parts, retired });
+  await removeFrom(dataDir, name => PART_NAME.test(name) && ![...inUse, ...retired].includes(name));
 }
 
-async function removeUnused(dataDir: string, isUsed: (name: string) => boolean): Promise<void> {
-  for (const name of await readdir(dataDir)) {
-    if (OWN_NAME.test(name) && !isUsed(name)) {
-      await rm(path.join(dataDir, name), { recursive: true, force: true, maxRetries: 5 });
-    }
+async function inWorkDir<Result>(
+  dataDir: string,
+  work: (workDir: string) => Promise<Result>,
+): Promise<Result> {
+  const workDir = await mkdtemp(path.join(dataDir, WORK_PREFIX));
+  return work(workDir).finally(() => remove(workDir));
+}
+
+async function removeFrom(dataDir: string, isUnused: (name: string) => boolean): Promise<void> {
+  for (const name of (await readdir(dataDir)).filter(isUnused)) {
+    await remove(path.join(dataDir, name));
   }
 }

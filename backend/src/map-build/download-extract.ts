@@ -4,6 +4,7 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { checkExtract } from './extract-file.ts';
 import { MapDataError } from './map-data-error.ts';
+import type { Report } from './progress.ts';
 
 /** Where the kept download came from, and the headers that ask whether it has changed. */
 interface Origin {
@@ -18,6 +19,7 @@ export async function downloadExtract(
   url: string,
   dataDir: string,
   workDir: string,
+  report: Report,
 ): Promise<string> {
   const kept = path.join(dataDir, 'last-download.osm.pbf');
   const originFile = path.join(dataDir, 'last-download.json');
@@ -31,7 +33,7 @@ export async function downloadExtract(
     return kept;
   }
   const partial = path.join(workDir, 'download');
-  await pipeline(response.body ?? [], createWriteStream(partial)).catch((error: Error) => {
+  await pipeline(bodyOf(response, report), createWriteStream(partial)).catch((error: Error) => {
     throw new MapDataError(`The download of ${url} was cut off (${reason(error)}). Try again.`);
   });
   await checkExtract(partial, url);
@@ -52,6 +54,16 @@ async function request(url: string, headers: Origin['conditions']): Promise<Resp
     throw new MapDataError(`${url} answered ${response.status} ${response.statusText}.`);
   }
   return response;
+}
+
+async function* bodyOf({ body, headers }: Response, report: Report): AsyncGenerator<Uint8Array> {
+  const size = Number(headers.get('content-length')) || Infinity;
+  let received = 0;
+  for await (const chunk of body ?? []) {
+    received += chunk.length;
+    report('downloading', Math.min(1, received / size));
+    yield chunk;
+  }
 }
 
 function conditionsOf({ headers }: Response): Origin['conditions'] {

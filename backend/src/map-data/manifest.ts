@@ -9,7 +9,7 @@ export type Roads = Health['roads'];
 export interface Manifest {
   roads: Roads;
   parts: { graph: string; places: string; tiles?: string };
-  /** The parts of the build before, which a running API reads until it restarts. */
+  /** The last replaced part of each kind, which a running API reads until it restarts. */
   retired: string[];
 }
 

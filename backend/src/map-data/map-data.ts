@@ -16,7 +16,7 @@ export class MapData {
   constructor(@Inject(SETTINGS) { MAP_DATA_DIR, MAP_TILES }: Settings) {
     const manifest = readManifest(MAP_DATA_DIR);
     if (!manifest) {
-      throw missing(`${MAP_DATA_DIR} holds no map data`);
+      throw needsBuild(`${MAP_DATA_DIR} holds no map data`);
     }
     if (MAP_TILES && !existsSync(MAP_TILES)) {
       throw new SettingsError(`MAP_TILES: there is no file at ${MAP_TILES}`);
@@ -32,11 +32,14 @@ export class MapData {
 function existingPart(dataDir: string, name: string): string {
   const part = path.resolve(dataDir, name);
   if (!existsSync(part)) {
-    throw missing(`${part} is missing`);
+    throw needsBuild(`${part} is missing`);
   }
   return part;
 }
 
-function missing(problem: string): SettingsError {
-  return new SettingsError(`MAP_DATA_DIR: ${problem}. Run the build-map command on an extract.`);
+/** A start-up error that names the command which mends it. */
+export function needsBuild(problem: string): SettingsError {
+  return new SettingsError(
+    `MAP_DATA_DIR: ${problem}. Run the build-map command on an extract: sulear build-map`,
+  );
 }

@@ -1,4 +1,4 @@
-import { readFile, rename, writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { deserialize, serialize } from 'node:v8';
 import { PLACE_KINDS } from '@sulear/core/contract';
 import { indexNames, type KnownPlace, type NameIndex } from '@sulear/core/places';
@@ -43,9 +43,7 @@ export function toPlaceFile(unsorted: readonly KnownPlace[]): PlaceFile {
 }
 
 export async function writePlaceFile(file: string, places: readonly KnownPlace[]): Promise<void> {
-  const partial = `${file}.partial`;
-  await writeFile(partial, serialize(toPlaceFile(places)));
-  await rename(partial, file);
+  await writeFile(file, serialize(toPlaceFile(places)));
 }
 
 export async function readPlaceFile(file: string): Promise<PlaceFile> {

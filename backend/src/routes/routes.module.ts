@@ -18,7 +18,7 @@ import { RoutesController } from './routes.controller.ts';
       provide: RoutingEngine,
       inject: [SETTINGS, MapData],
       useFactory: ({ VALHALLA_URL }: Settings, { graphDir }: MapData) =>
-        VALHALLA_URL ? new RemoteValhalla(VALHALLA_URL) : new LocalValhalla(graphDir),
+        VALHALLA_URL ? new RemoteValhalla(VALHALLA_URL) : LocalValhalla.open(graphDir),
     },
   ],
   exports: [LegsService],

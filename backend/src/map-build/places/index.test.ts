@@ -7,7 +7,7 @@ import { encodeOsmPbf } from '../../../../dev/sample-roads/osm-pbf.ts';
 import { hasGeo, sharedPath } from '../../../../test/support/shared.ts';
 import { tempDir } from '../../../../test/support/temp-dir.ts';
 import { PlaceIndex } from '../../places/place-index.ts';
-import { buildPlaceIndex } from './index.ts';
+import { placesPart } from './index.ts';
 import { describeTags } from './osm-tags.ts';
 
 const BUILD_TIMEOUT = 120_000;
@@ -22,7 +22,7 @@ function fileOf(name, bytes) {
 let index;
 
 async function build(extract) {
-  await buildPlaceIndex(extract, path.join(dir.path, 'places'));
+  await placesPart.build({ extract, out: path.join(dir.path, 'places'), report() {} });
   index = await PlaceIndex.load(path.join(dir.path, 'places'));
 }
 
@@ -74,7 +74,11 @@ describe('the place index of a small extract', () => {
   it('writes nothing from an extract that was cut short', async () => {
     const out = path.join(dir.path, 'never');
     await expect(
-      buildPlaceIndex(fileOf('cut.osm.pbf', extract.subarray(0, -9)), out),
+      placesPart.build({
+        extract: fileOf('cut.osm.pbf', extract.subarray(0, -9)),
+        out,
+        report() {},
+      }),
     ).rejects.toThrow();
     expect(existsSync(out)).toBe(false);
   });

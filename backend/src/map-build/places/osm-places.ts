@@ -1,23 +1,12 @@
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
 import { bboxOf, type LonLat } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
-import { OSMTransform } from 'osm-pbf-parser-node';
-import { describeTags, TAG_KEYS, type Description, type Tags } from './osm-tags.ts';
+import type { Report } from '../progress.ts';
+import { scanExtract, type Element, type Member } from '../scan-extract.ts';
+import { describeTags, TAG_KEYS, type Description } from './osm-tags.ts';
 
 export type MappedPlace = Description & Point & { isArea: boolean };
 
-interface Member {
-  type: 'node' | 'way' | 'relation';
-  ref: number;
-  role: string;
-}
-
-type Element = { id: number; tags?: Tags } & (
-  | { type: 'node'; lat: number; lon: number }
-  | { type: 'way'; refs: number[] }
-  | { type: 'relation'; members: Member[] }
-);
+type Scan = (keys: string[], visit: (element: Element) => void) => Promise<void>;
 
 interface Area {
   description: Description;
@@ -34,19 +23,6 @@ function spread(ids: number[], most: number): number[] {
   return ids.filter((_, index) => index % step === 0);
 }
 
-function scan(extract: string, keys: string[], visit: (element: Element) => void): Promise<void> {
-  return pipeline(
-    // The parser throws from write() on a damaged file; pipeline catches that only for an iterator.
-    createReadStream(extract, { highWaterMark: 1 << 18 }).iterator(),
-    new OSMTransform({ withTags: { node: keys, way: keys, relation: keys } }),
-    async (blocks: AsyncIterable<Element[]>) => {
-      for await (const block of blocks) {
-        block.forEach(visit);
-      }
-    },
-  );
-}
-
 function areaOfRelation(description: Description, members: Member[]): Area {
   const label = members.find(({ type, role }) => type === 'node' && role === 'label');
   const outline = members.filter(({ type, role }) => type === 'way' && role !== 'inner');
@@ -58,14 +34,14 @@ function areaOfRelation(description: Description, members: Member[]): Area {
 
 /** One more pass over the extract for the given ids alone, or none when there are no ids. */
 async function lookUp<Value>(
-  extract: string,
+  scan: Scan,
   ids: number[],
   valueOf: (element: Element) => Value | null,
 ): Promise<(ids: number[]) => Value[]> {
   const wanted = new Set(ids);
   const found = new Map<number, Value>();
   if (wanted.size) {
-    await scan(extract, [], element => {
+    await scan([], element => {
       const value = wanted.has(element.id) && valueOf(element);
       if (value) {
         found.set(element.id, value);
@@ -76,14 +52,14 @@ async function lookUp<Value>(
   return some => some.map(id => found.get(id)).filter(value => value !== undefined);
 }
 
-async function locate(extract: string, areas: Area[]): Promise<MappedPlace[]> {
+async function locate(scanFor: (stage: string) => Scan, areas: Area[]): Promise<MappedPlace[]> {
   const nodesOf = await lookUp(
-    extract,
+    scanFor('reading the outlines of areas'),
     areas.flatMap(area => area.ways),
     element => (element.type === 'way' ? spread(element.refs, NODES_PER_WAY) : null),
   );
   const corners = areas.map(area => [...area.nodes, ...nodesOf(area.ways).flat()]);
-  const positionsOf = await lookUp<LonLat>(extract, corners.flat(), element =>
+  const positionsOf = await lookUp<LonLat>(scanFor('placing the areas'), corners.flat(), element =>
     element.type === 'node' ? [element.lon, element.lat] : null,
   );
   return areas.flatMap(({ description }, index) => {
@@ -98,10 +74,13 @@ async function locate(extract: string, areas: Area[]): Promise<MappedPlace[]> {
  * The places of an extract: nodes first, then areas, each at its middle. It streams the file up to
  * three times, so that memory grows with the places and not with the extract.
  */
-export async function readMappedPlaces(extract: string): Promise<MappedPlace[]> {
+export async function readMappedPlaces(extract: string, report: Report): Promise<MappedPlace[]> {
+  function scanFor(stage: string): Scan {
+    return (keys, visit) => scanExtract(extract, keys, visit, share => report(stage, share));
+  }
   const points: MappedPlace[] = [];
   const areas: Area[] = [];
-  await scan(extract, TAG_KEYS, element => {
+  await scanFor('finding places')(TAG_KEYS, element => {
     const description = element.tags && describeTags(element.tags);
     if (!description) {
       return;
@@ -114,5 +93,5 @@ export async function readMappedPlaces(extract: string): Promise<MappedPlace[]> 
       areas.push(areaOfRelation(description, element.members));
     }
   });
-  return points.concat(await locate(extract, areas));
+  return points.concat(await locate(scanFor, areas));
 }

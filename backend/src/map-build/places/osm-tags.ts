@@ -1,8 +1,7 @@
 import type { PlaceKind } from '@sulear/core/contract';
 import { SETTLEMENT_KINDS, type KnownPlace } from '@sulear/core/places';
 import { MAX_PLACE_NAME } from '@sulear/core/records';
-
-export type Tags = Partial<Record<string, string>>;
+import type { Tags } from '../scan-extract.ts';
 
 /** What tags say of a place: all but where it is. */
 export type Description = Omit<KnownPlace, 'lat' | 'lon' | 'countryCode' | 'region'>;

@@ -1,6 +1,13 @@
 import { gzipSync } from 'node:zlib';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
-import { eachTile, tileRange, type Bbox, type Tile } from '@sulear/core/geo';
+import {
+  countTiles,
+  eachTile,
+  tileRange,
+  type Bbox,
+  type Tile,
+  type TileRange,
+} from '@sulear/core/geo';
 import type { Paths } from 'clipper-lib';
 import GeoJSONVT from 'geojson-vt';
 import type { StoredTile } from '../../map/mbtiles.ts';
@@ -26,22 +33,34 @@ function encode(water: Paths): Uint8Array {
   return gzipSync(fromGeojsonVt({ water: { features } }, { version: 2, extent: EXTENT }));
 }
 
-/** The quarters of a tile that lie in the bounds or beside them. */
+/** The tiles that lie in the bounds or beside them. */
+function rangeNear(bounds: Bbox, zoom: number): TileRange {
+  const { minX, minY, maxX, maxY } = tileRange(
+    zoom <= WORLD_ZOOM ? [-180, -90, 180, 90] : bounds,
+    zoom,
+  );
+  return { zoom, minX: minX - 1, minY: minY - 1, maxX: maxX + 1, maxY: maxY + 1 };
+}
+
 function quartersOf({ z, x, y }: Tile, bounds: Bbox): Iterable<Tile> {
-  const near = tileRange(z < WORLD_ZOOM ? [-180, -90, 180, 90] : bounds, z + 1);
+  const near = rangeNear(bounds, z + 1);
   return eachTile([
     {
       zoom: z + 1,
-      minX: Math.max(2 * x, near.minX - 1),
-      minY: Math.max(2 * y, near.minY - 1),
-      maxX: Math.min(2 * x + 1, near.maxX + 1),
-      maxY: Math.min(2 * y + 1, near.maxY + 1),
+      minX: Math.max(2 * x, near.minX),
+      minY: Math.max(2 * y, near.minY),
+      maxX: Math.min(2 * x + 1, near.maxX),
+      maxY: Math.min(2 * y + 1, near.maxY),
     },
   ]);
 }
 
 /** Tiles that hold only the sea, which an extract lacks: OpenStreetMap maps just its shore. */
-export function* seaTiles(bounds: Bbox, maxZoom: number): Generator<StoredTile> {
+export function* seaTiles(
+  bounds: Bbox,
+  maxZoom: number,
+  onShareDone?: (share: number) => void,
+): Generator<StoredTile> {
   const sea = new GeoJSONVT(seaShapes(), {
     maxZoom,
     indexMaxZoom: 0,
@@ -58,7 +77,14 @@ export function* seaTiles(bounds: Bbox, maxZoom: number): Generator<StoredTile> 
     }
   }
 
+  // Every tile down to ISLET_ZOOM is looked at, so those of that zoom measure the work.
+  const toLookAt = countTiles([rangeNear(bounds, ISLET_ZOOM)]);
+  let lookedAt = 0;
+
   function* cut(tile: Tile): Generator<StoredTile> {
+    if (tile.z === ISLET_ZOOM) {
+      onShareDone?.(lookedAt++ / toLookAt);
+    }
     const water = waterIn(sea, tile);
     const area = areaOf(water);
     if (area === FULL_AREA && tile.z >= ISLET_ZOOM) {

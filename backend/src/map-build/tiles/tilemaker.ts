@@ -1,21 +1,9 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { MapDataError } from '../map-data-error.ts';
+import type { Report } from '../progress.ts';
+import { runTool } from '../run-tool.ts';
 
-const COMPLAINT_LENGTH = 1000;
-
-function explain(complaint: string, signal: string | null): string {
-  if (complaint.includes('Could not find node')) {
-    return 'The extract has ways with missing nodes: cut it with `osmium extract -s complete_ways`.';
-  }
-  return signal === 'SIGKILL' ? 'It may have run out of memory.' : complaint.trim();
-}
-
-export async function tilemaker(...args: string[]): Promise<void> {
-  const child = spawn('tilemaker', args, { stdio: ['ignore', 'ignore', 'pipe'] });
-  let complaint = '';
-  child.stderr.on('data', text => (complaint = (complaint + text).slice(-COMPLAINT_LENGTH)));
-  const [code, signal] = await once(child, 'close').catch((error: NodeJS.ErrnoException) => {
+export async function checkTilemaker(): Promise<void> {
+  await runTool('tilemaker', ['--help']).catch((error: NodeJS.ErrnoException) => {
     throw error.code === 'ENOENT'
       ? new MapDataError(
           'Making tiles needs tilemaker: run `apt install tilemaker`, or build it from ' +
@@ -23,7 +11,31 @@ export async function tilemaker(...args: string[]): Promise<void> {
         )
       : error;
   });
-  if (code !== 0) {
-    throw new MapDataError(`tilemaker failed (${signal ?? code}). ${explain(complaint, signal)}`);
+}
+
+/** Runs tilemaker 2 or 3, and follows the counts that both print. */
+export async function tilemaker(args: string[], report: Report): Promise<void> {
+  let lacksNodes = false;
+  let pass = 1;
+  let lastShare = 0;
+
+  function onLine(line: string): void {
+    lacksNodes ||= /Could not find node|node \d+ missing/.test(line);
+    const [, counted, done, total] = /(Block|writing tile) (\d+)(?:\/| of )(\d+)/.exec(line) ?? [];
+    const share = Number(done) / Number(total);
+    if (counted === 'Block') {
+      // It reads the extract several times, and shows that only by starting its count again.
+      pass += share < lastShare - 0.5 ? 1 : 0;
+      lastShare = share;
+      report(`reading the extract (pass ${pass})`, share);
+    } else if (counted) {
+      report('writing tiles', share);
+    }
   }
+
+  await runTool('tilemaker', args, { onLine }).catch(failure => {
+    throw lacksNodes
+      ? new Error('some of its ways lack nodes. Cut it with `osmium extract -s complete_ways`.')
+      : failure;
+  });
 }

@@ -1,7 +1,9 @@
-import { accessSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { Actor, type Query } from '@valhallajs/valhallajs';
 import pLimit from 'p-limit';
+import { graphArchive, graphFault } from '../../map-data/graph-archive.ts';
+import { needsBuild } from '../../map-data/map-data.ts';
 import { routerConfig } from '../../map-data/valhalla-config.ts';
 import { NO_ROAD_CODES, type RoutingEngine, type ValhallaLeg } from './routing-engine.ts';
 
@@ -13,30 +15,65 @@ const ROUTING_THREADS = Math.max(1, Math.min(NODE_POOL_THREADS, availableParalle
  * Actors are never let go: the binding's threads know one by its address in memory, so a new actor
  * in a collected one's place would route on the old graph.
  */
-const actors = new Map<string, Actor>();
+const actors: Actor[] = [];
 
 /** Valhalla in this process, on Node's thread pool. */
 export class LocalValhalla implements RoutingEngine {
   /** One more than the threads, so that none idles while its last answer is worked on. */
   readonly concurrency = ROUTING_THREADS + 1;
   private readonly onFreeThread = pLimit(ROUTING_THREADS);
-  private readonly actor: Actor;
 
-  constructor(private readonly graphDir: string) {
-    this.actor = actors.get(graphDir) ?? new Actor(routerConfig(graphDir));
-    actors.set(graphDir, this.actor);
-  }
+  private constructor(
+    private readonly actor: Actor,
+    private readonly requireSameGraph: () => void,
+  ) {}
 
-  async route(query: Query): Promise<ValhallaLeg | null> {
-    try {
-      return (await this.onFreeThread(() => this.actor.route(query))).trip.legs[0];
-    } catch (error) {
-      if (!NO_ROAD_CODES.includes((error as { code?: unknown }).code)) {
-        throw error;
-      }
-      // Valhalla also says "no road" when it has no graph.
-      accessSync(this.graphDir);
-      return null;
+  /** Refuses a graph that is not whole, since Valhalla would take its gaps for a lack of roads. */
+  static async open(graphDir: string): Promise<LocalValhalla> {
+    const fault = await graphFault(graphDir);
+    if (fault) {
+      throw needsBuild(fault);
     }
+    const actor = new Actor(routerConfig(graphDir));
+    actors.push(actor);
+    // A thread maps the archive at its first job, and if that fails it goes on for good with no
+    // roads. So each is given a job now, whose answer is dated only if the archive was mapped.
+    const statuses = await Promise.all(
+      Array.from({ length: NODE_POOL_THREADS }, () => actor.status({})),
+    );
+    if (!statuses.every(status => status.tileset_last_modified)) {
+      throw new Error(`Valhalla could not map ${graphArchive(graphDir)} into memory.`);
+    }
+    return new LocalValhalla(actor, guardAgainstChange(graphArchive(graphDir)));
   }
+
+  route(query: Query): Promise<ValhallaLeg | null> {
+    return this.onFreeThread(async () => {
+      // Reading an archive that has been cut short would end the process.
+      this.requireSameGraph();
+      try {
+        return (await this.actor.route(query)).trip.legs[0];
+      } catch (error) {
+        if (!NO_ROAD_CODES.includes((error as { code?: unknown }).code)) {
+          throw error;
+        }
+        this.requireSameGraph();
+        return null;
+      }
+    });
+  }
+}
+
+/** Returns a check that throws when the file has since been removed, replaced or written to. */
+function guardAgainstChange(file: string): () => void {
+  function stamp(): string {
+    const { ino, size, mtimeMs } = statSync(file);
+    return `${ino} ${size} ${mtimeMs}`;
+  }
+  const first = stamp();
+  return () => {
+    if (stamp() !== first) {
+      throw Object.assign(new Error(`${file} has changed`), { code: 'GRAPH_CHANGED' });
+    }
+  };
 }
