@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { explainRefusal, MAX_ROUTE_FILE_BYTES, readRouteFile } from '@sulear/core/route-file';
-import { routeRefusals } from '@sulear/mobile/src/i18n/strings/route-refusals.ts';
+import { routeRefusals } from '@sulear/mobile/src/features/import/refusal-strings.ts';
 import i18next from 'i18next';
 
 // Node 20's own decoder loses the curly quotes and dashes of Windows-1252.

@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useSession } from '@sulear/mobile/src/features/account/session';
+import { useSessionExpired } from '@sulear/mobile/src/features/account/store';
 import { useFormat } from '@sulear/mobile/src/i18n/format';
-import { useSessionExpired } from '@sulear/mobile/src/stores/expired-session';
-import { useSession } from '@sulear/mobile/src/stores/session';
+import { useEffect, useState, type ReactNode } from 'react';
 import { WORDS } from './words';
 
 interface Message {

@@ -1,9 +1,9 @@
 import { entitlementSchema, NO_ENTITLEMENT, type Entitlement } from '@sulear/core/contract';
-import { fetchAccount } from '@sulear/mobile/src/api/account';
-import { request } from '@sulear/mobile/src/api/client';
+import { request } from '@sulear/mobile/src/data/api/client';
+import { workspace } from '@sulear/mobile/src/data/workspace';
+import { fetchAccount } from '@sulear/mobile/src/features/account/api';
 import type { Billing } from '@sulear/mobile/src/platform/billing';
 import { preference, type Preference } from '@sulear/mobile/src/platform/preferences';
-import { workspace } from '@sulear/mobile/src/stores/workspace';
 import { TRIAL_DAYS } from '../api/trial.ts';
 
 function receipt(): Preference<Entitlement> {

@@ -13,17 +13,17 @@ import {
 import { View } from 'react-native';
 import { localBilling } from '../../dev/app/local-billing';
 import { App } from './App';
+import { answerQuestion, confirm } from './components/ui/feedback';
+import { queryClient } from './data/server-data';
+import { closeWorkspace } from './data/workspace';
+import { useSession } from './features/account/session';
+import { useLegs } from './features/legs/job';
+import { useRates } from './features/money/job';
+import { chooseLanguage } from './features/settings/language';
+import { navigationRef } from './features/trips/screens/show-trip';
 import { i18n } from './i18n';
-import { navigationRef } from './navigation/show-trip';
 import { saveToken } from './platform/keychain';
 import { preference } from './platform/preferences';
-import { answerQuestion, confirm } from './stores/feedback';
-import { chooseLanguage } from './stores/language';
-import { useLegs } from './stores/legs';
-import { useRates } from './stores/rates';
-import { queryClient } from './stores/server-data';
-import { useSession } from './stores/session';
-import { closeWorkspace } from './stores/workspace';
 import { navigate, screenPaths, token, user, VISITS } from './testing/native/visits';
 
 const UNFINISHED_TEXT = /undefined|\bnull\b|NaN|Invalid Date|\[object|\{\{/;

@@ -7,11 +7,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmHost } from './components/ui/ConfirmHost';
 import { CrashBoundary } from './components/ui/CrashBoundary';
 import { ToastHost } from './components/ui/ToastHost';
+import { queryClient } from './data/server-data';
 import { SessionGate } from './navigation/SessionGate';
 import type { Billing } from './platform/billing';
 import { startCrashReports } from './platform/crash-reports';
-import { queryClient } from './stores/server-data';
-import { startApp } from './stores/startup';
+import { startApp } from './startup';
 import { colors } from './theme';
 
 startCrashReports();

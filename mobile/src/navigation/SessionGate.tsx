@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Trouble } from '../components/ui/Trouble';
-import { SignInScreen } from '../screens/sign-in/SignInScreen';
-import { resumeSession, useSession } from '../stores/session';
+import { SignInScreen } from '../features/account/screens/SignInScreen';
+import { resumeSession, useSession } from '../features/account/session';
 import { SignedIn } from './SignedIn';
 
 export function SessionGate(): ReactNode {

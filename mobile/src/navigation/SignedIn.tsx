@@ -1,10 +1,10 @@
 import { createStaticNavigation, DarkTheme } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { WithSyncBanner } from '../screens/settings/WithSyncBanner';
-import { useSubscription } from '../stores/subscription';
+import { useSubscription } from '../features/subscription/store';
+import { WithSyncBanner } from '../features/sync/screens/WithSyncBanner';
+import { navigationRef } from '../features/trips/screens/show-trip';
 import { colors } from '../theme';
 import { RootStack } from './root-stack';
-import { navigationRef } from './show-trip';
 
 const Navigation = createStaticNavigation(RootStack);
 

@@ -1,15 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { FeedScreen } from '../screens/community/FeedScreen';
-import { PostScreen } from '../screens/community/PostScreen';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { OfflineMapsScreen } from '../screens/offline-maps/OfflineMapsScreen';
-import { SavedMapsScreen } from '../screens/offline-maps/SavedMapsScreen';
-import { DraftScreen } from '../screens/plan/DraftScreen';
-import { PlanScreen } from '../screens/plan/PlanScreen';
-import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { TripDetailScreen } from '../screens/trip-detail/TripDetailScreen';
-import { MyTripsScreen } from '../screens/trips/MyTripsScreen';
+import { FeedScreen } from '../features/community/screens/FeedScreen';
+import { PostScreen } from '../features/community/screens/PostScreen';
+import { DraftScreen } from '../features/drafts/screens/DraftScreen';
+import { PlanScreen } from '../features/drafts/screens/PlanScreen';
+import { HomeScreen } from '../features/home/screens/HomeScreen';
+import { MyTripsScreen } from '../features/my-trips/screens/MyTripsScreen';
+import { OfflineMapsScreen } from '../features/offline-maps/screens/OfflineMapsScreen';
+import { SavedMapsScreen } from '../features/offline-maps/screens/SavedMapsScreen';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { TripDetailScreen } from '../features/trip-detail/screens/TripDetailScreen';
 import { TabBar } from './TabBar';
 
 export const screenOptions = { headerShown: false };

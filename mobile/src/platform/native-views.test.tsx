@@ -3,8 +3,8 @@ import { NativeModules, Platform } from 'react-native';
 import { cameraOn } from '../components/map/camera';
 import { spotOverlay } from '../components/map/spot-overlay';
 import { DayPicker } from './DayPicker';
-import { BLANK_STYLE } from './map/base-style';
 import { MapCanvas } from './map/MapCanvas';
+import { BLANK_STYLE } from './map-style';
 
 const having = prop => screen.container.queryAll(({ props }) => props[prop])[0];
 const layOut = () => fireEvent.layout(having('onLayout'), { width: 390, height: 844 });

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { itinerary } from '@sulear/core/itinerary';
 import { expect } from 'vitest';
-import { closeWorkspace, workspace } from '../stores/workspace';
-import { useLegs } from '../stores/legs';
-import { useLibrary } from '../stores/library';
-import { downloadMaps } from '../stores/map-downloads';
-import { useMapRegions } from '../stores/map-regions';
-import { resumeSession, signIn } from '../stores/session';
-import { useSubscription } from '../stores/subscription';
-import { currentMaps } from '../stores/trip-maps';
-import { createTrip } from '../stores/trips';
+import { useLibrary } from '../data/library';
+import { closeWorkspace, workspace } from '../data/workspace';
+import { resumeSession, signIn } from '../features/account/session';
+import { useLegs } from '../features/legs/job';
+import { downloadMaps } from '../features/offline-maps/actions';
+import { useMapRegions } from '../features/offline-maps/job';
+import { currentMaps } from '../features/offline-maps/trip-maps';
+import { useSubscription } from '../features/subscription/store';
+import { createTrip } from '../features/trips/actions';
 import { restartMaplibre } from './maplibre';
 
 export const TOWNS = {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { syncAnswerSchema } from '@sulear/core/contract';
 import type { TestUser } from '../../../test/support/api.ts';
-import { ApiError } from '../api/client';
-import { RecordBook } from '../db/record-book';
-import { openUserDatabase } from '../db/user-database';
-import { SyncEngine } from '../jobs/sync/sync-engine';
+import { ApiError } from '../data/api/client';
+import { RecordBook } from '../data/db/record-book';
+import { openUserDatabase } from '../data/db/user-database';
+import { SyncEngine } from '../data/sync/sync-engine';
 
 export type SyncPhone = Awaited<ReturnType<typeof syncPhone>>;
 

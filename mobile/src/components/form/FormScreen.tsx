@@ -3,9 +3,9 @@ import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { attempt } from '../../stores/feedback';
 import { colors, space } from '../../theme';
 import { Button } from '../ui/Button';
+import { attempt } from '../ui/feedback';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';

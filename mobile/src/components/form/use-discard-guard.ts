@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { confirm } from '../../stores/feedback';
+import { confirm } from '../ui/feedback';
 
 /** Asks before the screen is left with unsaved typing, unless it is leaving because it saved. */
 export function useDiscardGuard(unsaved: boolean, isSaving: () => boolean): void {

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { describeFailure } from '../../stores/feedback';
+import { describeFailure } from '../ui/feedback';
 
 interface Submission {
   submit: () => Promise<void>;

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { openInMapApp } from '../../platform/map-app';
-import { showToast } from '../../stores/feedback';
 import { Button } from '../ui/Button';
+import { showToast } from '../ui/feedback';
 
 interface NavigateButtonProps {
   place: Point & { name: string };

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
-import { answerQuestion, useFeedback } from '../../stores/feedback';
 import { colors, radius, space } from '../../theme';
 import { Button } from './Button';
+import { answerQuestion, useFeedback } from './feedback';
 import { Text } from './Text';
 
 const decline = (): void => answerQuestion(false);

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure } from '../../stores/feedback';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { describeFailure } from './feedback';
 
 interface ErrorStateProps {
   error: unknown;

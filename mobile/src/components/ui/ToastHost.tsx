@@ -1,9 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { attempt, showToast, useFeedback } from '../../stores/feedback';
 import { colors, floating, radius, size, space } from '../../theme';
 import { Button } from './Button';
+import { attempt, showToast, useFeedback } from './feedback';
 import { Row } from './Row';
 import { Text } from './Text';
 

@@ -5,7 +5,7 @@ import {
   type OfflinePackProgressListener,
 } from '@maplibre/maplibre-react-native';
 import type { CorridorBox } from '@sulear/core/corridor';
-import { STYLE_URL } from '../map/base-style';
+import { STYLE_URL } from '../map-style';
 import type { MapPacks, PackWatcher } from './types';
 
 interface Listeners {

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { STYLE_URL } from '../map/base-style';
+import { STYLE_URL } from '../map-style';
 import { filesOf, type Style } from './pack-files.web';
 import { fetchFile, packStore, readJson, RefusedFile, savedFile } from './pack-store.web';
 import type { MapPacks, PackTrouble, PackWatcher } from './types';

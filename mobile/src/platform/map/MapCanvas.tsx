@@ -10,7 +10,7 @@ import {
 import { toPoint } from '@sulear/core/geo';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { BLANK_STYLE, CAMERA_MS, STYLE_URL, touchBox } from './base-style';
+import { BLANK_STYLE, CAMERA_MS, STYLE_URL, touchBox } from '../map-style';
 import type { MapCanvasProps, Overlay } from './types';
 import { useStyleFailure } from './use-style-failure';
 

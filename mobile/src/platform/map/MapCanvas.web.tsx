@@ -6,13 +6,13 @@ import {
   type GeoJSONSource,
   type LayerSpecification,
 } from 'maplibre-gl';
-import 'maplibre-gl/dist/maplibre-gl.css';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { savedFirst } from '../map-packs/saved-first.web';
-import { BLANK_STYLE, CAMERA_MS, STYLE_URL, touchBox } from './base-style';
+import { BLANK_STYLE, CAMERA_MS, STYLE_URL, touchBox } from '../map-style';
 import type { MapCanvasProps, Overlay } from './types';
 import { useStyleFailure } from './use-style-failure';
+import 'maplibre-gl/dist/maplibre-gl.css';
 
 setWorkerUrl(workerUrl);
 // A worker that had to be fetched for the first map would fail in airplane mode.

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { STYLE_URL } from './base-style';
+import { STYLE_URL } from '../map-style';
 
 const RECHECK_MS = 10_000;
 

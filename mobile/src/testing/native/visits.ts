@@ -1,11 +1,11 @@
 import { Platform } from 'react-native';
-import { pickPlace } from '../../navigation/pick-place';
+import { useLibrary } from '../../data/library';
+import { useSessionExpired } from '../../features/account/store';
+import { requestDraft, useDraft } from '../../features/drafts/store';
+import { pickRouteFile } from '../../features/import/store';
+import { pickPlace } from '../../features/places/screens/pick-place';
+import { navigationRef } from '../../features/trips/screens/show-trip';
 import { RootStack } from '../../navigation/root-stack';
-import { navigationRef } from '../../navigation/show-trip';
-import { requestDraft, useDraft } from '../../stores/drafts';
-import { useSessionExpired } from '../../stores/expired-session';
-import { useLibrary } from '../../stores/library';
-import { pickRouteFile } from '../../stores/route-files';
 
 export const { user, token, tripId, emptyTripId, post } = JSON.parse(process.env.TEST_SERVER)
   .travellers[Platform.OS];

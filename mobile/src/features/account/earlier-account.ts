@@ -1,0 +1,50 @@
+import type { User } from '@sulear/core/contract';
+import { z } from 'zod';
+import { confirm } from '../../components/ui/feedback';
+import { addUserRecords, readUserRecords } from '../../data/db/user-database';
+import { i18n } from '../../i18n';
+import { preference, type Preference } from '../../platform/preferences';
+import { markedForErasing, markForErasing } from './erase';
+import { hasExpired } from './store';
+
+const knownUserIds = preference('userIds', z.array(z.string()));
+
+function emailOf(userId: string): Preference<string | null> {
+  return preference(`email.${userId}`, z.string().nullable());
+}
+
+function wantsErased(count: number): Promise<boolean> {
+  return confirm({
+    title: i18n.t('sync.earlier.title', { count }),
+    message: i18n.t('sync.earlier.message'),
+    confirmLabel: i18n.t('sync.earlier.erase'),
+    cancelLabel: i18n.t('sync.earlier.keep'),
+    destructive: true,
+  });
+}
+
+async function inherit(earlierId: string, userId: string): Promise<void> {
+  const records = await readUserRecords(earlierId);
+  const trips = records.filter(record => record.kind === 'trip' && !record.deleted).length;
+  // A phone that was signed out cannot tell a lost account from one deleted on purpose.
+  if (trips > 0 && ((await hasExpired(earlierId)) || !(await wantsErased(trips)))) {
+    await addUserRecords(userId, records);
+  }
+  await markForErasing(earlierId);
+}
+
+/**
+ * A server restored from a backup has lost the accounts made since, and gives their addresses new
+ * ones. The phone then holds the only copy of those trips, so they follow the traveller.
+ */
+export async function inheritEarlierAccount({ id, email }: User): Promise<void> {
+  const others = ((await knownUserIds.read()) ?? []).filter(known => known !== id);
+  const erased = await markedForErasing();
+  for (const other of others.filter(known => !erased.includes(known))) {
+    if (email && email === (await emailOf(other).read())) {
+      await inherit(other, id);
+    }
+  }
+  await emailOf(id).save(email);
+  await knownUserIds.save([...others, id]);
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../../components/ui/Column';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../i18n/format';
+import type { TripView } from '../../trips/screens/WithTrip';
+import { useCosts } from '../estimate';
+import { BudgetTrack } from './BudgetTrack';
+
+/** A trip's spending in one line and a bar. It holds no button, so it can stand inside one. */
+export function BudgetBar(view: TripView): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const costs = useCosts(view);
+  const { spent, balanceNow } = costs;
+  const over = balanceNow?.overspendBRL;
+  return (
+    <Column gap="s">
+      <Row spread wrap>
+        <Text variant="strong">{t('money.spent', { amount: format.money(spent.totalBRL) })}</Text>
+        {balanceNow && (
+          <Text variant={over ? 'strong' : 'caption'} color={over ? 'danger' : 'muted'}>
+            {t(over ? 'money.over' : 'money.left', {
+              amount: format.money(over ?? balanceNow.remainingBRL),
+            })}
+          </Text>
+        )}
+      </Row>
+      <BudgetTrack costs={costs} />
+    </Column>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import type { Costs } from '../estimate';
+
+interface BudgetTrackProps {
+  costs: Costs;
+}
+
+/** What is spent of the budget, with the projection behind it. Nothing without a budget. */
+export function BudgetTrack({ costs: { balanceNow, balanceAtEnd } }: BudgetTrackProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    balanceNow && (
+      <ProgressBar
+        label={t('money.budgetUsed')}
+        share={balanceNow.share}
+        expectedShare={balanceAtEnd?.share}
+        color={balanceNow.overspendBRL ? 'danger' : 'shell'}
+      />
+    )
+  );
+}

@@ -1,0 +1,46 @@
+import { converterCurrency } from '@sulear/core/estimate';
+import { decimalSchema } from '@sulear/core/records';
+import { useEffect, type ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useSchemaForm } from '../../../components/form/use-schema-form';
+import { Card } from '../../../components/ui/Card';
+import { Screen } from '../../../components/ui/Screen';
+import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { useFormat } from '../../../i18n/format';
+import { MoneyFields } from '../../money/screens/MoneyFields';
+import { RateField } from '../../money/screens/RateField';
+import { blankMoney, moneyText, typedMoney } from '../../money/screens/typed-money';
+import { ValueInReais } from '../../money/screens/ValueInReais';
+import type { TripView } from '../../trips/screens/WithTrip';
+import { RoundAmounts } from './RoundAmounts';
+
+const schema = z.object({ money: typedMoney(decimalSchema.nullable()) });
+
+export function Converter({ content, plan }: TripView): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = useSchemaForm(schema, {
+    money: moneyText(blankMoney(converterCurrency(plan)), format),
+  });
+  // Nothing is submitted here, so a problem shows as soon as it is typed.
+  const { amount, currency, rate } = useWatch({ control: form.control, name: 'money' });
+  const { trigger } = form;
+  useEffect(() => void trigger(), [trigger, amount, currency, rate]);
+
+  return (
+    <FormProvider {...form}>
+      <Screen title={t('costs.converter')} leave="close">
+        <ScrollContent>
+          <MoneyFields label={t('costs.localPrice')} autoFocus />
+          <Card>
+            <ValueInReais />
+          </Card>
+          <RateField history={content.expenses} />
+          <RoundAmounts />
+        </ScrollContent>
+      </Screen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type ScrollViewProps } from 'react-native';
+import { DrawerScrollView } from '../../../components/map/DrawerScrollView';
+import { Button } from '../../../components/ui/Button';
+import { Column } from '../../../components/ui/Column';
+import { useBottomClearance } from '../../../components/ui/use-content-padding';
+import { floating, radius, size, space } from '../../../theme';
+import type { SegmentProps } from '../../trips/screens/segment-props';
+import { CostsSummary } from './CostsSummary';
+import { ExpenseDay } from './ExpenseDay';
+import { ExpenseRow } from './ExpenseRow';
+import { useInSight } from './use-in-sight';
+
+const TOP = space.m;
+// The fuel questions' button stands under their fields.
+const KEYBOARD_ROOM = 2 * size.target;
+
+function Scroller(props: ScrollViewProps): ReactNode {
+  return <DrawerScrollView bottomOffset={KEYBOARD_ROOM} {...props} />;
+}
+
+export function CostsSegment({ content, plan }: SegmentProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const clearance = useBottomClearance();
+  const buttons = useInSight({ top: TOP, covered: clearance });
+  const { trip, expenses } = content;
+  const addExpense = (): void => navigation.navigate('ExpenseForm', { tripId: trip.id });
+
+  return (
+    <Column grow onLayout={buttons.onListLayout}>
+      <FlashList
+        data={expenses}
+        keyExtractor={expense => expense.id}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderScrollComponent={Scroller}
+        keyboardShouldPersistTaps="handled"
+        onScroll={buttons.onScroll}
+        contentContainerStyle={[styles.list, { paddingBottom: clearance + size.target + space.xl }]}
+        ListHeaderComponent={
+          <CostsSummary
+            content={content}
+            plan={plan}
+            onAddExpense={addExpense}
+            onButtonsLayout={buttons.onLayout}
+          />
+        }
+        renderItem={({ item, index }) => (
+          <>
+            {item.date !== expenses[index - 1]?.date && (
+              <ExpenseDay day={item.date} expenses={expenses} start={index} />
+            )}
+            <ExpenseRow expense={item} />
+          </>
+        )}
+      />
+      {!buttons.inSight && (
+        <Button
+          small
+          icon="plus"
+          label={t('costs.addExpense')}
+          onPress={addExpense}
+          style={[styles.floating, { bottom: clearance + space.m }]}
+        />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: TOP, paddingHorizontal: space.gutter },
+  floating: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: space.gutter,
+    borderRadius: radius.pill,
+    ...floating,
+  },
+});

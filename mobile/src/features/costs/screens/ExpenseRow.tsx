@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatRate, HOME_CURRENCY } from '@sulear/core/money';
+import type { Expense } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Column } from '../../../components/ui/Column';
+import { Icon } from '../../../components/ui/Icon';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { useFormat } from '../../../i18n/format';
+import { facts } from '../../../i18n/route-words';
+import { colors, radius, space } from '../../../theme';
+import { CATEGORY_ICONS } from './category-icons';
+
+interface ExpenseRowProps {
+  expense: Expense;
+}
+
+export function ExpenseRow({ expense }: ExpenseRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id, tripId, amount, currency, rateToBRL, amountBRL, category, note } = expense;
+  return (
+    <Touchable
+      testID="expense"
+      onPress={() => navigation.navigate('ExpenseForm', { tripId, expenseId: id })}
+      style={styles.row}>
+      <View style={styles.disc}>
+        <Icon name={CATEGORY_ICONS[category]} size={20} />
+      </View>
+      <Column grow>
+        <Row spread wrap>
+          <Text variant="strong">{t(`costs.categories.${category}`)}</Text>
+          <Text variant="strong">{format.money(amountBRL)}</Text>
+        </Row>
+        {note ? <Text numberOfLines={2}>{note}</Text> : null}
+        {currency !== HOME_CURRENCY && (
+          <Text variant="caption">
+            {facts(
+              format.roundMoney(amount, currency),
+              formatRate(rateToBRL, currency, format.language),
+            )}
+          </Text>
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.m, paddingVertical: space.s },
+  disc: { padding: space.s, borderRadius: radius.pill, backgroundColor: colors.well },
+});

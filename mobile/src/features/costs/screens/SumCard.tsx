@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/ui/Card';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { space } from '../../../theme';
+
+interface SumCardProps {
+  title: string;
+  mark?: ReactNode;
+  /** What its rows come to. */
+  total?: string;
+  /** A button under the rows. */
+  action?: ReactNode;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** A titled card of SumRows. */
+export function SumCard({ title, mark, total, action, testID, children }: SumCardProps): ReactNode {
+  return (
+    <Card testID={testID} style={[styles.card, !action && styles.endsOnRow]}>
+      <Row wrap style={styles.title}>
+        {mark}
+        <Text role="heading" variant="section">
+          {title}
+        </Text>
+        {total ? (
+          <Text testID="total" variant="cardTitle" style={styles.total}>
+            {total}
+          </Text>
+        ) : null}
+      </Row>
+      {children}
+      {action}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  endsOnRow: { paddingBottom: space.xs },
+  title: { paddingBottom: space.m },
+  total: { marginLeft: 'auto' },
+});

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  fuelRate,
+  referencePrices,
+  typedFuelPrice,
+  type ReferencePrice,
+} from '@sulear/core/estimate';
+import { currencyOf, readNumber } from '@sulear/core/money';
+import { positiveDecimalSchema, type CountryFuelPrice } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormScreen } from '../../../../components/form/FormScreen';
+import { useSchemaForm } from '../../../../components/form/use-schema-form';
+import { useFormat } from '../../../../i18n/format';
+import { useRates } from '../../../money/job';
+import { MoneyFields } from '../../../money/screens/MoneyFields';
+import { RateField } from '../../../money/screens/RateField';
+import {
+  blankMoney,
+  moneyText,
+  PUMP_DECIMALS,
+  typedMoney,
+} from '../../../money/screens/typed-money';
+import { ValueInReais } from '../../../money/screens/ValueInReais';
+import type { TripView } from '../../../trips/screens/WithTrip';
+import { setFuelPriceIn } from '../../estimate';
+import { SumCard } from '../SumCard';
+import { SumRow } from '../SumRow';
+import { useWorkings } from './use-workings';
+
+interface FuelPriceFormProps extends TripView {
+  countryCode: string;
+}
+
+const schema = z.object({ money: typedMoney(positiveDecimalSchema, PUMP_DECIMALS) });
+
+export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const workings = useWorkings(trip);
+  const rates = useRates()?.rates ?? null;
+  const own = trip.countryFuelPrices[countryCode];
+  const references = referencePrices(countryCode);
+  const current = own && { ...own, amount: own.pricePerLitre, rateToBRL: fuelRate(own, rates) };
+  const form = useSchemaForm(schema, {
+    money: moneyText(current ?? blankMoney(currencyOf(countryCode)), format),
+  });
+  const typed = useWatch({ control: form.control, name: 'money' });
+
+  async function store(price: CountryFuelPrice | null): Promise<void> {
+    await setFuelPriceIn(trip.id, countryCode, price);
+    navigation.goBack();
+  }
+
+  function take({ pricePerLitre, currency }: ReferencePrice): void {
+    const change = { shouldDirty: true, shouldValidate: true };
+    form.setValue('money.currency', currency, change);
+    form.setValue('money.amount', format.editableMoney(pricePerLitre), change);
+  }
+
+  return (
+    <FormScreen
+      title={t('fuel.inCountry', { country: format.country(countryCode) })}
+      form={form}
+      onSubmit={({ money: { amount, ...rated } }) =>
+        store(typedFuelPrice(trip, countryCode, { ...rated, pricePerLitre: amount }, rates))
+      }
+      pinned={<ValueInReais />}
+      removal={own && { label: t('fuel.useTripPrice'), run: () => store(null) }}>
+      <MoneyFields label={t('fuel.price')} />
+      <RateField saved={own?.ownRate ? own : undefined} />
+      {references.length > 0 && (
+        <SumCard title={t('fuel.references')}>
+          {references.map(reference => (
+            <SumRow
+              key={reference.fuelKind}
+              {...workings.reference(reference, countryCode)}
+              checked={
+                typed.currency === reference.currency &&
+                readNumber(typed.amount, format.language) === reference.pricePerLitre
+              }
+              onPress={() => take(reference)}
+            />
+          ))}
+        </SumCard>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { draftRequestSchema } from '@sulear/core/contract';
+import { foldName } from '@sulear/core/places';
+import { daysIn, vehicleIn } from '@sulear/core/prompt';
+import { useEffect, type ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { NumberField } from '../../../components/form/NumberField';
+import { TextField } from '../../../components/form/TextField';
+import { typedNumber } from '../../../components/form/typed-values';
+import { useSchemaForm } from '../../../components/form/use-schema-form';
+import { useSubmit } from '../../../components/form/use-submit';
+import { VehicleField } from '../../../components/trips/VehicleField';
+import { Button } from '../../../components/ui/Button';
+import { Column } from '../../../components/ui/Column';
+import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
+import { Screen } from '../../../components/ui/Screen';
+import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../i18n/format';
+import { CountryField } from '../../places/screens/CountryField';
+import { requirePlan } from '../../subscription/store';
+import { requestDraft, useDraftQuota } from '../store';
+import { LastDraftCard } from './LastDraftCard';
+
+const schema = draftRequestSchema.extend({ days: typedNumber(draftRequestSchema.shape.days) });
+
+/** Of the screen's height. On the smallest phones it leaves the button in sight. */
+const PROMPT_SHARE = 0.125;
+
+export function PlanScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const navigation = useNavigation();
+  const { height } = useWindowDimensions();
+  const quota = useDraftQuota().data;
+  const form = useSchemaForm(schema, { prompt: '', vehicle: 'car', days: '10', country: 'BR' });
+  const showDraft = (): void =>
+    navigation.navigate('Tabs', { screen: 'PlanTab', params: { screen: 'Draft' } });
+
+  // "15 dias de moto" fills in the days and the vehicle, so that no draft is spent on the wrong ones.
+  const written = foldName(useWatch({ control: form.control, name: 'prompt' }));
+  const daysWritten = daysIn(written);
+  const vehicleWritten = vehicleIn(written);
+  const { setValue } = form;
+  useEffect(() => {
+    if (daysWritten) {
+      setValue('days', String(daysWritten));
+    }
+  }, [daysWritten, setValue]);
+  useEffect(() => {
+    if (vehicleWritten) {
+      setValue('vehicle', vehicleWritten);
+    }
+  }, [vehicleWritten, setValue]);
+
+  const { submit, failure } = useSubmit(form, async wish => {
+    const usedUpFree = quota?.period === 'total' && quota.draftsLeft === 0;
+    if (!usedUpFree || (await requirePlan('drafts'))) {
+      await requestDraft({ ...wish, language });
+      // A slow answer must not pull the traveller away from what they went on to do.
+      if (navigation.isFocused()) {
+        showDraft();
+      }
+    }
+  });
+
+  return (
+    <FormProvider {...form}>
+      <Screen title={t('drafts.title')}>
+        <ScrollContent>
+          <TextField
+            name="prompt"
+            label={t('drafts.prompt')}
+            placeholder={t('drafts.example')}
+            multiline
+            style={{ minHeight: height * PROMPT_SHARE }}
+          />
+          <VehicleField name="vehicle" />
+          <Row gap="m" style={styles.pair}>
+            <View style={styles.days}>
+              <NumberField name="days" label={t('drafts.days')} inputMode="numeric" />
+            </View>
+            <Column grow>
+              <CountryField name="country" label={t('drafts.country')} />
+            </Column>
+          </Row>
+          {failure && <Notice tone="danger" message={failure} />}
+          <Button
+            icon="creation"
+            label={t('drafts.suggest')}
+            busy={form.formState.isSubmitting}
+            onPress={submit}
+          />
+          {quota && (
+            <Text variant="caption" centered>
+              {t(`drafts.left.${quota.period}`, { count: quota.draftsLeft })}
+            </Text>
+          )}
+          <LastDraftCard onPress={showDraft} />
+        </ScrollContent>
+      </Screen>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' }, days: { width: 96 } });

@@ -1,0 +1,52 @@
+import { explainRefusal } from '@sulear/core/route-file';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { ErrorState } from '../../../components/ui/ErrorState';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Screen } from '../../../components/ui/Screen';
+import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { usePickedRouteFile, useRouteReading } from '../store';
+import { ImportPreview } from './ImportPreview';
+import { startImport } from './start-import';
+
+export function ImportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const file = usePickedRouteFile(picked => picked.file)!;
+  const [{ data: reading, error }, progress] = useRouteReading(file);
+
+  if (reading?.outcome === 'read') {
+    return <ImportPreview route={reading.route} />;
+  }
+
+  function renderState(): ReactNode {
+    if (error) {
+      // iOS hands a picked file over only once, so Retry picks it again.
+      return <ErrorState error={error} onRetry={startImport} />;
+    }
+    if (reading?.outcome === 'refused') {
+      const { headline, figures } = explainRefusal(reading);
+      return (
+        <EmptyState
+          icon="file-alert-outline"
+          title={t(`routeRefusals.headlines.${headline}`, figures)}
+          message={t(`routeRefusals.causes.${reading.cause}`, figures)}>
+          <Button label={t('routeFiles.another')} onPress={startImport} />
+        </EmptyState>
+      );
+    }
+    const label = t('routeFiles.reading', { name: file.name });
+    return (
+      <EmptyState icon="file-import-outline" message={label}>
+        <ProgressBar label={label} share={progress} />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen title={t('routeFiles.import')} leave="close">
+      <ScrollContent>{renderState()}</ScrollContent>
+    </Screen>
+  );
+}

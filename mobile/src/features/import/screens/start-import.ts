@@ -1,0 +1,7 @@
+import { attempt } from '../../../components/ui/feedback';
+import { navigationRef } from '../../trips/screens/show-trip';
+import { pickRouteFile } from '../store';
+
+export function startImport(): Promise<boolean> {
+  return attempt(pickRouteFile().then(picked => picked && navigationRef.navigate('Import')));
+}

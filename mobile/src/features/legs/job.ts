@@ -1,0 +1,57 @@
+import { create } from 'zustand';
+import { ApiError } from '../../data/api/client';
+import type { RecordBook } from '../../data/db/record-book';
+import { startNetworkJob, type NetworkJob } from '../../data/network-job';
+import { workspace, type Attach } from '../../data/workspace';
+import { fetchMissingLegs, unusedLegs, type Legs } from './missing-legs';
+import { saveLegs, selectLegs, type LegEntry } from './queries';
+
+export const useLegs = create<Legs>(() => new Map());
+
+/** The server was reached, but its last try at the missing legs came to nothing. */
+export const useRoutingFailed = create<boolean>(() => false);
+
+let job: NetworkJob | undefined;
+
+async function record(saved: LegEntry[], forgotten: string[]): Promise<void> {
+  await saveLegs(workspace().db, saved, forgotten);
+  const legs = new Map([...useLegs.getState(), ...saved]);
+  forgotten.forEach(key => legs.delete(key));
+  useLegs.setState(legs, true);
+}
+
+async function fillLegs(book: RecordBook, signal: AbortSignal): Promise<void> {
+  let answers;
+  while (
+    (answers = await fetchMissingLegs(Object.values(book.library), useLegs.getState(), signal))
+      .length > 0
+  ) {
+    // Old roads are dropped only here, with a signal, where an Undo can fetch them again.
+    await record(answers, unusedLegs(book.library, new Map([...useLegs.getState(), ...answers])));
+  }
+}
+
+export const attachLegs: Attach = async ({ db, book }) => {
+  useLegs.setState(new Map(await selectLegs(db)), true);
+  job = startNetworkJob(async signal => {
+    try {
+      await fillLegs(book, signal);
+      useRoutingFailed.setState(false, true);
+    } catch (error) {
+      useRoutingFailed.setState(error instanceof ApiError && error.code !== 'offline', true);
+      throw error;
+    }
+  });
+  const unsubscribe = book.subscribe(job.wake);
+  return async () => {
+    unsubscribe();
+    await job?.stop();
+    useLegs.setState(new Map(), true);
+  };
+};
+
+/** Asks again for a leg that had no road. */
+export async function retryLeg(key: string): Promise<void> {
+  await record([], [key]);
+  await job?.wake();
+}

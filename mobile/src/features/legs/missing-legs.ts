@@ -1,0 +1,41 @@
+import { MAX_PAIRS_PER_REQUEST, type LegAnswer } from '@sulear/core/contract';
+import { wantedPairs } from '@sulear/core/itinerary';
+import type { Library, TripContent } from '../../data/db/library-index';
+import { fetchLegs } from './api';
+import type { LegEntry } from './queries';
+
+export type Legs = ReadonlyMap<string, LegAnswer>;
+
+/** Routes the next batch of neighbouring stops that have no answer. Empty when none is left. */
+export async function fetchMissingLegs(
+  trips: Pick<TripContent, 'trip' | 'stops'>[],
+  known: Legs,
+  signal: AbortSignal,
+): Promise<LegEntry[]> {
+  for (const { trip, stops } of trips) {
+    const missing = wantedPairs(trip, stops)
+      .filter(pair => !known.has(pair.key))
+      .slice(0, MAX_PAIRS_PER_REQUEST);
+    if (missing.length > 0) {
+      const pairs = missing.map(({ from, to }) => ({ from, to }));
+      const answers = await fetchLegs(
+        { vehicle: trip.vehicleType, avoid: trip.avoid, pairs },
+        signal,
+      );
+      return missing.map(({ key }, index) => [key, answers[index]!]);
+    }
+  }
+  return [];
+}
+
+/** The legs that no trip uses. None while a leg is missing, since it may lie along an old one. */
+export function unusedLegs(library: Library, known: Legs): string[] {
+  const wanted = new Set(
+    Object.values(library).flatMap(({ trip, stops }) =>
+      wantedPairs(trip, stops).map(pair => pair.key),
+    ),
+  );
+  return [...wanted].every(key => known.has(key))
+    ? [...known.keys()].filter(key => !wanted.has(key))
+    : [];
+}

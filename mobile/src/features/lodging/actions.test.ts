@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { useFeedback } from '../../components/ui/feedback';
+import { attachLibrary, editRecords, useLibrary } from '../../data/library';
+import { closeWorkspace, openWorkspace } from '../../data/workspace';
+import { updateExpense } from '../costs/actions';
+import { logAsExpense, updateLodging } from './actions';
+
+const DEPOSIT = { amount: '10000', currency: 'ARS', rateToBRL: '0.004' };
+let entry, logged;
+const content = () => useLibrary.getState()[entry.tripId];
+const change = fields => updateLodging(entry, fields);
+
+beforeEach(async () => {
+  await openWorkspace(randomUUID(), [attachLibrary]);
+  entry = await editRecords(edit =>
+    edit.create('lodging', {
+      tripId: edit.create('trip', { name: 'Puna', vehicleType: 'motorhome' }).id,
+      type: 'camping',
+      name: 'By the river',
+      lat: -25,
+      lon: -65,
+      nights: 1,
+      cost: '30000',
+      currency: 'ARS',
+      rateToBRL: '0.004',
+    }),
+  );
+  await logAsExpense(entry);
+  [logged] = content().expenses;
+});
+afterEach(closeWorkspace);
+
+test.each([
+  [{ cost: '45000' }, { amount: '45000', amountBRL: '180.00' }],
+  [{ rateToBRL: '0.005' }, { amount: '30000', amountBRL: '150.00' }],
+  [
+    { cost: '20', currency: 'USD', rateToBRL: '5' },
+    { currency: 'USD', amountBRL: '100.00' },
+  ],
+])('a logged expense follows its entry to %o, unless that is undone', async (fields, expected) => {
+  await change(fields);
+  expect(content().expenses).toMatchObject([{ ...expected, id: logged.id, date: logged.date }]);
+
+  await useFeedback.getState().toast.action.run();
+  expect(content().expenses).toMatchObject([{ currency: 'ARS', amountBRL: '120.00' }]);
+  expect(content().lodgings).toMatchObject([fields]);
+});
+
+test.each([{ notes: 'Hot showers' }, { cost: null, rateToBRL: null }, { cost: '0' }])(
+  'money that was spent stays as it is after %o',
+  async fields => {
+    await change(fields);
+    expect(content().expenses).toEqual([logged]);
+  },
+);
+
+test('a note saved from a form that was opened earlier keeps the money changed meanwhile', async () => {
+  await updateExpense(logged.id, { money: DEPOSIT });
+  await change({ cost: '45000' });
+  await updateExpense(logged.id, { note: 'Cash' });
+  await change({ notes: 'Hot showers' });
+  expect(content().expenses).toMatchObject([{ ...DEPOSIT, amountBRL: '40.00', note: 'Cash' }]);
+  expect(content().lodgings).toMatchObject([{ cost: '45000', notes: 'Hot showers' }]);
+});
+
+test('an expense that was cut down to a deposit does not follow its entry', async () => {
+  await updateExpense(logged.id, { money: DEPOSIT });
+  await change({ cost: '45000' });
+  expect(content().expenses).toMatchObject([{ amountBRL: '40.00' }]);
+});

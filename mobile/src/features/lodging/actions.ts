@@ -1,0 +1,85 @@
+import { localDay } from '@sulear/core/calendar';
+import type { Place } from '@sulear/core/contract';
+import { expenseForLodging, repricedExpense } from '@sulear/core/estimate';
+import { encodePolyline, straightLineKm, toLonLat } from '@sulear/core/geo';
+import { bestInsertion, type Itinerary } from '@sulear/core/itinerary';
+import type { Lodging, LodgingBody, Point } from '@sulear/core/records';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { editRecords } from '../../data/library';
+import { i18n } from '../../i18n';
+import { savedPlaces } from '../offline-maps/saved-places';
+import { fetchPlacesAlong } from '../places/api';
+import { fromServerOrSaved } from '../places/search';
+import { addStop } from '../stops/actions';
+import { deleteWithUndo, offerUndo } from '../trips/undo';
+
+export const CAMPSITE_REACH_KM = 40;
+
+export type NearbyPlace = Place & { km: number };
+
+export function addLodging(body: LodgingBody): Promise<Lodging> {
+  return editRecords(edit => edit.create('lodging', body));
+}
+
+/** A new cost also goes to the expense that the entry was logged as. */
+export async function updateLodging(
+  { id, tripId }: Lodging,
+  change: Partial<LodgingBody>,
+): Promise<void> {
+  const earlier = await editRecords((edit, library) => {
+    const { lodgings = [], expenses = [] } = library[tripId] ?? {};
+    const before = lodgings.find(lodging => lodging.id === id);
+    const after = edit.update('lodging', id, change);
+    const repriced = before && repricedExpense(before, after, expenses);
+    if (repriced) {
+      edit.update('expense', repriced.expense.id, repriced.payment);
+    }
+    return repriced?.expense;
+  });
+  if (earlier) {
+    offerUndo(i18n.t('lodging.repriced'), edit => edit.put('expense', earlier.id, earlier));
+  }
+}
+
+export function deleteLodging(lodging: Lodging): Promise<void> {
+  return deleteWithUndo('lodging', lodging, i18n.t('lodging.deleted', { name: lodging.name }));
+}
+
+/** It looks at the expenses as they are when written, so a double tap logs nothing twice. */
+export async function logAsExpense(lodging: Lodging): Promise<void> {
+  const logged = await editRecords((edit, library) => {
+    const body = expenseForLodging(lodging, library[lodging.tripId]?.expenses ?? [], localDay());
+    return body && edit.create('expense', body);
+  });
+  if (logged) {
+    offerUndo(i18n.t('lodging.loggedNow', { name: lodging.name }), edit => edit.remove(logged.id));
+  }
+}
+
+/** The new stop is then the entry's nearest, and takes its nights. */
+export function makeStopOf(lodging: Lodging, plan: Itinerary): Promise<string> {
+  const { tripId, name, lat, lon, countryCode } = lodging;
+  return addStop(tripId, { name, lat, lon, countryCode }, bestInsertion(plan, lodging).index);
+}
+
+function findCampsites(point: Point, signal: AbortSignal): Promise<Place[]> {
+  const polyline = encodePolyline([toLonLat(point), toLonLat(point)]);
+  const isNearCampsite = (place: Place): boolean =>
+    place.kind === 'campsite' && straightLineKm(point, place) <= CAMPSITE_REACH_KM;
+  return fromServerOrSaved(
+    () => fetchPlacesAlong({ polyline, withinKm: CAMPSITE_REACH_KM, kinds: ['campsite'] }, signal),
+    async () => (await savedPlaces()).filter(isNearCampsite),
+    signal,
+  );
+}
+
+/** Nearest first. */
+export function useCampsitesNear({ lat, lon }: Point): UseQueryResult<NearbyPlace[]> {
+  return useQuery({
+    queryKey: ['campsites', lat, lon],
+    queryFn: async ({ signal }) =>
+      (await findCampsites({ lat, lon }, signal))
+        .map(place => ({ ...place, km: straightLineKm({ lat, lon }, place) }))
+        .sort((a, b) => a.km - b.km),
+  });
+}

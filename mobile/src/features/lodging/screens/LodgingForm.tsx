@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { LODGING_TYPES, nightsSchema } from '@sulear/core/records';
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { changedValues } from '../../../components/form/changed-values';
+import { ChipsField } from '../../../components/form/ChipsField';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { TextField } from '../../../components/form/TextField';
+import { useSchemaForm } from '../../../components/form/use-schema-form';
+import { LODGING_ICONS } from '../../../components/trips/lodging-icons';
+import { Column } from '../../../components/ui/Column';
+import { Stepper } from '../../../components/ui/Stepper';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../i18n/format';
+import { MoneyFields } from '../../money/screens/MoneyFields';
+import { RateField } from '../../money/screens/RateField';
+import { ValueInReais } from '../../money/screens/ValueInReais';
+import type { TripView } from '../../trips/screens/WithTrip';
+import { addLodging, deleteLodging, updateLodging } from '../actions';
+import { entryText, lodgingSchema, newEntryText, type LodgingValues } from './lodging-schema';
+import { WhereFields } from './WhereFields';
+
+interface LodgingFormProps extends TripView {
+  lodgingId?: string;
+  /** For a new entry: the stop that fills the form. */
+  stopId?: string;
+}
+
+export function LodgingForm({ content, plan, lodgingId, stopId }: LodgingFormProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { trip, lodgings, expenses } = content;
+  const [entry] = useState(() => lodgings.find(({ id }) => id === lodgingId));
+  const form = useSchemaForm(
+    lodgingSchema(plan),
+    entry ? entryText(entry, plan, format) : newEntryText(trip, plan, stopId, format),
+  );
+  const nights = useController({ control: form.control, name: 'nights' }).field;
+  const priced = useWatch({ control: form.control, name: 'money.amount' }) !== '';
+
+  async function save(values: LodgingValues): Promise<void> {
+    if (entry) {
+      const { point, money, ...rest } = changedValues(form, values);
+      await updateLodging(entry, { ...rest, ...point, ...money });
+    } else {
+      const { point, money, ...rest } = values;
+      await addLodging({ ...rest, ...point, ...money, tripId: trip.id });
+    }
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(entry ? 'lodging.edit' : 'lodging.add')}
+      form={form}
+      onSubmit={save}
+      pinned={priced && <ValueInReais />}
+      removal={
+        entry && {
+          label: t('lodging.delete'),
+          run: () => deleteLodging(entry).then(() => navigation.goBack()),
+        }
+      }>
+      <WhereFields trip={trip} plan={plan} isNew={!entry} />
+      <TextField name="name" label={t('lodging.name')} />
+      <ChipsField
+        name="type"
+        label={t('lodging.type')}
+        choices={LODGING_TYPES.map(value => ({
+          value,
+          label: t(`lodging.types.${value}`),
+          icon: LODGING_ICONS[value],
+        }))}
+      />
+      <Column gap="xs">
+        <Stepper
+          label={t('lodging.nights')}
+          value={nights.value}
+          min={0}
+          max={nightsSchema.maxValue!}
+          onChange={nights.onChange}
+        />
+        {nights.value === 0 && <Text variant="caption">{t('lodging.optionHint')}</Text>}
+      </Column>
+      <Column gap="xs">
+        <MoneyFields label={t('lodging.cost')} optional />
+        <Text variant="caption">{t('lodging.costHint')}</Text>
+      </Column>
+      <RateField saved={entry} history={expenses} onlyWithAmount />
+      <TextField name="notes" label={t('lodging.notes')} optional multiline />
+    </FormScreen>
+  );
+}

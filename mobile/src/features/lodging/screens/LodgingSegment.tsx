@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { boxAround } from '../../../components/map/camera';
+import { Button } from '../../../components/ui/Button';
+import { Column } from '../../../components/ui/Column';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Flag } from '../../../components/ui/Flag';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useContentPadding } from '../../../components/ui/use-content-padding';
+import { useRouteWords } from '../../../i18n/route-words';
+import { space } from '../../../theme';
+import type { SegmentProps } from '../../trips/screens/segment-props';
+import { lodgingRows, type LodgingRow } from './lodging-rows';
+import { OpenNightsRow } from './OpenNightsRow';
+import { StayCard } from './StayCard';
+
+export function LodgingSegment({ content, plan, onShowOnMap }: SegmentProps): ReactNode {
+  const { t } = useTranslation();
+  const words = useRouteWords();
+  const navigation = useNavigation();
+  const rows = useMemo(() => lodgingRows(plan), [plan]);
+  const add = (stopId?: string): void =>
+    navigation.navigate('LodgingForm', { tripId: content.trip.id, stopId });
+
+  function renderRow({ item: row }: { item: LodgingRow }): ReactElement {
+    switch (row.kind) {
+      case 'country':
+        return (
+          <Row style={styles.country}>
+            <Flag country={row.countryCode} />
+            <Text role="heading" variant="section" color="heading">
+              {words.country(row.countryCode)}
+            </Text>
+          </Row>
+        );
+      case 'stay':
+        return (
+          <StayCard
+            content={content}
+            plan={plan}
+            stay={row.stay}
+            onShowOnMap={() => onShowOnMap(boxAround(row.stay.lodging))}
+          />
+        );
+      case 'open':
+        return <OpenNightsRow stop={row.stop} nights={row.nights} onPress={() => add(row.key)} />;
+    }
+  }
+
+  const addButton = <Button small icon="plus" label={t('lodging.add')} onPress={() => add()} />;
+  return (
+    <FlashList
+      testID="lodging"
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.kind}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={[useContentPadding(), styles.list]}
+      ListHeaderComponent={
+        rows.length === 0 ? (
+          <EmptyState icon="tent" message={t('lodging.empty')}>
+            {addButton}
+          </EmptyState>
+        ) : (
+          <Column gap="s">
+            {plan.stays.length === 0 && <Text>{t('lodging.empty')}</Text>}
+            {addButton}
+          </Column>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: space.m },
+  country: { paddingTop: space.l },
+});

@@ -1,0 +1,87 @@
+import { stopChoices, type Itinerary, type PlannedStop } from '@sulear/core/itinerary';
+import type { Trip } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FieldFrame } from '../../../components/form/FieldFrame';
+import { Select } from '../../../components/form/Select';
+import { stopName } from '../../../components/trips/stop-name';
+import { Chips } from '../../../components/ui/Chips';
+import { Column } from '../../../components/ui/Column';
+import { facts, useRouteWords } from '../../../i18n/route-words';
+import type { Option } from '../../../platform/OptionPicker';
+import { PlaceField } from '../../places/screens/PlaceField';
+import { findStop, type TypedLodging } from './lodging-schema';
+import { NearbyCampsites } from './NearbyCampsites';
+import { usePlacing } from './use-placing';
+
+interface WhereFieldsProps {
+  trip: Trip;
+  plan: Itinerary;
+  isNew: boolean;
+}
+
+/** An entry's stop and its coordinates. Choosing either settles the other where it can. */
+export function WhereFields({ trip, plan, isNew }: WhereFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const words = useRouteWords();
+  const placing = usePlacing(trip, plan, isNew);
+  const point = useWatch<TypedLodging, 'point'>({ name: 'point' });
+  const { field, fieldState } = useController<TypedLodging, 'stopId'>({ name: 'stopId' });
+  const visits = point ? stopChoices(plan, point) : [];
+  const chosen = findStop(plan, field.value);
+  const nearest = visits.length === 1 ? visits[0] : undefined;
+  const stop = chosen ?? nearest;
+  const asksVisit = visits.length > 1 && !chosen;
+  const far = point !== null && visits.length === 0;
+
+  const option = (planned: PlannedStop): Option => ({
+    value: planned.stop.id,
+    label: facts(`${planned.index + 1}. ${stopName(planned)}`, words.when(planned)),
+  });
+  const unchosen = nearest
+    ? t('lodging.nearest', { name: stopName(nearest) })
+    : t(far ? 'lodging.noStop' : 'common.choose');
+
+  return (
+    <>
+      {asksVisit && (
+        <FieldFrame label={t('lodging.whichVisit')} problem={fieldState.error?.message}>
+          <Chips
+            label={t('lodging.whichVisit')}
+            choices={visits.map(option)}
+            value=""
+            onChange={placing.atStop}
+          />
+        </FieldFrame>
+      )}
+      {!asksVisit && plan.stops.length > 0 && (
+        <FieldFrame
+          label={t('lodging.stop')}
+          hint={far && !chosen ? t('lodging.farHint') : undefined}>
+          <Select
+            label={t('lodging.stop')}
+            options={[{ value: '', label: unchosen }, ...plan.stops.map(option)]}
+            value={chosen?.stop.id ?? ''}
+            onChange={id => placing.atStop(id || null)}
+          />
+        </FieldFrame>
+      )}
+      <Column gap="s">
+        <PlaceField
+          name="point"
+          label={t('places.coordinates')}
+          plan={plan}
+          onPick={placing.atPlace}
+        />
+        {stop && (
+          <NearbyCampsites
+            key={stop.stop.id}
+            stop={stop}
+            onChoose={place => placing.atCampsite(place, stop.stop.id)}
+          />
+        )}
+      </Column>
+    </>
+  );
+}

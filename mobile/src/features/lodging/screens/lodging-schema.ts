@@ -1,0 +1,75 @@
+import { tripLodgingStyle } from '@sulear/core/estimate';
+import { openNights, stopChoices, type Itinerary, type PlannedStop } from '@sulear/core/itinerary';
+import { currencyOf } from '@sulear/core/money';
+import { lodgingBodySchema, pointSchema, type Lodging, type Trip } from '@sulear/core/records';
+import type { z } from 'zod';
+import { stopName } from '../../../components/trips/stop-name';
+import type { Format } from '../../../i18n/format';
+import { publishedRate } from '../../money/job';
+import { blankMoney, moneyText, typedMoney } from '../../money/screens/typed-money';
+
+const fields = lodgingBodySchema
+  .pick({ type: true, name: true, nights: true, countryCode: true, stopId: true })
+  .extend({
+    point: pointSchema.nullable().pipe(pointSchema),
+    money: typedMoney(lodgingBodySchema.shape.cost).transform(
+      ({ amount, currency, rateToBRL }) => ({
+        cost: amount,
+        currency,
+        rateToBRL: amount && rateToBRL,
+      }),
+    ),
+    notes: lodgingBodySchema.shape.notes.transform(notes => notes || null),
+  });
+
+export type TypedLodging = z.input<typeof fields>;
+export type LodgingValues = z.output<typeof fields>;
+
+/** In a town that the route visits twice, the nearest stop would be a guess, so one must be picked. */
+export function lodgingSchema(plan: Itinerary): z.ZodType<LodgingValues, TypedLodging> {
+  return fields.refine(({ point, stopId }) => stopId || stopChoices(plan, point).length < 2, {
+    path: ['stopId'],
+    message: 'whichVisit',
+  });
+}
+
+export function findStop(plan: Itinerary, id: string | null | undefined): PlannedStop | undefined {
+  return plan.stops.find(({ stop }) => stop.id === id);
+}
+
+export function entryText(entry: Lodging, plan: Itinerary, format: Format): TypedLodging {
+  const { type, name, nights, notes, countryCode, lat, lon, cost, currency } = entry;
+  const rateToBRL = entry.rateToBRL ?? publishedRate(currency);
+  return {
+    type,
+    name,
+    nights,
+    countryCode,
+    notes: notes ?? '',
+    // The stop that it was given may have been deleted since.
+    stopId: findStop(plan, entry.stopId)?.stop.id ?? null,
+    point: { lat, lon },
+    money: moneyText({ amount: cost, currency, rateToBRL }, format),
+  };
+}
+
+/** With a stop, this can be saved as it stands. */
+export function newEntryText(
+  trip: Trip,
+  plan: Itinerary,
+  stopId: string | undefined,
+  format: Format,
+): TypedLodging {
+  const at = findStop(plan, stopId);
+  const countryCode = at?.countryCode ?? null;
+  return {
+    type: at?.stop.lodgingStyle ?? tripLodgingStyle(trip),
+    name: at ? stopName(at) : '',
+    nights: (at && openNights(plan).get(at)) ?? 1,
+    countryCode,
+    notes: '',
+    stopId: at?.stop.id ?? null,
+    point: at ? { lat: at.stop.lat, lon: at.stop.lon } : null,
+    money: moneyText(blankMoney(currencyOf(countryCode)), format),
+  };
+}

@@ -1,0 +1,38 @@
+import { decimalSchema, positiveDecimalSchema } from '@sulear/core/records';
+import { expect, test } from 'vitest';
+import { Format } from '../../../i18n/format';
+import { moneyText, typedMoney } from './typed-money';
+
+const stored = { amount: '48500.5', currency: 'ARS', rateToBRL: '0.0037' };
+const typed = moneyText(stored, new Format('pt'));
+const required = typedMoney(positiveDecimalSchema);
+
+test('money reads back as it was stored, and a new amount keeps the rate', () => {
+  expect(required.parse(typed)).toEqual(stored);
+  expect(required.parse({ ...typed, amount: '$ 1.200' })).toEqual({ ...stored, amount: '1200' });
+  expect(required.parse({ ...typed, rate: '250' }).rateToBRL).toBe('0.004');
+});
+
+test.each([
+  [{ amount: '' }, 'amount: required'],
+  [{ amount: '0' }, 'amount: mustBePositive'],
+  [{ amount: '-5' }, 'amount: negative'],
+  [{ amount: '5 mil' }, 'amount: notANumber'],
+  [{ amount: '1,234' }, 'amount: tooManyDecimals:2'],
+  [{ amount: '45,5', currency: 'CLP' }, 'amount: noCents'],
+  [{ amount: '9999999999999', direction: 'inReais' }, 'amount: tooManyDigits'],
+  [{ currency: 'XYZ' }, 'currency: unknownCurrency'],
+  [{ rate: '' }, 'rate: missingRate'],
+  [{ rate: '0' }, 'rate: mustBePositive'],
+  [{ rate: 'blue' }, 'rate: notANumber'],
+  [{ rate: '0,000000000000001' }, 'rate: tooManyDigits'],
+])('%j is refused at its field', (change, problem) => {
+  const { issues } = required.safeParse({ ...typed, ...change }).error;
+  expect(issues.map(({ path, message }) => `${path}: ${message}`)).toEqual([problem]);
+});
+
+test('a cost that is blank or zero needs no rate', () => {
+  const optional = typedMoney(decimalSchema.nullable());
+  expect(optional.parse({ ...typed, amount: '', rate: '' }).amount).toBeNull();
+  expect(optional.parse({ ...typed, amount: '0', rate: '' }).amount).toBe('0');
+});

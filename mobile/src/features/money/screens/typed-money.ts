@@ -1,0 +1,97 @@
+import {
+  Exact,
+  isCurrency,
+  minorUnits,
+  quoteOf,
+  rateAfterEdit,
+  toBRL,
+  usualDirection,
+  type Quote,
+} from '@sulear/core/money';
+import { decimalSchema, positiveDecimalSchema, type Decimal } from '@sulear/core/records';
+import { z } from 'zod';
+import { typedDecimal } from '../../../components/form/typed-values';
+import type { Format } from '../../../i18n/format';
+import { publishedRate } from '../job';
+
+export const PUMP_DECIMALS = 3;
+
+/** What a form holds under `money`, for MoneyFields and RateField. */
+export interface TypedMoney {
+  amount: string;
+  currency: string;
+  rate: string;
+  direction: Quote['direction'];
+  /** The exact rate that filled the field, which stands until the text is changed. */
+  filledRate: Decimal | null;
+}
+
+export type MoneyForm = { money: TypedMoney };
+
+/** The rate is null only where the amount may be left out, and is. */
+interface Money<Amount> {
+  amount: Amount;
+  currency: string;
+  rateToBRL: Decimal | Extract<Amount, null>;
+}
+
+export function moneyText(
+  { amount, currency, rateToBRL }: Money<Decimal | null>,
+  format: Format,
+): TypedMoney {
+  const quote = rateToBRL === null ? null : quoteOf(rateToBRL);
+  return {
+    amount: format.editableMoney(amount),
+    currency,
+    rate: format.editable(quote?.value),
+    direction: quote?.direction ?? usualDirection(currency),
+    filledRate: rateToBRL,
+  };
+}
+
+/** No amount yet, at the currency's cached rate. */
+export function blankMoney(currency: string): Money<null> {
+  return { amount: null, currency, rateToBRL: publishedRate(currency) };
+}
+
+function findProblem(
+  amount: Decimal,
+  rateToBRL: Decimal | null,
+  decimals: number,
+): [field: keyof TypedMoney, message: string] | null {
+  if (!Exact(amount).round(decimals).eq(amount)) {
+    return ['amount', decimals === 0 ? 'noCents' : `tooManyDecimals:${decimals}`];
+  }
+  if (rateToBRL === null) {
+    return Number(amount) > 0 ? ['rate', 'missingRate'] : null;
+  }
+  if (!positiveDecimalSchema.safeParse(rateToBRL).success) {
+    return ['rate', 'tooManyDigits'];
+  }
+  return decimalSchema.safeParse(toBRL(amount, rateToBRL)).success
+    ? null
+    : ['amount', 'tooManyDigits'];
+}
+
+/** Reads an amount, its currency and its rate. It may have the currency's decimals, or `decimals`. */
+export function typedMoney<Amount extends Decimal | null>(
+  amountSchema: z.ZodType<Amount>,
+  decimals?: number,
+): z.ZodType<Money<Amount>, TypedMoney> {
+  return z
+    .object({
+      amount: typedDecimal<Decimal | null>(amountSchema),
+      currency: z.string().refine(isCurrency, 'unknownCurrency'),
+      rate: typedDecimal(positiveDecimalSchema.nullable()),
+      direction: z.enum(['perReal', 'inReais']),
+      filledRate: decimalSchema.nullable(),
+    })
+    .transform(({ amount, currency, rate, direction, filledRate }, context) => {
+      const rateToBRL = rate && rateAfterEdit(filledRate, { direction, value: rate });
+      const problem = findProblem(amount ?? '0', rateToBRL, decimals ?? minorUnits(currency));
+      if (problem) {
+        context.addIssue({ code: 'custom', path: [problem[0]], message: problem[1] });
+      }
+      return { amount, currency, rateToBRL } as Money<Amount>;
+    });
+}

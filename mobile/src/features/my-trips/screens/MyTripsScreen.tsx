@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import type { TripStatus } from '@sulear/core/records';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Row } from '../../../components/ui/Row';
+import { Screen } from '../../../components/ui/Screen';
+import { useContentPadding } from '../../../components/ui/use-content-padding';
+import { useLibrary } from '../../../data/library';
+import { startImport } from '../../import/screens/start-import';
+import { TripCard } from './TripCard';
+
+const RANK: Record<TripStatus, number> = { active: 0, planning: 1, done: 2 };
+
+export function MyTripsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const library = useLibrary();
+  const trips = useMemo(
+    () =>
+      Object.values(library).sort(
+        ({ trip: a }, { trip: b }) => RANK[a.status] - RANK[b.status] || b.updatedAt - a.updatedAt,
+      ),
+    [library],
+  );
+
+  return (
+    <Screen title={t('trips.title')}>
+      <FlashList
+        data={trips}
+        keyExtractor={({ trip }) => trip.id}
+        renderItem={({ item }) => <TripCard key={item.trip.id} content={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={useContentPadding()}
+        ListHeaderComponent={
+          <Row wrap>
+            <Button
+              small
+              icon="plus"
+              label={t('trips.newTrip')}
+              onPress={() => navigation.navigate('TripForm')}
+              style={styles.action}
+            />
+            <Button
+              small
+              look="outline"
+              icon="file-import-outline"
+              label={t('routeFiles.import')}
+              onPress={startImport}
+              style={styles.action}
+            />
+          </Row>
+        }
+        ListEmptyComponent={<EmptyState icon="map-marker-path" message={t('trips.empty')} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

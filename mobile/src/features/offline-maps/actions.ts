@@ -1,0 +1,140 @@
+import {
+  boxesOf,
+  BYTES_PER_MB,
+  canDownload,
+  isUnderWay,
+  queuedRegion,
+  savedBoxesOf,
+  shortageOf,
+  unsavedRoadsOf,
+  type MapRegion,
+  type Shortage,
+} from '@sulear/core/map-regions';
+import type { Language } from '@sulear/core/money';
+import pLimit from 'p-limit';
+import { confirm } from '../../components/ui/feedback';
+import { useNetwork } from '../../data/network';
+import { i18n } from '../../i18n';
+import { Format } from '../../i18n/format';
+import { freeSpace } from '../../platform/free-space';
+import { newId } from '../../platform/ids';
+import { requirePlan } from '../subscription/store';
+import { storeRegions, useMapRegions } from './job';
+import { bytesToFetch, measure, securedBoxes } from './map-sizes';
+import { currentMaps, type PlannedTrip } from './trip-maps';
+
+/** The regions that a download would queue, and all the others on the phone. */
+interface Order {
+  queued: MapRegion[];
+  rest: MapRegion[];
+}
+
+// Two downloads asked for at once must not each be given the same free space.
+const inTurn = pLimit(1);
+
+function orderFor(trip: PlannedTrip, stretch?: number): Order {
+  const { stretches, regions, others } = currentMaps(trip);
+  const queued = stretches
+    .filter(map => canDownload(map) && map.index === (stretch ?? map.index))
+    .map(map => queuedRegion(trip.content.trip.id, map, newId));
+  const untouched = regions.filter(region => !queued.some(({ id }) => id === region.id));
+  return { queued, rest: [...others, ...untouched] };
+}
+
+async function findShortage({ queued, rest }: Order): Promise<Shortage | null> {
+  const all = [...rest, ...queued];
+  const saved = savedBoxesOf(all);
+  const [total, coming, freeBytes] = await Promise.all([
+    measure({ boxes: boxesOf(all) }),
+    measure({ boxes: boxesOf(all.filter(isUnderWay)), saved }),
+    freeSpace(),
+  ]);
+  return shortageOf({
+    totalBytes: bytesToFetch(total, []),
+    fetchBytes: bytesToFetch(coming, saved),
+    freeBytes,
+  });
+}
+
+async function askAboutMobileData({ queued }: Order): Promise<boolean> {
+  const saved = securedBoxes(useMapRegions.getState().regions);
+  const size = await measure({ boxes: boxesOf(queued), saved, roads: unsavedRoadsOf(queued) });
+  return confirm({
+    title: i18n.t('offlineMaps.mobileData.title', {
+      size: new Format(i18n.language as Language).bytes(bytesToFetch(size, saved)),
+    }),
+    message: i18n.t('offlineMaps.mobileData.message'),
+    confirmLabel: i18n.t('offlineMaps.mobileData.confirm'),
+  });
+}
+
+async function placeOrder(trip: PlannedTrip, stretch?: number): Promise<Shortage | null> {
+  const order = orderFor(trip, stretch);
+  const [shortage, sizes] = await Promise.all([
+    findShortage(order),
+    Promise.all(
+      order.queued.map(
+        async region => [region.stretch, await measure({ boxes: region.boxes })] as const,
+      ),
+    ),
+  ]);
+  const mobileDataAllowed = useNetwork.getState().mobileData;
+  if (
+    shortage ||
+    order.queued.length === 0 ||
+    (mobileDataAllowed && !(await askAboutMobileData(order)))
+  ) {
+    return shortage;
+  }
+  // Made again, because other downloads have moved on meanwhile.
+  const { queued, rest } = orderFor(trip, stretch);
+  const sized = queued.map(region => {
+    const size = new Map(sizes).get(region.stretch);
+    return {
+      ...region,
+      mobileDataAllowed,
+      ...(size && { sizeMB: bytesToFetch(size, []) / BYTES_PER_MB }),
+    };
+  });
+  await storeRegions([...rest, ...sized]);
+  return null;
+}
+
+/**
+ * Downloads, resumes or retries one stretch, or all that are not saved. It gives the shortage of
+ * space that kept it from starting, if there was one.
+ */
+export async function downloadMaps(trip: PlannedTrip, stretch?: number): Promise<Shortage | null> {
+  // What was begun on a plan can be finished after it lapses.
+  const addsMaps = currentMaps(trip).stretches.some(
+    ({ index, missing }) => index === (stretch ?? index) && missing.length > 0,
+  );
+  return !addsMaps || (await requirePlan('maps')) ? inTurn(placeOrder, trip, stretch) : null;
+}
+
+/** Pauses one stretch, or the whole trip. */
+export function pauseMaps(trip: PlannedTrip, stretch?: number): Promise<void> {
+  const { regions, others } = currentMaps(trip);
+  const paused = regions.map((region): MapRegion =>
+    isUnderWay(region) && region.stretch === (stretch ?? region.stretch)
+      ? { ...region, state: 'paused' }
+      : region,
+  );
+  return storeRegions([...others, ...paused]);
+}
+
+/** Deletes a region that `useTripMaps` gave. */
+export function deleteRegion(
+  trip: PlannedTrip,
+  { stretch, countryCode }: MapRegion,
+): Promise<void> {
+  const { regions, others } = currentMaps(trip);
+  const kept = regions.filter(
+    region => region.stretch !== stretch || region.countryCode !== countryCode,
+  );
+  return storeRegions([...others, ...kept]);
+}
+
+export function deleteTripMaps(tripId: string): Promise<void> {
+  return storeRegions(useMapRegions.getState().regions.filter(region => region.tripId !== tripId));
+}

@@ -1,0 +1,75 @@
+import type { CorridorBox } from '@sulear/core/corridor';
+import { boxesOf, type RegionReason } from '@sulear/core/map-regions';
+import pLimit from 'p-limit';
+import { watchConnectivity } from '../../../platform/connectivity';
+import { mapPacks } from '../../../platform/map-packs/map-packs';
+import type { PackWatcher } from '../../../platform/map-packs/types';
+import type { RegionBook } from '../region-book';
+import { DownloadFailure } from './failure';
+
+const STALL_SECONDS = 30;
+// A phone stores and reports tiles in batches. On a slow link a city's batch outlasts the first
+// wait, and with no longer one a retry would never get past it.
+const SECOND_STALL_SECONDS = 300;
+const stalledPacks = new Set<string>();
+
+// Regions share packs, so one is never deleted while another is being saved.
+const inTurn = pLimit(1);
+
+/** A pack never gives up by itself. This stops it, and throws why, once it gets nowhere. */
+async function saveOrGiveUp(
+  owner: string,
+  box: CorridorBox,
+  { signal, onProgress }: Omit<PackWatcher, 'onTrouble'>,
+): Promise<void> {
+  const attempt = new AbortController();
+  const stop = (): void => attempt.abort();
+  let reason: RegionReason = 'stalled';
+  let quietSeconds = 0;
+  const pack = `${owner} ${box.key}`;
+  const patience = stalledPacks.has(pack) ? SECOND_STALL_SECONDS : STALL_SECONDS;
+
+  // Ticks, not the clock: the time that the app spends suspended is no stall.
+  const ticker = setInterval(() => ++quietSeconds >= patience && stop(), 1000);
+  let disconnected = false;
+  const unwatch = watchConnectivity(({ connected }) => (disconnected ||= !connected) && stop());
+  signal.addEventListener('abort', stop);
+  try {
+    const complete =
+      !signal.aborted &&
+      !disconnected &&
+      (await mapPacks.save(owner, box, {
+        signal: attempt.signal,
+        onTrouble: trouble => (reason = trouble),
+        onProgress(share) {
+          quietSeconds = 0;
+          onProgress(share);
+        },
+      }));
+    if (quietSeconds >= patience && reason === 'stalled') {
+      stalledPacks.add(pack);
+    }
+    if (!complete) {
+      throw new DownloadFailure(disconnected ? 'network' : reason);
+    }
+  } finally {
+    clearInterval(ticker);
+    unwatch();
+    signal.removeEventListener('abort', stop);
+  }
+}
+
+export const savePack: typeof saveOrGiveUp = (...call) => inTurn(saveOrGiveUp, ...call);
+
+/** Frees the packs that no region has, once the file agrees: no ready region may lose one. */
+export function freeUnusedPacks(owner: string, book: RegionBook): Promise<void> {
+  return inTurn(async () => {
+    const keys = new Set(boxesOf(book.regions).map(box => box.key));
+    await book.flush();
+    await mapPacks.keepOnly(owner, keys);
+  });
+}
+
+export function freeAllPacks(owner: string): Promise<void> {
+  return inTurn(() => mapPacks.keepOnly(owner, new Set()));
+}

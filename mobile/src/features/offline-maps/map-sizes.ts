@@ -1,0 +1,118 @@
+import { mapSizeSchema, type MapSize } from '@sulear/core/contract';
+import type { CorridorBox } from '@sulear/core/corridor';
+import { onceEach } from '@sulear/core/geo';
+import { sumBy } from '@sulear/core/itinerary';
+import {
+  boxesOf,
+  BYTES_PER_MB,
+  isUnderWay,
+  savedBoxesOf,
+  unsavedOf,
+  type MapRegion,
+  type StretchMap,
+} from '@sulear/core/map-regions';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { NIL, v5 } from 'uuid';
+import { z } from 'zod';
+import { create } from 'zustand';
+import type { Attach } from '../../data/workspace';
+import { reportError } from '../../platform/crash-reports';
+import { preference, type Preference } from '../../platform/preferences';
+import { fetchMapSize } from './api';
+import { percentSaved, useMapRegions } from './job';
+
+type Boxes = CorridorBox[];
+type Question = { boxes: Boxes; saved?: Boxes; roads?: string[] };
+type Sizes = Record<string, MapSize>;
+
+const SIZES_KEPT = 200;
+const FRESH_MS = 10 * 60_000;
+
+/** The server's latest answers, so that sizes show at once, and with no signal. */
+const useKnownSizes = create<Sizes>(() => ({}));
+let stored: Preference<Sizes> | null = null;
+
+export const attachMapSizes: Attach = async ({ userId }) => {
+  stored = preference(`mapSizes.${userId}`, z.record(z.string(), mapSizeSchema));
+  useKnownSizes.setState((await stored.read()) ?? {}, true);
+  return () => (stored = null);
+};
+
+function textOf({ boxes, saved = [], roads = [] }: Question): string {
+  const keys = (list: Boxes): string[] => [...new Set(list.map(box => box.key))].sort();
+  return [keys(boxes), keys(saved), roads].join(' ');
+}
+
+/** Asks the server for the size of the tiles of `boxes` that `saved` lacks. */
+export async function measure(question: Question): Promise<MapSize> {
+  const asker = stored;
+  const size = await fetchMapSize(question);
+  if (stored === asker) {
+    const id = v5(textOf(question), NIL);
+    const others = Object.entries(useKnownSizes.getState()).filter(([other]) => other !== id);
+    const sizes = Object.fromEntries([...others.slice(1 - SIZES_KEPT), [id, size]]);
+    useKnownSizes.setState(sizes, true);
+    stored?.save(sizes).catch(reportError);
+  }
+  return size;
+}
+
+/** Undefined until the server has been asked once, and for no boxes. */
+function useMapSize(question: Question): MapSize | undefined {
+  const text = question.boxes.length > 0 ? textOf(question) : '';
+  const id = useMemo(() => v5(text, NIL), [text]);
+  useQuery({
+    queryKey: ['mapSize', id],
+    queryFn: text ? () => measure(question) : skipToken,
+    staleTime: FRESH_MS,
+  });
+  return useKnownSizes(sizes => sizes[id]);
+}
+
+/** The boxes that are saved or on their way. It holds still while a download runs. */
+export const securedBoxes = onceEach((regions: readonly MapRegion[]): Boxes => [
+  ...savedBoxesOf(regions.filter(region => !isUnderWay(region))),
+  ...boxesOf(regions.filter(isUnderWay)),
+]);
+
+/** The style comes with the first map. */
+export function bytesToFetch({ bytes, placeBytes, styleBytes }: MapSize, secured: Boxes): number {
+  return bytes + placeBytes + (secured.length > 0 ? 0 : styleBytes);
+}
+
+/** What downloading the stretches would fetch, beyond what the phone has or is getting. */
+export function useDownloadBytes(maps: StretchMap[]): number | undefined {
+  const secured = securedBoxes(useMapRegions(state => state.regions));
+  const size = useMapSize({ ...unsavedOf(maps), saved: secured });
+  return size && bytesToFetch(size, secured);
+}
+
+/**
+ * The space that some regions take, each tile counted once. Until the server has been asked about
+ * just these regions, it is the sum of their sizes, which is more.
+ */
+export function useSpaceUsed(regions: readonly MapRegion[]): number {
+  const size = useMapSize({ boxes: securedBoxes(regions) });
+  const state = useMapRegions();
+  const savedOf = (region: MapRegion): number =>
+    (region.sizeMB * percentSaved(state, region)) / 100;
+  const savedMB = sumBy(regions, savedOf);
+  const securedMB = sumBy(regions, region =>
+    isUnderWay(region) ? region.sizeMB : savedOf(region),
+  );
+  return size && securedMB > 0
+    ? (bytesToFetch(size, []) * savedMB) / securedMB
+    : savedMB * BYTES_PER_MB;
+}
+
+/** A region's size by itself. The stored one is only an estimate once a route change has split it. */
+export function useRegionBytes(region: MapRegion | null): number {
+  const size = useMapSize({ boxes: region?.boxes ?? [] });
+  return size ? bytesToFetch(size, []) : (region?.sizeMB ?? 0) * BYTES_PER_MB;
+}
+
+/** The last zoom of the server's map, as it last said. */
+export function useDeepestZoom(): number {
+  return useKnownSizes(sizes => Object.values(sizes).at(-1)?.maxZoom ?? Infinity);
+}

@@ -1,0 +1,54 @@
+import type { PlaceOnLine } from '@sulear/core/contract';
+import type { MapRegion } from '@sulear/core/map-regions';
+import type { Sqlite } from '../../platform/sqlite';
+
+export type SavedPlace = Omit<PlaceOnLine, 'atKm' | 'offKm'>;
+
+export async function selectRegions(db: Sqlite): Promise<MapRegion[]> {
+  const rows = await db.select<{ region: string }>(
+    `SELECT region FROM map_regions ORDER BY region ->> 'tripId', region ->> 'stretch'`,
+  );
+  return rows.map(({ region }) => JSON.parse(region));
+}
+
+/** Writes the changed regions, and erases the regions and places that `all` no longer has. */
+export function saveRegions(
+  db: Sqlite,
+  all: readonly MapRegion[],
+  changed: MapRegion[],
+): Promise<void> {
+  const ids = (items: readonly { id: string }[]): string =>
+    JSON.stringify(items.map(({ id }) => id));
+  return db.write([
+    ['DELETE FROM map_regions WHERE id NOT IN (SELECT value FROM json_each(?))', [ids(all)]],
+    [
+      'DELETE FROM map_places WHERE id NOT IN (SELECT value FROM json_each(?))',
+      [ids(all.flatMap(region => region.places))],
+    ],
+    [
+      `INSERT OR REPLACE INTO map_regions (id, region) SELECT value ->> 'id', value FROM json_each(?)`,
+      [JSON.stringify(changed)],
+    ],
+  ]);
+}
+
+export function savePlaces(db: Sqlite, batchId: string, places: SavedPlace[]): Promise<void> {
+  return db.write([
+    [
+      'INSERT OR REPLACE INTO map_places (id, places) VALUES (?, ?)',
+      [batchId, JSON.stringify(places)],
+    ],
+  ]);
+}
+
+/** Each place once, though batches overlap. */
+export async function selectPlaces(db: Sqlite, batchIds: string[]): Promise<SavedPlace[]> {
+  const rows = await db.select<{ places: string }>(
+    'SELECT places FROM map_places WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(batchIds)],
+  );
+  const places = rows.flatMap((row): SavedPlace[] => JSON.parse(row.places));
+  return [
+    ...new Map(places.map(place => [`${place.kind} ${place.lat} ${place.lon}`, place])).values(),
+  ];
+}

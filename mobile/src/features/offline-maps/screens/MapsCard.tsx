@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/ui/Card';
+import { Column } from '../../../components/ui/Column';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { space } from '../../../theme';
+
+interface MapsCardProps {
+  mark: ReactNode;
+  name: string;
+  detail: string;
+  tone?: 'warning' | 'danger';
+  /** From 0 to 1, for a bar under the words. */
+  progress?: number;
+  onPress: () => void;
+  /** Its buttons. */
+  children: ReactNode;
+}
+
+export function MapsCard({
+  mark,
+  name,
+  detail,
+  tone,
+  progress,
+  onPress,
+  children,
+}: MapsCardProps): ReactNode {
+  return (
+    <Card testID="maps" style={styles.card}>
+      <Row style={styles.row}>
+        <Touchable onPress={onPress} style={styles.words}>
+          {mark}
+          <Column grow>
+            <Text variant="cardTitle">{name}</Text>
+            <Text variant="caption" color={tone}>
+              {detail}
+            </Text>
+          </Column>
+        </Touchable>
+        {children}
+      </Row>
+      {progress !== undefined && (
+        <View style={styles.bar}>
+          <ProgressBar label={name} share={progress} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.m, paddingRight: space.xs },
+  row: { columnGap: 0 },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m },
+  bar: { paddingRight: space.m, paddingBottom: space.xs },
+});

@@ -1,0 +1,69 @@
+import type { Bbox } from '@sulear/core/geo';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { DrawerRest } from '../../../components/map/Drawer';
+import { MapWithDrawer } from '../../../components/map/MapWithDrawer';
+import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { Text } from '../../../components/ui/Text';
+import { space } from '../../../theme';
+import type { TripView } from '../../trips/screens/WithTrip';
+import { useTripMaps } from '../trip-maps';
+import { CoverageMap } from './CoverageMap';
+import { MapsNotices } from './MapsNotices';
+import { MapsSummary } from './MapsSummary';
+import { OffRouteCard } from './OffRouteCard';
+import { RegionCard } from './RegionCard';
+import { StreetDetailRow } from './StreetDetailRow';
+import { uncoveredKm, useCoverage } from './use-coverage';
+
+export function OfflineMaps(trip: TripView): ReactNode {
+  const { t } = useTranslation();
+  const { content, plan } = trip;
+  const maps = useTripMaps(trip);
+  const coverage = useCoverage(plan);
+  const [rest, setRest] = useState<DrawerRest>('middle');
+  const [focus, setFocus] = useState<Bbox | null>(null);
+
+  function show(place: Bbox): void {
+    setFocus([...place]);
+    setRest(rest === 'full' ? 'middle' : rest);
+  }
+
+  return (
+    <MapWithDrawer
+      rest={rest}
+      onRest={setRest}
+      renderMap={bottom => (
+        <CoverageMap
+          plan={plan}
+          coverage={coverage}
+          offRoute={maps.offRoute}
+          bottom={bottom}
+          focus={focus}
+          onFocus={setFocus}
+        />
+      )}
+      header={<MapsSummary trip={trip} maps={maps} uncoveredKm={uncoveredKm(coverage.flat())} />}>
+      <ScrollContent style={styles.list}>
+        <MapsNotices plan={plan} maps={maps} />
+        {maps.stretches.map(map => (
+          <RegionCard
+            key={map.index}
+            trip={trip}
+            map={map}
+            uncoveredKm={uncoveredKm(coverage[map.index]!)}
+            onShow={show}
+          />
+        ))}
+        {maps.stretches.length > 1 && <Text variant="caption">{t('offlineMaps.shared')}</Text>}
+        <StreetDetailRow tripId={content.trip.id} />
+        {maps.offRoute.map(region => (
+          <OffRouteCard key={region.countryCode} trip={trip} region={region} onShow={show} />
+        ))}
+      </ScrollContent>
+    </MapWithDrawer>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingTop: space.s, gap: space.s } });

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../components/ui/Icon';
+import type { TripContent } from '../../../data/library';
+import { useFormat } from '../../../i18n/format';
+import { facts } from '../../../i18n/route-words';
+import { useItinerary } from '../../legs/store';
+import { deleteTripMaps } from '../actions';
+import { useSpaceUsed } from '../map-sizes';
+import { useMapsStatus, useTripRegions } from '../trip-maps';
+import { DeleteMapsButton } from './DeleteMapsButton';
+import { MapsCard } from './MapsCard';
+import { useMapsNavigation } from './use-maps-navigation';
+
+interface TripMapsCardProps {
+  content: TripContent;
+}
+
+const ICONS = {
+  none: 'tray-arrow-down',
+  partial: 'alert-circle-outline',
+  downloading: 'progress-download',
+  ready: 'check-circle',
+} as const;
+
+export function TripMapsCard({ content }: TripMapsCardProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useMapsNavigation();
+  const { id: tripId, name } = content.trip;
+  const status = useMapsStatus({ content, plan: useItinerary(content) });
+  const bytes = useSpaceUsed(useTripRegions(tripId));
+  const tone = status === 'partial' ? 'warning' : undefined;
+  return (
+    <MapsCard
+      mark={<Icon name={ICONS[status]} color={tone} />}
+      name={name}
+      detail={facts(t(`offlineMaps.status.${status}`), status !== 'none' && format.bytes(bytes))}
+      tone={tone}
+      onPress={() => navigation.navigate('OfflineMaps', { tripId })}>
+      {status !== 'none' && (
+        <DeleteMapsButton name={name} onDelete={() => deleteTripMaps(tripId)} />
+      )}
+    </MapsCard>
+  );
+}

@@ -1,0 +1,45 @@
+import { MAPS_CAP_BYTES, type Shortage } from '@sulear/core/map-regions';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { attempt, confirm } from '../../../components/ui/feedback';
+import { useFormat } from '../../../i18n/format';
+import type { TripView } from '../../trips/screens/WithTrip';
+import { downloadMaps } from '../actions';
+import { useMapsNavigation } from './use-maps-navigation';
+
+interface Download {
+  /** Its size and the space for it are being checked. */
+  busy: boolean;
+  download: () => Promise<void>;
+}
+
+/** Starts one stretch's download, or all that the trip lacks, or says how much space to free. */
+export function useDownload(trip: TripView, stretch?: number): Download {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useMapsNavigation();
+  const [busy, setBusy] = useState(false);
+
+  async function explain({ of, bytesToFree }: Shortage): Promise<void> {
+    const manage = await confirm({
+      title: t('offlineMaps.shortage.title'),
+      message: t(`offlineMaps.shortage.${of}`, {
+        size: format.bytes(bytesToFree),
+        cap: format.bytes(MAPS_CAP_BYTES),
+      }),
+      confirmLabel: t('offlineMaps.shortage.manage'),
+      cancelLabel: t('common.close'),
+    });
+    if (manage) {
+      navigation.navigate('SavedMaps', undefined, { pop: true });
+    }
+  }
+
+  async function download(): Promise<void> {
+    setBusy(true);
+    await attempt(downloadMaps(trip, stretch).then(shortage => shortage && explain(shortage)));
+    setBusy(false);
+  }
+
+  return { busy, download };
+}

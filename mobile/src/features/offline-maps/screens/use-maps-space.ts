@@ -1,0 +1,16 @@
+import { MAPS_CAP_BYTES } from '@sulear/core/map-regions';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../i18n/format';
+import { useMapRegions } from '../job';
+import { useSpaceUsed } from '../map-sizes';
+
+/** How much of the cap all the trips' maps take: "9 MB of 2 GB used". */
+export function useMapsSpace(): { words: string; share: number } {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const used = useSpaceUsed(useMapRegions(state => state.regions));
+  return {
+    words: t('offlineMaps.used', { size: format.bytes(used), cap: format.bytes(MAPS_CAP_BYTES) }),
+    share: used / MAPS_CAP_BYTES,
+  };
+}

@@ -1,0 +1,70 @@
+import type { Itinerary } from '@sulear/core/itinerary';
+import {
+  isAllSaved,
+  isUnderWay,
+  tripMaps,
+  type MapRegion,
+  type TripMaps,
+} from '@sulear/core/map-regions';
+import { useDeferredValue, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import type { TripContent } from '../../data/library';
+import { newId } from '../../platform/ids';
+import { useMapRegions } from './job';
+
+export interface PlannedTrip {
+  content: TripContent;
+  plan: Itinerary;
+}
+
+export type MapsStatus = 'none' | 'partial' | 'downloading' | 'ready';
+
+export function useTripRegions(tripId: string): MapRegion[] {
+  return useMapRegions(
+    useShallow(({ regions }) => regions.filter(region => region.tripId === tripId)),
+  );
+}
+
+export function useStreetDetail(tripId: string): boolean {
+  return useMapRegions(state => state.detailedTripIds.includes(tripId));
+}
+
+export function useTripMaps({ content: { trip }, plan }: PlannedTrip): TripMaps {
+  const regions = useTripRegions(trip.id);
+  const streetDetail = useStreetDetail(trip.id);
+  return useMemo(
+    () => tripMaps(plan, regions, { streetDetail, newId }),
+    [plan, regions, streetDetail],
+  );
+}
+
+/** For an action: the trip's maps at this moment, and the regions of the other trips. */
+export function currentMaps({
+  content: { trip },
+  plan,
+}: PlannedTrip): TripMaps & { others: MapRegion[] } {
+  const { regions, detailedTripIds } = useMapRegions.getState();
+  const own = regions.filter(region => region.tripId === trip.id);
+  return {
+    ...tripMaps(plan, own, { streetDetail: detailedTripIds.includes(trip.id), newId }),
+    others: regions.filter(region => region.tripId !== trip.id),
+  };
+}
+
+/** One word for a trip's maps. It looks at the route only when every region is ready. */
+export function useMapsStatus({ content: { trip }, plan }: PlannedTrip): MapsStatus {
+  const regions = useTripRegions(trip.id);
+  const route = useDeferredValue(plan);
+  return useMemo(() => {
+    if (regions.length === 0) {
+      return 'none';
+    }
+    if (regions.some(isUnderWay)) {
+      return 'downloading';
+    }
+    const saved =
+      regions.every(({ state }) => state === 'ready') &&
+      isAllSaved(route, tripMaps(route, regions, { streetDetail: false, newId }));
+    return saved ? 'ready' : 'partial';
+  }, [route, regions]);
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column } from '../../../components/ui/Column';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { space } from '../../../theme';
+
+interface PlaceRowProps {
+  mark: ReactNode;
+  name: string;
+  detail: string;
+  onPress: () => void;
+  /** A button of its own, beside the row's. */
+  action?: ReactNode;
+}
+
+export function PlaceRow({ mark, name, detail, onPress, action }: PlaceRowProps): ReactNode {
+  return (
+    <Row style={styles.row}>
+      <Touchable testID="place" onPress={onPress} style={styles.place}>
+        <View style={styles.mark}>{mark}</View>
+        <Column grow>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {detail}
+          </Text>
+        </Column>
+      </Touchable>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: space.xs },
+  place: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingVertical: space.s,
+  },
+  mark: { alignItems: 'center', width: space.xl },
+});

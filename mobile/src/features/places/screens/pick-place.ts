@@ -1,0 +1,27 @@
+import type { Point } from '@sulear/core/records';
+import { create } from 'zustand';
+import type { DrawnRoute } from '../../../components/map/route-shapes';
+import { navigationRef } from '../../trips/screens/show-trip';
+import type { PickedPlace } from '../search';
+
+interface PlaceRequest {
+  /** What a screen reader calls the screen. */
+  title: string;
+  plan?: DrawnRoute;
+  /** Where the map opens. */
+  around?: Point;
+}
+
+type OpenRequest = PlaceRequest & { resolve: (place: PickedPlace | null) => void };
+
+/** Kept beside the navigation state, which must stay serializable. */
+export const usePlaceRequest = create<OpenRequest | null>(() => null);
+
+/** Has the traveller pick one place by search, coordinates or a tap. Null if they go back. */
+export function pickPlace(request: PlaceRequest): Promise<PickedPlace | null> {
+  usePlaceRequest.getState()?.resolve(null);
+  return new Promise(resolve => {
+    usePlaceRequest.setState({ ...request, resolve }, true);
+    navigationRef.navigate('PlacePicker');
+  });
+}

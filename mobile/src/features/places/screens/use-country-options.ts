@@ -1,0 +1,23 @@
+import { foldName } from '@sulear/core/places';
+import english from 'i18n-iso-countries/langs/en.json';
+import { useMemo } from 'react';
+import { useFormat } from '../../../i18n/format';
+import type { Option } from '../../../platform/OptionPicker';
+
+const SOUTH_AMERICA = 'AR BO BR CL CO EC GF GY PE PY SR UY VE'.split(' ');
+const ELSEWHERE = Object.keys(english.countries).filter(code => !SOUTH_AMERICA.includes(code));
+
+/** Every country by name, those of South America first. */
+export function useCountryOptions(): Option[] {
+  const format = useFormat();
+  return useMemo(
+    () =>
+      [SOUTH_AMERICA, ELSEWHERE].flatMap(codes =>
+        codes
+          .map(value => ({ value, folded: foldName(format.country(value)) }))
+          .sort((a, b) => (a.folded < b.folded ? -1 : 1))
+          .map(({ value }) => ({ value, label: format.country(value) })),
+      ),
+    [format],
+  );
+}

@@ -1,0 +1,49 @@
+import type { Point } from '@sulear/core/records';
+import { AppState } from 'react-native';
+import { z } from 'zod';
+import { create } from 'zustand';
+import type { Attach } from '../../data/workspace';
+import { reportError } from '../../platform/crash-reports';
+import { askForPosition, isPositionAllowedAgain, watchPosition } from '../../platform/position';
+import { preference } from '../../platform/preferences';
+
+interface PositionState {
+  /** `granted` only after a tap in this run of the app, so that nothing watches unasked. */
+  permission: 'unasked' | 'granted' | 'denied';
+  /** Held only in memory, and only while a map shows it. */
+  position: Point | null;
+}
+
+export const usePosition = create<PositionState>(() => ({ permission: 'unasked', position: null }));
+
+const wasDenied = preference('positionDenied', z.boolean());
+
+async function noticeNewPermission(): Promise<void> {
+  if (usePosition.getState().permission === 'denied' && (await isPositionAllowedAgain())) {
+    usePosition.setState({ permission: 'unasked' });
+    await wasDenied.forget();
+  }
+}
+
+export const attachPosition: Attach = async () => {
+  const look = (): unknown => noticeNewPermission().catch(reportError);
+  usePosition.setState({ permission: (await wasDenied.read()) ? 'denied' : 'unasked' });
+  look();
+  const foreground = AppState.addEventListener('change', state => state === 'active' && look());
+  return () => foreground.remove();
+};
+
+export async function requestPosition(): Promise<boolean> {
+  const granted = await askForPosition();
+  usePosition.setState({ permission: granted ? 'granted' : 'denied' });
+  await wasDenied.save(!granted);
+  return granted;
+}
+
+export function followPosition(): () => void {
+  const unwatch = watchPosition(position => usePosition.setState({ position }));
+  return () => {
+    unwatch();
+    usePosition.setState({ position: null });
+  };
+}

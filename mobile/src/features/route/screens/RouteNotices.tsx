@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '../../../components/ui/Column';
+import { Notice } from '../../../components/ui/Notice';
+import { useFormat } from '../../../i18n/format';
+import { TrackLengthNotice } from '../../import/screens/TrackLengthNotice';
+import type { TripView } from '../../trips/screens/WithTrip';
+
+/** What concerns the whole route, above its first stop. */
+export function RouteNotices(view: TripView): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { longestFuelGap: gap, rangeKm } = view.plan;
+  return (
+    <Column gap="s">
+      <TrackLengthNotice {...view} />
+      {gap?.spareLitres && rangeKm ? (
+        <Notice
+          tone="warning"
+          icon="gas-station-outline"
+          message={t('route.rangeWarning', {
+            km: format.km(gap.km),
+            range: format.km(rangeKm),
+            litres: format.number(gap.spareLitres),
+          })}
+        />
+      ) : null}
+    </Column>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Leg } from '@sulear/core/itinerary';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/ui/Button';
+import { attempt } from '../../../../components/ui/feedback';
+import { Row } from '../../../../components/ui/Row';
+import { Text } from '../../../../components/ui/Text';
+import { useNetwork } from '../../../../data/network';
+import { retryLeg, useRoutingFailed } from '../../../legs/job';
+
+interface ApproximateReasonProps {
+  leg: Leg;
+}
+
+/** Why a leg has no road, and what can be done about it. */
+export function ApproximateReason({ leg }: ApproximateReasonProps): ReactNode {
+  const { t } = useTranslation();
+  const online = useNetwork(network => network.online);
+  const failed = useRoutingFailed();
+  const unanswered = !online ? 'offline' : failed ? 'failed' : 'routing';
+  const reason = leg.approximate === 'noRoad' ? 'noRoad' : unanswered;
+  return (
+    <>
+      <Text variant="caption">
+        {t(`route.reasons.${reason}`)}
+        {reason !== 'routing' && !leg.onRoad && ` ${t('route.fuelUnknown')}`}
+      </Text>
+      {(reason === 'noRoad' || reason === 'failed') && (
+        <Row>
+          <Button
+            small
+            look="outline"
+            icon="refresh"
+            label={t('common.retry')}
+            onPress={() => attempt(retryLeg(leg.key))}
+          />
+        </Row>
+      )}
+    </>
+  );
+}

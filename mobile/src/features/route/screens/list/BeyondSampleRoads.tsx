@@ -1,0 +1,29 @@
+import type { Leg } from '@sulear/core/itinerary';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../../components/ui/Notice';
+import { useRoads } from '../../../legs/roads';
+import { explainSampleRoads } from '../explain-sample-roads';
+
+interface BeyondSampleRoadsProps {
+  leg: Leg;
+}
+
+// The sample's simplified lines can pass this far from a town that is on them.
+const ON_THE_SAMPLE_KM = 10;
+
+export function BeyondSampleRoads({ leg }: BeyondSampleRoadsProps): ReactNode {
+  const { t } = useTranslation();
+  const { from, to } = leg.offRoadKm;
+  const beyond = leg.approximate === 'noRoad' || Math.max(from ?? 0, to ?? 0) > ON_THE_SAMPLE_KM;
+  const sample = useRoads() === 'sample';
+  return (
+    sample &&
+    beyond && (
+      <Notice
+        message={t('route.beyondSampleRoads')}
+        action={{ label: t('route.loadFullMap'), onPress: explainSampleRoads }}
+      />
+    )
+  );
+}

@@ -1,0 +1,47 @@
+import type { Itinerary } from '@sulear/core/itinerary';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { colors, floating, radius, space } from '../../../../theme';
+import { StopCard } from './StopCard';
+import type { StopDrag } from './use-stop-drag';
+
+interface DraggedStopProps {
+  drag: StopDrag;
+  plan: Itinerary;
+}
+
+const MARK_HEIGHT = 4;
+
+/** The copy that follows the finger, and the line where it would land. */
+export function DraggedStop({
+  drag: { lifted, cardTop, markTop },
+  plan,
+}: DraggedStopProps): ReactNode {
+  const card = useAnimatedStyle(() => ({ transform: [{ translateY: cardTop.get() }] }));
+  const mark = useAnimatedStyle(() => ({ transform: [{ translateY: markTop.get() }] }));
+  return (
+    lifted && (
+      <View aria-hidden style={styles.layer}>
+        <Animated.View style={[styles.mark, mark]} />
+        <Animated.View style={[styles.card, card]}>
+          <StopCard planned={lifted} plan={plan} />
+        </Animated.View>
+      </View>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  mark: {
+    position: 'absolute',
+    top: -MARK_HEIGHT / 2,
+    left: space.s,
+    right: space.s,
+    height: MARK_HEIGHT,
+    borderRadius: radius.pill,
+    backgroundColor: colors.shell,
+  },
+  card: { ...floating, marginLeft: space.huge, marginRight: space.m, borderRadius: radius.card },
+});

@@ -1,0 +1,45 @@
+import type { RoadNight } from '@sulear/core/itinerary';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Rail } from '../../../../components/trips/Rail';
+import { Button } from '../../../../components/ui/Button';
+import { Row } from '../../../../components/ui/Row';
+import { Text } from '../../../../components/ui/Text';
+import { facts, useRouteWords } from '../../../../i18n/route-words';
+import { addAndAnnounce } from '../../../stops/screens/stop-actions';
+
+interface NightRowProps {
+  night: RoadNight;
+  /** The lodging entry that already covers it. */
+  lodgingName?: string;
+}
+
+export function NightRow({ night, lodgingName }: NightRowProps): ReactNode {
+  const { t } = useTranslation();
+  const words = useRouteWords();
+  const { town, townIndex } = night;
+  const { tripId } = night.leg.to.stop;
+  return (
+    <Rail testID="night" icon="weather-night">
+      <Row wrap>
+        <Text variant="strong">{t('route.roadNight')}</Text>
+        <Text variant="caption">{facts(words.when(night), lodgingName ?? null)}</Text>
+      </Row>
+      {town && !lodgingName && (
+        <Row wrap>
+          <Button
+            small
+            look="outline"
+            icon="plus"
+            label={t('route.sleepIn', { town: town.name })}
+            onPress={() => addAndAnnounce(tripId, { ...town, nights: 1 }, townIndex)}
+            style={styles.button}
+          />
+        </Row>
+      )}
+    </Rail>
+  );
+}
+
+const styles = StyleSheet.create({ button: { maxWidth: '100%' } });

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Estimate } from '@sulear/core/estimate';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../../components/ui/Button';
+import { Column } from '../../../../components/ui/Column';
+import { Notice } from '../../../../components/ui/Notice';
+import { space } from '../../../../theme';
+import type { TripView } from '../../../trips/screens/WithTrip';
+import { CountrySummary } from './CountrySummary';
+
+interface RouteFooterProps extends TripView {
+  costs: Estimate;
+}
+
+export function RouteFooter({ content, plan, costs }: RouteFooterProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Column gap="m" style={styles.footer}>
+      {plan.legs.length === 0 ? (
+        <Notice
+          icon="map-marker-plus-outline"
+          message={t(plan.stops.length === 0 ? 'route.empty' : 'route.next')}
+        />
+      ) : (
+        <>
+          <CountrySummary plan={plan} costs={costs} />
+          <Button
+            look="outline"
+            icon="tune-variant"
+            label={t('routeOptions.title')}
+            onPress={() => navigation.navigate('RouteOptions', { tripId: content.trip.id })}
+          />
+        </>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { paddingTop: space.l } });

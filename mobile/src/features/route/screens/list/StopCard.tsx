@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Itinerary, PlannedStop } from '@sulear/core/itinerary';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { StopNumber } from '../../../../components/trips/StopNumber';
+import { Card } from '../../../../components/ui/Card';
+import { Row } from '../../../../components/ui/Row';
+import { Touchable } from '../../../../components/ui/Touchable';
+import { colors, space } from '../../../../theme';
+import { StopSummary } from './StopSummary';
+
+interface StopCardProps {
+  planned: PlannedStop;
+  plan: Itinerary;
+  /** Its copy is being dragged. */
+  lifted?: boolean;
+  handle?: ReactNode;
+  tools?: ReactNode;
+}
+
+export function StopCard({ planned, plan, lifted, handle, tools }: StopCardProps): ReactNode {
+  const navigation = useNavigation();
+  const { id: stopId, tripId } = planned.stop;
+  return (
+    <Card
+      testID="stop"
+      style={[styles.card, lifted && styles.lifted, Boolean(tools) && styles.open]}>
+      <Row gap="xs">
+        <Touchable
+          onPress={() => navigation.navigate('Stop', { tripId, stopId })}
+          style={styles.body}>
+          <StopNumber number={planned.index + 1} reached={planned.reached} />
+          <StopSummary planned={planned} plan={plan} />
+        </Touchable>
+        {handle}
+      </Row>
+      {tools}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  lifted: { opacity: 0.35 },
+  open: { borderColor: colors.shell },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    padding: space.m,
+    paddingRight: 0,
+  },
+});

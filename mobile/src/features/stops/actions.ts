@@ -1,0 +1,99 @@
+import { localDay } from '@sulear/core/calendar';
+import { itinerary, markReached } from '@sulear/core/itinerary';
+import {
+  MAX_STOPS,
+  placeAt,
+  type BodyInputOf,
+  type CalendarDay,
+  type Stop,
+} from '@sulear/core/records';
+import { z } from 'zod';
+import { RecordGoneError, type RecordEdit } from '../../data/db/record-edit';
+import { editRecords, type Library, type TripContent } from '../../data/library';
+import { offerUndo } from '../trips/undo';
+
+export type StopFields = Omit<BodyInputOf<'stop'>, 'tripId' | 'order'>;
+
+const stopCountSchema = z.number().max(MAX_STOPS, `tooManyStops:${MAX_STOPS}`);
+
+function contentOf(library: Library, tripId: string): TripContent {
+  const content = library[tripId];
+  if (!content) {
+    throw new RecordGoneError();
+  }
+  return content;
+}
+
+/** Gives the stops as they then stand. */
+function putAt(edit: RecordEdit, stops: Stop[], stop: Stop, index: number): Stop[] {
+  const moved = new Map(
+    placeAt(stops, stop, index).map(({ id, order }) => [id, edit.update('stop', id, { order })]),
+  );
+  return stops.map(other => moved.get(other.id) ?? other);
+}
+
+function setReached(
+  edit: RecordEdit,
+  { trip, stops }: TripContent,
+  stopId: string,
+  day: CalendarDay | null,
+): void {
+  // Progress depends on the stops' order alone, so no roads are needed.
+  const plan = itinerary(trip, stops, new Map(), []);
+  const progress = markReached(
+    plan,
+    plan.stops.find(({ stop }) => stop.id === stopId)!,
+    day,
+  );
+  progress.stops.forEach(({ id, reachedOn }) => edit.update('stop', id, { reachedOn }));
+  if (progress.status !== trip.status) {
+    edit.update('trip', trip.id, { status: progress.status });
+  }
+}
+
+/** Adds it at `index`, or else at the end, and gives its id. */
+export function addStop(tripId: string, fields: StopFields, index = Infinity): Promise<string> {
+  return editRecords((edit, library) => {
+    const { stops } = contentOf(library, tripId);
+    stopCountSchema.parse(stops.length + 1);
+    const stop = edit.create('stop', { ...fields, tripId, order: 0 });
+    putAt(edit, stops, stop, index);
+    return stop.id;
+  });
+}
+
+/** An `index` moves the stop there. Reaching it, or taking that back, also sets the trip's status. */
+export function updateStop(
+  { id, tripId }: Stop,
+  { index, ...change }: Partial<StopFields> & { index?: number },
+): Promise<void> {
+  return editRecords((edit, library) => {
+    const content = contentOf(library, tripId);
+    const stop = edit.update('stop', id, change);
+    const stops = index === undefined ? content.stops : putAt(edit, content.stops, stop, index);
+    if (change.reachedOn !== undefined) {
+      setReached(edit, { ...content, stops }, id, change.reachedOn);
+    }
+  });
+}
+
+export async function reachToday({ id, tripId }: Stop, message: string): Promise<void> {
+  const status = await editRecords((edit, library) => {
+    const content = contentOf(library, tripId);
+    setReached(edit, content, id, localDay());
+    return content.trip.status;
+  });
+  offerUndo(message, edit => {
+    edit.update('stop', id, { reachedOn: null });
+    edit.update('trip', tripId, { status });
+  });
+}
+
+/** Undo is refused if another stop has filled the trip meanwhile. */
+export async function removeStop(stop: Stop, message: string): Promise<void> {
+  await editRecords(edit => edit.remove(stop.id));
+  offerUndo(message, (edit, library) => {
+    stopCountSchema.parse(contentOf(library, stop.tripId).stops.length + 1);
+    edit.put('stop', stop.id, stop);
+  });
+}

@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import type { MapContext, MapExtra } from '../../trips/trip-view';
+
+/** On the Route segment, a tap on a pin opens its stop. */
+export function useStopPinTaps({ content, segment }: MapContext): MapExtra {
+  const navigation = useNavigation();
+  return {
+    overlays: [],
+    onPress: features => {
+      const stopId = segment === 'route' && features[0]?.properties?.stopId;
+      if (stopId) {
+        navigation.navigate('Stop', { tripId: content.trip.id, stopId });
+      }
+      return Boolean(stopId);
+    },
+  };
+}

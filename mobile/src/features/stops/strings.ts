@@ -1,0 +1,81 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const stopForm = defineStrings({
+  en: {
+    gone: 'This stop was deleted.',
+    name: 'Name',
+    location: 'Location',
+    nights: 'Nights',
+    automatic: 'Automatic',
+    automaticHint: 'One night if the day’s driving ends here.',
+    driveThroughHint: 'A drive-through: the route passes here without sleeping.',
+    style: 'Where you sleep',
+    styles: {
+      trip: 'As the trip',
+      lodging: 'Room',
+      camping: 'Camping',
+      overnight: 'Overnight spot',
+    },
+    pinnedDate: 'Pinned date',
+    pinnedHint: 'For a booking. The stop says so if the plan arrives later.',
+    reached: 'Mark as reached',
+    reachedHint: 'Covers the stops before it. Later dates follow from it.',
+    reachedOn: 'Reached on',
+    position: 'Stop {{number}} of {{total}}',
+  },
+  pt: {
+    gone: 'Esta parada foi excluída.',
+    name: 'Nome',
+    location: 'Local',
+    nights: 'Noites',
+    automatic: 'Automático',
+    automaticHint: 'Uma noite se o dia de estrada terminar aqui.',
+    driveThroughHint: 'De passagem: a rota passa por aqui sem dormir.',
+    style: 'Onde você dorme',
+    styles: {
+      trip: 'Como na viagem',
+      lodging: 'Quarto',
+      camping: 'Camping',
+      overnight: 'Ponto de pernoite',
+    },
+    pinnedDate: 'Data marcada',
+    pinnedHint: 'Para uma reserva. A parada avisa se o plano chegar depois.',
+    reached: 'Marcar como visitada',
+    reachedHint: 'Vale para as paradas anteriores. As próximas datas partem daqui.',
+    reachedOn: 'Cheguei em',
+    position: 'Parada {{number}} de {{total}}',
+  },
+});
+
+export const routeOptions = defineStrings({
+  en: {
+    title: 'Route options',
+    dailyLimit: 'Daily driving limit',
+    dailyLimitHint: 'Up to an hour over makes a long day, not another night.',
+    avoidHint: 'Avoided only where there is another way.',
+    avoid: {
+      ferries: 'Avoid ferries',
+      tolls: 'Avoid tolls',
+      unpaved: 'Avoid unpaved roads',
+      borders: 'Avoid extra borders',
+    },
+    roads: 'Roads',
+    tank: 'Tank size',
+    tankHint: 'With the consumption, it warns where fuel is over 80% of your range apart.',
+  },
+  pt: {
+    title: 'Opções da rota',
+    dailyLimit: 'Limite diário ao volante',
+    dailyLimitHint: 'Até uma hora a mais vira um dia longo, não outra noite.',
+    avoidHint: 'Só são evitados onde existe outro caminho.',
+    avoid: {
+      ferries: 'Evitar balsas',
+      tolls: 'Evitar pedágios',
+      unpaved: 'Evitar estradas de terra',
+      borders: 'Evitar fronteiras a mais',
+    },
+    roads: 'Estradas',
+    tank: 'Tamanho do tanque',
+    tankHint: 'Com o consumo, avisa onde a distância entre postos passa de 80% da autonomia.',
+  },
+});

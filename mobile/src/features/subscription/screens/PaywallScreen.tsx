@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { describeFailure, showToast } from '../../../components/ui/feedback';
+import { Icon } from '../../../components/ui/Icon';
+import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
+import { Screen } from '../../../components/ui/Screen';
+import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { Text } from '../../../components/ui/Text';
+import { leavePaywall, purchasePlan, restorePlan, useSubscription } from '../store';
+import { PlanOffers } from './PlanOffers';
+
+const BENEFITS = [
+  { feature: 'trips', icon: 'map-marker-path' },
+  { feature: 'maps', icon: 'download-outline' },
+  { feature: 'drafts', icon: 'creation' },
+] as const;
+
+export function PaywallScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasStore = useSubscription(state => state.billing !== null);
+  const wanted = useSubscription(state => state.waiting?.feature);
+
+  // The waiting action goes on only once this screen is gone, since it may navigate.
+  useEffect(() => leavePaywall, []);
+
+  const finish = (
+    nothing: string,
+  ): { onSuccess(entitled: boolean): void; onError(error: Error): void } => ({
+    onSuccess: (entitled: boolean) => {
+      showToast({ message: entitled ? t('paywall.active') : nothing });
+      if (entitled && navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+    onError: (error: Error) => showToast({ message: describeFailure(error), tone: 'error' }),
+  });
+  const purchase = useMutation({ mutationFn: purchasePlan, ...finish(t('paywall.notBought')) });
+  const restore = useMutation({
+    mutationFn: restorePlan,
+    ...finish(t('paywall.nothingToRestore')),
+  });
+
+  return (
+    <Screen title={t('paywall.title')} leave="close">
+      <ScrollContent>
+        <Text variant="drawerTitle">{t(`paywall.reasons.${wanted ?? 'none'}`)}</Text>
+        {BENEFITS.map(({ feature, icon }) => (
+          <Row key={feature} gap="m">
+            <Icon name={icon} />
+            <Text variant="field" grow>
+              {t(`paywall.benefits.${feature}`)}
+            </Text>
+          </Row>
+        ))}
+        {hasStore ? (
+          <PlanOffers busy={purchase.isPending} onPurchase={purchase.mutate} />
+        ) : (
+          <Notice message={t('paywall.noStore')} />
+        )}
+        <Button
+          small
+          look="plain"
+          label={t('paywall.restore')}
+          busy={restore.isPending}
+          onPress={() => restore.mutate()}
+        />
+        <Text variant="caption" centered>
+          {t('paywall.neverLocked')}
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { ApiError, type FailureCode } from '../../data/api/client';
+import type { RecordBook } from '../../data/db/record-book';
+import { asPending, type LocalRecord } from '../../data/db/record-queries';
+import { startNetworkJob, type NetworkJob } from '../../data/network-job';
+import { SyncEngine } from '../../data/sync/sync-engine';
+import { workspace, type Attach } from '../../data/workspace';
+import { useSessionExpired } from '../account/store';
+import { postSync } from './api';
+
+const LOOK_FOR_CHANGES_MS = 60_000;
+const WAIT_BEFORE_LEAVING_MS = 10_000;
+
+interface SyncState {
+  running: boolean;
+  /** Why the last run stopped short. */
+  failure: FailureCode | 'device' | null;
+  /** Changes that wait for the server, apart from those that it refused. */
+  unsent: number;
+  refused: LocalRecord[];
+  syncedAt: number | null;
+  rescuedTripIds: string[];
+}
+
+export const useSync = create<SyncState>(() => ({
+  running: false,
+  failure: null,
+  unsent: 0,
+  refused: [],
+  syncedAt: null,
+  rescuedTripIds: [],
+}));
+
+let job: NetworkJob | undefined;
+
+function publish({ pending, progress: { syncedAt, rescuedTripIds } }: RecordBook): void {
+  const refused = [...pending.values()].filter(record => record.rejection);
+  useSync.setState({ unsent: pending.size - refused.length, refused, syncedAt, rescuedTripIds });
+}
+
+export const attachSync: Attach = ({ book }) => {
+  const engine = new SyncEngine(book, postSync);
+  const { wake, stop } = (job = startNetworkJob(async signal => {
+    if (useSessionExpired.getState()) {
+      return;
+    }
+    useSync.setState({ running: true });
+    try {
+      await engine.run(signal);
+      useSync.setState({ failure: null });
+    } catch (error) {
+      useSync.setState({ failure: error instanceof ApiError ? error.code : 'device' });
+      throw error;
+    } finally {
+      publish(book);
+      useSync.setState({ running: false });
+    }
+  }));
+  publish(book);
+  const unsubscribe = book.subscribe(() => {
+    publish(book);
+    if (useSync.getState().unsent > 0) {
+      void wake();
+    }
+  });
+  const unwatchSession = useSessionExpired.subscribe(wake);
+  const timer = setInterval(
+    () => AppState.currentState === 'active' && !useSync.getState().failure && wake(),
+    LOOK_FOR_CHANGES_MS,
+  );
+  return async () => {
+    clearInterval(timer);
+    unsubscribe();
+    unwatchSession();
+    await stop();
+    useSync.setState(useSync.getInitialState());
+  };
+};
+
+/** Syncs at once, and gives refused records another try. */
+export async function syncNow(): Promise<void> {
+  const { book } = workspace();
+  await book.commit(() => ({ put: useSync.getState().refused.map(asPending) }));
+  await job?.wake();
+}
+
+/** Tries one sync, not for long, and tells how many changes are still only on this phone. */
+export async function syncBeforeLeaving(): Promise<number> {
+  const { book } = workspace();
+  await Promise.race([job?.wake(), new Promise(done => setTimeout(done, WAIT_BEFORE_LEAVING_MS))]);
+  return book.pending.size;
+}
+
+export async function acknowledgeRescue(tripId: string): Promise<void> {
+  const { book } = workspace();
+  await book.commit(() => ({
+    put: [],
+    progress: { rescuedTripIds: book.progress.rescuedTripIds.filter(id => id !== tripId) },
+  }));
+  publish(book);
+}

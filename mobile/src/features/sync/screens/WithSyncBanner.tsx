@@ -1,0 +1,90 @@
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../components/ui/Button';
+import { attempt } from '../../../components/ui/feedback';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useLibrary } from '../../../data/library';
+import { colors, radius, space } from '../../../theme';
+import { useSessionExpired } from '../../account/store';
+import { navigationRef } from '../../trips/screens/show-trip';
+import { acknowledgeRescue, useSync } from '../job';
+
+interface WithSyncBannerProps {
+  children: ReactNode;
+}
+
+interface Banner {
+  message: string;
+  label: string;
+  onPress: () => void;
+}
+
+function watchRoute(listener: () => void): () => void {
+  return navigationRef.addListener('state', listener);
+}
+
+function isSigningIn(): boolean {
+  return navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'SignInAgain';
+}
+
+function useBanner(): Banner | undefined {
+  const { t } = useTranslation();
+  const rescuedIds = useSync(sync => sync.rescuedTripIds);
+  const rescued = useLibrary(library => rescuedIds.map(id => library[id]?.trip).find(Boolean));
+  const signingIn = useSyncExternalStore(watchRoute, isSigningIn);
+  if (useSessionExpired() && !signingIn) {
+    return {
+      message: t('sync.expired'),
+      label: t('sync.signInAgain'),
+      onPress: () => navigationRef.navigate('SignInAgain'),
+    };
+  }
+  return (
+    rescued && {
+      message: t('sync.rescued', { name: rescued.name }),
+      label: t('sync.gotIt'),
+      onPress: () => attempt(acknowledgeRescue(rescued.id)),
+    }
+  );
+}
+
+/** Says what sync needs the traveller to know. It pushes the screens down, and so hides nothing. */
+export function WithSyncBanner({ children }: WithSyncBannerProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const banner = useBanner();
+  return (
+    <>
+      {banner && (
+        <Row style={[styles.banner, { marginTop: insets.top + space.s }]}>
+          <Text role="alert" variant="caption" color="warningOnShell" grow>
+            {banner.message}
+          </Text>
+          <Button
+            small
+            look="white"
+            label={banner.label}
+            onPress={banner.onPress}
+            style={styles.action}
+          />
+        </Row>
+      )}
+      <SafeAreaInsetsContext value={banner ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    marginHorizontal: space.s,
+    padding: space.s,
+    paddingLeft: space.m,
+    borderRadius: radius.card,
+    backgroundColor: colors.shellRaised,
+  },
+  action: { maxWidth: '45%' },
+});

@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Bbox } from '@sulear/core/geo';
+import type { Point } from '@sulear/core/records';
+import type { Feature } from 'geojson';
+import { Fragment, useState, type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import type { DrawerRest } from '../../../components/map/Drawer';
+import { MapWithDrawer } from '../../../components/map/MapWithDrawer';
+import { TripMap } from '../../../components/map/TripMap';
+import { CapsuleBar } from '../../../components/ui/CapsuleBar';
+import { Column } from '../../../components/ui/Column';
+import { space } from '../../../theme';
+import { CostsSegment } from '../../costs/screens/CostsSegment';
+import { useRoads } from '../../legs/roads';
+import { LodgingSegment } from '../../lodging/screens/LodgingSegment';
+import { SearchPill, usePillClearance } from '../../places/screens/SearchPill';
+import { RouteSegment } from '../../route/screens/RouteSegment';
+import { SampleRoadsBadge } from '../../route/screens/SampleRoadsBadge';
+import { AddStopCard } from '../../stops/screens/AddStopCard';
+import { addAndAnnounce } from '../../stops/screens/stop-actions';
+import { useStopOffer } from '../../stops/screens/use-stop-offer';
+import type { SegmentProps } from '../../trips/screens/segment-props';
+import { TRIP_SEGMENTS, type TripSegment } from '../../trips/screens/show-trip';
+import type { TripView } from '../../trips/screens/WithTrip';
+import { VehicleSegment } from '../../vehicle/screens/VehicleSegment';
+import { FloatingBack } from './FloatingBack';
+import { TripHeader } from './TripHeader';
+import { TripMenu } from './TripMenu';
+import { useMapExtras } from './use-map-extras';
+
+interface TripDetailProps extends TripView {
+  segment: TripSegment;
+  onSegment: (segment: TripSegment) => void;
+}
+
+const ROOM_FOR_MAP_AND_LIST = 700;
+
+const SEGMENTS: Record<TripSegment, { Content: ComponentType<SegmentProps>; rest: DrawerRest }> = {
+  route: { Content: RouteSegment, rest: 'low' },
+  costs: { Content: CostsSegment, rest: 'full' },
+  lodging: { Content: LodgingSegment, rest: 'middle' },
+  vehicle: { Content: VehicleSegment, rest: 'full' },
+};
+
+export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const top = usePillClearance();
+  const [rests, setRests] = useState<Partial<Record<TripSegment, DrawerRest>>>({});
+  const [focus, setFocus] = useState<Bbox | null>(null);
+  const offer = useStopOffer(view.plan, setFocus);
+  const [cardCover, setCardCover] = useState(0);
+  const [menuOpen, setMenuOpen] = useState(false);
+  const extras = useMapExtras({ ...view, segment, onShowOnMap: showOnMap });
+  const { Content } = SEGMENTS[segment];
+  const usual = SEGMENTS[segment].rest;
+  const cramped = useWindowDimensions().height < ROOM_FOR_MAP_AND_LIST && usual === 'middle';
+  const rest = rests[segment] ?? (cramped ? 'full' : usual);
+  const setRest = (next: DrawerRest): void => setRests({ ...rests, [segment]: next });
+  const planning = segment === 'route';
+  const sampleRoads = useRoads() === 'sample' && planning;
+  const offered = planning ? offer.spot : null;
+
+  function showOnMap(place: Bbox): void {
+    setFocus(place);
+    setRest(rest === 'full' ? 'middle' : rest);
+  }
+
+  function pressMap(point: Point, features: Feature[]): void {
+    if (extras.some(extra => extra.onPress?.(features))) {
+      offer.close();
+    } else if (planning) {
+      offer.offerTapped(extras.map(extra => extra.placeAt?.(features)).find(Boolean) ?? point);
+    }
+  }
+
+  const renderMap = (bottom: number): ReactNode => (
+    <>
+      <TripMap
+        plan={view.plan}
+        covered={{ top: top + (sampleRoads ? space.xl : 0), bottom: offered ? cardCover : bottom }}
+        focus={focus}
+        spot={offered}
+        overlays={extras.flatMap(extra => extra.overlays)}
+        buttons={extras.map(({ button }, index) => (
+          <Fragment key={index}>{button}</Fragment>
+        ))}
+        onFocus={setFocus}
+        onPress={pressMap}
+      />
+      {sampleRoads && <SampleRoadsBadge top={top} />}
+      {!planning && rest !== 'full' && <FloatingBack />}
+    </>
+  );
+
+  const header = (
+    <>
+      <TripHeader {...view} onMore={() => setMenuOpen(true)} />
+      <CapsuleBar
+        items={TRIP_SEGMENTS.map(key => ({ key, label: t(`trips.segments.${key}`) }))}
+        selected={segment}
+        onSelect={onSegment}
+      />
+    </>
+  );
+
+  return (
+    <Column grow>
+      <MapWithDrawer
+        rest={rest}
+        onRest={setRest}
+        stowed={offered !== null}
+        renderMap={renderMap}
+        header={header}>
+        <Content {...view} onShowOnMap={showOnMap} />
+      </MapWithDrawer>
+      {offered && (
+        <AddStopCard {...view} spot={offered} onClose={offer.close} onCover={setCardCover} />
+      )}
+      {planning && rest !== 'full' && (
+        <SearchPill
+          near={view.content.stops.at(-1)}
+          onBack={() => navigation.goBack()}
+          onChoose={offer.offerFound}
+          onQuickAdd={place => addAndAnnounce(view.content.trip.id, place)}
+        />
+      )}
+      {menuOpen && <TripMenu {...view} onClose={() => setMenuOpen(false)} />}
+    </Column>
+  );
+}

@@ -1,0 +1,26 @@
+import {
+  useNavigation,
+  type NavigationProp,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { TripSegment } from '../../trips/screens/show-trip';
+import { WithTrip } from '../../trips/screens/WithTrip';
+import { TripDetail } from './TripDetail';
+
+type Params = { tripId: string; segment: TripSegment };
+
+export function TripDetailScreen({ route: { params } }: StaticScreenProps<Params>): ReactNode {
+  const navigation = useNavigation<NavigationProp<{ TripDetail: Params }>>();
+  return (
+    <WithTrip tripId={params.tripId}>
+      {view => (
+        <TripDetail
+          {...view}
+          segment={params.segment}
+          onSegment={segment => navigation.setParams({ segment })}
+        />
+      )}
+    </WithTrip>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Backdrop } from '../../../components/map/Backdrop';
+import { FloatingCard } from '../../../components/map/FloatingCard';
+import { attempt } from '../../../components/ui/feedback';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { space } from '../../../theme';
+import { exportTrip } from '../../import/store';
+import type { TripView } from '../../trips/screens/WithTrip';
+import { CloseMenu, MenuItem } from './MenuItem';
+
+interface TripMenuProps extends TripView {
+  onClose: () => void;
+}
+
+export function TripMenu({ content, plan, onClose }: TripMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: tripId, name } = content.trip;
+  return (
+    <CloseMenu value={onClose}>
+      <Backdrop onPress={onClose} />
+      <FloatingCard onClose={onClose} accessibilityViewIsModal style={styles.menu}>
+        <Row>
+          <Text variant="section" numberOfLines={2} grow>
+            {name}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </Row>
+        <MenuItem
+          icon="pencil-outline"
+          label={t('trips.editTrip')}
+          onPress={() => navigation.navigate('TripForm', { tripId })}
+        />
+        <MenuItem
+          icon="tune-variant"
+          label={t('routeOptions.title')}
+          onPress={() => navigation.navigate('RouteOptions', { tripId })}
+        />
+        {plan.stops.length > 0 && (
+          <MenuItem
+            icon="export-variant"
+            label={t('routeFiles.export')}
+            onPress={() => attempt(exportTrip(content, plan))}
+          />
+        )}
+      </FloatingCard>
+    </CloseMenu>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    zIndex: 1,
+    gap: 0,
+    paddingTop: space.s,
+    paddingRight: space.s,
+    paddingLeft: space.gutter,
+  },
+});

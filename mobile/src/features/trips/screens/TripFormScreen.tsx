@@ -1,0 +1,90 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { TRIP_STATUSES, tripBodySchema } from '@sulear/core/records';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { changedValues } from '../../../components/form/changed-values';
+import { ChipsField } from '../../../components/form/ChipsField';
+import { DateField } from '../../../components/form/DateField';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { NumberField } from '../../../components/form/NumberField';
+import { TextField } from '../../../components/form/TextField';
+import { typedDecimal } from '../../../components/form/typed-values';
+import { useSchemaForm } from '../../../components/form/use-schema-form';
+import { VehicleField } from '../../../components/trips/VehicleField';
+import { Notice } from '../../../components/ui/Notice';
+import { useLibrary } from '../../../data/library';
+import { useFormat } from '../../../i18n/format';
+import { createTrip, updateTrip } from '../actions';
+import { confirmAndDeleteTrip } from './confirm-and-delete-trip';
+import { showMyTrips, showTrip } from './show-trip';
+
+const schema = tripBodySchema
+  .pick({ name: true, vehicleType: true, startDate: true, status: true })
+  .extend({
+    kmPerLitre: typedDecimal(tripBodySchema.shape.kmPerLitre),
+    fuelPriceBRL: typedDecimal(tripBodySchema.shape.fuelPriceBRL),
+  });
+
+export function TripFormScreen({
+  route,
+}: StaticScreenProps<{ tripId: string } | undefined>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [trip] = useState(() => route.params && useLibrary.getState()[route.params.tripId]?.trip);
+  const form = useSchemaForm(schema, {
+    name: trip?.name ?? '',
+    vehicleType: trip?.vehicleType ?? 'car',
+    startDate: trip?.startDate ?? null,
+    status: trip?.status ?? 'planning',
+    kmPerLitre: format.editable(trip?.kmPerLitre),
+    fuelPriceBRL: format.editable(trip?.fuelPriceBRL),
+  });
+
+  async function save(values: z.output<typeof schema>): Promise<void> {
+    if (trip) {
+      await updateTrip(trip.id, changedValues(form, values));
+      return navigation.goBack();
+    }
+    const created = await createTrip({ trip: values });
+    if (created) {
+      showTrip(created.id);
+    }
+  }
+
+  async function remove(): Promise<void> {
+    if (trip && (await confirmAndDeleteTrip(trip))) {
+      showMyTrips();
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t(trip ? 'trips.editTrip' : 'trips.newTrip')}
+      form={form}
+      submitLabel={t(trip ? 'common.save' : 'trips.createTrip')}
+      onSubmit={save}
+      removal={trip && { label: t('trips.deleteTrip'), run: remove }}>
+      <TextField name="name" label={t('trips.name')} placeholder={t('trips.namePlaceholder')} />
+      <VehicleField name="vehicleType" />
+      {trip && (
+        <ChipsField
+          name="status"
+          label={t('trips.status')}
+          choices={TRIP_STATUSES.map(value => ({ value, label: t(`trips.statuses.${value}`) }))}
+        />
+      )}
+      <DateField name="startDate" label={t('trips.startDate')} optional />
+      <NumberField name="kmPerLitre" label={t('trips.kmPerLitre')} suffix="km/L" optional />
+      <NumberField
+        name="fuelPriceBRL"
+        label={t('trips.fuelPrice')}
+        prefix="R$"
+        suffix="/L"
+        optional
+      />
+      <Notice icon="cash-multiple" message={t('trips.homeCurrency')} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Itinerary } from '@sulear/core/itinerary';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Screen } from '../../../components/ui/Screen';
+import { useTripContent, type TripContent } from '../../../data/library';
+import { useItinerary } from '../../legs/store';
+import { showMyTrips } from './show-trip';
+
+/** A trip's records, and what follows from them. */
+export interface TripView {
+  content: TripContent;
+  plan: Itinerary;
+}
+
+interface WithTripProps {
+  tripId: string;
+  children: (view: TripView) => ReactNode;
+}
+
+/** The root of any screen about one trip, which another phone may delete while it is open. */
+export function WithTrip({ tripId, children }: WithTripProps): ReactNode {
+  const { t } = useTranslation();
+  const content = useTripContent(tripId);
+  if (content) {
+    return <Planned key={tripId} content={content} render={children} />;
+  }
+  return (
+    <Screen title={t('trips.title')}>
+      <EmptyState icon="trash-can-outline" message={t('trips.deleted')}>
+        <Button look="plain" label={t('common.back')} onPress={showMyTrips} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function Planned({
+  content,
+  render,
+}: {
+  content: TripContent;
+  render: WithTripProps['children'];
+}): ReactNode {
+  return render({ content, plan: useItinerary(content) });
+}

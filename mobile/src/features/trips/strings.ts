@@ -1,0 +1,48 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const trips = defineStrings({
+  en: {
+    title: 'My Trips',
+    empty: 'No trips yet. Start one, or import a GPX or KML route.',
+    newTrip: 'New trip',
+    editTrip: 'Edit trip',
+    editNamed: 'Edit {{name}}',
+    createTrip: 'Create trip',
+    deleteTrip: 'Delete trip',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage:
+      'Its stops, expenses, lodging, checklist and maps go with it, on all your phones.',
+    deleted: 'This trip was deleted.',
+    name: 'Name',
+    namePlaceholder: 'Ushuaia in February',
+    startDate: 'Start date',
+    status: 'Status',
+    statuses: { planning: 'Planning', active: 'Active', done: 'Done' },
+    kmPerLitre: 'Fuel consumption',
+    fuelPrice: 'Fuel price',
+    homeCurrency: 'Home currency: Brazilian real (BRL). Every cost is converted to it.',
+    segments: { route: 'Route', costs: 'Costs', lodging: 'Lodging', vehicle: 'Vehicle' },
+  },
+  pt: {
+    title: 'Minhas viagens',
+    empty: 'Nenhuma viagem ainda. Comece uma ou importe uma rota GPX ou KML.',
+    newTrip: 'Nova viagem',
+    editTrip: 'Editar viagem',
+    editNamed: 'Editar {{name}}',
+    createTrip: 'Criar viagem',
+    deleteTrip: 'Excluir viagem',
+    deleteTitle: 'Excluir “{{name}}”?',
+    deleteMessage:
+      'Paradas, gastos, pernoites, checklist e mapas vão junto, em todos os seus celulares.',
+    deleted: 'Esta viagem foi excluída.',
+    name: 'Nome',
+    namePlaceholder: 'Ushuaia em fevereiro',
+    startDate: 'Data de partida',
+    status: 'Situação',
+    statuses: { planning: 'Planejando', active: 'Na estrada', done: 'Concluída' },
+    kmPerLitre: 'Consumo',
+    fuelPrice: 'Preço do combustível',
+    homeCurrency: 'Moeda da viagem: real (BRL). Todo custo é convertido para ela.',
+    segments: { route: 'Rota', costs: 'Custos', lodging: 'Pernoites', vehicle: 'Veículo' },
+  },
+});

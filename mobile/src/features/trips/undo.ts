@@ -1,0 +1,23 @@
+import type { BodyInputOf, ChildKind, RecordOf } from '@sulear/core/records';
+import { showToast } from '../../components/ui/feedback';
+import type { RecordEdit } from '../../data/db/record-edit';
+import { editRecords, type Library } from '../../data/library';
+import { i18n } from '../../i18n';
+
+/** Says what was done, in a toast whose button makes the edit that takes it back. */
+export function offerUndo(
+  message: string,
+  undo: (edit: RecordEdit, library: Library) => unknown,
+): void {
+  showToast({ message, action: { label: i18n.t('common.undo'), run: () => editRecords(undo) } });
+}
+
+/** Deletes at once, without a question, and offers the record back in a toast. */
+export async function deleteWithUndo<K extends ChildKind>(
+  kind: K,
+  record: RecordOf<K>,
+  message: string,
+): Promise<void> {
+  await editRecords(edit => edit.remove(record.id));
+  offerUndo(message, edit => edit.put(kind, record.id, record as BodyInputOf<K>));
+}

@@ -1,0 +1,40 @@
+import type { Suggestion } from '@sulear/core/checklist';
+import { ORDER_GAP, type BodyInputOf, type ChecklistItem } from '@sulear/core/records';
+import { editRecords } from '../../data/library';
+import { i18n } from '../../i18n';
+
+type NewItem = Pick<BodyInputOf<'checklistItem'>, 'section' | 'title' | 'suggestion'>;
+
+function append(tripId: string, itemsAfter: (listed: ChecklistItem[]) => NewItem[]): Promise<void> {
+  return editRecords((edit, library) => {
+    const listed = library[tripId]?.checklist ?? [];
+    const last = listed.at(-1)?.order ?? 0;
+    itemsAfter(listed).forEach((item, index) =>
+      edit.create('checklistItem', { ...item, tripId, order: last + (index + 1) * ORDER_GAP }),
+    );
+  });
+}
+
+export function addChecklistItem(tripId: string, item: NewItem): Promise<void> {
+  return append(tripId, () => [item]);
+}
+
+/** `suggest` sees the list as it is when written, so a double tap adds nothing twice. */
+export function addSuggestions(
+  tripId: string,
+  suggest: (listed: ChecklistItem[]) => Suggestion[],
+): Promise<void> {
+  return append(tripId, listed =>
+    suggest(listed).map(({ key, section }) => ({
+      section,
+      suggestion: key,
+      title: i18n.t(`suggestedItems.${key}`),
+    })),
+  );
+}
+
+export function tickChecklistItem(id: string, done: boolean): Promise<ChecklistItem> {
+  return editRecords(edit =>
+    edit.update('checklistItem', id, { done, doneAt: done ? Date.now() : null }),
+  );
+}

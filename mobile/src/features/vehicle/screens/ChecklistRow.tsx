@@ -1,0 +1,43 @@
+import type { ChecklistItem } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { CheckRow } from '../../../components/ui/CheckRow';
+import { Column } from '../../../components/ui/Column';
+import { attempt } from '../../../components/ui/feedback';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Row } from '../../../components/ui/Row';
+import { colors, space } from '../../../theme';
+import { deleteWithUndo } from '../../trips/undo';
+import { tickChecklistItem } from '../actions';
+import { itemTitle } from './checklist-words';
+
+interface ChecklistRowProps {
+  item: ChecklistItem;
+}
+
+export function ChecklistRow({ item }: ChecklistRowProps): ReactNode {
+  const { t } = useTranslation();
+  const title = itemTitle(item);
+  return (
+    <Row gap="xs" style={styles.row}>
+      <Column grow>
+        <CheckRow
+          label={title}
+          checked={item.done}
+          onChange={done => attempt(tickChecklistItem(item.id, done))}
+        />
+      </Column>
+      <IconButton
+        icon="trash-can-outline"
+        color="muted"
+        label={t('vehicle.deleteItem', { title })}
+        onPress={() => attempt(deleteWithUndo('checklistItem', item, t('vehicle.deleted')))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: colors.hairline },
+});

@@ -1,0 +1,16 @@
+import { CHECKLIST_SECTIONS, type SuggestionKey } from '@sulear/core/checklist';
+import type { ChecklistItem } from '@sulear/core/records';
+import { i18n } from '../../../i18n';
+import { suggestedItems } from '../../../i18n/strings';
+
+export function sectionName(section: string): string {
+  const standard = CHECKLIST_SECTIONS.find(key => key === section);
+  return standard ? i18n.t(`vehicle.sections.${standard}`) : section;
+}
+
+/** A suggested item follows the app's language, unless a newer version suggested it. */
+export function itemTitle({ suggestion, title }: ChecklistItem): string {
+  return suggestion && Object.hasOwn(suggestedItems.en, suggestion)
+    ? i18n.t(`suggestedItems.${suggestion as SuggestionKey}`)
+    : title;
+}

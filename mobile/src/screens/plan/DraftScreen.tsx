@@ -1,8 +1,0 @@
-import type { ReactNode } from 'react';
-import { useDraft } from '../../stores/drafts';
-import { DraftView } from './DraftView';
-
-export function DraftScreen(): ReactNode {
-  const draft = useDraft(state => state.kept);
-  return draft && <DraftView draft={draft} />;
-}
