@@ -1,7 +1,7 @@
 import 'fake-indexeddb/auto';
 import { SYNC_PROTOCOL } from '@sulear/core/contract';
 import { distinctTiles, eachTile } from '@sulear/core/geo';
-import { boxesOf, unsavedOf } from '@sulear/core/map-regions';
+import { boxesOf, unsavedOf } from '@sulear/core/offline-maps';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startApi } from '../../../../test/support/api.ts';
 import { startLink } from '../../../../test/support/link.ts';

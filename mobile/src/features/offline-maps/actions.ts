@@ -1,3 +1,4 @@
+import type { Language } from '@sulear/core/money';
 import {
   boxesOf,
   BYTES_PER_MB,
@@ -9,8 +10,7 @@ import {
   unsavedRoadsOf,
   type MapRegion,
   type Shortage,
-} from '@sulear/core/map-regions';
-import type { Language } from '@sulear/core/money';
+} from '@sulear/core/offline-maps';
 import pLimit from 'p-limit';
 import { confirm } from '../../components/ui/feedback';
 import { useNetwork } from '../../data/network';

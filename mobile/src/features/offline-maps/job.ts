@@ -1,4 +1,4 @@
-import { isUnderWay, type MapRegion } from '@sulear/core/map-regions';
+import { isUnderWay, type MapRegion } from '@sulear/core/offline-maps';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { useNetwork } from '../../data/network';

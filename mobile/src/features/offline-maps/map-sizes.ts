@@ -1,5 +1,4 @@
 import { mapSizeSchema, type MapSize } from '@sulear/core/contract';
-import type { CorridorBox } from '@sulear/core/corridor';
 import { onceEach } from '@sulear/core/geo';
 import { sumBy } from '@sulear/core/itinerary';
 import {
@@ -8,9 +7,10 @@ import {
   isUnderWay,
   savedBoxesOf,
   unsavedOf,
+  type CorridorBox,
   type MapRegion,
   type StretchMap,
-} from '@sulear/core/map-regions';
+} from '@sulear/core/offline-maps';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { NIL, v5 } from 'uuid';

@@ -1,5 +1,5 @@
 import type { PlaceOnLine } from '@sulear/core/contract';
-import type { MapRegion } from '@sulear/core/map-regions';
+import type { MapRegion } from '@sulear/core/offline-maps';
 import type { Sqlite } from '../../platform/sqlite';
 
 export type SavedPlace = Omit<PlaceOnLine, 'atKm' | 'offKm'>;

@@ -1,4 +1,4 @@
-import type { MapRegion } from '@sulear/core/map-regions';
+import type { MapRegion } from '@sulear/core/offline-maps';
 import pLimit from 'p-limit';
 import type { Sqlite } from '../../platform/sqlite';
 import { saveRegions, selectRegions } from './queries';

@@ -1,4 +1,4 @@
-import type { MapRegion } from '@sulear/core/map-regions';
+import type { MapRegion } from '@sulear/core/offline-maps';
 import { gazetteerOf, searchPlaces } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';

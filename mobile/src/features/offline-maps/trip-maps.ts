@@ -5,7 +5,7 @@ import {
   tripMaps,
   type MapRegion,
   type TripMaps,
-} from '@sulear/core/map-regions';
+} from '@sulear/core/offline-maps';
 import { useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { TripContent } from '../../data/library';

@@ -4,7 +4,7 @@ import {
   type OfflinePackErrorListener,
   type OfflinePackProgressListener,
 } from '@maplibre/maplibre-react-native';
-import type { CorridorBox } from '@sulear/core/corridor';
+import type { CorridorBox } from '@sulear/core/offline-maps';
 import { STYLE_URL } from '../map-style';
 import type { MapPacks, PackWatcher } from './types';
 

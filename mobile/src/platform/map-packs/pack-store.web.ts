@@ -1,4 +1,4 @@
-import type { CorridorBox } from '@sulear/core/corridor';
+import type { CorridorBox } from '@sulear/core/offline-maps';
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
 
 interface PackSchema extends DBSchema {

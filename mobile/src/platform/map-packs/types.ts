@@ -1,4 +1,4 @@
-import type { CorridorBox } from '@sulear/core/corridor';
+import type { CorridorBox } from '@sulear/core/offline-maps';
 
 export type PackTrouble = 'network' | 'server' | 'diskFull';
 

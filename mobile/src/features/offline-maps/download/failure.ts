@@ -1,4 +1,4 @@
-import { SPARE_BYTES, type RegionReason } from '@sulear/core/map-regions';
+import { SPARE_BYTES, type RegionReason } from '@sulear/core/offline-maps';
 import { ApiError, type FailureCode } from '../../../data/api/client';
 import { reportError } from '../../../platform/crash-reports';
 import { freeSpace } from '../../../platform/free-space';

@@ -1,4 +1,4 @@
-import { isUnderWay, savedBoxesOf, SPARE_BYTES, type MapRegion } from '@sulear/core/map-regions';
+import { isUnderWay, savedBoxesOf, SPARE_BYTES, type MapRegion } from '@sulear/core/offline-maps';
 import { ApiError, type FailureCode } from '../../../data/api/client';
 import { startNetworkJob, type NetworkJob } from '../../../data/network-job';
 import { freeSpace } from '../../../platform/free-space';

@@ -1,5 +1,4 @@
-import type { CorridorBox } from '@sulear/core/corridor';
-import { boxesOf, type RegionReason } from '@sulear/core/map-regions';
+import { boxesOf, type CorridorBox, type RegionReason } from '@sulear/core/offline-maps';
 import pLimit from 'p-limit';
 import { watchConnectivity } from '../../../platform/connectivity';
 import { mapPacks } from '../../../platform/map-packs/map-packs';

@@ -1,5 +1,5 @@
 import { PLACES_TO_SAVE } from '@sulear/core/contract';
-import { savedShare, tilesIn, type MapRegion } from '@sulear/core/map-regions';
+import { savedShare, tilesIn, type MapRegion } from '@sulear/core/offline-maps';
 import type { Sqlite } from '../../../platform/sqlite';
 import { fetchPlacesAlong } from '../../places/api';
 import { savePlaces, type SavedPlace } from '../queries';

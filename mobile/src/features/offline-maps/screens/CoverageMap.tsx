@@ -1,6 +1,6 @@
 import type { Bbox } from '@sulear/core/geo';
 import type { Itinerary } from '@sulear/core/itinerary';
-import type { MapRegion } from '@sulear/core/map-regions';
+import type { MapRegion } from '@sulear/core/offline-maps';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import type { Itinerary } from '@sulear/core/itinerary';
-import { canDownload, type TripMaps } from '@sulear/core/map-regions';
+import { canDownload, type TripMaps } from '@sulear/core/offline-maps';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';

@@ -1,4 +1,4 @@
-import { canDownload, isAllSaved, isUnderWay, type TripMaps } from '@sulear/core/map-regions';
+import { canDownload, isAllSaved, isUnderWay, type TripMaps } from '@sulear/core/offline-maps';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';

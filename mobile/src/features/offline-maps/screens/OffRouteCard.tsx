@@ -1,5 +1,5 @@
 import type { Bbox } from '@sulear/core/geo';
-import type { MapRegion } from '@sulear/core/map-regions';
+import type { MapRegion } from '@sulear/core/offline-maps';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Flag } from '../../../components/ui/Flag';

@@ -1,5 +1,5 @@
 import type { Bbox } from '@sulear/core/geo';
-import { canDownload, envelopeOf, isUnderWay, type StretchMap } from '@sulear/core/map-regions';
+import { canDownload, envelopeOf, isUnderWay, type StretchMap } from '@sulear/core/offline-maps';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { hasStreets } from '@sulear/core/map-regions';
+import { hasStreets } from '@sulear/core/offline-maps';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckRow } from '../../../components/ui/CheckRow';

@@ -1,5 +1,5 @@
 import type { Bbox, Line } from '@sulear/core/geo';
-import type { MapRegion } from '@sulear/core/map-regions';
+import type { MapRegion } from '@sulear/core/offline-maps';
 import type { Feature } from 'geojson';
 import type { Overlay, OverlayLayer } from '../../../platform/map/types';
 import { colors } from '../../../theme';

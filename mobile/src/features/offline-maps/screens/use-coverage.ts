@@ -1,7 +1,6 @@
-import { lineCoverage, SavedTiles } from '@sulear/core/corridor';
 import { measureLine, sliceLine, type Line, type MeasuredLine } from '@sulear/core/geo';
 import { sumBy, type Itinerary, type Piece } from '@sulear/core/itinerary';
-import { savedBoxesOf } from '@sulear/core/map-regions';
+import { lineCoverage, savedBoxesOf, SavedTiles } from '@sulear/core/offline-maps';
 import { useDeferredValue, useMemo } from 'react';
 import { drawnLine } from '../../../components/map/route-shapes';
 import { useMapRegions } from '../job';

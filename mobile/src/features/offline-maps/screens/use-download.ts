@@ -1,4 +1,4 @@
-import { MAPS_CAP_BYTES, type Shortage } from '@sulear/core/map-regions';
+import { MAPS_CAP_BYTES, type Shortage } from '@sulear/core/offline-maps';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { attempt, confirm } from '../../../components/ui/feedback';

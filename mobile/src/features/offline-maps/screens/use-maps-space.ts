@@ -1,4 +1,4 @@
-import { MAPS_CAP_BYTES } from '@sulear/core/map-regions';
+import { MAPS_CAP_BYTES } from '@sulear/core/offline-maps';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/format';
 import { useMapRegions } from '../job';

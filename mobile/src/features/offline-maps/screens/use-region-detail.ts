@@ -1,4 +1,4 @@
-import { type StretchMap } from '@sulear/core/map-regions';
+import type { StretchMap } from '@sulear/core/offline-maps';
 import { useTranslation } from 'react-i18next';
 import { useNetwork } from '../../../data/network';
 import { useFormat } from '../../../i18n/format';

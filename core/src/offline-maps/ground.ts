@@ -1,6 +1,7 @@
-import { tripCorridors, type Corridor } from '../corridor/index.ts';
 import { bboxOf, lineBbox, onceEach, type Bbox, type Line } from '../geo/index.ts';
 import { pieceLine, type Itinerary, type Stretch } from '../itinerary/index.ts';
+import type { Corridor } from './corridor-boxes.ts';
+import { tripCorridors } from './trip-corridors.ts';
 
 /** Where a stretch lies, and so what its region must save. */
 export interface Ground {

@@ -1,9 +1,10 @@
-import { corridorBoxes, SavedTiles, type CorridorBox } from '../corridor/index.ts';
-import { RECIPE } from '../corridor/recipe.ts';
 import { onceEach, type Line } from '../geo/index.ts';
 import type { Itinerary, Stretch } from '../itinerary/index.ts';
+import type { CorridorBox } from './box.ts';
+import { corridorBoxes } from './corridor-boxes.ts';
 import { groundsOf, type Ground } from './ground.ts';
 import { newRoad } from './new-road.ts';
+import { RECIPE } from './recipe.ts';
 import {
   isOverview,
   unsavedRoadsOf,
@@ -12,6 +13,7 @@ import {
   type RegionState,
 } from './region.ts';
 import { regroup } from './regroup.ts';
+import { SavedTiles } from './saved-tiles.ts';
 
 /** `outdated` was ready, until the route or the detail changed. */
 export type StretchStatus = RegionState | 'none' | 'outdated';

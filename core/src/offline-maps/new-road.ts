@@ -1,8 +1,8 @@
-import type { CorridorBox } from '../corridor/index.ts';
-import { RECIPE } from '../corridor/recipe.ts';
 import { encodePolyline, measureLine, positionAt, toLonLat, type Line } from '../geo/index.ts';
 import { pieceLine, type Stretch } from '../itinerary/index.ts';
+import type { CorridorBox } from './box.ts';
 import { overlap } from './ground.ts';
+import { RECIPE } from './recipe.ts';
 
 /** Places are wanted for tens of kilometres round, so a rough line finds them. */
 const ROUGH_STEP_KM = 2;

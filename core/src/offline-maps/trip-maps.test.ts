@@ -1,10 +1,19 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { corridorBoxes, SavedTiles, tripCorridors } from '../corridor/index.ts';
 import { decodePolyline, measureLine } from '../geo/index.ts';
 import { itinerary } from '../itinerary/index.ts';
 import { answersFor, makeStop, makeTrip, part } from '../itinerary/testing/trips.ts';
-import { boxesOf, canDownload, isAllSaved, queuedRegion, shortageOf, tripMaps } from './index.ts';
+import {
+  boxesOf,
+  canDownload,
+  corridorBoxes,
+  isAllSaved,
+  queuedRegion,
+  SavedTiles,
+  shortageOf,
+  tripCorridors,
+  tripMaps,
+} from './index.ts';
 
 let lastId = 0;
 const newId = () => String(++lastId);

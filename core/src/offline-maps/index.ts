@@ -1,3 +1,6 @@
+export type { CorridorBox } from './box.ts';
+export { corridorBoxes, type Corridor } from './corridor-boxes.ts';
+export { lineCoverage } from './coverage.ts';
 export { queuedRegion } from './queue.ts';
 export {
   boxesOf,
@@ -11,4 +14,6 @@ export {
   type RegionReason,
 } from './region.ts';
 export * from './room.ts';
+export { SavedTiles } from './saved-tiles.ts';
+export { tripCorridors } from './trip-corridors.ts';
 export * from './trip-maps.ts';

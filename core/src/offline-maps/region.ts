@@ -1,4 +1,3 @@
-import type { CorridorBox } from '../corridor/index.ts';
 import {
   bboxOf,
   cornersOf,
@@ -9,6 +8,7 @@ import {
   type TileBox,
 } from '../geo/index.ts';
 import { sumBy } from '../itinerary/index.ts';
+import type { CorridorBox } from './box.ts';
 
 export type RegionState = 'queued' | 'downloading' | 'paused' | 'ready' | 'failed';
 
