@@ -1,5 +1,4 @@
-import { useSession } from '@sulear/mobile/src/features/account/session';
-import { useSessionExpired } from '@sulear/mobile/src/features/account/store';
+import { useSession, useSessionExpired } from '@sulear/mobile/src/features/account/store';
 import { useFormat } from '@sulear/mobile/src/i18n/format';
 import { useEffect, useState, type ReactNode } from 'react';
 import { WORDS } from './words';

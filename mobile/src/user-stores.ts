@@ -10,9 +10,9 @@ import { attachRates } from './features/money/job';
 import { freeAllPacks } from './features/offline-maps/download/packs';
 import { attachMapRegions } from './features/offline-maps/job';
 import { attachMapSizes } from './features/offline-maps/map-sizes';
-import { attachPlaces } from './features/places/search';
+import { attachPlaces } from './features/places/job';
 import { attachPosition } from './features/position/store';
-import { attachSubscription } from './features/subscription/store';
+import { attachSubscription } from './features/subscription/job';
 import { attachSync } from './features/sync/job';
 import { forgetSharedFiles } from './platform/share-file';
 

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Trouble } from '../components/ui/Trouble';
 import { SignInScreen } from '../features/account/screens/SignInScreen';
-import { resumeSession, useSession } from '../features/account/session';
+import { resumeSession } from '../features/account/session';
+import { useSession } from '../features/account/store';
 import { SignedIn } from './SignedIn';
 
 export function SessionGate(): ReactNode {

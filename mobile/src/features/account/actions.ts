@@ -7,7 +7,8 @@ import { workspace } from '../../data/workspace';
 import { shareFile } from '../../platform/share-file';
 import { activeEntitlement, useSubscription } from '../subscription/store';
 import { changeAccount, fetchAccount, fetchOwnWriting, removeAccount } from './api';
-import { eraseAccount, isSignedIn, updateUser, useSession } from './session';
+import { eraseAccount, updateUser } from './session';
+import { isSignedIn, useSession } from './store';
 
 /** Picks up a name that was changed on another phone. */
 export function useAccountRefresh(): void {

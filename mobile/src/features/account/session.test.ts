@@ -12,12 +12,13 @@ import { preference } from '../../platform/preferences';
 import { forgetSharedFiles } from '../../platform/share-file';
 import { openSqlite } from '../../platform/sqlite';
 import { device } from '../../testing/device';
-import { syncBeforeLeaving, syncNow, useSync } from '../sync/job';
+import { syncBeforeLeaving, syncNow } from '../sync/job';
+import { useSync } from '../sync/store';
 import { createTrip, updateTrip } from '../trips/actions';
 import { deleteAccount } from './actions';
 import { markForErasing } from './erase';
-import { resumeSession, signIn, signOut, useSession } from './session';
-import { useSessionExpired } from './store';
+import { resumeSession, signIn, signOut } from './session';
+import { useSession, useSessionExpired } from './store';
 import * as keychain from 'react-native-keychain';
 import * as accountApi from './api';
 

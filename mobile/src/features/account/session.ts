@@ -1,6 +1,5 @@
 import { userSchema, type User } from '@sulear/core/contract';
 import pLimit from 'p-limit';
-import { create } from 'zustand';
 import { showToast } from '../../components/ui/feedback';
 import { setApiToken, watchApi } from '../../data/api/client';
 import { closeWorkspace, openWorkspace } from '../../data/workspace';
@@ -12,25 +11,14 @@ import { USER_ERASERS, USER_STORES } from '../../user-stores';
 import { createSession, endSession } from './api';
 import { inheritEarlierAccount } from './earlier-account';
 import { finishErasing, markedForErasing, markForErasing } from './erase';
-import { hasExpired, setExpired, useSessionExpired } from './store';
+import { hasExpired, isSignedIn, setExpired, useSession, useSessionExpired } from './store';
 
 export { requestCode } from './api';
-
-interface SessionState {
-  status: 'starting' | 'signedOut' | 'signedIn' | 'unreadable';
-  user: User | null;
-}
-
-export const useSession = create<SessionState>(() => ({ status: 'starting', user: null }));
 
 const savedUser = preference('user', userSchema);
 
 /** Each change of account ends before the next begins. */
 const inTurn = pLimit(1);
-
-export function isSignedIn(userId: string): boolean {
-  return useSession.getState().user?.id === userId;
-}
 
 async function close(): Promise<void> {
   if (useSession.getState().user) {

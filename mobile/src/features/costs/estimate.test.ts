@@ -4,7 +4,7 @@ import { itinerary } from '@sulear/core/itinerary';
 import { afterEach, expect, test } from 'vitest';
 import { attachLibrary, editRecords, useLibrary } from '../../data/library';
 import { closeWorkspace, openWorkspace } from '../../data/workspace';
-import { useRates } from '../money/job';
+import { useRates } from '../money/store';
 import { updateTrip } from '../trips/actions';
 import { takeReferencePrices } from './estimate';
 

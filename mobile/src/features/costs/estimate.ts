@@ -14,7 +14,7 @@ import type { Itinerary } from '@sulear/core/itinerary';
 import type { CountryFuelPrice, NightPrices, Trip } from '@sulear/core/records';
 import { useMemo } from 'react';
 import { editRecords, type TripContent } from '../../data/library';
-import { useRates } from '../money/job';
+import { useRates } from '../money/store';
 
 interface PlannedTrip {
   content: TripContent;

@@ -1,15 +1,10 @@
-import { create } from 'zustand';
 import { ApiError } from '../../data/api/client';
 import type { RecordBook } from '../../data/db/record-book';
 import { startNetworkJob, type NetworkJob } from '../../data/network-job';
 import { workspace, type Attach } from '../../data/workspace';
-import { fetchMissingLegs, unusedLegs, type Legs } from './missing-legs';
+import { fetchMissingLegs, unusedLegs } from './missing-legs';
 import { saveLegs, selectLegs, type LegEntry } from './queries';
-
-export const useLegs = create<Legs>(() => new Map());
-
-/** The server was reached, but its last try at the missing legs came to nothing. */
-export const useRoutingFailed = create<boolean>(() => false);
+import { useLegs, useRoutingFailed } from './store';
 
 let job: NetworkJob | undefined;
 

@@ -1,10 +1,9 @@
-import { MAX_PAIRS_PER_REQUEST, type LegAnswer } from '@sulear/core/contract';
+import { MAX_PAIRS_PER_REQUEST } from '@sulear/core/contract';
 import { wantedPairs } from '@sulear/core/itinerary';
 import type { Library, TripContent } from '../../data/db/library-index';
 import { fetchLegs } from './api';
 import type { LegEntry } from './queries';
-
-export type Legs = ReadonlyMap<string, LegAnswer>;
+import type { Legs } from './store';
 
 /** Routes the next batch of neighbouring stops that have no answer. Empty when none is left. */
 export async function fetchMissingLegs(

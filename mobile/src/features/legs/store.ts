@@ -1,7 +1,15 @@
+import type { LegAnswer } from '@sulear/core/contract';
 import { itinerary, type Itinerary } from '@sulear/core/itinerary';
 import { useMemo } from 'react';
+import { create } from 'zustand';
 import type { TripContent } from '../../data/library';
-import { useLegs } from './job';
+
+export type Legs = ReadonlyMap<string, LegAnswer>;
+
+export const useLegs = create<Legs>(() => new Map());
+
+/** The server was reached, but its last try at the missing legs came to nothing. */
+export const useRoutingFailed = create<boolean>(() => false);
 
 /** Legs, countries and days, derived afresh from the records whenever one of them changes. */
 export function useItinerary({ trip, stops, lodgings }: TripContent): Itinerary {

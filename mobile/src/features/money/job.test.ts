@@ -1,7 +1,8 @@
 import { afterAll, expect, test, vi } from 'vitest';
 import { ApiError } from '../../data/api/client';
 import { fetchRates } from './api';
-import { attachRates, publishedRate, useRates } from './job';
+import { attachRates } from './job';
+import { publishedRate, useRates } from './store';
 
 vi.mock('./api');
 vi.useFakeTimers();

@@ -17,7 +17,8 @@ import { forceQuit, planTrip, setPaid, signInAfresh, TOWNS } from '../../testing
 import { PLATFORMS, quietFor } from '../../testing/map-platforms';
 import { eraseAccount } from '../account/session';
 import { addStop } from '../stops/actions';
-import { leavePaywall, useSubscription } from '../subscription/store';
+import { leavePaywall } from '../subscription/actions';
+import { useSubscription } from '../subscription/store';
 import { syncNow } from '../sync/job';
 import { deleteTrip } from '../trips/actions';
 import { deleteRegion, pauseMaps } from './actions';

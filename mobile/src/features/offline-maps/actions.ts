@@ -18,9 +18,10 @@ import { i18n } from '../../i18n';
 import { Format } from '../../i18n/format';
 import { freeSpace } from '../../platform/free-space';
 import { newId } from '../../platform/ids';
-import { requirePlan } from '../subscription/store';
-import { storeRegions, useMapRegions } from './job';
+import { requirePlan } from '../subscription/actions';
+import { storeRegions } from './job';
 import { bytesToFetch, measure, securedBoxes } from './map-sizes';
+import { useMapRegions } from './store';
 import { currentMaps, type PlannedTrip } from './trip-maps';
 
 /** The regions that a download would queue, and all the others on the phone. */

@@ -1,35 +1,14 @@
 import { isUnderWay, type MapRegion } from '@sulear/core/offline-maps';
-import { z } from 'zod';
-import { create } from 'zustand';
 import { useNetwork } from '../../data/network';
 import type { NetworkJob } from '../../data/network-job';
 import { workspace, type Attach } from '../../data/workspace';
 import { reportError } from '../../platform/crash-reports';
-import { preference, type Preference } from '../../platform/preferences';
 import { startMapDownloads } from './download/map-downloads';
 import { freeUnusedPacks } from './download/packs';
 import { RegionBook } from './region-book';
-
-interface MapRegionsState {
-  /** Of every trip, as stored. `useTripMaps` matches them to a route. */
-  regions: readonly MapRegion[];
-  /** The trips that have "Street detail all the way" on. */
-  detailedTripIds: string[];
-  /** The furthest that each region has got since it was last queued, in whole percent. */
-  percents: Record<string, number>;
-}
-
-export const useMapRegions = create<MapRegionsState>(() => ({
-  regions: [],
-  detailedTripIds: [],
-  percents: {},
-}));
+import { detailedTrips, useMapRegions } from './store';
 
 let open: { regions: RegionBook; job: NetworkJob } | null = null;
-
-function detailedTrips(userId: string): Preference<string[]> {
-  return preference(`streetDetail.${userId}`, z.array(z.string()));
-}
 
 function onProgress(regionId: string, progress: number): void {
   const { percents } = useMapRegions.getState();
@@ -99,14 +78,3 @@ export const attachMapRegions: Attach = async ({ userId, db, book }) => {
     useMapRegions.setState(useMapRegions.getInitialState());
   };
 };
-
-export async function setStreetDetail(tripId: string, wanted: boolean): Promise<void> {
-  const others = useMapRegions.getState().detailedTripIds.filter(id => id !== tripId);
-  const detailedTripIds = wanted ? [...others, tripId] : others;
-  useMapRegions.setState({ detailedTripIds });
-  await detailedTrips(workspace().userId).save(detailedTripIds);
-}
-
-export function percentSaved({ percents }: MapRegionsState, { id, progress }: MapRegion): number {
-  return Math.max(percents[id] ?? 0, Math.floor(progress * 100));
-}

@@ -20,7 +20,7 @@ import type { Attach } from '../../data/workspace';
 import { reportError } from '../../platform/crash-reports';
 import { preference, type Preference } from '../../platform/preferences';
 import { fetchMapSize } from './api';
-import { percentSaved, useMapRegions } from './job';
+import { percentSaved, useMapRegions } from './store';
 
 type Boxes = CorridorBox[];
 type Question = { boxes: Boxes; saved?: Boxes; roads?: string[] };

@@ -5,8 +5,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { queryClient } from '../../data/server-data';
 import { workspace } from '../../data/workspace';
-import { useMapRegions } from './job';
 import { selectPlaces, type SavedPlace } from './queries';
+import { useMapRegions } from './store';
 
 export type { SavedPlace };
 

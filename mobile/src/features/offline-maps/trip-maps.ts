@@ -10,7 +10,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { TripContent } from '../../data/library';
 import { newId } from '../../platform/ids';
-import { useMapRegions } from './job';
+import { useMapRegions } from './store';
 
 export interface PlannedTrip {
   content: TripContent;

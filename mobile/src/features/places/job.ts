@@ -1,19 +1,15 @@
-import { MAX_POINTS_PER_REVERSE, type ReverseAnswer } from '@sulear/core/contract';
+import { MAX_POINTS_PER_REVERSE } from '@sulear/core/contract';
 import type { Lodging, Point, Stop } from '@sulear/core/records';
 import type { Library } from '../../data/db/library-index';
 import type { RecordBook } from '../../data/db/record-book';
+import { startNetworkJob } from '../../data/network-job';
+import type { Attach } from '../../data/workspace';
 import { fetchPlacesAt } from './api';
+import { pointKey, useKnownPoints, type KnownPoints } from './store';
 
 interface Incomplete {
   kind: 'stop' | 'lodging';
   record: Stop | Lodging;
-}
-
-/** By point. An empty answer is kept too, so that a pin at sea is asked about only once. */
-export type KnownPoints = Map<string, ReverseAnswer>;
-
-export function pointKey({ lat, lon }: Point): string {
-  return `${lat},${lon}`;
 }
 
 function findIncomplete(library: Library): Incomplete[] {
@@ -60,3 +56,17 @@ export async function completePlaces(
     }
   } while (points.length === MAX_POINTS_PER_REVERSE);
 }
+
+export const attachPlaces: Attach = ({ book }) => {
+  const known: KnownPoints = new Map();
+  const job = startNetworkJob(async signal => {
+    await completePlaces(book, known, signal);
+    useKnownPoints.setState(new Map(known), true);
+  });
+  const unsubscribe = book.subscribe(job.wake);
+  return async () => {
+    unsubscribe();
+    await job.stop();
+    useKnownPoints.setState(new Map(), true);
+  };
+};

@@ -3,13 +3,9 @@ import { readCoordinates, type CoordinatesProblem } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { create } from 'zustand';
 import { useNetwork } from '../../data/network';
-import { startNetworkJob } from '../../data/network-job';
-import type { Attach } from '../../data/workspace';
 import { searchSavedPlaces } from '../offline-maps/saved-places';
 import { fetchPlaceAt, fetchPlaces } from './api';
-import { completePlaces, pointKey, type KnownPoints } from './job';
 
 const TYPING_PAUSE_MS = 180;
 
@@ -26,27 +22,6 @@ export type PlaceSearch =
   | { status: 'failed'; error: Error; retry: () => void }
   /** `stale` places answer what was typed a moment ago. */
   | { status: 'found'; places: Place[]; stale: boolean };
-
-const useKnownPoints = create<KnownPoints>(() => new Map());
-
-/** For a place that was taken before it could be looked up: in haste, or with no signal. */
-export function useIsAtSea(point: Point): boolean {
-  return useKnownPoints(known => known.get(pointKey(point))?.countryCode === null);
-}
-
-export const attachPlaces: Attach = ({ book }) => {
-  const known: KnownPoints = new Map();
-  const job = startNetworkJob(async signal => {
-    await completePlaces(book, known, signal);
-    useKnownPoints.setState(new Map(known), true);
-  });
-  const unsubscribe = book.subscribe(job.wake);
-  return async () => {
-    unsubscribe();
-    await job.stop();
-    useKnownPoints.setState(new Map(), true);
-  };
-};
 
 /** The server answers if it can, and else the places saved with the maps do. */
 export function fromServerOrSaved(

@@ -1,36 +1,16 @@
 import { AppState } from 'react-native';
-import { create } from 'zustand';
-import { ApiError, type FailureCode } from '../../data/api/client';
+import { ApiError } from '../../data/api/client';
 import type { RecordBook } from '../../data/db/record-book';
-import { asPending, type LocalRecord } from '../../data/db/record-queries';
+import { asPending } from '../../data/db/record-queries';
 import { startNetworkJob, type NetworkJob } from '../../data/network-job';
 import { SyncEngine } from '../../data/sync/sync-engine';
 import { workspace, type Attach } from '../../data/workspace';
 import { useSessionExpired } from '../account/store';
 import { postSync } from './api';
+import { useSync } from './store';
 
 const LOOK_FOR_CHANGES_MS = 60_000;
 const WAIT_BEFORE_LEAVING_MS = 10_000;
-
-interface SyncState {
-  running: boolean;
-  /** Why the last run stopped short. */
-  failure: FailureCode | 'device' | null;
-  /** Changes that wait for the server, apart from those that it refused. */
-  unsent: number;
-  refused: LocalRecord[];
-  syncedAt: number | null;
-  rescuedTripIds: string[];
-}
-
-export const useSync = create<SyncState>(() => ({
-  running: false,
-  failure: null,
-  unsent: 0,
-  refused: [],
-  syncedAt: null,
-  rescuedTripIds: [],
-}));
 
 let job: NetworkJob | undefined;
 

@@ -8,7 +8,7 @@ import {
 import type { ImportedLodging } from '@sulear/core/route-file';
 import { editRecords, useLibrary, type TripContent } from '../../data/library';
 import { newId } from '../../platform/ids';
-import { requirePlan } from '../subscription/store';
+import { requirePlan } from '../subscription/actions';
 
 const FREE_TRIPS = 1;
 

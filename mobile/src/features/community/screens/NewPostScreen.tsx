@@ -7,7 +7,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { Text } from '../../../components/ui/Text';
-import { useSession } from '../../account/session';
+import { useSession } from '../../account/store';
 import { CountryField } from '../../places/screens/CountryField';
 import { publishPost, useFeedFilter } from '../store';
 import { POST_ICONS } from './PostHeading';

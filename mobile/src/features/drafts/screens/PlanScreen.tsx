@@ -21,7 +21,7 @@ import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { CountryField } from '../../places/screens/CountryField';
-import { requirePlan } from '../../subscription/store';
+import { requirePlan } from '../../subscription/actions';
 import { requestDraft, useDraftQuota } from '../store';
 import { LastDraftCard } from './LastDraftCard';
 

@@ -9,7 +9,7 @@ import { Column } from '../../../components/ui/Column';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
-import { areRatesOld, publishedRate, useRates } from '../job';
+import { areRatesOld, publishedRate, useRates } from '../store';
 import type { MoneyForm } from './typed-money';
 import { useRateFiller, type RatedRecord } from './use-rate-filler';
 import { useTypedMoney } from './use-typed-money';

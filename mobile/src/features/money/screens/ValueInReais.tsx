@@ -5,7 +5,7 @@ import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
-import { areRatesOld, publishedRate, useRates } from '../job';
+import { areRatesOld, publishedRate, useRates } from '../store';
 import { useTypedMoney } from './use-typed-money';
 
 interface ValueInReaisProps {

@@ -12,7 +12,7 @@ import { decimalSchema, positiveDecimalSchema, type Decimal } from '@sulear/core
 import { z } from 'zod';
 import { typedDecimal } from '../../../components/form/typed-values';
 import type { Format } from '../../../i18n/format';
-import { publishedRate } from '../job';
+import { publishedRate } from '../store';
 
 export const PUMP_DECIMALS = 3;
 

@@ -2,7 +2,7 @@ import type { Decimal } from '@sulear/core/records';
 import { useLayoutEffect, useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useFormat } from '../../../i18n/format';
-import { publishedRate } from '../job';
+import { publishedRate } from '../store';
 import { moneyText, type MoneyForm } from './typed-money';
 
 export interface RatedRecord {

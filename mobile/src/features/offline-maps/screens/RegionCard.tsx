@@ -10,7 +10,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { colors, size } from '../../../theme';
 import type { TripView } from '../../trips/screens/WithTrip';
 import { deleteRegion, pauseMaps } from '../actions';
-import { percentSaved, useMapRegions } from '../job';
+import { percentSaved, useMapRegions } from '../store';
 import { DeleteMapsButton } from './DeleteMapsButton';
 import { MapsCard } from './MapsCard';
 import { regionName } from './region-name';

@@ -10,7 +10,7 @@ import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useLibrary, type TripContent } from '../../../data/library';
 import { space } from '../../../theme';
-import { useMapRegions } from '../job';
+import { useMapRegions } from '../store';
 import { TripMapsCard } from './TripMapsCard';
 import { useMapsSpace } from './use-maps-space';
 

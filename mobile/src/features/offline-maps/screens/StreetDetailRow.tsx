@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckRow } from '../../../components/ui/CheckRow';
 import { attempt } from '../../../components/ui/feedback';
-import { setStreetDetail } from '../job';
 import { useDeepestZoom } from '../map-sizes';
+import { setStreetDetail } from '../store';
 import { useStreetDetail } from '../trip-maps';
 
 interface StreetDetailRowProps {

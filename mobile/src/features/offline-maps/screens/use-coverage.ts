@@ -3,7 +3,7 @@ import { sumBy, type Itinerary, type Piece } from '@sulear/core/itinerary';
 import { lineCoverage, savedBoxesOf, SavedTiles } from '@sulear/core/offline-maps';
 import { useDeferredValue, useMemo } from 'react';
 import { drawnLine } from '../../../components/map/route-shapes';
-import { useMapRegions } from '../job';
+import { useMapRegions } from '../store';
 
 export interface RoadPart {
   line: Line;

@@ -1,8 +1,8 @@
 import { MAPS_CAP_BYTES } from '@sulear/core/offline-maps';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/format';
-import { useMapRegions } from '../job';
 import { useSpaceUsed } from '../map-sizes';
+import { useMapRegions } from '../store';
 
 /** How much of the cap all the trips' maps take: "9 MB of 2 GB used". */
 export function useMapsSpace(): { words: string; share: number } {

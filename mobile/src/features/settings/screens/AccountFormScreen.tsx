@@ -7,7 +7,7 @@ import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { Notice } from '../../../components/ui/Notice';
 import { renameAccount } from '../../account/actions';
-import { useSession } from '../../account/session';
+import { useSession } from '../../account/store';
 
 export function AccountFormScreen(): ReactNode {
   const { t } = useTranslation();

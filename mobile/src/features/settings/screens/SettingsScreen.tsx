@@ -11,7 +11,7 @@ import { Text } from '../../../components/ui/Text';
 import { appVersion } from '../../../platform/app-version';
 import { space } from '../../../theme';
 import { useAccountRefresh } from '../../account/actions';
-import { useSession } from '../../account/session';
+import { useSession } from '../../account/store';
 import { SavedMapsRow } from '../../offline-maps/screens/SavedMapsRow';
 import { useSyncStatus } from '../../sync/screens/use-sync-status';
 import { chooseLanguage, useLanguageChoice } from '../language';

@@ -10,7 +10,8 @@ import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
-import { leavePaywall, purchasePlan, restorePlan, useSubscription } from '../store';
+import { leavePaywall, purchasePlan, restorePlan } from '../actions';
+import { useSubscription } from '../store';
 import { PlanOffers } from './PlanOffers';
 
 const BENEFITS = [

@@ -5,8 +5,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { space } from '../../../theme';
 import { SignInSteps } from '../../account/screens/SignInSteps';
-import { useSession } from '../../account/session';
-import { useSessionExpired } from '../../account/store';
+import { useSession, useSessionExpired } from '../../account/store';
 
 export function SignInAgainScreen(): ReactNode {
   const { t } = useTranslation();

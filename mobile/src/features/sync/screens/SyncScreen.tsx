@@ -5,7 +5,7 @@ import { Column } from '../../../components/ui/Column';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
-import { useSync } from '../job';
+import { useSync } from '../store';
 import { RefusedRecord } from './RefusedRecord';
 import { SyncSummary } from './SyncSummary';
 

@@ -11,7 +11,8 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { useSessionExpired } from '../../account/store';
-import { syncNow, useSync } from '../job';
+import { syncNow } from '../job';
+import { useSync } from '../store';
 import { useSyncStatus } from './use-sync-status';
 
 export function SyncSummary(): ReactNode {

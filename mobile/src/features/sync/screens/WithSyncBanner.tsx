@@ -10,7 +10,8 @@ import { useLibrary } from '../../../data/library';
 import { colors, radius, space } from '../../../theme';
 import { useSessionExpired } from '../../account/store';
 import { navigationRef } from '../../trips/screens/show-trip';
-import { acknowledgeRescue, useSync } from '../job';
+import { acknowledgeRescue } from '../job';
+import { useSync } from '../store';
 
 interface WithSyncBannerProps {
   children: ReactNode;

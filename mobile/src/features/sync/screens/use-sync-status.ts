@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/ui/Icon';
 import { useNetwork } from '../../../data/network';
 import { useSessionExpired } from '../../account/store';
-import { useSync } from '../job';
+import { useSync } from '../store';
 
 const ICONS = {
   synced: 'cloud-check-outline',

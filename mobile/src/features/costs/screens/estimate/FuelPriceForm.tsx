@@ -14,7 +14,6 @@ import { z } from 'zod';
 import { FormScreen } from '../../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { useFormat } from '../../../../i18n/format';
-import { useRates } from '../../../money/job';
 import { MoneyFields } from '../../../money/screens/MoneyFields';
 import { RateField } from '../../../money/screens/RateField';
 import {
@@ -24,6 +23,7 @@ import {
   typedMoney,
 } from '../../../money/screens/typed-money';
 import { ValueInReais } from '../../../money/screens/ValueInReais';
+import { useRates } from '../../../money/store';
 import type { TripView } from '../../../trips/screens/WithTrip';
 import { setFuelPriceIn } from '../../estimate';
 import { SumCard } from '../SumCard';

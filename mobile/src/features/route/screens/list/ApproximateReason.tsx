@@ -6,7 +6,8 @@ import { attempt } from '../../../../components/ui/feedback';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
 import { useNetwork } from '../../../../data/network';
-import { retryLeg, useRoutingFailed } from '../../../legs/job';
+import { retryLeg } from '../../../legs/job';
+import { useRoutingFailed } from '../../../legs/store';
 
 interface ApproximateReasonProps {
   leg: Leg;

@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+import type { FailureCode } from '../../data/api/client';
+import type { LocalRecord } from '../../data/db/record-queries';
+
+interface SyncState {
+  running: boolean;
+  /** Why the last run stopped short. */
+  failure: FailureCode | 'device' | null;
+  /** Changes that wait for the server, apart from those that it refused. */
+  unsent: number;
+  refused: LocalRecord[];
+  syncedAt: number | null;
+  rescuedTripIds: string[];
+}
+
+export const useSync = create<SyncState>(() => ({
+  running: false,
+  failure: null,
+  unsent: 0,
+  refused: [],
+  syncedAt: null,
+  rescuedTripIds: [],
+}));
