@@ -32,7 +32,7 @@ export default defineConfig({
         test: {
           name: 'phone',
           include: ['mobile/src/**/*.test.ts'],
-          setupFiles: ['test/support/native-stand-ins.ts'],
+          setupFiles: ['test/support/native-stand-ins.ts', 'mobile/src/strings.ts'],
           ...WITH_SERVERS,
         },
       },

@@ -20,9 +20,9 @@ import { useSession } from './features/account/store';
 import { useLegs } from './features/legs/store';
 import { useRates } from './features/money/store';
 import { chooseLanguage } from './features/settings/language';
-import { navigationRef } from './features/trips/screens/show-trip';
 import { i18n } from './i18n';
 import { saveToken } from './platform/keychain';
+import { navigationRef } from './platform/navigation-ref';
 import { preference } from './platform/preferences';
 import { navigate, screenPaths, token, user, VISITS } from './testing/native/visits';
 

@@ -1,7 +1,8 @@
 import { globSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import * as features from './i18n/strings';
+import * as features from './features/strings';
+import * as shared from './i18n/strings';
 
 const SOURCE = import.meta.dirname;
 
@@ -12,7 +13,9 @@ function flatten(strings, prefix) {
 }
 
 const stringsIn = language =>
-  Object.entries(features).flatMap(([name, strings]) => flatten(strings[language], name));
+  Object.entries({ ...shared, ...features }).flatMap(([name, strings]) =>
+    flatten(strings[language], name),
+  );
 
 test('both languages have the same keys, with the same placeholders', () => {
   const placeholders = language =>
@@ -20,6 +23,10 @@ test('both languages have the same keys, with the same placeholders', () => {
       stringsIn(language).map(([key, text]) => [key, new Set(text.match(/{{.*?}}/g))]),
     );
   expect(placeholders('pt')).toEqual(placeholders('en'));
+});
+
+test("no feature's strings hide a shared group", () => {
+  expect(Object.keys(features).filter(name => name in shared)).toEqual([]);
 });
 
 test('every string is asked for, by its key, its group or a template', () => {

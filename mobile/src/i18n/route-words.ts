@@ -25,13 +25,14 @@ export function useRouteWords(): RouteWords {
   const { t } = useTranslation();
   const format = useFormat();
   const atLeast: RouteWords['atLeast'] = (figure, isBound) =>
-    isBound ? t('route.atLeast', { figure }) : figure;
+    isBound ? t('routeWords.atLeast', { figure }) : figure;
   return {
     atLeast,
     travel: totals =>
       facts(atLeast(format.km(totals.km), totals.atLeast), format.duration(totals.minutes)),
-    when: ({ date, day }) => (date ? format.day(date) : t('route.day', { day })),
-    wait: minutes => minutes > 0 && unbroken(t('route.wait', { time: format.duration(minutes) })),
-    country: code => (code ? format.country(code) : t('route.unknownCountry')),
+    when: ({ date, day }) => (date ? format.day(date) : t('routeWords.day', { day })),
+    wait: minutes =>
+      minutes > 0 && unbroken(t('routeWords.wait', { time: format.duration(minutes) })),
+    country: code => (code ? format.country(code) : t('routeWords.unknownCountry')),
   };
 }

@@ -2,7 +2,7 @@ import { createStaticNavigation, DarkTheme } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useSubscription } from '../features/subscription/store';
 import { WithSyncBanner } from '../features/sync/screens/WithSyncBanner';
-import { navigationRef } from '../features/trips/screens/show-trip';
+import { navigationRef } from '../platform/navigation-ref';
 import { colors } from '../theme';
 import { RootStack } from './root-stack';
 

@@ -3,14 +3,17 @@ import { itinerary } from '@sulear/core/itinerary';
 import { expect } from 'vitest';
 import { useLibrary } from '../data/library';
 import { closeWorkspace, workspace } from '../data/workspace';
-import { resumeSession, signIn } from '../features/account/session';
+import { resumeSession, setUserStores, signIn } from '../features/account/session';
 import { useLegs } from '../features/legs/store';
 import { downloadMaps } from '../features/offline-maps/actions';
 import { useMapRegions } from '../features/offline-maps/store';
 import { currentMaps } from '../features/offline-maps/trip-maps';
 import { useSubscription } from '../features/subscription/store';
 import { createTrip } from '../features/trips/actions';
+import { USER_STORES } from '../startup';
 import { restartMaplibre } from './maplibre';
+
+setUserStores(USER_STORES);
 
 export const TOWNS = {
   mendoza: { name: 'Mendoza', lat: -32.8895, lon: -68.8458, countryCode: 'AR' },

@@ -85,7 +85,7 @@ export function TripMap({
           <IconButton
             look="floating"
             icon="fit-to-screen-outline"
-            label={t('places.fitRoute')}
+            label={t('routeWords.fitRoute')}
             onPress={() => {
               onFocus(null);
               release();

@@ -12,7 +12,7 @@ export function DistanceBadge({ km, approximate }: DistanceBadgeProps): ReactNod
   const { t } = useTranslation();
   const distance = useFormat().km(km);
   return approximate ? (
-    <Badge tone="warning" label={t('route.approx', { km: distance })} />
+    <Badge tone="warning" label={t('routeWords.approx', { km: distance })} />
   ) : (
     <Badge tone="distance" label={distance} />
   );

@@ -15,14 +15,14 @@ export function NavigateButton({ place, style }: NavigateButtonProps): ReactNode
   const { t } = useTranslation();
   const open = (): Promise<void> =>
     openInMapApp(place, place.name).catch(() =>
-      showToast({ message: t('routeFiles.noMapApp'), tone: 'error' }),
+      showToast({ message: t('routeWords.noMapApp'), tone: 'error' }),
     );
   return (
     <Button
       small
       look="outline"
       icon="navigation-variant-outline"
-      label={t('routeFiles.navigate')}
+      label={t('routeWords.navigate')}
       onPress={open}
       style={style}
     />

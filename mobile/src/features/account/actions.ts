@@ -1,14 +1,9 @@
-import { localDay } from '@sulear/core/calendar';
 import type { AccountChange } from '@sulear/core/contract';
 import { useQuery } from '@tanstack/react-query';
-import { ApiError } from '../../data/api/client';
-import { useLibrary } from '../../data/library';
 import { workspace } from '../../data/workspace';
-import { shareFile } from '../../platform/share-file';
-import { activeEntitlement, useSubscription } from '../subscription/store';
-import { changeAccount, fetchAccount, fetchOwnWriting, removeAccount } from './api';
+import { changeAccount, fetchAccount, removeAccount } from './api';
 import { eraseAccount, updateUser } from './session';
-import { isSignedIn, useSession } from './store';
+import { isSignedIn } from './store';
 
 /** Picks up a name that was changed on another phone. */
 export function useAccountRefresh(): void {
@@ -37,27 +32,4 @@ export async function deleteAccount(): Promise<void> {
     }
   }
   await eraseAccount(userId);
-}
-
-/** Tells whether the file has everything: with no signal it lacks what only the server holds. */
-export async function exportData(): Promise<boolean> {
-  const community = await fetchOwnWriting().catch(error =>
-    error instanceof ApiError ? null : Promise.reject(error),
-  );
-  const data = {
-    exportedAt: new Date().toISOString(),
-    account: useSession.getState().user,
-    plan: activeEntitlement(useSubscription.getState()) ?? null,
-    trips: Object.values(useLibrary.getState()).map(({ trip, ...lists }) => ({
-      ...trip,
-      ...lists,
-    })),
-    community,
-  };
-  await shareFile({
-    name: `sulear-${localDay()}.json`,
-    mimeType: 'application/json',
-    text: JSON.stringify(data, null, 2),
-  });
-  return community !== null;
 }

@@ -11,16 +11,19 @@ import { readToken } from '../../platform/keychain';
 import { preference } from '../../platform/preferences';
 import { forgetSharedFiles } from '../../platform/share-file';
 import { openSqlite } from '../../platform/sqlite';
+import { USER_STORES } from '../../startup';
 import { device } from '../../testing/device';
 import { syncBeforeLeaving, syncNow } from '../sync/job';
 import { useSync } from '../sync/store';
 import { createTrip, updateTrip } from '../trips/actions';
 import { deleteAccount } from './actions';
 import { markForErasing } from './erase';
-import { resumeSession, signIn, signOut } from './session';
+import { resumeSession, setUserStores, signIn, signOut } from './session';
 import { useSession, useSessionExpired } from './store';
 import * as keychain from 'react-native-keychain';
 import * as accountApi from './api';
+
+setUserStores(USER_STORES);
 
 let api: TestApi;
 beforeAll(async () => void (api = await startApi({ env: { PORT: new URL(config.apiUrl).port } })));

@@ -2,18 +2,35 @@ import { userSchema, type User } from '@sulear/core/contract';
 import pLimit from 'p-limit';
 import { showToast } from '../../components/ui/feedback';
 import { setApiToken, watchApi } from '../../data/api/client';
-import { closeWorkspace, openWorkspace } from '../../data/workspace';
+import { closeWorkspace, openWorkspace, type Attach } from '../../data/workspace';
 import { i18n } from '../../i18n';
 import { reportError } from '../../platform/crash-reports';
 import { forgetToken, readToken, saveToken } from '../../platform/keychain';
 import { preference } from '../../platform/preferences';
-import { USER_ERASERS, USER_STORES } from '../../user-stores';
 import { createSession, endSession } from './api';
 import { inheritEarlierAccount } from './earlier-account';
-import { finishErasing, markedForErasing, markForErasing } from './erase';
+import { finishErasing, markedForErasing, markForErasing, type Eraser } from './erase';
 import { hasExpired, isSignedIn, setExpired, useSession, useSessionExpired } from './store';
 
 export { requestCode } from './api';
+
+/** All that holds a user's data. */
+export interface UserStores {
+  /** In the order that the stores open at sign-in. */
+  attachers: Attach[];
+  /**
+   * They erase what a deleted account left outside its database and preferences. Each runs with the
+   * stores closed, and again if the app was quit meanwhile.
+   */
+  erasers: Eraser[];
+}
+
+let userStores: UserStores;
+
+/** The app hands them in as it starts, since the features that own them build on this one. */
+export function setUserStores(stores: UserStores): void {
+  userStores = stores;
+}
 
 const savedUser = preference('user', userSchema);
 
@@ -57,11 +74,11 @@ async function openSaved(): Promise<void> {
       await forgetToken().catch(reportError);
     }
     // An erase that fails is tried at the next launch, and keeps nobody out meanwhile.
-    await finishErasing(USER_ERASERS).catch(reportError);
+    await finishErasing(userStores.erasers).catch(reportError);
     if (live) {
       setApiToken(token ?? null);
       useSessionExpired.setState(!token || (await hasExpired(user.id)), true);
-      await openWorkspace(user.id, [() => watchSession(user), ...USER_STORES]);
+      await openWorkspace(user.id, [() => watchSession(user), ...userStores.attachers]);
     }
     useSession.setState(live ? { status: 'signedIn', user } : { status: 'signedOut' });
   } catch (error) {

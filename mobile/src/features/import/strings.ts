@@ -23,8 +23,6 @@ export const routeFiles = defineStrings({
       'The imported track is {{track}}, but by mapped roads these stops are {{routed}}. Add drive-through stops where the two part.',
     dismiss: 'Got it',
     export: 'Export as GPX',
-    navigate: 'Navigate',
-    noMapApp: 'This phone has no map app to open.',
   },
   pt: {
     import: 'Importar',
@@ -48,7 +46,5 @@ export const routeFiles = defineStrings({
       'A trilha importada tem {{track}}, mas pelas estradas do mapa estas paradas dão {{routed}}. Adicione paradas de passagem onde as duas se separam.',
     dismiss: 'Entendi',
     export: 'Exportar como GPX',
-    navigate: 'Navegar',
-    noMapApp: 'Este celular não tem um app de mapas para abrir.',
   },
 });

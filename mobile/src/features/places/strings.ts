@@ -15,7 +15,6 @@ export const places = defineStrings({
     countryByHand: 'Its country could not be looked up. Check it:',
     use: 'Use this place',
     choose: 'Search or pick on the map',
-    fitRoute: 'Show the whole route',
     kinds: {
       city: 'City',
       town: 'Town',
@@ -49,7 +48,6 @@ export const places = defineStrings({
     countryByHand: 'Não deu para consultar o país. Confira:',
     use: 'Usar este lugar',
     choose: 'Buscar ou marcar no mapa',
-    fitRoute: 'Mostrar a rota inteira',
     kinds: {
       city: 'Cidade',
       town: 'Cidade',

@@ -1,5 +1,28 @@
 import { defineStrings } from '../../i18n/define-strings';
 
+export const stops = defineStrings({
+  en: {
+    addStop: 'Add stop',
+    addAtEnd: 'Add at the end',
+    addOnTheWay: 'Add on the way',
+    between: 'Between {{from}} and {{to}}',
+    detour: '+{{km}} in a straight line',
+    after: 'After {{name}}',
+    added: '{{name}} added',
+    deleted: '{{name}} deleted',
+  },
+  pt: {
+    addStop: 'Adicionar parada',
+    addAtEnd: 'Adicionar no fim',
+    addOnTheWay: 'Adicionar no caminho',
+    between: 'Entre {{from}} e {{to}}',
+    detour: '+{{km}} em linha reta',
+    after: 'Depois de {{name}}',
+    added: 'Parada adicionada: {{name}}',
+    deleted: 'Parada excluída: {{name}}',
+  },
+});
+
 export const stopForm = defineStrings({
   en: {
     gone: 'This stop was deleted.',
@@ -44,38 +67,5 @@ export const stopForm = defineStrings({
     reachedHint: 'Vale para as paradas anteriores. As próximas datas partem daqui.',
     reachedOn: 'Cheguei em',
     position: 'Parada {{number}} de {{total}}',
-  },
-});
-
-export const routeOptions = defineStrings({
-  en: {
-    title: 'Route options',
-    dailyLimit: 'Daily driving limit',
-    dailyLimitHint: 'Up to an hour over makes a long day, not another night.',
-    avoidHint: 'Avoided only where there is another way.',
-    avoid: {
-      ferries: 'Avoid ferries',
-      tolls: 'Avoid tolls',
-      unpaved: 'Avoid unpaved roads',
-      borders: 'Avoid extra borders',
-    },
-    roads: 'Roads',
-    tank: 'Tank size',
-    tankHint: 'With the consumption, it warns where fuel is over 80% of your range apart.',
-  },
-  pt: {
-    title: 'Opções da rota',
-    dailyLimit: 'Limite diário ao volante',
-    dailyLimitHint: 'Até uma hora a mais vira um dia longo, não outra noite.',
-    avoidHint: 'Só são evitados onde existe outro caminho.',
-    avoid: {
-      ferries: 'Evitar balsas',
-      tolls: 'Evitar pedágios',
-      unpaved: 'Evitar estradas de terra',
-      borders: 'Evitar fronteiras a mais',
-    },
-    roads: 'Estradas',
-    tank: 'Tamanho do tanque',
-    tankHint: 'Com o consumo, avisa onde a distância entre postos passa de 80% da autonomia.',
   },
 });

@@ -1,9 +1,24 @@
 import type { Place } from '@sulear/core/contract';
+import type { Bbox } from '@sulear/core/geo';
+import type { Itinerary } from '@sulear/core/itinerary';
 import type { Feature } from 'geojson';
 import type { ReactNode } from 'react';
+import type { TripContent } from '../../data/library';
 import type { Overlay } from '../../platform/map/types';
-import type { SegmentProps } from './screens/segment-props';
-import type { TripSegment } from './screens/show-trip';
+
+/** A trip's records, and what follows from them. */
+export interface TripView {
+  content: TripContent;
+  plan: Itinerary;
+}
+
+export const TRIP_SEGMENTS = ['route', 'costs', 'lodging', 'vehicle'] as const;
+export type TripSegment = (typeof TRIP_SEGMENTS)[number];
+
+export interface SegmentProps extends TripView {
+  /** Frames a place on the map, lowering the drawer if it hides it. */
+  onShowOnMap: (focus: Bbox) => void;
+}
 
 export interface MapContext extends SegmentProps {
   segment: TripSegment;

@@ -4,8 +4,8 @@ import { useSessionExpired } from '../../features/account/store';
 import { requestDraft, useDraft } from '../../features/drafts/store';
 import { pickRouteFile } from '../../features/import/store';
 import { pickPlace } from '../../features/places/screens/pick-place';
-import { navigationRef } from '../../features/trips/screens/show-trip';
 import { RootStack } from '../../navigation/root-stack';
+import { navigationRef } from '../../platform/navigation-ref';
 
 export const { user, token, tripId, emptyTripId, post } = JSON.parse(process.env.TEST_SERVER)
   .travellers[Platform.OS];

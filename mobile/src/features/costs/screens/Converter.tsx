@@ -13,7 +13,7 @@ import { MoneyFields } from '../../money/screens/MoneyFields';
 import { RateField } from '../../money/screens/RateField';
 import { blankMoney, moneyText, typedMoney } from '../../money/screens/typed-money';
 import { ValueInReais } from '../../money/screens/ValueInReais';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 import { RoundAmounts } from './RoundAmounts';
 
 const schema = z.object({ money: typedMoney(decimalSchema.nullable()) });

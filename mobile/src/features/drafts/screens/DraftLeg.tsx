@@ -31,14 +31,17 @@ export function DraftLeg({ leg }: DraftLegProps): ReactNode {
       <Row wrap>
         <DistanceBadge km={leg.km} approximate={Boolean(leg.approximate)} />
         <Text variant="caption">
-          {facts(format.duration(leg.minutes), inOneDay && t('route.day', { day: leg.to.day }))}
+          {facts(
+            format.duration(leg.minutes),
+            inOneDay && t('routeWords.day', { day: leg.to.day }),
+          )}
         </Text>
       </Row>
       {!inOneDay &&
         dayEnds.map(({ day, atKm, night }, index) => (
           <Text key={day} variant="caption">
             {facts(
-              t('route.day', { day }),
+              t('routeWords.day', { day }),
               format.km(atKm - (dayEnds[index - 1]?.atKm ?? 0)),
               night,
             )}

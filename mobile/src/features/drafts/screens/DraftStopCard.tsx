@@ -41,7 +41,7 @@ export function DraftStopCard({
       <Column grow style={styles.words}>
         <Text variant="cardTitle">{name}</Text>
         <Text variant="caption">
-          {facts(t('route.day', { day }), nights > 0 && t('common.nights', { count: nights }))}
+          {facts(t('routeWords.day', { day }), nights > 0 && t('common.nights', { count: nights }))}
         </Text>
       </Column>
       <IconButton

@@ -15,7 +15,7 @@ import { BudgetBar } from '../../costs/screens/BudgetBar';
 import { showOfflineMaps } from '../../offline-maps/screens/show-offline-maps';
 import { useMapsStatus } from '../../offline-maps/trip-maps';
 import { showTrip } from '../../trips/screens/show-trip';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 import { NextStop } from './NextStop';
 import { ReadinessLink } from './ReadinessLink';
 import { TripStage } from './TripStage';

@@ -3,7 +3,7 @@ import { dayOfTrip } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components/ui/Text';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 
 /** "Day 2 of 9", "Leaves in 12 days", or else the status. */
 export function TripStage({ content: { trip }, plan }: TripView): ReactNode {

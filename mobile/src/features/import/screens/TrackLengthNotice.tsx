@@ -5,7 +5,7 @@ import { attempt } from '../../../components/ui/feedback';
 import { Notice } from '../../../components/ui/Notice';
 import { useFormat } from '../../../i18n/format';
 import { updateTrip } from '../../trips/actions';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 
 export function TrackLengthNotice({ content: { trip }, plan }: TripView): ReactNode {
   const { t } = useTranslation();

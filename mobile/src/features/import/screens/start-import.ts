@@ -1,5 +1,5 @@
 import { attempt } from '../../../components/ui/feedback';
-import { navigationRef } from '../../trips/screens/show-trip';
+import { navigationRef } from '../../../platform/navigation-ref';
 import { pickRouteFile } from '../store';
 
 export function startImport(): Promise<boolean> {

@@ -16,7 +16,7 @@ import { useFormat } from '../../../i18n/format';
 import { MoneyFields } from '../../money/screens/MoneyFields';
 import { RateField } from '../../money/screens/RateField';
 import { ValueInReais } from '../../money/screens/ValueInReais';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 import { addLodging, deleteLodging, updateLodging } from '../actions';
 import { entryText, lodgingSchema, newEntryText, type LodgingValues } from './lodging-schema';
 import { WhereFields } from './WhereFields';

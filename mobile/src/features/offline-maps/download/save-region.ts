@@ -1,7 +1,7 @@
 import { PLACES_TO_SAVE } from '@sulear/core/contract';
 import { savedShare, tilesIn, type MapRegion } from '@sulear/core/offline-maps';
+import { fetchPlacesAlong } from '../../../data/api/places-along';
 import type { Sqlite } from '../../../platform/sqlite';
-import { fetchPlacesAlong } from '../../places/api';
 import { savePlaces, type SavedPlace } from '../queries';
 import type { RegionBook } from '../region-book';
 import { savePack } from './packs';

@@ -4,7 +4,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { tripScreen } from '../../trips/screens/trip-screen';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 import { OfflineMaps } from './OfflineMaps';
 
 function MapsOrHint(trip: TripView): ReactNode {

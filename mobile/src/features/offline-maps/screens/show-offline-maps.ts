@@ -1,4 +1,4 @@
-import { navigationRef } from '../../trips/screens/show-trip';
+import { navigationRef } from '../../../platform/navigation-ref';
 
 /** Opens a trip's Offline Maps from anywhere, in the My Trips tab. */
 export function showOfflineMaps(tripId: string): void {

@@ -1,7 +1,7 @@
 import type { Point } from '@sulear/core/records';
 import { create } from 'zustand';
 import type { DrawnRoute } from '../../../components/map/route-shapes';
-import { navigationRef } from '../../trips/screens/show-trip';
+import { navigationRef } from '../../../platform/navigation-ref';
 import type { PickedPlace } from '../search';
 
 interface PlaceRequest {

@@ -4,7 +4,7 @@ import { Column } from '../../../components/ui/Column';
 import { Notice } from '../../../components/ui/Notice';
 import { useFormat } from '../../../i18n/format';
 import { TrackLengthNotice } from '../../import/screens/TrackLengthNotice';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 
 /** What concerns the whole route, above its first stop. */
 export function RouteNotices(view: TripView): ReactNode {

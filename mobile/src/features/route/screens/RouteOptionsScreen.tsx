@@ -17,7 +17,7 @@ import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { updateTrip } from '../../trips/actions';
 import { tripScreen } from '../../trips/screens/trip-screen';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 
 const { dailyDrivingHours, tankLitres, kmPerLitre } = tripBodySchema.shape;
 const HOURS = dailyDrivingHours.unwrap();

@@ -8,7 +8,7 @@ import { stopName } from '../../../components/trips/stop-name';
 import { Column } from '../../../components/ui/Column';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useEstimate } from '../../costs/estimate';
-import type { SegmentProps } from '../../trips/screens/segment-props';
+import type { SegmentProps } from '../../trips/trip-view';
 import { CrossingRow } from './list/CrossingRow';
 import { DraggedStop } from './list/DraggedStop';
 import { DragHandle } from './list/DragHandle';

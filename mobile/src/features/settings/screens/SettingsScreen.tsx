@@ -14,8 +14,8 @@ import { useAccountRefresh } from '../../account/actions';
 import { useSession } from '../../account/store';
 import { SavedMapsRow } from '../../offline-maps/screens/SavedMapsRow';
 import { useSyncStatus } from '../../sync/screens/use-sync-status';
+import { confirmAndDeleteAccount, confirmAndSignOut, exportAndTell } from '../actions';
 import { chooseLanguage, useLanguageChoice } from '../language';
-import { confirmAndDeleteAccount, confirmAndSignOut, exportAndTell } from './account-actions';
 import { SettingsGroup } from './SettingsGroup';
 import { usePlanStatus } from './use-plan-status';
 

@@ -9,7 +9,7 @@ import { Column } from '../../../components/ui/Column';
 import { useFormat } from '../../../i18n/format';
 import { PlaceCard } from '../../places/screens/PlaceCard';
 import type { PickedPlace } from '../../places/search';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 import { PlacementButton } from './PlacementButton';
 import { addAndAnnounce } from './stop-actions';
 
@@ -36,28 +36,28 @@ export function AddStopCard({ content, plan, spot, ...card }: AddStopCardProps):
     <PlaceCard spot={spot} stops={stops} {...card}>
       {place =>
         best === stops.length ? (
-          <Button icon="plus" label={t('route.addStop')} onPress={() => add(place)} />
+          <Button icon="plus" label={t('stops.addStop')} onPress={() => add(place)} />
         ) : (
           <Column gap="s">
             <PlacementButton
               leading
               icon="map-marker-plus-outline"
-              label={t('route.addOnTheWay')}
-              detail={t('route.between', {
+              label={t('stops.addOnTheWay')}
+              detail={t('stops.between', {
                 from: stopName(stops[best - 1]!),
                 to: stopName(stops[best]!),
               })}
               note={
                 addedKm >= LEAST_DETOUR_KM
-                  ? t('route.detour', { km: format.km(addedKm) })
+                  ? t('stops.detour', { km: format.km(addedKm) })
                   : undefined
               }
               onPress={() => add(place, best)}
             />
             <PlacementButton
               icon="flag-checkered"
-              label={t('route.addAtEnd')}
-              detail={t('route.after', { name: stopName(stops.at(-1)!) })}
+              label={t('stops.addAtEnd')}
+              detail={t('stops.after', { name: stopName(stops.at(-1)!) })}
               onPress={() => add(place)}
             />
           </Column>

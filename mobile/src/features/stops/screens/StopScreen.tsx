@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
 import { tripScreen } from '../../trips/screens/trip-screen';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 import { StopForm } from './StopForm';
 
 export const StopScreen = tripScreen(OpenedStop);

@@ -13,11 +13,11 @@ export async function addAndAnnounce(
 ): Promise<void> {
   if (await attempt(addStop(tripId, fields, index))) {
     AccessibilityInfo.announceForAccessibility(
-      i18n.t('route.added', { name: fields.name || i18n.t('places.pin') }),
+      i18n.t('stops.added', { name: fields.name || i18n.t('places.pin') }),
     );
   }
 }
 
 export function deleteStop(planned: PlannedStop): Promise<void> {
-  return removeStop(planned.stop, i18n.t('route.deleted', { name: stopName(planned) }));
+  return removeStop(planned.stop, i18n.t('stops.deleted', { name: stopName(planned) }));
 }

@@ -10,7 +10,8 @@ import { useFormat } from '../../../i18n/format';
 import { describeProblem } from '../../../i18n/problems';
 import { facts } from '../../../i18n/route-words';
 import { space } from '../../../theme';
-import { showTrip, type TripSegment } from '../../trips/screens/show-trip';
+import { showTrip } from '../../trips/screens/show-trip';
+import type { TripSegment } from '../../trips/trip-view';
 
 const SEGMENTS: Record<RecordKind, TripSegment> = {
   trip: 'route',

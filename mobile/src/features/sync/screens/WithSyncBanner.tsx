@@ -7,9 +7,9 @@ import { attempt } from '../../../components/ui/feedback';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useLibrary } from '../../../data/library';
+import { navigationRef } from '../../../platform/navigation-ref';
 import { colors, radius, space } from '../../../theme';
 import { useSessionExpired } from '../../account/store';
-import { navigationRef } from '../../trips/screens/show-trip';
 import { acknowledgeRescue } from '../job';
 import { useSync } from '../store';
 

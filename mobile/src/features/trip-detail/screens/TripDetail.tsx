@@ -20,9 +20,12 @@ import { SampleRoadsBadge } from '../../route/screens/SampleRoadsBadge';
 import { AddStopCard } from '../../stops/screens/AddStopCard';
 import { addAndAnnounce } from '../../stops/screens/stop-actions';
 import { useStopOffer } from '../../stops/screens/use-stop-offer';
-import type { SegmentProps } from '../../trips/screens/segment-props';
-import { TRIP_SEGMENTS, type TripSegment } from '../../trips/screens/show-trip';
-import type { TripView } from '../../trips/screens/WithTrip';
+import {
+  TRIP_SEGMENTS,
+  type SegmentProps,
+  type TripSegment,
+  type TripView,
+} from '../../trips/trip-view';
 import { VehicleSegment } from '../../vehicle/screens/VehicleSegment';
 import { FloatingBack } from './FloatingBack';
 import { TripHeader } from './TripHeader';

@@ -4,8 +4,8 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { TripSegment } from '../../trips/screens/show-trip';
 import { WithTrip } from '../../trips/screens/WithTrip';
+import type { TripSegment } from '../../trips/trip-view';
 import { TripDetail } from './TripDetail';
 
 type Params = { tripId: string; segment: TripSegment };

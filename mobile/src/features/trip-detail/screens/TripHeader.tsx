@@ -8,7 +8,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { facts, unbroken, useRouteWords } from '../../../i18n/route-words';
 import { OfflineMapsButton } from '../../offline-maps/screens/OfflineMapsButton';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 
 interface TripHeaderProps extends TripView {
   onMore: () => void;

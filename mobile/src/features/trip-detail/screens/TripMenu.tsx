@@ -10,7 +10,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { space } from '../../../theme';
 import { exportTrip } from '../../import/store';
-import type { TripView } from '../../trips/screens/WithTrip';
+import type { TripView } from '../../trips/trip-view';
 import { CloseMenu, MenuItem } from './MenuItem';
 
 interface TripMenuProps extends TripView {

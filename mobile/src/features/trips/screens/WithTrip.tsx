@@ -1,4 +1,3 @@
-import type { Itinerary } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
@@ -6,13 +5,8 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
 import { useTripContent, type TripContent } from '../../../data/library';
 import { useItinerary } from '../../legs/store';
+import type { TripView } from '../trip-view';
 import { showMyTrips } from './show-trip';
-
-/** A trip's records, and what follows from them. */
-export interface TripView {
-  content: TripContent;
-  plan: Itinerary;
-}
 
 interface WithTripProps {
   tripId: string;

@@ -1,9 +1,5 @@
-import { createNavigationContainerRef } from '@react-navigation/native';
-
-export const TRIP_SEGMENTS = ['route', 'costs', 'lodging', 'vehicle'] as const;
-export type TripSegment = (typeof TRIP_SEGMENTS)[number];
-
-export const navigationRef = createNavigationContainerRef();
+import { navigationRef } from '../../../platform/navigation-ref';
+import type { TripSegment } from '../trip-view';
 
 /** Opens Trip Detail from anywhere, over My Trips, closing any form on the way. */
 export function showTrip(tripId: string, segment: TripSegment = 'route'): void {

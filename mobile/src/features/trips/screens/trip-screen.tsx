@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
-import { WithTrip, type TripView } from './WithTrip';
+import type { TripView } from '../trip-view';
+import { WithTrip } from './WithTrip';
 
 type ParamsOf<Props> = { tripId: string } & Omit<Props, keyof TripView>;
 

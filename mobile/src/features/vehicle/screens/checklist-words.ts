@@ -1,7 +1,7 @@
 import { CHECKLIST_SECTIONS, type SuggestionKey } from '@sulear/core/checklist';
 import type { ChecklistItem } from '@sulear/core/records';
 import { i18n } from '../../../i18n';
-import { suggestedItems } from '../../../i18n/strings';
+import { suggestedItems } from '../suggestion-strings';
 
 export function sectionName(section: string): string {
   const standard = CHECKLIST_SECTIONS.find(key => key === section);

@@ -24,7 +24,7 @@ import {
 } from '../../../money/screens/typed-money';
 import { ValueInReais } from '../../../money/screens/ValueInReais';
 import { useRates } from '../../../money/store';
-import type { TripView } from '../../../trips/screens/WithTrip';
+import type { TripView } from '../../../trips/trip-view';
 import { setFuelPriceIn } from '../../estimate';
 import { SumCard } from '../SumCard';
 import { SumRow } from '../SumRow';

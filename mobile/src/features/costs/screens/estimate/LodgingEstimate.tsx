@@ -15,7 +15,7 @@ import { Stepper } from '../../../../components/ui/Stepper';
 import { useFormat } from '../../../../i18n/format';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
 import { updateTrip } from '../../../trips/actions';
-import type { TripView } from '../../../trips/screens/WithTrip';
+import type { TripView } from '../../../trips/trip-view';
 import { useEstimate } from '../../estimate';
 import { SumRow } from '../SumRow';
 import { CountryNights } from './CountryNights';

@@ -11,7 +11,7 @@ import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { Notice } from '../../../../components/ui/Notice';
 import { useFormat } from '../../../../i18n/format';
 import { updateTrip } from '../../../trips/actions';
-import type { TripView } from '../../../trips/screens/WithTrip';
+import type { TripView } from '../../../trips/trip-view';
 import { setNightPricesIn } from '../../estimate';
 
 interface NightPricesFormProps extends TripView {

@@ -13,7 +13,7 @@ import { Screen } from '../../../../components/ui/Screen';
 import { ScrollContent } from '../../../../components/ui/ScrollContent';
 import { useFormat } from '../../../../i18n/format';
 import { updateTrip } from '../../../trips/actions';
-import type { TripView } from '../../../trips/screens/WithTrip';
+import type { TripView } from '../../../trips/trip-view';
 import { takeReferencePrices, useReferenceOffers } from '../../estimate';
 import { SumCard } from '../SumCard';
 import { SumRow } from '../SumRow';

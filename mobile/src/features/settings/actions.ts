@@ -1,0 +1,67 @@
+import { localDay } from '@sulear/core/calendar';
+import { confirm, showToast } from '../../components/ui/feedback';
+import { ApiError } from '../../data/api/client';
+import { useLibrary } from '../../data/library';
+import { i18n } from '../../i18n';
+import { shareFile } from '../../platform/share-file';
+import { deleteAccount } from '../account/actions';
+import { fetchOwnWriting } from '../account/api';
+import { signOut } from '../account/session';
+import { useSession } from '../account/store';
+import { activeEntitlement, useSubscription } from '../subscription/store';
+import { syncBeforeLeaving } from '../sync/job';
+
+/** Tells whether the file has everything: with no signal it lacks what only the server holds. */
+export async function exportData(): Promise<boolean> {
+  const community = await fetchOwnWriting().catch(error =>
+    error instanceof ApiError ? null : Promise.reject(error),
+  );
+  const data = {
+    exportedAt: new Date().toISOString(),
+    account: useSession.getState().user,
+    plan: activeEntitlement(useSubscription.getState()) ?? null,
+    trips: Object.values(useLibrary.getState()).map(({ trip, ...lists }) => ({
+      ...trip,
+      ...lists,
+    })),
+    community,
+  };
+  await shareFile({
+    name: `sulear-${localDay()}.json`,
+    mimeType: 'application/json',
+    text: JSON.stringify(data, null, 2),
+  });
+  return community !== null;
+}
+
+export async function exportAndTell(): Promise<void> {
+  if (!(await exportData())) {
+    showToast({ message: i18n.t('settings.exportedInPart') });
+  }
+}
+
+export async function confirmAndSignOut(): Promise<void> {
+  const count = await syncBeforeLeaving();
+  const question = {
+    title: i18n.t('settings.unsentTitle', { count }),
+    message: i18n.t('settings.unsentMessage'),
+    confirmLabel: i18n.t('settings.signOutAnyway'),
+  };
+  if (count === 0 || (await confirm(question))) {
+    await signOut();
+  }
+}
+
+export async function confirmAndDeleteAccount(): Promise<void> {
+  const message = i18n.t('settings.deleteMessage');
+  const subscribed = useSubscription.getState().grants.billing.active;
+  const confirmed = await confirm({
+    title: i18n.t('settings.deleteTitle'),
+    message: subscribed ? `${message} ${i18n.t('settings.deleteKeepsPlan')}` : message,
+    confirmLabel: i18n.t('settings.deleteConfirm'),
+    destructive: true,
+  });
+  if (confirmed) {
+    await deleteAccount();
+  }
+}
