@@ -23,8 +23,8 @@ import { StopScreen } from '../features/stops/screens/StopScreen';
 import { PaywallScreen } from '../features/subscription/screens/PaywallScreen';
 import { SignInAgainScreen } from '../features/sync/screens/SignInAgainScreen';
 import { SyncScreen } from '../features/sync/screens/SyncScreen';
-import { tripScreen } from '../features/trips/screens/trip-screen';
 import { TripFormScreen } from '../features/trips/screens/TripFormScreen';
+import { tripScreen } from '../features/trips/screens/WithTrip';
 import { ChecklistItemScreen } from '../features/vehicle/screens/ChecklistItemScreen';
 import { screenOptions, Tabs } from './tabs';
 

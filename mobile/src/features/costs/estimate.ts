@@ -10,16 +10,11 @@ import {
   type ReferenceOffer,
   type Spending,
 } from '@sulear/core/estimate';
-import type { Itinerary } from '@sulear/core/itinerary';
 import type { CountryFuelPrice, NightPrices, Trip } from '@sulear/core/records';
 import { useMemo } from 'react';
-import { editRecords, type TripContent } from '../../data/library';
+import { editRecords } from '../../data/library';
 import { useRates } from '../money/store';
-
-interface PlannedTrip {
-  content: TripContent;
-  plan: Itinerary;
-}
+import type { TripView } from '../trips/trip-view';
 
 export interface Costs {
   estimate: Estimate;
@@ -30,17 +25,17 @@ export interface Costs {
   balanceAtEnd: Balance | null;
 }
 
-export function useEstimate({ content: { trip }, plan }: PlannedTrip): Estimate {
+export function useEstimate({ content: { trip }, plan }: TripView): Estimate {
   const rates = useRates(cached => cached?.rates ?? null);
   return useMemo(() => estimate(trip, plan, rates), [trip, plan, rates]);
 }
 
-export function useReferenceOffers({ content, plan }: PlannedTrip): ReferenceOffer[] {
+export function useReferenceOffers({ content, plan }: TripView): ReferenceOffer[] {
   return referenceOffers(content.trip, plan, useRates()?.rates ?? null);
 }
 
 /** The estimate and the expenses, held against the budget. */
-export function useCosts(view: PlannedTrip): Costs {
+export function useCosts(view: TripView): Costs {
   const { trip, expenses } = view.content;
   const estimated = useEstimate(view);
   const spent = useMemo(() => spending(expenses), [expenses]);
@@ -78,7 +73,7 @@ export function setFuelPriceIn(
 }
 
 /** The offers are those of the trip as it is when written, so a fuel chosen a moment ago counts. */
-export function takeReferencePrices({ content, plan }: PlannedTrip): Promise<Trip> {
+export function takeReferencePrices({ content, plan }: TripView): Promise<Trip> {
   return editRecords((edit, library) => {
     const { trip } = library[content.trip.id] ?? content;
     const offers = referenceOffers(trip, plan, useRates.getState()?.rates ?? null);

@@ -1,17 +1,9 @@
-import { pieceLine, type Itinerary } from '@sulear/core/itinerary';
-import {
-  gpxFileName,
-  MAX_ROUTE_FILE_BYTES,
-  readRouteFile,
-  writeGpx,
-} from '@sulear/core/route-file';
+import { MAX_ROUTE_FILE_BYTES, readRouteFile } from '@sulear/core/route-file';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { create } from 'zustand';
-import type { TripContent } from '../../data/library';
 import { newId } from '../../platform/ids';
 import { pickFile, type PickedFile } from '../../platform/pick-file';
-import { shareFile } from '../../platform/share-file';
 
 export type RouteFile = PickedFile & { id: string };
 type Reading = Awaited<ReturnType<typeof readRouteFile>>;
@@ -44,16 +36,4 @@ export function useRouteReading(
     gcTime: 0,
   });
   return [reading, progress];
-}
-
-export function exportTrip(
-  { trip, stops, lodgings }: TripContent,
-  { legs }: Itinerary,
-): Promise<void> {
-  const roads = legs.filter(leg => leg.onRoad).map(leg => leg.pieces.flatMap(pieceLine));
-  return shareFile({
-    name: gpxFileName(trip.name),
-    mimeType: 'application/gpx+xml',
-    text: writeGpx({ name: trip.name, stops, roads, lodgings }),
-  });
 }

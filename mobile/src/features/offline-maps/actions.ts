@@ -19,10 +19,11 @@ import { Format } from '../../i18n/format';
 import { freeSpace } from '../../platform/free-space';
 import { newId } from '../../platform/ids';
 import { requirePlan } from '../subscription/actions';
+import type { TripView } from '../trips/trip-view';
 import { storeRegions } from './job';
 import { bytesToFetch, measure, securedBoxes } from './map-sizes';
 import { useMapRegions } from './store';
-import { currentMaps, type PlannedTrip } from './trip-maps';
+import { currentMaps } from './trip-maps';
 
 /** The regions that a download would queue, and all the others on the phone. */
 interface Order {
@@ -33,7 +34,7 @@ interface Order {
 // Two downloads asked for at once must not each be given the same free space.
 const inTurn = pLimit(1);
 
-function orderFor(trip: PlannedTrip, stretch?: number): Order {
+function orderFor(trip: TripView, stretch?: number): Order {
   const { stretches, regions, others } = currentMaps(trip);
   const queued = stretches
     .filter(map => canDownload(map) && map.index === (stretch ?? map.index))
@@ -69,7 +70,7 @@ async function askAboutMobileData({ queued }: Order): Promise<boolean> {
   });
 }
 
-async function placeOrder(trip: PlannedTrip, stretch?: number): Promise<Shortage | null> {
+async function placeOrder(trip: TripView, stretch?: number): Promise<Shortage | null> {
   const order = orderFor(trip, stretch);
   const [shortage, sizes] = await Promise.all([
     findShortage(order),
@@ -105,7 +106,7 @@ async function placeOrder(trip: PlannedTrip, stretch?: number): Promise<Shortage
  * Downloads, resumes or retries one stretch, or all that are not saved. It gives the shortage of
  * space that kept it from starting, if there was one.
  */
-export async function downloadMaps(trip: PlannedTrip, stretch?: number): Promise<Shortage | null> {
+export async function downloadMaps(trip: TripView, stretch?: number): Promise<Shortage | null> {
   // What was begun on a plan can be finished after it lapses.
   const addsMaps = currentMaps(trip).stretches.some(
     ({ index, missing }) => index === (stretch ?? index) && missing.length > 0,
@@ -114,7 +115,7 @@ export async function downloadMaps(trip: PlannedTrip, stretch?: number): Promise
 }
 
 /** Pauses one stretch, or the whole trip. */
-export function pauseMaps(trip: PlannedTrip, stretch?: number): Promise<void> {
+export function pauseMaps(trip: TripView, stretch?: number): Promise<void> {
   const { regions, others } = currentMaps(trip);
   const paused = regions.map((region): MapRegion =>
     isUnderWay(region) && region.stretch === (stretch ?? region.stretch)
@@ -125,10 +126,7 @@ export function pauseMaps(trip: PlannedTrip, stretch?: number): Promise<void> {
 }
 
 /** Deletes a region that `useTripMaps` gave. */
-export function deleteRegion(
-  trip: PlannedTrip,
-  { stretch, countryCode }: MapRegion,
-): Promise<void> {
+export function deleteRegion(trip: TripView, { stretch, countryCode }: MapRegion): Promise<void> {
   const { regions, others } = currentMaps(trip);
   const kept = regions.filter(
     region => region.stretch !== stretch || region.countryCode !== countryCode,

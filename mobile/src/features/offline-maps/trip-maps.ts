@@ -1,4 +1,3 @@
-import type { Itinerary } from '@sulear/core/itinerary';
 import {
   isAllSaved,
   isUnderWay,
@@ -8,14 +7,9 @@ import {
 } from '@sulear/core/offline-maps';
 import { useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import type { TripContent } from '../../data/library';
 import { newId } from '../../platform/ids';
+import type { TripView } from '../trips/trip-view';
 import { useMapRegions } from './store';
-
-export interface PlannedTrip {
-  content: TripContent;
-  plan: Itinerary;
-}
 
 export type MapsStatus = 'none' | 'partial' | 'downloading' | 'ready';
 
@@ -29,7 +23,7 @@ export function useStreetDetail(tripId: string): boolean {
   return useMapRegions(state => state.detailedTripIds.includes(tripId));
 }
 
-export function useTripMaps({ content: { trip }, plan }: PlannedTrip): TripMaps {
+export function useTripMaps({ content: { trip }, plan }: TripView): TripMaps {
   const regions = useTripRegions(trip.id);
   const streetDetail = useStreetDetail(trip.id);
   return useMemo(
@@ -42,7 +36,7 @@ export function useTripMaps({ content: { trip }, plan }: PlannedTrip): TripMaps 
 export function currentMaps({
   content: { trip },
   plan,
-}: PlannedTrip): TripMaps & { others: MapRegion[] } {
+}: TripView): TripMaps & { others: MapRegion[] } {
   const { regions, detailedTripIds } = useMapRegions.getState();
   const own = regions.filter(region => region.tripId === trip.id);
   return {
@@ -52,7 +46,7 @@ export function currentMaps({
 }
 
 /** One word for a trip's maps. It looks at the route only when every region is ready. */
-export function useMapsStatus({ content: { trip }, plan }: PlannedTrip): MapsStatus {
+export function useMapsStatus({ content: { trip }, plan }: TripView): MapsStatus {
   const regions = useTripRegions(trip.id);
   const route = useDeferredValue(plan);
   return useMemo(() => {

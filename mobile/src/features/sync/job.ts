@@ -1,16 +1,23 @@
+import { syncAnswerSchema, type SyncAnswer, type SyncRequest } from '@sulear/core/contract';
 import { AppState } from 'react-native';
-import { ApiError } from '../../data/api/client';
+import { ApiError, request } from '../../data/api/client';
 import type { RecordBook } from '../../data/db/record-book';
 import { asPending } from '../../data/db/record-queries';
 import { startNetworkJob, type NetworkJob } from '../../data/network-job';
 import { SyncEngine } from '../../data/sync/sync-engine';
 import { workspace, type Attach } from '../../data/workspace';
 import { useSessionExpired } from '../account/store';
-import { postSync } from './api';
 import { useSync } from './store';
 
 const LOOK_FOR_CHANGES_MS = 60_000;
 const WAIT_BEFORE_LEAVING_MS = 10_000;
+// A full page each way, over a roadside signal.
+const SYNC_TIMEOUT_MS = 60_000;
+
+function postSync(data: SyncRequest, signal: AbortSignal): Promise<SyncAnswer> {
+  const schema = syncAnswerSchema.refine(({ results }) => results.length === data.records.length);
+  return request(schema, { method: 'POST', url: '/sync', data, signal, timeout: SYNC_TIMEOUT_MS });
+}
 
 let job: NetworkJob | undefined;
 

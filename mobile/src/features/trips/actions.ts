@@ -6,7 +6,9 @@ import {
   type Trip,
 } from '@sulear/core/records';
 import type { ImportedLodging } from '@sulear/core/route-file';
+import { attempt, confirm } from '../../components/ui/feedback';
 import { editRecords, useLibrary, type TripContent } from '../../data/library';
+import { i18n } from '../../i18n';
 import { newId } from '../../platform/ids';
 import { requirePlan } from '../subscription/actions';
 
@@ -60,4 +62,15 @@ export function updateTrip(tripId: string, change: Partial<BodyInputOf<'trip'>>)
 
 export function deleteTrip(tripId: string): Promise<void> {
   return editRecords(edit => edit.remove(tripId));
+}
+
+/** Tells whether the trip is gone. */
+export async function confirmAndDeleteTrip({ id, name }: Trip): Promise<boolean> {
+  const confirmed = await confirm({
+    title: i18n.t('trips.deleteTitle', { name }),
+    message: i18n.t('trips.deleteMessage'),
+    confirmLabel: i18n.t('common.delete'),
+    destructive: true,
+  });
+  return confirmed && attempt(deleteTrip(id));
 }

@@ -1,6 +1,6 @@
-import { localDay } from '@sulear/core/calendar';
+import { daysBetween, localDay } from '@sulear/core/calendar';
 import { readiness } from '@sulear/core/checklist';
-import { mayBeUnderWay } from '@sulear/core/itinerary';
+import { dayOfTrip, mayBeUnderWay } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,6 @@ import { showTrip } from '../../trips/screens/show-trip';
 import type { TripView } from '../../trips/trip-view';
 import { NextStop } from './NextStop';
 import { ReadinessLink } from './ReadinessLink';
-import { TripStage } from './TripStage';
 
 // The map takes the height that the rest of Home leaves, so that its buttons stay in sight.
 const BESIDE_THE_MAP = 480;
@@ -66,6 +65,16 @@ export function ActiveTripCard(view: TripView): ReactNode {
       </Row>
     </View>
   );
+}
+
+/** "Day 2 of 9", "Leaves in 12 days", or else the status. */
+function TripStage({ content: { trip }, plan }: TripView): ReactNode {
+  const { t } = useTranslation();
+  const today = localDay();
+  const underWay = trip.status === 'active' && dayOfTrip(plan, today);
+  const count = trip.status === 'planning' ? daysBetween(today, trip.startDate ?? today) : 0;
+  const waiting = count > 0 ? t('home.leavesIn', { count }) : t(`trips.statuses.${trip.status}`);
+  return <Text variant="section">{underWay ? t('home.dayOf', underWay) : waiting}</Text>;
 }
 
 const styles = StyleSheet.create({

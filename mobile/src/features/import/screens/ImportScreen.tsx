@@ -4,12 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ErrorState } from '../../../components/ui/ErrorState';
+import { attempt } from '../../../components/ui/feedback';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
-import { usePickedRouteFile, useRouteReading } from '../store';
+import { navigationRef } from '../../../platform/navigation-ref';
+import { pickRouteFile, usePickedRouteFile, useRouteReading } from '../store';
 import { ImportPreview } from './ImportPreview';
-import { startImport } from './start-import';
+
+export function startImport(): Promise<boolean> {
+  return attempt(pickRouteFile().then(picked => picked && navigationRef.navigate('Import')));
+}
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();

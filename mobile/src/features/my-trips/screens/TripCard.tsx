@@ -16,7 +16,7 @@ import type { TripContent } from '../../../data/library';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
 import { space } from '../../../theme';
-import { confirmAndDeleteTrip } from '../../trips/screens/confirm-and-delete-trip';
+import { confirmAndDeleteTrip } from '../../trips/actions';
 import { showTrip } from '../../trips/screens/show-trip';
 
 interface TripCardProps {

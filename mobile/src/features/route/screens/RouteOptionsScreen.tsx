@@ -16,7 +16,7 @@ import { Stepper } from '../../../components/ui/Stepper';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { updateTrip } from '../../trips/actions';
-import { tripScreen } from '../../trips/screens/trip-screen';
+import { tripScreen } from '../../trips/screens/WithTrip';
 import type { TripView } from '../../trips/trip-view';
 
 const { dailyDrivingHours, tankLitres, kmPerLitre } = tripBodySchema.shape;

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
-import { tripScreen } from '../../trips/screens/trip-screen';
+import { tripScreen } from '../../trips/screens/WithTrip';
 import type { TripView } from '../../trips/trip-view';
 import { StopForm } from './StopForm';
 

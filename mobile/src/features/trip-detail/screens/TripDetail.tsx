@@ -14,14 +14,20 @@ import { space } from '../../../theme';
 import { CostsSegment } from '../../costs/screens/CostsSegment';
 import { useRoads } from '../../legs/roads';
 import { LodgingSegment } from '../../lodging/screens/LodgingSegment';
+import { useLodgingPins } from '../../lodging/screens/use-lodging-pins';
+import { useServicePins } from '../../offline-maps/screens/use-service-pins';
 import { SearchPill, usePillClearance } from '../../places/screens/SearchPill';
+import { useMyPosition } from '../../position/screens/use-my-position';
 import { RouteSegment } from '../../route/screens/RouteSegment';
 import { SampleRoadsBadge } from '../../route/screens/SampleRoadsBadge';
 import { AddStopCard } from '../../stops/screens/AddStopCard';
 import { addAndAnnounce } from '../../stops/screens/stop-actions';
 import { useStopOffer } from '../../stops/screens/use-stop-offer';
+import { useStopPinTaps } from '../../stops/screens/use-stop-pin-taps';
 import {
   TRIP_SEGMENTS,
+  type MapContext,
+  type MapExtra,
   type SegmentProps,
   type TripSegment,
   type TripView,
@@ -30,7 +36,6 @@ import { VehicleSegment } from '../../vehicle/screens/VehicleSegment';
 import { FloatingBack } from './FloatingBack';
 import { TripHeader } from './TripHeader';
 import { TripMenu } from './TripMenu';
-import { useMapExtras } from './use-map-extras';
 
 interface TripDetailProps extends TripView {
   segment: TripSegment;
@@ -45,6 +50,16 @@ const SEGMENTS: Record<TripSegment, { Content: ComponentType<SegmentProps>; rest
   lodging: { Content: LodgingSegment, rest: 'middle' },
   vehicle: { Content: VehicleSegment, rest: 'full' },
 };
+
+/** They are drawn from the first up, and offered a tap in the same order. */
+function useMapExtras(context: MapContext): MapExtra[] {
+  return [
+    useServicePins(context),
+    useLodgingPins(context),
+    useStopPinTaps(context),
+    useMyPosition(context),
+  ];
+}
 
 export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): ReactNode {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { space } from '../../../theme';
-import { exportTrip } from '../../import/store';
+import { exportTrip } from '../../import/export-trip';
 import type { TripView } from '../../trips/trip-view';
 import { CloseMenu, MenuItem } from './MenuItem';
 

@@ -15,8 +15,7 @@ import { VehicleField } from '../../../components/trips/VehicleField';
 import { Notice } from '../../../components/ui/Notice';
 import { useLibrary } from '../../../data/library';
 import { useFormat } from '../../../i18n/format';
-import { createTrip, updateTrip } from '../actions';
-import { confirmAndDeleteTrip } from './confirm-and-delete-trip';
+import { confirmAndDeleteTrip, createTrip, updateTrip } from '../actions';
 import { showMyTrips, showTrip } from './show-trip';
 
 const schema = tripBodySchema

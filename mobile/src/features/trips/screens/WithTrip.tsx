@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -37,4 +38,19 @@ function Planned({
   render: WithTripProps['children'];
 }): ReactNode {
   return render({ content, plan: useItinerary(content) });
+}
+
+type ParamsOf<Props> = { tripId: string } & Omit<Props, keyof TripView>;
+
+/** Makes a screen of a component about one trip. Its other props are the screen's params. */
+export function tripScreen<Props extends TripView>(
+  Content: ComponentType<Props>,
+): (props: StaticScreenProps<ParamsOf<Props>>) => ReactNode {
+  return function TripScreen({ route: { params } }) {
+    return (
+      <WithTrip tripId={params.tripId}>
+        {view => <Content {...({ ...params, ...view } as TripView as Props)} />}
+      </WithTrip>
+    );
+  };
 }

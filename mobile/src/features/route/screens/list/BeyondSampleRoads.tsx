@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/ui/Notice';
 import { useRoads } from '../../../legs/roads';
-import { explainSampleRoads } from '../explain-sample-roads';
+import { explainSampleRoads } from '../SampleRoadsBadge';
 
 interface BeyondSampleRoadsProps {
   leg: Leg;
