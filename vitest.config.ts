@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import { skipReporter } from './test/support/skip-reporter.ts';
+import { withoutScreens } from './test/support/without-screens.ts';
 
 const WITH_SERVERS = {
   globalSetup: ['test/support/cluster-setup.ts'],
@@ -29,6 +30,7 @@ export default defineConfig({
       },
       {
         extends: true,
+        plugins: [withoutScreens],
         test: {
           name: 'phone',
           include: ['mobile/src/**/*.test.ts'],

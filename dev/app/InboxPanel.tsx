@@ -1,4 +1,4 @@
-import { useSession, useSessionExpired } from '@sulear/mobile/src/features/account/store';
+import { useSession, useSessionExpired } from '@sulear/mobile/src/features/account';
 import { useFormat } from '@sulear/mobile/src/i18n/format';
 import { useEffect, useState, type ReactNode } from 'react';
 import { WORDS } from './words';

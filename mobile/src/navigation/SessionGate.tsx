@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Trouble } from '../components/ui/Trouble';
-import { SignInScreen } from '../features/account/screens/SignInScreen';
-import { resumeSession } from '../features/account/session';
-import { useSession } from '../features/account/store';
+import { resumeSession, SignInScreen, useSession } from '../features/account';
 import { SignedIn } from './SignedIn';
 
 export function SessionGate(): ReactNode {

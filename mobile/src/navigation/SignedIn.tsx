@@ -1,7 +1,7 @@
 import { createStaticNavigation, DarkTheme } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
-import { useSubscription } from '../features/subscription/store';
-import { WithSyncBanner } from '../features/sync/screens/WithSyncBanner';
+import { useSubscription } from '../features/subscription';
+import { WithSyncBanner } from '../features/sync';
 import { navigationRef } from '../platform/navigation-ref';
 import { colors } from '../theme';
 import { RootStack } from './root-stack';

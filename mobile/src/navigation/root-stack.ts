@@ -1,31 +1,32 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { NewPostScreen } from '../features/community/screens/NewPostScreen';
-import { ReplyScreen } from '../features/community/screens/ReplyScreen';
-import { Converter } from '../features/costs/screens/Converter';
-import { CountryEstimate } from '../features/costs/screens/estimate/CountryEstimate';
-import { FuelEstimate } from '../features/costs/screens/estimate/FuelEstimate';
-import { FuelPriceForm } from '../features/costs/screens/estimate/FuelPriceForm';
-import { LodgingEstimate } from '../features/costs/screens/estimate/LodgingEstimate';
-import { NightPricesForm } from '../features/costs/screens/estimate/NightPricesForm';
-import { ReferencePrices } from '../features/costs/screens/estimate/ReferencePrices';
-import { ExpenseForm } from '../features/costs/screens/ExpenseForm';
-import { ProjectionDetail } from '../features/costs/screens/ProjectionDetail';
-import { DraftStopScreen } from '../features/drafts/screens/DraftStopScreen';
-import { ImportScreen } from '../features/import/screens/ImportScreen';
-import { LodgingForm } from '../features/lodging/screens/LodgingForm';
-import { PlacePickerScreen } from '../features/places/screens/PlacePickerScreen';
-import { RouteOptionsScreen } from '../features/route/screens/RouteOptionsScreen';
-import { AccountFormScreen } from '../features/settings/screens/AccountFormScreen';
-import { CreditsScreen } from '../features/settings/screens/CreditsScreen';
-import { PrivacyScreen } from '../features/settings/screens/PrivacyScreen';
-import { SubscriptionScreen } from '../features/settings/screens/SubscriptionScreen';
-import { StopScreen } from '../features/stops/screens/StopScreen';
-import { PaywallScreen } from '../features/subscription/screens/PaywallScreen';
-import { SignInAgainScreen } from '../features/sync/screens/SignInAgainScreen';
-import { SyncScreen } from '../features/sync/screens/SyncScreen';
-import { TripFormScreen } from '../features/trips/screens/TripFormScreen';
-import { tripScreen } from '../features/trips/screens/WithTrip';
-import { ChecklistItemScreen } from '../features/vehicle/screens/ChecklistItemScreen';
+import { NewPostScreen, ReplyScreen } from '../features/community';
+import {
+  Converter,
+  CountryEstimate,
+  ExpenseForm,
+  FuelEstimate,
+  FuelPriceForm,
+  LodgingEstimate,
+  NightPricesForm,
+  ProjectionDetail,
+  ReferencePrices,
+} from '../features/costs';
+import { DraftStopScreen } from '../features/drafts';
+import { ImportScreen } from '../features/import';
+import { LodgingForm } from '../features/lodging';
+import { PlacePickerScreen } from '../features/places';
+import { RouteOptionsScreen } from '../features/route';
+import {
+  AccountFormScreen,
+  CreditsScreen,
+  PrivacyScreen,
+  SubscriptionScreen,
+} from '../features/settings';
+import { StopScreen } from '../features/stops';
+import { PaywallScreen } from '../features/subscription';
+import { SignInAgainScreen, SyncScreen } from '../features/sync';
+import { TripFormScreen, tripScreen } from '../features/trips';
+import { ChecklistItemScreen } from '../features/vehicle';
 import { screenOptions, Tabs } from './tabs';
 
 /** Forms and other tasks, which cover the tabs until they are saved or closed. */

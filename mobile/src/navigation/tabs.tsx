@@ -1,15 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { FeedScreen } from '../features/community/screens/FeedScreen';
-import { PostScreen } from '../features/community/screens/PostScreen';
-import { DraftScreen } from '../features/drafts/screens/DraftScreen';
-import { PlanScreen } from '../features/drafts/screens/PlanScreen';
-import { HomeScreen } from '../features/home/screens/HomeScreen';
-import { MyTripsScreen } from '../features/my-trips/screens/MyTripsScreen';
-import { OfflineMapsScreen } from '../features/offline-maps/screens/OfflineMapsScreen';
-import { SavedMapsScreen } from '../features/offline-maps/screens/SavedMapsScreen';
-import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
-import { TripDetailScreen } from '../features/trip-detail/screens/TripDetailScreen';
+import { FeedScreen, PostScreen } from '../features/community';
+import { DraftScreen, PlanScreen } from '../features/drafts';
+import { HomeScreen } from '../features/home';
+import { MyTripsScreen } from '../features/my-trips';
+import { OfflineMapsScreen, SavedMapsScreen } from '../features/offline-maps';
+import { SettingsScreen } from '../features/settings';
+import { TripDetailScreen } from '../features/trip-detail';
 import { TabBar } from './TabBar';
 
 export const screenOptions = { headerShown: false };

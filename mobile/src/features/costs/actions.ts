@@ -2,7 +2,7 @@ import { toBRL } from '@sulear/core/money';
 import type { Expense, ExpenseBody } from '@sulear/core/records';
 import { editRecords } from '../../data/library';
 import { i18n } from '../../i18n';
-import { deleteWithUndo } from '../trips/undo';
+import { deleteWithUndo } from '../trips';
 
 type Money = Pick<ExpenseBody, 'amount' | 'currency' | 'rateToBRL'>;
 type ExpenseFields = Pick<ExpenseBody, 'category' | 'date' | 'note'> & { money: Money };

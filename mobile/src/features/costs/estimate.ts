@@ -13,8 +13,8 @@ import {
 import type { CountryFuelPrice, NightPrices, Trip } from '@sulear/core/records';
 import { useMemo } from 'react';
 import { editRecords } from '../../data/library';
-import { useRates } from '../money/store';
-import type { TripView } from '../trips/trip-view';
+import { useRates } from '../money';
+import type { TripView } from '../trips';
 
 export interface Costs {
   estimate: Estimate;

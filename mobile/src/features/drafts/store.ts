@@ -14,10 +14,9 @@ import { queryClient } from '../../data/server-data';
 import { workspace, type Attach } from '../../data/workspace';
 import { newId } from '../../platform/ids';
 import { preference, type Preference } from '../../platform/preferences';
-import { fetchMissingLegs } from '../legs/missing-legs';
-import type { Legs } from '../legs/store';
-import { activeEntitlement, useSubscription } from '../subscription/store';
-import { createTrip, previewTrip, type NewTrip } from '../trips/actions';
+import { fetchMissingLegs, type Legs } from '../legs';
+import { activeEntitlement, useSubscription } from '../subscription';
+import { createTrip, previewTrip, type NewTrip } from '../trips';
 import { fetchDraft, fetchDraftQuota } from './api';
 
 const aiDraftSchema = z.object({

@@ -8,10 +8,10 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchPlacesAlong } from '../../data/api/places-along';
 import { editRecords } from '../../data/library';
 import { i18n } from '../../i18n';
-import { savedPlaces } from '../offline-maps/saved-places';
-import { fromServerOrSaved } from '../places/search';
-import { addStop } from '../stops/actions';
-import { deleteWithUndo, offerUndo } from '../trips/undo';
+import { savedPlaces } from '../offline-maps';
+import { fromServerOrSaved } from '../places';
+import { addStop } from '../stops';
+import { deleteWithUndo, offerUndo } from '../trips';
 
 export const CAMPSITE_REACH_KM = 40;
 

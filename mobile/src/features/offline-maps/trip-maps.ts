@@ -8,7 +8,7 @@ import {
 import { useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { newId } from '../../platform/ids';
-import type { TripView } from '../trips/trip-view';
+import type { TripView } from '../trips';
 import { useMapRegions } from './store';
 
 export type MapsStatus = 'none' | 'partial' | 'downloading' | 'ready';

@@ -4,7 +4,7 @@ import type { Point } from '@sulear/core/records';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useNetwork } from '../../data/network';
-import { searchSavedPlaces } from '../offline-maps/saved-places';
+import { searchSavedPlaces } from '../offline-maps';
 import { fetchPlaceAt, fetchPlaces } from './api';
 
 const TYPING_PAUSE_MS = 180;

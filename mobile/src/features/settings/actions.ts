@@ -4,12 +4,9 @@ import { ApiError } from '../../data/api/client';
 import { useLibrary } from '../../data/library';
 import { i18n } from '../../i18n';
 import { shareFile } from '../../platform/share-file';
-import { deleteAccount } from '../account/actions';
-import { fetchOwnWriting } from '../account/api';
-import { signOut } from '../account/session';
-import { useSession } from '../account/store';
-import { activeEntitlement, useSubscription } from '../subscription/store';
-import { syncBeforeLeaving } from '../sync/job';
+import { deleteAccount, fetchOwnWriting, signOut, useSession } from '../account';
+import { activeEntitlement, useSubscription } from '../subscription';
+import { syncBeforeLeaving } from '../sync';
 
 /** Tells whether the file has everything: with no signal it lacks what only the server holds. */
 export async function exportData(): Promise<boolean> {

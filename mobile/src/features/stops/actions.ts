@@ -10,7 +10,7 @@ import {
 import { z } from 'zod';
 import { RecordGoneError, type RecordEdit } from '../../data/db/record-edit';
 import { editRecords, type Library, type TripContent } from '../../data/library';
-import { offerUndo } from '../trips/undo';
+import { offerUndo } from '../trips';
 
 export type StopFields = Omit<BodyInputOf<'stop'>, 'tripId' | 'order'>;
 

@@ -2,7 +2,7 @@ import { NO_ENTITLEMENT, type Entitlement } from '@sulear/core/contract';
 import { startNetworkJob } from '../../data/network-job';
 import { workspace, type Attach } from '../../data/workspace';
 import { preference, type Preference } from '../../platform/preferences';
-import { fetchAccount } from '../account/api';
+import { fetchAccount } from '../account';
 import { grantsSchema, NO_GRANTS, useSubscription, type Grants } from './store';
 
 function savedGrants(userId: string): Preference<Grants> {

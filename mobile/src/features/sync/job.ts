@@ -6,7 +6,7 @@ import { asPending } from '../../data/db/record-queries';
 import { startNetworkJob, type NetworkJob } from '../../data/network-job';
 import { SyncEngine } from '../../data/sync/sync-engine';
 import { workspace, type Attach } from '../../data/workspace';
-import { useSessionExpired } from '../account/store';
+import { useSessionExpired } from '../account';
 import { useSync } from './store';
 
 const LOOK_FOR_CHANGES_MS = 60_000;

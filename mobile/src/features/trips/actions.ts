@@ -10,7 +10,7 @@ import { attempt, confirm } from '../../components/ui/feedback';
 import { editRecords, useLibrary, type TripContent } from '../../data/library';
 import { i18n } from '../../i18n';
 import { newId } from '../../platform/ids';
-import { requirePlan } from '../subscription/actions';
+import { requirePlan } from '../subscription';
 
 const FREE_TRIPS = 1;
 

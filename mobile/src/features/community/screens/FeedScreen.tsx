@@ -8,7 +8,7 @@ import { CapsuleBar } from '../../../components/ui/CapsuleBar';
 import { Column } from '../../../components/ui/Column';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
-import { useCountryOptions } from '../../places/screens/use-country-options';
+import { useCountryOptions } from '../../places';
 import { refreshCommunity, useFeed, useFeedFilter } from '../store';
 import { PagedList } from './PagedList';
 import { PostCard } from './PostCard';

@@ -7,8 +7,8 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { Text } from '../../../components/ui/Text';
-import { useSession } from '../../account/store';
-import { CountryField } from '../../places/screens/CountryField';
+import { useSession } from '../../account';
+import { CountryField } from '../../places';
 import { publishPost, useFeedFilter } from '../store';
 import { POST_ICONS } from './PostHeading';
 

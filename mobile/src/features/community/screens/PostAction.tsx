@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { attempt, confirm, showToast } from '../../../components/ui/feedback';
 import { IconButton } from '../../../components/ui/IconButton';
-import { useSession } from '../../account/store';
+import { useSession } from '../../account';
 import { deletePost, reportPost } from '../store';
 
 interface PostActionProps {

@@ -4,7 +4,7 @@ import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
-import type { TripView } from '../../trips/trip-view';
+import type { TripView } from '../../trips';
 import { useCosts } from '../estimate';
 import { BudgetTrack } from './BudgetTrack';
 

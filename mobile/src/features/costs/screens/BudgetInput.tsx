@@ -13,7 +13,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Notice } from '../../../components/ui/Notice';
 import { useFormat } from '../../../i18n/format';
 import { fonts, typography } from '../../../theme';
-import { updateTrip } from '../../trips/actions';
+import { updateTrip } from '../../trips';
 
 interface BudgetInputProps {
   trip: Trip;

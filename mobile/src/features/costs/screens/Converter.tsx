@@ -9,11 +9,15 @@ import { Card } from '../../../components/ui/Card';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { useFormat } from '../../../i18n/format';
-import { MoneyFields } from '../../money/screens/MoneyFields';
-import { RateField } from '../../money/screens/RateField';
-import { blankMoney, moneyText, typedMoney } from '../../money/screens/typed-money';
-import { ValueInReais } from '../../money/screens/ValueInReais';
-import type { TripView } from '../../trips/trip-view';
+import {
+  blankMoney,
+  MoneyFields,
+  moneyText,
+  RateField,
+  typedMoney,
+  ValueInReais,
+} from '../../money';
+import type { TripView } from '../../trips';
 import { RoundAmounts } from './RoundAmounts';
 
 const schema = z.object({ money: typedMoney(decimalSchema.nullable()) });

@@ -8,7 +8,7 @@ import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
 import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { floating, radius, size, space } from '../../../theme';
-import type { SegmentProps } from '../../trips/trip-view';
+import type { SegmentProps } from '../../trips';
 import { CostsSummary } from './CostsSummary';
 import { ExpenseDay } from './ExpenseDay';
 import { ExpenseRow } from './ExpenseRow';

@@ -7,7 +7,7 @@ import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { space } from '../../../theme';
-import type { TripView } from '../../trips/trip-view';
+import type { TripView } from '../../trips';
 import { useCosts } from '../estimate';
 import { BudgetCard } from './BudgetCard';
 import { CategoryChart } from './CategoryChart';

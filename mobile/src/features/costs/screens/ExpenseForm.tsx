@@ -13,11 +13,15 @@ import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { showToast } from '../../../components/ui/feedback';
 import { useFormat } from '../../../i18n/format';
-import { MoneyFields } from '../../money/screens/MoneyFields';
-import { RateField } from '../../money/screens/RateField';
-import { blankMoney, moneyText, typedMoney } from '../../money/screens/typed-money';
-import { ValueInReais } from '../../money/screens/ValueInReais';
-import type { TripView } from '../../trips/trip-view';
+import {
+  blankMoney,
+  MoneyFields,
+  moneyText,
+  RateField,
+  typedMoney,
+  ValueInReais,
+} from '../../money';
+import type { TripView } from '../../trips';
 import { addExpense, deleteExpense, updateExpense } from '../actions';
 import { CATEGORY_ICONS } from './category-icons';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { useFormat } from '../../../i18n/format';
-import type { TripView } from '../../trips/trip-view';
+import type { TripView } from '../../trips';
 import { useCosts } from '../estimate';
 import { EstimateNotice } from './estimate/EstimateNotice';
 import { EstimateSplit } from './estimate/EstimateSplit';

@@ -2,7 +2,7 @@ import { HOME_CURRENCY, roundAmounts, toBRL } from '@sulear/core/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/format';
-import { useTypedMoney } from '../../money/screens/use-typed-money';
+import { useTypedMoney } from '../../money';
 import { SumCard } from './SumCard';
 import { SumRow } from './SumRow';
 

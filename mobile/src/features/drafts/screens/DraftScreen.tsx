@@ -17,7 +17,7 @@ import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { facts, useRouteWords } from '../../../i18n/route-words';
 import { colors, size } from '../../../theme';
-import { showTrip } from '../../trips/screens/show-trip';
+import { showTrip } from '../../trips';
 import {
   createTripFromDraft,
   editDraftStops,

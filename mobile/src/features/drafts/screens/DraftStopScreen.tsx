@@ -15,9 +15,7 @@ import { NumberField } from '../../../components/form/NumberField';
 import { TextField } from '../../../components/form/TextField';
 import { typedNumber } from '../../../components/form/typed-values';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
-import { CountryField } from '../../places/screens/CountryField';
-import { PlaceField } from '../../places/screens/PlaceField';
-import type { PickedPlace } from '../../places/search';
+import { CountryField, PlaceField, type PickedPlace } from '../../places';
 import { editDraftStops } from '../store';
 
 const schema = z.object({

@@ -20,8 +20,8 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
-import { CountryField } from '../../places/screens/CountryField';
-import { requirePlan } from '../../subscription/actions';
+import { CountryField } from '../../places';
+import { requirePlan } from '../../subscription';
 import { requestDraft, useDraftQuota } from '../store';
 import { LastDraftCard } from './LastDraftCard';
 

@@ -11,11 +11,9 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { colors, radius, space } from '../../../theme';
-import { BudgetBar } from '../../costs/screens/BudgetBar';
-import { showOfflineMaps } from '../../offline-maps/screens/show-offline-maps';
-import { useMapsStatus } from '../../offline-maps/trip-maps';
-import { showTrip } from '../../trips/screens/show-trip';
-import type { TripView } from '../../trips/trip-view';
+import { BudgetBar } from '../../costs';
+import { showOfflineMaps, useMapsStatus } from '../../offline-maps';
+import { showTrip, type TripView } from '../../trips';
 import { NextStop } from './NextStop';
 import { ReadinessLink } from './ReadinessLink';
 

@@ -8,7 +8,7 @@ import { RoadSouth } from '../../../components/ui/RoadSouth';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { colors, radius, space } from '../../../theme';
-import { startImport } from '../../import/screens/ImportScreen';
+import { startImport } from '../../import';
 
 export function FirstTrip(): ReactNode {
   const { t } = useTranslation();

@@ -9,8 +9,8 @@ import { Column } from '../../../components/ui/Column';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { useLibrary } from '../../../data/library';
-import { SyncPill } from '../../sync/screens/SyncPill';
-import { WithTrip } from '../../trips/screens/WithTrip';
+import { SyncPill } from '../../sync';
+import { WithTrip } from '../../trips';
 import { ActiveTripCard } from './ActiveTripCard';
 import { FirstTrip } from './FirstTrip';
 

@@ -14,7 +14,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { colors, space } from '../../../theme';
-import { reachToday } from '../../stops/actions';
+import { reachToday } from '../../stops';
 
 interface NextStopProps {
   plan: Itinerary;

@@ -7,7 +7,7 @@ import { overlayOf, pointFeature } from '../../../components/map/overlays';
 import { TripMap } from '../../../components/map/TripMap';
 import type { OverlayLayer } from '../../../platform/map/types';
 import { colors, radius } from '../../../theme';
-import { previewTrip } from '../../trips/actions';
+import { previewTrip } from '../../trips';
 
 interface ImportMapProps {
   route: ImportedRoute;

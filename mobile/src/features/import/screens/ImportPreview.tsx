@@ -7,8 +7,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { VehicleField } from '../../../components/trips/VehicleField';
-import { createTrip } from '../../trips/actions';
-import { showTrip } from '../../trips/screens/show-trip';
+import { createTrip, showTrip } from '../../trips';
 import { ImportMap } from './ImportMap';
 import { ImportSummary } from './ImportSummary';
 

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { attempt } from '../../../components/ui/feedback';
 import { Notice } from '../../../components/ui/Notice';
 import { useFormat } from '../../../i18n/format';
-import { updateTrip } from '../../trips/actions';
-import type { TripView } from '../../trips/trip-view';
+import { updateTrip, type TripView } from '../../trips';
 
 export function TrackLengthNotice({ content: { trip }, plan }: TripView): ReactNode {
   const { t } = useTranslation();

@@ -8,8 +8,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useNetwork } from '../../../data/network';
 import { useFormat } from '../../../i18n/format';
-import { PlaceRow } from '../../places/screens/PlaceRow';
-import type { PickedPlace } from '../../places/search';
+import { PlaceRow, type PickedPlace } from '../../places';
 import { CAMPSITE_REACH_KM, useCampsitesNear } from '../actions';
 
 interface CampsiteListProps {

@@ -13,7 +13,7 @@ import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useRouteWords } from '../../../i18n/route-words';
 import { space } from '../../../theme';
-import type { SegmentProps } from '../../trips/trip-view';
+import type { SegmentProps } from '../../trips';
 import { lodgingRows, type LodgingRow } from './lodging-rows';
 import { OpenNightsRow } from './OpenNightsRow';
 import { StayCard } from './StayCard';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stopName } from '../../../components/trips/stop-name';
 import { Button } from '../../../components/ui/Button';
-import type { PickedPlace } from '../../places/search';
+import type { PickedPlace } from '../../places';
 import { CampsiteList } from './CampsiteList';
 
 interface NearbyCampsitesProps {

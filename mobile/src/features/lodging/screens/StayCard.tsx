@@ -12,7 +12,7 @@ import type { IconName } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { space } from '../../../theme';
-import type { TripView } from '../../trips/trip-view';
+import type { TripView } from '../../trips';
 import { logAsExpense, makeStopOf } from '../actions';
 import { StaySummary } from './StaySummary';
 

@@ -10,7 +10,7 @@ import { Chips } from '../../../components/ui/Chips';
 import { Column } from '../../../components/ui/Column';
 import { facts, useRouteWords } from '../../../i18n/route-words';
 import type { Option } from '../../../platform/OptionPicker';
-import { PlaceField } from '../../places/screens/PlaceField';
+import { PlaceField } from '../../places';
 import { findStop, type TypedLodging } from './lodging-schema';
 import { NearbyCampsites } from './NearbyCampsites';
 import { usePlacing } from './use-placing';

@@ -5,8 +5,7 @@ import { lodgingBodySchema, pointSchema, type Lodging, type Trip } from '@sulear
 import type { z } from 'zod';
 import { stopName } from '../../../components/trips/stop-name';
 import type { Format } from '../../../i18n/format';
-import { blankMoney, moneyText, typedMoney } from '../../money/screens/typed-money';
-import { publishedRate } from '../../money/store';
+import { blankMoney, moneyText, publishedRate, typedMoney } from '../../money';
 
 const fields = lodgingBodySchema
   .pick({ type: true, name: true, nights: true, countryCode: true, stopId: true })

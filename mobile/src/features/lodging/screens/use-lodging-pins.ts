@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { overlayOf, pointFeature } from '../../../components/map/overlays';
 import type { Overlay, OverlayLayer } from '../../../platform/map/types';
 import { colors } from '../../../theme';
-import type { MapContext, MapExtra } from '../../trips/trip-view';
+import type { MapContext, MapExtra } from '../../trips';
 
 // The halo is wider than a stop's pin, so an entry at a stop shows round it.
 const DOTS: OverlayLayer[] = [

@@ -5,7 +5,7 @@ import type { Trip } from '@sulear/core/records';
 import { useRef } from 'react';
 import { useFormContext, type FieldPathValue } from 'react-hook-form';
 import { useFormat } from '../../../i18n/format';
-import type { PickedPlace } from '../../places/search';
+import type { PickedPlace } from '../../places';
 import { findStop, newEntryText, type TypedLodging } from './lodging-schema';
 
 type Suggestible = 'name' | 'type' | 'nights' | 'money.currency';

@@ -10,7 +10,7 @@ import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useLibrary } from '../../../data/library';
-import { startImport } from '../../import/screens/ImportScreen';
+import { startImport } from '../../import';
 import { TripCard } from './TripCard';
 
 const RANK: Record<TripStatus, number> = { active: 0, planning: 1, done: 2 };

@@ -16,8 +16,7 @@ import type { TripContent } from '../../../data/library';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
 import { space } from '../../../theme';
-import { confirmAndDeleteTrip } from '../../trips/actions';
-import { showTrip } from '../../trips/screens/show-trip';
+import { confirmAndDeleteTrip, showTrip } from '../../trips';
 
 interface TripCardProps {
   content: TripContent;

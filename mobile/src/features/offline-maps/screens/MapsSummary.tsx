@@ -7,7 +7,7 @@ import { attempt } from '../../../components/ui/feedback';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
-import type { TripView } from '../../trips/trip-view';
+import type { TripView } from '../../trips';
 import { pauseMaps } from '../actions';
 import { useDownloadBytes } from '../map-sizes';
 import { useDownload } from './use-download';

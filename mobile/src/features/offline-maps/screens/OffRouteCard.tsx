@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Flag } from '../../../components/ui/Flag';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
-import type { TripView } from '../../trips/trip-view';
+import type { TripView } from '../../trips';
 import { deleteRegion } from '../actions';
 import { useRegionBytes } from '../map-sizes';
 import { DeleteMapsButton } from './DeleteMapsButton';

@@ -7,7 +7,7 @@ import { MapWithDrawer } from '../../../components/map/MapWithDrawer';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
 import { space } from '../../../theme';
-import type { TripView } from '../../trips/trip-view';
+import type { TripView } from '../../trips';
 import { useTripMaps } from '../trip-maps';
 import { CoverageMap } from './CoverageMap';
 import { MapsNotices } from './MapsNotices';

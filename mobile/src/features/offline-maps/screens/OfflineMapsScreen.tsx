@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
-import { tripScreen } from '../../trips/screens/WithTrip';
-import type { TripView } from '../../trips/trip-view';
+import { tripScreen, type TripView } from '../../trips';
 import { OfflineMaps } from './OfflineMaps';
 
 function MapsOrHint(trip: TripView): ReactNode {

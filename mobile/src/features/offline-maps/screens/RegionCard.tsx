@@ -8,7 +8,7 @@ import { Flag } from '../../../components/ui/Flag';
 import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { colors, size } from '../../../theme';
-import type { TripView } from '../../trips/trip-view';
+import type { TripView } from '../../trips';
 import { deleteRegion, pauseMaps } from '../actions';
 import { percentSaved, useMapRegions } from '../store';
 import { DeleteMapsButton } from './DeleteMapsButton';

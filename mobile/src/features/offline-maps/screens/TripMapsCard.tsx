@@ -4,7 +4,7 @@ import { Icon } from '../../../components/ui/Icon';
 import type { TripContent } from '../../../data/library';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
-import { useItinerary } from '../../legs/store';
+import { useItinerary } from '../../legs';
 import { deleteTripMaps } from '../actions';
 import { useSpaceUsed } from '../map-sizes';
 import { useMapsStatus, useTripRegions } from '../trip-maps';

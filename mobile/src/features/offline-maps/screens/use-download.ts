@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { attempt, confirm } from '../../../components/ui/feedback';
 import { useFormat } from '../../../i18n/format';
-import type { TripView } from '../../trips/trip-view';
+import type { TripView } from '../../trips';
 import { downloadMaps } from '../actions';
 import { useMapsNavigation } from './use-maps-navigation';
 

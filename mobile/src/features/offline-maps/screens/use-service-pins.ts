@@ -2,7 +2,7 @@ import type { Feature } from 'geojson';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui/feedback';
-import type { MapContext, MapExtra } from '../../trips/trip-view';
+import type { MapContext, MapExtra } from '../../trips';
 import { useSavedServices, type SavedPlace } from '../saved-places';
 import { serviceOverlay } from './service-overlay';
 

@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import type { OverlayLayer } from '../../../platform/map/types';
 import { colors } from '../../../theme';
-import type { MapContext, MapExtra } from '../../trips/trip-view';
+import type { MapContext, MapExtra } from '../../trips';
 import { followPosition, requestPosition, usePosition } from '../store';
 import { RoadAheadPill } from './RoadAheadPill';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/ui/Column';
 import { Notice } from '../../../components/ui/Notice';
 import { useFormat } from '../../../i18n/format';
-import { TrackLengthNotice } from '../../import/screens/TrackLengthNotice';
-import type { TripView } from '../../trips/trip-view';
+import { TrackLengthNotice } from '../../import';
+import type { TripView } from '../../trips';
 
 /** What concerns the whole route, above its first stop. */
 export function RouteNotices(view: TripView): ReactNode {

@@ -15,9 +15,7 @@ import { Column } from '../../../components/ui/Column';
 import { Stepper } from '../../../components/ui/Stepper';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
-import { updateTrip } from '../../trips/actions';
-import { tripScreen } from '../../trips/screens/WithTrip';
-import type { TripView } from '../../trips/trip-view';
+import { tripScreen, updateTrip, type TripView } from '../../trips';
 
 const { dailyDrivingHours, tankLitres, kmPerLitre } = tripBodySchema.shape;
 const HOURS = dailyDrivingHours.unwrap();

@@ -6,8 +6,7 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { Notice } from '../../../components/ui/Notice';
-import { renameAccount } from '../../account/actions';
-import { useSession } from '../../account/store';
+import { renameAccount, useSession } from '../../account';
 
 export function AccountFormScreen(): ReactNode {
   const { t } = useTranslation();

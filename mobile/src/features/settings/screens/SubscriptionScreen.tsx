@@ -5,7 +5,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
-import { activeEntitlement, useSubscription } from '../../subscription/store';
+import { activeEntitlement, useSubscription } from '../../subscription';
 import { usePlanStatus } from './use-plan-status';
 
 export function SubscriptionScreen(): ReactNode {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/format';
-import { activeEntitlement, useSubscription } from '../../subscription/store';
+import { activeEntitlement, useSubscription } from '../../subscription';
 
 interface PlanStatus {
   paid: boolean;

@@ -7,9 +7,8 @@ import { stopName } from '../../../components/trips/stop-name';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
 import { useFormat } from '../../../i18n/format';
-import { PlaceCard } from '../../places/screens/PlaceCard';
-import type { PickedPlace } from '../../places/search';
-import type { TripView } from '../../trips/trip-view';
+import { PlaceCard, type PickedPlace } from '../../places';
+import type { TripView } from '../../trips';
 import { PlacementButton } from './PlacementButton';
 import { addAndAnnounce } from './stop-actions';
 

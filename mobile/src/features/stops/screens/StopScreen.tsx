@@ -2,8 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
-import { tripScreen } from '../../trips/screens/WithTrip';
-import type { TripView } from '../../trips/trip-view';
+import { tripScreen, type TripView } from '../../trips';
 import { StopForm } from './StopForm';
 
 export const StopScreen = tripScreen(OpenedStop);

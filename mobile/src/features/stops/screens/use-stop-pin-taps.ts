@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { MapContext, MapExtra } from '../../trips/trip-view';
+import type { MapContext, MapExtra } from '../../trips';
 
 /** On the Route segment, a tap on a pin opens its stop. */
 export function useStopPinTaps({ content, segment }: MapContext): MapExtra {

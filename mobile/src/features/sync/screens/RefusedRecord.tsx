@@ -10,8 +10,7 @@ import { useFormat } from '../../../i18n/format';
 import { describeProblem } from '../../../i18n/problems';
 import { facts } from '../../../i18n/route-words';
 import { space } from '../../../theme';
-import { showTrip } from '../../trips/screens/show-trip';
-import type { TripSegment } from '../../trips/trip-view';
+import { showTrip, type TripSegment } from '../../trips';
 
 const SEGMENTS: Record<RecordKind, TripSegment> = {
   trip: 'route',

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { space } from '../../../theme';
-import { SignInSteps } from '../../account/screens/SignInSteps';
-import { useSession, useSessionExpired } from '../../account/store';
+import { SignInSteps, useSession, useSessionExpired } from '../../account';
 
 export function SignInAgainScreen(): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
-import { useSessionExpired } from '../../account/store';
+import { useSessionExpired } from '../../account';
 import { syncNow } from '../job';
 import { useSync } from '../store';
 import { useSyncStatus } from './use-sync-status';

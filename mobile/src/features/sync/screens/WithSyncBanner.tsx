@@ -9,7 +9,7 @@ import { Text } from '../../../components/ui/Text';
 import { useLibrary } from '../../../data/library';
 import { navigationRef } from '../../../platform/navigation-ref';
 import { colors, radius, space } from '../../../theme';
-import { useSessionExpired } from '../../account/store';
+import { useSessionExpired } from '../../account';
 import { acknowledgeRescue } from '../job';
 import { useSync } from '../store';
 

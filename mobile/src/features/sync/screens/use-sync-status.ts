@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/ui/Icon';
 import { useNetwork } from '../../../data/network';
-import { useSessionExpired } from '../../account/store';
+import { useSessionExpired } from '../../account';
 import { useSync } from '../store';
 
 const ICONS = {

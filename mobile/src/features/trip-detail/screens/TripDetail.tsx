@@ -11,19 +11,14 @@ import { TripMap } from '../../../components/map/TripMap';
 import { CapsuleBar } from '../../../components/ui/CapsuleBar';
 import { Column } from '../../../components/ui/Column';
 import { space } from '../../../theme';
-import { CostsSegment } from '../../costs/screens/CostsSegment';
-import { useRoads } from '../../legs/roads';
-import { LodgingSegment } from '../../lodging/screens/LodgingSegment';
-import { useLodgingPins } from '../../lodging/screens/use-lodging-pins';
-import { useServicePins } from '../../offline-maps/screens/use-service-pins';
-import { SearchPill, usePillClearance } from '../../places/screens/SearchPill';
-import { useMyPosition } from '../../position/screens/use-my-position';
-import { RouteSegment } from '../../route/screens/RouteSegment';
-import { SampleRoadsBadge } from '../../route/screens/SampleRoadsBadge';
-import { AddStopCard } from '../../stops/screens/AddStopCard';
-import { addAndAnnounce } from '../../stops/screens/stop-actions';
-import { useStopOffer } from '../../stops/screens/use-stop-offer';
-import { useStopPinTaps } from '../../stops/screens/use-stop-pin-taps';
+import { CostsSegment } from '../../costs';
+import { useRoads } from '../../legs';
+import { LodgingSegment, useLodgingPins } from '../../lodging';
+import { useServicePins } from '../../offline-maps';
+import { SearchPill, usePillClearance } from '../../places';
+import { useMyPosition } from '../../position';
+import { RouteSegment, SampleRoadsBadge } from '../../route';
+import { addAndAnnounce, AddStopCard, useStopOffer, useStopPinTaps } from '../../stops';
 import {
   TRIP_SEGMENTS,
   type MapContext,
@@ -31,8 +26,8 @@ import {
   type SegmentProps,
   type TripSegment,
   type TripView,
-} from '../../trips/trip-view';
-import { VehicleSegment } from '../../vehicle/screens/VehicleSegment';
+} from '../../trips';
+import { VehicleSegment } from '../../vehicle';
 import { FloatingBack } from './FloatingBack';
 import { TripHeader } from './TripHeader';
 import { TripMenu } from './TripMenu';

@@ -4,8 +4,7 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { WithTrip } from '../../trips/screens/WithTrip';
-import type { TripSegment } from '../../trips/trip-view';
+import { WithTrip, type TripSegment } from '../../trips';
 import { TripDetail } from './TripDetail';
 
 type Params = { tripId: string; segment: TripSegment };

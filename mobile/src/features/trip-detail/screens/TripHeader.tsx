@@ -7,8 +7,8 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { facts, unbroken, useRouteWords } from '../../../i18n/route-words';
-import { OfflineMapsButton } from '../../offline-maps/screens/OfflineMapsButton';
-import type { TripView } from '../../trips/trip-view';
+import { OfflineMapsButton } from '../../offline-maps';
+import type { TripView } from '../../trips';
 
 interface TripHeaderProps extends TripView {
   onMore: () => void;

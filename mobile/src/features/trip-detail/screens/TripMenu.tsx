@@ -9,8 +9,8 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { space } from '../../../theme';
-import { exportTrip } from '../../import/export-trip';
-import type { TripView } from '../../trips/trip-view';
+import { exportTrip } from '../../import';
+import type { TripView } from '../../trips';
 import { CloseMenu, MenuItem } from './MenuItem';
 
 interface TripMenuProps extends TripView {

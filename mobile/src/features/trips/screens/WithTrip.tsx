@@ -5,7 +5,7 @@ import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
 import { useTripContent, type TripContent } from '../../../data/library';
-import { useItinerary } from '../../legs/store';
+import { useItinerary } from '../../legs';
 import type { TripView } from '../trip-view';
 import { showMyTrips } from './show-trip';
 

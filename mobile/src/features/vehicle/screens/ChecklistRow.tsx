@@ -8,7 +8,7 @@ import { attempt } from '../../../components/ui/feedback';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { colors, space } from '../../../theme';
-import { deleteWithUndo } from '../../trips/undo';
+import { deleteWithUndo } from '../../trips';
 import { tickChecklistItem } from '../actions';
 import { itemTitle } from './checklist-words';
 

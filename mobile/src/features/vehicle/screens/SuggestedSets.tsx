@@ -13,7 +13,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { space } from '../../../theme';
-import type { TripView } from '../../trips/trip-view';
+import type { TripView } from '../../trips';
 import { addSuggestions } from '../actions';
 
 /** The vehicle's set, and the papers of each country on the route, while they have more to add. */

@@ -9,7 +9,7 @@ import { Column } from '../../../components/ui/Column';
 import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { space } from '../../../theme';
-import type { SegmentProps } from '../../trips/trip-view';
+import type { SegmentProps } from '../../trips';
 import { sectionName } from './checklist-words';
 import { ChecklistRow } from './ChecklistRow';
 import { ReadinessCard } from './ReadinessCard';

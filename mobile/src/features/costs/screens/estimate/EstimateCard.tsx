@@ -11,7 +11,7 @@ import { Text } from '../../../../components/ui/Text';
 import { useFormat } from '../../../../i18n/format';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
 import { space } from '../../../../theme';
-import type { TripView } from '../../../trips/trip-view';
+import type { TripView } from '../../../trips';
 import { useReferenceOffers } from '../../estimate';
 import { CATEGORY_ICONS } from '../category-icons';
 import { SumCard } from '../SumCard';

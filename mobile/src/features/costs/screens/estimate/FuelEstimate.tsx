@@ -6,7 +6,7 @@ import { Screen } from '../../../../components/ui/Screen';
 import { ScrollContent } from '../../../../components/ui/ScrollContent';
 import { useFormat } from '../../../../i18n/format';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
-import type { TripView } from '../../../trips/trip-view';
+import type { TripView } from '../../../trips';
 import { useEstimate } from '../../estimate';
 import { SumCard } from '../SumCard';
 import { SumRow } from '../SumRow';

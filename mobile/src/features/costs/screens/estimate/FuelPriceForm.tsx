@@ -14,17 +14,17 @@ import { z } from 'zod';
 import { FormScreen } from '../../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { useFormat } from '../../../../i18n/format';
-import { MoneyFields } from '../../../money/screens/MoneyFields';
-import { RateField } from '../../../money/screens/RateField';
 import {
   blankMoney,
+  MoneyFields,
   moneyText,
   PUMP_DECIMALS,
+  RateField,
   typedMoney,
-} from '../../../money/screens/typed-money';
-import { ValueInReais } from '../../../money/screens/ValueInReais';
-import { useRates } from '../../../money/store';
-import type { TripView } from '../../../trips/trip-view';
+  useRates,
+  ValueInReais,
+} from '../../../money';
+import type { TripView } from '../../../trips';
 import { setFuelPriceIn } from '../../estimate';
 import { SumCard } from '../SumCard';
 import { SumRow } from '../SumRow';

@@ -17,7 +17,7 @@ import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
 import { useFormat } from '../../../../i18n/format';
 import { space } from '../../../../theme';
-import { updateTrip } from '../../../trips/actions';
+import { updateTrip } from '../../../trips';
 
 type FuelNeed = Estimate['fuelNeeds'][number];
 

@@ -10,8 +10,7 @@ import { typedDecimal } from '../../../../components/form/typed-values';
 import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { Notice } from '../../../../components/ui/Notice';
 import { useFormat } from '../../../../i18n/format';
-import { updateTrip } from '../../../trips/actions';
-import type { TripView } from '../../../trips/trip-view';
+import { updateTrip, type TripView } from '../../../trips';
 import { setNightPricesIn } from '../../estimate';
 
 interface NightPricesFormProps extends TripView {

@@ -11,7 +11,7 @@ import type { CalendarDay, Decimal, Trip } from '@sulear/core/records';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../i18n/format';
 import { facts } from '../../../../i18n/route-words';
-import { publishedRate, useRates } from '../../../money/store';
+import { publishedRate, useRates } from '../../../money';
 import type { SumRowProps } from '../SumRow';
 
 interface Workings {

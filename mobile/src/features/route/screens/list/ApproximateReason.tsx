@@ -6,8 +6,7 @@ import { attempt } from '../../../../components/ui/feedback';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
 import { useNetwork } from '../../../../data/network';
-import { retryLeg } from '../../../legs/job';
-import { useRoutingFailed } from '../../../legs/store';
+import { retryLeg, useRoutingFailed } from '../../../legs';
 
 interface ApproximateReasonProps {
   leg: Leg;

@@ -2,7 +2,7 @@ import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/ui/Notice';
-import { useRoads } from '../../../legs/roads';
+import { useRoads } from '../../../legs';
 import { explainSampleRoads } from '../SampleRoadsBadge';
 
 interface BeyondSampleRoadsProps {

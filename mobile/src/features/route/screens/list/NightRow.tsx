@@ -7,7 +7,7 @@ import { Button } from '../../../../components/ui/Button';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
-import { addAndAnnounce } from '../../../stops/screens/stop-actions';
+import { addAndAnnounce } from '../../../stops';
 
 interface NightRowProps {
   night: RoadNight;

@@ -7,7 +7,7 @@ import { Button } from '../../../../components/ui/Button';
 import { Column } from '../../../../components/ui/Column';
 import { Notice } from '../../../../components/ui/Notice';
 import { space } from '../../../../theme';
-import type { TripView } from '../../../trips/trip-view';
+import type { TripView } from '../../../trips';
 import { CountrySummary } from './CountrySummary';
 
 interface RouteFooterProps extends TripView {

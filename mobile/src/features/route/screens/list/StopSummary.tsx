@@ -10,7 +10,7 @@ import { Text } from '../../../../components/ui/Text';
 import { useFormat } from '../../../../i18n/format';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
 import { space } from '../../../../theme';
-import { useIsAtSea } from '../../../places/store';
+import { useIsAtSea } from '../../../places';
 
 interface StopSummaryProps {
   planned: PlannedStop;

@@ -6,8 +6,7 @@ import { attempt } from '../../../../components/ui/feedback';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { Row } from '../../../../components/ui/Row';
 import { colors, space } from '../../../../theme';
-import { updateStop } from '../../../stops/actions';
-import { deleteStop } from '../../../stops/screens/stop-actions';
+import { deleteStop, updateStop } from '../../../stops';
 
 interface StopToolsProps {
   planned: PlannedStop;

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { attempt } from '../../../../components/ui/feedback';
 import { useBottomClearance } from '../../../../components/ui/use-content-padding';
-import { updateStop } from '../../../stops/actions';
+import { updateStop } from '../../../stops';
 import { nearestSlot, scrollSpeed, type Slot } from './drag-geometry';
 import type { RouteItem } from './route-items';
 

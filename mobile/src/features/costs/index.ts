@@ -1,0 +1,12 @@
+export { useEstimate } from './estimate';
+export { BudgetBar } from './screens/BudgetBar';
+export { Converter } from './screens/Converter';
+export { CostsSegment } from './screens/CostsSegment';
+export { CountryEstimate } from './screens/estimate/CountryEstimate';
+export { FuelEstimate } from './screens/estimate/FuelEstimate';
+export { FuelPriceForm } from './screens/estimate/FuelPriceForm';
+export { LodgingEstimate } from './screens/estimate/LodgingEstimate';
+export { NightPricesForm } from './screens/estimate/NightPricesForm';
+export { ReferencePrices } from './screens/estimate/ReferencePrices';
+export { ExpenseForm } from './screens/ExpenseForm';
+export { ProjectionDetail } from './screens/ProjectionDetail';

@@ -1,0 +1,3 @@
+export { exportTrip } from './export-trip';
+export { ImportScreen, startImport } from './screens/ImportScreen';
+export { TrackLengthNotice } from './screens/TrackLengthNotice';

@@ -1,0 +1,3 @@
+export { LodgingForm } from './screens/LodgingForm';
+export { LodgingSegment } from './screens/LodgingSegment';
+export { useLodgingPins } from './screens/use-lodging-pins';

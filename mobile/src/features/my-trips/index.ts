@@ -1,0 +1,1 @@
+export { MyTripsScreen } from './screens/MyTripsScreen';

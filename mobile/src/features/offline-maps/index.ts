@@ -1,0 +1,11 @@
+export { freeAllPacks } from './download/packs';
+export { attachMapRegions } from './job';
+export { attachMapSizes } from './map-sizes';
+export { savedPlaces, searchSavedPlaces } from './saved-places';
+export { useMapsStatus } from './trip-maps';
+export { OfflineMapsButton } from './screens/OfflineMapsButton';
+export { OfflineMapsScreen } from './screens/OfflineMapsScreen';
+export { SavedMapsRow } from './screens/SavedMapsRow';
+export { SavedMapsScreen } from './screens/SavedMapsScreen';
+export { showOfflineMaps } from './screens/show-offline-maps';
+export { useServicePins } from './screens/use-service-pins';

@@ -1,0 +1,10 @@
+export { attachPlaces } from './job';
+export { fromServerOrSaved, type PickedPlace } from './search';
+export { useIsAtSea } from './store';
+export { CountryField } from './screens/CountryField';
+export { PlaceCard } from './screens/PlaceCard';
+export { PlaceField } from './screens/PlaceField';
+export { PlacePickerScreen } from './screens/PlacePickerScreen';
+export { PlaceRow } from './screens/PlaceRow';
+export { SearchPill, usePillClearance } from './screens/SearchPill';
+export { useCountryOptions } from './screens/use-country-options';

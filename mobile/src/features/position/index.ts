@@ -1,0 +1,2 @@
+export { attachPosition } from './store';
+export { useMyPosition } from './screens/use-my-position';

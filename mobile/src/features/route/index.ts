@@ -1,0 +1,3 @@
+export { RouteOptionsScreen } from './screens/RouteOptionsScreen';
+export { RouteSegment } from './screens/RouteSegment';
+export { SampleRoadsBadge } from './screens/SampleRoadsBadge';

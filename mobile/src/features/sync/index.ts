@@ -1,0 +1,6 @@
+export { attachSync, syncBeforeLeaving } from './job';
+export { SignInAgainScreen } from './screens/SignInAgainScreen';
+export { SyncPill } from './screens/SyncPill';
+export { SyncScreen } from './screens/SyncScreen';
+export { useSyncStatus } from './screens/use-sync-status';
+export { WithSyncBanner } from './screens/WithSyncBanner';

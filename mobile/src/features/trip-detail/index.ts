@@ -1,0 +1,1 @@
+export { TripDetailScreen } from './screens/TripDetailScreen';

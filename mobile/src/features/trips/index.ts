@@ -1,0 +1,13 @@
+export { confirmAndDeleteTrip, createTrip, previewTrip, updateTrip, type NewTrip } from './actions';
+export {
+  TRIP_SEGMENTS,
+  type MapContext,
+  type MapExtra,
+  type SegmentProps,
+  type TripSegment,
+  type TripView,
+} from './trip-view';
+export { deleteWithUndo, offerUndo } from './undo';
+export { showTrip } from './screens/show-trip';
+export { TripFormScreen } from './screens/TripFormScreen';
+export { tripScreen, WithTrip } from './screens/WithTrip';

@@ -1,0 +1,2 @@
+export { ChecklistItemScreen } from './screens/ChecklistItemScreen';
+export { VehicleSegment } from './screens/VehicleSegment';
