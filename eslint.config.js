@@ -3,6 +3,8 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { folderCycles } from './dev/lint/folder-cycles.ts';
+import { layout } from './dev/lint/layout.ts';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**'];
 
@@ -30,24 +32,22 @@ const NATIVE_MODULES = {
   message: 'Native modules are used through src/platform/.',
 };
 
-const layersAbove = (...folders) => ({
-  group: folders.map(folder => `**/${folder}/**`),
-  message: 'Imports point down: screens -> stores -> db, jobs -> api, platform.',
-});
-
-const forbid = (files, patterns, except = []) => ({
+const forbid = (files, patterns) => ({
   files,
-  ignores: [...TESTS, ...except],
+  ignores: TESTS,
   rules: { 'no-restricted-imports': ['error', { patterns: [NO_DEV, ...patterns] }] },
 });
 
-const VIEWS = ['screens', 'components', 'navigation'];
+const WITHOUT_CYCLES = '{core,mobile}/src/**/*.{ts,tsx}';
+// They are the rule's options, so ESLint drops its cache when a cycle comes or goes.
+const cycles = folderCycles(import.meta.dirname, WITHOUT_CYCLES, TESTS);
 
 export default defineConfig(
   globalIgnores(['**/dist', '.local', 'mobile/android', 'mobile/ios']),
   js.configs.recommended,
   tseslint.configs.recommended,
   {
+    plugins: { layout },
     languageOptions: { globals: globals.node },
     rules: {
       curly: 'error',
@@ -87,19 +87,19 @@ export default defineConfig(
     ],
   ),
   forbid(['mobile/src/**'], [NATIVE_MODULES]),
-  forbid(
-    [`mobile/src/{${VIEWS}}/**`],
-    [
-      NATIVE_MODULES,
-      {
-        group: ['**/db/**', '**/jobs/**', '**/api/**'],
-        allowTypeImports: true,
-        message: 'Screens read stores and call their actions.',
-      },
-    ],
-  ),
-  forbid(['mobile/src/stores/**'], [NATIVE_MODULES, layersAbove(...VIEWS)]),
-  forbid(['mobile/src/jobs/**'], [NATIVE_MODULES, layersAbove(...VIEWS, 'stores')]),
-  forbid(['mobile/src/{db,api}/**'], [NATIVE_MODULES, layersAbove(...VIEWS, 'stores', 'jobs')]),
-  forbid(['mobile/src/platform/**'], [layersAbove(...VIEWS, 'stores', 'jobs', 'db', 'api')]),
+  forbid(['mobile/src/platform/**'], []),
+
+  {
+    files: ['mobile/src/**'],
+    // The list of strings takes each feature's own file, so that reading them loads nothing else.
+    ignores: [...TESTS, 'mobile/src/features/strings.ts'],
+    rules: {
+      'layout/arrows': 'error',
+      'layout/through-index': 'error',
+      'layout/lazy-index': 'error',
+      'layout/screens-on-top': 'error',
+      'layout/plain-store': 'error',
+    },
+  },
+  { files: [WITHOUT_CYCLES], ignores: TESTS, rules: { 'layout/no-cycles': ['error', ...cycles] } },
 );
