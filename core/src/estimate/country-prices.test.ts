@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { itinerary } from '../itinerary/index.ts';
+import { buildItinerary } from '../itinerary/index.ts';
 import { makeStop, makeTrip } from '../itinerary/testing/trips.ts';
 import { converterCurrency, referenceOffers, typedFuelPrice } from './index.ts';
 
@@ -11,7 +11,7 @@ const stopsIn = (countries, reached = -1) =>
       reachedOn: index === reached ? '2027-02-01' : null,
     }),
   );
-const planOf = (trip, stops) => itinerary(trip, stops, new Map(), []);
+const itineraryOf = (trip, stops) => buildItinerary(trip, stops, new Map(), []);
 const inArgentina = fields => ({
   countryFuelPrices: {
     AR: { pricePerLitre: '2175', currency: 'ARS', rateToBRL: '0.005', ...fields },
@@ -21,7 +21,11 @@ const inArgentina = fields => ({
 describe('reference prices on offer', () => {
   function offered(fields, rates = RATES) {
     const trip = makeTrip(fields);
-    const offers = referenceOffers(trip, planOf(trip, stopsIn(['BR', 'AR', 'CL', 'EC'])), rates);
+    const offers = referenceOffers(
+      trip,
+      itineraryOf(trip, stopsIn(['BR', 'AR', 'CL', 'EC'])),
+      rates,
+    );
     return Object.fromEntries(offers.map(({ countryCode, price }) => [countryCode, price]));
   }
 
@@ -57,6 +61,6 @@ test.each([
 
 test('the converter opens on the foreign currency in use, or the next', () => {
   const at = reached =>
-    converterCurrency(planOf(makeTrip(), stopsIn(['BR', 'AR', 'CL', 'BR'], reached)));
+    converterCurrency(itineraryOf(makeTrip(), stopsIn(['BR', 'AR', 'CL', 'BR'], reached)));
   expect([-1, 2, 3].map(at)).toEqual(['ARS', 'CLP', 'USD']);
 });

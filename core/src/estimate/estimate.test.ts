@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { itinerary } from '../itinerary/index.ts';
+import { buildItinerary } from '../itinerary/index.ts';
 import { answersFor, makeLodging, makeStop, makeTrip, part } from '../itinerary/testing/trips.ts';
 import {
   balance,
@@ -33,8 +33,8 @@ function example({ fields = {}, at = {}, lodgings = [], rates = null } = {}) {
     makeStop('C', 1500, { nights: 3, ...at.C }),
     makeStop('D', 1900, { countryCode: 'CL', ...at.D }),
   ];
-  const plan = itinerary(trip, stops, answersFor(trip, stops, ROADS), lodgings);
-  return { plan, ...estimate(trip, plan, rates) };
+  const itinerary = buildItinerary(trip, stops, answersFor(trip, stops, ROADS), lodgings);
+  return { itinerary, ...estimate(trip, itinerary, rates) };
 }
 
 const chile = (fields = {}) => ({
@@ -55,7 +55,7 @@ describe('a trip through Argentina and Chile, worked by hand', () => {
   const expenses = [expense('fuel', '300'), expense('food', '200')];
 
   test('stretches', () => {
-    const { stretches, totals } = example().plan;
+    const { stretches, totals } = example().itinerary;
     expect(stretches.map(each => `${each.countryCode} ${each.km}+${each.ferryKm}`)).toEqual([
       'AR 1270+0',
       'CL 210+5',
@@ -72,7 +72,7 @@ describe('a trip through Argentina and Chile, worked by hand', () => {
   });
 
   test('days', () => {
-    const { totals, stops, legs } = example().plan;
+    const { totals, stops, legs } = example().itinerary;
     expect(totals).toMatchObject({ days: 6, nights: 5 });
     expect(legs.map(leg => leg.roadNights.length)).toEqual([1, 0, 0]);
     expect(stops.map(stop => stop.nights)).toEqual([0, 1, 3, 0]);
@@ -197,7 +197,7 @@ test('an entry is logged as an expense once', () => {
 
 test('a new expense is in the currency of the last stop reached', () => {
   const progress = [{}, reachedB, { D: { reachedOn: '2027-02-06' } }];
-  expect(progress.map(at => defaultExpenseCurrency(example({ at }).plan))).toEqual([
+  expect(progress.map(at => defaultExpenseCurrency(example({ at }).itinerary))).toEqual([
     'BRL',
     'ARS',
     'CLP',
@@ -206,7 +206,9 @@ test('a new expense is in the currency of the last stop reached', () => {
 
 test('a trip with no stops costs only its entries', () => {
   const trip = makeTrip();
-  expect(estimate(trip, itinerary(trip, [], new Map(), [hotel]), null).totalBRL).toBe('500.00');
+  expect(estimate(trip, buildItinerary(trip, [], new Map(), [hotel]), null).totalBRL).toBe(
+    '500.00',
+  );
 });
 
 test('reference prices are dated, and in the local currency', () => {

@@ -118,16 +118,16 @@ function countryEstimate(
 /** A trip with no stops yet has no stretches, but its entries already cost money. */
 function chargesByCountry(
   trip: TripBody,
-  plan: Itinerary,
+  itinerary: Itinerary,
   charges: ReadonlyMap<Stretch, Charge[]>,
 ): [string | null, Charge[]][] {
-  if (plan.stretches.length === 0) {
+  if (itinerary.stretches.length === 0) {
     const price = nightPriceIn(trip, null, tripLodgingStyle(trip));
-    return [...groupBy(plan.stays, stay => stay.lodging.countryCode)].map(
+    return [...groupBy(itinerary.stays, stay => stay.lodging.countryCode)].map(
       ([countryCode, stays]) => [countryCode, chargeNights(0, price, stays, false)],
     );
   }
-  return [...groupBy(plan.stretches, stretch => stretch.countryCode)].map(
+  return [...groupBy(itinerary.stretches, stretch => stretch.countryCode)].map(
     ([countryCode, stretches]) => [
       countryCode,
       stretches.flatMap(stretch => charges.get(stretch)!),
@@ -140,51 +140,51 @@ function estimateBehind(
   fuel: FuelLines,
   byCountry: readonly [string | null, Charge[]][],
 ): CountryEstimate[] {
-  const pieces = legs.slice(0, lastReached?.index ?? 0).flatMap(leg => leg.pieces);
-  const driven = groupBy(pieces, piece => piece.countryCode);
+  const parts = legs.slice(0, lastReached?.index ?? 0).flatMap(leg => leg.parts);
+  const driven = groupBy(parts, part => part.countryCode);
   return byCountry.map(([countryCode, charges]) => {
     const own = driven.get(countryCode) ?? [];
-    const km = sumBy(own, piece => piece.km);
+    const km = sumBy(own, part => part.km);
     const price = fuel.get(countryCode);
     return countryEstimate(
       countryCode,
       price && km > 0 ? fuelLine(km, price) : null,
       charges.filter(charge => charge.behind),
-      own.some(piece => piece.leg.approximate),
+      own.some(part => part.leg.approximate),
     );
   });
 }
 
 /** What fuel and lodging should cost. Each line is rounded once, and totals are sums of lines. */
-export function estimate(trip: TripBody, plan: Itinerary, rates: Rates | null): Estimate {
-  const fuelNeeds = findFuelNeeds(trip, plan);
+export function estimate(trip: TripBody, itinerary: Itinerary, rates: Rates | null): Estimate {
+  const fuelNeeds = findFuelNeeds(trip, itinerary);
   const priced = fuelNeeds.length === 0;
   const fuelLines: FuelLines = new Map(
-    (priced ? plan.countries : []).map(({ countryCode, km }) => [
+    (priced ? itinerary.countries : []).map(({ countryCode, km }) => [
       countryCode,
       fuelLine(km, fuelPriceIn(trip, countryCode, rates)!),
     ]),
   );
-  const charges = chargesByStretch(trip, plan);
-  const byCountry = chargesByCountry(trip, plan, charges);
+  const charges = chargesByStretch(trip, itinerary);
+  const byCountry = chargesByCountry(trip, itinerary, charges);
   const countries = byCountry.map(([countryCode, own], index) =>
     countryEstimate(
       countryCode,
       fuelLines.get(countryCode) ?? null,
       own,
-      plan.countries[index]?.atLeast ?? false,
+      itinerary.countries[index]?.atLeast ?? false,
     ),
   );
-  const behind = estimateBehind(plan, fuelLines, byCountry);
+  const behind = estimateBehind(itinerary, fuelLines, byCountry);
   return {
     fuel: priced ? addUpFuel(fuelLines, behind) : null,
     fuelNeeds,
     lodging: addUpLodging(byCountry.flatMap(([, own]) => own)),
     countries,
     behind,
-    stretchCostsBRL: stretchCosts(plan.stretches, fuelLines, charges),
+    stretchCostsBRL: stretchCosts(itinerary.stretches, fuelLines, charges),
     totalBRL: sumBRL(countries.map(country => country.totalBRL)),
-    atLeast: plan.totals.atLeast,
-    underWay: plan.lastReached !== null,
+    atLeast: itinerary.totals.atLeast,
+    underWay: itinerary.lastReached !== null,
   };
 }

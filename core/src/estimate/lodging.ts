@@ -27,7 +27,7 @@ export interface GuessLine extends NightPrice {
 export interface EntryLine {
   kind: 'entry';
   lodging: Lodging;
-  /** The nights of the plan that it replaces, which may be fewer than its own. */
+  /** The nights of the itinerary that it replaces, which may be fewer than its own. */
   nights: number;
   costBRL: Decimal;
 }
@@ -96,13 +96,13 @@ export function chargeNights(
   return charges;
 }
 
-export function chargesByStretch(trip: TripBody, plan: Itinerary): Map<Stretch, Charge[]> {
-  const staysAt = groupBy(plan.stays, stay => stay.roadNight ?? stay.stop);
+export function chargesByStretch(trip: TripBody, itinerary: Itinerary): Map<Stretch, Charge[]> {
+  const staysAt = groupBy(itinerary.stays, stay => stay.roadNight ?? stay.stop);
   // A far entry with no night to replace is still money to be paid.
   const extrasNear = groupBy(staysAt.get(null) ?? [], stay => stay.nearestStop);
   const usualStyle = tripLodgingStyle(trip);
   const charges = new Map<Stretch, Charge[]>();
-  groupBy(plan.stretches, stretch => stretch.countryCode).forEach((stretches, countryCode) => {
+  groupBy(itinerary.stretches, stretch => stretch.countryCode).forEach((stretches, countryCode) => {
     const usual = nightPriceIn(trip, countryCode, usualStyle);
     for (const stretch of stretches) {
       const own: Charge[] = [];

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { itinerary, sumBy } from '../itinerary/index.ts';
+import { buildItinerary, sumBy } from '../itinerary/index.ts';
 import { answersFor, makeLodging, makeStop, makeTrip } from '../itinerary/testing/trips.ts';
 import { cachedRate, sumBRL } from '../money/index.ts';
 import { estimate, expenseForLodging, projection, spending } from './index.ts';
@@ -59,7 +59,7 @@ afterEach(() => vi.unstubAllEnvs());
 test('legs, stretches and countries add up to the trip in km, time and nights', () => {
   fc.assert(
     fc.property(trips, input => {
-      const { legs, stretches, countries, totals, stops } = itinerary(...input);
+      const { legs, stretches, countries, totals, stops } = buildItinerary(...input);
       for (const field of ['km', 'ferryKm', 'minutes', 'waitMinutes']) {
         for (const list of [legs, stretches, countries]) {
           expect(sumBy(list, each => Math.round(each[field]))).toBe(totals[field]);
@@ -77,8 +77,8 @@ test('legs, stretches and countries add up to the trip in km, time and nights', 
 test('lines, stretches and countries add up to the trip in money', () => {
   fc.assert(
     fc.property(trips, rates, (input, cached) => {
-      const plan = itinerary(...input);
-      const costs = estimate(input[0], plan, cached);
+      const itinerary = buildItinerary(...input);
+      const costs = estimate(input[0], itinerary, cached);
       const linesOf = list => list.flatMap(each => [each.fuel ?? [], each.lodging.lines].flat());
       const lines = linesOf(costs.countries);
       expect(sumBRL(linesOf(costs.behind).map(line => line.costBRL))).toBe(
@@ -88,7 +88,7 @@ test('lines, stretches and countries add up to the trip in money', () => {
       expect(sumBRL(costs.stretchCostsBRL)).toBe(costs.totalBRL);
       expect(sumBRL([costs.fuel.costBRL, costs.lodging.costBRL])).toBe(costs.totalBRL);
       expect(projection(costs, spending([])).totalBRL).toBe(costs.totalBRL);
-      expect(sumBy(lines, line => line.nights ?? 0)).toBe(plan.totals.nights);
+      expect(sumBy(lines, line => line.nights ?? 0)).toBe(itinerary.totals.nights);
     }),
   );
 });
@@ -96,7 +96,7 @@ test('lines, stretches and countries add up to the trip in money', () => {
 test('no day is more than an hour over the limit', () => {
   fc.assert(
     fc.property(trips, input => {
-      for (const { legs } of itinerary(...input).runs) {
+      for (const { legs } of buildItinerary(...input).drives) {
         const days = 1 + sumBy(legs, leg => leg.roadNights.length);
         expect(sumBy(legs, leg => leg.minutes) / days).toBeLessThanOrEqual(
           input[0].dailyDrivingHours * 60 + 60,
@@ -115,8 +115,8 @@ test('no change of rates alters a stored expense or entry', () => {
         rateToBRL: cachedRate(before, 'CLP'),
       });
       const spent = spending([Object.freeze(expenseForLodging(stay, [], '2027-03-12'))]);
-      const plan = itinerary(trip, stops, answers, [stay]);
-      const lodgingAt = cached => projection(estimate(trip, plan, cached), spent).lodging;
+      const itinerary = buildItinerary(trip, stops, answers, [stay]);
+      const lodgingAt = cached => projection(estimate(trip, itinerary, cached), spent).lodging;
       expect(lodgingAt(after)).toEqual(lodgingAt(before));
     }),
   );
@@ -133,7 +133,7 @@ test('no time zone alters a date', () => {
     fc.property(trips, zones, (input, zone) => {
       const datesIn = name => {
         vi.stubEnv('TZ', name);
-        return itinerary(...input).stops.map(stop => stop.date);
+        return buildItinerary(...input).stops.map(stop => stop.date);
       };
       expect(datesIn('UTC')).toEqual(datesIn(zone));
       expect(new Date().getTimezoneOffset()).not.toBe(0);

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { itinerary } from '../itinerary/index.ts';
+import { buildItinerary } from '../itinerary/index.ts';
 import { answersFor, makeLodging, makeStop, makeTrip, part } from '../itinerary/testing/trips.ts';
 import { estimate } from './index.ts';
 
@@ -10,8 +10,8 @@ function lodgingWithBedAt(km) {
   const stops = kms.map(at => makeStop(`km ${at}`, at, { nights: at === 900 ? 1 : 0 }));
   const roads = kms.slice(1).map((at, index) => ({ parts: [part('AR', at - kms[index])] }));
   const bed = makeLodging('bed', km, { cost: '200' });
-  const plan = itinerary(trip, stops, answersFor(trip, stops, roads), [bed]);
-  return estimate(trip, plan, null).lodging;
+  const itinerary = buildItinerary(trip, stops, answersFor(trip, stops, roads), [bed]);
+  return estimate(trip, itinerary, null).lodging;
 }
 
 test('an entry at a drive-through replaces the night on the road there', () => {

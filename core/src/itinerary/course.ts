@@ -17,7 +17,7 @@ export const NEAR_ROAD_KM = 2;
 
 export type CoursePart = Omit<LegPart, 'countryCode'> & { countryCode: string | null };
 
-/** The way that a leg goes: a road, a piece of one, or the straight line. */
+/** Where a leg goes: by its own road, by a slice of replaced legs, or in a straight line. */
 export interface Course {
   lengthKm: number;
   parts: readonly CoursePart[];
@@ -34,23 +34,23 @@ function lazily(line: () => Line): () => MeasuredLine {
 
 const roadCourses = new WeakMap<RoadLeg, Course>();
 
-export function roadCourse(road: RoadLeg): Course {
-  let course = roadCourses.get(road);
+export function roadCourse(answer: RoadLeg): Course {
+  let course = roadCourses.get(answer);
   if (!course) {
     const whole = {
       countryCode: null,
-      km: road.distanceKm,
-      minutes: road.durationMin,
+      km: answer.distanceKm,
+      minutes: answer.durationMin,
       ferry: false,
     };
     course = {
-      lengthKm: road.distanceKm,
-      parts: road.parts.length > 0 ? road.parts : [whole],
-      fuelAtKm: road.fuelAtKm,
-      towns: road.towns,
-      measured: lazily(() => decodePolyline(road.polyline)),
+      lengthKm: answer.distanceKm,
+      parts: answer.parts.length > 0 ? answer.parts : [whole],
+      fuelAtKm: answer.fuelAtKm,
+      towns: answer.towns,
+      measured: lazily(() => decodePolyline(answer.polyline)),
     };
-    roadCourses.set(road, course);
+    roadCourses.set(answer, course);
   }
   return course;
 }

@@ -44,15 +44,18 @@ function dayNumber({ stops }: Itinerary, date: CalendarDay | null): number | nul
 }
 
 /** The trip's days, with those lost or gained on the way so far. */
-export function daysInAll(plan: Itinerary): number {
-  const last = plan.stops.at(-1);
-  const arrival = dayNumber(plan, last?.date ?? null);
-  return last && arrival !== null ? arrival + last.nights : plan.totals.days;
+export function daysInAll(itinerary: Itinerary): number {
+  const last = itinerary.stops.at(-1);
+  const arrival = dayNumber(itinerary, last?.date ?? null);
+  return last && arrival !== null ? arrival + last.nights : itinerary.totals.days;
 }
 
 /** "Day 2 of 9", or null when the trip has no dates or today is outside them. */
-export function dayOfTrip(plan: Itinerary, today: CalendarDay): { day: number; of: number } | null {
-  const day = dayNumber(plan, today) ?? 0;
-  const of = daysInAll(plan);
+export function dayOfTrip(
+  itinerary: Itinerary,
+  today: CalendarDay,
+): { day: number; of: number } | null {
+  const day = dayNumber(itinerary, today) ?? 0;
+  const of = daysInAll(itinerary);
   return day >= 1 && day <= of ? { day, of } : null;
 }

@@ -1,23 +1,23 @@
 import { townFinder } from './night-towns.ts';
-import type { Leg, Run } from './types.ts';
+import type { Leg, Drive } from './types.ts';
 
 const GRACE_MINUTES = 60;
 
-/** The days that a run takes. Waits at borders and ferries are no part of `minutes`. */
+/** The days that a drive takes. Waits at borders and ferries are no part of `minutes`. */
 export function drivingDays(minutes: number, dailyDrivingHours: number): number {
   return Math.max(1, Math.ceil((minutes - GRACE_MINUTES) / (dailyDrivingHours * 60)));
 }
 
-function needsNight(runMinutes: number, next: Leg, hours: number): boolean {
+function needsNight(driveMinutes: number, next: Leg, hours: number): boolean {
   const halfADay = (hours * 60) / 2;
   return (
-    runMinutes >= halfADay &&
-    drivingDays(runMinutes + next.minutes, hours) > drivingDays(runMinutes, hours)
+    driveMinutes >= halfADay &&
+    drivingDays(driveMinutes + next.minutes, hours) > drivingDays(driveMinutes, hours)
   );
 }
 
-/** Numbers the days of a run's stops, and puts a night where each day but the last ends. */
-function spreadOverDays({ legs, days, minutes, long }: Run): void {
+/** Numbers the days of a drive's stops, and puts a night where each day but the last ends. */
+function spreadOverDays({ legs, days, minutes, long }: Drive): void {
   const start = legs[0]!.from;
   const firstDay = start.day + start.nights;
   const townNear = townFinder(days > 1 ? legs : []);
@@ -25,13 +25,13 @@ function spreadOverDays({ legs, days, minutes, long }: Run): void {
   let elapsed = 0;
   const dayEnd = (): number => (minutes * (nights + 1)) / days;
   for (const leg of legs) {
-    for (const piece of leg.pieces) {
-      while (dayEnd() < elapsed + piece.minutes) {
-        const { countryCode, fromKm, toKm } = piece;
-        const atKm = fromKm + ((toKm - fromKm) * (dayEnd() - elapsed)) / piece.minutes;
+    for (const part of leg.parts) {
+      while (dayEnd() < elapsed + part.minutes) {
+        const { countryCode, fromKm, toKm } = part;
+        const atKm = fromKm + ((toKm - fromKm) * (dayEnd() - elapsed)) / part.minutes;
         leg.roadNights.push({
           leg,
-          piece,
+          part,
           countryCode,
           atKm,
           ...townNear(leg, atKm),
@@ -40,16 +40,16 @@ function spreadOverDays({ legs, days, minutes, long }: Run): void {
         });
         nights++;
       }
-      elapsed += piece.minutes;
+      elapsed += part.minutes;
     }
     leg.longDay = long;
     leg.to.day = firstDay + nights;
   }
 }
 
-/** Gives automatic stops their nights, and cuts the driving into runs and days. */
-export function planDays(legs: readonly Leg[], hours: number): Run[] {
-  const runs: Run[] = [];
+/** Gives automatic stops their nights, and cuts the driving into drives and days. */
+export function planDays(legs: readonly Leg[], hours: number): Drive[] {
+  const drives: Drive[] = [];
   let first = 0;
   let minutes = 0;
   legs.forEach((leg, index) => {
@@ -62,7 +62,7 @@ export function planDays(legs: readonly Leg[], hours: number): Run[] {
     if (!next || to.nights > 0) {
       const days = drivingDays(minutes, hours);
       const long = minutes > days * hours * 60;
-      runs.push({
+      drives.push({
         legs: legs.slice(first, index + 1),
         minutes,
         days,
@@ -73,6 +73,6 @@ export function planDays(legs: readonly Leg[], hours: number): Run[] {
       minutes = 0;
     }
   });
-  runs.forEach(spreadOverDays);
-  return runs;
+  drives.forEach(spreadOverDays);
+  return drives;
 }

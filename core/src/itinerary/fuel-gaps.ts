@@ -10,7 +10,7 @@ const MIN_OVERLAP_KM = 5;
 type Tank = Pick<TripBody, 'tankLitres' | 'kmPerLitre'>;
 
 /** A gap on the trip's odometer. */
-interface Span {
+interface OdometerGap {
   fromKm: number;
   toKm: number;
   km: number;
@@ -28,9 +28,13 @@ function spareLitres(km: number, { tankLitres, kmPerLitre }: Tank): number | nul
 }
 
 /** The gaps over `safeKm` in driving order or, when there are none, the longest. */
-function findSpans(legs: readonly Leg[], odometer: readonly number[], safeKm: number): Span[] {
-  const unsafe: Span[] = [];
-  let longest: Span[] = [];
+function findGaps(
+  legs: readonly Leg[],
+  odometer: readonly number[],
+  safeKm: number,
+): OdometerGap[] {
+  const unsafe: OdometerGap[] = [];
+  let longest: OdometerGap[] = [];
   let longestKm = 0;
   let fromKm = 0;
   let firstLeg = 0;
@@ -38,11 +42,11 @@ function findSpans(legs: readonly Leg[], odometer: readonly number[], safeKm: nu
   const reach = (toKm: number, lastLeg: number, fuel: boolean): void => {
     const km = Math.round(toKm - fromKm);
     if (km > safeKm || km > longestKm) {
-      const span = { fromKm, toKm, km, firstLeg, lastLeg, atLeast: !(fromFuel && fuel) };
-      longest = [span];
+      const found = { fromKm, toKm, km, firstLeg, lastLeg, atLeast: !(fromFuel && fuel) };
+      longest = [found];
       longestKm = km;
       if (km > safeKm) {
-        unsafe.push(span);
+        unsafe.push(found);
       }
     }
     fromKm = toKm;
@@ -78,11 +82,11 @@ export function placeFuelGaps(
   );
 
   let longestFuelGap: FuelGap | null = null;
-  for (const span of findSpans(legs, odometer, range?.times(USABLE_SHARE).toNumber() ?? Infinity)) {
-    const gap = { km: span.km, atLeast: span.atLeast, spareLitres: spareLitres(span.km, tank) };
-    const crossed = legs.slice(span.firstLeg, span.lastLeg + 1);
+  for (const found of findGaps(legs, odometer, range?.times(USABLE_SHARE).toNumber() ?? Infinity)) {
+    const gap = { km: found.km, atLeast: found.atLeast, spareLitres: spareLitres(found.km, tank) };
+    const crossed = legs.slice(found.firstLeg, found.lastLeg + 1);
     const overlap = ({ from, to }: Leg): number =>
-      Math.min(span.toKm, odometer[to.index]!) - Math.max(span.fromKm, odometer[from.index]!);
+      Math.min(found.toKm, odometer[to.index]!) - Math.max(found.fromKm, odometer[from.index]!);
     const enough = Math.min(MIN_OVERLAP_KM, Math.max(...crossed.map(overlap)));
     for (const leg of crossed.filter(each => overlap(each) >= enough)) {
       leg.fuelGaps.push({ ...gap, kmOnLeg: Math.round(overlap(leg)) });

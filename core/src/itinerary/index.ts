@@ -1,8 +1,8 @@
 export { dayOfTrip, daysInAll } from './dates.ts';
 export { drivingDays } from './days.ts';
-export { itinerary } from './itinerary.ts';
+export { buildItinerary } from './itinerary.ts';
 export { legKey, wantedPairs } from './leg-key.ts';
-export { pieceLine } from './legs.ts';
+export { partLine } from './legs.ts';
 export { groupBy, leastBy, sumBy } from './lists.ts';
 export { homeTrip, mayBeUnderWay, markReached } from './progress.ts';
 export { bestInsertion, roadAhead, type RoadAhead } from './road-ahead.ts';

@@ -4,7 +4,7 @@ import {
   dayOfTrip,
   daysInAll,
   homeTrip,
-  itinerary,
+  buildItinerary,
   markReached,
   mayBeUnderWay,
   roadAhead,
@@ -24,9 +24,9 @@ function along(kms, { at = {}, roads = {}, fields = {}, lodgings = [] } = {}) {
         ? null
         : { parts: [part('AR', Math.abs(km - kms[index]))], ...roads[index] },
     );
-  return itinerary(trip, stops, answersFor(trip, stops, answered), lodgings);
+  return buildItinerary(trip, stops, answersFor(trip, stops, answered), lodgings);
 }
-const each = (plan, field) => plan.stops.map(stop => stop[field]);
+const each = (itinerary, field) => itinerary.stops.map(stop => stop[field]);
 
 describe('days', () => {
   test.each([
@@ -36,7 +36,7 @@ describe('days', () => {
     [1020, 2, true],
     [1021, 3, false],
   ])('%i minutes take %i days', (minutes, days, long) => {
-    expect(along([0, minutes]).runs[0]).toMatchObject({ days, long });
+    expect(along([0, minutes]).drives[0]).toMatchObject({ days, long });
   });
 
   test('an automatic stop gets a night after half a day, when going on would add a day', () => {
@@ -72,8 +72,8 @@ describe('days', () => {
   });
 
   test('with no start date there are only day numbers', () => {
-    const plan = along([0, 400, 800], { fields: { startDate: null } });
-    expect([each(plan, 'day'), each(plan, 'date')]).toEqual([
+    const itinerary = along([0, 400, 800], { fields: { startDate: null } });
+    expect([each(itinerary, 'day'), each(itinerary, 'date')]).toEqual([
       [1, 1, 2],
       [null, null, null],
     ]);
@@ -193,11 +193,11 @@ describe('lodging entries', () => {
       makeLodging('near', 249, { nights: 2 }),
       makeLodging('far', 251, { countryCode: 'CL' }),
     ];
-    const plan = along([0, 200, 400], { lodgings });
-    expect(each(plan, 'nights')).toEqual([0, 2, 1]);
+    const itinerary = along([0, 200, 400], { lodgings });
+    expect(each(itinerary, 'nights')).toEqual([0, 2, 1]);
     expect(
       Object.fromEntries(
-        staysByCountry(plan).map(({ countryCode, stays }) => [
+        staysByCountry(itinerary).map(({ countryCode, stays }) => [
           countryCode,
           stays.map(stay => stay.stop?.index),
         ]),
@@ -206,17 +206,17 @@ describe('lodging entries', () => {
   });
 
   test('skip the visit that only drives through', () => {
-    const plan = along([0, 200, 400, 200], {
+    const itinerary = along([0, 200, 400, 200], {
       at: { 1: { nights: 0 } },
       lodgings: [makeLodging('inn', 201)],
     });
-    expect(each(plan, 'nights')).toEqual([0, 0, 1, 1]);
-    expect(plan.stays[0].stop.index).toBe(3);
+    expect(each(itinerary, 'nights')).toEqual([0, 0, 1, 1]);
+    expect(itinerary.stays[0].stop.index).toBe(3);
   });
 
   test('ask only when a town is visited twice', () => {
-    const plan = along([0, 200, 400, 403, 202]);
-    const choices = km => stopChoices(plan, south(km)).map(stop => stop.index);
+    const itinerary = along([0, 200, 400, 403, 202]);
+    const choices = km => stopChoices(itinerary, south(km)).map(stop => stop.index);
     expect([choices(205), choices(404), choices(100)]).toEqual([[1, 4], [3], []]);
   });
 });

@@ -3,19 +3,19 @@ import { byOrder, type Lodging, type Stop, type TripBody } from '../records/inde
 import { setDates } from './dates.ts';
 import { planDays } from './days.ts';
 import { placeFuelGaps } from './fuel-gaps.ts';
+import { findLegCourses, stopCountries, type LegCourse } from './leg-courses.ts';
 import { buildLeg } from './legs.ts';
 import { nextStopAfter } from './progress.ts';
-import { findRoutes, stopCountries, type Route } from './routes.ts';
 import { attachToRoadNights, attachToStops } from './stays.ts';
 import { addUp, addUpByCountry, cutIntoStretches } from './stretches.ts';
 import type { Itinerary, PlannedStop } from './types.ts';
 
 function planStops(
   stops: readonly Stop[],
-  routes: readonly Route[],
+  legCourses: readonly LegCourse[],
   reachedIndex: number,
 ): PlannedStop[] {
-  const countries = stopCountries(stops, routes);
+  const countries = stopCountries(stops, legCourses);
   return stops.map((stop, index) => ({
     stop,
     index,
@@ -32,7 +32,7 @@ function planStops(
  * Everything that follows from a trip's stops. `answers` is by `legKey`, and may still hold the
  * roads that an offline edit replaced. Each step below fills in its fields of the stops and legs.
  */
-export function itinerary(
+export function buildItinerary(
   trip: TripBody,
   records: readonly Stop[],
   answers: ReadonlyMap<string, LegAnswer>,
@@ -40,12 +40,14 @@ export function itinerary(
 ): Itinerary {
   const ordered = [...records].sort(byOrder);
   const reachedIndex = ordered.reduce((last, stop, index) => (stop.reachedOn ? index : last), -1);
-  const routes = findRoutes(trip, ordered, answers);
-  const stops = planStops(ordered, routes, reachedIndex);
-  const legs = routes.map((route, index) => buildLeg(route, stops[index]!, stops[index + 1]!));
+  const legCourses = findLegCourses(trip, ordered, answers);
+  const stops = planStops(ordered, legCourses, reachedIndex);
+  const legs = legCourses.map((legCourse, index) =>
+    buildLeg(legCourse, stops[index]!, stops[index + 1]!),
+  );
 
   const stays = attachToStops(lodgings, stops);
-  const runs = planDays(legs, trip.dailyDrivingHours);
+  const drives = planDays(legs, trip.dailyDrivingHours);
   attachToRoadNights(stays, legs);
   setDates(stops, legs, trip.startDate);
 
@@ -62,7 +64,7 @@ export function itinerary(
       days: stops.length > 0 ? totals.nights + 1 : 0,
       borders: Math.max(0, stretches.length - 1),
     },
-    runs,
+    drives,
     stays,
     ...placeFuelGaps(legs, trip),
     lastReached: stops[reachedIndex] ?? null,

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { itinerary, legKey, pieceLine, wantedPairs } from './index.ts';
+import { buildItinerary, legKey, partLine, wantedPairs } from './index.ts';
 import { answersFor, makeLodging, makeStop, makeTrip, part, south } from './testing/trips.ts';
 
 const trip = makeTrip();
@@ -8,7 +8,8 @@ const [a, b, c] = [
   makeStop('B', 300, { countryCode: 'CL' }),
   makeStop('C', 500, { countryCode: 'CL' }),
 ];
-const plan = (stops, roads) => itinerary(trip, stops, answersFor(trip, stops, roads), []);
+const itineraryOf = (stops, roads) =>
+  buildItinerary(trip, stops, answersFor(trip, stops, roads), []);
 const outline = ({ stretches }) =>
   stretches.map(
     ({ countryCode, km, rows }) => `${countryCode} ${km}: ${rows.map(row => row.kind).join(' ')}`,
@@ -30,7 +31,7 @@ test('a key changes with the pins and the routing options, and with nothing else
 });
 
 test('an unanswered leg is the straight line at 60 km/h, in the country where it starts', () => {
-  const result = plan([a, b], []);
+  const result = itineraryOf([a, b], []);
   expect(result.legs[0]).toMatchObject({
     approximate: 'offline',
     onRoad: false,
@@ -42,12 +43,15 @@ test('an unanswered leg is the straight line at 60 km/h, in the country where it
 });
 
 test('a pin over 1 km from its road says how far', () => {
-  const { legs } = plan([a, b], [{ parts: [part('AR', 100)], offRoadKm: { from: 0.9, to: 4 } }]);
+  const { legs } = itineraryOf(
+    [a, b],
+    [{ parts: [part('AR', 100)], offRoadKm: { from: 0.9, to: 4 } }],
+  );
   expect(legs[0]).toMatchObject({ approximate: null, offRoadKm: { from: null, to: 4 } });
 });
 
 test('a pair with no road says so', () => {
-  const { legs } = itinerary(
+  const { legs } = buildItinerary(
     trip,
     [a, b],
     new Map([[legKey(a, b, trip), { state: 'noRoad' }]]),
@@ -58,7 +62,7 @@ test('a pair with no road says so', () => {
 
 test('planning on answered roads reads no polyline', () => {
   const answers = answersFor(trip, [a, b], [{ parts: [part('AR', 2000)], polyline: null }]);
-  const { stays } = itinerary(trip, [a, b, c], answers, [makeLodging('far', 150)]);
+  const { stays } = buildItinerary(trip, [a, b, c], answers, [makeLodging('far', 150)]);
   expect(stays[0].roadNight).not.toBeNull();
 });
 
@@ -66,7 +70,7 @@ describe('countries', () => {
   const end = makeStop('Z', 300);
 
   test('one that is only driven through has its stretch, ferry and borders', () => {
-    const result = plan(
+    const result = itineraryOf(
       [a, end],
       [
         {
@@ -96,13 +100,13 @@ describe('countries', () => {
 
   test('a dip over the border counts only with a stop on it', () => {
     const roads = [{ parts: [part('AR', 100), part('CL', 2), part('AR', 197), part('CL', 1)] }];
-    expect(outline(plan([a, end], roads))).toEqual(['AR 300: stop leg stop']);
-    expect(outline(plan([a, b], roads))).toEqual(['AR 299: stop leg border', 'CL 1: stop']);
+    expect(outline(itineraryOf([a, end], roads))).toEqual(['AR 300: stop leg stop']);
+    expect(outline(itineraryOf([a, b], roads))).toEqual(['AR 299: stop leg border', 'CL 1: stop']);
   });
 
   test('a ferry over a border is waited for once', () => {
     const parts = [part('AR', 25, 40, true), part('CL', 25, 40, true)];
-    expect(plan([a, b], [{ parts }]).totals).toMatchObject({
+    expect(itineraryOf([a, b], [{ parts }]).totals).toMatchObject({
       km: 0,
       ferryKm: 50,
       waitMinutes: 120,
@@ -111,8 +115,8 @@ describe('countries', () => {
 
   test('a stop with no country opens no border', () => {
     const unknown = { ...b, countryCode: null };
-    expect(outline(plan([a, unknown], []))).toEqual(['AR 300: stop leg stop']);
-    expect(outline(plan([unknown], []))).toEqual(['null 0: stop']);
+    expect(outline(itineraryOf([a, unknown], []))).toEqual(['AR 300: stop leg stop']);
+    expect(outline(itineraryOf([unknown], []))).toEqual(['null 0: stop']);
   });
 });
 
@@ -122,7 +126,7 @@ describe('an offline edit', () => {
     { parts: [part('CL', 240)], fuelAtKm: [100] },
   ];
   const edited = (stops, before = [a, b, c], options = trip) =>
-    itinerary(
+    buildItinerary(
       options,
       stops.map((stop, order) => ({ ...stop, order })),
       answersFor(trip, before, roads),
@@ -136,7 +140,7 @@ describe('an offline edit', () => {
     expect(kms(result)).toEqual(['120 offline road', '240 offline road', '240 null road']);
     expect(result.countries.map(country => country.km)).toEqual([200, 400]);
     expect(result.longestFuelGap.km).toBe(300);
-    expect(pieceLine(result.legs[1].pieces[0])[0][1]).toBeCloseTo(south(100).lat, 3);
+    expect(partLine(result.legs[1].parts[0])[0][1]).toBeCloseTo(south(100).lat, 3);
   });
 
   test('has no road for a stop over 2 km from it', () => {
@@ -155,7 +159,7 @@ describe('an offline edit', () => {
   test('drives a road backwards after a swap', () => {
     const result = edited([b, a]);
     expect(outline(result)).toEqual(['CL 160: stop leg border', 'AR 200: stop']);
-    expect(pieceLine(result.legs[0].pieces[0])[0][1]).toBeCloseTo(b.lat, 3);
+    expect(partLine(result.legs[0].parts[0])[0][1]).toBeCloseTo(b.lat, 3);
   });
 
   test('keeps the roads when the vehicle changes', () => {

@@ -1,38 +1,38 @@
 import { onceEach, type Line } from '../geo/index.ts';
 import { courseLine } from './course.ts';
-import type { Route } from './routes.ts';
-import type { Leg, Piece, PlannedStop } from './types.ts';
+import type { LegCourse } from './leg-courses.ts';
+import type { Leg, Part, PlannedStop } from './types.ts';
 import { visitedCountries } from './visits.ts';
 
-function cutIntoPieces(leg: Leg): Piece[] {
+function cutIntoParts(leg: Leg): Part[] {
   const countries = visitedCountries(leg.course.parts, leg.from.countryCode, leg.to.countryCode);
-  const pieces: Piece[] = [];
-  let piece: Piece | undefined;
+  const parts: Part[] = [];
+  let part: Part | undefined;
   let drivenKm = 0;
   let elapsed = 0;
   leg.course.parts.forEach(({ km, minutes, ferry }, index) => {
     const countryCode = countries[index] ?? null;
-    if (piece?.countryCode !== countryCode || piece.ferry !== ferry) {
-      const fromKm = piece?.toKm ?? 0;
-      piece = { leg, countryCode, ferry, fromKm, toKm: fromKm, km: 0, ferryKm: 0, minutes: 0 };
-      pieces.push(piece);
+    if (part?.countryCode !== countryCode || part.ferry !== ferry) {
+      const fromKm = part?.toKm ?? 0;
+      part = { leg, countryCode, ferry, fromKm, toKm: fromKm, km: 0, ferryKm: 0, minutes: 0 };
+      parts.push(part);
     }
-    piece.toKm += km;
-    // Rounding the running totals makes the pieces add up to the rounded leg.
-    piece.minutes += Math.round(elapsed + minutes) - Math.round(elapsed);
+    part.toKm += km;
+    // Rounding the running totals makes the parts add up to the rounded leg.
+    part.minutes += Math.round(elapsed + minutes) - Math.round(elapsed);
     elapsed += minutes;
     if (ferry) {
-      piece.ferryKm = Math.max(1, Math.round(piece.toKm - piece.fromKm));
+      part.ferryKm = Math.max(1, Math.round(part.toKm - part.fromKm));
     } else {
-      piece.km += Math.round(drivenKm + km) - Math.round(drivenKm);
+      part.km += Math.round(drivenKm + km) - Math.round(drivenKm);
       drivenKm += km;
     }
   });
-  return pieces;
+  return parts;
 }
 
 export function buildLeg(
-  { key, approximate, onRoad, course, offRoadKm }: Route,
+  { key, approximate, onRoad, course, offRoadKm }: LegCourse,
   from: PlannedStop,
   to: PlannedStop,
 ): Leg {
@@ -49,13 +49,13 @@ export function buildLeg(
     minutes: 0,
     waitMinutes: 0,
     longDay: false,
-    pieces: [],
+    parts: [],
     through: [],
     roadNights: [],
     fuelGaps: [],
   };
-  leg.pieces = cutIntoPieces(leg);
-  for (const { km, ferryKm, minutes, countryCode } of leg.pieces) {
+  leg.parts = cutIntoParts(leg);
+  for (const { km, ferryKm, minutes, countryCode } of leg.parts) {
     leg.km += km;
     leg.ferryKm += ferryKm;
     leg.minutes += minutes;
@@ -68,22 +68,22 @@ export function buildLeg(
 }
 
 /** What the odometer adds between a leg's start and a place on it. */
-export function drivenKmAt({ pieces, ferryKm }: Leg, atKm: number): number {
+export function drivenKmAt({ parts, ferryKm }: Leg, atKm: number): number {
   if (ferryKm === 0) {
     return atKm;
   }
-  return pieces.reduce(
-    (km, piece) =>
-      piece.ferry && piece.fromKm < atKm ? km - (Math.min(atKm, piece.toKm) - piece.fromKm) : km,
+  return parts.reduce(
+    (km, part) =>
+      part.ferry && part.fromKm < atKm ? km - (Math.min(atKm, part.toKm) - part.fromKm) : km,
     atKm,
   );
 }
 
-// Pieces are made anew at every edit, but an unchanged leg keeps its course.
+// Parts are made anew at every edit, but an unchanged leg keeps its course.
 const linesOf = onceEach(() => new Map<string, Line>());
 
-/** Decoded on first use. An unchanged piece gives the very same line, so work on it can be kept. */
-export function pieceLine({ leg, fromKm, toKm }: Piece): Line {
+/** Decoded on first use. An unchanged part gives the very same line, so work on it can be kept. */
+export function partLine({ leg, fromKm, toKm }: Part): Line {
   const lines = linesOf(leg.course);
   const range = `${fromKm} ${toKm}`;
   const line = lines.get(range) ?? courseLine(leg.course, fromKm, toKm);

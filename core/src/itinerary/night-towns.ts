@@ -1,24 +1,24 @@
 import { leastBy } from './lists.ts';
 import type { Leg, RoadNight } from './types.ts';
 
-/** A town this near an end of the run is where the traveller sleeps already. */
+/** A town this near an end of the drive is where the traveller sleeps already. */
 const SAME_TOWN_KM = 5;
 
 type FindTown = (leg: Leg, atKm: number) => Pick<RoadNight, 'town' | 'townIndex'>;
 
-/** Finds the town nearest to a place on a run, on any of its legs. Ask in driving order. */
+/** Finds the town nearest to a place on a drive, on any of its legs. Ask in driving order. */
 export function townFinder(legs: readonly Leg[]): FindTown {
   const startsAt = new Map<Leg, number>();
-  let runKm = 0;
+  let driveKm = 0;
   for (const leg of legs) {
-    startsAt.set(leg, runKm);
-    runKm += leg.course.lengthKm;
+    startsAt.set(leg, driveKm);
+    driveKm += leg.course.lengthKm;
   }
   const towns = legs
     .flatMap(leg =>
       leg.course.towns.map(town => ({ leg, town, km: startsAt.get(leg)! + town.atKm })),
     )
-    .filter(({ km }) => Math.min(km, runKm - km) >= SAME_TOWN_KM);
+    .filter(({ km }) => Math.min(km, driveKm - km) >= SAME_TOWN_KM);
 
   let ahead = 0;
   return (leg, atKm) => {

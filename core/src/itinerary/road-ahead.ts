@@ -24,14 +24,14 @@ function legsAhead({ legs, lastReached }: Itinerary): Leg[] {
   return legs.slice(lastReached?.index ?? 0);
 }
 
-function kmVia({ from, to }: Leg, point: Point): number {
+function kmThrough({ from, to }: Leg, point: Point): number {
   return straightLineKm(from.stop, point) + straightLineKm(point, to.stop);
 }
 
 /** Whether the road is long enough to pass by the point. It spares decoding most legs. */
 function canPass(leg: Leg, point: Point): boolean {
   const slackKm = (leg.offRoadKm.from ?? 1) + (leg.offRoadKm.to ?? 1) + 2 * NEAR_ROAD_KM;
-  return leg.onRoad && kmVia(leg, point) <= leg.course.lengthKm + slackKm;
+  return leg.onRoad && kmThrough(leg, point) <= leg.course.lengthKm + slackKm;
 }
 
 function locate(legs: readonly Leg[], point: Point): PlaceOnLeg | null {
@@ -44,16 +44,22 @@ function locate(legs: readonly Leg[], point: Point): PlaceOnLeg | null {
 }
 
 /** The index at which a new stop adds least distance: never before the start or a reached stop. */
-export function bestInsertion(plan: Itinerary, point: Point): { index: number; addedKm: number } {
-  const legs = legsAhead(plan);
-  const last = plan.stops.at(-1);
-  const atEnd = { index: plan.stops.length, addedKm: last ? straightLineKm(last.stop, point) : 0 };
+export function bestInsertion(
+  itinerary: Itinerary,
+  point: Point,
+): { index: number; addedKm: number } {
+  const legs = legsAhead(itinerary);
+  const last = itinerary.stops.at(-1);
+  const atEnd = {
+    index: itinerary.stops.length,
+    addedKm: last ? straightLineKm(last.stop, point) : 0,
+  };
   const onRoad = locate(legs, point);
   const detours = onRoad
     ? [{ index: onRoad.leg.to.index, addedKm: 2 * onRoad.offKm }]
     : legs.map(leg => ({
         index: leg.to.index,
-        addedKm: kmVia(leg, point) - straightLineKm(leg.from.stop, leg.to.stop),
+        addedKm: kmThrough(leg, point) - straightLineKm(leg.from.stop, leg.to.stop),
       }));
   const { index, addedKm } = leastBy([atEnd, ...detours], option => option.addedKm)!;
   return { index, addedKm: Math.max(0, Math.round(addedKm)) };
@@ -78,20 +84,20 @@ function kmToFuel(legs: readonly Leg[], place: PlaceOnLeg): number | null {
  * The road distances to the next stop and the next mapped fuel, from a position or, with none,
  * from the last stop reached. Null off the route, and at its end.
  */
-export function roadAhead(plan: Itinerary, position: Point | null): RoadAhead | null {
-  const ahead = legsAhead(plan);
+export function roadAhead(itinerary: Itinerary, position: Point | null): RoadAhead | null {
+  const ahead = legsAhead(itinerary);
   const place = position
     ? locate(ahead, position)
     : ahead[0] && { leg: ahead[0], atKm: 0, offKm: 0 };
   if (!place) {
     return null;
   }
-  const stop = nextStopAfter(plan.stops, place.leg.from.index)!;
-  const legs = plan.legs.slice(place.leg.from.index, stop.index);
+  const stop = nextStopAfter(itinerary.stops, place.leg.from.index)!;
+  const legs = itinerary.legs.slice(place.leg.from.index, stop.index);
   return {
     stop,
     stopKm: Math.max(0, Math.round(sumBy(legs, leg => leg.km) - drivenKmAt(place.leg, place.atKm))),
     atLeast: legs.some(leg => leg.approximate),
-    fuelKm: kmToFuel(plan.legs, place),
+    fuelKm: kmToFuel(itinerary.legs, place),
   };
 }

@@ -1,5 +1,5 @@
 import { groupBy, sumBy } from './lists.ts';
-import type { CountryTotals, Leg, Piece, PlannedStop, Stretch, Totals } from './types.ts';
+import type { CountryTotals, Leg, Part, PlannedStop, Stretch, Totals } from './types.ts';
 
 const WAIT_MINUTES = 60;
 
@@ -14,7 +14,7 @@ function emptyStretch(countryCode: string | null): Stretch {
     atLeast: false,
     rows: [],
     stops: [],
-    pieces: [],
+    parts: [],
   };
 }
 
@@ -30,14 +30,14 @@ function addWait(stretch: Stretch, leg: Leg): number {
   return WAIT_MINUTES;
 }
 
-function addPiece(stretch: Stretch, piece: Piece): void {
-  stretch.pieces.push(piece);
-  stretch.km += piece.km;
-  stretch.ferryKm += piece.ferryKm;
-  stretch.minutes += piece.minutes;
-  stretch.atLeast ||= piece.leg.approximate !== null;
-  for (const night of piece.leg.roadNights) {
-    if (night.piece === piece) {
+function addPart(stretch: Stretch, part: Part): void {
+  stretch.parts.push(part);
+  stretch.km += part.km;
+  stretch.ferryKm += part.ferryKm;
+  stretch.minutes += part.minutes;
+  stretch.atLeast ||= part.leg.approximate !== null;
+  for (const night of part.leg.roadNights) {
+    if (night.part === part) {
       stretch.rows.push({ kind: 'night', key: `night:${night.day}`, night });
       stretch.nights++;
     }
@@ -59,19 +59,19 @@ function addLeg(stretches: Stretch[], leg: Leg): void {
     }
   };
   stretch.rows.push({ kind: 'leg', key: `leg:${id}`, leg });
-  leg.pieces.forEach((piece, position) => {
-    enter(piece.countryCode, position);
-    if (piece.ferry) {
-      const { ferryKm: km, minutes } = piece;
+  leg.parts.forEach((part, position) => {
+    enter(part.countryCode, position);
+    if (part.ferry) {
+      const { ferryKm: km, minutes } = part;
       const key = `ferry:${id}:${position}`;
       // A ferry that crosses a border is boarded once.
-      const waitMinutes = leg.pieces[position - 1]?.ferry ? 0 : addWait(stretch, leg);
+      const waitMinutes = leg.parts[position - 1]?.ferry ? 0 : addWait(stretch, leg);
       stretch.rows.push({ kind: 'ferry', key, leg, km, minutes, afterKm, waitMinutes });
     }
-    addPiece(stretch, piece);
-    afterKm += piece.km;
+    addPart(stretch, part);
+    afterKm += part.km;
   });
-  enter(leg.to.countryCode, leg.pieces.length);
+  enter(leg.to.countryCode, leg.parts.length);
   addStop(stretch, leg.to);
 }
 
@@ -83,14 +83,14 @@ export function cutIntoStretches(start: PlannedStop, legs: readonly Leg[]): Stre
   return stretches;
 }
 
-export function addUp(parts: readonly Totals[]): Totals {
+export function addUp(totals: readonly Totals[]): Totals {
   return {
-    km: sumBy(parts, part => part.km),
-    ferryKm: sumBy(parts, part => part.ferryKm),
-    minutes: sumBy(parts, part => part.minutes),
-    waitMinutes: sumBy(parts, part => part.waitMinutes),
-    nights: sumBy(parts, part => part.nights),
-    atLeast: parts.some(part => part.atLeast),
+    km: sumBy(totals, each => each.km),
+    ferryKm: sumBy(totals, each => each.ferryKm),
+    minutes: sumBy(totals, each => each.minutes),
+    waitMinutes: sumBy(totals, each => each.waitMinutes),
+    nights: sumBy(totals, each => each.nights),
+    atLeast: totals.some(each => each.atLeast),
   };
 }
 

@@ -45,7 +45,7 @@ export interface Leg extends Travel {
   /** False for a straight line, whose fuel is unknown. */
   onRoad: boolean;
   course: Course;
-  pieces: Piece[];
+  parts: Part[];
   /** Countries that it crosses and neither of its stops is in. */
   through: string[];
   waitMinutes: number;
@@ -57,8 +57,8 @@ export interface Leg extends Travel {
   fuelGaps: (FuelGap & { kmOnLeg: number })[];
 }
 
-/** A part of a leg in one country, either driven or on a ferry. */
-export interface Piece extends Travel {
+/** A length of a leg in one country, either driven or on a ferry. */
+export interface Part extends Travel {
   leg: Leg;
   countryCode: string | null;
   ferry: boolean;
@@ -66,7 +66,8 @@ export interface Piece extends Travel {
   toKm: number;
 }
 
-export interface Run {
+/** The legs from one stop with a night to the next. */
+export interface Drive {
   legs: Leg[];
   minutes: number;
   days: number;
@@ -76,7 +77,7 @@ export interface Run {
 
 export interface RoadNight extends Dated {
   leg: Leg;
-  piece: Piece;
+  part: Part;
   countryCode: string | null;
   atKm: number;
   /** To offer as a stop with one night, at `townIndex` among the stops. */
@@ -126,7 +127,7 @@ export interface Stretch extends CountryTotals {
   /** In driving order. All but the last stretch end with their border. */
   rows: Row[];
   stops: PlannedStop[];
-  pieces: Piece[];
+  parts: Part[];
 }
 
 export interface Itinerary {
@@ -135,7 +136,7 @@ export interface Itinerary {
   stretches: Stretch[];
   countries: CountryTotals[];
   totals: Totals & { days: number; borders: number };
-  runs: Run[];
+  drives: Drive[];
   /** In route order. */
   stays: Stay[];
   longestFuelGap: FuelGap | null;

@@ -27,7 +27,7 @@ export interface CorridorOptions {
   saved?: SavedTiles;
 }
 
-function equalParts(lengthKm: number, atMostKm: number): KmRange[] {
+function equalRanges(lengthKm: number, atMostKm: number): KmRange[] {
   const count = Math.max(1, Math.ceil(lengthKm / atMostKm));
   return Array.from({ length: count }, (_, index) => ({
     fromKm: (lengthKm * index) / count,
@@ -40,8 +40,8 @@ function equalParts(lengthKm: number, atMostKm: number): KmRange[] {
  * would fetch new corners all along road that is already saved.
  */
 function roadBoxes(road: MeasuredLine, band: RoadBand, saved: SavedTiles): CorridorBox[] {
-  return equalParts(road.lengthKm, saved.isEmpty ? band.kmPerBox : band.kmPerPatch)
-    .flatMap(part => bandCoverage(road, part, band, saved))
+  return equalRanges(road.lengthKm, saved.isEmpty ? band.kmPerBox : band.kmPerPatch)
+    .flatMap(range => bandCoverage(road, range, band, saved))
     .filter(range => !range.covered)
     .map(({ fromKm, toKm }) => boxRound(sliceLine(road, fromKm, toKm), band));
 }

@@ -17,10 +17,10 @@ const FINEST_KM = 0.5;
 
 const UNDER_THE_WHEELS: Band = { minZoom: 0, maxZoom: RECIPE.road.maxZoom, marginKm: 0 };
 
-/** Splits a part of a line, in order, by whether the band round it is saved. */
+/** Splits a range of a line, in order, by whether the band round it is saved. */
 export function bandCoverage(
   line: MeasuredLine,
-  part: KmRange,
+  whole: KmRange,
   band: Band,
   saved: SavedTiles,
 ): CoverageRange[] {
@@ -38,7 +38,7 @@ export function bandCoverage(
       ranges.push({ fromKm, toKm, covered });
     }
   };
-  visit(part.fromKm, part.toKm);
+  visit(whole.fromKm, whole.toKm);
   return ranges;
 }
 

@@ -1,5 +1,5 @@
 import { bboxOf, lineBbox, onceEach, type Bbox, type Line } from '../geo/index.ts';
-import { pieceLine, type Itinerary, type Stretch } from '../itinerary/index.ts';
+import { partLine, type Itinerary, type Stretch } from '../itinerary/index.ts';
 import type { Corridor } from './corridor-boxes.ts';
 import { tripCorridors } from './trip-corridors.ts';
 
@@ -35,14 +35,14 @@ export function overlap(a: Bbox, b: Bbox): boolean {
 export function passesThrough({ lines, corridor }: Ground, box: Bbox): boolean {
   return (
     lines.some(
-      line => overlap(lineBbox(line), box) && footprintOf(line).some(part => overlap(part, box)),
+      line => overlap(lineBbox(line), box) && footprintOf(line).some(own => overlap(own, box)),
     ) || corridor.spots.some(spot => overlap([spot[0], spot[1], spot[0], spot[1]], box))
   );
 }
 
-export const groundsOf = onceEach((plan: Itinerary): Ground[] =>
-  tripCorridors(plan).map((corridor, index) => {
-    const stretch = plan.stretches[index]!;
-    return { stretch, corridor, lines: stretch.pieces.map(pieceLine) };
+export const groundsOf = onceEach((itinerary: Itinerary): Ground[] =>
+  tripCorridors(itinerary).map((corridor, index) => {
+    const stretch = itinerary.stretches[index]!;
+    return { stretch, corridor, lines: stretch.parts.map(partLine) };
   }),
 );

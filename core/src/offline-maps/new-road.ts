@@ -1,5 +1,5 @@
 import { encodePolyline, measureLine, positionAt, toLonLat, type Line } from '../geo/index.ts';
-import { pieceLine, type Stretch } from '../itinerary/index.ts';
+import { partLine, type Stretch } from '../itinerary/index.ts';
 import type { CorridorBox } from './box.ts';
 import { overlap } from './ground.ts';
 import { RECIPE } from './recipe.ts';
@@ -7,10 +7,10 @@ import { RECIPE } from './recipe.ts';
 /** Places are wanted for tens of kilometres round, so a rough line finds them. */
 const ROUGH_STEP_KM = 2;
 
-function roughLine({ pieces, stops }: Stretch): Line {
+function roughLine({ parts, stops }: Stretch): Line {
   const line = measureLine(
-    pieces.length > 0
-      ? pieces.flatMap(pieceLine)
+    parts.length > 0
+      ? parts.flatMap(partLine)
       : [...stops, ...stops].map(({ stop }) => toLonLat(stop)),
   );
   const steps = Math.max(1, Math.ceil(line.lengthKm / ROUGH_STEP_KM));
@@ -19,7 +19,7 @@ function roughLine({ pieces, stops }: Stretch): Line {
   );
 }
 
-/** The part of a stretch that new road and stop boxes lie along. Other boxes bring no places. */
+/** The line of a stretch where new road and stop boxes lie. Other boxes bring no places. */
 export function newRoad(stretch: Stretch, missing: CorridorBox[]): string | null {
   const zoom = RECIPE.road.maxZoom;
   const boxes = missing.filter(box => box.minZoom <= zoom && zoom <= box.maxZoom);

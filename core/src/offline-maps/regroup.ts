@@ -51,26 +51,26 @@ function claimsOn(region: MapRegion, grounds: Ground[]): Claim[] {
   return left.length > 0 ? [...claims, { stretch: null, boxes: left }] : claims;
 }
 
-function partOf(region: MapRegion, boxes: RegionBox[]): MapRegion {
+function portionOf(region: MapRegion, boxes: RegionBox[]): MapRegion {
   if (boxes.length === region.boxes.length) {
     return region;
   }
   const sizeMB = (region.sizeMB * tilesIn(boxes)) / tilesIn(region.boxes);
-  const part = withBoxes({ ...region, sizeMB }, boxes);
+  const portion = withBoxes({ ...region, sizeMB }, boxes);
   return boxes.every(box => box.saved)
     ? {
-        ...part,
+        ...portion,
         state: 'ready',
         reason: null,
-        places: part.places.filter(batch => !batch.polyline),
+        places: portion.places.filter(batch => !batch.polyline),
       }
-    : part;
+    : portion;
 }
 
 function split(region: MapRegion, grounds: Ground[], newId: () => string): MapRegion[] {
   const waiting = region.state === 'downloading' ? 'queued' : region.state;
   return claimsOn(region, grounds).map(({ stretch, boxes }, index) =>
-    partOf({ ...region, stretch, ...(index > 0 && { id: newId(), state: waiting }) }, boxes),
+    portionOf({ ...region, stretch, ...(index > 0 && { id: newId(), state: waiting }) }, boxes),
   );
 }
 
@@ -93,6 +93,8 @@ export function regroup(
   grounds: Ground[],
   newId: () => string,
 ): MapRegion[] {
-  const parts = regions.flatMap(region => split(region, grounds, newId));
-  return [...groupBy(parts, part => part.stretch ?? part.countryCode).values()].map(merge);
+  const portions = regions.flatMap(region => split(region, grounds, newId));
+  return [...groupBy(portions, portion => portion.stretch ?? portion.countryCode).values()].map(
+    merge,
+  );
 }

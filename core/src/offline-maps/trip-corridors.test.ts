@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { kmBetween, toLonLat } from '../geo/index.ts';
-import { itinerary } from '../itinerary/index.ts';
+import { buildItinerary } from '../itinerary/index.ts';
 import {
   answersFor,
   makeLodging,
@@ -14,7 +14,7 @@ import { tripCorridors } from './index.ts';
 const trip = makeTrip();
 const kmOf = position => Math.round(kmBetween(toLonLat(south(0)), position));
 const corridorsOf = (stops, roads, lodgings = []) =>
-  tripCorridors(itinerary(trip, stops, answersFor(trip, stops, roads), lodgings));
+  tripCorridors(buildItinerary(trip, stops, answersFor(trip, stops, roads), lodgings));
 const inKm = ({ roads, spots }) => ({
   roads: roads.map(road => [kmOf(road[0]), kmOf(road.at(-1))]),
   spots: spots.map(kmOf),

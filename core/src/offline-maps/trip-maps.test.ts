@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { decodePolyline, measureLine } from '../geo/index.ts';
-import { itinerary } from '../itinerary/index.ts';
+import { buildItinerary } from '../itinerary/index.ts';
 import { answersFor, makeStop, makeTrip, part } from '../itinerary/testing/trips.ts';
 import {
   boxesOf,
@@ -19,7 +19,7 @@ let lastId = 0;
 const newId = () => String(++lastId);
 
 /** Stops at these km down one road, which is in Argentina but for the km range `chile`. */
-function planOf(kms, { chile = [0, 0], routed = true } = {}) {
+function itineraryOf(kms, { chile = [0, 0], routed = true } = {}) {
   const trip = makeTrip();
   const countryAt = km => (km > chile[0] && km < chile[1] ? 'CL' : 'AR');
   const stops = kms.map((km, order) =>
@@ -34,11 +34,11 @@ function planOf(kms, { chile = [0, 0], routed = true } = {}) {
       .map((km, at) => part(countryAt((km + cuts[at]) / 2), Math.abs(km - cuts[at])));
     return routed ? { parts } : null;
   });
-  return itinerary(trip, stops, answersFor(trip, stops, roads), []);
+  return buildItinerary(trip, stops, answersFor(trip, stops, roads), []);
 }
 
-const mapsOf = (plan, regions, streetDetail = false) =>
-  tripMaps(plan, regions, { streetDetail, newId });
+const mapsOf = (itinerary, regions, streetDetail = false) =>
+  tripMaps(itinerary, regions, { streetDetail, newId });
 const statuses = (...call) => mapsOf(...call).stretches.map(({ status }) => status);
 const keysOf = regions =>
   boxesOf(regions)
@@ -52,8 +52,8 @@ const finished = region => ({
   places: region.places.map(batch => ({ ...batch, polyline: null })),
 });
 
-function saveAll(plan, regions = []) {
-  const { stretches, offRoute } = mapsOf(plan, regions);
+function saveAll(itinerary, regions = []) {
+  const { stretches, offRoute } = mapsOf(itinerary, regions);
   return [
     ...stretches.map(map =>
       canDownload(map) ? finished(queuedRegion('trip', map, newId)) : map.region,
@@ -64,8 +64,8 @@ function saveAll(plan, regions = []) {
 
 test('a stop at the end outdates only its stretch, and asks for the places of the new road', () => {
   const options = { chile: [500, 9000] };
-  const saved = saveAll(planOf([100, 900], options));
-  const [argentina, chile] = mapsOf(planOf([100, 900, 1400], options), saved).stretches;
+  const saved = saveAll(itineraryOf([100, 900], options));
+  const [argentina, chile] = mapsOf(itineraryOf([100, 900, 1400], options), saved).stretches;
 
   expect([argentina.status, chile.status]).toEqual(['ready', 'outdated']);
   expect(measureLine(decodePolyline(chile.newRoad)).lengthKm).toBeCloseTo(500, -2);
@@ -73,14 +73,16 @@ test('a stop at the end outdates only its stretch, and asks for the places of th
 
 test('a route driven the other way needs nothing new', () => {
   const options = { chile: [500, 9000] };
-  expect(statuses(planOf([900, 100], options), saveAll(planOf([100, 900], options)))).toEqual([
-    'ready',
-    'ready',
-  ]);
+  expect(
+    statuses(itineraryOf([900, 100], options), saveAll(itineraryOf([100, 900], options))),
+  ).toEqual(['ready', 'ready']);
 });
 
 test('a split stretch keeps its maps on both sides, and a merged one has those of both', () => {
-  const [whole, split] = [planOf([100, 3000]), planOf([100, 3000], { chile: [1000, 2100] })];
+  const [whole, split] = [
+    itineraryOf([100, 3000]),
+    itineraryOf([100, 3000], { chile: [1000, 2100] }),
+  ];
   const afterSplit = mapsOf(split, saveAll(whole));
   expect(afterSplit.stretches.map(({ status }) => status)).toEqual([
     'outdated',
@@ -97,28 +99,28 @@ test('a split stretch keeps its maps on both sides, and a merged one has those o
 });
 
 test('the way out and the way back by one road can each be deleted', () => {
-  const plan = planOf([100, 900, 100], { chile: [500, 9000] });
-  const saved = saveAll(plan);
-  expect(statuses(plan, saved.slice(1))).toEqual(['none', 'ready', 'ready']);
-  expect(statuses(plan, saved.slice(0, 2))).toEqual(['ready', 'ready', 'none']);
+  const itinerary = itineraryOf([100, 900, 100], { chile: [500, 9000] });
+  const saved = saveAll(itinerary);
+  expect(statuses(itinerary, saved.slice(1))).toEqual(['none', 'ready', 'ready']);
+  expect(statuses(itinerary, saved.slice(0, 2))).toEqual(['ready', 'ready', 'none']);
 });
 
 test('street detail outdates what was saved without it', () => {
-  const plan = planOf([100, 400]);
-  expect(statuses(plan, saveAll(plan), true)).toEqual(['outdated']);
+  const itinerary = itineraryOf([100, 400]);
+  expect(statuses(itinerary, saveAll(itinerary), true)).toEqual(['outdated']);
 });
 
 test('a leg with no road is never all saved, and keeps the maps along it', () => {
-  const plan = planOf([100, 2000], { routed: false });
-  const maps = mapsOf(plan, saveAll(planOf([100, 2000])));
-  expect([isAllSaved(plan, maps), maps.offRoute]).toEqual([false, []]);
+  const itinerary = itineraryOf([100, 2000], { routed: false });
+  const maps = mapsOf(itinerary, saveAll(itineraryOf([100, 2000])));
+  expect([isAllSaved(itinerary, maps), maps.offRoute]).toEqual([false, []]);
 });
 
 test('no map is called off the route until the new road is known', () => {
-  const saved = saveAll(planOf([100, 3000]));
-  const waiting = mapsOf(planOf([100, 600], { routed: false }), saved);
+  const saved = saveAll(itineraryOf([100, 3000]));
+  const waiting = mapsOf(itineraryOf([100, 600], { routed: false }), saved);
   expect([waiting.offRoute, keysOf(waiting.regions)]).toEqual([[], keysOf(saved)]);
-  expect(mapsOf(planOf([100, 600]), saved).offRoute).toHaveLength(1);
+  expect(mapsOf(itineraryOf([100, 600]), saved).offRoute).toHaveLength(1);
 });
 
 test('through any changes of route no saved box is lost, and a download covers each stretch alone', () => {
@@ -127,20 +129,20 @@ test('through any changes of route no saved box is lost, and a download covers e
     fc.property(fc.array(route, { minLength: 2, maxLength: 4 }), routes => {
       let regions = [];
       for (const kms of routes) {
-        const plan = planOf(kms, { chile: [1000.5, 1800.5] });
-        expect(keysOf(mapsOf(plan, regions).regions)).toEqual(keysOf(regions));
+        const itinerary = itineraryOf(kms, { chile: [1000.5, 1800.5] });
+        expect(keysOf(mapsOf(itinerary, regions).regions)).toEqual(keysOf(regions));
 
-        regions = saveAll(plan, regions);
-        const maps = mapsOf(plan, regions);
-        expect(isAllSaved(plan, maps)).toBe(true);
+        regions = saveAll(itinerary, regions);
+        const maps = mapsOf(itinerary, regions);
+        expect(isAllSaved(itinerary, maps)).toBe(true);
         expect(new Set(regions.map(({ id }) => id)).size).toBe(regions.length);
-        tripCorridors(plan).forEach((corridor, index) => {
+        tripCorridors(itinerary).forEach((corridor, index) => {
           const { region } = maps.stretches[index];
           const lacking = corridorBoxes(corridor, { saved: new SavedTiles(region.boxes) });
           expect(lacking.filter(box => box !== corridor.overview)).toEqual([]);
           const afterDelete = maps.regions.filter(other => other !== region);
-          expect(statuses(plan, afterDelete)).toEqual(
-            plan.stretches.map((_, at) => (at === index ? 'none' : 'ready')),
+          expect(statuses(itinerary, afterDelete)).toEqual(
+            itinerary.stretches.map((_, at) => (at === index ? 'none' : 'ready')),
           );
         });
       }
@@ -168,7 +170,7 @@ test('an edit works out again only the stretch whose road or stops it changed', 
     roads.map(parts => ({ parts })),
   );
   const missingWith = known =>
-    mapsOf(itinerary(trip, stops, new Map(known), []), []).stretches.map(map => map.missing);
+    mapsOf(buildItinerary(trip, stops, new Map(known), []), []).stretches.map(map => map.missing);
 
   const [before, after] = [missingWith([...answers].slice(0, 2)), missingWith(answers)];
   expect(after[0]).toBe(before[0]);

@@ -76,11 +76,11 @@ function lackOf(ground: Ground, index: number, kept: RegionBox[], streetDetail: 
 
 /** How a trip's stored regions serve its route as it is now. */
 export function tripMaps(
-  plan: Itinerary,
+  itinerary: Itinerary,
   stored: readonly MapRegion[],
   { streetDetail, newId }: TripMapsOptions,
 ): TripMaps {
-  const grounds = groundsOf(plan);
+  const grounds = groundsOf(itinerary);
   const regions = regroup(stored, grounds, newId);
   const stretches = grounds.map((ground, index): StretchMap => {
     const region = regions.find(({ stretch }) => stretch === index) ?? null;
@@ -93,7 +93,7 @@ export function tripMaps(
     return { index, stretch: ground.stretch, status, region, kept, ...lack };
   });
   // The road that a straight line stands for may well run through them.
-  const awaitsRoad = plan.legs.some(leg => !leg.onRoad && leg.approximate === 'offline');
+  const awaitsRoad = itinerary.legs.some(leg => !leg.onRoad && leg.approximate === 'offline');
   const offRoute = awaitsRoad ? [] : regions.filter(({ stretch }) => stretch === null);
   return { stretches, offRoute, regions };
 }

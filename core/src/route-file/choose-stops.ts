@@ -93,7 +93,7 @@ export function* chooseStops(
   if (points === 0 && waypoints.length === 0) {
     throw new Refused(contents.whyNoPoints());
   }
-  // On a drawn map the pins are the plan, and the lines only join them.
+  // On a drawn map the pins are the stops, and the lines only join them.
   if (points === 0 || (format === 'kml' && waypoints.length >= 2)) {
     return { stops: waypoints, journey: null };
   }

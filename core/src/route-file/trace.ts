@@ -63,24 +63,24 @@ export function toMeasuredLine(vertices: Vertex[]): MeasuredLine {
   };
 }
 
-interface Span {
+interface Arc {
   first: number;
   last: number;
   farthest: number;
   bendKm: number;
 }
 
-function spanOf(vertices: Vertex[], first: number, last: number): Span {
+function arcOf(vertices: Vertex[], first: number, last: number): Arc {
   const chord = toMeasuredLine([vertices[first]!, vertices[last]!]);
-  const span = { first, last, farthest: first, bendKm: 0 };
+  const arc = { first, last, farthest: first, bendKm: 0 };
   for (let index = first + 1; index < last; index++) {
     const { offKm } = projectOnLine(chord, vertices[index]!.position);
-    if (offKm > span.bendKm) {
-      span.farthest = index;
-      span.bendKm = offKm;
+    if (offKm > arc.bendKm) {
+      arc.farthest = index;
+      arc.bendKm = offKm;
     }
   }
-  return span;
+  return arc;
 }
 
 /** Douglas-Peucker to a count: both ends, then always the vertex that the shape misses most. */
@@ -88,16 +88,16 @@ export function* thin(vertices: Vertex[], count: number): Steps<Vertex[]> {
   if (vertices.length <= count) {
     return vertices;
   }
-  const spans = [spanOf(vertices, 0, vertices.length - 1)];
-  while (spans.length + 1 < count) {
-    yield spans.length / count;
-    const worst = spans.reduce((a, b) => (b.bendKm > a.bendKm ? b : a));
+  const arcs = [arcOf(vertices, 0, vertices.length - 1)];
+  while (arcs.length + 1 < count) {
+    yield arcs.length / count;
+    const worst = arcs.reduce((a, b) => (b.bendKm > a.bendKm ? b : a));
     if (worst.bendKm < MIN_BEND_KM) {
       break;
     }
     const { first, farthest, last } = worst;
-    const halves = [spanOf(vertices, first, farthest), spanOf(vertices, farthest, last)];
-    spans.splice(spans.indexOf(worst), 1, ...halves);
+    const halves = [arcOf(vertices, first, farthest), arcOf(vertices, farthest, last)];
+    arcs.splice(arcs.indexOf(worst), 1, ...halves);
   }
-  return [vertices[0]!, ...spans.map(span => vertices[span.last]!)];
+  return [vertices[0]!, ...arcs.map(arc => vertices[arc.last]!)];
 }

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { FeedScreen, PostScreen } from '../features/community';
-import { DraftScreen, PlanScreen } from '../features/drafts';
+import { DraftScreen, NewDraftScreen } from '../features/drafts';
 import { HomeScreen } from '../features/home';
 import { MyTripsScreen } from '../features/my-trips';
 import { OfflineMapsScreen, SavedMapsScreen } from '../features/offline-maps';
@@ -25,7 +25,7 @@ const TripsTab = createNativeStackNavigator({
 const PlanTab = createNativeStackNavigator({
   screenOptions,
   screens: {
-    Plan: PlanScreen,
+    NewDraft: NewDraftScreen,
     Draft: DraftScreen,
   },
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { itinerary } from '@sulear/core/itinerary';
+import { buildItinerary } from '@sulear/core/itinerary';
 import { expect } from 'vitest';
 import { useLibrary } from '../data/library';
 import { closeWorkspace, workspace } from '../data/workspace';
@@ -69,7 +69,12 @@ export async function planTrip(...stops) {
       const content = useLibrary.getState()[id];
       return {
         content,
-        plan: itinerary(content.trip, content.stops, useLegs.getState(), content.lodgings),
+        itinerary: buildItinerary(
+          content.trip,
+          content.stops,
+          useLegs.getState(),
+          content.lodgings,
+        ),
       };
     },
     get maps() {
@@ -78,7 +83,9 @@ export async function planTrip(...stops) {
     statuses: () => trip.maps.stretches.map(({ status }) => status),
     reach: (...statuses) => expect.poll(trip.statuses, { timeout: 60_000 }).toEqual(statuses),
     routed: () =>
-      expect.poll(() => trip.view.plan.legs.some(leg => leg.approximate === 'offline')).toBe(false),
+      expect
+        .poll(() => trip.view.itinerary.legs.some(leg => leg.approximate === 'offline'))
+        .toBe(false),
     download: (stretch?: number) => downloadMaps(trip.view, stretch),
     async saveAll() {
       await trip.download();

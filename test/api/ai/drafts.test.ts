@@ -1,11 +1,11 @@
 import { draftAnswerSchema } from '@sulear/core/contract';
-import { itinerary, sumBy, wantedPairs } from '@sulear/core/itinerary';
+import { buildItinerary, sumBy, wantedPairs } from '@sulear/core/itinerary';
 import { stopBodySchema, tripBodySchema } from '@sulear/core/records';
-import * as fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startApi } from '../../support/api.ts';
 import { hasGeo } from '../../support/shared.ts';
 import { PROMPTS } from './prompts.ts';
+import * as fc from 'fast-check';
 
 const PATAGONIA = PROMPTS[0];
 /** A list of its own, so that adding a prompt does not change what the seed draws. */
@@ -45,9 +45,11 @@ function useApi(map) {
     }
     expect(stops.length).toBeGreaterThan(1);
     expect(stops.filter((stop, at) => stop.name === stops[at + 1]?.name)).toEqual([]);
-    const plan = itinerary(trip, stops, legs, []);
-    expect(plan.totals.days).toBe(draft.days);
-    expect(plan.legs.flatMap(leg => leg.roadNights).map(night => night.town)).not.toContain(null);
+    const itinerary = buildItinerary(trip, stops, legs, []);
+    expect(itinerary.totals.days).toBe(draft.days);
+    expect(itinerary.legs.flatMap(leg => leg.roadNights).map(night => night.town)).not.toContain(
+      null,
+    );
     expect(draft.days).toBeLessThanOrEqual(request.days);
     return { ...draft, names: draft.stops.map(stop => stop.name) };
   }

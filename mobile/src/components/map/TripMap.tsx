@@ -16,7 +16,7 @@ import { StopPins, WORLD } from './stop-pins';
 import { useCamera } from './use-camera';
 
 interface TripMapProps {
-  plan: DrawnRoute;
+  itinerary: DrawnRoute;
   /** How much of the map's top and bottom other things cover. */
   covered?: { top: number; bottom: number };
   /** What to frame instead of the whole route. The map moves whenever it is a new box. */
@@ -36,7 +36,7 @@ interface TripMapProps {
 const BUTTON_ROOM = 36;
 
 export function TripMap({
-  plan,
+  itinerary,
   covered,
   focus = null,
   spot = null,
@@ -51,11 +51,11 @@ export function TripMap({
   const detail = detailAt(view.zoom);
   const right = onFocus ? BUTTON_ROOM : 0;
 
-  const route = useMemo(() => routeOverlay(plan, detail), [plan, detail]);
-  const pins = useMemo(() => new StopPins(plan.stops), [plan]);
+  const route = useMemo(() => routeOverlay(itinerary, detail), [itinerary, detail]);
+  const pins = useMemo(() => new StopPins(itinerary.stops), [itinerary]);
   const pinOverlays = useMemo(() => pins.overlaysIn(view, right), [pins, view, right]);
   const marker = useMemo(() => spotOverlay(spot), [spot]);
-  const whole = useMemo(() => tripBounds(plan), [plan]);
+  const whole = useMemo(() => tripBounds(itinerary), [itinerary]);
   const { camera, hold, release } = useCamera(whole, focus, { top, right, bottom });
 
   const press: MapCanvasProps['onPress'] = (point, features) => {
@@ -81,7 +81,7 @@ export function TripMap({
       />
       <View style={[styles.corner, { bottom: bottom + space.xs }]}>
         {!spot && buttons}
-        {onFocus && plan.stops.length > 0 && !spot && (
+        {onFocus && itinerary.stops.length > 0 && !spot && (
           <IconButton
             look="floating"
             icon="fit-to-screen-outline"

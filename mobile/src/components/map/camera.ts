@@ -7,7 +7,7 @@ import { legBounds, type DrawnRoute } from './route-shapes';
 const SOUTHERN_CONE: Bbox = [-76, -50, -44, -14];
 
 // A lone pin shows with its town round it, not with one street.
-const SMALLEST_SPAN_DEGREES = 0.06;
+const SMALLEST_VIEW_DEGREES = 0.06;
 const A_DAYS_DRIVE_DEGREES = 3;
 
 export function tripBounds({ stops, legs }: DrawnRoute): Bbox {
@@ -59,7 +59,7 @@ export function cameraOn(
   { top, right, bottom }: Covered,
   screen: Size,
 ): MapCamera {
-  const grow = Math.max(0, SMALLEST_SPAN_DEGREES - Math.max(east - west, north - south)) / 2;
+  const grow = Math.max(0, SMALLEST_VIEW_DEGREES - Math.max(east - west, north - south)) / 2;
   const onMap = (lat: number): number => Math.max(-85, Math.min(85, lat));
   const box: Bbox = [west - grow, onMap(south) - grow, east + grow, onMap(north) + grow];
   const padding = {

@@ -9,38 +9,38 @@ const LAYERS: OverlayLayer[] = [
   {
     id: 'route-casing',
     type: 'line',
-    filter: ['==', ['get', 'way'], 'road'],
+    filter: ['==', ['get', 'look'], 'road'],
     layout: ROUND,
     paint: { 'line-color': colors.shell, 'line-width': 7 },
   },
   {
     id: 'route-road',
     type: 'line',
-    filter: ['==', ['get', 'way'], 'road'],
+    filter: ['==', ['get', 'look'], 'road'],
     layout: ROUND,
     paint: { 'line-color': colors.onShell, 'line-width': 3.5 },
   },
   {
     id: 'route-ferry',
     type: 'line',
-    filter: ['==', ['get', 'way'], 'ferry'],
+    filter: ['==', ['get', 'look'], 'ferry'],
     layout: ROUND,
     paint: { 'line-color': colors.onShell, 'line-width': 3.5, 'line-dasharray': [0.01, 2] },
   },
   {
     id: 'route-approximate',
     type: 'line',
-    filter: ['==', ['get', 'way'], 'approximate'],
+    filter: ['==', ['get', 'look'], 'approximate'],
     paint: { 'line-color': colors.warningOnShell, 'line-width': 3, 'line-dasharray': [2, 1.5] },
   },
 ];
 
 export function routeOverlay({ legs }: DrawnRoute, detail: Detail): Overlay {
   const features = legs.flatMap(leg =>
-    leg.pieces.map(piece => ({
+    leg.parts.map(part => ({
       type: 'Feature' as const,
-      properties: { way: leg.approximate ? 'approximate' : piece.ferry ? 'ferry' : 'road' },
-      geometry: { type: 'LineString' as const, coordinates: drawnLine(piece, detail) },
+      properties: { look: leg.approximate ? 'approximate' : part.ferry ? 'ferry' : 'road' },
+      geometry: { type: 'LineString' as const, coordinates: drawnLine(part, detail) },
     })),
   );
   return overlayOf('route', LAYERS, features);

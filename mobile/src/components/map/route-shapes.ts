@@ -1,5 +1,5 @@
 import { bboxOf, cornersOf, lineBbox, onceEach, type Bbox, type Line } from '@sulear/core/geo';
-import { pieceLine, type Itinerary, type Leg, type Piece } from '@sulear/core/itinerary';
+import { partLine, type Itinerary, type Leg, type Part } from '@sulear/core/itinerary';
 
 /** The part of an itinerary that a map draws. */
 export type DrawnRoute = Pick<Itinerary, 'stops' | 'legs'>;
@@ -26,11 +26,11 @@ function thin(line: Line, step: number): Line {
 
 const thinnedLines = onceEach((): Partial<Record<Detail, Line>> => ({}));
 
-export function drawnLine(piece: Piece, detail: Detail): Line {
-  const line = pieceLine(piece);
+export function drawnLine(part: Part, detail: Detail): Line {
+  const line = partLine(part);
   return (thinnedLines(line)[detail] ??= thin(line, STEPS[detail]));
 }
 
-export function legBounds({ pieces }: Leg): Bbox | null {
-  return bboxOf(pieces.map(pieceLine).map(lineBbox).flatMap(cornersOf));
+export function legBounds({ parts }: Leg): Bbox | null {
+  return bboxOf(parts.map(partLine).map(lineBbox).flatMap(cornersOf));
 }

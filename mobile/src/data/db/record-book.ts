@@ -77,9 +77,9 @@ export class RecordBook {
     return this.edit(change, () => 0);
   }
 
-  commit(plan: () => Changes): Promise<void> {
+  commit(decide: () => Changes): Promise<void> {
     return this.inTurn(async () => {
-      const { put, progress } = plan();
+      const { put, progress } = decide();
       const syncProgress = { ...this.syncProgress, ...progress };
       const erased = this.childrenOfDeletedTrips(put);
       await this.db.write([

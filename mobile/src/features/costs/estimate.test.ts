@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { referencePrices } from '@sulear/core/estimate';
-import { itinerary } from '@sulear/core/itinerary';
+import { buildItinerary } from '@sulear/core/itinerary';
 import { afterEach, expect, test } from 'vitest';
 import { attachLibrary, editRecords, useLibrary } from '../../data/library';
 import { closeWorkspace, openWorkspace } from '../../data/workspace';
@@ -19,11 +19,11 @@ test('reference prices taken while the choice of diesel is being saved are for d
     return edit.create('stop', { ...place, tripId: id, order: 0 });
   });
   const content = useLibrary.getState()[tripId];
-  const plan = itinerary(content.trip, content.stops, new Map(), []);
+  const itinerary = buildItinerary(content.trip, content.stops, new Map(), []);
 
   const [, trip] = await Promise.all([
     updateTrip(tripId, { fuelKind: 'diesel' }),
-    takeReferencePrices({ content, plan }),
+    takeReferencePrices({ content, itinerary }),
   ]);
   const diesel = referencePrices('CL').find(({ fuelKind }) => fuelKind === 'diesel');
   expect(trip.countryFuelPrices.CL.pricePerLitre).toBe(diesel.pricePerLitre);

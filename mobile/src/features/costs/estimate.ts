@@ -25,13 +25,13 @@ export interface Costs {
   balanceAtEnd: Balance | null;
 }
 
-export function useEstimate({ content: { trip }, plan }: TripView): Estimate {
+export function useEstimate({ content: { trip }, itinerary }: TripView): Estimate {
   const rates = useRates(cached => cached?.rates ?? null);
-  return useMemo(() => estimate(trip, plan, rates), [trip, plan, rates]);
+  return useMemo(() => estimate(trip, itinerary, rates), [trip, itinerary, rates]);
 }
 
-export function useReferenceOffers({ content, plan }: TripView): ReferenceOffer[] {
-  return referenceOffers(content.trip, plan, useRates()?.rates ?? null);
+export function useReferenceOffers({ content, itinerary }: TripView): ReferenceOffer[] {
+  return referenceOffers(content.trip, itinerary, useRates()?.rates ?? null);
 }
 
 /** The estimate and the expenses, held against the budget. */
@@ -73,10 +73,10 @@ export function setFuelPriceIn(
 }
 
 /** The offers are those of the trip as it is when written, so a fuel chosen a moment ago counts. */
-export function takeReferencePrices({ content, plan }: TripView): Promise<Trip> {
+export function takeReferencePrices({ content, itinerary }: TripView): Promise<Trip> {
   return editRecords((edit, library) => {
     const { trip } = library[content.trip.id] ?? content;
-    const offers = referenceOffers(trip, plan, useRates.getState()?.rates ?? null);
+    const offers = referenceOffers(trip, itinerary, useRates.getState()?.rates ?? null);
     const taken = Object.fromEntries(offers.map(({ countryCode, price }) => [countryCode, price]));
     return edit.update('trip', trip.id, {
       countryFuelPrices: { ...trip.countryFuelPrices, ...taken },

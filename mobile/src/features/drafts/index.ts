@@ -1,4 +1,4 @@
 export { attachDraft } from './store';
 export { DraftScreen } from './screens/DraftScreen';
 export { DraftStopScreen } from './screens/DraftStopScreen';
-export { PlanScreen } from './screens/PlanScreen';
+export { NewDraftScreen } from './screens/NewDraftScreen';

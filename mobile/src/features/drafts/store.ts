@@ -4,7 +4,7 @@ import {
   type DraftRequest,
   type DraftStop,
 } from '@sulear/core/contract';
-import { itinerary, wantedPairs, type Itinerary } from '@sulear/core/itinerary';
+import { buildItinerary, wantedPairs, type Itinerary } from '@sulear/core/itinerary';
 import { VEHICLE_TYPES, type Trip } from '@sulear/core/records';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -114,7 +114,7 @@ export function useDraftItinerary(draft: AiDraft): Itinerary {
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });
-  return useMemo(() => itinerary(trip, stops, legs, []), [trip, stops, legs]);
+  return useMemo(() => buildItinerary(trip, stops, legs, []), [trip, stops, legs]);
 }
 
 export function createTripFromDraft(draft: AiDraft): Promise<Trip | null> {

@@ -1,5 +1,5 @@
 import type { LegAnswer } from '@sulear/core/contract';
-import { itinerary, type Itinerary } from '@sulear/core/itinerary';
+import { buildItinerary, type Itinerary } from '@sulear/core/itinerary';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import type { TripContent } from '../../data/library';
@@ -14,5 +14,5 @@ export const useRoutingFailed = create<boolean>(() => false);
 /** Legs, countries and days, derived afresh from the records whenever one of them changes. */
 export function useItinerary({ trip, stops, lodgings }: TripContent): Itinerary {
   const legs = useLegs();
-  return useMemo(() => itinerary(trip, stops, legs, lodgings), [trip, stops, legs, lodgings]);
+  return useMemo(() => buildItinerary(trip, stops, legs, lodgings), [trip, stops, legs, lodgings]);
 }

@@ -57,9 +57,9 @@ export async function logAsExpense(lodging: Lodging): Promise<void> {
 }
 
 /** The new stop is then the entry's nearest, and takes its nights. */
-export function makeStopOf(lodging: Lodging, plan: Itinerary): Promise<string> {
+export function makeStopOf(lodging: Lodging, itinerary: Itinerary): Promise<string> {
   const { tripId, name, lat, lon, countryCode } = lodging;
-  return addStop(tripId, { name, lat, lon, countryCode }, bestInsertion(plan, lodging).index);
+  return addStop(tripId, { name, lat, lon, countryCode }, bestInsertion(itinerary, lodging).index);
 }
 
 function findCampsites(point: Point, signal: AbortSignal): Promise<Place[]> {

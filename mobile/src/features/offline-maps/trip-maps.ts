@@ -23,32 +23,32 @@ export function useStreetDetail(tripId: string): boolean {
   return useMapRegions(state => state.detailedTripIds.includes(tripId));
 }
 
-export function useTripMaps({ content: { trip }, plan }: TripView): TripMaps {
+export function useTripMaps({ content: { trip }, itinerary }: TripView): TripMaps {
   const regions = useTripRegions(trip.id);
   const streetDetail = useStreetDetail(trip.id);
   return useMemo(
-    () => tripMaps(plan, regions, { streetDetail, newId }),
-    [plan, regions, streetDetail],
+    () => tripMaps(itinerary, regions, { streetDetail, newId }),
+    [itinerary, regions, streetDetail],
   );
 }
 
 /** For an action: the trip's maps at this moment, and the regions of the other trips. */
 export function currentMaps({
   content: { trip },
-  plan,
+  itinerary,
 }: TripView): TripMaps & { others: MapRegion[] } {
   const { regions, detailedTripIds } = useMapRegions.getState();
   const own = regions.filter(region => region.tripId === trip.id);
   return {
-    ...tripMaps(plan, own, { streetDetail: detailedTripIds.includes(trip.id), newId }),
+    ...tripMaps(itinerary, own, { streetDetail: detailedTripIds.includes(trip.id), newId }),
     others: regions.filter(region => region.tripId !== trip.id),
   };
 }
 
 /** One word for a trip's maps. It looks at the route only when every region is ready. */
-export function useMapsStatus({ content: { trip }, plan }: TripView): MapsStatus {
+export function useMapsStatus({ content: { trip }, itinerary }: TripView): MapsStatus {
   const regions = useTripRegions(trip.id);
-  const route = useDeferredValue(plan);
+  const route = useDeferredValue(itinerary);
   return useMemo(() => {
     if (regions.length === 0) {
       return 'none';

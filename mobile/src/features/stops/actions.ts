@@ -1,5 +1,5 @@
 import { localDay } from '@sulear/core/calendar';
-import { itinerary, markReached } from '@sulear/core/itinerary';
+import { buildItinerary, markReached } from '@sulear/core/itinerary';
 import {
   MAX_STOPS,
   placeAt,
@@ -39,10 +39,10 @@ function setReached(
   day: CalendarDay | null,
 ): void {
   // Progress depends on the stops' order alone, so no roads are needed.
-  const plan = itinerary(trip, stops, new Map(), []);
+  const itinerary = buildItinerary(trip, stops, new Map(), []);
   const progress = markReached(
-    plan,
-    plan.stops.find(({ stop }) => stop.id === stopId)!,
+    itinerary,
+    itinerary.stops.find(({ stop }) => stop.id === stopId)!,
     day,
   );
   progress.stops.forEach(({ id, reachedOn }) => edit.update('stop', id, { reachedOn }));

@@ -9,7 +9,7 @@ import type { Overlay } from '../../platform/map/types';
 /** A trip's records, and what follows from them. */
 export interface TripView {
   content: TripContent;
-  plan: Itinerary;
+  itinerary: Itinerary;
 }
 
 export const TRIP_SEGMENTS = ['route', 'costs', 'lodging', 'vehicle'] as const;

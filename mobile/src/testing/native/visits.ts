@@ -89,7 +89,7 @@ export const VISITS: Record<string, Visit[]> = {
   Import: [{ prepare: async () => void (await pickRouteFile()), shows: 'Uspallata' }],
   OfflineMaps: ofBothTrips('Argentina'),
   SavedMaps: plain,
-  Plan: plain,
+  NewDraft: plain,
   Draft: [{ prepare: async () => void (await draft()), shows: 'Mendoza' }],
   DraftStop: [
     { prepare: async () => ({ index: 0, stop: (await draft()).stops[0] }), shows: 'Mendoza' },

@@ -22,11 +22,11 @@ import { RoundAmounts } from './RoundAmounts';
 
 const schema = z.object({ money: typedMoney(decimalSchema.nullable()) });
 
-export function Converter({ content, plan }: TripView): ReactNode {
+export function Converter({ content, itinerary }: TripView): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const form = useSchemaForm(schema, {
-    money: moneyText(blankMoney(converterCurrency(plan)), format),
+    money: moneyText(blankMoney(converterCurrency(itinerary)), format),
   });
   // Nothing is submitted here, so a problem shows as soon as it is typed.
   const { amount, currency, rate } = useWatch({ control: form.control, name: 'money' });

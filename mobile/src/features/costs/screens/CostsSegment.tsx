@@ -22,7 +22,7 @@ function Scroller(props: ScrollViewProps): ReactNode {
   return <DrawerScrollView bottomOffset={KEYBOARD_ROOM} {...props} />;
 }
 
-export function CostsSegment({ content, plan }: SegmentProps): ReactNode {
+export function CostsSegment({ content, itinerary }: SegmentProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clearance = useBottomClearance();
@@ -43,7 +43,7 @@ export function CostsSegment({ content, plan }: SegmentProps): ReactNode {
         ListHeaderComponent={
           <CostsSummary
             content={content}
-            plan={plan}
+            itinerary={itinerary}
             onAddExpense={addExpense}
             onButtonsLayout={buttons.onLayout}
           />

@@ -35,13 +35,13 @@ const schema = expenseBodySchema.pick({ category: true, date: true }).extend({
 });
 
 /** It opens ready for a fill-up: only the amount is missing. */
-export function ExpenseForm({ content, plan, expenseId }: ExpenseFormProps): ReactNode {
+export function ExpenseForm({ content, itinerary, expenseId }: ExpenseFormProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const [expense] = useState(() => content.expenses.find(({ id }) => id === expenseId));
   const form = useSchemaForm(schema, {
-    money: moneyText(expense ?? blankMoney(defaultExpenseCurrency(plan)), format),
+    money: moneyText(expense ?? blankMoney(defaultExpenseCurrency(itinerary)), format),
     category: expense?.category ?? 'fuel',
     date: expense?.date ?? localDay(),
     note: expense?.note ?? '',

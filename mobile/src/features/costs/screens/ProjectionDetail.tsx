@@ -19,7 +19,7 @@ export function ProjectionDetail(view: TripView): ReactNode {
   const navigation = useNavigation();
   const { trip } = view.content;
   const { budgetBRL } = trip;
-  const { lastReached } = view.plan;
+  const { lastReached } = view.itinerary;
   const costs = useCosts(view);
   const { estimate, spent, projected, balanceNow, balanceAtEnd } = costs;
 

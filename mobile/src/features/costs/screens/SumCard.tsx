@@ -7,7 +7,7 @@ import { space } from '../../../theme';
 
 interface SumCardProps {
   title: string;
-  mark?: ReactNode;
+  emblem?: ReactNode;
   /** What its rows come to. */
   total?: string;
   /** A button under the rows. */
@@ -17,11 +17,18 @@ interface SumCardProps {
 }
 
 /** A titled card of SumRows. */
-export function SumCard({ title, mark, total, action, testID, children }: SumCardProps): ReactNode {
+export function SumCard({
+  title,
+  emblem,
+  total,
+  action,
+  testID,
+  children,
+}: SumCardProps): ReactNode {
   return (
     <Card testID={testID} style={[styles.card, !action && styles.endsOnRow]}>
       <Row wrap style={styles.title}>
-        {mark}
+        {emblem}
         <Text role="heading" variant="section">
           {title}
         </Text>

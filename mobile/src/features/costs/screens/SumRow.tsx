@@ -10,7 +10,7 @@ import { useFormat } from '../../../i18n/format';
 import { colors, space, type ColorName } from '../../../theme';
 
 export interface SumRowProps {
-  mark?: ReactNode;
+  emblem?: ReactNode;
   label: string;
   /** The arithmetic that gives the amount. */
   working?: string;
@@ -27,7 +27,7 @@ export interface SumRowProps {
 
 /** One line of a sum, under a rule. */
 export function SumRow({
-  mark,
+  emblem,
   label,
   working,
   notes = [],
@@ -45,7 +45,7 @@ export function SumRow({
   };
   const line = (
     <>
-      {mark}
+      {emblem}
       <Column grow>
         <Row spread wrap>
           <Text variant={variant} color={color}>

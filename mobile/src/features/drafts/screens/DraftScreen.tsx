@@ -45,14 +45,14 @@ function DraftView({ draft }: DraftViewProps): ReactNode {
   const top = useSafeAreaInsets().top + size.tabBar;
   const [rest, setRest] = useState<DrawerRest>('middle');
   const [focus, setFocus] = useState<Bbox | null>(null);
-  const plan = useDraftItinerary(draft);
+  const itinerary = useDraftItinerary(draft);
   const creation = useMutation({ mutationFn: () => attempt(create()) });
   const hasStops = draft.stops.length > 0;
 
   async function create(): Promise<void> {
     const trip = await createTripFromDraft(draft);
     if (trip) {
-      navigation.dispatch(StackActions.popTo('Plan'));
+      navigation.dispatch(StackActions.popTo('NewDraft'));
       showTrip(trip.id);
     }
   }
@@ -63,7 +63,12 @@ function DraftView({ draft }: DraftViewProps): ReactNode {
       onRest={setRest}
       renderMap={bottom => (
         <>
-          <TripMap plan={plan} covered={{ top, bottom }} focus={focus} onFocus={setFocus} />
+          <TripMap
+            itinerary={itinerary}
+            covered={{ top, bottom }}
+            focus={focus}
+            onFocus={setFocus}
+          />
           <View style={styles.title}>
             <ScreenHeader title={t('drafts.suggestion')} leave="back" />
           </View>
@@ -77,7 +82,10 @@ function DraftView({ draft }: DraftViewProps): ReactNode {
             </Text>
             <Text variant="caption">
               {hasStops
-                ? facts(words.travel(plan.totals), t('common.days', { count: plan.totals.days }))
+                ? facts(
+                    words.travel(itinerary.totals),
+                    t('common.days', { count: itinerary.totals.days }),
+                  )
                 : t('common.stops', { count: 0 })}
             </Text>
           </View>
@@ -92,7 +100,7 @@ function DraftView({ draft }: DraftViewProps): ReactNode {
         </>
       }>
       <FlashList
-        data={plan.stops}
+        data={itinerary.stops}
         keyExtractor={({ stop }) => stop.id}
         contentContainerStyle={useContentPadding()}
         ListHeaderComponent={hasStops ? <DraftNotes draft={draft.response} /> : null}
@@ -107,7 +115,7 @@ function DraftView({ draft }: DraftViewProps): ReactNode {
         }
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => {
-          const leg = plan.legs[index];
+          const leg = itinerary.legs[index];
           return (
             <>
               <DraftStopCard planned={item} stop={draft.stops[index]!} />

@@ -34,16 +34,16 @@ export function ActiveTripCard(view: TripView): ReactNode {
       <Touchable onPress={() => showTrip(trip.id)}>
         {mapHeight >= LEAST_MAP && (
           <View aria-hidden style={[styles.map, { height: mapHeight }]}>
-            <TripMap plan={view.plan} />
+            <TripMap itinerary={view.itinerary} />
           </View>
         )}
         <View style={styles.heading}>
           <TripStage {...view} />
           <Text variant="drawerTitle">{trip.name}</Text>
-          {view.plan.legs.length === 0 && <Text>{t('home.addStops')}</Text>}
+          {view.itinerary.legs.length === 0 && <Text>{t('home.addStops')}</Text>}
         </View>
       </Touchable>
-      <NextStop plan={view.plan} underWay={mayBeUnderWay(trip, localDay())} />
+      <NextStop itinerary={view.itinerary} underWay={mayBeUnderWay(trip, localDay())} />
       <Touchable onPress={() => showTrip(trip.id, 'costs')} style={styles.budget}>
         <BudgetBar {...view} />
       </Touchable>
@@ -66,10 +66,10 @@ export function ActiveTripCard(view: TripView): ReactNode {
 }
 
 /** "Day 2 of 9", "Leaves in 12 days", or else the status. */
-function TripStage({ content: { trip }, plan }: TripView): ReactNode {
+function TripStage({ content: { trip }, itinerary }: TripView): ReactNode {
   const { t } = useTranslation();
   const today = localDay();
-  const underWay = trip.status === 'active' && dayOfTrip(plan, today);
+  const underWay = trip.status === 'active' && dayOfTrip(itinerary, today);
   const count = trip.status === 'planning' ? daysBetween(today, trip.startDate ?? today) : 0;
   const waiting = count > 0 ? t('home.leavesIn', { count }) : t(`trips.statuses.${trip.status}`);
   return <Text variant="section">{underWay ? t('home.dayOf', underWay) : waiting}</Text>;

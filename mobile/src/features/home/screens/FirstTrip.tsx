@@ -14,7 +14,7 @@ export function FirstTrip(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const planWithAi = (): void =>
-    navigation.navigate('Tabs', { screen: 'PlanTab', params: { screen: 'Plan', pop: true } });
+    navigation.navigate('Tabs', { screen: 'PlanTab', params: { screen: 'NewDraft', pop: true } });
 
   return (
     <View style={styles.grow}>

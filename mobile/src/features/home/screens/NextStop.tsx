@@ -17,7 +17,7 @@ import { colors, space } from '../../../theme';
 import { reachToday } from '../../stops';
 
 interface NextStopProps {
-  plan: Itinerary;
+  itinerary: Itinerary;
   /** Offers to mark the stop as reached. */
   underWay: boolean;
 }
@@ -25,11 +25,11 @@ interface NextStopProps {
 // The second of a double tap would reach the stop after it too.
 const DOUBLE_TAP_MS = 700;
 
-export function NextStop({ plan, underWay }: NextStopProps): ReactNode {
+export function NextStop({ itinerary, underWay }: NextStopProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tappedAt = useRef(0);
-  const ahead = roadAhead(plan, null);
+  const ahead = roadAhead(itinerary, null);
   if (!ahead) {
     return null;
   }

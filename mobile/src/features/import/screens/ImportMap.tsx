@@ -1,5 +1,5 @@
 import { bboxOf, toLonLat } from '@sulear/core/geo';
-import { itinerary } from '@sulear/core/itinerary';
+import { buildItinerary } from '@sulear/core/itinerary';
 import type { ImportedRoute } from '@sulear/core/route-file';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -41,12 +41,12 @@ export function ImportMap({ route }: ImportMapProps): ReactNode {
       stops: route.stops,
     });
     const geometry = { type: 'LineString' as const, coordinates: route.outline };
-    const plan = itinerary(trip, stops, new Map(), []);
-    const pinned = plan.stops.filter(
+    const itinerary = buildItinerary(trip, stops, new Map(), []);
+    const pinned = itinerary.stops.filter(
       ({ index }) => stops.length <= MAX_PINS || index === 0 || index === stops.length - 1,
     );
     return {
-      plan: { ...plan, stops: pinned, legs: [] },
+      itinerary: { ...itinerary, stops: pinned, legs: [] },
       overlays: [
         overlayOf(
           'track',

@@ -6,10 +6,10 @@ import { Notice } from '../../../components/ui/Notice';
 import { useFormat } from '../../../i18n/format';
 import { updateTrip, type TripView } from '../../trips';
 
-export function TrackLengthNotice({ content: { trip }, plan }: TripView): ReactNode {
+export function TrackLengthNotice({ content: { trip }, itinerary }: TripView): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const routedKm = trip.trackKm && kmIfUnlikeTrack(plan.totals, trip.trackKm);
+  const routedKm = trip.trackKm && kmIfUnlikeTrack(itinerary.totals, trip.trackKm);
   if (!trip.trackKm || !routedKm) {
     return null;
   }

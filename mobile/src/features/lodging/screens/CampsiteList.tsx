@@ -45,7 +45,7 @@ export function CampsiteList({ near, onChoose }: CampsiteListProps): ReactNode {
         return (
           <PlaceRow
             key={index}
-            mark={<Icon name="tent" />}
+            emblem={<Icon name="tent" />}
             name={name}
             detail={t('lodging.away', { km: format.km(campsite.km) })}
             onPress={() => onChoose({ ...campsite, name })}

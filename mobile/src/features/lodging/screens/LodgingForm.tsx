@@ -25,15 +25,20 @@ interface LodgingFormProps extends TripView {
   stopId?: string;
 }
 
-export function LodgingForm({ content, plan, lodgingId, stopId }: LodgingFormProps): ReactNode {
+export function LodgingForm({
+  content,
+  itinerary,
+  lodgingId,
+  stopId,
+}: LodgingFormProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { trip, lodgings, expenses } = content;
   const [entry] = useState(() => lodgings.find(({ id }) => id === lodgingId));
   const form = useSchemaForm(
-    lodgingSchema(plan),
-    entry ? entryText(entry, plan, format) : newEntryText(trip, plan, stopId, format),
+    lodgingSchema(itinerary),
+    entry ? entryText(entry, itinerary, format) : newEntryText(trip, itinerary, stopId, format),
   );
   const nights = useController({ control: form.control, name: 'nights' }).field;
   const priced = useWatch({ control: form.control, name: 'money.amount' }) !== '';
@@ -61,7 +66,7 @@ export function LodgingForm({ content, plan, lodgingId, stopId }: LodgingFormPro
           run: () => deleteLodging(entry).then(() => navigation.goBack()),
         }
       }>
-      <WhereFields trip={trip} plan={plan} isNew={!entry} />
+      <WhereFields trip={trip} itinerary={itinerary} isNew={!entry} />
       <TextField name="name" label={t('lodging.name')} />
       <ChipsField
         name="type"

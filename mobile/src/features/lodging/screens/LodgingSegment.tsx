@@ -18,11 +18,11 @@ import { lodgingRows, type LodgingRow } from './lodging-rows';
 import { OpenNightsRow } from './OpenNightsRow';
 import { StayCard } from './StayCard';
 
-export function LodgingSegment({ content, plan, onShowOnMap }: SegmentProps): ReactNode {
+export function LodgingSegment({ content, itinerary, onShowOnMap }: SegmentProps): ReactNode {
   const { t } = useTranslation();
   const words = useRouteWords();
   const navigation = useNavigation();
-  const rows = useMemo(() => lodgingRows(plan), [plan]);
+  const rows = useMemo(() => lodgingRows(itinerary), [itinerary]);
   const add = (stopId?: string): void =>
     navigation.navigate('LodgingForm', { tripId: content.trip.id, stopId });
 
@@ -41,7 +41,7 @@ export function LodgingSegment({ content, plan, onShowOnMap }: SegmentProps): Re
         return (
           <StayCard
             content={content}
-            plan={plan}
+            itinerary={itinerary}
             stay={row.stay}
             onShowOnMap={() => onShowOnMap(boxAround(row.stay.lodging))}
           />
@@ -68,7 +68,7 @@ export function LodgingSegment({ content, plan, onShowOnMap }: SegmentProps): Re
           </EmptyState>
         ) : (
           <Column gap="s">
-            {plan.stays.length === 0 && <Text>{t('lodging.empty')}</Text>}
+            {itinerary.stays.length === 0 && <Text>{t('lodging.empty')}</Text>}
             {addButton}
           </Column>
         )

@@ -21,7 +21,7 @@ interface StayCardProps extends TripView {
   onShowOnMap: () => void;
 }
 
-export function StayCard({ content, plan, stay, onShowOnMap }: StayCardProps): ReactNode {
+export function StayCard({ content, itinerary, stay, onShowOnMap }: StayCardProps): ReactNode {
   const { t } = useTranslation();
   const underWay = useRef(false);
   const { lodging } = stay;
@@ -63,7 +63,9 @@ export function StayCard({ content, plan, stay, onShowOnMap }: StayCardProps): R
         <NavigateButton place={lodging} style={styles.action} />
         {payable && action('cash-plus', t('lodging.logExpense'), () => logAsExpense(lodging))}
         {!stay.stop &&
-          action('map-marker-plus-outline', t('lodging.makeStop'), () => makeStopOf(lodging, plan))}
+          action('map-marker-plus-outline', t('lodging.makeStop'), () =>
+            makeStopOf(lodging, itinerary),
+          )}
       </Row>
     </Card>
   );

@@ -43,7 +43,7 @@ export function StaySummary({
     <Touchable
       onPress={() => navigation.navigate('LodgingForm', { tripId, lodgingId: id })}
       style={styles.summary}>
-      <View style={styles.mark}>
+      <View style={styles.emblem}>
         <Icon name={LODGING_ICONS[type]} size={18} color="onShell" />
       </View>
       <Column grow style={styles.lines}>
@@ -91,6 +91,6 @@ export function StaySummary({
 
 const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: space.m },
-  mark: { padding: 5, borderRadius: radius.badge, backgroundColor: colors.shell },
+  emblem: { padding: 5, borderRadius: radius.badge, backgroundColor: colors.shell },
   lines: { gap: 2 },
 });

@@ -17,19 +17,19 @@ import { usePlacing } from './use-placing';
 
 interface WhereFieldsProps {
   trip: Trip;
-  plan: Itinerary;
+  itinerary: Itinerary;
   isNew: boolean;
 }
 
 /** An entry's stop and its coordinates. Choosing either settles the other where it can. */
-export function WhereFields({ trip, plan, isNew }: WhereFieldsProps): ReactNode {
+export function WhereFields({ trip, itinerary, isNew }: WhereFieldsProps): ReactNode {
   const { t } = useTranslation();
   const words = useRouteWords();
-  const placing = usePlacing(trip, plan, isNew);
+  const placing = usePlacing(trip, itinerary, isNew);
   const point = useWatch<TypedLodging, 'point'>({ name: 'point' });
   const { field, fieldState } = useController<TypedLodging, 'stopId'>({ name: 'stopId' });
-  const visits = point ? stopChoices(plan, point) : [];
-  const chosen = findStop(plan, field.value);
+  const visits = point ? stopChoices(itinerary, point) : [];
+  const chosen = findStop(itinerary, field.value);
   const nearest = visits.length === 1 ? visits[0] : undefined;
   const stop = chosen ?? nearest;
   const asksVisit = visits.length > 1 && !chosen;
@@ -55,13 +55,13 @@ export function WhereFields({ trip, plan, isNew }: WhereFieldsProps): ReactNode 
           />
         </FieldFrame>
       )}
-      {!asksVisit && plan.stops.length > 0 && (
+      {!asksVisit && itinerary.stops.length > 0 && (
         <FieldFrame
           label={t('lodging.stop')}
           hint={far && !chosen ? t('lodging.farHint') : undefined}>
           <Select
             label={t('lodging.stop')}
-            options={[{ value: '', label: unchosen }, ...plan.stops.map(option)]}
+            options={[{ value: '', label: unchosen }, ...itinerary.stops.map(option)]}
             value={chosen?.stop.id ?? ''}
             onChange={id => placing.atStop(id || null)}
           />
@@ -71,7 +71,7 @@ export function WhereFields({ trip, plan, isNew }: WhereFieldsProps): ReactNode 
         <PlaceField
           name="point"
           label={t('places.coordinates')}
-          plan={plan}
+          itinerary={itinerary}
           onPick={placing.atPlace}
         />
         {stop && (

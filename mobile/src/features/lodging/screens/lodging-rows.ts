@@ -16,24 +16,24 @@ export type LodgingRow = { key: string; countryCode: string | null } & (
 );
 
 /** A far entry with no night of its own goes on the side of its nearest stop where it lies. */
-function listPosition(plan: Itinerary, stay: Stay): number {
+function listPosition(itinerary: Itinerary, stay: Stay): number {
   const at = routePosition(stay);
   if (stay.stop || stay.roadNight) {
     return at;
   }
-  return at + (bestInsertion(plan, stay.lodging).index > at ? 0.25 : -0.25);
+  return at + (bestInsertion(itinerary, stay.lodging).index > at ? 0.25 : -0.25);
 }
 
 /** By country, in route order: the entries, and among them the stops ahead that still need one. */
-export function lodgingRows(plan: Itinerary): LodgingRow[] {
-  const stays = staysByCountry(plan).flatMap(({ countryCode, stays: own }) =>
+export function lodgingRows(itinerary: Itinerary): LodgingRow[] {
+  const stays = staysByCountry(itinerary).flatMap(({ countryCode, stays: own }) =>
     own.map(stay => ({
-      at: listPosition(plan, stay),
+      at: listPosition(itinerary, stay),
       row: { kind: 'stay', key: stay.lodging.id, countryCode, stay } as const,
     })),
   );
-  const ahead = [...openNights(plan)].filter(
-    ([stop]) => stop.index >= (plan.lastReached?.index ?? 0),
+  const ahead = [...openNights(itinerary)].filter(
+    ([stop]) => stop.index >= (itinerary.lastReached?.index ?? 0),
   );
   const open = ahead.map(([stop, nights]) => ({
     at: stop.index,

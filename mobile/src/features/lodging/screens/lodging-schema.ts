@@ -25,18 +25,21 @@ export type TypedLodging = z.input<typeof fields>;
 export type LodgingValues = z.output<typeof fields>;
 
 /** In a town that the route visits twice, the nearest stop would be a guess, so one must be picked. */
-export function lodgingSchema(plan: Itinerary): z.ZodType<LodgingValues, TypedLodging> {
-  return fields.refine(({ point, stopId }) => stopId || stopChoices(plan, point).length < 2, {
+export function lodgingSchema(itinerary: Itinerary): z.ZodType<LodgingValues, TypedLodging> {
+  return fields.refine(({ point, stopId }) => stopId || stopChoices(itinerary, point).length < 2, {
     path: ['stopId'],
     message: 'whichVisit',
   });
 }
 
-export function findStop(plan: Itinerary, id: string | null | undefined): PlannedStop | undefined {
-  return plan.stops.find(({ stop }) => stop.id === id);
+export function findStop(
+  itinerary: Itinerary,
+  id: string | null | undefined,
+): PlannedStop | undefined {
+  return itinerary.stops.find(({ stop }) => stop.id === id);
 }
 
-export function entryText(entry: Lodging, plan: Itinerary, format: Format): TypedLodging {
+export function entryText(entry: Lodging, itinerary: Itinerary, format: Format): TypedLodging {
   const { type, name, nights, notes, countryCode, lat, lon, cost, currency } = entry;
   const rateToBRL = entry.rateToBRL ?? publishedRate(currency);
   return {
@@ -46,7 +49,7 @@ export function entryText(entry: Lodging, plan: Itinerary, format: Format): Type
     countryCode,
     notes: notes ?? '',
     // The stop that it was given may have been deleted since.
-    stopId: findStop(plan, entry.stopId)?.stop.id ?? null,
+    stopId: findStop(itinerary, entry.stopId)?.stop.id ?? null,
     point: { lat, lon },
     money: moneyText({ amount: cost, currency, rateToBRL }, format),
   };
@@ -55,16 +58,16 @@ export function entryText(entry: Lodging, plan: Itinerary, format: Format): Type
 /** With a stop, this can be saved as it stands. */
 export function newEntryText(
   trip: Trip,
-  plan: Itinerary,
+  itinerary: Itinerary,
   stopId: string | undefined,
   format: Format,
 ): TypedLodging {
-  const at = findStop(plan, stopId);
+  const at = findStop(itinerary, stopId);
   const countryCode = at?.countryCode ?? null;
   return {
     type: at?.stop.lodgingStyle ?? tripLodgingStyle(trip),
     name: at ? stopName(at) : '',
-    nights: (at && openNights(plan).get(at)) ?? 1,
+    nights: (at && openNights(itinerary).get(at)) ?? 1,
     countryCode,
     notes: '',
     stopId: at?.stop.id ?? null,

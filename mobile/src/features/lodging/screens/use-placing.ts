@@ -17,7 +17,7 @@ interface Placing {
 }
 
 /** Puts the form's entry somewhere. A new one's other fields follow, unless the traveller set them. */
-export function usePlacing(trip: Trip, plan: Itinerary, isNew: boolean): Placing {
+export function usePlacing(trip: Trip, itinerary: Itinerary, isNew: boolean): Placing {
   const format = useFormat();
   const { getValues, setValue, clearErrors } = useFormContext<TypedLodging>();
   const { name, type, nights, money } = getValues();
@@ -54,11 +54,11 @@ export function usePlacing(trip: Trip, plan: Itinerary, isNew: boolean): Placing
 
   function atStop(stopId: string | null): void {
     const { point, stopId: formerId } = getValues();
-    const [former, chosen] = [findStop(plan, formerId), findStop(plan, stopId)];
+    const [former, chosen] = [findStop(itinerary, formerId), findStop(itinerary, stopId)];
     const hasOwnPlace = point && (!former || straightLineKm(point, former.stop) > 0);
     set('stopId', stopId);
     if (chosen) {
-      const filled = newEntryText(trip, plan, chosen.stop.id, format);
+      const filled = newEntryText(trip, itinerary, chosen.stop.id, format);
       suggest('nights', filled.nights);
       if (!hasOwnPlace) {
         suggest('type', filled.type);
@@ -69,7 +69,7 @@ export function usePlacing(trip: Trip, plan: Itinerary, isNew: boolean): Placing
 
   function atPlace(place: PickedPlace): void {
     moveTo(place);
-    if (!stopChoices(plan, place).some(({ stop }) => stop.id === getValues('stopId'))) {
+    if (!stopChoices(itinerary, place).some(({ stop }) => stop.id === getValues('stopId'))) {
       set('stopId', null);
     }
   }

@@ -12,11 +12,11 @@ import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { colors, size, space } from '../../../theme';
 import { coverageOverlay } from './coverage-overlay';
 import { CoverageLegend } from './CoverageLegend';
-import type { RoadPart } from './use-coverage';
+import type { RoadRange } from './use-coverage';
 
 interface CoverageMapProps {
-  plan: Itinerary;
-  coverage: RoadPart[][];
+  itinerary: Itinerary;
+  coverage: RoadRange[][];
   offRoute: MapRegion[];
   /** How much of the map's foot the drawer covers. */
   bottom: number;
@@ -25,7 +25,7 @@ interface CoverageMapProps {
 }
 
 export function CoverageMap({
-  plan,
+  itinerary,
   coverage,
   offRoute,
   bottom,
@@ -34,19 +34,19 @@ export function CoverageMap({
 }: CoverageMapProps): ReactNode {
   const { t } = useTranslation();
   const top = useSafeAreaInsets().top + space.m + size.target;
-  const parts = useMemo(() => coverage.flat(), [coverage]);
-  const overlay = useMemo(() => coverageOverlay(parts, offRoute), [parts, offRoute]);
+  const ranges = useMemo(() => coverage.flat(), [coverage]);
+  const overlay = useMemo(() => coverageOverlay(ranges, offRoute), [ranges, offRoute]);
   // The overlay draws the known roads, which leaves the pins and the straight lines.
   const rest = useMemo(
-    () => ({ stops: plan.stops, legs: plan.legs.filter(leg => !leg.onRoad) }),
-    [plan],
+    () => ({ stops: itinerary.stops, legs: itinerary.legs.filter(leg => !leg.onRoad) }),
+    [itinerary],
   );
-  const whole = useMemo(() => tripBounds(plan), [plan]);
+  const whole = useMemo(() => tripBounds(itinerary), [itinerary]);
 
   return (
     <>
       <TripMap
-        plan={rest}
+        itinerary={rest}
         covered={{ top, bottom }}
         focus={focus ?? whole}
         overlays={[overlay]}
@@ -65,7 +65,7 @@ export function CoverageMap({
       </View>
       <View style={styles.top}>
         <ScreenHeader title={t('offlineMaps.title')} leave="back" />
-        {new Set(parts.map(part => part.covered)).size > 1 && <CoverageLegend />}
+        {new Set(ranges.map(range => range.covered)).size > 1 && <CoverageLegend />}
       </View>
     </>
   );

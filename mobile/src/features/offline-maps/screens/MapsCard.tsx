@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { space } from '../../../theme';
 
 interface MapsCardProps {
-  mark: ReactNode;
+  emblem: ReactNode;
   name: string;
   detail: string;
   tone?: 'warning' | 'danger';
@@ -21,7 +21,7 @@ interface MapsCardProps {
 }
 
 export function MapsCard({
-  mark,
+  emblem,
   name,
   detail,
   tone,
@@ -33,7 +33,7 @@ export function MapsCard({
     <Card testID="maps" style={styles.card}>
       <Row style={styles.row}>
         <Touchable onPress={onPress} style={styles.words}>
-          {mark}
+          {emblem}
           <Column grow>
             <Text variant="cardTitle">{name}</Text>
             <Text variant="caption" color={tone}>

@@ -4,18 +4,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
 import { useNetwork } from '../../../data/network';
-import { spanName } from './region-name';
+import { nameBetween } from './region-name';
 
 interface MapsNoticesProps {
-  plan: Itinerary;
+  itinerary: Itinerary;
   maps: TripMaps;
 }
 
 /** What keeps the route from being covered that no download can mend. */
-export function MapsNotices({ plan, maps }: MapsNoticesProps): ReactNode {
+export function MapsNotices({ itinerary, maps }: MapsNoticesProps): ReactNode {
   const { t } = useTranslation();
   const online = useNetwork(network => network.online);
-  const unknown = plan.legs.filter(leg => !leg.onRoad);
+  const unknown = itinerary.legs.filter(leg => !leg.onRoad);
   return (
     <>
       {!online && maps.stretches.some(canDownload) && (
@@ -26,7 +26,7 @@ export function MapsNotices({ plan, maps }: MapsNoticesProps): ReactNode {
           tone="warning"
           message={t('offlineMaps.approximate', {
             count: unknown.length,
-            leg: spanName(unknown[0].from, unknown[0].to),
+            leg: nameBetween(unknown[0].from, unknown[0].to),
           })}
         />
       )}

@@ -38,7 +38,7 @@ export function MapsSummary({ trip, maps, uncoveredKm }: MapsSummaryProps): Reac
     <>
       <Column>
         <Text role="heading" aria-live="polite" variant="drawerTitle">
-          {isAllSaved(trip.plan, maps) ? t('offlineMaps.allSaved') : count}
+          {isAllSaved(trip.itinerary, maps) ? t('offlineMaps.allSaved') : count}
         </Text>
         <Text variant="caption">
           {facts(

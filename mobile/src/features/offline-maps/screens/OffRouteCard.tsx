@@ -23,7 +23,7 @@ export function OffRouteCard({ trip, region, onShow }: OffRouteCardProps): React
   const country = region.countryCode ? format.country(region.countryCode) : trip.content.trip.name;
   return (
     <MapsCard
-      mark={<Flag country={region.countryCode} />}
+      emblem={<Flag country={region.countryCode} />}
       name={t('offlineMaps.offRoute')}
       detail={facts(country, format.bytes(useRegionBytes(region)))}
       onPress={() => onShow(region.bbox)}>

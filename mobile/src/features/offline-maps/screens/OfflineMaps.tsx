@@ -19,9 +19,9 @@ import { uncoveredKm, useCoverage } from './use-coverage';
 
 export function OfflineMaps(trip: TripView): ReactNode {
   const { t } = useTranslation();
-  const { content, plan } = trip;
+  const { content, itinerary } = trip;
   const maps = useTripMaps(trip);
-  const coverage = useCoverage(plan);
+  const coverage = useCoverage(itinerary);
   const [rest, setRest] = useState<DrawerRest>('middle');
   const [focus, setFocus] = useState<Bbox | null>(null);
 
@@ -36,7 +36,7 @@ export function OfflineMaps(trip: TripView): ReactNode {
       onRest={setRest}
       renderMap={bottom => (
         <CoverageMap
-          plan={plan}
+          itinerary={itinerary}
           coverage={coverage}
           offRoute={maps.offRoute}
           bottom={bottom}
@@ -46,7 +46,7 @@ export function OfflineMaps(trip: TripView): ReactNode {
       )}
       header={<MapsSummary trip={trip} maps={maps} uncoveredKm={uncoveredKm(coverage.flat())} />}>
       <ScrollContent style={styles.list}>
-        <MapsNotices plan={plan} maps={maps} />
+        <MapsNotices itinerary={itinerary} maps={maps} />
         {maps.stretches.map(map => (
           <RegionCard
             key={map.index}

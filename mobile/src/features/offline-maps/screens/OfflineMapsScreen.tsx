@@ -8,7 +8,7 @@ import { OfflineMaps } from './OfflineMaps';
 
 function MapsOrHint(trip: TripView): ReactNode {
   const { t } = useTranslation();
-  if (trip.plan.stops.length > 0) {
+  if (trip.itinerary.stops.length > 0) {
     return <OfflineMaps {...trip} />;
   }
   return (

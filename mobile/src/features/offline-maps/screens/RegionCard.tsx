@@ -39,12 +39,12 @@ export function RegionCard({ trip, map, uncoveredKm, onShow }: RegionCardProps):
   const { index, stretch, status, region } = map;
   const percent = useMapRegions(state => (region ? percentSaved(state, region) : 0));
   const { busy, download } = useDownload(trip, index);
-  const name = regionName(trip.plan, index);
+  const name = regionName(trip.itinerary, index);
   const button = BUTTONS[status];
 
   return (
     <MapsCard
-      mark={<Flag country={stretch.countryCode} />}
+      emblem={<Flag country={stretch.countryCode} />}
       name={name}
       detail={useRegionDetail(map, percent, uncoveredKm)}
       tone={status === 'failed' ? 'danger' : status === 'outdated' ? 'warning' : undefined}

@@ -28,12 +28,12 @@ export function TripMapsCard({ content }: TripMapsCardProps): ReactNode {
   const format = useFormat();
   const navigation = useMapsNavigation();
   const { id: tripId, name } = content.trip;
-  const status = useMapsStatus({ content, plan: useItinerary(content) });
+  const status = useMapsStatus({ content, itinerary: useItinerary(content) });
   const bytes = useSpaceUsed(useTripRegions(tripId));
   const tone = status === 'partial' ? 'warning' : undefined;
   return (
     <MapsCard
-      mark={<Icon name={ICONS[status]} color={tone} />}
+      emblem={<Icon name={ICONS[status]} color={tone} />}
       name={name}
       detail={facts(t(`offlineMaps.status.${status}`), status !== 'none' && format.bytes(bytes))}
       tone={tone}

@@ -3,7 +3,7 @@ import type { MapRegion } from '@sulear/core/offline-maps';
 import type { Feature } from 'geojson';
 import type { Overlay, OverlayLayer } from '../../../platform/map/types';
 import { colors } from '../../../theme';
-import type { RoadPart } from './use-coverage';
+import type { RoadRange } from './use-coverage';
 
 export const COVERAGE_COLORS = { covered: colors.onShell, uncovered: colors.muted } as const;
 
@@ -43,10 +43,10 @@ function outline([west, south, east, north]: Bbox): Line {
   ];
 }
 
-export function coverageOverlay(parts: RoadPart[], offRoute: MapRegion[]): Overlay {
+export function coverageOverlay(ranges: RoadRange[], offRoute: MapRegion[]): Overlay {
   const features = [
     ...offRoute.map(({ bbox }) => lineFeature('offRoute', outline(bbox))),
-    ...parts.map(({ line, covered }) => lineFeature(covered ? 'covered' : 'uncovered', line)),
+    ...ranges.map(({ line, covered }) => lineFeature(covered ? 'covered' : 'uncovered', line)),
   ];
   return { id: 'coverage', data: { type: 'FeatureCollection', features }, layers: LAYERS };
 }

@@ -2,7 +2,7 @@ import type { Itinerary, PlannedStop } from '@sulear/core/itinerary';
 import { stopName } from '../../../components/trips/stop-name';
 import { i18n } from '../../../i18n';
 
-export function spanName(first: PlannedStop, last: PlannedStop): string {
+export function nameBetween(first: PlannedStop, last: PlannedStop): string {
   const [from, to] = [stopName(first), stopName(last)];
   return from === to ? from : i18n.t('offlineMaps.names.between', { from, to });
 }
@@ -16,7 +16,7 @@ export function regionName({ stretches }: Itinerary, index: number): string {
     return i18n.t('offlineMaps.names.through');
   }
   if (entered === left) {
-    return spanName(first, last);
+    return nameBetween(first, last);
   }
   return left
     ? i18n.t('offlineMaps.names.toBorder', { from: stopName(first) })

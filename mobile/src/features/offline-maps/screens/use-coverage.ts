@@ -1,42 +1,42 @@
 import { measureLine, sliceLine, type Line, type MeasuredLine } from '@sulear/core/geo';
-import { sumBy, type Itinerary, type Piece } from '@sulear/core/itinerary';
+import { sumBy, type Itinerary, type Part } from '@sulear/core/itinerary';
 import { lineCoverage, savedBoxesOf, SavedTiles } from '@sulear/core/offline-maps';
 import { useDeferredValue, useMemo } from 'react';
 import { drawnLine } from '../../../components/map/route-shapes';
 import { useMapRegions } from '../store';
 
-export interface RoadPart {
+export interface RoadRange {
   line: Line;
   km: number;
   covered: boolean;
 }
 
-function partsOf(piece: Piece, road: MeasuredLine, saved: SavedTiles): RoadPart[] {
+function rangesOf(part: Part, road: MeasuredLine, saved: SavedTiles): RoadRange[] {
   return lineCoverage(road, saved).map(({ fromKm, toKm, covered }) => ({
     line: sliceLine(road, fromKm, toKm),
-    km: (piece.km * (toKm - fromKm)) / (road.lengthKm || 1),
+    km: (part.km * (toKm - fromKm)) / (road.lengthKm || 1),
     covered,
   }));
 }
 
 /** Each stretch's known road, split by whether any trip's saved maps cover it. */
-export function useCoverage(plan: Itinerary): RoadPart[][] {
+export function useCoverage(itinerary: Itinerary): RoadRange[][] {
   const regions = useDeferredValue(useMapRegions(state => state.regions));
   const roads = useMemo(
     () =>
-      plan.stretches.map(({ pieces }) =>
-        pieces
-          .filter(piece => piece.leg.onRoad)
-          .map(piece => ({ piece, road: measureLine(drawnLine(piece, 'region')) })),
+      itinerary.stretches.map(({ parts }) =>
+        parts
+          .filter(part => part.leg.onRoad)
+          .map(part => ({ part, road: measureLine(drawnLine(part, 'region')) })),
       ),
-    [plan],
+    [itinerary],
   );
   return useMemo(() => {
     const saved = new SavedTiles(savedBoxesOf(regions));
-    return roads.map(stretch => stretch.flatMap(({ piece, road }) => partsOf(piece, road, saved)));
+    return roads.map(stretch => stretch.flatMap(({ part, road }) => rangesOf(part, road, saved)));
   }, [roads, regions]);
 }
 
-export function uncoveredKm(parts: RoadPart[]): number {
-  return Math.round(sumBy(parts, part => (part.covered ? 0 : part.km)));
+export function uncoveredKm(ranges: RoadRange[]): number {
+  return Math.round(sumBy(ranges, range => (range.covered ? 0 : range.km)));
 }

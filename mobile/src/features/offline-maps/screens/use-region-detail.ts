@@ -15,7 +15,7 @@ export function useRegionDetail(map: StretchMap, percent: number, uncoveredKm: n
   const downloadSize = toFetch !== undefined && format.bytes(toFetch);
   const size = format.bytes(useRegionBytes(region));
   const progress = t('offlineMaps.states.progress', { percent, size });
-  const roadKnown = stretch.km > 0 && stretch.pieces.every(({ leg }) => leg.onRoad);
+  const roadKnown = stretch.km > 0 && stretch.parts.every(({ leg }) => leg.onRoad);
 
   if (region?.reason) {
     return t(`offlineMaps.reasons.${region.reason}`);

@@ -12,19 +12,23 @@ import { pickPlace } from './pick-place';
 
 interface PlaceFieldProps extends FieldProps {
   /** The route to show while picking. */
-  plan?: Itinerary;
+  itinerary?: Itinerary;
   /** For the fields that follow the place, such as its name and country. */
   onPick?: (place: PickedPlace) => void;
 }
 
 /** Holds a point, or null. */
-export function PlaceField({ name, plan, onPick, ...frame }: PlaceFieldProps): ReactNode {
+export function PlaceField({ name, itinerary, onPick, ...frame }: PlaceFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
   const text = field.value ? coordinatesText(field.value) : t('places.choose');
 
   async function pick(): Promise<void> {
-    const place = await pickPlace({ title: frame.label, plan, around: field.value ?? undefined });
+    const place = await pickPlace({
+      title: frame.label,
+      itinerary,
+      around: field.value ?? undefined,
+    });
     if (place) {
       field.onChange({ lat: place.lat, lon: place.lon });
       onPick?.(place);

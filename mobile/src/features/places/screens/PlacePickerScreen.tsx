@@ -16,7 +16,7 @@ import { SearchPill, usePillClearance } from './SearchPill';
 export function PlacePickerScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { title, plan = NO_ROUTE, around, resolve } = usePlaceRequest()!;
+  const { title, itinerary = NO_ROUTE, around, resolve } = usePlaceRequest()!;
   const [focus, setFocus] = useState(around ? boxAround(around) : null);
   const [spot, setSpot] = useState<Place | Point | null>(null);
   const [cardCover, setCardCover] = useState(0);
@@ -33,7 +33,7 @@ export function PlacePickerScreen(): ReactNode {
   return (
     <Column grow role="dialog" aria-label={title}>
       <TripMap
-        plan={plan}
+        itinerary={itinerary}
         covered={covered}
         focus={focus}
         spot={spot}
@@ -43,7 +43,7 @@ export function PlacePickerScreen(): ReactNode {
       {spot && (
         <PlaceCard
           spot={spot}
-          stops={plan.stops}
+          stops={itinerary.stops}
           onClose={() => setSpot(null)}
           onCover={setCardCover}>
           {place => (
@@ -58,7 +58,7 @@ export function PlacePickerScreen(): ReactNode {
         </PlaceCard>
       )}
       <SearchPill
-        near={around ?? plan.stops.at(-1)?.stop}
+        near={around ?? itinerary.stops.at(-1)?.stop}
         onBack={() => navigation.goBack()}
         onChoose={chosen => {
           setSpot(chosen);

@@ -38,7 +38,7 @@ export function PlaceResults({ search, onChoose, renderAction }: PlaceResultsPro
     case 'coordinates':
       return (
         <PlaceRow
-          mark={<Icon name="crosshairs" />}
+          emblem={<Icon name="crosshairs" />}
           name={coordinatesText(search.point)}
           detail={t('places.coordinates')}
           onPress={() => onChoose(search.point)}
@@ -61,7 +61,7 @@ export function PlaceResults({ search, onChoose, renderAction }: PlaceResultsPro
         search.places.map((place, index) => (
           <PlaceRow
             key={index}
-            mark={<Flag country={place.countryCode} />}
+            emblem={<Flag country={place.countryCode} />}
             name={place.name}
             detail={describe(place)}
             onPress={() => onChoose(place)}

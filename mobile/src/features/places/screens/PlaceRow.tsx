@@ -7,7 +7,7 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { space } from '../../../theme';
 
 interface PlaceRowProps {
-  mark: ReactNode;
+  emblem: ReactNode;
   name: string;
   detail: string;
   onPress: () => void;
@@ -15,11 +15,11 @@ interface PlaceRowProps {
   action?: ReactNode;
 }
 
-export function PlaceRow({ mark, name, detail, onPress, action }: PlaceRowProps): ReactNode {
+export function PlaceRow({ emblem, name, detail, onPress, action }: PlaceRowProps): ReactNode {
   return (
     <Row style={styles.row}>
       <Touchable testID="place" onPress={onPress} style={styles.place}>
-        <View style={styles.mark}>{mark}</View>
+        <View style={styles.emblem}>{emblem}</View>
         <Column grow>
           <Text variant="cardTitle" numberOfLines={2}>
             {name}
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     gap: space.m,
     paddingVertical: space.s,
   },
-  mark: { alignItems: 'center', width: space.xl },
+  emblem: { alignItems: 'center', width: space.xl },
 });

@@ -7,7 +7,7 @@ import type { PickedPlace } from '../search';
 interface PlaceRequest {
   /** What a screen reader calls the screen. */
   title: string;
-  plan?: DrawnRoute;
+  itinerary?: DrawnRoute;
   /** Where the map opens. */
   around?: Point;
 }

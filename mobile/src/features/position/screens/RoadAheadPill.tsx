@@ -10,7 +10,7 @@ import { useFormat } from '../../../i18n/format';
 import { colors, floating, radius, size, space } from '../../../theme';
 
 interface RoadAheadPillProps {
-  plan: Itinerary;
+  itinerary: Itinerary;
   position: Point | null;
   /** Only one who asked is told why there are no distances: at home, that is noise. */
   asked: boolean;
@@ -19,13 +19,13 @@ interface RoadAheadPillProps {
 const BESIDE_IT = size.target + space.s + 2 * space.l;
 
 /** The road distances from the traveller's position to the next stop and the next fuel. */
-export function RoadAheadPill({ plan, position, asked }: RoadAheadPillProps): ReactNode {
+export function RoadAheadPill({ itinerary, position, asked }: RoadAheadPillProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const maxWidth = useWindowDimensions().width - BESIDE_IT;
-  const ahead = useMemo(() => position && roadAhead(plan, position), [plan, position]);
+  const ahead = useMemo(() => position && roadAhead(itinerary, position), [itinerary, position]);
 
-  if (plan.legs.length === 0 || (!ahead && !asked)) {
+  if (itinerary.legs.length === 0 || (!ahead && !asked)) {
     return null;
   }
   return (

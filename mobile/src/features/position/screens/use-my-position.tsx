@@ -35,7 +35,7 @@ const ROUND_ME_DEGREES = 0.08;
 const ROUND_FIRST_STOP_DEGREES = 2;
 
 /** The "my position" button and dot. Where that is not allowed, the map starts at the first stop. */
-export function useMyPosition({ content, plan, segment, onShowOnMap }: MapContext): MapExtra {
+export function useMyPosition({ content, itinerary, segment, onShowOnMap }: MapContext): MapExtra {
   const { t } = useTranslation();
   const { permission, position } = usePosition();
   const [seeking, setSeeking] = useState(false);
@@ -83,7 +83,7 @@ export function useMyPosition({ content, plan, segment, onShowOnMap }: MapContex
     button: !denied && (
       <Row style={styles.control}>
         {permission === 'granted' && segment === 'route' && (
-          <RoadAheadPill plan={plan} position={position} asked={asked} />
+          <RoadAheadPill itinerary={itinerary} position={position} asked={asked} />
         )}
         <IconButton
           look="floating"

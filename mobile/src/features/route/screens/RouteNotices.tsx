@@ -10,7 +10,7 @@ import type { TripView } from '../../trips';
 export function RouteNotices(view: TripView): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { longestFuelGap: gap, rangeKm } = view.plan;
+  const { longestFuelGap: gap, rangeKm } = view.itinerary;
   return (
     <Column gap="s">
       <TrackLengthNotice {...view} />

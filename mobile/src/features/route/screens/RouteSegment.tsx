@@ -26,15 +26,15 @@ import { RouteNotices } from './RouteNotices';
 // Anchored to a row, the list would jump after a stop that is moved.
 const UNANCHORED = { disabled: true };
 
-export function RouteSegment({ content, plan, onShowOnMap }: SegmentProps): ReactNode {
+export function RouteSegment({ content, itinerary, onShowOnMap }: SegmentProps): ReactNode {
   const { t } = useTranslation();
   const padding = useContentPadding();
   const list = useRef<FlashListRef<RouteItem>>(null);
   const [toolsFor, setToolsFor] = useState<string | null>(null);
-  const costs = useEstimate({ content, plan });
-  const items = useMemo(() => routeItems(plan, costs.stretchCostsBRL), [plan, costs]);
+  const costs = useEstimate({ content, itinerary });
+  const items = useMemo(() => routeItems(itinerary, costs.stretchCostsBRL), [itinerary, costs]);
   const drag = useStopDrag(list, items);
-  const showCurrentStop = useKeepInSight(list, items, plan, toolsFor);
+  const showCurrentStop = useKeepInSight(list, items, itinerary, toolsFor);
 
   function renderStop(planned: PlannedStop): ReactElement {
     const { stop, index } = planned;
@@ -42,7 +42,7 @@ export function RouteSegment({ content, plan, onShowOnMap }: SegmentProps): Reac
     return (
       <StopCard
         planned={planned}
-        plan={plan}
+        itinerary={itinerary}
         lifted={drag.lifted?.stop.id === stop.id}
         handle={
           <DragHandle
@@ -58,7 +58,7 @@ export function RouteSegment({ content, plan, onShowOnMap }: SegmentProps): Reac
           hasTools && (
             <StopTools
               planned={planned}
-              isLast={index === plan.legs.length}
+              isLast={index === itinerary.legs.length}
               onShowOnMap={() => onShowOnMap(boxAround(stop))}
             />
           )
@@ -74,12 +74,17 @@ export function RouteSegment({ content, plan, onShowOnMap }: SegmentProps): Reac
       case 'stop':
         return renderStop(item.stop);
       case 'leg':
-        return <LegRow leg={item.leg} run={plan.runs.find(run => run.legs.at(-1) === item.leg)} />;
+        return (
+          <LegRow
+            leg={item.leg}
+            drive={itinerary.drives.find(drive => drive.legs.at(-1) === item.leg)}
+          />
+        );
       case 'night':
         return (
           <NightRow
             night={item.night}
-            lodgingName={plan.stays.find(stay => stay.roadNight === item.night)?.lodging.name}
+            lodgingName={itinerary.stays.find(stay => stay.roadNight === item.night)?.lodging.name}
           />
         );
       case 'border':
@@ -99,11 +104,11 @@ export function RouteSegment({ content, plan, onShowOnMap }: SegmentProps): Reac
         getItemType={item => item.kind}
         renderItem={renderItem}
         maintainVisibleContentPosition={UNANCHORED}
-        ListHeaderComponent={<RouteNotices content={content} plan={plan} />}
-        ListFooterComponent={<RouteFooter content={content} plan={plan} costs={costs} />}
+        ListHeaderComponent={<RouteNotices content={content} itinerary={itinerary} />}
+        ListFooterComponent={<RouteFooter content={content} itinerary={itinerary} costs={costs} />}
         contentContainerStyle={[padding, styles.content]}
       />
-      <DraggedStop drag={drag} plan={plan} />
+      <DraggedStop drag={drag} itinerary={itinerary} />
     </Column>
   );
 }

@@ -20,11 +20,11 @@ interface AddStopCardProps extends TripView {
 
 const LEAST_DETOUR_KM = 20;
 
-export function AddStopCard({ content, plan, spot, ...card }: AddStopCardProps): ReactNode {
+export function AddStopCard({ content, itinerary, spot, ...card }: AddStopCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { stops } = plan;
-  const { index: best, addedKm } = useMemo(() => bestInsertion(plan, spot), [plan, spot]);
+  const { stops } = itinerary;
+  const { index: best, addedKm } = useMemo(() => bestInsertion(itinerary, spot), [itinerary, spot]);
 
   function add(place: PickedPlace, index?: number): void {
     card.onClose();

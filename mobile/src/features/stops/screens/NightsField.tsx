@@ -13,11 +13,11 @@ interface NightsFieldProps {
   planned: PlannedStop;
 }
 
-/** Holds a number of nights, or null to leave them to the plan. */
+/** Holds a number of nights, or null to leave them to the itinerary. */
 export function NightsField({ name, planned }: NightsFieldProps): ReactNode {
   const { t } = useTranslation();
   const { value, onChange } = useController({ name }).field;
-  // What the plan would give is known only once the traveller's own number is gone.
+  // What the itinerary would give is known only once the traveller's own number is gone.
   const unknown = value === null && planned.stop.nights !== null;
   return (
     <Card>

@@ -22,7 +22,7 @@ import { deleteStop } from './stop-actions';
 
 interface StopFormProps {
   planned: PlannedStop;
-  plan: Itinerary;
+  itinerary: Itinerary;
 }
 
 // A pin that is only nudged is still the same place, and keeps its name.
@@ -32,7 +32,7 @@ const schema = stopBodySchema
   .omit({ tripId: true, order: true, lat: true, lon: true })
   .extend({ point: pointSchema, index: z.int() });
 
-export function StopForm({ planned, plan }: StopFormProps): ReactNode {
+export function StopForm({ planned, itinerary }: StopFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { stop, index } = planned;
@@ -77,7 +77,12 @@ export function StopForm({ planned, plan }: StopFormProps): ReactNode {
         }))}
       />
       <TextField name="name" label={t('stopForm.name')} />
-      <PlaceField name="point" label={t('stopForm.location')} plan={plan} onPick={follow} />
+      <PlaceField
+        name="point"
+        label={t('stopForm.location')}
+        itinerary={itinerary}
+        onPick={follow}
+      />
       <CountryField name="countryCode" label={t('places.country')} />
       <DateField
         name="plannedDate"
@@ -85,7 +90,7 @@ export function StopForm({ planned, plan }: StopFormProps): ReactNode {
         hint={t('stopForm.pinnedHint')}
         optional
       />
-      <PositionField name="index" count={plan.stops.length} />
+      <PositionField name="index" count={itinerary.stops.length} />
     </FormScreen>
   );
 }

@@ -7,12 +7,12 @@ import { StopForm } from './StopForm';
 
 export const StopScreen = tripScreen(OpenedStop);
 
-function OpenedStop({ plan, stopId }: TripView & { stopId: string }): ReactNode {
+function OpenedStop({ itinerary, stopId }: TripView & { stopId: string }): ReactNode {
   const { t } = useTranslation();
   // As it was when opened, so that what is typed outlives a deletion on another phone.
-  const [planned] = useState(() => plan.stops.find(({ stop }) => stop.id === stopId));
+  const [planned] = useState(() => itinerary.stops.find(({ stop }) => stop.id === stopId));
   return planned ? (
-    <StopForm planned={planned} plan={plan} />
+    <StopForm planned={planned} itinerary={itinerary} />
   ) : (
     <Screen title={t('trips.segments.route')} leave="close">
       <EmptyState icon="trash-can-outline" message={t('stopForm.gone')} />

@@ -62,7 +62,7 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
   const top = usePillClearance();
   const [rests, setRests] = useState<Partial<Record<TripSegment, DrawerRest>>>({});
   const [focus, setFocus] = useState<Bbox | null>(null);
-  const offer = useStopOffer(view.plan, setFocus);
+  const offer = useStopOffer(view.itinerary, setFocus);
   const [cardCover, setCardCover] = useState(0);
   const [menuOpen, setMenuOpen] = useState(false);
   const extras = useMapExtras({ ...view, segment, onShowOnMap: showOnMap });
@@ -91,7 +91,7 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
   const renderMap = (bottom: number): ReactNode => (
     <>
       <TripMap
-        plan={view.plan}
+        itinerary={view.itinerary}
         covered={{ top: top + (sampleRoads ? space.xl : 0), bottom: offered ? cardCover : bottom }}
         focus={focus}
         spot={offered}

@@ -18,11 +18,11 @@ interface TripHeaderProps extends TripView {
 const BESIDE_TITLE = 144;
 const LETTER_WIDTH = 13;
 
-export function TripHeader({ content: { trip }, plan, onMore }: TripHeaderProps): ReactNode {
+export function TripHeader({ content: { trip }, itinerary, onMore }: TripHeaderProps): ReactNode {
   const { t } = useTranslation();
   const words = useRouteWords();
   const { width, fontScale } = useWindowDimensions();
-  const { totals, legs, stops } = plan;
+  const { totals, legs, stops } = itinerary;
   const isShort = trip.name.length * LETTER_WIDTH * fontScale <= width - BESIDE_TITLE;
   return (
     <Column>
@@ -43,7 +43,7 @@ export function TripHeader({ content: { trip }, plan, onMore }: TripHeaderProps)
           ? t('common.stops', { count: stops.length })
           : facts(
               words.travel(totals),
-              unbroken(t('common.days', { count: daysInAll(plan) })),
+              unbroken(t('common.days', { count: daysInAll(itinerary) })),
               // A straight line misses the borders that its road would cross.
               !totals.atLeast &&
                 totals.borders > 0 &&

@@ -17,7 +17,7 @@ interface TripMenuProps extends TripView {
   onClose: () => void;
 }
 
-export function TripMenu({ content, plan, onClose }: TripMenuProps): ReactNode {
+export function TripMenu({ content, itinerary, onClose }: TripMenuProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: tripId, name } = content.trip;
@@ -41,11 +41,11 @@ export function TripMenu({ content, plan, onClose }: TripMenuProps): ReactNode {
           label={t('routeOptions.title')}
           onPress={() => navigation.navigate('RouteOptions', { tripId })}
         />
-        {plan.stops.length > 0 && (
+        {itinerary.stops.length > 0 && (
           <MenuItem
             icon="export-variant"
             label={t('routeFiles.export')}
-            onPress={() => attempt(exportTrip(content, plan))}
+            onPress={() => attempt(exportTrip(content, itinerary))}
           />
         )}
       </FloatingCard>

@@ -37,7 +37,7 @@ function Planned({
   content: TripContent;
   render: WithTripProps['children'];
 }): ReactNode {
-  return render({ content, plan: useItinerary(content) });
+  return render({ content, itinerary: useItinerary(content) });
 }
 
 type ParamsOf<Props> = { tripId: string } & Omit<Props, keyof TripView>;

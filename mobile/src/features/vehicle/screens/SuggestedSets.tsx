@@ -17,7 +17,7 @@ import type { TripView } from '../../trips';
 import { addSuggestions } from '../actions';
 
 /** The vehicle's set, and the papers of each country on the route, while they have more to add. */
-export function SuggestedSets({ content: { trip, checklist }, plan }: TripView): ReactNode {
+export function SuggestedSets({ content: { trip, checklist }, itinerary }: TripView): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { vehicleType } = trip;
@@ -27,7 +27,7 @@ export function SuggestedSets({ content: { trip, checklist }, plan }: TripView):
       picture: <Icon name={VEHICLE_ICONS[vehicleType]} />,
       suggest: (listed: ChecklistItem[]) => vehicleSuggestions(vehicleType, listed),
     },
-    ...plan.countries
+    ...itinerary.countries
       .flatMap(({ countryCode }) => countryCode ?? [])
       .map(country => ({
         title: t('vehicle.papersFor', { country: format.country(country) }),

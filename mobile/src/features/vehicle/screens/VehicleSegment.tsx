@@ -15,7 +15,7 @@ import { ChecklistRow } from './ChecklistRow';
 import { ReadinessCard } from './ReadinessCard';
 import { SuggestedSets } from './SuggestedSets';
 
-export function VehicleSegment({ content, plan }: SegmentProps): ReactNode {
+export function VehicleSegment({ content, itinerary }: SegmentProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { trip, checklist } = content;
@@ -31,7 +31,7 @@ export function VehicleSegment({ content, plan }: SegmentProps): ReactNode {
       ListHeaderComponent={
         <Column gap="s">
           <ReadinessCard checklist={checklist} />
-          <SuggestedSets content={content} plan={plan} />
+          <SuggestedSets content={content} itinerary={itinerary} />
           <Button
             small
             icon="plus"

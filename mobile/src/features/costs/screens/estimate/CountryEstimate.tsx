@@ -32,7 +32,7 @@ export function CountryEstimate({ countryCode, ...view }: CountryEstimateProps):
   const workings = useWorkings(trip);
   const { countries, fuelNeeds } = useEstimate(view);
   const country = countries.find(one => one.countryCode === countryCode);
-  const travel = view.plan.countries.find(one => one.countryCode === countryCode);
+  const travel = view.itinerary.countries.find(one => one.countryCode === countryCode);
 
   const setPrice = countryCode !== null && (
     <Button

@@ -13,7 +13,7 @@ interface CountryNightsProps {
   trip: Trip;
   country: CountryEstimate;
   title: string;
-  mark?: ReactNode;
+  emblem?: ReactNode;
 }
 
 /** One country's guessed nights and entries. */

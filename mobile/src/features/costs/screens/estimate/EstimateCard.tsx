@@ -64,7 +64,7 @@ export function EstimateCard({ estimate, ...view }: EstimateCardProps): ReactNod
       {countries.map(({ countryCode, fuel: line, lodging: { nights }, totalBRL }) => (
         <SumRow
           key={countryCode}
-          mark={<Flag country={countryCode} />}
+          emblem={<Flag country={countryCode} />}
           label={words.country(countryCode)}
           notes={[
             facts(

@@ -50,7 +50,7 @@ export function EstimateSplit({ trip, costs, part, reached }: EstimateSplitProps
       title={t(`projection.upTo.${part}`, { name: stopName(reached) })}>
       {costs.estimate.behind.map(country =>
         rowsOf(country).map((row, index) => (
-          <SumRow key={index} {...row} mark={<Flag country={country.countryCode} />} />
+          <SumRow key={index} {...row} emblem={<Flag country={country.countryCode} />} />
         )),
       )}
       <SumRow total label={t('projection.behind')} amountBRL={behindBRL} />

@@ -29,7 +29,7 @@ export function FuelEstimate(view: TripView): ReactNode {
     <Screen title={t('fuel.title')} leave="back">
       <ScrollContent>
         <FuelQuestions trip={trip} needs={estimate.fuelNeeds} />
-        {view.plan.countries.length > 0 && <ReferencesButton tripId={trip.id} />}
+        {view.itinerary.countries.length > 0 && <ReferencesButton tripId={trip.id} />}
         <EstimateNotice estimate={estimate} />
         {fuel && (
           <SumCard testID="fuel" title={t('estimate.byCountry')}>
@@ -39,7 +39,7 @@ export function FuelEstimate(view: TripView): ReactNode {
                   <SumRow
                     key={countryCode}
                     {...workings.fuel(line, countryCode)}
-                    mark={<Flag country={countryCode} />}
+                    emblem={<Flag country={countryCode} />}
                     label={words.country(countryCode)}
                     onPress={
                       countryCode

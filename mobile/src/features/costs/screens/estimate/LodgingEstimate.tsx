@@ -80,7 +80,7 @@ export function LodgingEstimate(view: TripView): ReactNode {
             key={country.countryCode}
             trip={trip}
             country={country}
-            mark={<Flag country={country.countryCode} />}
+            emblem={<Flag country={country.countryCode} />}
             title={words.country(country.countryCode)}
           />
         ))}

@@ -53,7 +53,7 @@ export function ReferencePrices(view: TripView): ReactNode {
                 <SumRow
                   key={countryCode}
                   {...workings.reference(reference, countryCode)}
-                  mark={<Flag country={countryCode} />}
+                  emblem={<Flag country={countryCode} />}
                   label={format.country(countryCode)}
                   amountBRL={toBRL(price.pricePerLitre, price.rateToBRL)}
                 />

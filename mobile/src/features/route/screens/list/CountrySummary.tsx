@@ -14,11 +14,11 @@ import { facts, unbroken, useRouteWords } from '../../../../i18n/route-words';
 import { colors, space } from '../../../../theme';
 
 interface CountrySummaryProps {
-  plan: Itinerary;
+  itinerary: Itinerary;
   costs: Estimate;
 }
 
-export function CountrySummary({ plan, costs }: CountrySummaryProps): ReactNode {
+export function CountrySummary({ itinerary, costs }: CountrySummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
@@ -59,7 +59,7 @@ export function CountrySummary({ plan, costs }: CountrySummaryProps): ReactNode 
       <Text role="heading" variant="section">
         {t('route.byCountry')}
       </Text>
-      {plan.countries.map(({ countryCode, ...totals }) =>
+      {itinerary.countries.map(({ countryCode, ...totals }) =>
         line(
           words.country(countryCode),
           totals,
@@ -67,8 +67,8 @@ export function CountrySummary({ plan, costs }: CountrySummaryProps): ReactNode 
           <Flag country={countryCode} />,
         ),
       )}
-      {plan.countries.length > 1 && (
-        <View style={styles.total}>{line(t('route.total'), plan.totals, costs.totalBRL)}</View>
+      {itinerary.countries.length > 1 && (
+        <View style={styles.total}>{line(t('route.total'), itinerary.totals, costs.totalBRL)}</View>
       )}
       {Number(costs.totalBRL) > 0 && (
         <Text variant="caption">{t(costs.fuel ? 'route.costsNote' : 'route.lodgingOnlyNote')}</Text>

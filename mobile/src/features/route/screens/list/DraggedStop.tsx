@@ -8,24 +8,24 @@ import type { StopDrag } from './use-stop-drag';
 
 interface DraggedStopProps {
   drag: StopDrag;
-  plan: Itinerary;
+  itinerary: Itinerary;
 }
 
 const MARK_HEIGHT = 4;
 
 /** The copy that follows the finger, and the line where it would land. */
 export function DraggedStop({
-  drag: { lifted, cardTop, markTop },
-  plan,
+  drag: { lifted, cardTop, dropLineTop },
+  itinerary,
 }: DraggedStopProps): ReactNode {
   const card = useAnimatedStyle(() => ({ transform: [{ translateY: cardTop.get() }] }));
-  const mark = useAnimatedStyle(() => ({ transform: [{ translateY: markTop.get() }] }));
+  const dropLine = useAnimatedStyle(() => ({ transform: [{ translateY: dropLineTop.get() }] }));
   return (
     lifted && (
       <View aria-hidden style={styles.layer}>
-        <Animated.View style={[styles.mark, mark]} />
+        <Animated.View style={[styles.dropLine, dropLine]} />
         <Animated.View style={[styles.card, card]}>
-          <StopCard planned={lifted} plan={plan} />
+          <StopCard planned={lifted} itinerary={itinerary} />
         </Animated.View>
       </View>
     )
@@ -34,7 +34,7 @@ export function DraggedStop({
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  mark: {
+  dropLine: {
     position: 'absolute',
     top: -MARK_HEIGHT / 2,
     left: space.s,

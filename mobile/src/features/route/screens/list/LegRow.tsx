@@ -1,4 +1,4 @@
-import type { Leg, Run } from '@sulear/core/itinerary';
+import type { Leg, Drive } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistanceBadge } from '../../../../components/trips/DistanceBadge';
@@ -14,10 +14,10 @@ import { BeyondSampleRoads } from './BeyondSampleRoads';
 interface LegRowProps {
   leg: Leg;
   /** The run that this leg ends, if it ends one. */
-  run?: Run;
+  drive?: Drive;
 }
 
-export function LegRow({ leg, run }: LegRowProps): ReactNode {
+export function LegRow({ leg, drive }: LegRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
@@ -38,11 +38,11 @@ export function LegRow({ leg, run }: LegRowProps): ReactNode {
         <Text variant="caption">
           {facts(format.duration(leg.minutes), countries && t('route.through', { countries }))}
         </Text>
-        {run?.long && (
+        {drive?.long && (
           <Badge
             tone="warning"
             icon="clock-alert-outline"
-            label={t('route.longDay', { time: format.duration(run.minutesPerDay) })}
+            label={t('route.longDay', { time: format.duration(drive.minutesPerDay) })}
           />
         )}
       </Row>

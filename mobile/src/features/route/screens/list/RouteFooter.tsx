@@ -14,19 +14,19 @@ interface RouteFooterProps extends TripView {
   costs: Estimate;
 }
 
-export function RouteFooter({ content, plan, costs }: RouteFooterProps): ReactNode {
+export function RouteFooter({ content, itinerary, costs }: RouteFooterProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Column gap="m" style={styles.footer}>
-      {plan.legs.length === 0 ? (
+      {itinerary.legs.length === 0 ? (
         <Notice
           icon="map-marker-plus-outline"
-          message={t(plan.stops.length === 0 ? 'route.empty' : 'route.next')}
+          message={t(itinerary.stops.length === 0 ? 'route.empty' : 'route.next')}
         />
       ) : (
         <>
-          <CountrySummary plan={plan} costs={costs} />
+          <CountrySummary itinerary={itinerary} costs={costs} />
           <Button
             look="outline"
             icon="tune-variant"

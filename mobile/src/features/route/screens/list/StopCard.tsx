@@ -11,14 +11,14 @@ import { StopSummary } from './StopSummary';
 
 interface StopCardProps {
   planned: PlannedStop;
-  plan: Itinerary;
+  itinerary: Itinerary;
   /** Its copy is being dragged. */
   lifted?: boolean;
   handle?: ReactNode;
   tools?: ReactNode;
 }
 
-export function StopCard({ planned, plan, lifted, handle, tools }: StopCardProps): ReactNode {
+export function StopCard({ planned, itinerary, lifted, handle, tools }: StopCardProps): ReactNode {
   const navigation = useNavigation();
   const { id: stopId, tripId } = planned.stop;
   return (
@@ -30,7 +30,7 @@ export function StopCard({ planned, plan, lifted, handle, tools }: StopCardProps
           onPress={() => navigation.navigate('Stop', { tripId, stopId })}
           style={styles.body}>
           <StopNumber number={planned.index + 1} reached={planned.reached} />
-          <StopSummary planned={planned} plan={plan} />
+          <StopSummary planned={planned} itinerary={itinerary} />
         </Touchable>
         {handle}
       </Row>

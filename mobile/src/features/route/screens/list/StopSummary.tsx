@@ -14,10 +14,10 @@ import { useIsAtSea } from '../../../places';
 
 interface StopSummaryProps {
   planned: PlannedStop;
-  plan: Itinerary;
+  itinerary: Itinerary;
 }
 
-export function StopSummary({ planned, plan: { legs } }: StopSummaryProps): ReactNode {
+export function StopSummary({ planned, itinerary: { legs } }: StopSummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();

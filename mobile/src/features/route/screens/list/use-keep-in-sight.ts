@@ -16,27 +16,27 @@ function currentStopId({ lastReached, nextStop }: Itinerary): string | undefined
 /** The one stop that was just added, moved by its buttons or reached. */
 function changedStopId(
   before: Itinerary,
-  plan: Itinerary,
+  itinerary: Itinerary,
   movingId: string | null,
 ): string | undefined {
   const indexes = new Map(before.stops.map(({ stop, index }) => [stop.id, index]));
-  const placed = plan.stops.filter(
+  const placed = itinerary.stops.filter(
     ({ stop: { id }, index }) => !indexes.has(id) || (id === movingId && indexes.get(id) !== index),
   );
   if (placed.length === 1) {
     return placed[0]!.stop.id;
   }
-  return currentStopId(plan) === currentStopId(before) ? undefined : currentStopId(plan);
+  return currentStopId(itinerary) === currentStopId(before) ? undefined : currentStopId(itinerary);
 }
 
 /** Scrolls to a stop when it changes. Gives the function that shows where the traveller is. */
 export function useKeepInSight(
   list: RefObject<FlashListRef<RouteItem> | null>,
   items: RouteItem[],
-  plan: Itinerary,
+  itinerary: Itinerary,
   movingId: string | null,
 ): () => void {
-  const seen = useRef(plan);
+  const seen = useRef(itinerary);
   const followed = useRef({ id: '', until: 0 });
 
   function show(stopId: string | undefined, how: { viewOffset?: number; animated: boolean }): void {
@@ -47,7 +47,7 @@ export function useKeepInSight(
   }
 
   const follow = useEffectEvent((before: Itinerary) => {
-    const id = changedStopId(before, plan, movingId);
+    const id = changedStopId(before, itinerary, movingId);
     if (id) {
       followed.current = { id, until: Date.now() + FOLLOW_MS };
     }
@@ -57,8 +57,8 @@ export function useKeepInSight(
   });
   useEffect(() => {
     follow(seen.current);
-    seen.current = plan;
-  }, [plan]);
+    seen.current = itinerary;
+  }, [itinerary]);
 
-  return () => show(currentStopId(plan), { animated: false });
+  return () => show(currentStopId(itinerary), { animated: false });
 }

@@ -12,7 +12,7 @@ export interface StopDrag {
   lifted: PlannedStop | null;
   /** From the top of the list's window: the dragged copy, and the line where it would land. */
   cardTop: SharedValue<number>;
-  markTop: SharedValue<number>;
+  dropLineTop: SharedValue<number>;
   lift: (planned: PlannedStop) => void;
   drag: (travel: number) => void;
   drop: (cancelled: boolean) => void;
@@ -29,7 +29,7 @@ export function useStopDrag(
   const [lifted, setLifted] = useState<PlannedStop | null>(null);
   const hand = useRef<{ planned: PlannedStop; from: Slot; travel: number }>(null);
   const cardTop = useSharedValue(0);
-  const markTop = useSharedValue(0);
+  const dropLineTop = useSharedValue(0);
   const covered = useBottomClearance();
 
   const heightInSight = (): number => list.current!.getWindowSize().height - covered;
@@ -43,14 +43,14 @@ export function useStopDrag(
     });
   }
 
-  /** Puts the copy and the mark in place, and gives the index at which it would land. */
+  /** Puts the copy and the drop line in place, and gives the index at which it would land. */
   function aim(): number {
     const { planned, from, travel } = hand.current!;
     const slots = slotsInWindow();
     const index = nearestSlot(slots, from.top + travel + from.height / 2);
     const { top, height } = slots[index]!;
     cardTop.set(Math.max(0, Math.min(from.top + travel, heightInSight() - from.height / 2)));
-    markTop.set(index > planned.index ? top + height : top);
+    dropLineTop.set(index > planned.index ? top + height : top);
     return index;
   }
 
@@ -90,7 +90,7 @@ export function useStopDrag(
   return {
     lifted,
     cardTop,
-    markTop,
+    dropLineTop,
     lift(planned) {
       hand.current = { planned, from: slotsInWindow()[planned.index]!, travel: 0 };
       aim();

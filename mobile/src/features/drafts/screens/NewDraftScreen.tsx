@@ -30,7 +30,7 @@ const schema = draftRequestSchema.extend({ days: typedNumber(draftRequestSchema.
 /** Of the screen's height. On the smallest phones it leaves the button in sight. */
 const PROMPT_SHARE = 0.125;
 
-export function PlanScreen(): ReactNode {
+export function NewDraftScreen(): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const navigation = useNavigation();

@@ -14,10 +14,10 @@ import { endsOfKey, pointKey } from './leg-key.ts';
 import { groupBy, leastBy } from './lists.ts';
 import { boxAround, indexBoxes } from './nearby.ts';
 
-/** A deleted stop that bent the way more than roads usually bend was a detour, not the way. */
+/** A deleted stop that bent the route more than roads usually bend was a detour. */
 const MAX_BEND = 1.27;
 
-interface OldRoad {
+interface OldLeg {
   course: Course;
   from: Point;
   to: Point;
@@ -28,7 +28,7 @@ interface OldRoad {
 // A phone can be offline for days, and each edit would project the same pins again.
 const projections = new WeakMap<Course, Map<string, Projection>>();
 
-function placeOn({ course, from, to, reachKm }: OldRoad, point: Point): number | null {
+function placeOn({ course, from, to, reachKm }: OldLeg, point: Point): number | null {
   const key = pointKey(point);
   if (key === pointKey(from)) {
     return 0;
@@ -46,9 +46,9 @@ function placeOn({ course, from, to, reachKm }: OldRoad, point: Point): number |
 }
 
 /** The road answers that a trip no longer asks for, from which its unanswered legs can borrow. */
-export class ReplacedRoads {
-  private readonly roads: OldRoad[] = [];
-  private readonly byStart: Map<string, OldRoad[]>;
+export class ReplacedLegs {
+  private readonly legs: OldLeg[] = [];
+  private readonly byStart: Map<string, OldLeg[]>;
   private readonly index: Flatbush | null;
 
   constructor(answers: ReadonlyMap<string, LegAnswer>, wanted: ReadonlySet<string>) {
@@ -57,18 +57,18 @@ export class ReplacedRoads {
         const [from, to] = endsOfKey(key);
         const { distanceKm, offRoadKm } = answer;
         const reachKm = distanceKm + offRoadKm.from + offRoadKm.to + 2 * NEAR_ROAD_KM;
-        this.roads.push({ course: roadCourse(answer), from, to, reachKm });
+        this.legs.push({ course: roadCourse(answer), from, to, reachKm });
       }
     });
-    this.byStart = groupBy(this.roads, road => pointKey(road.from));
-    this.index = indexBoxes(this.roads.map(road => boxAround(road.from, road.reachKm)));
+    this.byStart = groupBy(this.legs, leg => pointKey(leg.from));
+    this.index = indexBoxes(this.legs.map(leg => boxAround(leg.from, leg.reachKm)));
   }
 
   between(from: Point, to: Point): Course | null {
     if (!this.index) {
       return null;
     }
-    const sameEnds = this.leaving(from).find(road => pointKey(road.to) === pointKey(to));
+    const sameEnds = this.leaving(from).find(leg => pointKey(leg.to) === pointKey(to));
     if (sameEnds) {
       return sameEnds.course;
     }
@@ -76,46 +76,46 @@ export class ReplacedRoads {
     const starts = ends.size > 0 ? [...this.placesOf(from)] : [];
     const courses = starts.flatMap(([first, fromKm]) => {
       const chain = this.chain(first, from, to, ends);
-      const slices = chain.map((road, at) =>
-        sliceCourse(road.course, at === 0 ? fromKm : 0, ends.get(road) ?? road.course.lengthKm),
+      const slices = chain.map((leg, at) =>
+        sliceCourse(leg.course, at === 0 ? fromKm : 0, ends.get(leg) ?? leg.course.lengthKm),
       );
       return slices.length > 0 ? [joinCourses(slices)] : [];
     });
     return leastBy(courses, course => course.lengthKm);
   }
 
-  private leaving(point: Point): OldRoad[] {
+  private leaving(point: Point): OldLeg[] {
     return this.byStart.get(pointKey(point)) ?? [];
   }
 
-  private placesOf(point: Point): Map<OldRoad, number> {
-    const places = new Map<OldRoad, number>();
+  private placesOf(point: Point): Map<OldLeg, number> {
+    const places = new Map<OldLeg, number>();
     for (const at of this.index?.search(point.lon, point.lat, point.lon, point.lat) ?? []) {
-      const road = this.roads[at]!;
-      const atKm = placeOn(road, point);
+      const leg = this.legs[at]!;
+      const atKm = placeOn(leg, point);
       if (atKm !== null) {
-        places.set(road, atKm);
+        places.set(leg, atKm);
       }
     }
     return places;
   }
 
-  /** The roads from `first`, through deleted stops, to one of `ends`; none when there is no way. */
-  private chain(first: OldRoad, from: Point, to: Point, ends: Map<OldRoad, number>): OldRoad[] {
-    const seen = new Set<OldRoad>();
-    const follow = (road: OldRoad, start: Point, allowedKm: number): OldRoad[] => {
-      if (ends.has(road)) {
-        return [road];
+  /** The legs from `first`, through deleted stops, to one of `ends`; none when they do not connect. */
+  private chain(first: OldLeg, from: Point, to: Point, ends: Map<OldLeg, number>): OldLeg[] {
+    const seen = new Set<OldLeg>();
+    const follow = (leg: OldLeg, start: Point, allowedKm: number): OldLeg[] => {
+      if (ends.has(leg)) {
+        return [leg];
       }
-      const leftKm = allowedKm - straightLineKm(start, road.to);
-      if (seen.has(road) || straightLineKm(road.to, to) > leftKm) {
+      const leftKm = allowedKm - straightLineKm(start, leg.to);
+      if (seen.has(leg) || straightLineKm(leg.to, to) > leftKm) {
         return [];
       }
-      seen.add(road);
-      const rest = this.leaving(road.to)
-        .map(next => follow(next, road.to, leftKm))
-        .find(roads => roads.length > 0);
-      return rest ? [road, ...rest] : [];
+      seen.add(leg);
+      const rest = this.leaving(leg.to)
+        .map(next => follow(next, leg.to, leftKm))
+        .find(legs => legs.length > 0);
+      return rest ? [leg, ...rest] : [];
     };
     return follow(first, from, straightLineKm(from, to) * MAX_BEND);
   }
