@@ -28,3 +28,31 @@ CREATE INDEX ON replies (author_id, position);
 CREATE INDEX ON posts (author_id, created_at);
 CREATE INDEX ON replies (author_id, created_at);
 CREATE INDEX ON reports (reporter_id, created_at);
+
+-- An address may have several codes at once, each with its own tries.
+ALTER TABLE sign_in_codes
+  DROP CONSTRAINT sign_in_codes_pkey,
+  ADD id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  -- Who asked for it, and alone can spend tries_left: the hash of an asker's id, or of a network.
+  ADD asker text,
+  -- The network of each try from elsewhere. Null for a code asked for with an id, which allows none.
+  ADD tried_from text[] DEFAULT '{}';
+DELETE FROM sign_in_codes WHERE tries_left = 0;
+CREATE INDEX ON sign_in_codes (subject);
+
+-- The codes mailed lately to addresses that have not signed in since. The texts are hashes.
+CREATE TABLE mailed_codes (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  subject text NOT NULL,
+  mailbox text NOT NULL,
+  network text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON mailed_codes (mailbox);
+
+CREATE TABLE long_codes (
+  -- The subject of an account, or else the mailbox: made-up aliases share one long code.
+  holder text PRIMARY KEY,
+  code_hash text NOT NULL UNIQUE,
+  expires_at timestamptz NOT NULL
+);

@@ -27,6 +27,15 @@ export class UsersRepository {
     return rows[0];
   }
 
+  /** The spelling that all aliases of an address share. It needs no account. */
+  async mailboxOf(email: string): Promise<string> {
+    const { rows } = await this.database.query<{ mailbox: string }>(
+      'SELECT mailbox_of($1) AS mailbox',
+      [email],
+    );
+    return rows[0]!.mailbox;
+  }
+
   async rename(id: string, displayName: string): Promise<void> {
     await this.database.query('UPDATE users SET display_name = $2 WHERE id = $1', [
       id,

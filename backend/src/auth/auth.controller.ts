@@ -26,16 +26,16 @@ export class AuthController {
   @ApiAcceptedResponse({ description: 'The code is on its way' })
   @ApiOkResponse({ standardSchema: sessionSchema })
   async create(
-    @Body({ schema: sessionRequestSchema }) { email, code }: SessionRequest,
+    @Body({ schema: sessionRequestSchema }) { email, code, askerId }: SessionRequest,
     @Ip() ip: string,
     @Res({ passthrough: true }) reply: FastifyReply,
     @Headers() headers: Record<string, string | undefined>,
   ): Promise<Session | Record<string, never>> {
-    const visitor = { email, ip, wording: wordingFor(headers['accept-language']) };
+    const call = { email, ip, askerId, wording: wordingFor(headers['accept-language']) };
     if (code) {
-      return this.signIn.redeemCode(visitor, code);
+      return this.signIn.redeemCode(call, code);
     }
-    await this.signIn.sendCode(visitor);
+    await this.signIn.sendCode(call);
     reply.status(202);
     return {};
   }

@@ -5,6 +5,7 @@ import { MailModule } from '../mail/mail.module.ts';
 import { AuthController } from './auth.controller.ts';
 import { AuthGuard } from './auth.guard.ts';
 import { CodesRepository } from './codes.repository.ts';
+import { MailedCodesRepository } from './mailed-codes.repository.ts';
 import { SessionsRepository } from './sessions.repository.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInLimits } from './sign-in.limits.ts';
@@ -16,6 +17,7 @@ import { SignInService } from './sign-in.service.ts';
   providers: [
     { provide: APP_GUARD, useClass: AuthGuard },
     CodesRepository,
+    MailedCodesRepository,
     SessionsRepository,
     SessionsService,
     SignInLimits,

@@ -1,56 +1,128 @@
 import { randomInt } from 'node:crypto';
-import { Injectable } from '@nestjs/common';
-import type { Session } from '@sulear/core/contract';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Injectable, Logger } from '@nestjs/common';
+import { CODE_DIGITS, LONG_CODE_DIGITS, type Session } from '@sulear/core/contract';
 import { UsersRepository } from '../account/users.repository.ts';
+import { networkOf } from '../http/rate-limit.ts';
 import { Refusal } from '../http/refusal.ts';
 import { Mailer } from '../mail/mailer.ts';
 import type { Wording } from './auth.wording.ts';
-import { CODE_MINUTES, CodesRepository } from './codes.repository.ts';
+import {
+  CODE_MINUTES,
+  CodesRepository,
+  LONG_CODE_HOURS,
+  type Visitor,
+} from './codes.repository.ts';
 import { digest } from './digest.ts';
+import { MailedCodesRepository } from './mailed-codes.repository.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInLimits } from './sign-in.limits.ts';
 
-interface Visitor {
+/** Enough to hear a mail server refuse. It leaves most of the app's 10 s to a weak signal. */
+const MAIL_WAIT_MS = 4000;
+
+interface Call {
   email: string;
   ip: string;
+  askerId?: string;
   wording: Wording;
+}
+
+function randomCode(digits: number): string {
+  return Array.from({ length: digits }, () => randomInt(10)).join('');
 }
 
 @Injectable()
 export class SignInService {
+  private readonly logger = new Logger(SignInService.name);
+
   constructor(
     private readonly codes: CodesRepository,
+    private readonly mailed: MailedCodesRepository,
     private readonly users: UsersRepository,
     private readonly sessions: SessionsService,
     private readonly limits: SignInLimits,
     private readonly mailer: Mailer,
   ) {}
 
-  /** Never looks at the accounts, so neither its answer nor its time tells who has one. */
-  async sendCode({ email, ip, wording }: Visitor): Promise<void> {
-    const subject = digest(email);
-    await this.limits.countCall(ip);
-    await this.limits.countCode(subject);
-    const code = String(randomInt(1_000_000)).padStart(6, '0');
+  /** Its answer does not tell who has an account. */
+  async sendCode(call: Call): Promise<void> {
+    const visitor = await this.admit(call);
+    const id = await this.countCode(call, visitor);
+    const code = randomCode(CODE_DIGITS);
+    const sending = this.mailer.send(call.email, call.wording.codeMail(code, CODE_MINUTES));
+    // A mail that fails is not counted, or an outage would lock out those who kept trying. Its code
+    // must then have taken no guess, so it is stored only after the wait.
     try {
-      await this.mailer.send(email, wording.codeMail(code, CODE_MINUTES));
-    } catch (error) {
-      await this.limits.refundCode(subject);
-      throw error;
+      await Promise.race([sending, sleep(MAIL_WAIT_MS, undefined, { ref: false })]);
+    } catch (cause) {
+      await this.mailed.remove(id);
+      throw new Refusal('unavailable', 'The e-mail could not be sent.', { cause });
     }
-    // Stored only once sent, or each refund would buy more guesses.
-    await this.codes.put(subject, digest(email + code));
+    await this.codes.add(id, visitor, digest(call.email + code));
+    this.undoIfUnsent(
+      sending,
+      async () => (await this.codes.withdraw(id)) && this.mailed.remove(id),
+    );
   }
 
-  async redeemCode({ email, ip, wording }: Visitor, code: string): Promise<Session> {
-    const subject = digest(email);
-    await this.limits.countCall(ip);
-    if (!(await this.codes.redeem(subject, digest(email + code)))) {
+  async redeemCode(call: Call, code: string): Promise<Session> {
+    const { email, wording } = call;
+    const visitor = await this.admit(call);
+    const codeHash = digest(email + code);
+    const isRight = await (code.length === LONG_CODE_DIGITS
+      ? this.codes.takeLong(codeHash)
+      : this.codes.redeem(visitor, codeHash));
+    if (!isRight) {
       throw new Refusal('wrong_code', 'The code is wrong, used or expired.');
     }
-    await Promise.all([this.codes.remove(subject), this.limits.forgetCodes(subject)]);
+    await Promise.all([this.codes.removeAll(visitor), this.mailed.removeAll(visitor)]);
     const displayName = `${wording.traveller} ${randomInt(1000, 10_000)}`;
-    const user = await this.users.findOrCreate(subject, email, displayName);
+    const user = await this.users.findOrCreate(visitor.subject, email, displayName);
     return { token: await this.sessions.start(user.id), user };
+  }
+
+  private async admit({ email, ip, askerId }: Call): Promise<Visitor> {
+    await this.limits.countCall(ip);
+    return {
+      subject: digest(email),
+      mailbox: digest(await this.users.mailboxOf(email)),
+      network: digest(networkOf(ip)),
+      askerId: askerId && digest(askerId),
+    };
+  }
+
+  private async countCode(call: Call, visitor: Visitor): Promise<string> {
+    try {
+      return await this.mailed.add(visitor, earlier =>
+        this.limits.checkCode(visitor.network, earlier),
+      );
+    } catch (error) {
+      if (error instanceof Refusal && error.code === 'rate_limited') {
+        await this.sendLongCode(call, visitor);
+      }
+      throw error;
+    }
+  }
+
+  /** Whoever used up a mailbox's codes, its owner then has one that nobody can guess or void. */
+  private async sendLongCode({ email, wording }: Call, visitor: Visitor): Promise<void> {
+    const code = randomCode(LONG_CODE_DIGITS);
+    const codeHash = digest(email + code);
+    if (await this.codes.addLong(visitor, codeHash)) {
+      const mail = wording.longCodeMail(code.match(/\d{4}/g)!.join(' '), LONG_CODE_HOURS);
+      // Waiting for the mail would tell, by the time taken, which aliases have accounts.
+      this.undoIfUnsent(this.mailer.send(email, mail), () => this.codes.takeLong(codeHash));
+    }
+  }
+
+  /** For a mail that is still on its way when its request is answered. */
+  private undoIfUnsent(sending: Promise<void>, undo: () => Promise<unknown>): void {
+    const log = (err: unknown): void => this.logger.error({ err });
+    sending.catch(error =>
+      undo()
+        .catch(log)
+        .then(() => log(error)),
+    );
   }
 }

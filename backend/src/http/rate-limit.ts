@@ -22,13 +22,24 @@ export async function spend(limiter: RateLimiterAbstract, key: string): Promise<
   }
 }
 
-/** What counts as one client: an IPv4 address, or the /64 that one IPv6 subscriber holds. */
-export function clientOf(ip: string): string {
+function prefixOf(ip: string, ipv6Bits: number): string {
   if (!ipaddr.IPv6.isValid(ip)) {
     return ip;
   }
   const address = ipaddr.process(ip);
-  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+  return address instanceof ipaddr.IPv6
+    ? address.parts.slice(0, ipv6Bits / 16).join(':')
+    : address.toString();
+}
+
+/** What counts as one client: an IPv4 address, or the /64 that one IPv6 subscriber holds. */
+export function clientOf(ip: string): string {
+  return prefixOf(ip, 64);
+}
+
+/** All that one person can easily send from: a home or a tunnel may be given a whole /48. */
+export function networkOf(ip: string): string {
+  return prefixOf(ip, 48);
 }
 
 /** Refuses a flood before any body is read. Each copy of the API counts for itself. */

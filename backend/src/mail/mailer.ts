@@ -1,11 +1,10 @@
-import { Inject, Injectable } from '@nestjs/common';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
-import { Refusal } from '../http/refusal.ts';
 import { isLoopback } from '../settings/loopback.ts';
 import { SETTINGS, type Settings } from '../settings/settings.ts';
 
-/** Under the 10 s that the app waits, so that it hears why. */
-const TIMEOUT_MS = 8000;
+const SHUTDOWN_WAIT_MS = 30_000;
 
 export interface Mail {
   subject: string;
@@ -13,30 +12,33 @@ export interface Mail {
 }
 
 @Injectable()
-export class Mailer {
+export class Mailer implements OnApplicationShutdown {
   private readonly transport: Transporter;
+  private readonly onTheirWay = new Set<Promise<unknown>>();
 
-  constructor(@Inject(SETTINGS) settings: Settings) {
+  constructor(@Inject(SETTINGS) settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>) {
     const server = new URL(settings.SMTP_URL);
     this.transport = createTransport(
       {
         url: settings.SMTP_URL,
         // A password never crosses a network in the clear.
         requireTLS: server.password !== '' && !isLoopback(server),
-        dnsTimeout: TIMEOUT_MS,
-        connectionTimeout: TIMEOUT_MS,
-        greetingTimeout: TIMEOUT_MS,
-        socketTimeout: TIMEOUT_MS,
       },
       { from: settings.MAIL_FROM },
     );
   }
 
+  /** Can take minutes: a server that is slow to say so may well have delivered the mail. */
   async send(address: string, mail: Mail): Promise<void> {
-    try {
-      await this.transport.sendMail({ to: { name: '', address }, ...mail });
-    } catch (cause) {
-      throw new Refusal('unavailable', 'The e-mail could not be sent.', { cause });
-    }
+    const sending = this.transport.sendMail({ to: { name: '', address }, ...mail });
+    this.onTheirWay.add(sending);
+    await sending.finally(() => this.onTheirWay.delete(sending));
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await Promise.race([
+      Promise.allSettled(this.onTheirWay),
+      sleep(SHUTDOWN_WAIT_MS, undefined, { ref: false }),
+    ]);
   }
 }

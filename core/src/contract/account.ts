@@ -10,7 +10,13 @@ export const emailSchema = z
   .toLowerCase()
   .max(254, 'badEmail')
   .check(z.email('badEmail'));
-export const signInCodeSchema = z.string().regex(/^\d{6}$/, 'badCode');
+
+export const CODE_DIGITS = 6;
+/** Of the code that a mailbox gets once too many short ones were asked for it. */
+export const LONG_CODE_DIGITS = 16;
+export const signInCodeSchema = z
+  .string()
+  .regex(new RegExp(`^(\\d{${CODE_DIGITS}}|\\d{${LONG_CODE_DIGITS}})$`), 'badCode');
 
 export const userSchema = z.object({
   id: z.uuid(),
@@ -38,6 +44,10 @@ export const NO_ENTITLEMENT: Entitlement = {
 export const sessionRequestSchema = z.object({
   email: emailSchema,
   code: signInCodeSchema.optional(),
+  askerId: z
+    .uuid()
+    .optional()
+    .describe('Random, and the same in both calls. Nobody without it can then try the code.'),
 });
 export type SessionRequest = z.infer<typeof sessionRequestSchema>;
 
