@@ -6,14 +6,20 @@ services:
     build: .
     init: true
     restart: unless-stopped
-    env_file: .env
+    # Raw, because Compose would otherwise cut a password at its $. The API removes the quotes.
+    env_file:
+      - path: .env
+        format: raw
     environment:
       HOST: 0.0.0.0
       PORT: 3001
       MAP_DATA_DIR: /data
-      DATABASE_URL: ${DATABASE_URL:-postgres://sulear:${POSTGRES_PASSWORD}@postgres/sulear}
+      # As the postgres service gets it. The API connects there unless .env has a DATABASE_URL.
+      COMPOSE_POSTGRES_PASSWORD: ${POSTGRES_PASSWORD}
       # The port below is on loopback, so the only caller is your proxy, through Docker's network.
       TRUST_PROXY: ${TRUST_PROXY:-uniquelocal}
+    extra_hosts:
+      - host.docker.internal:host-gateway
     ports:
       - 127.0.0.1:${PORT:-3001}:3001
     volumes:
@@ -29,7 +35,7 @@ services:
     restart: unless-stopped
     environment:
       POSTGRES_USER: sulear
-      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?set it in .env}
+      POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?set it in .env, in single quotes}
     shm_size: 256mb
     volumes:
       - database:/var/lib/postgresql

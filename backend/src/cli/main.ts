@@ -8,6 +8,10 @@ import { reportsCommand } from './reports.command.ts';
 // A command imports what it needs inside its action, so that the others start quickly.
 const program = new Command('sulear')
   .description('Operator commands of the Sulear API')
+  .hook('preSubcommand', async () => {
+    const { readComposeValues } = await import('../settings/compose.ts');
+    Object.assign(process.env, readComposeValues(process.env));
+  })
   .addCommand(buildMapCommand)
   .addCommand(planCommand)
   .addCommand(reportsCommand)

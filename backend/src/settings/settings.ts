@@ -1,12 +1,15 @@
 import { z } from 'zod';
-import { limit, listOf, origin, proxy, size } from './setting-types.ts';
+import { limit, listOf, origin, proxy, serverUrl, size } from './setting-types.ts';
+
+/** As AI_MODEL, it stands for whichever model the server has. */
+export const ANY_MODEL = 'default';
 
 export const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3001),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/$/, '')),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  DATABASE_URL: serverUrl(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
+  SMTP_URL: serverUrl(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
   CORS_ORIGINS: listOf(origin).default([]),
   TRUST_PROXY: listOf(proxy).optional(),
@@ -30,8 +33,7 @@ export const environmentSchema = z.object({
   FX_URL: z.url({ protocol: /^https?$/ }).optional(),
 
   AI_URL: z.url({ protocol: /^https?$/ }).optional(),
-  // llama.cpp serves its one model under any name; Ollama needs the right one.
-  AI_MODEL: z.string().default('default'),
+  AI_MODEL: z.string().default(ANY_MODEL),
   AI_API_KEY: z.string().optional(),
   AI_TIMEOUT_SECONDS: size.max(280).default(120),
 });
