@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+import http from 'node:http';
 import path from 'node:path';
-import { gzipSync } from 'node:zlib';
+import { buffer } from 'node:stream/consumers';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { writeMbtiles } from '@sulear/backend/map/mbtiles.ts';
 import { MAP_FONTS, PLACES_TO_SAVE } from '@sulear/core/contract';
 import { eachTile, encodePolyline, tileRangesOf } from '@sulear/core/geo';
@@ -64,6 +67,45 @@ test('a tile goes out as stored, may be used when stale, and is not sent twice',
   const again = { headers: { 'if-none-match': tile.headers.get('etag') } };
   expect((await fetch(api.url + SANTIAGO, again)).status).toBe(304);
   expect((await fetch(`${api.url}/map/tiles/9/156/306.pbf`, again)).status).toBe(200);
+});
+
+describe('gzip', () => {
+  const FILES = ['/map/style.json', '/map/glyphs/Geist%20Bold/0-255.pbf', SANTIAGO];
+
+  /** Unlike `fetch`, it adds no header and decodes nothing. */
+  async function get(path, encodings, more = {}) {
+    const headers = {
+      authorization: `Bearer ${user.token}`,
+      ...more,
+      ...(encodings && { 'accept-encoding': encodings }),
+    };
+    const [answer] = await once(http.get(api.url + path, { headers }), 'response');
+    return { ...answer.headers, status: answer.statusCode, body: await buffer(answer) };
+  }
+
+  test.each([...FILES, '/posts'])('is sent for %s only when asked for', async path => {
+    await user.post('/posts', { kind: 'tip', title: 'Vento', body: 'Muito. '.repeat(300) });
+    const plain = await get(path);
+    for (const encodings of [undefined, 'identity', 'br', 'gzip;q=0', 'gzip;q=0, *']) {
+      const answer = await get(path, encodings);
+      expect(answer['content-encoding'], encodings).toBeUndefined();
+      expect(answer.body.equals(plain.body)).toBe(true);
+    }
+    // As Android, iOS and a client with no preference ask.
+    for (const encodings of ['gzip', 'gzip, deflate, br', '*']) {
+      const answer = await get(path, encodings);
+      expect(answer['content-encoding'], encodings).toBe('gzip');
+      expect(gunzipSync(answer.body).equals(plain.body)).toBe(true);
+    }
+  });
+
+  test.each(FILES)('and plain %s are kept apart by caches', async path => {
+    const [plain, zipped] = [await get(path), await get(path, 'gzip')];
+    const again = (encodings, { etag }) => get(path, encodings, { 'if-none-match': etag });
+    const answers = [plain, zipped, await again(undefined, zipped), await again(undefined, plain)];
+    expect(answers.map(({ status }) => status)).toEqual([200, 200, 200, 304]);
+    expect(new Set(answers.map(({ vary }) => vary))).toEqual(new Set(['Origin, Accept-Encoding']));
+  });
 });
 
 test.each([

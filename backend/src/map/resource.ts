@@ -1,7 +1,8 @@
-import { crc32 } from 'node:zlib';
+import { crc32, gunzip } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
+import { negotiateGzip } from '../http/gzip.ts';
 
-/** A file of the map, as it is stored and sent. */
+/** A file of the map, as it is stored: gzipped or not. */
 export interface Resource {
   type: string;
   body: Uint8Array;
@@ -24,14 +25,22 @@ export function sendResource(reply: FastifyReply, resource: Resource | undefined
     return;
   }
   const { type, body } = resource;
-  const etag = `"${body.length}-${crc32(body)}"`;
+  const sendsGzip = isGzipped(body) && negotiateGzip(reply);
+  const unzips = isGzipped(body) && !sendsGzip;
+  const etag = `"${body.length}-${crc32(body)}${unzips ? '-plain' : ''}"`;
   reply.header('etag', etag);
   if (reply.request.headers['if-none-match']?.includes(etag)) {
     reply.code(304).send();
-    return;
+  } else if (unzips) {
+    gunzip(body, (error, plain) =>
+      error
+        ? reply.removeHeader('etag').header('cache-control', 'no-store').send(error)
+        : reply.type(type).send(plain),
+    );
+  } else {
+    reply
+      .headers(sendsGzip ? { 'content-encoding': 'gzip' } : {})
+      .type(type)
+      .send(body);
   }
-  if (isGzipped(body)) {
-    reply.header('content-encoding', 'gzip');
-  }
-  reply.type(type).send(body);
 }
