@@ -50,6 +50,7 @@ test('every answer fits its shared schema', async () => {
   await fitting(contract.accountSchema, patch('/account', { displayName: 'Ana' }));
   await fitting(contract.reverseAnswerSchema, get('/geocode/reverse', to));
   await fitting(contract.reverseAnswerSchema.array(), post('/geocode/reverse', { points: [to] }));
+  await fitting(contract.placesSchema, post('/places/search', { q: 'Mendoza', ...to }));
   await fitting(contract.placesOnLineSchema, post('/places/along', {}));
   await fitting(contract.mapSizeSchema, post('/map/size', { boxes: [] }));
   await fitting(contract.fxAnswerSchema, get('/fx'));

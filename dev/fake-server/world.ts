@@ -8,11 +8,14 @@ import {
   pointQuerySchema,
   reverseRequestSchema,
   searchQuerySchema,
+  searchRequestSchema,
   type DraftAnswer,
   type DraftQuota,
   type LegAnswer,
   type MapSize,
+  type Place,
   type ReverseAnswer,
+  type SearchQuery,
 } from '@sulear/core/contract';
 import { encodePolyline, straightLineKm, toLonLat } from '@sulear/core/geo';
 import { gazetteerOf, searchPlaces } from '@sulear/core/places';
@@ -40,6 +43,10 @@ const gazetteer = gazetteerOf(HIGHLIGHTS);
 
 function reverse({ lat, lon }: Point): ReverseAnswer {
   return { countryCode: countryAt(lon, lat), name: null };
+}
+
+function search({ q }: SearchQuery): Place[] {
+  return searchPlaces([gazetteer], q, {}).map(({ place }) => placeSchema.parse(place));
 }
 
 function leg({ from, to }: Record<'from' | 'to', Point>): LegAnswer {
@@ -85,10 +92,8 @@ export function serveWorld(server: FastifyInstance, accountOf: AccountOf): void 
     reverseRequestSchema.parse(body).points.map(reverse),
   );
   server.post('/places/along', () => []);
-  server.get('/places/search', ({ query }) => {
-    const matches = searchPlaces([gazetteer], searchQuerySchema.parse(query).q, {});
-    return matches.map(({ place }) => placeSchema.parse(place));
-  });
+  server.get('/places/search', ({ query }) => search(searchQuerySchema.parse(query)));
+  server.post('/places/search', ({ body }) => search(searchRequestSchema.parse(body)));
 
   server.get('/ai/quota', request => quota(accountOf(request)));
   server.post('/ai/draft', (request): DraftAnswer => {

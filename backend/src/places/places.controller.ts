@@ -5,6 +5,7 @@ import {
   placesOnLineSchema,
   placesSchema,
   searchQuerySchema,
+  searchRequestSchema,
   type AlongRequest,
   type Place,
   type PlaceOnLine,
@@ -21,6 +22,16 @@ export class PlacesController {
   @ApiOkResponse({ standardSchema: placesSchema })
   search(@Query({ schema: searchQuerySchema }) query: SearchQuery): Place[] {
     return this.places.search(query);
+  }
+
+  @Post('search')
+  @HttpCode(200)
+  @ApiOperation({
+    summary: "The same search, with nothing in the address for a proxy's log to keep",
+  })
+  @ApiOkResponse({ standardSchema: placesSchema })
+  searchByBody(@Body({ schema: searchRequestSchema }) query: SearchQuery): Place[] {
+    return this.search(query);
   }
 
   @Post('along')

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { countryCodeSchema, numberBetween, pointSchema, text } from '../records/index.ts';
+import {
+  countryCodeSchema,
+  numberBetween,
+  pointSchema,
+  text,
+  type Point,
+} from '../records/index.ts';
 
 export const PLACE_KINDS = [
   'city',
@@ -35,10 +41,14 @@ export const pointQuerySchema = z.object({
 
 export const MAX_SEARCH_QUERY = 200;
 
-export const searchQuerySchema = pointQuerySchema
-  .partial()
-  .extend({ q: text(1, MAX_SEARCH_QUERY) })
-  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), 'Give both lat and lon');
+const searchText = { q: text(1, MAX_SEARCH_QUERY) };
+const hasWholePoint = z.refine<Partial<Point>>(
+  ({ lat, lon }) => (lat === undefined) === (lon === undefined),
+  'Give both lat and lon',
+);
+
+export const searchQuerySchema = pointQuerySchema.partial().extend(searchText).check(hasWholePoint);
+export const searchRequestSchema = pointSchema.partial().extend(searchText).check(hasWholePoint);
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
 export const ALONG_LIMITS = {

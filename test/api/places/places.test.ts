@@ -21,7 +21,12 @@ function useApi(map) {
   afterAll(() => api?.stop());
 }
 
-const search = async query => (await user.get('/places/search', query)).body;
+/** Asks in both ways, which must agree. */
+async function search(query) {
+  const { body } = await user.post('/places/search', query);
+  expect((await user.get('/places/search', query)).body).toEqual(body);
+  return body;
+}
 
 async function missesOf(queries) {
   const missed = [];
