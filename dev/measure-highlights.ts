@@ -6,8 +6,9 @@ import { MapData } from '@sulear/backend/map-data/map-data.ts';
 import { HIGHLIGHTS, type Highlight } from '@sulear/backend/places/highlights/index.ts';
 import { PlaceIndex } from '@sulear/backend/places/place-index.ts';
 import { LocalValhalla } from '@sulear/backend/routes/engine/local-valhalla.ts';
-import { LegsService } from '@sulear/backend/routes/legs.service.ts';
+import { LegsService, MAX_WAITING_LEGS } from '@sulear/backend/routes/legs.service.ts';
 import { readSomeSettings, type Settings } from '@sulear/backend/settings/settings.ts';
+import type { LegAnswer } from '@sulear/core/contract';
 import { straightLineKm } from '@sulear/core/geo';
 
 const NEAREST = 10;
@@ -44,7 +45,12 @@ const links = HIGHLIGHTS.flatMap(linksOf);
 const pairs = [
   ...new Map(links.map(link => [[link.from.name, link.to.name].sort().join(), link])).values(),
 ];
-const legs = await router.legs({ vehicle: 'car', avoid: [], pairs });
+const caller = { account: '', hangUp: new AbortController().signal };
+const legs: LegAnswer[] = [];
+while (legs.length < pairs.length) {
+  const batch = pairs.slice(legs.length, legs.length + MAX_WAITING_LEGS);
+  legs.push(...(await router.legs({ vehicle: 'car', avoid: [], pairs: batch }, caller)));
+}
 const measured = legs
   .flatMap((leg, at) => (leg.state === 'ok' ? { ...pairs[at]!, minutes: leg.durationMin } : []))
   .sort((a, b) => a.minutes - b.minutes);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApp, readSettings } from '@sulear/backend';
 import { errorSchema } from '@sulear/core/contract';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { prepareMapData } from '../../dev/stack/map-data.ts';
 import { startApi, type TestApi, type TestUser } from '../support/api.ts';
 
@@ -24,6 +24,8 @@ beforeAll(async () => {
     MAIL_FROM: 'no-reply@sulear.test',
     LOG_LEVEL: 'silent',
   });
+  // The app's worker is TypeScript too, and Vitest compiles nothing for another process.
+  vi.stubEnv('NODE_OPTIONS', '--import @oxc-node/core/register');
   const app = await createApp({ settings });
   app
     .getHttpAdapter()

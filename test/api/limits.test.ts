@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { startApi, type TestApi } from '../support/api.ts';
+import { startApi, type TestApi, type TestUser } from '../support/api.ts';
 import { expenseRecord, sync, tripRecord } from '../support/sync-records.ts';
 
 const PER_ADDRESS = 30;
@@ -83,13 +83,21 @@ it('limits an account, and no other with it', async () => {
   expect((await other.get('/account')).status).toBe(200);
 });
 
+/** One account for the tests of bodies, since this client has few sign-ins left. */
+let sender: TestUser;
+
 it.each([
   ['/auth/session', 256],
   ['/sync', 4096],
 ])('refuses over-long bodies for %s at %i KB, without waiting for them', async (path, kb) => {
+  const { token } = (sender ??= await api.signIn());
   const request = http.request(api.url + path, {
     method: 'POST',
-    headers: { 'content-type': 'application/json', 'content-length': kb * 1024 + 1 },
+    headers: {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/json',
+      'content-length': kb * 1024 + 1,
+    },
   });
   request.flushHeaders();
   const [response] = await once(request, 'response');
@@ -98,7 +106,9 @@ it.each([
 });
 
 it('refuses a body of countless tiny values', async () => {
-  const { body } = await (await api.signIn()).post('/map/size', { boxes: Array(1e6).fill(0) });
+  const { body } = await (sender ??= await api.signIn()).post('/map/size', {
+    boxes: Array(1e6).fill(0),
+  });
   expect(body.code).toBe('too_large');
 });
 

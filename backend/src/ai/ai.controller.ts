@@ -9,7 +9,8 @@ import {
   type DraftRequest,
 } from '@sulear/core/contract';
 import { UserId } from '../auth/auth.decorators.ts';
-import { HangUp } from '../http/hang-up.ts';
+import { Calling, Heavy } from '../fair/admission.ts';
+import type { Caller } from '../fair/caller.ts';
 import { DraftsService } from './drafts.service.ts';
 import { QuotaService } from './quota.service.ts';
 
@@ -28,16 +29,15 @@ export class AiController {
   }
 
   @Post('draft')
+  @Heavy()
   @HttpCode(200)
   @ApiOperation({ summary: 'Suggest the stops and nights of a described trip' })
   @ApiOkResponse({ standardSchema: draftAnswerSchema })
   draft(
     @UserId() userId: string,
     @Body({ schema: draftRequestSchema }) request: DraftRequest,
-    @HangUp() hangUp: AbortSignal,
+    @Calling() caller: Caller,
   ): Promise<DraftAnswer> {
-    return this.quota.spend(userId, async () => ({
-      draft: await this.drafts.draft(request, hangUp),
-    }));
+    return this.drafts.draft(userId, request, caller);
   }
 }

@@ -1,79 +1,67 @@
 import { Injectable } from '@nestjs/common';
-import type { Draft, DraftNote, DraftRequest } from '@sulear/core/contract';
-import { MAX_TRIP_NAME } from '@sulear/core/records';
+import type { Draft, DraftAnswer, DraftRequest } from '@sulear/core/contract';
+import { LRUCache } from 'lru-cache';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { digest } from '../auth/digest.ts';
+import type { Caller } from '../fair/caller.ts';
+import { WorkerProcess } from '../fair/worker-process.ts';
+import { spend } from '../http/rate-limit.ts';
 import { Refusal } from '../http/refusal.ts';
-import { PlacesService } from '../places/places.service.ts';
-import { LegsService } from '../routes/legs.service.ts';
-import { Planner, type Plan, type Task } from './planner.ts';
-import { readWish } from './prompt/wish.ts';
-import { RoadChart } from './tour/road-chart.ts';
-import { Roads } from './tour/roads.ts';
-import { daysOf } from './tour/schedule.ts';
-import { nameOf } from './tour/spot.ts';
+import { QuotaService } from './quota.service.ts';
 
-/** Where the draft departs from the form's start country and days. */
-function departures({ visits }: Plan, task: Task): DraftNote[] {
-  const { request, wish } = task;
-  const first = visits[0]!.spot;
-  const spareDays = request.days - daysOf(visits, task);
-  const notes: DraftNote[] = [];
-  if (first.countryCode !== request.country && first !== wish.start && !wish.origin?.has(first)) {
-    notes.push({ code: 'startsElsewhere', countryCode: first.countryCode });
-  }
-  // A week may mean 7 days or 8, and a fortnight 14 or 15.
-  if (wish.days && Math.abs(wish.days - request.days) > 1) {
-    notes.push({ code: 'otherDaysInPrompt', days: wish.days });
-  }
-  if (spareDays > 0) {
-    notes.push({ code: 'spareDays', days: spareDays });
-  }
-  return notes;
-}
+const HOUR_SECONDS = 3600;
+const FRUITLESS_TRIES_PER_HOUR = 12;
+const MOST_DRAFTS_HELD = 2000;
 
-function asTripName(title: string): string {
-  const characters = [
-    ...title
-      .toWellFormed()
-      .replace(/\p{Cc}+/gu, ' ')
-      .replace(/^./, first => first.toUpperCase()),
-  ];
-  return characters.slice(0, MAX_TRIP_NAME).join('').trim();
-}
-
-/** Turns a prompt into a draft. It knows no user, and keeps nothing. */
+/** Charges for the drafts that reach a traveller, and keeps the other tries from being endless. */
 @Injectable()
 export class DraftsService {
-  private readonly chart = new RoadChart();
+  private readonly fruitlessTries = new RateLimiterMemory({
+    points: FRUITLESS_TRIES_PER_HOUR,
+    duration: HOUR_SECONDS,
+  });
+  /** A signal that fades sends no hang-up, so a draft can be charged and never arrive. */
+  private readonly paidFor = new LRUCache<string, Draft>({
+    max: MOST_DRAFTS_HELD,
+    ttl: 24 * HOUR_SECONDS * 1000,
+    ttlAutopurge: true,
+  });
 
   constructor(
-    private readonly planner: Planner,
-    private readonly places: PlacesService,
-    private readonly legs: LegsService,
+    private readonly quota: QuotaService,
+    private readonly worker: WorkerProcess,
   ) {}
 
-  async draft(request: DraftRequest, hangUp: AbortSignal): Promise<Draft> {
-    const wish = readWish(request, this.places);
-    const { avoid, dailyHours, language } = wish;
-    const roads = new Roads(this.chart, pairs =>
-      this.legs.legs({ vehicle: request.vehicle, avoid, pairs }),
-    );
-    const task = { request, wish, roads, dailyHours, days: request.days, hangUp };
-    const plan = await this.planner.plan(task);
-    // A phone that lost its signal meanwhile never sees the draft, so it must not pay for it.
-    if (!plan || hangUp.aborted) {
-      throw new Refusal('ai_failed', "Couldn't build a suggestion");
+  async draft(userId: string, request: DraftRequest, caller: Caller): Promise<DraftAnswer> {
+    // Without the request's random id, which is not kept, the key leads to no account.
+    const key = request.id && digest(JSON.stringify([userId, request]));
+    const known = key && this.paidFor.get(key);
+    if (known) {
+      return { draft: known, ...(await this.quota.read(userId)) };
     }
-    return {
-      name: asTripName(plan.name),
-      planner: this.planner.kind,
-      stops: plan.visits.map(({ spot, nights }) => {
-        const { lat, lon, countryCode } = spot;
-        return { name: nameOf(spot, language), lat, lon, countryCode, nights };
-      }),
-      days: daysOf(plan.visits, task),
-      dailyDrivingHours: dailyHours,
-      avoid,
-      notes: [...plan.notes, ...departures(plan, task)],
-    };
+    const answer = await this.quota.spend(userId, async () => ({
+      draft: await this.attempt(request, caller),
+    }));
+    if (key) {
+      this.paidFor.set(key, answer.draft);
+    }
+    return answer;
+  }
+
+  /** A try counts when it is abandoned or its prompt yields nothing, not when the server fails. */
+  private async attempt(request: DraftRequest, caller: Caller): Promise<Draft> {
+    await spend(this.fruitlessTries, caller.account);
+    let isFruitless = false;
+    try {
+      return await this.worker.run('draft', request, caller);
+    } catch (error) {
+      isFruitless =
+        caller.hangUp.aborted || (error instanceof Refusal && error.code === 'ai_failed');
+      throw error;
+    } finally {
+      if (!isFruitless) {
+        await this.fruitlessTries.reward(caller.account);
+      }
+    }
   }
 }

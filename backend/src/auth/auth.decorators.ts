@@ -1,16 +1,21 @@
-import { applyDecorators, createParamDecorator, SetMetadata } from '@nestjs/common';
+import { applyDecorators, createParamDecorator } from '@nestjs/common';
+import { RouteConfig } from '@nestjs/platform-fastify';
 import { ApiSecurity } from '@nestjs/swagger';
 
-export const IS_OPEN = Symbol('open');
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    isOpen?: boolean;
+  }
+}
 
 export interface SignedInRequest {
   userId: string;
   sessionId: string;
 }
 
-/** Lets a route answer without a session. The guard denies every other. */
-export function Open(): ClassDecorator & MethodDecorator {
-  return applyDecorators(SetMetadata(IS_OPEN, true), ApiSecurity({}));
+/** Lets a route answer without a session. `SessionCheck` denies every other. */
+export function Open(): MethodDecorator {
+  return applyDecorators(RouteConfig({ isOpen: true }), ApiSecurity({}));
 }
 
 /** The signed-in user's id. Handlers of coordinates and searches must not take it. */

@@ -1,11 +1,10 @@
 import { Module } from '@nestjs/common';
-import { APP_GUARD } from '@nestjs/core';
 import { AccountModule } from '../account/account.module.ts';
 import { MailModule } from '../mail/mail.module.ts';
 import { AuthController } from './auth.controller.ts';
-import { AuthGuard } from './auth.guard.ts';
 import { CodesRepository } from './codes.repository.ts';
 import { MailedCodesRepository } from './mailed-codes.repository.ts';
+import { SessionCheck } from './session.check.ts';
 import { SessionsRepository } from './sessions.repository.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInLimits } from './sign-in.limits.ts';
@@ -15,9 +14,9 @@ import { SignInService } from './sign-in.service.ts';
   imports: [AccountModule, MailModule],
   controllers: [AuthController],
   providers: [
-    { provide: APP_GUARD, useClass: AuthGuard },
     CodesRepository,
     MailedCodesRepository,
+    SessionCheck,
     SessionsRepository,
     SessionsService,
     SignInLimits,

@@ -5,21 +5,24 @@ import { Refusal } from './refusal.ts';
 /** The routes that carry a batch of records or a whole trip's geometry. */
 const BULK_ROUTES = ['/sync', '/places/along', '/map/size'];
 
-/** Validation costs by the value, and a few megabytes could hold millions of tiny ones. */
+/** Parsing and validation cost by the value, and a few megabytes could hold millions of tiny ones. */
 const MAX_JSON_VALUES = 100_000;
 
-function hasTooManyValues(body: unknown): boolean {
-  const values = [body];
-  for (const value of values) {
-    if (typeof value === 'object' && value) {
-      const members = Array.isArray(value) ? value : Object.values(value);
-      if (values.length + members.length > MAX_JSON_VALUES) {
-        return true;
-      }
-      members.forEach(member => values.push(member));
+/** Every value but the outermost follows a bracket or a comma, so they are counted unparsed. */
+function hasTooManyValues(json: string): boolean {
+  let values = 1;
+  let isInString = false;
+  for (let at = 0; at < json.length && values <= MAX_JSON_VALUES; at++) {
+    const character = json[at];
+    if (character === '\\') {
+      at++;
+    } else if (character === '"') {
+      isInString = !isInString;
+    } else if (!isInString && (character === ',' || character === '[' || character === '{')) {
+      values++;
     }
   }
-  return false;
+  return values > MAX_JSON_VALUES;
 }
 
 /** Bodies are JSON, of a size that fits their route. */
@@ -30,11 +33,9 @@ export function limitBodies(server: FastifyInstance, settings: Settings): void {
     'application/json',
     { parseAs: 'string' },
     (request, text, done) =>
-      parseJson(request, text, (error, body) =>
-        hasTooManyValues(body)
-          ? done(new Refusal('too_large', `The body holds more than ${MAX_JSON_VALUES} values.`))
-          : done(error, body),
-      ),
+      text.length > MAX_JSON_VALUES && hasTooManyValues(text)
+        ? done(new Refusal('too_large', `The body holds more than ${MAX_JSON_VALUES} values.`))
+        : parseJson(request, text, done),
   );
   server.addHook('onRoute', route => {
     const isBulk = BULK_ROUTES.includes(route.url);

@@ -35,7 +35,7 @@ function sendRefusal(reply: FastifyReply, refusal: Refusal): void {
   if (refusal.retryAfterSeconds) {
     reply.header('retry-after', refusal.retryAfterSeconds);
   }
-  reply.status(refusal.getStatus()).type('application/json').send(refusal.getResponse());
+  reply.status(refusal.status).type('application/json').send(refusal.body);
 }
 
 /** For an address that the router cannot decode. */
@@ -50,8 +50,8 @@ export function refuseBadHttp(error: NodeJS.ErrnoException, socket: Socket): voi
       error.code === 'HPE_HEADER_OVERFLOW'
         ? new Refusal('too_large', 'The address or the headers are too long.')
         : new Refusal('invalid_request', 'The request is malformed, or did not arrive whole.');
-    const status = refusal.getStatus();
-    const body = JSON.stringify(refusal.getResponse());
+    const status = refusal.status;
+    const body = JSON.stringify(refusal.body);
     socket.write(
       `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nconnection: close\r\n` +
         `content-type: application/json\r\ncontent-length: ${body.length}\r\n\r\n${body}`,
@@ -66,7 +66,7 @@ export class ErrorFilter implements ExceptionFilter {
   catch(error: unknown, host: ArgumentsHost): void {
     const reply = host.switchToHttp().getResponse<FastifyReply>();
     const refusal = asRefusal(error);
-    if (refusal.getStatus() >= 500) {
+    if (refusal.status >= 500) {
       logger.error({ route: reply.request.routeOptions.url, err: refusal.cause ?? refusal });
     }
     sendRefusal(reply, refusal);

@@ -1,8 +1,11 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import { RateLimiterMemory, RateLimiterRes, type RateLimiterAbstract } from 'rate-limiter-flexible';
 import { isMapFile } from './map-files.ts';
 import { Refusal } from './refusal.ts';
+
+const PROMPT_REFUSALS_PER_SECOND = 20;
+const LATE_REFUSAL_MS = 2000;
 
 /** Counts one use by `key`, and refuses it past the limit. A limit of 0 is lifted. */
 export async function spend(limiter: RateLimiterAbstract, key: string): Promise<void> {
@@ -40,6 +43,27 @@ export function clientOf(ip: string): string {
 /** All that one person can easily send from: a home or a tunnel may be given a whole /48. */
 export function networkOf(ip: string): string {
   return prefixOf(ip, 48);
+}
+
+/** Who a request counts against: its account, or else its client. */
+export function senderOf(request: FastifyRequest): string {
+  return 'userId' in request ? String(request.userId) : clientOf(request.ip);
+}
+
+/** Refusing also takes time, so a sender that asks again without a pause gets its refusals late. */
+export function slowRepeatedRefusals(server: FastifyInstance): void {
+  const prompt = new RateLimiterMemory({ points: PROMPT_REFUSALS_PER_SECOND, duration: 1 });
+  server.addHook('onSend', (request, reply, _answer, done) => {
+    if (reply.statusCode === 429) {
+      prompt.consume(senderOf(request)).then(
+        () => done(),
+        // At random, or they would all come back at the same moment.
+        () => setTimeout(done, LATE_REFUSAL_MS * (1 + Math.random())),
+      );
+    } else {
+      done();
+    }
+  });
 }
 
 /** Refuses a flood before any body is read. Each copy of the API counts for itself. */

@@ -1,4 +1,3 @@
-import { HttpException } from '@nestjs/common';
 import { ERROR_STATUS, type ErrorCode, type NamedLimit } from '@sulear/core/contract';
 
 interface RefusalOptions {
@@ -9,7 +8,9 @@ interface RefusalOptions {
 }
 
 /** Thrown by a service to answer `{code, message}` with the code's status. */
-export class Refusal extends HttpException {
+export class Refusal extends Error {
+  readonly status: number;
+  readonly body: { code: ErrorCode; message: string; limit?: NamedLimit };
   readonly retryAfterSeconds?: number;
 
   constructor(
@@ -17,7 +18,9 @@ export class Refusal extends HttpException {
     message: string,
     { cause, retryAfterSeconds, limit }: RefusalOptions = {},
   ) {
-    super({ code, message, limit }, ERROR_STATUS[code], { cause });
+    super(message, { cause });
+    this.status = ERROR_STATUS[code];
+    this.body = { code, message, limit };
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-import { Injectable } from '@nestjs/common';
 import {
   ALONG_LIMITS,
   MAX_TILES_PER_SIZE,
@@ -10,56 +8,56 @@ import {
 import {
   countTiles,
   decodePolyline,
-  distinctTiles,
+  eachDistinctRange,
   measureLine,
   tileRangesOf,
   type TileBox,
   type TileRange,
 } from '@sulear/core/geo';
-import { sumBy } from '@sulear/core/itinerary';
+import { inSlices } from '../fair/caller.ts';
 import { Refusal } from '../http/refusal.ts';
-import { PlacesService } from '../places/places.service.ts';
-import { MapService } from './map.service.ts';
-import { TileRepository } from './tile.repository.ts';
-
-/** How long a count may run before other requests get their turn. */
-const TURN_MS = 4;
+import type { PlacesService } from '../places/places.service.ts';
+import type { TileRepository } from './tile.repository.ts';
 
 /** Gzipped. Trips of 350 to 7,700 km in South America gave 30 to 35. */
 const BYTES_PER_PLACE = 33;
 
-@Injectable()
+export type DownloadSize = Omit<MapSize, 'styleBytes'>;
+
 export class MapSizeService {
   constructor(
-    private readonly map: MapService,
     private readonly tiles: TileRepository,
     private readonly places: PlacesService,
   ) {}
 
-  async measure(request: MapSizeRequest): Promise<MapSize> {
+  async measure(request: MapSizeRequest, hangUp: AbortSignal): Promise<DownloadSize> {
     if (this.tiles.isBlank) {
       throw new Refusal('unavailable', 'This server has no map tiles to save.');
     }
     const boxes = this.atStoredZooms(request.boxes);
     const saved = this.atStoredZooms(request.saved ?? []);
-    const ranges = distinctTiles(boxes, saved);
-    return {
-      tiles: countTiles(ranges),
-      bytes: await this.bytesIn(ranges),
-      styleBytes: this.map.styleBytes(),
-      placeBytes: (await this.placesAlong(request.roads ?? [])) * BYTES_PER_PLACE,
-      maxZoom: this.tiles.tileset.maxZoom,
-    };
+    const places = await this.placesAlong(request.roads ?? [], hangUp);
+    let tiles = 0;
+    let bytes = 0;
+    await inSlices(columnsOf(eachDistinctRange(boxes, saved)), hangUp, ([range, x]) => {
+      tiles += range.maxY - range.minY + 1;
+      bytes += this.tiles.bytesInColumn(range, x);
+    });
+    const { maxZoom } = this.tiles.tileset;
+    return { tiles, bytes, placeBytes: places * BYTES_PER_PLACE, maxZoom };
   }
 
-  private async placesAlong(roads: string[]): Promise<number> {
-    if (sumBy(roads, road => measureLine(decodePolyline(road)).lengthKm) > ALONG_LIMITS.lineKm) {
+  private async placesAlong(roads: string[], hangUp: AbortSignal): Promise<number> {
+    let km = 0;
+    await inSlices(roads, hangUp, road => (km += measureLine(decodePolyline(road)).lengthKm));
+    if (km > ALONG_LIMITS.lineKm) {
       throw new Refusal('too_large', `The roads add up to more than ${ALONG_LIMITS.lineKm} km.`);
     }
     let count = 0;
     for (const polyline of roads) {
-      count += sumBy(PLACES_TO_SAVE, wanted => this.places.along({ ...wanted, polyline }).length);
-      await setImmediate();
+      for (const wanted of PLACES_TO_SAVE) {
+        count += (await this.places.along({ ...wanted, polyline }, hangUp)).length;
+      }
     }
     return count;
   }
@@ -77,19 +75,12 @@ export class MapSizeService {
     }
     return stored;
   }
+}
 
-  private async bytesIn(ranges: TileRange[]): Promise<number> {
-    let bytes = 0;
-    let turnStart = performance.now();
-    for (const range of ranges) {
-      for (let x = range.minX; x <= range.maxX; x++) {
-        bytes += this.tiles.bytesInColumn(range, x);
-        if (performance.now() - turnStart > TURN_MS) {
-          await setImmediate();
-          turnStart = performance.now();
-        }
-      }
+function* columnsOf(ranges: Iterable<TileRange>): Generator<[TileRange, x: number]> {
+  for (const range of ranges) {
+    for (let x = range.minX; x <= range.maxX; x++) {
+      yield [range, x];
     }
-    return bytes;
   }
 }

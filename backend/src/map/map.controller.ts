@@ -10,7 +10,9 @@ import {
 } from '@sulear/core/contract';
 import type { FastifyReply } from 'fastify';
 import { Open } from '../auth/auth.decorators.ts';
-import { MapSizeService } from './map-size.service.ts';
+import { Calling, Heavy } from '../fair/admission.ts';
+import type { Caller } from '../fair/caller.ts';
+import { WorkerProcess } from '../fair/worker-process.ts';
 import { MapService } from './map.service.ts';
 import { PROTOBUF, sendResource } from './resource.ts';
 
@@ -18,7 +20,7 @@ import { PROTOBUF, sendResource } from './resource.ts';
 export class MapController {
   constructor(
     private readonly map: MapService,
-    private readonly sizes: MapSizeService,
+    private readonly worker: WorkerProcess,
   ) {}
 
   @Open()
@@ -44,10 +46,15 @@ export class MapController {
   }
 
   @Post('size')
+  @Heavy()
   @HttpCode(200)
   @ApiOperation({ summary: 'The size of a download, with each tile counted once' })
   @ApiOkResponse({ standardSchema: mapSizeSchema })
-  size(@Body({ schema: mapSizeRequestSchema }) request: MapSizeRequest): Promise<MapSize> {
-    return this.sizes.measure(request);
+  async size(
+    @Body({ schema: mapSizeRequestSchema }) request: MapSizeRequest,
+    @Calling() caller: Caller,
+  ): Promise<MapSize> {
+    const size = await this.worker.run('mapSize', request, caller);
+    return { ...size, styleBytes: this.map.styleBytes() };
   }
 }

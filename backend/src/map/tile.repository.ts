@@ -1,7 +1,7 @@
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
-import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import type { OnApplicationShutdown } from '@nestjs/common';
 import type { Tile, TileRange } from '@sulear/core/geo';
-import { MapData } from '../map-data/map-data.ts';
+import type { MapData } from '../map-data/map-data.ts';
 import { SettingsError } from '../settings/settings.ts';
 import { withOsmCredit } from './attribution.ts';
 import { MBTILES_SCHEMA, storedRow } from './mbtiles.ts';
@@ -13,7 +13,6 @@ export interface Tileset {
 }
 
 /** Reads the .mbtiles file. With none, the map is blank and routes still draw on it. */
-@Injectable()
 export class TileRepository implements OnApplicationShutdown {
   readonly isBlank: boolean;
   readonly tileset: Tileset;

@@ -6,7 +6,7 @@ import { Refusal } from '../http/refusal.ts';
 import { MapService } from './map.service.ts';
 import { sendResource } from './resource.ts';
 
-/** Open to all, and straight on Fastify: Nest's guards and pipes cost more than reading a tile. */
+/** Open to all, and straight on Fastify: Nest's handlers and pipes cost more than reading a tile. */
 @Injectable()
 export class TileRoute implements OnModuleInit {
   constructor(
@@ -16,7 +16,7 @@ export class TileRoute implements OnModuleInit {
 
   onModuleInit(): void {
     const fastify = this.host.httpAdapter.getInstance<FastifyInstance>();
-    fastify.get('/map/tiles/:z/:x/:y.pbf', (request, reply) => {
+    fastify.get('/map/tiles/:z/:x/:y.pbf', { config: { isOpen: true } }, (request, reply) => {
       const { data: tile } = tilePathSchema.safeParse(request.params);
       if (!tile) {
         throw new Refusal(

@@ -22,6 +22,10 @@ export type PlaceAround = IndexedPlace & { offKm: number };
 /** A line is looked up in pieces at least this long: shorter ones cost more than they filter. */
 const MIN_PIECE_KM = 20;
 
+export function byKm(a: { atKm: number }, b: { atKm: number }): number {
+  return a.atKm - b.atKm;
+}
+
 /** Every place of the map data, in memory. */
 export class PlaceIndex {
   readonly gazetteer: Gazetteer<IndexedPlace>;
@@ -49,20 +53,26 @@ export class PlaceIndex {
 
   /** The places within `withinKm` of a line, each once, in order along it. */
   along(line: MeasuredLine, withinKm: number, kinds: readonly PlaceKind[]): PlaceOnLine[] {
+    return [...this.eachAlong(line, withinKm, kinds)].filter(place => place !== null).sort(byKm);
+  }
+
+  /** The same in small steps and no order, with a null for each step that finds nothing. */
+  *eachAlong(
+    line: MeasuredLine,
+    withinKm: number,
+    kinds: readonly PlaceKind[],
+  ): Generator<PlaceOnLine | null> {
     const pieceKm = Math.max(MIN_PIECE_KM, withinKm);
     const candidates = new Set<number>();
     for (let km = 0; km <= line.lengthKm; km += pieceKm) {
       const box = widenBox(bboxOf(sliceLine(line, km, km + pieceKm))!, withinKm);
       this.visitBox(box, kinds, id => candidates.add(id));
+      yield null;
     }
-    const found: PlaceOnLine[] = [];
     for (const id of candidates) {
       const projection = nearestWithin(line, this.positionOf(id), withinKm);
-      if (projection) {
-        found.push(Object.assign(this.placeAt(id), projection));
-      }
+      yield projection && Object.assign(this.placeAt(id), projection);
     }
-    return found.sort((a, b) => a.atKm - b.atKm);
   }
 
   /** The places within `withinKm` of a position, nearest first. */

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Header, HttpCode, Post, Query } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import {
   alongRequestSchema,
@@ -8,14 +8,19 @@ import {
   searchRequestSchema,
   type AlongRequest,
   type Place,
-  type PlaceOnLine,
   type SearchQuery,
 } from '@sulear/core/contract';
+import { Calling, Heavy } from '../fair/admission.ts';
+import type { Caller } from '../fair/caller.ts';
+import { WorkerProcess } from '../fair/worker-process.ts';
 import { PlacesService } from './places.service.ts';
 
 @Controller('places')
 export class PlacesController {
-  constructor(private readonly places: PlacesService) {}
+  constructor(
+    private readonly places: PlacesService,
+    private readonly worker: WorkerProcess,
+  ) {}
 
   @Get('search')
   @ApiOperation({ summary: 'Places by name, best first, leaning towards a point if one is given' })
@@ -35,10 +40,15 @@ export class PlacesController {
   }
 
   @Post('along')
+  @Heavy()
   @HttpCode(200)
+  @Header('content-type', 'application/json; charset=utf-8')
   @ApiOperation({ summary: 'The places near a line, in order along it' })
   @ApiOkResponse({ standardSchema: placesOnLineSchema })
-  along(@Body({ schema: alongRequestSchema }) request: AlongRequest): PlaceOnLine[] {
-    return this.places.along(request);
+  along(
+    @Body({ schema: alongRequestSchema }) request: AlongRequest,
+    @Calling() caller: Caller,
+  ): Promise<Buffer> {
+    return this.worker.run('placesAlong', request, caller);
   }
 }

@@ -8,13 +8,12 @@ import { PlacesService } from './places.service.ts';
 @Module({
   controllers: [PlacesController, GeocodeController],
   providers: [
-    PlacesService,
     {
-      provide: PlaceIndex,
+      provide: PlacesService,
       inject: [MapData],
-      useFactory: (mapData: MapData) => PlaceIndex.load(mapData.placesFile),
+      useFactory: async ({ placesFile }: MapData) =>
+        new PlacesService(await PlaceIndex.load(placesFile)),
     },
   ],
-  exports: [PlaceIndex, PlacesService],
 })
 export class PlacesModule {}

@@ -1,4 +1,3 @@
-import { Injectable } from '@nestjs/common';
 import {
   ALONG_LIMITS,
   placeSchema,
@@ -18,15 +17,15 @@ import {
 } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
 import { countryAt } from '../countries/index.ts';
+import { inSlices } from '../fair/caller.ts';
 import { Refusal } from '../http/refusal.ts';
 import { HIGHLIGHTS } from './highlights/index.ts';
 import { nearestTown } from './nearest-town.ts';
-import { PlaceIndex } from './place-index.ts';
+import { byKm, type PlaceIndex } from './place-index.ts';
 import { readServiceQuery, servicesNear } from './services-near.ts';
 
 const MAX_RESULTS = 10;
 
-@Injectable()
 export class PlacesService {
   private readonly highlights = gazetteerOf(HIGHLIGHTS);
 
@@ -45,7 +44,10 @@ export class PlacesService {
       .map(place => placeSchema.parse(place));
   }
 
-  along({ polyline, withinKm, kinds }: AlongRequest): PlaceOnLine[] {
+  async along(
+    { polyline, withinKm, kinds }: AlongRequest,
+    hangUp: AbortSignal,
+  ): Promise<PlaceOnLine[]> {
     const line = measureLine(decodePolyline(polyline));
     if (!line.line.every(([lon, lat]) => Math.abs(lon) <= 180 && Math.abs(lat) <= 90)) {
       throw new Refusal('invalid_request', 'The polyline leaves the globe. Is its precision 5?');
@@ -53,13 +55,23 @@ export class PlacesService {
     if (line.lengthKm > ALONG_LIMITS.lineKm) {
       throw new Refusal('too_large', `The line is longer than ${ALONG_LIMITS.lineKm} km.`);
     }
-    return this.index.along(line, withinKm, kinds);
+    const found: PlaceOnLine[] = [];
+    await inSlices(
+      this.index.eachAlong(line, withinKm, kinds),
+      hangUp,
+      place => place && found.push(place),
+    );
+    return found.sort(byKm);
   }
 
-  reverse({ lat, lon }: Point): ReverseAnswer {
-    const countryCode = countryAt(lon, lat);
-    const town = countryCode ? nearestTown(this.index, [lon, lat], countryCode) : null;
-    return { countryCode, name: town?.name ?? null };
+  async reverse(points: Point[], hangUp: AbortSignal): Promise<ReverseAnswer[]> {
+    const answers: ReverseAnswer[] = [];
+    await inSlices(points, hangUp, ({ lat, lon }) => {
+      const countryCode = countryAt(lon, lat);
+      const town = countryCode ? nearestTown(this.index, [lon, lat], countryCode) : null;
+      answers.push({ countryCode, name: town?.name ?? null });
+    });
+    return answers;
   }
 
   /** The campsites or fuel round a place, unless the query names one. */

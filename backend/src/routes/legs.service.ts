@@ -1,29 +1,30 @@
-import { Injectable } from '@nestjs/common';
 import type { LegAnswer, LegsRequest } from '@sulear/core/contract';
 import { straightLineKm } from '@sulear/core/geo';
 import { LRUCache } from 'lru-cache';
+import type { Caller } from '../fair/caller.ts';
+import { Turns } from '../fair/turns.ts';
 import { Refusal } from '../http/refusal.ts';
-import { PlaceIndex } from '../places/place-index.ts';
+import type { PlaceIndex } from '../places/place-index.ts';
 import type { LegQuestion } from './engine/route-query.ts';
-import { RoutingEngine } from './engine/routing-engine.ts';
-import { FairQueue } from './fair-queue.ts';
+import type { RoutingEngine } from './engine/routing-engine.ts';
 import { computeLeg } from './leg/compute-leg.ts';
 
-export const MAX_WAITING_REQUESTS = 200;
+/** Of all accounts together. It also bounds the finished legs that unfinished requests hold. */
+export const MAX_WAITING_LEGS = 2000;
 const CACHE_BYTES = 64 * 1024 * 1024;
 const ENTRY_OVERHEAD_BYTES = 400;
 const RETRY_AFTER_SECONDS = 5;
 
 const [OPENING, COMMA, CLOSING] = [Buffer.from('{"legs":['), Buffer.from(','), Buffer.from(']}')];
 
-@Injectable()
 export class LegsService {
-  private readonly queue: FairQueue;
+  /** One turn is one leg. */
+  private readonly turns: Turns;
   /** Each leg as the JSON that is sent. Asking for one that is under way joins that work. */
   private readonly cache: LRUCache<string, Uint8Array, LegQuestion>;
 
   constructor(engine: RoutingEngine, places: PlaceIndex) {
-    this.queue = new FairQueue(engine.concurrency);
+    this.turns = new Turns({ atOnce: engine.concurrency, waiting: MAX_WAITING_LEGS });
     this.cache = new LRUCache({
       maxSize: CACHE_BYTES,
       sizeCalculation: json => json.byteLength + ENTRY_OVERHEAD_BYTES,
@@ -34,40 +35,38 @@ export class LegsService {
   }
 
   /** One answer for each pair, in order. */
-  async legs(request: LegsRequest): Promise<LegAnswer[]> {
-    return JSON.parse((await this.legsAsJson(request)).toString()).legs;
+  async legs(request: LegsRequest, caller: Caller): Promise<LegAnswer[]> {
+    return JSON.parse((await this.legsAsJson(request, caller)).toString()).legs;
   }
 
-  /** A `LegsAnswer`, ready to send. The signal drops the pairs that are still waiting. */
-  async legsAsJson({ pairs, vehicle, avoid }: LegsRequest, signal?: AbortSignal): Promise<Buffer> {
+  /** A `LegsAnswer`, ready to send. A hang-up or a failure drops the pairs that are still waiting. */
+  async legsAsJson({ pairs, vehicle, avoid }: LegsRequest, caller: Caller): Promise<Buffer> {
     const questions = pairs.map(({ from, to }) => ({ from, to, vehicle, avoid }));
     const keys = questions.map(cacheKey);
     const legs = new Map(keys.map(key => [key, this.cache.get(key)]));
-    // Longest first, so that the threads finish together.
-    const tasks = questions
-      .filter((_, index) => !legs.get(keys[index]!))
-      .sort((a, b) => straightLineKm(b.from, b.to) - straightLineKm(a.from, a.to))
-      .map(question => async () => {
-        const key = cacheKey(question);
-        legs.set(key, await this.cache.forceFetch(key, { context: question }));
-      });
-    if (tasks.length > 0) {
-      await this.runInTurn(tasks, signal);
-    }
+    const failed = new AbortController();
+    const hangUp = AbortSignal.any([caller.hangUp, failed.signal]);
+    const fail = (error: unknown): void => failed.abort(error);
+    const compute = (question: LegQuestion): Promise<unknown> =>
+      this.cache.forceFetch(cacheKey(question), { context: question }).then(
+        leg => legs.set(cacheKey(question), leg),
+        cause => fail(engineFault(cause)),
+      );
+    await Promise.all(
+      questions
+        .filter((_, index) => !legs.get(keys[index]!))
+        // Longest first, so that the threads finish together.
+        .sort((a, b) => straightLineKm(b.from, b.to) - straightLineKm(a.from, a.to))
+        .map(question =>
+          this.turns.run({ account: caller.account, hangUp }, () => compute(question)).catch(fail),
+        ),
+    );
+    failed.signal.throwIfAborted();
     return Buffer.concat([
       OPENING,
       ...keys.flatMap(key => [COMMA, legs.get(key)!]).slice(1),
       CLOSING,
     ]);
-  }
-
-  private async runInTurn(tasks: (() => Promise<void>)[], signal?: AbortSignal): Promise<void> {
-    if (this.queue.waitingBatches >= MAX_WAITING_REQUESTS) {
-      throw unavailable('Too many routes are being worked out. Try again shortly.');
-    }
-    await this.queue.run(tasks, signal).catch(cause => {
-      throw unavailable('The routing engine is not answering. Try again shortly.', cause);
-    });
   }
 }
 
@@ -75,6 +74,7 @@ function cacheKey({ from, to, vehicle, avoid }: LegQuestion): string {
   return [from.lat, from.lon, to.lat, to.lon, vehicle, ...new Set(avoid.toSorted())].join();
 }
 
-function unavailable(message: string, cause?: unknown): Refusal {
+function engineFault(cause: unknown): Refusal {
+  const message = 'The routing engine is not answering. Try again shortly.';
   return new Refusal('unavailable', message, { cause, retryAfterSeconds: RETRY_AFTER_SECONDS });
 }

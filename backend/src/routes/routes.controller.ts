@@ -1,25 +1,24 @@
-import { Body, Controller, HttpCode, Post, Res } from '@nestjs/common';
+import { Body, Controller, Header, HttpCode, Post } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { legsAnswerSchema, legsRequestSchema, type LegsRequest } from '@sulear/core/contract';
-import type { FastifyReply } from 'fastify';
-import { HangUp } from '../http/hang-up.ts';
-import { LegsService } from './legs.service.ts';
+import { Calling, Heavy } from '../fair/admission.ts';
+import type { Caller } from '../fair/caller.ts';
+import { WorkerProcess } from '../fair/worker-process.ts';
 
 @Controller('routes')
 export class RoutesController {
-  constructor(private readonly service: LegsService) {}
+  constructor(private readonly worker: WorkerProcess) {}
 
   @Post('legs')
+  @Heavy()
   @HttpCode(200)
+  @Header('content-type', 'application/json; charset=utf-8')
   @ApiOperation({ summary: 'The road, distance, time and countries between each pair of stops' })
   @ApiOkResponse({ standardSchema: legsAnswerSchema })
-  async legs(
+  legs(
     @Body({ schema: legsRequestSchema }) request: LegsRequest,
-    @HangUp() signal: AbortSignal,
-    @Res({ passthrough: true }) reply: FastifyReply,
+    @Calling() caller: Caller,
   ): Promise<Buffer> {
-    const json = await this.service.legsAsJson(request, signal);
-    reply.type('application/json; charset=utf-8');
-    return json;
+    return this.worker.run('legs', request, caller);
   }
 }

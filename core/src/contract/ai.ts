@@ -14,6 +14,7 @@ export const MAX_DRAFT_DAYS = 180;
 export const MAX_PROMPT = 1000;
 
 export const draftRequestSchema = z.object({
+  id: z.uuid().optional().describe('With it, asking again after a lost answer costs no draft'),
   prompt: text(10, MAX_PROMPT),
   vehicle: z.enum(VEHICLE_TYPES),
   days: integerBetween(1, MAX_DRAFT_DAYS),

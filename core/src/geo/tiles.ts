@@ -114,7 +114,14 @@ export function distinctTiles(
   boxes: readonly TileBox[],
   except: readonly TileBox[] = [],
 ): TileRange[] {
-  const distinct: TileRange[] = [];
+  return [...eachDistinctRange(boxes, except)];
+}
+
+/** The same, one range at a time: boxes that cross like a grid make millions. */
+export function* eachDistinctRange(
+  boxes: readonly TileBox[],
+  except: readonly TileBox[],
+): Generator<TileRange> {
   for (let zoom = 0; zoom <= MAX_ZOOM; zoom++) {
     const wanted = tileRangesAt(boxes, zoom);
     const unwanted = wanted.length > 0 ? tileRangesAt(except, zoom) : [];
@@ -125,11 +132,10 @@ export function distinctTiles(
     for (let index = 1; index < edges.length; index++) {
       const minX = edges[index - 1]!;
       for (const [minY, maxY] of subtractRows(wantedRows(minX), unwantedRows(minX))) {
-        distinct.push({ zoom, minX, minY, maxX: edges[index]! - 1, maxY });
+        yield { zoom, minX, minY, maxX: edges[index]! - 1, maxY };
       }
     }
   }
-  return distinct;
 }
 
 export function countTiles(ranges: readonly TileRange[]): number {

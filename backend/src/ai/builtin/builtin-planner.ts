@@ -36,7 +36,7 @@ function missesAllNamed(visits: Visit[], task: Task): boolean {
 }
 
 /** Starts in the start country, unless getting from there would cost the trip too much. */
-function chooseRoute(task: Task, candidates: Candidates): Visit[] {
+async function chooseRoute(task: Task, candidates: Candidates): Promise<Visit[]> {
   const { wish, roads } = task;
   if (wish.start && !roads.unreachable.has(wish.start)) {
     return chooseStops(task, candidates, { starts: [wish.start] });
@@ -45,7 +45,7 @@ function chooseRoute(task: Task, candidates: Candidates): Visit[] {
   const gateways = [...new Set([...destinationsOf(wish), ...wish.towns, ...HIGHLIGHTS])]
     .filter(spot => isAtHome(task, spot))
     .filter(spot => spot.nights > 0 && spot !== wish.end && isOpenTo(task, spot));
-  const fromHome = chooseStops(task, candidates, { starts: gateways });
+  const fromHome = await chooseStops(task, candidates, { starts: gateways });
   const goal = fromHome.find(({ spot }) => goals.includes(spot))?.spot;
   const approachDays = goal ? roads.minutes(fromHome[0]!.spot, goal) / 60 / task.dailyHours : 0;
   const isTooFar = !wish.origin && approachDays > mostApproachDays(task);
@@ -54,7 +54,7 @@ function chooseRoute(task: Task, candidates: Candidates): Visit[] {
   if (!isTooFar && !missesOf(fromHome)) {
     return fromHome;
   }
-  const fromAnywhere = chooseStops(task, candidates, { starts: [], home: gateways });
+  const fromAnywhere = await chooseStops(task, candidates, { starts: [], home: gateways });
   return isTooFar || missesOf(fromAnywhere) < missesOf(fromHome) ? fromAnywhere : fromHome;
 }
 
@@ -73,7 +73,7 @@ export class BuiltinPlanner extends Planner {
       : this.townsAround(destinationsOf(wish).concat(wish.start ?? []));
     for (let round = 0; round < MAX_ROUNDS; round++) {
       const candidates = new Candidates(task, towns);
-      const wanted = withStopovers(chooseRoute(task, candidates), task);
+      const wanted = await withStopovers(await chooseRoute(task, candidates), task);
       if (wanted.length < 2 || missesAllNamed(wanted, task)) {
         return null;
       }

@@ -1,4 +1,5 @@
 import { leastBy, sumBy } from '@sulear/core/itinerary';
+import { giveWay } from '../../fair/caller.ts';
 import type { Task } from '../planner.ts';
 import type { Wish } from '../prompt/wish.ts';
 import { fits, roadNights, type Visit } from '../tour/schedule.ts';
@@ -12,19 +13,26 @@ import { Sketch } from './sketch.ts';
 const SEEDS = { minutesApart: 300, most: 6, dayBudget: 60 };
 
 /** The spots that the days allow, taken in turn, with a night at each. */
-function takeInTurn(task: Task, route: RouteBuilder, named: readonly Spot[]): Spot[] {
-  return named.reduce((stops: Spot[], spot) => {
+async function takeInTurn(
+  task: Task,
+  route: RouteBuilder,
+  named: readonly Spot[],
+): Promise<Spot[]> {
+  let stops: Spot[] = [];
+  for (const spot of named) {
+    await giveWay(task.hangUp);
     const longer = route.shortened(route.including(stops, spot));
     const visits = route.visitsOf(longer, ({ nights }) => (task.days > 2 && nights ? 1 : 0));
     visits[0]!.nights = visits.at(-1)!.nights = 0;
-    return fits(visits, task) ? longer : stops;
-  }, []);
+    stops = fits(visits, task) ? longer : stops;
+  }
+  return stops;
 }
 
 /** When not all named places fit, those far from the others are the ones to go. */
-function takeNamed(task: Task, route: RouteBuilder, named: readonly Spot[]): Spot[] {
+async function takeNamed(task: Task, route: RouteBuilder, named: readonly Spot[]): Promise<Spot[]> {
   const remoteness = (spot: Spot): number => sumBy(named, other => task.roads.minutes(spot, other));
-  const stops = takeInTurn(task, route, named);
+  const stops = await takeInTurn(task, route, named);
   return stops.length === named.length
     ? stops
     : takeInTurn(
@@ -48,7 +56,7 @@ function seedsOf({ roads, days, wish }: Task, candidates: Candidates): Spot[] {
 }
 
 /** The beginnings to choose from: the places named, or else each of a few good spots. */
-function outlinesOf(task: Task, candidates: Candidates, opening: Opening): Sketch[] {
+async function outlinesOf(task: Task, candidates: Candidates, opening: Opening): Promise<Sketch[]> {
   const { starts } = opening;
   const { wish, roads } = task;
   const named = wish.places.filter(spot => !roads.unreachable.has(spot));
@@ -61,16 +69,16 @@ function outlinesOf(task: Task, candidates: Candidates, opening: Opening): Sketc
     return wish.roundTrip && base ? new RouteBuilder(roads, { starts: [base], end: base }) : oneWay;
   }
 
-  function outline(spots: Spot[]): Sketch {
+  async function outline(spots: Spot[]): Promise<Sketch> {
     const route = routeBy(spots[0]);
     const between = spots.filter(spot => !route.isFixedEnd(spot));
-    return new Sketch(task, route, takeNamed(task, route, between));
+    return new Sketch(task, route, await takeNamed(task, route, between));
   }
 
-  const seeded = (named.length || end ? [] : seedsOf(task, candidates)).flatMap(seed =>
-    [outline([seed])].filter(({ spots }) => spots.includes(seed)),
-  );
-  return seeded.length && !wish.start ? seeded : [...seeded, outline(named)];
+  const seeds = named.length || end ? [] : seedsOf(task, candidates);
+  const sketches = await Promise.all(seeds.map(seed => outline([seed])));
+  const seeded = sketches.filter(({ spots }, at) => spots.includes(seeds[at]!));
+  return seeded.length && !wish.start ? seeded : [...seeded, await outline(named)];
 }
 
 /** Turns a round trip about if what was meant for the way back comes first. */
@@ -82,11 +90,17 @@ function inDirection(visits: Visit[], { isHomeward }: Wish): Visit[] {
   return lateness < 0 && visits[0]!.spot === visits.at(-1)!.spot ? visits.toReversed() : visits;
 }
 
-export function chooseStops(task: Task, candidates: Candidates, opening: Opening): Visit[] {
+export async function chooseStops(
+  task: Task,
+  candidates: Candidates,
+  opening: Opening,
+): Promise<Visit[]> {
   const offers = new Offers(task, candidates);
   const asked = offers.asked();
-  const outlines = outlinesOf(task, candidates, opening);
-  outlines.forEach(outline => outline.grow(asked));
+  const outlines = await outlinesOf(task, candidates, opening);
+  for (const outline of outlines) {
+    await outline.grow(asked);
+  }
   const trips = outlines.filter(({ spots }) => spots.length > 1);
   const sketch = leastBy(
     trips.length ? trips : outlines,
@@ -98,14 +112,14 @@ export function chooseStops(task: Task, candidates: Candidates, opening: Opening
   sketch.setAside(spot => (spot === task.wish.end ? 0 : spot.nights));
   const around = offers.around(sketch.spots);
   // Whoever names Salta or Córdoba may well mean the province.
-  sketch.grow(
+  await sketch.grow(
     around.filter(({ spot }) => task.wish.places.some(({ name }) => name === spot.region)),
   );
-  sketch.grow(around);
+  await sketch.grow(around);
   sketch.setAside(spot => (spot.nights && goals.includes(spot) ? spot.nights + 1 : 0));
   const wayside = offers.onTheWay(sketch.spots, sketch.spareDays + roadNights(sketch.visits, task));
-  sketch.grow(wayside.filter(({ spot }) => candidates.isOfInterest(spot)));
-  sketch.grow(wayside);
-  sketch.grow(offers.afield(sketch.spots, sketch.spareDays));
+  await sketch.grow(wayside.filter(({ spot }) => candidates.isOfInterest(spot)));
+  await sketch.grow(wayside);
+  await sketch.grow(offers.afield(sketch.spots, sketch.spareDays));
   return inDirection(sketch.visits, task.wish);
 }

@@ -1,4 +1,5 @@
 import { sumBy } from '@sulear/core/itinerary';
+import { giveWay } from '../../fair/caller.ts';
 import type { Task } from '../planner.ts';
 import type { Theme } from '../prompt/themes.ts';
 import { daysOf, fits, type Visit } from '../tour/schedule.ts';
@@ -65,8 +66,9 @@ export class Sketch {
   }
 
   /** Takes whichever offer gives the most for its time, again and again, while the days last. */
-  grow(offers: readonly Offer[]): void {
+  async grow(offers: readonly Offer[]): Promise<void> {
     for (;;) {
+      await giveWay(this.task.hangUp);
       const { spots, spareDays } = this;
       const missed = this.missedThemes();
       // One stop is no trip, so a second is taken even if it is far, or leaves no nights.

@@ -1,4 +1,5 @@
 import { leastBy } from '@sulear/core/itinerary';
+import { giveWay } from '../../fair/caller.ts';
 import type { Task } from '../planner.ts';
 import { CHARTED } from '../tour/road-chart.ts';
 import { hopsOf, type Hop } from '../tour/roads.ts';
@@ -15,7 +16,8 @@ function addsNoBorder({ from, to }: Hop, spot: Spot): boolean {
 }
 
 /** Turns nights on the road into nights in towns on the way, where that takes no more days. */
-export function withStopovers(visits: Visit[], task: Task): Visit[] {
+export async function withStopovers(visits: Visit[], task: Task): Promise<Visit[]> {
+  await giveWay(task.hangUp);
   const nightsOut = roadNights(visits, task);
   if (!nightsOut) {
     return visits;

@@ -1,6 +1,7 @@
 import { leastBy } from '@sulear/core/itinerary';
 import { MAX_PLACE_NAME } from '@sulear/core/records';
 import { z } from 'zod';
+import { giveWay } from '../../fair/caller.ts';
 import type { PlacesService } from '../../places/places.service.ts';
 import { leftOut, Planner, type Plan, type Task } from '../planner.ts';
 import { shareNights, type Visit } from '../tour/schedule.ts';
@@ -69,6 +70,7 @@ function costliest(stops: Spot[], { roads }: Task): number {
 
 /** Leaves out what no road reaches, and then what the days do not allow. */
 async function makeDrivable(proposed: Visit[], task: Task): Promise<Visit[] | null> {
+  await giveWay(task.hangUp);
   const wanted = withoutRepeats(proposed.filter(({ spot }) => !task.roads.unreachable.has(spot)));
   const stops = wanted.map(visit => visit.spot);
   if (stops.length < 2) {
@@ -114,6 +116,7 @@ export class ModelPlanner extends Planner {
     const found: Visit[] = [];
     const unknown: string[] = [];
     for (const stop of stops) {
+      await giveWay(task.hangUp);
       const spot = this.locate(stop, found.at(-1)?.spot);
       if (spot) {
         found.push({ spot, nights: stop.nights });

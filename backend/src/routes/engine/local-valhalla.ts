@@ -8,8 +8,8 @@ import { routerConfig } from '../../map-data/valhalla-config.ts';
 import { NO_ROAD_CODES, type RoutingEngine, type ValhallaLeg } from './routing-engine.ts';
 
 const NODE_POOL_THREADS = Number(process.env.UV_THREADPOOL_SIZE) || 4;
-/** One thread of the pool is left for files and DNS, and one core for the main thread. */
-const ROUTING_THREADS = Math.max(1, Math.min(NODE_POOL_THREADS, availableParallelism()) - 1);
+/** The worker has its pool to itself, and its low priority leaves the cores to whoever else asks. */
+const ROUTING_THREADS = Math.min(NODE_POOL_THREADS, availableParallelism());
 
 /**
  * Actors are never let go: the binding's threads know one by its address in memory, so a new actor

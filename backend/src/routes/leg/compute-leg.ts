@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { LegAnswer } from '@sulear/core/contract';
 import { encodePolyline, measureLine, straightLineKm, toLonLat } from '@sulear/core/geo';
 import { visitedCountries, sumBy } from '@sulear/core/itinerary';
@@ -14,7 +13,7 @@ import { roadside } from './roadside.ts';
 import { roundKm } from './round-km.ts';
 import { simplify } from './simplify.ts';
 
-/** Everything about one leg. The geometry is on the main thread, so it gives way between steps. */
+/** Everything about one leg. */
 export async function computeLeg(
   question: LegQuestion,
   engine: RoutingEngine,
@@ -23,7 +22,6 @@ export async function computeLeg(
   const { from, to, vehicle } = question;
   const road =
     straightLineKm(from, to) === 0 ? standingStill(from) : await findRoad(engine, question);
-  await letOthersRun();
   const runs = road ? visitedRuns(road, question) : [];
   if (!road || !runs[0]) {
     return { state: 'noRoad' };
@@ -32,9 +30,7 @@ export async function computeLeg(
     road.sections.length > 0
       ? legParts(road, runs, vehicle)
       : [{ countryCode: runs[0].countryCode, km: 0, minutes: 0, ferry: false }];
-  await letOthersRun();
   const polyline = encodePolyline(simplify(road));
-  await letOthersRun();
   return {
     state: 'ok',
     distanceKm: roundKm(sumBy(parts, part => part.km)),

@@ -1,5 +1,5 @@
 import type { LegTown, RoadLeg, PlaceOnLine } from '@sulear/core/contract';
-import type { PlaceIndex } from '../../places/place-index.ts';
+import { byKm, type PlaceIndex } from '../../places/place-index.ts';
 import type { Road } from './road.ts';
 import { roundKm } from './round-km.ts';
 
@@ -27,7 +27,7 @@ export function roadside(road: Road, index: PlaceIndex): Pick<RoadLeg, 'fuelAtKm
 
 function fuelKms(places: PlaceOnLine[]): number[] {
   const kms: number[] = [];
-  for (const { atKm } of places.filter(hasFuel).sort(byDistance)) {
+  for (const { atKm } of places.filter(hasFuel).sort(byKm)) {
     if (atKm - (kms.at(-1) ?? -Infinity) >= FUEL_SPACING_KM) {
       kms.push(roundKm(atKm));
     }
@@ -48,7 +48,7 @@ function mainTowns(places: PlaceOnLine[]): LegTown[] {
       towns.push({ name, lat, lon, atKm: roundKm(atKm) });
     }
   }
-  return towns.sort(byDistance);
+  return towns.sort(byKm);
 }
 
 function bySize(a: PlaceOnLine, b: PlaceOnLine): number {
@@ -57,8 +57,4 @@ function bySize(a: PlaceOnLine, b: PlaceOnLine): number {
     b.population - a.population ||
     a.offKm - b.offKm
   );
-}
-
-function byDistance(a: { atKm: number }, b: { atKm: number }): number {
-  return a.atKm - b.atKm;
 }

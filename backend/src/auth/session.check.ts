@@ -1,20 +1,22 @@
-import { Inject, Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
-import { Reflector } from '@nestjs/core';
-import type { FastifyRequest } from 'fastify';
+import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { spend } from '../http/rate-limit.ts';
 import { Refusal } from '../http/refusal.ts';
 import { SETTINGS, type Settings } from '../settings/settings.ts';
-import { IS_OPEN } from './auth.decorators.ts';
 import { SessionsService } from './sessions.service.ts';
 
-/** Denies every route that is not `@Open()` to a request with no live session. */
+/**
+ * Denies every route that is not `@Open()` to a request with no live session. It is a hook because
+ * a Nest guard would run only after the body is read and parsed.
+ */
 @Injectable()
-export class AuthGuard implements CanActivate {
+export class SessionCheck implements OnModuleInit {
   private readonly perAccount: RateLimiterMemory;
 
   constructor(
-    private readonly reflector: Reflector,
+    private readonly host: HttpAdapterHost,
     private readonly sessions: SessionsService,
     @Inject(SETTINGS) settings: Settings,
   ) {
@@ -22,13 +24,18 @@ export class AuthGuard implements CanActivate {
     this.perAccount = new RateLimiterMemory({ points, duration: 60 });
   }
 
-  canActivate(context: ExecutionContext): true | Promise<true> {
-    const targets = [context.getHandler(), context.getClass()];
-    const isOpen = this.reflector.getAllAndOverride<true | undefined>(IS_OPEN, targets);
-    return isOpen ?? this.admit(context.switchToHttp().getRequest());
+  onModuleInit(): void {
+    const server = this.host.httpAdapter.getInstance<FastifyInstance>();
+    server.addHook('onRequest', (request, _reply, done) => {
+      if (request.is404 || request.routeOptions.config.isOpen) {
+        done();
+      } else {
+        this.identify(request).then(() => done(), done);
+      }
+    });
   }
 
-  private async admit(request: FastifyRequest): Promise<true> {
+  private async identify(request: FastifyRequest): Promise<void> {
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
     if (!token) {
       throw new Refusal('unauthorized', 'Send a session token as "Authorization: Bearer".');
@@ -36,6 +43,5 @@ export class AuthGuard implements CanActivate {
     const signedIn = await this.sessions.resume(token);
     await spend(this.perAccount, signedIn.userId);
     Object.assign(request, signedIn);
-    return true;
   }
 }

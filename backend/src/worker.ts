@@ -1,0 +1,76 @@
+// The API's second process, which does all of its heavy work. It has no database, and imports
+// nothing from Nest, which would only slow its start.
+import type {
+  AlongRequest,
+  Draft,
+  DraftRequest,
+  LegsRequest,
+  MapSizeRequest,
+  ReverseAnswer,
+} from '@sulear/core/contract';
+import type { Point } from '@sulear/core/records';
+import { BuiltinPlanner } from './ai/builtin/builtin-planner.ts';
+import { Drafter } from './ai/drafter.ts';
+import { ChatClient } from './ai/model/chat-client.ts';
+import { ModelPlanner } from './ai/model/model-planner.ts';
+import { worldOutlines } from './countries/index.ts';
+import type { Caller } from './fair/caller.ts';
+import { serveJobs } from './fair/serve-jobs.ts';
+import { Turns } from './fair/turns.ts';
+import type { MapData } from './map-data/map-data.ts';
+import { MapSizeService, type DownloadSize } from './map/map-size.service.ts';
+import { TileRepository } from './map/tile.repository.ts';
+import { PlaceIndex } from './places/place-index.ts';
+import { PlacesService } from './places/places.service.ts';
+import { LocalValhalla } from './routes/engine/local-valhalla.ts';
+import { RemoteValhalla } from './routes/engine/remote-valhalla.ts';
+import { LegsService } from './routes/legs.service.ts';
+import type { Settings } from './settings/settings.ts';
+
+export interface WorkerSetup {
+  settings: Settings;
+  mapData: MapData;
+}
+
+/** A long answer is a Buffer of JSON, which the API passes on without reading it. */
+export interface Jobs {
+  legs(request: LegsRequest, caller: Caller): Promise<Buffer>;
+  draft(request: DraftRequest, caller: Caller): Promise<Draft>;
+  placesAlong(request: AlongRequest, caller: Caller): Promise<Buffer>;
+  mapSize(request: MapSizeRequest, caller: Caller): Promise<DownloadSize>;
+  reverse(points: Point[], caller: Caller): Promise<ReverseAnswer[]>;
+}
+
+await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
+  const { AI_URL, VALHALLA_URL } = settings;
+  const index = await PlaceIndex.load(mapData.placesFile);
+  const places = new PlacesService(index);
+  const sizes = new MapSizeService(new TileRepository(mapData), places);
+  const engine = VALHALLA_URL
+    ? new RemoteValhalla(VALHALLA_URL)
+    : await LocalValhalla.open(mapData.graphDir);
+  const legs = new LegsService(engine, index);
+  const planner = AI_URL
+    ? new ModelPlanner(new ChatClient(AI_URL, settings), places)
+    : new BuiltinPlanner(index);
+  const drafter = new Drafter(planner, places, legs);
+
+  // These share one thread, so more at once would only hold more memory. A draft mostly waits.
+  const drafting = new Turns({ atOnce: 8, atOnceEach: 1 });
+  const surveying = new Turns({ atOnce: 4, atOnceEach: 1 });
+
+  return {
+    legs: (request, caller) => legs.legsAsJson(request, caller),
+    draft: (request, caller) => drafting.run(caller, () => drafter.draft(request, caller)),
+    placesAlong: (request, caller) =>
+      surveying.run(caller, async () =>
+        Buffer.from(JSON.stringify(await places.along(request, caller.hangUp))),
+      ),
+    mapSize: (request, caller) =>
+      surveying.run(caller, () => sizes.measure(request, caller.hangUp)),
+    reverse: (points, caller) => places.reverse(points, caller.hangUp),
+  };
+});
+
+// The borders take most of a second to read, which neither the start nor a first leg should wait for.
+worldOutlines();
