@@ -20,6 +20,7 @@ import {
 import { encodePolyline, straightLineKm, toLonLat } from '@sulear/core/geo';
 import { gazetteerOf, searchPlaces } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
+import { NO_FACTS } from '@sulear/core/routing';
 import type { FastifyInstance } from 'fastify';
 import type { AccountOf, FakeAccount } from './accounts.ts';
 import { refuse } from './refusals.ts';
@@ -65,6 +66,7 @@ function leg({ from, to }: Record<'from' | 'to', Point>): LegAnswer {
     parts: countries.map(countryCode => ({ countryCode, ...share, ferry: false })),
     fuelAtKm: [],
     towns: [],
+    ...NO_FACTS,
     offRoadKm: { from: 0, to: 0 },
   };
 }

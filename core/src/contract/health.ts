@@ -1,4 +1,14 @@
 import { z } from 'zod';
 
-export const healthSchema = z.object({ status: z.string(), roads: z.enum(['osm', 'sample']) });
+export const buildSchema = z
+  .string()
+  .nullable()
+  .default(null)
+  .describe('Names the map data and the rules that legs come from. A leg of another build is old.');
+
+export const healthSchema = z.object({
+  status: z.string(),
+  roads: z.enum(['osm', 'sample']),
+  build: buildSchema,
+});
 export type Health = z.infer<typeof healthSchema>;

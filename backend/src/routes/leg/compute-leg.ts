@@ -2,6 +2,7 @@ import type { LegAnswer } from '@sulear/core/contract';
 import { encodePolyline, measureLine, straightLineKm, toLonLat } from '@sulear/core/geo';
 import { visitedCountries, sumBy } from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
+import { NO_FACTS } from '@sulear/core/routing';
 import { countryAt, countryRuns, type CountryRun } from '../../countries/index.ts';
 import type { PlaceIndex } from '../../places/place-index.ts';
 import type { LegQuestion } from '../engine/route-query.ts';
@@ -36,6 +37,7 @@ export async function computeLeg(
     distanceKm: roundKm(sumBy(parts, part => part.km)),
     durationMin: sumBy(parts, part => part.minutes),
     polyline,
+    ...NO_FACTS,
     parts,
     ...roadside(road, places),
     offRoadKm: { from: roundKm(road.offRoadKm.from), to: roundKm(road.offRoadKm.to) },

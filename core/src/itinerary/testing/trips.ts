@@ -62,6 +62,10 @@ export function answersFor(trip, stops, roads) {
         polyline: encodePolyline(ends.map(toLonLat)),
         fuelAtKm: [],
         towns: [],
+        spans: [],
+        marks: [],
+        heights: null,
+        build: null,
         offRoadKm: { from: 0, to: 0 },
         ...road,
       });

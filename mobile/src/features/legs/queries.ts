@@ -1,11 +1,12 @@
 import type { LegAnswer } from '@sulear/core/contract';
+import { readStoredLeg, writeStoredLeg } from '@sulear/core/routing';
 import type { Sqlite } from '../../platform/sqlite';
 
 export type LegEntry = [key: string, answer: LegAnswer];
 
 export async function selectLegs(db: Sqlite): Promise<LegEntry[]> {
   const rows = await db.select<{ key: string; answer: string }>('SELECT key, answer FROM legs');
-  return rows.map(({ key, answer }) => [key, JSON.parse(answer)]);
+  return rows.map(({ key, answer }) => [key, readStoredLeg(answer)]);
 }
 
 export function saveLegs(db: Sqlite, saved: LegEntry[], forgotten: string[]): Promise<void> {
@@ -14,7 +15,7 @@ export function saveLegs(db: Sqlite, saved: LegEntry[], forgotten: string[]): Pr
     [
       `INSERT OR REPLACE INTO legs (key, answer, computed_at)
        SELECT value ->> 0, value ->> 1, ? FROM json_each(?)`,
-      [Date.now(), JSON.stringify(saved)],
+      [Date.now(), JSON.stringify(saved.map(([key, answer]) => [key, writeStoredLeg(answer)]))],
     ],
   ]);
 }

@@ -1,0 +1,1 @@
+export { NO_FACTS, readStoredLeg, writeStoredLeg } from './stored-leg.ts';
