@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { useProduct } from '../support/journey.ts';
 
-const product = useProduct();
+const product = useProduct({ env: { POSTS_PER_EMAIL_PER_DAY: '100' } });
 
 test('acceptance check 12: Community', async () => {
   const author = await product.signedInPhone();
@@ -75,4 +75,18 @@ test('the feed pages back to its oldest post', async () => {
       return phone.text('Day 1.').count();
     })
     .toBe(1);
+});
+
+test('a post past the daily limit stays in its form, which says why', async () => {
+  const user = await product.api.signIn();
+  const tip = { kind: 'tip', title: 'Vento', body: 'Saia cedo.' };
+  await Promise.all(Array.from({ length: 100 }, () => user.post('/posts', tip)));
+  const phone = await product.signedInPhone({ email: user.email });
+  await phone.tap('Community');
+  await phone.tap('New Post');
+  await phone.field('Title').fill('One more');
+  await phone.field('Body').fill('Fill up before the pass.');
+  await phone.tap('Post');
+  await phone.see('the limit of posts for 24 hours');
+  expect(await phone.field('Title').inputValue()).toBe('One more');
 });

@@ -20,7 +20,8 @@ test('a traveller renames the account, starts a plan, exports and changes langua
   const { body: theirs } = await (
     await product.api.signIn()
   ).post('/posts', { ...tip, title: 'Theirs' });
-  await user.post('/posts', tip);
+  const pagesOfTips = Array(45).fill(tip);
+  await Promise.all(pagesOfTips.map(post => user.post('/posts', post)));
   await user.post(`/posts/${theirs.id}/replies`, { body: 'Thanks' });
   const phone = await product.signedInPhone({ email: user.email });
   await phone.tap('Settings');
@@ -49,7 +50,7 @@ test('a traveller renames the account, starts a plan, exports and changes langua
     account: { displayName: 'Ana & Zé', email: user.email },
     plan: { inTrial: true },
     trips: [{ name: 'Andes', stops: [{ name: 'Mendoza' }, { countryCode: 'CL' }] }],
-    community: { posts: [tip], replies: [{ body: 'Thanks' }] },
+    community: { posts: pagesOfTips, replies: [{ body: 'Thanks' }] },
   });
 
   await phone.tap('Português');

@@ -46,7 +46,7 @@ export function answerQuestion(confirmed: boolean): void {
 /** Why an action failed, in the traveller's language. */
 export function describeFailure(error: unknown): string {
   if (error instanceof ApiError) {
-    return i18n.t(`failures.${error.code}`);
+    return i18n.t(error.limit ? `failures.limits.${error.limit}` : `failures.${error.code}`);
   }
   if (error instanceof ZodError) {
     return describeProblem(error.issues[0]?.message ?? '');

@@ -1,4 +1,4 @@
-import { errorSchema, type ErrorCode } from '@sulear/core/contract';
+import { errorSchema, type ErrorCode, type NamedLimit } from '@sulear/core/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { config } from '../../platform/config';
@@ -6,7 +6,10 @@ import { config } from '../../platform/config';
 export type FailureCode = ErrorCode | 'offline' | 'timeout';
 
 export class ApiError extends Error {
-  constructor(readonly code: FailureCode) {
+  constructor(
+    readonly code: FailureCode,
+    readonly limit?: NamedLimit,
+  ) {
     super(code);
   }
 }
@@ -37,13 +40,15 @@ export function watchApi(listener: OutcomeListener): () => void {
   return () => listeners.delete(listener);
 }
 
-function failureOf(response: AxiosResponse): FailureCode {
+function failureOf(response: AxiosResponse): ApiError {
   const refusal = errorSchema.safeParse(response.data);
   if (refusal.success) {
-    return refusal.data.code;
+    return new ApiError(refusal.data.code, refusal.data.limit);
   }
   // An answer in no shape of ours comes from a gateway, or from a hotel's login page.
-  return response.status >= 500 && response.status !== 511 ? 'unavailable' : 'offline';
+  return new ApiError(
+    response.status >= 500 && response.status !== 511 ? 'unavailable' : 'offline',
+  );
 }
 
 async function send<Answer>(
@@ -54,9 +59,7 @@ async function send<Answer>(
   try {
     const response = await http.request(call);
     const answer = schema.safeParse(response.data === '' ? undefined : response.data);
-    return response.status < 300 && answer.success
-      ? answer.data
-      : new ApiError(failureOf(response));
+    return response.status < 300 && answer.success ? answer.data : failureOf(response);
   } catch (error) {
     if (axios.isCancel(error) || !axios.isAxiosError(error)) {
       throw error;

@@ -1,24 +1,41 @@
 import {
   accountSchema,
-  ownWritingSchema,
+  ownWritingPageSchema,
   sessionSchema,
   type Account,
   type AccountChange,
   type OwnWriting,
+  type OwnWritingPage,
   type Session,
 } from '@sulear/core/contract';
 import { z } from 'zod';
 import { ApiError, request } from '../../data/api/client';
+import { newId } from '../../platform/ids';
 
-export async function requestCode(email: string, signal?: AbortSignal): Promise<void> {
-  await request(z.object({}), { method: 'POST', url: '/auth/session', data: { email }, signal });
+/** Keeps a code's tries for this phone, whatever network it moves to or shares with others. */
+const askerId = newId();
+
+/** Which code the mailbox has: the long one, once too many short ones were asked for it. */
+export type MailedCode = 'short' | 'long';
+
+export async function requestCode(email: string, signal?: AbortSignal): Promise<MailedCode> {
+  try {
+    const data = { email, askerId };
+    await request(z.object({}), { method: 'POST', url: '/auth/session', data, signal });
+    return 'short';
+  } catch (error) {
+    if (error instanceof ApiError && error.limit === 'codes') {
+      return 'long';
+    }
+    throw error;
+  }
 }
 
 export function createSession(email: string, code: string, signal: AbortSignal): Promise<Session> {
   return request(sessionSchema, {
     method: 'POST',
     url: '/auth/session',
-    data: { email, code },
+    data: { email, code, askerId },
     signal,
   });
 }
@@ -50,6 +67,18 @@ export async function removeAccount(): Promise<void> {
   throw new ApiError('unavailable');
 }
 
-export function fetchOwnWriting(): Promise<OwnWriting> {
-  return request(ownWritingSchema, { url: '/posts/mine' });
+/** All of it, or a failure. */
+export async function fetchOwnWriting(): Promise<OwnWriting> {
+  const all: OwnWriting = { posts: [], replies: [] };
+  let cursor: string | null = '';
+  while (cursor !== null) {
+    const page: OwnWritingPage = await request(ownWritingPageSchema, {
+      url: '/posts/mine',
+      params: { cursor },
+    });
+    all.posts.push(...page.posts);
+    all.replies.push(...page.replies);
+    cursor = page.cursor;
+  }
+  return all;
 }

@@ -8,12 +8,14 @@ import {
 import type { Point } from '@sulear/core/records';
 import { request } from '../../data/api/client';
 
-export function fetchPlaces(params: SearchQuery, signal?: AbortSignal): Promise<Place[]> {
-  return request(placesSchema, { url: '/places/search', params, signal });
+/** Like every call here it is a POST, because a proxy's log would keep what is in a URL. */
+export function fetchPlaces(data: SearchQuery, signal?: AbortSignal): Promise<Place[]> {
+  return request(placesSchema, { method: 'POST', url: '/places/search', data, signal });
 }
 
-export function fetchPlaceAt({ lat, lon }: Point, signal?: AbortSignal): Promise<ReverseAnswer> {
-  return request(reverseAnswerSchema, { url: '/geocode/reverse', params: { lat, lon }, signal });
+export async function fetchPlaceAt(point: Point, signal?: AbortSignal): Promise<ReverseAnswer> {
+  const [answer] = await fetchPlacesAt([point], signal);
+  return answer!;
 }
 
 export function fetchPlacesAt(points: Point[], signal?: AbortSignal): Promise<ReverseAnswer[]> {

@@ -14,6 +14,13 @@ export const failures = defineStrings({
     ai_failed: "Couldn't build a suggestion",
     update_required: 'Update Sulear to go on.',
     rate_limited: 'Too many tries. Wait a few minutes and try again.',
+    limits: {
+      posts: 'You have reached the limit of posts for 24 hours. Try again tomorrow.',
+      replies: 'You have reached the limit of replies for 24 hours. Try again tomorrow.',
+      reports: 'You have reached the limit of reports for 24 hours. Try again tomorrow.',
+      codes:
+        'Too many codes were asked for this e-mail. Use the 16-digit one that we sent to it in the last 24 hours.',
+    },
     ai_quota: 'You have no drafts left.',
     internal: 'Something went wrong on the server. Try again.',
     unavailable: 'The server is unavailable. Try again shortly.',
@@ -34,6 +41,13 @@ export const failures = defineStrings({
     ai_failed: 'Não foi possível montar uma sugestão',
     update_required: 'Atualize o Sulear para continuar.',
     rate_limited: 'Muitas tentativas. Espere alguns minutos e tente de novo.',
+    limits: {
+      posts: 'Você chegou ao limite de publicações em 24 horas. Tente de novo amanhã.',
+      replies: 'Você chegou ao limite de respostas em 24 horas. Tente de novo amanhã.',
+      reports: 'Você chegou ao limite de denúncias em 24 horas. Tente de novo amanhã.',
+      codes:
+        'Pediram códigos demais para este e-mail. Use o de 16 dígitos que enviamos para ele nas últimas 24 horas.',
+    },
     ai_quota: 'Suas sugestões acabaram.',
     internal: 'Algo deu errado no servidor. Tente de novo.',
     unavailable: 'O servidor está indisponível. Tente de novo daqui a pouco.',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../../components/ui/Button';
 import { attempt, showToast } from '../../../components/ui/feedback';
+import type { MailedCode } from '../api';
 import { requestCode, signIn } from '../session';
 import { SignInStep } from './SignInStep';
 
@@ -20,7 +21,7 @@ interface SignInStepsProps {
 export function SignInSteps({ knownEmail = '' }: SignInStepsProps): ReactNode {
   const { t } = useTranslation();
   const [email, setEmail] = useState(knownEmail);
-  const [sent, setSent] = useState(false);
+  const [sent, setSent] = useState<MailedCode | null>(null);
   const lifetime = useRef(new AbortController());
   useEffect(() => {
     const controller = (lifetime.current = new AbortController());
@@ -28,13 +29,15 @@ export function SignInSteps({ knownEmail = '' }: SignInStepsProps): ReactNode {
   }, []);
 
   async function sendCode(address: string): Promise<void> {
-    await requestCode(address, lifetime.current.signal);
+    const mailed = await requestCode(address, lifetime.current.signal);
     setEmail(address);
-    setSent(true);
+    setSent(mailed);
   }
 
   async function resend(): Promise<void> {
-    if (await attempt(requestCode(email))) {
+    const mailed = await requestCode(email);
+    setSent(shown => shown && mailed);
+    if (mailed === 'short') {
       showToast({ message: t('signIn.resent') });
     }
   }
@@ -43,13 +46,13 @@ export function SignInSteps({ knownEmail = '' }: SignInStepsProps): ReactNode {
     <SignInStep
       key="code"
       title={t('signIn.codeTitle')}
-      help={t('signIn.codeHelp', { email })}
+      help={sent === 'long' ? t('failures.limits.codes') : t('signIn.codeHelp', { email })}
       schema={typedCodeSchema}
       field={{ label: t('signIn.code'), inputMode: 'numeric', autoComplete: 'one-time-code' }}
       submitLabel={t('signIn.signIn')}
       onSubmit={code => signIn(email, code, lifetime.current.signal)}>
-      <Button small look="plain" label={t('signIn.resend')} onPress={resend} />
-      <Button small look="plain" label={t('signIn.otherEmail')} onPress={() => setSent(false)} />
+      <Button small look="plain" label={t('signIn.resend')} onPress={() => attempt(resend())} />
+      <Button small look="plain" label={t('signIn.otherEmail')} onPress={() => setSent(null)} />
     </SignInStep>
   ) : (
     <SignInStep
