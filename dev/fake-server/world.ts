@@ -77,7 +77,7 @@ function quota({ draftsLeft, entitlement }: FakeAccount): DraftQuota {
 
 /** Roads, places, rates and drafts, in the right shapes and with made-up figures. It has no map. */
 export function serveWorld(server: FastifyInstance, accountOf: AccountOf): void {
-  server.get('/health', () => ({ status: 'ok', roads: 'sample' }));
+  server.get('/health', () => ({ status: 'ok', roads: 'sample', build: null }));
   server.post('/map/size', (): MapSize => ({
     tiles: 0,
     bytes: 0,

@@ -37,9 +37,7 @@ export function SignInSteps({ knownEmail = '' }: SignInStepsProps): ReactNode {
   async function resend(): Promise<void> {
     const mailed = await requestCode(email);
     setSent(shown => shown && mailed);
-    if (mailed === 'short') {
-      showToast({ message: t('signIn.resent') });
-    }
+    showToast({ message: t(mailed === 'long' ? 'failures.limits.codes' : 'signIn.resent') });
   }
 
   return sent ? (
