@@ -12,6 +12,7 @@ import { PlacesModule } from './places/places.module.ts';
 import { RoutesModule } from './routes/routes.module.ts';
 import { PostsModule } from './posts/posts.module.ts';
 import { SyncModule } from './sync/sync.module.ts';
+import { TripsModule } from './trips/trips.module.ts';
 
 @Module({
   imports: [
@@ -26,6 +27,7 @@ import { SyncModule } from './sync/sync.module.ts';
     FxModule,
     AuthModule,
     AccountModule,
+    TripsModule,
     SyncModule,
     PostsModule,
   ],

@@ -7,8 +7,8 @@ import {
   sessionRequestSchema,
   SUBSCRIBER_DRAFTS_PER_DAY,
   type Account,
+  type StoredRecord,
 } from '@sulear/core/contract';
-import type { StoredRecord } from '@sulear/core/records';
 import dayjs from 'dayjs';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';

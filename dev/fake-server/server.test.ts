@@ -63,8 +63,14 @@ test('it syncs two sessions of one account, and refuses as the API does', async 
   const id = randomUUID();
   const body = { name: 'Andes', vehicleType: 'car' };
   const records = [{ id, kind: 'trip', tripId: id, updatedAt: 1, deleted: false, body }];
-  await fitting(contract.syncAnswerSchema, first.post('/sync', { protocol: 1, records }));
-  expect((await second.post('/sync', { protocol: 1 })).body).toMatchObject({ records });
+  await fitting(contract.syncAnswerSchema, first.post('/sync', { protocol: 2, records }));
+  expect((await second.post('/sync', { protocol: 2 })).body).toMatchObject({ records });
+  await first.post('/sync', { protocol: 2, records: [{ ...records[0], deleted: true }] });
+  await first.delete(`/trips/${id}`);
+  expect((await second.post('/sync', { protocol: 2, records })).body).toMatchObject({
+    results: [{ record: { gone: 'erased' } }],
+    records: [{ id, gone: 'erased' }],
+  });
 
   const codeOf = async call => (await fitting(contract.errorSchema, call)).code;
   expect(await codeOf(anonymous.get('/fx'))).toBe('unauthorized');

@@ -1,4 +1,4 @@
-import type { StoredRecord } from '@sulear/core/records';
+import type { StoredRecord } from '@sulear/core/contract';
 import pg from 'pg';
 import { expect, it, onTestFinished } from 'vitest';
 import { startApi, type TestApi, type TestUser } from '../support/api.ts';

@@ -40,7 +40,7 @@ test('acceptance check 10: AI draft', async () => {
   await phone.see('Last suggestion');
 
   const syncedTrip = async () =>
-    (await user.post('/sync', { protocol: 1 })).body.records.find(({ kind }) => kind === 'trip')
+    (await user.post('/sync', { protocol: 2 })).body.records.find(({ kind }) => kind === 'trip')
       ?.body;
   await expect.poll(syncedTrip).toMatchObject({ source: 'ai', vehicleType: '4x4' });
 });

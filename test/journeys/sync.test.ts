@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { addStop, useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
+import { eraseTrip } from '../support/sync-records.ts';
 
 const product = useProduct();
 
@@ -74,21 +75,13 @@ test(
   },
 );
 
-test("a hotel's login page is no signal, and a trip deleted meanwhile is kept", async () => {
+test("a hotel's login page is no signal, and a trip erased meanwhile is kept", async () => {
   const { user, tripId, newPhone } = await accountWithTrip();
   const phone = await newPhone();
   await seePill(phone, 'Synced');
   const portal = { contentType: 'text/html', body: '<h1>Bienvenido</h1>' };
   await phone.context.route(`${product.api.url}/sync`, route => route.fulfill(portal));
-  const tombstone = {
-    id: tripId,
-    kind: 'trip',
-    tripId,
-    updatedAt: Date.now(),
-    deleted: true,
-    body: null,
-  };
-  await user.post('/sync', { protocol: 1, records: [tombstone] });
+  await eraseTrip(user, tripId);
   await openTrip(phone, 'Vehicle');
   await phone.tap('Oil');
   await seePill(phone, 'Offline · 1 to sync');

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { MAX_RECORDS_PER_PUSH, SYNC_PROTOCOL } from '@sulear/core/contract';
 import { ORDER_GAP } from '@sulear/core/records';
+import { createRecord } from '@sulear/core/sync';
 import type { TestUser } from './api.ts';
 
 /**
@@ -13,14 +14,8 @@ export async function seedTrip(
   { stops = [], expenses = [], lodgings = [], checklist = [], ...trip },
 ) {
   const tripId = randomUUID();
-  const record = (kind, body, id = randomUUID()) => ({
-    id,
-    kind,
-    tripId,
-    updatedAt: Date.now(),
-    deleted: false,
-    body: { ...body, tripId },
-  });
+  const record = (kind, body, id = randomUUID()) =>
+    createRecord(kind, id, { ...body, tripId }, Date.now());
   const stopRecord = async (stop, index) => {
     const { search, ...fields } = typeof stop === 'string' ? { search: stop } : stop;
     const place = search && (await user.get('/places/search', { q: search })).body[0];

@@ -1,29 +1,24 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { MAX_RECORDS_PER_PUSH, SYNC_PROTOCOL, type SyncAnswer } from '@sulear/core/contract';
-import { bodySchemas, type StoredRecord } from '@sulear/core/records';
+import {
+  MAX_RECORDS_PER_PUSH,
+  SYNC_PROTOCOL,
+  type StoredRecord,
+  type SyncAnswer,
+} from '@sulear/core/contract';
+import { createRecord, editRecord, setDeleted } from '@sulear/core/sync';
 import type { createClient } from './client.ts';
 
 type Client = Pick<ReturnType<typeof createClient>, 'post'>;
 
 export function tripRecord(name = 'Patagônia'): StoredRecord {
-  const id = randomUUID();
-  const body = bodySchemas.trip.parse({ name, vehicleType: '4x4' });
-  return { id, kind: 'trip', tripId: id, updatedAt: 1000, deleted: false, body };
+  return createRecord('trip', randomUUID(), { name, vehicleType: '4x4' }, 1000);
 }
 
 export function expenseRecord({ tripId }: StoredRecord, note = 'Nafta en Río Mayo'): StoredRecord {
-  const body = bodySchemas.expense.parse({
-    tripId,
-    amount: '48500',
-    currency: 'ARS',
-    rateToBRL: '0.0037',
-    amountBRL: '179.45',
-    category: 'fuel',
-    date: '2027-01-15',
-    note,
-  });
-  return { id: randomUUID(), kind: 'expense', tripId, updatedAt: 1000, deleted: false, body };
+  const money = { amount: '48500', currency: 'ARS', rateToBRL: '0.0037', amountBRL: '179.45' };
+  const body = { ...money, tripId, category: 'fuel', date: '2027-01-15', note };
+  return createRecord('expense', randomUUID(), body, 1000);
 }
 
 /** A trip and its expenses: `count` records in all. */
@@ -32,12 +27,12 @@ export function tripWithExpenses(count: number) {
   return [trip, ...Array.from({ length: count - 1 }, () => expenseRecord(trip))];
 }
 
-export function edited(record: StoredRecord, updatedAt: number, change = {}): StoredRecord {
-  return { ...record, updatedAt, body: { ...record.body, ...change } };
+export function edited(record: StoredRecord, time: number, change): StoredRecord {
+  return editRecord(record, change, time);
 }
 
-export function tombstone(record: StoredRecord, updatedAt: number): StoredRecord {
-  return { ...record, updatedAt, deleted: true, body: null };
+export function deleted(record: StoredRecord, time: number): StoredRecord {
+  return setDeleted(record, true, time);
 }
 
 export function trySync(client: Client, records: unknown[] = [], cursor: string | null = null) {
@@ -50,7 +45,7 @@ export async function sync(...request: Parameters<typeof trySync>): Promise<Sync
   return body;
 }
 
-/** Pushes `records` and pulls to the end, as a new phone would. Returns what it pulled. */
+/** Pushes `records` and pulls to the end, as a new phone would. With none, it returns all there are. */
 export async function syncAll(client: Client, records: StoredRecord[] = []) {
   const unsent = [...records];
   const pulled: StoredRecord[] = [];
@@ -60,4 +55,11 @@ export async function syncAll(client: Client, records: StoredRecord[] = []) {
     pulled.push(...answer.records);
   } while (unsent.length > 0 || answer.more);
   return pulled;
+}
+
+/** Deletes a trip as another phone would, and then erases it with Delete now. */
+export async function eraseTrip(client: ReturnType<typeof createClient>, tripId: string) {
+  const trip = (await syncAll(client)).find(({ id }) => id === tripId)!;
+  await sync(client, [deleted(trip, Date.now())]);
+  assert.equal((await client.delete(`/trips/${tripId}`)).status, 204);
 }

@@ -3,5 +3,5 @@ import { Database } from './database.ts';
 import { Sweeper } from './sweeper.ts';
 
 @Global()
-@Module({ providers: [Database, Sweeper], exports: [Database] })
+@Module({ providers: [Database, Sweeper], exports: [Database, Sweeper] })
 export class DatabaseModule {}

@@ -12,9 +12,15 @@ const EVERY_MS = 3_600_000;
 /** Removes expired rows, at start and then hourly. No query depends on its having run. */
 @Injectable()
 export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
+  private readonly chores: (() => Promise<void>)[] = [];
   private timer?: NodeJS.Timeout;
 
   constructor(private readonly database: Database) {}
+
+  /** For what takes more than one DELETE to remove. */
+  add(chore: () => Promise<void>): void {
+    this.chores.push(chore);
+  }
 
   onApplicationBootstrap(): Promise<void> {
     this.timer = setInterval(() => this.sweep(), EVERY_MS).unref();
@@ -29,6 +35,9 @@ export class Sweeper implements OnApplicationBootstrap, OnModuleDestroy {
     try {
       for (const table of EXPIRING_TABLES) {
         await this.database.query(`DELETE FROM ${table} WHERE expires_at < now()`);
+      }
+      for (const chore of this.chores) {
+        await chore();
       }
     } catch (err) {
       new Logger(Sweeper.name).warn({ err });

@@ -21,6 +21,6 @@ export class SyncController {
     @UserId() userId: string,
     @Body({ schema: syncRequestSchema }) request: SyncRequest,
   ): Promise<SyncAnswer> {
-    return this.sync.exchange(userId, request);
+    return this.sync.exchange(userId, request, Date.now());
   }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { epochMillisSchema, idSchema, text, type Stamp } from './values.ts';
+import { epochMillisSchema, idSchema, text, type Saved } from './values.ts';
 
 export const checklistItemBodySchema = z.object({
   tripId: idSchema,
@@ -13,4 +13,4 @@ export const checklistItemBodySchema = z.object({
 });
 
 export type ChecklistItemBody = z.infer<typeof checklistItemBodySchema>;
-export type ChecklistItem = ChecklistItemBody & Stamp;
+export type ChecklistItem = ChecklistItemBody & Saved;

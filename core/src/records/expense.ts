@@ -6,7 +6,7 @@ import {
   idSchema,
   positiveDecimalSchema,
   text,
-  type Stamp,
+  type Saved,
 } from './values.ts';
 
 export const EXPENSE_CATEGORIES = [
@@ -35,4 +35,4 @@ export const expenseBodySchema = z.object({
 });
 
 export type ExpenseBody = z.infer<typeof expenseBodySchema>;
-export type Expense = ExpenseBody & Stamp;
+export type Expense = ExpenseBody & Saved;

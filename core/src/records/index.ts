@@ -1,4 +1,5 @@
 export * from './checklist-item.ts';
+export * from './codec.ts';
 export * from './expense.ts';
 export * from './kinds.ts';
 export * from './lodging.ts';

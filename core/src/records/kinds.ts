@@ -2,33 +2,80 @@ import type { z } from 'zod';
 import { checklistItemBodySchema } from './checklist-item.ts';
 import { expenseBodySchema } from './expense.ts';
 import { lodgingBodySchema } from './lodging.ts';
+import { byOrder } from './ordering.ts';
 import { stopBodySchema } from './stop.ts';
-import { tripBodySchema } from './trip.ts';
-import type { Stamp } from './values.ts';
+import { tripBodySchema, type Trip } from './trip.ts';
+import { compareText, own, type Saved } from './values.ts';
 
-export const CHILD_KINDS = ['stop', 'expense', 'lodging', 'checklistItem'] as const;
-export const RECORD_KINDS = ['trip', ...CHILD_KINDS] as const;
-export type ChildKind = (typeof CHILD_KINDS)[number];
-export type RecordKind = (typeof RECORD_KINDS)[number];
+type KeyOf<Schema extends z.ZodObject> = keyof Schema['shape'] & string;
 
-export const bodySchemas = {
-  trip: tripBodySchema,
-  stop: stopBodySchema,
-  expense: expenseBodySchema,
-  lodging: lodgingBodySchema,
-  checklistItem: checklistItemBodySchema,
-} satisfies Record<RecordKind, z.ZodType>;
+export interface KindRules<Schema extends z.ZodObject = z.ZodObject, List = string> {
+  schema: Schema;
+  /** Its list in `TripContent`, and the order of that list. */
+  list: List;
+  sort?(a: z.output<Schema> & Saved, b: z.output<Schema> & Saved): number;
+  /** Values that only make sense together, and so merge as one field. */
+  groups?: KeyOf<Schema>[][];
+  /** The values that reverse geocoding fills in. */
+  geocoded?: KeyOf<Schema>[];
+  /** For what a trip has only once: the value that says which thing it is. See `onceId`. */
+  once?: KeyOf<Schema>;
+}
 
-export type BodyOf<K extends RecordKind> = z.output<(typeof bodySchemas)[K]>;
+function kind<Schema extends z.ZodObject, const List>(
+  rules: KindRules<Schema, List>,
+): KindRules<Schema, List> {
+  return rules;
+}
+
+/** Every kind of record. Storage, sync and `TripContent` all follow this table. */
+export const KINDS = {
+  trip: kind({ schema: tripBodySchema, list: 'trip' }),
+  stop: kind({
+    schema: stopBodySchema,
+    list: 'stops',
+    sort: byOrder,
+    groups: [['lat', 'lon', 'countryCode']],
+    geocoded: ['name', 'countryCode'],
+  }),
+  expense: kind({
+    schema: expenseBodySchema,
+    list: 'expenses',
+    sort: (a, b) => compareText(b.date, a.date) || b.updatedAt - a.updatedAt,
+    groups: [['amount', 'currency', 'rateToBRL', 'amountBRL']],
+    once: 'lodgingId',
+  }),
+  lodging: kind({
+    schema: lodgingBodySchema,
+    list: 'lodgings',
+    groups: [
+      ['lat', 'lon', 'countryCode'],
+      ['cost', 'currency', 'rateToBRL'],
+    ],
+    geocoded: ['countryCode'],
+  }),
+  checklistItem: kind({
+    schema: checklistItemBodySchema,
+    list: 'checklist',
+    sort: byOrder,
+    groups: [['done', 'doneAt']],
+    once: 'suggestion',
+  }),
+};
+
+type Kinds = typeof KINDS;
+export type RecordKind = keyof Kinds;
+export type ChildKind = Exclude<RecordKind, 'trip'>;
+
+export type BodyOf<K extends RecordKind> = z.output<Kinds[K]['schema']>;
 /** A body before its defaults are filled in. */
-export type BodyInputOf<K extends RecordKind> = z.input<(typeof bodySchemas)[K]>;
-export type RecordOf<K extends RecordKind> = BodyOf<K> & Stamp;
+export type BodyInputOf<K extends RecordKind> = z.input<Kinds[K]['schema']>;
+export type RecordOf<K extends RecordKind> = BodyOf<K> & Saved;
 
-/** A record as the phone and the server store and exchange it. A tombstone has no body. */
-export interface StoredRecord extends Stamp {
-  kind: RecordKind;
-  /** A trip's is its own id. It outlives the body, so a tombstone still knows its trip. */
-  tripId: string;
-  deleted: boolean;
-  body: Record<string, unknown> | null;
+/** A trip with the sorted list of each kind that it holds. */
+export type TripContent = { trip: Trip } & { [K in ChildKind as Kinds[K]['list']]: RecordOf<K>[] };
+
+/** Undefined for a kind that only a newer version knows. */
+export function rulesOf(name: string): KindRules | undefined {
+  return own(KINDS as unknown as Record<string, KindRules>, name);
 }

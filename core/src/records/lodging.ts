@@ -9,12 +9,12 @@ import {
   pointSchema,
   positiveDecimalSchema,
   text,
-  type Stamp,
+  type Saved,
 } from './values.ts';
 
 export const lodgingBodySchema = pointSchema.extend({
   tripId: idSchema,
-  type: z.enum(LODGING_TYPES),
+  type: z.enum(LODGING_TYPES).meta({ unknownAs: 'lodging' }),
   name: text(1, MAX_PLACE_NAME),
   nights: nightsSchema,
   /** For the whole stay. Null keeps the estimate's guess. */
@@ -28,4 +28,4 @@ export const lodgingBodySchema = pointSchema.extend({
 });
 
 export type LodgingBody = z.infer<typeof lodgingBodySchema>;
-export type Lodging = LodgingBody & Stamp;
+export type Lodging = LodgingBody & Saved;

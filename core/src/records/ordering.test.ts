@@ -29,5 +29,11 @@ test('a move writes one row until its gap is used up', () => {
     written.push(rows.length);
     list = apply(list, rows);
   }
-  expect(written).toEqual([...Array(16).fill(1), 19, 1]);
+  expect(written).toEqual([...Array(16).fill(1), 3, 1]);
+});
+
+test('a row put between two that were given one order moves only those two', () => {
+  const list = [1, 2, 3, 3, 4, 5].map((n, at) => ({ id: `stop-${at}`, order: n * ORDER_GAP }));
+  const rows = placeAt(list, { id: 'new', order: 0 }, 3);
+  expect(rows.map(row => row.id)).toEqual(['stop-2', 'new', 'stop-3']);
 });

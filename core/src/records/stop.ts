@@ -7,7 +7,7 @@ import {
   integerBetween,
   pointSchema,
   text,
-  type Stamp,
+  type Saved,
 } from './values.ts';
 
 export const MAX_STOPS = 500;
@@ -31,4 +31,4 @@ export const stopBodySchema = pointSchema.extend({
 });
 
 export type StopBody = z.infer<typeof stopBodySchema>;
-export type Stop = StopBody & Stamp;
+export type Stop = StopBody & Saved;

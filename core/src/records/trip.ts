@@ -8,7 +8,7 @@ import {
   numberBetween,
   positiveDecimalSchema,
   text,
-  type Stamp,
+  type Saved,
 } from './values.ts';
 
 export const VEHICLE_TYPES = ['car', 'motorcycle', 'motorhome', '4x4', 'other'] as const;
@@ -26,6 +26,8 @@ export type FuelKind = (typeof FUEL_KINDS)[number];
 export type LodgingType = (typeof LODGING_TYPES)[number];
 
 export const MAX_TRIP_NAME = 60;
+/** With room for those that later versions add. */
+const MAX_CHOICES = 20;
 
 const countryFuelPriceSchema = z.object({
   pricePerLitre: positiveDecimalSchema,
@@ -59,7 +61,7 @@ export const tripBodySchema = z.object({
     .default(null),
   fuelPriceBRL: positiveDecimalSchema.nullable().default(null),
 
-  avoid: z.array(z.enum(AVOIDABLE)).max(AVOIDABLE.length).default([]),
+  avoid: z.array(z.enum(AVOIDABLE)).max(MAX_CHOICES).default([]),
   dailyDrivingHours: numberBetween(1, 16).default(8),
   fuelKind: z.enum(FUEL_KINDS).default('petrol'),
   tankLitres: numberBetween(1, 1000).nullable().default(null),
@@ -69,11 +71,9 @@ export const tripBodySchema = z.object({
   lodgingStyle: z.enum(LODGING_TYPES).nullable().default(null),
   nightPrices: nightPricesSchema.prefault({}),
   countryNightPrices: z.record(countryCodeSchema, nightPricesSchema).default({}),
-  /** Offline maps keep zoom 13 and 14 along the whole road. */
-  streetDetail: z.boolean().default(false),
   /** The length of the imported track, to compare with the routed trip. */
   trackKm: z.number().nonnegative().nullable().default(null),
 });
 
 export type TripBody = z.infer<typeof tripBodySchema>;
-export type Trip = TripBody & Stamp;
+export type Trip = TripBody & Saved;

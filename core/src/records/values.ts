@@ -2,8 +2,12 @@ import { z } from 'zod';
 
 // Messages are codes: the app words them in the traveller's language.
 
-// PostgreSQL's text and jsonb throw on NUL and on half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+/** PostgreSQL's text and jsonb throw on NUL and on half of a surrogate pair. */
+export function isStorable(value: string): boolean {
+  return !UNSTORABLE.test(value);
+}
 
 /** Counts an emoji as one character, as the person typing it does. */
 export function characterCount(value: string): number {
@@ -15,7 +19,7 @@ export function text(min: number, max: number): z.ZodString {
   return z
     .string()
     .trim()
-    .refine(value => !UNSTORABLE.test(value), 'badCharacter')
+    .refine(isStorable, 'badCharacter')
     .refine(value => value.length >= min, min > 1 ? `tooShort:${min}` : 'required')
     .refine(
       value => value.length <= max || (value.length <= max * 2 && characterCount(value) <= max),
@@ -52,7 +56,17 @@ export const pointSchema = z.object({ lat: numberBetween(-90, 90), lon: numberBe
 export type Point = z.infer<typeof pointSchema>;
 
 /** What every synced record has beside its body. */
-export interface Stamp {
+export interface Saved {
   id: string;
   updatedAt: number;
+}
+
+/** By code unit, so that every phone agrees whatever its language. */
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}
+
+/** For a key that came from outside, which could be "constructor". */
+export function own<Value>(table: Readonly<Record<string, Value>>, key: string): Value | undefined {
+  return Object.hasOwn(table, key) ? table[key] : undefined;
 }

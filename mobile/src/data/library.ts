@@ -1,25 +1,39 @@
 import { create } from 'zustand';
-import type { Library, TripContent } from './db/library-index';
-import type { RecordEdit } from './db/record-edit';
+import type { DeletedTrip, DeletedTrips, Library, TripContent } from './db/library-index';
+import { RecordGoneError, type RecordEdit } from './db/record-edit';
 import { workspace, type Attach } from './workspace';
 
-export type { Library, TripContent };
+export type { DeletedTrip, Library, TripContent };
 
 export const useLibrary = create<Library>(() => ({}));
+export const useDeletedTrips = create<DeletedTrips>(() => ({}));
 
 export const attachLibrary: Attach = ({ book }) => {
-  const publish = (): void => useLibrary.setState(book.library, true);
+  const publish = (): void => {
+    useDeletedTrips.setState(book.deletedTrips, true);
+    useLibrary.setState(book.library, true);
+  };
   publish();
   const unsubscribe = book.subscribe(publish);
   return () => {
     unsubscribe();
     useLibrary.setState({}, true);
+    useDeletedTrips.setState({}, true);
   };
 };
 
 /** Undefined once the trip is deleted, which another phone can do at any time. */
 export function useTripContent(tripId: string): TripContent | undefined {
   return useLibrary(library => library[tripId]);
+}
+
+/** For an edit that cannot be planned without its trip. */
+export function contentOf(library: Library, tripId: string): TripContent {
+  const content = library[tripId];
+  if (!content) {
+    throw new RecordGoneError();
+  }
+  return content;
 }
 
 /** How every action changes trip data: one transaction, planned on the latest records. */

@@ -1,92 +1,116 @@
+import type { StoredRecord } from '@sulear/core/contract';
 import {
-  byOrder,
-  type ChecklistItem,
-  type Expense,
-  type Lodging,
-  type RecordKind,
-  type RecordOf,
-  type Stop,
-  type StoredRecord,
-  type Trip,
+  compareText,
+  KINDS,
+  readBody,
+  rulesOf,
+  type Body,
+  type Saved,
+  type TripContent,
 } from '@sulear/core/records';
+import { hasUnseenWork, tallyOf } from '@sulear/core/sync';
 
-export interface TripContent {
-  trip: Trip;
-  /** In route order. */
-  stops: Stop[];
-  /** Newest first. */
-  expenses: Expense[];
-  lodgings: Lodging[];
-  checklist: ChecklistItem[];
-}
+export type { TripContent };
 
 /** The live trips, by id. A list that did not change keeps its identity, for memoizing. */
 export type Library = Readonly<Record<string, TripContent>>;
 
-function descending(a: string, b: string): number {
-  return a < b ? 1 : -Number(a > b);
+export interface DeletedTrip extends TripContent {
+  /** By the server's clock. Null until the server has heard of the delete. */
+  erasesAt: number | null;
+  /** Set if it holds work that the deleting phone had not seen, and different when more comes. */
+  unseenWork: string | null;
 }
 
-const ORDER: { [K in RecordKind]: (a: RecordOf<K>, b: RecordOf<K>) => number } = {
-  trip: () => 0,
-  stop: byOrder,
-  expense: (a, b) =>
-    descending(a.date, b.date) || b.updatedAt - a.updatedAt || descending(a.id, b.id),
-  lodging: (a, b) => descending(a.id, b.id),
-  checklistItem: byOrder,
-};
+/** The trips in Recently deleted, by id. */
+export type DeletedTrips = Readonly<Record<string, DeletedTrip>>;
+
+type Shown = Body & Saved;
+
+/** A record of a known kind, with a body, as screens see it. */
+export function shownRecord({ id, kind, updatedAt, body }: StoredRecord): Shown {
+  return Object.assign(readBody(rulesOf(kind)!.schema, body!), { id, updatedAt });
+}
 
 interface Shelf {
-  records: Map<string, unknown>;
-  sorted: unknown[] | null;
+  records: Map<string, Shown>;
+  sorted: Shown[] | null;
 }
 
-/** Sorts records into their trips. A child whose trip has not arrived waits unseen. */
+/** Sorts records into their trips. An unknown kind, or a child ahead of its trip, waits unseen. */
 export class LibraryIndex {
   library: Library = {};
+  deletedTrips: DeletedTrips = {};
+  private readonly trips = new Map<string, StoredRecord>();
   private readonly shelves = new Map<string, Shelf>();
+
+  constructor(private readonly recordsOf: (tripId: string) => StoredRecord[]) {}
 
   apply(changed: StoredRecord[]): void {
     if (changed.length === 0) {
       return;
     }
-    for (const { id, kind, tripId, updatedAt, body } of changed) {
-      const shelf = this.shelf(tripId, kind);
-      shelf.sorted = null;
-      if (body) {
-        shelf.records.set(id, { ...body, id, updatedAt });
-      } else {
-        shelf.records.delete(id);
-      }
-    }
+    changed.filter(({ kind }) => rulesOf(kind)).forEach(record => this.shelve(record));
     const library = { ...this.library };
+    const deletedTrips = { ...this.deletedTrips };
     for (const tripId of new Set(changed.map(record => record.tripId))) {
-      const [trip] = this.list(tripId, 'trip');
-      if (trip) {
-        library[tripId] = {
-          trip,
-          stops: this.list(tripId, 'stop'),
-          expenses: this.list(tripId, 'expense'),
-          lodgings: this.list(tripId, 'lodging'),
-          checklist: this.list(tripId, 'checklistItem'),
-        };
+      const trip = this.trips.get(tripId);
+      if (trip && !trip.deleted) {
+        library[tripId] = this.contentOf(tripId);
       } else {
         delete library[tripId];
       }
+      if (trip?.body && trip.deleted) {
+        deletedTrips[tripId] = this.asDeleted(trip);
+      } else {
+        delete deletedTrips[tripId];
+      }
     }
     this.library = library;
+    this.deletedTrips = deletedTrips;
   }
 
-  private shelf(tripId: string, kind: RecordKind): Shelf {
+  private shelve(record: StoredRecord): void {
+    const { id, kind, tripId, deleted, body } = record;
+    const shelf = this.shelf(tripId, kind);
+    shelf.sorted = null;
+    if (kind === 'trip') {
+      this.trips.set(id, record);
+    }
+    if (body && (kind === 'trip' || !deleted)) {
+      shelf.records.set(id, shownRecord(record));
+    } else {
+      shelf.records.delete(id);
+    }
+  }
+
+  private contentOf(tripId: string): TripContent {
+    const lists = Object.entries(KINDS).map(([kind, { list }]) => [list, this.list(tripId, kind)]);
+    return { ...Object.fromEntries(lists), trip: this.list(tripId, 'trip')[0] };
+  }
+
+  private asDeleted(trip: StoredRecord): DeletedTrip {
+    const records = this.recordsOf(trip.id);
+    return {
+      ...this.contentOf(trip.id),
+      erasesAt: trip.erasesAt ?? null,
+      unseenWork: hasUnseenWork(trip, records) ? String(tallyOf(records)) : null,
+    };
+  }
+
+  private shelf(tripId: string, kind: string): Shelf {
     const key = `${tripId} ${kind}`;
     const shelf = this.shelves.get(key) ?? { records: new Map(), sorted: null };
     this.shelves.set(key, shelf);
     return shelf;
   }
 
-  private list<K extends RecordKind>(tripId: string, kind: K): RecordOf<K>[] {
+  private list(tripId: string, kind: string): Shown[] {
     const shelf = this.shelf(tripId, kind);
-    shelf.sorted ??= ([...shelf.records.values()] as RecordOf<K>[]).sort(ORDER[kind]);
-    return shelf.sorted as RecordOf<K>[];
+    const { sort } = rulesOf(kind)!;
+    shelf.sorted ??= [...shelf.records.values()].sort(
+      (a, b) => sort?.(a, b) || compareText(b.id, a.id),
+    );
+    return shelf.sorted;
   }
 }

@@ -17,6 +17,29 @@ const MIGRATIONS: string[][] = [
     `CREATE TABLE map_places (id TEXT PRIMARY KEY, places TEXT NOT NULL)`,
     `CREATE TABLE legs (key TEXT PRIMARY KEY, answer TEXT NOT NULL, computed_at INTEGER NOT NULL)`,
   ],
+  [
+    'ALTER TABLE records RENAME TO records_in_columns',
+    'CREATE TABLE records (id TEXT PRIMARY KEY, record TEXT NOT NULL)',
+    `INSERT INTO records (id, record)
+     SELECT id, json_patch(
+       json_object(
+         'id', id, 'kind', kind, 'tripId', trip_id, 'updatedAt', updated_at,
+         'deleted', json(iif(body IS NULL, 'true', 'false')),
+         'body', json_remove(body, '$.streetDetail'),
+         'syncState', sync_state, 'rejection', json(rejection)),
+       CASE
+         WHEN sync_state = 'pending' AND body IS NOT NULL THEN '{"ownWork": true}'
+         WHEN sync_state = 'synced' AND body IS NULL AND kind = 'trip' THEN '{"gone": "erased"}'
+         ELSE '{}'
+       END)
+     FROM records_in_columns`,
+    // Version 1 dropped a trip's content as soon as it was deleted. If that delete is unsent, an
+    // unreadable cursor makes the phone start over, and fetch the content for Recently deleted.
+    `UPDATE sync SET progress = json_set(progress, '$.cursor', 'start over')
+     WHERE EXISTS (SELECT 1 FROM records_in_columns
+                   WHERE sync_state = 'pending' AND body IS NULL AND kind = 'trip')`,
+    'DROP TABLE records_in_columns',
+  ],
 ];
 
 export async function migrate(db: Sqlite): Promise<void> {

@@ -1,63 +1,107 @@
+import type { Stamp, StoredRecord } from '@sulear/core/contract';
+import type { BodyInputOf, ChildKind, RecordKind, RecordOf } from '@sulear/core/records';
 import {
-  bodySchemas,
-  type BodyInputOf,
-  type BodyOf,
-  type RecordKind,
-  type RecordOf,
-} from '@sulear/core/records';
+  addOnce,
+  amendRecord,
+  createRecord,
+  deleteTripRecord,
+  editRecord,
+  geocodeRecord,
+  onceId,
+  setDeleted,
+  stampOf,
+} from '@sulear/core/sync';
 import { newId } from '../../platform/ids';
-import { asPending, type LocalRecord } from './record-queries';
+import { shownRecord } from './library-index';
+import { RecordDraft, type Records } from './record-draft';
+import { asOwnWork, asPending, type LocalRecord } from './record-queries';
 
-/** The record, or its trip, was deleted on another phone while it was being edited here. */
+/** Another phone took the record's trip away while it was being edited here. */
 export class RecordGoneError extends Error {}
 
+type KeyOf<K extends RecordKind> = keyof BodyInputOf<K> & string;
+
 /** Collects the validated, stamped and pending rows of one change. */
-export class RecordEdit {
-  readonly written = new Map<string, LocalRecord>();
-
+export class RecordEdit extends RecordDraft {
   constructor(
-    private readonly stored: ReadonlyMap<string, LocalRecord>,
+    stored: Records,
     private readonly now: number,
-  ) {}
-
-  create<K extends RecordKind>(kind: K, body: BodyInputOf<K>): RecordOf<K> {
-    return this.put(kind, newId(), body);
+  ) {
+    super(stored);
   }
 
-  update<K extends RecordKind>(kind: K, id: string, change: Partial<BodyInputOf<K>>): RecordOf<K> {
-    const body = this.find(id)?.body;
-    if (!body) {
-      throw new RecordGoneError();
-    }
-    return this.put(kind, id, { ...body, ...change } as BodyInputOf<K>);
+  /** `guesses` names the values that the traveller did not choose, which geocoding may replace. */
+  create<K extends RecordKind>(kind: K, body: BodyInputOf<K>, guesses?: KeyOf<K>[]): RecordOf<K> {
+    return this.save(createRecord(kind, newId(), body, this.now, guesses));
   }
 
-  /** Writes the whole body, which also brings a deleted child back. */
-  put<K extends RecordKind>(kind: K, id: string, input: BodyInputOf<K>): RecordOf<K> {
-    const body = bodySchemas[kind].parse(input);
-    const tripId = 'tripId' in body ? body.tripId : id;
-    if (this.find(tripId)?.deleted) {
-      throw new RecordGoneError();
-    }
-    const updatedAt = this.write({ id, kind, tripId, body });
-    return { ...(body as BodyOf<K>), id, updatedAt };
+  /** Adds a thing that a trip has once, whichever phones add it. See `once` in `KINDS`. */
+  addOnce<K extends ChildKind>(
+    kind: K,
+    body: BodyInputOf<K>,
+    copied?: Partial<Record<KeyOf<K>, Stamp>>,
+  ): RecordOf<K> {
+    return this.save(addOnce(kind, body, this.find(onceId(kind, body)!), this.now, copied));
   }
 
+  /** Stamps only what differs. It brings back anything but a trip that was deleted meanwhile. */
+  update<K extends RecordKind>(_kind: K, id: string, change: Partial<BodyInputOf<K>>): RecordOf<K> {
+    return this.save(editRecord(this.held(id), change, this.now));
+  }
+
+  /** A change that the traveller did not ask for. Any edit or delete on another phone beats it. */
+  amend<K extends RecordKind>(_kind: K, id: string, change: Partial<BodyInputOf<K>>): RecordOf<K> {
+    return this.save(amendRecord(this.held(id), change), asPending);
+  }
+
+  /** Fills in the values that are blank or guessed, and no others. */
+  geocode(id: string, found: Record<string, unknown>): void {
+    this.save(geocodeRecord(this.held(id), found), asPending);
+  }
+
+  /** The record keeps its values, and a trip its records. */
   remove(id: string): void {
     const record = this.find(id);
-    if (record?.body) {
-      this.write({ ...record, body: null });
+    if (!record || record.deleted) {
+      return;
+    }
+    const isTrip = record.kind === 'trip';
+    const records = isTrip ? this.recordsOf(id) : [];
+    const deleted = isTrip
+      ? deleteTripRecord(record, records, this.now)
+      : setDeleted(record, true, this.now);
+    for (const unwanted of [...records.filter(({ ownWork }) => ownWork), deleted]) {
+      this.write({ ...asPending(unwanted), ownWork: undefined });
     }
   }
 
-  private find(id: string): LocalRecord | undefined {
-    return this.written.get(id) ?? this.stored.get(id);
+  restore(id: string): void {
+    const record = this.held(id);
+    if (record.deleted) {
+      this.save(setDeleted(record, false, this.now));
+    }
   }
 
-  private write(record: Pick<LocalRecord, 'id' | 'kind' | 'tripId' | 'body'>): number {
-    // With a clock that runs behind, an edit must still beat the version that it was made on.
-    const updatedAt = Math.max(this.now, (this.find(record.id)?.updatedAt ?? 0) + 1);
-    this.written.set(record.id, asPending({ ...record, updatedAt, deleted: record.body === null }));
-    return updatedAt;
+  /** For a value that is copied into another record. */
+  stampOf<K extends RecordKind>(_kind: K, id: string, key: KeyOf<K>): Stamp {
+    return stampOf(this.held(id), key);
+  }
+
+  private held(id: string): LocalRecord {
+    const record = this.find(id);
+    if (!record?.body) {
+      throw new RecordGoneError();
+    }
+    return record;
+  }
+
+  private save<K extends RecordKind>(record: StoredRecord, mark = asOwnWork): RecordOf<K> {
+    if (this.find(record.tripId)?.gone) {
+      throw new RecordGoneError();
+    }
+    if (record !== this.find(record.id)) {
+      this.write(mark(record));
+    }
+    return shownRecord(record) as RecordOf<K>;
   }
 }

@@ -1,6 +1,7 @@
 import { openSqlite, type Sqlite, type Statement } from '../../platform/sqlite';
 import { migrate } from './migrations';
 import { asPending, putRecords, selectRecords, type LocalRecord } from './record-queries';
+import { putProgress, selectProgress } from './sync-queries';
 
 /** Each account has its own file, so two people who share a phone never see each other's trips. */
 function openFile(userId: string): Promise<Sqlite> {
@@ -33,11 +34,21 @@ export async function readUserRecords(userId: string): Promise<LocalRecord[]> {
   return thenClose(await openUserDatabase(userId), selectRecords);
 }
 
-/** Adds those that the user lacks, as unsent. */
-export async function addUserRecords(userId: string, records: LocalRecord[]): Promise<void> {
+/** Gives a user those of an earlier account's records that it lacks, as its own and unsent. */
+export async function copyUserRecords(earlierId: string, userId: string): Promise<void> {
+  const [records, { clock }] = await thenClose(
+    await openUserDatabase(earlierId),
+    async db => [await selectRecords(db), await selectProgress(db)] as const,
+  );
   await thenClose(await openUserDatabase(userId), async db => {
     const held = new Set((await selectRecords(db)).map(record => record.id));
-    await db.write([putRecords(records.filter(record => !held.has(record.id)).map(asPending))]);
+    const lacking = records
+      .filter(({ id, gone }) => !gone && !held.has(id))
+      .map(record =>
+        asPending(record.ownerId === earlierId ? { ...record, ownerId: userId } : record),
+      );
+    // The clock comes too, or stamps that it has already corrected would be shifted again.
+    await db.write([putRecords(lacking), putProgress({ ...(await selectProgress(db)), clock })]);
   });
 }
 

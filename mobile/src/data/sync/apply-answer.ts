@@ -1,92 +1,123 @@
-import type { Rejection, SyncAnswer, SyncResult } from '@sulear/core/contract';
-import type { StoredRecord } from '@sulear/core/records';
-import { isDeletedTrip } from '@sulear/core/sync';
-import { asPending, type LocalRecord } from '../db/record-queries';
-import { rescueTrip } from './rescue-trip';
+import type { StoredRecord, SyncAnswer, SyncResult } from '@sulear/core/contract';
+import {
+  copyTrip,
+  foldTwins,
+  isOnceThing,
+  isSameVersion,
+  mergeRecords,
+  shiftRecords,
+  type Shift,
+} from '@sulear/core/sync';
+import { newId } from '../../platform/ids';
+import type { Changes, RecordBook } from '../db/record-book';
+import { RecordDraft } from '../db/record-draft';
+import { asOwnWork, asPending, asSynced, type LocalRecord } from '../db/record-queries';
 
-type Records = ReadonlyMap<string, LocalRecord>;
+/** Works out what one answer changes on the phone. */
+class Application extends RecordDraft {
+  /** By the id of the trip that is gone. */
+  readonly copyIds: Record<string, string> = {};
+  private readonly markers = new Map<string, StoredRecord>();
+  private readonly mayHaveTwins = new Set<string>();
 
-/** Works out what one answer changes on the phone. Only the server compares two versions' times. */
-class Application {
-  readonly written = new Map<string, LocalRecord>();
-  readonly tombstones = new Map<string, StoredRecord>();
+  constructor(private readonly book: RecordBook) {
+    super(book);
+  }
 
-  constructor(private readonly stored: Records) {}
+  shift(shift: Shift): void {
+    shiftRecords([...this.book.pending.values()], shift).forEach(record =>
+      this.write(asPending(record)),
+    );
+  }
 
-  settle(sent: StoredRecord, result: SyncResult): void {
-    const local = this.stored.get(sent.id);
-    if (result.status === 'superseded' && isDeletedTrip(result.record)) {
-      this.tombstones.set(result.record.id, result.record);
-    } else if (local?.updatedAt !== sent.updatedAt) {
-      // Edited while it travelled, so it is still to be sent.
-    } else if (result.status === 'rejected') {
-      this.written.set(local.id, { ...local, rejection: reasonOf(result) });
-    } else {
-      this.take(result.status === 'accepted' ? local : result.record);
+  settle(sent: LocalRecord, result: SyncResult): void {
+    const isUnchanged = this.find(sent.id) === sent;
+    if (result.status !== 'rejected') {
+      this.receive(result.status === 'accepted' ? sent : result.record, isUnchanged);
+    } else if (isUnchanged) {
+      const { id, status, ...rejection } = result;
+      this.write({ ...sent, rejection });
     }
   }
 
-  pull(record: StoredRecord): void {
+  /** Takes the server's version, keeping whatever this phone has that the server lacks. */
+  receive(record: StoredRecord, hasAllOfOurs = false): void {
     const local = this.find(record.id);
-    if (isDeletedTrip(record)) {
-      this.tombstones.set(record.id, record);
-    } else if (
-      local?.syncState !== 'pending' &&
-      // This phone's own change comes back too, and would only redraw the screen.
-      local?.updatedAt !== record.updatedAt &&
-      !this.find(record.tripId)?.deleted
-    ) {
-      this.take(record);
+    if (local && (local.kind !== record.kind || local.tripId !== record.tripId)) {
+      // Another member of a trip has reused an id, which must not cost the record that has it here.
+      return;
+    }
+    if (isOnceThing(record)) {
+      this.mayHaveTwins.add(record.tripId);
+    }
+    if (record.gone) {
+      this.markers.set(record.id, record);
+    } else if (local && isSameVersion(local, record)) {
+      this.write(asSynced({ ...record, body: local.body, stamps: local.stamps }));
+    } else if (hasAllOfOurs || local?.syncState !== 'pending') {
+      this.write(asSynced(record));
+    } else if (!local.gone) {
+      const merged = mergeRecords(record, local);
+      const { ownerId, erasesAt } = record;
+      this.write(
+        merged === record
+          ? asSynced(record)
+          : { ...asPending(merged), ownerId, erasesAt, ownWork: local.ownWork },
+      );
     }
   }
 
-  /** Applies the trips' tombstones, and gives the copies of those with later, unsent changes. */
-  buryTrips(): LocalRecord[] {
-    if (this.tombstones.size === 0) {
-      return [];
+  foldTwins(): void {
+    for (const tripId of this.mayHaveTwins) {
+      foldTwins(this.recordsOf(tripId)).forEach(record => this.write(asPending(record)));
     }
-    const records = [...new Map([...this.stored, ...this.written]).values()];
-    const changedSince = records.filter(
-      ({ syncState, tripId, updatedAt }) =>
-        syncState === 'pending' &&
-        updatedAt > (this.tombstones.get(tripId)?.updatedAt ?? Infinity) &&
-        this.find(tripId)?.body,
-    );
-    const copies = [...new Set(changedSince.map(record => record.tripId))].flatMap(tripId =>
-      rescueTrip(records.filter(record => record.tripId === tripId)),
-    );
-    // A deleted trip makes room in a full account.
-    records
-      .filter(record => record.rejection?.reason === 'accountFull')
-      .forEach(record => this.written.set(record.id, asPending(record)));
-    this.tombstones.forEach(tombstone => this.take(tombstone));
-    return copies;
   }
 
-  private find(id: string): LocalRecord | undefined {
-    return this.written.get(id) ?? this.stored.get(id);
-  }
-
-  private take(record: StoredRecord): void {
-    this.written.set(record.id, { ...record, syncState: 'synced', rejection: null });
+  /** Drops the trips that are gone, but first copies those that hold the traveller's unsent work. */
+  applyMarkers(): void {
+    if (this.markers.size > 0) {
+      // An erased trip makes room in a full account.
+      [...this.book.pending.keys()]
+        .map(id => this.find(id)!)
+        .filter(record => record.rejection?.reason === 'accountFull')
+        .forEach(record => this.write(asPending(record)));
+    }
+    for (const [tripId, marker] of this.markers) {
+      const trip = this.find(tripId);
+      const records = this.recordsOf(tripId);
+      if (trip?.body && records.some(record => record.ownWork)) {
+        const copies = copyTrip(trip, records, newId);
+        copies.forEach(copy => this.write(asOwnWork(copy)));
+        this.copyIds[tripId] = copies[0]!.tripId;
+      }
+      this.write(asSynced(marker));
+    }
   }
 }
 
-function reasonOf({ id, status, ...reason }: Rejection): LocalRecord['rejection'] {
-  return reason;
-}
-
+/** With a `shift`, the clock was wrong, and the server took nothing of what was sent. */
 export function applyAnswer(
-  stored: Records,
-  sent: StoredRecord[],
-  answer: Pick<SyncAnswer, 'results' | 'records'>,
-): { put: LocalRecord[]; rescuedTripIds: string[] } {
-  const application = new Application(stored);
-  sent.forEach((record, index) => application.settle(record, answer.results[index]!));
-  answer.records.forEach(record => application.pull(record));
-  const copies = application.buryTrips();
+  book: RecordBook,
+  sent: LocalRecord[],
+  answer: SyncAnswer,
+  shift: Shift | undefined,
+): Required<Changes> {
+  const application = new Application(book);
+  if (shift) {
+    application.shift(shift);
+  } else {
+    sent.forEach((record, index) => application.settle(record, answer.results[index]!));
+  }
+  answer.records.forEach(record => application.receive(record));
+  application.foldTwins();
+  application.applyMarkers();
+  const { copyIds, written } = application;
   return {
-    put: [...application.written.values(), ...copies],
-    rescuedTripIds: copies.filter(copy => copy.kind === 'trip').map(trip => trip.id),
+    put: [...written.values()],
+    progress: {
+      cursor: answer.cursor,
+      copyIds: { ...book.progress.copyIds, ...copyIds },
+      rescuedTripIds: [...book.progress.rescuedTripIds, ...Object.values(copyIds)],
+    },
   };
 }

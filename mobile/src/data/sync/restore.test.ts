@@ -4,6 +4,7 @@ import path from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { setUp } from '../../../../dev/stack/setup.ts';
 import { startApi, type TestApi } from '../../../../test/support/api.ts';
+import { eraseTrip } from '../../../../test/support/sync-records.ts';
 import { syncPhone } from '../../testing/sync-phone';
 
 let api: TestApi;
@@ -25,10 +26,14 @@ test('phones give a server restored from pg_dump all that it lost', async () => 
       edit.create('checklistItem', { tripId: trip.id, section: 'Tools', title }),
     );
   const doomed = await add(a, 'Deleted after the backup');
+  const erased = await a.book.edit(edit =>
+    edit.create('trip', { name: 'Erased after it', vehicleType: 'car' }),
+  );
   await a.sync();
   await idle.sync();
   const backup = postgres('pg_dump', ['--format=custom']);
 
+  await eraseTrip(user, erased.id);
   await add(a, 'Added after the backup');
   await a.book.edit(edit => [
     edit.remove(doomed.id),
@@ -45,6 +50,7 @@ test('phones give a server restored from pg_dump all that it lost', async () => 
     await phone.sync();
   }
 
+  expect(fresh.book.records.get(erased.id).gone).toBe('erased');
   const restored = fresh.book.library[trip.id];
   expect(restored.trip.name).toBe('Salar');
   expect(restored.checklist.map(item => item.title).sort()).toEqual([

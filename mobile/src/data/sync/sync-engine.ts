@@ -4,13 +4,22 @@ import {
   type SyncAnswer,
   type SyncRequest,
 } from '@sulear/core/contract';
-import type { StoredRecord } from '@sulear/core/records';
+import { correctClock, DELETED, isClockWrong, tick } from '@sulear/core/sync';
 import { ApiError } from '../api/client';
 import type { RecordBook } from '../db/record-book';
-import { asPending } from '../db/record-queries';
+import { asOwnWork, asPending, type LocalRecord } from '../db/record-queries';
 import { applyAnswer } from './apply-answer';
 
 export type Transport = (request: SyncRequest, signal: AbortSignal) => Promise<SyncAnswer>;
+
+/** More in a row means that the copies of the server disagree about the time. */
+const MAX_CLOCK_CORRECTIONS = 3;
+
+/** A backup can hold a delete that was undone since, and erase the trip before it hears of that. */
+function toResend(record: LocalRecord): LocalRecord {
+  const wasRestored = record.kind === 'trip' && !record.deleted && record.stamps?.[DELETED];
+  return wasRestored ? asOwnWork(record) : asPending(record);
+}
 
 /** Brings one book and the server level. All its state is in the book, so it may die at any time. */
 export class SyncEngine {
@@ -19,55 +28,77 @@ export class SyncEngine {
   constructor(
     private readonly book: RecordBook,
     private readonly transport: Transport,
-    private readonly now: () => number = Date.now,
   ) {}
 
   /** Exchanges until nothing is left to send or fetch. Runs must not overlap. */
   async run(signal: AbortSignal): Promise<void> {
     let more = true;
+    let corrections = 0;
     while (more || this.nextBatch().length > 0) {
       const sent = this.nextBatch();
       try {
-        more = await this.exchange(sent, signal);
+        const outcome = await this.exchange(sent, signal);
+        more = outcome.more;
+        corrections = outcome.wrongClock ? corrections + 1 : 0;
       } catch (error) {
         await this.recover(error, sent);
         more = true;
       }
+      if (corrections > MAX_CLOCK_CORRECTIONS) {
+        throw new ApiError('unavailable');
+      }
     }
   }
 
-  private nextBatch(): StoredRecord[] {
-    const batch: StoredRecord[] = [];
-    for (const { syncState, rejection, ...record } of this.book.pending.values()) {
-      if (!rejection && batch.push(record) === this.batchSize) {
+  private nextBatch(): LocalRecord[] {
+    const { pending, progress } = this.book;
+    const batch: LocalRecord[] = [];
+    // No stamp leaves the phone until the server's time has been heard once.
+    for (const record of progress.clock.checkedAt === null ? [] : pending.values()) {
+      if (!record.rejection && batch.push(record) === this.batchSize) {
         break;
       }
     }
     return batch;
   }
 
-  private async exchange(records: StoredRecord[], signal: AbortSignal): Promise<boolean> {
+  private async exchange(
+    sent: LocalRecord[],
+    signal: AbortSignal,
+  ): Promise<{ more: boolean; wrongClock: boolean }> {
     const { book } = this;
-    const request = { protocol: SYNC_PROTOCOL, cursor: book.progress.cursor, records };
+    const records = sent.map(({ syncState, rejection, ownWork, ...record }) => ({
+      ...record,
+      ownerId: book.records.get(record.tripId)?.ownerId,
+    }));
+    const leftAt = book.deviceTime();
+    const sentAt = tick(book.progress.clock, leftAt).latest;
+    const request = { protocol: SYNC_PROTOCOL, cursor: book.progress.cursor, sentAt, records };
     const answer = await this.transport(request, signal);
+    const { more, serverTime } = answer;
     await book.commit(() => {
-      const { put, rescuedTripIds } = applyAnswer(book.records, records, answer);
-      const progress = {
-        cursor: answer.cursor,
-        syncedAt: answer.more ? book.progress.syncedAt : this.now(),
-        rescuedTripIds: [...book.progress.rescuedTripIds, ...rescuedTripIds],
+      const backAt = book.deviceTime();
+      const { clock, shift } = correctClock(book.progress.clock, {
+        leftAt,
+        backAt,
+        sentAt,
+        serverTime,
+      });
+      const { put, progress } = applyAnswer(book, sent, answer, shift);
+      return {
+        put,
+        progress: { ...progress, clock, syncedAt: more ? book.progress.syncedAt : backAt },
       };
-      return { put, progress };
     });
-    return answer.more;
+    return { more, wrongClock: isClockWrong(sentAt, serverTime) };
   }
 
-  private async recover(error: unknown, sent: StoredRecord[]): Promise<void> {
+  private async recover(error: unknown, sent: LocalRecord[]): Promise<void> {
     const { book } = this;
     const code = error instanceof ApiError && error.code;
     if (code === 'resend_all' && book.progress.cursor) {
       await book.commit(() => ({
-        put: [...book.records.values()].map(asPending),
+        put: [...book.records.values()].filter(({ gone }) => gone !== 'removed').map(toResend),
         progress: { cursor: null },
       }));
     } else if (code === 'too_large' && sent.length > 1) {

@@ -1,7 +1,7 @@
 import type { User } from '@sulear/core/contract';
 import { z } from 'zod';
 import { confirm } from '../../components/ui/feedback';
-import { addUserRecords, readUserRecords } from '../../data/db/user-database';
+import { copyUserRecords, readUserRecords } from '../../data/db/user-database';
 import { i18n } from '../../i18n';
 import { preference, type Preference } from '../../platform/preferences';
 import { markedForErasing, markForErasing } from './erase';
@@ -28,7 +28,7 @@ async function inherit(earlierId: string, userId: string): Promise<void> {
   const trips = records.filter(record => record.kind === 'trip' && !record.deleted).length;
   // A phone that was signed out cannot tell a lost account from one deleted on purpose.
   if (trips > 0 && ((await hasExpired(earlierId)) || !(await wantsErased(trips)))) {
-    await addUserRecords(userId, records);
+    await copyUserRecords(earlierId, userId);
   }
   await markForErasing(earlierId);
 }

@@ -36,7 +36,10 @@ afterEach(async () => {
 const names = () => Object.values(useLibrary.getState()).map(({ trip }) => trip.name);
 const namesOnServer = async () => {
   const { id } = useSession.getState().user;
-  const rows = await api.sql('SELECT body FROM records WHERE user_id = $1', [id]);
+  const rows = await api.sql(
+    'SELECT body FROM records JOIN trips ON key = trip_key WHERE owner_id = $1',
+    [id],
+  );
   return rows.map(row => row.body.name);
 };
 

@@ -24,5 +24,5 @@ export function updateExpense(
 }
 
 export function deleteExpense(expense: Expense): Promise<void> {
-  return deleteWithUndo('expense', expense, i18n.t('costs.expenseDeleted'));
+  return deleteWithUndo(expense.id, i18n.t('costs.expenseDeleted'));
 }

@@ -10,9 +10,9 @@ import {
   type ReferenceOffer,
   type Spending,
 } from '@sulear/core/estimate';
-import type { CountryFuelPrice, NightPrices, Trip } from '@sulear/core/records';
+import type { CountryFuelPrice, NightPrices, Trip, TripBody } from '@sulear/core/records';
 import { useMemo } from 'react';
-import { editRecords } from '../../data/library';
+import { contentOf, editRecords } from '../../data/library';
 import { useRates } from '../money';
 import type { TripView } from '../trips';
 
@@ -49,18 +49,20 @@ export function useCosts(view: TripView): Costs {
   };
 }
 
-function setCountryPrices(
-  tripId: string,
-  field: 'countryFuelPrices' | 'countryNightPrices',
+/** Changes a table of prices as it is when written, so that another phone's entries stay. */
+function changePrices(tripId: string, change: (trip: Trip) => Partial<TripBody>): Promise<Trip> {
+  return editRecords((edit, library) =>
+    edit.update('trip', tripId, change(contentOf(library, tripId).trip)),
+  );
+}
+
+function withCountry<Price>(
+  table: Record<string, Price>,
   countryCode: string,
-  prices: object | null,
-): Promise<Trip> {
-  return editRecords((edit, library) => {
-    const countries = Object.entries({ ...library[tripId]?.trip[field], [countryCode]: prices });
-    return edit.update('trip', tripId, {
-      [field]: Object.fromEntries(countries.filter(([, own]) => own)),
-    });
-  });
+  price: Price | null,
+): Record<string, Price> {
+  const { [countryCode]: replaced, ...others } = table;
+  return price ? { ...table, [countryCode]: price } : others;
 }
 
 /** Null puts the country back on the trip's price. */
@@ -69,7 +71,9 @@ export function setFuelPriceIn(
   countryCode: string,
   price: CountryFuelPrice | null,
 ): Promise<Trip> {
-  return setCountryPrices(tripId, 'countryFuelPrices', countryCode, price);
+  return changePrices(tripId, trip => ({
+    countryFuelPrices: withCountry(trip.countryFuelPrices, countryCode, price),
+  }));
 }
 
 /** The offers are those of the trip as it is when written, so a fuel chosen a moment ago counts. */
@@ -84,11 +88,18 @@ export function takeReferencePrices({ content, itinerary }: TripView): Promise<T
   });
 }
 
-export function setNightPricesIn(
+/** With no country, the prices are the whole trip's. */
+export function changeNightPrices(
   tripId: string,
-  countryCode: string,
-  prices: NightPrices,
+  countryCode: string | undefined,
+  change: Partial<NightPrices>,
 ): Promise<Trip> {
-  const own = prices.camping || prices.lodging ? prices : null;
-  return setCountryPrices(tripId, 'countryNightPrices', countryCode, own);
+  return changePrices(tripId, ({ nightPrices, countryNightPrices }) => {
+    if (!countryCode) {
+      return { nightPrices: { ...nightPrices, ...change } };
+    }
+    const prices = { camping: null, lodging: null, ...countryNightPrices[countryCode], ...change };
+    const own = prices.camping || prices.lodging ? prices : null;
+    return { countryNightPrices: withCountry(countryNightPrices, countryCode, own) };
+  });
 }

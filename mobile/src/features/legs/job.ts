@@ -22,7 +22,7 @@ async function fillLegs(book: RecordBook, signal: AbortSignal): Promise<void> {
       .length > 0
   ) {
     // Old roads are dropped only here, with a signal, where an Undo can fetch them again.
-    await record(answers, unusedLegs(book.library, new Map([...useLegs.getState(), ...answers])));
+    await record(answers, unusedLegs(book, new Map([...useLegs.getState(), ...answers])));
   }
 }
 

@@ -1,6 +1,7 @@
 import { MAX_PAIRS_PER_REQUEST } from '@sulear/core/contract';
 import { wantedPairs } from '@sulear/core/itinerary';
 import type { Library, TripContent } from '../../data/db/library-index';
+import type { RecordBook } from '../../data/db/record-book';
 import { fetchLegs } from './api';
 import type { LegEntry } from './queries';
 import type { Legs } from './store';
@@ -28,13 +29,13 @@ export async function fetchMissingLegs(
 }
 
 /** The legs that no trip uses. None while a leg is missing, since it may lie along an old one. */
-export function unusedLegs(library: Library, known: Legs): string[] {
-  const wanted = new Set(
-    Object.values(library).flatMap(({ trip, stops }) =>
+export function unusedLegs({ library, deletedTrips }: RecordBook, known: Legs): string[] {
+  const keysOf = (trips: Library): string[] =>
+    Object.values(trips).flatMap(({ trip, stops }) =>
       wantedPairs(trip, stops).map(pair => pair.key),
-    ),
-  );
-  return [...wanted].every(key => known.has(key))
-    ? [...known.keys()].filter(key => !wanted.has(key))
-    : [];
+    );
+  const wanted = keysOf(library);
+  // A deleted trip can be restored with no signal.
+  const used = new Set([...wanted, ...keysOf(deletedTrips)]);
+  return wanted.every(key => known.has(key)) ? [...known.keys()].filter(key => !used.has(key)) : [];
 }

@@ -37,19 +37,24 @@ export async function updateLodging(
     return repriced?.expense;
   });
   if (earlier) {
-    offerUndo(i18n.t('lodging.repriced'), edit => edit.put('expense', earlier.id, earlier));
+    const { amount, currency, rateToBRL, amountBRL } = earlier;
+    offerUndo(i18n.t('lodging.repriced'), edit =>
+      edit.update('expense', earlier.id, { amount, currency, rateToBRL, amountBRL }),
+    );
   }
 }
 
 export function deleteLodging(lodging: Lodging): Promise<void> {
-  return deleteWithUndo('lodging', lodging, i18n.t('lodging.deleted', { name: lodging.name }));
+  return deleteWithUndo(lodging.id, i18n.t('lodging.deleted', { name: lodging.name }));
 }
 
-/** It looks at the expenses as they are when written, so a double tap logs nothing twice. */
+/** One expense, however often and on however many phones it is tapped, at the cost typed last. */
 export async function logAsExpense(lodging: Lodging): Promise<void> {
   const logged = await editRecords((edit, library) => {
     const body = expenseForLodging(lodging, library[lodging.tripId]?.expenses ?? [], localDay());
-    return body && edit.create('expense', body);
+    return (
+      body && edit.addOnce('expense', body, { amount: edit.stampOf('lodging', lodging.id, 'cost') })
+    );
   });
   if (logged) {
     offerUndo(i18n.t('lodging.loggedNow', { name: lodging.name }), edit => edit.remove(logged.id));

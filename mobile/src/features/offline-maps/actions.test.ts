@@ -1,10 +1,10 @@
 import 'fake-indexeddb/auto';
-import { SYNC_PROTOCOL } from '@sulear/core/contract';
 import { distinctTiles, eachTile } from '@sulear/core/geo';
 import { boxesOf, unsavedOf } from '@sulear/core/offline-maps';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startApi } from '../../../../test/support/api.ts';
 import { startLink } from '../../../../test/support/link.ts';
+import { eraseTrip, expenseRecord, sync } from '../../../../test/support/sync-records.ts';
 import { answerQuestion, useFeedback } from '../../components/ui/feedback';
 import { editRecords } from '../../data/library';
 import { watchNetwork } from '../../data/network';
@@ -19,11 +19,13 @@ import { eraseAccount } from '../account/session';
 import { addStop } from '../stops/actions';
 import { leavePaywall } from '../subscription/actions';
 import { useSubscription } from '../subscription/store';
+import { eraseTripNow } from '../sync/actions';
 import { syncNow } from '../sync/job';
-import { deleteTrip } from '../trips/actions';
+import { deleteTrip, restoreTrip, updateTrip } from '../trips/actions';
 import { deleteRegion, pauseMaps } from './actions';
 import { bytesToFetch, measure } from './map-sizes';
 import { savedPlaces, searchSavedPlaces } from './saved-places';
+import { useMapRegions } from './store';
 
 const { mendoza, santiago, uspallata, valparaiso } = TOWNS;
 const TILE = /\/map\/tiles\/.+/;
@@ -206,7 +208,7 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     await expectToHoldJust(trip.maps.regions);
   });
 
-  test('deleting a region or a trip frees its space, but no tile that another uses', async () => {
+  test('deleting a region or erasing a trip frees its space, but no tile that another uses', async () => {
     await trip.saveAll();
     const other = await planTrip(mendoza, uspallata);
     await other.saveAll();
@@ -216,31 +218,47 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     await expectToHoldJust([...trip.maps.regions, ...other.maps.regions]);
 
     await deleteTrip(trip.id);
+    await eraseTripNow(trip.id);
     await expectToHoldJust(other.maps.regions);
     expect(await savedPlaces()).not.toEqual([]);
 
     await syncNow();
-    const gone = {
-      id: other.id,
-      kind: 'trip',
-      tripId: other.id,
-      updatedAt: Date.now() + 1,
-      deleted: true,
-      body: null,
-    };
-    await (
-      await api.signIn(email)
-    ).post('/sync', { protocol: SYNC_PROTOCOL, cursor: null, records: [gone] });
+    await eraseTrip(await api.signIn(email), other.id);
     await syncNow();
     await expect.poll(files).toEqual([]);
     expect(await workspace().db.select('SELECT id FROM map_places')).toEqual([]);
   });
 
-  test('a trip deleted in mid-download leaves nothing', async () => {
+  test('a trip deleted in mid-download pauses, and leaves nothing once erased', async () => {
     await downloadUntil('hang');
     await deleteTrip(trip.id);
+    await eraseTripNow(trip.id);
     await expect.poll(files).toEqual([]);
-    expect(trip.states).toEqual({ AR: ['queued', 'downloading'], CL: ['queued'] });
+    expect(trip.states).toEqual({
+      AR: ['queued', 'downloading', 'paused'],
+      CL: ['queued', 'paused'],
+    });
+  });
+
+  test('a restored trip keeps its maps, and so does the copy of an erased one', async () => {
+    const other = await api.signIn(email);
+    await trip.saveAll();
+    await deleteTrip(trip.id);
+    await syncNow();
+    await sync(other, [expenseRecord({ tripId: trip.id })]);
+    expect(await eraseTripNow(trip.id), 'Delete now stops at work that it finds').toBe(false);
+    await forceQuit();
+    await restoreTrip(trip.id);
+    expect(trip.statuses()).toEqual(['ready', 'ready']);
+
+    const { regions } = trip.maps;
+    await syncNow();
+    await eraseTrip(other, trip.id);
+    await updateTrip(trip.id, { name: 'Unsent' });
+    await syncNow();
+    const [tripId] = workspace().book.progress.rescuedTripIds;
+    expect(useMapRegions.getState().regions).toMatchObject([{ tripId }, { tripId }]);
+    await expectToHoldJust(regions);
   });
 
   test('the cap counts each tile once, and it and a full phone refuse before starting', async () => {

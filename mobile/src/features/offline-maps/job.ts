@@ -1,4 +1,5 @@
 import { isUnderWay, type MapRegion } from '@sulear/core/offline-maps';
+import type { RecordBook } from '../../data/db/record-book';
 import { useNetwork } from '../../data/network';
 import type { NetworkJob } from '../../data/network-job';
 import { workspace, type Attach } from '../../data/workspace';
@@ -18,6 +19,19 @@ function onProgress(regionId: string, progress: number): void {
   }
 }
 
+/** A deleted trip keeps its maps for Restore, and an erased one leaves them to its copy, if any. */
+function followingTrip(region: MapRegion, book: RecordBook): MapRegion | undefined {
+  const { tripId } = region;
+  if (tripId in book.library) {
+    return region;
+  }
+  if (tripId in book.deletedTrips) {
+    return isUnderWay(region) ? { ...region, state: 'paused', reason: null } : region;
+  }
+  const copyId = book.progress.copyIds[tripId];
+  return copyId ? followingTrip({ ...region, tripId: copyId }, book) : undefined;
+}
+
 /** Stores the regions of the trips that still exist, starts the queued, and frees what none has. */
 export async function storeRegions(all: readonly MapRegion[]): Promise<void> {
   const { userId, book } = workspace();
@@ -27,7 +41,7 @@ export async function storeRegions(all: readonly MapRegion[]): Promise<void> {
   useMapRegions.setState({
     percents: Object.fromEntries(begun.map(({ id }) => [id, percents[id]!])),
   });
-  const written = regions.replace(all.filter(region => region.tripId in book.library));
+  const written = regions.replace(all.flatMap(region => followingTrip(region, book) ?? []));
   // It waits for the box being fetched, which nothing on screen should.
   freeUnusedPacks(userId, regions).catch(reportError);
   void job.wake();
@@ -49,8 +63,8 @@ export const attachMapRegions: Attach = async ({ userId, db, book }) => {
     }
   }
 
-  function dropDeletedTrips(): void {
-    if (regions.regions.some(region => !(region.tripId in book.library))) {
+  function followTrips(): void {
+    if (regions.regions.some(region => followingTrip(region, book) !== region)) {
       storeRegions(regions.regions).catch(reportError);
     }
   }
@@ -66,7 +80,7 @@ export const attachMapRegions: Attach = async ({ userId, db, book }) => {
   publish();
   const watchers = [
     regions.subscribe(publish),
-    book.subscribe(dropDeletedTrips),
+    book.subscribe(followTrips),
     useNetwork.subscribe(keepOffMobileData),
   ];
 

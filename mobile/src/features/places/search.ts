@@ -13,6 +13,8 @@ export interface PickedPlace extends Point {
   /** Empty when no town is near, or none could be asked for. */
   name: string;
   countryCode: string | null;
+  /** With no signal, the traveller left the country on offer as it was. */
+  isCountryGuessed?: boolean;
 }
 
 export type PlaceSearch =

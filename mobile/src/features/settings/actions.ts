@@ -1,7 +1,7 @@
 import { localDay } from '@sulear/core/calendar';
 import { confirm, showToast } from '../../components/ui/feedback';
 import { ApiError } from '../../data/api/client';
-import { useLibrary } from '../../data/library';
+import { useDeletedTrips, useLibrary } from '../../data/library';
 import { i18n } from '../../i18n';
 import { shareFile } from '../../platform/share-file';
 import { deleteAccount, fetchOwnWriting, signOut, useSession } from '../account';
@@ -21,6 +21,9 @@ export async function exportData(): Promise<boolean> {
       ...trip,
       ...lists,
     })),
+    recentlyDeleted: Object.values(useDeletedTrips.getState()).map(
+      ({ trip, unseenWork, ...rest }) => ({ ...trip, ...rest }),
+    ),
     community,
   };
   await shareFile({

@@ -1,6 +1,7 @@
 import { localDay } from '@sulear/core/calendar';
 import { buildItinerary, markReached } from '@sulear/core/itinerary';
 import {
+  byOrder,
   MAX_STOPS,
   placeAt,
   type BodyInputOf,
@@ -8,26 +9,23 @@ import {
   type Stop,
 } from '@sulear/core/records';
 import { z } from 'zod';
-import { RecordGoneError, type RecordEdit } from '../../data/db/record-edit';
-import { editRecords, type Library, type TripContent } from '../../data/library';
+import type { RecordEdit } from '../../data/db/record-edit';
+import { contentOf, editRecords, type TripContent } from '../../data/library';
+import type { PickedPlace } from '../places';
 import { offerUndo } from '../trips';
 
 export type StopFields = Omit<BodyInputOf<'stop'>, 'tripId' | 'order'>;
+export type NewStop = StopFields & Pick<PickedPlace, 'isCountryGuessed'>;
 
 const stopCountSchema = z.number().max(MAX_STOPS, `tooManyStops:${MAX_STOPS}`);
-
-function contentOf(library: Library, tripId: string): TripContent {
-  const content = library[tripId];
-  if (!content) {
-    throw new RecordGoneError();
-  }
-  return content;
-}
 
 /** Gives the stops as they then stand. */
 function putAt(edit: RecordEdit, stops: Stop[], stop: Stop, index: number): Stop[] {
   const moved = new Map(
-    placeAt(stops, stop, index).map(({ id, order }) => [id, edit.update('stop', id, { order })]),
+    placeAt(stops, stop, index).map(({ id, order }) => [
+      id,
+      id === stop.id ? edit.update('stop', id, { order }) : edit.amend('stop', id, { order }),
+    ]),
   );
   return stops.map(other => moved.get(other.id) ?? other);
 }
@@ -52,11 +50,15 @@ function setReached(
 }
 
 /** Adds it at `index`, or else at the end, and gives its id. */
-export function addStop(tripId: string, fields: StopFields, index = Infinity): Promise<string> {
+export function addStop(tripId: string, fields: NewStop, index = Infinity): Promise<string> {
   return editRecords((edit, library) => {
     const { stops } = contentOf(library, tripId);
     stopCountSchema.parse(stops.length + 1);
-    const stop = edit.create('stop', { ...fields, tripId, order: 0 });
+    const stop = edit.create(
+      'stop',
+      { ...fields, tripId, order: 0 },
+      fields.isCountryGuessed ? ['countryCode'] : [],
+    );
     putAt(edit, stops, stop, index);
     return stop.id;
   });
@@ -70,7 +72,9 @@ export function updateStop(
   return editRecords((edit, library) => {
     const content = contentOf(library, tripId);
     const stop = edit.update('stop', id, change);
-    const stops = index === undefined ? content.stops : putAt(edit, content.stops, stop, index);
+    // If another phone deleted it while its form was open, this edit has brought it back.
+    const listed = [...content.stops.filter(other => other.id !== id), stop].sort(byOrder);
+    const stops = index === undefined ? listed : putAt(edit, listed, stop, index);
     if (change.reachedOn !== undefined) {
       setReached(edit, { ...content, stops }, id, change.reachedOn);
     }
@@ -94,6 +98,6 @@ export async function removeStop(stop: Stop, message: string): Promise<void> {
   await editRecords(edit => edit.remove(stop.id));
   offerUndo(message, (edit, library) => {
     stopCountSchema.parse(contentOf(library, stop.tripId).stops.length + 1);
-    edit.put('stop', stop.id, stop);
+    edit.restore(stop.id);
   });
 }

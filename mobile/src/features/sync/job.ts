@@ -21,9 +21,14 @@ function postSync(data: SyncRequest, signal: AbortSignal): Promise<SyncAnswer> {
 
 let job: NetworkJob | undefined;
 
-function publish({ pending, progress: { syncedAt, rescuedTripIds } }: RecordBook): void {
+function publish({ pending, progress, deletedTrips }: RecordBook): void {
+  const { syncedAt, rescuedTripIds, dismissedWork } = progress;
   const refused = [...pending.values()].filter(record => record.rejection);
-  useSync.setState({ unsent: pending.size - refused.length, refused, syncedAt, rescuedTripIds });
+  const unseenWorkTripIds = Object.values(deletedTrips)
+    .filter(({ trip, unseenWork }) => unseenWork && unseenWork !== dismissedWork[trip.id])
+    .map(({ trip }) => trip.id);
+  const unsent = pending.size - refused.length;
+  useSync.setState({ unsent, refused, syncedAt, rescuedTripIds, unseenWorkTripIds });
 }
 
 export const attachSync: Attach = ({ book }) => {
@@ -84,6 +89,17 @@ export async function acknowledgeRescue(tripId: string): Promise<void> {
   await book.commit(() => ({
     put: [],
     progress: { rescuedTripIds: book.progress.rescuedTripIds.filter(id => id !== tripId) },
+  }));
+  publish(book);
+}
+
+/** The trip stays in Recently deleted, and its notice returns only if more work comes. */
+export async function dismissUnseenWork(tripId: string): Promise<void> {
+  const { book } = workspace();
+  const seen = { [tripId]: book.deletedTrips[tripId]?.unseenWork };
+  await book.commit(() => ({
+    put: [],
+    progress: { dismissedWork: { ...book.progress.dismissedWork, ...seen } },
   }));
   publish(book);
 }

@@ -10,7 +10,10 @@ interface SyncState {
   unsent: number;
   refused: LocalRecord[];
   syncedAt: number | null;
+  /** The copies that this phone kept of erased trips, until the traveller has been told. */
   rescuedTripIds: string[];
+  /** The deleted trips that hold work that the deleting phone had not seen, until dismissed. */
+  unseenWorkTripIds: string[];
 }
 
 export const useSync = create<SyncState>(() => ({
@@ -20,4 +23,5 @@ export const useSync = create<SyncState>(() => ({
   refused: [],
   syncedAt: null,
   rescuedTripIds: [],
+  unseenWorkTripIds: [],
 }));

@@ -41,12 +41,15 @@ export const sync = defineStrings({
       expense: 'Expense',
       lodging: 'Lodging',
       checklistItem: 'Checklist item',
+      other: 'Item',
     },
     reasons: {
       invalid: 'One of its values was not accepted.',
       tooLarge: 'It is too large. Shorten its text.',
       idInUse: 'It clashes with another record. Add it again.',
-      accountFull: 'Your account is full. Delete a trip to make room.',
+      accountFull: 'Your account is full. Delete a trip for good to make room.',
+      wrongClock: 'It is dated in the future. Check this phone’s clock.',
+      forbidden: 'Only the trip’s owner can do this.',
     },
   },
   pt: {
@@ -90,12 +93,15 @@ export const sync = defineStrings({
       expense: 'Gasto',
       lodging: 'Pernoite',
       checklistItem: 'Item do checklist',
+      other: 'Item',
     },
     reasons: {
       invalid: 'Um dos valores não foi aceito.',
       tooLarge: 'É grande demais. Encurte o texto.',
       idInUse: 'Está em conflito com outro registro. Adicione de novo.',
-      accountFull: 'Sua conta está cheia. Exclua uma viagem para abrir espaço.',
+      accountFull: 'Sua conta está cheia. Exclua uma viagem de vez para abrir espaço.',
+      wrongClock: 'Está com data no futuro. Confira o relógio deste celular.',
+      forbidden: 'Só quem criou a viagem pode fazer isso.',
     },
   },
 });

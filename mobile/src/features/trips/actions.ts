@@ -7,7 +7,7 @@ import {
 } from '@sulear/core/records';
 import type { ImportedLodging } from '@sulear/core/route-file';
 import { attempt, confirm } from '../../components/ui/feedback';
-import { editRecords, useLibrary, type TripContent } from '../../data/library';
+import { editRecords, useDeletedTrips, useLibrary, type TripContent } from '../../data/library';
 import { i18n } from '../../i18n';
 import { newId } from '../../platform/ids';
 import { requirePlan } from '../subscription';
@@ -20,14 +20,17 @@ export interface NewTrip {
   lodgings?: ImportedLodging[];
 }
 
+async function hasRoomForTrip(): Promise<boolean> {
+  return Object.keys(useLibrary.getState()).length < FREE_TRIPS || requirePlan('trips');
+}
+
 /** The one way to make a trip, typed, imported or drafted. Null if the Paywall was declined. */
 export async function createTrip({
   trip,
   stops = [],
   lodgings = [],
 }: NewTrip): Promise<Trip | null> {
-  const free = Object.keys(useLibrary.getState()).length < FREE_TRIPS;
-  if (!free && !(await requirePlan('trips'))) {
+  if (!(await hasRoomForTrip())) {
     return null;
   }
   return editRecords(edit => {
@@ -60,8 +63,19 @@ export function updateTrip(tripId: string, change: Partial<BodyInputOf<'trip'>>)
   return editRecords(edit => edit.update('trip', tripId, change));
 }
 
+/** Moves it to Recently deleted. */
 export function deleteTrip(tripId: string): Promise<void> {
   return editRecords(edit => edit.remove(tripId));
+}
+
+/** False if the Paywall was declined, which never stands before work that another phone took away. */
+export async function restoreTrip(tripId: string): Promise<boolean> {
+  const allowed =
+    Boolean(useDeletedTrips.getState()[tripId]?.unseenWork) || (await hasRoomForTrip());
+  if (allowed) {
+    await editRecords(edit => edit.restore(tripId));
+  }
+  return allowed;
 }
 
 /** Tells whether the trip is gone. */

@@ -1,4 +1,11 @@
-export { confirmAndDeleteTrip, createTrip, previewTrip, updateTrip, type NewTrip } from './actions';
+export {
+  confirmAndDeleteTrip,
+  createTrip,
+  previewTrip,
+  restoreTrip,
+  updateTrip,
+  type NewTrip,
+} from './actions';
 export {
   TRIP_SEGMENTS,
   type MapContext,

@@ -1,4 +1,3 @@
-import type { BodyInputOf, ChildKind, RecordOf } from '@sulear/core/records';
 import { showToast } from '../../components/ui/feedback';
 import type { RecordEdit } from '../../data/db/record-edit';
 import { editRecords, type Library } from '../../data/library';
@@ -13,11 +12,7 @@ export function offerUndo(
 }
 
 /** Deletes at once, without a question, and offers the record back in a toast. */
-export async function deleteWithUndo<K extends ChildKind>(
-  kind: K,
-  record: RecordOf<K>,
-  message: string,
-): Promise<void> {
-  await editRecords(edit => edit.remove(record.id));
-  offerUndo(message, edit => edit.put(kind, record.id, record as BodyInputOf<K>));
+export async function deleteWithUndo(id: string, message: string): Promise<void> {
+  await editRecords(edit => edit.remove(id));
+  offerUndo(message, edit => edit.restore(id));
 }

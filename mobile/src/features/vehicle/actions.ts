@@ -9,9 +9,14 @@ function append(tripId: string, itemsAfter: (listed: ChecklistItem[]) => NewItem
   return editRecords((edit, library) => {
     const listed = library[tripId]?.checklist ?? [];
     const last = listed.at(-1)?.order ?? 0;
-    itemsAfter(listed).forEach((item, index) =>
-      edit.create('checklistItem', { ...item, tripId, order: last + (index + 1) * ORDER_GAP }),
-    );
+    itemsAfter(listed).forEach((item, index) => {
+      const body = { ...item, tripId, order: last + (index + 1) * ORDER_GAP };
+      if (item.suggestion) {
+        edit.addOnce('checklistItem', body);
+      } else {
+        edit.create('checklistItem', body);
+      }
+    });
   });
 }
 

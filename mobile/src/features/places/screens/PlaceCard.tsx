@@ -45,6 +45,7 @@ export function PlaceCard({ spot, stops, onClose, onCover, children }: PlaceCard
   const byHand =
     picked ?? leastBy(stops, ({ stop }) => straightLineKm(stop, spot))?.countryCode ?? HOME_COUNTRY;
   const countryCode = lookUp.isError ? byHand : (known?.countryCode ?? null);
+  const isCountryGuessed = lookUp.isError && !picked;
   const name = known?.name ?? '';
   const country = known?.countryCode && format.country(known.countryCode);
   const details = found ? [found.region, country] : [country, coordinatesText(spot)];
@@ -77,7 +78,7 @@ export function PlaceCard({ spot, stops, onClose, onCover, children }: PlaceCard
       {lookUp.data?.countryCode === null ? (
         <Notice tone="warning" icon="waves" message={t('places.atSea')} />
       ) : (
-        children({ lat: spot.lat, lon: spot.lon, name, countryCode })
+        children({ lat: spot.lat, lon: spot.lon, name, countryCode, isCountryGuessed })
       )}
     </FloatingCard>
   );

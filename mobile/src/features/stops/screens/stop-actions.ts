@@ -3,12 +3,12 @@ import { AccessibilityInfo } from 'react-native';
 import { stopName } from '../../../components/trips/stop-name';
 import { attempt } from '../../../components/ui/feedback';
 import { i18n } from '../../../i18n';
-import { addStop, removeStop, type StopFields } from '../actions';
+import { addStop, removeStop, type NewStop } from '../actions';
 
 /** With no toast, which would cover the search pill just when the next name is typed. */
 export async function addAndAnnounce(
   tripId: string,
-  fields: StopFields,
+  fields: NewStop,
   index?: number,
 ): Promise<void> {
   if (await attempt(addStop(tripId, fields, index))) {

@@ -1,4 +1,3 @@
-import type { RecordKind } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,13 +11,15 @@ import { facts } from '../../../i18n/route-words';
 import { space } from '../../../theme';
 import { showTrip, type TripSegment } from '../../trips';
 
-const SEGMENTS: Record<RecordKind, TripSegment> = {
+/** A kind that is not listed here shows as `other`. */
+const SEGMENTS = {
   trip: 'route',
   stop: 'route',
   expense: 'costs',
   lodging: 'lodging',
   checklistItem: 'vehicle',
-};
+  other: 'route',
+} satisfies Record<string, TripSegment>;
 
 interface RefusedRecordProps {
   record: LocalRecord;
@@ -28,15 +29,17 @@ export function RefusedRecord({ record }: RefusedRecordProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const trip = useTripContent(record.tripId)?.trip;
-  const { name, title, amount, currency } = (record.body ?? {}) as Record<string, string>;
+  const kind = Object.hasOwn(SEGMENTS, record.kind)
+    ? (record.kind as keyof typeof SEGMENTS)
+    : 'other';
+  const body = kind === 'other' ? null : record.body;
+  const { name, title, amount, currency } = (body ?? {}) as Record<string, string>;
   const { reason, problem } = record.rejection!;
   const label = amount ? format.money(amount, currency) : (name ?? title);
 
   return (
-    <Card onPress={trip && (() => showTrip(trip.id, SEGMENTS[record.kind]))} style={styles.card}>
-      <Text variant="caption">
-        {facts(t(`sync.kinds.${record.kind}`), record.kind !== 'trip' && trip?.name)}
-      </Text>
+    <Card onPress={trip && (() => showTrip(trip.id, SEGMENTS[kind]))} style={styles.card}>
+      <Text variant="caption">{facts(t(`sync.kinds.${kind}`), kind !== 'trip' && trip?.name)}</Text>
       {Boolean(label) && <Text variant="cardTitle">{label}</Text>}
       <Text color="warning">
         {t(`sync.reasons.${reason}`)} {problem && describeProblem(problem)}

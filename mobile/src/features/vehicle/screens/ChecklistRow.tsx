@@ -32,7 +32,7 @@ export function ChecklistRow({ item }: ChecklistRowProps): ReactNode {
         icon="trash-can-outline"
         color="muted"
         label={t('vehicle.deleteItem', { title })}
-        onPress={() => attempt(deleteWithUndo('checklistItem', item, t('vehicle.deleted')))}
+        onPress={() => attempt(deleteWithUndo(item.id, t('vehicle.deleted')))}
       />
     </Row>
   );

@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { changedValues } from '../../../../components/form/changed-values';
 import { FormScreen } from '../../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { useFormat } from '../../../../i18n/format';
@@ -55,6 +56,15 @@ export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormP
     navigation.goBack();
   }
 
+  async function save(values: z.output<typeof schema>): Promise<void> {
+    const { money } = changedValues(form, values);
+    if (!money) {
+      return navigation.goBack();
+    }
+    const { amount, ...rated } = money;
+    await store(typedFuelPrice(trip, countryCode, { ...rated, pricePerLitre: amount }, rates));
+  }
+
   function take({ pricePerLitre, currency }: ReferencePrice): void {
     const change = { shouldDirty: true, shouldValidate: true };
     form.setValue('money.currency', currency, change);
@@ -65,9 +75,7 @@ export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormP
     <FormScreen
       title={t('fuel.inCountry', { country: format.country(countryCode) })}
       form={form}
-      onSubmit={({ money: { amount, ...rated } }) =>
-        store(typedFuelPrice(trip, countryCode, { ...rated, pricePerLitre: amount }, rates))
-      }
+      onSubmit={save}
       pinned={<ValueInReais />}
       removal={own && { label: t('fuel.useTripPrice'), run: () => store(null) }}>
       <MoneyFields label={t('fuel.price')} />

@@ -5,6 +5,7 @@ import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { z } from 'zod';
+import { changedValues } from '../../../../components/form/changed-values';
 import { NumberField } from '../../../../components/form/NumberField';
 import { typedDecimal } from '../../../../components/form/typed-values';
 import { useDiscardGuard } from '../../../../components/form/use-discard-guard';
@@ -48,7 +49,7 @@ export function FuelQuestions({ trip, needs }: FuelQuestionsProps): ReactNode {
   const { reset, control } = form;
   const { isDirty } = useFormState({ control });
   const { submit, failure, isUnderWay } = useSubmit(form, async values => {
-    await updateTrip(trip.id, values);
+    await updateTrip(trip.id, changedValues(form, values));
     reset(form.getValues());
     Keyboard.dismiss();
   });

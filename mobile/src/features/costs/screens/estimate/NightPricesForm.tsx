@@ -4,14 +4,15 @@ import { tripBodySchema, type NightPrices } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { changedValues } from '../../../../components/form/changed-values';
 import { FormScreen } from '../../../../components/form/FormScreen';
 import { NumberField } from '../../../../components/form/NumberField';
 import { typedDecimal } from '../../../../components/form/typed-values';
 import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { Notice } from '../../../../components/ui/Notice';
 import { useFormat } from '../../../../i18n/format';
-import { updateTrip, type TripView } from '../../../trips';
-import { setNightPricesIn } from '../../estimate';
+import type { TripView } from '../../../trips';
+import { changeNightPrices } from '../../estimate';
 
 interface NightPricesFormProps extends TripView {
   /** Without one, the prices are the whole trip's. */
@@ -37,9 +38,7 @@ export function NightPricesForm({
   });
 
   async function save(nightPrices: NightPrices): Promise<void> {
-    await (countryCode
-      ? setNightPricesIn(trip.id, countryCode, nightPrices)
-      : updateTrip(trip.id, { nightPrices }));
+    await changeNightPrices(trip.id, countryCode, changedValues(form, nightPrices));
     navigation.goBack();
   }
 

@@ -1,0 +1,17 @@
+import { Controller, Delete, HttpCode, Param } from '@nestjs/common';
+import { ApiOperation } from '@nestjs/swagger';
+import { idSchema } from '@sulear/core/records';
+import { UserId } from '../auth/auth.decorators.ts';
+import { TripsService } from './trips.service.ts';
+
+@Controller('trips')
+export class TripsController {
+  constructor(private readonly trips: TripsService) {}
+
+  @Delete(':id')
+  @HttpCode(204)
+  @ApiOperation({ summary: 'Erase a trip that lies in Recently deleted' })
+  erase(@UserId() userId: string, @Param('id', { schema: idSchema }) id: string): Promise<void> {
+    return this.trips.eraseDeleted(userId, id);
+  }
+}

@@ -1,0 +1,36 @@
+import { Injectable } from '@nestjs/common';
+import type { Sql } from '../database/database.ts';
+
+@Injectable()
+export class TripsRepository {
+  /** Gives the key of each, by id. */
+  async create(sql: Sql, ownerId: string, tripIds: string[]): Promise<[string, number][]> {
+    const { rows } = await sql.query<{ id: string; key: number }>(
+      `WITH named AS (
+         SELECT id, nextval(pg_get_serial_sequence('trips', 'key')) AS key
+         FROM unnest($2::uuid[]) AS id),
+       created AS (INSERT INTO trips (key, owner_id) SELECT key, $1 FROM named)
+       INSERT INTO trip_members (user_id, trip_id, trip_key) SELECT $1, id, key FROM named
+       RETURNING trip_id AS id, trip_key::float8 AS key`,
+      [ownerId, tripIds],
+    );
+    return rows.map(({ id, key }) => [id, key]);
+  }
+
+  async setErasure(sql: Sql, tripKey: number, erasesAt: number | undefined): Promise<void> {
+    await sql.query('UPDATE trips SET erases_at = $2 WHERE key = $1', [
+      tripKey,
+      erasesAt && new Date(erasesAt),
+    ]);
+  }
+
+  /** Gives how many records went with it. */
+  async remove(sql: Sql, tripKey: number): Promise<number> {
+    const { rows } = await sql.query<{ count: number }>(
+      `DELETE FROM trips WHERE key = $1
+       RETURNING (SELECT count(*)::integer FROM records WHERE trip_key = $1) AS count`,
+      [tripKey],
+    );
+    return rows[0]!.count;
+  }
+}

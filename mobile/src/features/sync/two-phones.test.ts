@@ -1,0 +1,234 @@
+import { borderSuggestions, vehicleSuggestions } from '@sulear/core/checklist';
+import { MAX_STOPS } from '@sulear/core/records';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { startSyncServer } from '../../../../test/support/sync-server.ts';
+import { useFeedback } from '../../components/ui/feedback';
+import { attachLibrary } from '../../data/library';
+import { workspace } from '../../data/workspace';
+import { syncInTurn, syncPhone } from '../../testing/sync-phone';
+import { addExpense, updateExpense } from '../costs/actions';
+import { changeNightPrices } from '../costs/estimate';
+import { addLodging, logAsExpense, updateLodging } from '../lodging/actions';
+import { completePlaces } from '../places/job';
+import { addStop, reachToday, removeStop, updateStop } from '../stops/actions';
+import { leavePaywall } from '../subscription/actions';
+import { createTrip, deleteTrip, restoreTrip, updateTrip } from '../trips/actions';
+import { addSuggestions, tickChecklistItem } from '../vehicle/actions';
+
+vi.mock('../../data/workspace');
+vi.mock('../places/api', () => ({
+  fetchPlacesAt: async points => points.map(() => ({ name: 'Los Andes', countryCode: 'CL' })),
+}));
+
+const DAY = 86_400_000;
+const money = { amount: '48500', currency: 'ARS', rateToBRL: '0.0037' };
+const town = name => ({ name, lat: -33, lon: -69, countryCode: 'AR' });
+
+let server, time, a, b, tripId;
+beforeAll(async () => void (server = await startSyncServer()));
+afterAll(() => server.stop());
+
+/** Ten minutes on, somebody takes one of the app's own actions on that phone. */
+async function on(phone, action) {
+  time += 600_000;
+  vi.mocked(workspace).mockReturnValue(phone);
+  const detach = await attachLibrary(phone);
+  return Promise.resolve(action(phone.book.library[tripId])).finally(detach);
+}
+
+const spend = note => addExpense(tripId, { money, note, category: 'fuel', date: '2027-02-01' });
+const geocode = phone =>
+  on(phone, () => completePlaces(phone.book, new Map(), new AbortController().signal));
+
+/** What both phones show once they have synced. */
+async function synced() {
+  await syncInTurn(b, a, b);
+  expect(a.book.library).toEqual(b.book.library);
+  return a.book.library[tripId];
+}
+
+describe.each([
+  ['is right', 0, 0],
+  ['is a day ahead', DAY, DAY],
+  ['is a day behind', -DAY, -DAY],
+  ['jumps a day ahead', 0, DAY],
+  ['jumps a day back', 0, -DAY],
+])("when A's clock %s", (_, firstError, laterError) => {
+  beforeEach(async () => {
+    time = Date.UTC(2027, 0, 1);
+    const trueTime = () => time;
+    const user = await server.account(trueTime);
+    [a, b] = [await syncPhone(user, { trueTime }), await syncPhone(user, { trueTime })];
+    a.clockError = firstError;
+    const stops = ['Mendoza', 'Uspallata', 'Santiago'].map(town);
+    ({ id: tripId } = await on(a, () =>
+      createTrip({ trip: { name: 'Andes', vehicleType: 'car' }, stops }),
+    ));
+    await syncInTurn(a, b);
+    a.clockError = laterError;
+  });
+
+  test("A's budget and B's start date both stay", async () => {
+    await on(a, () => updateTrip(tripId, { budgetBRL: '5000' }));
+    await on(b, () => updateTrip(tripId, { startDate: '2027-02-01' }));
+    expect((await synced()).trip).toMatchObject({ budgetBRL: '5000', startDate: '2027-02-01' });
+  });
+
+  test('the truly later of two edits of one field wins, whichever syncs last', async () => {
+    await on(a, () => updateTrip(tripId, { name: 'Earlier' }));
+    await on(b, () => updateTrip(tripId, { name: 'Later', travellers: 3 }));
+    await on(a, () => updateTrip(tripId, { travellers: 4 }));
+    expect((await synced()).trip).toMatchObject({ name: 'Later', travellers: 4 });
+  });
+
+  test("A's Arrived keeps B's budget and nights", async () => {
+    await on(b, () => updateTrip(tripId, { budgetBRL: '5000' }));
+    await on(b, ({ stops }) => updateStop(stops[1], { nights: 4 }));
+    await on(a, ({ stops }) => reachToday(stops[1], 'Arrived'));
+    const { trip, stops } = await synced();
+    expect(trip).toMatchObject({ budgetBRL: '5000', status: 'active' });
+    expect(stops[1]).toMatchObject({ nights: 4, reachedOn: expect.any(String) });
+  });
+
+  test.each([
+    [
+      'A deletes, then B logs',
+      () => [
+        [a, 'delete'],
+        [b, 30],
+      ],
+    ],
+    [
+      'A logs, then B deletes',
+      () => [
+        [a, 1],
+        [b, 'delete'],
+      ],
+    ],
+    [
+      'B deletes, then A logs',
+      () => [
+        [b, 'delete'],
+        [a, 1],
+      ],
+    ],
+  ])('%s: the expenses are announced, and restored with no Paywall', async (_, steps) => {
+    let count = 0;
+    for (const [phone, step] of steps()) {
+      await on(phone, () =>
+        step === 'delete'
+          ? deleteTrip(tripId)
+          : Promise.all(Array.from({ length: (count = step) }, () => spend('Nafta'))),
+      );
+    }
+    expect(await synced()).toBeUndefined();
+    for (const { book } of [a, b]) {
+      expect(book.deletedTrips[tripId]).toMatchObject({
+        unseenWork: expect.any(String),
+        erasesAt: time + 30 * DAY,
+      });
+    }
+    await on(a, () => createTrip({ trip: { name: 'The one free trip', vehicleType: 'car' } }));
+    await on(a, () => restoreTrip(tripId));
+    expect((await synced()).expenses).toHaveLength(count);
+  });
+
+  test('a trip deleted with all its work in sight is not announced, and counts when restored', async () => {
+    await on(a, () => spend('Unsent'));
+    await on(a, () => deleteTrip(tripId));
+    await synced();
+    expect(b.book.deletedTrips[tripId]).toMatchObject({
+      unseenWork: null,
+      expenses: [{ note: 'Unsent' }],
+    });
+    await on(b, () => createTrip({ trip: { name: 'The one free trip', vehicleType: 'car' } }));
+    expect(await on(b, () => [restoreTrip(tripId), leavePaywall()][0])).toBe(false);
+  });
+
+  test('work that is still unsent after 30 days is kept as a copy', async () => {
+    await on(b, () => deleteTrip(tripId));
+    await b.sync();
+    await on(a, () => spend('In the desert'));
+    await server.trips.eraseLapsed(new Date((time += 30 * DAY)));
+    await synced();
+    const [copyId] = a.book.progress.rescuedTripIds;
+    expect(b.book.library).toMatchObject({
+      [copyId]: { stops: { length: 3 }, expenses: [{ note: 'In the desert' }] },
+    });
+    expect(b.book.deletedTrips).toEqual({});
+  });
+
+  test('geocoding mends a guess, and beats no typed name, chosen country or delete', async () => {
+    for (const isCountryGuessed of [true, true, false]) {
+      await on(a, () => addStop(tripId, { ...town(''), isCountryGuessed }));
+    }
+    await synced();
+    await on(b, ({ stops }) => updateStop(stops[3], { name: 'Typed' }));
+    await on(b, ({ stops }) => removeStop(stops[4], 'Deleted'));
+    await geocode(a);
+    expect((await synced()).stops.slice(3)).toMatchObject([
+      { name: 'Typed', countryCode: 'CL' },
+      { name: 'Los Andes', countryCode: 'AR' },
+    ]);
+  });
+
+  test("the car's set and Argentina's papers, added on both, are 21 items, and stay ticked", async () => {
+    async function addBoth() {
+      await addSuggestions(tripId, listed => vehicleSuggestions('car', listed));
+      await addSuggestions(tripId, listed => borderSuggestions('AR', 'car', listed));
+    }
+    await on(b, addBoth);
+    await on(b, ({ checklist }) => tickChecklistItem(checklist[0].id, true));
+    await on(a, addBoth);
+    expect((await synced()).checklist.map(({ done }) => done)).toEqual([
+      true,
+      ...Array(20).fill(false),
+    ]);
+  });
+
+  test('a stay logged on both is one expense, at the cost typed last', async () => {
+    const camp = { ...town('Camping'), ...money, tripId, type: 'camping', nights: 1, cost: '9000' };
+    await on(b, () => addLodging(camp));
+    await synced();
+    await on(b, ({ lodgings }) => updateLodging(lodgings[0], { cost: '12000' }));
+    await on(b, ({ lodgings }) => logAsExpense(lodgings[0]));
+    await on(b, ({ expenses }) => updateExpense(expenses[0].id, { note: 'Cash' }));
+    await on(a, ({ lodgings }) => logAsExpense(lodgings[0]));
+    expect((await synced()).expenses).toMatchObject([{ amount: '12000', note: 'Cash' }]);
+  });
+
+  test("a price for camping and another phone's for rooms both stay", async () => {
+    await on(a, () => changeNightPrices(tripId, undefined, { camping: '30' }));
+    await on(b, () => changeNightPrices(tripId, undefined, { lodging: '250' }));
+    expect((await synced()).trip.nightPrices).toEqual({ camping: '30', lodging: '250' });
+  });
+
+  test("undoing a stop's delete keeps what the other phone typed meanwhile", async () => {
+    await on(b, ({ stops }) => updateStop(stops[1], { nights: 4 }));
+    await on(a, ({ stops }) => removeStop(stops[1], 'Deleted'));
+    expect((await synced()).stops).toHaveLength(2);
+    await on(a, () => useFeedback.getState().toast.action.run());
+    expect((await synced()).stops[1].nights).toBe(4);
+  });
+});
+
+test('two phones that each add the last stop that fits both keep theirs', async () => {
+  time = Date.now();
+  const user = await server.account();
+  [a, b] = [await syncPhone(user), await syncPhone(user)];
+  const stops = Array(MAX_STOPS - 1).fill(town('Halt'));
+  ({ id: tripId } = await on(b, () =>
+    createTrip({ trip: { name: 'Long', vehicleType: 'car' }, stops }),
+  ));
+  await synced();
+  await on(a, () => addStop(tripId, town('From A')));
+  await on(b, () => addStop(tripId, town('From B')));
+  await synced();
+  await on(a, ({ stops }) => updateStop(stops[0], { name: 'Between', index: MAX_STOPS - 1 }));
+  expect(
+    (await synced()).stops
+      .slice(MAX_STOPS - 2)
+      .map(({ name }) => name)
+      .join(),
+  ).toMatch(/^From .,Between,From .$/);
+});

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { Database } from '@sulear/backend/database/database.ts';
+import { Sweeper } from '@sulear/backend/database/sweeper.ts';
+import { Refusal } from '@sulear/backend/http/refusal.ts';
+import { PullService } from '@sulear/backend/sync/pull.service.ts';
+import { PushService } from '@sulear/backend/sync/push.service.ts';
+import { RecordsRepository } from '@sulear/backend/sync/records.repository.ts';
+import { StreamsRepository } from '@sulear/backend/sync/streams.repository.ts';
+import { SyncService } from '@sulear/backend/sync/sync.service.ts';
+import { MembersRepository } from '@sulear/backend/trips/members.repository.ts';
+import { TripsRepository } from '@sulear/backend/trips/trips.repository.ts';
+import { TripsService } from '@sulear/backend/trips/trips.service.ts';
+import { syncRequestSchema } from '@sulear/core/contract';
+import { createDatabase } from './database.ts';
+
+const overTheWire = value => JSON.parse(JSON.stringify(value));
+
+/**
+ * The API's own sync and trips services on a real database, in this process and with no HTTP. It
+ * starts at once, and the test says what time it is.
+ */
+export async function startSyncServer({ MAX_RECORDS_PER_ACCOUNT = 200_000 } = {}) {
+  const { url, remove } = await createDatabase();
+  const database = new Database({ DATABASE_URL: url });
+  await database.onModuleInit();
+  const [members, records, tripRows] = [
+    new MembersRepository(),
+    new RecordsRepository(),
+    new TripsRepository(),
+  ];
+  const trips = new TripsService(database, new Sweeper(database), tripRows, members);
+  const sync = new SyncService(
+    database,
+    members,
+    new StreamsRepository(),
+    new PushService(members, records, tripRows, trips, { MAX_RECORDS_PER_ACCOUNT }),
+    new PullService(members, records),
+  );
+
+  /** A new account, whose `post` answers as `POST /sync` does. */
+  async function account(now = () => Date.now()) {
+    const id = randomUUID();
+    await database.query(
+      `INSERT INTO users (id, provider_subject, display_name) VALUES ($1, $2, 'Viajante')`,
+      [id, id],
+    );
+    async function post(_path: string, body: unknown) {
+      try {
+        const request = syncRequestSchema.parse(overTheWire(body));
+        return { status: 200, body: overTheWire(await sync.exchange(id, request, now())) };
+      } catch (error) {
+        if (error instanceof Refusal) {
+          return { status: error.getStatus(), body: error.getResponse() };
+        }
+        throw error;
+      }
+    }
+    return { id, post };
+  }
+
+  return {
+    trips,
+    account,
+    async stop() {
+      await database.onApplicationShutdown();
+      await remove();
+    },
+  };
+}
