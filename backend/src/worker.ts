@@ -57,7 +57,7 @@ await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
 
   // These share one thread, so more at once would only hold more memory. A draft mostly waits.
   const drafting = new Turns({ atOnce: 8, atOnceEach: 1 });
-  const surveying = new Turns({ atOnce: 4, atOnceEach: 1 });
+  const surveying = new Turns({ atOnce: 2, atOnceEach: 1 });
 
   return {
     legs: (request, caller) => legs.legsAsJson(request, caller),
@@ -72,5 +72,5 @@ await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
   };
 });
 
-// The borders take most of a second to read, which neither the start nor a first leg should wait for.
+// The borders take most of a second to read, so the API starts without waiting for them.
 worldOutlines();

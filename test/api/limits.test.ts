@@ -66,6 +66,8 @@ it("limits a client's requests, but not its map files or other clients", async (
   expect((await refusal.json()).code).toBe('rate_limited');
   expect(Number(refusal.headers.get('retry-after'))).toBeGreaterThan(0);
   expect(refusal.headers.get('access-control-allow-origin')).toBe(APP_ORIGIN);
+  const signedOut = await from('198.51.100.3', `${api.url}/account`);
+  expect(signedOut.headers.get('access-control-allow-origin')).toBe(APP_ORIGIN);
   expect((await from('198.51.100.1', `${api.url}/map/style.json`)).status).toBe(200);
   expect((await from('198.51.100.2', `${api.url}/health`)).status).toBe(200);
 });

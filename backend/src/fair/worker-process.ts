@@ -16,8 +16,8 @@ import { SET_UP, toError, type Order, type Outcome } from './messages.ts';
 
 const ENTRY = packagePath(import.meta.url.endsWith('.ts') ? 'src/worker.ts' : 'dist/worker.mjs');
 
-/** Left alone, V8 lets a busy process gather hundreds of megabytes of short-lived garbage. */
-const V8_OPTIONS = ['--max-semi-space-size=16'];
+/** Left alone, V8 lets a busy process gather hundreds of megabytes of garbage. */
+const V8_OPTIONS = ['--max-semi-space-size=16', '--heap-growing-percent=40'];
 
 interface Running {
   child: ChildProcess;

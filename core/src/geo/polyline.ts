@@ -3,7 +3,14 @@ import type { Line } from './distance.ts';
 
 /** The API's polylines have precision 5; Valhalla's have 6. */
 export function decodePolyline(encoded: string, precision = 5): Line {
-  return polyline.toGeoJSON(encoded, precision).coordinates as Line;
+  const line = polyline.decode(encoded, precision);
+  // In place, since `toGeoJSON` copies every point twice.
+  for (const point of line) {
+    const lat = point[0];
+    point[0] = point[1];
+    point[1] = lat;
+  }
+  return line;
 }
 
 export function encodePolyline(line: Line): string {
