@@ -64,6 +64,7 @@ export async function createApp({
   app.enableCors({
     origin: settings.CORS_ORIGINS,
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
+    exposedHeaders: ['retry-after'],
     maxAge: 7200,
   });
   await gzipLongAnswers(app.getHttpAdapter().getInstance());

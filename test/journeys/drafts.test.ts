@@ -45,6 +45,21 @@ test('acceptance check 10: AI draft', async () => {
   await expect.poll(syncedTrip).toMatchObject({ source: 'ai', vehicleType: '4x4' });
 });
 
+test('the last free draft, lost on its way to the phone, comes at the next try', async () => {
+  const user = await product.api.signIn();
+  const wish = { prompt: 'praias do Uruguai', vehicle: 'car', days: 5, country: 'UY' };
+  await Promise.all([1, 2].map(() => user.post('/ai/draft', wish)));
+  const phone = await product.signedInPhone({ email: user.email });
+  const loseAnswer = route => route.fetch().then(() => route.abort());
+  await phone.page.route('**/ai/draft', loseAnswer, { times: 1 });
+  await askFor(phone, wish.prompt);
+  await expect.poll(async () => (await user.get('/ai/quota')).body.draftsLeft).toBe(0);
+  await phone.see(/No connection/);
+
+  await phone.tap('Suggest an itinerary');
+  await phone.see('built-in planner');
+});
+
 test('with the free drafts used up, a purchase lets the same request go on', async () => {
   const user = await product.api.signIn();
   const wish = { prompt: 'praias do Uruguai', vehicle: 'car', days: 5, country: 'UY' };

@@ -9,6 +9,8 @@ const sound = () => ({
   cut: false,
   /** It begins once this many more tiles have passed. */
   fault: null as { kind: Fault; afterTiles: number } | null,
+  /** This many more requests for places along a road are refused, as by a busy server. */
+  busyFor: 0,
   /** Multiplies the sizes that the API tells. */
   sizeFactor: 1,
   /** The paths of the tiles that passed. */
@@ -24,6 +26,10 @@ export async function startLink(port: number, apiUrl: string) {
     const isTile = asked.url.startsWith('/map/tiles/');
     if (link.cut) {
       return asked.socket.destroy();
+    }
+    if (asked.url === '/places/along' && link.busyFor > 0) {
+      link.busyFor--;
+      return answer.writeHead(429).end(JSON.stringify({ code: 'rate_limited', message: 'Busy' }));
     }
     if (isTile && link.fault && link.fault.afterTiles-- <= 0) {
       link.faults++;

@@ -21,7 +21,7 @@ export class DraftsService {
     duration: HOUR_SECONDS,
   });
   /** A signal that fades sends no hang-up, so a draft can be charged and never arrive. */
-  private readonly paidFor = new LRUCache<string, Draft>({
+  private readonly paidFor = new LRUCache<string, Promise<Draft | null>>({
     max: MOST_DRAFTS_HELD,
     ttl: 24 * HOUR_SECONDS * 1000,
     ttlAutopurge: true,
@@ -33,17 +33,23 @@ export class DraftsService {
   ) {}
 
   async draft(userId: string, request: DraftRequest, caller: Caller): Promise<DraftAnswer> {
-    // Without the request's random id, which is not kept, the key leads to no account.
+    // Without the request, which is not kept, the key leads to no account.
     const key = request.id && digest(JSON.stringify([userId, request]));
-    const known = key && this.paidFor.get(key);
+    const known = key && (await this.paidFor.get(key));
     if (known) {
       return { draft: known, ...(await this.quota.read(userId)) };
     }
-    const answer = await this.quota.spend(userId, async () => ({
+    const answer = this.quota.spend(userId, async () => ({
       draft: await this.attempt(request, caller),
     }));
     if (key) {
-      this.paidFor.set(key, answer.draft);
+      this.paidFor.set(
+        key,
+        answer.then(
+          ({ draft }) => draft,
+          () => null,
+        ),
+      );
     }
     return answer;
   }

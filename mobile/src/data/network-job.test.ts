@@ -21,6 +21,16 @@ test('a failing job backs off to a minute, runs at once when the network returns
   expect(seconds).toEqual([0, 2, 6, 14, 30, 62, 122, 182, 190]);
 });
 
+test('a refused job waits for as long as the server asks', async () => {
+  const work = vi.fn().mockRejectedValueOnce(new ApiError('rate_limited', undefined, 45_000));
+  const job = startNetworkJob(work);
+  await vi.advanceTimersByTimeAsync(44_000);
+  expect(work).toHaveBeenCalledTimes(1);
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(work).toHaveBeenCalledTimes(2);
+  await job.stop();
+});
+
 test('wakes during a run give one more run after it', async () => {
   const work = vi.fn(() => new Promise(resolve => setTimeout(resolve, 100)));
   const job = startNetworkJob(work);

@@ -37,6 +37,7 @@ export function startNetworkJob(work: (signal: AbortSignal) => Promise<void>): N
       }
       if (error instanceof ApiError) {
         cutOff = error.code === 'offline' || error.code === 'unauthorized';
+        retryMs = Math.max(retryMs, error.retryAfterMs);
       } else {
         reportError(error);
       }

@@ -9,12 +9,16 @@ export class ApiError extends Error {
   constructor(
     readonly code: FailureCode,
     readonly limit?: NamedLimit,
+    /** How long the server asked the phone to wait, if it did. */
+    readonly retryAfterMs = 0,
   ) {
     super(code);
   }
 }
 
 const SLOW_MS = 10_000;
+/** A busy server refuses a request before doing any of it, and names a short wait. */
+const PATIENCE = { tries: 5, longestWaitMs: 5_000 };
 
 const http = axios.create({
   baseURL: config.apiUrl,
@@ -43,7 +47,8 @@ export function watchApi(listener: OutcomeListener): () => void {
 function failureOf(response: AxiosResponse): ApiError {
   const refusal = errorSchema.safeParse(response.data);
   if (refusal.success) {
-    return new ApiError(refusal.data.code, refusal.data.limit);
+    const retryAfterMs = Number(response.headers['retry-after']) * 1000 || 0;
+    return new ApiError(refusal.data.code, refusal.data.limit, retryAfterMs);
   }
   // An answer in no shape of ours comes from a gateway, or from a hotel's login page.
   return new ApiError(
@@ -70,15 +75,46 @@ async function send<Answer>(
   }
 }
 
+function isWorthWaiting(outcome: unknown): outcome is ApiError {
+  return (
+    outcome instanceof ApiError &&
+    outcome.code === 'rate_limited' &&
+    outcome.retryAfterMs > 0 &&
+    outcome.retryAfterMs <= PATIENCE.longestWaitMs
+  );
+}
+
+/** Ends early when the call is cancelled. */
+function pause(ms: number, { signal }: AxiosRequestConfig): Promise<void> {
+  return new Promise(resolve => {
+    const timer = setTimeout(end, ms);
+    function end(): void {
+      clearTimeout(timer);
+      signal?.removeEventListener?.('abort', end);
+      resolve();
+    }
+    signal?.addEventListener?.('abort', end);
+  });
+}
+
 /** Gives an answer that fits the schema (`z.void()` for none), or throws an ApiError. */
 export async function request<Answer>(
   schema: z.ZodType<Answer>,
   call: AxiosRequestConfig,
 ): Promise<Answer> {
   const session = http.defaults.headers.common.Authorization;
-  const outcome = await send(schema, call);
+  const isSameSession = (): boolean => session === http.defaults.headers.common.Authorization;
+  let outcome = await send(schema, call);
+  for (let tries = 1; tries < PATIENCE.tries && isWorthWaiting(outcome); tries++) {
+    // A little longer at random, so that calls refused together do not return together.
+    await pause(outcome.retryAfterMs * (1 + Math.random() / 2), call);
+    if (!isSameSession()) {
+      break;
+    }
+    outcome = await send(schema, call);
+  }
   // A late "account deleted" must never reach the account that has signed in since.
-  if (session === http.defaults.headers.common.Authorization) {
+  if (isSameSession()) {
     listeners.forEach(listener => listener(outcome instanceof ApiError ? outcome.code : null));
   }
   if (outcome instanceof ApiError) {

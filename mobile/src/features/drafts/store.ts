@@ -8,8 +8,10 @@ import { buildItinerary, wantedPairs, type Itinerary } from '@sulear/core/itiner
 import { VEHICLE_TYPES, type Trip } from '@sulear/core/records';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { NIL } from 'uuid';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { ApiError } from '../../data/api/client';
 import { queryClient } from '../../data/server-data';
 import { workspace, type Attach } from '../../data/workspace';
 import { newId } from '../../platform/ids';
@@ -54,7 +56,9 @@ export function useDraftQuota(): UseQueryResult<DraftQuota> {
 
 export async function requestDraft(wish: DraftRequest): Promise<void> {
   const asker = workspace();
-  const { draft } = await fetchDraft(wish).finally(
+  // It changes only once a draft arrives, so asking again for one lost on the way is free.
+  const id = useDraft.getState().kept?.id ?? NIL;
+  const { draft } = await fetchDraft({ ...wish, id }).finally(
     () => void queryClient.invalidateQueries({ queryKey: ['draft-quota'] }),
   );
   if (workspace() === asker) {
@@ -67,6 +71,10 @@ export async function requestDraft(wish: DraftRequest): Promise<void> {
       createdAt: Date.now(),
     });
   }
+}
+
+export function isOutOfDrafts(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'ai_quota';
 }
 
 export async function editDraftStops(change: (stops: DraftStop[]) => DraftStop[]): Promise<void> {

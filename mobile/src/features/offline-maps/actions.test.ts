@@ -100,6 +100,13 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     });
   });
 
+  test('a busy server delays a download, and does not fail it', async () => {
+    link.busyFor = 2;
+    await trip.saveAll();
+    expect(link.busyFor).toBe(0);
+    expect(trip.states).toEqual({ AR: SAVED, CL: SAVED });
+  });
+
   test('a pause keeps what it has, also over a restart, and goes on from there', async () => {
     const had = await downloadUntil('hang');
     await pauseMaps(trip.view);

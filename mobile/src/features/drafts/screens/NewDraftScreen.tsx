@@ -22,7 +22,7 @@ import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { CountryField } from '../../places';
 import { requirePlan } from '../../subscription';
-import { requestDraft, useDraftQuota } from '../store';
+import { isOutOfDrafts, requestDraft, useDraftQuota } from '../store';
 import { LastDraftCard } from './LastDraftCard';
 
 const schema = draftRequestSchema.extend({ days: typedNumber(draftRequestSchema.shape.days) });
@@ -57,13 +57,21 @@ export function NewDraftScreen(): ReactNode {
   }, [vehicleWritten, setValue]);
 
   const { submit, failure } = useSubmit(form, async wish => {
-    const usedUpFree = quota?.period === 'total' && quota.draftsLeft === 0;
-    if (!usedUpFree || (await requirePlan('drafts'))) {
+    try {
+      // Even with none left, since the last one may have been paid for and lost on its way here.
       await requestDraft({ ...wish, language });
-      // A slow answer must not pull the traveller away from what they went on to do.
-      if (navigation.isFocused()) {
-        showDraft();
+    } catch (error) {
+      if (!isOutOfDrafts(error) || quota?.period !== 'total') {
+        throw error;
       }
+      if (!(await requirePlan('drafts'))) {
+        return;
+      }
+      await requestDraft({ ...wish, language });
+    }
+    // A slow answer must not pull the traveller away from what they went on to do.
+    if (navigation.isFocused()) {
+      showDraft();
     }
   });
 

@@ -7,7 +7,7 @@ import { DownloadFailure, reasonFor } from './failure';
 import { saveRegion, type Downloader } from './save-region';
 
 /** A region that has not begun waits these out in the queue. */
-const PASSING: FailureCode[] = ['offline', 'timeout', 'rate_limited', 'unauthorized'];
+const PASSING: FailureCode[] = ['offline', 'timeout', 'unauthorized'];
 
 async function download(
   downloader: Downloader,
@@ -30,11 +30,10 @@ async function download(
     if (signal.aborted) {
       return;
     }
-    if (
-      regions.find(id)?.state === 'queued' &&
-      error instanceof ApiError &&
-      PASSING.includes(error.code)
-    ) {
+    const code = error instanceof ApiError && error.code;
+    const isQueued = regions.find(id)?.state === 'queued';
+    // A busy server is no failure, even halfway: the job backs off, and goes on from there.
+    if (code === 'rate_limited' || (code && isQueued && PASSING.includes(code))) {
       throw error;
     }
     await set({ state: 'failed', reason: await reasonFor(error) });
