@@ -1,3 +1,4 @@
+export * from './crossings.ts';
 export { dayOfTrip, daysInAll } from './dates.ts';
 export { drivingDays } from './days.ts';
 export { buildItinerary } from './itinerary.ts';

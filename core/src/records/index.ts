@@ -1,5 +1,6 @@
 export * from './checklist-item.ts';
 export * from './codec.ts';
+export * from './crossing-note.ts';
 export * from './expense.ts';
 export * from './kinds.ts';
 export * from './lodging.ts';

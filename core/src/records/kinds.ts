@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { checklistItemBodySchema } from './checklist-item.ts';
+import { crossingNoteBodySchema } from './crossing-note.ts';
 import { expenseBodySchema } from './expense.ts';
 import { lodgingBodySchema } from './lodging.ts';
 import { byOrder } from './ordering.ts';
@@ -53,6 +54,12 @@ export const KINDS = {
       ['cost', 'currency', 'rateToBRL'],
     ],
     geocoded: ['countryCode'],
+  }),
+  crossingNote: kind({
+    schema: crossingNoteBodySchema,
+    list: 'crossingNotes',
+    groups: [['lat', 'lon']],
+    once: 'crossing',
   }),
   checklistItem: kind({
     schema: checklistItemBodySchema,

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { FeedScreen, PostScreen } from '../features/community';
+import { CrossingScreen } from '../features/crossings';
 import { DraftScreen, NewDraftScreen } from '../features/drafts';
 import { HomeScreen } from '../features/home';
 import { MyTripsScreen } from '../features/my-trips';
@@ -18,6 +19,7 @@ const TripsTab = createNativeStackNavigator({
   screens: {
     MyTrips: MyTripsScreen,
     TripDetail: TripDetailScreen,
+    Crossing: CrossingScreen,
     ...MAPS_SCREENS,
   },
 });

@@ -70,6 +70,7 @@ export const VISITS: Record<string, Visit[]> = {
     ...ofBothTrips('Snow chains', { segment: 'vehicle' }),
   ],
   Stop: [ofTrip('Mendoza', () => ({ stopId: trip().stops[1].id }))],
+  Crossing: [ofTrip(undefined, () => ({ crossingKey: 'gone' }))],
   RouteOptions: [ofTrip()],
   PlacePicker: [{ prepare: () => void pickPlace({ title: 'Campsite' }) }],
   ExpenseForm: [ofTrip(), ofTrip('100', () => ({ expenseId: trip().expenses[0].id }))],

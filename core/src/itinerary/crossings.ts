@@ -1,0 +1,104 @@
+import { straightLineKm, toPoint } from '../geo/index.ts';
+import { compareText, type CrossingNote, type CrossingPlace } from '../records/index.ts';
+import { courseLine } from './course.ts';
+import { sumBy } from './lists.ts';
+import type { Dated, Leg, Row } from './types.ts';
+
+export type Crossing = Extract<Row, { kind: 'border' | 'ferry' }>;
+
+/** A crossing's row is one. `atKm` is the `fromKm` of the part that it opens. */
+interface CrossingAt {
+  kind: Crossing['kind'];
+  leg: Leg;
+  atKm: number;
+}
+
+export type NoteOnCrossing = Pick<CrossingNote, 'waitMinutes' | 'text'>;
+
+interface FerryRide {
+  fromKm: number;
+  toKm: number;
+  km: number;
+  minutes: number;
+}
+
+/** The other carriageway, or the same border on a newer map, is no further off than this. */
+const SAME_PLACE_KM = 3;
+
+/** The whole ride, which a border on the water cuts into two parts. Null away from a ferry. */
+export function ferryRideAt({ parts }: Leg, atKm: number): FerryRide | null {
+  let first = parts.findIndex(part => part.ferry && part.fromKm <= atKm && atKm <= part.toKm);
+  if (first < 0) {
+    return null;
+  }
+  let last = first;
+  while (parts[first - 1]?.ferry) {
+    first--;
+  }
+  while (parts[last + 1]?.ferry) {
+    last++;
+  }
+  const ride = parts.slice(first, last + 1);
+  return {
+    fromKm: parts[first]!.fromKm,
+    toKm: parts[last]!.toKm,
+    km: sumBy(ride, part => part.ferryKm),
+    minutes: sumBy(ride, part => part.minutes),
+  };
+}
+
+function countriesBeside({ parts, from, to }: Leg, atKm: number): string {
+  const passed = parts.filter(part => part.fromKm + part.toKm < 2 * atKm).length;
+  const sides = [parts[passed - 1] ?? from, parts[passed] ?? to];
+  return sides
+    .map(side => side.countryCode ?? '?')
+    .sort()
+    .join(' ');
+}
+
+/** The same from both sides. Null on a straight line, where nobody knows where the border falls. */
+export function crossingPlace({ kind, leg, atKm }: CrossingAt): CrossingPlace | null {
+  if (!leg.onRoad) {
+    return null;
+  }
+  const ride = ferryRideAt(leg, atKm);
+  const km = ride ? (ride.fromKm + ride.toKm) / 2 : atKm;
+  return {
+    ...toPoint(courseLine(leg.course, km, km)[0]!),
+    between: kind === 'ferry' ? kind : countriesBeside(leg, atKm),
+  };
+}
+
+/** One record, unless two phones with different maps each made it. The latest is first. */
+export function noteRecordsAt(
+  notes: readonly CrossingNote[],
+  place: CrossingPlace,
+): CrossingNote[] {
+  return notes
+    .filter(note => note.between === place.between && straightLineKm(note, place) <= SAME_PLACE_KM)
+    .sort((a, b) => b.updatedAt - a.updatedAt || compareText(a.id, b.id));
+}
+
+export function noteAt(
+  notes: readonly CrossingNote[],
+  place: CrossingPlace | null,
+): NoteOnCrossing {
+  const records = place ? noteRecordsAt(notes, place) : [];
+  return {
+    waitMinutes: records.find(note => note.waitMinutes !== null)?.waitMinutes ?? null,
+    text: [...new Set(records.map(note => note.text))].filter(Boolean).join('\n'),
+  };
+}
+
+/** What the traveller typed for a crossing. A trip with no notes costs no geometry. */
+export function findCrossingNote(
+  notes: readonly CrossingNote[],
+  crossing: CrossingAt,
+): NoteOnCrossing {
+  return noteAt(notes, notes.length > 0 ? crossingPlace(crossing) : null);
+}
+
+/** A crossing is on the day that ends at the next night or stop. */
+export function crossingDay({ leg, atKm }: CrossingAt): Dated {
+  return leg.roadNights.find(night => night.atKm >= atKm) ?? leg.to;
+}

@@ -1,0 +1,2 @@
+export { CrossingScreen } from './screens/CrossingScreen';
+export { showCrossing } from './screens/show-crossing';
