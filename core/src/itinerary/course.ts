@@ -1,4 +1,4 @@
-import type { LegPart, LegTown, RoadLeg } from '../contract/index.ts';
+import type { Height, LegPart, LegTown, Mark, RoadLeg, Span } from '../contract/index.ts';
 import {
   decodePolyline,
   measureLine,
@@ -14,6 +14,8 @@ import type { Point } from '../records/index.ts';
 
 const STRAIGHT_LINE_KMH = 60;
 export const NEAR_ROAD_KM = 2;
+/** Sums of km differ by less than this only through rounding. */
+const SAME_PLACE_KM = 1e-6;
 
 export type CoursePart = Omit<LegPart, 'countryCode'> & { countryCode: string | null };
 
@@ -23,6 +25,12 @@ export interface Course {
   parts: readonly CoursePart[];
   fuelAtKm: readonly number[];
   towns: readonly LegTown[];
+  /** False when any of it is a straight line, or a road stored before legs had spans and marks. */
+  hasFacts: boolean;
+  /** They always cover the course. With no facts they are its parts, of unknown surface. */
+  spans: readonly Span[];
+  marks: readonly Mark[];
+  heights: readonly Height[] | null;
   /** Decoded on first use: planning itself needs no geometry. */
   measured: () => MeasuredLine;
 }
@@ -30,6 +38,15 @@ export interface Course {
 function lazily(line: () => Line): () => MeasuredLine {
   let measured: MeasuredLine | undefined;
   return () => (measured ??= measureLine(line()));
+}
+
+function unknownSpans(parts: readonly CoursePart[]): Span[] {
+  let toKm = 0;
+  return parts.map(({ km, minutes, ferry }) => {
+    const fromKm = toKm;
+    toKm += km;
+    return { fromKm, toKm, minutes, ref: null, surface: ferry ? 'ferry' : 'unknown' };
+  });
 }
 
 const roadCourses = new WeakMap<RoadLeg, Course>();
@@ -43,11 +60,17 @@ export function roadCourse(answer: RoadLeg): Course {
       minutes: answer.durationMin,
       ferry: false,
     };
+    const parts = answer.parts.length > 0 ? answer.parts : [whole];
+    const hasFacts = answer.spans.length > 0 || answer.distanceKm === 0;
     course = {
       lengthKm: answer.distanceKm,
-      parts: answer.parts.length > 0 ? answer.parts : [whole],
+      parts,
       fuelAtKm: answer.fuelAtKm,
       towns: answer.towns,
+      hasFacts,
+      spans: hasFacts ? answer.spans : unknownSpans(parts),
+      marks: answer.marks,
+      heights: answer.heights,
       measured: lazily(() => decodePolyline(answer.polyline)),
     };
     roadCourses.set(answer, course);
@@ -57,11 +80,16 @@ export function roadCourse(answer: RoadLeg): Course {
 
 export function straightCourse(from: Point, to: Point): Course {
   const km = straightLineKm(from, to);
+  const parts = [{ countryCode: null, km, minutes: (km / STRAIGHT_LINE_KMH) * 60, ferry: false }];
   return {
     lengthKm: km,
-    parts: [{ countryCode: null, km, minutes: (km / STRAIGHT_LINE_KMH) * 60, ferry: false }],
+    parts,
     fuelAtKm: [],
     towns: [],
+    hasFacts: false,
+    spans: unknownSpans(parts),
+    marks: [],
+    heights: null,
     measured: lazily(() => [toLonLat(from), toLonLat(to)]),
   };
 }
@@ -76,9 +104,66 @@ export function courseLine(course: Course, fromKm: number, toKm: number): Line {
   return sliceLine(course.measured(), fromKm * scale, toKm * scale);
 }
 
+export function pointOnCourse(course: Course, atKm: number): Point {
+  const [lon, lat] = courseLine(course, atKm, atKm)[0]!;
+  return { lat, lon };
+}
+
 export function projectOnCourse(course: Course, point: Point): Projection {
   const { atKm, offKm } = projectOnLine(course.measured(), toLonLat(point));
   return { atKm: atKm / lineKmPerRoadKm(course), offKm };
+}
+
+/** The height in metres at a place, on the slope between the two heights beside it. */
+export function heightAt(heights: readonly Height[], atKm: number): number {
+  const next = heights.findIndex(([km]) => km >= atKm);
+  if (next <= 0) {
+    return heights.at(next)?.[1] ?? 0;
+  }
+  const [fromKm, from] = heights[next - 1]!;
+  const [toKm, to] = heights[next]!;
+  return from + Math.round(((to - from) * (atKm - fromKm)) / (toKm - fromKm));
+}
+
+function sliceSpan(span: Span, fromKm: number, toKm: number): Span[] {
+  const start = Math.max(Math.min(fromKm, toKm), span.fromKm);
+  const end = Math.min(Math.max(fromKm, toKm), span.toKm);
+  if (end <= start) {
+    return [];
+  }
+  const minutes = (span.minutes * (end - start)) / (span.toKm - span.fromKm);
+  return toKm < fromKm
+    ? [{ ...span, fromKm: fromKm - end, toKm: fromKm - start, minutes }]
+    : [{ ...span, fromKm: start - fromKm, toKm: end - fromKm, minutes }];
+}
+
+function sliceMark(course: Course, mark: Mark, fromKm: number, toKm: number): Mark[] {
+  const backwards = toKm < fromKm;
+  const [low, high] = backwards ? [toKm, fromKm] : [fromKm, toKm];
+  if (mark.kind === 'ferry') {
+    const start = Math.max(low, mark.atKm);
+    const end = Math.min(high, mark.atKm + mark.km);
+    if (end - start < SAME_PLACE_KM) {
+      return [];
+    }
+    const boardsAt = backwards ? end : start;
+    const { lat, lon } = boardsAt === mark.atKm ? mark : pointOnCourse(course, boardsAt);
+    return [{ ...mark, lat, lon, atKm: Math.abs(boardsAt - fromKm), km: end - start }];
+  }
+  // A mark on a cut goes with the road after it, so that no toll is paid twice.
+  const toTheEnd = low < high && high > course.lengthKm - SAME_PLACE_KM;
+  if (mark.atKm < low || (mark.atKm >= high && !toTheEnd)) {
+    return [];
+  }
+  const atKm = Math.abs(mark.atKm - fromKm);
+  return mark.kind === 'border' && backwards
+    ? [{ ...mark, atKm, from: mark.to, to: mark.from }]
+    : [{ ...mark, atKm }];
+}
+
+function sliceHeights(heights: readonly Height[], low: number, high: number): Height[] {
+  const between = heights.filter(([km]) => km > low && km < high);
+  return [[low, heightAt(heights, low)], ...between, [high, heightAt(heights, high)]];
 }
 
 /** Driven backwards when `toKm` comes before `fromKm`. */
@@ -102,6 +187,17 @@ export function sliceCourse(course: Course, fromKm: number, toKm: number): Cours
         .filter(town => inside(town.atKm))
         .map(town => ({ ...town, atKm: Math.abs(town.atKm - fromKm) })),
     ),
+    hasFacts: course.hasFacts,
+    spans: inOrder(course.spans.flatMap(span => sliceSpan(span, fromKm, toKm))),
+    marks: inOrder(course.marks.flatMap(mark => sliceMark(course, mark, fromKm, toKm))).sort(
+      (a, b) => a.atKm - b.atKm,
+    ),
+    heights:
+      course.heights &&
+      inOrder(sliceHeights(course.heights, low, high)).map(([km, metres]) => [
+        Math.abs(km - fromKm),
+        metres,
+      ]),
     measured: lazily(() => inOrder(courseLine(course, low, high))),
   };
 }
@@ -109,13 +205,27 @@ export function sliceCourse(course: Course, fromKm: number, toKm: number): Cours
 export function joinCourses(courses: readonly Course[]): Course {
   const starts = [0];
   courses.forEach((course, index) => starts.push(starts[index]! + course.lengthKm));
+  const moved = <T extends { atKm: number }>(items: readonly T[], index: number): T[] =>
+    items.map(item => ({ ...item, atKm: item.atKm + starts[index]! }));
+  const heights = courses.flatMap((course, index) =>
+    (course.heights ?? []).map(([km, metres]): Height => [km + starts[index]!, metres]),
+  );
+  const hasHeights = courses.every(course => course.heights || course.lengthKm === 0);
   return {
     lengthKm: starts[courses.length]!,
     parts: courses.flatMap(course => course.parts),
     fuelAtKm: courses.flatMap((course, index) => course.fuelAtKm.map(km => km + starts[index]!)),
-    towns: courses.flatMap((course, index) =>
-      course.towns.map(town => ({ ...town, atKm: town.atKm + starts[index]! })),
+    towns: courses.flatMap((course, index) => moved(course.towns, index)),
+    hasFacts: courses.every(course => course.hasFacts),
+    spans: courses.flatMap((course, index) =>
+      course.spans.map(span => ({
+        ...span,
+        fromKm: span.fromKm + starts[index]!,
+        toKm: span.toKm + starts[index]!,
+      })),
     ),
+    marks: courses.flatMap((course, index) => moved(course.marks, index)),
+    heights: hasHeights && heights.length > 0 ? heights : null,
     measured: lazily(() => courses.flatMap(course => course.measured().line)),
   };
 }

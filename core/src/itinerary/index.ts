@@ -1,4 +1,5 @@
 export * from './crossings.ts';
+export { courseLine, heightAt, pointOnCourse, roadCourse, type Course } from './course.ts';
 export { dayOfTrip, daysInAll } from './dates.ts';
 export { drivingDays } from './days.ts';
 export { buildItinerary } from './itinerary.ts';
@@ -7,6 +8,7 @@ export { partLine } from './legs.ts';
 export { groupBy, leastBy, sumBy } from './lists.ts';
 export { homeTrip, mayBeUnderWay, markReached } from './progress.ts';
 export { bestInsertion, roadAhead, type RoadAhead } from './road-ahead.ts';
+export { courseOf, factsOf, marksOf, shareOutSurfaces, wholeLeg } from './road-facts.ts';
 export { openNights, routePosition, staysByCountry, stopChoices } from './stays.ts';
 export type * from './types.ts';
 export { visitedCountries } from './visits.ts';

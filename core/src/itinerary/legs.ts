@@ -1,6 +1,7 @@
 import { onceEach, type Line } from '../geo/index.ts';
 import { courseLine } from './course.ts';
 import type { LegCourse } from './leg-courses.ts';
+import { factsOf, shareOutSurfaces } from './road-facts.ts';
 import type { Leg, Part, PlannedStop } from './types.ts';
 import { visitedCountries } from './visits.ts';
 
@@ -14,7 +15,18 @@ function cutIntoParts(leg: Leg): Part[] {
     const countryCode = countries[index] ?? null;
     if (part?.countryCode !== countryCode || part.ferry !== ferry) {
       const fromKm = part?.toKm ?? 0;
-      part = { leg, countryCode, ferry, fromKm, toKm: fromKm, km: 0, ferryKm: 0, minutes: 0 };
+      part = {
+        leg,
+        countryCode,
+        ferry,
+        fromKm,
+        toKm: fromKm,
+        km: 0,
+        gravelKm: 0,
+        unknownKm: 0,
+        ferryKm: 0,
+        minutes: 0,
+      };
       parts.push(part);
     }
     part.toKm += km;
@@ -28,7 +40,7 @@ function cutIntoParts(leg: Leg): Part[] {
       drivenKm += km;
     }
   });
-  return parts;
+  return parts.map(each => Object.assign(each, shareOutSurfaces(leg.course, each)));
 }
 
 export function buildLeg(
@@ -44,7 +56,10 @@ export function buildLeg(
     onRoad,
     course,
     offRoadKm,
+    facts: factsOf(course),
     km: 0,
+    gravelKm: 0,
+    unknownKm: 0,
     ferryKm: 0,
     minutes: 0,
     waitMinutes: 0,
@@ -55,8 +70,10 @@ export function buildLeg(
     fuelGaps: [],
   };
   leg.parts = cutIntoParts(leg);
-  for (const { km, ferryKm, minutes, countryCode } of leg.parts) {
+  for (const { km, gravelKm, unknownKm, ferryKm, minutes, countryCode } of leg.parts) {
     leg.km += km;
+    leg.gravelKm += gravelKm;
+    leg.unknownKm += unknownKm;
     leg.ferryKm += ferryKm;
     leg.minutes += minutes;
     const atAnEnd = countryCode === from.countryCode || countryCode === to.countryCode;

@@ -1,12 +1,18 @@
-import { groupBy, sumBy } from './lists.ts';
+import type { MarkOf } from '../contract/index.ts';
+import { groupBy, leastBy, sumBy } from './lists.ts';
+import { marksOf } from './road-facts.ts';
 import type { CountryTotals, Leg, Part, PlannedStop, Stretch, Totals } from './types.ts';
 
 const WAIT_MINUTES = 60;
+/** A mark and the part that it opens are rounded apart. */
+const NEAR_MARK_KM = 1;
 
 function emptyStretch(countryCode: string | null): Stretch {
   return {
     countryCode,
     km: 0,
+    gravelKm: 0,
+    unknownKm: 0,
     ferryKm: 0,
     minutes: 0,
     waitMinutes: 0,
@@ -33,6 +39,8 @@ function addWait(stretch: Stretch, leg: Leg): number {
 function addPart(stretch: Stretch, part: Part): void {
   stretch.parts.push(part);
   stretch.km += part.km;
+  stretch.gravelKm += part.gravelKm;
+  stretch.unknownKm += part.unknownKm;
   stretch.ferryKm += part.ferryKm;
   stretch.minutes += part.minutes;
   stretch.atLeast ||= part.leg.approximate !== null;
@@ -44,6 +52,21 @@ function addPart(stretch: Stretch, part: Part): void {
   }
 }
 
+function borderMark(leg: Leg, to: string | null, atKm: number): MarkOf<'border'> | null {
+  return leastBy(marksOf(leg.course, 'border'), mark => {
+    const apartKm = Math.abs(mark.atKm - atKm);
+    return mark.to === to && apartKm <= NEAR_MARK_KM ? apartKm : Infinity;
+  });
+}
+
+function ferryMark({ leg, fromKm, toKm }: Part): MarkOf<'ferry'> | null {
+  const middleKm = (fromKm + toKm) / 2;
+  return leastBy(marksOf(leg.course, 'ferry'), ({ atKm, km }) => {
+    const apartKm = Math.max(0, atKm - middleKm, middleKm - atKm - km);
+    return apartKm <= NEAR_MARK_KM ? apartKm : Infinity;
+  });
+}
+
 function addLeg(stretches: Stretch[], leg: Leg): void {
   const { id } = leg.from.stop;
   let stretch = stretches[stretches.length - 1]!;
@@ -53,7 +76,9 @@ function addLeg(stretches: Stretch[], leg: Leg): void {
     if (to !== from) {
       const key = `border:${id}:${position}`;
       const waitMinutes = addWait(stretch, leg);
-      stretch.rows.push({ kind: 'border', key, leg, from, to, afterKm, waitMinutes });
+      const atKm = leg.parts[position]?.fromKm ?? leg.course.lengthKm;
+      const mark = borderMark(leg, to, atKm);
+      stretch.rows.push({ kind: 'border', key, leg, atKm, mark, from, to, afterKm, waitMinutes });
       stretch = emptyStretch(to);
       stretches.push(stretch);
     }
@@ -62,11 +87,12 @@ function addLeg(stretches: Stretch[], leg: Leg): void {
   leg.parts.forEach((part, position) => {
     enter(part.countryCode, position);
     if (part.ferry) {
-      const { ferryKm: km, minutes } = part;
+      const { ferryKm: km, minutes, fromKm: atKm } = part;
+      const mark = ferryMark(part);
       const key = `ferry:${id}:${position}`;
       // A ferry that crosses a border is boarded once.
       const waitMinutes = leg.parts[position - 1]?.ferry ? 0 : addWait(stretch, leg);
-      stretch.rows.push({ kind: 'ferry', key, leg, km, minutes, afterKm, waitMinutes });
+      stretch.rows.push({ kind: 'ferry', key, leg, atKm, mark, km, minutes, afterKm, waitMinutes });
     }
     addPart(stretch, part);
     afterKm += part.km;
@@ -86,6 +112,8 @@ export function cutIntoStretches(start: PlannedStop, legs: readonly Leg[]): Stre
 export function addUp(totals: readonly Totals[]): Totals {
   return {
     km: sumBy(totals, each => each.km),
+    gravelKm: sumBy(totals, each => each.gravelKm),
+    unknownKm: sumBy(totals, each => each.unknownKm),
     ferryKm: sumBy(totals, each => each.ferryKm),
     minutes: sumBy(totals, each => each.minutes),
     waitMinutes: sumBy(totals, each => each.waitMinutes),

@@ -1,13 +1,17 @@
-import type { LegTown } from '../contract/index.ts';
+import type { LegTown, MarkOf } from '../contract/index.ts';
 import type { CalendarDay, Lodging, Point, Stop } from '../records/index.ts';
 import type { Course } from './course.ts';
 
-// `km`, `ferryKm` and `minutes` are whole numbers, so what a screen shows adds up.
+// The fields of `Travel` are whole numbers, so what a screen shows adds up.
 // `fromKm`, `toKm` and `atKm` are exact places along a leg, ferries included.
 
 export interface Travel {
   /** Driven: ferries are beside it. */
   km: number;
+  /** Of `km`, those that are unpaved. */
+  gravelKm: number;
+  /** Of `km`, those whose surface is not known, as on a leg with no facts. The rest is paved. */
+  unknownKm: number;
   ferryKm: number;
   /** Under way, ferries included and waits not. */
   minutes: number;
@@ -36,6 +40,14 @@ export interface PlannedStop extends Dated {
   reached: boolean;
 }
 
+export interface RoadFacts {
+  /** The numbers of up to three roads that carry most of it, in driving order. */
+  mainRoads: string[];
+  tolls: MarkOf<'toll'>[];
+  /** Null when the server has no terrain. */
+  highest: { atKm: number; metres: number } | null;
+}
+
 export interface Leg extends Travel {
   key: string;
   from: PlannedStop;
@@ -45,6 +57,8 @@ export interface Leg extends Travel {
   /** False for a straight line, whose fuel is unknown. */
   onRoad: boolean;
   course: Course;
+  /** Null when its course has none. That never means paved, low or free of tolls. */
+  facts: RoadFacts | null;
   parts: Part[];
   /** Countries that it crosses and neither of its stops is in. */
   through: string[];
@@ -57,13 +71,17 @@ export interface Leg extends Travel {
   fuelGaps: (FuelGap & { kmOnLeg: number })[];
 }
 
-/** A length of a leg in one country, either driven or on a ferry. */
-export interface Part extends Travel {
+/** Any length of one leg. */
+export interface Slice {
   leg: Leg;
-  countryCode: string | null;
-  ferry: boolean;
   fromKm: number;
   toKm: number;
+}
+
+/** A length of a leg in one country, either driven or on a ferry. */
+export interface Part extends Slice, Travel {
+  countryCode: string | null;
+  ferry: boolean;
 }
 
 /** The legs from one stop with a night to the next. */
@@ -103,8 +121,12 @@ export interface FuelGap {
   spareLitres: number | null;
 }
 
-interface Crossing {
+interface Crossing<Kind extends 'border' | 'ferry'> {
+  kind: Kind;
   leg: Leg;
+  atKm: number;
+  /** Null on a leg with no facts, and at a border that only a stop's country implies. */
+  mark: MarkOf<Kind> | null;
   /** Driven since the leg's start. */
   afterKm: number;
   waitMinutes: number;
@@ -114,8 +136,8 @@ export type Row = { key: string } & (
   | { kind: 'stop'; stop: PlannedStop }
   | { kind: 'leg'; leg: Leg }
   | { kind: 'night'; night: RoadNight }
-  | ({ kind: 'ferry'; km: number; minutes: number } & Crossing)
-  | ({ kind: 'border'; from: string | null; to: string | null } & Crossing)
+  | ({ km: number; minutes: number } & Crossing<'ferry'>)
+  | ({ from: string | null; to: string | null } & Crossing<'border'>)
 );
 
 export interface CountryTotals extends Totals {

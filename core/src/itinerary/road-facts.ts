@@ -1,0 +1,69 @@
+import type { Mark, MarkOf, Surface } from '../contract/index.ts';
+import { onceEach } from '../geo/index.ts';
+import { joinCourses, sliceCourse, type Course } from './course.ts';
+import { groupBy, leastBy, sumBy } from './lists.ts';
+import type { Leg, RoadFacts, Slice, Travel } from './types.ts';
+
+const MAX_MAIN_ROADS = 3;
+/** A road that carries less of a course only leads out of a town or into one. */
+const MAIN_ROAD_SHARE = 0.08;
+
+export function wholeLeg(leg: Leg): Slice {
+  return { leg, fromKm: 0, toKm: leg.course.lengthKm };
+}
+
+/** One course for any length of the route. A whole leg gives its own, so work on it is kept. */
+export function courseOf(slices: readonly Slice[]): Course {
+  const courses = slices.map(({ leg: { course }, fromKm, toKm }) =>
+    fromKm === 0 && toKm === course.lengthKm ? course : sliceCourse(course, fromKm, toKm),
+  );
+  return courses.length === 1 ? courses[0]! : joinCourses(courses);
+}
+
+export function marksOf<Kind extends Mark['kind']>(course: Course, kind: Kind): MarkOf<Kind>[] {
+  return course.marks.filter((mark): mark is MarkOf<Kind> => mark.kind === kind);
+}
+
+/** Shares the whole `km` driven between two places by surface, so the shares never pass it. */
+export function shareOutSurfaces(
+  { spans }: Course,
+  { fromKm, toKm, km }: { fromKm: number; toKm: number; km: number },
+): Pick<Travel, 'gravelKm' | 'unknownKm'> {
+  const exact: Record<Surface, number> = { paved: 0, unpaved: 0, unknown: 0, ferry: 0 };
+  for (const span of spans) {
+    exact[span.surface] += Math.max(0, Math.min(toKm, span.toKm) - Math.max(fromKm, span.fromKm));
+  }
+  const scale = km / (exact.paved + exact.unpaved + exact.unknown || 1);
+  const gravelKm = Math.round(exact.unpaved * scale);
+  return { gravelKm, unknownKm: Math.round((exact.unpaved + exact.unknown) * scale) - gravelKm };
+}
+
+function mainRoads({ spans }: Course): string[] {
+  const driven = spans.filter(span => span.surface !== 'ferry');
+  const lengthOf = (some: typeof driven): number => sumBy(some, span => span.toKm - span.fromKm);
+  const enoughKm = lengthOf(driven) * MAIN_ROAD_SHARE;
+  return [...groupBy(driven, span => span.ref)]
+    .flatMap(([ref, own]) => {
+      const km = lengthOf(own);
+      // By where most of it lies: a road may be touched long before it is followed.
+      const middleKm = sumBy(own, ({ fromKm, toKm }) => (toKm ** 2 - fromKm ** 2) / 2) / km;
+      return ref && km > enoughKm ? [{ ref, km, middleKm }] : [];
+    })
+    .sort((a, b) => b.km - a.km)
+    .slice(0, MAX_MAIN_ROADS)
+    .sort((a, b) => a.middleKm - b.middleKm)
+    .map(road => road.ref);
+}
+
+const readFacts = onceEach((course: Course): RoadFacts => {
+  const top = leastBy(course.heights ?? [], ([, metres]) => -metres);
+  return {
+    mainRoads: mainRoads(course),
+    tolls: marksOf(course, 'toll'),
+    highest: top && { atKm: top[0], metres: top[1] },
+  };
+});
+
+export function factsOf(course: Course): RoadFacts | null {
+  return course.hasFacts ? readFacts(course) : null;
+}
