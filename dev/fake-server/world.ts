@@ -9,6 +9,7 @@ import {
   reverseRequestSchema,
   searchQuerySchema,
   searchRequestSchema,
+  waysRequestSchema,
   type DraftAnswer,
   type DraftQuota,
   type LegAnswer,
@@ -16,8 +17,11 @@ import {
   type Place,
   type ReverseAnswer,
   type SearchQuery,
+  type ShorterAnswer,
+  type Way,
+  type WaysRequest,
 } from '@sulear/core/contract';
-import { encodePolyline, straightLineKm, toLonLat } from '@sulear/core/geo';
+import { encodePolyline, measureLine, toLonLat } from '@sulear/core/geo';
 import { gazetteerOf, searchPlaces } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
 import { NO_FACTS } from '@sulear/core/routing';
@@ -50,25 +54,36 @@ function search({ q }: SearchQuery): Place[] {
   return searchPlaces([gazetteer], q, {}).map(({ place }) => placeSchema.parse(place));
 }
 
-function leg({ from, to }: Record<'from' | 'to', Point>): LegAnswer {
+function leg({ from, to, via = [] }: { from: Point; to: Point; via?: Point[] }): LegAnswer {
   const countries = [...new Set([from, to].map(end => reverse(end).countryCode))];
   if (!countries.every(country => country !== null)) {
     return { state: 'noRoad' };
   }
-  const distanceKm = straightLineKm(from, to) * ROAD_PER_STRAIGHT_KM;
+  const line = [from, ...via, to].map(toLonLat);
+  const distanceKm = measureLine(line).lengthKm * ROAD_PER_STRAIGHT_KM;
   const durationMin = Math.round(distanceKm / KM_PER_MINUTE);
   const share = { km: distanceKm / countries.length, minutes: durationMin / countries.length };
   return {
     state: 'ok',
     distanceKm,
     durationMin,
-    polyline: encodePolyline([from, to].map(toLonLat)),
+    polyline: encodePolyline(line),
     parts: countries.map(countryCode => ({ countryCode, ...share, ferry: false })),
     fuelAtKm: [],
     towns: [],
     ...NO_FACTS,
     offRoadKm: { from: 0, to: 0 },
   };
+}
+
+/** The straight way, and one round a corner. */
+function ways({ from, to }: WaysRequest): Way[] {
+  const corner = { lat: from.lat, lon: to.lon };
+  return [[], [corner]].flatMap((via, index) => {
+    const road = leg({ from, to, via });
+    const label = { kind: 'road' as const, name: `RN ${index + 1}`, ...(via[0] ?? from) };
+    return road.state === 'ok' ? { ...road, via, label } : [];
+  });
 }
 
 function quota({ draftsLeft, entitlement }: FakeAccount): DraftQuota {
@@ -88,6 +103,10 @@ export function serveWorld(server: FastifyInstance, accountOf: AccountOf): void 
   server.get('/fx', () => ({ base: 'BRL', date: localDay(), rates: RATES }));
   server.post('/routes/legs', ({ body }) => ({
     legs: legsRequestSchema.parse(body).pairs.map(leg),
+  }));
+  server.post('/routes/ways', ({ body }) => ({ ways: ways(waysRequestSchema.parse(body)) }));
+  server.post('/routes/shorter', ({ body }): ShorterAnswer => ({
+    shorterKm: legsRequestSchema.parse(body).pairs.map(() => null),
   }));
   server.get('/geocode/reverse', ({ query }) => reverse(pointQuerySchema.parse(query)));
   server.post('/geocode/reverse', ({ body }) =>

@@ -41,7 +41,7 @@ export class LegsService {
 
   /** A `LegsAnswer`, ready to send. A hang-up or a failure drops the pairs that are still waiting. */
   async legsAsJson({ pairs, vehicle, avoid }: LegsRequest, caller: Caller): Promise<Buffer> {
-    const questions = pairs.map(({ from, to }) => ({ from, to, vehicle, avoid }));
+    const questions = pairs.map(pair => ({ ...pair, vehicle, avoid: pair.avoid ?? avoid }));
     const keys = questions.map(cacheKey);
     const legs = new Map(keys.map(key => [key, this.cache.get(key)]));
     const failed = new AbortController();
@@ -70,8 +70,9 @@ export class LegsService {
   }
 }
 
-function cacheKey({ from, to, vehicle, avoid }: LegQuestion): string {
-  return [from.lat, from.lon, to.lat, to.lon, vehicle, ...new Set(avoid.toSorted())].join();
+function cacheKey({ from, to, via = [], vehicle, avoid }: LegQuestion): string {
+  const points = [from, ...via, to].flatMap(({ lat, lon }) => [lat, lon]);
+  return [...points, vehicle, ...new Set(avoid.toSorted())].join();
 }
 
 function engineFault(cause: unknown): Refusal {

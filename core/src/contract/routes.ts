@@ -1,22 +1,66 @@
 import { z } from 'zod';
+import { measureLine, toLonLat } from '../geo/index.ts';
 import {
   AVOIDABLE,
   countryCodeSchema,
   currencyCodeSchema,
   decimalSchema,
+  MAX_VIA,
   pointSchema,
   VEHICLE_TYPES,
+  viaSchema,
+  wayLabelSchema,
+  type Point,
 } from '../records/index.ts';
 import { buildSchema } from './health.ts';
 
 export const MAX_PAIRS_PER_REQUEST = 50;
+export const MAX_WAYS = 4;
+/** More than a trip takes, since two phones can each fill it while apart. */
+export const MAX_CLOSED = 100;
+/** In straight lines. It bounds the work of one leg at a few crossings of the continent. */
+const MAX_HELD_KM = 20_000;
 
-export const legsRequestSchema = z.object({
+/** Tells whether a leg through these points is within the limits. */
+export function canHold(from: Point, via: readonly Point[], to: Point): boolean {
+  return (
+    via.length === 0 ||
+    (via.length <= MAX_VIA && measureLine([from, ...via, to].map(toLonLat)).lengthKm <= MAX_HELD_KM)
+  );
+}
+
+const avoidingSchema = z.array(z.enum(AVOIDABLE)).max(AVOIDABLE.length);
+
+const routingSchema = z.object({
   vehicle: z.enum(VEHICLE_TYPES),
-  pairs: z.array(z.object({ from: pointSchema, to: pointSchema })).max(MAX_PAIRS_PER_REQUEST),
-  avoid: z.array(z.enum(AVOIDABLE)).max(AVOIDABLE.length).default([]),
+  avoid: avoidingSchema.default([]),
+  closed: z
+    .array(pointSchema)
+    .max(MAX_CLOSED)
+    .optional()
+    .describe('Spots to keep off. Each also shuts any border crossing or ferry within 3 km.'),
+});
+
+const pairSchema = z
+  .object({
+    from: pointSchema,
+    to: pointSchema,
+    via: viaSchema.optional().describe('Points that hold the leg to a way, in driving order'),
+    avoid: avoidingSchema.optional().describe("In place of the request's"),
+  })
+  .refine(({ from, via = [], to }) => canHold(from, via, to), {
+    path: ['via'],
+    message: `These points make a leg of over ${MAX_HELD_KM} km`,
+    when: ({ issues }) => issues.length === 0,
+  });
+
+export const legsRequestSchema = routingSchema.extend({
+  pairs: z.array(pairSchema).max(MAX_PAIRS_PER_REQUEST),
 });
 export type LegsRequest = z.infer<typeof legsRequestSchema>;
+
+export const waysRequestSchema = routingSchema.extend({ from: pointSchema, to: pointSchema });
+export type WaysRequest = z.infer<typeof waysRequestSchema>;
 
 const legPartSchema = z.object({
   countryCode: countryCodeSchema,
@@ -119,3 +163,31 @@ export type LegAnswer = z.infer<typeof legAnswerSchema>;
 
 export const legsAnswerSchema = z.object({ legs: z.array(legAnswerSchema) });
 export type LegsAnswer = z.infer<typeof legsAnswerSchema>;
+
+const waySchema = roadLegSchema.extend({
+  via: viaSchema.describe('Holds a leg to this way, and reversed, the leg back'),
+  label: wayLabelSchema
+    .extend({ kind: wayLabelSchema.shape.kind.catch('other') })
+    .nullable()
+    .describe('What sets it apart from the other ways, and a point of it where it is apart'),
+});
+export type Way = z.infer<typeof waySchema>;
+
+export const waysAnswerSchema = z.object({
+  ways: z.array(waySchema).describe('Up to four, the usual one first. None when there is no road.'),
+});
+export type WaysAnswer = z.infer<typeof waysAnswerSchema>;
+
+export const shorterAnswerSchema = z.object({
+  shorterKm: z
+    .array(z.number().nullable())
+    .describe(
+      'For each pair, the length of a way that is over a quarter shorter than the usual one',
+    ),
+});
+export type ShorterAnswer = z.infer<typeof shorterAnswerSchema>;
+
+/** Over a quarter shorter, and by enough to matter. */
+export function isMuchShorter(km: number, usualKm: number): boolean {
+  return km < usualKm * 0.75 && km < usualKm - 5;
+}

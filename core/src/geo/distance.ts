@@ -16,6 +16,11 @@ export function toPoint([lon, lat]: LonLat): Point {
   return { lat, lon };
 }
 
+/** To about a metre. */
+export function roundedPoint([lon, lat]: LonLat): Point {
+  return { lat: Math.round(lat * 1e5) / 1e5, lon: Math.round(lon * 1e5) / 1e5 };
+}
+
 /** The great-circle distance. */
 export function kmBetween(from: LonLat, to: LonLat): number {
   const halfLat = Math.sin(((to[1] - from[1]) * RADIANS_PER_DEGREE) / 2);

@@ -94,3 +94,11 @@ export function projectOnLine(
   }
   return { atKm, offKm: Math.sqrt(nearest) * KM_PER_DEGREE };
 }
+
+/** The km at which a line passes each position, in turn. It may pass the same place twice. */
+export function placesInOrder(measured: MeasuredLine, positions: readonly LonLat[]): number[] {
+  let km = 0;
+  return positions.map(
+    position => (km = projectOnLine(measured, position, vertexBefore(measured, km)).atKm),
+  );
+}

@@ -95,11 +95,15 @@ export function straightCourse(from: Point, to: Point): Course {
 }
 
 /** A drawn line is a little shorter than its road, so places on it are scaled. */
-function lineKmPerRoadKm(course: Course): number {
+function lineKmPerRoadKm(course: Pick<Course, 'lengthKm' | 'measured'>): number {
   return (course.lengthKm && course.measured().lengthKm / course.lengthKm) || 1;
 }
 
-export function courseLine(course: Course, fromKm: number, toKm: number): Line {
+export function courseLine(
+  course: Pick<Course, 'lengthKm' | 'measured'>,
+  fromKm: number,
+  toKm: number,
+): Line {
   const scale = lineKmPerRoadKm(course);
   return sliceLine(course.measured(), fromKm * scale, toKm * scale);
 }

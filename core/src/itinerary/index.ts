@@ -1,9 +1,20 @@
 export * from './crossings.ts';
 export { courseLine, heightAt, pointOnCourse, roadCourse, type Course } from './course.ts';
+export { previewClosure, type ClosurePreview } from './closure-preview.ts';
+export {
+  CLOSED_SPOT_KM,
+  crossingPoints,
+  distinctClosures,
+  isSameClosure,
+  shutAt,
+  type CrossedCourse,
+} from './closures.ts';
 export { dayOfTrip, daysInAll } from './dates.ts';
 export { drivingDays } from './days.ts';
 export { buildItinerary } from './itinerary.ts';
-export { legKey, wantedPairs } from './leg-key.ts';
+export { pairOf, wantedPairs, type Answers, type KnownLeg, type Pair } from './leg-answers.ts';
+export { legKey } from './leg-key.ts';
+export { hasWayLapsed, legWays, outlineOf, wayTaken, withoutStop, withWay } from './leg-ways.ts';
 export { partLine } from './legs.ts';
 export { groupBy, leastBy, sumBy } from './lists.ts';
 export { homeTrip, mayBeUnderWay, markReached } from './progress.ts';

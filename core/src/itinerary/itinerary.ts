@@ -1,8 +1,9 @@
-import type { LegAnswer } from '../contract/index.ts';
-import { byOrder, type Lodging, type Stop, type TripBody } from '../records/index.ts';
+import { byOrder, type Closure, type Lodging, type Stop, type TripBody } from '../records/index.ts';
+import { distinctClosures } from './closures.ts';
 import { setDates } from './dates.ts';
 import { planDays } from './days.ts';
 import { placeFuelGaps } from './fuel-gaps.ts';
+import type { Answers } from './leg-answers.ts';
 import { findLegCourses, stopCountries, type LegCourse } from './leg-courses.ts';
 import { buildLeg } from './legs.ts';
 import { nextStopAfter } from './progress.ts';
@@ -35,12 +36,14 @@ function planStops(
 export function buildItinerary(
   trip: TripBody,
   records: readonly Stop[],
-  answers: ReadonlyMap<string, LegAnswer>,
+  answers: Answers,
   lodgings: readonly Lodging[],
+  closed: readonly Closure[] = [],
 ): Itinerary {
   const ordered = [...records].sort(byOrder);
   const reachedIndex = ordered.reduce((last, stop, index) => (stop.reachedOn ? index : last), -1);
-  const legCourses = findLegCourses(trip, ordered, answers);
+  const closures = distinctClosures(closed);
+  const legCourses = findLegCourses(trip, ordered, answers, closures);
   const stops = planStops(ordered, legCourses, reachedIndex);
   const legs = legCourses.map((legCourse, index) =>
     buildLeg(legCourse, stops[index]!, stops[index + 1]!),
@@ -65,6 +68,7 @@ export function buildItinerary(
       borders: Math.max(0, stretches.length - 1),
     },
     drives,
+    closures,
     stays,
     ...placeFuelGaps(legs, trip),
     lastReached: stops[reachedIndex] ?? null,

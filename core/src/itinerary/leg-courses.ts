@@ -1,47 +1,76 @@
-import type { LegAnswer, RoadLeg } from '../contract/index.ts';
-import type { Stop } from '../records/index.ts';
-import { roadCourse, straightCourse } from './course.ts';
-import { legKey, type RoutingOptions } from './leg-key.ts';
+import type { Closure, Stop } from '../records/index.ts';
+import { closuresOn } from './closures.ts';
+import {
+  NEAR_ROAD_KM,
+  projectOnCourse,
+  roadCourse,
+  straightCourse,
+  type Course,
+} from './course.ts';
+import { findLegAnswers, type Answers, type Pair } from './leg-answers.ts';
+import type { RoutingOptions } from './leg-key.ts';
 import { ReplacedLegs } from './replaced-legs.ts';
 import type { Leg } from './types.ts';
 
 const NOTABLE_OFF_ROAD_KM = 1;
 
-export type LegCourse = Pick<Leg, 'key' | 'approximate' | 'onRoad' | 'course' | 'offRoadKm'>;
+export type LegCourse = Pick<
+  Leg,
+  | 'key'
+  | 'approximate'
+  | 'onRoad'
+  | 'course'
+  | 'offRoadKm'
+  | 'way'
+  | 'avoid'
+  | 'shorterKm'
+  | 'goesRound'
+  | 'closedAt'
+  | 'noWayRound'
+>;
 
-function notable(offKm: number): number | null {
+function notable(offKm = 0): number | null {
   return offKm > NOTABLE_OFF_ROAD_KM ? offKm : null;
-}
-
-function answeredCourse(key: string, answer: RoadLeg): LegCourse {
-  const offRoadKm = { from: notable(answer.offRoadKm.from), to: notable(answer.offRoadKm.to) };
-  return { key, approximate: null, onRoad: true, course: roadCourse(answer), offRoadKm };
 }
 
 /** The best known course from each stop to the next. */
 export function findLegCourses(
   trip: RoutingOptions,
   stops: readonly Stop[],
-  answers: ReadonlyMap<string, LegAnswer>,
+  answers: Answers,
+  closures: Closure[],
 ): LegCourse[] {
-  const keys = stops.slice(1).map((to, index) => legKey(stops[index]!, to, trip));
+  const legs = findLegAnswers(trip, stops, answers, closures);
   let replaced: ReplacedLegs | undefined;
-  return keys.map((key, index) => {
-    const answer = answers.get(key);
-    if (answer?.state === 'ok') {
-      return answeredCourse(key, answer);
-    }
-    const from = stops[index]!;
-    const to = stops[index + 1]!;
-    const kept = answer
-      ? null
-      : (replaced ??= new ReplacedLegs(answers, new Set(keys))).between(from, to);
+
+  /** Of the old roads, one that keeps off the closures and to the chosen way is the best. */
+  function borrow(pair: Pair): Course | null {
+    replaced ??= new ReplacedLegs(answers, new Set(legs.map(({ pairs }) => pairs.at(-1)!.key)));
+    return replaced.between(
+      pair.from,
+      pair.to,
+      course =>
+        2 * closuresOn(course, pair, closures).length +
+        Number(pair.via.some(point => projectOnCourse(course, point).offKm > NEAR_ROAD_KM)),
+    );
+  }
+
+  return legs.map(({ way, pairs, answer, road, goesRound }) => {
+    const pair = pairs.at(-1)!;
+    const course = road ? roadCourse(road) : answer ? null : borrow(pair);
+    const isChosen = way && (way.via.length > 0 || way.label);
     return {
-      key,
-      approximate: answer ? 'noRoad' : 'offline',
-      onRoad: kept !== null,
-      course: kept ?? straightCourse(from, to),
-      offRoadKm: { from: null, to: null },
+      key: pair.key,
+      approximate: answer ? (road ? null : 'noRoad') : 'offline',
+      onRoad: course !== null,
+      course: course ?? straightCourse(pair.from, pair.to),
+      offRoadKm: { from: notable(road?.offRoadKm.from), to: notable(road?.offRoadKm.to) },
+      way,
+      avoid: pair.avoid,
+      shorterKm: road === answer && !isChosen ? (road.shorterKm ?? null) : null,
+      goesRound,
+      closedAt: course && road !== answer ? closuresOn(course, pair, closures) : [],
+      noWayRound: road !== null && answer?.state === 'noRoad',
     };
   });
 }

@@ -1,7 +1,12 @@
-import { byOrder, type Point, type Stop, type Trip } from '../records/index.ts';
-import type { Pair } from './types.ts';
+import type { Point, Trip } from '../records/index.ts';
 
 export type RoutingOptions = Pick<Trip, 'vehicleType' | 'avoid'>;
+
+/** All that a road answer depends on, beside its two ends. */
+export interface LegOptions extends RoutingOptions {
+  via?: Point[];
+  closed?: Point[];
+}
 
 /** To about a metre. Integers print far quicker than decimals. */
 const STEPS_PER_DEGREE = 1e5;
@@ -10,9 +15,17 @@ export function pointKey({ lat, lon }: Point): string {
   return `${Math.round(lat * STEPS_PER_DEGREE)},${Math.round(lon * STEPS_PER_DEGREE)}`;
 }
 
-/** Holds all that a road answer depends on, so that an edit asks only for the legs it changed. */
-export function legKey(from: Point, to: Point, { vehicleType, avoid }: RoutingOptions): string {
-  return `${pointKey(from)};${pointKey(to)};${vehicleType};${[...avoid].sort().join()}`;
+/**
+ * Holds all that a road answer depends on, so that an edit asks only for the legs it changed. Legs
+ * are stored under it, so a key with no points or closures must stay as 1.0.0 wrote it.
+ */
+export function legKey(from: Point, to: Point, options: LegOptions): string {
+  const { vehicleType, avoid, via, closed } = options;
+  return (
+    `${pointKey(from)};${pointKey(to)};${vehicleType};${[...avoid].sort().join()}` +
+    (via?.length ? `;via ${via.map(pointKey).join(' ')}` : '') +
+    (closed?.length ? `;closed ${closed.map(pointKey).sort().join(' ')}` : '')
+  );
 }
 
 export function endsOfKey(key: string): [from: Point, to: Point] {
@@ -22,16 +35,4 @@ export function endsOfKey(key: string): [from: Point, to: Point] {
     lon: Number(steps[index + 1]) / STEPS_PER_DEGREE,
   });
   return [pointAt(0), pointAt(2)];
-}
-
-/** The pairs that a trip needs answers for, in driving order, each once. */
-export function wantedPairs(trip: RoutingOptions, stops: readonly Stop[]): Pair[] {
-  const points = [...stops].sort(byOrder).map(({ lat, lon }) => ({ lat, lon }));
-  const pairs = new Map<string, Pair>();
-  points.slice(1).forEach((to, index) => {
-    const from = points[index]!;
-    const key = legKey(from, to, trip);
-    pairs.set(key, { key, from, to });
-  });
-  return [...pairs.values()];
 }

@@ -43,20 +43,11 @@ function cutIntoParts(leg: Leg): Part[] {
   return parts.map(each => Object.assign(each, shareOutSurfaces(leg.course, each)));
 }
 
-export function buildLeg(
-  { key, approximate, onRoad, course, offRoadKm }: LegCourse,
-  from: PlannedStop,
-  to: PlannedStop,
-): Leg {
+export function buildLeg(legCourse: LegCourse, from: PlannedStop, to: PlannedStop): Leg {
   const leg: Leg = {
-    key,
     from,
     to,
-    approximate,
-    onRoad,
-    course,
-    offRoadKm,
-    facts: factsOf(course),
+    facts: factsOf(legCourse.course),
     km: 0,
     gravelKm: 0,
     unknownKm: 0,
@@ -68,6 +59,7 @@ export function buildLeg(
     through: [],
     roadNights: [],
     fuelGaps: [],
+    ...legCourse,
   };
   leg.parts = cutIntoParts(leg);
   for (const { km, gravelKm, unknownKm, ferryKm, minutes, countryCode } of leg.parts) {

@@ -64,13 +64,21 @@ export class ReplacedLegs {
     this.index = indexBoxes(this.legs.map(leg => boxAround(leg.from, leg.reachKm)));
   }
 
-  between(from: Point, to: Point): Course | null {
+  /** The course with the fewest `faults`, and among those the shortest. */
+  between(from: Point, to: Point, faults: (course: Course) => number): Course | null {
     if (!this.index) {
       return null;
     }
-    const sameEnds = this.leaving(from).find(leg => pointKey(leg.to) === pointKey(to));
-    if (sameEnds) {
-      return sameEnds.course;
+    const best = (courses: Course[]): Course | null =>
+      courses.length > 1
+        ? leastBy(
+            courses.sort((a, b) => a.lengthKm - b.lengthKm),
+            faults,
+          )
+        : (courses[0] ?? null);
+    const sameEnds = this.leaving(from).filter(leg => pointKey(leg.to) === pointKey(to));
+    if (sameEnds.length > 0) {
+      return best(sameEnds.map(leg => leg.course));
     }
     const ends = this.placesOf(to);
     const starts = ends.size > 0 ? [...this.placesOf(from)] : [];
@@ -81,7 +89,7 @@ export class ReplacedLegs {
       );
       return slices.length > 0 ? [joinCourses(slices)] : [];
     });
-    return leastBy(courses, course => course.lengthKm);
+    return best(courses);
   }
 
   private leaving(point: Point): OldLeg[] {

@@ -1,5 +1,12 @@
 import type { LegTown, MarkOf } from '../contract/index.ts';
-import type { CalendarDay, Lodging, Point, Stop } from '../records/index.ts';
+import type {
+  Avoidable,
+  CalendarDay,
+  ChosenWay,
+  Closure,
+  Lodging,
+  Stop,
+} from '../records/index.ts';
 import type { Course } from './course.ts';
 
 // The fields of `Travel` are whole numbers, so what a screen shows adds up.
@@ -59,6 +66,17 @@ export interface Leg extends Travel {
   course: Course;
   /** Null when its course has none. That never means paved, low or free of tolls. */
   facts: RoadFacts | null;
+  /** What the traveller chose for it. */
+  way: ChosenWay | null;
+  /** Its own, or else the trip's. */
+  avoid: Avoidable[];
+  /** The length of a much shorter way, until the traveller has chosen one. */
+  shorterKm: number | null;
+  /** The closures that it was routed round. */
+  goesRound: Closure[];
+  /** Those that its course still passes: it has no answer yet, or there is `noWayRound`. */
+  closedAt: Closure[];
+  noWayRound: boolean;
   parts: Part[];
   /** Countries that it crosses and neither of its stops is in. */
   through: string[];
@@ -159,16 +177,12 @@ export interface Itinerary {
   countries: CountryTotals[];
   totals: Totals & { days: number; borders: number };
   drives: Drive[];
+  /** One for each closed crossing, however many phones closed it. */
+  closures: Closure[];
   /** In route order. */
   stays: Stay[];
   longestFuelGap: FuelGap | null;
   rangeKm: number | null;
   lastReached: PlannedStop | null;
   nextStop: PlannedStop | null;
-}
-
-export interface Pair {
-  key: string;
-  from: Point;
-  to: Point;
 }

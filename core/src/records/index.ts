@@ -1,4 +1,5 @@
 export * from './checklist-item.ts';
+export * from './closure.ts';
 export * from './codec.ts';
 export * from './crossing-note.ts';
 export * from './expense.ts';

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { checklistItemBodySchema } from './checklist-item.ts';
 import { crossingNoteBodySchema } from './crossing-note.ts';
+import { closureBodySchema } from './closure.ts';
 import { expenseBodySchema } from './expense.ts';
 import { lodgingBodySchema } from './lodging.ts';
 import { byOrder } from './ordering.ts';
@@ -39,6 +40,7 @@ export const KINDS = {
     groups: [['lat', 'lon', 'countryCode']],
     geocoded: ['name', 'countryCode'],
   }),
+  closure: kind({ schema: closureBodySchema, list: 'closures', groups: [['lat', 'lon']] }),
   expense: kind({
     schema: expenseBodySchema,
     list: 'expenses',

@@ -29,6 +29,8 @@ export const MAX_TRIP_NAME = 60;
 /** With room for those that later versions add. */
 const MAX_CHOICES = 20;
 
+export const avoidSchema = z.array(z.enum(AVOIDABLE)).max(MAX_CHOICES);
+
 const countryFuelPriceSchema = z.object({
   pricePerLitre: positiveDecimalSchema,
   currency: currencyCodeSchema,
@@ -61,7 +63,7 @@ export const tripBodySchema = z.object({
     .default(null),
   fuelPriceBRL: positiveDecimalSchema.nullable().default(null),
 
-  avoid: z.array(z.enum(AVOIDABLE)).max(MAX_CHOICES).default([]),
+  avoid: avoidSchema.default([]),
   dailyDrivingHours: numberBetween(1, 16).default(8),
   fuelKind: z.enum(FUEL_KINDS).default('petrol'),
   tankLitres: numberBetween(1, 1000).nullable().default(null),

@@ -1,6 +1,6 @@
 import { toLonLat, type LonLat } from '../geo/index.ts';
-import { MAX_STOPS } from '../records/index.ts';
-import type { ImportedLodging, ImportedStop } from './imported-route.ts';
+import { MAX_CLOSURES, MAX_STOPS } from '../records/index.ts';
+import type { ImportedClosure, ImportedLodging, ImportedStop } from './imported-route.ts';
 import { MAX_IMPORTED_LODGINGS, Refused, type RouteRefusalCause } from './refusal.ts';
 import { Trace } from './trace.ts';
 
@@ -8,6 +8,7 @@ import { Trace } from './trace.ts';
 export class Contents {
   readonly waypoints: ImportedStop[] = [];
   readonly lodgings: ImportedLodging[] = [];
+  readonly closures: ImportedClosure[] = [];
   /** The route's points, as far as a trip could hold them. */
   readonly routeStops: ImportedStop[] = [];
   readonly route = new Trace();
@@ -31,6 +32,14 @@ export class Contents {
   addLodging(lodging: ImportedLodging): void {
     if (this.lodgings.push(lodging) > MAX_IMPORTED_LODGINGS) {
       throw new Refused('tooManyLodgings');
+    }
+  }
+
+  addClosure(closure: ImportedClosure | null): void {
+    if (closure && this.closures.length < MAX_CLOSURES) {
+      this.closures.push(closure);
+    } else {
+      this.skipped++;
     }
   }
 

@@ -2,7 +2,7 @@ import { toPoint, type LonLat } from '../geo/index.ts';
 import { MAX_PLACE_NAME } from '../records/index.ts';
 import type { Contents } from './contents.ts';
 import type { ImportedStop } from './imported-route.ts';
-import { CREATOR, readLodging, readNights, type Fields } from './own-gpx.ts';
+import { CREATOR, readClosure, readLodging, readNights, readWay, type Fields } from './own-gpx.ts';
 import { cleanName, readPosition } from './values.ts';
 import type { Attributes, Path, XmlVisitor } from './xml-walk.ts';
 
@@ -38,6 +38,7 @@ export class GpxVisitor implements XmlVisitor {
   private readonly contents: Contents;
   private point: OpenPoint | null = null;
   private title = '';
+  private closure = '';
   private isRouteStart = false;
 
   constructor(contents: Contents) {
@@ -77,6 +78,8 @@ export class GpxVisitor implements XmlVisitor {
       }
     } else if (name === 'name') {
       this.title += piece;
+    } else if (name === 'closure') {
+      this.closure += piece;
     }
   }
 
@@ -92,6 +95,9 @@ export class GpxVisitor implements XmlVisitor {
         this.contents.partTitle ||= this.title.trim();
       }
       this.title = '';
+    } else if (name === 'closure' && this.contents.isOwnExport) {
+      this.contents.addClosure(readClosure(this.closure));
+      this.closure = '';
     }
   }
 
@@ -105,10 +111,15 @@ export class GpxVisitor implements XmlVisitor {
       this.contents.skipped++;
       return;
     }
+    // Our own shaping points are for other apps. The stops and closures say the same more exactly.
+    if (isShaping && this.contents.isOwnExport) {
+      return;
+    }
     const name = cleanName(fields.get('name') ?? '', MAX_PLACE_NAME);
     const stop = { name, ...toPoint(position), nights: isShaping ? 0 : readNights(fields) };
     if (isOnRoute) {
-      this.addRoutePoint(stop);
+      const way = readWay(fields);
+      this.addRoutePoint(way ? { ...stop, way } : stop);
       return;
     }
     const lodging = readLodging(stop, fields);

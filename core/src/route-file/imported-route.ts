@@ -1,10 +1,15 @@
 import type { Line } from '../geo/index.ts';
-import type { LodgingBody, StopBody } from '../records/index.ts';
+import type { ChosenWay, ClosureBody, LodgingBody, StopBody } from '../records/index.ts';
 
 export type RouteFormat = 'gpx' | 'kml';
 
 /** As in a stop record: an unnamed one has an empty name, and 0 nights is a drive-through. */
-export type ImportedStop = Pick<StopBody, 'name' | 'lat' | 'lon' | 'nights'>;
+export interface ImportedStop extends Pick<StopBody, 'name' | 'lat' | 'lon' | 'nights'> {
+  /** To the next stop. */
+  way?: ChosenWay;
+}
+
+export type ImportedClosure = Omit<ClosureBody, 'tripId'>;
 
 export interface ImportedLodging extends Omit<LodgingBody, 'tripId' | 'stopId'> {
   /** The stop that the traveller picked, as an index into the route's stops. */
@@ -27,6 +32,7 @@ export interface ImportedRoute {
   name: string;
   stops: ImportedStop[];
   lodgings: ImportedLodging[];
+  closures: ImportedClosure[];
   /** The track's own length, before thinning. */
   trackKm: number | null;
   /** The track's shape for a map, in a few thousand points at most. Empty without a track. */

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import {
+  chosenWaySchema,
+  closureBodySchema,
   LODGING_TYPES,
   lodgingBodySchema,
   nightsSchema,
+  type ChosenWay,
   type LodgingType,
 } from '../records/index.ts';
-import type { ImportedLodging, ImportedStop } from './imported-route.ts';
+import type { ImportedClosure, ImportedLodging, ImportedStop } from './imported-route.ts';
 import { writable } from './values.ts';
 
 export const CREATOR = 'Sulear';
@@ -36,6 +39,25 @@ const priceSchema = lodgingBodySchema
 export function readNights(fields: Fields): number | null {
   const text = fields.get('nights');
   return text ? (nights.safeParse(text.trim()).data ?? null) : null;
+}
+
+const closureSchema = closureBodySchema.omit({ tripId: true });
+
+function readJson<Value>(schema: z.ZodType<Value>, text: string): Value | null {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
+
+export function readWay(fields: Fields): ChosenWay | null {
+  const text = fields.get('way');
+  return text ? readJson(chosenWaySchema, text) : null;
+}
+
+export function readClosure(text: string): ImportedClosure | null {
+  return readJson(closureSchema, text);
 }
 
 /** The lodging entry that a waypoint of our own export stands for, or null for any other. */

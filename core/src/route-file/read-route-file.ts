@@ -88,6 +88,7 @@ function* readRoute(bytes: Uint8Array, fileName: string): Steps<ImportedRoute> {
     lodgings: contents.lodgings.map(lodging =>
       stopsMoved || !stops[lodging.stopIndex ?? 0] ? { ...lodging, stopIndex: null } : lodging,
     ),
+    closures: contents.closures,
     // Our own track is the routed road, less the legs not yet routed: nothing to compare with.
     trackKm: road.lengthKm > 0 && !contents.isOwnExport ? road.lengthKm : null,
     outline: road.outline().map(vertex => vertex.position),

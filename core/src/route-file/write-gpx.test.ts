@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { gpxFileName, MAX_ROUTE_FILE_BYTES, writeGpx } from './index.ts';
 import { utf8, windingRoad } from './testing/documents.ts';
 import { routeOf } from './testing/read.ts';
@@ -110,4 +110,37 @@ test.each([
   ['🏕', 'Sulear.gpx'],
 ])('names the file of %s safely', (tripName, fileName) => {
   expect(gpxFileName(tripName)).toBe(fileName);
+});
+
+describe('ways and closures', () => {
+  const stops = stopsAlong(3);
+  const via = [
+    { lat: -24.2, lon: -66.3 },
+    { lat: -23.9, lon: -67.2 },
+  ];
+  const label = { kind: 'border', name: 'Paso "Sico" <&>', ...via[1] };
+  const way = { via, avoid: ['tolls'], label, outline: '~dsvC\\nx{mK_pR`~|F' };
+  const closures = [{ lat: -23.2, lon: -67.06, type: 'border', name: 'Jama & <Co>' }];
+  const file = exported(stops, {
+    legs: [{ way, shaping: via }],
+    closures: closures.map(closure => ({ ...closure, id: 'private', tripId: 'private' })),
+    lodgings: [{ ...camp, stopId: 'stop-2' }],
+  });
+
+  test('come back as they were, with no stop for a shaping point', async () => {
+    expect(file).not.toContain('private');
+    const route = await routeOf(file);
+    expect(route.stops).toEqual([{ ...stops[0], way }, ...stops.slice(1)]);
+    expect(route).toMatchObject({ closures, lodgings: [{ stopIndex: 2 }] });
+  });
+
+  test('hold a reader that knows nothing of them to the way', async () => {
+    const plain = file.replace(/<extensions>.*?<\/extensions>/g, '');
+    expect((await routeOf(plain)).stops).toMatchObject([stops[0], ...via, ...stops.slice(1)]);
+  });
+
+  test('that are damaged cost no stop', async () => {
+    const route = await routeOf(file.replaceAll('"lat":', '"lat":9'));
+    expect([route.stops, route.closures]).toEqual([stops, []]);
+  });
 });

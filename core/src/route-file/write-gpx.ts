@@ -1,5 +1,13 @@
 import { kmBetween, toLonLat, type Line, type LonLat } from '../geo/index.ts';
-import { MAX_TRIP_NAME, type LodgingBody, type LodgingType, type Stop } from '../records/index.ts';
+import {
+  MAX_TRIP_NAME,
+  type ChosenWay,
+  type LodgingBody,
+  type LodgingType,
+  type Point,
+  type Stop,
+} from '../records/index.ts';
+import type { ImportedClosure } from './imported-route.ts';
 import { CREATOR, waypointType } from './own-gpx.ts';
 import { writable } from './values.ts';
 
@@ -7,6 +15,9 @@ export interface ExportedTrip {
   name: string;
   /** In the order of the journey. */
   stops: readonly Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'nights'>[];
+  /** For the leg that leaves each stop: its way, and the points that hold another app to its road. */
+  legs?: readonly { way: ChosenWay | null; shaping: readonly Point[] }[];
+  closures?: readonly ImportedClosure[];
   /** The line of each routed leg, in order. */
   roads: readonly Line[];
   lodgings: readonly Omit<LodgingBody, 'tripId'>[];
@@ -34,8 +45,8 @@ function elements(values: Record<string, string | number | null>, prefix = ''): 
     .join('');
 }
 
-function extensions(values: Record<string, string | number | null>): string {
-  const content = elements(values, 'sulear:');
+function extensions(...groups: Record<string, string | number | null>[]): string {
+  const content = groups.map(values => elements(values, 'sulear:')).join('');
   return content && `<extensions>${content}</extensions>`;
 }
 
@@ -58,12 +69,25 @@ function waypoint(lodging: ExportedTrip['lodgings'][number], stopIds: string[]):
   return `<wpt ${coordinates(toLonLat(lodging))}>${content}</wpt>`;
 }
 
-function route({ name, stops }: ExportedTrip): string {
-  const points = stops.map(stop => {
-    const content = elements({ name: stop.name }) + extensions({ nights: stop.nights });
-    return `<rtept ${coordinates(toLonLat(stop))}>${content}</rtept>\n`;
+function routePoint(point: Point, content: string): string {
+  return `<rtept ${coordinates(toLonLat(point))}>${content}</rtept>\n`;
+}
+
+function route({ name, stops, legs = [], closures = [] }: ExportedTrip): string {
+  const points = stops.flatMap((stop, index) => {
+    const { way = null, shaping = [] } = legs[index] ?? {};
+    const own = extensions({ nights: stop.nights, way: way && JSON.stringify(way) });
+    return [
+      routePoint(stop, elements({ name: stop.name }) + own),
+      ...shaping.map(point => routePoint(point, '<extensions><trp:ShapingPoint/></extensions>')),
+    ];
   });
-  return `<rte>${elements({ name })}\n${points.join('')}</rte>`;
+  const closed = extensions(
+    ...closures.map(closure => ({
+      closure: JSON.stringify(closure, ['lat', 'lon', 'type', 'name']),
+    })),
+  );
+  return `<rte>${elements({ name })}${closed}\n${points.join('')}</rte>`;
 }
 
 /** Legs that meet share a segment, because OsmAnd follows one segment at a time. */
@@ -98,6 +122,7 @@ export function writeGpx(trip: ExportedTrip): string {
     '<?xml version="1.0" encoding="UTF-8"?>',
     `<gpx version="1.1" creator="${CREATOR}" xmlns="http://www.topografix.com/GPX/1/1"`,
     '  xmlns:sulear="urn:sulear:gpx:1" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance"',
+    '  xmlns:trp="http://www.garmin.com/xmlschemas/TripExtensions/v1"',
     '  xsi:schemaLocation="http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd">',
     `<metadata>${elements({ name: trip.name })}</metadata>`,
     ...trip.lodgings.map(lodging => waypoint(lodging, stopIds)),

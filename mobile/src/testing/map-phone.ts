@@ -74,6 +74,7 @@ export async function planTrip(...stops) {
           content.stops,
           useLegs.getState(),
           content.lodgings,
+          content.closures,
         ),
       };
     },

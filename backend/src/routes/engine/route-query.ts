@@ -1,3 +1,4 @@
+import { CLOSED_SPOT_KM } from '@sulear/core/itinerary';
 import type { Avoidable, Point, VehicleType } from '@sulear/core/records';
 import type { Query } from '@valhallajs/valhallajs';
 
@@ -13,6 +14,12 @@ export interface LegQuestion {
   to: Pin;
   vehicle: VehicleType;
   avoid: readonly Avoidable[];
+  via?: readonly Point[];
+  closed?: readonly Point[];
+  /** The points at which roads were found to meet `closed`. Only these go to the engine. */
+  shut?: readonly Point[];
+  /** Weigh length far above time. */
+  shortest?: boolean;
   /** A ferry on the way crosses a border, so ferries must also make up for its formalities. */
   borderFerry?: boolean;
 }
@@ -34,6 +41,12 @@ const USUAL_COSTS = {
 /** 36 minutes to board, and the crossing nearly twice over. It adds nothing to the leg's time. */
 const BORDER_FERRY_COSTS = { use_ferry: 0.45 };
 
+/** Valhalla's own `shortest` ignores every penalty, and so all that is to be avoided. */
+const SHORTEST_COSTS = { use_distance: 0.9 };
+
+/** Valhalla's limit. A point holds either carriageway, so that it serves both directions. */
+const VIA_RADIUS_METRES = 200;
+
 const AVOIDING_COSTS: Record<Avoidable, object> = {
   ferries: { use_ferry: 0 },
   tolls: { use_tolls: 0, toll_booth_penalty: HOUR },
@@ -41,18 +54,37 @@ const AVOIDING_COSTS: Record<Avoidable, object> = {
   borders: { country_crossing_penalty: VALHALLA_MAX_PENALTY },
 };
 
-export function routeQuery({ from, to, vehicle, avoid, borderFerry }: LegQuestion): Query {
-  const costing = vehicle === 'motorcycle' ? 'motorcycle' : 'auto';
+function pinLocation({ lat, lon, onLand, joinNear }: Pin): object {
   return {
-    locations: [from, to].map(({ lat, lon, onLand, joinNear }) => ({
-      ...(joinNear ?? { lat, lon }),
-      ...(onLand && { search_filter: { exclude_ferry: true } }),
-    })),
+    ...(joinNear ?? { lat, lon }),
+    ...(onLand && { search_filter: { exclude_ferry: true } }),
+  };
+}
+
+export function routeQuery(question: LegQuestion): Query {
+  const { from, to, vehicle, avoid, via = [], shut = [], shortest, borderFerry } = question;
+  const costing = vehicle === 'motorcycle' && !shortest ? 'motorcycle' : 'auto';
+  return {
+    locations: [
+      pinLocation(from),
+      ...via.map(({ lat, lon }) => ({ lat, lon, type: 'via', radius: VIA_RADIUS_METRES })),
+      pinLocation(to),
+    ],
+    // Unlike a polygon, a location shuts a road only at that point, so a stop beside it is reached.
+    ...(shut.length > 0 && {
+      exclude_locations: shut.map(({ lat, lon }) => ({
+        lat,
+        lon,
+        radius: CLOSED_SPOT_KM * 1000,
+        minimum_reachability: 0,
+      })),
+    }),
     costing,
     costing_options: {
       [costing]: Object.assign(
         {},
         USUAL_COSTS,
+        shortest && SHORTEST_COSTS,
         borderFerry && BORDER_FERRY_COSTS,
         ...avoid.map(thing => AVOIDING_COSTS[thing]),
       ),

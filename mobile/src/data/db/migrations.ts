@@ -39,6 +39,7 @@ const MIGRATIONS: string[][] = [
      WHERE EXISTS (SELECT 1 FROM records_in_columns
                    WHERE sync_state = 'pending' AND body IS NULL AND kind = 'trip')`,
     'DROP TABLE records_in_columns',
+    'CREATE TABLE ways (ends TEXT PRIMARY KEY, key TEXT NOT NULL, answers TEXT NOT NULL)',
   ],
 ];
 

@@ -16,7 +16,7 @@ import { queryClient } from '../../data/server-data';
 import { workspace, type Attach } from '../../data/workspace';
 import { newId } from '../../platform/ids';
 import { preference, type Preference } from '../../platform/preferences';
-import { fetchMissingLegs, type Legs } from '../legs';
+import { routeWholeTrip, type Legs } from '../legs';
 import { activeEntitlement, useSubscription } from '../subscription';
 import { createTrip, previewTrip, type NewTrip } from '../trips';
 import { fetchDraft, fetchDraftQuota } from './api';
@@ -111,14 +111,7 @@ export function useDraftItinerary(draft: AiDraft): Itinerary {
   const { trip, stops } = useMemo(() => previewTrip(tripOf(draft)), [draft]);
   const { data: legs = NO_LEGS } = useQuery({
     queryKey: ['draft-legs', wantedPairs(trip, stops).map(pair => pair.key)],
-    queryFn: async ({ signal }) => {
-      let known = NO_LEGS;
-      let answers;
-      while ((answers = await fetchMissingLegs([{ trip, stops }], known, signal)).length > 0) {
-        known = new Map([...known, ...answers]);
-      }
-      return known;
-    },
+    queryFn: ({ signal }) => routeWholeTrip({ trip, stops }, NO_LEGS, signal),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
   });

@@ -1,4 +1,7 @@
+export { amendWays, chooseWay, closeCrossing, reopenCrossing, setLegAvoid } from './actions';
+export { useClosurePreview } from './closure-preview';
 export { attachLegs, retryLeg } from './job';
-export { fetchMissingLegs } from './missing-legs';
+export { routeWholeTrip } from './missing-legs';
 export { attachRoads, useRoads } from './roads';
 export { useItinerary, useRoutingFailed, type Legs } from './store';
+export { useWays } from './ways';

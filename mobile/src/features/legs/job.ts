@@ -8,7 +8,7 @@ import { useLegs, useRoutingFailed } from './store';
 
 let job: NetworkJob | undefined;
 
-async function record(saved: LegEntry[], forgotten: string[]): Promise<void> {
+export async function keepLegs(saved: LegEntry[], forgotten: string[] = []): Promise<void> {
   await saveLegs(workspace().db, saved, forgotten);
   const legs = new Map([...useLegs.getState(), ...saved]);
   forgotten.forEach(key => legs.delete(key));
@@ -22,7 +22,7 @@ async function fillLegs(book: RecordBook, signal: AbortSignal): Promise<void> {
       .length > 0
   ) {
     // Old roads are dropped only here, with a signal, where an Undo can fetch them again.
-    await record(answers, unusedLegs(book, new Map([...useLegs.getState(), ...answers])));
+    await keepLegs(answers, unusedLegs(book, new Map([...useLegs.getState(), ...answers])));
   }
 }
 
@@ -47,6 +47,6 @@ export const attachLegs: Attach = async ({ db, book }) => {
 
 /** Asks again for a leg that had no road. */
 export async function retryLeg(key: string): Promise<void> {
-  await record([], [key]);
+  await keepLegs([], [key]);
   await job?.wake();
 }

@@ -1,41 +1,62 @@
 import { MAX_PAIRS_PER_REQUEST } from '@sulear/core/contract';
-import { wantedPairs } from '@sulear/core/itinerary';
-import type { Library, TripContent } from '../../data/db/library-index';
+import { wantedPairs, type Pair } from '@sulear/core/itinerary';
+import { isSameValue } from '@sulear/core/records';
+import type { TripContent } from '../../data/db/library-index';
 import type { RecordBook } from '../../data/db/record-book';
 import { fetchLegs } from './api';
 import type { LegEntry } from './queries';
 import type { Legs } from './store';
 
-/** Routes the next batch of neighbouring stops that have no answer. Empty when none is left. */
-export async function fetchMissingLegs(
-  trips: Pick<TripContent, 'trip' | 'stops'>[],
-  known: Legs,
-  signal: AbortSignal,
-): Promise<LegEntry[]> {
-  for (const { trip, stops } of trips) {
-    const missing = wantedPairs(trip, stops)
-      .filter(pair => !known.has(pair.key))
-      .slice(0, MAX_PAIRS_PER_REQUEST);
-    if (missing.length > 0) {
-      const pairs = missing.map(({ from, to }) => ({ from, to }));
-      const answers = await fetchLegs(
-        { vehicle: trip.vehicleType, avoid: trip.avoid, pairs },
-        signal,
-      );
-      return missing.map(({ key }, index) => [key, answers[index]!]);
+/** What a trip's legs depend on. */
+type Routed = Pick<TripContent, 'trip' | 'stops'> & Partial<Pick<TripContent, 'closures'>>;
+
+/** The first of the trips' pairs that `lacks` something, and those that can share its request. */
+export function nextBatch(trips: Routed[], known: Legs, lacks: (pair: Pair) => boolean): Pair[] {
+  for (const { trip, stops, closures } of trips) {
+    const pairs = wantedPairs(trip, stops, known, closures).filter(lacks);
+    if (pairs.length > 0) {
+      return pairs
+        .filter(pair => isSameValue(pair.closed, pairs[0]!.closed))
+        .slice(0, MAX_PAIRS_PER_REQUEST);
     }
   }
   return [];
 }
 
+/** Routes the next batch of neighbouring stops that have no answer. Empty when none is left. */
+export async function fetchMissingLegs(
+  trips: Routed[],
+  known: Legs,
+  signal: AbortSignal,
+): Promise<LegEntry[]> {
+  const missing = nextBatch(trips, known, pair => !known.has(pair.key));
+  const answers = missing.length > 0 ? await fetchLegs(missing, signal) : [];
+  return missing.map(({ key }, index) => [key, answers[index]!]);
+}
+
+/** `known`, with every answer that a trip lacks. */
+export async function routeWholeTrip(
+  trip: Routed,
+  known: Legs,
+  signal: AbortSignal,
+): Promise<Legs> {
+  const answers = await fetchMissingLegs([trip], known, signal);
+  return answers.length > 0 ? routeWholeTrip(trip, new Map([...known, ...answers]), signal) : known;
+}
+
 /** The legs that no trip uses. None while a leg is missing, since it may lie along an old one. */
 export function unusedLegs({ library, deletedTrips }: RecordBook, known: Legs): string[] {
-  const keysOf = (trips: Library): string[] =>
-    Object.values(trips).flatMap(({ trip, stops }) =>
-      wantedPairs(trip, stops).map(pair => pair.key),
-    );
-  const wanted = keysOf(library);
-  // A deleted trip can be restored with no signal.
-  const used = new Set([...wanted, ...keysOf(deletedTrips)]);
+  const keysOf = ({ trip, stops, closures }: Routed): string[] =>
+    wantedPairs(trip, stops, known, closures).map(pair => pair.key);
+  const trips = Object.values(library);
+  const wanted = trips.flatMap(keysOf);
+  // With no signal, a deleted trip can be restored, and a chosen way let go of.
+  const spare = [
+    ...Object.values(deletedTrips),
+    ...trips
+      .filter(({ stops }) => stops.some(stop => stop.way))
+      .map(trip => ({ ...trip, stops: trip.stops.map(stop => ({ ...stop, way: null })) })),
+  ];
+  const used = new Set([...wanted, ...spare.flatMap(keysOf)]);
   return wanted.every(key => known.has(key)) ? [...known.keys()].filter(key => !used.has(key)) : [];
 }

@@ -1,10 +1,9 @@
-import type { LegAnswer } from '@sulear/core/contract';
-import { buildItinerary, type Itinerary } from '@sulear/core/itinerary';
+import { buildItinerary, type Answers, type Itinerary } from '@sulear/core/itinerary';
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import type { TripContent } from '../../data/library';
 
-export type Legs = ReadonlyMap<string, LegAnswer>;
+export type Legs = Answers;
 
 export const useLegs = create<Legs>(() => new Map());
 
@@ -12,7 +11,10 @@ export const useLegs = create<Legs>(() => new Map());
 export const useRoutingFailed = create<boolean>(() => false);
 
 /** Legs, countries and days, derived afresh from the records whenever one of them changes. */
-export function useItinerary({ trip, stops, lodgings }: TripContent): Itinerary {
+export function useItinerary({ trip, stops, lodgings, closures }: TripContent): Itinerary {
   const legs = useLegs();
-  return useMemo(() => buildItinerary(trip, stops, legs, lodgings), [trip, stops, legs, lodgings]);
+  return useMemo(
+    () => buildItinerary(trip, stops, legs, lodgings, closures),
+    [trip, stops, legs, lodgings, closures],
+  );
 }

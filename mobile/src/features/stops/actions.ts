@@ -1,5 +1,5 @@
 import { localDay } from '@sulear/core/calendar';
-import { buildItinerary, markReached } from '@sulear/core/itinerary';
+import { buildItinerary, hasWayLapsed, markReached, withoutStop } from '@sulear/core/itinerary';
 import {
   byOrder,
   MAX_STOPS,
@@ -11,6 +11,8 @@ import {
 import { z } from 'zod';
 import type { RecordEdit } from '../../data/db/record-edit';
 import { contentOf, editRecords, type TripContent } from '../../data/library';
+import { i18n } from '../../i18n';
+import { amendWays } from '../legs';
 import type { PickedPlace } from '../places';
 import { offerUndo } from '../trips';
 
@@ -27,7 +29,7 @@ function putAt(edit: RecordEdit, stops: Stop[], stop: Stop, index: number): Stop
       id === stop.id ? edit.update('stop', id, { order }) : edit.amend('stop', id, { order }),
     ]),
   );
-  return stops.map(other => moved.get(other.id) ?? other);
+  return stops.map(other => moved.get(other.id) ?? other).sort(byOrder);
 }
 
 function setReached(
@@ -50,8 +52,8 @@ function setReached(
 }
 
 /** Adds it at `index`, or else at the end, and gives its id. */
-export function addStop(tripId: string, fields: NewStop, index = Infinity): Promise<string> {
-  return editRecords((edit, library) => {
+export async function addStop(tripId: string, fields: NewStop, index = Infinity): Promise<string> {
+  const { id, lapsed } = await editRecords((edit, library) => {
     const { stops } = contentOf(library, tripId);
     stopCountSchema.parse(stops.length + 1);
     const stop = edit.create(
@@ -59,17 +61,20 @@ export function addStop(tripId: string, fields: NewStop, index = Infinity): Prom
       { ...fields, tripId, order: 0 },
       fields.isCountryGuessed ? ['countryCode'] : [],
     );
-    putAt(edit, stops, stop, index);
-    return stop.id;
+    return { id: stop.id, lapsed: hasWayLapsed(stops, putAt(edit, [...stops, stop], stop, index)) };
   });
+  if (lapsed) {
+    offerUndo(i18n.t('stops.wayLapsed'), edit => edit.remove(id));
+  }
+  return id;
 }
 
 /** An `index` moves the stop there. Reaching it, or taking that back, also sets the trip's status. */
-export function updateStop(
+export async function updateStop(
   { id, tripId }: Stop,
   { index, ...change }: Partial<StopFields> & { index?: number },
 ): Promise<void> {
-  return editRecords((edit, library) => {
+  const lapsedFrom = await editRecords((edit, library) => {
     const content = contentOf(library, tripId);
     const stop = edit.update('stop', id, change);
     // If another phone deleted it while its form was open, this edit has brought it back.
@@ -78,7 +83,18 @@ export function updateStop(
     if (change.reachedOn !== undefined) {
       setReached(edit, { ...content, stops }, id, change.reachedOn);
     }
+    return hasWayLapsed(content.stops, stops) ? content.stops : [];
   });
+  const was = lapsedFrom.find(stop => stop.id === id);
+  if (was) {
+    const { name, lat, lon, countryCode } = was;
+    offerUndo(i18n.t('stops.wayLapsed'), (edit, library) => {
+      const stop = edit.update('stop', id, { name, lat, lon, countryCode });
+      if (index !== undefined) {
+        putAt(edit, contentOf(library, tripId).stops, stop, lapsedFrom.indexOf(was));
+      }
+    });
+  }
 }
 
 export async function reachToday({ id, tripId }: Stop, message: string): Promise<void> {
@@ -95,9 +111,21 @@ export async function reachToday({ id, tripId }: Stop, message: string): Promise
 
 /** Undo is refused if another stop has filled the trip meanwhile. */
 export async function removeStop(stop: Stop, message: string): Promise<void> {
-  await editRecords(edit => edit.remove(stop.id));
+  const rewritten = await editRecords((edit, library) => {
+    const stops = library[stop.tripId]?.stops ?? [];
+    edit.remove(stop.id);
+    return amendWays(
+      edit,
+      stops,
+      withoutStop(
+        stops,
+        stops.findIndex(({ id }) => id === stop.id),
+      ),
+    );
+  });
   offerUndo(message, (edit, library) => {
     stopCountSchema.parse(contentOf(library, stop.tripId).stops.length + 1);
     edit.restore(stop.id);
+    rewritten.forEach(({ id, way }) => edit.amend('stop', id, { way }));
   });
 }

@@ -10,6 +10,7 @@ export const stops = defineStrings({
     after: 'After {{name}}',
     added: '{{name}} added',
     deleted: '{{name}} deleted',
+    wayLapsed: 'The way you chose no longer fits these stops',
   },
   pt: {
     addStop: 'Adicionar parada',
@@ -20,6 +21,7 @@ export const stops = defineStrings({
     after: 'Depois de {{name}}',
     added: 'Parada adicionada: {{name}}',
     deleted: 'Parada excluída: {{name}}',
+    wayLapsed: 'O caminho escolhido não serve mais para estas paradas',
   },
 });
 

@@ -3,9 +3,10 @@ import {
   stopBodySchema,
   tripBodySchema,
   type BodyInputOf,
+  type Stop,
   type Trip,
 } from '@sulear/core/records';
-import type { ImportedLodging } from '@sulear/core/route-file';
+import type { ImportedClosure, ImportedLodging, ImportedStop } from '@sulear/core/route-file';
 import { attempt, confirm } from '../../components/ui/feedback';
 import { editRecords, useDeletedTrips, useLibrary, type TripContent } from '../../data/library';
 import { i18n } from '../../i18n';
@@ -16,8 +17,9 @@ const FREE_TRIPS = 1;
 
 export interface NewTrip {
   trip: BodyInputOf<'trip'>;
-  stops?: Omit<BodyInputOf<'stop'>, 'tripId' | 'order'>[];
+  stops?: (Omit<BodyInputOf<'stop'>, 'tripId' | 'order' | 'way'> & Pick<ImportedStop, 'way'>)[];
   lodgings?: ImportedLodging[];
+  closures?: ImportedClosure[];
 }
 
 async function hasRoomForTrip(): Promise<boolean> {
@@ -29,6 +31,7 @@ export async function createTrip({
   trip,
   stops = [],
   lodgings = [],
+  closures = [],
 }: NewTrip): Promise<Trip | null> {
   if (!(await hasRoomForTrip())) {
     return null;
@@ -36,9 +39,18 @@ export async function createTrip({
   return editRecords(edit => {
     const created = edit.create('trip', trip);
     const tripId = created.id;
-    const saved = stops.map((stop, index) =>
-      edit.create('stop', { ...stop, tripId, order: (index + 1) * ORDER_GAP }),
-    );
+    const saved: Stop[] = [];
+    // From the end, since a way names the stop that it leads to.
+    for (const [index, { way, ...stop }] of [...stops.entries()].reverse()) {
+      const next = saved[index + 1];
+      saved[index] = edit.create('stop', {
+        ...stop,
+        tripId,
+        order: (index + 1) * ORDER_GAP,
+        way: way && next && { ...way, nextStopId: next.id },
+      });
+    }
+    closures.forEach(closure => edit.create('closure', { ...closure, tripId }));
     for (const lodging of lodgings) {
       edit.create('lodging', { ...lodging, tripId, stopId: saved[lodging.stopIndex ?? -1]?.id });
     }
@@ -52,7 +64,7 @@ export function previewTrip({ trip, stops = [] }: NewTrip): Pick<TripContent, 't
   return {
     trip: { ...tripBodySchema.parse(trip), id: tripId, updatedAt: 0 },
     stops: stops.map((stop, order) => ({
-      ...stopBodySchema.parse({ ...stop, tripId, order }),
+      ...stopBodySchema.parse({ ...stop, tripId, order, way: null }),
       id: String(order),
       updatedAt: 0,
     })),

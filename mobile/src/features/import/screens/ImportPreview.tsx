@@ -22,11 +22,12 @@ export function ImportPreview({ route }: ImportPreviewProps): ReactNode {
   const form = useSchemaForm(schema, { name: route.name, vehicleType: 'car' });
 
   async function save(values: z.output<typeof schema>): Promise<void> {
-    const { format, trackKm, stops, lodgings } = route;
+    const { format, trackKm, stops, lodgings, closures } = route;
     const created = await createTrip({
       trip: { ...values, source: format, trackKm },
       stops,
       lodgings,
+      closures,
     });
     if (created) {
       showTrip(created.id);
