@@ -7,6 +7,8 @@ type Fault = 'hang' | number;
 
 const sound = () => ({
   cut: false,
+  /** Requests for these paths get no answer, until the link is reset. */
+  hangs: null as RegExp | null,
   /** It begins once this many more tiles have passed. */
   fault: null as { kind: Fault; afterTiles: number } | null,
   /** This many more requests for places along a road are refused, as by a busy server. */
@@ -22,6 +24,7 @@ const sound = () => ({
 
 /** The network between a phone and the API, on `port`: it counts what passes, and breaks on request. */
 export async function startLink(port: number, apiUrl: string) {
+  const hung = [];
   const server = createServer((asked, answer) => {
     const isTile = asked.url.startsWith('/map/tiles/');
     if (link.cut) {
@@ -31,6 +34,9 @@ export async function startLink(port: number, apiUrl: string) {
       link.busyFor--;
       return answer.writeHead(429).end(JSON.stringify({ code: 'rate_limited', message: 'Busy' }));
     }
+    if (link.hangs?.test(asked.url)) {
+      return hung.push(asked.socket);
+    }
     if (isTile && link.fault && link.fault.afterTiles-- <= 0) {
       link.faults++;
       return link.fault.kind === 'hang' || answer.writeHead(link.fault.kind).end();
@@ -38,7 +44,7 @@ export async function startLink(port: number, apiUrl: string) {
     const inflated = asked.url === '/map/size' && link.sizeFactor !== 1;
     const headers = { ...asked.headers, ...(inflated && { 'accept-encoding': 'identity' }) };
     const forwarded = request(
-      apiUrl + asked.url,
+      link.apiUrl + asked.url,
       { method: asked.method, headers },
       async reply => {
         if (inflated) {
@@ -59,8 +65,12 @@ export async function startLink(port: number, apiUrl: string) {
 
   const link = {
     ...sound(),
+    apiUrl,
     /** Mends it, and forgets what passed. */
-    reset: () => void Object.assign(link, sound()),
+    reset() {
+      Object.assign(link, sound());
+      hung.splice(0).forEach(socket => socket.destroy());
+    },
     close: () => server.close().closeAllConnections(),
   };
   return link;

@@ -36,9 +36,13 @@ export function contentOf(library: Library, tripId: string): TripContent {
   return content;
 }
 
-/** How every action changes trip data: one transaction, planned on the latest records. */
+/**
+ * How every action changes trip data: one transaction, planned on the latest records. Its library
+ * has the deleted trips too, since they still take changes.
+ */
 export function editRecords<Result>(
   change: (edit: RecordEdit, library: Library) => Result,
 ): Promise<Result> {
-  return workspace().book.edit(change);
+  const { book } = workspace();
+  return book.edit((edit, library) => change(edit, { ...book.deletedTrips, ...library }));
 }

@@ -8,6 +8,7 @@ export * from './import/refusal-strings';
 export * from './import/strings';
 export * from './lodging/strings';
 export * from './money/strings';
+export * from './my-trips/strings';
 export * from './offline-maps/strings';
 export * from './places/strings';
 export * from './position/strings';

@@ -4,7 +4,7 @@ import { FeedScreen, PostScreen } from '../features/community';
 import { CrossingScreen } from '../features/crossings';
 import { DraftScreen, NewDraftScreen } from '../features/drafts';
 import { HomeScreen } from '../features/home';
-import { MyTripsScreen } from '../features/my-trips';
+import { MyTripsScreen, RecentlyDeletedScreen } from '../features/my-trips';
 import { OfflineMapsScreen, SavedMapsScreen } from '../features/offline-maps';
 import { SettingsScreen } from '../features/settings';
 import { TripDetailScreen } from '../features/trip-detail';
@@ -18,6 +18,7 @@ const TripsTab = createNativeStackNavigator({
   screenOptions,
   screens: {
     MyTrips: MyTripsScreen,
+    RecentlyDeleted: RecentlyDeletedScreen,
     TripDetail: TripDetailScreen,
     Crossing: CrossingScreen,
     ...MAPS_SCREENS,

@@ -5,7 +5,6 @@ import { copyUserRecords, readUserRecords } from '../../data/db/user-database';
 import { i18n } from '../../i18n';
 import { preference, type Preference } from '../../platform/preferences';
 import { markedForErasing, markForErasing } from './erase';
-import { hasExpired } from './store';
 
 const knownUserIds = preference('userIds', z.array(z.string()));
 
@@ -25,9 +24,9 @@ function wantsErased(count: number): Promise<boolean> {
 
 async function inherit(earlierId: string, userId: string): Promise<void> {
   const records = await readUserRecords(earlierId);
-  const trips = records.filter(record => record.kind === 'trip' && !record.deleted).length;
-  // A phone that was signed out cannot tell a lost account from one deleted on purpose.
-  if (trips > 0 && ((await hasExpired(earlierId)) || !(await wantsErased(trips)))) {
+  const trips = records.filter(({ kind, body }) => kind === 'trip' && body).length;
+  // A phone whose session has ended cannot tell a lost account from one deleted on purpose.
+  if (trips > 0 && !(await wantsErased(trips))) {
     await copyUserRecords(earlierId, userId);
   }
   await markForErasing(earlierId);
@@ -35,7 +34,7 @@ async function inherit(earlierId: string, userId: string): Promise<void> {
 
 /**
  * A server restored from a backup has lost the accounts made since, and gives their addresses new
- * ones. The phone then holds the only copy of those trips, so they follow the traveller.
+ * ones. The phone then holds the only copy of those trips, so they may follow the traveller.
  */
 export async function inheritEarlierAccount({ id, email }: User): Promise<void> {
   const others = ((await knownUserIds.read()) ?? []).filter(known => known !== id);

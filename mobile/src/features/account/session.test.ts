@@ -3,9 +3,12 @@ import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { startApi, type TestApi } from '../../../../test/support/api.ts';
 import { createClient } from '../../../../test/support/client.ts';
+import { startLink } from '../../../../test/support/link.ts';
 import { seedTrip } from '../../../../test/support/seed-trip.ts';
+import { eraseTrip } from '../../../../test/support/sync-records.ts';
 import { answerQuestion, useFeedback } from '../../components/ui/feedback';
-import { useLibrary } from '../../data/library';
+import { useDeletedTrips, useLibrary } from '../../data/library';
+import { countOpenForm } from '../../data/open-forms';
 import { config } from '../../platform/config';
 import { readToken } from '../../platform/keychain';
 import { preference } from '../../platform/preferences';
@@ -13,9 +16,11 @@ import { forgetSharedFiles } from '../../platform/share-file';
 import { openSqlite } from '../../platform/sqlite';
 import { USER_STORES } from '../../startup';
 import { device } from '../../testing/device';
+import { confirmAndSignOut } from '../settings/actions';
+import { eraseTripNow } from '../sync/actions';
 import { syncBeforeLeaving, syncNow } from '../sync/job';
 import { useSync } from '../sync/store';
-import { createTrip, updateTrip } from '../trips/actions';
+import { createTrip, deleteTrip, restoreTrip, updateTrip } from '../trips/actions';
 import { deleteAccount } from './actions';
 import { markForErasing } from './erase';
 import { resumeSession, setUserStores, signIn, signOut } from './session';
@@ -25,10 +30,14 @@ import * as accountApi from './api';
 
 setUserStores(USER_STORES);
 
-let api: TestApi;
-beforeAll(async () => void (api = await startApi({ env: { PORT: new URL(config.apiUrl).port } })));
-afterAll(() => api.stop());
+let api: TestApi, link;
+beforeAll(async () => {
+  api = await startApi();
+  link = await startLink(Number(new URL(config.apiUrl).port), api.url);
+});
+afterAll(() => Promise.all([link.close(), api.stop()]));
 afterEach(async () => {
+  link.reset();
   await signOut();
   vi.useRealTimers();
 });
@@ -59,6 +68,15 @@ async function signedInWithTrip(name = 'Andes') {
 async function expire(userId: string) {
   await api.sql('DELETE FROM sessions WHERE user_id = $1', [userId]);
   await syncNow();
+}
+
+/** Answers the question that an action asks, and gives that question once the action has ended. */
+async function answering(action: Promise<unknown>, confirmed: boolean) {
+  await expect.poll(() => useFeedback.getState().question, { timeout: 30_000 }).not.toBeNull();
+  const { question } = useFeedback.getState();
+  answerQuestion(confirmed);
+  await action;
+  return question;
 }
 
 async function expectErased(userId: string) {
@@ -142,28 +160,67 @@ test("unsent changes outlast a sign-out, unseen by the phone's next user", async
   await expect.poll(namesOnServer).toEqual(['Unsent']);
 });
 
-test('trips follow an address whose account a restored server has lost', async () => {
-  const { other, userId } = await signedInWithTrip('Only here');
+test('signing out with all synced asks only if the signal is gone or hangs', async () => {
+  await signedInWithTrip();
+  for (const trouble of [{ cut: true }, { hangs: /./ }]) {
+    Object.assign(link, trouble);
+    expect(await answering(confirmAndSignOut(), false)).toMatchObject({ destructive: true });
+    expect(names()).toEqual(['Andes']);
+    link.reset();
+  }
+  await confirmAndSignOut();
+  expect(useSession.getState().status).toBe('signedOut');
+});
+
+test('Delete now erases nothing unless a sync has just brought all that the trip holds', async () => {
+  const { trip } = await signedInWithTrip();
+  await deleteTrip(trip.id);
+  await syncNow();
+  link.hangs = /^\/sync/;
+  const erasing = eraseTripNow(useDeletedTrips.getState()[trip.id]);
+  await expect(erasing).rejects.toMatchObject({ code: 'timeout' });
+  expect(await namesOnServer()).toEqual(['Andes']);
+});
+
+test.each([
+  ['saved is kept in a copy', ['Typed']],
+  ['left unsaved lets it go', []],
+])('a form that is open when its trip is erased, and then %s', async (_, typed) => {
+  const { other, trip } = await signedInWithTrip();
+  const close = countOpenForm();
+  await eraseTrip(other, trip.id);
+  await syncNow();
+  await Promise.all(typed.map(name => updateTrip(trip.id, { name })));
+  await syncNow();
+  close();
+  await expect.poll(() => trip.id in useLibrary.getState()).toBe(false);
+  await expect.poll(namesOnServer).toEqual(typed);
+  expect(names()).toEqual(typed);
+});
+
+test('a trip in Recently deleted can follow an address whose account the server has lost', async () => {
+  const { other, trip, userId } = await signedInWithTrip('Only here');
   await expire(userId);
+  await deleteTrip(trip.id);
   await api.sql('DELETE FROM users WHERE id = $1', [userId]);
-  await enter(other.email);
+  await answering(enter(other.email), false);
+  await restoreTrip(trip.id);
   expect(useSession.getState().user.id).not.toBe(userId);
   await expect.poll(namesOnServer).toEqual(['Only here']);
 });
 
 test.each([
-  ['kept', false, ['Andes']],
-  ['erased', true, []],
+  ['a sign-out', 'kept', signOut, false, ['Andes']],
+  ['a sign-out', 'erased', signOut, true, []],
+  ['the session lapsed', 'kept', expire, false, ['Andes']],
+  ['the session lapsed', 'erased', expire, true, []],
 ])(
-  'trips of an account that went while signed out are %s, as the traveller says',
-  async (_, erase, left) => {
+  'trips of an account that was deleted after %s are %s, as the traveller says',
+  async (_, __, leave, erase, left) => {
     const { other, userId } = await signedInWithTrip();
-    await signOut();
-    await other.delete('/account');
-    const entering = enter(other.email);
-    await expect.poll(() => useFeedback.getState().question).not.toBeNull();
-    answerQuestion(erase);
-    await entering;
+    await leave(userId);
+    await (await api.signIn(other.email)).delete('/account');
+    await answering(enter(other.email), erase);
     await syncNow();
     expect(await namesOnServer()).toEqual(left);
     await signOut();

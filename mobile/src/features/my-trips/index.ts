@@ -1,1 +1,2 @@
 export { MyTripsScreen } from './screens/MyTripsScreen';
+export { RecentlyDeletedScreen } from './screens/RecentlyDeletedScreen';

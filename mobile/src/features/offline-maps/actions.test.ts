@@ -225,7 +225,7 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     await expectToHoldJust([...trip.maps.regions, ...other.maps.regions]);
 
     await deleteTrip(trip.id);
-    await eraseTripNow(trip.id);
+    await eraseTripNow(workspace().book.deletedTrips[trip.id]);
     await expectToHoldJust(other.maps.regions);
     expect(await savedPlaces()).not.toEqual([]);
 
@@ -239,7 +239,7 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
   test('a trip deleted in mid-download pauses, and leaves nothing once erased', async () => {
     await downloadUntil('hang');
     await deleteTrip(trip.id);
-    await eraseTripNow(trip.id);
+    await eraseTripNow(workspace().book.deletedTrips[trip.id]);
     await expect.poll(files).toEqual([]);
     expect(trip.states).toEqual({
       AR: ['queued', 'downloading', 'paused'],
@@ -253,7 +253,10 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     await deleteTrip(trip.id);
     await syncNow();
     await sync(other, [expenseRecord({ tripId: trip.id })]);
-    expect(await eraseTripNow(trip.id), 'Delete now stops at work that it finds').toBe(false);
+    expect(
+      await eraseTripNow(workspace().book.deletedTrips[trip.id]),
+      'Delete now stops at work that it finds',
+    ).toBe(false);
     await forceQuit();
     await restoreTrip(trip.id);
     expect(trip.statuses()).toEqual(['ready', 'ready']);

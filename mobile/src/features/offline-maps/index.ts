@@ -3,6 +3,7 @@ export { attachMapRegions } from './job';
 export { attachMapSizes } from './map-sizes';
 export { savedPlaces, searchSavedPlaces } from './saved-places';
 export { useMapsStatus } from './trip-maps';
+export { KeptMapsRow } from './screens/KeptMapsRow';
 export { OfflineMapsButton } from './screens/OfflineMapsButton';
 export { OfflineMapsScreen } from './screens/OfflineMapsScreen';
 export { SavedMapsRow } from './screens/SavedMapsRow';

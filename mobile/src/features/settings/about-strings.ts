@@ -10,6 +10,10 @@ export const about = defineStrings({
       title: 'Your trips are private',
       text: 'Stops and lodging, with their coordinates, are kept under your account along with expenses and checklists, so that a new phone gets them back. No other traveller sees them.',
     },
+    deleted: {
+      title: 'A deleted trip is kept for {{days}} days',
+      text: 'It waits in Recently deleted, on your phones and on the server, unless you choose Delete now. For an erased trip, post or account, the server keeps only a random id and the time, so that a restored backup does not bring it back.',
+    },
     searches: {
       title: 'Searches are not linked to you',
       text: 'Routes, place searches and map downloads leave no record of who asked. What you tell the planner is not kept, and imported files stay on the phone.',
@@ -46,6 +50,10 @@ export const about = defineStrings({
     trips: {
       title: 'Suas viagens são privadas',
       text: 'Paradas e pernoites, com as coordenadas, ficam na sua conta junto com gastos e checklists, para voltarem em um celular novo. Nenhum outro viajante vê.',
+    },
+    deleted: {
+      title: 'Uma viagem excluída fica guardada por {{days}} dias',
+      text: 'Ela espera na Lixeira, nos seus celulares e no servidor, a não ser que você escolha Excluir agora. De uma viagem, publicação ou conta apagada, o servidor guarda só um código aleatório e a hora, para que um backup restaurado não a traga de volta.',
     },
     searches: {
       title: 'As buscas não são ligadas a você',

@@ -1,6 +1,7 @@
 import { localDay } from '@sulear/core/calendar';
 import { confirm, showToast } from '../../components/ui/feedback';
 import { ApiError } from '../../data/api/client';
+import { fetchHealth } from '../../data/api/health';
 import { useDeletedTrips, useLibrary } from '../../data/library';
 import { i18n } from '../../i18n';
 import { shareFile } from '../../platform/share-file';
@@ -40,14 +41,20 @@ export async function exportAndTell(): Promise<void> {
   }
 }
 
+/** It asks if changes are unsent, or if the server does not answer, since signing in needs it. */
 export async function confirmAndSignOut(): Promise<void> {
-  const count = await syncBeforeLeaving();
+  const [count, health] = await Promise.all([syncBeforeLeaving(), fetchHealth().catch(() => null)]);
+  const warnings = [
+    ...(health ? [] : [i18n.t('settings.noSignalMessage')]),
+    ...(count > 0 ? [i18n.t('settings.unsentMessage')] : []),
+  ];
   const question = {
-    title: i18n.t('settings.unsentTitle', { count }),
-    message: i18n.t('settings.unsentMessage'),
+    title: count > 0 ? i18n.t('settings.unsentTitle', { count }) : i18n.t('settings.noSignalTitle'),
+    message: warnings.join(' '),
     confirmLabel: i18n.t('settings.signOutAnyway'),
+    destructive: !health,
   };
-  if (count === 0 || (await confirm(question))) {
+  if (warnings.length === 0 || (await confirm(question))) {
     await signOut();
   }
 }

@@ -31,6 +31,9 @@ export const settings = defineStrings({
     unsentTitle_other: '{{count}} changes are not synced',
     unsentMessage:
       'What is not synced stays on this phone, and is sent when you next sign in here.',
+    noSignalTitle: 'Sign out with no connection?',
+    noSignalMessage:
+      'Signing in again needs a signal. Until then you cannot open your trips or saved maps.',
     signOutAnyway: 'Sign out anyway',
     deleteAccount: 'Delete account',
     deleteTitle: 'Delete your account?',
@@ -69,6 +72,9 @@ export const settings = defineStrings({
     unsentTitle_one: '{{count}} alteração não foi enviada',
     unsentTitle_other: '{{count}} alterações não foram enviadas',
     unsentMessage: 'O que falta enviar fica neste celular e segue quando você entrar aqui de novo.',
+    noSignalTitle: 'Sair sem conexão?',
+    noSignalMessage:
+      'Para entrar de novo é preciso ter sinal. Até lá, você fica sem suas viagens e seus mapas salvos.',
     signOutAnyway: 'Sair mesmo assim',
     deleteAccount: 'Excluir conta',
     deleteTitle: 'Excluir sua conta?',

@@ -1,4 +1,4 @@
-export { eraseTripNow } from './actions';
+export { daysLeft, eraseTripNow } from './actions';
 export { attachSync, syncBeforeLeaving } from './job';
 export { SignInAgainScreen } from './screens/SignInAgainScreen';
 export { SyncPill } from './screens/SyncPill';

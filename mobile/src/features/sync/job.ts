@@ -4,6 +4,7 @@ import { ApiError, request } from '../../data/api/client';
 import type { RecordBook } from '../../data/db/record-book';
 import { asPending } from '../../data/db/record-queries';
 import { startNetworkJob, type NetworkJob } from '../../data/network-job';
+import { useOpenForms } from '../../data/open-forms';
 import { SyncEngine } from '../../data/sync/sync-engine';
 import { workspace, type Attach } from '../../data/workspace';
 import { useSessionExpired } from '../account';
@@ -19,6 +20,23 @@ function postSync(data: SyncRequest, signal: AbortSignal): Promise<SyncAnswer> {
   return request(schema, { method: 'POST', url: '/sync', data, signal, timeout: SYNC_TIMEOUT_MS });
 }
 
+class FormInTheWay extends Error {}
+
+/**
+ * An answer that takes a trip away is dropped while a form is open, as if it had been lost. It comes
+ * again once the form has closed, when anything saved there is unsent work, and so is kept in a copy.
+ */
+function sparingForms(book: RecordBook, answer: SyncAnswer): SyncAnswer {
+  const merged = answer.results.flatMap(result => ('record' in result ? result.record : []));
+  if (
+    useOpenForms.getState() > 0 &&
+    [...merged, ...answer.records].some(({ id, gone }) => gone && book.records.get(id)?.body)
+  ) {
+    throw new FormInTheWay();
+  }
+  return answer;
+}
+
 let job: NetworkJob | undefined;
 
 function publish({ pending, progress, deletedTrips }: RecordBook): void {
@@ -32,16 +50,24 @@ function publish({ pending, progress, deletedTrips }: RecordBook): void {
 }
 
 export const attachSync: Attach = ({ book }) => {
-  const engine = new SyncEngine(book, postSync);
+  const engine = new SyncEngine(book, async (...call) =>
+    sparingForms(book, await postSync(...call)),
+  );
+  let awaitsForms = false;
   const { wake, stop } = (job = startNetworkJob(async signal => {
     if (useSessionExpired.getState()) {
       return;
     }
+    awaitsForms = false;
     useSync.setState({ running: true });
     try {
       await engine.run(signal);
       useSync.setState({ failure: null });
     } catch (error) {
+      if (error instanceof FormInTheWay) {
+        awaitsForms = true;
+        return;
+      }
       useSync.setState({ failure: error instanceof ApiError ? error.code : 'device' });
       throw error;
     } finally {
@@ -57,6 +83,7 @@ export const attachSync: Attach = ({ book }) => {
     }
   });
   const unwatchSession = useSessionExpired.subscribe(wake);
+  const unwatchForms = useOpenForms.subscribe(count => awaitsForms && count === 0 && wake());
   const timer = setInterval(
     () => AppState.currentState === 'active' && !useSync.getState().failure && wake(),
     LOOK_FOR_CHANGES_MS,
@@ -65,6 +92,7 @@ export const attachSync: Attach = ({ book }) => {
     clearInterval(timer);
     unsubscribe();
     unwatchSession();
+    unwatchForms();
     await stop();
     useSync.setState(useSync.getInitialState());
   };

@@ -24,12 +24,16 @@ export const sync = defineStrings({
     now: 'Sync now',
     expired: 'Session expired. Your trips are safe on this phone.',
     signInAgain: 'Sign in again',
-    rescued: '“{{name}}” was deleted on another phone. Your newer changes are kept as a new trip.',
+    unseenWork: '“{{name}}” was deleted on a phone that had not seen its latest changes.',
+    notNow: 'Not now',
+    rescued:
+      '“{{name}}” was deleted for good before this phone sent its changes, so a copy was kept in My Trips.',
     gotIt: 'Got it',
     earlier: {
       title_one: 'This phone holds {{count}} earlier trip',
       title_other: 'This phone holds {{count}} earlier trips',
-      message: 'This e-mail address had another account, which the server no longer has.',
+      message:
+        'The account that this e-mail address had was deleted, or the server lost it. Whatever you keep is sent to your new account.',
       erase: 'Erase from this phone',
       keep: 'Keep in this account',
     },
@@ -47,7 +51,8 @@ export const sync = defineStrings({
       invalid: 'One of its values was not accepted.',
       tooLarge: 'It is too large. Shorten its text.',
       idInUse: 'It clashes with another record. Add it again.',
-      accountFull: 'Your account is full. Delete a trip for good to make room.',
+      accountFull:
+        'Your account is full. To make room, delete a trip, then tap Delete now in Recently deleted.',
       wrongClock: 'It is dated in the future. Check this phone’s clock.',
       forbidden: 'Only the trip’s owner can do this.',
     },
@@ -75,13 +80,16 @@ export const sync = defineStrings({
     now: 'Sincronizar agora',
     expired: 'A sessão expirou. Suas viagens continuam neste celular.',
     signInAgain: 'Entrar de novo',
+    unseenWork: '“{{name}}” foi excluída em um celular que não tinha visto as últimas alterações.',
+    notNow: 'Agora não',
     rescued:
-      '“{{name}}” foi excluída em outro celular. Suas alterações mais recentes ficaram em uma nova viagem.',
+      '“{{name}}” foi excluída de vez antes de este celular enviar suas alterações. Uma cópia ficou em Viagens.',
     gotIt: 'Entendi',
     earlier: {
       title_one: 'Este celular guarda {{count}} viagem antiga',
       title_other: 'Este celular guarda {{count}} viagens antigas',
-      message: 'Este e-mail tinha outra conta, que não existe mais no servidor.',
+      message:
+        'A conta que este e-mail tinha foi excluída, ou o servidor a perdeu. O que você mantiver será enviado para a conta nova.',
       erase: 'Apagar deste celular',
       keep: 'Manter nesta conta',
     },
@@ -99,7 +107,8 @@ export const sync = defineStrings({
       invalid: 'Um dos valores não foi aceito.',
       tooLarge: 'É grande demais. Encurte o texto.',
       idInUse: 'Está em conflito com outro registro. Adicione de novo.',
-      accountFull: 'Sua conta está cheia. Exclua uma viagem de vez para abrir espaço.',
+      accountFull:
+        'Sua conta está cheia. Para abrir espaço, exclua uma viagem e toque em Excluir agora, na Lixeira.',
       wrongClock: 'Está com data no futuro. Confira o relógio deste celular.',
       forbidden: 'Só quem criou a viagem pode fazer isso.',
     },

@@ -1,3 +1,4 @@
+import { RECENTLY_DELETED_DAYS } from '@sulear/core/contract';
 import {
   ORDER_GAP,
   stopBodySchema,
@@ -7,7 +8,7 @@ import {
   type Trip,
 } from '@sulear/core/records';
 import type { ImportedClosure, ImportedLodging, ImportedStop } from '@sulear/core/route-file';
-import { attempt, confirm } from '../../components/ui/feedback';
+import { attempt, confirm, showToast } from '../../components/ui/feedback';
 import { editRecords, useDeletedTrips, useLibrary, type TripContent } from '../../data/library';
 import { i18n } from '../../i18n';
 import { newId } from '../../platform/ids';
@@ -90,11 +91,19 @@ export async function restoreTrip(tripId: string): Promise<boolean> {
   return allowed;
 }
 
+export async function restoreAndTell({ id, name }: Trip): Promise<boolean> {
+  const restored = await restoreTrip(id);
+  if (restored) {
+    showToast({ message: i18n.t('trips.restored', { name }) });
+  }
+  return restored;
+}
+
 /** Tells whether the trip is gone. */
 export async function confirmAndDeleteTrip({ id, name }: Trip): Promise<boolean> {
   const confirmed = await confirm({
     title: i18n.t('trips.deleteTitle', { name }),
-    message: i18n.t('trips.deleteMessage'),
+    message: i18n.t('trips.deleteMessage', { days: RECENTLY_DELETED_DAYS }),
     confirmLabel: i18n.t('common.delete'),
     destructive: true,
   });

@@ -2,7 +2,7 @@ export {
   confirmAndDeleteTrip,
   createTrip,
   previewTrip,
-  restoreTrip,
+  restoreAndTell,
   updateTrip,
   type NewTrip,
 } from './actions';
@@ -15,6 +15,6 @@ export {
   type TripView,
 } from './trip-view';
 export { deleteWithUndo, offerUndo } from './undo';
-export { showTrip } from './screens/show-trip';
+export { showMyTrips, showRecentlyDeleted, showTrip } from './screens/show-trip';
 export { TripFormScreen } from './screens/TripFormScreen';
 export { tripScreen, WithTrip } from './screens/WithTrip';

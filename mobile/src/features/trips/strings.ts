@@ -11,8 +11,10 @@ export const trips = defineStrings({
     deleteTrip: 'Delete trip',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage:
-      'Its stops, expenses, lodging, checklist and maps go with it, on all your phones.',
+      'It moves to Recently deleted on all your phones. You can restore it, with everything in it, for {{days}} days.',
     deleted: 'This trip was deleted.',
+    restore: 'Restore',
+    restored: '“{{name}}” is back.',
     name: 'Name',
     namePlaceholder: 'Ushuaia in February',
     startDate: 'Start date',
@@ -33,8 +35,10 @@ export const trips = defineStrings({
     deleteTrip: 'Excluir viagem',
     deleteTitle: 'Excluir “{{name}}”?',
     deleteMessage:
-      'Paradas, gastos, pernoites, checklist e mapas vão junto, em todos os seus celulares.',
+      'Ela vai para a Lixeira em todos os seus celulares. Dá para restaurar, com tudo o que tem, por {{days}} dias.',
     deleted: 'Esta viagem foi excluída.',
+    restore: 'Restaurar',
+    restored: '“{{name}}” está de volta.',
     name: 'Nome',
     namePlaceholder: 'Ushuaia em fevereiro',
     startDate: 'Data de partida',

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { useLibrary } from '../../data/library';
+import { useDeletedTrips, useLibrary } from '../../data/library';
 import { useSessionExpired } from '../../features/account/store';
 import { requestDraft, useDraft } from '../../features/drafts/store';
 import { pickRouteFile } from '../../features/import/store';
@@ -48,6 +48,17 @@ interface Visit {
 
 const plain = [{}];
 const withNoTrips = { prepare: () => useLibrary.setState({}, true) };
+const withDeletedTrips = (shows?: string) => ({
+  prepare() {
+    const { [tripId]: full, [emptyTripId]: empty } = useLibrary.getState();
+    useDeletedTrips.setState({
+      [tripId]: { ...full, erasesAt: Date.now(), unseenWork: '1' },
+      [emptyTripId]: { ...empty, erasesAt: null, unseenWork: null },
+    });
+    withNoTrips.prepare();
+  },
+  shows,
+});
 const ofTrip = (shows?: string, more = () => ({})) => ({
   prepare: () => ({ tripId, ...more() }),
   shows,
@@ -61,7 +72,8 @@ const ofBothTrips = (shows?: string, more = {}) => [
 /** The ways to open each screen. A screen that is missing here fails the test. */
 export const VISITS: Record<string, Visit[]> = {
   HomeTab: [{ shows: 'Andes crossing' }, withNoTrips],
-  MyTrips: [{ shows: 'Andes crossing' }, withNoTrips],
+  MyTrips: [{ shows: 'Andes crossing' }, withNoTrips, withDeletedTrips()],
+  RecentlyDeleted: [withDeletedTrips('Andes crossing'), {}],
   TripForm: [{}, ofTrip('Andes crossing')],
   TripDetail: [
     ...ofBothTrips('Mendoza', { segment: 'route' }),

@@ -8,9 +8,12 @@ import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
+import { SettingsRow } from '../../../components/ui/SettingsRow';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
-import { useLibrary } from '../../../data/library';
+import { useDeletedTrips, useLibrary } from '../../../data/library';
+import { space } from '../../../theme';
 import { startImport } from '../../import';
+import { showRecentlyDeleted } from '../../trips';
 import { TripCard } from './TripCard';
 
 const RANK: Record<TripStatus, number> = { active: 0, planning: 1, done: 2 };
@@ -19,6 +22,7 @@ export function MyTripsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const library = useLibrary();
+  const deletedCount = useDeletedTrips(deleted => Object.keys(deleted).length);
   const trips = useMemo(
     () =>
       Object.values(library).sort(
@@ -55,9 +59,23 @@ export function MyTripsScreen(): ReactNode {
           </Row>
         }
         ListEmptyComponent={<EmptyState icon="map-marker-path" message={t('trips.empty')} />}
+        ListFooterComponentStyle={styles.footer}
+        ListFooterComponent={
+          deletedCount > 0 ? (
+            <SettingsRow
+              icon="trash-can-outline"
+              title={t('recentlyDeleted.title')}
+              detail={t('recentlyDeleted.trips', { count: deletedCount })}
+              onPress={showRecentlyDeleted}
+            />
+          ) : null
+        }
       />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+  footer: { marginTop: space.s, paddingHorizontal: space.l },
+});

@@ -8,7 +8,7 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
-import { useLibrary, type TripContent } from '../../../data/library';
+import { useDeletedTrips, useLibrary, type TripContent } from '../../../data/library';
 import { space } from '../../../theme';
 import { useMapRegions } from '../store';
 import { TripMapsCard } from './TripMapsCard';
@@ -24,11 +24,12 @@ export function SavedMapsScreen(): ReactNode {
   const trips = Object.values(useLibrary()).sort(
     (a, b) => rank(b) - rank(a) || b.trip.updatedAt - a.trip.updatedAt,
   );
+  const deleted = Object.values(useDeletedTrips()).filter(rank);
 
   return (
     <Screen title={t('offlineMaps.title')} leave="back">
       <FlashList
-        data={trips}
+        data={[...trips, ...deleted]}
         keyExtractor={({ trip }) => trip.id}
         renderItem={({ item }) => (
           <View style={styles.item}>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/ui/Icon';
-import type { TripContent } from '../../../data/library';
+import { useDeletedTrips, type TripContent } from '../../../data/library';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
 import { useItinerary } from '../../legs';
+import { showRecentlyDeleted } from '../../trips';
 import { deleteTripMaps } from '../actions';
 import { useSpaceUsed } from '../map-sizes';
 import { useMapsStatus, useTripRegions } from '../trip-maps';
@@ -30,14 +31,18 @@ export function TripMapsCard({ content }: TripMapsCardProps): ReactNode {
   const { id: tripId, name } = content.trip;
   const status = useMapsStatus({ content, itinerary: useItinerary(content) });
   const bytes = useSpaceUsed(useTripRegions(tripId));
-  const tone = status === 'partial' ? 'warning' : undefined;
+  const isDeleted = useDeletedTrips(deleted => tripId in deleted);
+  const state = t(isDeleted ? 'offlineMaps.ofDeletedTrip' : `offlineMaps.status.${status}`);
+  const tone = status === 'partial' && !isDeleted ? 'warning' : undefined;
   return (
     <MapsCard
-      emblem={<Icon name={ICONS[status]} color={tone} />}
+      emblem={<Icon name={isDeleted ? 'clock-outline' : ICONS[status]} color={tone} />}
       name={name}
-      detail={facts(t(`offlineMaps.status.${status}`), status !== 'none' && format.bytes(bytes))}
+      detail={facts(state, status !== 'none' && format.bytes(bytes))}
       tone={tone}
-      onPress={() => navigation.navigate('OfflineMaps', { tripId })}>
+      onPress={
+        isDeleted ? showRecentlyDeleted : () => navigation.navigate('OfflineMaps', { tripId })
+      }>
       {status !== 'none' && (
         <DeleteMapsButton name={name} onDelete={() => deleteTripMaps(tripId)} />
       )}

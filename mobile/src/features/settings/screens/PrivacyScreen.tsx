@@ -1,3 +1,4 @@
+import { RECENTLY_DELETED_DAYS } from '@sulear/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
@@ -11,6 +12,7 @@ import { Text } from '../../../components/ui/Text';
 const TOPICS = [
   ['position', 'crosshairs-gps'],
   ['trips', 'lock-outline'],
+  ['deleted', 'trash-can-outline'],
   ['searches', 'magnify'],
   ['posts', 'account-group-outline'],
   ['crashes', 'bug-outline'],
@@ -29,7 +31,7 @@ export function PrivacyScreen(): ReactNode {
               <Row gap="m">
                 <Icon name={icon} />
                 <Text role="heading" variant="cardTitle" grow>
-                  {t(`about.${topic}.title`)}
+                  {t(`about.${topic}.title`, { days: RECENTLY_DELETED_DAYS })}
                 </Text>
               </Row>
               <Text>{t(`about.${topic}.text`)}</Text>

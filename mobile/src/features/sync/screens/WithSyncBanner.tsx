@@ -6,11 +6,12 @@ import { Button } from '../../../components/ui/Button';
 import { attempt } from '../../../components/ui/feedback';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { useLibrary } from '../../../data/library';
+import { useDeletedTrips, useLibrary } from '../../../data/library';
 import { navigationRef } from '../../../platform/navigation-ref';
 import { colors, radius, space } from '../../../theme';
 import { useSessionExpired } from '../../account';
-import { acknowledgeRescue } from '../job';
+import { restoreAndTell } from '../../trips';
+import { acknowledgeRescue, dismissUnseenWork } from '../job';
 import { useSync } from '../store';
 
 interface WithSyncBannerProps {
@@ -21,6 +22,7 @@ interface Banner {
   message: string;
   label: string;
   onPress: () => void;
+  onDismiss?: () => void;
 }
 
 function watchRoute(listener: () => void): () => void {
@@ -35,12 +37,22 @@ function useBanner(): Banner | undefined {
   const { t } = useTranslation();
   const rescuedIds = useSync(sync => sync.rescuedTripIds);
   const rescued = useLibrary(library => rescuedIds.map(id => library[id]?.trip).find(Boolean));
+  const unseenId = useSync(sync => sync.unseenWorkTripIds[0]);
+  const deleted = useDeletedTrips(trips => trips[unseenId ?? '']?.trip);
   const signingIn = useSyncExternalStore(watchRoute, isSigningIn);
   if (useSessionExpired() && !signingIn) {
     return {
       message: t('sync.expired'),
       label: t('sync.signInAgain'),
       onPress: () => navigationRef.navigate('SignInAgain'),
+    };
+  }
+  if (deleted) {
+    return {
+      message: t('sync.unseenWork', { name: deleted.name }),
+      label: t('trips.restore'),
+      onPress: () => attempt(restoreAndTell(deleted)),
+      onDismiss: () => attempt(dismissUnseenWork(deleted.id)),
     };
   }
   return (
@@ -54,15 +66,24 @@ function useBanner(): Banner | undefined {
 
 /** Says what sync needs the traveller to know. It pushes the screens down, and so hides nothing. */
 export function WithSyncBanner({ children }: WithSyncBannerProps): ReactNode {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const banner = useBanner();
   return (
     <>
       {banner && (
-        <Row style={[styles.banner, { marginTop: insets.top + space.s }]}>
-          <Text role="alert" variant="caption" color="warningOnShell" grow>
+        <Row wrap style={[styles.banner, { marginTop: insets.top + space.s }]}>
+          <Text
+            role="alert"
+            variant="caption"
+            color="warningOnShell"
+            grow
+            style={banner.onDismiss && styles.ownLine}>
             {banner.message}
           </Text>
+          {banner.onDismiss && (
+            <Button small look="raised" label={t('sync.notNow')} onPress={banner.onDismiss} />
+          )}
           <Button
             small
             look="white"
@@ -81,11 +102,13 @@ export function WithSyncBanner({ children }: WithSyncBannerProps): ReactNode {
 
 const styles = StyleSheet.create({
   banner: {
+    justifyContent: 'flex-end',
     marginHorizontal: space.s,
     padding: space.s,
     paddingLeft: space.m,
     borderRadius: radius.card,
     backgroundColor: colors.shellRaised,
   },
+  ownLine: { minWidth: '100%', paddingVertical: space.xs },
   action: { maxWidth: '45%' },
 });

@@ -3,9 +3,13 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { attempt } from '../../../components/ui/feedback';
 import { Screen } from '../../../components/ui/Screen';
-import { useTripContent, type TripContent } from '../../../data/library';
+import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { useDeletedTrips, useTripContent, type TripContent } from '../../../data/library';
+import { useOpenForms } from '../../../data/open-forms';
 import { useItinerary } from '../../legs';
+import { restoreAndTell } from '../actions';
 import type { TripView } from '../trip-view';
 import { showMyTrips } from './show-trip';
 
@@ -17,15 +21,26 @@ interface WithTripProps {
 /** The root of any screen about one trip, which another phone may delete while it is open. */
 export function WithTrip({ tripId, children }: WithTripProps): ReactNode {
   const { t } = useTranslation();
-  const content = useTripContent(tripId);
+  const deleted = useDeletedTrips(trips => trips[tripId]);
+  // A deleted trip still takes changes, so its screens stay until the form on top of them closes.
+  const isHeld = useOpenForms(count => count > 0 && deleted !== undefined);
+  const content = useTripContent(tripId) ?? (isHeld && deleted);
   if (content) {
     return <Planned key={tripId} content={content} render={children} />;
   }
   return (
     <Screen title={t('trips.title')}>
-      <EmptyState icon="trash-can-outline" message={t('trips.deleted')}>
-        <Button look="plain" label={t('common.back')} onPress={showMyTrips} />
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState icon="trash-can-outline" message={t('trips.deleted')}>
+          {deleted && (
+            <Button
+              label={t('trips.restore')}
+              onPress={() => attempt(restoreAndTell(deleted.trip))}
+            />
+          )}
+          <Button look="plain" label={t('common.back')} onPress={showMyTrips} />
+        </EmptyState>
+      </ScrollContent>
     </Screen>
   );
 }

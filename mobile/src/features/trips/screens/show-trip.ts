@@ -19,3 +19,8 @@ export function showMyTrips(): void {
     { pop: true },
   );
 }
+
+export function showRecentlyDeleted(): void {
+  const params = { screen: 'RecentlyDeleted', initial: false, pop: true } as const;
+  navigationRef.navigate('Tabs', { screen: 'TripsTab', params }, { pop: true });
+}

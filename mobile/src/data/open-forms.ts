@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+
+/** How many forms are open. While one is, another phone's delete must leave it a trip to save to. */
+export const useOpenForms = create<number>(() => 0);
+
+/** Counts a form until the result is called. */
+export function countOpenForm(): () => void {
+  useOpenForms.setState(count => count + 1, true);
+  return () => useOpenForms.setState(count => count - 1, true);
+}
