@@ -22,15 +22,16 @@ COPY backend/map-assets backend/map-assets
 COPY backend/migrations backend/migrations
 COPY --from=build /app/backend/dist backend/dist
 # The commands can be linked only now that their files exist.
-RUN npm rebuild @sulear/backend && install --directory --owner node --group node /data
+RUN npm rebuild @sulear/backend && install --directory --owner node --group node /data /deletions
 
 ENV PATH=/app/node_modules/.bin:$PATH \
   NODE_ENV=production \
   HOST=0.0.0.0 \
   PORT=3001 \
-  MAP_DATA_DIR=/data
+  MAP_DATA_DIR=/data \
+  DELETIONS_FILE=/deletions/deletions.jsonl
 USER node
-VOLUME /data
+VOLUME /data /deletions
 EXPOSE 3001
 HEALTHCHECK --interval=15s --timeout=10s --start-period=60s \
   CMD ["node", "--eval", "fetch(`http://127.0.0.1:${process.env.PORT}/health`).then(({ ok }) => process.exit(ok ? 0 : 1))"]

@@ -14,6 +14,7 @@ services:
       HOST: 0.0.0.0
       PORT: 3001
       MAP_DATA_DIR: /data
+      DELETIONS_FILE: /deletions/deletions.jsonl
       # As the postgres service gets it. The API connects there unless .env has a DATABASE_URL.
       COMPOSE_POSTGRES_PASSWORD: ${POSTGRES_PASSWORD}
       # The port below is on loopback, so the only caller is your proxy, through Docker's network.
@@ -24,6 +25,7 @@ services:
       - 127.0.0.1:${PORT:-3001}:3001
     volumes:
       - map:/data
+      - deletions:/deletions
     depends_on:
       postgres:
         condition: service_healthy
@@ -75,4 +77,5 @@ services:
 
 volumes:
   database:
+  deletions:
   map:

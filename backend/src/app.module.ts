@@ -3,6 +3,7 @@ import { DatabaseModule } from './database/database.module.ts';
 import { AccountModule } from './account/account.module.ts';
 import { AiModule } from './ai/ai.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
+import { DeletionsModule } from './deletions/deletions.module.ts';
 import { FairModule } from './fair/fair.module.ts';
 import { FxModule } from './fx/fx.module.ts';
 import { HealthModule } from './health/health.module.ts';
@@ -30,6 +31,7 @@ import { TripsModule } from './trips/trips.module.ts';
     TripsModule,
     SyncModule,
     PostsModule,
+    DeletionsModule,
   ],
 })
 export class AppModule {}

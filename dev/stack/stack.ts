@@ -24,6 +24,7 @@ export async function startStack(ports: Ports): Promise<Program[]> {
   const env = {
     ...LOCAL_SETTINGS,
     DATABASE_URL: postgres?.url,
+    DELETIONS_FILE: path.join(STATE_DIR, 'deletions.jsonl'),
     SMTP_URL: inbox.smtpUrl,
     ...settings,
     ...map,

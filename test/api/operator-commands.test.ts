@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { NO_ENTITLEMENT } from '@sulear/core/contract';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { startProgram, typescript } from '../../dev/stack/program.ts';
 import { startApi, type TestApi, type TestUser } from '../support/api.ts';
+import { runSulear } from '../support/operator.ts';
 
 let api: TestApi;
 beforeAll(async () => void (api = await startApi()));
 afterAll(() => api?.stop());
 
-async function sulear(command: string, DATABASE_URL = api.databaseUrl) {
-  const cli = typescript('backend/src/cli/main.ts', ...command.split(' '));
-  const program = startProgram('sulear', cli, { env: { DATABASE_URL } });
-  return { exit: await program.exited, output: program.logs() };
-}
+const sulear = (command: string, DATABASE_URL = api.databaseUrl) =>
+  runSulear(command, { DATABASE_URL });
 
 it('grants a plan that lapses by itself or is revoked', async () => {
   const user = await api.signIn();
@@ -56,6 +53,8 @@ it.each([
   ['plan grant nobody@example.com monthly', 'No account has the address'],
   ['plan grant a@example.com weekly', 'monthly, annual'],
   [`reports restore ${randomUUID()}`, 'No post has that id'],
+  ['finish-restore lost.jsonl', 'add --deletions-lost'],
+  [`finish-restore ${import.meta.filename}`, 'Line 1 of'],
 ])('explains a failure: %#', async (command, message) => {
   expect(await sulear(command)).toEqual({ exit: 1, output: expect.stringContaining(message) });
 });

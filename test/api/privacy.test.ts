@@ -117,5 +117,7 @@ it('holds nothing of a deleted account in any table', async () => {
   expect(foundIn(await everyRow(), traces)).toEqual(traces);
 
   await user.delete('/account');
-  expect(foundIn(await everyRow(), [...traces, 'Furou'])).toEqual(['Furou']);
+  // Its id stays for a few seconds, on its way to DELETIONS_FILE.
+  const left = async () => foundIn(await everyRow(), [...traces, 'Furou']);
+  await expect.poll(left, { timeout: 30_000, interval: 500 }).toEqual(['Furou']);
 });

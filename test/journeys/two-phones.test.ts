@@ -42,7 +42,7 @@ test(
     for (const phone of [a, b]) {
       await phone.tap(/^Suggested set: Car/);
       await phone.tap(/^Papers: Argentina/);
-      await phone.see(/0 of 21/);
+      await phone.see('Pending: 21');
     }
     await seePill(b, 'Synced');
     await a.setOffline(false);
@@ -53,7 +53,7 @@ test(
     for (const phone of [a, b]) {
       await phone.see(/5,000/);
       await phone.tap('My Trips');
-      await phone.see(/0 of 21/);
+      await phone.see('Pending: 21');
       await phone.tap('My Trips');
       await phone.see(/1\sFeb\s2027/);
     }
@@ -101,7 +101,8 @@ test(
     await syncNow(b);
     await b.tap('Close');
     for (const phone of [a, b]) {
-      await phone.see(/R\$\s5,02[5-7]/);
+      await openTrip(phone, 'Costs');
+      await phone.see(/ARS\s200/);
     }
   },
 );

@@ -1,22 +1,15 @@
-import {
-  copyFileSync,
-  globSync,
-  readdirSync,
-  readFileSync,
-  realpathSync,
-  writeFileSync,
-} from 'node:fs';
+import { copyFileSync, globSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { startInbox } from '../../dev/inbox/inbox.ts';
 import { ROOT } from '../../dev/stack/paths.ts';
 import { freePort, isListening, LOOPBACK } from '../../dev/stack/ports.ts';
 import { startProgram } from '../../dev/stack/program.ts';
-import { setUp } from '../../dev/stack/setup.ts';
 import { createClient } from '../support/client.ts';
 import { createDatabase } from '../support/database.ts';
 import { WITHOUT_OWN_SETTINGS } from '../support/environment.ts';
 import { askLeg } from '../support/legs.ts';
+import { pgDump, pgRestore } from '../support/operator.ts';
 import { tempDir } from '../support/temp-dir.ts';
 import { toyExtract, toyPoint } from '../support/toy-extract.ts';
 import { run } from './run.ts';
@@ -28,11 +21,6 @@ let inbox;
 let env;
 
 const sulear = (...args: string[]) => run(['node_modules/.bin/sulear', ...args], { cwd, env });
-
-function postgres(tool: string, ...args: string[]) {
-  const serverProgram = realpathSync(path.join(setUp('postgres-dir'), 'postgres'));
-  return run([path.join(serverProgram, '..', tool), ...args]);
-}
 
 beforeAll(async () => {
   await run(['npm', 'pack', '--workspace', 'backend', '--pack-destination', cwd]);
@@ -74,8 +62,9 @@ async function startProduction(settings = {}) {
 
 async function signIn(email: string) {
   const url = `http://${LOOPBACK}:${env.PORT}`;
+  const earlier = inbox.messages(email).length;
   await createClient(url).post('/auth/session', { email });
-  await expect.poll(() => inbox.messages(email)).toHaveLength(1);
+  await expect.poll(() => inbox.messages(email)).toHaveLength(earlier + 1);
   const [code] = inbox.messages(email)[0].text.match(/\b\d{6}\b/);
   const { body } = await createClient(url).post('/auth/session', { email, code });
   return createClient(url, body.token);
@@ -131,13 +120,17 @@ it('comes back from a backup made as docs/operators.md says', async () => {
   const { body: account } = await traveller.get('/account');
   expect(account.entitlement).toMatchObject({ active: true, plan: 'annual' });
 
-  const dump = path.join(cwd, 'sulear.dump');
-  await postgres('pg_dump', '--format=custom', `--file=${dump}`, env.DATABASE_URL);
+  const dump = pgDump(env.DATABASE_URL);
   await sulear('plan', 'revoke', 'rider@example.com');
   await api.stop();
 
   const { url } = await createDatabase();
-  await postgres('pg_restore', '--single-transaction', '--no-owner', `--dbname=${url}`, dump);
+  pgRestore(url, dump);
+  await run(['node_modules/.bin/sulear', 'finish-restore'], {
+    cwd,
+    env: { ...env, DATABASE_URL: url },
+  });
   await startProduction({ DATABASE_URL: url });
-  expect((await traveller.get('/account')).body).toEqual(account);
+  expect((await traveller.get('/account')).status).toBe(401);
+  expect((await (await signIn('rider@example.com')).get('/account')).body).toEqual(account);
 });

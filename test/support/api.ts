@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { startInbox } from '../../dev/inbox/inbox.ts';
 import { LOCAL_SETTINGS, startApiServer } from '../../dev/stack/api.ts';
 import { prepareMapData, type MapSource } from '../../dev/stack/map-data.ts';
@@ -8,6 +9,7 @@ import type { Environment } from '../../dev/stack/program.ts';
 import { createClient } from './client.ts';
 import { createDatabase, query } from './database.ts';
 import { WITHOUT_OWN_SETTINGS } from './environment.ts';
+import { tempDir } from './temp-dir.ts';
 
 export interface ApiOptions {
   /** Not built when `env` gives a MAP_DATA_DIR. */
@@ -27,7 +29,8 @@ export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOpt
   const mapSettings = env.MAP_DATA_DIR ? {} : await prepareMapData(map, showProgress);
   const database = databaseUrl ? { url: databaseUrl, remove() {} } : await createDatabase();
   const inbox = await startInbox();
-  const cleanUp = () => Promise.all([inbox.stop(), database.remove()]);
+  const dir = tempDir('api');
+  const cleanUp = () => Promise.all([inbox.stop(), database.remove(), dir.remove()]);
 
   const port = Number(env.PORT ?? (await freePort()));
   const url = `http://${LOOPBACK}:${port}`;
@@ -37,6 +40,7 @@ export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOpt
       ...LOCAL_SETTINGS,
       PUBLIC_URL: url,
       DATABASE_URL: database.url,
+      DELETIONS_FILE: path.join(dir.path, 'deletions.jsonl'),
       SMTP_URL: inbox.smtpUrl,
       REQUESTS_PER_ACCOUNT_PER_MINUTE: '0',
       POSTS_PER_EMAIL_PER_DAY: '0',

@@ -59,6 +59,7 @@ export async function startSyncServer({ MAX_RECORDS_PER_ACCOUNT = 200_000 } = {}
   }
 
   return {
+    url,
     trips,
     account,
     async stop() {

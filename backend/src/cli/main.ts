@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { buildMapCommand } from './build-map.command.ts';
+import { finishRestoreCommand } from './finish-restore.command.ts';
 import { openapiCommand } from './openapi.command.ts';
 import { planCommand } from './plan.command.ts';
 import { reportsCommand } from './reports.command.ts';
@@ -15,6 +16,7 @@ const program = new Command('sulear')
   .addCommand(buildMapCommand)
   .addCommand(planCommand)
   .addCommand(reportsCommand)
+  .addCommand(finishRestoreCommand)
   .addCommand(openapiCommand);
 
 try {

@@ -9,6 +9,7 @@ export const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3001),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/$/, '')),
   DATABASE_URL: serverUrl(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
+  DELETIONS_FILE: z.string().default('deletions.jsonl'),
   SMTP_URL: serverUrl(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
   CORS_ORIGINS: listOf(origin).default([]),

@@ -61,9 +61,33 @@ export class TripsService implements OnModuleInit {
   removeMember(callerId: string, tripId: string, userId: string): Promise<void> {
     return this.withTrip([callerId], tripId, async (sql, caller) => {
       const { tripKey } = demand(userId === callerId ? 'leave' : 'manageMembers', caller);
-      await this.members.advance(sql, [tripKey], 1);
-      await this.members.mark(sql, tripKey, 'removed', userId);
+      await this.takeFrom(sql, tripKey, userId, 'removed');
     });
+  }
+
+  /** Gives an account a marker that a restored backup lacks. */
+  repeatMarker(userId: string, tripId: string, gone: Membership['gone']): Promise<void> {
+    return this.withTrip([userId], tripId, async (sql, member) => {
+      if (!member) {
+        // The backup is older than the trip, which a phone that has not heard would send again.
+        const [created] = await this.trips.create(sql, userId, [tripId]);
+        await this.erase(sql, created![1], userId);
+      } else if (member.ownerId !== userId && !member.gone) {
+        await this.takeFrom(sql, member.tripKey, userId, gone);
+      } else if (!member.gone) {
+        await this.erase(sql, member.tripKey, userId);
+      }
+    });
+  }
+
+  private async takeFrom(
+    sql: Sql,
+    tripKey: number,
+    userId: string,
+    gone: Membership['gone'],
+  ): Promise<void> {
+    await this.members.advance(sql, [tripKey], 1);
+    await this.members.mark(sql, tripKey, gone, userId);
   }
 
   /** Works on the first account's membership, with the trip's members and all the accounts locked. */

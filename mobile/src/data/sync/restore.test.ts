@@ -1,21 +1,12 @@
-import { execFileSync } from 'node:child_process';
-import { realpathSync } from 'node:fs';
-import path from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { setUp } from '../../../../dev/stack/setup.ts';
 import { startApi, type TestApi } from '../../../../test/support/api.ts';
+import { pgDump, pgRestore } from '../../../../test/support/operator.ts';
 import { eraseTrip } from '../../../../test/support/sync-records.ts';
 import { syncPhone } from '../../testing/sync-phone';
 
 let api: TestApi;
 beforeAll(async () => void (api = await startApi()));
 afterAll(() => api.stop());
-
-function postgres(program: string, options: string[], input?: Buffer) {
-  const server = realpathSync(path.join(setUp('postgres-dir'), 'postgres'));
-  const file = path.join(path.dirname(server), program);
-  return execFileSync(file, [...options, '--dbname', api.databaseUrl], { input });
-}
 
 test('phones give a server restored from pg_dump all that it lost', async () => {
   const user = await api.signIn();
@@ -31,7 +22,7 @@ test('phones give a server restored from pg_dump all that it lost', async () => 
   );
   await a.sync();
   await idle.sync();
-  const backup = postgres('pg_dump', ['--format=custom']);
+  const backup = pgDump(api.databaseUrl);
 
   await eraseTrip(user, erased.id);
   await add(a, 'Added after the backup');
@@ -40,7 +31,7 @@ test('phones give a server restored from pg_dump all that it lost', async () => 
     edit.update('trip', trip.id, { name: 'Salar' }),
   ]);
   await a.sync();
-  postgres('pg_restore', ['--clean', '--single-transaction'], backup);
+  pgRestore(api.databaseUrl, backup, '--clean');
   expect(await api.sql(`SELECT FROM records WHERE body ->> 'name' = 'Salar'`)).toEqual([]);
 
   // This lifts the server's revision past the first phone's, which must notice all the same.
