@@ -16,8 +16,13 @@ export async function syncPhone(
 ) {
   const db = await openUserDatabase(randomUUID());
   // No test cuts the power, and waiting for the disk would be most of a simulation's time.
-  await db.select('PRAGMA synchronous = OFF');
-  await db.select('PRAGMA journal_mode = MEMORY');
+  for (const setting of [
+    'synchronous = OFF',
+    'journal_mode = MEMORY',
+    'locking_mode = EXCLUSIVE',
+  ]) {
+    await db.select(`PRAGMA ${setting}`);
+  }
   const deviceTime = () => trueTime() + phone.clockError;
 
   async function deliver(request) {

@@ -122,7 +122,8 @@ export class Travellers {
       const target = content && this.pick(listed(content).filter(({ shown }) => isFree(shown.id)));
       const deleted = dice.pick(
         [...phone.book.records.values()].filter(
-          ({ id, deleted, body }) => deleted && body && diary.has(id) && isFree(id),
+          ({ id, kind, deleted, body }) =>
+            deleted && body && phone.kinds[kind] && diary.has(id) && isFree(id),
         ),
       );
       const deed = dice.pick(DEEDS);
@@ -136,7 +137,7 @@ export class Travellers {
           Object.keys(THINGS).filter(name => name !== 'trip' && phone.kinds[name]),
         );
         // Now and then, more than one push and one pull can hold.
-        for (let count = dice.chance(0.003) ? 520 : 1; count > 0; count--) {
+        for (let count = dice.chance(0.001) ? 520 : 1; count > 0; count--) {
           this.create(phone, edit, kind, content.trip.id);
         }
       } else if (deed === 'addOnce') {

@@ -95,8 +95,8 @@ export class RecordBook implements Records {
       const syncProgress = { ...this.syncProgress, ...progress };
       const erased = this.childrenOfMarkers(put);
       await this.db.write([
-        putRecords(put),
-        eraseRecords(erased.map(record => record.id)),
+        ...(put.length > 0 ? [putRecords(put)] : []),
+        ...(erased.length > 0 ? [eraseRecords(erased.map(record => record.id))] : []),
         putProgress(syncProgress),
       ]);
       this.syncProgress = syncProgress;

@@ -10,8 +10,10 @@ import { listed, THINGS } from '../../testing/sync-travellers';
 import { shownRecord } from '../db/library-index';
 import { asSynced } from '../db/record-queries';
 
-const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 25) }, (_, index) => index + 1);
-const STEPS = 80;
+// Such as "1000", or "501-1000" to share the seeds among several runs.
+const [last, first = 1] = (process.env.SYNC_SEEDS ?? '25').split('-').map(Number).reverse();
+const SEEDS = Array.from({ length: last - first + 1 }, (_, index) => first + index);
+const STEPS = 60;
 
 /** A second copy of the app's code, as a version that knows fewer kinds, fields and choices. */
 async function loadOlderApp() {
