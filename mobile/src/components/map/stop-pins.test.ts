@@ -29,3 +29,26 @@ test('the start of a round trip is one pin, which becomes its end once the trip 
   expect(pinsAt([-62, -68, -62]).map(pin => pin.number)).toEqual([1, 2]);
   expect(pinsAt([-62, -68, -62], 1).map(pin => pin.number)).toEqual([2, 3]);
 });
+
+test('a cluster stands at the stop where most nights are spent, and keeps its name', () => {
+  const stops = [
+    ['Salta', -24.79, -65.41, 0],
+    ['Toconao', -23.19, -68.01, 1],
+    ['San Pedro de Atacama', -22.91, -68.2, 3],
+    ['', -22.92, -68.29, 5],
+    ['El Tatio', -22.33, -68.01, 0],
+  ].map(([name, lat, lon, nights], index) => ({
+    stop: { id: name, name, lat, lon },
+    index,
+    nights,
+  }));
+  const { features } = new StopPins(stops).overlaysIn({ ...VIEW, zoom: 3 }, 0)[1].data;
+  expect(
+    features
+      .map(({ properties, geometry }) => [properties.number, properties.name, geometry.coordinates])
+      .sort(),
+  ).toEqual([
+    [1, 'Salta', [-65.41, -24.79]],
+    [3, 'San Pedro de Atacama\u00a0+3', [-68.2, -22.91]],
+  ]);
+});

@@ -11,7 +11,7 @@ const DISCS: OverlayLayer[] = [
     id: 'pin-disc',
     type: 'circle',
     paint: {
-      'circle-radius': ['case', ['has', 'cluster'], 16, 11],
+      'circle-radius': ['case', ['has', 'cluster'], 12, 11],
       'circle-color': [
         'case',
         ['has', 'cluster'],
@@ -68,6 +68,7 @@ function nameLayer(edge: Edge): OverlayLayer {
       'text-variable-anchor': [...NAME_ANCHORS[edge]],
       'text-radial-offset': 1.45,
       'text-justify': 'auto',
+      'symbol-sort-key': ['get', 'rank'],
     },
     paint: { 'text-color': colors.onShell, 'text-halo-color': colors.shell, 'text-halo-width': 2 },
   };
@@ -81,16 +82,10 @@ const LABELS: OverlayLayer[] = [
     id: 'pin-number',
     type: 'symbol',
     layout: {
-      // The sign keeps a count from reading as a stop's number.
-      'text-field': [
-        'case',
-        ['has', 'cluster'],
-        ['concat', '+', ['to-string', ['get', 'point_count']]],
-        ['to-string', ['get', 'number']],
-      ],
+      'text-field': ['to-string', ['get', 'number']],
       'text-font': [MAP_FONTS.bold],
       'text-size': 12,
-      'symbol-sort-key': ['coalesce', ['get', 'number'], 0],
+      'symbol-sort-key': ['get', 'number'],
     },
     paint: { 'text-color': ['case', ['has', 'cluster'], colors.onShell, colors.shell] },
   },
@@ -110,27 +105,47 @@ function oneVisitEach(stops: PlannedStop[]): PlannedStop[] {
   return [...visits.values()];
 }
 
-/** A trip's numbered pins, grouped wherever they would cover each other. */
+/** The trip's two ends count for more than a stop for one night, and less than a stay. */
+const END_AS_NIGHTS = 1.5;
+
+/** Named before unnamed, then by the length of the stay. */
+function mainFirst(stops: PlannedStop[]): PlannedStop[] {
+  const weigh = (planned: PlannedStop): number => {
+    const isEnd = planned === stops[0] || planned === stops.at(-1);
+    return planned.stop.name ? Math.max(planned.nights, isEnd ? END_AS_NIGHTS : 0) : -1;
+  };
+  return oneVisitEach(stops).sort((a, b) => weigh(b) - weigh(a) || a.index - b.index);
+}
+
+/** A trip's numbered pins. Those that would cover each other show as the main one of them. */
 export class StopPins {
-  private readonly clusters = new Supercluster({ radius: 24, maxZoom: 11 });
+  private readonly ranked: PlannedStop[];
+  private readonly clusters = new Supercluster({
+    radius: 24,
+    maxZoom: 11,
+    reduce: (cluster, { rank }) => {
+      cluster.rank = Math.min(cluster.rank, rank);
+    },
+  });
 
   constructor(stops: PlannedStop[]) {
-    this.clusters.load(
-      oneVisitEach(stops).map(({ stop, index, reached }) =>
-        pointFeature(stop, { stopId: stop.id, number: index + 1, name: stop.name, reached }),
-      ),
-    );
+    this.ranked = mainFirst(stops);
+    this.clusters.load(this.ranked.map(({ stop }, rank) => pointFeature(stop, { rank })));
   }
 
   /** Two overlays, because a source draws nothing while it waits for glyphs. */
   overlaysIn(view: MapView, coveredRight: number): Overlay[] {
-    const pins = this.clusters.getClusters(WORLD, Math.floor(view.zoom)).map(pin => ({
-      ...pin,
-      properties: {
-        ...pin.properties,
-        edge: edgeNear(pin.geometry.coordinates[0]!, view, coveredRight),
-      },
-    }));
+    const pins = this.clusters.getClusters(WORLD, Math.floor(view.zoom)).map(({ properties }) => {
+      const { stop, index, reached } = this.ranked[properties.rank]!;
+      return pointFeature(stop, {
+        ...properties,
+        stopId: stop.id,
+        number: index + 1,
+        name: properties.cluster ? `${stop.name}\u00a0+${properties.point_count - 1}` : stop.name,
+        reached,
+        edge: edgeNear(stop.lon, view, coveredRight),
+      });
+    });
     return [overlayOf('pin-discs', DISCS, pins), overlayOf('pin-labels', LABELS, pins)];
   }
 
