@@ -1,4 +1,4 @@
-import type { Dated, Totals } from '@sulear/core/itinerary';
+import type { Dated, Totals, Travel } from '@sulear/core/itinerary';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './format';
 
@@ -8,6 +8,7 @@ interface RouteWords {
   travel(totals: Totals): string;
   when(moment: Dated): string;
   wait(minutes: number): string | false;
+  gravel(travel: Travel): string | false;
   country(code: string | null): string;
 }
 
@@ -33,6 +34,8 @@ export function useRouteWords(): RouteWords {
     when: ({ date, day }) => (date ? format.day(date) : t('routeWords.day', { day })),
     wait: minutes =>
       minutes > 0 && unbroken(t('routeWords.wait', { time: format.duration(minutes) })),
+    gravel: ({ gravelKm }) =>
+      gravelKm > 0 && unbroken(t('routeWords.gravel', { km: format.km(gravelKm) })),
     country: code => (code ? format.country(code) : t('routeWords.unknownCountry')),
   };
 }

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../ui/Icon';
-import { colors, space } from '../../theme';
+import { Touchable } from '../ui/Touchable';
+import { colors, size, space } from '../../theme';
 
 interface RailProps {
   /** Stands on the line, for something met along the road. */
   icon?: IconName;
   testID: string;
+  /** Makes the whole row one button, which then must hold no other. */
+  onPress?: () => void;
   children: ReactNode;
 }
 
@@ -16,9 +19,9 @@ const CONTENT_X = 53;
 const ICON_BOX = 24;
 
 /** A row beside the line that joins one stop to the next. */
-export function Rail({ icon, testID, children }: RailProps): ReactNode {
-  return (
-    <View testID={testID} style={styles.row}>
+export function Rail({ icon, testID, onPress, children }: RailProps): ReactNode {
+  const content = (
+    <>
       <View style={styles.line} />
       {icon && (
         <View style={styles.icon}>
@@ -26,12 +29,32 @@ export function Rail({ icon, testID, children }: RailProps): ReactNode {
         </View>
       )}
       {children}
+    </>
+  );
+  return onPress ? (
+    <Touchable testID={testID} onPress={onPress} style={[styles.row, styles.opens]}>
+      {content}
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" size={20} color="muted" />
+      </View>
+    </Touchable>
+  ) : (
+    <View testID={testID} style={styles.row}>
+      {content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 6, paddingLeft: CONTENT_X, paddingVertical: 10 },
+  row: {
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: size.target,
+    paddingLeft: CONTENT_X,
+    paddingVertical: 6,
+  },
+  opens: { paddingRight: space.xl },
+  chevron: { position: 'absolute', right: 0 },
   line: {
     position: 'absolute',
     top: 0,
@@ -42,7 +65,6 @@ const styles = StyleSheet.create({
   },
   icon: {
     position: 'absolute',
-    top: space.s,
     left: LINE_X - ICON_BOX / 2,
     alignItems: 'center',
     justifyContent: 'center',

@@ -43,9 +43,10 @@ export function CountrySummary({ itinerary, costs }: CountrySummaryProps): React
           totals.nights > 0 && unbroken(t('common.nights', { count: totals.nights })),
         )}
       </Text>
-      {totals.waitMinutes + totals.ferryKm > 0 && (
+      {totals.gravelKm + totals.waitMinutes + totals.ferryKm > 0 && (
         <Text variant="caption">
           {facts(
+            words.gravel(totals),
             totals.ferryKm > 0 && t('route.byFerry', { km: format.km(totals.ferryKm) }),
             words.wait(totals.waitMinutes),
           )}

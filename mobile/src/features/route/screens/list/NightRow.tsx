@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Rail } from '../../../../components/trips/Rail';
 import { Button } from '../../../../components/ui/Button';
+import { Column } from '../../../../components/ui/Column';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
@@ -22,24 +23,23 @@ export function NightRow({ night, lodgingName }: NightRowProps): ReactNode {
   const { tripId } = night.leg.to.stop;
   return (
     <Rail testID="night" icon="weather-night">
-      <Row wrap>
-        <Text variant="strong">{t('route.roadNight')}</Text>
-        <Text variant="caption">{facts(words.when(night), lodgingName ?? null)}</Text>
-      </Row>
-      {town && !lodgingName && (
-        <Row wrap>
+      <Row wrap spread>
+        <Column style={styles.fitting}>
+          <Text>{t('route.roadNight')}</Text>
+          <Text variant="caption">{facts(words.when(night), lodgingName ?? null)}</Text>
+        </Column>
+        {town && !lodgingName && (
           <Button
             small
             look="outline"
-            icon="plus"
             label={t('route.sleepIn', { town: town.name })}
             onPress={() => addAndAnnounce(tripId, { ...town, nights: 1 }, townIndex)}
-            style={styles.button}
+            style={styles.fitting}
           />
-        </Row>
-      )}
+        )}
+      </Row>
     </Rail>
   );
 }
 
-const styles = StyleSheet.create({ button: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ fitting: { maxWidth: '100%' } });

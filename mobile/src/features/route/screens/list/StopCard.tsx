@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
-    padding: space.m,
-    paddingRight: 0,
+    paddingVertical: space.s,
+    paddingLeft: space.m,
   },
 });

@@ -7,7 +7,7 @@ import { Flag } from '../../../../components/ui/Flag';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
 import { useFormat } from '../../../../i18n/format';
-import { facts, useRouteWords } from '../../../../i18n/route-words';
+import { facts, unbroken, useRouteWords } from '../../../../i18n/route-words';
 import { space } from '../../../../theme';
 
 interface StretchHeaderProps {
@@ -31,8 +31,9 @@ export function StretchHeader({ stretch, costBRL }: StretchHeaderProps): ReactNo
       <Text variant="caption">
         {facts(
           minutes > 0 && words.travel(stretch),
+          words.gravel(stretch),
           nights > 0
-            ? t('common.nights', { count: nights })
+            ? unbroken(t('common.nights', { count: nights }))
             : stops.length === 0 && t('route.transit'),
           Number(costBRL) > 0 && format.money(costBRL),
         )}
