@@ -167,8 +167,13 @@ it('leaves a server that routes and searches when it is killed during the tiles'
   const { distanceKm } = await askLeg(traveller, toyPoint(0, 0), toyPoint(12, 16));
   expect(distanceKm).toBeCloseTo(20, 0);
   expect((await traveller.get('/places/search', { q: 'mendoza' })).body[0].name).toBe('Mendoza');
-  expect((await api.get('/map/style.json')).status).toBe(200);
-  expect((await api.get('/map/tiles/0/0/0.pbf')).status).toBe(204);
+  for (const [file, status] of [
+    ['style.json', 200],
+    ['tiles/0/0/0.pbf', 204],
+  ]) {
+    const blank = await fetch(`${api.url}/map/${file}`);
+    expect([blank.status, blank.headers.get('cache-control')]).toEqual([status, 'no-store']);
+  }
   expect((await traveller.post('/map/size', { boxes: [] })).status).toBe(503);
 
   const resumed = command(extract, {}, '--tiles');

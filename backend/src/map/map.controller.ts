@@ -27,7 +27,7 @@ export class MapController {
   @Get('style.json')
   @ApiOperation({ summary: 'The MapLibre style' })
   style(@Res() reply: FastifyReply): void {
-    sendResource(reply, this.map.style);
+    sendResource(reply, this.map.style, { isBlank: this.map.isBlank });
   }
 
   @Open()

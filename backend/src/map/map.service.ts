@@ -13,6 +13,7 @@ import { TileRepository } from './tile.repository.ts';
 @Injectable()
 export class MapService implements OnModuleInit {
   readonly style: Resource;
+  readonly isBlank: boolean;
   private readonly sprites = readSprites();
   private readonly fonts = new Map<MapFont, Glyphs>();
 
@@ -21,6 +22,7 @@ export class MapService implements OnModuleInit {
     private readonly tiles: TileRepository,
   ) {
     const style = JSON.stringify(mapStyle(PUBLIC_URL, tiles.tileset));
+    this.isBlank = tiles.isBlank;
     this.style = { type: 'application/json', body: gzipSync(style) };
   }
 

@@ -18,8 +18,13 @@ function isGzipped(body: Uint8Array): boolean {
 }
 
 /** An absent resource is a 204, which MapLibre stores as empty; a 404 it would report and skip. */
-export function sendResource(reply: FastifyReply, resource: Resource | undefined): void {
-  reply.header('cache-control', CACHE_CONTROL);
+export function sendResource(
+  reply: FastifyReply,
+  resource: Resource | undefined,
+  { isBlank = false } = {},
+): void {
+  // A phone that kept the blank map would go on showing it after the tiles have been built.
+  reply.header('cache-control', isBlank ? 'no-store' : CACHE_CONTROL);
   if (!resource) {
     reply.code(204).send();
     return;

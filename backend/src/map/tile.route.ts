@@ -24,7 +24,7 @@ export class TileRoute implements OnModuleInit {
           'A tile has a zoom of 0 to 22, and x and y below 2^zoom.',
         );
       }
-      sendResource(reply, this.map.tile(tile));
+      sendResource(reply, this.map.tile(tile), { isBlank: this.map.isBlank });
     });
   }
 }
