@@ -1,5 +1,5 @@
-# Debian 12, because its tilemaker is the one that the tile profile has run on.
-FROM node:24-bookworm-slim AS base
+# Debian 13, for tilemaker 3.
+FROM node:24-trixie-slim AS base
 WORKDIR /app
 COPY package.json package-lock.json ./
 COPY core/package.json core/

@@ -6,13 +6,14 @@ const QUIET_MILLIS = 5000;
 /** Turns reports, however frequent, into lines for a log: one for each stage, and some within it. */
 export function progressLines(say: (line: string) => void): Report {
   const start = performance.now();
-  let last = { stage: '', text: '', at: start };
-  return (stage, share) => {
+  let last = { stage: '', percent: 0, at: start };
+  return (stage, share = 0) => {
     const at = performance.now();
-    const text = share ? `${stage}, ${Math.floor(100 * share)}%` : stage;
-    if (stage !== last.stage || (text !== last.text && at - last.at >= QUIET_MILLIS)) {
-      say(`  ${clock(at - start)} ${stage === last.stage ? text : stage}`);
-      last = { stage, text, at };
+    const percent = Math.floor(100 * share);
+    const isNew = stage !== last.stage;
+    if (isNew || (percent > last.percent && at - last.at >= QUIET_MILLIS)) {
+      say(`  ${clock(at - start)} ${stage}${isNew ? '' : `, ${percent}%`}`);
+      last = { stage, percent, at };
     }
   };
 }
