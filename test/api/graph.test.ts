@@ -5,11 +5,37 @@ import { graphArchive } from '@sulear/backend/map-data/graph-archive.ts';
 import { MapData } from '@sulear/backend/map-data/map-data.ts';
 import { LocalValhalla } from '@sulear/backend/routes/engine/local-valhalla.ts';
 import { routeQuery } from '@sulear/backend/routes/engine/route-query.ts';
-import { extract as untar } from 'tar';
+import { extract as untar, list } from 'tar';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { startApi } from '../support/api.ts';
+import { cityPoint, crowdedTileMap } from '../support/city.ts';
+import { askLegs, errorOf } from '../support/legs.ts';
 import { tempDir } from '../support/temp-dir.ts';
 import { toyExtract, toyPoint } from '../support/toy-extract.ts';
+
+describe('a graph tile of over 40 MB', () => {
+  let env;
+  beforeAll(async () => void (env = await crowdedTileMap()));
+
+  it('is routed through, street by street', async () => {
+    const sizes = [];
+    const file = graphArchive(new MapData(env).graphDir);
+    await list({ file, onReadEntry: entry => sizes.push(entry.size) });
+    expect(Math.max(...sizes)).toBeGreaterThan(40 * 2 ** 20);
+
+    const api = await startApi({ env });
+    onTestFinished(() => api.stop());
+    const legs = await askLegs(await api.signIn(), [
+      { from: cityPoint(5, 5), to: cityPoint(14, 14) },
+      { from: cityPoint(22, 1), to: cityPoint(1, 27) },
+      { from: cityPoint(10, 10), to: cityPoint(10, 11) },
+    ]);
+    // A driver goes a little out of the way for an avenue.
+    for (const [index, blocksKm] of [9 + 9, 21 + 26, 1].entries()) {
+      expect(errorOf(legs[index].distanceKm, blocksKm)).toBeLessThan(0.15);
+    }
+  });
+});
 
 describe('a graph that is not as it was built', () => {
   const dir = tempDir('graph');

@@ -143,9 +143,13 @@ describe.skipIf(!hasShared)('legs on the roads of South America', () => {
     expect(partsOf(await leg('Ponta Porã', 'Sete Quedas'))).toBe('BR');
   });
 
-  it('takes the shorter of two roads that take as long', async () => {
-    expect(errorOf((await leg('Salto', 'Tacuarembó')).distanceKm, 225)).toBeLessThan(0.05);
-  });
+  it.each(VEHICLE_TYPES)(
+    'takes a %s by the shorter of two roads that take as long',
+    async vehicle => {
+      const { distanceKm } = await leg('Salto', 'Tacuarembó', { vehicle });
+      expect(errorOf(distanceKm, 225)).toBeLessThan(0.05);
+    },
+  );
 
   it('weighs a border that is crossed by ferry', async () => {
     expect(partsOf(await leg('Porto Alegre', 'Buenos Aires'))).toBe('BR, AR');

@@ -31,7 +31,8 @@ export function scanExtract(
     new OSMTransform({ withTags: { node: keys, way: keys, relation: keys } }),
     async (blocks: AsyncIterable<Element[]>) => {
       for await (const block of blocks) {
-        block.forEach(visit);
+        // The file's header comes as a block too, with no type.
+        block.forEach(element => element.type && visit(element));
         onShareRead?.(file.bytesRead / size);
       }
     },

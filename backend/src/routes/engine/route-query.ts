@@ -32,7 +32,7 @@ const USUAL_COSTS = {
   // the driving time, so it is all penalty and no time.
   country_crossing_penalty: 1.5 * HOUR,
   country_crossing_cost: 0,
-  // For all but motorcycles: of two roads that take about as long, the one that burns less fuel.
+  // Of two roads that take about as long, the one that burns less fuel.
   use_distance: 0.1,
   // For motorcycles. By default Valhalla counts their gravel five times over.
   use_trails: 0.3,
