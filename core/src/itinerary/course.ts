@@ -165,7 +165,8 @@ function sliceMark(course: Course, mark: Mark, fromKm: number, toKm: number): Ma
     : [{ ...mark, atKm }];
 }
 
-function sliceHeights(heights: readonly Height[], low: number, high: number): Height[] {
+/** The heights between two places and at both, with their km unchanged. */
+export function sliceHeights(heights: readonly Height[], low: number, high: number): Height[] {
   const between = heights.filter(([km]) => km > low && km < high);
   return [[low, heightAt(heights, low)], ...between, [high, heightAt(heights, high)]];
 }

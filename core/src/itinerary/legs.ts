@@ -1,5 +1,6 @@
+import type { RoadLeg } from '../contract/index.ts';
 import { onceEach, type Line } from '../geo/index.ts';
-import { courseLine } from './course.ts';
+import { courseLine, roadCourse } from './course.ts';
 import type { LegCourse } from './leg-courses.ts';
 import { factsOf, shareOutSurfaces } from './road-facts.ts';
 import type { Leg, Part, PlannedStop } from './types.ts';
@@ -74,6 +75,12 @@ export function buildLeg(legCourse: LegCourse, from: PlannedStop, to: PlannedSto
     }
   }
   return leg;
+}
+
+/** What a leg would measure on another road, to compare with its own. It has no days or fuel gaps. */
+export function legByRoad(leg: Leg, road: RoadLeg): Leg {
+  const course = roadCourse(road);
+  return buildLeg({ ...leg, approximate: null, onRoad: true, course }, leg.from, leg.to);
 }
 
 /** What the odometer adds between a leg's start and a place on it. */

@@ -1,26 +1,9 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { joinCourses, sliceCourse } from './course.ts';
-import { buildItinerary, factsOf, heightAt, marksOf, sumBy } from './index.ts';
-import { anyRoad, roadOf } from './testing/roads.ts';
-import { answersFor, makeStop, makeTrip, part, south } from './testing/trips.ts';
-
-const trip = makeTrip();
-
-function stopsFor(roads) {
-  let km = 0;
-  const ends = roads.map(({ parts }, index) => {
-    km += sumBy(parts, each => each.km);
-    return makeStop(`s${index + 1}`, km, { countryCode: parts.at(-1).countryCode });
-  });
-  return [makeStop('s0', 0, { countryCode: roads[0].parts[0].countryCode }), ...ends];
-}
-
-function drive(roads, edit = stops => stops) {
-  const stops = stopsFor(roads);
-  const edited = edit(stops).map((stop, order) => ({ ...stop, order }));
-  return buildItinerary(trip, edited, answersFor(trip, stops, roads), []);
-}
+import { factsOf, heightAt, marksOf, sumBy, tollPrices } from './index.ts';
+import { anyRoad, drive, roadOf } from './testing/roads.ts';
+import { makeStop, part, south } from './testing/trips.ts';
 
 const crossings = ({ stretches }) =>
   stretches.flatMap(({ rows }) => rows.filter(row => 'mark' in row));
@@ -58,7 +41,7 @@ describe('a leg', () => {
 
   test('with no facts, wholly or in part, is never paved or free of tolls', () => {
     const stored = { parts: [part('CL', 100)] };
-    const straight = buildItinerary(trip, stopsFor([stored]), new Map(), []);
+    const straight = drive([stored], () => [makeStop('a', 500), makeStop('b', 600)]);
     for (const { legs } of [drive([stored]), straight]) {
       expect(legs[0]).toMatchObject({ facts: null, km: 100, gravelKm: 0, unknownKm: 100 });
     }
@@ -66,6 +49,15 @@ describe('a leg', () => {
     expect(joined).toMatchObject({ facts: null, gravelKm: 60, unknownKm: 130 });
     expect(joined.course.heights).toBeNull();
   });
+});
+
+test('tolls add up exactly in each currency, leaving out those with no price', () => {
+  const prices = ['0.10 BRL', '2300 CLP', '0.20 BRL', '2300 CLP'].map(text => text.split(' '));
+  const tolls = prices.map(([amount, currency]) => ({ price: { amount, currency } }));
+  expect(tollPrices([...tolls, { price: null }])).toEqual([
+    { amount: '0.3', currency: 'BRL' },
+    { amount: '4600', currency: 'CLP' },
+  ]);
 });
 
 describe('on any roads', () => {

@@ -1,5 +1,6 @@
 import type { Mark, MarkOf, Surface } from '../contract/index.ts';
 import { onceEach } from '../geo/index.ts';
+import { Exact } from '../money/index.ts';
 import { joinCourses, sliceCourse, type Course } from './course.ts';
 import { groupBy, leastBy, sumBy } from './lists.ts';
 import type { Leg, RoadFacts, Slice, Travel } from './types.ts';
@@ -66,4 +67,15 @@ const readFacts = onceEach((course: Course): RoadFacts => {
 
 export function factsOf(course: Course): RoadFacts | null {
   return course.hasFacts ? readFacts(course) : null;
+}
+
+type Price = NonNullable<MarkOf<'toll'>['price']>;
+
+/** What one vehicle pays at the tolls that have a price, in each of their currencies. */
+export function tollPrices(tolls: readonly MarkOf<'toll'>[]): Price[] {
+  const prices = tolls.flatMap(toll => toll.price ?? []);
+  return [...groupBy(prices, price => price.currency)].map(([currency, own]) => ({
+    amount: own.reduce((sum, price) => sum.plus(price.amount), Exact(0)).toFixed(),
+    currency,
+  }));
 }

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { south } from './trips.ts';
+import { buildItinerary, sumBy } from '../index.ts';
+import { answersFor, makeStop, makeTrip, south } from './trips.ts';
 
 /**
  * A road's fields for `answersFor`, from lengths such as `{ km: 80, ref: 'RN 9', toll: '14.50' }`.
@@ -60,3 +61,21 @@ export const anyRoad = fc
     { minLength: 1, maxLength: 8 },
   )
   .map(lengths => roadOf(lengths));
+
+const trip = makeTrip();
+
+function stopsFor(roads) {
+  let km = 0;
+  const ends = roads.map(({ parts }, index) => {
+    km += sumBy(parts, each => each.km);
+    return makeStop(`s${index + 1}`, km, { countryCode: parts.at(-1).countryCode });
+  });
+  return [makeStop('s0', 0, { countryCode: roads[0].parts[0].countryCode }), ...ends];
+}
+
+/** The itinerary of these roads end to end, after an `edit` of its stops with no signal. */
+export function drive(roads, edit = stops => stops) {
+  const stops = stopsFor(roads);
+  const edited = edit(stops).map((stop, order) => ({ ...stop, order }));
+  return buildItinerary(trip, edited, answersFor(trip, stops, roads), []);
+}
