@@ -6,6 +6,7 @@ export * from './drafts/strings';
 export * from './home/strings';
 export * from './import/refusal-strings';
 export * from './import/strings';
+export * from './leg-detail/strings';
 export * from './lodging/strings';
 export * from './money/strings';
 export * from './my-trips/strings';

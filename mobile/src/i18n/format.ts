@@ -59,6 +59,10 @@ export class Format {
     return `${this.number(km, km < 10 ? 1 : 0)}${NBSP}km`;
   }
 
+  metres(metres: number): string {
+    return `${this.number(metres)}${NBSP}m`;
+  }
+
   litres(litres: number): string {
     return `${this.number(litres, 1)}${NBSP}L`;
   }

@@ -13,6 +13,7 @@ import {
 } from '../features/costs';
 import { DraftStopScreen } from '../features/drafts';
 import { ImportScreen } from '../features/import';
+import { LegOptionsScreen } from '../features/leg-detail';
 import { LodgingForm } from '../features/lodging';
 import { PlacePickerScreen } from '../features/places';
 import { RouteOptionsScreen } from '../features/route';
@@ -37,6 +38,7 @@ export const RootStack = createNativeStackNavigator({
     TripForm: TripFormScreen,
     Stop: StopScreen,
     RouteOptions: RouteOptionsScreen,
+    LegOptions: LegOptionsScreen,
     PlacePicker: PlacePickerScreen,
     ExpenseForm: tripScreen(ExpenseForm),
     Converter: tripScreen(Converter),

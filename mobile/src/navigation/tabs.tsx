@@ -4,6 +4,7 @@ import { FeedScreen, PostScreen } from '../features/community';
 import { CrossingScreen } from '../features/crossings';
 import { DraftScreen, NewDraftScreen } from '../features/drafts';
 import { HomeScreen } from '../features/home';
+import { LegScreen } from '../features/leg-detail';
 import { MyTripsScreen, RecentlyDeletedScreen } from '../features/my-trips';
 import { OfflineMapsScreen, SavedMapsScreen } from '../features/offline-maps';
 import { SettingsScreen } from '../features/settings';
@@ -20,6 +21,7 @@ const TripsTab = createNativeStackNavigator({
     MyTrips: MyTripsScreen,
     RecentlyDeleted: RecentlyDeletedScreen,
     TripDetail: TripDetailScreen,
+    Leg: LegScreen,
     Crossing: CrossingScreen,
     ...MAPS_SCREENS,
   },

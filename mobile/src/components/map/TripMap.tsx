@@ -9,8 +9,9 @@ import { colors, radius, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { tripBounds } from './camera';
+import { MapKey } from './MapKey';
 import { routeOverlay } from './route-overlay';
-import { detailAt, type DrawnRoute } from './route-shapes';
+import { detailAt, strokesOf, type DrawnRoute } from './route-shapes';
 import { spotOverlay } from './spot-overlay';
 import { StopPins, WORLD } from './stop-pins';
 import { useCamera } from './use-camera';
@@ -19,12 +20,16 @@ interface TripMapProps {
   itinerary: DrawnRoute;
   /** How much of the map's top and bottom other things cover. */
   covered?: { top: number; bottom: number };
+  /** What counts as the whole route, when more than the itinerary is drawn. */
+  bounds?: Bbox;
   /** What to frame instead of the whole route. The map moves whenever it is a new box. */
   focus?: Bbox | null;
   /** A point that the traveller is deciding about. */
   spot?: Point | null;
   /** Drawn between the route and its pins. Always the same ids, with empty data to hide one. */
   overlays?: Overlay[];
+  /** Likewise, under the route. */
+  underlays?: Overlay[];
   /** They float on the right, over the one that frames the route. */
   buttons?: ReactNode;
   /** Asked for by a tap on a cluster. Without it the map is a still picture. */
@@ -38,9 +43,11 @@ const BUTTON_ROOM = 36;
 export function TripMap({
   itinerary,
   covered,
+  bounds,
   focus = null,
   spot = null,
   overlays = [],
+  underlays = [],
   buttons,
   onFocus,
   onPress,
@@ -51,11 +58,12 @@ export function TripMap({
   const detail = detailAt(view.zoom);
   const right = onFocus ? BUTTON_ROOM : 0;
 
-  const route = useMemo(() => routeOverlay(itinerary, detail), [itinerary, detail]);
+  const strokes = useMemo(() => strokesOf(itinerary), [itinerary]);
+  const route = useMemo(() => routeOverlay(strokes, detail), [strokes, detail]);
   const pins = useMemo(() => new StopPins(itinerary.stops), [itinerary]);
   const pinOverlays = useMemo(() => pins.overlaysIn(view, right), [pins, view, right]);
   const marker = useMemo(() => spotOverlay(spot), [spot]);
-  const whole = useMemo(() => tripBounds(itinerary), [itinerary]);
+  const whole = useMemo(() => bounds ?? tripBounds(itinerary), [bounds, itinerary]);
   const { camera, hold, release } = useCamera(whole, focus, { top, right, bottom });
 
   const press: MapCanvasProps['onPress'] = (point, features) => {
@@ -72,13 +80,14 @@ export function TripMap({
     <View style={styles.map}>
       <MapCanvas
         label={t('common.map')}
-        overlays={[route, ...overlays, ...pinOverlays, marker]}
+        overlays={[...underlays, route, ...overlays, ...pinOverlays, marker]}
         camera={camera}
         interactive={onFocus !== undefined}
         onSettle={setView}
         onGesture={onFocus && hold}
         onPress={onFocus && press}
       />
+      {onFocus && <MapKey strokes={strokes} bottom={bottom + space.xs} />}
       <View style={[styles.corner, { bottom: bottom + space.xs }]}>
         {!spot && buttons}
         {onFocus && itinerary.stops.length > 0 && !spot && (

@@ -1,8 +1,8 @@
-import { bboxOf, cornersOf, toLonLat, type Bbox } from '@sulear/core/geo';
+import { bboxOf, cornersOf, lineBbox, toLonLat, type Bbox } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import type { MapCamera } from '../../platform/map/types';
 import { space } from '../../theme';
-import { legBounds, type DrawnRoute } from './route-shapes';
+import { strokesOf, type DrawnRoute } from './route-shapes';
 
 const SOUTHERN_CONE: Bbox = [-76, -50, -44, -14];
 
@@ -10,8 +10,9 @@ const SOUTHERN_CONE: Bbox = [-76, -50, -44, -14];
 const SMALLEST_VIEW_DEGREES = 0.06;
 const A_DAYS_DRIVE_DEGREES = 3;
 
-export function tripBounds({ stops, legs }: DrawnRoute): Bbox {
-  const corners = legs.map(legBounds).flatMap(box => (box ? cornersOf(box) : []));
+export function tripBounds(route: DrawnRoute): Bbox {
+  const { stops } = route;
+  const corners = strokesOf(route).flatMap(({ line }) => cornersOf(lineBbox(line)));
   if (stops.length === 1) {
     return regionAround(stops[0]!.stop);
   }

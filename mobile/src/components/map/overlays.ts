@@ -1,4 +1,4 @@
-import { toLonLat } from '@sulear/core/geo';
+import { toLonLat, type Line } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import type { Feature, Point as PointGeometry } from 'geojson';
 import type { Overlay, OverlayLayer } from '../../platform/map/types';
@@ -8,6 +8,10 @@ export function pointFeature(
   properties: object = {},
 ): Feature<PointGeometry, object> {
   return { type: 'Feature', properties, geometry: { type: 'Point', coordinates: toLonLat(point) } };
+}
+
+export function lineFeature(coordinates: Line, properties: object): Feature {
+  return { type: 'Feature', properties, geometry: { type: 'LineString', coordinates } };
 }
 
 export function overlayOf(id: string, layers: OverlayLayer[], features: Feature[]): Overlay {

@@ -1,7 +1,7 @@
 import type { Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors } from '../../theme';
-import { overlayOf } from './overlays';
-import { drawnLine, type Detail, type DrawnRoute } from './route-shapes';
+import { lineFeature, overlayOf } from './overlays';
+import { thinned, type Detail, type Stroke } from './route-shapes';
 
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
@@ -21,6 +21,21 @@ const LAYERS: OverlayLayer[] = [
     paint: { 'line-color': colors.onShell, 'line-width': 3.5 },
   },
   {
+    id: 'route-gravel',
+    type: 'line',
+    filter: ['==', ['get', 'look'], 'gravel'],
+    layout: ROUND,
+    paint: { 'line-color': colors.warningOnShell, 'line-width': 5 },
+  },
+  // Hollow, as on a paper map, so that colour is not all that tells it from asphalt.
+  {
+    id: 'route-gravel-core',
+    type: 'line',
+    filter: ['==', ['get', 'look'], 'gravel'],
+    layout: ROUND,
+    paint: { 'line-color': colors.shell, 'line-width': 1.75 },
+  },
+  {
     id: 'route-ferry',
     type: 'line',
     filter: ['==', ['get', 'look'], 'ferry'],
@@ -35,13 +50,7 @@ const LAYERS: OverlayLayer[] = [
   },
 ];
 
-export function routeOverlay({ legs }: DrawnRoute, detail: Detail): Overlay {
-  const features = legs.flatMap(leg =>
-    leg.parts.map(part => ({
-      type: 'Feature' as const,
-      properties: { look: leg.approximate ? 'approximate' : part.ferry ? 'ferry' : 'road' },
-      geometry: { type: 'LineString' as const, coordinates: drawnLine(part, detail) },
-    })),
-  );
+export function routeOverlay(strokes: Stroke[], detail: Detail): Overlay {
+  const features = strokes.map(({ look, line }) => lineFeature(thinned(line, detail), { look }));
   return overlayOf('route', LAYERS, features);
 }

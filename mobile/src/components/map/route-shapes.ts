@@ -1,8 +1,20 @@
-import { bboxOf, cornersOf, lineBbox, onceEach, type Bbox, type Line } from '@sulear/core/geo';
-import { partLine, type Itinerary, type Leg, type Part } from '@sulear/core/itinerary';
+import type { Span, Surface } from '@sulear/core/contract';
+import { onceEach, type Line } from '@sulear/core/geo';
+import {
+  courseLine,
+  courseOf,
+  partLine,
+  wholeLeg,
+  type Course,
+  type Itinerary,
+  type Part,
+  type Slice,
+} from '@sulear/core/itinerary';
+
+type Lengths = Pick<Itinerary, 'legs'> | { slices: readonly Slice[] };
 
 /** The part of an itinerary that a map draws. */
-export type DrawnRoute = Pick<Itinerary, 'stops' | 'legs'>;
+export type DrawnRoute = Pick<Itinerary, 'stops'> & Lengths;
 
 export const NO_ROUTE: DrawnRoute = { stops: [], legs: [] };
 
@@ -26,11 +38,53 @@ function thin(line: Line, step: number): Line {
 
 const thinnedLines = onceEach((): Partial<Record<Detail, Line>> => ({}));
 
-export function drawnLine(part: Part, detail: Detail): Line {
-  const line = partLine(part);
+export function thinned(line: Line, detail: Detail): Line {
   return (thinnedLines(line)[detail] ??= thin(line, STEPS[detail]));
 }
 
-export function legBounds({ parts }: Leg): Bbox | null {
-  return bboxOf(parts.map(partLine).map(lineBbox).flatMap(cornersOf));
+export function drawnLine(part: Part, detail: Detail): Line {
+  return thinned(partLine(part), detail);
+}
+
+export type Look = 'road' | 'gravel' | 'ferry' | 'approximate';
+
+/** A length of the route that is drawn in one look. */
+export interface Stroke {
+  look: Look;
+  km: number;
+  line: Line;
+}
+
+const LOOKS: Record<Surface, Look> = {
+  paved: 'road',
+  unknown: 'road',
+  unpaved: 'gravel',
+  ferry: 'ferry',
+};
+
+function cutIntoStrokes(course: Course, approximate: boolean): Stroke[] {
+  const lookOf = ({ surface }: Span): Look => (approximate ? 'approximate' : LOOKS[surface]);
+  const firsts = course.spans.filter(
+    (span, index, spans) => index === 0 || lookOf(span) !== lookOf(spans[index - 1]!),
+  );
+  return firsts.map((span, index) => {
+    const toKm = firsts[index + 1]?.fromKm ?? course.lengthKm;
+    return {
+      look: lookOf(span),
+      km: toKm - span.fromKm,
+      line: courseLine(course, span.fromKm, toKm),
+    };
+  });
+}
+
+// Legs are made anew at every edit, but an unchanged one keeps its course.
+const knownStrokes = onceEach((): Record<string, Stroke[]> => ({}));
+
+export function strokesOf(route: Lengths): Stroke[] {
+  return ('slices' in route ? route.slices : route.legs.map(wholeLeg)).flatMap(slice => {
+    const { leg, fromKm, toKm } = slice;
+    const approximate = leg.approximate !== null;
+    const key = `${fromKm} ${toKm} ${approximate}`;
+    return (knownStrokes(leg.course)[key] ??= cutIntoStrokes(courseOf([slice]), approximate));
+  });
 }

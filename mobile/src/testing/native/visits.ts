@@ -83,6 +83,11 @@ export const VISITS: Record<string, Visit[]> = {
   ],
   Stop: [ofTrip('Mendoza', () => ({ stopId: trip().stops[1].id }))],
   Crossing: [ofTrip(undefined, () => ({ crossingKey: 'gone' }))],
+  Leg: [
+    ofTrip('Into Chile', () => ({ stopId: trip().stops[1].id })),
+    ofTrip('no longer', () => ({ stopId: 'gone' })),
+  ],
+  LegOptions: [ofTrip('Avoid tolls', () => ({ stopId: trip().stops[1].id }))],
   RouteOptions: [ofTrip()],
   PlacePicker: [{ prepare: () => void pickPlace({ title: 'Campsite' }) }],
   ExpenseForm: [ofTrip(), ofTrip('100', () => ({ expenseId: trip().expenses[0].id }))],

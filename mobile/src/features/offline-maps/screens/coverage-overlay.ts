@@ -1,6 +1,6 @@
 import type { Bbox, Line } from '@sulear/core/geo';
 import type { MapRegion } from '@sulear/core/offline-maps';
-import type { Feature } from 'geojson';
+import { lineFeature, overlayOf } from '../../../components/map/overlays';
 import type { Overlay, OverlayLayer } from '../../../platform/map/types';
 import { colors } from '../../../theme';
 import type { RoadRange } from './use-coverage';
@@ -29,10 +29,6 @@ const LAYERS: OverlayLayer[] = [
   roadLayer('covered', ['covered'], COVERAGE_COLORS.covered, 4),
 ];
 
-function lineFeature(kind: string, coordinates: Line): Feature {
-  return { type: 'Feature', properties: { kind }, geometry: { type: 'LineString', coordinates } };
-}
-
 function outline([west, south, east, north]: Bbox): Line {
   return [
     [west, south],
@@ -45,8 +41,10 @@ function outline([west, south, east, north]: Bbox): Line {
 
 export function coverageOverlay(ranges: RoadRange[], offRoute: MapRegion[]): Overlay {
   const features = [
-    ...offRoute.map(({ bbox }) => lineFeature('offRoute', outline(bbox))),
-    ...ranges.map(({ line, covered }) => lineFeature(covered ? 'covered' : 'uncovered', line)),
+    ...offRoute.map(({ bbox }) => lineFeature(outline(bbox), { kind: 'offRoute' })),
+    ...ranges.map(({ line, covered }) =>
+      lineFeature(line, { kind: covered ? 'covered' : 'uncovered' }),
+    ),
   ];
-  return { id: 'coverage', data: { type: 'FeatureCollection', features }, layers: LAYERS };
+  return overlayOf('coverage', LAYERS, features);
 }

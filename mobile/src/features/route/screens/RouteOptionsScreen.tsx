@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { AVOIDABLE, tripBodySchema } from '@sulear/core/records';
+import { tripBodySchema } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { changedValues } from '../../../components/form/changed-values';
-import { FieldFrame } from '../../../components/form/FieldFrame';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { NumberField } from '../../../components/form/NumberField';
 import { typedDecimal, typedNumber } from '../../../components/form/typed-values';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
+import { AvoidField } from '../../../components/trips/AvoidField';
 import { Card } from '../../../components/ui/Card';
-import { CheckRow } from '../../../components/ui/CheckRow';
-import { Column } from '../../../components/ui/Column';
 import { Stepper } from '../../../components/ui/Stepper';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
@@ -36,10 +34,6 @@ function RouteOptions({ content: { trip } }: TripView): ReactNode {
     kmPerLitre: format.editable(trip.kmPerLitre),
   });
   const hours = useController({ control: form.control, name: 'dailyDrivingHours' }).field;
-  const { value: avoided = [], onChange: setAvoided } = useController({
-    control: form.control,
-    name: 'avoid',
-  }).field;
 
   return (
     <FormScreen
@@ -59,20 +53,7 @@ function RouteOptions({ content: { trip } }: TripView): ReactNode {
         />
         <Text variant="caption">{t('routeOptions.dailyLimitHint')}</Text>
       </Card>
-      <FieldFrame label={t('routeOptions.roads')} hint={t('routeOptions.avoidHint')}>
-        <Column>
-          {AVOIDABLE.map(kind => (
-            <CheckRow
-              key={kind}
-              label={t(`routeOptions.avoid.${kind}`)}
-              checked={avoided.includes(kind)}
-              onChange={on =>
-                setAvoided(on ? [...avoided, kind] : avoided.filter(other => other !== kind))
-              }
-            />
-          ))}
-        </Column>
-      </FieldFrame>
+      <AvoidField label={t('routeOptions.roads')} />
       <NumberField
         name="tankLitres"
         label={t('routeOptions.tank')}

@@ -6,6 +6,7 @@ import { Fragment, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { DrawerRest } from '../../../components/map/Drawer';
+import { FloatingBack } from '../../../components/map/FloatingBack';
 import { MapWithDrawer } from '../../../components/map/MapWithDrawer';
 import { TripMap } from '../../../components/map/TripMap';
 import { CapsuleBar } from '../../../components/ui/CapsuleBar';
@@ -28,7 +29,6 @@ import {
   type TripView,
 } from '../../trips';
 import { VehicleSegment } from '../../vehicle';
-import { FloatingBack } from './FloatingBack';
 import { TripHeader } from './TripHeader';
 import { TripMenu } from './TripMenu';
 

@@ -1,6 +1,7 @@
 import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Rail } from '../../../../components/trips/Rail';
 import { Notice } from '../../../../components/ui/Notice';
 import { useRoads } from '../../../legs';
 import { explainSampleRoads } from '../SampleRoadsBadge';
@@ -20,10 +21,12 @@ export function BeyondSampleRoads({ leg }: BeyondSampleRoadsProps): ReactNode {
   return (
     sample &&
     beyond && (
-      <Notice
-        message={t('route.beyondSampleRoads')}
-        action={{ label: t('route.loadFullMap'), onPress: explainSampleRoads }}
-      />
+      <Rail testID="leg-note">
+        <Notice
+          message={t('route.beyondSampleRoads')}
+          action={{ label: t('route.loadFullMap'), onPress: explainSampleRoads }}
+        />
+      </Rail>
     )
   );
 }

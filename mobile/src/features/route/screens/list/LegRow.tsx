@@ -8,20 +8,24 @@ import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
 import { useFormat } from '../../../../i18n/format';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
-import { ApproximateReason } from './ApproximateReason';
+import { ApproximateReason, RoadWarnings, showLeg } from '../../../leg-detail';
 import { BeyondSampleRoads } from './BeyondSampleRoads';
 
 interface LegRowProps {
   leg: Leg;
-  /** The run that this leg ends, if it ends one. */
+  /** The drive that this leg ends, if it ends one. */
   drive?: Drive;
 }
+
+/** With no range to strain, a shorter gap is not worth a warning. */
+const NOTABLE_GAP_KM = 100;
 
 export function LegRow({ leg, drive }: LegRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
   const countries = leg.through.map(words.country).join(', ');
+  const gaps = leg.fuelGaps.filter(gap => gap.spareLitres !== null || gap.km >= NOTABLE_GAP_KM);
 
   const describeGap = (gap: Leg['fuelGaps'][number]): string =>
     facts(
@@ -32,31 +36,43 @@ export function LegRow({ leg, drive }: LegRowProps): ReactNode {
     );
 
   return (
-    <Rail testID="leg">
-      <Row wrap>
-        <DistanceBadge km={leg.km} approximate={Boolean(leg.approximate)} />
-        <Text variant="caption">
-          {facts(format.duration(leg.minutes), countries && t('route.through', { countries }))}
-        </Text>
-        {drive?.long && (
-          <Badge
-            tone="warning"
-            icon="clock-alert-outline"
-            label={t('route.longDay', { time: format.duration(drive.minutesPerDay) })}
-          />
-        )}
-      </Row>
-      {leg.approximate && <ApproximateReason leg={leg} />}
-      <BeyondSampleRoads leg={leg} />
-      {leg.fuelGaps.map((gap, index) => (
-        <Row key={index}>
-          <Badge
-            tone="warning"
-            icon={gap.spareLitres ? 'alert-outline' : 'gas-station-outline'}
-            label={describeGap(gap)}
-          />
+    <>
+      <Rail testID="leg" onPress={() => showLeg(leg)}>
+        <Row wrap>
+          <DistanceBadge km={leg.km} approximate={Boolean(leg.approximate)} />
+          <Text variant="caption">
+            {facts(format.duration(leg.minutes), countries && t('route.through', { countries }))}
+          </Text>
+          {drive?.long && (
+            <Badge
+              tone="warning"
+              icon="clock-alert-outline"
+              label={t('route.longDay', { time: format.duration(drive.minutesPerDay) })}
+            />
+          )}
+          <RoadWarnings travel={leg} facts={leg.facts} />
+          {gaps.map((gap, index) => (
+            <Badge
+              key={index}
+              tone="warning"
+              icon={gap.spareLitres ? 'alert-outline' : 'gas-station-outline'}
+              label={describeGap(gap)}
+            />
+          ))}
+          {leg.shorterKm !== null && (
+            <Badge
+              icon="directions-fork"
+              label={t('ways.shorter', { km: format.km(leg.course.lengthKm - leg.shorterKm) })}
+            />
+          )}
         </Row>
-      ))}
-    </Rail>
+      </Rail>
+      {leg.approximate && (
+        <Rail testID="leg-note">
+          <ApproximateReason leg={leg} />
+        </Rail>
+      )}
+      <BeyondSampleRoads leg={leg} />
+    </>
   );
 }

@@ -1,12 +1,12 @@
 import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components/ui/Button';
-import { attempt } from '../../../../components/ui/feedback';
-import { Row } from '../../../../components/ui/Row';
-import { Text } from '../../../../components/ui/Text';
-import { useNetwork } from '../../../../data/network';
-import { retryLeg, useRoutingFailed } from '../../../legs';
+import { Button } from '../../../components/ui/Button';
+import { attempt } from '../../../components/ui/feedback';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useNetwork } from '../../../data/network';
+import { retryLeg, useRoutingFailed } from '../../legs';
 
 interface ApproximateReasonProps {
   leg: Leg;

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../../components/ui/IconButton';
-import { space } from '../../../theme';
+import { IconButton } from '../ui/IconButton';
+import { space } from '../../theme';
 
 export function FloatingBack(): ReactNode {
   const { t } = useTranslation();

@@ -1,0 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Bbox } from '@sulear/core/geo';
+import {
+  courseOf,
+  factsOf,
+  milestonesOf,
+  pointOnCourse,
+  type Course,
+  type Itinerary,
+  type Slice,
+  type Travel,
+} from '@sulear/core/itinerary';
+import { useMemo, useState, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { DrawerRest } from '../../../components/map/Drawer';
+import { FloatingBack } from '../../../components/map/FloatingBack';
+import { MapWithDrawer } from '../../../components/map/MapWithDrawer';
+import type { DrawnRoute } from '../../../components/map/route-shapes';
+import { TripMap } from '../../../components/map/TripMap';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
+import { useContentPadding } from '../../../components/ui/use-content-padding';
+import { size, space } from '../../../theme';
+import { AlongTheWay } from './AlongTheWay';
+import { ApproximateReason } from './ApproximateReason';
+import { HeightProfile } from './HeightProfile';
+import { RoadHeader } from './RoadHeader';
+import { RoadSummary } from './RoadSummary';
+
+interface RoadDetailProps {
+  title: string;
+  itinerary: Itinerary;
+  /** The length of the route to show. Keep it the same array between renders. */
+  slices: readonly Slice[];
+  travel: Travel;
+  map?: Pick<ComponentProps<typeof TripMap>, 'bounds' | 'overlays' | 'underlays' | 'onPress'>;
+  /** They go between the summary and the profile. */
+  children?: ReactNode;
+}
+
+function drawnRoute(slices: readonly Slice[]): DrawnRoute {
+  const stops = slices.flatMap(({ leg, fromKm, toKm }) => [
+    ...(fromKm === 0 ? [leg.from] : []),
+    ...(toKm >= leg.course.lengthKm ? [leg.to] : []),
+  ]);
+  return { stops, slices };
+}
+
+/** The screen of a leg, a day or any other length of the route: its map, over what it is like. */
+export function RoadDetail({
+  title,
+  itinerary,
+  slices,
+  travel,
+  map,
+  children,
+}: RoadDetailProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const top = useSafeAreaInsets().top + size.target + space.xs;
+  const padding = useContentPadding();
+  const [rest, setRest] = useState<DrawerRest>('middle');
+  const [focus, setFocus] = useState<Bbox | null>(null);
+  const [picked, setPicked] = useState<{ course: Course; atKm: number } | null>(null);
+  const course = useMemo(() => courseOf(slices), [slices]);
+  const route = useMemo(() => drawnRoute(slices), [slices]);
+  const milestones = useMemo(() => milestonesOf(itinerary, slices), [itinerary, slices]);
+  const pickedKm = picked?.course === course ? picked.atKm : null;
+  const spot = useMemo(
+    () => (pickedKm === null ? null : pointOnCourse(course, pickedKm)),
+    [course, pickedKm],
+  );
+  const facts = factsOf(course);
+  const unanswered = slices.find(({ leg }) => leg.approximate)?.leg;
+
+  function pick(atKm: number): void {
+    setPicked(atKm === pickedKm && rest !== 'full' ? null : { course, atKm });
+    setRest(rest === 'full' ? 'middle' : rest);
+  }
+
+  const renderMap = (bottom: number): ReactNode => (
+    <>
+      <TripMap
+        {...map}
+        itinerary={route}
+        covered={{ top, bottom }}
+        focus={focus}
+        spot={spot}
+        onFocus={setFocus}
+        onPress={(point, features) => {
+          setPicked(null);
+          map?.onPress?.(point, features);
+        }}
+      />
+      {rest !== 'full' && <FloatingBack />}
+    </>
+  );
+
+  const header = (
+    <Row gap="xs">
+      {rest === 'full' && (
+        <IconButton
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+          style={styles.back}
+        />
+      )}
+      <RoadHeader
+        title={title}
+        travel={travel}
+        approximate={unanswered !== undefined}
+        roads={facts?.mainRoads}
+      />
+    </Row>
+  );
+
+  return (
+    <MapWithDrawer rest={rest} onRest={setRest} renderMap={renderMap} header={header}>
+      <ScrollView contentContainerStyle={[padding, styles.content]}>
+        {unanswered && <ApproximateReason leg={unanswered} />}
+        {facts && <RoadSummary travel={travel} tolls={facts.tolls} />}
+        {!facts && !unanswered && <Notice message={t('legDetail.noFacts')} />}
+        {children}
+        <HeightProfile course={course} pickedKm={pickedKm} />
+        <AlongTheWay milestones={milestones} pickedKm={pickedKm} onPick={pick} />
+      </ScrollView>
+    </MapWithDrawer>
+  );
+}
+
+const styles = StyleSheet.create({
+  back: { marginLeft: -space.m },
+  content: { gap: space.xs, paddingTop: space.xs },
+});

@@ -1,0 +1,39 @@
+import type { Travel } from '@sulear/core/itinerary';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { DistanceBadge } from '../../../components/trips/DistanceBadge';
+import { Column } from '../../../components/ui/Column';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../i18n/format';
+import { facts, unbroken } from '../../../i18n/route-words';
+
+interface RoadHeaderProps {
+  title: string;
+  travel: Travel;
+  approximate: boolean;
+  roads?: string[];
+}
+
+// The gutters and a Back button, and a letter of the large title.
+const BESIDE_TITLE = 80;
+const LETTER_WIDTH = 13;
+
+export function RoadHeader({ title, travel, approximate, roads }: RoadHeaderProps): ReactNode {
+  const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const isShort = title.length * LETTER_WIDTH * fontScale <= width - BESIDE_TITLE;
+  return (
+    <Column gap="xs" grow>
+      <Text role="heading" variant={isShort ? 'drawerTitle' : 'button'} numberOfLines={2}>
+        {title}
+      </Text>
+      <Row testID="road-travel">
+        <DistanceBadge km={travel.km} approximate={approximate} />
+        <Text variant="caption" grow>
+          {facts(format.duration(travel.minutes), roads?.map(unbroken).join(', '))}
+        </Text>
+      </Row>
+    </Column>
+  );
+}

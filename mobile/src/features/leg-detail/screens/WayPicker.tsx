@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Leg } from '@sulear/core/itinerary';
+import type { Trip } from '@sulear/core/records';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Column } from '../../../components/ui/Column';
+import { describeFailure } from '../../../components/ui/feedback';
+import { Row } from '../../../components/ui/Row';
+import { Skeleton } from '../../../components/ui/Skeleton';
+import { Text } from '../../../components/ui/Text';
+import { useNetwork } from '../../../data/network';
+import { space } from '../../../theme';
+import type { WayChoices } from './use-way-choices';
+import { WayCard } from './WayCard';
+
+interface WayPickerProps extends WayChoices {
+  trip: Trip;
+  leg: Leg;
+}
+
+const PATIENCE_MS = 8_000;
+
+function useIsSlow(waiting: boolean): boolean {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = waiting ? setTimeout(() => setSlow(true), PATIENCE_MS) : undefined;
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [waiting]);
+  return slow;
+}
+
+/** A leg's ways side by side or, while there are none to choose from, why not. */
+export function WayPicker({ trip, leg, choices, error, retry }: WayPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useNetwork(network => network.online);
+  const waiting = online && !choices && !error;
+  const slow = useIsSlow(waiting);
+  const failed = online && error !== null;
+  const hasChoice = choices?.some(choice => !choice.taken) ?? false;
+  const onOwnWay = hasChoice && !leg.approximate && !choices?.some(choice => choice.taken);
+  const search = failed ? 'failed' : slow ? 'slow' : 'looking';
+  const status = choices ? 'onlyOne' : online ? search : 'offline';
+  const kinds = leg.avoid.map(kind => t(`ways.kinds.${kind}`)).join(', ');
+
+  return (
+    <Column gap="xs">
+      <Row>
+        <Text variant={hasChoice ? 'section' : 'caption'} aria-live="polite" grow>
+          {hasChoice ? t('ways.title') : t(`ways.status.${status}`)}
+          {failed && ` ${describeFailure(error)}`}
+        </Text>
+        <Button
+          small
+          look="plain"
+          icon="tune-variant"
+          label={t('ways.avoid')}
+          onPress={() =>
+            navigation.navigate('LegOptions', { tripId: trip.id, stopId: leg.from.stop.id })
+          }
+          style={styles.avoid}
+        />
+      </Row>
+      {waiting && <Skeleton cards={1} />}
+      {failed && (
+        <Button small look="outline" icon="refresh" label={t('common.retry')} onPress={retry} />
+      )}
+      {onOwnWay && <Text variant="caption">{t('ways.ownWay')}</Text>}
+      {hasChoice && (
+        <View role="radiogroup" aria-label={t('ways.title')} style={styles.cards}>
+          {choices?.map(choice => (
+            <WayCard key={choice.index} choice={choice} present={leg} />
+          ))}
+        </View>
+      )}
+      {leg.avoid.length + trip.avoid.length > 0 && (
+        <Text variant="caption">
+          {kinds ? t('ways.avoiding', { kinds }) : t('ways.avoidingNothing')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  avoid: { marginRight: -space.m },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+});

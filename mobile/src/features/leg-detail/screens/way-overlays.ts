@@ -1,0 +1,54 @@
+import { MAP_FONTS } from '@sulear/core/contract';
+import type { Feature } from 'geojson';
+import { lineFeature, overlayOf, pointFeature } from '../../../components/map/overlays';
+import type { Overlay, OverlayLayer } from '../../../platform/map/types';
+import { colors } from '../../../theme';
+import type { WayChoice } from './use-way-choices';
+
+const LINES: OverlayLayer[] = [
+  {
+    id: 'way-line',
+    type: 'line',
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: { 'line-color': colors.outline, 'line-width': 3 },
+  },
+];
+
+const NAMES: OverlayLayer[] = [
+  {
+    id: 'way-name',
+    type: 'symbol',
+    layout: {
+      'text-field': ['get', 'name'],
+      'text-font': [MAP_FONTS.bold],
+      'text-size': 12,
+      'text-max-width': 8,
+      'text-variable-anchor': ['top', 'bottom', 'right', 'left'],
+      'text-radial-offset': 0.6,
+    },
+    paint: {
+      'text-color': colors.onShellMuted,
+      'text-halo-color': colors.shell,
+      'text-halo-width': 2,
+    },
+  },
+];
+
+export function wayLines(choices: WayChoice[]): Overlay {
+  const lines = choices.map(({ leg, index }) =>
+    lineFeature(leg.course.measured().line, { way: index }),
+  );
+  return overlayOf('way-lines', LINES, lines);
+}
+
+export function wayNames(choices: WayChoice[]): Overlay {
+  const names = choices.flatMap(({ namedAt, name, index }) =>
+    namedAt ? [pointFeature(namedAt, { way: index, name })] : [],
+  );
+  return overlayOf('way-names', NAMES, names);
+}
+
+/** The index of the way under a tap, or -1. Where the route or a pin covers it, it is not meant. */
+export function wayAt([topmost]: Feature[]): number {
+  return topmost?.properties?.way ?? -1;
+}
