@@ -4,8 +4,7 @@ import 'reflect-metadata';
 import { writeFile } from 'node:fs/promises';
 import { MapData } from '@sulear/backend/map-data/map-data.ts';
 import { HIGHLIGHTS, type Highlight } from '@sulear/backend/places/highlights/index.ts';
-import { PlaceIndex } from '@sulear/backend/places/place-index.ts';
-import { LocalValhalla } from '@sulear/backend/routes/engine/local-valhalla.ts';
+import { openLegSources } from '@sulear/backend/routes/leg/leg-sources.ts';
 import { LegsService, MAX_WAITING_LEGS } from '@sulear/backend/routes/legs.service.ts';
 import { readSomeSettings, type Settings } from '@sulear/backend/settings/settings.ts';
 import type { LegAnswer } from '@sulear/core/contract';
@@ -36,10 +35,7 @@ function linksOf(from: Highlight): Link[] {
 }
 
 const mapData = new MapData(readSomeSettings(process.env, 'MAP_DATA_DIR') as Settings);
-const router = new LegsService(
-  await LocalValhalla.open(mapData.graphDir),
-  await PlaceIndex.load(mapData.placesFile),
-);
+const router = new LegsService(await openLegSources(mapData));
 
 const links = HIGHLIGHTS.flatMap(linksOf);
 const pairs = [

@@ -20,10 +20,8 @@ import { Turns } from './fair/turns.ts';
 import type { MapData } from './map-data/map-data.ts';
 import { MapSizeService, type DownloadSize } from './map/map-size.service.ts';
 import { TileRepository } from './map/tile.repository.ts';
-import { PlaceIndex } from './places/place-index.ts';
 import { PlacesService } from './places/places.service.ts';
-import { LocalValhalla } from './routes/engine/local-valhalla.ts';
-import { RemoteValhalla } from './routes/engine/remote-valhalla.ts';
+import { openLegSources } from './routes/leg/leg-sources.ts';
 import { LegsService } from './routes/legs.service.ts';
 import type { Settings } from './settings/settings.ts';
 
@@ -43,16 +41,13 @@ export interface Jobs {
 
 await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
   const { AI_URL, VALHALLA_URL } = settings;
-  const index = await PlaceIndex.load(mapData.placesFile);
-  const places = new PlacesService(index);
-  const sizes = new MapSizeService(new TileRepository(mapData), places);
-  const engine = VALHALLA_URL
-    ? new RemoteValhalla(VALHALLA_URL)
-    : await LocalValhalla.open(mapData.graphDir);
-  const legs = new LegsService(engine, index);
+  const sources = await openLegSources(mapData, VALHALLA_URL);
+  const places = new PlacesService(sources.places);
+  const sizes = new MapSizeService(new TileRepository(mapData.tilesFile), sources.terrain, places);
+  const legs = new LegsService(sources);
   const planner = AI_URL
     ? new ModelPlanner(new ChatClient(AI_URL, settings), places)
-    : new BuiltinPlanner(index);
+    : new BuiltinPlanner(sources.places);
   const drafter = new Drafter(planner, places, legs);
 
   // These share one thread, so more at once would only hold more memory. A draft mostly waits.

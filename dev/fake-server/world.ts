@@ -24,11 +24,11 @@ import {
 import { encodePolyline, measureLine, toLonLat } from '@sulear/core/geo';
 import { gazetteerOf, searchPlaces } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
-import { NO_FACTS } from '@sulear/core/routing';
 import type { FastifyInstance } from 'fastify';
 import type { AccountOf, FakeAccount } from './accounts.ts';
 import { refuse } from './refusals.ts';
 
+const BUILD = 'fake';
 const ROAD_PER_STRAIGHT_KM = 1.3;
 const KM_PER_MINUTE = 1.25;
 const RATES = {
@@ -71,7 +71,24 @@ function leg({ from, to, via = [] }: { from: Point; to: Point; via?: Point[] }):
     parts: countries.map(countryCode => ({ countryCode, ...share, ferry: false })),
     fuelAtKm: [],
     towns: [],
-    ...NO_FACTS,
+    spans: countries.map((_, index) => ({
+      fromKm: index * share.km,
+      toKm: (index + 1) * share.km,
+      minutes: share.minutes,
+      ref: null,
+      surface: 'paved',
+    })),
+    marks: countries.slice(1).map(entered => ({
+      kind: 'border',
+      lat: (from.lat + to.lat) / 2,
+      lon: (from.lon + to.lon) / 2,
+      atKm: share.km,
+      name: null,
+      from: countries[0]!,
+      to: entered,
+    })),
+    heights: null,
+    build: BUILD,
     offRoadKm: { from: 0, to: 0 },
   };
 }
@@ -92,7 +109,7 @@ function quota({ draftsLeft, entitlement }: FakeAccount): DraftQuota {
 
 /** Roads, places, rates and drafts, in the right shapes and with made-up figures. It has no map. */
 export function serveWorld(server: FastifyInstance, accountOf: AccountOf): void {
-  server.get('/health', () => ({ status: 'ok', roads: 'sample', build: null }));
+  server.get('/health', () => ({ status: 'ok', roads: 'sample', build: BUILD }));
   server.post('/map/size', (): MapSize => ({
     tiles: 0,
     bytes: 0,

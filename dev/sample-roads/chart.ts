@@ -4,7 +4,17 @@ import type { LonLat } from '@sulear/core/geo';
 
 const ROAD_CLASSES = ['motorway', 'trunk', 'primary', 'secondary', 'ferry'] as const;
 export const SETTLEMENTS = ['city', 'town', 'village', 'hamlet'] as const;
-const NOTES = [...SETTLEMENTS, 'pt', 'fuel', 'camp', 'border', 'pass', 'park', 'sight'] as const;
+const NOTES = [
+  ...SETTLEMENTS,
+  'pt',
+  'alt',
+  'fuel',
+  'camp',
+  'border',
+  'pass',
+  'park',
+  'sight',
+] as const;
 
 export type RoadClass = (typeof ROAD_CLASSES)[number];
 export type Note = (typeof NOTES)[number];
@@ -12,7 +22,7 @@ export type Note = (typeof NOTES)[number];
 export interface ChartPlace {
   name: string;
   position: LonLat;
-  /** Each note with the text after it: a settlement's population, or the name after `pt`. */
+  /** Each note with the text after it: a population, the name after `pt`, or metres after `alt`. */
   notes: Map<Note, string>;
 }
 
@@ -27,6 +37,8 @@ export interface Stretch {
   ref: string | undefined;
   gravel: boolean;
   toll: boolean;
+  /** A summit on the way, where the road climbs above both places. */
+  top: { metres: number; atKm: number } | undefined;
   /** Where fuel is sold on the way, in km from `from`. */
   fuelAtKm: number[];
 }
@@ -79,6 +91,7 @@ function fuelMarksOf(cell = '', km: number): number[] {
 function stretchOf(from: ChartPlace, to: ChartPlace, cells: string[]): Stretch {
   const [km, minutes, country = '', road, fuel] = cells;
   const [roadClass, ...details] = listOf(road);
+  const top = details.find(detail => detail.startsWith('top '))?.split(' ');
   return {
     from,
     to,
@@ -86,9 +99,10 @@ function stretchOf(from: ChartPlace, to: ChartPlace, cells: string[]): Stretch {
     minutes: numberOf(minutes),
     country,
     roadClass: oneOf(ROAD_CLASSES, roadClass),
-    ref: details.find(detail => detail !== 'gravel' && detail !== 'toll'),
+    ref: details.find(detail => !/^(gravel|toll|top)\b/.test(detail)),
     gravel: details.includes('gravel'),
     toll: details.includes('toll'),
+    top: top && { metres: numberOf(top[1]), atKm: numberOf(top[3]) },
     fuelAtKm: fuelMarksOf(fuel, numberOf(km)),
   };
 }

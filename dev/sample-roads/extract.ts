@@ -1,10 +1,20 @@
-import { windingFactor } from '@sulear/backend/routes/leg/driving-time.ts';
-import { measureLine, positionAt, type LonLat } from '@sulear/core/geo';
+import { kmBetween, measureLine, positionAt, type LonLat } from '@sulear/core/geo';
+import { windingFactor } from '@sulear/core/routing';
 import { SETTLEMENTS, type ChartPlace, type Note } from './chart.ts';
 import { encodeOsmPbf, type OsmNode, type Tags } from './osm-pbf.ts';
 import type { Road } from './roads.ts';
 
 const FUEL: Tags = { amenity: 'fuel' };
+
+/** Toll roads get a plaza as often as their country's usually have one, at a usual price. */
+const PLAZAS: Record<string, { everyKm: number; charge?: string }> = {
+  AR: { everyKm: 150 },
+  BR: { everyKm: 65, charge: '8.00BRL/motorcar;4.00BRL/motorcycle' },
+  CL: { everyKm: 85, charge: '3200 CLP/motorcar;1000 CLP/motorcycle' },
+  PE: { everyKm: 140 },
+  PY: { everyKm: 80 },
+  UY: { everyKm: 90 },
+};
 
 /** What a place can be besides a settlement. The first that applies carries its name. */
 const FEATURES: [Note, Tags][] = [
@@ -31,6 +41,23 @@ function fuelAlong({ line, fuelAtKm }: Road): LonLat[] {
   return fuelAtKm.map(km => positionAt(measured, km));
 }
 
+/** The toll booths, by the point of a road's line that each stands on. */
+function plazasOn(roads: Road[]): Map<LonLat, Tags> {
+  const plazas = new Map<LonLat, Tags>();
+  let shareDriven = 0.5;
+  for (const { line, country } of roads.filter(road => road.toll)) {
+    const { everyKm, charge } = PLAZAS[country]!;
+    for (let index = 1; index < line.length; index++) {
+      shareDriven += kmBetween(line[index - 1]!, line[index]!) / everyKm;
+      if (shareDriven >= 1 && index < line.length - 1) {
+        plazas.set(line[index]!, { barrier: 'toll_booth', charge });
+        shareDriven -= 1;
+      }
+    }
+  }
+  return plazas;
+}
+
 function roadNodeTags({ name, notes }: ChartPlace): Tags | undefined {
   return notes.has('border') ? { barrier: 'border_control', name } : undefined;
 }
@@ -54,7 +81,7 @@ function highwayTags(road: Road): Tags {
     oneway: 'no',
     ref: road.ref,
     maxspeed: String(speedLimit(road)),
-    surface: road.gravel ? 'gravel' : undefined,
+    surface: road.gravel ? 'gravel' : 'asphalt',
     toll: road.toll ? 'yes' : undefined,
   };
 }
@@ -75,11 +102,12 @@ export function encodeExtract(roads: Road[], places: ChartPlace[]): Buffer {
   for (const position of roads.flatMap(fuelAlong)) {
     addNode(position, FUEL);
   }
+  const plazas = plazasOn(roads);
   const ways = roads.map((road, index) => ({
     id: index + 1,
     nodeIds: [
       roadNodeIds.get(road.from)!,
-      ...road.line.slice(1, -1).map(position => addNode(position)),
+      ...road.line.slice(1, -1).map(position => addNode(position, plazas.get(position))),
       roadNodeIds.get(road.to)!,
     ],
     tags: road.roadClass === 'ferry' ? ferryTags(road) : highwayTags(road),

@@ -1,25 +1,24 @@
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync } from 'node:fs';
 import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { writeBaseMap } from './base-map/index.ts';
 import { readChart } from './chart.ts';
 import { encodeExtract } from './extract.ts';
 import { drawRoad } from './roads.ts';
+import { writeTerrain } from './terrain.ts';
 
 const EXTRACT = 'sample.osm.pbf';
 const TILES = 'sample.mbtiles';
+const TERRAIN = 'sample-terrain.mbtiles';
 const STAMP = 'sample.sha256';
 /** The stamp goes last, so that an interrupted run is done again. */
-const FILES = [EXTRACT, TILES, STAMP];
+const FILES = [EXTRACT, TILES, TERRAIN, STAMP];
 
 /** Changes with the chart, the code that draws it, and the rule that its speeds allow for. */
 function sourceHash(): string {
   const cwd = import.meta.dirname;
-  const timeRule = createRequire(import.meta.url).resolve(
-    '@sulear/backend/routes/leg/driving-time.ts',
-  );
+  const timeRule = join(cwd, '../../core/src/routing/driving-time.ts');
   const hash = createHash('sha256').update(readFileSync(timeRule));
   for (const file of globSync('**/*.{ts,txt}', { cwd, exclude: ['**/*.test.ts'] }).sort()) {
     hash.update(readFileSync(join(cwd, file)));
@@ -42,6 +41,7 @@ async function generate(dir: string, stamp: string): Promise<void> {
   try {
     await writeFile(join(draft, EXTRACT), encodeExtract(roads, places));
     writeBaseMap(join(draft, TILES), roads, places);
+    writeTerrain(join(draft, TERRAIN), roads);
     await writeFile(join(draft, STAMP), stamp);
     for (const file of FILES) {
       await rename(join(draft, file), join(dir, file));
@@ -51,11 +51,13 @@ async function generate(dir: string, stamp: string): Promise<void> {
   }
 }
 
-/** Writes the sample roads' extract and base map into `dir`, unless they are there and current. */
-export async function writeSampleMap(dir: string): Promise<{ extract: string; tiles: string }> {
+/** Writes the sample roads' extract, base map and terrain into `dir`, unless they are current. */
+export async function writeSampleMap(
+  dir: string,
+): Promise<Record<'extract' | 'tiles' | 'terrain', string>> {
   const stamp = sourceHash();
   if (!isCurrent(dir, stamp)) {
     await generate(dir, stamp);
   }
-  return { extract: join(dir, EXTRACT), tiles: join(dir, TILES) };
+  return { extract: join(dir, EXTRACT), tiles: join(dir, TILES), terrain: join(dir, TERRAIN) };
 }

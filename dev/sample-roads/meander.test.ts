@@ -1,5 +1,5 @@
-import { windingFactor } from '@sulear/backend/routes/leg/driving-time.ts';
 import { kmBetween, measureLine } from '@sulear/core/geo';
+import { windingFactor } from '@sulear/core/routing';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { meander } from './meander.ts';

@@ -7,7 +7,7 @@ import { setUp, SetupError } from './setup.ts';
 
 async function build({ dataDir, ...own }: MapBuild): Promise<MapSettings> {
   const source = own.extract
-    ? { extract: own.extract, tiles: undefined }
+    ? { extract: own.extract, tiles: undefined, terrain: own.terrain }
     : await writeSampleMap(`${dataDir}-source`);
   const tiles = own.tiles ?? source.tiles;
   if (!tiles) {
@@ -20,7 +20,7 @@ async function build({ dataDir, ...own }: MapBuild): Promise<MapSettings> {
     tiles: !tiles,
     onProgress: console.log,
   });
-  return { MAP_DATA_DIR: dataDir, MAP_TILES: tiles };
+  return { MAP_DATA_DIR: dataDir, MAP_TILES: tiles, MAP_TERRAIN: source.terrain };
 }
 
 try {

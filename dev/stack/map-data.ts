@@ -9,6 +9,7 @@ export const RESULT_MARK = 'result: ';
 const GEO = {
   extract: path.join(SHARED_DIR, 'geo/south-america.osm.pbf'),
   tiles: path.join(SHARED_DIR, 'geo/south-america.mbtiles'),
+  terrain: path.join(SHARED_DIR, 'geo/south-america-terrain.mbtiles'),
 };
 
 const NAMES = {
@@ -22,6 +23,7 @@ export const hasGeo = Object.values(GEO).every(file => existsSync(file));
 export interface MapFiles {
   extract?: string;
   tiles?: string;
+  terrain?: string;
 }
 
 export type MapSource = 'sample' | 'geo' | MapFiles;
@@ -33,6 +35,7 @@ export interface MapBuild extends MapFiles {
 export interface MapSettings {
   MAP_DATA_DIR: string;
   MAP_TILES?: string;
+  MAP_TERRAIN?: string;
 }
 
 /**

@@ -54,15 +54,15 @@ export async function startStack(ports: Ports): Promise<Program[]> {
 
 /** Nothing is built for a MAP_DATA_DIR that comes without an extract: it is served as it is. */
 async function prepareMap(): Promise<MapSettings | undefined> {
-  const { OSM_EXTRACT: extract, MAP_TILES: tiles, MAP_DATA_DIR } = settings;
+  const { OSM_EXTRACT: extract, MAP_TILES: tiles, MAP_TERRAIN: terrain, MAP_DATA_DIR } = settings;
   if (extract) {
-    return prepareMapDataAloud({ extract, tiles });
+    return prepareMapDataAloud({ extract, tiles, terrain });
   }
   if (MAP_DATA_DIR) {
     return undefined;
   }
   const map = await prepareMapDataAloud(hasGeo && settings.MAP !== 'sample' ? 'geo' : 'sample');
-  return { ...map, MAP_TILES: tiles ?? map.MAP_TILES };
+  return { ...map, MAP_TILES: tiles ?? map.MAP_TILES, MAP_TERRAIN: terrain ?? map.MAP_TERRAIN };
 }
 
 async function startPreview(ports: Ports): Promise<Program> {

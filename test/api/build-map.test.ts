@@ -14,7 +14,11 @@ import { toyExtract, toyPoint } from '../support/toy-extract.ts';
 
 const roadOf = km => toyExtract([[{ highway: 'primary' }, [0, 0], [km, 0]]]);
 const EXTRACT = roadOf(10);
-const BUILDS_BOTH = ['Building the place index', 'Building the routing graph'];
+const BUILDS_ALL = [
+  'Building the place index',
+  'Building the road facts',
+  'Building the routing graph',
+];
 
 let dataDir;
 let origin;
@@ -82,7 +86,7 @@ it('tells the operator what to do when there is no map data', () => {
 });
 
 it('builds only what is missing, whatever the file is called', async () => {
-  expect(await build(save('roads.osm.pbf', EXTRACT))).toEqual(BUILDS_BOTH);
+  expect(await build(save('roads.osm.pbf', EXTRACT))).toEqual(BUILDS_ALL);
   const copy = save('roads (1)', EXTRACT);
   expect(await build(copy)).toEqual([]);
   rmSync(published().placesFile);
@@ -92,7 +96,7 @@ it('builds only what is missing, whatever the file is called', async () => {
 
 it('builds once when asked twice at the same time', async () => {
   const extract = save('roads', EXTRACT);
-  expect((await Promise.all([build(extract), build(extract)])).flat()).toEqual(BUILDS_BOTH);
+  expect((await Promise.all([build(extract), build(extract)])).flat()).toEqual(BUILDS_ALL);
 });
 
 it("keeps the build that a running API reads, and the operator's own files", async () => {
@@ -106,7 +110,7 @@ it("keeps the build that a running API reads, and the operator's own files", asy
 });
 
 it('downloads a URL again only if it has changed', async () => {
-  expect(await build(`${origin}/latest`)).toEqual(BUILDS_BOTH);
+  expect(await build(`${origin}/latest`)).toEqual(BUILDS_ALL);
   expect(await build(`${origin}/latest`)).toEqual([]);
   expect(statuses).toEqual([302, 200, 302, 304]);
 });
@@ -142,7 +146,7 @@ it('keeps the good data when the command is killed, and tidies up at the next ru
   const good = published();
   const extract = save('new.osm.pbf', roadOf(20));
 
-  const killed = command(extract, { onLine: line => line === BUILDS_BOTH[1] && killed.kill() });
+  const killed = command(extract, { onLine: line => line === BUILDS_ALL[1] && killed.kill() });
   expect(await killed.exited).toBeNull();
   expect(published()).toEqual(good);
   expect(named('.building-')).toHaveLength(1);

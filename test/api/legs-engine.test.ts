@@ -5,6 +5,9 @@ import { json } from 'node:stream/consumers';
 import { buildMapData } from '@sulear/backend/map-build/build-map-data.ts';
 import { MapData } from '@sulear/backend/map-data/map-data.ts';
 import { routerConfig } from '@sulear/backend/map-data/valhalla-config.ts';
+import defaults from '@sulear/backend/map-data/valhalla-defaults.json' with { type: 'json' };
+import { writeMbtiles } from '@sulear/backend/map/mbtiles.ts';
+import { encodeTerrarium } from '@sulear/backend/map/terrarium.ts';
 import { Actor } from '@valhallajs/valhallajs';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { listen } from '../../dev/stack/ports.ts';
@@ -15,6 +18,8 @@ import { toyExtract, toyPoint } from '../support/toy-extract.ts';
 
 const ROAD = { highway: 'primary', surface: 'asphalt', maxspeed: '80' };
 const POST = { barrier: 'border_control' };
+const BOOTH = { barrier: 'toll_booth', charge: '900 ARS', 'charge:motorcycle': '400 ARS' };
+const GANTRY = { highway: 'toll_gantry', name: 'Pórtico 2' };
 
 /** A way of 30 km with the thing to avoid in its middle, and a way of 60 km round that. */
 const choice = (north, tags, post) => [
@@ -31,10 +36,34 @@ const WAYS = [
   ...choice(NORTH.gravelOnly, { ...ROAD, surface: 'gravel' }).slice(0, 3),
   ...choice(NORTH.borders, ROAD, POST).slice(0, 3),
   [ROAD, [5, 80], [5, 230], [25, 230], [25, 80]],
+  [
+    { highway: 'trunk', ref: 'RN5' },
+    [0, -60],
+    [4, -60, BOOTH],
+    [4.1, -60, BOOTH],
+    [7, -60, GANTRY],
+    [10, -60],
+  ],
+  [{ highway: 'service' }, [8, -60.02], [9, -60.02, BOOTH]],
+  [{ highway: 'secondary', ref: 'RP1' }, [10, -60], [15, -60]],
+  [{ highway: 'secondary', ref: 'RP1', surface: 'sett' }, [15, -60], [20, -60]],
+  [{ highway: 'primary', surface: 'compacted' }, [20, -60], [25, -60]],
+  [{ highway: 'track' }, [25, -60], [30, -60]],
+  ...choice(-100, { ...ROAD, tunnel: 'yes' }).slice(0, 3),
 ];
 
+/** The toy's tile: a plain at 100 m, with a ridge of 900 m from north to south at km 13 to 17. */
+const RIDGE = {
+  z: 8,
+  x: 83,
+  y: 155,
+  body: encodeTerrarium(
+    new Int16Array(256 * 256).map((_, pixel) => (Math.abs((pixel % 256) - 81) <= 4 ? 900 : 100)),
+  ),
+};
+
 const dir = tempDir('toy-map');
-const env = { MAP_DATA_DIR: dir.path };
+const env = { MAP_DATA_DIR: dir.path, MAP_TERRAIN: path.join(dir.path, 'terrain.mbtiles') };
 let api;
 let traveller;
 let graphDir;
@@ -42,6 +71,7 @@ let graphDir;
 beforeAll(async () => {
   const extract = path.join(dir.path, 'toy.osm.pbf');
   writeFileSync(extract, toyExtract(WAYS));
+  writeMbtiles(env.MAP_TERRAIN, {}, [RIDGE, { ...RIDGE, y: 156 }]);
   await buildMapData({ extract, dataDir: dir.path, roads: 'osm' });
   ({ graphDir } = new MapData(env));
   api = await startApi({ env });
@@ -71,6 +101,56 @@ describe.each(['car', 'motorcycle'])('what a %s avoids', vehicle => {
 
   it('takes gravel where there is no other way', async () => {
     expect(await km(NORTH.gravelOnly, ['unpaved'])).toBeCloseTo(30, -1);
+  });
+});
+
+describe('what a leg knows', () => {
+  const legOn = async (north, options) => (await askLegs(traveller, [across(north)], options))[0];
+  const roadsOf = leg =>
+    leg.spans.map(({ toKm, ref, surface }) => [Math.round(toKm), ref, surface]);
+  const topOf = leg => Math.max(...leg.heights.map(([, metres]) => metres));
+
+  it('tells paved from unpaved, and from not mapped', async () => {
+    expect(roadsOf(await legOn(-60))).toEqual([
+      [10, 'RN 5', 'paved'],
+      [15, 'RP 1', 'unknown'],
+      [20, 'RP 1', 'paved'],
+      [30, null, 'unpaved'],
+    ]);
+  });
+
+  it('knows as much of a leg that is held to points on the way', async () => {
+    const via = [2, 10, 17].map(east => toyPoint(east, -60.01));
+    const [held] = await askLegs(traveller, [{ ...across(-60), via }]);
+    expect(roadsOf(held)).toEqual(roadsOf(await legOn(-60)));
+  });
+
+  it('knows a leg that lies within one edge', async () => {
+    const { spans } = await askLeg(traveller, toyPoint(21, -60), toyPoint(24, -60));
+    expect(spans).toMatchObject([{ surface: 'unpaved' }]);
+    expect(spans[0].minutes).toBeGreaterThan(1);
+  });
+
+  it.each([
+    ['car', '900'],
+    ['motorcycle', '400'],
+  ])("prices a %s's tolls, and leaves out the booth beside the road", async (vehicle, amount) => {
+    const { marks } = await legOn(-60, { vehicle });
+    expect(marks.filter(mark => mark.kind === 'toll')).toMatchObject([
+      { price: { amount, currency: 'ARS' } },
+      { name: 'Pórtico 2', price: null },
+    ]);
+  });
+
+  it('climbs a ridge, but not in a tunnel', async () => {
+    expect([topOf(await legOn(-60)), topOf(await legOn(-100))]).toEqual([900, 100]);
+  });
+
+  it('names the build that /health names', async () => {
+    const { build } = await legOn(-60);
+    expect(build).toMatch(/\w/);
+    expect((await api.get('/health')).body.build).toBe(build);
+    expect(new MapData({ MAP_DATA_DIR: dir.path }).build).not.toBe(build);
   });
 });
 
@@ -114,6 +194,7 @@ it('does not take a lost graph for a lack of roads', async () => {
 });
 
 describe('a Valhalla server at VALHALLA_URL', () => {
+  const ACTIONS = { '/fleet/route': 'route', '/fleet/trace_attributes': 'traceAttributes' };
   let remoteApi;
   let remote;
   let actor;
@@ -124,8 +205,8 @@ describe('a Valhalla server at VALHALLA_URL', () => {
     const query = await json(request);
     if (fault) {
       fault(response);
-    } else if (request.url === '/fleet/route') {
-      await actor.route(query).then(
+    } else if (request.url in ACTIONS) {
+      await actor[ACTIONS[request.url]](query).then(
         answer => response.end(JSON.stringify(answer)),
         ({ code, message, httpCode }) =>
           response.writeHead(httpCode).end(JSON.stringify({ error_code: code, error: message })),
@@ -136,7 +217,9 @@ describe('a Valhalla server at VALHALLA_URL', () => {
   });
 
   beforeAll(async () => {
-    actor = new Actor(routerConfig(graphDir));
+    const config = routerConfig(graphDir);
+    config.service_limits.trace = defaults.service_limits.trace;
+    actor = new Actor(config);
     const VALHALLA_URL = `http://127.0.0.1:${await listen(valhalla, 0)}/fleet/`;
     remoteApi = await startApi({ env: { ...env, VALHALLA_URL } });
     remote = await remoteApi.signIn();
@@ -149,6 +232,13 @@ describe('a Valhalla server at VALHALLA_URL', () => {
   it('gives the same legs as the engine in process', async () => {
     const pairs = [...Object.values(NORTH), 500].map(north => across(north));
     expect(await askLegs(remote, pairs)).toEqual(await askLegs(traveller, pairs));
+  });
+
+  it('knows the roads of a leg longer than that server traces at once', async () => {
+    const ask = user => askLegs(user, [across(NORTH.borders)], { avoid: ['borders'] });
+    const [[far], [near]] = [await ask(remote), await ask(traveller)];
+    expect(far.spans).toMatchObject([{ toKm: near.distanceKm, surface: 'paved' }]);
+    expect(Math.abs(far.durationMin - near.durationMin)).toBeLessThanOrEqual(1);
   });
 
   it.each([

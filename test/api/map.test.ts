@@ -26,7 +26,7 @@ beforeAll(async () => {
   }));
   // As files come: with no credit, and with the zooms of the file that they were cut from.
   writeMbtiles(file, { minzoom: '0', maxzoom: '14' }, tiles);
-  api = await startApi({ env: { MAP_TILES: file, CORS_ORIGINS: ORIGIN } });
+  api = await startApi({ env: { MAP_TILES: file, MAP_TERRAIN: '', CORS_ORIGINS: ORIGIN } });
   user = await api.signIn();
 });
 afterAll(async () => {

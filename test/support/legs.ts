@@ -18,8 +18,17 @@ export async function askLegs(traveller, pairs, options = {}) {
     const drawnKm = measureLine(decodePolyline(leg.polyline)).lengthKm;
     expect(sum(leg.parts.map(part => part.km))).toBeCloseTo(leg.distanceKm, 6);
     expect(sum(leg.parts.map(part => part.minutes))).toBe(leg.durationMin);
+    expect(sum(leg.spans.map(span => span.minutes))).toBe(leg.durationMin);
+    expect([0, ...leg.spans.map(span => span.toKm)]).toEqual([
+      ...leg.spans.map(span => span.fromKm),
+      leg.distanceKm,
+    ]);
     expect(Math.abs(drawnKm - leg.distanceKm)).toBeLessThan(0.02 + leg.distanceKm * 0.002);
-    for (const kms of [leg.fuelAtKm, leg.towns.map(town => town.atKm)]) {
+    for (const kms of [
+      leg.fuelAtKm,
+      ...[leg.towns, leg.marks].map(list => list.map(item => item.atKm)),
+      leg.heights?.map(([km]) => km) ?? [],
+    ]) {
       const withEnds = [0, ...kms, leg.distanceKm];
       expect(withEnds).toEqual(withEnds.toSorted((a, b) => a - b));
     }

@@ -1,12 +1,7 @@
 import { bboxOf, positionAt, type MeasuredLine } from '@sulear/core/geo';
+import type { CountryRun } from '@sulear/core/routing';
 import { countryAt } from './country-at.ts';
 import { worldOutlines } from './world.ts';
-
-export interface CountryRun {
-  countryCode: string;
-  fromKm: number;
-  toKm: number;
-}
 
 /** Most of a road is far from any border, which one look-up settles for this many segments. */
 const SEGMENTS_PER_LOOKUP = 64;

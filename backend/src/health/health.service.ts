@@ -12,6 +12,6 @@ export class HealthService {
 
   async check(): Promise<Health> {
     await this.database.query('SELECT 1');
-    return { status: 'ok', roads: this.mapData.roads, build: null };
+    return { status: 'ok', roads: this.mapData.roads, build: this.mapData.build };
   }
 }

@@ -10,6 +10,7 @@ import { MapDataError } from './map-data-error.ts';
 import type { MapPart } from './part.ts';
 import { placesPart } from './places/index.ts';
 import { progressLines } from './progress.ts';
+import { factsPart } from './road-facts.ts';
 import { tilesPart } from './tiles/index.ts';
 
 export interface BuildOptions {
@@ -33,7 +34,7 @@ interface Build {
 }
 
 /** The API cannot start without these, and they must be of one extract, so they go out together. */
-const ROUTING_PARTS = [placesPart, graphPart];
+const ROUTING_PARTS = [placesPart, factsPart, graphPart];
 const ALL_PARTS = [...ROUTING_PARTS, tilesPart];
 
 const WORK_PREFIX = '.building-';

@@ -5,6 +5,7 @@ import defaults from './valhalla-defaults.json' with { type: 'json' };
 
 /** More than half way round the Earth, so that no pair is refused for its distance. */
 const LONGEST_LEG_METRES = 21_000_000;
+const MOST_POINTS_IN_A_LEG = 5_000_000;
 
 /** Each thread of Node's pool keeps its own search labels. More makes no route faster. */
 const LABELS_KEPT_PER_THREAD = 200_000;
@@ -22,6 +23,7 @@ export function routerConfig(graphDir: string): ValhallaConfig {
     service_limits: {
       ...limits,
       auto: { ...limits.auto, max_distance: LONGEST_LEG_METRES },
+      trace: { ...limits.trace, max_distance: LONGEST_LEG_METRES, max_shape: MOST_POINTS_IN_A_LEG },
       motorcycle: { ...limits.motorcycle, max_distance: LONGEST_LEG_METRES },
     },
   };

@@ -6,6 +6,7 @@ import {
   type MapSizeRequest,
 } from '@sulear/core/contract';
 import {
+  atSourceZooms,
   countTiles,
   decodePolyline,
   eachDistinctRange,
@@ -17,7 +18,8 @@ import {
 import { inSlices } from '../fair/caller.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { PlacesService } from '../places/places.service.ts';
-import type { TileRepository } from './tile.repository.ts';
+import type { Terrain } from './terrain.ts';
+import type { TileRepository, Tileset } from './tile.repository.ts';
 
 /** Gzipped. Trips of 350 to 7,700 km in South America gave 30 to 35. */
 const BYTES_PER_PLACE = 33;
@@ -27,6 +29,7 @@ export type DownloadSize = Omit<MapSize, 'styleBytes'>;
 export class MapSizeService {
   constructor(
     private readonly tiles: TileRepository,
+    private readonly terrain: Terrain,
     private readonly places: PlacesService,
   ) {}
 
@@ -34,15 +37,25 @@ export class MapSizeService {
     if (this.tiles.isBlank) {
       throw new Refusal('unavailable', 'This server has no map tiles to save.');
     }
-    const boxes = this.atStoredZooms(request.boxes);
-    const saved = this.atStoredZooms(request.saved ?? []);
+    const sources: [TileRepository, Tileset | null][] = [
+      [this.tiles, this.tiles.tileset],
+      [this.terrain, this.terrain.relief],
+    ];
+    const wanted = sources.map(([repository, tileset]) => ({
+      repository,
+      ranges: tileset
+        ? eachDistinctRange(boxesOf(tileset, request.boxes), boxesOf(tileset, request.saved))
+        : [],
+    }));
     const places = await this.placesAlong(request.roads ?? [], hangUp);
     let tiles = 0;
     let bytes = 0;
-    await inSlices(columnsOf(eachDistinctRange(boxes, saved)), hangUp, ([range, x]) => {
-      tiles += range.maxY - range.minY + 1;
-      bytes += this.tiles.bytesInColumn(range, x);
-    });
+    for (const { repository, ranges } of wanted) {
+      await inSlices(columnsOf(ranges), hangUp, ([range, x]) => {
+        tiles += range.maxY - range.minY + 1;
+        bytes += repository.bytesInColumn(range, x);
+      });
+    }
     const { maxZoom } = this.tiles.tileset;
     return { tiles, bytes, placeBytes: places * BYTES_PER_PLACE, maxZoom };
   }
@@ -61,20 +74,14 @@ export class MapSizeService {
     }
     return count;
   }
+}
 
-  /** MapLibre asks for no tile outside the style's zoom range. */
-  private atStoredZooms(boxes: TileBox[]): TileBox[] {
-    const { minZoom, maxZoom } = this.tiles.tileset;
-    const stored = boxes.map(box => ({
-      bbox: box.bbox,
-      minZoom: Math.max(box.minZoom, minZoom),
-      maxZoom: Math.min(box.maxZoom, maxZoom),
-    }));
-    if (countTiles(stored.flatMap(tileRangesOf)) > MAX_TILES_PER_SIZE) {
-      throw new Refusal('too_large', `The boxes add up to more than ${MAX_TILES_PER_SIZE} tiles.`);
-    }
-    return stored;
+function boxesOf(tileset: Tileset, boxes: TileBox[] = []): TileBox[] {
+  const stored = atSourceZooms(boxes, tileset);
+  if (countTiles(stored.flatMap(tileRangesOf)) > MAX_TILES_PER_SIZE) {
+    throw new Refusal('too_large', `The boxes add up to more than ${MAX_TILES_PER_SIZE} tiles.`);
   }
+  return stored;
 }
 
 function* columnsOf(ranges: Iterable<TileRange>): Generator<[TileRange, x: number]> {

@@ -8,6 +8,7 @@ import { drawGlyphs, NO_GLYPHS, type Glyphs } from './glyphs.ts';
 import { PROTOBUF, type Resource } from './resource.ts';
 import { readSprites } from './sprites.ts';
 import { mapStyle } from './style/index.ts';
+import { Terrain } from './terrain.ts';
 import { TileRepository } from './tile.repository.ts';
 
 @Injectable()
@@ -20,8 +21,9 @@ export class MapService implements OnModuleInit {
   constructor(
     @Inject(SETTINGS) { PUBLIC_URL }: Settings,
     private readonly tiles: TileRepository,
+    private readonly terrain: Terrain,
   ) {
-    const style = JSON.stringify(mapStyle(PUBLIC_URL, tiles.tileset));
+    const style = JSON.stringify(mapStyle(PUBLIC_URL, tiles.tileset, terrain.relief));
     this.isBlank = tiles.isBlank;
     this.style = { type: 'application/json', body: gzipSync(style) };
   }
@@ -35,6 +37,10 @@ export class MapService implements OnModuleInit {
   tile(tile: Tile): Resource | undefined {
     const body = this.tiles.find(tile);
     return body && { type: PROTOBUF, body };
+  }
+
+  relief(tile: Tile): Resource {
+    return { type: 'image/png', body: this.terrain.find(tile)! };
   }
 
   glyphs({ font, first }: GlyphPath): Resource {

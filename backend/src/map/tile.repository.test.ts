@@ -6,13 +6,13 @@ import { writeMbtiles } from './mbtiles.ts';
 import { TileRepository } from './tile.repository.ts';
 
 it('is a blank map when there is no file', () => {
-  const tiles = new TileRepository({ tilesFile: null });
+  const tiles = new TileRepository(null);
   expect(tiles.isBlank).toBe(true);
   expect(tiles.find({ z: 0, x: 0, y: 0 })).toBeUndefined();
 });
 
 it('names the setting when the file is something else', () => {
-  expect(() => new TileRepository({ tilesFile: import.meta.filename })).toThrow(
+  expect(() => new TileRepository(import.meta.filename)).toThrow(
     /^MAP_TILES: .* is not an \.mbtiles/,
   );
 });
@@ -22,5 +22,5 @@ it('refuses raster tiles', () => {
   onTestFinished(() => rmSync(dir, { recursive: true }));
   const tilesFile = path.join(dir, 'raster.mbtiles');
   writeMbtiles(tilesFile, { format: 'png' }, []);
-  expect(() => new TileRepository({ tilesFile })).toThrow('its format is png');
+  expect(() => new TileRepository(tilesFile)).toThrow('its format is png');
 });

@@ -1,10 +1,11 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import { tilePathSchema } from '@sulear/core/contract';
+import type { Tile } from '@sulear/core/geo';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../http/refusal.ts';
 import { MapService } from './map.service.ts';
-import { sendResource } from './resource.ts';
+import { sendResource, type Resource } from './resource.ts';
 
 /** Open to all, and straight on Fastify: Nest's handlers and pipes cost more than reading a tile. */
 @Injectable()
@@ -15,8 +16,13 @@ export class TileRoute implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
+    this.serve('/map/tiles/:z/:x/:y.pbf', tile => this.map.tile(tile));
+    this.serve('/map/terrain/:z/:x/:y.png', tile => this.map.relief(tile));
+  }
+
+  private serve(path: string, find: (tile: Tile) => Resource | undefined): void {
     const fastify = this.host.httpAdapter.getInstance<FastifyInstance>();
-    fastify.get('/map/tiles/:z/:x/:y.pbf', { config: { isOpen: true } }, (request, reply) => {
+    fastify.get(path, { config: { isOpen: true } }, (request, reply) => {
       const { data: tile } = tilePathSchema.safeParse(request.params);
       if (!tile) {
         throw new Refusal(
@@ -24,7 +30,7 @@ export class TileRoute implements OnModuleInit {
           'A tile has a zoom of 0 to 22, and x and y below 2^zoom.',
         );
       }
-      sendResource(reply, this.map.tile(tile), { isBlank: this.map.isBlank });
+      sendResource(reply, find(tile), { isBlank: this.map.isBlank });
     });
   }
 }

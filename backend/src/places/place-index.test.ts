@@ -1,7 +1,7 @@
 import { measureLine, projectOnLine } from '@sulear/core/geo';
+import { nearestTown } from '@sulear/core/places';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { nearestTown } from './nearest-town.ts';
 import { toPlaceFile } from './place-file.ts';
 import { PlaceIndex } from './place-index.ts';
 

@@ -8,7 +8,8 @@ import {
   type LonLat,
   type MeasuredLine,
 } from '@sulear/core/geo';
-import type { Gazetteer } from '@sulear/core/places';
+import type { Gazetteer, PlaceAround } from '@sulear/core/places';
+import { byKm, type PlacesNear } from '@sulear/core/routing';
 import Flatbush from 'flatbush';
 import { nearestWithin } from './nearness.ts';
 import { readPlaceFile, UNITS_PER_DEGREE, type PlaceFile } from './place-file.ts';
@@ -17,17 +18,12 @@ export interface IndexedPlace extends Place {
   /** 0 when unknown. */
   population: number;
 }
-export type PlaceAround = IndexedPlace & { offKm: number };
 
 /** A line is looked up in pieces at least this long: shorter ones cost more than they filter. */
 const MIN_PIECE_KM = 20;
 
-export function byKm(a: { atKm: number }, b: { atKm: number }): number {
-  return a.atKm - b.atKm;
-}
-
 /** Every place of the map data, in memory. */
-export class PlaceIndex {
+export class PlaceIndex implements PlacesNear {
   readonly gazetteer: Gazetteer<IndexedPlace>;
   private readonly trees = new Map<PlaceKind, { tree: Flatbush; firstId: number }>();
 

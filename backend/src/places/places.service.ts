@@ -14,14 +14,15 @@ import {
   searchPlaces,
   type PlaceMatch,
   type SearchOptions,
+  nearestTown,
 } from '@sulear/core/places';
+import { byKm } from '@sulear/core/routing';
 import type { Point } from '@sulear/core/records';
 import { countryAt } from '../countries/index.ts';
 import { inSlices } from '../fair/caller.ts';
 import { Refusal } from '../http/refusal.ts';
 import { HIGHLIGHTS } from './highlights/index.ts';
-import { nearestTown } from './nearest-town.ts';
-import { byKm, type PlaceIndex } from './place-index.ts';
+import type { PlaceIndex } from './place-index.ts';
 import { readServiceQuery, servicesNear } from './services-near.ts';
 
 const MAX_RESULTS = 10;

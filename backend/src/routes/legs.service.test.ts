@@ -12,7 +12,7 @@ function setUp(concurrency = 1) {
     asked.push(query.locations[0].lat);
     return new Promise((resolve, reject) => pending.push({ resolve, reject }));
   };
-  const service = new LegsService({ concurrency, route }, null);
+  const service = new LegsService({ engine: { concurrency, route } });
   const request = (lats, more) => ({
     vehicle: 'car',
     avoid: [],

@@ -4,10 +4,9 @@ import { LRUCache } from 'lru-cache';
 import type { Caller } from '../fair/caller.ts';
 import { Turns } from '../fair/turns.ts';
 import { Refusal } from '../http/refusal.ts';
-import type { PlaceIndex } from '../places/place-index.ts';
 import type { LegQuestion } from './engine/route-query.ts';
-import type { RoutingEngine } from './engine/routing-engine.ts';
 import { computeLeg } from './leg/compute-leg.ts';
+import type { LegSources } from './leg/leg-sources.ts';
 
 /** Of all accounts together. It also bounds the finished legs that unfinished requests hold. */
 export const MAX_WAITING_LEGS = 2000;
@@ -23,14 +22,14 @@ export class LegsService {
   /** Each leg as the JSON that is sent. Asking for one that is under way joins that work. */
   private readonly cache: LRUCache<string, Uint8Array, LegQuestion>;
 
-  constructor(engine: RoutingEngine, places: PlaceIndex) {
-    this.turns = new Turns({ atOnce: engine.concurrency, waiting: MAX_WAITING_LEGS });
+  constructor(sources: LegSources) {
+    this.turns = new Turns({ atOnce: sources.engine.concurrency, waiting: MAX_WAITING_LEGS });
     this.cache = new LRUCache({
       maxSize: CACHE_BYTES,
       sizeCalculation: json => json.byteLength + ENTRY_OVERHEAD_BYTES,
       ignoreFetchAbort: true,
       fetchMethod: async (_key, _stale, { context }) =>
-        new TextEncoder().encode(JSON.stringify(await computeLeg(context, engine, places))),
+        new TextEncoder().encode(JSON.stringify(await computeLeg(context, sources))),
     });
   }
 

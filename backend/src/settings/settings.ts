@@ -29,6 +29,7 @@ export const environmentSchema = z.object({
 
   MAP_DATA_DIR: z.string(),
   MAP_TILES: z.string().optional(),
+  MAP_TERRAIN: z.string().optional(),
   VALHALLA_URL: z.url({ protocol: /^https?$/ }).optional(),
 
   FX_URL: z.url({ protocol: /^https?$/ }).optional(),

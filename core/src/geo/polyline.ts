@@ -13,6 +13,6 @@ export function decodePolyline(encoded: string, precision = 5): Line {
   return line;
 }
 
-export function encodePolyline(line: Line): string {
-  return polyline.fromGeoJSON({ type: 'LineString', coordinates: line });
+export function encodePolyline(line: Line, precision = 5): string {
+  return polyline.fromGeoJSON({ type: 'LineString', coordinates: line }, precision);
 }

@@ -1,5 +1,5 @@
 import type { Bbox } from './bbox.ts';
-import { RADIANS_PER_DEGREE } from './distance.ts';
+import { RADIANS_PER_DEGREE, type LonLat } from './distance.ts';
 
 /** What MapLibre's offline manager saves: the tiles that touch a box, at each zoom of a range. */
 export interface TileBox {
@@ -26,28 +26,44 @@ export interface Tile {
 type Rows = [first: number, last: number];
 
 export const MAX_ZOOM = 22;
+const USUAL_TILE_SIZE = 512;
 
 function tileIndex(shareOfWorld: number, zoom: number): number {
   const side = 2 ** zoom;
   return Math.max(0, Math.min(side - 1, Math.floor(shareOfWorld * side)));
 }
 
-function columnAt(lon: number, zoom: number): number {
-  return tileIndex((lon + 180) / 360, zoom);
-}
-
-function rowAt(lat: number, zoom: number): number {
-  return tileIndex(0.5 - Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI), zoom);
+/** Where a position lies on the square world map, from 0 to 1 eastwards and southwards. */
+export function mercatorOf([lon, lat]: LonLat): [x: number, y: number] {
+  return [(lon + 180) / 360, 0.5 - Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI)];
 }
 
 export function tileRange([west, south, east, north]: Bbox, zoom: number): TileRange {
+  const [left, top] = mercatorOf([west, north]);
+  const [right, bottom] = mercatorOf([east, south]);
   return {
     zoom,
-    minX: columnAt(west, zoom),
-    minY: rowAt(north, zoom),
-    maxX: columnAt(east, zoom),
-    maxY: rowAt(south, zoom),
+    minX: tileIndex(left, zoom),
+    minY: tileIndex(top, zoom),
+    maxX: tileIndex(right, zoom),
+    maxY: tileIndex(bottom, zoom),
   };
+}
+
+/**
+ * The boxes at the zooms that MapLibre saves of one source: none that the source lacks, and one
+ * deeper than asked where its tiles are half the usual size.
+ */
+export function atSourceZooms(
+  boxes: readonly TileBox[],
+  source: { minZoom: number; maxZoom: number; tileSize?: number },
+): TileBox[] {
+  const deeper = Math.log2(USUAL_TILE_SIZE / (source.tileSize ?? USUAL_TILE_SIZE));
+  return boxes.map(({ bbox, minZoom, maxZoom }) => ({
+    bbox,
+    minZoom: Math.max(minZoom + deeper, source.minZoom),
+    maxZoom: Math.min(maxZoom + deeper, source.maxZoom),
+  }));
 }
 
 /** One range for each zoom of the box. */

@@ -1,4 +1,5 @@
 export { indexNames, type NameIndex } from './name-index.ts';
+export * from './nearest-town.ts';
 export * from './prominence.ts';
 export * from './search.ts';
 export * from './spelling.ts';

@@ -16,8 +16,17 @@ function urlsOf({ mapStyle, bounds, minZoom, maxZoom }) {
     return [mapStyle];
   }
   const { sources, glyphs, sprite } = JSON.parse(offlineStorage.files.get(mapStyle));
-  const [source] = Object.values(sources);
-  const box = { bbox: bounds, minZoom, maxZoom: Math.min(maxZoom, source.maxzoom) };
+  const tileUrls = Object.values(sources).flatMap(({ tiles, maxzoom, tileSize }) => {
+    const deeper = tileSize === 256 ? 1 : 0;
+    const box = {
+      bbox: bounds,
+      minZoom: minZoom + deeper,
+      maxZoom: Math.min(maxZoom + deeper, maxzoom),
+    };
+    return Array.from(eachTile(tileRangesOf(box)), tile =>
+      tiles[0].replace(/{(.)}/g, (_, axis) => tile[axis]),
+    );
+  });
   const ranges = Array.from({ length: 256 }, (_, index) => `${index * 256}-${index * 256 + 255}`);
   return [
     mapStyle,
@@ -25,9 +34,7 @@ function urlsOf({ mapStyle, bounds, minZoom, maxZoom }) {
     ...Object.values(MAP_FONTS).flatMap(font =>
       ranges.map(range => glyphs.replace('{fontstack}', font).replace('{range}', range)),
     ),
-    ...Array.from(eachTile(tileRangesOf(box)), tile =>
-      source.tiles[0].replace(/{(.)}/g, (_, axis) => tile[axis]),
-    ),
+    ...tileUrls,
   ];
 }
 

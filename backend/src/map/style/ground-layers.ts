@@ -1,6 +1,7 @@
 import type {
   ExpressionSpecification,
   FillLayerSpecification,
+  HillshadeLayerSpecification,
   LayerSpecification,
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
@@ -18,7 +19,7 @@ function area(
   return { id, type: 'fill', ...from(layer), filter, paint: { 'fill-color': COLORS[id] } };
 }
 
-export const GROUND_LAYERS: LayerSpecification[] = [
+export const LAND_LAYERS: LayerSpecification[] = [
   { id: 'land', type: 'background', paint: { 'background-color': COLORS.land } },
   area('wood', 'landcover', isClass('wood')),
   {
@@ -32,6 +33,22 @@ export const GROUND_LAYERS: LayerSpecification[] = [
   },
   area('sand', 'landcover', isClass('sand')),
   area('ice', 'landcover', isClass('ice')),
+];
+
+/** Over woods and ice, which would hide it. Close up its pixels are only smudges, so it fades. */
+export const RELIEF_LAYER: HillshadeLayerSpecification = {
+  id: 'relief',
+  type: 'hillshade',
+  source: 'terrain',
+  maxzoom: 14,
+  paint: {
+    'hillshade-highlight-color': COLORS.sunlit,
+    'hillshade-shadow-color': COLORS.shadow,
+    'hillshade-exaggeration': byZoom({ 10: 0.5, 14: 0 }),
+  },
+};
+
+export const GROUND_LAYERS: LayerSpecification[] = [
   {
     id: 'park-edge',
     type: 'line',

@@ -1,13 +1,18 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { withOsmCredit } from '../attribution.ts';
 import type { Tileset } from '../tile.repository.ts';
 import { FEATURE_LABELS } from './feature-labels.ts';
-import { BORDER_LAYERS, GROUND_LAYERS } from './ground-layers.ts';
+import { BORDER_LAYERS, GROUND_LAYERS, LAND_LAYERS, RELIEF_LAYER } from './ground-layers.ts';
 import { PLACE_LABELS } from './place-labels.ts';
 import { ROAD_LAYERS } from './road-layers.ts';
 import { SOURCE } from './tokens.ts';
 
 /** Saved maps are stored by address, so no address here may carry a version. */
-export function mapStyle(publicUrl: string, tileset: Tileset): StyleSpecification {
+export function mapStyle(
+  publicUrl: string,
+  tileset: Tileset,
+  relief: Tileset | null,
+): StyleSpecification {
   return {
     version: 8,
     name: 'Sulear',
@@ -19,10 +24,23 @@ export function mapStyle(publicUrl: string, tileset: Tileset): StyleSpecificatio
         tiles: [`${publicUrl}/map/tiles/{z}/{x}/{y}.pbf`],
         minzoom: tileset.minZoom,
         maxzoom: tileset.maxZoom,
-        attribution: tileset.attribution,
+        attribution: withOsmCredit(tileset.attribution),
       },
+      ...(relief && {
+        [RELIEF_LAYER.source]: {
+          type: 'raster-dem',
+          encoding: 'terrarium',
+          tiles: [`${publicUrl}/map/terrain/{z}/{x}/{y}.png`],
+          tileSize: relief.tileSize,
+          minzoom: relief.minZoom,
+          maxzoom: relief.maxZoom,
+          attribution: relief.attribution,
+        },
+      }),
     },
     layers: [
+      ...LAND_LAYERS,
+      ...(relief ? [RELIEF_LAYER] : []),
       ...GROUND_LAYERS,
       ...BORDER_LAYERS,
       ...ROAD_LAYERS,

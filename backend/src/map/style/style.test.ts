@@ -7,7 +7,11 @@ import { expect, it } from 'vitest';
 import { mapStyle } from './index.ts';
 import { NAME } from './tokens.ts';
 
-const style = mapStyle('https://api.example.com', { minZoom: 0, maxZoom: 14, attribution: '©' });
+const style = mapStyle(
+  'https://api.example.com',
+  { minZoom: 0, maxZoom: 14, attribution: '©' },
+  { minZoom: 0, maxZoom: 8, attribution: '', tileSize: 256 },
+);
 
 const layersDrawing = (sourceLayer, properties, zoom) =>
   style.layers.filter(

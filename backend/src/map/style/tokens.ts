@@ -11,6 +11,8 @@ export const COLORS = {
   parkEdge: '#2F4036',
   ice: '#30363B',
   sand: '#282725',
+  sunlit: '#6A6A6A',
+  shadow: '#000000',
   water: '#000000',
   river: '#0B0B0B',
   building: '#2F2F2F',

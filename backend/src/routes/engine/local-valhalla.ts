@@ -5,7 +5,13 @@ import pLimit from 'p-limit';
 import { graphArchive, graphFault } from '../../map-data/graph-archive.ts';
 import { needsBuild } from '../../map-data/map-data.ts';
 import { routerConfig } from '../../map-data/valhalla-config.ts';
-import { NO_ROAD_CODES, type RoutingEngine, type ValhallaLeg } from './routing-engine.ts';
+import {
+  NO_ROAD_CODES,
+  NO_TRACE_CODES,
+  type RoutingEngine,
+  type ValhallaEdge,
+  type ValhallaLeg,
+} from './routing-engine.ts';
 
 const NODE_POOL_THREADS = Number(process.env.UV_THREADPOOL_SIZE) || 4;
 /** The worker has its pool to itself, and its low priority leaves the cores to whoever else asks. */
@@ -21,6 +27,7 @@ const actors: Actor[] = [];
 export class LocalValhalla implements RoutingEngine {
   /** One more than the threads, so that none idles while its last answer is worked on. */
   readonly concurrency = ROUTING_THREADS + 1;
+  readonly traceLimits = { km: Infinity, points: Infinity };
   private readonly onFreeThread = pLimit(ROUTING_THREADS);
 
   private constructor(
@@ -48,13 +55,24 @@ export class LocalValhalla implements RoutingEngine {
   }
 
   route(query: Query): Promise<ValhallaLeg | null> {
+    return this.ask(async () => (await this.actor.route(query)).trip.legs[0], NO_ROAD_CODES);
+  }
+
+  async trace(query: Query): Promise<ValhallaEdge[]> {
+    return (await this.ask(() => this.actor.traceAttributes(query), NO_TRACE_CODES))?.edges ?? [];
+  }
+
+  private ask<Answer>(
+    call: () => Promise<Answer>,
+    noAnswerCodes: readonly unknown[],
+  ): Promise<Answer | null> {
     return this.onFreeThread(async () => {
       // Reading an archive that has been cut short would end the process.
       this.requireSameGraph();
       try {
-        return (await this.actor.route(query)).trip.legs[0];
+        return await call();
       } catch (error) {
-        if (!NO_ROAD_CODES.includes((error as { code?: unknown }).code)) {
+        if (!noAnswerCodes.includes((error as { code?: unknown }).code)) {
           throw error;
         }
         this.requireSameGraph();

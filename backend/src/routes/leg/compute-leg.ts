@@ -1,62 +1,72 @@
-import type { LegAnswer } from '@sulear/core/contract';
-import { encodePolyline, measureLine, straightLineKm, toLonLat } from '@sulear/core/geo';
-import { visitedCountries, sumBy } from '@sulear/core/itinerary';
+import type { Height, LegAnswer } from '@sulear/core/contract';
+import { measureLine, positionAt, straightLineKm, toLonLat } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
-import { NO_FACTS } from '@sulear/core/routing';
-import { countryAt, countryRuns, type CountryRun } from '../../countries/index.ts';
-import type { PlaceIndex } from '../../places/place-index.ts';
+import { describePath, roundKm, type KmRange } from '@sulear/core/routing';
+import { countryAt, countryRuns } from '../../countries/index.ts';
+import type { Terrain } from '../../map/terrain.ts';
 import type { LegQuestion } from '../engine/route-query.ts';
-import type { RoutingEngine } from '../engine/routing-engine.ts';
 import { findRoad } from './find-road.ts';
-import { legParts } from './leg-parts.ts';
+import type { LegSources } from './leg-sources.ts';
 import type { Road } from './road.ts';
-import { roadside } from './roadside.ts';
-import { roundKm } from './round-km.ts';
-import { simplify } from './simplify.ts';
+import { traceRoad, type TracedEdge } from './trace-road.ts';
+
+const KM_BETWEEN_HEIGHTS = 0.5;
 
 /** Everything about one leg. */
-export async function computeLeg(
+export async function computeLeg(question: LegQuestion, sources: LegSources): Promise<LegAnswer> {
+  const { from, to } = question;
+  const road =
+    straightLineKm(from, to) === 0 ? standingStill(from) : await findRoad(sources.engine, question);
+  return road ? describeRoad(road, question, sources) : { state: 'noRoad' };
+}
+
+/** The leg that a found road makes. */
+export async function describeRoad(
+  road: Road,
   question: LegQuestion,
-  engine: RoutingEngine,
-  places: PlaceIndex,
+  { engine, places, facts, terrain, build }: LegSources,
 ): Promise<LegAnswer> {
   const { from, to, vehicle } = question;
-  const road =
-    straightLineKm(from, to) === 0 ? standingStill(from) : await findRoad(engine, question);
-  const runs = road ? visitedRuns(road, question) : [];
-  if (!road || !runs[0]) {
+  const edges = await traceRoad(road, question, engine, facts);
+  const countries = countryRuns(road);
+  if (countries.length === 0) {
     return { state: 'noRoad' };
   }
-  const parts =
-    road.sections.length > 0
-      ? legParts(road, runs, vehicle)
-      : [{ countryCode: runs[0].countryCode, km: 0, minutes: 0, ferry: false }];
-  const polyline = encodePolyline(simplify(road));
+  const heights = terrain.isBlank ? null : heightsAlong(road, edges, terrain);
   return {
-    state: 'ok',
-    distanceKm: roundKm(sumBy(parts, part => part.km)),
-    durationMin: sumBy(parts, part => part.minutes),
-    polyline,
-    ...NO_FACTS,
-    parts,
-    ...roadside(road, places),
+    ...describePath({ ...road, edges, countries, heights, booths: facts.boothsOn(road) }, places, {
+      vehicle,
+      fromCountry: countryAt(from.lon, from.lat),
+      toCountry: countryAt(to.lon, to.lat),
+    }),
     offRoadKm: { from: roundKm(road.offRoadKm.from), to: roundKm(road.offRoadKm.to) },
+    build,
   };
 }
 
-function visitedRuns(road: Road, { from, to }: LegQuestion): CountryRun[] {
-  const runs = countryRuns(road);
-  if (!runs[0]) {
-    return [];
+/** The ground is read only where the road is on it, so tunnels and bridges are straight lines. */
+function heightsAlong(road: Road, edges: TracedEdge[], terrain: Terrain): Height[] {
+  const grounded: KmRange[] = [{ fromKm: 0, toKm: road.lengthKm }];
+  for (const { fromKm, toKm } of edges.filter(edge => edge.offGround)) {
+    grounded.at(-1)!.toKm = fromKm;
+    grounded.push({ fromKm: toKm, toKm: road.lengthKm });
   }
-  return visitedCountries(
-    runs.map(({ countryCode, fromKm, toKm }) => ({ countryCode, km: toKm - fromKm })),
-    countryAt(from.lon, from.lat) ?? runs[0].countryCode,
-    countryAt(to.lon, to.lat),
-  ).map((countryCode, index) => ({ ...runs[index]!, countryCode }));
+  const groundAt = (km: number): number => terrain.heightAt(positionAt(road, km));
+  const heights: Height[] = [];
+  for (const { fromKm, toKm } of grounded.filter(range => range.toKm > range.fromKm)) {
+    for (let km = fromKm; km < toKm; km += KM_BETWEEN_HEIGHTS) {
+      heights.push([km, groundAt(km)]);
+    }
+    heights.push([toKm, groundAt(toKm)]);
+  }
+  return [
+    [0, heights[0]?.[1] ?? groundAt(0)],
+    ...heights.filter(([km]) => km > 0 && km < road.lengthKm),
+    [road.lengthKm, heights.at(-1)?.[1] ?? groundAt(road.lengthKm)],
+  ];
 }
 
 function standingStill(point: Point): Road {
   const line = [toLonLat(point), toLonLat(point)];
-  return { ...measureLine(line), sections: [], offRoadKm: { from: 0, to: 0 } };
+  return { ...measureLine(line), shape: '', sections: [], offRoadKm: { from: 0, to: 0 } };
 }

@@ -17,6 +17,8 @@ export interface Section {
 }
 
 export interface Road extends MeasuredLine {
+  /** The line as the engine wrote it. */
+  shape: string;
   sections: Section[];
   offRoadKm: { from: number; to: number };
 }
@@ -25,6 +27,7 @@ export function toRoad({ shape, maneuvers }: ValhallaLeg, { from, to }: LegQuest
   const measured = measureLine(decodePolyline(shape, 6));
   return {
     ...measured,
+    shape,
     sections: maneuvers
       .map(maneuver => ({
         fromKm: measured.kmAt[maneuver.begin_shape_index]!,

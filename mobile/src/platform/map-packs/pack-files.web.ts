@@ -1,11 +1,11 @@
 import { GLYPHS_PER_RANGE, MAP_FONTS } from '@sulear/core/contract';
-import { distinctTiles, eachTile, type TileBox } from '@sulear/core/geo';
+import { atSourceZooms, distinctTiles, eachTile, type TileBox } from '@sulear/core/geo';
 
 /** The parts of the server's style that name other files. */
 export interface Style {
   glyphs: string;
   sprite: string;
-  sources: Record<string, { tiles: [string]; minzoom: number; maxzoom: number }>;
+  sources: Record<string, { tiles: [string]; minzoom: number; maxzoom: number; tileSize?: number }>;
 }
 
 const SPRITE_ENDINGS = ['.json', '.png', '@2x.json', '@2x.png'];
@@ -24,8 +24,14 @@ function glyphUrls(template: string, font: string): string[] {
 
 /** The address of every file that the style needs to draw the boxes, each once. */
 export function filesOf({ glyphs, sprite, sources }: Style, boxes: TileBox[]): string[] {
-  const tileUrls = Object.values(sources).flatMap(({ tiles: [template], minzoom, maxzoom }) => {
-    const ranges = distinctTiles(boxes).filter(({ zoom }) => minzoom <= zoom && zoom <= maxzoom);
+  const tileUrls = Object.values(sources).flatMap(source => {
+    const {
+      tiles: [template],
+      minzoom: minZoom,
+      maxzoom: maxZoom,
+      tileSize,
+    } = source;
+    const ranges = distinctTiles(atSourceZooms(boxes, { minZoom, maxZoom, tileSize }));
     return Array.from(eachTile(ranges), ({ z, x, y }) =>
       template.replace('{z}/{x}/{y}', `${z}/${x}/${y}`),
     );

@@ -1,4 +1,4 @@
-import { measureLine, projectOnLine } from '@sulear/core/geo';
+import { measureLine, projectOnLine } from '../geo/index.ts';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { simplify } from './simplify.ts';

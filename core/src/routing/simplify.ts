@@ -4,7 +4,7 @@ import {
   RADIANS_PER_DEGREE,
   type Line,
   type MeasuredLine,
-} from '@sulear/core/geo';
+} from '../geo/index.ts';
 
 const MAX_DEVIATION_KM = 0.005;
 /** Phones measure along the line to place nights and fuel, so bends must not be cut short. */

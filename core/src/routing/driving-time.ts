@@ -1,5 +1,5 @@
-import { kmBetween, positionAt, type MeasuredLine } from '@sulear/core/geo';
-import type { VehicleType } from '@sulear/core/records';
+import { kmBetween, positionAt, type MeasuredLine } from '../geo/index.ts';
+import type { VehicleType } from '../records/index.ts';
 
 const WINDOW_KM = 2;
 const BEND_WEIGHT = 4;
@@ -34,7 +34,7 @@ export function windingFactor(road: MeasuredLine, fromKm = 0, toKm = road.length
   if (km <= 0) {
     return 1;
   }
-  const windows = Math.max(1, Math.round(km / WINDOW_KM));
+  const windows = windowsIn(km);
   let straightKm = 0;
   let start = positionAt(road, fromKm);
   for (let window = 1; window <= windows; window++) {
@@ -43,4 +43,8 @@ export function windingFactor(road: MeasuredLine, fromKm = 0, toKm = road.length
     start = end;
   }
   return 1 + BEND_WEIGHT * (1 - straightKm / km);
+}
+
+export function windowsIn(km: number): number {
+  return Math.max(1, Math.round(km / WINDOW_KM));
 }

@@ -1,8 +1,14 @@
-import type { PlaceKind } from '@sulear/core/contract';
-import type { LonLat } from '@sulear/core/geo';
-import { leastBy } from '@sulear/core/itinerary';
-import { prominenceOf } from '@sulear/core/places';
-import type { PlaceAround, PlaceIndex } from './place-index.ts';
+import type { PlaceKind, PlaceOnLine } from '../contract/index.ts';
+import type { LonLat } from '../geo/index.ts';
+import { leastBy } from '../itinerary/index.ts';
+import { prominenceOf } from './prominence.ts';
+
+export type PlaceAround = Omit<PlaceOnLine, 'atKm'>;
+
+export interface PlacesAround {
+  /** The places within `withinKm` of a position, nearest first. */
+  around(position: LonLat, withinKm: number, kinds: readonly PlaceKind[]): PlaceAround[];
+}
 
 /** Beyond these, a name would mislead more than help. */
 const REACH: [withinKm: number, kinds: PlaceKind[]][] = [
@@ -25,11 +31,14 @@ function remoteness(town: PlaceAround): number {
 
 /** The town that a position is in or nearest to. One across the border never counts. */
 export function nearestTown(
-  index: PlaceIndex,
+  index: PlacesAround,
   position: LonLat,
   countryCode: string,
+  reachKm = Infinity,
 ): PlaceAround | null {
-  const towns = REACH.flatMap(([withinKm, kinds]) => index.around(position, withinKm, kinds));
+  const towns = REACH.flatMap(([withinKm, kinds]) =>
+    index.around(position, Math.min(withinKm, reachKm), kinds),
+  );
   return leastBy(
     towns.filter(town => town.countryCode === countryCode),
     remoteness,

@@ -1,0 +1,120 @@
+import {
+  TOWN_KINDS,
+  type LegTown,
+  type MarkOf,
+  type PlaceKind,
+  type PlaceOnLine,
+} from '../contract/index.ts';
+import { toLonLat } from '../geo/index.ts';
+import { nearestTown } from '../places/index.ts';
+import type { Point } from '../records/index.ts';
+import { byKm, countryAtKm, ferriesOf, roundKm, type Path, type PlacesNear } from './path.ts';
+
+const ROADSIDE_KM = 2;
+/** A town is mapped by its centre, which a bypass keeps well away from. */
+const TOWN_CENTRE_KM = 5;
+const PEOPLE_TO_HAVE_FUEL = 10_000;
+/** Closer than these, a second station or town tells the traveller nothing new. */
+const FUEL_SPACING_KM = 1;
+const FUEL_MARK_SPACING_KM = 25;
+const TOWN_SPACING_KM = 15;
+/** Farther from a town's centre, a thing is not said to be near it. */
+const NEAR_KM = 25;
+
+type Settlement = PlaceOnLine & { kind: (typeof TOWN_KINDS)[number] };
+
+interface Roadside {
+  fuelAtKm: number[];
+  fuelMarks: MarkOf<'fuel'>[];
+  towns: LegTown[];
+}
+
+/** Where along a road there is fuel, and a place to sleep. What lies over a border does not count. */
+export function roadside(path: Path, near: PlacesNear): Roadside {
+  const ferries = ferriesOf(path);
+  const isInReach = ({ atKm, countryCode }: PlaceOnLine): boolean =>
+    (countryCode === null || countryCode === countryAtKm(path, atKm)) &&
+    !ferries.some(({ fromKm, toKm }) => atKm > fromKm + ROADSIDE_KM && atKm < toKm - ROADSIDE_KM);
+  const places = [
+    ...near.along(path, TOWN_CENTRE_KM, ['city', 'town']),
+    ...near.along(path, ROADSIDE_KM, ['village', 'fuel']),
+  ].filter(isInReach);
+  const stations = spacedStations(places);
+  return {
+    fuelAtKm: stations.map(station => roundKm(station.atKm)),
+    fuelMarks: worthNaming(stations).map(station => ({
+      kind: 'fuel',
+      lat: station.lat,
+      lon: station.lon,
+      atKm: roundKm(station.atKm),
+      ...(station.kind === 'fuel'
+        ? { name: station.name || null, near: townNear(path, near, station) }
+        : { name: null, near: station.name }),
+    })),
+    towns: mainTowns(places).map(({ name, lat, lon, atKm, kind, population }) => ({
+      name,
+      lat,
+      lon,
+      atKm: roundKm(atKm),
+      kind,
+      population,
+      campsites: near.around([lon, lat], TOWN_CENTRE_KM, ['campsite']).length,
+    })),
+  };
+}
+
+export function townNear(
+  path: Path,
+  near: PlacesNear,
+  spot: Point & { atKm: number },
+): string | null {
+  const town = nearestTown(near, toLonLat(spot), countryAtKm(path, spot.atKm), NEAR_KM);
+  return town?.name ?? null;
+}
+
+function spacedStations(places: PlaceOnLine[]): PlaceOnLine[] {
+  const stations: PlaceOnLine[] = [];
+  for (const place of places.filter(hasFuel).sort(byKm)) {
+    if (place.atKm - (stations.at(-1)?.atKm ?? -Infinity) >= FUEL_SPACING_KM) {
+      stations.push(place);
+    }
+  }
+  return stations;
+}
+
+function hasFuel({ kind, population }: PlaceOnLine): boolean {
+  return kind === 'fuel' || kind === 'city' || population >= PEOPLE_TO_HAVE_FUEL;
+}
+
+/** Leaves a station out only where that opens no gap, so both ends of every real gap stay. */
+function worthNaming(stations: PlaceOnLine[]): PlaceOnLine[] {
+  let lastKm = -Infinity;
+  return stations.filter(({ atKm }, index) => {
+    const isNeeded = (stations[index + 1]?.atKm ?? Infinity) - lastKm > FUEL_MARK_SPACING_KM;
+    lastKm = isNeeded ? atKm : lastKm;
+    return isNeeded;
+  });
+}
+
+/** Of settlements that crowd together, only the largest. */
+function mainTowns(places: PlaceOnLine[]): Settlement[] {
+  const towns: Settlement[] = [];
+  for (const place of places.filter(isSettlement).sort(bySize)) {
+    if (towns.every(town => Math.abs(town.atKm - place.atKm) >= TOWN_SPACING_KM)) {
+      towns.push(place);
+    }
+  }
+  return towns.sort(byKm);
+}
+
+function isSettlement(place: PlaceOnLine): place is Settlement {
+  return (TOWN_KINDS as readonly PlaceKind[]).includes(place.kind);
+}
+
+function bySize(a: Settlement, b: Settlement): number {
+  return (
+    TOWN_KINDS.indexOf(a.kind) - TOWN_KINDS.indexOf(b.kind) ||
+    b.population - a.population ||
+    a.offKm - b.offKm
+  );
+}
