@@ -60,8 +60,8 @@ CREATE TABLE records (
   kind text NOT NULL,
   -- Null only in what the first protocol deleted.
   body jsonb,
-  -- Null in a record as the first protocol wrote it.
-  stamps jsonb
+  -- Null in a record as the first protocol wrote it. No query looks inside, and json is quicker to store.
+  stamps json
 );
 
 INSERT INTO records (id, trip_key, revision, updated_at, deleted, kind, body)
@@ -71,7 +71,15 @@ WHERE gone IS NULL;
 
 DROP TABLE records_by_user;
 
-ALTER TABLE records
-  ADD PRIMARY KEY (id, trip_key),
-  ADD FOREIGN KEY (trip_key) REFERENCES trips ON DELETE CASCADE;
+ALTER TABLE records ADD PRIMARY KEY (id, trip_key);
 CREATE INDEX ON records (trip_key, revision);
+
+-- In place of a foreign key, whose check of each row takes a quarter of a push's insert. A push holds
+-- the lock of the trip's owner, so the trip cannot go meanwhile.
+CREATE FUNCTION erase_trip_records() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  DELETE FROM records WHERE trip_key = OLD.key;
+  RETURN NULL;
+END
+$$;
+CREATE TRIGGER erase_records AFTER DELETE ON trips FOR EACH ROW EXECUTE FUNCTION erase_trip_records();

@@ -70,7 +70,8 @@ export class Database implements Sql, OnModuleInit, OnApplicationShutdown {
     const sql: Sql = { query: (text, values) => client.query(text, values).catch(rethrow) };
     let broken = false;
     try {
-      await sql.query('BEGIN');
+      // With no statistics yet, PostgreSQL takes longer to compile our queries than to run them.
+      await sql.query('BEGIN; SET LOCAL jit = off');
       const result = await work(sql);
       await sql.query('COMMIT');
       return result;

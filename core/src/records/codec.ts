@@ -126,9 +126,15 @@ export function writeBody(schema: z.ZodObject, stored: Body, change: Body): Body
   return keepUnknown(stored, shown, next) as Body;
 }
 
+/** The same check, four times as fast. It is made on first use, since only the server needs it. */
+export const compiled = perSchema(schema => z.compile(schema)) as <Schema extends z.ZodObject>(
+  schema: Schema,
+) => Schema;
+
 /** The first fault among the values that this version knows. A newer version's choice is none. */
 export function faultIn(schema: z.ZodObject, stored: Body): z.core.$ZodIssue | undefined {
-  return schema.safeParse(stored).error?.issues.find(({ code, path }) => {
+  const { error } = compiled(schema).safeParse(stored);
+  return error?.issues.find(({ code, path }) => {
     const value = path.reduce<unknown>((parent, key) => (parent as Body)?.[key as string], stored);
     return !(code === 'invalid_value' && typeof value === 'string' && CHOICE.test(value));
   });

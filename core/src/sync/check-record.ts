@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { storedRecordSchema, type Rejection, type StoredRecord } from '../contract/index.ts';
-import { faultIn, isStorable, rulesOf } from '../records/index.ts';
+import { compiled, faultIn, isStorable, rulesOf } from '../records/index.ts';
 import { markerOf } from './deleted-trip.ts';
 import { FIELD_NAME, VALUE_NAME } from './fields.ts';
 import { DELETED, latestTime, stampsOf } from './stamps.ts';
@@ -70,7 +70,7 @@ export function faultInContent({
 
 /** A pushed record as it would be stored, or why it cannot be. */
 export function checkRecord(sent: unknown): StoredRecord | Rejection {
-  const { data: record, error } = storedRecordSchema.safeParse(sent);
+  const { data: record, error } = compiled(storedRecordSchema).safeParse(sent);
   if (error) {
     return faulty(idOf(sent), error.issues[0]!);
   }
