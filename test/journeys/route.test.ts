@@ -21,10 +21,40 @@ test('acceptance check 2: Leg distances', async () => {
   expect(km).toBeGreaterThan(340);
   expect(km).toBeLessThan(385);
   expect((await rows(phone, 'stretch', 'stop-name', 'border')).join('\n')).toMatch(
-    /ARGENTINA.*\nMendoza\nBorder, after \d+ km 1 h wait\n.*CHILE.*\nSantiago$/,
+    /ARGENTINA.*\nMendoza\n.*Libertadores \d+ km from Mendoza · 1 h wait\n.*CHILE.*\nSantiago$/,
   );
   expect(await totals(phone)).toMatch(new RegExp(`^${km} km .* 1 day · 1 border$`));
   expect(await phone.accessibilityFaults()).toEqual([]);
+});
+
+test('the resting drawer shows four rows, under a map with the whole route', async () => {
+  const phone = await product.signedInPhone();
+  await createTrip(phone, 'Cuyo');
+  for (const town of ['san luis', 'mendoza', 'uspallata']) {
+    await addStop(phone, town);
+  }
+  await expect.poll(() => totals(phone)).toMatch(/^\d+ km/);
+  const boxOf = locator => locator.boundingBox();
+  const segments = phone.page.getByRole('tablist').first();
+  const tabBar = await boxOf(phone.page.getByRole('tablist').last());
+  const rowsInSight = async () => {
+    const { y, height } = await boxOf(segments);
+    const drawn = await phone.page.getByTestId(/^(stop|leg)$/).all();
+    const boxes = await Promise.all(drawn.map(boxOf));
+    return boxes.filter(box => box.y >= y + height && box.y + box.height <= tabBar.y).length;
+  };
+  await phone.page.getByTestId('stretch').scrollIntoViewIfNeeded();
+  await expect.poll(rowsInSight).toBeGreaterThanOrEqual(4);
+
+  const map = await mapInFront(phone);
+  await phone.page.waitForFunction(drawn => !drawn.isMoving(), map);
+  const [north, south] = await map.evaluate(drawn => [
+    drawn.project([-69.35, -32.59]).y,
+    drawn.project([-66.34, -33.3]).y,
+  ]);
+  const search = await boxOf(phone.field(SEARCH));
+  expect(north).toBeGreaterThan(search.y + search.height);
+  expect(south).toBeLessThan((await boxOf(phone.control('Resize the panel'))).y);
 });
 
 test('acceptance check 3: Offline add', async () => {
@@ -72,10 +102,10 @@ test('Río Gallegos to Ushuaia is Argentina, Chile with a ferry, and Argentina',
         /ARGENTINA/,
         /Río Gallegos/,
         /through Chile/,
-        /Border/,
+        /Integración Austral \d+ km from Río Gallegos/,
         /CHILE.*transit/,
-        /Ferry, \d km .* 1 h wait/,
-        /Border/,
+        /\d km by ferry · \d+ km from Río Gallegos · 1 h wait/,
+        /San Sebastián \d+ km from Río Gallegos/,
         /ARGENTINA/,
         /Ushuaia/,
       ].map(row => expect.stringMatching(row)),

@@ -124,6 +124,24 @@ const NOT_ON_A_MOTORCYCLE: SuggestionKey[] = [
   'spareTyre',
 ];
 
+/** They end on leaving the country, so last time's will not do. */
+const ON_EVERY_ENTRY: SuggestionKey[] = [
+  'chileImport',
+  'chileFood',
+  'sivetur',
+  'sunat',
+  'paraguayStamp',
+];
+
+export interface EntryPaper {
+  key: string;
+  /** Null for one of the traveller's own. */
+  suggestion: Suggestion | null;
+  /** Null until it is on the checklist. */
+  item: ChecklistItem | null;
+  everyEntry: boolean;
+}
+
 type Listed = readonly Pick<ChecklistItem, 'suggestion'>[];
 
 function notYetListed(wanted: SuggestionKey[], listed: Listed): Suggestion[] {
@@ -149,4 +167,25 @@ export function borderSuggestions(
     wanted.filter(key => vehicle !== 'motorcycle' || !NOT_ON_A_MOTORCYCLE.includes(key)),
     listed,
   );
+}
+
+/** What entering a country takes: its own demands, those of any border, and the traveller's papers. */
+export function entryPapers(
+  country: string,
+  vehicle: VehicleType,
+  checklist: readonly ChecklistItem[],
+): EntryPaper[] {
+  const isCommon = ({ key }: Suggestion): number => Number(ANY_BORDER.includes(key));
+  const asked = borderSuggestions(country, vehicle, [])
+    .sort((a, b) => isCommon(a) - isCommon(b))
+    .map(suggestion => ({
+      key: suggestion.key,
+      suggestion,
+      item: checklist.find(item => item.suggestion === suggestion.key) ?? null,
+      everyEntry: ON_EVERY_ENTRY.includes(suggestion.key),
+    }));
+  const typed = checklist
+    .filter(item => item.section === 'papers' && !item.suggestion)
+    .map(item => ({ key: item.id, suggestion: null, item, everyEntry: false }));
+  return asked.length > 0 ? [...asked, ...typed] : [];
 }

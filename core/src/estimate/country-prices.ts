@@ -12,7 +12,7 @@ export interface ReferenceOffer {
 }
 
 /** Where a single diesel is listed, it stands for the premium one too. */
-function referenceFor(countryCode: string, kind: FuelKind): ReferencePrice | undefined {
+export function referenceFor(countryCode: string, kind: FuelKind): ReferencePrice | undefined {
   const found = referencePrices(countryCode).find(({ fuelKind }) => fuelKind === kind);
   return found ?? (kind === 'premiumDiesel' ? referenceFor(countryCode, 'diesel') : undefined);
 }

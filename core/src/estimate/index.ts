@@ -2,6 +2,7 @@ export * from './budget.ts';
 export * from './country-prices.ts';
 export * from './estimate.ts';
 export * from './expenses.ts';
+export * from './fuel-across.ts';
 export { fuelRate, type FuelLine } from './fuel.ts';
 export {
   lodgingCostBRL,

@@ -61,6 +61,15 @@ test('until it is answered, a shut leg keeps its road and is approximate', () =>
   ]);
 });
 
+test('a closure leaves alone what was driven before it, and keeps a detour that was driven', () => {
+  const reached = [stops[0], { ...stops[1], reachedOn: '2027-02-01' }, stops[2]];
+  const answers = answering(open, [pass], roadThrough(nextPass));
+  const later = { ...pass, afterStopId: 'B' };
+  expect(legsOf(answers, [later], reached)[0]).toMatchObject({ km: 300, closedAt: [] });
+  expect(legsOf(answers, [pass], reached)[0].km).toBe(670);
+  expect(legsOf(answers, [later], stops)[0].km).toBe(670);
+});
+
 test('the way round shows what it costs, and reopening needs no answer', () => {
   const answers = answering(open, [pass], roadThrough(nextPass));
   expect(legsOf(answers, [pass])[0]).toMatchObject({ km: 670, goesRound: [pass], closedAt: [] });

@@ -8,7 +8,7 @@ import {
   toPoint,
   type MeasuredLine,
 } from '../geo/index.ts';
-import { compareText, type Closure, type Point } from '../records/index.ts';
+import { compareText, type Closure, type Point, type Stop } from '../records/index.ts';
 import { courseLine, type Course } from './course.ts';
 
 /** Wide enough for both carriageways, and too narrow for the next street. */
@@ -83,6 +83,24 @@ export function closuresOn(
     }
     return verdicts.get(closure);
   });
+}
+
+/** Of ordered stops. */
+export function lastReachedId(stops: readonly Stop[]): string | null {
+  return stops.filter(stop => stop.reachedOn).at(-1)?.id ?? null;
+}
+
+/** The closures that bind a leg of the ordered stops: all but those made after it was driven. */
+export function closuresBinding(
+  closures: readonly Closure[],
+  stops: readonly Stop[],
+  legIndex: number,
+): Closure[] {
+  return closures.filter(
+    ({ afterStopId }) =>
+      !afterStopId ||
+      legIndex >= stops.findIndex(stop => stop.id === afterStopId && stop.reachedOn),
+  );
 }
 
 export function isSameClosure(a: Point, b: Point): boolean {

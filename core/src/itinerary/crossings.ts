@@ -1,8 +1,13 @@
-import { straightLineKm, toPoint } from '../geo/index.ts';
-import { compareText, type CrossingNote, type CrossingPlace } from '../records/index.ts';
-import { courseLine } from './course.ts';
+import { straightLineKm } from '../geo/index.ts';
+import {
+  compareText,
+  type Closure,
+  type CrossingNote,
+  type CrossingPlace,
+} from '../records/index.ts';
+import { pointOnCourse } from './course.ts';
 import { sumBy } from './lists.ts';
-import type { Dated, Leg, Row } from './types.ts';
+import type { Dated, Itinerary, Leg, Row, Stretch } from './types.ts';
 
 export type Crossing = Extract<Row, { kind: 'border' | 'ferry' }>;
 
@@ -15,6 +20,11 @@ interface CrossingAt {
 
 export type NoteOnCrossing = Pick<CrossingNote, 'waitMinutes' | 'text'>;
 
+export interface Sides {
+  left: Stretch;
+  entered: Stretch;
+}
+
 interface FerryRide {
   fromKm: number;
   toKm: number;
@@ -24,6 +34,12 @@ interface FerryRide {
 
 /** The other carriageway, or the same border on a newer map, is no further off than this. */
 const SAME_PLACE_KM = 3;
+
+export function crossingsOf({ stretches }: Itinerary): Crossing[] {
+  return stretches.flatMap(({ rows }) =>
+    rows.filter(row => row.kind === 'border' || row.kind === 'ferry'),
+  );
+}
 
 /** The whole ride, which a border on the water cuts into two parts. Null away from a ferry. */
 export function ferryRideAt({ parts }: Leg, atKm: number): FerryRide | null {
@@ -47,6 +63,20 @@ export function ferryRideAt({ parts }: Leg, atKm: number): FerryRide | null {
   };
 }
 
+/** The stretches that a border parts. A ferry has them when a border falls on its ride. */
+export function sidesOf({ stretches }: Itinerary, crossing: Crossing): Sides | null {
+  const { kind, leg, atKm } = crossing;
+  const ride = kind === 'ferry' && ferryRideAt(leg, atKm);
+  const index = stretches.findIndex(({ rows }) => {
+    const exit = rows.at(-1);
+    if (exit?.kind !== 'border' || exit.leg !== leg) {
+      return false;
+    }
+    return ride ? ride.fromKm <= exit.atKm && exit.atKm <= ride.toKm : exit === crossing;
+  });
+  return index < 0 ? null : { left: stretches[index]!, entered: stretches[index + 1]! };
+}
+
 function countriesBeside({ parts, from, to }: Leg, atKm: number): string {
   const passed = parts.filter(part => part.fromKm + part.toKm < 2 * atKm).length;
   const sides = [parts[passed - 1] ?? from, parts[passed] ?? to];
@@ -64,9 +94,14 @@ export function crossingPlace({ kind, leg, atKm }: CrossingAt): CrossingPlace | 
   const ride = ferryRideAt(leg, atKm);
   const km = ride ? (ride.fromKm + ride.toKm) / 2 : atKm;
   return {
-    ...toPoint(courseLine(leg.course, km, km)[0]!),
+    ...pointOnCourse(leg.course, km),
     between: kind === 'ferry' ? kind : countriesBeside(leg, atKm),
   };
+}
+
+/** The closure of a crossing that the leg still passes. */
+export function closureAt({ closedAt }: Leg, place: CrossingPlace): Closure | undefined {
+  return closedAt.find(closure => straightLineKm(closure, place) <= SAME_PLACE_KM);
 }
 
 /** One record, unless two phones with different maps each made it. The latest is first. */

@@ -11,8 +11,10 @@ export { previewClosure, type ClosurePreview } from './closure-preview.ts';
 export {
   CLOSED_SPOT_KM,
   crossingPoints,
+  closuresBinding,
   distinctClosures,
   isSameClosure,
+  lastReachedId,
   shutAt,
   type CrossedCourse,
 } from './closures.ts';

@@ -1,6 +1,6 @@
 import type { LegAnswer, RoadLeg } from '../contract/index.ts';
 import { byOrder, type ChosenWay, type Closure, type Point, type Stop } from '../records/index.ts';
-import { closuresOn, distinctClosures } from './closures.ts';
+import { closuresBinding, closuresOn, distinctClosures } from './closures.ts';
 import { roadCourse } from './course.ts';
 import { legKey, type LegOptions, type RoutingOptions } from './leg-key.ts';
 import { legWays } from './leg-ways.ts';
@@ -87,7 +87,8 @@ export function findLegAnswers(
   return legWays(stops).map((way, index) => {
     const options = { vehicleType, avoid: way?.avoid ?? avoid, via: way?.via };
     const open = pairOf(stops[index]!, stops[index + 1]!, options);
-    const { pairs, answer, road, goesRound } = followAnswers(open, answers, closures);
+    const binding = closuresBinding(closures, stops, index);
+    const { pairs, answer, road, goesRound } = followAnswers(open, answers, binding);
     return { way, pairs, answer, road, goesRound };
   });
 }

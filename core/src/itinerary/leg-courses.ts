@@ -1,5 +1,5 @@
 import type { Closure, Stop } from '../records/index.ts';
-import { closuresOn } from './closures.ts';
+import { closuresBinding, closuresOn } from './closures.ts';
 import {
   NEAR_ROAD_KM,
   projectOnCourse,
@@ -55,7 +55,7 @@ export function findLegCourses(
     );
   }
 
-  return legs.map(({ way, pairs, answer, road, goesRound }) => {
+  return legs.map(({ way, pairs, answer, road, goesRound }, index) => {
     const pair = pairs.at(-1)!;
     const course = road ? roadCourse(road) : answer ? null : borrow(pair);
     const isChosen = way && (way.via.length > 0 || way.label);
@@ -69,7 +69,10 @@ export function findLegCourses(
       avoid: pair.avoid,
       shorterKm: road === answer && !isChosen ? (road.shorterKm ?? null) : null,
       goesRound,
-      closedAt: course && road !== answer ? closuresOn(course, pair, closures) : [],
+      closedAt:
+        course && road !== answer
+          ? closuresOn(course, pair, closuresBinding(closures, stops, index))
+          : [],
       noWayRound: road !== null && answer?.state === 'noRoad',
     };
   });

@@ -9,7 +9,7 @@ export interface ImportedStop extends Pick<StopBody, 'name' | 'lat' | 'lon' | 'n
   way?: ChosenWay;
 }
 
-export type ImportedClosure = Omit<ClosureBody, 'tripId'>;
+export type ImportedClosure = Omit<ClosureBody, 'tripId' | 'afterStopId'>;
 
 export interface ImportedLodging extends Omit<LodgingBody, 'tripId' | 'stopId'> {
   /** The stop that the traveller picked, as an index into the route's stops. */

@@ -41,7 +41,7 @@ export function readNights(fields: Fields): number | null {
   return text ? (nights.safeParse(text.trim()).data ?? null) : null;
 }
 
-const closureSchema = closureBodySchema.omit({ tripId: true });
+const closureSchema = closureBodySchema.omit({ tripId: true, afterStopId: true });
 
 function readJson<Value>(schema: z.ZodType<Value>, text: string): Value | null {
   try {

@@ -2,6 +2,7 @@ export * from './account/strings';
 export * from './community/strings';
 export * from './costs/estimate-strings';
 export * from './costs/strings';
+export * from './crossings/strings';
 export * from './drafts/strings';
 export * from './home/strings';
 export * from './import/refusal-strings';

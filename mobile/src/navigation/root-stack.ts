@@ -11,6 +11,7 @@ import {
   ProjectionDetail,
   ReferencePrices,
 } from '../features/costs';
+import { CrossingNoteScreen, DetourScreen } from '../features/crossings';
 import { DraftStopScreen } from '../features/drafts';
 import { ImportScreen } from '../features/import';
 import { LegOptionsScreen } from '../features/leg-detail';
@@ -39,6 +40,8 @@ export const RootStack = createNativeStackNavigator({
     Stop: StopScreen,
     RouteOptions: RouteOptionsScreen,
     LegOptions: LegOptionsScreen,
+    CrossingNote: CrossingNoteScreen,
+    Detour: DetourScreen,
     PlacePicker: PlacePickerScreen,
     ExpenseForm: tripScreen(ExpenseForm),
     Converter: tripScreen(Converter),

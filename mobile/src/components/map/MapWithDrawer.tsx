@@ -15,6 +15,8 @@ interface MapWithDrawerProps extends Omit<DrawerProps, 'heights'> {
 
 // The header, and a heading with one card under it.
 const LEAST_DRAWER = 250;
+// The header with a row of switches, and a heading with four rows under it.
+const ROOMY_DRAWER = 434;
 const LEAST_STEP = 64;
 const LEAST_MAP = 210;
 
@@ -25,9 +27,11 @@ export function MapWithDrawer({
 }: MapWithDrawerProps): ReactNode {
   const { height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  const low = Math.round(Math.max(height * 0.44, useBottomClearance() + LEAST_DRAWER));
-  const twoThirds = Math.round(Math.min(height * 0.66, height - top - LEAST_MAP));
-  const middle = twoThirds - low < LEAST_STEP ? low + 1 : twoThirds;
+  const clearance = useBottomClearance();
+  const low = Math.round(Math.max(height * 0.44, clearance + LEAST_DRAWER));
+  const wanted = Math.max(height * 0.6, clearance + ROOMY_DRAWER);
+  const roomy = Math.round(Math.min(wanted, height - top - LEAST_MAP));
+  const middle = roomy - low < LEAST_STEP ? low + 1 : roomy;
   const full = Math.max(middle + 1, height - top - space.s);
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(stowed ? full : 0) }],

@@ -1,2 +1,7 @@
+export { crossingName } from './crossing-words';
+export { ClosureNotice } from './screens/ClosureNotice';
+export { CrossingNoteScreen } from './screens/CrossingNoteScreen';
+export { CrossingRow } from './screens/CrossingRow';
 export { CrossingScreen } from './screens/CrossingScreen';
+export { DetourScreen } from './screens/DetourScreen';
 export { showCrossing } from './screens/show-crossing';

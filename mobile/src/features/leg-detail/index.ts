@@ -2,5 +2,4 @@ export { ApproximateReason } from './screens/ApproximateReason';
 export { LegOptionsScreen } from './screens/LegOptionsScreen';
 export { LegScreen } from './screens/LegScreen';
 export { RoadDetail } from './screens/RoadDetail';
-export { RoadWarnings } from './screens/RoadWarnings';
 export { showLeg } from './screens/show-leg';

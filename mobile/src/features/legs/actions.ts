@@ -3,6 +3,7 @@ import { decodePolyline, measureLine, toLonLat, type Line } from '@sulear/core/g
 import {
   distinctClosures,
   isSameClosure,
+  lastReachedId,
   outlineOf,
   pairOf,
   withWay,
@@ -71,13 +72,18 @@ export function closeCrossing(
   crossing: Omit<BodyInputOf<'closure'>, 'tripId'>,
 ): Promise<Closure> {
   return editRecords((edit, library) => {
-    const closures = distinctClosures(contentOf(library, tripId).closures);
+    const content = contentOf(library, tripId);
+    const closures = distinctClosures(content.closures);
     const same = closures.find(closure => isSameClosure(closure, crossing));
     if (same) {
       return same;
     }
     closureCountSchema.parse(closures.length + 1);
-    return edit.create('closure', { ...crossing, tripId });
+    return edit.create('closure', {
+      afterStopId: lastReachedId(content.stops),
+      ...crossing,
+      tripId,
+    });
   });
 }
 

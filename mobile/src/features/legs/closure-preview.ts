@@ -1,4 +1,9 @@
-import { previewClosure, wantedPairs, type ClosurePreview } from '@sulear/core/itinerary';
+import {
+  lastReachedId,
+  previewClosure,
+  wantedPairs,
+  type ClosurePreview,
+} from '@sulear/core/itinerary';
 import type { Closure, Point } from '@sulear/core/records';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
@@ -29,6 +34,7 @@ export function useClosurePreview(content: TripContent, spot: Point | null): Clo
       tripId: trip.id,
       type: 'other',
       name: null,
+      afterStopId: lastReachedId(stops),
       lat,
       lon,
     };

@@ -1,5 +1,12 @@
 import type { Way } from '@sulear/core/contract';
-import { distinctClosures, pairOf, wayTaken, type Leg, type Pair } from '@sulear/core/itinerary';
+import {
+  closuresBinding,
+  distinctClosures,
+  pairOf,
+  wayTaken,
+  type Leg,
+  type Pair,
+} from '@sulear/core/itinerary';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { TripContent } from '../../data/library';
@@ -18,8 +25,8 @@ export interface WaysState {
 }
 
 /** The question whose answer is a leg's ways. */
-export function waysPair({ trip, closures }: TripContent, { from, to, avoid }: Leg): Pair {
-  const closed = distinctClosures(closures);
+export function waysPair({ trip, stops, closures }: TripContent, { from, to, avoid }: Leg): Pair {
+  const closed = closuresBinding(distinctClosures(closures), stops, from.index);
   return pairOf(from.stop, to.stop, { vehicleType: trip.vehicleType, avoid, closed });
 }
 

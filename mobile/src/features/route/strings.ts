@@ -45,9 +45,6 @@ export const route = defineStrings({
     spareLitres: 'carry {{litres}} L extra',
     rangeWarning:
       'Up to {{km}} with no mapped fuel, and your range is {{range}}. Carry {{litres}} L extra.',
-    border: 'Border',
-    borderAfter: 'Border, after {{km}}',
-    ferry: 'Ferry, {{km}}',
     byFerry: '{{km}} by ferry',
     roadNight: 'Night on the road',
     sleepIn: 'Sleep in {{town}}',
@@ -100,9 +97,6 @@ export const route = defineStrings({
     spareLitres: 'leve {{litres}} L a mais',
     rangeWarning:
       'Até {{km}} sem posto no mapa, e sua autonomia é de {{range}}. Leve {{litres}} L a mais.',
-    border: 'Fronteira',
-    borderAfter: 'Fronteira, após {{km}}',
-    ferry: 'Balsa, {{km}}',
     byFerry: '{{km}} de balsa',
     roadNight: 'Noite na estrada',
     sleepIn: 'Dormir em {{town}}',

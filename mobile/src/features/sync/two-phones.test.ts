@@ -1,4 +1,5 @@
-import { borderSuggestions, vehicleSuggestions } from '@sulear/core/checklist';
+import { borderSuggestions, entryPapers, vehicleSuggestions } from '@sulear/core/checklist';
+import { noteAt } from '@sulear/core/itinerary';
 import { MAX_STOPS } from '@sulear/core/records';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { startSyncServer } from '../../../../test/support/sync-server.ts';
@@ -8,12 +9,13 @@ import { workspace } from '../../data/workspace';
 import { syncInTurn, syncPhone } from '../../testing/sync-phone';
 import { addExpense, updateExpense } from '../costs/actions';
 import { changeNightPrices } from '../costs/estimate';
+import { saveCrossingNote } from '../crossings/actions';
 import { addLodging, logAsExpense, updateLodging } from '../lodging/actions';
 import { completePlaces } from '../places/job';
 import { addStop, reachToday, removeStop, updateStop } from '../stops/actions';
 import { leavePaywall } from '../subscription/actions';
 import { createTrip, deleteTrip, restoreTrip, updateTrip } from '../trips/actions';
-import { addSuggestions, tickChecklistItem } from '../vehicle/actions';
+import { addSuggestions, tickChecklistItem, tickPaper } from '../vehicle/actions';
 
 vi.mock('../../data/workspace');
 vi.mock('../places/api', () => ({
@@ -22,6 +24,7 @@ vi.mock('../places/api', () => ({
 
 const DAY = 86_400_000;
 const money = { amount: '48500', currency: 'ARS', rateToBRL: '0.0037' };
+const JAMA = { between: 'AR CL', lat: -23.227, lon: -67.063 };
 const town = name => ({ name, lat: -33, lon: -69, countryCode: 'AR' });
 
 let server, time, a, b, tripId;
@@ -72,6 +75,34 @@ describe.each([
     await on(a, () => updateTrip(tripId, { budgetBRL: '5000' }));
     await on(b, () => updateTrip(tripId, { startDate: '2027-02-01' }));
     expect((await synced()).trip).toMatchObject({ budgetBRL: '5000', startDate: '2027-02-01' });
+  });
+
+  test("A's wait and B's note on one border make one record", async () => {
+    await on(a, () => saveCrossingNote(tripId, JAMA, { waitMinutes: 180 }));
+    await on(b, () => saveCrossingNote(tripId, JAMA, { text: 'Opens at 9' }));
+    expect((await synced()).crossingNotes).toMatchObject([
+      { waitMinutes: 180, text: 'Opens at 9' },
+    ]);
+  });
+
+  test('notes made on maps that place a border apart read as one, and are cleared as one', async () => {
+    const moved = { ...JAMA, lon: -67.073 };
+    await on(a, () => saveCrossingNote(tripId, JAMA, { waitMinutes: 180, text: 'Eat the fruit' }));
+    await on(b, () => saveCrossingNote(tripId, moved, { text: 'Opens at 9' }));
+    expect(noteAt((await synced()).crossingNotes, JAMA)).toEqual({
+      waitMinutes: 180,
+      text: 'Opens at 9\nEat the fruit',
+    });
+    await on(b, () => saveCrossingNote(tripId, moved, { waitMinutes: null, text: '' }));
+    expect(noteAt((await synced()).crossingNotes, JAMA)).toEqual({ waitMinutes: null, text: '' });
+  });
+
+  test('a paper ticked at the border on A is ticked in the set that B adds later', async () => {
+    await on(a, ({ checklist }) => tickPaper(tripId, entryPapers('CL', 'car', checklist)[0], true));
+    await on(b, () => addSuggestions(tripId, listed => borderSuggestions('CL', 'car', listed)));
+    const { checklist } = await synced();
+    expect(checklist).toHaveLength(10);
+    expect(checklist.filter(item => item.done)).toMatchObject([{ suggestion: 'soapex' }]);
   });
 
   test('the truly later of two edits of one field wins, whichever syncs last', async () => {

@@ -1,26 +1,27 @@
-import type { Suggestion } from '@sulear/core/checklist';
+import type { EntryPaper, Suggestion } from '@sulear/core/checklist';
 import { ORDER_GAP, type BodyInputOf, type ChecklistItem } from '@sulear/core/records';
 import { editRecords } from '../../data/library';
 import { i18n } from '../../i18n';
 
 type NewItem = Pick<BodyInputOf<'checklistItem'>, 'section' | 'title' | 'suggestion'>;
 
-function append(tripId: string, itemsAfter: (listed: ChecklistItem[]) => NewItem[]): Promise<void> {
+function append(
+  tripId: string,
+  itemsAfter: (listed: ChecklistItem[]) => NewItem[],
+): Promise<ChecklistItem[]> {
   return editRecords((edit, library) => {
     const listed = library[tripId]?.checklist ?? [];
     const last = listed.at(-1)?.order ?? 0;
-    itemsAfter(listed).forEach((item, index) => {
+    return itemsAfter(listed).map((item, index) => {
       const body = { ...item, tripId, order: last + (index + 1) * ORDER_GAP };
-      if (item.suggestion) {
-        edit.addOnce('checklistItem', body);
-      } else {
-        edit.create('checklistItem', body);
-      }
+      return item.suggestion
+        ? edit.addOnce('checklistItem', body)
+        : edit.create('checklistItem', body);
     });
   });
 }
 
-export function addChecklistItem(tripId: string, item: NewItem): Promise<void> {
+export function addChecklistItem(tripId: string, item: NewItem): Promise<unknown> {
   return append(tripId, () => [item]);
 }
 
@@ -28,7 +29,7 @@ export function addChecklistItem(tripId: string, item: NewItem): Promise<void> {
 export function addSuggestions(
   tripId: string,
   suggest: (listed: ChecklistItem[]) => Suggestion[],
-): Promise<void> {
+): Promise<ChecklistItem[]> {
   return append(tripId, listed =>
     suggest(listed).map(({ key, section }) => ({
       section,
@@ -42,4 +43,14 @@ export function tickChecklistItem(id: string, done: boolean): Promise<ChecklistI
   return editRecords(edit =>
     edit.update('checklistItem', id, { done, doneAt: done ? Date.now() : null }),
   );
+}
+
+/** A paper that is ticked at its border joins the checklist, if it is not there yet. */
+export async function tickPaper(
+  tripId: string,
+  { item, suggestion }: EntryPaper,
+  done: boolean,
+): Promise<ChecklistItem> {
+  const [listed] = item ? [item] : await addSuggestions(tripId, () => [suggestion!]);
+  return tickChecklistItem(listed!.id, done);
 }

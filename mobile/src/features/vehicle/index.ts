@@ -1,2 +1,3 @@
+export { BorderPapers } from './screens/BorderPapers';
 export { ChecklistItemScreen } from './screens/ChecklistItemScreen';
 export { VehicleSegment } from './screens/VehicleSegment';

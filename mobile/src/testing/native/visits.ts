@@ -46,6 +46,8 @@ interface Visit {
   shows?: string;
 }
 
+const PASS = { name: 'Los Libertadores', lat: -32.824, lon: -70.07 };
+
 const plain = [{}];
 const withNoTrips = { prepare: () => useLibrary.setState({}, true) };
 const withDeletedTrips = (shows?: string) => ({
@@ -82,12 +84,23 @@ export const VISITS: Record<string, Visit[]> = {
     ...ofBothTrips('Snow chains', { segment: 'vehicle' }),
   ],
   Stop: [ofTrip('Mendoza', () => ({ stopId: trip().stops[1].id }))],
-  Crossing: [ofTrip(undefined, () => ({ crossingKey: 'gone' }))],
   Leg: [
     ofTrip('Into Chile', () => ({ stopId: trip().stops[1].id })),
     ofTrip('no longer', () => ({ stopId: 'gone' })),
   ],
   LegOptions: [ofTrip('Avoid tolls', () => ({ stopId: trip().stops[1].id }))],
+  Crossing: [
+    ofTrip('SOAPEX', () => ({ crossingKey: `border:${trip().stops[1].id}:1` })),
+    ofTrip('no longer passes', () => ({ crossingKey: 'gone' })),
+  ],
+  CrossingNote: [
+    ofTrip(PASS.name, () => ({
+      place: { ...PASS, between: 'AR CL' },
+      name: PASS.name,
+      focus: 'text',
+    })),
+  ],
+  Detour: [ofTrip(PASS.name, () => ({ spot: { ...PASS, type: 'border' } }))],
   RouteOptions: [ofTrip()],
   PlacePicker: [{ prepare: () => void pickPlace({ title: 'Campsite' }) }],
   ExpenseForm: [ofTrip(), ofTrip('100', () => ({ expenseId: trip().expenses[0].id }))],

@@ -20,13 +20,18 @@ import {
 import type { TripView } from '../../trips';
 import { RoundAmounts } from './RoundAmounts';
 
+interface ConverterProps extends TripView {
+  /** The currency that it opens with, in place of that of where the traveller is. */
+  startIn?: string;
+}
+
 const schema = z.object({ money: typedMoney(decimalSchema.nullable()) });
 
-export function Converter({ content, itinerary }: TripView): ReactNode {
+export function Converter({ content, itinerary, startIn }: ConverterProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const form = useSchemaForm(schema, {
-    money: moneyText(blankMoney(converterCurrency(itinerary)), format),
+    money: moneyText(blankMoney(startIn ?? converterCurrency(itinerary)), format),
   });
   // Nothing is submitted here, so a problem shows as soon as it is typed.
   const { amount, currency, rate } = useWatch({ control: form.control, name: 'money' });

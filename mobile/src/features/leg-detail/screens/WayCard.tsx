@@ -2,12 +2,12 @@ import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useRoadWarnings } from '../../../components/trips/RoadWarnings';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
 import { colors, radius, space } from '../../../theme';
-import { useRoadWarnings } from './RoadWarnings';
 import type { WayChoice } from './use-way-choices';
 
 interface WayCardProps {

@@ -5,6 +5,7 @@ import { stopName } from '../../../components/trips/stop-name';
 import type { IconName } from '../../../components/ui/Icon';
 import { useFormat } from '../../../i18n/format';
 import { facts, useRouteWords } from '../../../i18n/route-words';
+import { crossingName } from '../../crossings';
 import { useTollPrice } from './use-toll-price';
 
 interface MilestoneWords {
@@ -28,7 +29,7 @@ export function useMilestoneWords(): (milestone: Milestone) => MilestoneWords {
   }
 
   function crossingWords(crossing: Crossing): MilestoneWords {
-    const title = crossing.mark?.name ?? t(`legDetail.${crossing.kind}`);
+    const title = crossingName(crossing);
     const wait = words.wait(crossing.waitMinutes);
     if (crossing.kind === 'border') {
       const into = t('legDetail.into', { country: words.country(crossing.to) });

@@ -4,12 +4,13 @@ import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 're
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { boxAround } from '../../../components/map/camera';
+import { Rail } from '../../../components/trips/Rail';
 import { stopName } from '../../../components/trips/stop-name';
 import { Column } from '../../../components/ui/Column';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useEstimate } from '../../costs';
+import { ClosureNotice, CrossingRow } from '../../crossings';
 import type { SegmentProps } from '../../trips';
-import { CrossingRow } from './list/CrossingRow';
 import { DraggedStop } from './list/DraggedStop';
 import { DragHandle } from './list/DragHandle';
 import { LegRow } from './list/LegRow';
@@ -89,7 +90,13 @@ export function RouteSegment({ content, itinerary, onShowOnMap }: SegmentProps):
         );
       case 'border':
       case 'ferry':
-        return <CrossingRow crossing={item} />;
+        return <CrossingRow crossing={item} notes={content.crossingNotes} />;
+      case 'closure':
+        return (
+          <Rail testID="closure">
+            <ClosureNotice closure={item.closure} leg={item.leg} />
+          </Rail>
+        );
     }
   }
 

@@ -39,11 +39,18 @@ interface TripDetailProps extends TripView {
 
 const ROOM_FOR_MAP_AND_LIST = 700;
 
-const SEGMENTS: Record<TripSegment, { Content: ComponentType<SegmentProps>; rest: DrawerRest }> = {
-  route: { Content: RouteSegment, rest: 'low' },
-  costs: { Content: CostsSegment, rest: 'full' },
-  lodging: { Content: LodgingSegment, rest: 'middle' },
-  vehicle: { Content: VehicleSegment, rest: 'full' },
+interface Segment {
+  Content: ComponentType<SegmentProps>;
+  rest: DrawerRest;
+  /** On a screen with no room for both the map and the list. */
+  crampedRest: DrawerRest;
+}
+
+const SEGMENTS: Record<TripSegment, Segment> = {
+  route: { Content: RouteSegment, rest: 'middle', crampedRest: 'low' },
+  costs: { Content: CostsSegment, rest: 'full', crampedRest: 'full' },
+  lodging: { Content: LodgingSegment, rest: 'middle', crampedRest: 'full' },
+  vehicle: { Content: VehicleSegment, rest: 'full', crampedRest: 'full' },
 };
 
 /** They are drawn from the first up, and offered a tap in the same order. */
@@ -66,12 +73,13 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
   const [cardCover, setCardCover] = useState(0);
   const [menuOpen, setMenuOpen] = useState(false);
   const extras = useMapExtras({ ...view, segment, onShowOnMap: showOnMap });
-  const { Content } = SEGMENTS[segment];
-  const usual = SEGMENTS[segment].rest;
-  const cramped = useWindowDimensions().height < ROOM_FOR_MAP_AND_LIST && usual === 'middle';
-  const rest = rests[segment] ?? (cramped ? 'full' : usual);
-  const setRest = (next: DrawerRest): void => setRests({ ...rests, [segment]: next });
   const planning = segment === 'route';
+  const { Content, ...usual } = SEGMENTS[segment];
+  const cramped = useWindowDimensions().height < ROOM_FOR_MAP_AND_LIST;
+  // With no leg to list yet, the map is where the work is.
+  const starting = planning && view.itinerary.legs.length === 0;
+  const rest = rests[segment] ?? (starting ? 'low' : cramped ? usual.crampedRest : usual.rest);
+  const setRest = (next: DrawerRest): void => setRests({ ...rests, [segment]: next });
   const sampleRoads = useRoads() === 'sample' && planning;
   const offered = planning ? offer.spot : null;
 

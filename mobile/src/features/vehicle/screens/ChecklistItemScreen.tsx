@@ -20,7 +20,9 @@ const schema = checklistItemBodySchema.pick({ title: true, section: true }).exte
     .pipe(checklistItemBodySchema.shape.section.nullable()),
 });
 
-export function ChecklistItemScreen({ route }: StaticScreenProps<{ tripId: string }>): ReactNode {
+type Params = { tripId: string; section?: string };
+
+export function ChecklistItemScreen({ route }: StaticScreenProps<Params>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { tripId } = route.params;
@@ -31,7 +33,7 @@ export function ChecklistItemScreen({ route }: StaticScreenProps<{ tripId: strin
   }));
   const form = useSchemaForm(schema, {
     title: '',
-    section: inUse.at(-1) ?? 'mechanics',
+    section: route.params.section ?? inUse.at(-1) ?? 'mechanics',
     newSection: '',
   });
 

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistanceBadge } from '../../../../components/trips/DistanceBadge';
 import { Rail } from '../../../../components/trips/Rail';
+import { RoadWarnings } from '../../../../components/trips/RoadWarnings';
 import { Badge } from '../../../../components/ui/Badge';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
 import { useFormat } from '../../../../i18n/format';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
-import { ApproximateReason, RoadWarnings, showLeg } from '../../../leg-detail';
+import { ApproximateReason, showLeg } from '../../../leg-detail';
 import { BeyondSampleRoads } from './BeyondSampleRoads';
 
 interface LegRowProps {

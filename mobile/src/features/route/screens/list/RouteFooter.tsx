@@ -7,8 +7,10 @@ import { Button } from '../../../../components/ui/Button';
 import { Column } from '../../../../components/ui/Column';
 import { Notice } from '../../../../components/ui/Notice';
 import { space } from '../../../../theme';
+import { ClosureNotice } from '../../../crossings';
 import type { TripView } from '../../../trips';
 import { CountrySummary } from './CountrySummary';
+import { closuresOf } from './route-items';
 
 interface RouteFooterProps extends TripView {
   costs: Estimate;
@@ -17,8 +19,14 @@ interface RouteFooterProps extends TripView {
 export function RouteFooter({ content, itinerary, costs }: RouteFooterProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const listed = itinerary.legs.flatMap(closuresOf);
   return (
     <Column gap="m" style={styles.footer}>
+      {itinerary.closures
+        .filter(closure => !listed.includes(closure))
+        .map(closure => (
+          <ClosureNotice key={closure.id} closure={closure} />
+        ))}
       {itinerary.legs.length === 0 ? (
         <Notice
           icon="map-marker-plus-outline"

@@ -1,11 +1,41 @@
-import type { Itinerary, Row, Stretch } from '@sulear/core/itinerary';
-import type { Decimal } from '@sulear/core/records';
+import {
+  ferryRideAt,
+  type Itinerary,
+  type Leg,
+  type Row,
+  type Stretch,
+} from '@sulear/core/itinerary';
+import type { Closure, Decimal } from '@sulear/core/records';
 
-export type RouteItem = Row | { kind: 'stretch'; key: string; stretch: Stretch; costBRL: Decimal };
+export type RouteItem =
+  | Row
+  | { kind: 'stretch'; key: string; stretch: Stretch; costBRL: Decimal }
+  | { kind: 'closure'; key: string; closure: Closure; leg: Leg };
+
+export function closuresOf({ goesRound, closedAt }: Leg): Closure[] {
+  return [...new Set([...goesRound, ...closedAt])];
+}
+
+function itemsOf(row: Row): RouteItem[] {
+  if (row.kind === 'leg') {
+    const { key, leg } = row;
+    return [
+      row,
+      ...closuresOf(leg).map((closure): RouteItem => ({
+        kind: 'closure',
+        key: `${key}:${closure.id}`,
+        closure,
+        leg,
+      })),
+    ];
+  }
+  // A ferry over a border is listed once, where it is boarded.
+  return row.kind === 'ferry' && ferryRideAt(row.leg, row.atKm)?.fromKm !== row.atKm ? [] : [row];
+}
 
 export function routeItems({ stretches }: Itinerary, costsBRL: Decimal[]): RouteItem[] {
   return stretches.flatMap((stretch, index): RouteItem[] => [
     { kind: 'stretch', key: `stretch:${index}`, stretch, costBRL: costsBRL[index]! },
-    ...stretch.rows,
+    ...stretch.rows.flatMap(itemsOf),
   ]);
 }

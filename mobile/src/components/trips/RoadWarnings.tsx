@@ -1,9 +1,9 @@
 import type { RoadFacts, Travel } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
-import type { IconName } from '../../../components/ui/Icon';
-import { useFormat } from '../../../i18n/format';
+import { Badge } from '../ui/Badge';
+import type { IconName } from '../ui/Icon';
+import { useFormat } from '../../i18n/format';
 
 interface RoadWarningsProps {
   travel: Travel;
