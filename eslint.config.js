@@ -38,7 +38,7 @@ const forbid = (files, patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [NO_DEV, ...patterns] }] },
 });
 
-const WITHOUT_CYCLES = '{core,mobile}/src/**/*.{ts,tsx}';
+const WITHOUT_CYCLES = '{backend,core,mobile}/src/**/*.{ts,tsx}';
 // They are the rule's options, so ESLint drops its cache when a cycle comes or goes.
 const cycles = folderCycles(import.meta.dirname, WITHOUT_CYCLES, TESTS);
 

@@ -1,4 +1,4 @@
-import { readProductionSettings } from './settings/production-settings.ts';
+import { readProductionSettings } from './production-settings.ts';
 import { serve } from './serve.ts';
 
 await serve(readProductionSettings);

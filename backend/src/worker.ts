@@ -1,43 +1,18 @@
 // The API's second process, which does all of its heavy work. It has no database, and imports
 // nothing from Nest, which would only slow its start.
-import type {
-  AlongRequest,
-  Draft,
-  DraftRequest,
-  LegsRequest,
-  MapSizeRequest,
-  ReverseAnswer,
-} from '@sulear/core/contract';
-import type { Point } from '@sulear/core/records';
 import { BuiltinPlanner } from './ai/builtin/builtin-planner.ts';
 import { Drafter } from './ai/drafter.ts';
 import { ChatClient } from './ai/model/chat-client.ts';
 import { ModelPlanner } from './ai/model/model-planner.ts';
 import { worldOutlines } from './countries/index.ts';
-import type { Caller } from './fair/caller.ts';
+import type { Jobs, WorkerSetup } from './fair/jobs.ts';
 import { serveJobs } from './fair/serve-jobs.ts';
 import { Turns } from './fair/turns.ts';
-import type { MapData } from './map-data/map-data.ts';
-import { MapSizeService, type DownloadSize } from './map/map-size.service.ts';
+import { MapSizeService } from './map/map-size.service.ts';
 import { TileRepository } from './map/tile.repository.ts';
 import { PlacesService } from './places/places.service.ts';
 import { openLegSources } from './routes/leg/leg-sources.ts';
 import { LegsService } from './routes/legs.service.ts';
-import type { Settings } from './settings/settings.ts';
-
-export interface WorkerSetup {
-  settings: Settings;
-  mapData: MapData;
-}
-
-/** A long answer is a Buffer of JSON, which the API passes on without reading it. */
-export interface Jobs {
-  legs(request: LegsRequest, caller: Caller): Promise<Buffer>;
-  draft(request: DraftRequest, caller: Caller): Promise<Draft>;
-  placesAlong(request: AlongRequest, caller: Caller): Promise<Buffer>;
-  mapSize(request: MapSizeRequest, caller: Caller): Promise<DownloadSize>;
-  reverse(points: Point[], caller: Caller): Promise<ReverseAnswer[]>;
-}
 
 await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
   const { AI_URL, VALHALLA_URL } = settings;

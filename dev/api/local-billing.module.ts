@@ -1,7 +1,7 @@
 import { Body, Controller, HttpCode, Module, Post } from '@nestjs/common';
 import { AccountModule } from '@sulear/backend/account/account.module.ts';
 import { EntitlementsService } from '@sulear/backend/account/entitlements.service.ts';
-import { UserId } from '@sulear/backend/auth/auth.decorators.ts';
+import { UserId } from '@sulear/backend/http/session.decorators.ts';
 import { PLANS, type Entitlement, type Plan } from '@sulear/core/contract';
 import dayjs from 'dayjs';
 import { z } from 'zod';

@@ -6,7 +6,7 @@ import {
   type Account,
   type AccountChange,
 } from '@sulear/core/contract';
-import { UserId } from '../auth/auth.decorators.ts';
+import { UserId } from '../http/session.decorators.ts';
 import { AccountService } from './account.service.ts';
 
 @Controller('account')

@@ -8,9 +8,9 @@ import {
   type DraftQuota,
   type DraftRequest,
 } from '@sulear/core/contract';
-import { UserId } from '../auth/auth.decorators.ts';
 import { Calling, Heavy } from '../fair/admission.ts';
 import type { Caller } from '../fair/caller.ts';
+import { UserId } from '../http/session.decorators.ts';
 import { DraftsService } from './drafts.service.ts';
 import { QuotaService } from './quota.service.ts';
 

@@ -7,7 +7,7 @@ import {
   type SessionRequest,
 } from '@sulear/core/contract';
 import type { FastifyReply } from 'fastify';
-import { Open, SessionId, UserId } from './auth.decorators.ts';
+import { Open, SessionId, UserId } from '../http/session.decorators.ts';
 import { wordingFor } from './auth.wording.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInService } from './sign-in.service.ts';

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { accountDeleted } from '../account/account-deleted.ts';
 import { Refusal } from '../http/refusal.ts';
-import type { SignedInRequest } from './auth.decorators.ts';
+import type { SignedInRequest } from '../http/session.decorators.ts';
 import { digest } from './digest.ts';
 import { SessionsRepository } from './sessions.repository.ts';
 

@@ -10,8 +10,8 @@ import { Refusal } from '../http/refusal.ts';
 import { MapData } from '../map-data/map-data.ts';
 import { packagePath } from '../settings/package-path.ts';
 import { SETTINGS, type Settings } from '../settings/settings.ts';
-import type { Jobs, WorkerSetup } from '../worker.ts';
 import type { Caller } from './caller.ts';
+import type { Jobs, WorkerSetup } from './jobs.ts';
 import { SET_UP, toError, type Order, type Outcome } from './messages.ts';
 
 const ENTRY = packagePath(import.meta.url.endsWith('.ts') ? 'src/worker.ts' : 'dist/worker.mjs');

@@ -1,7 +1,7 @@
 import { Controller, Get } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import { healthSchema, type Health } from '@sulear/core/contract';
-import { Open } from '../auth/auth.decorators.ts';
+import { Open } from '../http/session.decorators.ts';
 import { HealthService } from './health.service.ts';
 
 @Controller('health')

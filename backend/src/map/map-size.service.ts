@@ -2,7 +2,6 @@ import {
   ALONG_LIMITS,
   MAX_TILES_PER_SIZE,
   PLACES_TO_SAVE,
-  type MapSize,
   type MapSizeRequest,
 } from '@sulear/core/contract';
 import {
@@ -16,6 +15,7 @@ import {
   type TileRange,
 } from '@sulear/core/geo';
 import { inSlices } from '../fair/caller.ts';
+import type { DownloadSize } from '../fair/jobs.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { PlacesService } from '../places/places.service.ts';
 import type { Terrain } from './terrain.ts';
@@ -23,8 +23,6 @@ import type { TileRepository, Tileset } from './tile.repository.ts';
 
 /** Gzipped. Trips of 350 to 7,700 km in South America gave 30 to 35. */
 const BYTES_PER_PLACE = 33;
-
-export type DownloadSize = Omit<MapSize, 'styleBytes'>;
 
 export class MapSizeService {
   constructor(

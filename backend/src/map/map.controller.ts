@@ -9,10 +9,10 @@ import {
   type MapSizeRequest,
 } from '@sulear/core/contract';
 import type { FastifyReply } from 'fastify';
-import { Open } from '../auth/auth.decorators.ts';
 import { Calling, Heavy } from '../fair/admission.ts';
 import type { Caller } from '../fair/caller.ts';
 import { WorkerProcess } from '../fair/worker-process.ts';
+import { Open } from '../http/session.decorators.ts';
 import { MapService } from './map.service.ts';
 import { PROTOBUF, sendResource } from './resource.ts';
 

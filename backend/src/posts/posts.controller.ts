@@ -22,7 +22,7 @@ import {
   type Reply,
 } from '@sulear/core/contract';
 import { z } from 'zod';
-import { UserId } from '../auth/auth.decorators.ts';
+import { UserId } from '../http/session.decorators.ts';
 import { OwnWritingService } from './own-writing.service.ts';
 import { PostsService } from './posts.service.ts';
 

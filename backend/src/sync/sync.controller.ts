@@ -6,7 +6,7 @@ import {
   type SyncAnswer,
   type SyncRequest,
 } from '@sulear/core/contract';
-import { UserId } from '../auth/auth.decorators.ts';
+import { UserId } from '../http/session.decorators.ts';
 import { SyncService } from './sync.service.ts';
 
 @Controller('sync')

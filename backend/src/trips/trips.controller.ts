@@ -1,7 +1,7 @@
 import { Controller, Delete, HttpCode, Param } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
 import { idSchema } from '@sulear/core/records';
-import { UserId } from '../auth/auth.decorators.ts';
+import { UserId } from '../http/session.decorators.ts';
 import { TripsService } from './trips.service.ts';
 
 @Controller('trips')

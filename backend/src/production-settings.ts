@@ -1,6 +1,11 @@
-import { readManifest } from '../map-data/manifest.ts';
-import { isLoopback } from './loopback.ts';
-import { environmentSchema, parseSettings, type Environment, type Settings } from './settings.ts';
+import { readManifest } from './map-data/manifest.ts';
+import { isLoopback } from './settings/loopback.ts';
+import {
+  environmentSchema,
+  parseSettings,
+  type Environment,
+  type Settings,
+} from './settings/settings.ts';
 
 const EXAMPLE_PASSWORD =
   /change.?(me|it|this)|example|^(your.?)?(pass(word)?|secret|senha|postgres|sulear|admin|root|test)\d*$/i;
