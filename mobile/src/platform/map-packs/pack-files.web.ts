@@ -5,7 +5,10 @@ import { atSourceZooms, distinctTiles, eachTile, type TileBox } from '@sulear/co
 export interface Style {
   glyphs: string;
   sprite: string;
-  sources: Record<string, { tiles: [string]; minzoom: number; maxzoom: number; tileSize?: number }>;
+  sources: Record<
+    string,
+    { type: string; tiles: [string]; minzoom: number; maxzoom: number; tileSize?: number }
+  >;
 }
 
 const SPRITE_ENDINGS = ['.json', '.png', '@2x.json', '@2x.png'];

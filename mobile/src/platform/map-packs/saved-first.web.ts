@@ -5,7 +5,7 @@ import { fetchFile, readJson, savedFile } from './pack-store.web';
 const PROTOCOL = 'saved-first';
 
 // A phone enlarges the nearest saved tile in place of one that is out of reach. MapLibre GL does
-// so only for a 404 from a sparse source.
+// so only for a 404, and a vector source must also be sparse. Other sources refuse that option.
 addProtocol(PROTOCOL, async ({ url, type }, { signal }) => {
   const [, , kind, encoded] = url.split('/');
   const address = decodeURIComponent(encoded!);
@@ -18,7 +18,9 @@ addProtocol(PROTOCOL, async ({ url, type }, { signal }) => {
     }));
   if (kind === 'Style') {
     const style = readJson<Style>(file);
-    Object.values(style.sources).forEach(source => Object.assign(source, { sparse: true }));
+    Object.values(style.sources)
+      .filter(source => source.type === 'vector')
+      .forEach(source => Object.assign(source, { sparse: true }));
     return { data: style };
   }
   return { data: type === 'json' ? readJson<object>(file) : file };
