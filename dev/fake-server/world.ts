@@ -116,6 +116,8 @@ export function serveWorld(server: FastifyInstance, accountOf: AccountOf): void 
     placeBytes: 0,
     styleBytes: 0,
     maxZoom: 0,
+    build: null,
+    tileBuild: null,
   }));
   server.get('/fx', () => ({ base: 'BRL', date: localDay(), rates: RATES }));
   server.post('/routes/legs', ({ body }) => ({

@@ -1,10 +1,11 @@
 import { attachLibrary } from './data/library';
 import { watchNetwork } from './data/network';
 import { attachServerData } from './data/server-data';
+import { attachServerMap } from './data/server-map';
 import { resumeSession, setUserStores, type UserStores } from './features/account';
 import { attachCommunity } from './features/community';
 import { attachDraft } from './features/drafts';
-import { attachLegs, attachRoads } from './features/legs';
+import { attachLegs } from './features/legs';
 import { attachRates } from './features/money';
 import { attachMapRegions, attachMapSizes, freeAllPacks } from './features/offline-maps';
 import { attachPlaces } from './features/places';
@@ -19,6 +20,7 @@ export const USER_STORES: UserStores = {
   attachers: [
     attachLibrary,
     attachSync,
+    attachServerMap,
     attachLegs,
     attachCommunity,
     attachDraft,
@@ -27,7 +29,6 @@ export const USER_STORES: UserStores = {
     attachPlaces,
     attachPosition,
     attachRates,
-    attachRoads,
     attachServerData,
     attachSubscription,
   ],

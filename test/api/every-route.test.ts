@@ -20,6 +20,7 @@ beforeAll(async () => {
     ...(await prepareMapData('sample')),
     PUBLIC_URL: api.url,
     DATABASE_URL: api.databaseUrl,
+    DELETIONS_FILE: api.deletionsFile,
     SMTP_URL: api.inbox.smtpUrl,
     MAIL_FROM: 'no-reply@sulear.test',
     LOG_LEVEL: 'silent',

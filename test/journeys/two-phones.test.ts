@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { shown } from '../support/costs.ts';
+import { figureOf, shown } from '../support/costs.ts';
 import { useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
 import { expenseRecord, sync } from '../support/sync-records.ts';
@@ -102,7 +102,7 @@ test(
     await b.tap('Close');
     for (const phone of [a, b]) {
       await openTrip(phone, 'Costs');
-      await phone.see(/ARS\s200/);
+      await expect.poll(() => figureOf(shown(phone, 'spent'))).toBeCloseTo(28 * 179.45 + 300, 0);
     }
   },
 );

@@ -30,6 +30,7 @@ export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOpt
   const database = databaseUrl ? { url: databaseUrl, remove() {} } : await createDatabase();
   const inbox = await startInbox();
   const dir = tempDir('api');
+  const deletionsFile = path.join(dir.path, 'deletions.jsonl');
   const cleanUp = () => Promise.all([inbox.stop(), database.remove(), dir.remove()]);
 
   const port = Number(env.PORT ?? (await freePort()));
@@ -40,7 +41,7 @@ export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOpt
       ...LOCAL_SETTINGS,
       PUBLIC_URL: url,
       DATABASE_URL: database.url,
-      DELETIONS_FILE: path.join(dir.path, 'deletions.jsonl'),
+      DELETIONS_FILE: deletionsFile,
       SMTP_URL: inbox.smtpUrl,
       REQUESTS_PER_ACCOUNT_PER_MINUTE: '0',
       POSTS_PER_EMAIL_PER_DAY: '0',
@@ -78,6 +79,7 @@ export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOpt
     ...anonymous,
     url,
     databaseUrl: database.url,
+    deletionsFile,
     inbox,
     pid: server.pid,
     logs: server.logs,

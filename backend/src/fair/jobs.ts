@@ -3,6 +3,7 @@ import type {
   Draft,
   DraftRequest,
   LegsRequest,
+  MapBuilds,
   MapSize,
   MapSizeRequest,
   ReverseAnswer,
@@ -12,7 +13,7 @@ import type { MapData } from '../map-data/map-data.ts';
 import type { Settings } from '../settings/settings.ts';
 import type { Caller } from './caller.ts';
 
-export type DownloadSize = Omit<MapSize, 'styleBytes'>;
+export type DownloadSize = Omit<MapSize, 'styleBytes' | keyof MapBuilds>;
 
 export interface WorkerSetup {
   settings: Settings;

@@ -12,6 +12,7 @@ export class HealthService {
 
   async check(): Promise<Health> {
     await this.database.query('SELECT 1');
-    return { status: 'ok', roads: this.mapData.roads, build: this.mapData.build };
+    const { roads, build, tileBuild } = this.mapData;
+    return { status: 'ok', roads, build, tileBuild };
   }
 }

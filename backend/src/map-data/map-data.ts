@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
-import { existsSync, statSync } from 'node:fs';
+import { closeSync, existsSync, openSync, readSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { Inject, Injectable } from '@nestjs/common';
+import { SAMPLE_BUILD_PREFIX } from '@sulear/core/contract';
 import { LEG_RULES_VERSION } from '@sulear/core/routing';
 import { SETTINGS, SettingsError, type Settings } from '../settings/settings.ts';
 import { readManifest, type Roads } from './manifest.ts';
@@ -18,6 +19,7 @@ export class MapData {
   readonly terrainFile: string | null;
   /** Changes whenever the same question could get another leg. Copies of the API agree on it. */
   readonly build: string;
+  readonly tileBuild: string | null;
 
   constructor(@Inject(SETTINGS) { MAP_DATA_DIR, MAP_TILES, MAP_TERRAIN }: Settings) {
     const manifest = readManifest(MAP_DATA_DIR);
@@ -40,11 +42,28 @@ export class MapData {
     this.tilesFile = MAP_TILES ?? (tiles ? existingPart(MAP_DATA_DIR, tiles) : null);
     this.terrainFile = MAP_TERRAIN ?? null;
     const terrain = MAP_TERRAIN && statSync(MAP_TERRAIN).size;
-    this.build = hash('sha256', [graph, places, facts, terrain, LEG_RULES_VERSION].join()).slice(
-      0,
-      10,
-    );
+    const prefix = this.roads === 'sample' ? SAMPLE_BUILD_PREFIX : '';
+    this.build = prefix + shortHash([graph, places, facts, terrain, LEG_RULES_VERSION]);
+    this.tileBuild = this.tilesFile && nameTiles(this.tilesFile);
   }
+}
+
+function shortHash(parts: unknown[]): string {
+  return hash('sha256', parts.join()).slice(0, 10);
+}
+
+/** By the file's size and its start, where SQLite counts its changes. All of it would take minutes. */
+function nameTiles(file: string): string {
+  const start = Buffer.alloc(2 ** 20);
+  const descriptor = openSync(file, 'r');
+  try {
+    readSync(descriptor, start);
+  } catch (error) {
+    throw new SettingsError(`MAP_TILES: ${file} cannot be read (${(error as Error).message})`);
+  } finally {
+    closeSync(descriptor);
+  }
+  return shortHash([statSync(file).size, hash('sha256', start)]);
 }
 
 function existingPart(dataDir: string, name: string): string {

@@ -13,6 +13,7 @@ import { Calling, Heavy } from '../fair/admission.ts';
 import type { Caller } from '../fair/caller.ts';
 import { WorkerProcess } from '../fair/worker-process.ts';
 import { Open } from '../http/session.decorators.ts';
+import { MapData } from '../map-data/map-data.ts';
 import { MapService } from './map.service.ts';
 import { PROTOBUF, sendResource } from './resource.ts';
 
@@ -20,6 +21,7 @@ import { PROTOBUF, sendResource } from './resource.ts';
 export class MapController {
   constructor(
     private readonly map: MapService,
+    private readonly mapData: MapData,
     private readonly worker: WorkerProcess,
   ) {}
 
@@ -55,6 +57,7 @@ export class MapController {
     @Calling() caller: Caller,
   ): Promise<MapSize> {
     const size = await this.worker.run('mapSize', request, caller);
-    return { ...size, styleBytes: this.map.styleBytes() };
+    const { build, tileBuild } = this.mapData;
+    return { ...size, styleBytes: this.map.styleBytes(), build, tileBuild };
   }
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_ZOOM } from '../geo/index.ts';
 import { pointSchema } from '../records/index.ts';
+import { mapBuildsSchema } from './health.ts';
 import { ALONG_LIMITS, alongRequestSchema, type AlongRequest } from './places.ts';
 
 /** The only font stacks that the server has, and so the only ones that a saved map can draw. */
@@ -45,7 +46,7 @@ export const mapSizeRequestSchema = z.object({
 });
 export type MapSizeRequest = z.infer<typeof mapSizeRequestSchema>;
 
-export const mapSizeSchema = z.object({
+export const mapSizeSchema = mapBuildsSchema.extend({
   tiles: z.int().describe('Distinct tiles to fetch, empty ones too, at the zooms that the map has'),
   bytes: z.int().describe('Their size as sent'),
   styleBytes: z.int().describe('The style, glyphs and sprites, which a phone fetches only once'),

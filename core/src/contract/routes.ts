@@ -157,7 +157,7 @@ export type RoadLeg = z.infer<typeof roadLegSchema>;
 
 export const legAnswerSchema = z.discriminatedUnion('state', [
   roadLegSchema,
-  z.object({ state: z.literal('noRoad') }),
+  z.object({ state: z.literal('noRoad'), build: buildSchema.optional() }),
 ]);
 export type LegAnswer = z.infer<typeof legAnswerSchema>;
 

@@ -17,6 +17,8 @@ export type RegionReason = 'network' | 'stalled' | 'server' | 'diskFull' | 'devi
 
 export interface RegionBox extends CorridorBox {
   saved: boolean;
+  /** The server's when the box was saved. Those that 1.0.0 saved have none. */
+  tileBuild?: string | null;
 }
 
 /** The places beside one length of road. */
@@ -24,6 +26,8 @@ export interface PlaceBatch {
   id: string;
   /** That road, until its places are saved. */
   polyline: string | null;
+  /** The server's when the places were saved. Those that 1.0.0 saved have none. */
+  build?: string | null;
 }
 
 /** The saved map of one country stretch. */

@@ -87,7 +87,7 @@ export function* chooseStops(
   contents: Contents,
   format: RouteFormat,
 ): Steps<{ stops: ImportedStop[]; journey: ImportSummary['journey'] }> {
-  const { waypoints } = contents;
+  const { waypoints, maxStops } = contents;
   const kind = contents.route.pointCount > 0 ? 'route' : 'track';
   const points = contents[kind].pointCount;
   if (points === 0 && waypoints.length === 0) {
@@ -97,10 +97,10 @@ export function* chooseStops(
   if (points === 0 || (format === 'kml' && waypoints.length >= 2)) {
     return { stops: waypoints, journey: null };
   }
-  const mayFit = kind === 'route' && points <= MAX_STOPS;
+  const mayFit = kind === 'route' && points <= maxStops;
   const whole = mayFit ? yield* asPart(wholeRoute(contents), 0, 0.5) : null;
   const { stops, kept } =
-    whole && whole.stops.length <= MAX_STOPS
+    whole && whole.stops.length <= maxStops
       ? whole
       : yield* asPart(thinned(contents[kind], waypoints), 0.5, 1);
   return { stops, journey: { kind, points, kept } };

@@ -1,8 +1,12 @@
+import { MAX_CLOSED } from '../contract/index.ts';
 import { toLonLat, type LonLat } from '../geo/index.ts';
-import { MAX_CLOSURES, MAX_STOPS } from '../records/index.ts';
+import { MAX_STOPS } from '../records/index.ts';
 import type { ImportedClosure, ImportedLodging, ImportedStop } from './imported-route.ts';
 import { MAX_IMPORTED_LODGINGS, Refused, type RouteRefusalCause } from './refusal.ts';
 import { Trace } from './trace.ts';
+
+/** Phones that each add stops while apart can together pass the limit, and a trip keeps them all. */
+const MAX_EXPORTED_STOPS = 10 * MAX_STOPS;
 
 /** What a file holds, in terms common to GPX and KML. Its size is bounded whatever the file's. */
 export class Contents {
@@ -23,6 +27,11 @@ export class Contents {
   hasLinks = false;
   isOwnExport = false;
 
+  /** The most stops that a route gives without being thinned. */
+  get maxStops(): number {
+    return this.isOwnExport ? MAX_EXPORTED_STOPS : MAX_STOPS;
+  }
+
   addWaypoint(waypoint: ImportedStop): void {
     if (this.waypoints.push(waypoint) > MAX_STOPS) {
       throw new Refused('tooManyStops');
@@ -36,7 +45,7 @@ export class Contents {
   }
 
   addClosure(closure: ImportedClosure | null): void {
-    if (closure && this.closures.length < MAX_CLOSURES) {
+    if (closure && this.closures.length < MAX_CLOSED) {
       this.closures.push(closure);
     } else {
       this.skipped++;
@@ -45,7 +54,7 @@ export class Contents {
 
   addRoutePoint(stop: ImportedStop): void {
     this.route.add(toLonLat(stop), stop.name);
-    if (this.routeStops.length < MAX_STOPS) {
+    if (this.routeStops.length < this.maxStops) {
       this.routeStops.push(stop);
     }
   }

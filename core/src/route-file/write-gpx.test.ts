@@ -58,7 +58,7 @@ test('import gives back the exported stops, in order, also where they repeat', a
   );
 });
 
-test.each([1, 2])('lodging comes back as lodging beside %i stops', async count => {
+test.each([1, 2, 501, 5000])('lodging comes back as lodging beside %i stops', async count => {
   const stops = stopsAlong(count);
   const route = await routeOf(
     exported(stops, { lodgings: [{ ...camp, stopId: `stop-${count - 1}` }] }),

@@ -20,8 +20,8 @@ export async function quietFor(seconds: number, afterTrouble = false) {
   Array.from({ length: seconds }, tick);
 }
 
-const watched = ({ save, keepOnly }) => ({
-  keepOnly,
+const watched = ({ save, ...rest }) => ({
+  ...rest,
   save(owner, box, watcher) {
     troubled = false;
     const onTrouble = trouble => {

@@ -17,7 +17,7 @@ export async function computeLeg(question: LegQuestion, sources: LegSources): Pr
   const { from, to } = question;
   const road =
     straightLineKm(from, to) === 0 ? standingStill(from) : await findRoad(sources.engine, question);
-  return road ? describeRoad(road, question, sources) : { state: 'noRoad' };
+  return road ? describeRoad(road, question, sources) : { state: 'noRoad', build: sources.build };
 }
 
 /** The leg that a found road makes. */
@@ -30,7 +30,7 @@ export async function describeRoad(
   const edges = await traceRoad(road, question, engine, facts);
   const countries = countryRuns(road);
   if (countries.length === 0) {
-    return { state: 'noRoad' };
+    return { state: 'noRoad', build };
   }
   const heights = terrain.isBlank ? null : heightsAlong(road, edges, terrain);
   return {

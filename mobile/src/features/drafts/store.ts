@@ -13,6 +13,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { ApiError } from '../../data/api/client';
 import { queryClient } from '../../data/server-data';
+import { FROM_THE_MAP } from '../../data/server-map';
 import { workspace, type Attach } from '../../data/workspace';
 import { newId } from '../../platform/ids';
 import { preference, type Preference } from '../../platform/preferences';
@@ -111,6 +112,7 @@ export function useDraftItinerary(draft: AiDraft): Itinerary {
   const { trip, stops } = useMemo(() => previewTrip(tripOf(draft)), [draft]);
   const { data: legs = NO_LEGS } = useQuery({
     queryKey: ['draft-legs', wantedPairs(trip, stops).map(pair => pair.key)],
+    meta: FROM_THE_MAP,
     queryFn: ({ signal }) => routeWholeTrip({ trip, stops }, NO_LEGS, signal),
     placeholderData: keepPreviousData,
     staleTime: Infinity,

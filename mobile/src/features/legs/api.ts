@@ -1,9 +1,7 @@
 import {
-  healthSchema,
   legsAnswerSchema,
   shorterAnswerSchema,
   waysAnswerSchema,
-  type Health,
   type LegAnswer,
   type LegsRequest,
   type Way,
@@ -56,8 +54,4 @@ export async function fetchWays(
   return (
     await post('/routes/ways', { vehicle, avoid, closed, from, to }, waysAnswerSchema, signal)
   ).ways;
-}
-
-export async function fetchRoads(signal: AbortSignal): Promise<Health['roads']> {
-  return (await request(healthSchema, { url: '/health', signal })).roads;
 }

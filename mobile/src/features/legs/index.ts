@@ -2,6 +2,6 @@ export { amendWays, chooseWay, closeCrossing, reopenCrossing, setLegAvoid } from
 export { useClosurePreview } from './closure-preview';
 export { attachLegs, retryLeg } from './job';
 export { routeWholeTrip } from './missing-legs';
-export { attachRoads, useRoads } from './roads';
+export { useSampleRoads } from './sample-roads';
 export { useItinerary, useRoutingFailed, type Legs } from './store';
 export { useWays } from './ways';

@@ -1,12 +1,15 @@
 import { ApiError } from '../../data/api/client';
 import type { RecordBook } from '../../data/db/record-book';
 import { startNetworkJob, type NetworkJob } from '../../data/network-job';
+import { noticeBuild, useServerMap } from '../../data/server-map';
 import { workspace, type Attach } from '../../data/workspace';
 import { fetchMissingLegs, unusedLegs } from './missing-legs';
 import { saveLegs, selectLegs, type LegEntry } from './queries';
 import { useLegs, useRoutingFailed } from './store';
 
 let job: NetworkJob | undefined;
+/** Since the server last named its map. Its copies differ in mid-upgrade, which must not set off a loop. */
+const justAnswered = new Set<string>();
 
 export async function keepLegs(saved: LegEntry[], forgotten: string[] = []): Promise<void> {
   await saveLegs(workspace().db, saved, forgotten);
@@ -15,12 +18,27 @@ export async function keepLegs(saved: LegEntry[], forgotten: string[] = []): Pro
   useLegs.setState(legs, true);
 }
 
+/** The next answers: those that are missing first, then those that another map gave. */
+async function fetchNextLegs({ library }: RecordBook, signal: AbortSignal): Promise<LegEntry[]> {
+  const trips = Object.values(library);
+  const known = useLegs.getState();
+  const { build } = useServerMap.getState();
+  const missing = await fetchMissingLegs(trips, known, signal);
+  noticeBuild(missing[0]?.[1].build);
+  return missing.length > 0 || !build
+    ? missing
+    : fetchMissingLegs(
+        trips,
+        known,
+        signal,
+        ({ key }) => known.get(key)?.build !== build && !justAnswered.has(key),
+      );
+}
+
 async function fillLegs(book: RecordBook, signal: AbortSignal): Promise<void> {
   let answers;
-  while (
-    (answers = await fetchMissingLegs(Object.values(book.library), useLegs.getState(), signal))
-      .length > 0
-  ) {
+  while ((answers = await fetchNextLegs(book, signal)).length > 0) {
+    answers.forEach(([key]) => justAnswered.add(key));
     // Old roads are dropped only here, with a signal, where an Undo can fetch them again.
     await keepLegs(answers, unusedLegs(book, new Map([...useLegs.getState(), ...answers])));
   }
@@ -38,8 +56,13 @@ export const attachLegs: Attach = async ({ db, book }) => {
     }
   });
   const unsubscribe = book.subscribe(job.wake);
+  const unwatchMap = useServerMap.subscribe(() => {
+    justAnswered.clear();
+    void job?.wake();
+  });
   return async () => {
     unsubscribe();
+    unwatchMap();
     await job?.stop();
     useLegs.setState(new Map(), true);
   };

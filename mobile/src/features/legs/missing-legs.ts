@@ -23,13 +23,14 @@ export function nextBatch(trips: Routed[], known: Legs, lacks: (pair: Pair) => b
   return [];
 }
 
-/** Routes the next batch of neighbouring stops that have no answer. Empty when none is left. */
+/** Routes the next batch of neighbouring stops that lack an answer. Empty when none is left. */
 export async function fetchMissingLegs(
   trips: Routed[],
   known: Legs,
   signal: AbortSignal,
+  lacks = (pair: Pair): boolean => !known.has(pair.key),
 ): Promise<LegEntry[]> {
-  const missing = nextBatch(trips, known, pair => !known.has(pair.key));
+  const missing = nextBatch(trips, known, lacks);
   const answers = missing.length > 0 ? await fetchLegs(missing, signal) : [];
   return missing.map(({ key }, index) => [key, answers[index]!]);
 }

@@ -7,6 +7,7 @@ import type { Lodging, LodgingBody, Point } from '@sulear/core/records';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchPlacesAlong } from '../../data/api/places-along';
 import { editRecords } from '../../data/library';
+import { FROM_THE_MAP } from '../../data/server-map';
 import { i18n } from '../../i18n';
 import { savedPlaces } from '../offline-maps';
 import { fromServerOrSaved } from '../places';
@@ -82,6 +83,7 @@ function findCampsites(point: Point, signal: AbortSignal): Promise<Place[]> {
 export function useCampsitesNear({ lat, lon }: Point): UseQueryResult<NearbyPlace[]> {
   return useQuery({
     queryKey: ['campsites', lat, lon],
+    meta: FROM_THE_MAP,
     queryFn: async ({ signal }) =>
       (await findCampsites({ lat, lon }, signal))
         .map(place => ({ ...place, km: straightLineKm({ lat, lon }, place) }))

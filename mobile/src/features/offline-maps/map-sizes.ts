@@ -16,6 +16,7 @@ import { useMemo } from 'react';
 import { NIL, v5 } from 'uuid';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { FROM_THE_MAP } from '../../data/server-map';
 import type { Attach } from '../../data/workspace';
 import { reportError } from '../../platform/crash-reports';
 import { preference, type Preference } from '../../platform/preferences';
@@ -64,6 +65,7 @@ function useMapSize(question: Question): MapSize | undefined {
   const id = useMemo(() => v5(text, NIL), [text]);
   useQuery({
     queryKey: ['mapSize', id],
+    meta: FROM_THE_MAP,
     queryFn: text ? () => measure(question) : skipToken,
     staleTime: FRESH_MS,
   });

@@ -4,6 +4,7 @@ import type { Point } from '@sulear/core/records';
 import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useNetwork } from '../../data/network';
+import { FROM_THE_MAP } from '../../data/server-map';
 import { searchSavedPlaces } from '../offline-maps';
 import { fetchPlaceAt, fetchPlaces } from './api';
 
@@ -65,6 +66,7 @@ export function usePlaceSearch(text: string, near?: Point): PlaceSearch {
   const from = near && { lat: near.lat, lon: near.lon };
   const { data, error, isPlaceholderData, refetch } = useQuery({
     queryKey: ['places', asked, from],
+    meta: FROM_THE_MAP,
     queryFn: ({ signal }) => (asked ? findPlaces(asked, from, signal) : []),
     placeholderData: keepPreviousData,
   });
@@ -90,6 +92,7 @@ export function usePlaceSearch(text: string, near?: Point): PlaceSearch {
 export function usePlaceAt(point: Point | null): UseQueryResult<ReverseAnswer> {
   return useQuery({
     queryKey: ['placeAt', point?.lat, point?.lon],
+    meta: FROM_THE_MAP,
     queryFn: point ? ({ signal }) => fetchPlaceAt(point, signal) : skipToken,
     staleTime: Infinity,
   });

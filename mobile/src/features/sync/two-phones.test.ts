@@ -1,15 +1,18 @@
 import { borderSuggestions, entryPapers, vehicleSuggestions } from '@sulear/core/checklist';
-import { noteAt } from '@sulear/core/itinerary';
+import { buildItinerary, noteAt } from '@sulear/core/itinerary';
 import { MAX_STOPS } from '@sulear/core/records';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { routeOf } from '../../../../core/src/route-file/testing/read.ts';
 import { startSyncServer } from '../../../../test/support/sync-server.ts';
 import { useFeedback } from '../../components/ui/feedback';
 import { attachLibrary } from '../../data/library';
 import { workspace } from '../../data/workspace';
+import { shareFile } from '../../platform/share-file';
 import { syncInTurn, syncPhone } from '../../testing/sync-phone';
 import { addExpense, updateExpense } from '../costs/actions';
 import { changeNightPrices } from '../costs/estimate';
 import { saveCrossingNote } from '../crossings/actions';
+import { exportTrip } from '../import/export-trip';
 import { addLodging, logAsExpense, updateLodging } from '../lodging/actions';
 import { completePlaces } from '../places/job';
 import { addStop, reachToday, removeStop, updateStop } from '../stops/actions';
@@ -243,7 +246,7 @@ describe.each([
   });
 });
 
-test('two phones that each add the last stop that fits both keep theirs', async () => {
+test('two phones that each add the last stop that fits both keep theirs, also through an export', async () => {
   time = Date.now();
   const user = await server.account();
   [a, b] = [await syncPhone(user), await syncPhone(user)];
@@ -262,4 +265,16 @@ test('two phones that each add the last stop that fits both keep theirs', async 
       .map(({ name }) => name)
       .join(),
   ).toMatch(/^From .,Between,From .$/);
+
+  await on(a, content =>
+    exportTrip(content, buildItinerary(content.trip, content.stops, new Map(), [])),
+  );
+  const imported = await routeOf(vi.mocked(shareFile).mock.lastCall[0].text);
+  const namesIn = ({ stops }) => stops.map(({ name }) => name);
+  const exported = namesIn(a.book.library[tripId]);
+  await on(a, () => deleteTrip(tripId));
+  ({ id: tripId } = await on(a, () =>
+    createTrip({ ...imported, trip: { name: 'Again', vehicleType: 'car' } }),
+  ));
+  expect(namesIn(await synced())).toEqual(exported);
 });

@@ -95,4 +95,6 @@ export const mapPacks: MapPacks = {
       await OfflineManager.clearAmbientCache();
     }
   },
+
+  forgetViewed: () => OfflineManager.clearAmbientCache(),
 };

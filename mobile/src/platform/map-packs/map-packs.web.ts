@@ -1,7 +1,14 @@
 import pLimit from 'p-limit';
 import { STYLE_URL } from '../map-style';
 import { filesOf, type Style } from './pack-files.web';
-import { fetchFile, packStore, readJson, RefusedFile, savedFile } from './pack-store.web';
+import {
+  fetchFile,
+  packStore,
+  readJson,
+  refreshSavedFile,
+  RefusedFile,
+  savedFile,
+} from './pack-store.web';
 import type { MapPacks, PackTrouble, PackWatcher } from './types';
 
 const FILES_AT_ONCE = 16;
@@ -75,4 +82,7 @@ export const mapPacks: MapPacks = {
       change.done,
     ]);
   },
+
+  // Packs are fetched past the browser's cache, so the style is all that they could take in.
+  forgetViewed: () => refreshSavedFile(STYLE_URL, 'reload'),
 };

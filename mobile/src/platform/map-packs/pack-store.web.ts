@@ -32,6 +32,14 @@ export async function fetchFile(url: string, options: RequestInit): Promise<Arra
   return response.arrayBuffer();
 }
 
+/** With no signal, the saved one stays. */
+export async function refreshSavedFile(url: string, cache?: 'reload'): Promise<void> {
+  const file = (await savedFile(url)) && (await fetchFile(url, { cache }).catch(() => undefined));
+  if (file) {
+    await (await packStore()).put('files', file, url);
+  }
+}
+
 export function readJson<Value>(file: ArrayBuffer): Value {
   return JSON.parse(new TextDecoder().decode(file));
 }

@@ -1,6 +1,6 @@
 import { addProtocol, AJAXError, type RequestParameters, type ResourceType } from 'maplibre-gl';
 import type { Style } from './pack-files.web';
-import { fetchFile, readJson, savedFile } from './pack-store.web';
+import { fetchFile, readJson, refreshSavedFile, savedFile } from './pack-store.web';
 
 const PROTOCOL = 'saved-first';
 
@@ -17,6 +17,8 @@ addProtocol(PROTOCOL, async ({ url, type }, { signal }) => {
         : error;
     }));
   if (kind === 'Style') {
+    // As on a phone, a saved style does not hide a deeper map for ever.
+    void refreshSavedFile(address);
     const style = readJson<Style>(file);
     Object.values(style.sources)
       .filter(source => source.type === 'vector')

@@ -17,4 +17,6 @@ export interface MapPacks {
   save(owner: string, box: CorridorBox, watcher: PackWatcher): Promise<boolean>;
   /** Deletes the owner's other packs, and frees whatever no pack uses any more. */
   keepOnly(owner: string, keys: ReadonlySet<string>): Promise<void>;
+  /** Drops what was only viewed. A new pack would take that in without asking how old it is. */
+  forgetViewed(): Promise<void>;
 }

@@ -20,12 +20,12 @@ async function download(
     regions.update(region => region.id === id && !signal.aborted, change);
   try {
     const saved = savedBoxesOf(regions.regions);
-    const { bytes, maxZoom } = await fetchMapSize({ boxes, saved }, signal);
-    if (bytes + SPARE_BYTES > (await freeSpace())) {
+    const size = await fetchMapSize({ boxes, saved }, signal);
+    if (size.bytes + SPARE_BYTES > (await freeSpace())) {
       throw new DownloadFailure('diskFull');
     }
     await set({ state: 'downloading' });
-    await saveRegion(downloader, id, maxZoom, signal);
+    await saveRegion(downloader, id, size, signal);
   } catch (error) {
     if (signal.aborted) {
       return;

@@ -1,8 +1,10 @@
 import { boxesOf, type CorridorBox, type RegionReason } from '@sulear/core/offline-maps';
 import pLimit from 'p-limit';
+import { z } from 'zod';
 import { watchConnectivity } from '../../../platform/connectivity';
 import { mapPacks } from '../../../platform/map-packs/map-packs';
 import type { PackWatcher } from '../../../platform/map-packs/types';
+import { preference } from '../../../platform/preferences';
 import type { RegionBook } from '../region-book';
 import { DownloadFailure } from './failure';
 
@@ -59,6 +61,21 @@ async function saveOrGiveUp(
 }
 
 export const savePack: typeof saveOrGiveUp = (...call) => inTurn(saveOrGiveUp, ...call);
+
+const viewedTileBuild = preference('viewedTileBuild', z.string().nullable());
+
+/**
+ * Viewed tiles lapse after a day, and still draw until new ones come. Only a download needs those of
+ * an earlier map gone at once.
+ */
+export function forgetOldViewedTiles(tileBuild: string | null): Promise<void> {
+  return inTurn(async () => {
+    if ((await viewedTileBuild.read()) !== tileBuild) {
+      await mapPacks.forgetViewed();
+      await viewedTileBuild.save(tileBuild);
+    }
+  });
+}
 
 /** Frees the packs that no region has, once the file agrees: no ready region may lose one. */
 export function freeUnusedPacks(owner: string, book: RegionBook): Promise<void> {

@@ -1,10 +1,10 @@
-import { PLACES_TO_SAVE } from '@sulear/core/contract';
-import { savedShare, tilesIn, type MapRegion } from '@sulear/core/offline-maps';
+import { PLACES_TO_SAVE, type MapSize } from '@sulear/core/contract';
+import { savedBoxesOf, savedShare, tilesIn, type MapRegion } from '@sulear/core/offline-maps';
 import { fetchPlacesAlong } from '../../../data/api/places-along';
 import type { Sqlite } from '../../../platform/sqlite';
 import { savePlaces, type SavedPlace } from '../queries';
 import type { RegionBook } from '../region-book';
-import { savePack } from './packs';
+import { forgetOldViewedTiles, savePack } from './packs';
 
 export interface Downloader {
   userId: string;
@@ -28,7 +28,7 @@ async function fetchPlacesToSave(polyline: string, signal: AbortSignal): Promise
 export async function saveRegion(
   { userId, db, regions, onProgress }: Downloader,
   id: string,
-  deepestZoom: number,
+  { maxZoom: deepestZoom, ...map }: MapSize,
   signal: AbortSignal,
 ): Promise<void> {
   const amend = (change: (region: MapRegion) => Partial<MapRegion>): Promise<void> =>
@@ -36,6 +36,7 @@ export async function saveRegion(
       regions.regions.map(region => (region.id === id ? { ...region, ...change(region) } : region)),
     );
 
+  await forgetOldViewedTiles(map.tileBuild);
   while (!signal.aborted) {
     const region = regions.find(id)!;
     const batch = region.places.find(({ polyline }) => polyline);
@@ -43,7 +44,9 @@ export async function saveRegion(
     if (batch?.polyline) {
       await savePlaces(db, batch.id, await fetchPlacesToSave(batch.polyline, signal));
       await amend(({ places }) => ({
-        places: places.map(own => (own.id === batch.id ? { ...own, polyline: null } : own)),
+        places: places.map(own =>
+          own.id === batch.id ? { ...own, polyline: null, build: map.build } : own,
+        ),
       }));
     } else if (box) {
       const before = savedShare(region.boxes, deepestZoom);
@@ -54,9 +57,13 @@ export async function saveRegion(
           onProgress: share => onProgress(id, before + share * weight),
         });
       }
+      // A pack that another region already has is not fetched again.
+      const { tileBuild } = savedBoxesOf(regions.regions).find(({ key }) => key === box.key) ?? map;
       await amend(latest => {
         const boxes = latest.boxes.map(own =>
-          own.key === box.key || own.minZoom > deepestZoom ? { ...own, saved: true } : own,
+          own.key === box.key || (!own.saved && own.minZoom > deepestZoom)
+            ? { ...own, saved: true, tileBuild }
+            : own,
         );
         return { boxes, progress: savedShare(boxes, deepestZoom) };
       });

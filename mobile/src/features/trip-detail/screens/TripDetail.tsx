@@ -13,7 +13,7 @@ import { CapsuleBar } from '../../../components/ui/CapsuleBar';
 import { Column } from '../../../components/ui/Column';
 import { space } from '../../../theme';
 import { CostsSegment } from '../../costs';
-import { useRoads } from '../../legs';
+import { useSampleRoads } from '../../legs';
 import { LodgingSegment, useLodgingPins } from '../../lodging';
 import { useServicePins } from '../../offline-maps';
 import { SearchPill, usePillClearance } from '../../places';
@@ -80,7 +80,7 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
   const starting = planning && view.itinerary.legs.length === 0;
   const rest = rests[segment] ?? (starting ? 'low' : cramped ? usual.crampedRest : usual.rest);
   const setRest = (next: DrawerRest): void => setRests({ ...rests, [segment]: next });
-  const sampleRoads = useRoads() === 'sample' && planning;
+  const sampleRoads = useSampleRoads(view.itinerary.legs) && planning;
   const offered = planning ? offer.spot : null;
 
   function showOnMap(place: Bbox): void {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Rail } from '../../../../components/trips/Rail';
 import { Notice } from '../../../../components/ui/Notice';
-import { useRoads } from '../../../legs';
+import { useSampleRoads } from '../../../legs';
 import { explainSampleRoads } from '../SampleRoadsBadge';
 
 interface BeyondSampleRoadsProps {
@@ -17,7 +17,7 @@ export function BeyondSampleRoads({ leg }: BeyondSampleRoadsProps): ReactNode {
   const { t } = useTranslation();
   const { from, to } = leg.offRoadKm;
   const beyond = leg.approximate === 'noRoad' || Math.max(from ?? 0, to ?? 0) > ON_THE_SAMPLE_KM;
-  const sample = useRoads() === 'sample';
+  const sample = useSampleRoads([leg]);
   return (
     sample &&
     beyond && (
