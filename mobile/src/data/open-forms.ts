@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
 
 /** How many forms are open. While one is, another phone's delete must leave it a trip to save to. */
@@ -7,4 +8,9 @@ export const useOpenForms = create<number>(() => 0);
 export function countOpenForm(): () => void {
   useOpenForms.setState(count => count + 1, true);
   return () => useOpenForms.setState(count => count - 1, true);
+}
+
+/** A form that is part of a larger screen is open only while it holds unsaved typing. */
+export function useCountAsOpenForm(isOpen = true): void {
+  useEffect(() => (isOpen ? countOpenForm() : undefined), [isOpen]);
 }

@@ -1,9 +1,9 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { countOpenForm } from '../../data/open-forms';
+import { useCountAsOpenForm } from '../../data/open-forms';
 import { colors, space } from '../../theme';
 import { Button } from '../ui/Button';
 import { attempt } from '../ui/feedback';
@@ -46,7 +46,7 @@ export function FormScreen<Typed extends FieldValues, Values>({
   const { submit, failure, isUnderWay } = useSubmit(form, onSubmit);
   const removing = useRef(false);
   useDiscardGuard(isDirty, () => isUnderWay() || removing.current);
-  useEffect(() => countOpenForm(), []);
+  useCountAsOpenForm();
 
   async function remove(run: () => Promise<unknown>): Promise<void> {
     removing.current = true;

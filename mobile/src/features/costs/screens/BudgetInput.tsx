@@ -11,6 +11,7 @@ import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { useSubmit } from '../../../components/form/use-submit';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Notice } from '../../../components/ui/Notice';
+import { useCountAsOpenForm } from '../../../data/open-forms';
 import { useFormat } from '../../../i18n/format';
 import { fonts, typography } from '../../../theme';
 import { updateTrip } from '../../trips';
@@ -31,6 +32,7 @@ export function BudgetInput({ trip, onSaved }: BudgetInputProps): ReactNode {
   const { t } = useTranslation();
   const form = useSchemaForm(schema, { budgetBRL: useFormat().editableMoney(trip.budgetBRL) });
   const { isDirty } = useFormState({ control: form.control });
+  useCountAsOpenForm(isDirty);
   const { submit, failure } = useSubmit(form, async ({ budgetBRL }) => {
     if (isDirty && budgetBRL !== trip.budgetBRL) {
       await updateTrip(trip.id, { budgetBRL });

@@ -16,6 +16,7 @@ import { Column } from '../../../../components/ui/Column';
 import { Notice } from '../../../../components/ui/Notice';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
+import { useCountAsOpenForm } from '../../../../data/open-forms';
 import { useFormat } from '../../../../i18n/format';
 import { space } from '../../../../theme';
 import { updateTrip } from '../../../trips';
@@ -48,6 +49,7 @@ export function FuelQuestions({ trip, needs }: FuelQuestionsProps): ReactNode {
   const form = useSchemaForm(fuelSchema(needsPrice), { kmPerLitre, fuelPriceBRL });
   const { reset, control } = form;
   const { isDirty } = useFormState({ control });
+  useCountAsOpenForm(isDirty);
   const { submit, failure, isUnderWay } = useSubmit(form, async values => {
     await updateTrip(trip.id, changedValues(form, values));
     reset(form.getValues());
