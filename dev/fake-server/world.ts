@@ -7,6 +7,7 @@ import {
   placeSchema,
   pointQuerySchema,
   reverseRequestSchema,
+  SAMPLE_BUILD_PREFIX,
   searchQuerySchema,
   searchRequestSchema,
   waysRequestSchema,
@@ -28,7 +29,7 @@ import type { FastifyInstance } from 'fastify';
 import type { AccountOf, FakeAccount } from './accounts.ts';
 import { refuse } from './refusals.ts';
 
-const BUILD = 'fake';
+const BUILD = `${SAMPLE_BUILD_PREFIX}fake`;
 const ROAD_PER_STRAIGHT_KM = 1.3;
 const KM_PER_MINUTE = 1.25;
 const RATES = {
@@ -57,7 +58,7 @@ function search({ q }: SearchQuery): Place[] {
 function leg({ from, to, via = [] }: { from: Point; to: Point; via?: Point[] }): LegAnswer {
   const countries = [...new Set([from, to].map(end => reverse(end).countryCode))];
   if (!countries.every(country => country !== null)) {
-    return { state: 'noRoad' };
+    return { state: 'noRoad', build: BUILD };
   }
   const line = [from, ...via, to].map(toLonLat);
   const distanceKm = measureLine(line).lengthKm * ROAD_PER_STRAIGHT_KM;
@@ -116,7 +117,7 @@ export function serveWorld(server: FastifyInstance, accountOf: AccountOf): void 
     placeBytes: 0,
     styleBytes: 0,
     maxZoom: 0,
-    build: null,
+    build: BUILD,
     tileBuild: null,
   }));
   server.get('/fx', () => ({ base: 'BRL', date: localDay(), rates: RATES }));

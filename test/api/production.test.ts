@@ -24,6 +24,7 @@ beforeAll(async () => {
   safe = {
     ...sample,
     MAP_DATA_DIR: realMap.path,
+    DELETIONS_FILE: path.join(realMap.path, 'deletions.jsonl'),
     PUBLIC_URL: 'https://api.sulear.test',
     DATABASE_URL: (await createDatabase()).url,
     SMTP_URL: `smtp://${LOOPBACK}:${await freePort()}`,
