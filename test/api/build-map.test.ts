@@ -146,7 +146,7 @@ it('keeps the good data when the command is killed, and tidies up at the next ru
   const good = published();
   const extract = save('new.osm.pbf', roadOf(20));
 
-  const killed = command(extract, { onLine: line => line === BUILDS_ALL[1] && killed.kill() });
+  const killed = command(extract, { onLine: line => line === BUILDS_ALL.at(-1) && killed.kill() });
   expect(await killed.exited).toBeNull();
   expect(published()).toEqual(good);
   expect(named('.building-')).toHaveLength(1);

@@ -38,6 +38,13 @@ it.each([
   expect(marksOf(leg, 'border')).toMatchObject([{ name, atKm: 100, from: 'AR', to: 'CL' }]);
 });
 
+it('names a side that has no town after its nearest sight', () => {
+  const places = [TOWNS[0], ['Laguna Verde', 'sight', 108, { countryCode: 'CL' }]];
+  expect(legOf(straightPath([[200, 200]], { countries }), places).marks).toMatchObject([
+    { name: 'Este – Laguna Verde' },
+  ]);
+});
+
 it('leaves a border in the wilds unnamed, and a brief dip over one unmarked', () => {
   const dipping = [['AR', 50], ['CL', 51], ...countries];
   expect(legOf(straightPath([[200, 200]], { countries: dipping })).marks).toMatchObject([

@@ -1,5 +1,5 @@
 import type { MarkOf } from '../contract/index.ts';
-import { positionAt, projectOnLine, toLonLat } from '../geo/index.ts';
+import { positionAt, projectOnLine, toLonLat, type LonLat } from '../geo/index.ts';
 import { foldName, foldWords, nearestTown } from '../places/index.ts';
 import {
   countryAtKm,
@@ -39,7 +39,7 @@ export function crossingMarks(path: Path, near: PlacesNear): MarkOf<'border' | '
   const ferryMarks = ferries.map((ferry): MarkOf<'ferry'> => ({
     kind: 'ferry',
     ...spotAt(path, ferry.fromKm),
-    name: ferry.name && isProperName(ferry.name) ? ferry.name : townsAtEnds(path, near, ferry),
+    name: ferry.name && isProperName(ferry.name) ? ferry.name : placesAtEnds(path, near, ferry),
     km: roundKm(roundKm(ferry.toKm) - roundKm(ferry.fromKm)),
   }));
   const borderMarks = path.countries.flatMap(({ countryCode: to, fromKm: km }, index) => {
@@ -49,7 +49,7 @@ export function crossingMarks(path: Path, near: PlacesNear): MarkOf<'border' | '
     }
     const aboard = ferries.find(({ fromKm, toKm }) => fromKm <= km && km <= toKm);
     const name =
-      postName(path, near, km) ?? townsAtEnds(path, near, aboard ?? { fromKm: km, toKm: km });
+      postName(path, near, km) ?? placesAtEnds(path, near, aboard ?? { fromKm: km, toKm: km });
     return { kind: 'border' as const, ...spotAt(path, km), name, from, to };
   });
   return [...ferryMarks, ...borderMarks];
@@ -77,11 +77,21 @@ function postName(path: Path, near: PlacesNear, km: number): string | undefined 
 }
 
 /** Such as "Chuí – Chuy", in driving order. */
-function townsAtEnds(path: Path, near: PlacesNear, { fromKm, toKm }: KmRange): string | null {
+function placesAtEnds(path: Path, near: PlacesNear, { fromKm, toKm }: KmRange): string | null {
   const leaving = path.countries.find(run => fromKm <= run.toKm)!.countryCode;
-  const towns = [
-    nearestTown(near, positionAt(path, fromKm), leaving),
-    nearestTown(near, positionAt(path, toKm), countryAtKm(path, toKm)),
+  const names = [
+    placeIn(leaving, positionAt(path, fromKm), near),
+    placeIn(countryAtKm(path, toKm), positionAt(path, toKm), near),
   ];
-  return [...new Set(towns.flatMap(town => town?.name ?? []))].join(' – ') || null;
+  return [...new Set(names)].filter(Boolean).join(' – ') || null;
+}
+
+/** The nearest town, or in the wilds the nearest thing with a name. */
+function placeIn(countryCode: string, position: LonLat, near: PlacesNear): string | undefined {
+  const place =
+    nearestTown(near, position, countryCode) ??
+    near
+      .around(position, DOWN_THE_ROAD_KM, ['hamlet', 'sight', 'park'])
+      .find(other => other.countryCode === countryCode);
+  return place?.name;
 }
