@@ -21,7 +21,7 @@ test('acceptance check 2: Leg distances', async () => {
   expect(km).toBeGreaterThan(340);
   expect(km).toBeLessThan(385);
   expect((await rows(phone, 'stretch', 'stop-name', 'border')).join('\n')).toMatch(
-    /ARGENTINA.*\nMendoza\n.*Libertadores \d+ km from Mendoza · 1 h wait\n.*CHILE.*\nSantiago$/,
+    /ARGENTINA.*\nMendoza\n.*Libertadores \d+ km from Mendoza\n.*CHILE.*\nSantiago$/,
   );
   expect(await totals(phone)).toMatch(new RegExp(`^${km} km .* 1 day · 1 border$`));
   expect(await phone.accessibilityFaults()).toEqual([]);
@@ -104,7 +104,7 @@ test('Río Gallegos to Ushuaia is Argentina, Chile with a ferry, and Argentina',
         /through Chile/,
         /Integración Austral \d+ km from Río Gallegos/,
         /CHILE.*transit/,
-        /\d km by ferry · \d+ km from Río Gallegos · 1 h wait/,
+        /\d km by ferry · \d+ km from Río Gallegos/,
         /San Sebastián \d+ km from Río Gallegos/,
         /ARGENTINA/,
         /Ushuaia/,

@@ -63,6 +63,10 @@ export function ferryRideAt({ parts }: Leg, atKm: number): FerryRide | null {
   };
 }
 
+export function isBorderAboard({ kind, leg, atKm }: CrossingAt): boolean {
+  return kind === 'border' && ferryRideAt(leg, atKm) !== null;
+}
+
 /** The stretches that a border parts. A ferry has them when a border falls on its ride. */
 export function sidesOf({ stretches }: Itinerary, crossing: Crossing): Sides | null {
   const { kind, leg, atKm } = crossing;

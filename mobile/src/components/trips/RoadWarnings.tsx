@@ -16,7 +16,7 @@ interface Warning {
 }
 
 /** Less is only the track to a campsite. */
-const NOTABLE_GRAVEL_KM = 5;
+export const NOTABLE_GRAVEL_KM = 5;
 const HIGH_METRES = 3500;
 const LONG_FERRY_KM = 10;
 

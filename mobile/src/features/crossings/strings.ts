@@ -5,6 +5,7 @@ export const crossings = defineStrings({
     unnamed: { border: 'Border', ferry: 'Ferry', other: 'Road' },
     kmFrom: '{{km}} from {{stop}}',
     ferry: 'Ferry, {{km}}',
+    aboard: 'Border, on the ferry',
     gone: 'The route no longer passes here.',
     approximate: 'Its name and place come with this leg’s road.',
     fuel: {
@@ -24,7 +25,7 @@ export const crossings = defineStrings({
     hours: 'Wait, hours',
     minutes: 'Minutes',
     note: 'Your note',
-    noteHint: 'Opening hours, a booking, what others told you',
+    noteHint: 'Opening hours, a booking, a tip',
 
     findAnother: 'Closed? Find another way',
     detour: {
@@ -58,6 +59,7 @@ export const crossings = defineStrings({
     unnamed: { border: 'Fronteira', ferry: 'Balsa', other: 'Estrada' },
     kmFrom: 'a {{km}} de {{stop}}',
     ferry: 'Balsa, {{km}}',
+    aboard: 'Fronteira, na travessia',
     gone: 'A rota não passa mais por aqui.',
     approximate: 'O nome e o lugar chegam com a estrada deste trecho.',
     fuel: {
@@ -72,12 +74,12 @@ export const crossings = defineStrings({
     },
     wait: 'Espera',
     noWait: 'Sem espera',
-    guessedWait: '{{time}}, um palpite',
-    waitHint: 'Vale para a ida e a volta. Em branco, fica o palpite.',
+    guessedWait: '{{time}}, estimada',
+    waitHint: 'Vale para a ida e a volta. Em branco, fica a estimativa.',
     hours: 'Espera, horas',
     minutes: 'Minutos',
     note: 'Sua anotação',
-    noteHint: 'Horários, uma reserva, o que outros contaram',
+    noteHint: 'Horários, reservas, dicas',
 
     findAnother: 'Fechou? Ver outro caminho',
     detour: {
@@ -104,7 +106,7 @@ export const crossings = defineStrings({
     },
     reopen: 'Reabrir',
     reopenNamed: 'Reabrir {{name}}',
-    markedClosed: 'Passagem fechada: {{name}}.',
-    reopened: 'Passagem reaberta: {{name}}.',
+    markedClosed: 'Fechou: {{name}}.',
+    reopened: 'Reabriu: {{name}}.',
   },
 });

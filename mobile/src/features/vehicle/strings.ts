@@ -42,7 +42,7 @@ export const vehicle = defineStrings({
     items_other: '{{count}} itens',
     readyOf: 'Prontos: {{ready}} de {{all}}',
     showAll: 'Ver os {{all}}',
-    addToList: 'Pôr {{unlisted}} em Veículo',
+    addToList: 'Pôr {{unlisted}} na lista',
     everyEntry: 'A cada entrada',
     confirmRules: 'As regras de fronteira mudam. Confirme com cada consulado.',
     sections: {

@@ -1,4 +1,9 @@
-import { ferryRideAt, findCrossingNote, type Crossing } from '@sulear/core/itinerary';
+import {
+  ferryRideAt,
+  findCrossingNote,
+  isBorderAboard,
+  type Crossing,
+} from '@sulear/core/itinerary';
 import type { CrossingNote } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,21 +26,22 @@ export function CrossingRow({ crossing, notes }: CrossingRowProps): ReactNode {
   const words = useRouteWords();
   const { kind, leg, atKm } = crossing;
   const ride = kind === 'ferry' && ferryRideAt(leg, atKm);
+  // The ferry's row, just above, has named and placed it.
+  const aboard = isBorderAboard(crossing);
   const note = findCrossingNote(notes, crossing);
+  const detail = facts(
+    ride && t('route.byFerry', { km: format.km(ride.km) }),
+    !aboard && kmFromStop(crossing, format),
+    words.wait(note.waitMinutes ?? 0),
+  );
   return (
     <Rail
       testID={kind}
       icon={ride ? 'ferry' : 'boom-gate-outline'}
       onPress={() => showCrossing(crossing)}>
       <Column>
-        <Text numberOfLines={2}>{crossingName(crossing)}</Text>
-        <Text variant="caption">
-          {facts(
-            ride && t('route.byFerry', { km: format.km(ride.km) }),
-            kmFromStop(crossing, format),
-            words.wait(note.waitMinutes ?? crossing.waitMinutes),
-          )}
-        </Text>
+        <Text numberOfLines={2}>{aboard ? t('crossings.aboard') : crossingName(crossing)}</Text>
+        {detail !== '' && <Text variant="caption">{detail}</Text>}
         {note.text !== '' && (
           <Text variant="caption" color="body" numberOfLines={1}>
             {note.text}

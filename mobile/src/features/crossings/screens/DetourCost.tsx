@@ -1,4 +1,10 @@
-import { crossingsOf, type ClosurePreview, type Itinerary, type Leg } from '@sulear/core/itinerary';
+import {
+  crossingsOf,
+  isBorderAboard,
+  type ClosurePreview,
+  type Itinerary,
+  type Leg,
+} from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistanceBadge } from '../../../components/trips/DistanceBadge';
@@ -40,7 +46,7 @@ export function DetourCost({ preview, itinerary, children }: DetourCostProps): R
 
   function renderLeg(leg: Leg): ReactNode {
     const names = crossingsOf(preview.itinerary).flatMap(
-      row => (row.leg === leg && row.mark?.name) || [],
+      row => (row.leg === leg && !isBorderAboard(row) && row.mark?.name) || [],
     );
     return (
       <Column key={leg.from.index} gap="xs" testID="detour-leg">

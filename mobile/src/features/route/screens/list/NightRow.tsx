@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Rail } from '../../../../components/trips/Rail';
-import { Button } from '../../../../components/ui/Button';
 import { Column } from '../../../../components/ui/Column';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
+import { Touchable } from '../../../../components/ui/Touchable';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
+import { space } from '../../../../theme';
 import { addAndAnnounce } from '../../../stops';
 
 interface NightRowProps {
@@ -23,23 +24,32 @@ export function NightRow({ night, lodgingName }: NightRowProps): ReactNode {
   const { tripId } = night.leg.to.stop;
   return (
     <Rail testID="night" icon="weather-night">
-      <Row wrap spread>
-        <Column style={styles.fitting}>
+      <Column>
+        <Row wrap>
           <Text>{t('route.roadNight')}</Text>
           <Text variant="caption">{facts(words.when(night), lodgingName ?? null)}</Text>
-        </Column>
+        </Row>
         {town && !lodgingName && (
-          <Button
-            small
-            look="outline"
-            label={t('route.sleepIn', { town: town.name })}
+          <Touchable
             onPress={() => addAndAnnounce(tripId, { ...town, nights: 1 }, townIndex)}
-            style={styles.fitting}
-          />
+            style={styles.offer}>
+            <Text color="heading" style={styles.link}>
+              {t('route.sleepIn', { town: town.name })}
+            </Text>
+          </Touchable>
         )}
-      </Row>
+      </Column>
     </Rail>
   );
 }
 
-const styles = StyleSheet.create({ fitting: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  // A full target that takes little more than a line of the list.
+  offer: {
+    alignSelf: 'flex-start',
+    paddingVertical: space.m,
+    marginTop: -space.m,
+    marginBottom: -6,
+  },
+  link: { textDecorationLine: 'underline' },
+});

@@ -3,6 +3,7 @@ import type { Decimal } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { NOTABLE_GRAVEL_KM } from '../../../../components/trips/RoadWarnings';
 import { Flag } from '../../../../components/ui/Flag';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
@@ -31,7 +32,7 @@ export function StretchHeader({ stretch, costBRL }: StretchHeaderProps): ReactNo
       <Text variant="caption">
         {facts(
           minutes > 0 && words.travel(stretch),
-          words.gravel(stretch),
+          stretch.gravelKm >= NOTABLE_GRAVEL_KM && words.gravel(stretch),
           nights > 0
             ? unbroken(t('common.nights', { count: nights }))
             : stops.length === 0 && t('route.transit'),
