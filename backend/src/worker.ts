@@ -31,6 +31,8 @@ await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
 
   return {
     legs: (request, caller) => legs.legsAsJson(request, caller),
+    ways: (request, caller) => legs.waysAsJson(request, caller),
+    shorter: (request, caller) => legs.shorter(request, caller),
     draft: (request, caller) => drafting.run(caller, () => drafter.draft(request, caller)),
     placesAlong: (request, caller) =>
       surveying.run(caller, async () =>

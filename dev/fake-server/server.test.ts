@@ -33,6 +33,11 @@ test('every answer fits its shared schema', async () => {
     post('/routes/legs', { vehicle: 'car', pairs: [{ from, to }] }),
   );
   expect(legs[0].parts).toMatchObject([{ countryCode: 'AR' }, { countryCode: 'CL' }]);
+  await fitting(contract.waysAnswerSchema, post('/routes/ways', { vehicle: 'car', from, to }));
+  await fitting(
+    contract.shorterAnswerSchema,
+    post('/routes/shorter', { vehicle: 'car', pairs: [{ from, to }] }),
+  );
 
   const tip = await fitting(
     contract.postSchema,

@@ -7,6 +7,8 @@ import type {
   MapSize,
   MapSizeRequest,
   ReverseAnswer,
+  ShorterAnswer,
+  WaysRequest,
 } from '@sulear/core/contract';
 import type { Point } from '@sulear/core/records';
 import type { MapData } from '../map-data/map-data.ts';
@@ -23,6 +25,8 @@ export interface WorkerSetup {
 /** A long answer is a Buffer of JSON, which the API passes on without reading it. */
 export interface Jobs {
   legs(request: LegsRequest, caller: Caller): Promise<Buffer>;
+  ways(request: WaysRequest, caller: Caller): Promise<Buffer>;
+  shorter(request: LegsRequest, caller: Caller): Promise<ShorterAnswer>;
   draft(request: DraftRequest, caller: Caller): Promise<Draft>;
   placesAlong(request: AlongRequest, caller: Caller): Promise<Buffer>;
   mapSize(request: MapSizeRequest, caller: Caller): Promise<DownloadSize>;

@@ -1,12 +1,14 @@
-import type { LegAnswer, LegsRequest } from '@sulear/core/contract';
+import type { LegAnswer, LegsRequest, ShorterAnswer, WaysRequest } from '@sulear/core/contract';
 import { straightLineKm } from '@sulear/core/geo';
 import { LRUCache } from 'lru-cache';
 import type { Caller } from '../fair/caller.ts';
 import { Turns } from '../fair/turns.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { LegQuestion } from './engine/route-query.ts';
+import type { RoutingEngine } from './engine/routing-engine.ts';
 import { computeLeg } from './leg/compute-leg.ts';
 import type { LegSources } from './leg/leg-sources.ts';
+import { findShorterKm, findWays } from './ways/find-ways.ts';
 
 /** Of all accounts together. It also bounds the finished legs that unfinished requests hold. */
 export const MAX_WAITING_LEGS = 2000;
@@ -17,12 +19,12 @@ const RETRY_AFTER_SECONDS = 5;
 const [OPENING, COMMA, CLOSING] = [Buffer.from('{"legs":['), Buffer.from(','), Buffer.from(']}')];
 
 export class LegsService {
-  /** One turn is one leg. */
+  /** One turn is one plain leg, or one question to the engine of any longer work. */
   private readonly turns: Turns;
   /** Each leg as the JSON that is sent. Asking for one that is under way joins that work. */
   private readonly cache: LRUCache<string, Uint8Array, LegQuestion>;
 
-  constructor(sources: LegSources) {
+  constructor(private readonly sources: LegSources) {
     this.turns = new Turns({ atOnce: sources.engine.concurrency, waiting: MAX_WAITING_LEGS });
     this.cache = new LRUCache({
       maxSize: CACHE_BYTES,
@@ -39,8 +41,14 @@ export class LegsService {
   }
 
   /** A `LegsAnswer`, ready to send. A hang-up or a failure drops the pairs that are still waiting. */
-  async legsAsJson({ pairs, vehicle, avoid }: LegsRequest, caller: Caller): Promise<Buffer> {
-    const questions = pairs.map(pair => ({ ...pair, vehicle, avoid: pair.avoid ?? avoid }));
+  async legsAsJson(request: LegsRequest, caller: Caller): Promise<Buffer> {
+    const questions = questionsOf(request);
+    if (request.closed?.length) {
+      const legs = await this.inTurns(caller, sources =>
+        Promise.all(questions.map(question => computeLeg(question, sources))),
+      );
+      return Buffer.from(JSON.stringify({ legs }));
+    }
     const keys = questions.map(cacheKey);
     const legs = new Map(keys.map(key => [key, this.cache.get(key)]));
     const failed = new AbortController();
@@ -67,6 +75,46 @@ export class LegsService {
       CLOSING,
     ]);
   }
+
+  /** A `WaysAnswer`, ready to send. */
+  async waysAsJson(request: WaysRequest, caller: Caller): Promise<Buffer> {
+    const ways = await this.inTurns(caller, sources => findWays(request, sources));
+    return Buffer.from(JSON.stringify({ ways }));
+  }
+
+  /** Nobody waits for these, so they take one turn at a time and the account's legs pass them. */
+  shorter(request: LegsRequest, caller: Caller): Promise<ShorterAnswer> {
+    return this.inTurns(caller, async ({ engine }) => {
+      const shorterKm = [];
+      for (const question of questionsOf(request)) {
+        shorterKm.push(await findShorterKm(engine, question));
+      }
+      return { shorterKm };
+    });
+  }
+
+  /** Runs work whose every question to the engine waits for a turn. Those left over are dropped. */
+  private inTurns<Result>(
+    { account, hangUp }: Caller,
+    work: (sources: LegSources) => Promise<Result>,
+  ): Promise<Result> {
+    const ended = new AbortController();
+    const caller = { account, hangUp: AbortSignal.any([hangUp, ended.signal]) };
+    const inTurn = <Answer>(ask: () => Promise<Answer>): Promise<Answer> =>
+      this.turns.run(caller, () => ask().catch(cause => Promise.reject(engineFault(cause))));
+    const shared = this.sources.engine;
+    const engine: RoutingEngine = {
+      concurrency: shared.concurrency,
+      traceLimits: shared.traceLimits,
+      route: query => inTurn(() => shared.route(query)),
+      trace: query => inTurn(() => shared.trace(query)),
+    };
+    return work({ ...this.sources, engine }).finally(() => ended.abort());
+  }
+}
+
+function questionsOf({ pairs, vehicle, avoid, closed }: LegsRequest): LegQuestion[] {
+  return pairs.map(pair => ({ ...pair, vehicle, avoid: pair.avoid ?? avoid, closed }));
 }
 
 function cacheKey({ from, to, via = [], vehicle, avoid }: LegQuestion): string {

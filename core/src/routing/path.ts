@@ -1,5 +1,5 @@
 import type { Height, PlaceKind, PlaceOnLine, Surface } from '../contract/index.ts';
-import { positionAt, type MeasuredLine } from '../geo/index.ts';
+import { positionAt, roundedPoint, type MeasuredLine } from '../geo/index.ts';
 import type { PlacesAround } from '../places/index.ts';
 import type { Point } from '../records/index.ts';
 
@@ -52,8 +52,7 @@ export function byKm(a: { atKm: number }, b: { atKm: number }): number {
 
 /** Where a mark stands that is on the road itself, to about a metre. */
 export function spotAt(path: Path, km: number): Point & { atKm: number } {
-  const [lon, lat] = positionAt(path, km).map(degrees => Math.round(degrees * 1e5) / 1e5);
-  return { lat: lat!, lon: lon!, atKm: roundKm(km) };
+  return { ...roundedPoint(positionAt(path, km)), atKm: roundKm(km) };
 }
 
 export function countryAtKm({ countries }: Path, km: number): string {

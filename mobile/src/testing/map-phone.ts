@@ -46,6 +46,20 @@ export async function forceQuit(meanwhile = () => {}) {
   await resumeSession();
 }
 
+export function viewOf(id: string) {
+  const content = useLibrary.getState()[id];
+  return {
+    content,
+    itinerary: buildItinerary(
+      content.trip,
+      content.stops,
+      useLegs.getState(),
+      content.lodgings,
+      content.closures,
+    ),
+  };
+}
+
 /** A trip on the signed-in phone, with a record of every state that each country's region takes. */
 export async function planTrip(...stops) {
   const { id } = await createTrip({ trip: { name: 'Andes', vehicleType: 'car' }, stops });
@@ -66,17 +80,7 @@ export async function planTrip(...stops) {
     id,
     states,
     get view() {
-      const content = useLibrary.getState()[id];
-      return {
-        content,
-        itinerary: buildItinerary(
-          content.trip,
-          content.stops,
-          useLegs.getState(),
-          content.lodgings,
-          content.closures,
-        ),
-      };
+      return viewOf(id);
     },
     get maps() {
       return currentMaps(this.view);

@@ -6,6 +6,7 @@ import { graphArchive, graphFault } from '../../map-data/graph-archive.ts';
 import { needsBuild } from '../../map-data/map-data.ts';
 import { routerConfig } from '../../map-data/valhalla-config.ts';
 import {
+  legOf,
   NO_ROAD_CODES,
   NO_TRACE_CODES,
   type RoutingEngine,
@@ -55,7 +56,7 @@ export class LocalValhalla implements RoutingEngine {
   }
 
   route(query: Query): Promise<ValhallaLeg | null> {
-    return this.ask(async () => (await this.actor.route(query)).trip.legs[0], NO_ROAD_CODES);
+    return this.ask(async () => legOf(await this.actor.route(query))!, NO_ROAD_CODES);
   }
 
   async trace(query: Query): Promise<ValhallaEdge[]> {

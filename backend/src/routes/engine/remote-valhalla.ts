@@ -1,14 +1,15 @@
 import type { Query } from '@valhallajs/valhallajs';
 import {
+  legOf,
   NO_ROAD_CODES,
   NO_TRACE_CODES,
+  type RouteAnswer,
   type RoutingEngine,
   type ValhallaEdge,
   type ValhallaLeg,
 } from './routing-engine.ts';
 
-interface Answer {
-  trip?: { legs: ValhallaLeg[] };
+interface Answer extends RouteAnswer {
   edges?: ValhallaEdge[];
   error_code?: number;
 }
@@ -24,7 +25,7 @@ export class RemoteValhalla implements RoutingEngine {
   constructor(private readonly baseUrl: string) {}
 
   route(query: Query): Promise<ValhallaLeg | null> {
-    return this.ask('route', query, answer => answer.trip?.legs[0], NO_ROAD_CODES);
+    return this.ask('route', query, legOf, NO_ROAD_CODES);
   }
 
   async trace(query: Query): Promise<ValhallaEdge[]> {

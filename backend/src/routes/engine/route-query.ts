@@ -1,6 +1,8 @@
+import { straightLineKm } from '@sulear/core/geo';
 import { CLOSED_SPOT_KM } from '@sulear/core/itinerary';
 import type { Avoidable, Point, VehicleType } from '@sulear/core/records';
 import type { Query } from '@valhallajs/valhallajs';
+import { WIDE_SEARCH_METRES } from '../../map-data/valhalla-config.ts';
 
 export interface Pin extends Point {
   /** Join the nearest road on land, even where a ferry passes closer. */
@@ -44,8 +46,15 @@ const BORDER_FERRY_COSTS = { use_ferry: 0.45 };
 /** Valhalla's own `shortest` ignores every penalty, and so all that is to be avoided. */
 const SHORTEST_COSTS = { use_distance: 0.9 };
 
-/** Valhalla's limit. A point holds either carriageway, so that it serves both directions. */
-const VIA_RADIUS_METRES = 200;
+const WIDE_SEARCH = {
+  hierarchy_limits: { 1: { max_up_transitions: 400, expand_within_distance: WIDE_SEARCH_METRES } },
+};
+
+/** Any road this near will do, so that a point holds either carriageway, and both directions. */
+const PASSING = { type: 'through', radius: 200, rank_candidates: false };
+const TURNING = { type: 'via' };
+/** A leg may turn back at a point whose neighbours lie within 20° of each other. */
+const TURNING_COSINE = 0.94;
 
 const AVOIDING_COSTS: Record<Avoidable, object> = {
   ferries: { use_ferry: 0 },
@@ -61,13 +70,19 @@ function pinLocation({ lat, lon, onLand, joinNear }: Pin): object {
   };
 }
 
+function viaLocation(before: Point, point: Point, after: Point): object {
+  const [a, b] = [straightLineKm(before, point), straightLineKm(point, after)];
+  const cosine = (a * a + b * b - straightLineKm(before, after) ** 2) / (2 * a * b);
+  return { lat: point.lat, lon: point.lon, ...(cosine > TURNING_COSINE ? TURNING : PASSING) };
+}
+
 export function routeQuery(question: LegQuestion): Query {
   const { from, to, vehicle, avoid, via = [], shut = [], shortest, borderFerry } = question;
   const costing = vehicle === 'motorcycle' && !shortest ? 'motorcycle' : 'auto';
   return {
     locations: [
       pinLocation(from),
-      ...via.map(({ lat, lon }) => ({ lat, lon, type: 'via', radius: VIA_RADIUS_METRES })),
+      ...via.map((point, at) => viaLocation(via[at - 1] ?? from, point, via[at + 1] ?? to)),
       pinLocation(to),
     ],
     // Unlike a polygon, a location shuts a road only at that point, so a stop beside it is reached.
@@ -84,6 +99,7 @@ export function routeQuery(question: LegQuestion): Query {
       [costing]: Object.assign(
         {},
         USUAL_COSTS,
+        (shortest || (shut.length > 0 && question.closed?.length)) && WIDE_SEARCH,
         shortest && SHORTEST_COSTS,
         borderFerry && BORDER_FERRY_COSTS,
         ...avoid.map(thing => AVOIDING_COSTS[thing]),

@@ -12,6 +12,18 @@ export interface ValhallaLeg {
   /** A polyline of precision 6. */
   shape: string;
   maneuvers: Maneuver[];
+  /** Other roads between the same ends, when the query asks for them. */
+  alternates?: ValhallaLeg[];
+}
+
+export interface RouteAnswer {
+  trip?: { legs: ValhallaLeg[] };
+  alternates?: RouteAnswer[];
+}
+
+export function legOf({ trip, alternates = [] }: RouteAnswer): ValhallaLeg | undefined {
+  const leg = trip?.legs[0];
+  return leg && { ...leg, alternates: alternates.flatMap(other => legOf(other) ?? []) };
 }
 
 /** An edge of the graph, with the attributes that a trace asks for. */

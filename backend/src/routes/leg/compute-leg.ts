@@ -5,7 +5,7 @@ import { describePath, roundKm, type KmRange } from '@sulear/core/routing';
 import { countryAt, countryRuns } from '../../countries/index.ts';
 import type { Terrain } from '../../map/terrain.ts';
 import type { LegQuestion } from '../engine/route-query.ts';
-import { findRoad } from './find-road.ts';
+import { findOpenRoad } from './open-road.ts';
 import type { LegSources } from './leg-sources.ts';
 import type { Road } from './road.ts';
 import { traceRoad, type TracedEdge } from './trace-road.ts';
@@ -14,9 +14,11 @@ const KM_BETWEEN_HEIGHTS = 0.5;
 
 /** Everything about one leg. */
 export async function computeLeg(question: LegQuestion, sources: LegSources): Promise<LegAnswer> {
-  const { from, to } = question;
+  const { from, to, via } = question;
   const road =
-    straightLineKm(from, to) === 0 ? standingStill(from) : await findRoad(sources.engine, question);
+    straightLineKm(from, to) === 0 && !via?.length
+      ? standingStill(from)
+      : await findOpenRoad(sources.engine, question);
   return road ? describeRoad(road, question, sources) : { state: 'noRoad', build: sources.build };
 }
 

@@ -2,9 +2,14 @@ import {
   decodePolyline,
   kmBetween,
   measureLine,
+  placesInOrder,
+  positionAt,
+  projectOnLine,
+  sliceLine,
   toLonLat,
   type MeasuredLine,
 } from '@sulear/core/geo';
+import type { Point } from '@sulear/core/records';
 import type { LegQuestion } from '../engine/route-query.ts';
 import type { ValhallaLeg } from '../engine/routing-engine.ts';
 
@@ -41,4 +46,16 @@ export function toRoad({ shape, maneuvers }: ValhallaLeg, { from, to }: LegQuest
       to: kmBetween(toLonLat(to), measured.line.at(-1)!),
     },
   };
+}
+
+const TURN = { probeKm: 0.5, withinKm: 20, asideKm: 0.04 };
+
+/** The points that a road reaches only to turn back, on the spot or by the other carriageway. */
+export function turningPoints(road: Road, via: readonly Point[]): Point[] {
+  const viaAtKm = placesInOrder(road, via.map(toLonLat));
+  return via.filter((_, index) => {
+    const km = viaAtKm[index]!;
+    const onward = measureLine(sliceLine(road, km, km + TURN.withinKm));
+    return projectOnLine(onward, positionAt(road, km - TURN.probeKm)).offKm < TURN.asideKm;
+  });
 }

@@ -7,7 +7,7 @@ import type { Query } from '@valhallajs/valhallajs';
 import type { RoadFacts } from '../../map-data/road-facts.ts';
 import { routeQuery, type LegQuestion } from '../engine/route-query.ts';
 import type { RoutingEngine, ValhallaEdge } from '../engine/routing-engine.ts';
-import type { Road } from './road.ts';
+import { turningPoints, type Road } from './road.ts';
 
 export interface TracedEdge extends Edge {
   /** In a tunnel, on a bridge or aboard a ferry. */
@@ -58,7 +58,8 @@ export async function traceRoad(
     );
   }
   const pieces: TracedEdge[][] = [];
-  for (const [first, last] of traceable(road, question.via ?? [], engine.traceLimits)) {
+  const turns = turningPoints(road, question.via ?? []);
+  for (const [first, last] of traceable(road, turns, engine.traceLimits)) {
     pieces.push(await trace(first, last, MOST_HALVINGS));
   }
   return pieces.flat();

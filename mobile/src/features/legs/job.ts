@@ -1,11 +1,18 @@
+import { isMuchShorter } from '@sulear/core/contract';
+import { straightLineKm } from '@sulear/core/geo';
+import type { Pair } from '@sulear/core/itinerary';
 import { ApiError } from '../../data/api/client';
 import type { RecordBook } from '../../data/db/record-book';
 import { startNetworkJob, type NetworkJob } from '../../data/network-job';
 import { noticeBuild, useServerMap } from '../../data/server-map';
 import { workspace, type Attach } from '../../data/workspace';
-import { fetchMissingLegs, unusedLegs } from './missing-legs';
+import { fetchShorterKm } from './api';
+import { fetchMissingLegs, nextBatch, unusedLegs } from './missing-legs';
 import { saveLegs, selectLegs, type LegEntry } from './queries';
 import { useLegs, useRoutingFailed } from './store';
+
+/** Hardly any road between two towns is straighter than this. */
+const LEAST_BEND = 1.05;
 
 let job: NetworkJob | undefined;
 /** Since the server last named its map. Its copies differ in mid-upgrade, which must not set off a loop. */
@@ -44,12 +51,39 @@ async function fillLegs(book: RecordBook, signal: AbortSignal): Promise<void> {
   }
 }
 
+function mayHaveShorterWay({ key, from, to, via }: Pair): boolean {
+  const road = useLegs.getState().get(key);
+  return (
+    road?.state === 'ok' &&
+    !('shorterKm' in road) &&
+    via.length === 0 &&
+    isMuchShorter(straightLineKm(from, to) * LEAST_BEND, road.distanceKm)
+  );
+}
+
+/** Asked once for each winding leg, after the legs have come, so that no distance waits for it. */
+async function fillShorterWays(book: RecordBook, signal: AbortSignal): Promise<void> {
+  const known = useLegs.getState();
+  const pairs = nextBatch(Object.values(book.library), known, mayHaveShorterWay);
+  if (pairs.length > 0) {
+    const lengths = await fetchShorterKm(pairs, signal);
+    await keepLegs(
+      pairs
+        .map(({ key }, index): LegEntry => [key, { ...known.get(key)!, shorterKm: lengths[index] }])
+        .filter(([key]) => useLegs.getState().get(key) === known.get(key)),
+    );
+    await fillShorterWays(book, signal);
+  }
+}
+
 export const attachLegs: Attach = async ({ db, book }) => {
   useLegs.setState(new Map(await selectLegs(db)), true);
+  const shorterJob = startNetworkJob(signal => fillShorterWays(book, signal));
   job = startNetworkJob(async signal => {
     try {
       await fillLegs(book, signal);
       useRoutingFailed.setState(false, true);
+      void shorterJob.wake();
     } catch (error) {
       useRoutingFailed.setState(error instanceof ApiError && error.code !== 'offline', true);
       throw error;
@@ -63,7 +97,7 @@ export const attachLegs: Attach = async ({ db, book }) => {
   return async () => {
     unsubscribe();
     unwatchMap();
-    await job?.stop();
+    await Promise.all([job?.stop(), shorterJob.stop()]);
     useLegs.setState(new Map(), true);
   };
 };

@@ -1,0 +1,95 @@
+import { positionAt, roundedPoint } from '@sulear/core/geo';
+import { leastBy } from '@sulear/core/itinerary';
+import { MAX_VIA, type Point } from '@sulear/core/records';
+import type { KmRange } from '@sulear/core/routing';
+import type { LegQuestion } from '../engine/route-query.ts';
+import type { RoutingEngine } from '../engine/routing-engine.ts';
+import { shutPoints } from '../leg/crossings.ts';
+import { findRoad } from '../leg/find-road.ts';
+import { turningPoints, type Road } from '../leg/road.ts';
+import { apartFrom, kmOf } from './compare-roads.ts';
+
+/** A road as the engine gives it when asked through `via`, with nothing closed. */
+export interface HeldRoad {
+  road: Road;
+  via: Point[];
+}
+
+const TRIES = 3;
+/** The share of the wanted road that the held one may leave out. */
+const MOST_STRAYED = 0.15;
+const MOST_STRETCH = 1.08;
+const LESSER_ROADS = { kmPerMinute: 1, leastKm: 15 };
+/** With one in each third of a length, neither direction gains by touching a point and going back. */
+const POINTS_PER_RANGE = 3;
+/** A shorter length apart is a corner cut through a town, which the way is better without. */
+const LEAST_SHARE_OF_LONGEST = 0.3;
+
+/** The middle of the longest run between two turns, where a point cannot be taken for a side road. */
+function plainestKm({ sections }: Road, range: KmRange): number {
+  const runs = sections.map(({ fromKm, toKm }) => ({
+    fromKm: Math.max(fromKm, range.fromKm),
+    toKm: Math.min(toKm, range.toKm),
+  }));
+  const { fromKm, toKm } = leastBy(runs, run => run.fromKm - run.toKm) ?? range;
+  return (fromKm + toKm) / 2;
+}
+
+/** The engine can miss such roads from one side, so the leg back is tried too. */
+function takesLesserRoads({ sections }: Road): boolean {
+  const slow = sections.filter(
+    section => !section.ferry && kmOf([section]) < section.minutes * LESSER_ROADS.kmPerMinute,
+  );
+  return kmOf(slow) > LESSER_ROADS.leastKm;
+}
+
+function placesToHold(road: Road, strayed: Road): number[] {
+  const ranges = apartFrom(road, [strayed]);
+  const leastKm = Math.max(...ranges.map(range => kmOf([range]))) * LEAST_SHARE_OF_LONGEST;
+  return ranges
+    .filter(range => kmOf([range]) >= leastKm)
+    .flatMap(({ fromKm, toKm }) => {
+      const stepKm = (toKm - fromKm) / POINTS_PER_RANGE;
+      return Array.from({ length: POINTS_PER_RANGE }, (_, step) =>
+        plainestKm(road, { fromKm: fromKm + step * stepKm, toKm: fromKm + (step + 1) * stepKm }),
+      );
+    });
+}
+
+/**
+ * Finds the points that lead a leg off its `usual` road and along `wanted`. Between them it takes
+ * the roads that any leg would, so it sheds the back streets that a search for the shortest picks up.
+ */
+export async function holdRoad(
+  engine: RoutingEngine,
+  question: LegQuestion,
+  wanted: Road,
+  usual: Road,
+): Promise<HeldRoad | null> {
+  const follows = (road: Road | null, via: Point[]): boolean =>
+    road !== null &&
+    road.lengthKm <= wanted.lengthKm * MOST_STRETCH &&
+    kmOf(apartFrom(wanted, [road])) <= wanted.lengthKm * MOST_STRAYED &&
+    turningPoints(road, via).length === 0 &&
+    shutPoints(road, question.closed).length === 0;
+  const places = new Set<number>();
+  let strayed: Road | null | undefined = usual;
+  for (let tries = 0; strayed && tries < TRIES; tries++) {
+    const count = places.size;
+    placesToHold(wanted, strayed).forEach(km => places.add(km));
+    if (places.size === count || places.size > MAX_VIA) {
+      break;
+    }
+    const via = [...places].sort((a, b) => a - b).map(km => roundedPoint(positionAt(wanted, km)));
+    const back = { ...question, from: question.to, to: question.from, via: via.toReversed() };
+    const roads = await Promise.all([
+      findRoad(engine, { ...question, via }),
+      ...(tries > 0 || takesLesserRoads(wanted) ? [findRoad(engine, back)] : []),
+    ]);
+    strayed = roads.find((road, index) => !follows(road, index === 0 ? via : back.via));
+    if (strayed === undefined) {
+      return { road: roads[0]!, via };
+    }
+  }
+  return null;
+}

@@ -1,0 +1,143 @@
+import { wayTaken } from '@sulear/core/itinerary';
+import { readRouteFile } from '@sulear/core/route-file';
+import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { startApi } from '../../../../test/support/api.ts';
+import { startLink } from '../../../../test/support/link.ts';
+import { useFeedback } from '../../components/ui/feedback';
+import { closeWorkspace } from '../../data/workspace';
+import { config } from '../../platform/config';
+import { shareFile } from '../../platform/share-file';
+import { forceQuit, planTrip, setPaid, signInAfresh, TOWNS, viewOf } from '../../testing/map-phone';
+import { exportTrip } from '../import/export-trip';
+import { addStop, removeStop, updateStop } from '../stops/actions';
+import { createTrip, updateTrip } from '../trips/actions';
+import { chooseWay, closeCrossing, reopenCrossing, setLegAvoid } from './actions';
+import { fetchLegs, fetchShorterKm } from './api';
+import { loadWays } from './ways';
+
+vi.mock('./api', { spy: true });
+vi.mock('../../platform/share-file', () => ({ shareFile: vi.fn(), forgetSharedFiles: vi.fn() }));
+
+const cafayate = { name: 'Cafayate', lat: -26.073, lon: -65.976, countryCode: 'AR' };
+const cachi = { name: 'Cachi', lat: -25.1203, lon: -66.1625, countryCode: 'AR' };
+const salta = { name: 'Salta', lat: -24.7859, lon: -65.4117, countryCode: 'AR' };
+const cobres = { name: 'San Antonio', lat: -24.2177, lon: -66.3187, countryCode: 'AR' };
+const sanPedro = { name: 'San Pedro', lat: -22.9087, lon: -68.1997, countryCode: 'CL' };
+let api, link, trip;
+
+beforeAll(async () => {
+  api = await startApi();
+  link = await startLink(Number(new URL(config.apiUrl).port), api.url);
+});
+afterAll(() => Promise.all([link.close(), api.stop()]));
+beforeEach(async () => {
+  link.reset();
+  await signInAfresh(api);
+  trip = await planTrip(cafayate, salta, sanPedro);
+  asked();
+});
+afterEach(closeWorkspace);
+
+const legs = () => trip.view.itinerary.legs;
+const last = () => legs().at(-1);
+const border = () => last().course.marks.find(mark => mark.kind === 'border');
+const undo = () => useFeedback.getState().toast.action.run();
+const waysOf = leg => loadWays(trip.view.content, leg);
+const close = () => closeCrossing(trip.id, { ...border(), type: 'border' });
+
+/** How many legs the server was asked for since the last call. */
+function asked() {
+  const count = vi.mocked(fetchLegs).mock.calls.flatMap(([pairs]) => pairs).length;
+  vi.mocked(fetchLegs).mockClear();
+  return count;
+}
+
+async function chooseSico() {
+  const ways = await waysOf(last());
+  await chooseWay(
+    last(),
+    ways.find(way => way.label.name.includes('Sico')),
+  );
+  return ways;
+}
+
+test('a chosen way shows at once, and can be changed the next day with no signal', async () => {
+  const ways = await chooseSico();
+  expect([border().name, last().approximate]).toEqual([expect.stringMatching('Sico'), null]);
+  await forceQuit(() => (link.cut = true));
+  expect(await waysOf(last())).toEqual(ways);
+  expect(ways[wayTaken(last().course, ways)].label.name).toMatch('Sico');
+  await chooseWay(last(), ways[0]);
+  expect([border().name, last().approximate]).toEqual([expect.stringMatching('Jama'), null]);
+  expect(asked()).toBe(0);
+});
+
+test('a way holds through a stop added on it, its deletion, and a change of what the trip avoids', async () => {
+  await chooseSico();
+  const { km } = last();
+  await addStop(trip.id, cobres, 2);
+  await trip.routed();
+  expect(border().name).toMatch('Sico');
+  expect(Math.abs(legs()[1].km + legs()[2].km - km)).toBeLessThan(3);
+
+  await setLegAvoid(legs()[1], ['tolls']);
+  expect(legs().map(leg => leg.avoid)).toEqual([[], ['tolls'], []]);
+  await removeStop(trip.view.content.stops[2], 'deleted');
+  await updateTrip(trip.id, { avoid: ['unpaved'] });
+  await trip.routed();
+  expect(last().km).toBe(km);
+  await undo();
+  expect(legs().map(leg => leg.avoid)).toEqual([['unpaved'], ['tolls'], []]);
+});
+
+test.each([
+  ['moved far', stops => updateStop(stops[2], TOWNS.mendoza)],
+  ['reordered', stops => updateStop(stops[2], { index: 0 })],
+  ['added far off', () => addStop(trip.id, TOWNS.mendoza, 2)],
+])('a way lapses when a stop is %s, and Undo brings it back', async (_, edit) => {
+  await chooseSico();
+  const before = legs().map(leg => leg.key);
+  await edit(trip.view.content.stops);
+  expect(legs().flatMap(leg => leg.way?.via ?? [])).toEqual([]);
+  await undo();
+  expect(legs().map(leg => leg.key)).toEqual(before);
+});
+
+test('closing asks for the one leg, waits for a signal, and is reopened with none', async () => {
+  link.cut = true;
+  const closure = await close();
+  expect((await close()).id).toBe(closure.id);
+  expect(last()).toMatchObject({ approximate: 'offline', onRoad: true, closedAt: [closure] });
+  await forceQuit(() => [link.reset(), asked()]);
+  await trip.routed();
+  expect(border().name).not.toMatch('Jama');
+  expect(asked()).toBe(1);
+  link.cut = true;
+  await reopenCrossing(closure);
+  expect([border().name, last().approximate]).toEqual([expect.stringMatching('Jama'), null]);
+});
+
+test('a leg remembers a much shorter way, until one is chosen', async () => {
+  vi.mocked(fetchShorterKm).mockImplementation(async pairs => pairs.map(() => 110));
+  trip = await planTrip(cafayate, cachi);
+  await expect.poll(() => last().shorterKm).toBe(110);
+  await forceQuit(() => vi.mocked(fetchShorterKm).mockReset());
+  expect(last().shorterKm).toBe(110);
+  await chooseWay(last(), (await waysOf(last()))[0]);
+  expect(last().shorterKm).toBeNull();
+});
+
+test.each([
+  ['a chosen way', chooseSico],
+  ['a closure', close],
+])('an exported trip comes back with %s', async (_, change) => {
+  await change();
+  await trip.routed();
+  await exportTrip(trip.view.content, trip.view.itinerary);
+  const { text } = vi.mocked(shareFile).mock.lastCall[0];
+  expect(text).toContain('ShapingPoint');
+  const { route } = await readRouteFile(new TextEncoder().encode(text));
+  setPaid(true);
+  const { id } = await createTrip({ ...route, trip: { name: 'Again', vehicleType: 'car' } });
+  expect(viewOf(id).itinerary.legs.map(leg => leg.key)).toEqual(legs().map(leg => leg.key));
+});
