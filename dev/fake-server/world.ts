@@ -110,7 +110,7 @@ function quota({ draftsLeft, entitlement }: FakeAccount): DraftQuota {
 
 /** Roads, places, rates and drafts, in the right shapes and with made-up figures. It has no map. */
 export function serveWorld(server: FastifyInstance, accountOf: AccountOf): void {
-  server.get('/health', () => ({ status: 'ok', roads: 'sample', build: BUILD }));
+  server.get('/health', () => ({ status: 'ok', roads: 'sample', build: BUILD, tileBuild: null }));
   server.post('/map/size', (): MapSize => ({
     tiles: 0,
     bytes: 0,
