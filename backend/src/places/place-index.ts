@@ -32,7 +32,11 @@ export class PlaceIndex implements PlacesNear {
   }
 
   constructor(private readonly file: PlaceFile) {
-    this.gazetteer = { index: file.nameIndex, placeAt: id => this.placeAt(id) };
+    this.gazetteer = {
+      index: file.nameIndex,
+      placeAt: id => this.placeAt(id),
+      kindAt: id => this.kindAt(id),
+    };
     PLACE_KINDS.forEach((kind, code) => {
       const firstId = file.kinds.indexOf(code);
       const lastId = file.kinds.lastIndexOf(code);
@@ -94,11 +98,15 @@ export class PlaceIndex implements PlacesNear {
     return [this.file.lons[id]! / UNITS_PER_DEGREE, this.file.lats[id]! / UNITS_PER_DEGREE];
   }
 
+  private kindAt(id: number): PlaceKind {
+    return PLACE_KINDS[this.file.kinds[id]!]!;
+  }
+
   private placeAt(id: number): IndexedPlace {
-    const { names, kinds, populations, territories, territoryOfPlace } = this.file;
+    const { names, populations, territories, territoryOfPlace } = this.file;
     const [lon, lat] = this.positionOf(id);
     const [countryCode, region] = territories[territoryOfPlace[id]!]!;
-    const kind = PLACE_KINDS[kinds[id]!]!;
+    const kind = this.kindAt(id);
     return { name: names[id]!, lat, lon, countryCode, kind, region, population: populations[id]! };
   }
 }

@@ -1,3 +1,4 @@
+import type { PlaceKind } from '../contract/index.ts';
 import { straightLineKm } from '../geo/index.ts';
 import type { Point } from '../records/index.ts';
 import { indexNames, type NameIndex } from './name-index.ts';
@@ -10,6 +11,8 @@ import { foldName, foldWords } from './spelling.ts';
 export interface Gazetteer<Item extends KnownPlace = KnownPlace> {
   index: NameIndex;
   placeAt: (position: number) => Item;
+  /** The place's kind, without the cost of putting all of it together. */
+  kindAt: (position: number) => PlaceKind;
 }
 
 export interface SearchOptions {
@@ -42,7 +45,11 @@ const SPLITTING_A_NAME = 2.4;
 const VERBATIM = 0.5;
 
 export function gazetteerOf<Item extends KnownPlace>(places: readonly Item[]): Gazetteer<Item> {
-  return { index: indexNames(places), placeAt: position => places[position]! };
+  return {
+    index: indexNames(places),
+    placeAt: position => places[position]!,
+    kindAt: position => places[position]!.kind,
+  };
 }
 
 function groupOf({ kind }: KnownPlace): string {
@@ -100,21 +107,25 @@ function matchWords<Item extends KnownPlace>(
     )
     .sort((a, b) => Number(Boolean(a.territory)) - Number(Boolean(b.territory)));
 
-  for (const { index, placeAt, terms, territory, cost: ownCost } of readings) {
+  for (const { index, placeAt, kindAt, terms, territory, cost: ownCost } of readings) {
     const isOutdone = territory && !typed.includes(',') && best.some(isWholeTownName);
     const readingCost = isOutdone ? ownCost + SPLITTING_A_NAME : ownCost;
     for (const entry of candidatesOf(index, terms)) {
       const prominence = index.prominenceOfEntry[entry]!;
-      if (prominence + mostPull(0) + VERBATIM <= toBeat()) {
+      const lead = prominence + mostPull(0) + VERBATIM - toBeat();
+      if (lead <= 0) {
         break;
       }
       const position = index.placeOfEntry[entry]!;
-      let cost = readingCost + costOfName(index, entry, terms, () => placeAt(position).kind);
+      let cost = readingCost + costOfName(index, entry, terms, () => kindAt(position), lead);
       if (prominence + mostPull(cost) + VERBATIM - cost <= toBeat()) {
         continue;
       }
       const place = placeAt(position);
       cost += territory?.(place) ?? 0;
+      if (cost === Infinity) {
+        continue;
+      }
       const pull = near ? mostPull(cost) / (1 + straightLineKm(near, place) / PULL.halvesAtKm) : 0;
       const score = prominence + pull + (isCalled(place, typed) ? VERBATIM : 0) - cost;
       if (score > toBeat()) {

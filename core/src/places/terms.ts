@@ -1,6 +1,7 @@
+import type { PlaceKind } from '../contract/index.ts';
 import type { NameIndex } from './name-index.ts';
 import { slipsOf, soundOf } from './spelling.ts';
-import { equivalentsOf, FILLERS } from './vocabulary.ts';
+import { equivalentsOf, FILLERS, GENERICS } from './vocabulary.ts';
 
 /** On the scale of prominence: a cost of 1 is made up for by a town ten times as large. */
 const COSTS = { equivalent: 0.7, sound: 1.3, unfinished: 1.4, slip: 3 };
@@ -10,8 +11,23 @@ const LONGEST_WORD = 30;
 
 /** A typed word, and the words of an index that it may stand for. */
 export interface Term {
-  word: string;
-  costOfWord: Map<number, number>;
+  isFiller: boolean;
+  /** What a generic word, such as "posto", is said of. */
+  kinds?: readonly PlaceKind[];
+  /** The ids of the words that it starts. For one letter they are too many to list. */
+  completions: { start: number; end: number };
+  /** Its other words, and the completions that cost less for another reason. */
+  listed: Map<number, number>;
+}
+
+export function isCompletion({ completions }: Term, id: number): boolean {
+  return id >= completions.start && id < completions.end;
+}
+
+/** Infinite for a word that the term cannot stand for. */
+export function costOfWord(term: Term, id: number): number {
+  const listed = term.listed.get(id) ?? Infinity;
+  return isCompletion(term, id) ? Math.min(listed, COSTS.unfinished) : listed;
 }
 
 export interface Leniency {
@@ -39,7 +55,7 @@ export function hasWord({ words }: NameIndex, word: string): boolean {
 }
 
 export function termOf(index: NameIndex, word: string, { unfinished, slips }: Leniency): Term {
-  const costOfWord = new Map<number, number>();
+  const listed = new Map<number, number>();
 
   function accept(sorted: string[], text: string, cost: number, alsoLonger = false): void {
     for (let at = firstAtOrAfter(sorted, text); at < sorted.length; at++) {
@@ -49,14 +65,17 @@ export function termOf(index: NameIndex, word: string, { unfinished, slips }: Le
       }
       const id = sorted === index.sounds ? index.wordOfSound[at]! : at;
       const total = isWhole ? cost : cost + COSTS.unfinished;
-      costOfWord.set(id, Math.min(total, costOfWord.get(id) ?? Infinity));
+      listed.set(id, Math.min(total, listed.get(id) ?? Infinity));
     }
   }
 
   const { length } = word;
   const sound = soundOf(word);
-  const isInitial = slips && length === 1 && !FILLERS.has(word);
-  accept(index.words, word, 0, unfinished || isInitial);
+  const isFiller = FILLERS.has(word);
+  const isInitial = slips && length === 1 && !isFiller;
+  const start = firstAtOrAfter(index.words, word);
+  const end = unfinished || isInitial ? firstAtOrAfter(index.words, `${word}\uffff`) : start;
+  accept(index.words, word, 0);
   equivalentsOf(word).forEach(other => accept(index.words, other, COSTS.equivalent));
   if (sound.length >= SHORTEST.sound) {
     accept(
@@ -66,12 +85,12 @@ export function termOf(index: NameIndex, word: string, { unfinished, slips }: Le
       unfinished && sound.length >= SHORTEST.unfinishedSound,
     );
   }
-  if (slips && length >= SHORTEST.slip && length <= LONGEST_WORD && !FILLERS.has(word)) {
+  if (slips && length >= SHORTEST.slip && length <= LONGEST_WORD && !isFiller) {
     const alsoLonger = unfinished && length >= SHORTEST.unfinishedSlip;
     slipsOf(word).forEach(slip => accept(index.words, slip, COSTS.slip, alsoLonger));
     if (sound.length >= SHORTEST.slip && !hasWord(index, word)) {
       slipsOf(sound).forEach(slip => accept(index.sounds, slip, COSTS.slip + COSTS.sound));
     }
   }
-  return { word, costOfWord };
+  return { isFiller, kinds: GENERICS.get(word), completions: { start, end }, listed };
 }

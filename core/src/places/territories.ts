@@ -113,5 +113,7 @@ export function readTerritory(all: string[], regions: Region[]): TerritoryTest |
       tests.push(place => Math.max(inCountry(place), inRegion(place)));
     }
   }
-  return tests.length ? place => Math.min(...tests.map(test => test(place))) : null;
+  return tests.length
+    ? place => tests.reduce((least, test) => Math.min(least, test(place)), Infinity)
+    : null;
 }
