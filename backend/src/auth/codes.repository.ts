@@ -71,11 +71,15 @@ export class CodesRepository {
     await this.database.query('DELETE FROM long_codes WHERE holder = $1', [subject]);
   }
 
-  /** Adds nothing, and returns false, while an earlier long code lasts. */
+  /**
+   * Adds nothing, and returns false, while an earlier long code lasts. Made-up aliases share one,
+   * which never takes the place of the code of an account or of the mailbox's plain address.
+   */
   async addLong({ subject, mailbox }: Visitor, codeHash: string): Promise<boolean> {
     const { rowCount } = await this.database.query(
       `INSERT INTO long_codes (holder, code_hash, expires_at)
-       SELECT coalesce((SELECT $1::text FROM users WHERE provider_subject = $1), 'mailbox:' || $2),
+       SELECT CASE WHEN $1::text = $2 OR EXISTS (SELECT FROM users WHERE provider_subject = $1)
+                   THEN $1 ELSE 'mailbox:' || $2 END,
               $3, now() + make_interval(hours => $4)
        ON CONFLICT (holder) DO UPDATE SET code_hash = $3, expires_at = excluded.expires_at
        WHERE long_codes.expires_at <= now()`,
