@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
+import { getPriority } from 'node:os';
 import { json } from 'node:stream/consumers';
 import pg from 'pg';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
@@ -207,6 +208,10 @@ describe('on the real engine', () => {
     const [answer] = await once(upload, 'response');
     expect(await json(answer)).toMatchObject({ code: 'unauthorized' });
     upload.destroy();
+  });
+
+  it('does heavy work below the API, but not so low that any other program starves it', () => {
+    expect(getPriority(workerPid(api.pid))).toBe(Math.min(getPriority(api.pid) + 10, 19));
   });
 
   it('answers 503 for the work that a crashed worker had, and starts another', async () => {

@@ -1,3 +1,4 @@
+import { constants, setPriority } from 'node:os';
 import { Command, Option } from 'commander';
 
 export const buildMapCommand = new Command('build-map')
@@ -13,6 +14,8 @@ export const buildMapCommand = new Command('build-map')
     if (!extract) {
       throw new Error('Name an .osm.pbf file or URL, or set OSM_EXTRACT.');
     }
+    // It keeps every core busy for hours, and a running API must go on routing.
+    setPriority(constants.priority.PRIORITY_LOW);
     const { buildMapData } = await import('../map-build/build-map-data.ts');
     await buildMapData({ ...options, extract, roads: 'osm', onProgress: console.log });
     console.log(

@@ -1,5 +1,5 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import {
   Inject,
   Injectable,
@@ -18,6 +18,12 @@ const ENTRY = packagePath(import.meta.url.endsWith('.ts') ? 'src/worker.ts' : 'd
 
 /** Left alone, V8 lets a busy process gather hundreds of megabytes of garbage. */
 const V8_OPTIONS = ['--max-semi-space-size=16', '--heap-growing-percent=40'];
+
+/**
+ * Ten steps below the API's, a tenth of its share of a busy core. At the lowest it would get a
+ * seventieth, and any other busy program on the machine would switch routing off.
+ */
+const PRIORITY = Math.min(getPriority() + 10, constants.priority.PRIORITY_LOW);
 
 interface Running {
   child: ChildProcess;
@@ -93,7 +99,7 @@ export class WorkerProcess implements OnApplicationBootstrap, OnApplicationShutd
     });
     if (child.pid) {
       // At once, since on Linux only the threads that it has yet to start inherit this.
-      setPriority(child.pid, constants.priority.PRIORITY_LOW);
+      setPriority(child.pid, PRIORITY);
       child.send(this.setup);
     }
     const ready = this.outcomeOf(SET_UP);
