@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
+import { getPriority } from 'node:os';
 import path from 'node:path';
 import { buildMapData } from '@sulear/backend/map-build/build-map-data.ts';
 import { MapData } from '@sulear/backend/map-data/map-data.ts';
@@ -160,9 +161,14 @@ it('leaves a server that routes and searches when it is killed during the tiles'
   await build(save('old.osm.pbf', EXTRACT));
   const inUse = published();
   const extract = save('new.osm.pbf', toyExtract([[{ highway: 'primary' }, [0, 0], [12, 16]]]));
-  const onLine = line => line.endsWith('drawing the sea') && killed.kill();
+  let priority;
+  function onLine(line) {
+    priority ??= getPriority(killed.pid);
+    return line.endsWith('drawing the sea') && killed.kill();
+  }
   const killed = command(extract, { onLine }, '--tiles');
   expect(await killed.exited).toBeNull();
+  expect(priority, 'a running API comes first').toBe(19);
   expect(killed.logs()).toMatch(/finding places.*\(8 of 8\).*Roads and places are ready/s);
 
   const api = await startApi({ env: { MAP_DATA_DIR: dataDir } });
@@ -178,6 +184,7 @@ it('leaves a server that routes and searches when it is killed during the tiles'
     const blank = await fetch(`${api.url}/map/${file}`);
     expect([blank.status, blank.headers.get('cache-control')]).toEqual([status, 'no-store']);
   }
+  expect((await api.get('/health')).body).toMatchObject({ status: 'ok', tileBuild: null });
   expect((await traveller.post('/map/size', { boxes: [] })).status).toBe(503);
 
   const resumed = command(extract, {}, '--tiles');

@@ -181,6 +181,27 @@ test('my position shows the road ahead, and is never sent', async () => {
   expect(await phone.text(/km to Santiago/).count()).toBe(0);
 });
 
+test('a server whose map is still being built says so, and offers it once it is', async () => {
+  const phone = await phoneOnTrip();
+  async function reopen() {
+    await phone.restart();
+    await openTrip(phone);
+    await phone.tap('Download for offline');
+  }
+  const health = `${product.api.url}/health`;
+  await phone.context.route(health, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), tileBuild: null } });
+  });
+  await reopen();
+  await phone.see('The server has no map to download yet');
+  expect(await phone.control(/^Download/).count()).toBe(0);
+
+  await phone.context.unroute(health);
+  await reopen();
+  await phone.see(/Download all.*B/);
+});
+
 test('with location denied, the button goes and the map centres on the first stop', async () => {
   const phone = await phoneOnTrip({ context: { permissions: [] } });
   const offCentre = async () =>

@@ -12,7 +12,7 @@ export const SAMPLE_BUILD_PREFIX = 'sample-';
 /** Roads and places are built together. Tiles can change without them, and they without tiles. */
 export const mapBuildsSchema = z.object({
   build: buildSchema,
-  tileBuild: buildSchema.describe('Names the tiles'),
+  tileBuild: buildSchema.describe('Names the tiles. Null until some have been built.'),
 });
 export type MapBuilds = z.infer<typeof mapBuildsSchema>;
 

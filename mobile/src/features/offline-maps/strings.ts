@@ -62,6 +62,7 @@ export const offlineMaps = defineStrings({
     offRouteName: '{{country}}, off the route',
     noStops: 'Add stops to the route, and the map along it can be saved here.',
     noSignal: 'Downloading needs a connection.',
+    noMap: 'The server has no map to download yet. Try again later.',
     shortage: {
       title: 'Not enough space',
       manage: 'See saved maps',
@@ -141,6 +142,7 @@ export const offlineMaps = defineStrings({
     offRouteName: '{{country}}, fora da rota',
     noStops: 'Adicione paradas à rota para salvar aqui o mapa do caminho.',
     noSignal: 'Sem conexão para baixar.',
+    noMap: 'O servidor ainda não tem mapa para baixar. Tente mais tarde.',
     shortage: {
       title: 'Falta espaço',
       manage: 'Ver mapas salvos',

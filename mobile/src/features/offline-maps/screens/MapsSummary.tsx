@@ -17,14 +17,20 @@ interface MapsSummaryProps {
   trip: TripView;
   maps: TripMaps;
   uncoveredKm: number;
+  serverHasMap: boolean;
 }
 
 /** The answer to "am I covered?", and the one button that mends it. */
-export function MapsSummary({ trip, maps, uncoveredKm }: MapsSummaryProps): ReactNode {
+export function MapsSummary({
+  trip,
+  maps,
+  uncoveredKm,
+  serverHasMap,
+}: MapsSummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { stretches } = maps;
-  const wanted = stretches.filter(canDownload);
+  const wanted = serverHasMap ? stretches.filter(canDownload) : [];
   const saved = stretches.filter(({ status }) => status === 'ready').length;
   const begun = stretches.some(({ region }) => region);
   const bytes = useDownloadBytes(wanted);

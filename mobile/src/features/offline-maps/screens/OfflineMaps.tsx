@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { DrawerRest } from '../../../components/map/Drawer';
 import { MapWithDrawer } from '../../../components/map/MapWithDrawer';
+import { Notice } from '../../../components/ui/Notice';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
+import { useServerMap } from '../../../data/server-map';
 import { space } from '../../../theme';
 import type { TripView } from '../../trips';
 import { useTripMaps } from '../trip-maps';
@@ -22,6 +24,9 @@ export function OfflineMaps(trip: TripView): ReactNode {
   const { content, itinerary } = trip;
   const maps = useTripMaps(trip);
   const coverage = useCoverage(itinerary);
+  // With no build, the server has not been heard from yet.
+  const serverHasMap = useServerMap(({ build, tileBuild }) => !build || tileBuild !== null);
+  const listed = maps.stretches.filter(({ region }) => serverHasMap || region);
   const [rest, setRest] = useState<DrawerRest>('middle');
   const [focus, setFocus] = useState<Bbox | null>(null);
 
@@ -44,10 +49,21 @@ export function OfflineMaps(trip: TripView): ReactNode {
           onFocus={setFocus}
         />
       )}
-      header={<MapsSummary trip={trip} maps={maps} uncoveredKm={uncoveredKm(coverage.flat())} />}>
+      header={
+        <MapsSummary
+          trip={trip}
+          maps={maps}
+          uncoveredKm={uncoveredKm(coverage.flat())}
+          serverHasMap={serverHasMap}
+        />
+      }>
       <ScrollContent style={styles.list}>
-        <MapsNotices itinerary={itinerary} maps={maps} />
-        {maps.stretches.map(map => (
+        {serverHasMap ? (
+          <MapsNotices itinerary={itinerary} maps={maps} />
+        ) : (
+          <Notice tone="warning" message={t('offlineMaps.noMap')} />
+        )}
+        {listed.map(map => (
           <RegionCard
             key={map.index}
             trip={trip}
@@ -56,8 +72,8 @@ export function OfflineMaps(trip: TripView): ReactNode {
             onShow={show}
           />
         ))}
-        {maps.stretches.length > 1 && <Text variant="caption">{t('offlineMaps.shared')}</Text>}
-        <StreetDetailRow tripId={content.trip.id} />
+        {listed.length > 1 && <Text variant="caption">{t('offlineMaps.shared')}</Text>}
+        {serverHasMap && <StreetDetailRow tripId={content.trip.id} />}
         {maps.offRoute.map(region => (
           <OffRouteCard key={region.countryCode} trip={trip} region={region} onShow={show} />
         ))}
