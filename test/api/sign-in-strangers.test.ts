@@ -18,6 +18,15 @@ const mailsTo = (email: string) =>
 const mailed = (email: string, pattern = /\b\d{6}\b/) =>
   api.inbox.messages(email).flatMap(({ text }) => text.match(pattern)?.[0] ?? []);
 
+const promised = new Map<string, number>();
+
+/** On a busy machine, the API stops waiting for a mail before it has arrived. */
+async function awaitCode(email: string) {
+  const count = (promised.get(email) ?? 0) + 1;
+  promised.set(email, count);
+  await expect.poll(() => mailed(email).length).toBeGreaterThanOrEqual(count);
+}
+
 /** A client behind the proxy. With no `askerId`, it calls as the first release of the app does. */
 function at(ip: string, askerId?: string) {
   async function call(email: string, code?: string) {
@@ -26,6 +35,9 @@ function at(ip: string, askerId?: string) {
       headers: { 'x-forwarded-for': ip, 'content-type': 'application/json' },
       body: JSON.stringify({ email, code: code?.replaceAll(' ', ''), askerId }),
     });
+    if (status === 202) {
+      await awaitCode(email);
+    }
     return status;
   }
   const wrongFor = (email: string) => (mailed(email).includes('000000') ? '000001' : '000000');
