@@ -12,15 +12,28 @@ interface RoadSummaryProps {
   tolls: RoadFacts['tolls'];
 }
 
+/** The streets at the two ends of a paved highway often have no surface on the map. */
+const SMALL_SHARE = 0.03;
+
 /** The surface, ferries and tolls of a road whose facts are known. */
 export function RoadSummary({ travel, tolls }: RoadSummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const tollPrice = useTollPrice();
   const { km, gravelKm, unknownKm, ferryKm } = travel;
+  const paved = gravelKm === 0 && unknownKm < km * SMALL_SHARE;
   return (
     <Row wrap gap="xs" testID="road-summary">
-      {km > 0 && gravelKm + unknownKm === 0 && <Badge icon="road" label={t('legDetail.paved')} />}
+      {paved && (
+        <Badge
+          icon="road"
+          label={
+            unknownKm > 0
+              ? t('legDetail.pavedBut', { km: format.km(unknownKm) })
+              : t('legDetail.paved')
+          }
+        />
+      )}
       {gravelKm > 0 && (
         <Badge
           tone="warning"
@@ -28,7 +41,7 @@ export function RoadSummary({ travel, tolls }: RoadSummaryProps): ReactNode {
           label={t('routeWords.gravel', { km: format.km(gravelKm) })}
         />
       )}
-      {unknownKm > 0 && (
+      {unknownKm > 0 && !paved && (
         <Badge
           icon="help-circle-outline"
           label={t('legDetail.unknown', { km: format.km(unknownKm) })}

@@ -23,7 +23,8 @@ export function useMilestoneWords(): (milestone: Milestone) => MilestoneWords {
 
   function markName({ kind, name, near }: MarkOf<'fuel' | 'toll'>): string {
     if (name) {
-      return near && !name.includes(near) ? `${name}, ${near}` : name;
+      // A toll is named after its place, and a station after its brand.
+      return kind === 'fuel' && near && !name.includes(near) ? `${name}, ${near}` : name;
     }
     return near ? t(`legDetail.${kind}Near`, { place: near }) : t(`legDetail.${kind}`);
   }
