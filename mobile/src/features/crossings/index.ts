@@ -1,5 +1,5 @@
 export { crossingName } from './crossing-words';
-export { ClosureNotice } from './screens/ClosureNotice';
+export { ClosureNotice, closuresOf } from './screens/ClosureNotice';
 export { CrossingNoteScreen } from './screens/CrossingNoteScreen';
 export { CrossingRow } from './screens/CrossingRow';
 export { CrossingScreen } from './screens/CrossingScreen';

@@ -18,6 +18,10 @@ interface ClosureNoticeProps {
   leg?: Leg;
 }
 
+export function closuresOf({ goesRound, closedAt }: Leg): Closure[] {
+  return [...new Set([...goesRound, ...closedAt])];
+}
+
 export function ClosureNotice({ closure, leg }: ClosureNoticeProps): ReactNode {
   const { t } = useTranslation();
   const name = closureName(closure);

@@ -2,6 +2,7 @@ import { wholeLeg } from '@sulear/core/itinerary';
 import { useMemo, type ReactNode } from 'react';
 import { tripBounds } from '../../../components/map/camera';
 import { legName } from '../../../components/trips/stop-name';
+import { ClosureNotice, closuresOf } from '../../crossings';
 import { RoadDetail } from './RoadDetail';
 import { useWayChoices } from './use-way-choices';
 import { wayAt, wayLines, wayNames } from './way-overlays';
@@ -31,6 +32,9 @@ function LegDetail({ content, itinerary, leg }: LegView): ReactNode {
       slices={slices}
       travel={leg}
       map={{ ...drawn, onPress: (_, features) => choices?.[wayAt(features)]?.take() }}>
+      {closuresOf(leg).map(closure => (
+        <ClosureNotice key={closure.id} closure={closure} leg={leg} />
+      ))}
       {leg.approximate !== 'noRoad' && <WayPicker trip={content.trip} leg={leg} {...ways} />}
     </RoadDetail>
   );

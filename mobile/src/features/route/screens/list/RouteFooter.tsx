@@ -7,10 +7,9 @@ import { Button } from '../../../../components/ui/Button';
 import { Column } from '../../../../components/ui/Column';
 import { Notice } from '../../../../components/ui/Notice';
 import { space } from '../../../../theme';
-import { ClosureNotice } from '../../../crossings';
+import { ClosureNotice, closuresOf } from '../../../crossings';
 import type { TripView } from '../../../trips';
 import { CountrySummary } from './CountrySummary';
-import { closuresOf } from './route-items';
 
 interface RouteFooterProps extends TripView {
   costs: Estimate;

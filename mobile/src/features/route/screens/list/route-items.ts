@@ -6,15 +6,12 @@ import {
   type Stretch,
 } from '@sulear/core/itinerary';
 import type { Closure, Decimal } from '@sulear/core/records';
+import { closuresOf } from '../../../crossings';
 
 export type RouteItem =
   | Row
   | { kind: 'stretch'; key: string; stretch: Stretch; costBRL: Decimal }
   | { kind: 'closure'; key: string; closure: Closure; leg: Leg };
-
-export function closuresOf({ goesRound, closedAt }: Leg): Closure[] {
-  return [...new Set([...goesRound, ...closedAt])];
-}
 
 function itemsOf(row: Row): RouteItem[] {
   if (row.kind === 'leg') {
