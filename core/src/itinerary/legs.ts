@@ -78,9 +78,10 @@ export function buildLeg(legCourse: LegCourse, from: PlannedStop, to: PlannedSto
 }
 
 /** What a leg would measure on another road, to compare with its own. It has no days or fuel gaps. */
-export function legByRoad(leg: Leg, road: RoadLeg): Leg {
-  const course = roadCourse(road);
-  return buildLeg({ ...leg, approximate: null, onRoad: true, course }, leg.from, leg.to);
+export function legByRoad({ key, from, to, avoid, offRoadKm }: Leg, road: RoadLeg): Leg {
+  const answered = { key, approximate: null, onRoad: true, course: roadCourse(road), offRoadKm };
+  const open = { goesRound: [], closedAt: [], noWayRound: false };
+  return buildLeg({ ...answered, ...open, avoid, way: null, shorterKm: null }, from, to);
 }
 
 /** What the odometer adds between a leg's start and a place on it. */

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { joinCourses, sliceCourse } from './course.ts';
-import { factsOf, heightAt, marksOf, sumBy, tollPrices } from './index.ts';
+import { factsOf, heightAt, legByRoad, marksOf, sumBy, tollPrices } from './index.ts';
 import { anyRoad, drive, roadOf } from './testing/roads.ts';
 import { makeStop, part, south } from './testing/trips.ts';
 
@@ -30,6 +30,17 @@ describe('a leg', () => {
       highest: { atKm: 360, metres: 4830 },
     });
     expect(countries.map(country => country.gravelKm)).toEqual([0, 60]);
+  });
+
+  test('measured on another road keeps nothing of its own', () => {
+    const other = { ...roadOf([{ km: 300, surface: 'unpaved', metres: 4500 }]), distanceKm: 300 };
+    expect(legByRoad(drive([overJama]).legs[0], other)).toMatchObject({
+      km: 300,
+      minutes: 300,
+      gravelKm: 300,
+      ferryKm: 0,
+      facts: { tolls: [], highest: { metres: 4500 } },
+    });
   });
 
   test('driven back with no signal crosses the other way, and boards on the other shore', () => {

@@ -16,7 +16,7 @@ interface HeightProfileProps {
   pickedKm: number | null;
 }
 
-const HEIGHT = 96;
+const GREATEST_RISE = 64;
 const DOT = 4;
 const INSET = DOT + 2;
 /** Ground under the lowest point, where the flags stand. */
@@ -41,8 +41,8 @@ export function HeightProfile({ course, pickedKm }: HeightProfileProps): ReactNo
   const lowest = Math.min(...heights.map(([, metres]) => metres));
   const range = Math.max(LEAST_RANGE_METRES, highest.metres - lowest);
   const x = (km: number): number => INSET + (km / lengthKm) * (width - 2 * INSET);
-  const y = (metres: number): number =>
-    HEIGHT - FOOT - ((metres - lowest) / range) * (HEIGHT - FOOT - INSET);
+  const y = (metres: number): number => INSET + ((highest.metres - metres) / range) * GREATEST_RISE;
+  const height = Math.round(y(lowest) + FOOT);
   const trace = (some: readonly Height[]): string =>
     `M${some.map(([km, metres]) => `${x(km).toFixed(1)} ${y(metres).toFixed(1)}`).join('L')}`;
   const centredOn = (km: number, boxWidth: number): { left: number; width: number } => ({
@@ -70,23 +70,19 @@ export function HeightProfile({ course, pickedKm }: HeightProfileProps): ReactNo
       <Text
         variant="small"
         centered
-        style={[
-          styles.top,
-          centredOn(highest.atKm, LABEL_WIDTH * screen.fontScale),
-          { top: y(highest.metres) - INSET },
-        ]}>
+        style={centredOn(highest.atKm, LABEL_WIDTH * screen.fontScale)}>
         {top}
       </Text>
       <View>
-        <Svg width={width} height={HEIGHT} fill="none" strokeLinejoin="round">
-          <Path d={`${outline}V${HEIGHT}H${INSET}Z`} fill={colors.well} />
+        <Svg width={width} height={height} fill="none" strokeLinejoin="round">
+          <Path d={`${outline}V${height}H${INSET}Z`} fill={colors.well} />
           {borders.map(({ atKm }) => (
             <Line
               key={atKm}
               x1={x(atKm)}
               x2={x(atKm)}
               y1={y(heightAt(heights, atKm))}
-              y2={HEIGHT}
+              y2={height}
               stroke={colors.outline}
               strokeDasharray="3 3"
             />
@@ -124,6 +120,5 @@ export function HeightProfile({ course, pickedKm }: HeightProfileProps): ReactNo
 
 const styles = StyleSheet.create({
   profile: { marginTop: space.xs },
-  top: { position: 'relative', zIndex: 1 },
   flags: { position: 'absolute', bottom: 0, justifyContent: 'center' },
 });

@@ -15,13 +15,17 @@ interface RoadSummaryProps {
 /** The streets at the two ends of a paved highway often have no surface on the map. */
 const SMALL_SHARE = 0.03;
 
+export function isMuchUnknown({ km, unknownKm }: Travel): boolean {
+  return unknownKm > km * SMALL_SHARE;
+}
+
 /** The surface, ferries and tolls of a road whose facts are known. */
 export function RoadSummary({ travel, tolls }: RoadSummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const tollPrice = useTollPrice();
   const { km, gravelKm, unknownKm, ferryKm } = travel;
-  const paved = gravelKm === 0 && unknownKm < km * SMALL_SHARE;
+  const paved = km > 0 && gravelKm === 0 && !isMuchUnknown(travel);
   return (
     <Row wrap gap="xs" testID="road-summary">
       {paved && (

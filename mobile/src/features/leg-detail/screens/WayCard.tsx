@@ -2,6 +2,7 @@ import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isMuchUnknown } from './RoadSummary';
 import { useRoadWarnings } from '../../../components/trips/RoadWarnings';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -21,7 +22,11 @@ export function WayCard({ choice: { name, leg, taken, take }, present }: WayCard
   const format = useFormat();
   const warnings = useRoadWarnings(leg, leg.facts).map(warning => warning.label);
   const tolls = leg.facts?.tolls.length ?? 0;
-  const traits = facts(...warnings, tolls > 0 && t('legDetail.tolls', { count: tolls }));
+  const traits = facts(
+    ...warnings,
+    isMuchUnknown(leg) && t('legDetail.unknown', { km: format.km(leg.unknownKm) }),
+    tolls > 0 && t('legDetail.tolls', { count: tolls }),
+  );
   const compared = !taken && !present.approximate;
   const figure = (own: number, base: number, write: (value: number) => string): string =>
     compared ? `${own < base ? '−' : '+'}${write(Math.abs(own - base))}` : write(own);
@@ -33,7 +38,7 @@ export function WayCard({ choice: { name, leg, taken, take }, present }: WayCard
       aria-checked={taken}
       onPress={take}
       style={[styles.card, taken && styles.taken]}>
-      <Text variant="strong" color={taken ? 'onShell' : 'heading'} numberOfLines={2}>
+      <Text variant="strong" color={taken ? 'onShell' : 'heading'}>
         {name}
       </Text>
       <Text variant="caption" color={ink}>

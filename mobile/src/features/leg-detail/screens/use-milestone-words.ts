@@ -30,14 +30,20 @@ export function useMilestoneWords(): (milestone: Milestone) => MilestoneWords {
   }
 
   function crossingWords(crossing: Crossing): MilestoneWords {
-    const title = crossingName(crossing);
+    const ride = ferryRideAt(crossing.leg, crossing.atKm);
+    const name = crossingName(crossing);
     const wait = words.wait(crossing.waitMinutes);
     if (crossing.kind === 'border') {
       const into = t('legDetail.into', { country: words.country(crossing.to) });
+      const title = ride ? t('crossings.aboard') : name;
       return { icon: 'boom-gate-outline', title, detail: facts(into, wait) };
     }
-    const { km, minutes } = ferryRideAt(crossing.leg, crossing.atKm) ?? crossing;
-    return { icon: 'ferry', title, detail: facts(format.km(km), format.duration(minutes), wait) };
+    const { km, minutes } = ride ?? crossing;
+    return {
+      icon: 'ferry',
+      title: name,
+      detail: facts(format.km(km), format.duration(minutes), wait),
+    };
   }
 
   return milestone => {
