@@ -88,7 +88,7 @@ test('a finger drags a stop to the far end of a long list, which scrolls by itse
 
 test('nights, dates and progress follow each edit of a stop, with no signal', async () => {
   const phone = await phoneOnRoute(product, {
-    startDate: '2027-02-01',
+    startDate: '2021-02-01',
     stops: ['Buenos Aires', 'Mendoza', 'Santiago'],
   });
   await phone.setOffline(true);
@@ -102,10 +102,10 @@ test('nights, dates and progress follow each edit of a stop, with no signal', as
 
   await openStop(phone, 'Mendoza');
   await phone.field('Name').fill('Bodegas <b>');
-  await phone.field('Pinned date').fill('2027-02-02');
+  await phone.field('Pinned date').fill('2021-02-02');
   await phone.tap('Increase: Nights');
   await phone.tap('Mark as reached Covers the stops before it. Later dates follow from it.');
-  await phone.field('Reached on').fill('2027-02-04');
+  await phone.field('Reached on').fill('2021-02-04');
   expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.tap('Save');
   await expect

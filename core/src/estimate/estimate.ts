@@ -1,6 +1,6 @@
 import { groupBy, sumBy, type Itinerary, type Stretch } from '../itinerary/index.ts';
 import { fromCentavos, sumBRL, toCentavos, type Rates } from '../money/index.ts';
-import type { Decimal, TripBody } from '../records/index.ts';
+import { tripLodgingStyle, type Decimal, type TripBody } from '../records/index.ts';
 import { fuelLine, fuelPriceIn, type FuelLine } from './fuel.ts';
 import {
   chargeNights,
@@ -8,7 +8,6 @@ import {
   costOf,
   lodgingLines,
   nightPriceIn,
-  tripLodgingStyle,
   type Charge,
   type LodgingLine,
 } from './lodging.ts';

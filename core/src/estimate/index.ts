@@ -8,10 +8,10 @@ export {
   lodgingCostBRL,
   nightPriceIn,
   PRICED_STYLES,
-  tripLodgingStyle,
   type EntryLine,
   type GuessLine,
   type LodgingLine,
   type NightPrice,
 } from './lodging.ts';
 export * from './reference-prices.ts';
+export * from './refuelling.ts';

@@ -1,6 +1,13 @@
 import { groupBy, sumBy, type Itinerary, type Stay, type Stretch } from '../itinerary/index.ts';
 import { Exact, fromCentavos, HOME_CURRENCY, roundBRL, toBRL, toCentavos } from '../money/index.ts';
-import type { Decimal, Lodging, LodgingBody, LodgingType, TripBody } from '../records/index.ts';
+import {
+  tripLodgingStyle,
+  type Decimal,
+  type Lodging,
+  type LodgingBody,
+  type LodgingType,
+  type TripBody,
+} from '../records/index.ts';
 
 /** Reais a night: for each person camping, for each room of two, and at an overnight spot. */
 const STARTING_NIGHT_PRICES = { camping: '40', lodging: '280', overnight: '0' } as const;
@@ -41,10 +48,6 @@ export interface Charge {
   price: NightPrice | null;
   lodging: Lodging | null;
   behind: boolean;
-}
-
-export function tripLodgingStyle(trip: TripBody): LodgingType {
-  return trip.lodgingStyle ?? (trip.vehicleType === 'motorhome' ? 'camping' : 'lodging');
 }
 
 export function nightPriceIn(
@@ -108,18 +111,17 @@ export function chargesByStretch(trip: TripBody, itinerary: Itinerary): Map<Stre
       const own: Charge[] = [];
       for (const row of stretch.rows) {
         if (row.kind === 'night') {
-          own.push(
-            ...chargeNights(1, usual, staysAt.get(row.night) ?? [], row.night.leg.to.reached),
-          );
+          const { nights, leg } = row.night;
+          own.push(...chargeNights(nights, usual, staysAt.get(row.night) ?? [], leg.to.behind));
         } else if (row.kind === 'stop') {
-          const { stop, nights, reached } = row.stop;
+          const { stop, nights, behind } = row.stop;
           const price = stop.lodgingStyle
             ? nightPriceIn(trip, countryCode, stop.lodgingStyle)
             : usual;
           const extras = extrasNear.get(row.stop);
-          own.push(...chargeNights(nights, price, staysAt.get(row.stop) ?? [], reached));
+          own.push(...chargeNights(nights, price, staysAt.get(row.stop) ?? [], behind));
           if (extras) {
-            own.push(...chargeNights(0, price, extras, reached));
+            own.push(...chargeNights(0, price, extras, behind));
           }
         }
       }

@@ -1,6 +1,6 @@
 import type { Closure, TripContent } from '../records/index.ts';
 import { isSameClosure } from './closures.ts';
-import { buildItinerary } from './itinerary.ts';
+import { itineraryOf } from './itinerary.ts';
 import type { Answers } from './leg-answers.ts';
 import type { Itinerary, Leg } from './types.ts';
 
@@ -18,24 +18,17 @@ export interface ClosurePreview {
 
 /** Compares a trip with and without a closure, which it may already have. */
 export function previewClosure(
-  {
-    trip,
-    stops,
-    lodgings,
-    closures,
-  }: Pick<TripContent, 'trip' | 'stops' | 'lodgings' | 'closures'>,
+  content: TripContent,
   answers: Answers,
   closure: Closure,
 ): ClosurePreview {
   const isIt = (other: Closure): boolean => isSameClosure(other, closure);
-  const open = buildItinerary(
-    trip,
-    stops,
+  const { closures } = content;
+  const open = itineraryOf(
+    { ...content, closures: closures.filter(other => !isIt(other)) },
     answers,
-    lodgings,
-    closures.filter(other => !isIt(other)),
   );
-  const itinerary = buildItinerary(trip, stops, answers, lodgings, [...closures, closure]);
+  const itinerary = itineraryOf({ ...content, closures: [...closures, closure] }, answers);
   const added = (total: 'km' | 'minutes' | 'days'): number =>
     itinerary.totals[total] - open.totals[total];
   return {

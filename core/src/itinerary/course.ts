@@ -2,6 +2,7 @@ import type { Height, LegPart, LegTown, Mark, RoadLeg, Span } from '../contract/
 import {
   decodePolyline,
   measureLine,
+  onceEach,
   projectOnLine,
   sliceLine,
   straightLineKm,
@@ -11,9 +12,13 @@ import {
   type Projection,
 } from '../geo/index.ts';
 import type { Point } from '../records/index.ts';
+import { pointKey } from './leg-key.ts';
+import { countBefore, runningSums } from './lists.ts';
 
 const STRAIGHT_LINE_KMH = 60;
 export const NEAR_ROAD_KM = 2;
+/** How far a traveller turns off the road for a bed. */
+export const BED_REACH_KM = 25;
 /** Sums of km differ by less than this only through rounding. */
 const SAME_PLACE_KM = 1e-6;
 
@@ -113,16 +118,54 @@ export function pointOnCourse(course: Course, atKm: number): Point {
   return { lat, lon };
 }
 
-export function projectOnCourse(course: Course, point: Point): Projection {
-  const { atKm, offKm } = projectOnLine(course.measured(), toLonLat(point));
+export function projectOnCourse(
+  course: Course,
+  point: Point,
+  firstVertex?: number,
+  lastVertex?: number,
+): Projection {
+  const { atKm, offKm } = projectOnLine(
+    course.measured(),
+    toLonLat(point),
+    firstVertex,
+    lastVertex,
+  );
   return { atKm: atKm / lineKmPerRoadKm(course), offKm };
+}
+
+const projectionsOn = onceEach(() => new Map<string, Projection>());
+
+/** For a stop or an entry, which every edit would otherwise project again. */
+export function projectPin(course: Course, pin: Point): Projection {
+  const known = projectionsOn(course);
+  const key = pointKey(pin);
+  return known.get(key) ?? known.set(key, projectOnCourse(course, pin)).get(key)!;
+}
+
+const spanStarts = onceEach((course: Course) => runningSums(course.spans, span => span.minutes));
+
+/** The time under way from a course's start to a place on it. */
+export function minutesAt(course: Course, atKm: number): number {
+  const passed = countBefore(course.spans, span => span.toKm <= atKm);
+  const span = course.spans[passed];
+  const share = span ? Math.max(0, atKm - span.fromKm) / (span.toKm - span.fromKm || 1) : 0;
+  return spanStarts(course)[passed]! + (span?.minutes ?? 0) * share;
+}
+
+export function kmAfter(course: Course, minutes: number): number {
+  const starts = spanStarts(course);
+  const passed = Math.max(0, countBefore(starts, start => start <= minutes) - 1);
+  const span = course.spans[passed];
+  return span
+    ? span.fromKm + ((span.toKm - span.fromKm) * (minutes - starts[passed]!)) / (span.minutes || 1)
+    : course.lengthKm;
 }
 
 /** The height in metres at a place, on the slope between the two heights beside it. */
 export function heightAt(heights: readonly Height[], atKm: number): number {
-  const next = heights.findIndex(([km]) => km >= atKm);
-  if (next <= 0) {
-    return heights.at(next)?.[1] ?? 0;
+  const next = countBefore(heights, height => height[0] < atKm);
+  if (next === 0 || next === heights.length) {
+    return heights[Math.max(0, next - 1)]?.[1] ?? 0;
   }
   const [fromKm, from] = heights[next - 1]!;
   const [toKm, to] = heights[next]!;
@@ -180,8 +223,9 @@ export function sliceCourse(course: Course, fromKm: number, toKm: number): Cours
   let end = 0;
   const parts = course.parts.flatMap(part => {
     end += part.km;
-    const km = Math.min(high, end) - Math.max(low, end - part.km);
-    return km > 0 ? [{ ...part, km, minutes: (part.minutes * km) / part.km }] : [];
+    const [from, to] = [Math.max(low, end - part.km), Math.min(high, end)];
+    const minutes = minutesAt(course, to) - minutesAt(course, from);
+    return to > from ? [{ ...part, km: to - from, minutes }] : [];
   });
   return {
     lengthKm: high - low,

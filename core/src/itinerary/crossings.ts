@@ -7,9 +7,7 @@ import {
 } from '../records/index.ts';
 import { pointOnCourse } from './course.ts';
 import { sumBy } from './lists.ts';
-import type { Dated, Itinerary, Leg, Row, Stretch } from './types.ts';
-
-export type Crossing = Extract<Row, { kind: 'border' | 'ferry' }>;
+import type { Crossing, Dated, Itinerary, Leg, Stretch } from './types.ts';
 
 /** A crossing's row is one. `atKm` is the `fromKm` of the part that it opens. */
 interface CrossingAt {
@@ -139,5 +137,5 @@ export function findCrossingNote(
 
 /** A crossing is on the day that ends at the next night or stop. */
 export function crossingDay({ leg, atKm }: CrossingAt): Dated {
-  return leg.roadNights.find(night => night.atKm >= atKm) ?? leg.to;
+  return leg.roadNights.find(({ part }) => part && part.fromKm >= atKm) ?? leg.to;
 }

@@ -1,78 +1,142 @@
-import { townFinder } from './night-towns.ts';
-import type { Leg, Drive } from './types.ts';
+import { addDays } from '../calendar/index.ts';
+import { minutesAt } from './course.ts';
+import { countedMinutes } from './leg-crossings.ts';
+import { addTravel } from './legs.ts';
+import { shareOutSurfaces } from './road-facts.ts';
+import type { Day, Halt, Leg, Part, PlannedStop } from './types.ts';
 
-const GRACE_MINUTES = 60;
-
-/** The days that a drive takes. Waits at borders and ferries are no part of `minutes`. */
-export function drivingDays(minutes: number, dailyDrivingHours: number): number {
-  return Math.max(1, Math.ceil((minutes - GRACE_MINUTES) / (dailyDrivingHours * 60)));
+function within(least: number, most: number, value: number): number {
+  return Math.max(0, least, Math.min(most, Math.round(value)));
 }
 
-function needsNight(driveMinutes: number, next: Leg, hours: number): boolean {
-  const halfADay = (hours * 60) / 2;
-  return (
-    driveMinutes >= halfADay &&
-    drivingDays(driveMinutes + next.minutes, hours) > drivingDays(driveMinutes, hours)
+/** A part before and after a place on it. The two add up to it in every whole figure. */
+function splitPart(whole: Part, atKm: number): [Part, Part] {
+  const { leg, fromKm, toKm } = whole;
+  const share = toKm > fromKm ? (atKm - fromKm) / (toKm - fromKm) : 0;
+  const km = within(0, whole.km, whole.km * share);
+  const ferryKm = within(0, whole.ferryKm, whole.ferryKm * share);
+  const spent = minutesAt(leg.course, atKm) - minutesAt(leg.course, toKm) + whole.minutes;
+  const minutes = within(0, whole.minutes, spent);
+
+  // Neither side can have more gravel and unknown road than it has km.
+  const own = shareOutSurfaces(leg.course, { fromKm, toKm: atKm, km });
+  const kmLeft = whole.km - km;
+  const gravelKm = within(whole.gravelKm - kmLeft, whole.gravelKm, own.gravelKm);
+  const gravelLeft = whole.gravelKm - gravelKm;
+  const unknownKm = within(
+    whole.unknownKm + gravelLeft - kmLeft,
+    Math.min(whole.unknownKm, km - gravelKm),
+    own.unknownKm,
   );
+  return [
+    { ...whole, toKm: atKm, km, gravelKm, unknownKm, ferryKm, minutes },
+    {
+      ...whole,
+      fromKm: atKm,
+      km: kmLeft,
+      gravelKm: gravelLeft,
+      unknownKm: whole.unknownKm - unknownKm,
+      ferryKm: whole.ferryKm - ferryKm,
+      minutes: whole.minutes - minutes,
+    },
+  ];
 }
 
-/** Numbers the days of a drive's stops, and puts a night where each day but the last ends. */
-function spreadOverDays({ legs, days, minutes, long }: Drive): void {
-  const start = legs[0]!.from;
-  const firstDay = start.day + start.nights;
-  const townNear = townFinder(days > 1 ? legs : []);
-  let nights = 0;
-  let elapsed = 0;
-  const dayEnd = (): number => (minutes * (nights + 1)) / days;
-  for (const leg of legs) {
-    for (const part of leg.parts) {
-      while (dayEnd() < elapsed + part.minutes) {
-        const { countryCode, fromKm, toKm } = part;
-        const atKm = fromKm + ((toKm - fromKm) * (dayEnd() - elapsed)) / part.minutes;
-        leg.roadNights.push({
-          leg,
-          part,
-          countryCode,
-          atKm,
-          ...townNear(leg, atKm),
-          day: firstDay + nights,
-          date: null,
-        });
-        nights++;
-      }
-      elapsed += part.minutes;
+/** The day that begins at a halt after so many nights there. */
+function morningAt(halt: Halt, nights: number): Day {
+  return {
+    day: halt.day + nights,
+    date: halt.date && nights > 0 ? addDays(halt.date, nights) : halt.date,
+    from: halt,
+    to: halt,
+    km: 0,
+    gravelKm: 0,
+    unknownKm: 0,
+    ferryKm: 0,
+    minutes: 0,
+    waitMinutes: 0,
+    slices: [],
+    stops: [],
+    crossings: [],
+    atLeast: false,
+    isLong: false,
+    hasNight: false,
+    stay: null,
+  };
+}
+
+/** Cuts the route at its nights, once they are all placed and dated. */
+export function cutIntoDays(start: PlannedStop, legs: readonly Leg[]): Day[] {
+  let day = morningAt(start, 0);
+  const days = [day];
+
+  function sleepAt(halt: Halt): void {
+    day.to = halt;
+    for (let nights = 1; nights <= halt.nights; nights++) {
+      day.hasNight = true;
+      days.push((day = morningAt(halt, nights)));
     }
-    leg.longDay = long;
-    leg.to.day = firstDay + nights;
   }
+
+  function follow(leg: Leg, fromKm: number, toKm: number): void {
+    const last = day.slices[day.slices.length - 1];
+    if (last?.leg === leg) {
+      last.toKm = toKm;
+    } else {
+      day.slices.push({ leg, fromKm, toKm });
+      day.atLeast ||= leg.approximate !== null;
+    }
+  }
+
+  function travel(part: Part): void {
+    follow(part.leg, part.fromKm, part.toKm);
+    addTravel(day, part);
+  }
+
+  function crossInto({ crossings }: Leg, part: Part | null): void {
+    for (const crossing of crossings) {
+      if (crossing.part === part) {
+        day.crossings.push(crossing);
+        day.waitMinutes += crossing.waitMinutes;
+      }
+    }
+  }
+
+  sleepAt(start);
+  for (const leg of legs) {
+    let next = 0;
+    const { roadNights, course } = leg;
+    while (roadNights[next]?.part === null) {
+      sleepAt(roadNights[next++]!);
+    }
+    for (const part of leg.parts) {
+      crossInto(leg, part);
+      let rest = part;
+      while (roadNights[next]?.part === part) {
+        const night = roadNights[next++]!;
+        const [before, after] = splitPart(rest, night.atKm);
+        travel(before);
+        sleepAt(night);
+        rest = after;
+      }
+      travel(rest);
+    }
+    follow(leg, 0, course.lengthKm);
+    crossInto(leg, null);
+    day.stops.push(leg.to);
+    sleepAt(leg.to);
+  }
+  return days;
 }
 
-/** Gives automatic stops their nights, and cuts the driving into drives and days. */
-export function planDays(legs: readonly Leg[], hours: number): Drive[] {
-  const drives: Drive[] = [];
-  let first = 0;
-  let minutes = 0;
-  legs.forEach((leg, index) => {
-    const { to } = leg;
-    const next = legs[index + 1];
-    minutes += leg.minutes;
-    if (next && to.stop.nights === null && needsNight(minutes, next, hours)) {
-      to.nights = Math.max(1, to.nights);
+/** Notes each day over the limit, on the day and on the leg where it ends. */
+export function markLongDays(days: readonly Day[], dailyDrivingHours: number): void {
+  for (const day of days) {
+    const minutes = countedMinutes(day);
+    if (minutes > dailyDrivingHours * 60) {
+      const { leg } = day.slices[day.slices.length - 1]!;
+      day.isLong = true;
+      leg.longDayMinutes = Math.max(minutes, leg.longDayMinutes ?? 0);
     }
-    if (!next || to.nights > 0) {
-      const days = drivingDays(minutes, hours);
-      const long = minutes > days * hours * 60;
-      drives.push({
-        legs: legs.slice(first, index + 1),
-        minutes,
-        days,
-        minutesPerDay: Math.round(minutes / days),
-        long,
-      });
-      first = index + 1;
-      minutes = 0;
-    }
-  });
-  drives.forEach(spreadOverDays);
-  return drives;
+  }
 }

@@ -1,99 +1,130 @@
 import { Exact } from '../money/index.ts';
 import type { TripBody } from '../records/index.ts';
-import { drivenKmAt } from './legs.ts';
-import type { FuelGap, Itinerary, Leg } from './types.ts';
+import { drivenKmAt, drivenKmOn } from './legs.ts';
+import { leastBy, runningSums, sumBy } from './lists.ts';
+import { marksOf } from './road-facts.ts';
+import type { FuelGap, Itinerary, Leg, Slice, Station } from './types.ts';
 
-const USABLE_SHARE = 0.8;
+export const USABLE_SHARE = 0.8;
+/** Worth a word, whatever the tank. */
+export const LONG_WITHOUT_FUEL_KM = 150;
 /** A gap that starts at the edge of a town does not fall on the leg that arrives there. */
 const MIN_OVERLAP_KM = 5;
+const NEAR_TOWN_KM = 25;
 
 type Tank = Pick<TripBody, 'tankLitres' | 'kmPerLitre'>;
 
-/** A gap on the trip's odometer. */
-interface OdometerGap {
-  fromKm: number;
-  toKm: number;
+/** A station, or an end of the known road. */
+export interface Pump {
+  leg: Leg;
+  atKm: number;
+  /** On the trip's odometer. */
   km: number;
-  firstLeg: number;
-  lastLeg: number;
-  atLeast: boolean;
+  hasFuel: boolean;
+}
+
+export function odometerOf(legs: readonly Leg[]): number[] {
+  return runningSums(legs, leg => drivenKmAt(leg, leg.course.lengthKm));
+}
+
+export function stationAt({ leg, atKm }: Pump): Station {
+  const mark = marksOf(leg.course, 'fuel').find(each => each.atKm === atKm);
+  const town = leastBy(mark ? [] : leg.course.towns, each => {
+    const km = Math.abs(each.atKm - atKm);
+    return km <= NEAR_TOWN_KM ? km : Infinity;
+  });
+  return { leg, atKm, name: mark?.name ?? null, near: mark?.near ?? town?.name ?? null };
 }
 
 function spareLitres(km: number, { tankLitres, kmPerLitre }: Tank): number | null {
-  if (!tankLitres || !kmPerLitre) {
-    return null;
-  }
-  const short = Exact(km).div(kmPerLitre).minus(Exact(tankLitres).times(USABLE_SHARE));
+  const short = Exact(km).div(kmPerLitre!).minus(Exact(tankLitres!).times(USABLE_SHARE));
   return short.gt(0) ? short.round(0, Exact.roundUp).toNumber() : null;
 }
 
-/** The gaps over `safeKm` in driving order or, when there are none, the longest. */
-function findGaps(
-  legs: readonly Leg[],
-  odometer: readonly number[],
-  safeKm: number,
-): OdometerGap[] {
-  const unsafe: OdometerGap[] = [];
-  let longest: OdometerGap[] = [];
+/** The ends of the gaps over `leastKm` in driving order or, when there are none, of the longest. */
+function findGaps(legs: readonly Leg[], leastKm: number): [Pump, Pump][] {
+  const odometer = odometerOf(legs);
+  const long: [Pump, Pump][] = [];
+  let longest: [Pump, Pump][] = [];
   let longestKm = 0;
-  let fromKm = 0;
-  let firstLeg = 0;
-  let fromFuel = false;
-  const reach = (toKm: number, lastLeg: number, fuel: boolean): void => {
-    const km = Math.round(toKm - fromKm);
-    if (km > safeKm || km > longestKm) {
-      const found = { fromKm, toKm, km, firstLeg, lastLeg, atLeast: !(fromFuel && fuel) };
-      longest = [found];
-      longestKm = km;
-      if (km > safeKm) {
-        unsafe.push(found);
-      }
+  // One object is written over, since a long trip passes thousands of stations.
+  const last: Pump = { leg: legs[0]!, atKm: 0, km: 0, hasFuel: false };
+  const reach = (leg: Leg, atKm: number, hasFuel: boolean): void => {
+    const km = odometer[leg.from.index]! + drivenKmAt(leg, atKm);
+    const gapKm = Math.round(km - last.km);
+    if (gapKm > leastKm) {
+      long.push([{ ...last }, { leg, atKm, km, hasFuel }]);
+    } else if (gapKm > longestKm) {
+      longest = [[{ ...last }, { leg, atKm, km, hasFuel }]];
+      longestKm = gapKm;
     }
-    fromKm = toKm;
-    firstLeg = lastLeg;
-    fromFuel = fuel;
+    last.leg = leg;
+    last.atKm = atKm;
+    last.km = km;
+    last.hasFuel = hasFuel;
   };
   legs.forEach((leg, index) => {
     if (!leg.onRoad) {
-      fromKm = odometer[index + 1]!;
-      firstLeg = index + 1;
       return;
     }
+    if (!legs[index - 1]?.onRoad) {
+      Object.assign(last, { leg, atKm: 0, km: odometer[index], hasFuel: false });
+    }
     for (const atKm of leg.course.fuelAtKm) {
-      reach(odometer[index]! + drivenKmAt(leg, atKm), index, true);
+      reach(leg, atKm, true);
     }
     if (!legs[index + 1]?.onRoad) {
-      reach(odometer[index + 1]!, index, false);
+      reach(leg, leg.course.lengthKm, false);
     }
   });
-  return unsafe.length > 0 ? unsafe : longest;
+  return long.length > 0 ? long : longest;
 }
 
-/** Puts the longest gap, and each that strains the range, on the legs where they fall. */
+/** Finds the gaps, and puts the longest and each that strains the range on the legs where they fall. */
 export function placeFuelGaps(
   legs: readonly Leg[],
   tank: Tank,
-): Pick<Itinerary, 'longestFuelGap' | 'rangeKm'> {
+): Pick<Itinerary, 'fuelGaps' | 'longestFuelGap' | 'rangeKm'> {
   const range =
     tank.tankLitres && tank.kmPerLitre ? Exact(tank.kmPerLitre).times(tank.tankLitres) : null;
-  const odometer = [0];
-  legs.forEach((leg, index) =>
-    odometer.push(odometer[index]! + drivenKmAt(leg, leg.course.lengthKm)),
-  );
+  const safeKm = range?.times(USABLE_SHARE).toNumber() ?? Infinity;
+  const leastKm = Math.min(safeKm, LONG_WITHOUT_FUEL_KM);
+  const gaps = findGaps(legs, leastKm).map(([from, to]): FuelGap => {
+    const km = Math.round(to.km - from.km);
+    return {
+      km,
+      from: from.hasFuel ? stationAt(from) : null,
+      to: to.hasFuel ? stationAt(to) : null,
+      slices: legs.slice(from.leg.from.index, to.leg.to.index).map(leg => ({
+        leg,
+        fromKm: leg === from.leg ? from.atKm : 0,
+        toKm: leg === to.leg ? to.atKm : leg.course.lengthKm,
+      })),
+      atLeast: !from.hasFuel || !to.hasFuel,
+      spareLitres: km > safeKm ? spareLitres(km, tank) : null,
+    };
+  });
 
-  let longestFuelGap: FuelGap | null = null;
-  for (const found of findGaps(legs, odometer, range?.times(USABLE_SHARE).toNumber() ?? Infinity)) {
-    const gap = { km: found.km, atLeast: found.atLeast, spareLitres: spareLitres(found.km, tank) };
-    const crossed = legs.slice(found.firstLeg, found.lastLeg + 1);
-    const overlap = ({ from, to }: Leg): number =>
-      Math.min(found.toKm, odometer[to.index]!) - Math.max(found.fromKm, odometer[from.index]!);
-    const enough = Math.min(MIN_OVERLAP_KM, Math.max(...crossed.map(overlap)));
-    for (const leg of crossed.filter(each => overlap(each) >= enough)) {
-      leg.fuelGaps.push({ ...gap, kmOnLeg: Math.round(overlap(leg)) });
-    }
-    if (!longestFuelGap || gap.km > longestFuelGap.km) {
-      longestFuelGap = gap;
+  const longestFuelGap = leastBy(gaps, gap => -gap.km);
+  for (const gap of gaps.filter(each => each.km > safeKm || each === longestFuelGap)) {
+    const enough = Math.min(MIN_OVERLAP_KM, Math.max(...gap.slices.map(drivenKmOn)));
+    for (const slice of gap.slices.filter(each => drivenKmOn(each) >= enough)) {
+      slice.leg.fuelGaps.push({ ...gap, kmOnLeg: Math.round(drivenKmOn(slice)) });
     }
   }
-  return { longestFuelGap, rangeKm: range?.round().toNumber() ?? null };
+  return {
+    fuelGaps: gaps.filter(gap => gap.km > leastKm),
+    longestFuelGap,
+    rangeKm: range?.round().toNumber() ?? null,
+  };
+}
+
+/** The long gaps that fall on some length of the route. */
+export function gapsOn({ fuelGaps }: Itinerary, slices: readonly Slice[]): FuelGap[] {
+  const sharedKm = (gap: FuelGap): number =>
+    sumBy(slices, ({ leg, fromKm, toKm }) => {
+      const own = gap.slices[leg.from.index - gap.slices[0]!.leg.from.index];
+      return own ? Math.max(0, Math.min(toKm, own.toKm) - Math.max(fromKm, own.fromKm)) : 0;
+    });
+  return fuelGaps.filter(gap => sharedKm(gap) >= Math.min(MIN_OVERLAP_KM, gap.km / 2));
 }

@@ -18,17 +18,21 @@ export {
   shutAt,
   type CrossedCourse,
 } from './closures.ts';
-export { dayOfTrip, daysInAll } from './dates.ts';
-export { drivingDays } from './days.ts';
-export { buildItinerary } from './itinerary.ts';
+export * from './day-facts.ts';
+export { drivingDays } from './drives.ts';
+export * from './fill-ups.ts';
+export { gapsOn } from './fuel-gaps.ts';
+export { buildItinerary, itineraryOf } from './itinerary.ts';
 export { pairOf, wantedPairs, type Answers, type KnownLeg, type Pair } from './leg-answers.ts';
 export { legKey } from './leg-key.ts';
 export { hasWayLapsed, legWays, outlineOf, wayTaken, withoutStop, withWay } from './leg-ways.ts';
 export { legByRoad, partLine } from './legs.ts';
 export { groupBy, leastBy, sumBy } from './lists.ts';
 export { milestonesOf, type Milestone } from './milestones.ts';
-export { homeTrip, mayBeUnderWay, markReached } from './progress.ts';
-export { bestInsertion, roadAhead, type RoadAhead } from './road-ahead.ts';
+export * from './night-offers.ts';
+export * from './places-ahead.ts';
+export * from './progress.ts';
+export { movedTo, roadAhead, type Fix, type RoadAhead } from './road-ahead.ts';
 export {
   courseOf,
   factsOf,
@@ -37,6 +41,25 @@ export {
   tollPrices,
   wholeLeg,
 } from './road-facts.ts';
-export { openNights, routePosition, staysByCountry, stopChoices } from './stays.ts';
+export * from './sleep-here.ts';
+export * from './slots.ts';
+export {
+  isBehind,
+  needsBed,
+  openNights,
+  routePosition,
+  staysByCountry,
+  stopChoices,
+} from './stays.ts';
+export { placeOnRoute, reachedOnSchema, routeStops } from './stop-order.ts';
+export {
+  dayOn,
+  oneMoreNight,
+  todayOf,
+  type OneMoreNight,
+  type Question,
+  type Today,
+} from './today.ts';
+export type { TripChange } from './trip-change.ts';
 export type * from './types.ts';
 export { visitedCountries } from './visits.ts';

@@ -1,13 +1,23 @@
-import { byOrder, type Closure, type Lodging, type Stop, type TripBody } from '../records/index.ts';
+import { daysBetween } from '../calendar/index.ts';
+import type {
+  Closure,
+  CrossingNote,
+  Lodging,
+  Stop,
+  TripBody,
+  TripContent,
+} from '../records/index.ts';
 import { distinctClosures } from './closures.ts';
 import { setDates } from './dates.ts';
-import { planDays } from './days.ts';
+import { cutIntoDays, markLongDays } from './days.ts';
+import { planDrives } from './drives.ts';
 import { placeFuelGaps } from './fuel-gaps.ts';
 import type { Answers } from './leg-answers.ts';
 import { findLegCourses, stopCountries, type LegCourse } from './leg-courses.ts';
+import { placeCrossings } from './leg-crossings.ts';
 import { buildLeg } from './legs.ts';
-import { nextStopAfter } from './progress.ts';
-import { attachToRoadNights, attachToStops } from './stays.ts';
+import { attachToStops, byRoute, giveBeds } from './stays.ts';
+import { lastReachedIndex, nextStopAfter, routeStops, skippedStops } from './stop-order.ts';
 import { addUp, addUpByCountry, cutIntoStretches } from './stretches.ts';
 import type { Itinerary, PlannedStop } from './types.ts';
 
@@ -17,16 +27,24 @@ function planStops(
   reachedIndex: number,
 ): PlannedStop[] {
   const countries = stopCountries(stops, legCourses);
-  return stops.map((stop, index) => ({
-    stop,
-    index,
-    countryCode: countries[index] ?? null,
-    nights: stop.nights ?? 0,
-    day: 1,
-    date: null,
-    daysLate: 0,
-    reached: index <= reachedIndex,
-  }));
+  return stops.map((stop, index) => {
+    const height =
+      legCourses[index - 1]?.course.heights?.at(-1) ?? legCourses[index]?.course.heights?.[0];
+    const behind = index <= reachedIndex;
+    return {
+      kind: 'stop',
+      stop,
+      index,
+      countryCode: countries[index] ?? null,
+      metres: height?.[1] ?? null,
+      nights: stop.nights ?? 0,
+      day: 1,
+      date: null,
+      daysLate: 0,
+      reached: behind && (index === 0 || Boolean(stop.reachedOn)),
+      behind,
+    };
+  });
 }
 
 /**
@@ -39,35 +57,39 @@ export function buildItinerary(
   answers: Answers,
   lodgings: readonly Lodging[],
   closed: readonly Closure[] = [],
+  crossingNotes: readonly CrossingNote[] = [],
 ): Itinerary {
-  const ordered = [...records].sort(byOrder);
-  const reachedIndex = ordered.reduce((last, stop, index) => (stop.reachedOn ? index : last), -1);
+  const ordered = routeStops(records);
+  const reachedIndex = lastReachedIndex(ordered);
   const closures = distinctClosures(closed);
   const legCourses = findLegCourses(trip, ordered, answers, closures);
   const stops = planStops(ordered, legCourses, reachedIndex);
   const legs = legCourses.map((legCourse, index) =>
     buildLeg(legCourse, stops[index]!, stops[index + 1]!),
   );
+  legs.forEach(leg => placeCrossings(leg, crossingNotes, trip.dailyDrivingHours));
 
   const stays = attachToStops(lodgings, stops);
-  const drives = planDays(legs, trip.dailyDrivingHours);
-  attachToRoadNights(stays, legs);
-  setDates(stops, legs, trip.startDate);
+  const drives = planDrives(legs, trip, stays);
+  const daysBehind = setDates(stops, legs, drives, trip);
+  const days = stops[0] ? cutIntoDays(stops[0], legs) : [];
+  markLongDays(days, trip.dailyDrivingHours);
+  giveBeds(days, stays.sort(byRoute));
 
   const stretches = stops[0] ? cutIntoStretches(stops[0], legs) : [];
   const countries = addUpByCountry(stretches);
-  const totals = addUp(countries);
+  const lastDate = days.at(-1)?.date;
   return {
     stops,
+    skipped: ordered.length < records.length ? skippedStops(records) : [],
     legs,
     stretches,
     countries,
-    totals: {
-      ...totals,
-      days: stops.length > 0 ? totals.nights + 1 : 0,
-      borders: Math.max(0, stretches.length - 1),
-    },
+    totals: { ...addUp(countries), days: days.length, borders: Math.max(0, stretches.length - 1) },
     drives,
+    days,
+    daysBehind,
+    daysToSpare: lastDate && trip.returnDate ? daysBetween(lastDate, trip.returnDate) : null,
     closures,
     stays,
     ...placeFuelGaps(legs, trip),
@@ -75,4 +97,11 @@ export function buildItinerary(
     // The start is where the traveller is, unless it is all that there is.
     nextStop: nextStopAfter(stops, legs.length > 0 ? Math.max(0, reachedIndex) : reachedIndex),
   };
+}
+
+export function itineraryOf(
+  { trip, stops, lodgings, closures, crossingNotes }: TripContent,
+  answers: Answers,
+): Itinerary {
+  return buildItinerary(trip, stops, answers, lodgings, closures, crossingNotes);
 }

@@ -1,9 +1,10 @@
 import type { LegAnswer, RoadLeg } from '../contract/index.ts';
-import { byOrder, type ChosenWay, type Closure, type Point, type Stop } from '../records/index.ts';
+import type { ChosenWay, Closure, Point, Stop } from '../records/index.ts';
 import { closuresBinding, closuresOn, distinctClosures } from './closures.ts';
 import { roadCourse } from './course.ts';
 import { legKey, type LegOptions, type RoutingOptions } from './leg-key.ts';
 import { legWays } from './leg-ways.ts';
+import { routeStops } from './stop-order.ts';
 
 /** An answer, with the length of a much shorter way once the server has been asked for one. */
 export type KnownLeg = LegAnswer & { shorterKm?: number | null };
@@ -100,6 +101,6 @@ export function wantedPairs(
   answers: Answers = new Map(),
   closures: readonly Closure[] = [],
 ): Pair[] {
-  const legs = findLegAnswers(trip, [...stops].sort(byOrder), answers, distinctClosures(closures));
+  const legs = findLegAnswers(trip, routeStops(stops), answers, distinctClosures(closures));
   return [...new Map(legs.flatMap(leg => leg.pairs).map(pair => [pair.key, pair])).values()];
 }

@@ -8,7 +8,7 @@ import {
   type Course,
 } from './course.ts';
 import { findLegAnswers, type Answers, type Pair } from './leg-answers.ts';
-import type { RoutingOptions } from './leg-key.ts';
+import { pointKey, type RoutingOptions } from './leg-key.ts';
 import { ReplacedLegs } from './replaced-legs.ts';
 import type { Leg } from './types.ts';
 
@@ -45,7 +45,11 @@ export function findLegCourses(
 
   /** Of the old roads, one that keeps off the closures and to the chosen way is the best. */
   function borrow(pair: Pair): Course | null {
-    replaced ??= new ReplacedLegs(answers, new Set(legs.map(({ pairs }) => pairs.at(-1)!.key)));
+    replaced ??= new ReplacedLegs(
+      answers,
+      new Set(legs.map(({ pairs }) => pairs.at(-1)!.key)),
+      new Set(stops.filter(stop => stop.addedFor).map(pointKey)),
+    );
     return replaced.between(
       pair.from,
       pair.to,

@@ -1,9 +1,10 @@
 import type { RoadLeg } from '../contract/index.ts';
-import { onceEach, type Line } from '../geo/index.ts';
+import { onceEach, straightLineKm, type Line } from '../geo/index.ts';
+import type { Point } from '../records/index.ts';
 import { courseLine, roadCourse } from './course.ts';
 import type { LegCourse } from './leg-courses.ts';
 import { factsOf, shareOutSurfaces } from './road-facts.ts';
-import type { Leg, Part, PlannedStop } from './types.ts';
+import type { Leg, Part, PlannedStop, Slice, Travel } from './types.ts';
 import { visitedCountries } from './visits.ts';
 
 function cutIntoParts(leg: Leg): Part[] {
@@ -44,8 +45,17 @@ function cutIntoParts(leg: Leg): Part[] {
   return parts.map(each => Object.assign(each, shareOutSurfaces(leg.course, each)));
 }
 
+export function addTravel(total: Travel, more: Travel): void {
+  total.km += more.km;
+  total.gravelKm += more.gravelKm;
+  total.unknownKm += more.unknownKm;
+  total.ferryKm += more.ferryKm;
+  total.minutes += more.minutes;
+}
+
 export function buildLeg(legCourse: LegCourse, from: PlannedStop, to: PlannedStop): Leg {
   const leg: Leg = {
+    ...legCourse,
     from,
     to,
     facts: factsOf(legCourse.course),
@@ -55,20 +65,17 @@ export function buildLeg(legCourse: LegCourse, from: PlannedStop, to: PlannedSto
     ferryKm: 0,
     minutes: 0,
     waitMinutes: 0,
-    longDay: false,
+    longDayMinutes: null,
+    crossings: [],
     parts: [],
     through: [],
     roadNights: [],
     fuelGaps: [],
-    ...legCourse,
   };
   leg.parts = cutIntoParts(leg);
-  for (const { km, gravelKm, unknownKm, ferryKm, minutes, countryCode } of leg.parts) {
-    leg.km += km;
-    leg.gravelKm += gravelKm;
-    leg.unknownKm += unknownKm;
-    leg.ferryKm += ferryKm;
-    leg.minutes += minutes;
+  for (const part of leg.parts) {
+    const { countryCode } = part;
+    addTravel(leg, part);
     const atAnEnd = countryCode === from.countryCode || countryCode === to.countryCode;
     if (countryCode && !atAnEnd && !leg.through.includes(countryCode)) {
       leg.through.push(countryCode);
@@ -94,6 +101,20 @@ export function drivenKmAt({ parts, ferryKm }: Leg, atKm: number): number {
       part.ferry && part.fromKm < atKm ? km - (Math.min(atKm, part.toKm) - part.fromKm) : km,
     atKm,
   );
+}
+
+export function drivenKmOn({ leg, fromKm, toKm }: Slice): number {
+  return drivenKmAt(leg, toKm) - drivenKmAt(leg, fromKm);
+}
+
+export function kmThrough({ from, to }: Leg, point: Point): number {
+  return straightLineKm(from.stop, point) + straightLineKm(point, to.stop);
+}
+
+/** Whether the leg is long enough to come within `km` of a point. It spares decoding most roads. */
+export function canPass(leg: Leg, point: Point, km: number): boolean {
+  const slackKm = (leg.offRoadKm.from ?? 1) + (leg.offRoadKm.to ?? 1) + 2 * km;
+  return kmThrough(leg, point) <= leg.course.lengthKm + slackKm;
 }
 
 // Parts are made anew at every edit, but an unchanged leg keeps its course.

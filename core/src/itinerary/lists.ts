@@ -30,3 +30,25 @@ export function groupBy<T, Key>(items: Iterable<T>, keyOf: (item: T) => Key): Ma
 export function sumBy<T>(items: readonly T[], valueOf: (item: T) => number): number {
   return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
+
+/** The sum before each item, and last the sum of all. */
+export function runningSums<T>(items: readonly T[], valueOf: (item: T) => number): number[] {
+  const sums = [0];
+  items.forEach((item, index) => sums.push(sums[index]! + valueOf(item)));
+  return sums;
+}
+
+/** How many items lead a sorted list while `isBefore` holds. */
+export function countBefore<T>(items: readonly T[], isBefore: (item: T) => boolean): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isBefore(items[middle]!)) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}

@@ -1,13 +1,13 @@
 import type { MarkOf, Span } from '../contract/index.ts';
-import { ferryRideAt, type Crossing } from './crossings.ts';
-import { drivenKmAt } from './legs.ts';
+import { ferryRideAt } from './crossings.ts';
+import { LONG_WITHOUT_FUEL_KM } from './fuel-gaps.ts';
+import { drivenKmAt, drivenKmOn } from './legs.ts';
 import { leastBy, sumBy } from './lists.ts';
 import { courseOf, factsOf, marksOf } from './road-facts.ts';
-import type { Itinerary, Leg, PlannedStop, RoadNight, Slice } from './types.ts';
+import type { Crossing, Itinerary, Leg, PlannedStop, RoadNight, Slice } from './types.ts';
 
 /** Where stations are closer together than this, none is worth naming. */
 const SPARSE_FUEL_KM = 60;
-const LONG_WITHOUT_FUEL_KM = 150;
 const SAME_TOWN_KM = 10;
 /** A paved village or bridge does not end a gravel road. */
 const BRIEF_ASPHALT_KM = 5;
@@ -46,10 +46,6 @@ function isOn({ leg, fromKm, toKm }: Slice, atKm: number): boolean {
   return atKm >= fromKm && (atKm < toKm || toKm >= leg.course.lengthKm);
 }
 
-function drivenKm(leg: Leg, fromKm: number, toKm: number): number {
-  return drivenKmAt(leg, toKm) - drivenKmAt(leg, fromKm);
-}
-
 function fuelAfter(legs: readonly Leg[], leg: Leg, station: number): NextFuel {
   let km = -drivenKmAt(leg, leg.course.fuelAtKm[station]!);
   for (let on: Leg | undefined = leg; on?.onRoad; on = legs[on.to.index]) {
@@ -75,7 +71,7 @@ function sparseFuel({ legs, rangeKm }: Itinerary, leg: Leg): Met[] {
   return fuelAtKm.flatMap((atKm, station): Met[] => {
     const next = gaps[station] ?? null;
     const endsAGap =
-      drivenKm(leg, fuelAtKm[station - 1] ?? 0, atKm) >= SPARSE_FUEL_KM &&
+      drivenKmOn({ leg, fromKm: fuelAtKm[station - 1] ?? 0, toKm: atKm }) >= SPARSE_FUEL_KM &&
       !gapStarts.some(km => km > atKm && km - atKm < SAME_TOWN_KM);
     const isLast = next !== null && next.km >= longKm;
     return next || endsAGap
@@ -84,23 +80,17 @@ function sparseFuel({ legs, rangeKm }: Itinerary, leg: Leg): Met[] {
   });
 }
 
-function crossingsOn({ stretches }: Itinerary, leg: Leg): Met[] {
-  return stretches.flatMap(({ rows }) =>
-    rows.flatMap((row): Met[] => {
-      if ((row.kind !== 'border' && row.kind !== 'ferry') || row.leg !== leg) {
-        return [];
-      }
-      const onBoard = row.kind === 'ferry' && ferryRideAt(leg, row.atKm)?.fromKm !== row.atKm;
-      return onBoard ? [] : [{ kind: 'crossing', atKm: row.atKm, crossing: row }];
-    }),
-  );
+function crossingsOn(leg: Leg): Met[] {
+  return leg.crossings
+    .filter(({ kind, atKm }) => kind !== 'ferry' || ferryRideAt(leg, atKm)?.fromKm === atKm)
+    .map(crossing => ({ kind: 'crossing', atKm: crossing.atKm, crossing }));
 }
 
 function metOn(itinerary: Itinerary, slice: Slice): Met[] {
   const { leg, fromKm, toKm } = slice;
   const nights = leg.roadNights.filter(({ atKm }) => atKm > fromKm && atKm < toKm);
   return [
-    ...crossingsOn(itinerary, leg),
+    ...crossingsOn(leg),
     ...marksOf(leg.course, 'toll').map((mark): Met => ({ kind: 'toll', atKm: mark.atKm, mark })),
     ...sparseFuel(itinerary, leg),
     ...nights.map((night): Met => ({ kind: 'night', atKm: night.atKm, night })),
@@ -152,7 +142,9 @@ export function milestonesOf(itinerary: Itinerary, slices: readonly Slice[]): Mi
 
   const drivenTo = (placeKm: number): number =>
     sumBy(starts, ({ leg, fromKm, toKm, atKm }) =>
-      placeKm > atKm ? drivenKm(leg, fromKm, Math.min(toKm, fromKm + placeKm - atKm)) : 0,
+      placeKm > atKm
+        ? drivenKmOn({ leg, fromKm, toKm: Math.min(toKm, fromKm + placeKm - atKm) })
+        : 0,
     );
   return met
     .sort((a, b) => a.atKm - b.atKm)

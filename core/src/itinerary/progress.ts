@@ -1,57 +1,87 @@
-import type { CalendarDay, Stop, Trip, TripStatus } from '../records/index.ts';
-import { leastBy } from './lists.ts';
-import type { Itinerary, PlannedStop } from './types.ts';
+import { daysBetween } from '../calendar/index.ts';
+import {
+  compareText,
+  type CalendarDay,
+  type TripContent,
+  type TripStatus,
+} from '../records/index.ts';
+import { itineraryOf } from './itinerary.ts';
+import type { Answers } from './leg-answers.ts';
+import { reachedOnSchema, routeStops } from './stop-order.ts';
+import type { TripChange } from './trip-change.ts';
 
-/** The first stop after `index` that is not a drive-through. The trip's end always counts. */
-export function nextStopAfter(stops: readonly PlannedStop[], index: number): PlannedStop | null {
-  const ahead = stops.slice(index + 1);
-  return ahead.find(({ stop }) => stop.nights !== 0) ?? ahead.at(-1) ?? null;
+/** A trip that nobody ended gives way to the next one after so many days past its end. */
+const LEFT_FOR_DAYS = 30;
+
+type Progress = Pick<TripContent, 'trip' | 'stops'>;
+
+/** Under way from its start date or first mark, until its last stop is reached or it is ended. */
+export function statusOf({ trip, stops }: Progress, today: CalendarDay): TripStatus {
+  const route = routeStops(stops);
+  if (trip.status === 'done' || (route.length > 1 && route.at(-1)!.reachedOn)) {
+    return 'done';
+  }
+  const hasBegun =
+    (trip.startDate && trip.startDate <= today) || route.some(stop => stop.reachedOn);
+  return hasBegun ? 'active' : trip.status;
 }
 
 /**
- * The stops to write and the trip's new status, when a stop is reached on `day`.
- * A null day takes the mark back, along with later ones, which would still cover it.
+ * Marks a stop as reached on `day`, and throws at a day that cannot be. A null day takes the mark
+ * back, along with later ones, which would leave the stop behind all the same.
  */
 export function markReached(
-  { stops, lastReached }: Itinerary,
-  { stop, index }: PlannedStop,
+  { trip, stops }: Progress,
+  stopId: string,
   day: CalendarDay | null,
-): { stops: Stop[]; status: TripStatus } {
-  if (day) {
-    const farthest = Math.max(index, lastReached?.index ?? 0);
-    return {
-      stops: [{ ...stop, reachedOn: day }],
-      status: farthest > 0 && farthest === stops.length - 1 ? 'done' : 'active',
-    };
+  today: CalendarDay,
+): TripChange {
+  if (reachedOnSchema(stops, stopId, today).parse(day)) {
+    return { stops: [{ id: stopId, reachedOn: day, skipped: false }] };
   }
-  const marked = stops.filter(planned => planned.stop.reachedOn);
-  const cleared = marked.filter(planned => planned.index >= index);
+  const route = routeStops(stops);
+  const index = route.findIndex(({ id }) => id === stopId);
+  const cleared = index < 0 ? [] : route.slice(index).filter(stop => stop.reachedOn);
   return {
-    stops: cleared.map(planned => ({ ...planned.stop, reachedOn: null })),
-    status: cleared.length < marked.length ? 'active' : 'planning',
+    // 1.0.0 stored the status that the marks implied.
+    ...(cleared.length > 0 && trip.status !== 'planning' && { trip: { status: 'planning' } }),
+    stops: cleared.map(({ id }) => ({ id, reachedOn: null, leavesOn: null })),
   };
 }
 
-/** Active, or still being planned although its start has come. */
-export function mayBeUnderWay(
-  { status, startDate }: Pick<Trip, 'status' | 'startDate'>,
+/**
+ * The trip under way, else the next to start, else the last edited. Of several under way it is the
+ * one that today is a day of, and then the one that began or reached a stop last.
+ */
+export function homeTrip(
+  trips: readonly TripContent[],
+  answers: Answers,
   today: CalendarDay,
-): boolean {
-  return status === 'active' || (status === 'planning' && startDate !== null && startDate <= today);
-}
+): TripContent | null {
+  function rankOf(content: TripContent): [group: number, days: number] {
+    const { trip, stops } = content;
+    const status = statusOf(content, today);
+    if (status !== 'active') {
+      return status === 'planning' && trip.startDate
+        ? [2, daysBetween(today, trip.startDate)]
+        : [3, 0];
+    }
+    const daysPast = daysBetween(
+      itineraryOf(content, answers).days.at(-1)?.date ?? trip.startDate ?? today,
+      today,
+    );
+    const events = [trip.startDate, ...stops.map(stop => stop.reachedOn)].flatMap(day => day ?? []);
+    const quietDays = daysBetween(events.sort(compareText).at(-1) ?? today, today);
+    return daysPast > LEFT_FOR_DAYS ? [3, 0] : [Number(daysPast > 0), Math.abs(quietDays)];
+  }
 
-/** The latest active trip, else the next to start, else the last edited. */
-export function homeTrip<T extends Pick<Trip, 'status' | 'startDate' | 'updatedAt'>>(
-  trips: readonly T[],
-  today: CalendarDay,
-): T | null {
-  const latestFirst = [...trips].sort((a, b) => b.updatedAt - a.updatedAt);
-  const startsAt = ({ status, startDate }: T): number =>
-    status === 'planning' && startDate && startDate >= today ? Date.parse(startDate) : Infinity;
-  return (
-    latestFirst.find(trip => trip.status === 'active') ??
-    leastBy(latestFirst, startsAt) ??
-    latestFirst[0] ??
-    null
-  );
+  const ranked = trips
+    .map(content => ({ content, rank: trips.length > 1 ? rankOf(content) : ([0, 0] as const) }))
+    .sort(
+      (a, b) =>
+        a.rank[0] - b.rank[0] ||
+        a.rank[1] - b.rank[1] ||
+        b.content.trip.updatedAt - a.content.trip.updatedAt,
+    );
+  return ranked[0]?.content ?? null;
 }

@@ -3,9 +3,10 @@ import type { LegAnswer } from '../contract/index.ts';
 import { straightLineKm, type Projection } from '../geo/index.ts';
 import type { Point } from '../records/index.ts';
 import {
+  BED_REACH_KM,
   joinCourses,
   NEAR_ROAD_KM,
-  projectOnCourse,
+  projectPin,
   roadCourse,
   sliceCourse,
   type Course,
@@ -21,47 +22,47 @@ interface OldLeg {
   course: Course;
   from: Point;
   to: Point;
-  /** For any point near the road, its distances to the two ends add up to no more than this. */
+  /** For any point of the road, its distances to the two ends add up to no more than this. */
   reachKm: number;
 }
 
-// A phone can be offline for days, and each edit would project the same pins again.
-const projections = new WeakMap<Course, Map<string, Projection>>();
-
-function placeOn({ course, from, to, reachKm }: OldLeg, point: Point): number | null {
+function placeOn(
+  { course, from, to, reachKm }: OldLeg,
+  point: Point,
+  nearKm: number,
+): Projection | null {
   const key = pointKey(point);
-  if (key === pointKey(from)) {
-    return 0;
+  if (key === pointKey(from) || key === pointKey(to)) {
+    return { atKm: key === pointKey(from) ? 0 : course.lengthKm, offKm: 0 };
   }
-  if (key === pointKey(to)) {
-    return course.lengthKm;
-  }
-  if (straightLineKm(from, point) + straightLineKm(point, to) > reachKm) {
-    return null;
-  }
-  const known = projections.get(course) ?? new Map<string, Projection>();
-  const projection = known.get(key) ?? projectOnCourse(course, point);
-  projections.set(course, known.set(key, projection));
-  return projection.offKm <= NEAR_ROAD_KM ? projection.atKm : null;
+  const throughKm = straightLineKm(from, point) + straightLineKm(point, to);
+  return throughKm > reachKm + 2 * nearKm ? null : projectPin(course, point);
 }
 
 /** The road answers that a trip no longer asks for, from which its unanswered legs can borrow. */
 export class ReplacedLegs {
   private readonly legs: OldLeg[] = [];
   private readonly byStart: Map<string, OldLeg[]>;
+  private readonly beds: ReadonlySet<string>;
   private readonly index: Flatbush | null;
 
-  constructor(answers: ReadonlyMap<string, LegAnswer>, wanted: ReadonlySet<string>) {
+  /** `beds` has the `pointKey` of each stop that was picked for being beside the road. */
+  constructor(
+    answers: ReadonlyMap<string, LegAnswer>,
+    wanted: ReadonlySet<string>,
+    beds: ReadonlySet<string>,
+  ) {
+    this.beds = beds;
     answers.forEach((answer, key) => {
       if (answer.state === 'ok' && !wanted.has(key)) {
         const [from, to] = endsOfKey(key);
         const { distanceKm, offRoadKm } = answer;
-        const reachKm = distanceKm + offRoadKm.from + offRoadKm.to + 2 * NEAR_ROAD_KM;
+        const reachKm = distanceKm + offRoadKm.from + offRoadKm.to;
         this.legs.push({ course: roadCourse(answer), from, to, reachKm });
       }
     });
     this.byStart = groupBy(this.legs, leg => pointKey(leg.from));
-    this.index = indexBoxes(this.legs.map(leg => boxAround(leg.from, leg.reachKm)));
+    this.index = indexBoxes(this.legs.map(leg => boxAround(leg.from, leg.reachKm + BED_REACH_KM)));
   }
 
   /** The course with the fewest `faults`, and among those the shortest. */
@@ -97,15 +98,16 @@ export class ReplacedLegs {
   }
 
   private placesOf(point: Point): Map<OldLeg, number> {
-    const places = new Map<OldLeg, number>();
-    for (const at of this.index?.search(point.lon, point.lat, point.lon, point.lat) ?? []) {
-      const leg = this.legs[at]!;
-      const atKm = placeOn(leg, point);
-      if (atKm !== null) {
-        places.set(leg, atKm);
-      }
-    }
-    return places;
+    const nearKm = this.beds.has(pointKey(point)) ? BED_REACH_KM : NEAR_ROAD_KM;
+    const places = this.index!.search(point.lon, point.lat, point.lon, point.lat).flatMap(at => {
+      const place = placeOn(this.legs[at]!, point, nearKm);
+      return place ? [{ leg: this.legs[at]!, ...place }] : [];
+    });
+    // A bed belongs to the road that passes nearest to it.
+    const reachKm = Math.min(nearKm, ...places.map(({ offKm }) => offKm + NEAR_ROAD_KM));
+    return new Map(
+      places.filter(({ offKm }) => offKm <= reachKm).map(({ leg, atKm }) => [leg, atKm]),
+    );
   }
 
   /** The legs from `first`, through deleted stops, to one of `ends`; none when they do not connect. */

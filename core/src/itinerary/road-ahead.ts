@@ -1,15 +1,24 @@
 import { straightLineKm, type Projection } from '../geo/index.ts';
-import type { Point } from '../records/index.ts';
+import type { CalendarDay, Point } from '../records/index.ts';
 import { NEAR_ROAD_KM, projectOnCourse } from './course.ts';
-import { drivenKmAt } from './legs.ts';
+import { canPass, drivenKmAt, drivenKmOn } from './legs.ts';
 import { leastBy, sumBy } from './lists.ts';
-import { nextStopAfter } from './progress.ts';
-import type { Itinerary, Leg, PlannedStop } from './types.ts';
+import { wholeLeg } from './road-facts.ts';
+import { nextStopAfter } from './stop-order.ts';
+import { dayOn } from './today.ts';
+import type { Itinerary, Leg, PlannedStop, Slice } from './types.ts';
 
-/** Legs whose distances from a position differ by less are on one road: the earlier is meant. */
+/** Legs whose distances from a position differ by less are on one road. */
 const SAME_ROAD_KM = 0.2;
+/** A shorter move may be the position wandering, or a turn round a forecourt. */
+const REAL_MOVE_KM = 0.3;
 
 type PlaceOnLeg = Projection & { leg: Leg };
+
+/** A position, and the two ends of the last real move that led to it. */
+export interface Fix extends Point {
+  trail?: [from: Point, to: Point];
+}
 
 export interface RoadAhead {
   stop: PlannedStop;
@@ -18,86 +27,97 @@ export interface RoadAhead {
   atLeast: boolean;
   /** Null when none is mapped on the known road ahead. */
   fuelKm: number | null;
+  /** From here to the trip's end. */
+  slices: Slice[];
 }
 
-function legsAhead({ legs, lastReached }: Itinerary): Leg[] {
+/** The fix after the phone gives a new position. */
+export function movedTo(last: Fix | null, { lat, lon }: Point): Fix {
+  const point = { lat, lon };
+  const trail = last?.trail ?? [point, point];
+  return {
+    ...point,
+    trail: straightLineKm(trail[1], point) >= REAL_MOVE_KM ? [trail[1], point] : trail,
+  };
+}
+
+export function legsAhead({ legs, lastReached }: Itinerary): Leg[] {
   return legs.slice(lastReached?.index ?? 0);
 }
 
-function kmThrough({ from, to }: Leg, point: Point): number {
-  return straightLineKm(from.stop, point) + straightLineKm(point, to.stop);
-}
-
-/** Whether the road is long enough to pass by the point. It spares decoding most legs. */
-function canPass(leg: Leg, point: Point): boolean {
-  const slackKm = (leg.offRoadKm.from ?? 1) + (leg.offRoadKm.to ?? 1) + 2 * NEAR_ROAD_KM;
-  return leg.onRoad && kmThrough(leg, point) <= leg.course.lengthKm + slackKm;
-}
-
-function locate(legs: readonly Leg[], point: Point): PlaceOnLeg | null {
+/** A point's place on each leg that takes the road nearest to it, in driving order. */
+export function placesOnRoad(legs: readonly Leg[], point: Point): PlaceOnLeg[] {
   const places = legs
-    .filter(leg => canPass(leg, point))
+    .filter(leg => leg.onRoad && canPass(leg, point, NEAR_ROAD_KM))
     .map(leg => ({ leg, ...projectOnCourse(leg.course, point) }))
     .filter(place => place.offKm <= NEAR_ROAD_KM);
   const nearestKm = Math.min(...places.map(place => place.offKm));
-  return places.find(place => place.offKm <= nearestKm + SAME_ROAD_KM) ?? null;
+  return places.filter(place => place.offKm <= nearestKm + SAME_ROAD_KM);
 }
 
-/** The index at which a new stop adds least distance: never before the start or a reached stop. */
-export function bestInsertion(
+/**
+ * Where a position is on the route ahead. On a road that is driven twice the direction of travel
+ * decides, then the leg that is nearest to today's drive, and then the earlier.
+ */
+export function whereOnRoute(
   itinerary: Itinerary,
-  point: Point,
-): { index: number; addedKm: number } {
-  const legs = legsAhead(itinerary);
-  const last = itinerary.stops.at(-1);
-  const atEnd = {
-    index: itinerary.stops.length,
-    addedKm: last ? straightLineKm(last.stop, point) : 0,
+  fix: Fix,
+  today: CalendarDay | null,
+): PlaceOnLeg | null {
+  const places = placesOnRoad(legsAhead(itinerary), fix);
+  const driving = (today && dayOn(itinerary, today)?.slices) || [];
+  const isBackwards = ({ course }: Leg): boolean => {
+    const [from, to] = (fix.trail ?? []).map(point => projectOnCourse(course, point).atKm);
+    return to! < from!;
   };
-  const onRoad = locate(legs, point);
-  const detours = onRoad
-    ? [{ index: onRoad.leg.to.index, addedKm: 2 * onRoad.offKm }]
-    : legs.map(leg => ({
-        index: leg.to.index,
-        addedKm: kmThrough(leg, point) - straightLineKm(leg.from.stop, leg.to.stop),
-      }));
-  const { index, addedKm } = leastBy([atEnd, ...detours], option => option.addedKm)!;
-  return { index, addedKm: Math.max(0, Math.round(addedKm)) };
+  return places.length > 1
+    ? leastBy(
+        places,
+        ({ leg }) =>
+          2 * Number(isBackwards(leg)) + Number(!driving.some(slice => slice.leg === leg)),
+      )
+    : (places[0] ?? null);
 }
 
-function kmToFuel(legs: readonly Leg[], place: PlaceOnLeg): number | null {
-  let km = -drivenKmAt(place.leg, place.atKm);
-  for (const leg of legs.slice(place.leg.from.index)) {
-    if (!leg.onRoad) {
+function kmToFuel(slices: readonly Slice[]): number | null {
+  let km = 0;
+  for (const slice of slices) {
+    if (!slice.leg.onRoad) {
       break;
     }
-    const fuelAtKm = leg.course.fuelAtKm.find(atKm => leg !== place.leg || atKm >= place.atKm);
-    if (fuelAtKm !== undefined) {
-      return Math.round(km + drivenKmAt(leg, fuelAtKm));
+    const toKm = slice.leg.course.fuelAtKm.find(atKm => atKm >= slice.fromKm);
+    if (toKm !== undefined) {
+      return Math.round(km + drivenKmOn({ ...slice, toKm }));
     }
-    km += leg.km;
+    km += drivenKmOn(slice);
   }
   return null;
 }
 
 /**
- * The road distances to the next stop and the next mapped fuel, from a position or, with none,
- * from the last stop reached. Null off the route, and at its end.
+ * The road to the next stop and the next mapped fuel, from a position or, with none, from the last
+ * stop reached. Null off the route, and at its end.
  */
-export function roadAhead(itinerary: Itinerary, position: Point | null): RoadAhead | null {
-  const ahead = legsAhead(itinerary);
-  const place = position
-    ? locate(ahead, position)
-    : ahead[0] && { leg: ahead[0], atKm: 0, offKm: 0 };
+export function roadAhead(
+  itinerary: Itinerary,
+  fix: Fix | null,
+  today: CalendarDay | null = null,
+): RoadAhead | null {
+  const [first] = legsAhead(itinerary);
+  const place = fix ? whereOnRoute(itinerary, fix, today) : first && { leg: first, atKm: 0 };
   if (!place) {
     return null;
   }
-  const stop = nextStopAfter(itinerary.stops, place.leg.from.index)!;
-  const legs = itinerary.legs.slice(place.leg.from.index, stop.index);
+  const { leg, atKm } = place;
+  const stop = nextStopAfter(itinerary.stops, leg.from.index)!;
+  const legs = itinerary.legs.slice(leg.from.index, stop.index);
+  const slices = itinerary.legs.slice(leg.from.index).map(wholeLeg);
+  slices[0]!.fromKm = atKm;
   return {
     stop,
-    stopKm: Math.max(0, Math.round(sumBy(legs, leg => leg.km) - drivenKmAt(place.leg, place.atKm))),
-    atLeast: legs.some(leg => leg.approximate),
-    fuelKm: kmToFuel(itinerary.legs, place),
+    stopKm: Math.max(0, Math.round(sumBy(legs, each => each.km) - drivenKmAt(leg, atKm))),
+    atLeast: legs.some(each => each.approximate),
+    fuelKm: kmToFuel(slices),
+    slices,
   };
 }

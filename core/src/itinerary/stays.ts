@@ -1,12 +1,14 @@
 import { straightLineKm } from '../geo/index.ts';
-import type { Lodging, Point } from '../records/index.ts';
-import { groupBy, leastBy, sumBy } from './lists.ts';
-import { nearestFinder } from './nearby.ts';
-import type { Itinerary, Leg, PlannedStop, RoadNight, Stay } from './types.ts';
+import type { CalendarDay, Lodging, Point } from '../records/index.ts';
+import { BED_REACH_KM, projectPin } from './course.ts';
+import { canPass } from './legs.ts';
+import { groupBy, leastBy } from './lists.ts';
+import { boxAround, indexBoxes, nearestFinder } from './nearby.ts';
+import type { Day, Itinerary, Leg, PlannedStop, Stay } from './types.ts';
 
 const STOP_REACH_KM = 50;
 /** Two stops this near each other are in one town. */
-const TOWN_KM = 10;
+export const TOWN_KM = 10;
 
 /** Gives each entry its stop, and each automatic stop its entries' nights. */
 export function attachToStops(lodgings: readonly Lodging[], stops: readonly PlannedStop[]): Stay[] {
@@ -41,56 +43,62 @@ export function routePosition({ roadNight, nearestStop }: Stay): number {
     : (nearestStop?.index ?? 0);
 }
 
-function byRoute(a: Stay, b: Stay): number {
+export function byRoute(a: Stay, b: Stay): number {
   return routePosition(a) - routePosition(b);
 }
 
-/** Between the towns on either side, which is near enough and decodes no road. */
-function roughPlace({ leg: { course, from, to }, atKm }: RoadNight): Point {
-  const passed = course.towns.filter(town => town.atKm <= atKm).length;
-  const before = course.towns[passed - 1] ?? { lat: from.stop.lat, lon: from.stop.lon, atKm: 0 };
-  const after = course.towns[passed] ?? {
-    lat: to.stop.lat,
-    lon: to.stop.lon,
-    atKm: course.lengthKm,
-  };
-  const share = (atKm - before.atKm) / (after.atKm - before.atKm || 1);
-  return {
-    lat: before.lat + (after.lat - before.lat) * share,
-    lon: before.lon + (after.lon - before.lon) * share,
-  };
-}
+/** The entries along a leg. One with no `atKm` is at the stop that the leg leaves. */
+export type FindBeds = (leg: Leg) => { stay: Stay; atKm: number | null }[];
 
-/** A bed at a drive-through serves for the night before it is passed, or the night after. */
-function canReplace({ stop }: Stay, night: RoadNight): boolean {
-  return !stop || night.day === stop.day || night.day === stop.day - 1;
-}
-
-/** Lets each entry that has no stop to sleep at take the nearest free night on the road. */
-export function attachToRoadNights(stays: Stay[], legs: readonly Leg[]): void {
-  const isPassed = ({ nights, index }: PlannedStop): boolean =>
-    nights === 0 && index > 0 && index < legs.length;
-  const wayside = stays.filter(
-    ({ stop, lodging }) => lodging.nights > 0 && (!stop || isPassed(stop)),
+/** Finds the entries that have no stop to sleep at, and so can take a night on the road. */
+export function bedFinder(stays: readonly Stay[]): FindBeds {
+  const atStop = groupBy(
+    stays.filter(({ stop, lodging }) => lodging.nights > 0 && !stop?.nights),
+    stay => stay.stop,
   );
-  const nights = wayside.length > 0 ? legs.flatMap(leg => leg.roadNights) : [];
-  if (nights.length === 0) {
-    return;
-  }
-  const free = new Set(nights);
-  const nearestTo = nearestFinder(nights, roughPlace);
-  // Of two entries that want one night, the nearer has it.
-  const claims = wayside
-    .map(stay => ({ stay, km: straightLineKm(stay.lodging, roughPlace(nearestTo(stay.lodging)!)) }))
-    .sort((a, b) => a.km - b.km);
-  for (const { stay } of claims) {
-    if (free.size === 0) {
-      break;
+  const far = atStop.get(null) ?? [];
+  const index = indexBoxes(far.map(({ lodging }) => boxAround(lodging, BED_REACH_KM)));
+  return leg => [
+    ...(atStop.get(leg.from) ?? []).map(stay => ({ stay, atKm: null })),
+    ...(index?.search(...boxAround(leg.from.stop, leg.course.lengthKm)) ?? [])
+      .filter(at => canPass(leg, far[at]!.lodging, BED_REACH_KM) && !far[at]!.roadNight)
+      .flatMap(at => {
+        const { atKm, offKm } = projectPin(leg.course, far[at]!.lodging);
+        return offKm <= BED_REACH_KM ? [{ stay: far[at]!, atKm }] : [];
+      }),
+  ];
+}
+
+/** Gives each night its entry. Those of one stop follow one another, but for one added for a date. */
+export function giveBeds(days: readonly Day[], stays: readonly Stay[]): void {
+  const staysAt = groupBy(stays, stay => stay.roadNight ?? stay.stop);
+  const used = new Map<Stay, number>();
+  for (const day of days) {
+    const own = day.hasNight && staysAt.get(day.to);
+    if (own) {
+      const turnOf = (stay: Stay): number => {
+        const date = stay.lodging.addedFor?.slice(0, day.date?.length);
+        if ((used.get(stay) ?? 0) >= stay.lodging.nights || (date && day.date && date > day.date)) {
+          return Infinity;
+        }
+        return Number(date !== day.date);
+      };
+      day.stay = leastBy(own, turnOf);
     }
-    stay.roadNight = nearestTo(stay.lodging, night => free.has(night) && canReplace(stay, night));
-    free.delete(stay.roadNight!);
+    if (day.stay) {
+      used.set(day.stay, (used.get(day.stay) ?? 0) + 1);
+    }
   }
-  stays.sort(byRoute);
+}
+
+/** Its date has passed, or a stop of a later day has been reached. */
+export function isBehind({ lastReached }: Itinerary, day: Day, today: CalendarDay | null): boolean {
+  return day.day < (lastReached?.day ?? 0) || Boolean(today && day.date && day.date < today);
+}
+
+export function needsBed(itinerary: Itinerary, day: Day, today: CalendarDay | null): boolean {
+  const isOnBoard = day.to.kind === 'night' && day.to.part?.ferry;
+  return day.hasNight && !day.stay && !isOnBoard && !isBehind(itinerary, day, today);
 }
 
 /**
@@ -122,12 +130,16 @@ export function staysByCountry({
   return [...groups].map(([countryCode, own]) => ({ countryCode, stays: own }));
 }
 
-/** The stops with nights that no entry covers, and how many. */
-export function openNights({ stops, stays }: Itinerary): Map<PlannedStop, number> {
-  const staysAt = groupBy(stays, stay => stay.stop);
-  const open = stops.map(stop => {
-    const covered = sumBy(staysAt.get(stop) ?? [], stay => stay.lodging.nights);
-    return [stop, stop.nights - covered] as const;
-  });
-  return new Map(open.filter(([, nights]) => nights > 0));
+/** The stops with nights still to come that no entry covers, and how many. */
+export function openNights(
+  itinerary: Itinerary,
+  today: CalendarDay | null = null,
+): Map<PlannedStop, number> {
+  const open = new Map<PlannedStop, number>();
+  for (const day of itinerary.days) {
+    if (day.to.kind === 'stop' && needsBed(itinerary, day, today)) {
+      open.set(day.to, (open.get(day.to) ?? 0) + 1);
+    }
+  }
+  return open;
 }

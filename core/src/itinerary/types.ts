@@ -6,6 +6,7 @@ import type {
   Closure,
   Lodging,
   Stop,
+  TripContent,
 } from '../records/index.ts';
 import type { Course } from './course.ts';
 
@@ -32,19 +33,32 @@ export interface Totals extends Travel {
 }
 
 export interface Dated {
-  /** From 1, as planned. */
+  /** From 1. */
   day: number;
   date: CalendarDay | null;
 }
 
-export interface PlannedStop extends Dated {
+/** A place that the trip comes to on a day, and where it may stay. */
+interface Stopover extends Dated {
+  /** Behind the last stop reached, those that really passed. */
+  nights: number;
+  /** Null when the road's heights are not known. */
+  metres: number | null;
+}
+
+export interface PlannedStop extends Stopover {
+  kind: 'stop';
   stop: Stop;
+  /** Among the stops that are not skipped. */
   index: number;
   /** Its own or, until it has one, that of the road or the stop beside it. */
   countryCode: string | null;
-  nights: number;
+  /** For its pinned date. */
   daysLate: number;
+  /** It is marked, or it is the start and a later stop is. */
   reached: boolean;
+  /** It is the last stop reached, or comes before that one. */
+  behind: boolean;
 }
 
 export interface RoadFacts {
@@ -80,10 +94,12 @@ export interface Leg extends Travel {
   parts: Part[];
   /** Countries that it crosses and neither of its stops is in. */
   through: string[];
+  crossings: Crossing[];
   waitMinutes: number;
   /** Set for a pin more than 1 km from the road. */
   offRoadKm: { from: number | null; to: number | null };
-  longDay: boolean;
+  /** The longest of the days over the daily limit that end on it. */
+  longDayMinutes: number | null;
   roadNights: RoadNight[];
   /** Those worth showing: the trip's longest, and any that strains the range. */
   fuelGaps: (FuelGap & { kmOnLeg: number })[];
@@ -102,23 +118,57 @@ export interface Part extends Slice, Travel {
   ferry: boolean;
 }
 
-/** The legs from one stop with a night to the next. */
-export interface Drive {
-  legs: Leg[];
+/** Somewhere that a day of a drive could end. */
+export interface NightPlace {
+  leg: Leg;
+  /** Null at the stop that the leg leaves. On a ferry, the night is on board. */
+  part: Part | null;
+  atKm: number;
+  /** Since the drive began, with typed waits. */
   minutes: number;
-  days: number;
-  minutesPerDay: number;
-  long: boolean;
+  countryCode: string | null;
+  metres: number | null;
+  town: LegTown | null;
+  /** The entry beside the road that the night is spent at. */
+  stay: Stay | null;
 }
 
-export interface RoadNight extends Dated {
-  leg: Leg;
-  part: Part;
-  countryCode: string | null;
-  atKm: number;
-  /** To offer as a stop with one night, at `townIndex` among the stops. */
-  town: LegTown | null;
-  townIndex: number;
+/** The legs from one night at a stop to the next, as planned. */
+export interface Drive {
+  legs: Leg[];
+  /** With typed waits. */
+  minutes: number;
+  /** Where each day but the last ends. */
+  nights: NightPlace[];
+  /** What a bed found on the way, which ends it, has added to the days planned before. */
+  daysAdded: number;
+}
+
+export interface RoadNight extends Stopover, NightPlace {
+  kind: 'night';
+  drive: Drive;
+}
+
+/** Where a day begins or ends. */
+export type Halt = PlannedStop | RoadNight;
+
+export interface Day extends Dated, Travel {
+  from: Halt;
+  to: Halt;
+  /** Its length of the route. None on a day of rest. */
+  slices: Slice[];
+  /** The stops that it comes to. */
+  stops: PlannedStop[];
+  crossings: Crossing[];
+  waitMinutes: number;
+  /** An approximate leg is in it. */
+  atLeast: boolean;
+  /** With its typed waits, it is over the daily limit. */
+  isLong: boolean;
+  /** False on the trip's last day. */
+  hasNight: boolean;
+  /** The lodging entry for its night. */
+  stay: Stay | null;
 }
 
 /** Where a lodging entry falls in the trip. */
@@ -131,32 +181,51 @@ export interface Stay {
   roadNight: RoadNight | null;
 }
 
+/** A place with fuel. On a leg with no facts it has no name. */
+export interface Station {
+  leg: Leg;
+  atKm: number;
+  name: string | null;
+  near: string | null;
+}
+
 export interface FuelGap {
   km: number;
-  /** It ends where the known road does, not at fuel. */
+  /** Null where it ends with the known road, and not at fuel. */
+  from: Station | null;
+  to: Station | null;
+  slices: Slice[];
+  /** One of its ends is null. */
   atLeast: boolean;
   /** Set when it is over 80% of the range: what to carry so as to keep a fifth of the tank. */
   spareLitres: number | null;
 }
 
-interface Crossing<Kind extends 'border' | 'ferry'> {
+interface CrossingOf<Kind extends 'border' | 'ferry'> {
   kind: Kind;
+  key: string;
   leg: Leg;
+  /** The part that it opens. Null for a border at the very end of the leg. */
+  part: Part | null;
   atKm: number;
   /** Null on a leg with no facts, and at a border that only a stop's country implies. */
   mark: MarkOf<Kind> | null;
   /** Driven since the leg's start. */
   afterKm: number;
   waitMinutes: number;
+  /** What the wait takes of the daily limit: nothing, unless the traveller typed it. */
+  countedMinutes: number;
 }
 
-export type Row = { key: string } & (
-  | { kind: 'stop'; stop: PlannedStop }
-  | { kind: 'leg'; leg: Leg }
-  | { kind: 'night'; night: RoadNight }
-  | ({ km: number; minutes: number } & Crossing<'ferry'>)
-  | ({ from: string | null; to: string | null } & Crossing<'border'>)
-);
+export type Crossing =
+  | ({ km: number; minutes: number } & CrossingOf<'ferry'>)
+  | ({ from: string | null; to: string | null } & CrossingOf<'border'>);
+
+export type Row =
+  | { kind: 'stop'; key: string; stop: PlannedStop }
+  | { kind: 'leg'; key: string; leg: Leg }
+  | { kind: 'night'; key: string; night: RoadNight }
+  | Crossing;
 
 export interface CountryTotals extends Totals {
   /** Null only while no stop or road of the trip has a country. */
@@ -172,17 +241,32 @@ export interface Stretch extends CountryTotals {
 
 export interface Itinerary {
   stops: PlannedStop[];
+  /** Each stands in the list before the stop of that index. */
+  skipped: { stop: Stop; beforeIndex: number }[];
   legs: Leg[];
   stretches: Stretch[];
   countries: CountryTotals[];
   totals: Totals & { days: number; borders: number };
   drives: Drive[];
+  days: Day[];
+  /** Lost on the way so far, against the start date and the nights planned. Negative when early. */
+  daysBehind: number;
+  /** Between the last day and the return date. Negative when over, and null without both dates. */
+  daysToSpare: number | null;
   /** One for each closed crossing, however many phones closed it. */
   closures: Closure[];
   /** In route order. */
   stays: Stay[];
+  /** Those that are long or strain the range, in driving order. */
+  fuelGaps: FuelGap[];
   longestFuelGap: FuelGap | null;
   rangeKm: number | null;
   lastReached: PlannedStop | null;
   nextStop: PlannedStop | null;
+}
+
+/** A trip's records, and what follows from them. */
+export interface TripView {
+  content: TripContent;
+  itinerary: Itinerary;
 }

@@ -17,7 +17,7 @@ function exitOf({ rows, parts }: Stretch): LonLat[] {
 }
 
 function isIn(stretch: Stretch, { stop, roadNight, nearestStop }: Stay): boolean {
-  return !stop && roadNight
+  return !stop && roadNight?.part
     ? stretch.parts.includes(roadNight.part)
     : stretch.stops.some(own => own === (stop ?? nearestStop));
 }

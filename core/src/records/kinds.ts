@@ -39,6 +39,7 @@ export const KINDS = {
     sort: byOrder,
     groups: [['lat', 'lon', 'countryCode']],
     geocoded: ['name', 'countryCode'],
+    once: 'addedFor',
   }),
   closure: kind({ schema: closureBodySchema, list: 'closures', groups: [['lat', 'lon']] }),
   expense: kind({
@@ -56,6 +57,7 @@ export const KINDS = {
       ['cost', 'currency', 'rateToBRL'],
     ],
     geocoded: ['countryCode'],
+    once: 'addedFor',
   }),
   crossingNote: kind({
     schema: crossingNoteBodySchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_PLACE_NAME, nightsSchema } from './stop.ts';
+import { addedForSchema, MAX_PLACE_NAME, nightsSchema } from './stop.ts';
 import { LODGING_TYPES } from './trip.ts';
 import {
   countryCodeSchema,
@@ -25,6 +25,7 @@ export const lodgingBodySchema = pointSchema.extend({
   countryCode: countryCodeSchema.nullable().default(null),
   /** The stop that the traveller picked. Null means the nearest one. */
   stopId: idSchema.nullable().default(null),
+  addedFor: addedForSchema,
 });
 
 export type LodgingBody = z.infer<typeof lodgingBodySchema>;

@@ -36,6 +36,22 @@ export const chosenWaySchema = z.object({
 });
 export type ChosenWay = z.infer<typeof chosenWaySchema>;
 
+export const MAX_STOP_NOTE = 2000;
+
+/** The days of the drive that leaves a stop, as they stood when the traveller picked a town. */
+const heldDriveSchema = z.object({
+  toStopId: idSchema,
+  /** Its time and the daily limit then. It lapses when they change. */
+  minutes: z.int().nonnegative(),
+  hours: z.number(),
+  /** For each night on the road, the time to it, and the name of its town if it has one. */
+  nights: z.array(z.object({ minutes: z.int(), town: text(0, MAX_PLACE_NAME).nullable() })),
+});
+export type HeldDrive = z.infer<typeof heldDriveSchema>;
+
+/** Names the night that a stop or an entry was added for, so that two phones make one record. */
+export const addedForSchema = text(1, 120).nullable().default(null);
+
 export const stopBodySchema = pointSchema.extend({
   tripId: idSchema,
   order: z.int(),
@@ -51,6 +67,17 @@ export const stopBodySchema = pointSchema.extend({
   lodgingStyle: z.enum(LODGING_TYPES).nullable().default(null),
   /** How to get from here to the stop that came next when it was chosen. */
   way: chosenWaySchema.extend({ nextStopId: idSchema }).nullable().default(null),
+  note: text(0, MAX_STOP_NOTE).nullable().default(null),
+  /** The kind that search gave its place, such as "town" or "pass". */
+  placeKind: text(1, 40).nullable().default(null),
+  /** It stays in the list, and out of the route. */
+  skipped: z.boolean().default(false),
+  /** The traveller stayed on until this day. Being a date, it is the same from two phones. */
+  leavesOn: calendarDaySchema.nullable().default(null),
+  /** The day on which the traveller chose to sleep here that very night. */
+  expectedOn: calendarDaySchema.nullable().default(null),
+  drive: heldDriveSchema.nullable().default(null),
+  addedFor: addedForSchema,
 });
 
 export type StopBody = z.infer<typeof stopBodySchema>;

@@ -54,6 +54,9 @@ export const tripBodySchema = z.object({
   name: text(1, MAX_TRIP_NAME),
   vehicleType: z.enum(VEHICLE_TYPES),
   startDate: calendarDaySchema.nullable().default(null),
+  /** The day to be back by. */
+  returnDate: calendarDaySchema.nullable().default(null),
+  /** What the traveller set. The one to show also follows from dates and stops: see `statusOf`. */
   status: z.enum(TRIP_STATUSES).default('planning'),
   source: z.enum(TRIP_SOURCES).default('manual'),
   budgetBRL: positiveDecimalSchema.nullable().default(null),
@@ -75,7 +78,13 @@ export const tripBodySchema = z.object({
   countryNightPrices: z.record(countryCodeSchema, nightPricesSchema).default({}),
   /** The length of the imported track, to compare with the routed trip. */
   trackKm: z.number().nonnegative().nullable().default(null),
+  /** For a night on the road where the traveller stayed on: by its date, the day of leaving. */
+  roadStays: z.record(calendarDaySchema, calendarDaySchema).default({}),
 });
 
 export type TripBody = z.infer<typeof tripBodySchema>;
 export type Trip = TripBody & Saved;
+
+export function tripLodgingStyle(trip: TripBody): LodgingType {
+  return trip.lodgingStyle ?? (trip.vehicleType === 'motorhome' ? 'camping' : 'lodging');
+}

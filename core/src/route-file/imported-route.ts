@@ -11,7 +11,7 @@ export interface ImportedStop extends Pick<StopBody, 'name' | 'lat' | 'lon' | 'n
 
 export type ImportedClosure = Omit<ClosureBody, 'tripId' | 'afterStopId'>;
 
-export interface ImportedLodging extends Omit<LodgingBody, 'tripId' | 'stopId'> {
+export interface ImportedLodging extends Omit<LodgingBody, 'tripId' | 'stopId' | 'addedFor'> {
   /** The stop that the traveller picked, as an index into the route's stops. */
   stopIndex: number | null;
 }

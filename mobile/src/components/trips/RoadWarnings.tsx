@@ -1,4 +1,9 @@
-import type { RoadFacts, Travel } from '@sulear/core/itinerary';
+import {
+  HIGH_ROAD_METRES,
+  NOTABLE_GRAVEL_KM,
+  type RoadFacts,
+  type Travel,
+} from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../ui/Badge';
@@ -15,9 +20,6 @@ interface Warning {
   label: string;
 }
 
-/** Less is only the track to a campsite. */
-export const NOTABLE_GRAVEL_KM = 5;
-const HIGH_METRES = 3500;
 const LONG_FERRY_KM = 10;
 
 export function useRoadWarnings({ gravelKm, ferryKm }: Travel, facts: RoadFacts | null): Warning[] {
@@ -29,7 +31,7 @@ export function useRoadWarnings({ gravelKm, ferryKm }: Travel, facts: RoadFacts 
       icon: 'road-variant',
       label: t('routeWords.gravel', { km: format.km(gravelKm) }),
     },
-    metres > HIGH_METRES && { icon: 'image-filter-hdr', label: format.metres(metres) },
+    metres > HIGH_ROAD_METRES && { icon: 'image-filter-hdr', label: format.metres(metres) },
     ferryKm >= LONG_FERRY_KM && {
       icon: 'ferry',
       label: t('route.byFerry', { km: format.km(ferryKm) }),

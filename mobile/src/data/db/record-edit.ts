@@ -44,6 +44,12 @@ export class RecordEdit extends RecordDraft {
     return this.save(addOnce(kind, body, this.find(onceId(kind, body)!), this.now, copied));
   }
 
+  /** Adds or replaces such a thing. Of two phones, the one that chose later has its `chosen` values kept. */
+  chooseOnce<K extends ChildKind>(kind: K, body: BodyInputOf<K>, chosen: readonly string[]): void {
+    const stamps: object = Object.fromEntries(chosen.map(key => [key, this.now]));
+    this.update(kind, this.addOnce(kind, body, stamps).id, body);
+  }
+
   /** Stamps only what differs. It brings back anything but a trip that was deleted meanwhile. */
   update<K extends RecordKind>(_kind: K, id: string, change: Partial<BodyInputOf<K>>): RecordOf<K> {
     return this.save(editRecord(this.held(id), change, this.now));

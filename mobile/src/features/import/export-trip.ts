@@ -1,4 +1,10 @@
-import { partLine, pointOnCourse, type Itinerary, type Leg } from '@sulear/core/itinerary';
+import {
+  partLine,
+  pointOnCourse,
+  routeStops,
+  type Itinerary,
+  type Leg,
+} from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
 import { gpxFileName, writeGpx } from '@sulear/core/route-file';
 import type { TripContent } from '../../data/library';
@@ -24,7 +30,7 @@ export function exportTrip(
     mimeType: 'application/gpx+xml',
     text: writeGpx({
       name: trip.name,
-      stops,
+      stops: routeStops(stops),
       legs: legs.map(leg => ({ way: leg.way, shaping: shapingPoints(leg) })),
       closures,
       roads,

@@ -6,6 +6,7 @@ import {
   lastReachedId,
   outlineOf,
   pairOf,
+  routeStops,
   withWay,
   type Leg,
 } from '@sulear/core/itinerary';
@@ -38,7 +39,7 @@ function saveWay({ from, to }: Leg, road: Line, choice: Omit<ChosenWay, 'outline
   const line = measureLine([toLonLat(from.stop), ...road, toLonLat(to.stop)]);
   const way = { ...choice, outline: outlineOf(line, choice.via) };
   return editRecords((edit, library) => {
-    const { stops } = contentOf(library, from.stop.tripId);
+    const stops = routeStops(contentOf(library, from.stop.tripId).stops);
     const index = stops.findIndex(stop => stop.id === from.stop.id);
     if (index < 0 || !stops[index + 1]) {
       throw new RecordGoneError();

@@ -3,5 +3,5 @@ export { useClosurePreview } from './closure-preview';
 export { attachLegs, retryLeg } from './job';
 export { routeWholeTrip } from './missing-legs';
 export { useSampleRoads } from './sample-roads';
-export { useItinerary, useRoutingFailed, type Legs } from './store';
+export { useItinerary, useLegs, useRoutingFailed, type Legs } from './store';
 export { useWays } from './ways';

@@ -11,10 +11,11 @@ export const useLegs = create<Legs>(() => new Map());
 export const useRoutingFailed = create<boolean>(() => false);
 
 /** Legs, countries and days, derived afresh from the records whenever one of them changes. */
-export function useItinerary({ trip, stops, lodgings, closures }: TripContent): Itinerary {
+export function useItinerary(content: TripContent): Itinerary {
+  const { trip, stops, lodgings, closures, crossingNotes } = content;
   const legs = useLegs();
   return useMemo(
-    () => buildItinerary(trip, stops, legs, lodgings, closures),
-    [trip, stops, legs, lodgings, closures],
+    () => buildItinerary(trip, stops, legs, lodgings, closures, crossingNotes),
+    [trip, stops, legs, lodgings, closures, crossingNotes],
   );
 }

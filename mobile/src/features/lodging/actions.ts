@@ -3,7 +3,7 @@ import type { Place } from '@sulear/core/contract';
 import { expenseForLodging, repricedExpense } from '@sulear/core/estimate';
 import { encodePolyline, straightLineKm, toLonLat } from '@sulear/core/geo';
 import { bestInsertion, type Itinerary } from '@sulear/core/itinerary';
-import type { Lodging, LodgingBody, Point } from '@sulear/core/records';
+import type { BodyInputOf, Lodging, LodgingBody, Point } from '@sulear/core/records';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchPlacesAlong } from '../../data/api/places-along';
 import { editRecords } from '../../data/library';
@@ -18,7 +18,7 @@ export const CAMPSITE_REACH_KM = 40;
 
 export type NearbyPlace = Place & { km: number };
 
-export function addLodging(body: LodgingBody): Promise<Lodging> {
+export function addLodging(body: BodyInputOf<'lodging'>): Promise<Lodging> {
   return editRecords(edit => edit.create('lodging', body));
 }
 

@@ -16,6 +16,8 @@ export interface PickedPlace extends Point {
   countryCode: string | null;
   /** With no signal, the traveller left the country on offer as it was. */
   isCountryGuessed?: boolean;
+  /** Set for a place that search found. */
+  kind?: Place['kind'];
 }
 
 export type PlaceSearch =

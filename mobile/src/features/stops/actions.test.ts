@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { addDays, localDay } from '@sulear/core/calendar';
+import { itineraryOf, routeStops, sleepHere, statusOf } from '@sulear/core/itinerary';
 import { MAX_STOPS, ORDER_GAP } from '@sulear/core/records';
 import { afterEach, expect, test } from 'vitest';
 import { describeFailure, useFeedback } from '../../components/ui/feedback';
 import { attachLibrary, editRecords, useLibrary } from '../../data/library';
 import { closeWorkspace, openWorkspace } from '../../data/workspace';
 import { i18n } from '../../i18n';
-import { addStop, reachToday, removeStop, updateStop } from './actions';
+import { addStop, changeTrip, reachStop, removeStop, skipStop, updateStop } from './actions';
 
 afterEach(closeWorkspace);
 
@@ -48,26 +50,74 @@ test('one stop past the limit is refused in words, even by Undo', async () => {
 test('the trip’s status follows the stops reached, and taking one back clears the later ones', async () => {
   const { content } = await tripWith(['A', 'B', 'C']);
   const [, b, c] = content().stops;
-  await updateStop(b, { reachedOn: '2027-02-02' });
-  expect(content().trip.status).toBe('active');
-  await updateStop(c, { reachedOn: '2027-02-03' });
-  expect(content().trip.status).toBe('done');
+  await updateStop(b, { reachedOn: '2026-02-02' });
+  expect(statusOf(content(), localDay())).toBe('active');
+  await updateStop(c, { reachedOn: '2026-02-03' });
+  expect(statusOf(content(), localDay())).toBe('done');
   await updateStop(b, { reachedOn: null });
-  expect(content().trip.status).toBe('planning');
+  expect(statusOf(content(), localDay())).toBe('planning');
   expect(content().stops.map(stop => stop.reachedOn)).toEqual([null, null, null]);
 });
 
 test('a last stop that is moved up and reached in one save does not end the trip', async () => {
   const { content } = await tripWith(['A', 'B', 'C']);
-  await updateStop(content().stops[2], { index: 1, reachedOn: '2027-02-02' });
-  expect(content().trip.status).toBe('active');
+  await updateStop(content().stops[2], { index: 1, reachedOn: '2026-02-02' });
+  expect(statusOf(content(), localDay())).toBe('active');
 });
 
 test('undoing an arrival gives the trip back the status that it had', async () => {
   const { tripId, content } = await tripWith(['A', 'B']);
   await editRecords(edit => edit.update('trip', tripId, { status: 'active' }));
-  await reachToday(content().stops[1], 'reached');
-  expect(content().trip.status).toBe('done');
+  await reachStop(content().stops[1], '2026-02-01', 'reached');
+  expect(statusOf(content(), localDay())).toBe('done');
   await undo();
-  expect([content().trip.status, content().stops[1].reachedOn]).toEqual(['active', null]);
+  expect([statusOf(content(), localDay()), content().stops[1].reachedOn]).toEqual(['active', null]);
+});
+
+test('a day that has not come is refused in words, and nothing of that save is kept', async () => {
+  await i18n.changeLanguage('en');
+  const { content } = await tripWith(['A', 'B']);
+  const saving = updateStop(content().stops[1], { name: 'C', reachedOn: addDays(localDay(), 30) });
+  expect(await saving.catch(describeFailure)).toBe('That day has not come yet.');
+  expect(content().stops[1]).toMatchObject({ name: 'B', reachedOn: null });
+});
+
+test('a stop added to a trip that was ended opens it again', async () => {
+  const { tripId, content } = await tripWith(['A', 'B']);
+  await editRecords(edit => edit.update('trip', tripId, { status: 'done' }));
+  await addStop(tripId, place('C'));
+  expect(statusOf(content(), localDay())).toBe('active');
+});
+
+test('a skipped stop keeps its place among new ones, and Undo puts it back on the route', async () => {
+  const { tripId, content } = await tripWith(['A', 'B', 'C', 'E']);
+  const route = () =>
+    routeStops(content().stops)
+      .map(stop => stop.name)
+      .join('');
+  await skipStop(content().stops[1], true, 'skipped');
+  await addStop(tripId, place('D'), 2);
+  expect(route()).toBe('ACDE');
+  await undo();
+  expect(route()).toBe('ABCDE');
+});
+
+test('one Undo takes back a bed with its stop, or a second choice of bed', async () => {
+  const { tripId, content } = await tripWith(['A']);
+  await addStop(tripId, { ...place('B'), lat: -34 });
+  await editRecords(edit => edit.update('trip', tripId, { startDate: localDay() }));
+  const names = () => [...content().stops, ...content().lodgings].map(({ name }) => name);
+  const sleepAt = (name, lat) => {
+    const view = { content: content(), itinerary: itineraryOf(content(), new Map()) };
+    const bed = { ...place(name), lat, countryCode: 'AR', kind: 'campsite', type: 'camping' };
+    return changeTrip(tripId, sleepHere(view, bed, localDay(), null), 'added');
+  };
+  await sleepAt('Sol', -31);
+  await undo();
+  expect(names()).toEqual(['A', 'B']);
+  await sleepAt('Luna', -32);
+  await sleepAt('Mar', -33);
+  expect(names()).toEqual(['A', 'Mar', 'B', 'Mar']);
+  await undo();
+  expect(names()).toEqual(['A', 'Luna', 'B', 'Luna']);
 });

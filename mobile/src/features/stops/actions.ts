@@ -1,67 +1,70 @@
 import { localDay } from '@sulear/core/calendar';
-import { buildItinerary, hasWayLapsed, markReached, withoutStop } from '@sulear/core/itinerary';
+import {
+  hasWayLapsed,
+  markReached,
+  placeOnRoute,
+  routeStops,
+  withoutStop,
+  type TripChange,
+} from '@sulear/core/itinerary';
 import {
   byOrder,
   MAX_STOPS,
-  placeAt,
   type BodyInputOf,
   type CalendarDay,
   type Stop,
 } from '@sulear/core/records';
 import { z } from 'zod';
 import type { RecordEdit } from '../../data/db/record-edit';
-import { contentOf, editRecords, type TripContent } from '../../data/library';
+import { contentOf, editRecords } from '../../data/library';
 import { i18n } from '../../i18n';
 import { amendWays } from '../legs';
 import type { PickedPlace } from '../places';
 import { offerUndo } from '../trips';
+import { writeChange } from './write-change';
 
 export type StopFields = Omit<BodyInputOf<'stop'>, 'tripId' | 'order'>;
-export type NewStop = StopFields & Pick<PickedPlace, 'isCountryGuessed'>;
+export type NewStop = StopFields & Pick<PickedPlace, 'isCountryGuessed' | 'kind'>;
 
 const stopCountSchema = z.number().max(MAX_STOPS, `tooManyStops:${MAX_STOPS}`);
 
 /** Gives the stops as they then stand. */
 function putAt(edit: RecordEdit, stops: Stop[], stop: Stop, index: number): Stop[] {
   const moved = new Map(
-    placeAt(stops, stop, index).map(({ id, order }) => [
+    placeOnRoute(stops, stop, index).map(({ id, order }) => [
       id,
-      id === stop.id ? edit.update('stop', id, { order }) : edit.amend('stop', id, { order }),
+      id === stop.id
+        ? edit.update('stop', id, { order, expectedOn: null })
+        : edit.amend('stop', id, { order }),
     ]),
   );
-  return stops.map(other => moved.get(other.id) ?? other).sort(byOrder);
+  return [...stops.filter(({ id }) => !moved.has(id)), ...moved.values()].sort(byOrder);
 }
 
-function setReached(
-  edit: RecordEdit,
-  { trip, stops }: TripContent,
-  stopId: string,
-  day: CalendarDay | null,
-): void {
-  // Progress depends on the stops' order alone, so no roads are needed.
-  const itinerary = buildItinerary(trip, stops, new Map(), []);
-  const progress = markReached(
-    itinerary,
-    itinerary.stops.find(({ stop }) => stop.id === stopId)!,
-    day,
-  );
-  progress.stops.forEach(({ id, reachedOn }) => edit.update('stop', id, { reachedOn }));
-  if (progress.status !== trip.status) {
-    edit.update('trip', trip.id, { status: progress.status });
-  }
+/** Joins the ways on either side of a stop that leaves the route. Gives the stops as they were. */
+function leaveRoute(edit: RecordEdit, stops: Stop[], stopId: string): Stop[] {
+  const route = routeStops(stops);
+  const index = route.findIndex(({ id }) => id === stopId);
+  return amendWays(edit, route, withoutStop(route, index));
 }
 
 /** Adds it at `index`, or else at the end, and gives its id. */
 export async function addStop(tripId: string, fields: NewStop, index = Infinity): Promise<string> {
   const { id, lapsed } = await editRecords((edit, library) => {
-    const { stops } = contentOf(library, tripId);
+    const { trip, stops } = contentOf(library, tripId);
     stopCountSchema.parse(stops.length + 1);
+    if (trip.status === 'done') {
+      edit.update('trip', tripId, { status: 'active' });
+    }
     const stop = edit.create(
       'stop',
-      { ...fields, tripId, order: 0 },
+      { placeKind: fields.kind, ...fields, tripId, order: 0 },
       fields.isCountryGuessed ? ['countryCode'] : [],
     );
-    return { id: stop.id, lapsed: hasWayLapsed(stops, putAt(edit, [...stops, stop], stop, index)) };
+    return {
+      id: stop.id,
+      lapsed: hasWayLapsed(routeStops(stops), routeStops(putAt(edit, stops, stop, index))),
+    };
   });
   if (lapsed) {
     offerUndo(i18n.t('stops.wayLapsed'), edit => edit.remove(id));
@@ -69,21 +72,28 @@ export async function addStop(tripId: string, fields: NewStop, index = Infinity)
   return id;
 }
 
-/** An `index` moves the stop there. Reaching it, or taking that back, also sets the trip's status. */
+/** An `index` moves the stop there, or as near as the stops reached allow. */
 export async function updateStop(
   { id, tripId }: Stop,
-  { index, ...change }: Partial<StopFields> & { index?: number },
+  { index, reachedOn, ...change }: Partial<StopFields> & { index?: number },
 ): Promise<void> {
   const lapsedFrom = await editRecords((edit, library) => {
     const content = contentOf(library, tripId);
-    const stop = edit.update('stop', id, change);
+    const stop = edit.update('stop', id, {
+      // Typed nights replace those stayed on, and a moved pin may be another kind of place.
+      ...(change.nights !== undefined && { leavesOn: null }),
+      ...(change.lat !== undefined && { placeKind: null }),
+      ...change,
+      ...(reachedOn && { reachedOn }),
+    });
     // If another phone deleted it while its form was open, this edit has brought it back.
     const listed = [...content.stops.filter(other => other.id !== id), stop].sort(byOrder);
     const stops = index === undefined ? listed : putAt(edit, listed, stop, index);
-    if (change.reachedOn !== undefined) {
-      setReached(edit, { ...content, stops }, id, change.reachedOn);
+    if (reachedOn !== undefined) {
+      writeChange(edit, content, markReached({ ...content, stops }, id, reachedOn, localDay()));
     }
-    return hasWayLapsed(content.stops, stops) ? content.stops : [];
+    const route = routeStops(content.stops);
+    return hasWayLapsed(route, routeStops(stops)) ? route : [];
   });
   const was = lapsedFrom.find(stop => stop.id === id);
   if (was) {
@@ -97,31 +107,59 @@ export async function updateStop(
   }
 }
 
-export async function reachToday({ id, tripId }: Stop, message: string): Promise<void> {
-  const status = await editRecords((edit, library) => {
+/** Saves what a rule of the itinerary asks for, with one Undo. */
+export async function changeTrip(
+  tripId: string,
+  change: TripChange,
+  message: string,
+): Promise<void> {
+  const undo = await editRecords((edit, library) => {
     const content = contentOf(library, tripId);
-    setReached(edit, content, id, localDay());
-    return content.trip.status;
+    if (change.newStop) {
+      stopCountSchema.parse(content.stops.length + 1);
+    }
+    const reopens = change.newStop && content.trip.status === 'done';
+    return writeChange(
+      edit,
+      content,
+      reopens ? { ...change, trip: { ...change.trip, status: 'active' } } : change,
+    );
+  });
+  offerUndo(message, undo);
+}
+
+export async function reachStop(
+  { id, tripId }: Stop,
+  day: CalendarDay,
+  message: string,
+): Promise<void> {
+  const undo = await editRecords((edit, library) => {
+    const content = contentOf(library, tripId);
+    return writeChange(edit, content, markReached(content, id, day, localDay()));
+  });
+  offerUndo(message, undo);
+}
+
+export async function skipStop(
+  { id, tripId }: Stop,
+  skipped: boolean,
+  message: string,
+): Promise<void> {
+  const rewritten = await editRecords((edit, library) => {
+    edit.update('stop', id, { skipped });
+    return skipped ? leaveRoute(edit, contentOf(library, tripId).stops, id) : [];
   });
   offerUndo(message, edit => {
-    edit.update('stop', id, { reachedOn: null });
-    edit.update('trip', tripId, { status });
+    edit.update('stop', id, { skipped: !skipped });
+    rewritten.forEach(stop => edit.amend('stop', stop.id, { way: stop.way }));
   });
 }
 
 /** Undo is refused if another stop has filled the trip meanwhile. */
 export async function removeStop(stop: Stop, message: string): Promise<void> {
   const rewritten = await editRecords((edit, library) => {
-    const stops = library[stop.tripId]?.stops ?? [];
     edit.remove(stop.id);
-    return amendWays(
-      edit,
-      stops,
-      withoutStop(
-        stops,
-        stops.findIndex(({ id }) => id === stop.id),
-      ),
-    );
+    return leaveRoute(edit, library[stop.tripId]?.stops ?? [], stop.id);
   });
   offerUndo(message, (edit, library) => {
     stopCountSchema.parse(contentOf(library, stop.tripId).stops.length + 1);

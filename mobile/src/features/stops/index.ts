@@ -1,4 +1,4 @@
-export { addStop, reachToday, updateStop } from './actions';
+export { addStop, changeTrip, reachStop, skipStop, updateStop } from './actions';
 export { AddStopCard } from './screens/AddStopCard';
 export { addAndAnnounce, deleteStop } from './screens/stop-actions';
 export { StopScreen } from './screens/StopScreen';

@@ -1,16 +1,11 @@
 import type { Place } from '@sulear/core/contract';
 import type { Bbox } from '@sulear/core/geo';
-import type { Itinerary } from '@sulear/core/itinerary';
+import type { TripView } from '@sulear/core/itinerary';
 import type { Feature } from 'geojson';
 import type { ReactNode } from 'react';
-import type { TripContent } from '../../data/library';
 import type { Overlay } from '../../platform/map/types';
 
-/** A trip's records, and what follows from them. */
-export interface TripView {
-  content: TripContent;
-  itinerary: Itinerary;
-}
+export type { TripView };
 
 export const TRIP_SEGMENTS = ['route', 'costs', 'lodging', 'vehicle'] as const;
 export type TripSegment = (typeof TRIP_SEGMENTS)[number];

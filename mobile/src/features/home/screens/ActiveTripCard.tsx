@@ -1,6 +1,6 @@
-import { daysBetween, localDay } from '@sulear/core/calendar';
+import { localDay } from '@sulear/core/calendar';
 import { readiness } from '@sulear/core/checklist';
-import { dayOfTrip, mayBeUnderWay } from '@sulear/core/itinerary';
+import { statusOf, todayOf } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -43,7 +43,10 @@ export function ActiveTripCard(view: TripView): ReactNode {
           {view.itinerary.legs.length === 0 && <Text>{t('home.addStops')}</Text>}
         </View>
       </Touchable>
-      <NextStop itinerary={view.itinerary} underWay={mayBeUnderWay(trip, localDay())} />
+      <NextStop
+        itinerary={view.itinerary}
+        underWay={statusOf(view.content, localDay()) === 'active'}
+      />
       <Touchable onPress={() => showTrip(trip.id, 'costs')} style={styles.budget}>
         <BudgetBar {...view} />
       </Touchable>
@@ -66,12 +69,13 @@ export function ActiveTripCard(view: TripView): ReactNode {
 }
 
 /** "Day 2 of 9", "Leaves in 12 days", or else the status. */
-function TripStage({ content: { trip }, itinerary }: TripView): ReactNode {
+function TripStage(view: TripView): ReactNode {
   const { t } = useTranslation();
-  const today = localDay();
-  const underWay = trip.status === 'active' && dayOfTrip(itinerary, today);
-  const count = trip.status === 'planning' ? daysBetween(today, trip.startDate ?? today) : 0;
-  const waiting = count > 0 ? t('home.leavesIn', { count }) : t(`trips.statuses.${trip.status}`);
+  const status = statusOf(view.content, localDay());
+  const { day, startsIn: count } = todayOf(view, localDay());
+  const underWay = status === 'active' && day && { day: day.day, of: view.itinerary.totals.days };
+  const waiting =
+    count > 0 && status !== 'done' ? t('home.leavesIn', { count }) : t(`trips.statuses.${status}`);
   return <Text variant="section">{underWay ? t('home.dayOf', underWay) : waiting}</Text>;
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { localDay } from '@sulear/core/calendar';
 import { homeTrip } from '@sulear/core/itinerary';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -9,6 +9,7 @@ import { Column } from '../../../components/ui/Column';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { useLibrary } from '../../../data/library';
+import { useLegs } from '../../legs';
 import { SyncPill } from '../../sync';
 import { WithTrip } from '../../trips';
 import { ActiveTripCard } from './ActiveTripCard';
@@ -17,12 +18,12 @@ import { FirstTrip } from './FirstTrip';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tripId = useLibrary(
-    library =>
-      homeTrip(
-        Object.values(library).map(({ trip }) => trip),
-        localDay(),
-      )?.id,
+  const library = useLibrary();
+  const legs = useLegs();
+  const today = localDay();
+  const tripId = useMemo(
+    () => homeTrip(Object.values(library), legs, today)?.trip.id,
+    [library, legs, today],
   );
   const showCommunity = (): void =>
     navigation.navigate('Tabs', { screen: 'CommunityTab', params: { screen: 'Feed', pop: true } });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { localDay } from '@sulear/core/calendar';
 import { roadAhead, type Itinerary } from '@sulear/core/itinerary';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { colors, space } from '../../../theme';
-import { reachToday } from '../../stops';
+import { reachStop } from '../../stops';
 
 interface NextStopProps {
   itinerary: Itinerary;
@@ -38,7 +39,7 @@ export function NextStop({ itinerary, underWay }: NextStopProps): ReactNode {
 
   function arrive(): void {
     if (Date.now() - tappedAt.current > DOUBLE_TAP_MS) {
-      void attempt(reachToday(stop, t('home.arrivedAt', { name })));
+      void attempt(reachStop(stop, localDay(), t('home.arrivedAt', { name })));
     }
     tappedAt.current = Date.now();
   }

@@ -1,7 +1,12 @@
-import { tripLodgingStyle } from '@sulear/core/estimate';
 import { openNights, stopChoices, type Itinerary, type PlannedStop } from '@sulear/core/itinerary';
 import { currencyOf } from '@sulear/core/money';
-import { lodgingBodySchema, pointSchema, type Lodging, type Trip } from '@sulear/core/records';
+import {
+  tripLodgingStyle,
+  lodgingBodySchema,
+  pointSchema,
+  type Lodging,
+  type Trip,
+} from '@sulear/core/records';
 import type { z } from 'zod';
 import { stopName } from '../../../components/trips/stop-name';
 import type { Format } from '../../../i18n/format';

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { localDay } from '@sulear/core/calendar';
+import { statusOf } from '@sulear/core/itinerary';
 import type { TripStatus } from '@sulear/core/records';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,9 +27,10 @@ export function MyTripsScreen(): ReactNode {
   const deletedCount = useDeletedTrips(deleted => Object.keys(deleted).length);
   const trips = useMemo(
     () =>
-      Object.values(library).sort(
-        ({ trip: a }, { trip: b }) => RANK[a.status] - RANK[b.status] || b.updatedAt - a.updatedAt,
-      ),
+      Object.values(library)
+        .map(content => ({ content, rank: RANK[statusOf(content, localDay())] }))
+        .sort((a, b) => a.rank - b.rank || b.content.trip.updatedAt - a.content.trip.updatedAt)
+        .map(({ content }) => content),
     [library],
   );
 

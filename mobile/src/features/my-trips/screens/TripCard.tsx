@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { localDay } from '@sulear/core/calendar';
 import { straightLineKm } from '@sulear/core/geo';
-import { leastBy } from '@sulear/core/itinerary';
+import { leastBy, routeStops, statusOf } from '@sulear/core/itinerary';
 import type { Stop } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,9 @@ export function TripCard({ content: { trip, stops } }: TripCardProps): ReactNode
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const names = outline(stops);
+  const route = routeStops(stops);
+  const names = outline(route);
+  const status = statusOf({ trip, stops }, localDay());
 
   return (
     <View style={styles.place}>
@@ -53,13 +56,13 @@ export function TripCard({ content: { trip, stops } }: TripCardProps): ReactNode
               <Text variant="caption">
                 {facts(
                   trip.startDate && format.date(trip.startDate),
-                  t('common.stops', { count: stops.length }),
+                  t('common.stops', { count: route.length }),
                 )}
               </Text>
               <Row wrap>
                 <Badge
-                  label={t(`trips.statuses.${trip.status}`)}
-                  tone={trip.status === 'active' ? 'strong' : 'neutral'}
+                  label={t(`trips.statuses.${status}`)}
+                  tone={status === 'active' ? 'strong' : 'neutral'}
                 />
                 <Badge
                   label={t(`common.vehicles.${trip.vehicleType}`)}

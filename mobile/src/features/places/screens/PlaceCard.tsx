@@ -78,7 +78,14 @@ export function PlaceCard({ spot, stops, onClose, onCover, children }: PlaceCard
       {lookUp.data?.countryCode === null ? (
         <Notice tone="warning" icon="waves" message={t('places.atSea')} />
       ) : (
-        children({ lat: spot.lat, lon: spot.lon, name, countryCode, isCountryGuessed })
+        children({
+          lat: spot.lat,
+          lon: spot.lon,
+          name,
+          countryCode,
+          isCountryGuessed,
+          kind: found?.kind,
+        })
       )}
     </FloatingCard>
   );

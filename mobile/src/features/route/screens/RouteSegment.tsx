@@ -75,19 +75,9 @@ export function RouteSegment({ content, itinerary, onShowOnMap }: SegmentProps):
       case 'stop':
         return renderStop(item.stop);
       case 'leg':
-        return (
-          <LegRow
-            leg={item.leg}
-            drive={itinerary.drives.find(drive => drive.legs.at(-1) === item.leg)}
-          />
-        );
+        return <LegRow leg={item.leg} />;
       case 'night':
-        return (
-          <NightRow
-            night={item.night}
-            lodgingName={itinerary.stays.find(stay => stay.roadNight === item.night)?.lodging.name}
-          />
-        );
+        return <NightRow night={item.night} content={content} itinerary={itinerary} />;
       case 'border':
       case 'ferry':
         return <CrossingRow crossing={item} notes={content.crossingNotes} />;

@@ -1,4 +1,3 @@
-import { daysInAll } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -43,7 +42,7 @@ export function TripHeader({ content: { trip }, itinerary, onMore }: TripHeaderP
           ? t('common.stops', { count: stops.length })
           : facts(
               words.travel(totals),
-              unbroken(t('common.days', { count: daysInAll(itinerary) })),
+              unbroken(t('common.days', { count: itinerary.totals.days })),
               // A straight line misses the borders that its road would cross.
               !totals.atLeast &&
                 totals.borders > 0 &&

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { tripLodgingStyle, type Estimate } from '@sulear/core/estimate';
+import type { Estimate } from '@sulear/core/estimate';
+import { tripLodgingStyle } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

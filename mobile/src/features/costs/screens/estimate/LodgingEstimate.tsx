@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { nightPriceIn, PRICED_STYLES, tripLodgingStyle } from '@sulear/core/estimate';
-import { LODGING_TYPES, tripBodySchema } from '@sulear/core/records';
+import { nightPriceIn, PRICED_STYLES } from '@sulear/core/estimate';
+import { LODGING_TYPES, tripBodySchema, tripLodgingStyle } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../../../components/form/FieldFrame';

@@ -1,4 +1,4 @@
-import type { Leg, Drive } from '@sulear/core/itinerary';
+import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistanceBadge } from '../../../../components/trips/DistanceBadge';
@@ -14,14 +14,12 @@ import { BeyondSampleRoads } from './BeyondSampleRoads';
 
 interface LegRowProps {
   leg: Leg;
-  /** The drive that this leg ends, if it ends one. */
-  drive?: Drive;
 }
 
 /** With no range to strain, a shorter gap is not worth a warning. */
 const NOTABLE_GAP_KM = 100;
 
-export function LegRow({ leg, drive }: LegRowProps): ReactNode {
+export function LegRow({ leg }: LegRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
@@ -44,11 +42,11 @@ export function LegRow({ leg, drive }: LegRowProps): ReactNode {
           <Text variant="caption">
             {facts(format.duration(leg.minutes), countries && t('route.through', { countries }))}
           </Text>
-          {drive?.long && (
+          {leg.longDayMinutes !== null && (
             <Badge
               tone="warning"
               icon="clock-alert-outline"
-              label={t('route.longDay', { time: format.duration(drive.minutesPerDay) })}
+              label={t('route.longDay', { time: format.duration(leg.longDayMinutes) })}
             />
           )}
           <RoadWarnings travel={leg} facts={leg.facts} />

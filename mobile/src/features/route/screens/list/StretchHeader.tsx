@@ -1,9 +1,8 @@
-import type { Stretch } from '@sulear/core/itinerary';
+import { NOTABLE_GRAVEL_KM, type Stretch } from '@sulear/core/itinerary';
 import type { Decimal } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { NOTABLE_GRAVEL_KM } from '../../../../components/trips/RoadWarnings';
 import { Flag } from '../../../../components/ui/Flag';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';

@@ -1,0 +1,42 @@
+import { describe, expect, test } from 'vitest';
+import { staysByCountry, stopChoices } from './index.ts';
+import { makeLodging, south } from './testing/trips.ts';
+import { along as viewAlong } from './testing/views.ts';
+
+const along = (...input) => viewAlong(...input).itinerary;
+const each = (itinerary, field) => itinerary.stops.map(stop => stop[field]);
+
+describe('lodging entries', () => {
+  test('go to the nearest stop within 50 km, or the one picked, and give it their nights', () => {
+    const lodgings = [
+      makeLodging('picked', 0, { stopId: along([0, 200, 400]).stops[2].stop.id }),
+      makeLodging('near', 249, { nights: 2 }),
+      makeLodging('far', 251, { countryCode: 'CL' }),
+    ];
+    const itinerary = along([0, 200, 400], { lodgings });
+    expect(each(itinerary, 'nights')).toEqual([0, 2, 1]);
+    expect(
+      Object.fromEntries(
+        staysByCountry(itinerary).map(({ countryCode, stays }) => [
+          countryCode,
+          stays.map(stay => stay.stop?.index),
+        ]),
+      ),
+    ).toEqual({ AR: [1, 2], CL: [undefined] });
+  });
+
+  test('skip the visit that only drives through', () => {
+    const itinerary = along([0, 200, 400, 200], {
+      at: { 1: { nights: 0 } },
+      lodgings: [makeLodging('inn', 201)],
+    });
+    expect(each(itinerary, 'nights')).toEqual([0, 0, 1, 1]);
+    expect(itinerary.stays[0].stop.index).toBe(3);
+  });
+
+  test('ask only when a town is visited twice', () => {
+    const itinerary = along([0, 200, 400, 403, 202]);
+    const choices = km => stopChoices(itinerary, south(km)).map(stop => stop.index);
+    expect([choices(205), choices(404), choices(100)]).toEqual([[1, 4], [3], []]);
+  });
+});
