@@ -2,9 +2,10 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { deserialize, serialize } from 'node:v8';
 import { PLACE_KINDS } from '@sulear/core/contract';
 import { indexNames, type KnownPlace, type NameIndex } from '@sulear/core/places';
+import { atOnce } from '@sulear/core/steps';
 
 /** Raise it whenever the same extract would give another file, so that built ones are replaced. */
-export const PLACE_INDEX_VERSION = 3;
+export const PLACE_INDEX_VERSION = 4;
 
 /** Coordinates are stored as whole numbers, to about a metre. */
 export const UNITS_PER_DEGREE = 1e5;
@@ -38,7 +39,7 @@ export function toPlaceFile(unsorted: readonly KnownPlace[]): PlaceFile {
     populations: Uint32Array.from(places, place => place.population ?? 0),
     territories: [...territoryIds.keys()].map(key => JSON.parse(key) as Territory),
     territoryOfPlace: Uint16Array.from(keys, key => territoryIds.get(key)!),
-    nameIndex: indexNames(places),
+    nameIndex: atOnce(indexNames(places)),
   };
 }
 

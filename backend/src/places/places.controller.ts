@@ -7,7 +7,7 @@ import {
   searchQuerySchema,
   searchRequestSchema,
   type AlongRequest,
-  type Place,
+  type FoundPlace,
   type SearchQuery,
 } from '@sulear/core/contract';
 import { Calling, Heavy } from '../fair/admission.ts';
@@ -25,7 +25,7 @@ export class PlacesController {
   @Get('search')
   @ApiOperation({ summary: 'Places by name, best first, leaning towards a point if one is given' })
   @ApiOkResponse({ standardSchema: placesSchema })
-  search(@Query({ schema: searchQuerySchema }) query: SearchQuery): Place[] {
+  search(@Query({ schema: searchQuerySchema }) query: SearchQuery): FoundPlace[] {
     return this.places.search(query);
   }
 
@@ -35,7 +35,7 @@ export class PlacesController {
     summary: "The same search, with nothing in the address for a proxy's log to keep",
   })
   @ApiOkResponse({ standardSchema: placesSchema })
-  searchByBody(@Body({ schema: searchRequestSchema }) query: SearchQuery): Place[] {
+  searchByBody(@Body({ schema: searchRequestSchema }) query: SearchQuery): FoundPlace[] {
     return this.search(query);
   }
 

@@ -1,17 +1,18 @@
 import {
   ALONG_LIMITS,
-  placeSchema,
+  DEFAULT_PLACE_KINDS,
   type AlongRequest,
-  type Place,
+  type FoundPlace,
   type PlaceOnLine,
   type ReverseAnswer,
   type SearchQuery,
 } from '@sulear/core/contract';
 import { decodePolyline, measureLine } from '@sulear/core/geo';
 import {
-  foldName,
+  findPlaces,
   gazetteerOf,
   searchPlaces,
+  type Gazetteer,
   type PlaceMatch,
   type SearchOptions,
   nearestTown,
@@ -23,26 +24,24 @@ import { inSlices } from '../fair/caller.ts';
 import { Refusal } from '../http/refusal.ts';
 import { HIGHLIGHTS } from './highlights/index.ts';
 import type { PlaceIndex } from './place-index.ts';
-import { readServiceQuery, servicesNear } from './services-near.ts';
-
-const MAX_RESULTS = 10;
 
 export class PlacesService {
-  private readonly highlights = gazetteerOf(HIGHLIGHTS);
+  /** The highlights and the map data, which are searched as one. */
+  private readonly gazetteers: Gazetteer[];
 
-  constructor(private readonly index: PlaceIndex) {}
-
-  /** Searches the highlights and the map data as one. */
-  match(query: string, options: SearchOptions): PlaceMatch[] {
-    return searchPlaces<Place>([this.highlights, this.index.gazetteer], query, options);
+  constructor(private readonly index: PlaceIndex) {
+    this.gazetteers = [gazetteerOf(HIGHLIGHTS), index.gazetteer];
   }
 
-  search({ q, lat, lon }: SearchQuery): Place[] {
+  /** For drafts, whose stops are never hotels or workshops. */
+  match(query: string, options: SearchOptions): PlaceMatch[] {
+    return searchPlaces(this.gazetteers, query, { kinds: DEFAULT_PLACE_KINDS, ...options });
+  }
+
+  search({ q, lat, lon, kinds }: SearchQuery): FoundPlace[] {
+    const { gazetteers, index } = this;
     const near = lat === undefined || lon === undefined ? null : { lat, lon };
-    const named = this.match(q, { near, limit: MAX_RESULTS }).map(({ place }) => place);
-    return [...this.servicesFor(q, named[0], near), ...named]
-      .slice(0, MAX_RESULTS)
-      .map(place => placeSchema.parse(place));
+    return findPlaces({ gazetteers, index }, q, { near, kinds: kinds ?? DEFAULT_PLACE_KINDS });
   }
 
   async along(
@@ -73,16 +72,5 @@ export class PlacesService {
       answers.push({ countryCode, name: town?.name ?? null });
     });
     return answers;
-  }
-
-  /** The campsites or fuel round a place, unless the query names one. */
-  private servicesFor(query: string, best: Place | undefined, near: Point | null): Place[] {
-    const wanted = readServiceQuery(query);
-    if (!wanted || (best?.kind === wanted.kind && foldName(best.name).includes(wanted.where))) {
-      return [];
-    }
-    return this.match(wanted.where, { near, limit: 1 }).flatMap(({ place }) =>
-      servicesNear(this.index, place, wanted.kind, MAX_RESULTS - 1),
-    );
   }
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_ZOOM } from '../geo/index.ts';
 import { pointSchema } from '../records/index.ts';
 import { mapBuildsSchema } from './health.ts';
-import { ALONG_LIMITS, alongRequestSchema, type AlongRequest } from './places.ts';
+import { ALONG_LIMITS, alongRequestSchema, PLACE_KINDS, type AlongRequest } from './places.ts';
 
 /** The only font stacks that the server has, and so the only ones that a saved map can draw. */
 export const MAP_FONTS = { regular: 'Geist Medium', bold: 'Geist Bold' } as const;
@@ -10,7 +10,7 @@ export type MapFont = (typeof MAP_FONTS)[keyof typeof MAP_FONTS];
 
 /** The places that a phone saves with the map of a road. */
 export const PLACES_TO_SAVE: Omit<AlongRequest, 'polyline'>[] = [
-  { kinds: ['village', 'hamlet', 'fuel', 'campsite', 'park', 'sight', 'pass'], withinKm: 25 },
+  { kinds: PLACE_KINDS.filter(kind => kind !== 'city' && kind !== 'town'), withinKm: 25 },
   { kinds: ['city', 'town'], withinKm: ALONG_LIMITS.townsWithinKm },
 ];
 

@@ -6,8 +6,10 @@ import {
   text,
   type Point,
 } from '../records/index.ts';
+import { listOfKnownKinds } from './known-kinds.ts';
 
-export const PLACE_KINDS = [
+/** What a search gives unless it names kinds. App 1.0.0 rejects an answer with any other. */
+export const DEFAULT_PLACE_KINDS = [
   'city',
   'town',
   'village',
@@ -18,6 +20,16 @@ export const PLACE_KINDS = [
   'fuel',
   'campsite',
 ] as const;
+
+/** Stored places name their kind by its position here, so a new one goes at the end. */
+export const PLACE_KINDS = [
+  ...DEFAULT_PLACE_KINDS,
+  'hotel',
+  'hostel',
+  'hospital',
+  'mechanic',
+  'tyres',
+] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
 export const placeSchema = pointSchema.extend({
@@ -27,7 +39,14 @@ export const placeSchema = pointSchema.extend({
   region: z.string().nullable().describe('The state or province, to tell namesakes apart'),
 });
 export type Place = z.infer<typeof placeSchema>;
-export const placesSchema = z.array(placeSchema);
+
+const foundPlaceSchema = placeSchema.extend({
+  town: z.string().optional().describe('The settlement that it is in or near'),
+});
+export type FoundPlace = z.infer<typeof foundPlaceSchema>;
+export const placesSchema = listOfKnownKinds(foundPlaceSchema, PLACE_KINDS);
+
+const kindsSchema = z.array(z.enum(PLACE_KINDS)).min(1).max(PLACE_KINDS.length);
 
 /** Not `z.coerce`, which would read a blank as 0 and so put the point on the equator. */
 function inQuery(schema: z.ZodNumber): z.ZodType<number, string> {
@@ -41,14 +60,30 @@ export const pointQuerySchema = z.object({
 
 export const MAX_SEARCH_QUERY = 200;
 
+const KINDS_UNSAID = `By default: ${DEFAULT_PLACE_KINDS.join(', ')}`;
+
 const searchText = { q: text(1, MAX_SEARCH_QUERY) };
 const hasWholePoint = z.refine<Partial<Point>>(
   ({ lat, lon }) => (lat === undefined) === (lon === undefined),
   'Give both lat and lon',
 );
 
-export const searchQuerySchema = pointQuerySchema.partial().extend(searchText).check(hasWholePoint);
-export const searchRequestSchema = pointSchema.partial().extend(searchText).check(hasWholePoint);
+export const searchQuerySchema = pointQuerySchema
+  .partial()
+  .extend({
+    ...searchText,
+    kinds: z
+      .string()
+      .transform((list): unknown => list.split(','))
+      .pipe(kindsSchema)
+      .optional()
+      .describe(`With commas between. ${KINDS_UNSAID}`),
+  })
+  .check(hasWholePoint);
+export const searchRequestSchema = pointSchema
+  .partial()
+  .extend({ ...searchText, kinds: kindsSchema.optional().describe(KINDS_UNSAID) })
+  .check(hasWholePoint);
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
 export const ALONG_LIMITS = {
@@ -72,7 +107,7 @@ export const alongRequestSchema = z
       .refine(isPolyline, 'Not an encoded polyline')
       .describe('Encoded, precision 5'),
     withinKm: numberBetween(0, ALONG_LIMITS.townsWithinKm),
-    kinds: z.array(z.enum(PLACE_KINDS)).min(1).max(PLACE_KINDS.length),
+    kinds: kindsSchema,
   })
   .refine(
     ({ withinKm, kinds }) =>
@@ -88,7 +123,7 @@ const placeOnLineSchema = placeSchema.extend({
   offKm: z.number().describe('From the line'),
 });
 export type PlaceOnLine = z.infer<typeof placeOnLineSchema>;
-export const placesOnLineSchema = z.array(placeOnLineSchema);
+export const placesOnLineSchema = listOfKnownKinds(placeOnLineSchema, PLACE_KINDS);
 
 export const MAX_POINTS_PER_REVERSE = 500;
 

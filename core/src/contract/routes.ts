@@ -12,6 +12,7 @@ import {
   wayLabelSchema,
   type Point,
 } from '../records/index.ts';
+import { listOfKnownKinds } from './known-kinds.ts';
 import { buildSchema } from './health.ts';
 
 export const MAX_PAIRS_PER_REQUEST = 50;
@@ -120,12 +121,9 @@ const markSchema = z.discriminatedUnion('kind', [
 export type Mark = z.infer<typeof markSchema>;
 export type MarkOf<Kind extends Mark['kind']> = Extract<Mark, { kind: Kind }>;
 
-const MARK_KINDS: unknown[] = markSchema.options.map(option => option.shape.kind.value);
-
-/** A later server may send kinds that this version does not know. */
-const knownMarksSchema = z.preprocess(
-  marks => (Array.isArray(marks) ? marks.filter(mark => MARK_KINDS.includes(mark?.kind)) : marks),
-  z.array(markSchema),
+const knownMarksSchema = listOfKnownKinds(
+  markSchema,
+  markSchema.options.map(option => option.shape.kind.value),
 );
 
 const heightSchema = z.tuple([z.number(), z.number()]);

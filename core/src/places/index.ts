@@ -1,5 +1,7 @@
+export * from './find-places.ts';
 export { indexNames, type NameIndex } from './name-index.ts';
 export * from './nearest-town.ts';
+export * from './place-grid.ts';
 export * from './prominence.ts';
 export * from './search.ts';
 export * from './spelling.ts';

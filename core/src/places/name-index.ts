@@ -1,3 +1,4 @@
+import { eachInSteps, mapInSteps, sortInSteps, type Steps } from '../steps/index.ts';
 import { prominenceOf, type KnownPlace } from './prominence.ts';
 import { foldName, soundOf } from './spelling.ts';
 import { regionsOf, type Region } from './territories.ts';
@@ -31,11 +32,15 @@ interface Entry {
 /** A town's own name outranks the former name of a somewhat larger one. */
 const ALIAS_COST = { ordinary: 1.5, famous: 0.4 };
 
-function pack(lists: number[][]): PackedLists {
+function* pack(lists: number[][]): Steps<PackedLists> {
   const starts = new Uint32Array(lists.length + 1);
-  lists.forEach((list, index) => (starts[index + 1] = starts[index]! + list.length));
-  return { starts, items: Uint32Array.from(lists.flat()) };
+  yield* eachInSteps(lists, (list, index) => (starts[index + 1] = starts[index]! + list.length));
+  const items = new Uint32Array(starts[lists.length]!);
+  yield* eachInSteps(lists, (list, index) => items.set(list, starts[index]));
+  return { starts, items };
 }
+
+const inOrder = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
 function entriesOf(place: KnownPlace, position: number): Entry[] {
   const prominence = prominenceOf(place);
@@ -48,24 +53,34 @@ function entriesOf(place: KnownPlace, position: number): Entry[] {
   }));
 }
 
-export function indexNames(places: readonly KnownPlace[]): NameIndex {
-  const entries = places.flatMap(entriesOf).sort((a, b) => b.prominence - a.prominence);
-  const words = [...new Set(entries.flatMap(entry => entry.words))].sort();
-  const idOfWord = new Map(words.map((word, id) => [word, id]));
-  const wordsOfEntry = entries.map(entry => entry.words.map(word => idOfWord.get(word)!));
-  const entriesOfWord = words.map((): number[] => []);
-  wordsOfEntry.forEach((ids, entry) => ids.forEach(id => entriesOfWord[id]!.push(entry)));
-  const sounds = words
-    .map((word, id) => ({ sound: soundOf(word), id }))
-    .sort((a, b) => Number(a.sound > b.sound) - Number(a.sound < b.sound));
+export function* indexNames(places: readonly KnownPlace[]): Steps<NameIndex> {
+  const unsorted: Entry[] = [];
+  const idOfWord = new Map<string, number>();
+  yield* eachInSteps(places, (place, position) => unsorted.push(...entriesOf(place, position)));
+  yield* eachInSteps(unsorted, entry => entry.words.forEach(word => idOfWord.set(word, 0)));
+  const entries = yield* sortInSteps(unsorted, (a, b) => b.prominence - a.prominence);
+  const words = yield* sortInSteps([...idOfWord.keys()], inOrder);
+  yield* eachInSteps(words, (word, id) => idOfWord.set(word, id));
+
+  const wordsOfEntry = yield* mapInSteps(entries, entry =>
+    entry.words.map(word => idOfWord.get(word)!),
+  );
+  const entriesOfWord = yield* mapInSteps(words, (): number[] => []);
+  yield* eachInSteps(wordsOfEntry, (ids, entry) =>
+    ids.forEach(id => entriesOfWord[id]!.push(entry)),
+  );
+  const sounds = yield* sortInSteps(
+    yield* mapInSteps(words, (word, id) => ({ sound: soundOf(word), id })),
+    (a, b) => inOrder(a.sound, b.sound),
+  );
   return {
     words,
-    sounds: sounds.map(({ sound }) => sound),
-    wordOfSound: Uint32Array.from(sounds, ({ id }) => id),
-    entriesOfWord: pack(entriesOfWord),
-    wordsOfEntry: pack(wordsOfEntry),
-    placeOfEntry: Uint32Array.from(entries, entry => entry.place),
-    prominenceOfEntry: Float32Array.from(entries, entry => entry.prominence),
-    regions: regionsOf(places),
+    sounds: yield* mapInSteps(sounds, ({ sound }) => sound),
+    wordOfSound: new Uint32Array(yield* mapInSteps(sounds, ({ id }) => id)),
+    entriesOfWord: yield* pack(entriesOfWord),
+    wordsOfEntry: yield* pack(wordsOfEntry),
+    placeOfEntry: new Uint32Array(yield* mapInSteps(entries, entry => entry.place)),
+    prominenceOfEntry: new Float32Array(yield* mapInSteps(entries, entry => entry.prominence)),
+    regions: yield* regionsOf(places),
   };
 }

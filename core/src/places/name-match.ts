@@ -38,9 +38,9 @@ export function candidatesOf(index: NameIndex, terms: Term[]): Uint32Array {
   return entries.sort();
 }
 
-function costOfSurplus({ isFiller, kinds }: Term, kindOfPlace: () => PlaceKind): number {
+function costOfSurplus({ isFiller, kinds }: Term, kind: PlaceKind): number {
   if (kinds) {
-    return kinds.includes(kindOfPlace()) ? SURPLUS.suitableGeneric : SURPLUS.generic;
+    return kinds.includes(kind) ? SURPLUS.suitableGeneric : SURPLUS.generic;
   }
   return isFiller ? SURPLUS.filler : Infinity;
 }
@@ -50,7 +50,7 @@ export function costOfName(
   { words, wordsOfEntry }: NameIndex,
   entry: number,
   terms: Term[],
-  kindOfPlace: () => PlaceKind,
+  kind: PlaceKind,
   tooFar: number,
 ): number {
   const start = wordsOfEntry.starts[entry]!;
@@ -70,7 +70,7 @@ export function costOfName(
       }
     }
     if (position < 0) {
-      total += costOfSurplus(term, kindOfPlace);
+      total += costOfSurplus(term, kind);
     } else {
       total += position < previous ? best + OUT_OF_ORDER : best;
       typed |= 1 << position;

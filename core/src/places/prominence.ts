@@ -11,6 +11,12 @@ export interface KnownPlace extends Place {
 }
 
 export const SETTLEMENT_KINDS: readonly PlaceKind[] = ['city', 'town', 'village', 'hamlet'];
+export const BED_KINDS: readonly PlaceKind[] = ['campsite', 'hotel', 'hostel'];
+export const HELP_KINDS: readonly PlaceKind[] = ['hospital', 'mechanic', 'tyres'];
+/** What a traveller looks for by its kind more than by its name. */
+export const SERVICE_KINDS: readonly PlaceKind[] = ['fuel', ...BED_KINDS, ...HELP_KINDS];
+/** The services that stand door to door in towns, and are often named after other places. */
+export const BUSINESS_KINDS: readonly PlaceKind[] = ['hotel', 'hostel', ...HELP_KINDS];
 
 const PROMINENCE_OF_KIND: Record<PlaceKind, number> = {
   city: 5,
@@ -22,6 +28,11 @@ const PROMINENCE_OF_KIND: Record<PlaceKind, number> = {
   pass: 2.9,
   fuel: 1,
   campsite: 1.4,
+  hotel: 0.6,
+  hostel: 0.6,
+  hospital: 0.6,
+  mechanic: 0.4,
+  tyres: 0.4,
 };
 
 /** How likely a place is to be the one meant, on the scale of log10 of a town's population. */

@@ -1,11 +1,13 @@
 import type { PlaceKind } from '../contract/index.ts';
 import { straightLineKm } from '../geo/index.ts';
 import type { Point } from '../records/index.ts';
+import { atOnce, type Steps } from '../steps/index.ts';
 import { indexNames, type NameIndex } from './name-index.ts';
 import { candidatesOf, costOfName } from './name-match.ts';
-import { SETTLEMENT_KINDS, type KnownPlace } from './prominence.ts';
+import { BUSINESS_KINDS, SERVICE_KINDS, SETTLEMENT_KINDS, type KnownPlace } from './prominence.ts';
 import { readingsOf } from './readings.ts';
 import { foldName, foldWords } from './spelling.ts';
+import { kindsMeantBy } from './vocabulary.ts';
 
 /** Places with the index of their names. Build it once and search it often. */
 export interface Gazetteer<Item extends KnownPlace = KnownPlace> {
@@ -19,6 +21,8 @@ export interface SearchOptions {
   /** Results lean towards it. */
   near?: Point | null;
   limit?: number;
+  /** By default, all. */
+  kinds?: readonly PlaceKind[];
   /** The query is a whole name, rightly typed: nothing is completed or corrected. */
   literal?: boolean;
 }
@@ -43,25 +47,33 @@ const BESIDE = { withinKm: 120, mostWords: 7 };
 const SPLITTING_A_NAME = 2.4;
 /** For a name typed letter for letter: `uyuni` is the town, and `poa` is not Poá. */
 const VERBATIM = 0.5;
+/** What is left of both for a business whose kind was not typed: `colonia` is no hotel next door. */
+const UNASKED_SHARE = 0.1;
 
 export function gazetteerOf<Item extends KnownPlace>(places: readonly Item[]): Gazetteer<Item> {
+  return atOnce(gazetteerInSteps(places));
+}
+
+export function* gazetteerInSteps<Item extends KnownPlace>(
+  places: readonly Item[],
+): Steps<Gazetteer<Item>> {
   return {
-    index: indexNames(places),
+    index: yield* indexNames(places),
     placeAt: position => places[position]!,
     kindAt: position => places[position]!.kind,
   };
 }
 
 function groupOf({ kind }: KnownPlace): string {
-  if (kind === 'fuel' || kind === 'campsite') {
-    return 'service';
+  if (SERVICE_KINDS.includes(kind)) {
+    return kind;
   }
   return SETTLEMENT_KINDS.includes(kind) ? 'settlement' : 'sight';
 }
 
 function areTwins(a: KnownPlace, b: KnownPlace): boolean {
   const group = groupOf(a);
-  const withinKm = group === 'service' ? TWINS_WITHIN_KM.service : TWINS_WITHIN_KM.other;
+  const withinKm = SERVICE_KINDS.includes(a.kind) ? TWINS_WITHIN_KM.service : TWINS_WITHIN_KM.other;
   if (group !== groupOf(b) || a.countryCode !== b.countryCode || straightLineKm(a, b) > withinKm) {
     return false;
   }
@@ -69,6 +81,14 @@ function areTwins(a: KnownPlace, b: KnownPlace): boolean {
     [place.name, ...(place.aliases ?? [])].map(foldName);
   const names = namesOf(a);
   return namesOf(b).some(name => names.includes(name));
+}
+
+/** The first places as they stand, and after them those of the others that are not among them. */
+export function withNewPlaces<Item extends KnownPlace>(
+  first: readonly Item[],
+  others: readonly Item[],
+): Item[] {
+  return [...first, ...others.filter(other => !first.some(place => areTwins(place, other)))];
 }
 
 function isWholeTownName({ place, cost }: PlaceMatch): boolean {
@@ -93,13 +113,15 @@ function admit<Match extends PlaceMatch>(best: Match[], match: Match, limit: num
 function matchWords<Item extends KnownPlace>(
   gazetteers: readonly Gazetteer<Item>[],
   words: string[],
-  { near, limit = DEFAULT_LIMIT, literal }: SearchOptions,
+  { near, limit = DEFAULT_LIMIT, literal, kinds }: SearchOptions,
   typed = '',
 ): PlaceMatch<Item>[] {
   const best: PlaceMatch<Item>[] = [];
   // A doubtful name is pulled less, or every town nearby would pass for a typo of the far one.
   const mostPull = (cost: number): number => (near ? PULL.most / (1 + cost / 2) : 0);
   const toBeat = (): number => best[limit - 1]?.score ?? -Infinity;
+  const asked = words.flatMap(kindsMeantBy);
+  const unasked = BUSINESS_KINDS.filter(kind => !asked.includes(kind));
 
   const readings = gazetteers
     .flatMap(gazetteer =>
@@ -117,8 +139,13 @@ function matchWords<Item extends KnownPlace>(
         break;
       }
       const position = index.placeOfEntry[entry]!;
-      let cost = readingCost + costOfName(index, entry, terms, () => kindAt(position), lead);
-      if (prominence + mostPull(cost) + VERBATIM - cost <= toBeat()) {
+      const kind = kindAt(position);
+      if (kinds && !kinds.includes(kind)) {
+        continue;
+      }
+      const share = unasked.includes(kind) ? UNASKED_SHARE : 1;
+      let cost = readingCost + costOfName(index, entry, terms, kind, lead);
+      if (prominence + (mostPull(cost) + VERBATIM) * share - cost <= toBeat()) {
         continue;
       }
       const place = placeAt(position);
@@ -127,7 +154,8 @@ function matchWords<Item extends KnownPlace>(
         continue;
       }
       const pull = near ? mostPull(cost) / (1 + straightLineKm(near, place) / PULL.halvesAtKm) : 0;
-      const score = prominence + pull + (isCalled(place, typed) ? VERBATIM : 0) - cost;
+      const favour = pull + (isCalled(place, typed) ? VERBATIM : 0);
+      const score = prominence + favour * share - cost;
       if (score > toBeat()) {
         admit(best, { place, cost, score }, limit);
       }

@@ -1,4 +1,5 @@
 import type { Place } from '../contract/index.ts';
+import { eachInSteps, type Steps } from '../steps/index.ts';
 import { foldWords, soundOf } from './spelling.ts';
 import { equivalentsOf, FILLERS } from './vocabulary.ts';
 
@@ -55,8 +56,9 @@ function keyOf(words: string[]): string {
     .join(' ');
 }
 
-export function regionsOf(places: readonly Place[]): Region[] {
-  const distinct = new Map(places.map(place => [`${place.countryCode} ${place.region}`, place]));
+export function* regionsOf(places: readonly Place[]): Steps<Region[]> {
+  const distinct = new Map<string, Place>();
+  yield* eachInSteps(places, place => distinct.set(`${place.countryCode} ${place.region}`, place));
   return [...distinct.values()].flatMap(({ countryCode, region }) =>
     region ? { countryCode, name: region, key: keyOf(foldWords(region)) } : [],
   );

@@ -41,6 +41,11 @@ const GENERIC_WORDS: [kinds: readonly PlaceKind[], words: string][] = [
   [['pass'], 'passo abra fronteira aduana complejo internacional'],
   [['fuel'], 'posto gasolina gasolinera servicio grifo fuel'],
   [['campsite'], 'camping campsite campground acampamento'],
+  [['hotel', 'hostel'], 'hotel hoteis hoteles pousada posada hostal hosteria hospedagem hospedaje'],
+  [['hostel'], 'hostel albergue'],
+  [['hospital'], 'hospital hospitais hospitales'],
+  [['mechanic'], 'mecanico mecanica mechanic oficina taller'],
+  [['tyres'], 'borracharia borracheiro pneu gomeria vulcanizacion llanteria tyre tire'],
   [['sight', 'park'], 'lago lagoa vulcao geleira mirante cachoeira cataratas ruinas monte ilha'],
   [['sight', 'park'], 'praia canion salar deserto geiser termas'],
 ];
@@ -54,3 +59,8 @@ export const GENERICS = new Map(
       .map(word => [word, kinds] as const),
   ),
 );
+
+/** The kinds that a word asks for, in the singular or the plural. */
+export function kindsMeantBy(word: string): readonly PlaceKind[] {
+  return GENERICS.get(word) ?? GENERICS.get(word.replace(/s$/, '')) ?? [];
+}

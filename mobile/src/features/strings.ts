@@ -1,4 +1,5 @@
 export * from './account/strings';
+export * from './ahead/strings';
 export * from './community/strings';
 export * from './costs/estimate-strings';
 export * from './costs/strings';

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AheadScreen } from '../features/ahead';
 import { FeedScreen, PostScreen } from '../features/community';
 import { CrossingScreen } from '../features/crossings';
 import { DraftScreen, NewDraftScreen } from '../features/drafts';
@@ -15,6 +16,14 @@ export const screenOptions = { headerShown: false };
 
 const MAPS_SCREENS = { OfflineMaps: OfflineMapsScreen, SavedMaps: SavedMapsScreen };
 
+const HomeTab = createNativeStackNavigator({
+  screenOptions,
+  screens: {
+    Home: HomeScreen,
+    Ahead: AheadScreen,
+  },
+});
+
 const TripsTab = createNativeStackNavigator({
   screenOptions,
   screens: {
@@ -23,6 +32,7 @@ const TripsTab = createNativeStackNavigator({
     TripDetail: TripDetailScreen,
     Leg: LegScreen,
     Crossing: CrossingScreen,
+    Ahead: AheadScreen,
     ...MAPS_SCREENS,
   },
 });
@@ -55,5 +65,5 @@ const SettingsTab = createNativeStackNavigator({
 export const Tabs = createBottomTabNavigator({
   screenOptions,
   tabBar: props => <TabBar {...props} />,
-  screens: { HomeTab: HomeScreen, TripsTab, PlanTab, CommunityTab, SettingsTab },
+  screens: { HomeTab, TripsTab, PlanTab, CommunityTab, SettingsTab },
 });

@@ -115,6 +115,13 @@ describe('places on the sample roads', () => {
     ]);
   });
 
+  it('gives only the kinds that a search names', async () => {
+    const { body } = await user.get('/places/search', { q: 'paso', kinds: 'pass,hotel' });
+    expect(new Set(body.map(({ kind }) => kind))).toEqual(new Set(['pass']));
+    const posted = await user.post('/places/search', { q: 'paso', kinds: ['pass', 'hotel'] });
+    expect(posted.body).toEqual(body);
+  });
+
   it.each(['?!', "'; DROP TABLE users; --", 'qzqzqzqzqz', '🏔️'])(
     'finds nothing for %s',
     async q => {
@@ -155,6 +162,7 @@ describe('places on the sample roads', () => {
     ['/places/search', { q: 'li\0ma' }],
     ['/places/search', { q: 'a'.repeat(201) }],
     ['/places/search', { q: 'lima', lat: -12 }],
+    ['/places/search', { q: 'lima', kinds: 'city,pub' }],
     ['/geocode/reverse', { lat: 91, lon: 0 }],
     ['/geocode/reverse', { lat: '', lon: '' }],
     ['/geocode/reverse', { lat: 'south', lon: 0 }],

@@ -1,12 +1,13 @@
 import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { PLACE_KINDS } from '@sulear/core/contract';
+import { DEFAULT_PLACE_KINDS, PLACE_KINDS } from '@sulear/core/contract';
 import { searchPlaces } from '@sulear/core/places';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { encodeOsmPbf } from '../../../../dev/sample-roads/osm-pbf.ts';
 import { hasGeo, sharedPath } from '../../../../test/support/shared.ts';
 import { tempDir } from '../../../../test/support/temp-dir.ts';
 import { PlaceIndex } from '../../places/place-index.ts';
+import { PlacesService } from '../../places/places.service.ts';
 import { placesPart } from './index.ts';
 import { describeTags } from './osm-tags.ts';
 
@@ -39,11 +40,22 @@ describe('the place index of a small extract', () => {
     [-70.01, -45, { tourism: 'camp_site' }],
     [-70.03, -45, { tourism: 'viewpoint' }],
     [-70.04, -45, { mountain_pass: 'yes', name: 'Abra Ventosa' }],
+    [-69, -44, { tourism: 'hotel', name: 'Hotel Viento' }],
+    [-69.0003, -44, { tourism: 'hotel', name: 'Hotel Austral' }],
+    [-69.0003, -44.0003, { tourism: 'motel', name: 'Cupido' }],
+    [-69.01, -44, { shop: 'car_repair', name: 'Gomería El Clavo' }],
+    [-69.02, -44, { shop: 'car_repair' }],
+    [-69.03, -44, { tourism: 'chalet' }],
+    [-69.031, -44.001],
+    [-69.04, -44, { tourism: 'hostel', name: 'Mochila' }],
   ].map(([lon, lat, tags], at) => ({ id: at + 1, position: [lon, lat], tags }));
   const extract = encodeOsmPbf(nodes, [
     { id: 1, nodeIds: [3, 4, 5, 3], tags: { amenity: 'fuel', brand: 'YPF' } },
     { id: 2, nodeIds: [3, 6, 5, 99, 3], tags: { leisure: 'nature_reserve', name: 'Estepa' } },
     { id: 3, nodeIds: [97, 98, 99], tags: { leisure: 'nature_reserve', name: 'Cut off' } },
+    { id: 4, nodeIds: [10, 11, 12, 10], tags: { tourism: 'hotel', name: 'Viento' } },
+    { id: 5, nodeIds: [15, 16, 15], tags: { amenity: 'hospital' } },
+    { id: 6, nodeIds: [15, 16, 15], tags: { amenity: 'hospital', name: 'Hospital Rural' } },
   ]);
   beforeAll(() => build(fileOf('small.osm.pbf', extract)), BUILD_TIMEOUT);
 
@@ -55,6 +67,29 @@ describe('the place index of a small extract', () => {
       { kind: 'pass', name: 'Abra Ventosa' },
     ]);
   });
+
+  it('keeps hotels that are neighbours apart, and knows a tyre shop by its name', () => {
+    expect(index.around([-69, -44], 10, PLACE_KINDS)).toMatchObject([
+      { kind: 'hotel', name: 'Hotel Viento' },
+      { kind: 'hotel', name: 'Hotel Austral' },
+      { kind: 'tyres', name: 'Gomería El Clavo' },
+      { kind: 'mechanic', name: '' },
+      { kind: 'hospital', name: 'Hospital Rural' },
+      { kind: 'hostel', name: 'Mochila' },
+    ]);
+  });
+
+  it.each(['hotel austral', 'hotel', 'mochila', 'hospital', 'borracharia'])(
+    'answers "%s" with a new kind only when asked for it',
+    q => {
+      const service = new PlacesService(index);
+      const query = { q, lat: -44, lon: -69 };
+      const isNew = ({ kind }) => !DEFAULT_PLACE_KINDS.includes(kind);
+      expect(service.search(query).filter(isNew)).toEqual([]);
+      expect(service.match(q, {}).filter(({ place }) => isNew(place))).toEqual([]);
+      expect(service.search({ ...query, kinds: PLACE_KINDS }).some(isNew)).toBe(true);
+    },
+  );
 
   it("merges a town with GeoNames' under its longer name", () => {
     const [town, twin] = index.around([-71.3, -41.14], 5, ['city', 'town']);

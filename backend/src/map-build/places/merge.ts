@@ -1,8 +1,10 @@
 import { straightLineKm, toLonLat, widenBox } from '@sulear/core/geo';
 import {
+  BUSINESS_KINDS,
   foldName,
   foldWords,
   prominenceOf,
+  SERVICE_KINDS,
   SETTLEMENT_KINDS,
   soundOf,
   type KnownPlace,
@@ -12,6 +14,8 @@ import Flatbush from 'flatbush';
 
 /** A station is often mapped twice, as a node and as its roof; so is a campsite. */
 const SAME_SERVICE_KM = 0.06;
+/** Each of its buildings may be mapped as the hospital. */
+const SAME_HOSPITAL_KM = 0.3;
 const SAME_NAME_KM = 3;
 /** The middle of a town's or a park's outline can lie far from the node that also stands for it. */
 const SAME_NAME_AREA_KM = 25;
@@ -41,6 +45,24 @@ function isSettlement({ kind }: KnownPlace): boolean {
   return SETTLEMENT_KINDS.includes(kind);
 }
 
+function twinsWithinKm({ kind, isArea }: KnownPlace & { isArea: boolean }): number {
+  if (SERVICE_KINDS.includes(kind)) {
+    return kind === 'hospital' ? SAME_HOSPITAL_KM : SAME_SERVICE_KM;
+  }
+  return isArea ? SAME_NAME_AREA_KM : SAME_NAME_KM;
+}
+
+/** For two places that are near enough to be one, with their folded names. */
+function isSamePlace(a: KnownPlace, aName: string, b: KnownPlace, bName: string): boolean {
+  const isAlike = a.kind === b.kind || (isSettlement(a) && isSettlement(b));
+  if (!isAlike || a.countryCode !== b.countryCode) {
+    return false;
+  }
+  return BUSINESS_KINDS.includes(a.kind)
+    ? aName.includes(bName) || bName.includes(aName)
+    : SERVICE_KINDS.includes(a.kind) || aName === bName;
+}
+
 /** Keeps the most prominent of the elements that stand for one place, and a node before an area. */
 export function withoutDuplicates(places: (KnownPlace & { isArea: boolean })[]): KnownPlace[] {
   const near = finderOf(places);
@@ -49,18 +71,17 @@ export function withoutDuplicates(places: (KnownPlace & { isArea: boolean })[]):
     (a, b) => Number(a.isArea) - Number(b.isArea) || prominenceOf(b) - prominenceOf(a),
   );
   for (const place of ranked) {
-    const isService = place.kind === 'fuel' || place.kind === 'campsite';
-    const group = isSettlement(place) ? 'settlement' : place.kind;
-    const identity = isService ? group : `${group} ${foldName(place.name)}`;
-    const namedKm = place.isArea ? SAME_NAME_AREA_KM : SAME_NAME_KM;
-    const twin = near(place, isService ? SAME_SERVICE_KM : namedKm).find(
-      other => kept.get(other) === identity && other.countryCode === place.countryCode,
-    );
+    const name = foldName(place.name);
+    const twin = near(place, twinsWithinKm(place)).find(other => {
+      const otherName = kept.get(other);
+      return otherName !== undefined && isSamePlace(place, name, other, otherName);
+    });
     if (twin) {
       twin.name ||= place.name;
       twin.population ||= place.population;
+      kept.set(twin, kept.get(twin) || name);
     } else {
-      kept.set(place, identity);
+      kept.set(place, name);
     }
   }
   return [...kept.keys()];

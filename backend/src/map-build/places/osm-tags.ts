@@ -1,5 +1,5 @@
 import type { PlaceKind } from '@sulear/core/contract';
-import { SETTLEMENT_KINDS, type KnownPlace } from '@sulear/core/places';
+import { SERVICE_KINDS, SETTLEMENT_KINDS, type KnownPlace } from '@sulear/core/places';
 import { MAX_PLACE_NAME } from '@sulear/core/records';
 import type { Tags } from '../scan-extract.ts';
 
@@ -25,14 +25,23 @@ const KIND_RULES: [kind: PlaceKind, key: string, values: string[]][] = [
   ['sight', 'historic', ['archaeological_site']],
   ['sight', 'amenity', ['ferry_terminal']],
   ['hamlet', 'place', ['locality']],
+  // Not motels, which in South America are let by the hour.
+  ['hotel', 'tourism', ['hotel', 'guest_house', 'chalet']],
+  ['hostel', 'tourism', ['hostel']],
+  ['hospital', 'amenity', ['hospital']],
+  ['tyres', 'shop', ['tyres']],
+  ['mechanic', 'shop', ['car_repair', 'motorcycle_repair', 'truck_repair']],
 ];
+
+/** Most who mend tyres are mapped as workshops, and only their name or `service` tells. */
+const MENDS_TYRES = /^tyres|borracharia|gomer[ií]a|vulcaniza|llanter|montallantas/i;
 
 const ALIAS_KEYS = ['name:pt', 'name:es', 'name:en', 'alt_name', 'short_name', 'loc_name'];
 
 export const TAG_KEYS = [
   ...KIND_RULES.map(([, key]) => key),
   ...ALIAS_KEYS,
-  ...['name', 'brand', 'population', 'access', 'wikipedia'],
+  ...['name', 'brand', 'population', 'access', 'wikipedia', 'service'],
 ];
 
 /** A sight with an encyclopedia article ranks like a small town; a volcano, above its viewpoints. */
@@ -49,15 +58,22 @@ function readPopulation(value = ''): number {
   return digits.length <= 8 ? Number(digits) : 0;
 }
 
-export function describeTags(tags: Tags): Description | null {
+function kindOf(tags: Tags): PlaceKind | undefined {
   const kind = KIND_RULES.find(([, key, values]) => values.includes(tags[key] ?? ''))?.[0];
+  return kind === 'mechanic' && MENDS_TYRES.test(`${tags.service} ${tags.name}`) ? 'tyres' : kind;
+}
+
+export function describeTags(tags: Tags): Description | null {
+  const kind = kindOf(tags);
   if (!kind) {
     return null;
   }
   const aliases = ALIAS_KEYS.flatMap(key => tags[key]?.split(';') ?? []);
   const name = (tags.name ?? aliases[0] ?? tags.brand ?? '').trim();
-  const isService = kind === 'fuel' || kind === 'campsite';
-  if (isService ? tags.access === 'private' || tags.access === 'no' : !name) {
+  const isService = SERVICE_KINDS.includes(kind);
+  // A hotel with no name is mostly one cabin or wing of another.
+  const needsName = !isService || kind === 'hotel';
+  if ((needsName && !name) || (isService && (tags.access === 'private' || tags.access === 'no'))) {
     return null;
   }
   const isSettlement = SETTLEMENT_KINDS.includes(kind);

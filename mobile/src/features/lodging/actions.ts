@@ -70,11 +70,9 @@ export function makeStopOf(lodging: Lodging, itinerary: Itinerary): Promise<stri
 
 function findCampsites(point: Point, signal: AbortSignal): Promise<Place[]> {
   const polyline = encodePolyline([toLonLat(point), toLonLat(point)]);
-  const isNearCampsite = (place: Place): boolean =>
-    place.kind === 'campsite' && straightLineKm(point, place) <= CAMPSITE_REACH_KM;
   return fromServerOrSaved(
     () => fetchPlacesAlong({ polyline, withinKm: CAMPSITE_REACH_KM, kinds: ['campsite'] }, signal),
-    async () => (await savedPlaces()).filter(isNearCampsite),
+    async () => (await savedPlaces()).around(toLonLat(point), CAMPSITE_REACH_KM, ['campsite']),
     signal,
   );
 }

@@ -227,7 +227,7 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     await deleteTrip(trip.id);
     await eraseTripNow(workspace().book.deletedTrips[trip.id]);
     await expectToHoldJust(other.maps.regions);
-    expect(await savedPlaces()).not.toEqual([]);
+    expect((await savedPlaces()).places).not.toEqual([]);
 
     await syncNow();
     await eraseTrip(await api.signIn(email), other.id);

@@ -1,7 +1,7 @@
 export { freeAllPacks } from './download/packs';
 export { attachMapRegions } from './job';
 export { attachMapSizes } from './map-sizes';
-export { savedPlaces, searchSavedPlaces } from './saved-places';
+export { indexSavedPlaces, savedPlaces, searchSavedPlaces } from './saved-places';
 export { useMapsStatus } from './trip-maps';
 export { KeptMapsRow } from './screens/KeptMapsRow';
 export { OfflineMapsButton } from './screens/OfflineMapsButton';

@@ -4,6 +4,8 @@ import type { Sqlite } from '../../platform/sqlite';
 
 export type SavedPlace = Omit<PlaceOnLine, 'atKm' | 'offKm'>;
 
+const PLACES_PER_PAGE = 256;
+
 export async function selectRegions(db: Sqlite): Promise<MapRegion[]> {
   const rows = await db.select<{ region: string }>(
     `SELECT region FROM map_regions ORDER BY region ->> 'tripId', region ->> 'stretch'`,
@@ -41,14 +43,13 @@ export function savePlaces(db: Sqlite, batchId: string, places: SavedPlace[]): P
   ]);
 }
 
-/** Each place once, though batches overlap. */
-export async function selectPlaces(db: Sqlite, batchIds: string[]): Promise<SavedPlace[]> {
-  const rows = await db.select<{ places: string }>(
-    'SELECT places FROM map_places WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(batchIds)],
+/** A batch as pages of JSON. SQLite cuts it up on its own thread, so no long text is parsed on ours. */
+export async function selectPlacePages(db: Sqlite, batchId: string): Promise<string[]> {
+  const rows = await db.select<{ page: string }>(
+    `SELECT '[' || group_concat(place.value) || ']' AS page
+     FROM map_places, json_each(map_places.places) AS place
+     WHERE map_places.id = ? GROUP BY place.key / ${PLACES_PER_PAGE}`,
+    [batchId],
   );
-  const places = rows.flatMap((row): SavedPlace[] => JSON.parse(row.places));
-  return [
-    ...new Map(places.map(place => [`${place.kind} ${place.lat} ${place.lon}`, place])).values(),
-  ];
+  return rows.map(({ page }) => page);
 }

@@ -1,11 +1,13 @@
+import { PLACE_KINDS, type FoundPlace } from '@sulear/core/contract';
 import type { MapRegion } from '@sulear/core/offline-maps';
-import { gazetteerOf, searchPlaces } from '@sulear/core/places';
+import { findPlaces, gazetteerInSteps, PlaceGrid, type PlaceSource } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
+import { Pacer, type Steps } from '@sulear/core/steps';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 import { queryClient } from '../../data/server-data';
 import { workspace } from '../../data/workspace';
-import { selectPlaces, type SavedPlace } from './queries';
+import { selectPlacePages, type SavedPlace } from './queries';
 import { useMapRegions } from './store';
 
 export type { SavedPlace };
@@ -13,24 +15,55 @@ export type { SavedPlace };
 // A saved batch never changes, and is too long to compare.
 const READ_ONCE = { staleTime: Infinity, structuralSharing: false };
 
+const pacer = new Pacer();
+
 function savedBatchIds(regions: readonly MapRegion[]): string[] {
   const batches = regions.flatMap(region => region.places).filter(batch => !batch.polyline);
   return [...new Set(batches.map(batch => batch.id))].sort();
 }
 
-/** The places saved with any trip's maps. */
-export function savedPlaces(): Promise<SavedPlace[]> {
-  return selectPlaces(workspace().db, savedBatchIds(useMapRegions.getState().regions));
+function* addPages(grid: PlaceGrid, pages: string[]): Steps<void> {
+  for (const page of pages) {
+    JSON.parse(page).forEach((place: SavedPlace) => grid.add(place));
+    yield;
+  }
 }
 
-export async function searchSavedPlaces(query: string, near?: Point): Promise<SavedPlace[]> {
+async function readPlaces(batchIds: string[]): Promise<PlaceGrid> {
+  const { db } = workspace();
+  const grid = new PlaceGrid();
+  for (const id of batchIds) {
+    await pacer.run(addPages(grid, await selectPlacePages(db, id)));
+  }
+  return grid;
+}
+
+/** Makes something of all that is saved, once for as long as that stays the same. */
+function fromAllSaved<Made>(
+  name: string,
+  make: (batchIds: string[]) => Promise<Made>,
+): Promise<Made> {
   const ids = savedBatchIds(useMapRegions.getState().regions);
-  const gazetteer = await queryClient.fetchQuery({
-    ...READ_ONCE,
-    queryKey: ['savedGazetteer', ids],
-    queryFn: async () => gazetteerOf((await savedPlaces()).filter(place => place.name)),
+  return queryClient.fetchQuery({ ...READ_ONCE, queryKey: [name, ids], queryFn: () => make(ids) });
+}
+
+/** The places saved with any trip's maps. */
+export function savedPlaces(): Promise<PlaceGrid> {
+  return fromAllSaved('savedPlaces', readPlaces);
+}
+
+/** The same with their names indexed, which takes a moment: call it ahead of the first search. */
+export function indexSavedPlaces(): Promise<PlaceSource> {
+  return fromAllSaved('savedNames', async () => {
+    const index = await savedPlaces();
+    return { index, gazetteers: [await pacer.run(gazetteerInSteps(index.places))] };
   });
-  return searchPlaces([gazetteer], query, { near }).map(match => match.place);
+}
+
+export async function searchSavedPlaces(query: string, near?: Point): Promise<FoundPlace[]> {
+  const source = await indexSavedPlaces();
+  await pacer.rest();
+  return findPlaces(source, query, { near: near ?? null, kinds: PLACE_KINDS });
 }
 
 /** The fuel and campsites saved with a trip's maps. */
@@ -42,9 +75,7 @@ export function useSavedServices(tripId: string): SavedPlace[] | undefined {
     ...READ_ONCE,
     queryKey: ['savedServices', ids],
     queryFn: async () =>
-      (await selectPlaces(workspace().db, ids)).filter(
-        ({ kind }) => kind === 'fuel' || kind === 'campsite',
-      ),
+      (await readPlaces(ids)).places.filter(({ kind }) => kind === 'fuel' || kind === 'campsite'),
     placeholderData: keepPreviousData,
   }).data;
 }

@@ -25,6 +25,11 @@ export const places = defineStrings({
       pass: 'Pass',
       fuel: 'Fuel',
       campsite: 'Campsite',
+      hotel: 'Hotel',
+      hostel: 'Hostel',
+      hospital: 'Hospital',
+      mechanic: 'Mechanic',
+      tyres: 'Tyre shop',
     },
     problems: {
       latitudeOutOfRange: 'Latitude must be from -90 to 90.',
@@ -58,6 +63,11 @@ export const places = defineStrings({
       pass: 'Passo',
       fuel: 'Posto',
       campsite: 'Camping',
+      hotel: 'Hotel',
+      hostel: 'Hostel',
+      hospital: 'Hospital',
+      mechanic: 'Oficina',
+      tyres: 'Borracharia',
     },
     problems: {
       latitudeOutOfRange: 'A latitude vai de -90 a 90.',

@@ -73,7 +73,7 @@ const ofBothTrips = (shows?: string, more = {}) => [
 
 /** The ways to open each screen. A screen that is missing here fails the test. */
 export const VISITS: Record<string, Visit[]> = {
-  HomeTab: [{ shows: 'Andes crossing' }, withNoTrips],
+  Home: [{ shows: 'Andes crossing' }, withNoTrips],
   MyTrips: [{ shows: 'Andes crossing' }, withNoTrips, withDeletedTrips()],
   RecentlyDeleted: [withDeletedTrips('Andes crossing'), {}],
   TripForm: [{}, ofTrip('Andes crossing')],
@@ -101,6 +101,7 @@ export const VISITS: Record<string, Visit[]> = {
     })),
   ],
   Detour: [ofTrip(PASS.name, () => ({ spot: { ...PASS, type: 'border' } }))],
+  Ahead: ofBothTrips('Ahead of me'),
   RouteOptions: [ofTrip()],
   PlacePicker: [{ prepare: () => void pickPlace({ title: 'Campsite' }) }],
   ExpenseForm: [ofTrip(), ofTrip('100', () => ({ expenseId: trip().expenses[0].id }))],

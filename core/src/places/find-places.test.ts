@@ -1,0 +1,57 @@
+import { expect, test } from 'vitest';
+import { PLACE_KINDS, placesOnLineSchema, placesSchema } from '../contract/index.ts';
+import { findPlaces, gazetteerOf, PlaceGrid } from './index.ts';
+
+const CAPITAL = { lat: -34.9, lon: -56.2 };
+const place = (name, kind, lat, lon) => ({
+  ...{ name, kind, lat, lon },
+  ...{ countryCode: 'UY', region: null, population: 0 },
+});
+const PLACES = [
+  place('Montevideo', 'city', -34.9, -56.2),
+  place('Salto', 'city', -31.39, -57.96),
+  place('Piriápolis', 'town', -34.86, -55.27),
+  place('Colonia Lavalleja', 'village', -31.1, -57.03),
+  ...Array.from({ length: 12 }, (_, at) =>
+    place('Hotel Colonia', 'hotel', -34.9, -56.2 + at / 200),
+  ),
+  place('Los Cedros', 'hotel', -31.39, -57.961),
+  place('Hotel Salto', 'hotel', -31.39, -57.98),
+  place('Camping', 'campsite', -34.8, -56.2),
+  place('Camping', 'campsite', -34.85, -55.27),
+  place('', 'campsite', -34.86, -55.28),
+  place('El Clavo', 'tyres', -34.87, -55.27),
+];
+const index = new PlaceGrid();
+PLACES.forEach(each => index.add(each));
+const source = { index, gazetteers: [gazetteerOf(PLACES)] };
+const find = (query, near = CAPITAL) => findPlaces(source, query, { near, kinds: PLACE_KINDS });
+const names = (...search) => find(...search).map(({ name }) => name);
+
+test.each(['colonia', 'colo'])('hotels next door do not hide a far village from "%s"', query => {
+  expect(names(query).slice(0, 2)).toEqual(['Colonia Lavalleja', 'Hotel Colonia']);
+});
+
+test.each([
+  ['hotel colonia', ['Hotel Colonia']],
+  ['hotel salto', ['Hotel Salto', 'Los Cedros']],
+  ['hotéis em salto', ['Los Cedros', 'Hotel Salto']],
+  ['los cedros', ['Los Cedros']],
+  ['borracharia piriapolis', ['El Clavo']],
+])('"%s" gives %j', (query, expected) => {
+  expect(names(query).slice(0, expected.length)).toEqual(expected);
+});
+
+test('a kind alone gives the nearest first, each once and with its town', () => {
+  expect(find('camping', { lat: -34.86, lon: -55.28 })).toMatchObject([
+    { name: 'Piriápolis', kind: 'campsite' },
+    { name: 'Camping', town: 'Piriápolis' },
+    { name: 'Camping', town: 'Montevideo' },
+  ]);
+});
+
+test("the app leaves out a later server's kinds, and keeps the rest of the answer", () => {
+  const answer = ['spaceport', 'hotel'].map(kind => ({ ...PLACES[0], kind, atKm: 0, offKm: 0 }));
+  expect(placesSchema.parse(answer)).toMatchObject([{ kind: 'hotel' }]);
+  expect(placesOnLineSchema.parse(answer)).toMatchObject([{ kind: 'hotel' }]);
+});

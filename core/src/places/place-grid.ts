@@ -1,0 +1,64 @@
+import type { Place, PlaceKind } from '../contract/index.ts';
+import { kmBetween, widenBox, type Bbox, type LonLat } from '../geo/index.ts';
+import type { PlaceAround, PlacesAround } from './nearest-town.ts';
+
+export type CountedPlace = Place & { population: number };
+
+const SQUARES_PER_DEGREE = 4;
+
+const squareOf = (degrees: number): number => Math.floor(degrees * SQUARES_PER_DEGREE);
+const keyOf = (x: number, y: number): number => y * 360 * SQUARES_PER_DEGREE + x;
+
+/** Places by position. Unlike a tree it is filled one place at a time, so a phone can pause. */
+export class PlaceGrid implements PlacesAround {
+  readonly places: CountedPlace[] = [];
+  private readonly seen = new Set<string>();
+  private readonly squaresOfKind = new Map<PlaceKind, Map<number, CountedPlace[]>>();
+
+  /** A place that it already has is left out. */
+  add(place: CountedPlace): void {
+    const key = placeKey(place);
+    if (this.seen.has(key)) {
+      return;
+    }
+    const squares = this.squaresOfKind.get(place.kind) ?? new Map<number, CountedPlace[]>();
+    const square = keyOf(squareOf(place.lon), squareOf(place.lat));
+    const neighbours = squares.get(square) ?? [];
+    neighbours.push(place);
+    this.squaresOfKind.set(place.kind, squares.set(square, neighbours));
+    this.seen.add(key);
+    this.places.push(place);
+  }
+
+  inBox([west, south, east, north]: Bbox, kinds: readonly PlaceKind[]): CountedPlace[] {
+    const found: CountedPlace[] = [];
+    for (const squares of kinds.flatMap(kind => this.squaresOfKind.get(kind) ?? [])) {
+      for (let y = squareOf(south); y <= squareOf(north); y++) {
+        for (let x = squareOf(west); x <= squareOf(east); x++) {
+          for (const place of squares.get(keyOf(x, y)) ?? []) {
+            if (
+              place.lon >= west &&
+              place.lon <= east &&
+              place.lat >= south &&
+              place.lat <= north
+            ) {
+              found.push(place);
+            }
+          }
+        }
+      }
+    }
+    return found;
+  }
+
+  around(position: LonLat, withinKm: number, kinds: readonly PlaceKind[]): PlaceAround[] {
+    return this.inBox(widenBox([...position, ...position], withinKm), kinds)
+      .map(place => ({ ...place, offKm: kmBetween(position, [place.lon, place.lat]) }))
+      .filter(({ offKm }) => offKm <= withinKm)
+      .sort((a, b) => a.offKm - b.offKm);
+  }
+}
+
+export function placeKey({ kind, lat, lon }: Place): string {
+  return `${kind} ${lat} ${lon}`;
+}
