@@ -5,6 +5,7 @@ import { describePath, roundKm, type KmRange } from '@sulear/core/routing';
 import { countryAt, countryRuns } from '../../countries/index.ts';
 import type { Terrain } from '../../map/terrain.ts';
 import type { LegQuestion } from '../engine/route-query.ts';
+import { withLeastGravel } from './least-gravel.ts';
 import { findOpenRoad } from './open-road.ts';
 import type { LegSources } from './leg-sources.ts';
 import type { Road } from './road.ts';
@@ -13,7 +14,15 @@ import { traceRoad, type TracedEdge } from './trace-road.ts';
 const KM_BETWEEN_HEIGHTS = 0.5;
 
 /** Everything about one leg. */
-export async function computeLeg(question: LegQuestion, sources: LegSources): Promise<LegAnswer> {
+export function computeLeg(question: LegQuestion, sources: LegSources): Promise<LegAnswer> {
+  return withLeastGravel(
+    question,
+    asked => legAsAsked(asked, sources),
+    leg => leg,
+  );
+}
+
+async function legAsAsked(question: LegQuestion, sources: LegSources): Promise<LegAnswer> {
   const { from, to, via } = question;
   const road =
     straightLineKm(from, to) === 0 && !via?.length

@@ -6,6 +6,7 @@ import { routeQuery, type LegQuestion } from '../engine/route-query.ts';
 import type { RoutingEngine } from '../engine/routing-engine.ts';
 import { computeLeg, describeRoad } from '../leg/compute-leg.ts';
 import { crossingsOn, shutPoints } from '../leg/crossings.ts';
+import { withLeastGravel } from '../leg/least-gravel.ts';
 import type { LegSources } from '../leg/leg-sources.ts';
 import { findOpenRoad } from '../leg/open-road.ts';
 import { toRoad, type Road } from '../leg/road.ts';
@@ -63,8 +64,17 @@ async function roundMiddle(
     : null;
 }
 
-/** The usual way and up to three others, quickest first. The searches run side by side. */
-export async function findWays(question: LegQuestion, sources: LegSources): Promise<Way[]> {
+/** The usual way and up to three others, quickest first. */
+export function findWays(question: LegQuestion, sources: LegSources): Promise<Way[]> {
+  return withLeastGravel(
+    question,
+    asked => waysAsAsked(asked, sources),
+    ways => ways[0],
+  );
+}
+
+/** The searches run side by side. */
+async function waysAsAsked(question: LegQuestion, sources: LegSources): Promise<Way[]> {
   if (straightLineKm(question.from, question.to) === 0) {
     const leg = await computeLeg(question, sources);
     return leg.state === 'ok' ? [{ ...leg, via: [], label: null }] : [];

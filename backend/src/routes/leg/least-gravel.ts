@@ -1,0 +1,31 @@
+import type { LegAnswer } from '@sulear/core/contract';
+import { sumBy } from '@sulear/core/itinerary';
+import type { LegQuestion } from '../engine/route-query.ts';
+
+/** No more than the track to a stop, which is not worth a second search. */
+const LITTLE_GRAVEL_KM = 2;
+
+function gravelKm(leg: LegAnswer | undefined): number | null {
+  return leg?.state === 'ok'
+    ? sumBy(leg.spans, span => (span.surface === 'unpaved' ? span.toKm - span.fromKm : 0))
+    : null;
+}
+
+/**
+ * Told to avoid gravel, Valhalla refuses a short length in mid-leg but takes any length that
+ * leaves or reaches a stop. Where that gives more gravel than the usual road, the usual one wins.
+ */
+export async function withLeastGravel<Found>(
+  question: LegQuestion,
+  find: (question: LegQuestion) => Promise<Found>,
+  legOf: (found: Found) => LegAnswer | undefined,
+): Promise<Found> {
+  const avoiding = await find(question);
+  const avoid = question.avoid.filter(thing => thing !== 'unpaved');
+  const km = gravelKm(legOf(avoiding)) ?? 0;
+  if (avoid.length === question.avoid.length || question.via?.length || km <= LITTLE_GRAVEL_KM) {
+    return avoiding;
+  }
+  const usual = await find({ ...question, avoid });
+  return (gravelKm(legOf(usual)) ?? Infinity) < km - LITTLE_GRAVEL_KM ? usual : avoiding;
+}
