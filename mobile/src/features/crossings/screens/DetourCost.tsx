@@ -8,6 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistanceBadge } from '../../../components/trips/DistanceBadge';
+import { FuelGapWarnings } from '../../../components/trips/FuelGapWarnings';
 import { RoadWarnings } from '../../../components/trips/RoadWarnings';
 import { legName, stopName } from '../../../components/trips/stop-name';
 import { Card } from '../../../components/ui/Card';
@@ -58,6 +59,7 @@ export function DetourCost({ preview, itinerary, children }: DetourCostProps): R
           <DistanceBadge km={leg.km} approximate={Boolean(leg.approximate)} />
           <Text variant="caption">{format.duration(leg.minutes)}</Text>
           <RoadWarnings travel={leg} facts={leg.facts} />
+          <FuelGapWarnings leg={leg} />
         </Row>
       </Column>
     );

@@ -2,6 +2,7 @@ import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistanceBadge } from '../../../../components/trips/DistanceBadge';
+import { FuelGapWarnings } from '../../../../components/trips/FuelGapWarnings';
 import { Rail } from '../../../../components/trips/Rail';
 import { RoadWarnings } from '../../../../components/trips/RoadWarnings';
 import { Badge } from '../../../../components/ui/Badge';
@@ -16,23 +17,11 @@ interface LegRowProps {
   leg: Leg;
 }
 
-/** With no range to strain, a shorter gap is not worth a warning. */
-const NOTABLE_GAP_KM = 100;
-
 export function LegRow({ leg }: LegRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
   const countries = leg.through.map(words.country).join(', ');
-  const gaps = leg.fuelGaps.filter(gap => gap.spareLitres !== null || gap.km >= NOTABLE_GAP_KM);
-
-  const describeGap = (gap: Leg['fuelGaps'][number]): string =>
-    facts(
-      t('route.fuelGap', { km: words.atLeast(format.km(gap.km), gap.atLeast) }),
-      gap.kmOnLeg < gap.km && t('route.onThisLeg', { km: format.km(gap.kmOnLeg) }),
-      gap.spareLitres !== null &&
-        t('route.spareLitres', { litres: format.number(gap.spareLitres) }),
-    );
 
   return (
     <>
@@ -50,14 +39,7 @@ export function LegRow({ leg }: LegRowProps): ReactNode {
             />
           )}
           <RoadWarnings travel={leg} facts={leg.facts} />
-          {gaps.map((gap, index) => (
-            <Badge
-              key={index}
-              tone="warning"
-              icon={gap.spareLitres ? 'alert-outline' : 'gas-station-outline'}
-              label={describeGap(gap)}
-            />
-          ))}
+          <FuelGapWarnings leg={leg} />
           {leg.shorterKm !== null && (
             <Badge
               icon="directions-fork"
