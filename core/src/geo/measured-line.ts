@@ -102,3 +102,13 @@ export function placesInOrder(measured: MeasuredLine, positions: readonly LonLat
     position => (km = projectOnLine(measured, position, vertexBefore(measured, km)).atKm),
   );
 }
+
+const ROUGH_STEP_KM = 2;
+
+/** A line in even steps: short to send, and enough to find the places for kilometres round it. */
+export function roughLine(measured: MeasuredLine): Line {
+  const steps = Math.max(1, Math.ceil(measured.lengthKm / ROUGH_STEP_KM));
+  return Array.from({ length: steps + 1 }, (_, step) =>
+    positionAt(measured, (measured.lengthKm * step) / steps),
+  );
+}

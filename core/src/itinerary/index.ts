@@ -26,7 +26,7 @@ export { buildItinerary, itineraryOf } from './itinerary.ts';
 export { pairOf, wantedPairs, type Answers, type KnownLeg, type Pair } from './leg-answers.ts';
 export { legKey } from './leg-key.ts';
 export { hasWayLapsed, legWays, outlineOf, wayTaken, withoutStop, withWay } from './leg-ways.ts';
-export { legByRoad, partLine } from './legs.ts';
+export { canPass, drivenKmOn, legByRoad, partLine } from './legs.ts';
 export { groupBy, leastBy, sumBy } from './lists.ts';
 export { milestonesOf, type Milestone } from './milestones.ts';
 export * from './night-offers.ts';

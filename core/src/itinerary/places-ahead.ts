@@ -6,12 +6,12 @@ import { indexBoxes } from './nearby.ts';
 import { roadAhead, type Fix } from './road-ahead.ts';
 import type { Itinerary, Slice } from './types.ts';
 
-const BESIDE_ROAD_KM = 10;
+export const BESIDE_ROAD_KM = 10;
 /** A long day's drive. */
-const LOOK_AHEAD_KM = 800;
-const LOOK_AROUND_KM = 150;
+export const LOOK_AHEAD_KM = 800;
+export const LOOK_AROUND_KM = 150;
 /** What was passed this recently is still at hand, as all of a town is to one who is in it. */
-const JUST_PASSED_KM = 1;
+export const JUST_PASSED_KM = 1;
 const VERTICES_IN_A_BOX = 32;
 
 export interface PlaceAhead<T> {
@@ -53,9 +53,6 @@ function byRoad<T extends Point>(slices: readonly Slice[], places: readonly T[])
   const found = new Map<number, PlaceAhead<T>>();
   let startKm = 0;
   for (const slice of slices) {
-    if (!slice.leg.onRoad || startKm > LOOK_AHEAD_KM) {
-      break;
-    }
     for (const [at, { atKm, offKm }] of finderOf(places)(slice.leg.course)) {
       const km = Math.max(0, startKm + drivenKmOn({ ...slice, toKm: atKm }));
       // The first pass counts, unless the place only seemed to lie off the end of the leg before.
@@ -71,6 +68,29 @@ function byRoad<T extends Point>(slices: readonly Slice[], places: readonly T[])
   return [...found.values()].sort((a, b) => a.km - b.km || a.offKm - b.offKm);
 }
 
+/** The known road ahead, to the end of the leg that a long day's drive ends on. None off the route. */
+export function roadInSight(
+  itinerary: Itinerary,
+  fix: Fix | null,
+  today: CalendarDay | null,
+): Slice[] {
+  const inSight: Slice[] = [];
+  let km = 0;
+  for (const slice of roadAhead(itinerary, fix, today)?.slices ?? []) {
+    if (!slice.leg.onRoad || km > LOOK_AHEAD_KM) {
+      break;
+    }
+    inSight.push(slice);
+    km += drivenKmOn(slice);
+  }
+  return inSight;
+}
+
+/** The position or, with none, the last stop reached. */
+export function standpointOf({ lastReached, stops }: Itinerary, fix: Fix | null): Point | null {
+  return fix ?? (lastReached ?? stops[0])?.stop ?? null;
+}
+
 /** The places ahead of a position or, with none, of the last stop reached. */
 export function placesAhead<T extends Point>(
   itinerary: Itinerary,
@@ -78,11 +98,11 @@ export function placesAhead<T extends Point>(
   places: readonly T[],
   today: CalendarDay | null = null,
 ): PlacesAhead<T> {
-  const slices = roadAhead(itinerary, fix, today)?.slices;
-  if (slices?.[0]?.leg.onRoad) {
+  const slices = roadInSight(itinerary, fix, today);
+  if (slices.length > 0) {
     return { byRoad: true, places: byRoad(slices, places) };
   }
-  const here = fix ?? (itinerary.lastReached ?? itinerary.stops[0])?.stop;
+  const here = standpointOf(itinerary, fix);
   const around = (here ? places : [])
     .map(place => ({ place, km: straightLineKm(here!, place), offKm: 0 }))
     .filter(({ km }) => km <= LOOK_AROUND_KM);

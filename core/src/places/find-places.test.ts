@@ -10,6 +10,7 @@ const place = (name, kind, lat, lon) => ({
 const PLACES = [
   place('Montevideo', 'city', -34.9, -56.2),
   place('Salto', 'city', -31.39, -57.96),
+  place('Posadas', 'city', -27.37, -55.9),
   place('Piriápolis', 'town', -34.86, -55.27),
   place('Colonia Lavalleja', 'village', -31.1, -57.03),
   ...Array.from({ length: 12 }, (_, at) =>
@@ -36,6 +37,7 @@ test.each([
   ['hotel colonia', ['Hotel Colonia']],
   ['hotel salto', ['Hotel Salto', 'Los Cedros']],
   ['hotéis em salto', ['Los Cedros', 'Hotel Salto']],
+  ['posadas', ['Posadas', 'Hotel Colonia']],
   ['los cedros', ['Los Cedros']],
   ['borracharia piriapolis', ['El Clavo']],
 ])('"%s" gives %j', (query, expected) => {

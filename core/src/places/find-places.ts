@@ -69,7 +69,9 @@ function servicesFor(
   }
   // Most towns have a hotel of their own name, and whoever types it may mean any of the others.
   const isThere = around.some(({ lat, lon }) => lat === best.lat && lon === best.lon);
-  return isThere ? withNewPlaces([best], around.slice(0, MAX_RESULTS)) : [];
+  return isThere || town?.place.kind === 'city'
+    ? withNewPlaces([best], around.slice(0, MAX_RESULTS))
+    : [];
 }
 
 /**
@@ -79,7 +81,13 @@ function servicesFor(
 export function findPlaces(source: PlaceSource, query: string, wanted: Wanted): FoundPlace[] {
   const matches = searchPlaces(source.gazetteers, query, { ...wanted, limit: MAX_RESULTS });
   const named: Place[] = matches.map(({ place }) => place);
-  return withNewPlaces(servicesFor(source, query, wanted, named[0]), named)
+  // `posadas` is a city before it is a word for inns.
+  const towns = named.filter(
+    ({ kind, name }) =>
+      (kind === 'city' || kind === 'town') && foldName(name).startsWith(foldName(query)),
+  );
+  const services = servicesFor(source, query, wanted, named[0]);
+  return withNewPlaces(services.length > 0 ? [...towns, ...services] : [], named)
     .slice(0, MAX_RESULTS)
     .map(place => withTown(source.index, place))
     .filter(place => place.name);

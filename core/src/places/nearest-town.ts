@@ -22,9 +22,21 @@ const RADIUS_KM_PER_ROOT_PERSON = 0.01;
 /** Few people know a hamlet's name, so it must be this much nearer than a town to be chosen. */
 const HAMLET_HANDICAP = 3;
 
+/** Stations and campsites stand on the roads out of a town. */
+const OUTSKIRTS = { radii: 2, km: 1.5 };
+
+function radiusKmOf(town: PlaceAround): number {
+  return RADIUS_KM_PER_ROOT_PERSON * 10 ** (prominenceOf(town) / 2);
+}
+
+/** Whether the position that a town was found from is in it or on its outskirts. */
+export function isInTown(town: PlaceAround): boolean {
+  return town.offKm <= OUTSKIRTS.radii * radiusKmOf(town) + OUTSKIRTS.km;
+}
+
 /** From -1 at a town's centre to 0 at its edge, and from there the km beyond it. */
 function remoteness(town: PlaceAround): number {
-  const radiusKm = RADIUS_KM_PER_ROOT_PERSON * 10 ** (prominenceOf(town) / 2);
+  const radiusKm = radiusKmOf(town);
   const km = town.kind === 'hamlet' ? town.offKm * HAMLET_HANDICAP : town.offKm;
   return km < radiusKm ? km / radiusKm - 1 : km - radiusKm;
 }

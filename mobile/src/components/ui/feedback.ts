@@ -64,3 +64,8 @@ export async function attempt(action: Promise<unknown>): Promise<boolean> {
     return false;
   }
 }
+
+/** There is no signal, or one too weak to carry an answer. */
+export function isNoSignal(error: unknown): boolean {
+  return error instanceof ApiError && (error.code === 'offline' || error.code === 'timeout');
+}

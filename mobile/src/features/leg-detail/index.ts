@@ -3,3 +3,4 @@ export { LegOptionsScreen } from './screens/LegOptionsScreen';
 export { LegScreen } from './screens/LegScreen';
 export { RoadDetail } from './screens/RoadDetail';
 export { showLeg } from './screens/show-leg';
+export { useMilestoneWords } from './screens/use-milestone-words';

@@ -1,22 +1,11 @@
 import { localDay } from '@sulear/core/calendar';
-import type { Place } from '@sulear/core/contract';
 import { expenseForLodging, repricedExpense } from '@sulear/core/estimate';
-import { encodePolyline, straightLineKm, toLonLat } from '@sulear/core/geo';
 import { bestInsertion, type Itinerary } from '@sulear/core/itinerary';
-import type { BodyInputOf, Lodging, LodgingBody, Point } from '@sulear/core/records';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fetchPlacesAlong } from '../../data/api/places-along';
+import type { BodyInputOf, Lodging, LodgingBody } from '@sulear/core/records';
 import { editRecords } from '../../data/library';
-import { FROM_THE_MAP } from '../../data/server-map';
 import { i18n } from '../../i18n';
-import { savedPlaces } from '../offline-maps';
-import { fromServerOrSaved } from '../places';
 import { addStop } from '../stops';
 import { deleteWithUndo, offerUndo } from '../trips';
-
-export const CAMPSITE_REACH_KM = 40;
-
-export type NearbyPlace = Place & { km: number };
 
 export function addLodging(body: BodyInputOf<'lodging'>): Promise<Lodging> {
   return editRecords(edit => edit.create('lodging', body));
@@ -66,25 +55,4 @@ export async function logAsExpense(lodging: Lodging): Promise<void> {
 export function makeStopOf(lodging: Lodging, itinerary: Itinerary): Promise<string> {
   const { tripId, name, lat, lon, countryCode } = lodging;
   return addStop(tripId, { name, lat, lon, countryCode }, bestInsertion(itinerary, lodging).index);
-}
-
-function findCampsites(point: Point, signal: AbortSignal): Promise<Place[]> {
-  const polyline = encodePolyline([toLonLat(point), toLonLat(point)]);
-  return fromServerOrSaved(
-    () => fetchPlacesAlong({ polyline, withinKm: CAMPSITE_REACH_KM, kinds: ['campsite'] }, signal),
-    async () => (await savedPlaces()).around(toLonLat(point), CAMPSITE_REACH_KM, ['campsite']),
-    signal,
-  );
-}
-
-/** Nearest first. */
-export function useCampsitesNear({ lat, lon }: Point): UseQueryResult<NearbyPlace[]> {
-  return useQuery({
-    queryKey: ['campsites', lat, lon],
-    meta: FROM_THE_MAP,
-    queryFn: async ({ signal }) =>
-      (await findCampsites({ lat, lon }, signal))
-        .map(place => ({ ...place, km: straightLineKm({ lat, lon }, place) }))
-        .sort((a, b) => a.km - b.km),
-  });
 }

@@ -1,7 +1,7 @@
 import {
   placesSchema,
   reverseAnswerSchema,
-  type Place,
+  type FoundPlace,
   type ReverseAnswer,
   type SearchQuery,
 } from '@sulear/core/contract';
@@ -9,7 +9,7 @@ import type { Point } from '@sulear/core/records';
 import { request } from '../../data/api/client';
 
 /** Like every call here it is a POST, because a proxy's log would keep what is in a URL. */
-export function fetchPlaces(data: SearchQuery, signal?: AbortSignal): Promise<Place[]> {
+export function fetchPlaces(data: SearchQuery, signal?: AbortSignal): Promise<FoundPlace[]> {
   return request(placesSchema, { method: 'POST', url: '/places/search', data, signal });
 }
 

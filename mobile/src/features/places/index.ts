@@ -1,7 +1,9 @@
 export { attachPlaces } from './job';
-export { fromServerOrSaved, type PickedPlace } from './search';
+export { usePlacesNear } from './nearby';
+export type { PickedPlace } from './search';
 export { useIsAtSea } from './store';
 export { CountryField } from './screens/CountryField';
+export { PLACE_ICONS } from './screens/place-icons';
 export { PlaceCard } from './screens/PlaceCard';
 export { PlaceField } from './screens/PlaceField';
 export { PlacePickerScreen } from './screens/PlacePickerScreen';

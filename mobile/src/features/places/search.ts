@@ -1,12 +1,11 @@
-import { MAX_SEARCH_QUERY, type Place, type ReverseAnswer } from '@sulear/core/contract';
+import { MAX_SEARCH_QUERY, PLACE_KINDS, type FoundPlace, type Place } from '@sulear/core/contract';
 import { readCoordinates, type CoordinatesProblem } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
-import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useNetwork } from '../../data/network';
-import { FROM_THE_MAP } from '../../data/server-map';
 import { searchSavedPlaces } from '../offline-maps';
-import { fetchPlaceAt, fetchPlaces } from './api';
+import { fetchPlaces } from './api';
+import { savedPlacesFirst, type SavedFirstQuery } from './saved-first';
 
 const TYPING_PAUSE_MS = 180;
 
@@ -22,33 +21,30 @@ export interface PickedPlace extends Point {
 
 export type PlaceSearch =
   | { status: 'blank' | 'searching' }
+  /** Nothing saved fits, and the server is late. */
+  | { status: 'slow' }
   | { status: 'coordinates'; point: Point }
   | { status: 'badCoordinates'; problem: CoordinatesProblem }
   | { status: 'failed'; error: Error; retry: () => void }
-  /** `stale` places answer what was typed a moment ago. */
-  | { status: 'found'; places: Place[]; stale: boolean };
+  | {
+      status: 'found';
+      places: FoundPlace[];
+      /** They answer what was typed a moment ago, so none can be chosen. */
+      stale: boolean;
+      /** Until it has answered, they are saved places alone. */
+      server: 'answered' | 'awaited' | 'unreached';
+    };
 
-/** The server answers if it can, and else the places saved with the maps do. */
-export function fromServerOrSaved(
-  fromServer: () => Promise<Place[]>,
-  fromSaved: () => Promise<Place[]>,
-  signal: AbortSignal,
-): Promise<Place[]> {
-  const savedOr = async (otherwise: () => Promise<Place[]>): Promise<Place[]> => {
-    const saved = await fromSaved();
-    return saved.length > 0 ? saved : otherwise();
-  };
-  return useNetwork.getState().online
-    ? fromServer().catch(error => (signal.aborted ? [] : savedOr(() => Promise.reject(error))))
-    : savedOr(fromServer);
-}
+/** What results lean towards, and are measured from. */
+export type SearchOrigin = Point & { name?: string };
 
-function findPlaces(q: string, near: Point | undefined, signal: AbortSignal): Promise<Place[]> {
-  return fromServerOrSaved(
-    () => fetchPlaces({ q, ...near }, signal),
-    () => searchSavedPlaces(q, near),
-    signal,
-  );
+export function searchQuery(q: string, near?: Point): SavedFirstQuery<FoundPlace[]> {
+  const from = near && { lat: near.lat, lon: near.lon };
+  return savedPlacesFirst({
+    queryKey: ['places', q, from],
+    fromServer: signal => fetchPlaces({ q, ...from, kinds: [...PLACE_KINDS] }, signal),
+    fromSaved: () => searchSavedPlaces(q, from),
+  });
 }
 
 function useAfterPause(text: string): string {
@@ -65,11 +61,11 @@ export function usePlaceSearch(text: string, near?: Point): PlaceSearch {
   const reading = readCoordinates(text);
   const name = reading ? '' : Array.from(text.trim()).slice(0, MAX_SEARCH_QUERY).join('');
   const asked = useAfterPause(name);
-  const from = near && { lat: near.lat, lon: near.lon };
-  const { data, error, isPlaceholderData, refetch } = useQuery({
-    queryKey: ['places', asked, from],
-    meta: FROM_THE_MAP,
-    queryFn: ({ signal }) => (asked ? findPlaces(asked, from, signal) : []),
+  const query = searchQuery(asked, near);
+  const { data, error, isFetching, isPlaceholderData, refetch } = useQuery({
+    ...query,
+    // A blank text has an answer too, or the last search's rows would come back with the next.
+    queryFn: asked ? query.queryFn : () => [],
     placeholderData: keepPreviousData,
   });
 
@@ -81,21 +77,14 @@ export function usePlaceSearch(text: string, near?: Point): PlaceSearch {
   if (!name) {
     return { status: 'blank' };
   }
-  if (error) {
+  const stale = asked !== name || isPlaceholderData;
+  const places = data ?? [];
+  if (places.length === 0 && (stale || isFetching)) {
+    return { status: data && !stale ? 'slow' : 'searching' };
+  }
+  if (places.length === 0 && error) {
     return { status: 'failed', error, retry: () => void refetch() };
   }
-  const stale = asked !== name || isPlaceholderData;
-  return !data || (stale && data.length === 0)
-    ? { status: 'searching' }
-    : { status: 'found', places: data, stale };
-}
-
-/** The country and nearest town of a point. */
-export function usePlaceAt(point: Point | null): UseQueryResult<ReverseAnswer> {
-  return useQuery({
-    queryKey: ['placeAt', point?.lat, point?.lon],
-    meta: FROM_THE_MAP,
-    queryFn: point ? ({ signal }) => fetchPlaceAt(point, signal) : skipToken,
-    staleTime: Infinity,
-  });
+  const unanswered = isFetching ? 'awaited' : error && 'unreached';
+  return { status: 'found', places, stale, server: (!stale && unanswered) || 'answered' };
 }

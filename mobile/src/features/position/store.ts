@@ -1,4 +1,4 @@
-import type { Point } from '@sulear/core/records';
+import { movedTo, type Fix } from '@sulear/core/itinerary';
 import { AppState } from 'react-native';
 import { z } from 'zod';
 import { create } from 'zustand';
@@ -10,8 +10,8 @@ import { preference } from '../../platform/preferences';
 interface PositionState {
   /** `granted` only after a tap in this run of the app, so that nothing watches unasked. */
   permission: 'unasked' | 'granted' | 'denied';
-  /** Held only in memory, and only while a map shows it. */
-  position: Point | null;
+  /** Held only in memory, and only while a screen shows it. */
+  position: Fix | null;
 }
 
 export const usePosition = create<PositionState>(() => ({ permission: 'unasked', position: null }));
@@ -40,10 +40,26 @@ export async function requestPosition(): Promise<boolean> {
   return granted;
 }
 
-export function followPosition(): () => void {
-  const unwatch = watchPosition(position => usePosition.setState({ position }));
-  return () => {
-    unwatch();
+let followers = 0;
+let unwatch: (() => void) | null = null;
+
+function stopUnlessFollowed(): void {
+  if (followers === 0) {
+    unwatch?.();
+    unwatch = null;
     usePosition.setState({ position: null });
+  }
+}
+
+/** Screens share one watch, so one that takes over from another keeps the direction of travel. */
+export function followPosition(): () => void {
+  followers++;
+  unwatch ??= watchPosition(point =>
+    usePosition.setState(({ position }) => ({ position: movedTo(position, point) })),
+  );
+  return () => {
+    followers--;
+    // The screen that leaves lets go just before the next one takes hold.
+    setTimeout(stopUnlessFollowed, 0);
   };
 }

@@ -101,7 +101,7 @@ export const VISITS: Record<string, Visit[]> = {
     })),
   ],
   Detour: [ofTrip(PASS.name, () => ({ spot: { ...PASS, type: 'border' } }))],
-  Ahead: ofBothTrips('Ahead of me'),
+  Ahead: ofBothTrips('Towns'),
   RouteOptions: [ofTrip()],
   PlacePicker: [{ prepare: () => void pickPlace({ title: 'Campsite' }) }],
   ExpenseForm: [ofTrip(), ofTrip('100', () => ({ expenseId: trip().expenses[0].id }))],

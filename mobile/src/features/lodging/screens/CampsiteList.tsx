@@ -8,23 +8,27 @@ import { Notice } from '../../../components/ui/Notice';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useNetwork } from '../../../data/network';
 import { useFormat } from '../../../i18n/format';
-import { PlaceRow, type PickedPlace } from '../../places';
-import { CAMPSITE_REACH_KM, useCampsitesNear } from '../actions';
+import { PlaceRow, usePlacesNear, type PickedPlace } from '../../places';
 
 interface CampsiteListProps {
   near: Point;
   onChoose: (place: PickedPlace) => void;
 }
 
-const MOST_SHOWN = 20;
+const CAMPSITE_REACH_KM = 40;
 
 export function CampsiteList({ near, onChoose }: CampsiteListProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useNetwork(network => network.online);
-  const { data, error, refetch } = useCampsitesNear(near);
+  const {
+    data = [],
+    error,
+    isFetching,
+    refetch,
+  } = usePlacesNear(near, ['campsite'], CAMPSITE_REACH_KM);
 
-  if (!data) {
+  if (data.length === 0 && (error || isFetching)) {
     return error ? (
       <Notice
         icon="cloud-off-outline"
@@ -40,7 +44,7 @@ export function CampsiteList({ near, onChoose }: CampsiteListProps): ReactNode {
   }
   return (
     <Column>
-      {data.slice(0, MOST_SHOWN).map((campsite, index) => {
+      {data.map((campsite, index) => {
         const name = campsite.name || t('places.kinds.campsite');
         return (
           <PlaceRow

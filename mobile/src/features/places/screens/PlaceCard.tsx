@@ -1,8 +1,7 @@
 import type { Place } from '@sulear/core/contract';
-import { straightLineKm } from '@sulear/core/geo';
-import { leastBy, type PlannedStop } from '@sulear/core/itinerary';
+import type { PlannedStop } from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Select } from '../../../components/form/Select';
@@ -16,9 +15,10 @@ import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
 import { space } from '../../../theme';
-import { usePlaceAt, type PickedPlace } from '../search';
+import type { PickedPlace } from '../search';
 import { coordinatesText } from './coordinates-text';
 import { useCountryOptions } from './use-country-options';
+import { usePickedPlace } from './use-picked-place';
 
 interface PlaceCardProps {
   /** A search's result, or a bare point that the card looks up. */
@@ -31,24 +31,14 @@ interface PlaceCardProps {
   children: (place: PickedPlace) => ReactNode;
 }
 
-const HOME_COUNTRY = 'BR';
-
 export function PlaceCard({ spot, stops, onClose, onCover, children }: PlaceCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const countries = useCountryOptions();
-  const found = 'name' in spot ? spot : null;
-  const lookUp = usePlaceAt(found ? null : spot);
-  const [picked, setPicked] = useState<string>();
-
-  const known = found ?? lookUp.data;
-  const byHand =
-    picked ?? leastBy(stops, ({ stop }) => straightLineKm(stop, spot))?.countryCode ?? HOME_COUNTRY;
-  const countryCode = lookUp.isError ? byHand : (known?.countryCode ?? null);
-  const isCountryGuessed = lookUp.isError && !picked;
-  const name = known?.name ?? '';
-  const country = known?.countryCode && format.country(known.countryCode);
-  const details = found ? [found.region, country] : [country, coordinatesText(spot)];
+  const { place, isNaming, isAtSea, pickCountry } = usePickedPlace(spot, stops);
+  const { name, countryCode } = place;
+  const country = countryCode && format.country(countryCode);
+  const details = 'name' in spot ? [spot.region, country] : [country, coordinatesText(spot)];
 
   return (
     <FloatingCard testID="place-card" onClose={onClose} onCover={onCover}>
@@ -58,34 +48,27 @@ export function PlaceCard({ spot, stops, onClose, onCover, children }: PlaceCard
           <Text role="heading" variant="button" numberOfLines={2}>
             {name || t('places.pin')}
           </Text>
-          <Text variant="caption">{lookUp.isLoading ? t('places.naming') : facts(...details)}</Text>
+          <Text variant="caption">{isNaming ? t('places.naming') : facts(...details)}</Text>
         </Column>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
       </Row>
-      {lookUp.isError && (
+      {pickCountry && countryCode && (
         <Column gap="xs">
-          <Text variant="caption" color="warning">
-            {t('places.countryByHand')}
+          <Text variant="caption" color={place.isCountryGuessed ? 'warning' : undefined}>
+            {t(place.isCountryGuessed ? 'places.countryByHand' : 'places.country')}
           </Text>
           <Select
             label={t('places.country')}
             options={countries}
-            value={byHand}
-            onChange={setPicked}
+            value={countryCode}
+            onChange={pickCountry}
           />
         </Column>
       )}
-      {lookUp.data?.countryCode === null ? (
+      {isAtSea ? (
         <Notice tone="warning" icon="waves" message={t('places.atSea')} />
       ) : (
-        children({
-          lat: spot.lat,
-          lon: spot.lon,
-          name,
-          countryCode,
-          isCountryGuessed,
-          kind: found?.kind,
-        })
+        children(place)
       )}
     </FloatingCard>
   );

@@ -11,14 +11,15 @@ interface PlaceRowProps {
   name: string;
   detail: string;
   onPress: () => void;
+  disabled?: boolean;
   /** A button of its own, beside the row's. */
   action?: ReactNode;
 }
 
-export function PlaceRow({ emblem, name, detail, onPress, action }: PlaceRowProps): ReactNode {
+export function PlaceRow({ emblem, name, detail, action, ...press }: PlaceRowProps): ReactNode {
   return (
     <Row style={styles.row}>
-      <Touchable testID="place" onPress={onPress} style={styles.place}>
+      <Touchable testID="place" {...press} style={styles.place}>
         <View style={styles.emblem}>{emblem}</View>
         <Column grow>
           <Text variant="cardTitle" numberOfLines={2}>

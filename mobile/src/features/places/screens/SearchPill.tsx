@@ -18,12 +18,14 @@ import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { useBottomClearance } from '../../../components/ui/use-content-padding';
+import { reportError } from '../../../platform/crash-reports';
 import { colors, floating, fonts, radius, size, space, typography } from '../../../theme';
-import { usePlaceSearch, type PlaceSearch } from '../search';
+import { indexSavedPlaces } from '../../offline-maps';
+import { usePlaceSearch, type PlaceSearch, type SearchOrigin } from '../search';
 import { PlaceResults } from './PlaceResults';
 
 interface SearchPillProps {
-  near?: Point;
+  near?: SearchOrigin;
   onBack: () => void;
   onChoose: (spot: Place | Point) => void;
   /** Gives each result a plus button, after which the pill is ready for the next name. */
@@ -43,7 +45,7 @@ function bestMatch(search: PlaceSearch): Place | Point | null | undefined {
   if (search.status === 'coordinates') {
     return search.point;
   }
-  return search.status === 'searching' ? undefined : null;
+  return search.status === 'searching' || search.status === 'slow' ? undefined : null;
 }
 
 /** Floats over a map, with its results under it. */
@@ -85,17 +87,10 @@ export function SearchPill({ near, onBack, onChoose, onQuickAdd }: SearchPillPro
   const answered = match !== undefined;
   useEffect(() => void (answered && enter()), [answered]);
 
-  const quickAdd = (place: Place): ReactNode => (
-    <IconButton
-      look="outline"
-      icon="plus"
-      label={t('route.addNamed', { name: place.name })}
-      onPress={() => {
-        onQuickAdd?.(place);
-        startOver();
-      }}
-    />
-  );
+  function quickAdd(place: Place): void {
+    onQuickAdd?.(place);
+    startOver();
+  }
 
   return (
     <>
@@ -110,6 +105,7 @@ export function SearchPill({ near, onBack, onChoose, onQuickAdd }: SearchPillPro
             placeholderTextColor={colors.muted}
             value={text}
             onChangeText={type}
+            onFocus={() => void indexSavedPlaces().catch(reportError)}
             onSubmitEditing={() => setEntered(true)}
             enterKeyHint="search"
             autoCorrect={false}
@@ -129,7 +125,12 @@ export function SearchPill({ near, onBack, onChoose, onQuickAdd }: SearchPillPro
             keyboardShouldPersistTaps="handled"
             style={styles.results}
             contentContainerStyle={styles.rows}>
-            <PlaceResults search={search} onChoose={choose} renderAction={onQuickAdd && quickAdd} />
+            <PlaceResults
+              search={search}
+              onChoose={choose}
+              near={near}
+              onQuickAdd={onQuickAdd && quickAdd}
+            />
           </ScrollView>
         )}
       </View>

@@ -1,55 +1,71 @@
-import { roadAhead, type Itinerary } from '@sulear/core/itinerary';
-import type { Point } from '@sulear/core/records';
+import { localDay } from '@sulear/core/calendar';
+import { roadAhead, type Fix, type Itinerary } from '@sulear/core/itinerary';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { stopName } from '../../../components/trips/stop-name';
 import { Column } from '../../../components/ui/Column';
+import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../i18n/format';
 import { colors, floating, radius, size, space } from '../../../theme';
+import { useToStopWords } from './use-to-stop-words';
 
 interface RoadAheadPillProps {
   itinerary: Itinerary;
-  position: Point | null;
+  position: Fix | null;
   /** Only one who asked is told why there are no distances: at home, that is noise. */
   asked: boolean;
+  onPress: () => void;
 }
 
 const BESIDE_IT = size.target + space.s + 2 * space.l;
 
 /** The road distances from the traveller's position to the next stop and the next fuel. */
-export function RoadAheadPill({ itinerary, position, asked }: RoadAheadPillProps): ReactNode {
+export function RoadAheadPill({
+  itinerary,
+  position,
+  asked,
+  onPress,
+}: RoadAheadPillProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const toStop = useToStopWords();
   const maxWidth = useWindowDimensions().width - BESIDE_IT;
-  const ahead = useMemo(() => position && roadAhead(itinerary, position), [itinerary, position]);
+  const ahead = useMemo(
+    () => position && roadAhead(itinerary, position, localDay()),
+    [itinerary, position],
+  );
 
   if (itinerary.legs.length === 0 || (!ahead && !asked)) {
     return null;
   }
   return (
-    <Column accessible testID="road-ahead" style={[styles.pill, { maxWidth }]}>
-      {ahead ? (
-        <>
-          <Text variant="strong" color="distance" numberOfLines={1}>
-            {t(ahead.atLeast ? 'position.atLeastToStop' : 'position.toStop', {
-              km: format.km(ahead.stopKm),
-              name: stopName(ahead.stop),
-            })}
-          </Text>
+    <Touchable
+      testID="road-ahead"
+      accessibilityHint={t('ahead.title')}
+      onPress={onPress}
+      style={[styles.pill, { maxWidth }]}>
+      <Column style={styles.words}>
+        {ahead ? (
+          <>
+            <Text variant="strong" color="distance" numberOfLines={1}>
+              {toStop(ahead)}
+            </Text>
+            <Text variant="caption" color="body">
+              {ahead.fuelKm === null
+                ? t('position.noFuel')
+                : t('position.toFuel', { km: format.km(ahead.fuelKm) })}
+            </Text>
+          </>
+        ) : (
           <Text variant="caption" color="body">
-            {ahead.fuelKm === null
-              ? t('position.noFuel')
-              : t('position.toFuel', { km: format.km(ahead.fuelKm) })}
+            {t(position ? 'position.offRoute' : 'position.searching')}
           </Text>
-        </>
-      ) : (
-        <Text variant="caption" color="body">
-          {t(position ? 'position.offRoute' : 'position.searching')}
-        </Text>
-      )}
-    </Column>
+        )}
+      </Column>
+      <Icon name="chevron-right" color="muted" />
+    </Touchable>
   );
 }
 
@@ -57,10 +73,14 @@ const styles = StyleSheet.create({
   pill: {
     // Down beside the map's last button: any higher, and on a small phone it hides the dot.
     top: size.target + space.s,
-    paddingHorizontal: space.m,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.m,
+    paddingRight: space.xs,
     paddingVertical: space.xs,
     borderRadius: radius.field,
     backgroundColor: colors.sheet,
     ...floating,
   },
+  words: { flexShrink: 1 },
 });

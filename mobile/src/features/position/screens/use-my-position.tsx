@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,8 +9,10 @@ import { Row } from '../../../components/ui/Row';
 import type { OverlayLayer } from '../../../platform/map/types';
 import { colors } from '../../../theme';
 import type { MapContext, MapExtra } from '../../trips';
-import { followPosition, requestPosition, usePosition } from '../store';
+import { requestPosition, usePosition } from '../store';
 import { RoadAheadPill } from './RoadAheadPill';
+import { showAhead } from './show-ahead';
+import { useFollowPosition } from './use-follow-position';
 
 const LAYERS: OverlayLayer[] = [
   {
@@ -40,11 +41,10 @@ export function useMyPosition({ content, itinerary, segment, onShowOnMap }: MapC
   const { permission, position } = usePosition();
   const [seeking, setSeeking] = useState(false);
   const [asked, setAsked] = useState(false);
-  const following = useIsFocused() && permission === 'granted';
   const denied = permission === 'denied';
   const found = position !== null;
 
-  useEffect(() => (following ? followPosition() : undefined), [following]);
+  useFollowPosition();
 
   const showMe = useEffectEvent(() => {
     if (position) {
@@ -83,7 +83,12 @@ export function useMyPosition({ content, itinerary, segment, onShowOnMap }: MapC
     button: !denied && (
       <Row style={styles.control}>
         {permission === 'granted' && segment === 'route' && (
-          <RoadAheadPill itinerary={itinerary} position={position} asked={asked} />
+          <RoadAheadPill
+            itinerary={itinerary}
+            position={position}
+            asked={asked}
+            onPress={() => showAhead(content.trip.id)}
+          />
         )}
         <IconButton
           look="floating"

@@ -1,0 +1,241 @@
+import type { PlaceKind } from '../contract/index.ts';
+import { straightLineKm } from '../geo/index.ts';
+import {
+  drivenKmOn,
+  groupBy,
+  heightAt,
+  JUST_PASSED_KM,
+  leastBy,
+  LOOK_AHEAD_KM,
+  LOOK_AROUND_KM,
+  milestonesOf,
+  placesAhead,
+  roadInSight,
+  standpointOf,
+  type Crossing,
+  type Fix,
+  type Itinerary,
+  type Milestone,
+  type PlaceAhead,
+  type PlannedStop,
+  type Slice,
+} from '../itinerary/index.ts';
+import type { CalendarDay, Point } from '../records/index.ts';
+import { placeKey, type CountedPlace } from './place-grid.ts';
+import { BED_KINDS, HELP_KINDS, SERVICE_KINDS } from './prominence.ts';
+import type { RoadsidePlace } from './roadside.ts';
+import { foldName } from './spelling.ts';
+
+const SERVICES_OF = {
+  fuel: ['fuel'],
+  sleep: BED_KINDS,
+  help: HELP_KINDS,
+} as const satisfies Record<string, readonly PlaceKind[]>;
+export type Need = keyof typeof SERVICES_OF;
+export type AheadFilter = 'all' | 'towns' | Need;
+
+/** A town with more services than this is one row, which opens to them. */
+const MOST_UNFOLDED = 3;
+const SAME_SPOT_KM = 0.005;
+const STOP_IN_TOWN_KM = { anyName: 1, sameName: 25 };
+const SAME_STATION_KM = 2;
+/** Below it nobody sleeps the worse, and farther from the road its height says little. */
+const HEIGHT = { fromMetres: 2000, withinKm: 2 };
+
+interface Placed {
+  key: string;
+  /** By road to its turn-off or, off the route, in a straight line. */
+  km: number;
+  offKm: number;
+  /** Set where it is high. */
+  metres: number | null;
+}
+
+export interface ServiceRow extends Placed {
+  kind: 'service';
+  place: RoadsidePlace;
+  /** Set at a station that little fuel follows. */
+  fuel: Extract<Milestone, { kind: 'fuel' }> | null;
+}
+
+interface Holding extends Placed {
+  /** Those in the town that the filter asks for. */
+  services: ServiceRow[];
+  /** Its services have no rows of their own until it is opened. */
+  isFolded: boolean;
+}
+
+type TownRow = Holding & { kind: 'town'; place: CountedPlace };
+type StopRow = Holding & { kind: 'stop'; stop: PlannedStop };
+type CrossingRow = Placed & { kind: 'crossing'; crossing: Crossing };
+export type RowAhead = ServiceRow | TownRow | StopRow | CrossingRow;
+
+export interface Outlook {
+  byRoad: boolean;
+  /** The number of the road that the traveller is on. */
+  road: string | null;
+  /** Those that have something to show. */
+  filters: AheadFilter[];
+  /** The nearest first. Stops and crossings are among them under every filter. */
+  rows: (filter: AheadFilter) => RowAhead[];
+}
+
+export function serves({ place }: ServiceRow, need: Need): boolean {
+  return SERVICES_OF[need].some(kind => kind === place.kind);
+}
+
+function heightAhead(slices: readonly Slice[], km: number, offKm = 0): number | null {
+  for (const slice of offKm <= HEIGHT.withinKm ? slices : []) {
+    if (km <= drivenKmOn(slice)) {
+      const metres = heightAt(slice.leg.course.heights ?? [], slice.fromKm + km);
+      return metres >= HEIGHT.fromMetres ? metres : null;
+    }
+    km -= drivenKmOn(slice);
+  }
+  return null;
+}
+
+/** They start a little way back, so that the last station still warns one who stands at its pump. */
+function milestonesAhead(itinerary: Itinerary, [first, ...rest]: Slice[]): Milestone[] {
+  if (!first) {
+    return [];
+  }
+  const backKm = Math.min(first.fromKm, JUST_PASSED_KM);
+  return milestonesOf(itinerary, [{ ...first, fromKm: first.fromKm - backKm }, ...rest])
+    .map(milestone => ({ ...milestone, km: Math.max(0, milestone.km - backKm) }))
+    .filter(({ km }) => km <= LOOK_AHEAD_KM);
+}
+
+function stopsAhead(itinerary: Itinerary, slices: Slice[], here: Point | null): StopRow[] {
+  let roadKm = 0;
+  const stops =
+    slices.length > 0 || !here
+      ? slices.map(slice => ({ stop: slice.leg.to, km: (roadKm += drivenKmOn(slice)) }))
+      : itinerary.stops
+          .map(stop => ({ stop, km: straightLineKm(here, stop.stop) }))
+          .filter(
+            ({ stop, km }) => stop === itinerary.nextStop || (!stop.behind && km <= LOOK_AROUND_KM),
+          );
+  return stops.map(({ stop, km }) => ({
+    kind: 'stop',
+    key: stop.stop.id,
+    stop,
+    km,
+    offKm: 0,
+    metres: (stop.metres ?? 0) >= HEIGHT.fromMetres ? stop.metres : null,
+    services: [],
+    isFolded: false,
+  }));
+}
+
+/** The stop that is in a town, on this visit to it and not on a later one. */
+function stopIn(stops: StopRow[], town: CountedPlace, km: number): StopRow | undefined {
+  return stops.find(({ stop: { stop }, km: stopKm }) => {
+    if (Math.abs(stopKm - km) > STOP_IN_TOWN_KM.sameName) {
+      return false;
+    }
+    const isNamesake = foldName(stop.name) === foldName(town.name);
+    return straightLineKm(stop, town) <= STOP_IN_TOWN_KM[isNamesake ? 'sameName' : 'anyName'];
+  });
+}
+
+export function outlookOf(
+  itinerary: Itinerary,
+  fix: Fix | null,
+  places: readonly RoadsidePlace[],
+  today: CalendarDay,
+): Outlook {
+  const slices = roadInSight(itinerary, fix, today);
+  const milestones = milestonesAhead(itinerary, slices);
+  const stops = stopsAhead(itinerary, slices, standpointOf(itinerary, fix));
+  const isBed = ({ stop }: StopRow): boolean =>
+    BED_KINDS.some(kind => kind === stop.stop.placeKind);
+  const [bedStops, townStops] = [stops.filter(isBed), stops.filter(stop => !isBed(stop))];
+  const placed = (key: string, km: number, offKm = 0): Placed => ({
+    key,
+    km,
+    offKm,
+    metres: heightAhead(slices, km, offKm),
+  });
+
+  const towns: PlaceAhead<CountedPlace>[] = [];
+  const services: ServiceRow[] = [];
+  for (const { place, km, offKm } of placesAhead(itinerary, fix, places, today).places) {
+    if (!SERVICE_KINDS.includes(place.kind)) {
+      towns.push({ place, km, offKm });
+    } else if (
+      !bedStops.some(
+        ({ stop: { stop } }) => stop.placeKind === place.kind && isSameSpot(stop, place),
+      )
+    ) {
+      services.push({ kind: 'service', place, fuel: null, ...placed(placeKey(place), km, offKm) });
+    }
+  }
+
+  const crossings: CrossingRow[] = [];
+  const stations = services.filter(row => serves(row, 'fuel'));
+  for (const milestone of milestones) {
+    if (milestone.kind === 'crossing') {
+      const { crossing, km } = milestone;
+      crossings.push({ kind: 'crossing', crossing, ...placed(crossing.key, km) });
+    } else if (milestone.kind === 'fuel' && milestone.next) {
+      const near = stations.filter(({ km }) => Math.abs(km - milestone.km) <= SAME_STATION_KM);
+      const { mark } = milestone;
+      const station = leastBy(near, row => (mark ? straightLineKm(mark, row.place) : row.offKm));
+      if (station) {
+        station.fuel = milestone;
+      }
+    }
+  }
+
+  function rows(filter: AheadFilter): RowAhead[] {
+    const showsTowns = filter === 'all' || filter === 'towns';
+    const wanted = showsTowns ? services : services.filter(row => serves(row, filter));
+    const holders = new Map<string, TownRow | StopRow>(stops.map(row => [row.key, row]));
+    const holderOf = ({ place, km, offKm }: PlaceAhead<CountedPlace>): TownRow | StopRow => {
+      const key = stopIn(townStops, place, km)?.key ?? placeKey(place);
+      return (
+        holders.get(key) ?? {
+          kind: 'town',
+          place,
+          services: [],
+          isFolded: false,
+          ...placed(key, km, offKm),
+        }
+      );
+    };
+    (showsTowns ? towns : []).map(holderOf).forEach(row => holders.set(row.key, row));
+
+    const loose: ServiceRow[] = [];
+    const byTown = groupBy(wanted, ({ place }) => place.isInTown && placeKey(place.town!));
+    for (const [key, own] of byTown) {
+      const isFolded = Boolean(key) && (filter === 'towns' || own.length > MOST_UNFOLDED);
+      const holder = key && holderOf({ ...own[0]!, place: own[0]!.place.town! });
+      if (holder && (holders.has(holder.key) || (isFolded && filter !== 'towns'))) {
+        holders.set(holder.key, {
+          ...holder,
+          services: [...holder.services, ...own],
+          isFolded: isFolded || holder.isFolded,
+        });
+      }
+      // A warning is never folded away.
+      loose.push(...own.filter(row => filter !== 'towns' && (!isFolded || row.fuel?.isLast)));
+    }
+    return [...holders.values(), ...loose, ...crossings].sort((a, b) => a.km - b.km);
+  }
+
+  const has = (filter: AheadFilter): boolean =>
+    filter === 'all' ||
+    (filter === 'towns' ? towns.length > 0 : services.some(row => serves(row, filter)));
+  const [here] = slices;
+  return {
+    byRoad: here !== undefined,
+    road: here?.leg.course.spans.find(span => here.fromKm < span.toKm)?.ref ?? null,
+    filters: (['all', 'fuel', 'sleep', 'towns', 'help'] as const).filter(has),
+    rows,
+  };
+}
+
+export function isSameSpot(a: Point, b: Point): boolean {
+  return straightLineKm(a, b) <= SAME_SPOT_KM;
+}
