@@ -33,3 +33,8 @@ export function kmBetween(from: LonLat, to: LonLat): number {
 export function straightLineKm(from: Point, to: Point): number {
   return kmBetween(toLonLat(from), toLonLat(to));
 }
+
+/** Hardly any road between two towns is straighter than this. */
+export function leastRoadKm(from: Point, to: Point): number {
+  return straightLineKm(from, to) * 1.1;
+}

@@ -23,7 +23,7 @@ const MOST = {
 };
 /** How much of a way must be its own in one piece, unless it is a short cut or takes another crossing. */
 const LEAST_OWN = { share: 0.25, km: 400 };
-const SHORT_CUT = 0.85;
+export const SHORT_CUT = 0.85;
 
 const sketchOf = onceEach((road: MeasuredLine) =>
   measureLine(

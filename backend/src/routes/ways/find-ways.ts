@@ -1,5 +1,5 @@
 import { isMuchShorter, MAX_WAYS, type LegAnswer, type Way } from '@sulear/core/contract';
-import { positionAt, straightLineKm, toPoint } from '@sulear/core/geo';
+import { leastRoadKm, positionAt, straightLineKm, toPoint } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import { labelWays, roundKm } from '@sulear/core/routing';
 import { routeQuery, type LegQuestion } from '../engine/route-query.ts';
@@ -10,7 +10,7 @@ import { withLeastGravel } from '../leg/least-gravel.ts';
 import type { LegSources } from '../leg/leg-sources.ts';
 import { findOpenRoad } from '../leg/open-road.ts';
 import { toRoad, type Road } from '../leg/road.ts';
-import { isWorthOffering } from './compare-roads.ts';
+import { isWorthOffering, SHORT_CUT } from './compare-roads.ts';
 import { holdRoad, type HeldRoad } from './hold-road.ts';
 
 const MOST_CROSSINGS_TRIED = 3;
@@ -82,15 +82,15 @@ async function waysAsAsked(question: LegQuestion, sources: LegSources): Promise<
   const { engine } = sources;
   const first = findOpenRoad(engine, question);
   const parallel = ahead(engine.route({ ...routeQuery(question), alternates: 2 }));
-  const shortest = ahead(findOpenRoad(engine, { ...question, shortest: true }));
   const usual = await first;
   if (!usual) {
     return [];
   }
   const describe = async (held: HeldRoad | null): Promise<(HeldRoad & { leg: LegAnswer }) | null> =>
     held && { ...held, leg: await describeRoad(held.road, question, sources) };
+  const mayCutShort = leastRoadKm(question.from, question.to) <= usual.lengthKm * SHORT_CUT;
   const searches = [
-    shortest,
+    mayCutShort ? ahead(findOpenRoad(engine, { ...question, shortest: true })) : null,
     ...roundCrossings(engine, question, usual).map(ahead),
     ahead(parallel.then(best => (best?.alternates ?? []).map(other => toRoad(other, question)))),
     ahead(roundMiddle(engine, question, usual)),
@@ -125,7 +125,7 @@ export async function findShorterKm(
   question: LegQuestion,
 ): Promise<number | null> {
   const usual = await findOpenRoad(engine, question);
-  if (!usual || !isMuchShorter(straightLineKm(question.from, question.to), usual.lengthKm)) {
+  if (!usual || !isMuchShorter(leastRoadKm(question.from, question.to), usual.lengthKm)) {
     return null;
   }
   const qualifies = (road?: Road | null): road is Road =>

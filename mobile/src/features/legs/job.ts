@@ -1,5 +1,5 @@
 import { isMuchShorter } from '@sulear/core/contract';
-import { straightLineKm } from '@sulear/core/geo';
+import { leastRoadKm } from '@sulear/core/geo';
 import type { Pair } from '@sulear/core/itinerary';
 import { ApiError } from '../../data/api/client';
 import type { RecordBook } from '../../data/db/record-book';
@@ -10,9 +10,6 @@ import { fetchShorterKm } from './api';
 import { fetchMissingLegs, nextBatch, unusedLegs } from './missing-legs';
 import { saveLegs, selectLegs, type LegEntry } from './queries';
 import { useLegs, useRoutingFailed } from './store';
-
-/** Hardly any road between two towns is straighter than this. */
-const LEAST_BEND = 1.05;
 
 let job: NetworkJob | undefined;
 /** Since the server last named its map. Its copies differ in mid-upgrade, which must not set off a loop. */
@@ -57,7 +54,7 @@ function mayHaveShorterWay({ key, from, to, via }: Pair): boolean {
     road?.state === 'ok' &&
     !('shorterKm' in road) &&
     via.length === 0 &&
-    isMuchShorter(straightLineKm(from, to) * LEAST_BEND, road.distanceKm)
+    isMuchShorter(leastRoadKm(from, to), road.distanceKm)
   );
 }
 

@@ -1,10 +1,12 @@
 import { borderSuggestions, entryPapers, vehicleSuggestions } from '@sulear/core/checklist';
+import { encodePolyline, toLonLat } from '@sulear/core/geo';
 import {
   buildItinerary,
   itineraryOf,
   noteAt,
   oneMoreNight,
   sleepHere,
+  legWays,
 } from '@sulear/core/itinerary';
 import { MAX_STOPS } from '@sulear/core/records';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
@@ -19,6 +21,7 @@ import { addExpense, updateExpense } from '../costs/actions';
 import { changeNightPrices } from '../costs/estimate';
 import { saveCrossingNote } from '../crossings/actions';
 import { exportTrip } from '../import/export-trip';
+import { chooseWay, closeCrossing, reopenCrossing } from '../legs/actions';
 import { addLodging, logAsExpense, updateLodging } from '../lodging/actions';
 import { completePlaces } from '../places/job';
 import { addStop, changeTrip, reachStop, removeStop, updateStop } from '../stops/actions';
@@ -27,6 +30,7 @@ import { createTrip, deleteTrip, restoreTrip, updateTrip } from '../trips/action
 import { addSuggestions, tickChecklistItem, tickPaper } from '../vehicle/actions';
 
 vi.mock('../../data/workspace');
+vi.mock('../legs/job');
 vi.mock('../places/api', () => ({
   fetchPlacesAt: async points => points.map(() => ({ name: 'Los Andes', countryCode: 'CL' })),
 }));
@@ -78,6 +82,28 @@ describe.each([
     ));
     await syncInTurn(a, b);
     a.clockError = laterError;
+  });
+
+  test('a way chosen on one phone is shared round a stop that the other added on it', async () => {
+    const [first, onTheWay, second] = [-69.5, -70, -70.5].map(lon => ({ lat: -32, lon }));
+    await on(a, ({ stops }) => updateStop(stops[2], { lon: -71 }));
+    await on(a, ({ trip, stops }) => {
+      const polyline = encodePolyline([stops[1], first, second, stops[2]].map(toLonLat));
+      const { legs } = buildItinerary(trip, stops, new Map(), []);
+      return chooseWay(legs[1], { via: [first, second], label: null, polyline });
+    });
+    await on(b, () => addStop(tripId, { ...town('Barreal'), ...onTheWay }, 2));
+    const ways = legWays((await synced()).stops);
+    expect(ways.map(way => way?.via)).toEqual([undefined, [first], [second]]);
+  });
+
+  test('a crossing that both closed is reopened at once, and another closure stays', async () => {
+    await on(a, () => closeCrossing(tripId, { lat: -32.81, lon: -70.07 }));
+    await on(b, () => closeCrossing(tripId, { lat: -35.98, lon: -70.39, name: 'Pehuenche' }));
+    const twin = await on(b, () => closeCrossing(tripId, { lat: -32.8101, lon: -70.07 }));
+    await synced();
+    await on(b, () => reopenCrossing(twin));
+    expect((await synced()).closures).toMatchObject([{ name: 'Pehuenche' }]);
   });
 
   test("A's budget and B's start date both stay", async () => {
