@@ -63,6 +63,19 @@ export default defineConfig(
     },
   },
   {
+    files: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > [callee.object.name='fc'][callee.property.name='assert']",
+          message: 'Await it, or its test passes whatever the property finds.',
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/**/*.js'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -13,8 +13,8 @@ const ends = fc
   ]);
 
 describe('meander', () => {
-  it('joins its ends with the length asked for', () => {
-    fc.assert(
+  it('joins its ends with the length asked for', async () => {
+    await fc.assert(
       fc.property(ends, between(1, 2.5), ([from, to], detour) => {
         const km = kmBetween(from, to) * detour;
         const line = meander(from, to, km);
@@ -24,8 +24,8 @@ describe('meander', () => {
     );
   });
 
-  it('does not pass for a mountain road on the plain', () => {
-    fc.assert(
+  it('does not pass for a mountain road on the plain', async () => {
+    await fc.assert(
       fc.property(ends, between(1, 1.05), ([from, to], detour) => {
         const line = meander(from, to, kmBetween(from, to) * detour);
         expect(windingFactor(measureLine(line))).toBeLessThan(1.1);

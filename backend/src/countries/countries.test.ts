@@ -55,14 +55,14 @@ describe('countryRuns', () => {
     expect(codesAlong([-30, -30], [-30, -31])).toEqual([]);
   });
 
-  it('covers any line, and agrees with the country of each point on it', () => {
+  it('covers any line, and agrees with the country of each point on it', async () => {
     const degrees = (min, max) =>
       fc.integer({ min: min * 1000, max: max * 1000 }).map(n => n / 1000);
     const line = fc.array(fc.tuple(degrees(-70, -52), degrees(-31, -10)), {
       minLength: 2,
       maxLength: 6,
     });
-    fc.assert(
+    await fc.assert(
       fc.property(line, fc.integer({ min: 1, max: 99 }), (vertices, percent) => {
         const measured = measureLine(vertices);
         const runs = countryRuns(measured);

@@ -27,10 +27,10 @@ describe('PlaceIndex.along', () => {
   );
   const index = indexOf(grid);
 
-  it('finds what measuring every place against every segment finds', () => {
+  it('finds what measuring every place against every segment finds', async () => {
     const step = fc.integer({ min: -2000, max: 2000 }).map(units => units / 10_000);
     const steps = fc.array(fc.tuple(step, step), { maxLength: 80, size: 'max' });
-    fc.assert(
+    await fc.assert(
       fc.property(steps, fc.constantFrom(2, 25, 100), (moves, withinKm) => {
         const vertices = [[-70.01, -50.02]];
         moves.forEach(([east, north], at) =>

@@ -13,8 +13,8 @@ describe("a server's URL", () => {
   it.each([
     ['pasted', password => password, passwords.filter(text => !/%[\da-f]{2}/.test(text))],
     ['escaped', encodeURIComponent, passwords],
-  ])('keeps any %s password', (_, write, cases) => {
-    fc.assert(
+  ])('keeps any %s password', async (_, write, cases) => {
+    await fc.assert(
       fc.property(cases, password => {
         const DATABASE_URL = `postgres://ana:${write(password)}@db.test:6543/trips?application_name=api`;
         const { user, password: read, host, port, database } = databaseOf({ DATABASE_URL });

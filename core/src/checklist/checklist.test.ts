@@ -5,12 +5,12 @@ import { borderSuggestions, readiness, vehicleSuggestions } from './index.ts';
 
 const keys = suggestions => suggestions.map(({ key }) => key);
 
-test('no series of suggested sets adds an item twice', () => {
+test('no series of suggested sets adds an item twice', async () => {
   const offer = fc.tuple(
     fc.constantFrom(...VEHICLE_TYPES),
     fc.option(fc.constantFrom('AR', 'CL', 'UY', 'PY', 'BO', 'PE', 'EC')),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(offer, { minLength: 1 }), offers => {
       const listed = [];
       for (const [vehicle, country] of offers) {

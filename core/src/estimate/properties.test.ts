@@ -56,8 +56,8 @@ const trips = fc
 
 afterEach(() => vi.unstubAllEnvs());
 
-test('legs, stretches and countries add up to the trip in km, time and nights', () => {
-  fc.assert(
+test('legs, stretches and countries add up to the trip in km, time and nights', async () => {
+  await fc.assert(
     fc.property(trips, input => {
       const { legs, stretches, countries, totals, stops } = buildItinerary(...input);
       for (const field of ['km', 'ferryKm', 'minutes', 'waitMinutes']) {
@@ -74,8 +74,8 @@ test('legs, stretches and countries add up to the trip in km, time and nights', 
   );
 });
 
-test('lines, stretches and countries add up to the trip in money', () => {
-  fc.assert(
+test('lines, stretches and countries add up to the trip in money', async () => {
+  await fc.assert(
     fc.property(trips, rates, (input, cached) => {
       const itinerary = buildItinerary(...input);
       const costs = estimate(input[0], itinerary, cached);
@@ -93,8 +93,8 @@ test('lines, stretches and countries add up to the trip in money', () => {
   );
 });
 
-test('no change of rates alters a stored expense or entry', () => {
-  fc.assert(
+test('no change of rates alters a stored expense or entry', async () => {
+  await fc.assert(
     fc.property(trips, rates, rates, ([trip, stops, answers], before, after) => {
       const stay = makeLodging('stay', 0, {
         cost: '45000',
@@ -109,14 +109,14 @@ test('no change of rates alters a stored expense or entry', () => {
   );
 });
 
-test('no time zone alters a date', () => {
+test('no time zone alters a date', async () => {
   const zones = fc.constantFrom(
     'America/Santiago',
     'America/New_York',
     'Pacific/Kiritimati',
     'Pacific/Pago_Pago',
   );
-  fc.assert(
+  await fc.assert(
     fc.property(trips, zones, (input, zone) => {
       const datesIn = name => {
         vi.stubEnv('TZ', name);

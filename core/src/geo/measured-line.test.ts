@@ -17,8 +17,8 @@ test('Mendoza is 180 km from Santiago in a straight line', () => {
   expect(km).toBeCloseTo(180.8, 0);
 });
 
-test('a position on the line projects back to its own distance', () => {
-  fc.assert(
+test('a position on the line projects back to its own distance', async () => {
+  await fc.assert(
     fc.property(eastboundRoad, share, (road, at) => {
       const { atKm, offKm } = projectOnLine(road, positionAt(road, road.lengthKm * at));
       expect(atKm).toBeCloseTo(road.lengthKm * at, 3);
@@ -27,8 +27,8 @@ test('a position on the line projects back to its own distance', () => {
   );
 });
 
-test('a slice is as long as was asked', () => {
-  fc.assert(
+test('a slice is as long as was asked', async () => {
+  await fc.assert(
     fc.property(eastboundRoad, share, share, (road, a, b) => {
       const [from, to] = [Math.min(a, b) * road.lengthKm, Math.max(a, b) * road.lengthKm];
       expect(measureLine(sliceLine(road, from, to)).lengthKm).toBeCloseTo(to - from, 1);
@@ -36,8 +36,8 @@ test('a slice is as long as was asked', () => {
   );
 });
 
-test('a polyline decodes to the line it was made from', () => {
-  fc.assert(
+test('a polyline decodes to the line it was made from', async () => {
+  await fc.assert(
     fc.property(eastboundRoad, ({ line }) => {
       expect(decodePolyline(encodePolyline(line))).toEqual(line);
     }),

@@ -19,7 +19,7 @@ it('counts the whole world at street level without listing it', () => {
   expect(countTiles(distinctTiles([world, world]))).toBe(4 ** 14);
 });
 
-it('gives each tile of the boxes once, and none of those excepted', () => {
+it('gives each tile of the boxes once, and none of those excepted', async () => {
   const corner = fc.tuple(fc.integer({ min: -80, max: -30 }), fc.integer({ min: -56, max: 12 }));
   const box = fc.tuple(corner, corner, fc.nat(6), fc.nat(2)).map(([a, b, minZoom, more]) => ({
     bbox: bboxOf([a, b]),
@@ -28,7 +28,7 @@ it('gives each tile of the boxes once, and none of those excepted', () => {
   }));
   const names = ranges => [...eachTile(ranges)].map(({ z, x, y }) => `${z}/${x}/${y}`);
   const setOf = boxes => new Set(names(boxes.flatMap(tileRangesOf)));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(box), fc.array(box), (boxes, except) => {
       expect(names(distinctTiles(boxes, except)).sort()).toEqual(
         [...setOf(boxes).difference(setOf(except))].sort(),

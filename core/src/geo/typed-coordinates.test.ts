@@ -81,9 +81,9 @@ test.each([
   expect(readCoordinates(text)).toBeNull();
 });
 
-test('never gives a point that a stop could not hold', () => {
+test('never gives a point that a stop could not hold', async () => {
   const piece = fc.constantFrom(...`-,.; °'"SWN%`, '25', '54.5', '91', '181', 'geo:', ', ');
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(piece), pieces => {
       const reading = readCoordinates(pieces.join(''));
       return !reading || 'problem' in reading || pointSchema.safeParse(reading.point).success;

@@ -63,8 +63,8 @@ test('the language settles one separator before three digits', () => {
   expect(['5.000', '5,000'].map(text => readNumber(text, 'en'))).toEqual(['5', '5000']);
 });
 
-test('what is shown reads back as the same number', () => {
-  fc.assert(
+test('what is shown reads back as the same number', async () => {
+  await fc.assert(
     fc.property(fc.integer(), fc.constantFrom('pt', 'en'), (thousandths, language) => {
       const value = String(thousandths / 1000);
       expect(readNumber(formatNumber(value, language), language)).toBe(value);
@@ -82,8 +82,8 @@ test.each([
   expect(formatMoney(amount, currency, language)).toBe(expected);
 });
 
-test('a typed quote reads back as typed, and converts as long division does', () => {
-  fc.assert(
+test('a typed quote reads back as typed, and converts as long division does', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 101, max: 5e8 }), fc.nat(), (hundredths, cents) => {
       const quote = { direction: 'perReal', value: String(hundredths / 100) };
       const halfUp = (BigInt(cents) * 200n + BigInt(hundredths)) / (2n * BigInt(hundredths));
@@ -118,9 +118,9 @@ test('the region comes first, and each country has its currency', () => {
   );
 });
 
-test('a rate that is shown and saved untouched keeps every digit', () => {
+test('a rate that is shown and saved untouched keeps every digit', async () => {
   const rates = fc.integer({ min: 1, max: 9_999_999 }).map(units => (units / 1e6).toFixed(6));
-  fc.assert(fc.property(rates, rate => rateAfterEdit(rate, quoteOf(rate)) === rate));
+  await fc.assert(fc.property(rates, rate => rateAfterEdit(rate, quoteOf(rate)) === rate));
   expect(rateAfterEdit('0.0037', { direction: 'perReal', value: '250' })).toBe('0.004');
   expect(rateAfterEdit('5.2', { direction: 'perReal', value: '0.19231' })).toBe('5.2');
   expect(rateAfterEdit('5', { direction: 'perReal', value: '5' })).toBe('0.2');

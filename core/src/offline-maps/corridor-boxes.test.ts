@@ -53,12 +53,12 @@ const steps = fc.array(fc.tuple(fc.oneof(fc.nat(8), fc.nat(250)), bearing), { ma
 const route = fc.tuple(start, steps).map(([from, legs]) => drive(from, ...legs));
 
 describe('on any route', () => {
-  it('covers every point within the margin, at every zoom, whatever was saved before', () => {
+  it('covers every point within the margin, at every zoom, whatever was saved before', async () => {
     const probes = fc.array(fc.tuple(share, fc.oneof(share, fc.constant(1)), bearing), {
       minLength: 8,
       maxLength: 8,
     });
-    fc.assert(
+    await fc.assert(
       fc.property(route, fc.option(steps, { freq: 2 }), probes, (road, earlierSteps, points) => {
         const earlier = earlierSteps
           ? corridorBoxes(corridorOf([drive(road[0], ...earlierSteps)]), { streetDetail: true })
@@ -84,8 +84,8 @@ describe('on any route', () => {
     );
   });
 
-  it('covers 10 km round every spot at every zoom, even with no road', () => {
-    fc.assert(
+  it('covers 10 km round every spot at every zoom, even with no road', async () => {
+    await fc.assert(
       fc.property(route, bearing, (spots, heading) => {
         const boxes = corridorBoxes(corridorOf([], spots));
         return spots.every(spot =>
@@ -95,8 +95,8 @@ describe('on any route', () => {
     );
   });
 
-  it('wants nothing more, and reads as covered, once its boxes are saved', () => {
-    fc.assert(
+  it('wants nothing more, and reads as covered, once its boxes are saved', async () => {
+    await fc.assert(
       fc.property(route, road => {
         const corridor = corridorOf([road], road);
         const saved = new SavedTiles(corridorBoxes(corridor));

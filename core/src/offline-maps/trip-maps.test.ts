@@ -123,9 +123,9 @@ test('no map is called off the route until the new road is known', () => {
   expect(mapsOf(itineraryOf([100, 600]), saved).offRoute).toHaveLength(1);
 });
 
-test('through any changes of route no saved box is lost, and a download covers each stretch alone', () => {
+test('through any changes of route no saved box is lost, and a download covers each stretch alone', async () => {
   const route = fc.uniqueArray(fc.integer({ min: 1, max: 3000 }), { minLength: 1, maxLength: 5 });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(route, { minLength: 2, maxLength: 4 }), routes => {
       let regions = [];
       for (const kms of routes) {

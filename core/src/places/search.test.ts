@@ -92,8 +92,8 @@ describe('searchPlaces', () => {
     ).toHaveLength(3);
   });
 
-  it('answers any text within the limit, and never with an unnamed place', () => {
-    fc.assert(
+  it('answers any text within the limit, and never with an unnamed place', async () => {
+    await fc.assert(
       fc.property(fc.oneof(fc.string(), fc.string({ unit: 'binary' })), query => {
         const found = searchPlaces([GAZETTEER], query, { limit: 2 });
         return found.length <= 2 && found.every(({ place }) => place.name);

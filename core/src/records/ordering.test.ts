@@ -5,8 +5,8 @@ import { byOrder, ORDER_GAP, placeAt } from './ordering.ts';
 const apply = (list, rows) =>
   [...list.filter(row => !rows.some(({ id }) => id === row.id)), ...rows].sort(byOrder);
 
-test('any series of inserts and moves gives the order that was asked for', () => {
-  fc.assert(
+test('any series of inserts and moves gives the order that was asked for', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.tuple(fc.nat(30), fc.nat(3)), { maxLength: 120 }), moves => {
       let list = [];
       let expected = [];

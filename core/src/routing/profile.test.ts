@@ -11,8 +11,8 @@ it('draws a steady climb and descent with three points', () => {
   ]);
 });
 
-it('keeps the ends and the highest point, and passes within 100 m of the rest', () => {
-  fc.assert(
+it('keeps the ends and the highest point, and passes within 100 m of the rest', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.nat(5000), { minLength: 2, maxLength: 60 }), metres => {
       const heights = metres.map((height, km) => [km, height]);
       const profile = heightProfile(heights);

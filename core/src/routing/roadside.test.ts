@@ -71,12 +71,12 @@ it('says what and where each station is, and how large each town', () => {
   ]);
 });
 
-it('marks the first and last station, and shows the same long gaps as the full list', () => {
+it('marks the first and last station, and shows the same long gaps as the full list', async () => {
   const gapsOf = kms =>
     [...kms, Infinity]
       .map((km, index) => [kms[index - 1] ?? -Infinity, km])
       .filter(([from, to]) => to - from > 25);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fc.nat(500), { maxLength: 60, size: 'max' }), kms => {
       const leg = legOf(
         straightPath(ROAD),

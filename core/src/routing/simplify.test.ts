@@ -17,12 +17,12 @@ it('keeps the turning point of a road that doubles back', () => {
   expect(simplify(measureLine(line))).toEqual(line);
 });
 
-it('stays within 5 m and 0.2% of any road', () => {
+it('stays within 5 m and 0.2% of any road', async () => {
   const step = fc.record({
     metres: fc.nat(200),
     turn: fc.oneof(fc.integer({ min: -3, max: 3 }), fc.integer({ min: -80, max: 80 })),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(step, { minLength: 2, maxLength: 200, size: 'max' }), steps => {
       let [lon, lat, heading] = [-70, -33, 0];
       const road = measureLine(

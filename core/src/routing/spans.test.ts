@@ -83,13 +83,13 @@ it.each([
   expect(spansOf([[5, 5, { ref }]], { countries: [[country]] })[0].ref).toBe(written);
 });
 
-it('covers any leg with spans that add up to its parts, and marks each border', () => {
+it('covers any leg with spans that add up to its parts, and marks each border', async () => {
   const edge = fc.tuple(
     fc.oneof(fc.nat(500), fc.nat(60_000)).map(metres => metres / 1000),
     fc.nat(90),
     fc.record({ surface: fc.constantFrom(...SURFACES), ref: fc.constantFrom(null, '3', '40') }),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(edge, { maxLength: 30 }),
       fc.integer({ min: 1, max: 99 }),

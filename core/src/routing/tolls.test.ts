@@ -42,9 +42,9 @@ it("does not charge a motorcycle a car's price", () => {
   expect(priceOf('6900 COP/motorcar', 'motorcycle')).toBeNull();
 });
 
-it('gives a sound amount or none, whatever was typed', () => {
+it('gives a sound amount or none, whatever was typed', async () => {
   const piece = fc.constantFrom('1', '000', '.', ',', ' ', ';', '/', 'CLP', 'R$', 'motorcar');
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(piece), pieces => {
       decimalSchema.parse(priceOf(pieces.join(''), 'car')?.amount ?? '0');
     }),
