@@ -19,9 +19,7 @@ test('a bad address and a wrong code are refused, and a pasted code signs in', a
   await phone.see('This does not look like an e-mail address.');
 
   await phone.field('E-mail').fill(' Rider@Example.com ');
-  await phone.tap('Send code');
-  await phone.field('Code').waitFor();
-  const [code] = product.api.inbox.messages('rider@example.com')[0].text.match(/\b\d{6}\b/);
+  const code = await product.api.mailedCode('rider@example.com', () => phone.tap('Send code'));
   await phone.field('Code').fill(code === '000000' ? '111111' : '000000');
   await phone.tap('Sign in');
   await phone.see('That code is wrong or has expired.');

@@ -54,13 +54,19 @@ export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOpt
   });
   const anonymous = createClient(url);
 
-  /** Asks for a sign-in code, and reads it from the mail. */
-  async function requestCode(email: string) {
+  /** The sign-in code in the mail that `ask` causes, which may come after the API's answer. */
+  async function mailedCode(email: string, ask: () => Promise<unknown>) {
     const [previous] = inbox.messages(email);
-    const { status, body } = await anonymous.post('/auth/session', { email });
-    assert.equal(status, 202, `No code for ${email}: ${JSON.stringify(body)}`);
+    await ask();
     await server.until(() => inbox.messages(email)[0] !== previous);
     return inbox.messages(email)[0].text.match(/\b\d{6}\b/)![0];
+  }
+
+  function requestCode(email: string) {
+    return mailedCode(email, async () => {
+      const { status, body } = await anonymous.post('/auth/session', { email });
+      assert.equal(status, 202, `No code for ${email}: ${JSON.stringify(body)}`);
+    });
   }
 
   async function signIn(email = `${randomUUID()}@example.com`) {
@@ -83,6 +89,7 @@ export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOpt
     inbox,
     pid: server.pid,
     logs: server.logs,
+    mailedCode,
     requestCode,
     signIn,
     sql: (text: string, values?: unknown[]) => query(database.url, text, values),

@@ -67,9 +67,7 @@ export async function openPhone(
       const words = SIGN_IN_WORDS[language];
       await this.tap(words.signIn);
       await field('E-mail').fill(email);
-      await page.keyboard.press('Enter');
-      await field(words.code).waitFor();
-      await field(words.code).fill(api.inbox.messages(email)[0].text.match(/\b\d{6}\b/)[0]);
+      await field(words.code).fill(await api.mailedCode(email, () => page.keyboard.press('Enter')));
       await this.tap(words.signIn);
       await page.getByRole('tablist').last().waitFor();
       this.email = email;
