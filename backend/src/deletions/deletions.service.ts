@@ -6,7 +6,12 @@ import {
   type OnApplicationBootstrap,
 } from '@nestjs/common';
 import { Database } from '../database/database.ts';
-import { SETTINGS, SettingsError, type Settings } from '../settings/settings.ts';
+import {
+  DEFAULT_DELETIONS_FILE,
+  SETTINGS,
+  SettingsError,
+  type Settings,
+} from '../settings/settings.ts';
 import { appendDeletions } from './deletions-file.ts';
 import { DeletionsRepository } from './deletions.repository.ts';
 
@@ -15,6 +20,7 @@ const EVERY_MS = 5_000;
 /** Moves each deletion from the database to a file, where it survives the loss of that database. */
 @Injectable()
 export class DeletionsService implements OnApplicationBootstrap, BeforeApplicationShutdown {
+  private readonly logger = new Logger(DeletionsService.name);
   private timer?: NodeJS.Timeout;
   private moving?: Promise<void>;
 
@@ -25,9 +31,17 @@ export class DeletionsService implements OnApplicationBootstrap, BeforeApplicati
   ) {}
 
   async onApplicationBootstrap(): Promise<void> {
-    await appendDeletions(this.settings.DELETIONS_FILE, []).catch(({ message }: Error) => {
-      throw new SettingsError(`DELETIONS_FILE: cannot be written (${message})`);
-    });
+    const file = this.settings.DELETIONS_FILE;
+    try {
+      await appendDeletions(file, []);
+    } catch (error) {
+      const problem = `DELETIONS_FILE: cannot be written (${(error as Error).message})`;
+      if (file !== DEFAULT_DELETIONS_FILE) {
+        throw new SettingsError(problem);
+      }
+      // A read-only working folder is a sound set-up, and must not keep travellers from syncing.
+      return this.logger.warn(`${problem}. Deletions wait in the database until it is set.`);
+    }
     this.timer = setInterval(
       () => (this.moving ??= this.move().finally(() => (this.moving = undefined))),
       EVERY_MS,
@@ -35,8 +49,10 @@ export class DeletionsService implements OnApplicationBootstrap, BeforeApplicati
   }
 
   async beforeApplicationShutdown(): Promise<void> {
-    clearInterval(this.timer);
-    await Promise.all([this.moving, this.move()]);
+    if (this.timer) {
+      clearInterval(this.timer);
+      await Promise.all([this.moving, this.move()]);
+    }
   }
 
   /** What cannot be written now stays in the database for the next try. */
@@ -49,7 +65,7 @@ export class DeletionsService implements OnApplicationBootstrap, BeforeApplicati
         }
       });
     } catch (err) {
-      new Logger(DeletionsService.name).warn({ err });
+      this.logger.warn({ err });
     }
   }
 }

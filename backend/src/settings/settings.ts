@@ -4,12 +4,14 @@ import { limit, listOf, origin, proxy, serverUrl, size } from './setting-types.t
 /** As AI_MODEL, it stands for whichever model the server has. */
 export const ANY_MODEL = 'default';
 
+export const DEFAULT_DELETIONS_FILE = 'deletions.jsonl';
+
 export const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3001),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/$/, '')),
   DATABASE_URL: serverUrl(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
-  DELETIONS_FILE: z.string().default('deletions.jsonl'),
+  DELETIONS_FILE: z.string().default(DEFAULT_DELETIONS_FILE),
   SMTP_URL: serverUrl(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
   CORS_ORIGINS: listOf(origin).default([]),
