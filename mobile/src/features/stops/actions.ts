@@ -21,7 +21,7 @@ import { i18n } from '../../i18n';
 import { amendWays } from '../legs';
 import type { PickedPlace } from '../places';
 import { offerUndo } from '../trips';
-import { writeChange } from './write-change';
+import { undoOnStop, writeChange, type Undo } from './write-change';
 
 export type StopFields = Omit<BodyInputOf<'stop'>, 'tripId' | 'order'>;
 export type NewStop = StopFields & Pick<PickedPlace, 'isCountryGuessed' | 'kind'>;
@@ -41,11 +41,15 @@ function putAt(edit: RecordEdit, stops: Stop[], stop: Stop, index: number): Stop
   return [...stops.filter(({ id }) => !moved.has(id)), ...moved.values()].sort(byOrder);
 }
 
-/** Joins the ways on either side of a stop that leaves the route. Gives the stops as they were. */
-function leaveRoute(edit: RecordEdit, stops: Stop[], stopId: string): Stop[] {
+/** Joins the ways on either side of a stop that leaves the route. */
+function leaveRoute(edit: RecordEdit, stops: Stop[], stopId: string): Undo {
   const route = routeStops(stops);
   const index = route.findIndex(({ id }) => id === stopId);
-  return amendWays(edit, route, withoutStop(route, index));
+  const rest = withoutStop(route, index);
+  const undos = amendWays(edit, route, rest).map(before =>
+    undoOnStop('amend', before, { way: rest.find(({ id }) => id === before.id)!.way }),
+  );
+  return (later, library) => undos.forEach(undo => undo(later, library));
 }
 
 /** Adds it at `index`, or else at the end, and gives its id. */
@@ -97,9 +101,12 @@ export async function updateStop(
   });
   const was = lapsedFrom.find(stop => stop.id === id);
   if (was) {
-    const { name, lat, lon, countryCode } = was;
+    const { name, lat, lon, countryCode, placeKind } = was;
     offerUndo(i18n.t('stops.wayLapsed'), (edit, library) => {
-      const stop = edit.update('stop', id, { name, lat, lon, countryCode });
+      const stop = edit.update('stop', id, {
+        ...(change.name !== undefined && { name }),
+        ...(change.lat !== undefined && { lat, lon, countryCode, placeKind }),
+      });
       if (index !== undefined) {
         putAt(edit, contentOf(library, tripId).stops, stop, lapsedFrom.indexOf(was));
       }
@@ -145,25 +152,25 @@ export async function skipStop(
   skipped: boolean,
   message: string,
 ): Promise<void> {
-  const rewritten = await editRecords((edit, library) => {
+  const undoWays = await editRecords((edit, library) => {
     edit.update('stop', id, { skipped });
-    return skipped ? leaveRoute(edit, contentOf(library, tripId).stops, id) : [];
+    return skipped ? leaveRoute(edit, contentOf(library, tripId).stops, id) : null;
   });
-  offerUndo(message, edit => {
+  offerUndo(message, (edit, library) => {
     edit.update('stop', id, { skipped: !skipped });
-    rewritten.forEach(stop => edit.amend('stop', stop.id, { way: stop.way }));
+    undoWays?.(edit, library);
   });
 }
 
 /** Undo is refused if another stop has filled the trip meanwhile. */
 export async function removeStop(stop: Stop, message: string): Promise<void> {
-  const rewritten = await editRecords((edit, library) => {
+  const undoWays = await editRecords((edit, library) => {
     edit.remove(stop.id);
     return leaveRoute(edit, library[stop.tripId]?.stops ?? [], stop.id);
   });
   offerUndo(message, (edit, library) => {
     stopCountSchema.parse(contentOf(library, stop.tripId).stops.length + 1);
     edit.restore(stop.id);
-    rewritten.forEach(({ id, way }) => edit.amend('stop', id, { way }));
+    undoWays(edit, library);
   });
 }

@@ -1,10 +1,24 @@
 import type { TripChange } from '@sulear/core/itinerary';
+import { isSameValue, type Stop } from '@sulear/core/records';
 import { onceId } from '@sulear/core/sync';
 import type { RecordEdit } from '../../data/db/record-edit';
-import type { TripContent } from '../../data/library';
+import type { Library, TripContent } from '../../data/library';
+
+export type Undo = (later: RecordEdit, library: Library) => unknown;
 
 function earlierValues<T extends object>(record: T, change: object): Partial<T> {
   return Object.fromEntries(Object.entries(record).filter(([key]) => key in change)) as Partial<T>;
+}
+
+/** Takes back the `written` values of a stop, apart from those that another phone has replaced. */
+export function undoOnStop(how: 'update' | 'amend', before: Stop, written: Partial<Stop>): Undo {
+  return (later, library) => {
+    const now = library[before.tripId]?.stops.find(({ id }) => id === before.id);
+    const standing = Object.entries(written).filter(
+      ([key, value]) => now && isSameValue(now[key as keyof Stop], value),
+    );
+    later[how]('stop', before.id, earlierValues(before, Object.fromEntries(standing)));
+  };
 }
 
 /** Writes a change, and gives the edit that takes it back. */
@@ -12,8 +26,8 @@ export function writeChange(
   edit: RecordEdit,
   { trip, stops, lodgings }: TripContent,
   change: TripChange,
-): (later: RecordEdit) => void {
-  const undos: ((later: RecordEdit) => unknown)[] = [];
+): Undo {
+  const undos: Undo[] = [];
   if (change.trip) {
     const earlier = earlierValues(trip, change.trip);
     edit.update('trip', trip.id, change.trip);
@@ -24,9 +38,9 @@ export function writeChange(
     ['amend', change.amendedStops],
   ] as const) {
     for (const { id, ...values } of rows) {
-      const earlier = earlierValues(stops.find(stop => stop.id === id) ?? {}, values);
-      edit[how]('stop', id, values);
-      undos.push(later => later[how]('stop', id, earlier));
+      const before = stops.find(stop => stop.id === id);
+      const written = edit[how]('stop', id, values);
+      undos.push(undoOnStop(how, before ?? written, written));
     }
   }
   for (const [kind, body, records, chosen] of [
@@ -46,5 +60,5 @@ export function writeChange(
     edit.remove(id);
     undos.push(later => later.restore(id));
   }
-  return later => undos.forEach(undo => undo(later));
+  return (later, library) => undos.forEach(undo => undo(later, library));
 }

@@ -53,6 +53,11 @@ async function on(phone, action) {
 }
 
 const spend = note => addExpense(tripId, { money, note, category: 'fuel', date: '2027-02-01' });
+const undo = () => useFeedback.getState().toast.action.run();
+function avoidOn([from, to], what) {
+  const outline = encodePolyline([from, to].map(toLonLat));
+  return updateStop(from, { way: { via: [], avoid: [what], outline, nextStopId: to.id } });
+}
 const geocode = phone =>
   on(phone, () => completePlaces(phone.book, new Map(), new AbortController().signal));
 
@@ -294,8 +299,28 @@ describe.each([
     await on(b, ({ stops }) => updateStop(stops[1], { nights: 4 }));
     await on(a, ({ stops }) => removeStop(stops[1], 'Deleted'));
     expect((await synced()).stops).toHaveLength(2);
-    await on(a, () => useFeedback.getState().toast.action.run());
+    await on(a, undo);
     expect((await synced()).stops[1].nights).toBe(4);
+  });
+
+  test("undoing a stop's delete keeps a way that the other phone chose", async () => {
+    await on(a, ({ stops }) => avoidOn(stops, 'tolls'));
+    await on(a, ({ stops }) => avoidOn(stops.slice(1), 'tolls'));
+    await synced();
+    await on(b, ({ stops }) => avoidOn(stops, 'ferries'));
+    await on(a, ({ stops }) => removeStop(stops[1], 'Deleted'));
+    await synced();
+    await on(a, undo);
+    expect((await synced()).stops[0].way.avoid).toEqual(['ferries']);
+  });
+
+  test("undoing a stop's reordering keeps the name and pin that the other phone gave it", async () => {
+    await on(a, ({ stops }) => avoidOn(stops, 'tolls'));
+    await on(b, ({ stops }) => updateStop(stops[0], { name: 'Maipú', lat: -32.98, lon: -68.78 }));
+    await on(a, ({ stops }) => updateStop(stops[0], { index: 2 }));
+    await synced();
+    await on(a, undo);
+    expect((await synced()).stops[0]).toMatchObject({ name: 'Maipú', lat: -32.98 });
   });
 });
 

@@ -3,7 +3,10 @@ import type { RecordEdit } from '../../data/db/record-edit';
 import { editRecords, type Library } from '../../data/library';
 import { i18n } from '../../i18n';
 
-/** Says what was done, in a toast whose button makes the edit that takes it back. */
+/**
+ * Says what was done, in a toast whose button makes the edit that takes it back. The sync after the
+ * first edit brings other phones' changes, so `undo` must write only what that edit changed.
+ */
 export function offerUndo(
   message: string,
   undo: (edit: RecordEdit, library: Library) => unknown,
