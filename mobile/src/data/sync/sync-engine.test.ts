@@ -4,7 +4,9 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startApi, type TestApi } from '../../../../test/support/api.ts';
 import { eraseTrip } from '../../../../test/support/sync-records.ts';
 import { syncPhone } from '../../testing/sync-phone';
+import { ApiError } from '../api/client';
 import { asPending } from '../db/record-queries';
+import { SyncEngine } from './sync-engine';
 
 const ROOM = 700;
 
@@ -192,6 +194,18 @@ test('what a full account refused goes through once a trip is erased', async () 
   expect([...a.book.pending.values()]).toMatchObject([{ rejection: { reason: 'accountFull' } }]);
   await eraseTrip(user, id);
   await a.sync();
+  expect(a.book.pending.size).toBe(0);
+});
+
+test('weeks of work go through a signal that is too weak for a whole batch', async () => {
+  const { a, id } = await twoPhones();
+  await a.book.edit(edit => items(edit, id, 200));
+  const engine = new SyncEngine(a.book, request =>
+    request.records.length > 30 ? Promise.reject(new ApiError('timeout')) : a.deliver(request),
+  );
+  const { signal } = new AbortController();
+  await expect(engine.run(signal)).rejects.toThrow('timeout');
+  await engine.run(signal);
   expect(a.book.pending.size).toBe(0);
 });
 

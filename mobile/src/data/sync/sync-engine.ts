@@ -14,6 +14,8 @@ export type Transport = (request: SyncRequest, signal: AbortSignal) => Promise<S
 
 /** More in a row means that the copies of the server disagree about the time. */
 const MAX_CLOCK_CORRECTIONS = 3;
+/** A signal too weak to carry a full batch in time would otherwise never carry anything. */
+const BATCH_AFTER_TIMEOUT = 20;
 
 /** A backup can hold a delete that was undone since, and erase the trip before it hears of that. */
 function toResend(record: LocalRecord): LocalRecord {
@@ -48,6 +50,7 @@ export class SyncEngine {
         throw new ApiError('unavailable');
       }
     }
+    this.batchSize = MAX_RECORDS_PER_PUSH;
   }
 
   private nextBatch(): LocalRecord[] {
@@ -96,6 +99,9 @@ export class SyncEngine {
   private async recover(error: unknown, sent: LocalRecord[]): Promise<void> {
     const { book } = this;
     const code = error instanceof ApiError && error.code;
+    if (code === 'timeout') {
+      this.batchSize = Math.min(this.batchSize, BATCH_AFTER_TIMEOUT);
+    }
     if (code === 'resend_all' && book.progress.cursor) {
       await book.commit(() => ({
         put: [...book.records.values()].filter(({ gone }) => gone !== 'removed').map(toResend),
