@@ -7,7 +7,12 @@ import { attachCommunity } from './features/community';
 import { attachDraft } from './features/drafts';
 import { attachLegs } from './features/legs';
 import { attachRates } from './features/money';
-import { attachMapRegions, attachMapSizes, freeAllPacks } from './features/offline-maps';
+import {
+  attachMapRegions,
+  attachMapSizes,
+  freeAllPacks,
+  handOverMaps,
+} from './features/offline-maps';
 import { attachPlaces } from './features/places';
 import { attachPosition } from './features/position';
 import { resumeLanguage } from './features/settings';
@@ -33,6 +38,7 @@ export const USER_STORES: UserStores = {
     attachSubscription,
   ],
   erasers: [freeAllPacks, forgetSharedFiles],
+  handovers: [handOverMaps],
 };
 
 export function startApp(billing: Billing | null): () => void {

@@ -4,10 +4,8 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
 import { colors, radius, space } from '../../theme';
 import { Button } from './Button';
-import { answerQuestion, useFeedback } from './feedback';
+import { answerQuestion, dismissQuestion, useFeedback } from './feedback';
 import { Text } from './Text';
-
-const decline = (): void => answerQuestion(false);
 
 export function ConfirmHost(): ReactNode {
   const { t } = useTranslation();
@@ -21,8 +19,8 @@ export function ConfirmHost(): ReactNode {
     <Dialog.Container
       visible
       aria-label={question.title}
-      onBackdropPress={decline}
-      onRequestClose={decline}
+      onBackdropPress={dismissQuestion}
+      onRequestClose={dismissQuestion}
       contentStyle={styles.dialog}
       headerStyle={styles.absent}
       blurStyle={styles.absent}>
@@ -46,7 +44,7 @@ export function ConfirmHost(): ReactNode {
             small
             look="outline"
             label={question.cancelLabel ?? t('common.cancel')}
-            onPress={decline}
+            onPress={() => answerQuestion(false)}
           />
         )}
       </ScrollView>

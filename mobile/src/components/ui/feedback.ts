@@ -20,6 +20,8 @@ export interface Question {
   /** Null for a message that asks nothing. */
   cancelLabel?: string | null;
   destructive?: boolean;
+  /** Each answer does something, so a tap outside or the Back button gives neither. */
+  needsAnswer?: boolean;
 }
 
 interface FeedbackState {
@@ -41,6 +43,12 @@ export function confirm(question: Question): Promise<boolean> {
 export function answerQuestion(confirmed: boolean): void {
   useFeedback.getState().question?.resolve(confirmed);
   useFeedback.setState({ question: null });
+}
+
+export function dismissQuestion(): void {
+  if (!useFeedback.getState().question?.needsAnswer) {
+    answerQuestion(false);
+  }
 }
 
 /** Why an action failed, in the traveller's language. */

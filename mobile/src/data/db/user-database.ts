@@ -34,33 +34,56 @@ export async function readUserRecords(userId: string): Promise<LocalRecord[]> {
   return thenClose(await openUserDatabase(userId), selectRecords);
 }
 
-/** Gives a user those of an earlier account's records that it lacks, as its own and unsent. */
-export async function copyUserRecords(earlierId: string, userId: string): Promise<void> {
-  const [records, { clock }] = await thenClose(
-    await openUserDatabase(earlierId),
-    async db => [await selectRecords(db), await selectProgress(db)] as const,
+/** Whatever tables there are, so none added later can be missed. */
+async function tablesOf(db: Sqlite): Promise<string[]> {
+  const tables = await db.select<{ name: string }>(
+    `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'`,
   );
-  await thenClose(await openUserDatabase(userId), async db => {
-    const held = new Set((await selectRecords(db)).map(record => record.id));
-    const lacking = records
-      .filter(({ id, gone }) => !gone && !held.has(id))
-      .map(record =>
-        asPending(record.ownerId === earlierId ? { ...record, ownerId: userId } : record),
-      );
-    // The clock comes too, or stamps that it has already corrected would be shifted again.
-    await db.write([putRecords(lacking), putProgress({ ...(await selectProgress(db)), clock })]);
-  });
+  return tables.map(({ name }) => name);
 }
 
-/** Drops whatever tables there are, so none added later can be missed. SQLite zeroes their pages. */
+async function copyTable(from: Sqlite, to: Sqlite, table: string): Promise<void> {
+  const rows = await from.select<object>(`SELECT * FROM "${table}"`);
+  await to.write(
+    rows.map((row): Statement => {
+      const columns = Object.keys(row);
+      return [
+        `INSERT OR IGNORE INTO "${table}" (${columns.map(column => `"${column}"`)})
+         VALUES (${columns.map(() => '?')})`,
+        Object.values(row),
+      ];
+    }),
+  );
+}
+
+/** Gives a user all that it lacks of an earlier account's file, with the records as its own and unsent. */
+export async function copyUserDatabase(earlierId: string, userId: string): Promise<void> {
+  await thenClose(await openUserDatabase(earlierId), async earlier =>
+    thenClose(await openUserDatabase(userId), async db => {
+      const held = new Set((await selectRecords(db)).map(record => record.id));
+      const lacking = (await selectRecords(earlier))
+        .filter(({ id, gone }) => !gone && !held.has(id))
+        .map(record =>
+          asPending(record.ownerId === earlierId ? { ...record, ownerId: userId } : record),
+        );
+      // The clock comes too, or stamps that it has already corrected would be shifted again.
+      const progress = { ...(await selectProgress(earlier)), cursor: null, syncedAt: null };
+      await db.write([putRecords(lacking), putProgress(progress)]);
+      for (const table of await tablesOf(earlier)) {
+        if (table !== 'records') {
+          await copyTable(earlier, db, table);
+        }
+      }
+    }),
+  );
+}
+
+/** SQLite zeroes the pages of the dropped tables. */
 export async function eraseUserDatabase(userId: string): Promise<void> {
-  await thenClose(await openFile(userId), async db => {
-    const tables = await db.select<{ name: string }>(
-      `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'`,
-    );
-    await db.write([
-      ...tables.map(({ name }): Statement => [`DROP TABLE IF EXISTS "${name}"`]),
+  await thenClose(await openFile(userId), async db =>
+    db.write([
+      ...(await tablesOf(db)).map((table): Statement => [`DROP TABLE IF EXISTS "${table}"`]),
       ['PRAGMA user_version = 0'],
-    ]);
-  });
+    ]),
+  );
 }

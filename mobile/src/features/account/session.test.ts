@@ -6,7 +6,7 @@ import { createClient } from '../../../../test/support/client.ts';
 import { startLink } from '../../../../test/support/link.ts';
 import { seedTrip } from '../../../../test/support/seed-trip.ts';
 import { eraseTrip } from '../../../../test/support/sync-records.ts';
-import { answerQuestion, useFeedback } from '../../components/ui/feedback';
+import { answerQuestion, dismissQuestion, useFeedback } from '../../components/ui/feedback';
 import { useDeletedTrips, useLibrary } from '../../data/library';
 import { countOpenForm } from '../../data/open-forms';
 import { config } from '../../platform/config';
@@ -207,6 +207,18 @@ test('a trip in Recently deleted can follow an address whose account the server 
   await restoreTrip(trip.id);
   expect(useSession.getState().user.id).not.toBe(userId);
   await expect.poll(namesOnServer).toEqual(['Only here']);
+});
+
+test("a tap outside the question about a deleted account's trips sends none of them", async () => {
+  const { other } = await signedInWithTrip();
+  await signOut();
+  await other.delete('/account');
+  const entering = enter(other.email);
+  await expect.poll(() => useFeedback.getState().question).not.toBeNull();
+  dismissQuestion();
+  await answering(entering, true);
+  await syncNow();
+  expect(await namesOnServer()).toEqual([]);
 });
 
 test.each([

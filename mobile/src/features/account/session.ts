@@ -8,7 +8,7 @@ import { reportError } from '../../platform/crash-reports';
 import { forgetToken, readToken, saveToken } from '../../platform/keychain';
 import { preference } from '../../platform/preferences';
 import { createSession, endSession } from './api';
-import { inheritEarlierAccount } from './earlier-account';
+import { inheritEarlierAccount, type Handover } from './earlier-account';
 import { finishErasing, markedForErasing, markForErasing, type Eraser } from './erase';
 import { hasExpired, isSignedIn, setExpired, useSession, useSessionExpired } from './store';
 
@@ -23,6 +23,8 @@ export interface UserStores {
    * stores closed, and again if the app was quit meanwhile.
    */
   erasers: Eraser[];
+  /** They pass the same things from a lost account to the one that keeps its trips. */
+  handovers: Handover[];
 }
 
 let userStores: UserStores;
@@ -102,7 +104,7 @@ export async function signIn(email: string, code: string, signal: AbortSignal): 
     }
     try {
       await close();
-      await inheritEarlierAccount(user);
+      await inheritEarlierAccount(user, userStores.handovers);
       await setExpired(user.id, false);
       // In this order, a force-quit can never pair one account's trips with another's token.
       await savedUser.forget();

@@ -15,7 +15,7 @@ import { mapPacks } from '../../platform/map-packs/map-packs';
 import { device } from '../../testing/device';
 import { forceQuit, planTrip, setPaid, signInAfresh, TOWNS } from '../../testing/map-phone';
 import { PLATFORMS, quietFor } from '../../testing/map-platforms';
-import { eraseAccount } from '../account/session';
+import { eraseAccount, signIn, signOut } from '../account/session';
 import { addStop } from '../stops/actions';
 import { leavePaywall } from '../subscription/actions';
 import { useSubscription } from '../subscription/store';
@@ -98,6 +98,24 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
       name: 'Uspallata',
       countryCode: 'AR',
     });
+  });
+
+  test('trips kept from a lost account keep their maps, which are then the new one’s', async () => {
+    await trip.saveAll();
+    const { userId } = workspace();
+    await signOut();
+    await api.sql('DELETE FROM users WHERE id = $1', [userId]);
+    const entering = signIn(email, await api.requestCode(email), new AbortController().signal);
+    await expect.poll(() => useFeedback.getState().question).not.toBeNull();
+    link.cut = true;
+    answerQuestion(false);
+    await entering;
+    await forceQuit();
+
+    expect(trip.statuses()).toEqual(['ready', 'ready']);
+    expect(await searchSavedPlaces('uspalata')).not.toEqual([]);
+    link.reset();
+    await expectToHoldJust(trip.maps.regions);
   });
 
   test('a busy server delays a download, and does not fail it', async () => {

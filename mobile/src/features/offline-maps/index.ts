@@ -1,5 +1,5 @@
 export { freeAllPacks } from './download/packs';
-export { attachMapRegions } from './job';
+export { attachMapRegions, handOverMaps } from './job';
 export { attachMapSizes } from './map-sizes';
 export { indexSavedPlaces, savedPlaces, searchSavedPlaces } from './saved-places';
 export { useMapsStatus } from './trip-maps';

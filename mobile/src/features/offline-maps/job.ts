@@ -5,7 +5,7 @@ import type { NetworkJob } from '../../data/network-job';
 import { workspace, type Attach } from '../../data/workspace';
 import { reportError } from '../../platform/crash-reports';
 import { startMapDownloads } from './download/map-downloads';
-import { freeUnusedPacks } from './download/packs';
+import { freeUnusedPacks, handOverPacks } from './download/packs';
 import { RegionBook } from './region-book';
 import { detailedTrips, useMapRegions } from './store';
 
@@ -46,6 +46,12 @@ export async function storeRegions(all: readonly MapRegion[]): Promise<void> {
   freeUnusedPacks(userId, regions).catch(reportError);
   void job.wake();
   await written;
+}
+
+/** The regions themselves come with the earlier account's database. */
+export async function handOverMaps(earlierId: string, userId: string): Promise<void> {
+  await detailedTrips(userId).save((await detailedTrips(earlierId).read()) ?? []);
+  await handOverPacks(earlierId, userId);
 }
 
 export const attachMapRegions: Attach = async ({ userId, db, book }) => {

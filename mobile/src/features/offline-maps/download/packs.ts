@@ -17,6 +17,18 @@ const stalledPacks = new Set<string>();
 // Regions share packs, so one is never deleted while another is being saved.
 const inTurn = pLimit(1);
 
+const tradedOwners = preference('packOwners', z.record(z.string(), z.string()));
+
+async function ownerFor(userId: string): Promise<string> {
+  return (await tradedOwners.read())?.[userId] ?? userId;
+}
+
+/** A pack's owner cannot be rewritten, so the two accounts trade names. A repeat changes nothing. */
+export async function handOverPacks(earlierId: string, userId: string): Promise<void> {
+  const traded = await tradedOwners.read();
+  await tradedOwners.save({ [userId]: await ownerFor(earlierId), ...traded, [earlierId]: userId });
+}
+
 /** A pack never gives up by itself. This stops it, and throws why, once it gets nowhere. */
 async function saveOrGiveUp(
   owner: string,
@@ -60,7 +72,8 @@ async function saveOrGiveUp(
   }
 }
 
-export const savePack: typeof saveOrGiveUp = (...call) => inTurn(saveOrGiveUp, ...call);
+export const savePack: typeof saveOrGiveUp = (userId, ...call) =>
+  inTurn(async () => saveOrGiveUp(await ownerFor(userId), ...call));
 
 const viewedTileBuild = preference('viewedTileBuild', z.string().nullable());
 
@@ -78,14 +91,15 @@ export function forgetOldViewedTiles(tileBuild: string | null): Promise<void> {
 }
 
 /** Frees the packs that no region has, once the file agrees: no ready region may lose one. */
-export function freeUnusedPacks(owner: string, book: RegionBook): Promise<void> {
+export function freeUnusedPacks(userId: string, book: RegionBook): Promise<void> {
   return inTurn(async () => {
+    const owner = await ownerFor(userId);
     const keys = new Set(boxesOf(book.regions).map(box => box.key));
     await book.flush();
     await mapPacks.keepOnly(owner, keys);
   });
 }
 
-export function freeAllPacks(owner: string): Promise<void> {
-  return inTurn(() => mapPacks.keepOnly(owner, new Set()));
+export function freeAllPacks(userId: string): Promise<void> {
+  return inTurn(async () => mapPacks.keepOnly(await ownerFor(userId), new Set()));
 }
