@@ -20,6 +20,7 @@ import { attachSubscription, useSubscription } from './features/subscription';
 import { attachSync } from './features/sync';
 import type { Billing } from './platform/billing';
 import { forgetSharedFiles } from './platform/share-file';
+import { watchToday } from './platform/today';
 
 export const USER_STORES: UserStores = {
   attachers: [
@@ -45,5 +46,6 @@ export function startApp(billing: Billing | null): () => void {
   setUserStores(USER_STORES);
   useSubscription.setState({ billing });
   void resumeLanguage().finally(resumeSession);
-  return watchNetwork();
+  const watches = [watchNetwork(), watchToday()];
+  return () => watches.forEach(stop => stop());
 }

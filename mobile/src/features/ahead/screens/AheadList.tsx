@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { localDay } from '@sulear/core/calendar';
 import { BESIDE_ROAD_KM, LOOK_AHEAD_KM, LOOK_AROUND_KM } from '@sulear/core/itinerary';
 import {
   isSameSpot,
@@ -20,6 +19,7 @@ import { Skeleton } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useFormat } from '../../../i18n/format';
+import { useToday } from '../../../platform/today';
 import { space } from '../../../theme';
 import type { TripView } from '../../trips';
 import { sleepAt } from '../actions';
@@ -58,7 +58,7 @@ export function AheadList(view: TripView): ReactNode {
   const format = useFormat();
   const padding = useContentPadding();
   const { itinerary, content } = view;
-  const today = localDay();
+  const today = useToday();
   const viewpoint = useViewpoint();
   const { fix } = viewpoint;
   const [chosen, setChosen] = useState<AheadFilter>('all');

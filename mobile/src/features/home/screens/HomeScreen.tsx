@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { localDay } from '@sulear/core/calendar';
 import { homeTrip } from '@sulear/core/itinerary';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { Column } from '../../../components/ui/Column';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { useLibrary } from '../../../data/library';
+import { useToday } from '../../../platform/today';
 import { useLegs } from '../../legs';
 import { SyncPill } from '../../sync';
 import { WithTrip } from '../../trips';
@@ -20,7 +20,7 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const library = useLibrary();
   const legs = useLegs();
-  const today = localDay();
+  const today = useToday();
   const tripId = useMemo(
     () => homeTrip(Object.values(library), legs, today)?.trip.id,
     [library, legs, today],

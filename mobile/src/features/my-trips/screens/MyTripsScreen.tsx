@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { localDay } from '@sulear/core/calendar';
 import { statusOf } from '@sulear/core/itinerary';
 import type { TripStatus } from '@sulear/core/records';
 import { useMemo, type ReactNode } from 'react';
@@ -13,6 +12,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { SettingsRow } from '../../../components/ui/SettingsRow';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useDeletedTrips, useLibrary } from '../../../data/library';
+import { useToday } from '../../../platform/today';
 import { space } from '../../../theme';
 import { startImport } from '../../import';
 import { showRecentlyDeleted } from '../../trips';
@@ -25,13 +25,14 @@ export function MyTripsScreen(): ReactNode {
   const navigation = useNavigation();
   const library = useLibrary();
   const deletedCount = useDeletedTrips(deleted => Object.keys(deleted).length);
+  const today = useToday();
   const trips = useMemo(
     () =>
       Object.values(library)
-        .map(content => ({ content, rank: RANK[statusOf(content, localDay())] }))
+        .map(content => ({ content, rank: RANK[statusOf(content, today)] }))
         .sort((a, b) => a.rank - b.rank || b.content.trip.updatedAt - a.content.trip.updatedAt)
         .map(({ content }) => content),
-    [library],
+    [library, today],
   );
 
   return (

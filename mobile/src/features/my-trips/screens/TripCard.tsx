@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { localDay } from '@sulear/core/calendar';
 import { straightLineKm } from '@sulear/core/geo';
 import { leastBy, routeStops, statusOf } from '@sulear/core/itinerary';
 import type { Stop } from '@sulear/core/records';
@@ -16,6 +15,7 @@ import { Text } from '../../../components/ui/Text';
 import type { TripContent } from '../../../data/library';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
+import { useToday } from '../../../platform/today';
 import { space } from '../../../theme';
 import { confirmAndDeleteTrip, showTrip } from '../../trips';
 
@@ -41,7 +41,7 @@ export function TripCard({ content: { trip, stops } }: TripCardProps): ReactNode
   const navigation = useNavigation();
   const route = routeStops(stops);
   const names = outline(route);
-  const status = statusOf({ trip, stops }, localDay());
+  const status = statusOf({ trip, stops }, useToday());
 
   return (
     <View style={styles.place}>

@@ -1,4 +1,3 @@
-import { localDay } from '@sulear/core/calendar';
 import { roadAhead, type Fix, type Itinerary } from '@sulear/core/itinerary';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../i18n/format';
+import { useToday } from '../../../platform/today';
 import { colors, floating, radius, size, space } from '../../../theme';
 import { useToStopWords } from './use-to-stop-words';
 
@@ -32,9 +32,10 @@ export function RoadAheadPill({
   const format = useFormat();
   const toStop = useToStopWords();
   const maxWidth = useWindowDimensions().width - BESIDE_IT;
+  const today = useToday();
   const ahead = useMemo(
-    () => position && roadAhead(itinerary, position, localDay()),
-    [itinerary, position],
+    () => position && roadAhead(itinerary, position, today),
+    [itinerary, position, today],
   );
 
   if (itinerary.legs.length === 0 || (!ahead && !asked)) {
