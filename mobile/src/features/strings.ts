@@ -4,6 +4,7 @@ export * from './community/strings';
 export * from './costs/estimate-strings';
 export * from './costs/strings';
 export * from './crossings/strings';
+export * from './days/strings';
 export * from './drafts/strings';
 export * from './home/strings';
 export * from './import/refusal-strings';

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AheadScreen } from '../features/ahead';
 import { FeedScreen, PostScreen } from '../features/community';
 import { CrossingScreen } from '../features/crossings';
+import { DayScreen } from '../features/days';
 import { DraftScreen, NewDraftScreen } from '../features/drafts';
 import { HomeScreen } from '../features/home';
 import { LegScreen } from '../features/leg-detail';
@@ -20,6 +21,7 @@ const HomeTab = createNativeStackNavigator({
   screenOptions,
   screens: {
     Home: HomeScreen,
+    Day: DayScreen,
     Ahead: AheadScreen,
   },
 });
@@ -31,6 +33,7 @@ const TripsTab = createNativeStackNavigator({
     RecentlyDeleted: RecentlyDeletedScreen,
     TripDetail: TripDetailScreen,
     Leg: LegScreen,
+    Day: DayScreen,
     Crossing: CrossingScreen,
     Ahead: AheadScreen,
     ...MAPS_SCREENS,

@@ -88,6 +88,7 @@ export const VISITS: Record<string, Visit[]> = {
     ofTrip('Into Chile', () => ({ stopId: trip().stops[1].id })),
     ofTrip('no longer', () => ({ stopId: 'gone' })),
   ],
+  Day: [ofTrip('→', () => ({ day: 1 })), ofTrip('no longer', () => ({ day: 99 }))],
   LegOptions: [ofTrip('Avoid tolls', () => ({ stopId: trip().stops[1].id }))],
   Crossing: [
     ofTrip('SOAPEX', () => ({ crossingKey: `border:${trip().stops[1].id}:1` })),

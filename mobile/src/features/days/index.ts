@@ -1,0 +1,2 @@
+export { DayScreen } from './screens/DayScreen';
+export { showDay } from './screens/show-day';
