@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { CalendarDay } from '../records/index.ts';
 
 const DAY_MS = 86_400_000;
@@ -15,5 +14,9 @@ export function daysBetween(from: CalendarDay, to: CalendarDay): number {
 
 /** The day that the traveller's own clock shows at `moment`. */
 export function localDay(moment: Date = new Date()): CalendarDay {
-  return dayjs(moment).format('YYYY-MM-DD');
+  // On Hermes, Date's getters keep the time zone that the app started in. Intl asks the phone.
+  const [month, day, year] = moment
+    .toLocaleDateString('en-US', { year: 'numeric', month: '2-digit', day: '2-digit' })
+    .split('/');
+  return `${year}-${month}-${day}`;
 }
