@@ -4,6 +4,7 @@ import type { CalendarDay } from '@sulear/core/records';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, View } from 'react-native';
 import { colors } from '../theme';
+import { singleTap } from './double-tap';
 
 export interface DayPickerProps {
   label: string;
@@ -45,7 +46,11 @@ export function DayPicker({
 
   return (
     <View>
-      <Pressable role="button" accessibilityHint={label} aria-expanded={unfolded} onPress={press}>
+      <Pressable
+        role="button"
+        accessibilityHint={label}
+        aria-expanded={unfolded}
+        onPress={singleTap(press)}>
         {children}
       </Pressable>
       {unfolded && (

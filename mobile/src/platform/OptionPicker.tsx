@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { colors } from '../theme';
+import { singleTap } from './double-tap';
 
 export interface Option {
   value: string;
@@ -57,10 +58,10 @@ export function OptionPicker({
         aria-label={label}
         aria-valuetext={options.find(option => option.value === value)?.label}
         aria-expanded={unfolded}
-        onPress={() => {
+        onPress={singleTap(() => {
           Keyboard.dismiss();
           setUnfolded(!unfolded);
-        }}>
+        })}>
         {children}
       </Pressable>
       {unfolded && picker}

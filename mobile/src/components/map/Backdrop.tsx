@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { singleTap } from '../../platform/double-tap';
 import { colors } from '../../theme';
 
 interface BackdropProps {
@@ -8,7 +9,9 @@ interface BackdropProps {
 
 /** Dims the screen behind something that a tap outside it closes. */
 export function Backdrop({ onPress }: BackdropProps): ReactNode {
-  return <Pressable aria-hidden tabIndex={-1} onPress={onPress} style={styles.backdrop} />;
+  return (
+    <Pressable aria-hidden tabIndex={-1} onPress={singleTap(onPress)} style={styles.backdrop} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -38,6 +38,7 @@ export function CapsuleBar<Key extends string>({
           <Touchable
             key={key}
             role="tab"
+            repeats
             aria-selected={key === selected}
             onPress={() => onSelect(key)}
             onLayout={({ nativeEvent: { layout } }) => {

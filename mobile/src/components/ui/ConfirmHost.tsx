@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
+import { singleTap } from '../../platform/double-tap';
 import { colors, radius, space } from '../../theme';
 import { Button } from './Button';
 import { answerQuestion, dismissQuestion, useFeedback } from './feedback';
@@ -19,7 +20,7 @@ export function ConfirmHost(): ReactNode {
     <Dialog.Container
       visible
       aria-label={question.title}
-      onBackdropPress={dismissQuestion}
+      onBackdropPress={singleTap(dismissQuestion)}
       onRequestClose={dismissQuestion}
       contentStyle={styles.dialog}
       headerStyle={styles.absent}

@@ -26,6 +26,7 @@ export function Stepper({ label, value, text, min, max, onChange }: StepperProps
       <IconButton
         look="outline"
         icon="minus"
+        repeats
         label={t('common.decrease', { label })}
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - 1))}
@@ -36,6 +37,7 @@ export function Stepper({ label, value, text, min, max, onChange }: StepperProps
       <IconButton
         look="outline"
         icon="plus"
+        repeats
         label={t('common.increase', { label })}
         disabled={value >= max}
         onPress={() => onChange(Math.min(max, value + 1))}
