@@ -168,7 +168,7 @@ describe.skipIf(!hasShared)('on the continent', () => {
   });
 
   test('the relief is shaded with no signal, from the saved maps', async () => {
-    const phone = await phoneOnTrip(product, ['Purmamarca', 'Tilcara']);
+    const phone = await phoneOnTrip(product, ['Cafayate', 'Cachi, Argentina']);
     await phone.tap('Download for offline');
     await phone.tap(/^Download all/);
     await phone.tap(/^Monthly/);
@@ -176,13 +176,13 @@ describe.skipIf(!hasShared)('on the continent', () => {
     await phone.text('You’re covered').waitFor({ timeout: 120_000 });
     await restartWithNoSignal(phone);
     await openLeg(phone);
-    await phone.see('Purmamarca → Tilcara');
+    await phone.see('Cafayate → Cachi');
 
     const map = await mapInFront(phone);
-    await phone.page.waitForFunction(map => map.getLayer('relief'), map);
+    await phone.page.waitForFunction(map => map.getLayer('base-relief'), map);
     async function picture(visibility: string) {
       await map.evaluate(async (map, value) => {
-        map.setLayoutProperty('relief', 'visibility', value).triggerRepaint();
+        map.setLayoutProperty('base-relief', 'visibility', value).triggerRepaint();
         await map.once('idle');
       }, visibility);
       const clip = { x: 70, y: 0, width: 250, height: 250 };
