@@ -20,7 +20,8 @@ interface Wanted {
 
 const MAX_RESULTS = 10;
 const NEAR = new Set([...FILLERS, ...'em no na en in near perto cerca'.split(' ')]);
-const WITHIN_KM = { ofTown: 20, ofPoint: 50 };
+/** Each reach is tried in turn, so that a city's thousands are never listed to find ten. */
+const WITHIN_KM = { ofTown: [3, 20], ofPoint: [3, 20, 75, 250] };
 
 /** Reads "camping em Ushuaia" as kinds of service and where they are wanted, which may be unsaid. */
 function readServiceQuery(query: string, wanted: Wanted): { kinds: PlaceKind[]; where: string } {
@@ -44,6 +45,19 @@ function withTown(index: PlacesAround, place: Place): FoundPlace {
   return town ? { ...found, name: name || town, town } : found;
 }
 
+function nearest(
+  index: PlacesAround,
+  centre: Point,
+  reaches: number[],
+  kinds: PlaceKind[],
+): Place[] {
+  let found: Place[] = [];
+  for (const km of reaches) {
+    found = found.length < MAX_RESULTS ? index.around(toLonLat(centre), km, kinds) : found;
+  }
+  return found.slice(0, MAX_RESULTS);
+}
+
 /** The services round a place, nearest first, unless the query names one. */
 function servicesFor(
   { gazetteers, index }: PlaceSource,
@@ -61,17 +75,15 @@ function servicesFor(
     : [];
   const centre = where ? town?.place : wanted.near;
   const around = centre
-    ? index.around(toLonLat(centre), where ? WITHIN_KM.ofTown : WITHIN_KM.ofPoint, kinds)
+    ? nearest(index, centre, where ? WITHIN_KM.ofTown : WITHIN_KM.ofPoint, kinds)
     : [];
   const isNamed = where && best && kinds.includes(best.kind) && foldName(best.name).includes(where);
   if (!isNamed) {
-    return around.slice(0, MAX_RESULTS);
+    return around;
   }
   // Most towns have a hotel of their own name, and whoever types it may mean any of the others.
   const isThere = around.some(({ lat, lon }) => lat === best.lat && lon === best.lon);
-  return isThere || town?.place.kind === 'city'
-    ? withNewPlaces([best], around.slice(0, MAX_RESULTS))
-    : [];
+  return isThere || town?.place.kind === 'city' ? withNewPlaces([best], around) : [];
 }
 
 /**

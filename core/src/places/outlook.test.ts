@@ -74,6 +74,22 @@ test("a place is listed once, and a town's many services fold into it, but for t
   ]);
 });
 
+test('a string of villages does not crowd out the rest, and Towns has them all', () => {
+  const saved = [30, 32, 35, 50].map(km => place(`v${km}`, 'village', km));
+  const { lines } = look(beside(20), { saved });
+  expect(lines('all').slice(0, 2)).toEqual(['v30 10', 'v50 30']);
+  expect(lines('towns').slice(0, 4)).toEqual(['v30 10', 'v32 12', 'v35 15', 'v50 30']);
+});
+
+test('fuel across a border that the road only runs beside names its country', () => {
+  const saved = [40, 300].map(km => ({ ...place('Copec', 'fuel', km, 3), countryCode: 'CL' }));
+  const rows = look(beside(20), { saved }).rows('fuel');
+  expect(rows.filter(row => row.place?.name === 'Copec').map(row => row.abroad)).toEqual([
+    'CL',
+    null,
+  ]);
+});
+
 test('the last fuel still warns one who has stopped just past it', () => {
   expect(look(beside(100.4), { saved: PLACES }).rows('fuel')[0]).toMatchObject({
     km: 0,

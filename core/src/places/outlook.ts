@@ -39,6 +39,8 @@ const MOST_UNFOLDED = 3;
 const SAME_SPOT_KM = 0.005;
 const STOP_IN_TOWN_KM = { anyName: 1, sameName: 25 };
 const SAME_STATION_KM = 2;
+const ON_THE_ROAD_KM = 0.2;
+const KM_BETWEEN_VILLAGES = 15;
 /** Below it nobody sleeps the worse, and farther from the road its height says little. */
 const HEIGHT = { fromMetres: 2000, withinKm: 2 };
 
@@ -49,6 +51,8 @@ interface Placed {
   offKm: number;
   /** Set where it is high. */
   metres: number | null;
+  /** Its country, where the road only passes it on the other side of a border. */
+  abroad?: string | null;
 }
 
 export interface ServiceRow extends Placed {
@@ -84,15 +88,53 @@ export function serves({ place }: ServiceRow, need: Need): boolean {
   return SERVICES_OF[need].some(kind => kind === place.kind);
 }
 
-function heightAhead(slices: readonly Slice[], km: number, offKm = 0): number | null {
-  for (const slice of offKm <= HEIGHT.withinKm ? slices : []) {
+/** What the road is like where a place turns off it. */
+function turnOffAt(
+  slices: readonly Slice[],
+  km: number,
+): { metres: number; countryCode: string | null } | null {
+  for (const slice of slices) {
     if (km <= drivenKmOn(slice)) {
-      const metres = heightAt(slice.leg.course.heights ?? [], slice.fromKm + km);
-      return metres >= HEIGHT.fromMetres ? metres : null;
+      const { leg, fromKm } = slice;
+      const driven = drivenKmOn({ leg, fromKm: 0, toKm: fromKm }) + km;
+      const kmLeftOn = ({ toKm }: Slice): number => drivenKmOn({ leg, fromKm: 0, toKm }) - driven;
+      const part = leg.parts.find(each => kmLeftOn(each) >= 0);
+      return part
+        ? {
+            metres: heightAt(leg.course.heights ?? [], part.toKm - kmLeftOn(part)),
+            countryCode: part.countryCode,
+          }
+        : null;
     }
     km -= drivenKmOn(slice);
   }
   return null;
+}
+
+const ifHigh = (metres: number | null = null): number | null =>
+  metres !== null && metres >= HEIGHT.fromMetres ? metres : null;
+
+function placeOn(slices: readonly Slice[], { place, km, offKm }: PlaceAhead<CountedPlace>): Placed {
+  const road = turnOffAt(slices, km);
+  const isAbroad =
+    offKm > ON_THE_ROAD_KM && road?.countryCode && road.countryCode !== place.countryCode;
+  return {
+    key: placeKey(place),
+    km,
+    offKm,
+    metres: offKm <= HEIGHT.withinKm ? ifHigh(road?.metres) : null,
+    abroad: isAbroad ? place.countryCode : null,
+  };
+}
+
+/** Where villages follow each other closely, only one in so many km is a landmark. */
+function landmarksOf(towns: PlaceAhead<CountedPlace>[]): PlaceAhead<CountedPlace>[] {
+  let lastKm = -Infinity;
+  return towns.filter(({ place, km }) => {
+    const isLandmark = place.kind !== 'village' || km - lastKm >= KM_BETWEEN_VILLAGES;
+    lastKm = isLandmark ? km : lastKm;
+    return isLandmark;
+  });
 }
 
 /** They start a little way back, so that the last station still warns one who stands at its pump. */
@@ -122,7 +164,7 @@ function stopsAhead(itinerary: Itinerary, slices: Slice[], here: Point | null): 
     stop,
     km,
     offKm: 0,
-    metres: (stop.metres ?? 0) >= HEIGHT.fromMetres ? stop.metres : null,
+    metres: ifHigh(stop.metres),
     services: [],
     isFolded: false,
   }));
@@ -151,12 +193,6 @@ export function outlookOf(
   const isBed = ({ stop }: StopRow): boolean =>
     BED_KINDS.some(kind => kind === stop.stop.placeKind);
   const [bedStops, townStops] = [stops.filter(isBed), stops.filter(stop => !isBed(stop))];
-  const placed = (key: string, km: number, offKm = 0): Placed => ({
-    key,
-    km,
-    offKm,
-    metres: heightAhead(slices, km, offKm),
-  });
 
   const towns: PlaceAhead<CountedPlace>[] = [];
   const services: ServiceRow[] = [];
@@ -168,7 +204,12 @@ export function outlookOf(
         ({ stop: { stop } }) => stop.placeKind === place.kind && isSameSpot(stop, place),
       )
     ) {
-      services.push({ kind: 'service', place, fuel: null, ...placed(placeKey(place), km, offKm) });
+      services.push({
+        kind: 'service',
+        place,
+        fuel: null,
+        ...placeOn(slices, { place, km, offKm }),
+      });
     }
   }
 
@@ -177,7 +218,8 @@ export function outlookOf(
   for (const milestone of milestones) {
     if (milestone.kind === 'crossing') {
       const { crossing, km } = milestone;
-      crossings.push({ kind: 'crossing', crossing, ...placed(crossing.key, km) });
+      const metres = ifHigh(turnOffAt(slices, km)?.metres);
+      crossings.push({ kind: 'crossing', key: crossing.key, crossing, km, offKm: 0, metres });
     } else if (milestone.kind === 'fuel' && milestone.next) {
       const near = stations.filter(({ km }) => Math.abs(km - milestone.km) <= SAME_STATION_KM);
       const { mark } = milestone;
@@ -192,19 +234,15 @@ export function outlookOf(
     const showsTowns = filter === 'all' || filter === 'towns';
     const wanted = showsTowns ? services : services.filter(row => serves(row, filter));
     const holders = new Map<string, TownRow | StopRow>(stops.map(row => [row.key, row]));
-    const holderOf = ({ place, km, offKm }: PlaceAhead<CountedPlace>): TownRow | StopRow => {
-      const key = stopIn(townStops, place, km)?.key ?? placeKey(place);
+    const holderOf = (town: PlaceAhead<CountedPlace>): TownRow | StopRow => {
+      const { place, km } = town;
+      const known = holders.get(stopIn(townStops, place, km)?.key ?? placeKey(place));
       return (
-        holders.get(key) ?? {
-          kind: 'town',
-          place,
-          services: [],
-          isFolded: false,
-          ...placed(key, km, offKm),
-        }
+        known ?? { kind: 'town', place, services: [], isFolded: false, ...placeOn(slices, town) }
       );
     };
-    (showsTowns ? towns : []).map(holderOf).forEach(row => holders.set(row.key, row));
+    const listed = filter === 'all' ? landmarksOf(towns) : towns;
+    (showsTowns ? listed : []).map(holderOf).forEach(row => holders.set(row.key, row));
 
     const loose: ServiceRow[] = [];
     const byTown = groupBy(wanted, ({ place }) => place.isInTown && placeKey(place.town!));

@@ -12,7 +12,7 @@ interface RowWords {
   icon: IconName;
   title: string;
   detail: string;
-  warning?: string | false | null;
+  warning?: string | null;
 }
 
 const COUNTED: [word: 'fuel' | 'bed' | 'hospital' | 'workshop', kinds: readonly PlaceKind[]][] = [
@@ -31,6 +31,7 @@ export function useRowWords(row: RowAhead, isUnderItsTown: boolean): RowWords {
     offRoad && unbroken(offRoad),
     row.metres !== null && format.metres(row.metres),
   );
+  const abroad = row.abroad && t('ahead.abroad', { country: format.country(row.abroad) });
 
   function count(services: ServiceRow[]): string {
     return facts(
@@ -51,7 +52,7 @@ export function useRowWords(row: RowAhead, isUnderItsTown: boolean): RowWords {
       icon: PLACE_ICONS[place.kind],
       title: place.name || placed,
       detail: facts(place.name && (isUnderItsTown ? kind : placed), where, !fuel?.isLast && next),
-      warning: fuel?.isLast && next,
+      warning: facts(abroad, fuel?.isLast && next),
     };
   }
 
@@ -60,8 +61,8 @@ export function useRowWords(row: RowAhead, isUnderItsTown: boolean): RowWords {
       return serviceWords(row);
     case 'town': {
       const { kind, name } = row.place;
-      const detail = facts(count(row.services) || t(`places.kinds.${kind}`), where);
-      return { icon: PLACE_ICONS[kind], title: name, detail };
+      const detail = facts(!row.isFolded && t(`places.kinds.${kind}`), count(row.services), where);
+      return { icon: PLACE_ICONS[kind], title: name, detail, warning: abroad };
     }
     case 'stop': {
       const number = t('ahead.stop', { number: row.stop.index + 1 });
