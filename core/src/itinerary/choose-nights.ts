@@ -1,13 +1,17 @@
 import type { HeldDrive } from '../records/index.ts';
-import { countBefore } from './lists.ts';
+import type { Course } from './course.ts';
+import { ferryRideAt } from './crossings.ts';
+import { countBefore, isSameList } from './lists.ts';
 import { placesAlong, roadsideFinder } from './night-places.ts';
 import type { FindBeds } from './stays.ts';
 import type { Leg, NightPlace } from './types.ts';
 
 /** How far a day may run over the limit before the drive takes another. */
 export const GRACE_MINUTES = 60;
-/** Of the daily limit. A shorter day is not worth packing up for. */
+/** Of the daily limit. A shorter day is a last resort, and half of it is not worth packing up for. */
 export const SHORTEST_DAY = 1 / 4;
+/** A ferry that takes longer sails through the night. */
+const DAY_FERRY_MINUTES = 8 * 60;
 const HIGH_METRES = 3000;
 const LOW_METRES = 2500;
 
@@ -18,10 +22,11 @@ const LARGE_TOWN_PEOPLE = 10_000;
 const NO_CAMPSITE = 0.08;
 const AT_DRIVE_THROUGH = 0.3;
 const EACH_MINUTE_OVER = 1 / 40;
-const ON_BOARD = 1;
 const SUDDEN_HEIGHT = 10;
+const SHORT_DAY = 20;
 export const NO_PLACE = 100;
 const PAST_THE_GRACE = 120;
+const ON_A_DAY_FERRY = 150;
 const OUT_OF_REACH = 1000;
 const AS_HELD = -300;
 const OWN_BED = -700;
@@ -47,8 +52,11 @@ export function isSuddenHeight(before: number | null, metres: number | null): bo
 export function dayCost(minutes: number, limit: number): number {
   const over = minutes - limit;
   const cost = (minutes / limit) ** 2 + (over > 0 ? over * EACH_MINUTE_OVER : 0);
-  if (minutes < limit * SHORTEST_DAY || over > 2 * GRACE_MINUTES) {
+  if (minutes < (limit * SHORTEST_DAY) / 2 || over > 2 * GRACE_MINUTES) {
     return cost + OUT_OF_REACH;
+  }
+  if (minutes < limit * SHORTEST_DAY) {
+    return cost + SHORT_DAY;
   }
   return over > GRACE_MINUTES ? cost + PAST_THE_GRACE : cost;
 }
@@ -67,6 +75,11 @@ export function placeCost({ leg, part, town, stay }: NightPlace, { isCamper }: H
   const { kind = 'town', population = 0, campsites } = town!;
   const size = TOWN_COSTS[kind === 'town' && population >= LARGE_TOWN_PEOPLE ? 'largeTown' : kind];
   return isCamper ? size / 2 + (campsites ? 0 : NO_CAMPSITE) : size;
+}
+
+function roadsideCost({ leg, part, atKm }: NightPlace): number {
+  const ride = part?.ferry && ferryRideAt(leg, atKm);
+  return ride && ride.minutes <= DAY_FERRY_MINUTES ? ON_A_DAY_FERRY : NO_PLACE;
 }
 
 /** What a held drive knows a night's place by. Null by the roadside. */
@@ -120,11 +133,10 @@ interface Wanted {
   held: HeldDrive['nights'];
 }
 
-/** Where each day of a drive but the last ends. */
-export function chooseNights(
+function cheapestNights(
   { legs, minutes, days, held }: Wanted,
   habits: Habits,
-  bedsOn: FindBeds,
+  bedsOn?: FindBeds,
 ): NightPlace[] {
   const limit = habits.limitMinutes;
   const places = placesAlong(legs, bedsOn);
@@ -138,7 +150,7 @@ export function chooseNights(
     ...places.map(place => ({ place, cost: placeCost(place, habits) })),
     ...[...new Set([...heldTimes, ...evenTimes, ...times])].map(roadsideAt).map(place => ({
       place,
-      cost: NO_PLACE + (place.part?.ferry ? ON_BOARD : 0),
+      cost: roadsideCost(place),
     })),
   ].sort((a, b) => a.place.minutes - b.place.minutes);
 
@@ -171,4 +183,39 @@ export function chooseNights(
     nights.push(step.at as NightPlace);
   }
   return nights.reverse();
+}
+
+interface Chosen {
+  inputs: unknown[];
+  /** Legs and parts are made anew at every edit, so they are kept by their positions. */
+  nights: (Omit<NightPlace, 'leg' | 'part'> & { leg: number; part: number })[];
+}
+
+// Every edit plans the trip again, and leaves most drives as they were.
+const lastChosen = new WeakMap<Course, Chosen>();
+
+/** Where each day of a drive but the last ends. */
+export function chooseNights(wanted: Wanted, habits: Habits, bedsOn: FindBeds): NightPlace[] {
+  const { legs, days } = wanted;
+  if (legs.some(leg => bedsOn(leg).length > 0)) {
+    return cheapestNights(wanted, habits, bedsOn);
+  }
+  const inputs: unknown[] = [days, wanted.held.length, habits.limitMinutes, habits.isCamper];
+  for (const { course, from, to, crossings } of legs) {
+    inputs.push(course, from.stop, from.nights, from.metres, from.countryCode, to.countryCode);
+    crossings.forEach(crossing => inputs.push(crossing.countedMinutes));
+  }
+  let last = lastChosen.get(legs[0]!.course);
+  if (!last || !isSameList(last.inputs, inputs)) {
+    const nights = cheapestNights(wanted, habits).map(place => ({
+      ...place,
+      leg: place.leg.from.index - legs[0]!.from.index,
+      part: place.leg.parts.indexOf(place.part!),
+    }));
+    lastChosen.set(legs[0]!.course, (last = { inputs, nights }));
+  }
+  return last.nights.map(place => {
+    const leg = legs[place.leg]!;
+    return { ...place, leg, part: leg.parts[place.part] ?? null };
+  });
 }

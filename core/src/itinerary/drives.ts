@@ -1,4 +1,5 @@
-import { tripLodgingStyle, type TripBody } from '../records/index.ts';
+import { measureLine, toLonLat } from '../geo/index.ts';
+import { tripLodgingStyle, type Point, type TripBody } from '../records/index.ts';
 import {
   chooseNights,
   GRACE_MINUTES,
@@ -14,7 +15,9 @@ import { isWayside } from './stop-places.ts';
 import type { Drive, Leg, NightPlace, RoadNight, Stay } from './types.ts';
 
 /** Routing a leg afresh from a town on it moves its time by less than this. */
-const REROUTED = { minutes: 60, share: 0.1 };
+const REROUTED = { minutes: 90, share: 0.1 };
+/** Unless it finds a quicker road from there, which saves up to this share. */
+const SHORT_CUT = 0.4;
 
 interface Route {
   legs: readonly Leg[];
@@ -113,6 +116,10 @@ function endOfDrive(route: Route, first: number): number {
   return legs.length;
 }
 
+export function straightKmThrough(points: readonly Point[]): number {
+  return Math.round(measureLine(points.map(toLonLat)).lengthKm);
+}
+
 /** Where the drive held on stop `first` ends. Null once the stops, road or daily limit differ. */
 function endOfHeldDrive({ legs, hours, clock }: Route, first: number): number | null {
   const held = legs[first]!.from.stop.drive;
@@ -128,7 +135,10 @@ function endOfHeldDrive({ legs, hours, clock }: Route, first: number): number | 
     const longer = clock[index]! - clock[first]! - held.minutes;
     if (planned.stop.id === held.toStopId) {
       const canEnd = planned.stop.nights !== 0 || index === legs.length;
-      return canEnd && Math.abs(longer) <= slack ? index : null;
+      const stops = [legs[first]!.from.stop, ...legs.slice(first, index).map(leg => leg.to.stop)];
+      const isShortCut =
+        -longer <= held.minutes * SHORT_CUT && straightKmThrough(stops) === held.straightKm;
+      return canEnd && longer <= slack && (-longer <= slack || isShortCut) ? index : null;
     }
     if (longer > slack || (planned.nights > 0 && !isFoundBed(planned))) {
       break;

@@ -17,7 +17,7 @@ import {
 } from '../geo/index.ts';
 import type { ChosenWay, Point, Stop } from '../records/index.ts';
 import { NEAR_ROAD_KM, projectOnCourse, type Course } from './course.ts';
-import { leastBy } from './lists.ts';
+import { isSameList, leastBy } from './lists.ts';
 
 // A way is stored for two stops, and which legs follow it is worked out from where the stops stand
 // now. So nothing has to be rewritten when another phone adds, moves or reorders them.
@@ -130,7 +130,7 @@ const lastShared = new WeakMap<ChosenWay, { stops: readonly Stop[]; shares: Chos
 
 function sharesOf(way: ChosenWay, stops: readonly Stop[]): ChosenWay[] {
   let last = lastShared.get(way);
-  if (last?.stops.length !== stops.length || last.stops.some((stop, at) => stop !== stops[at])) {
+  if (!last || !isSameList(last.stops, stops)) {
     lastShared.set(way, (last = { stops, shares: shareOut(way, stops) }));
   }
   return last.shares;

@@ -52,3 +52,7 @@ export function countBefore<T>(items: readonly T[], isBefore: (item: T) => boole
   }
   return low;
 }
+
+export function isSameList(a: readonly unknown[], b: readonly unknown[]): boolean {
+  return a.length === b.length && a.every((item, index) => item === b[index]);
+}

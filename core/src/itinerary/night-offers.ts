@@ -11,7 +11,7 @@ import {
   type Moment,
 } from './choose-nights.ts';
 import { minutesAt } from './course.ts';
-import { habitsOf } from './drives.ts';
+import { habitsOf, straightKmThrough } from './drives.ts';
 import { drivenKmOn } from './legs.ts';
 import { isFoundBed, placesAlong } from './night-places.ts';
 import { isWayside } from './stop-places.ts';
@@ -101,16 +101,26 @@ export function offersFor({ content, itinerary }: TripView, night: RoadNight): O
   return { own: night.town && offerOf(drive.nights[position]!), others };
 }
 
+/** A whole drive, or its length before or after an offer, as it is to stay. */
 function hold(
-  nights: readonly NightPlace[],
-  [start, end]: [number, number],
-  toStopId: string,
-  hours: number,
-): HeldDrive {
+  drive: Drive,
+  after?: NightOffer,
+  before?: NightOffer,
+): Omit<HeldDrive, 'toStopId' | 'hours'> {
+  const start = after?.minutes ?? 0;
+  const stops = [drive.legs[0]!.from, ...drive.legs.map(leg => leg.to)]
+    .filter(
+      ({ index }) =>
+        index >= (after?.leg.to.index ?? 0) && index < (before?.leg.to.index ?? Infinity),
+    )
+    .map(({ stop }) => stop);
+  const nights = drive.nights.slice(
+    after && positionOf(after.night) + 1,
+    before && positionOf(before.night),
+  );
   return {
-    toStopId,
-    minutes: Math.round(end - start),
-    hours,
+    minutes: Math.round((before ?? drive).minutes - start),
+    straightKm: straightKmThrough([after?.town ?? [], stops, before?.town ?? []].flat()),
     nights: nights.map(place => {
       const name = nameOf(place);
       return { minutes: Math.round(place.minutes - start), town: name && placeName(name) };
@@ -152,22 +162,21 @@ function nightKey({ content }: TripView, night: RoadNight): string {
  * have now, which counting each afresh, or routing its legs afresh, could change.
  */
 export function takeOffer(view: TripView, offer: NightOffer): TripChange {
-  const { night, leg, town, minutes, countryCode } = offer;
+  const { night, leg, town, countryCode } = offer;
   const { drive } = night;
   const hours = view.content.trip.dailyDrivingHours;
-  const position = positionOf(night);
   const startOf = ({ legs }: Drive): string => legs[0]!.from.stop.id;
   const endOf = ({ legs }: Drive): string => legs[legs.length - 1]!.to.stop.id;
 
   const stay = {
-    drive: hold(drive.nights.slice(position + 1), [minutes, drive.minutes], endOf(drive), hours),
+    drive: { ...hold(drive, offer), toStopId: endOf(drive), hours },
     leavesOn: view.content.trip.roadStays[night.date ?? ''] ?? null,
   };
   const heldBefore = (id: string): StopChange[] => [
-    { id: startOf(drive), drive: hold(drive.nights.slice(0, position), [0, minutes], id, hours) },
+    { id: startOf(drive), drive: { ...hold(drive, undefined, offer), toStopId: id, hours } },
     ...drivesLeadingTo(view, drive).map(each => ({
       id: startOf(each),
-      drive: hold(each.nights, [0, each.minutes], endOf(each), hours),
+      drive: { ...hold(each), toStopId: endOf(each), hours },
     })),
   ];
   if (!offer.part) {

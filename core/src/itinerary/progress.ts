@@ -36,11 +36,20 @@ export function markReached(
   day: CalendarDay | null,
   today: CalendarDay,
 ): TripChange {
-  if (reachedOnSchema(stops, stopId, today).parse(day)) {
-    return { stops: [{ id: stopId, reachedOn: day, skipped: false }] };
-  }
   const route = routeStops(stops);
   const index = route.findIndex(({ id }) => id === stopId);
+  if (reachedOnSchema(stops, stopId, today).parse(day)) {
+    // Whoever meant to stay on somewhere has left it after all.
+    const left = route
+      .slice(0, Math.max(0, index))
+      .filter(({ leavesOn }) => leavesOn && leavesOn > day!);
+    return {
+      stops: [
+        ...left.map(({ id }) => ({ id, leavesOn: day })),
+        { id: stopId, reachedOn: day, skipped: false },
+      ],
+    };
+  }
   const cleared = index < 0 ? [] : route.slice(index).filter(stop => stop.reachedOn);
   return {
     // 1.0.0 stored the status that the marks implied.

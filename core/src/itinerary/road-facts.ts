@@ -2,9 +2,10 @@ import type { Mark, MarkOf, Surface } from '../contract/index.ts';
 import { onceEach } from '../geo/index.ts';
 import { Exact } from '../money/index.ts';
 import { joinCourses, sliceCourse, type Course } from './course.ts';
-import { groupBy, leastBy, sumBy } from './lists.ts';
+import { countBefore, groupBy, leastBy, runningSums, sumBy } from './lists.ts';
 import type { Leg, RoadFacts, Slice, Travel } from './types.ts';
 
+const DRIVEN: Surface[] = ['paved', 'unpaved', 'unknown'];
 const MAX_MAIN_ROADS = 3;
 /** A road that carries less of a course only leads out of a town or into one. */
 const MAIN_ROAD_SHARE = 0.08;
@@ -25,18 +26,35 @@ export function marksOf<Kind extends Mark['kind']>(course: Course, kind: Kind): 
   return course.marks.filter((mark): mark is MarkOf<Kind> => mark.kind === kind);
 }
 
+/** For each surface that is driven, its km before each span. */
+const surfaceSums = onceEach(({ spans }: Course) =>
+  DRIVEN.map(surface =>
+    runningSums(spans, span => (span.surface === surface ? span.toKm - span.fromKm : 0)),
+  ),
+);
+
+function surfacesUpTo(course: Course, atKm: number): number[] {
+  const passed = countBefore(course.spans, span => span.toKm <= atKm);
+  const span = course.spans[passed];
+  return surfaceSums(course).map(
+    (sums, index) =>
+      sums[passed]! +
+      (span && span.surface === DRIVEN[index] ? Math.max(0, atKm - span.fromKm) : 0),
+  );
+}
+
 /** Shares the whole `km` driven between two places by surface, so the shares never pass it. */
 export function shareOutSurfaces(
-  { spans }: Course,
+  course: Course,
   { fromKm, toKm, km }: { fromKm: number; toKm: number; km: number },
 ): Pick<Travel, 'gravelKm' | 'unknownKm'> {
-  const exact: Record<Surface, number> = { paved: 0, unpaved: 0, unknown: 0, ferry: 0 };
-  for (const span of spans) {
-    exact[span.surface] += Math.max(0, Math.min(toKm, span.toKm) - Math.max(fromKm, span.fromKm));
-  }
-  const scale = km / (exact.paved + exact.unpaved + exact.unknown || 1);
-  const gravelKm = Math.round(exact.unpaved * scale);
-  return { gravelKm, unknownKm: Math.round((exact.unpaved + exact.unknown) * scale) - gravelKm };
+  const before = surfacesUpTo(course, fromKm);
+  const [paved = 0, unpaved = 0, unknown = 0] = surfacesUpTo(course, toKm).map((sum, index) =>
+    Math.max(0, sum - before[index]!),
+  );
+  const scale = km / (paved + unpaved + unknown || 1);
+  const gravelKm = Math.round(unpaved * scale);
+  return { gravelKm, unknownKm: Math.round((unpaved + unknown) * scale) - gravelKm };
 }
 
 function mainRoads({ spans }: Course): string[] {

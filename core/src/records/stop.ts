@@ -44,6 +44,8 @@ const heldDriveSchema = z.object({
   /** Its time and the daily limit then. It lapses when they change. */
   minutes: z.int().nonnegative(),
   hours: z.number(),
+  /** Through its stops, which tells whether they still stand where they did. */
+  straightKm: z.number().default(0),
   /** For each night on the road, the time to it, and the name of its town if it has one. */
   nights: z.array(z.object({ minutes: z.int(), town: text(0, MAX_PLACE_NAME).nullable() })),
 });

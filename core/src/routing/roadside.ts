@@ -13,6 +13,7 @@ import { byKm, countryAtKm, ferriesOf, roundKm, type Path, type PlacesNear } fro
 const ROADSIDE_KM = 2;
 /** A town is mapped by its centre, which a bypass keeps well away from. */
 const TOWN_CENTRE_KM = 5;
+const PEOPLE_TO_HAVE_BEDS = 2000;
 const PEOPLE_TO_HAVE_FUEL = 10_000;
 /** Closer than these, a second station or town tells the traveller nothing new. */
 const FUEL_SPACING_KM = 1;
@@ -36,8 +37,8 @@ export function roadside(path: Path, near: PlacesNear): Roadside {
     (countryCode === null || countryCode === countryAtKm(path, atKm)) &&
     !ferries.some(({ fromKm, toKm }) => atKm > fromKm + ROADSIDE_KM && atKm < toKm - ROADSIDE_KM);
   const places = [
-    ...near.along(path, TOWN_CENTRE_KM, ['city', 'town']),
-    ...near.along(path, ROADSIDE_KM, ['village', 'fuel']),
+    ...near.along(path, TOWN_CENTRE_KM, [...TOWN_KINDS]).filter(isWorthTheTurn),
+    ...near.along(path, ROADSIDE_KM, ['fuel']),
   ].filter(isInReach);
   const stations = spacedStations(places);
   return {
@@ -80,6 +81,10 @@ function spacedStations(places: PlaceOnLine[]): PlaceOnLine[] {
     }
   }
   return stations;
+}
+
+function isWorthTheTurn({ kind, population, offKm }: PlaceOnLine): boolean {
+  return kind !== 'village' || population >= PEOPLE_TO_HAVE_BEDS || offKm <= ROADSIDE_KM;
 }
 
 function hasFuel({ kind, population }: PlaceOnLine): boolean {

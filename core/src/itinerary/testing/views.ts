@@ -123,11 +123,20 @@ export const anyTrip = fc
       const placed = towns.map(({ share, ...own }, n) =>
         town(`t${index}.${n}`, (km * share) / 1000, own),
       );
+      // As the server gives them.
+      const isApart = ({ atKm }, n, all) =>
+        all.slice(0, n).every(other => Math.abs(other.atKm - atKm) >= 15);
       const isAshore = ({ atKm }) =>
         road.spans.some(
           span => span.surface !== 'ferry' && span.fromKm <= atKm && atKm <= span.toKm,
         );
-      return { ...road, towns: placed.filter(isAshore).sort((a, b) => a.atKm - b.atKm) };
+      return {
+        ...road,
+        towns: placed
+          .filter(isAshore)
+          .filter(isApart)
+          .sort((a, b) => a.atKm - b.atKm),
+      };
     });
     // A failing case is printed as its input, and not as the whole itinerary.
     return {
