@@ -30,6 +30,8 @@ export interface Booth {
 /** What a search of the roads finds, in driving order. Its edges cover it, and so do its countries. */
 export interface Path extends MeasuredLine {
   edges: Edge[];
+  /** Where it turns at a junction, if the search knows. */
+  turnsAtKm?: number[];
   countries: CountryRun[];
   booths: (Booth & { atKm: number })[];
   /** Of the road itself, from end to end and as finely as they are known. */

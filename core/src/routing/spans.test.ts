@@ -45,6 +45,17 @@ it('takes three times as long on hairpins that double the length', () => {
   expect(legOf(pass)).toMatchObject({ distanceKm: 20, durationMin: 45 });
 });
 
+it('does not take a street corner for a bend', () => {
+  const side = 1 / KM_PER_DEGREE;
+  const corner = measureLine([
+    [0, 0],
+    [0, side],
+    [side, side],
+  ]);
+  const path = { ...straightPath([[corner.lengthKm, 3]]), ...corner, turnsAtKm: [1] };
+  expect(legOf(path).durationMin).toBe(3);
+});
+
 it('lists each road and surface once, through a roundabout and over a bridge', () => {
   const [asphalt, gravel] = [{ ref: 'RN40' }, { ref: 'RN40', surface: 'unpaved' }];
   const edges = [

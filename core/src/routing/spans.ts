@@ -1,7 +1,7 @@
 import type { LegPart, RoadLeg, Span } from '../contract/index.ts';
 import type { VehicleType } from '../records/index.ts';
 import { drivingMinutes, windowsIn } from './driving-time.ts';
-import { roundKm, type Edge, type Path } from './path.ts';
+import { roundKm, type Edge, type KmRange, type Path } from './path.ts';
 import { thinReadings, type Reading } from './profile.ts';
 
 /** Shorter ones are roundabouts, slip roads and bridges, and count towards the road round them. */
@@ -28,10 +28,7 @@ export function spansAndParts(path: Path, vehicle: VehicleType): Pick<RoadLeg, '
     const { countryCode, surface, ref } = road;
     const ferry = surface === 'ferry';
     const times: Reading[] = [[road.fromKm, elapsed]];
-    const km = road.toKm - road.fromKm;
-    const stepKm = (WINDOWS_PER_STEP * km) / windowsIn(km);
-    for (let { fromKm } = road; fromKm < road.toKm; fromKm += stepKm) {
-      const toKm = Math.min(road.toKm, fromKm + stepKm);
+    for (const { fromKm, toKm } of stepsOf(road, path.turnsAtKm)) {
       const minutes = driveTo(toKm);
       elapsed += ferry ? minutes : drivingMinutes(path, { fromKm, toKm, minutes }, vehicle);
       times.push([toKm, elapsed]);
@@ -54,6 +51,19 @@ export function spansAndParts(path: Path, vehicle: VehicleType): Pick<RoadLeg, '
     });
   }
   return { spans, parts };
+}
+
+/** A step never spans a turn, whose corner would count as a bend. */
+function* stepsOf(road: KmRange, turnsAtKm: readonly number[] = []): Generator<KmRange> {
+  let { fromKm } = road;
+  for (const endKm of [...turnsAtKm.filter(km => km > road.fromKm && km < road.toKm), road.toKm]) {
+    const stepKm = (WINDOWS_PER_STEP * (endKm - fromKm)) / windowsIn(endKm - fromKm);
+    while (fromKm < endKm) {
+      const toKm = Math.min(endKm, fromKm + stepKm);
+      yield { fromKm, toKm };
+      fromKm = toKm;
+    }
+  }
 }
 
 /** Gives the edges' minutes from the km asked for last to one further on. */

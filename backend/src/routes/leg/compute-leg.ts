@@ -43,13 +43,18 @@ export async function describeRoad(
   if (countries.length === 0) {
     return { state: 'noRoad', build };
   }
+  const turnsAtKm = road.sections.map(section => section.fromKm);
   const heights = terrain.isBlank ? null : heightsAlong(road, edges, terrain);
   return {
-    ...describePath({ ...road, edges, countries, heights, booths: facts.boothsOn(road) }, places, {
-      vehicle,
-      fromCountry: countryAt(from.lon, from.lat),
-      toCountry: countryAt(to.lon, to.lat),
-    }),
+    ...describePath(
+      { ...road, edges, turnsAtKm, countries, heights, booths: facts.boothsOn(road) },
+      places,
+      {
+        vehicle,
+        fromCountry: countryAt(from.lon, from.lat),
+        toCountry: countryAt(to.lon, to.lat),
+      },
+    ),
     offRoadKm: { from: roundKm(road.offRoadKm.from), to: roundKm(road.offRoadKm.to) },
     build,
   };
