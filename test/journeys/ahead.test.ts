@@ -103,6 +103,7 @@ test('what is ahead shows with a signal, with none, and on one that hangs', asyn
   await phone.see('These are saved places. Looking for more…');
   expect(await wordsOf(page.getByTestId('place'))).toEqual([
     expect.stringContaining('Camping Campsite · 40 km · Meiocaminho'),
+    expect.stringContaining('Los Sauces Campsite · 70 km'),
     expect.stringContaining('Camping Campsite · 110 km · Largada'),
   ]);
   await search.fill('manaus');
