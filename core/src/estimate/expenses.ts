@@ -1,6 +1,13 @@
 import type { Itinerary } from '../itinerary/index.ts';
 import { currencyOf, Exact, HOME_CURRENCY, toBRL } from '../money/index.ts';
-import type { CalendarDay, Expense, ExpenseBody, Lodging, LodgingBody } from '../records/index.ts';
+import type {
+  BodyInputOf,
+  CalendarDay,
+  Expense,
+  ExpenseBody,
+  Lodging,
+  LodgingBody,
+} from '../records/index.ts';
 import { lodgingRate } from './lodging.ts';
 
 /** That of the last stop reached, and reais before the trip starts. */
@@ -36,7 +43,7 @@ export function expenseForLodging(
   lodging: Lodging,
   expenses: readonly Pick<ExpenseBody, 'lodgingId'>[],
   date: CalendarDay,
-): ExpenseBody | null {
+): BodyInputOf<'expense'> | null {
   const { id, tripId, name } = lodging;
   const payment = paymentFor(lodging);
   return payment && !expenses.some(({ lodgingId }) => lodgingId === id)

@@ -13,5 +13,7 @@ export {
   type LodgingLine,
   type NightPrice,
 } from './lodging.ts';
+export * from './payables.ts';
+export * from './planned-costs.ts';
 export * from './reference-prices.ts';
 export * from './refuelling.ts';

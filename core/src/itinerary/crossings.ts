@@ -106,13 +106,17 @@ export function closureAt({ closedAt }: Leg, place: CrossingPlace): Closure | un
   return closedAt.find(closure => straightLineKm(closure, place) <= SAME_PLACE_KM);
 }
 
+export function isSameCrossing(a: CrossingPlace, b: CrossingPlace): boolean {
+  return a.between === b.between && straightLineKm(a, b) <= SAME_PLACE_KM;
+}
+
 /** One record, unless two phones with different maps each made it. The latest is first. */
 export function noteRecordsAt(
   notes: readonly CrossingNote[],
   place: CrossingPlace,
 ): CrossingNote[] {
   return notes
-    .filter(note => note.between === place.between && straightLineKm(note, place) <= SAME_PLACE_KM)
+    .filter(note => isSameCrossing(note, place))
     .sort((a, b) => b.updatedAt - a.updatedAt || compareText(a.id, b.id));
 }
 

@@ -4,7 +4,7 @@ import { idSchema, integerBetween, pointSchema, text, type Saved } from './value
 export const MAX_WAIT_HOURS = 24;
 
 /** Which border or ferry it is, whichever way it is crossed. */
-const crossingPlaceSchema = pointSchema.extend({
+export const crossingPlaceSchema = pointSchema.extend({
   /** "AR CL" for a border, "ferry" for a ferry: two crossings can share one spot. */
   between: text(1, 20),
 });

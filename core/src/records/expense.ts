@@ -4,6 +4,7 @@ import {
   currencyCodeSchema,
   decimalSchema,
   idSchema,
+  integerBetween,
   positiveDecimalSchema,
   text,
   type Saved,
@@ -32,6 +33,11 @@ export const expenseBodySchema = z.object({
   note: text(0, 500).nullable().default(null),
   /** The lodging entry that this expense paid for. */
   lodgingId: idSchema.nullable().default(null),
+  plannedCostId: idSchema.nullable().default(null),
+  /** Nothing more is owed on its stay or planned cost. Otherwise it stands in for its own amount. */
+  paidInFull: z.boolean().default(false),
+  litres: positiveDecimalSchema.nullable().default(null),
+  odometerKm: integerBetween(0, 9_999_999).nullable().default(null),
 });
 
 export type ExpenseBody = z.infer<typeof expenseBodySchema>;

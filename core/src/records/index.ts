@@ -6,6 +6,7 @@ export * from './expense.ts';
 export * from './kinds.ts';
 export * from './lodging.ts';
 export * from './ordering.ts';
+export * from './planned-cost.ts';
 export * from './stop.ts';
 export * from './trip.ts';
 export * from './values.ts';

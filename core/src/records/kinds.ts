@@ -5,6 +5,7 @@ import { closureBodySchema } from './closure.ts';
 import { expenseBodySchema } from './expense.ts';
 import { lodgingBodySchema } from './lodging.ts';
 import { byOrder } from './ordering.ts';
+import { plannedCostBodySchema } from './planned-cost.ts';
 import { stopBodySchema } from './stop.ts';
 import { tripBodySchema, type Trip } from './trip.ts';
 import { compareText, own, type Saved } from './values.ts';
@@ -48,6 +49,16 @@ export const KINDS = {
     sort: (a, b) => compareText(b.date, a.date) || b.updatedAt - a.updatedAt,
     groups: [['amount', 'currency', 'rateToBRL', 'amountBRL']],
     once: 'lodgingId',
+  }),
+  plannedCost: kind({
+    schema: plannedCostBodySchema,
+    list: 'plannedCosts',
+    sort: (a, b) => compareText(a.name, b.name) || compareText(a.id, b.id),
+    groups: [
+      ['amount', 'currency', 'rateToBRL', 'perPerson'],
+      ['stopId', 'crossing'],
+    ],
+    once: 'fareAt',
   }),
   lodging: kind({
     schema: lodgingBodySchema,

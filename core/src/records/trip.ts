@@ -76,6 +76,15 @@ export const tripBodySchema = z.object({
   lodgingStyle: z.enum(LODGING_TYPES).nullable().default(null),
   nightPrices: nightPricesSchema.prefault({}),
   countryNightPrices: z.record(countryCodeSchema, nightPricesSchema).default({}),
+  /** Alike, each with the trip's consumption and paying its own tolls. */
+  vehicles: integerBetween(1, 20).default(1),
+  /** Fuel on top of the route's, for side trips. */
+  fuelMarginPercent: integerBetween(0, 100).default(0),
+  /** Reais for food and the rest, for each person and day. */
+  allowanceBRL: decimalSchema.nullable().default(null),
+  countryAllowancesBRL: z.record(countryCodeSchema, decimalSchema).default({}),
+  /** Reais for one vehicle at a toll booth with no mapped price. */
+  countryTollsBRL: z.record(countryCodeSchema, decimalSchema).default({}),
   /** The length of the imported track, to compare with the routed trip. */
   trackKm: z.number().nonnegative().nullable().default(null),
   /** For a night on the road where the traveller stayed on: by its date, the day of leaving. */

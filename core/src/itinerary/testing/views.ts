@@ -21,6 +21,7 @@ export const contentOf = (trip, stops, lists = {}) => ({
   expenses: [],
   closures: [],
   crossingNotes: [],
+  plannedCosts: [],
   ...lists,
 });
 

@@ -1,0 +1,73 @@
+import {
+  crossingDay,
+  crossingPlace,
+  crossingsOf,
+  ferryRideAt,
+  isSameCrossing,
+  type Crossing,
+  type Itinerary,
+  type PlannedStop,
+  type TripView,
+} from '../itinerary/index.ts';
+import { Exact, toBRL } from '../money/index.ts';
+import type { CrossingPlace, Decimal, PlannedCost } from '../records/index.ts';
+
+/** One crossing of a border or a ferry, on a known road. */
+export interface Passage {
+  crossing: Crossing;
+  place: CrossingPlace;
+}
+
+/** amount × people × times, converted at its own rate and rounded once. */
+export interface PlannedLine {
+  cost: PlannedCost;
+  people: number;
+  /** How often the route meets it: never once its stop or crossing has left the route. */
+  times: number;
+  stop: PlannedStop | null;
+  crossing: Crossing | null;
+  /** Null for the whole trip. */
+  countryCode: string | null;
+  /** The last day of the trip on which it falls. Null for the whole trip. */
+  day: number | null;
+  costBRL: Decimal;
+}
+
+/** A ferry that a border cuts in two is one ride. */
+export function passagesOf(itinerary: Itinerary): Passage[] {
+  return crossingsOf(itinerary).flatMap(crossing => {
+    const { kind, leg, atKm } = crossing;
+    const isAboard = kind === 'ferry' && ferryRideAt(leg, atKm)?.fromKm !== atKm;
+    const place = isAboard ? null : crossingPlace(crossing);
+    return place ? [{ crossing, place }] : [];
+  });
+}
+
+export function costsAt(costs: readonly PlannedCost[], place: CrossingPlace): PlannedCost[] {
+  return costs.filter(({ crossing }) => crossing && isSameCrossing(crossing, place));
+}
+
+export function plannedLines({ content, itinerary }: TripView): PlannedLine[] {
+  const { trip, plannedCosts } = content;
+  const passages = plannedCosts.some(cost => cost.crossing) ? passagesOf(itinerary) : [];
+  return plannedCosts.map(cost => {
+    const stop = itinerary.stops.find(planned => planned.stop.id === cost.stopId) ?? null;
+    const met = passages.filter(
+      ({ place }) => cost.crossing && isSameCrossing(cost.crossing, place),
+    );
+    const crossing = met[0]?.crossing ?? null;
+    const times = cost.crossing ? met.length : Number(!cost.stopId || stop !== null);
+    const people = cost.perPerson ? trip.travellers : 1;
+    const amount = Exact(cost.amount).times(people * times);
+    return {
+      cost,
+      people,
+      times,
+      stop,
+      crossing,
+      countryCode: (crossing ? (crossing.part ?? crossing.leg.to) : stop)?.countryCode ?? null,
+      day: crossing ? crossingDay(met.at(-1)!.crossing).day : stop && stop.day + stop.nights,
+      costBRL: toBRL(amount.toFixed(), cost.rateToBRL ?? '1'),
+    };
+  });
+}
