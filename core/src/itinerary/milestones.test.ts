@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { milestonesOf, wholeLeg } from './index.ts';
+import { milestonesOf, planFillUps, wholeLeg } from './index.ts';
 import { anyRoad, drive, roadOf } from './testing/roads.ts';
 import { part } from './testing/trips.ts';
+import { anyTrip } from './testing/views.ts';
 
 const outline = milestones => milestones.map(({ km, kind }) => `${km} ${kind}`);
 
@@ -66,6 +67,18 @@ test('a leg with no facts still lists its border, and one station of a town', ()
     { kind: 'crossing' },
   ]);
 });
+
+test('each fill-up is listed once along the days', () =>
+  fc.assert(
+    fc.property(anyTrip, ({ itinerary }) => {
+      const fillUps = planFillUps(itinerary, []);
+      const listed = itinerary.days
+        .filter(day => day.slices.length > 0)
+        .flatMap(day => milestonesOf(itinerary, day.slices, fillUps))
+        .flatMap(({ fillUp }) => (fillUp ? fillUps.indexOf(fillUp) : []));
+      expect(listed).toEqual([...fillUps.keys()]);
+    }),
+  ));
 
 test('two halves of a leg meet each crossing, toll and station once', () =>
   fc.assert(

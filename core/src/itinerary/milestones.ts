@@ -1,5 +1,6 @@
 import type { MarkOf, Span } from '../contract/index.ts';
 import { ferryRideAt } from './crossings.ts';
+import type { FillUp } from './fill-ups.ts';
 import { LONG_WITHOUT_FUEL_KM } from './fuel-gaps.ts';
 import { drivenKmAt, drivenKmOn } from './legs.ts';
 import { leastBy, sumBy } from './lists.ts';
@@ -27,6 +28,7 @@ interface Station {
   next: NextFuel | null;
   /** The gap after it is worth a warning. */
   isLast: boolean;
+  fillUp: FillUp | null;
 }
 
 type Met = { atKm: number } & (
@@ -58,10 +60,11 @@ function fuelAfter(legs: readonly Leg[], leg: Leg, station: number): NextFuel {
   return { km: Math.round(km), atLeast: true };
 }
 
-/** The stations at the two ends of each length with little fuel, one to a town. */
-function sparseFuel({ legs, rangeKm }: Itinerary, leg: Leg): Met[] {
+/** The stations to fill up at, and those at the ends of each length with little fuel, one to a town. */
+function notableFuel({ legs, rangeKm }: Itinerary, leg: Leg, fillUps: readonly FillUp[]): Met[] {
   const { fuelAtKm } = leg.course;
   const marks = new Map(marksOf(leg.course, 'fuel').map(mark => [mark.atKm, mark]));
+  const fills = new Map(fillUps.filter(each => each.leg === leg).map(each => [each.atKm, each]));
   const longKm = Math.min(LONG_WITHOUT_FUEL_KM, (rangeKm ?? Infinity) / 2);
   const gaps = fuelAtKm.map((_, station) => {
     const next = fuelAfter(legs, leg, station);
@@ -74,8 +77,9 @@ function sparseFuel({ legs, rangeKm }: Itinerary, leg: Leg): Met[] {
       drivenKmOn({ leg, fromKm: fuelAtKm[station - 1] ?? 0, toKm: atKm }) >= SPARSE_FUEL_KM &&
       !gapStarts.some(km => km > atKm && km - atKm < SAME_TOWN_KM);
     const isLast = next !== null && next.km >= longKm;
-    return next || endsAGap
-      ? [{ kind: 'fuel', atKm, mark: marks.get(atKm) ?? null, next, isLast }]
+    const fillUp = fills.get(atKm) ?? null;
+    return next || endsAGap || fillUp
+      ? [{ kind: 'fuel', atKm, mark: marks.get(atKm) ?? null, next, isLast, fillUp }]
       : [];
   });
 }
@@ -86,13 +90,13 @@ function crossingsOn(leg: Leg): Met[] {
     .map(crossing => ({ kind: 'crossing', atKm: crossing.atKm, crossing }));
 }
 
-function metOn(itinerary: Itinerary, slice: Slice): Met[] {
+function metOn(itinerary: Itinerary, slice: Slice, fillUps: readonly FillUp[]): Met[] {
   const { leg, fromKm, toKm } = slice;
   const nights = leg.roadNights.filter(({ atKm }) => atKm > fromKm && atKm < toKm);
   return [
     ...crossingsOn(leg),
     ...marksOf(leg.course, 'toll').map((mark): Met => ({ kind: 'toll', atKm: mark.atKm, mark })),
-    ...sparseFuel(itinerary, leg),
+    ...notableFuel(itinerary, leg, fillUps),
     ...nights.map((night): Met => ({ kind: 'night', atKm: night.atKm, night })),
   ].filter(({ atKm }) => isOn(slice, atKm));
 }
@@ -117,7 +121,11 @@ function gravelRoads(spans: readonly Span[]): Met[] {
 }
 
 /** What is worth knowing along any length of the route, in driving order. */
-export function milestonesOf(itinerary: Itinerary, slices: readonly Slice[]): Milestone[] {
+export function milestonesOf(
+  itinerary: Itinerary,
+  slices: readonly Slice[],
+  fillUps: readonly FillUp[] = [],
+): Milestone[] {
   const course = courseOf(slices);
   const met: Met[] = [];
   let startKm = 0;
@@ -126,7 +134,7 @@ export function milestonesOf(itinerary: Itinerary, slices: readonly Slice[]): Mi
     if (index > 0 && slice.leg !== slices[index - 1]!.leg) {
       met.push({ kind: 'stop', atKm, stop: slice.leg.from });
     }
-    for (const each of metOn(itinerary, slice)) {
+    for (const each of metOn(itinerary, slice, fillUps)) {
       met.push({ ...each, atKm: atKm + each.atKm - slice.fromKm });
     }
     startKm += slice.toKm - slice.fromKm;

@@ -59,6 +59,8 @@ export const stopBodySchema = pointSchema.extend({
   order: z.int(),
   /** Empty until reverse geocoding names an unnamed point. */
   name: text(0, MAX_PLACE_NAME),
+  /** The traveller typed its name, which then stays when the pin is moved. */
+  isRenamed: z.boolean().default(false),
   /** Null until reverse geocoding, or the traveller, sets it. */
   countryCode: countryCodeSchema.nullable().default(null),
   plannedDate: calendarDaySchema.nullable().default(null),

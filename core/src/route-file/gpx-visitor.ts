@@ -1,9 +1,9 @@
 import { toPoint, type LonLat } from '../geo/index.ts';
-import { MAX_PLACE_NAME } from '../records/index.ts';
+import { MAX_PLACE_NAME, MAX_STOP_NOTE } from '../records/index.ts';
 import type { Contents } from './contents.ts';
 import type { ImportedStop } from './imported-route.ts';
 import { CREATOR, readClosure, readLodging, readNights, readWay, type Fields } from './own-gpx.ts';
-import { cleanName, readPosition } from './values.ts';
+import { cleanName, cleanText, readPosition } from './values.ts';
 import type { Attributes, Path, XmlVisitor } from './xml-walk.ts';
 
 /** Balanced elements with no attributes or entities. `group` numbers the first capture in it. */
@@ -116,7 +116,16 @@ export class GpxVisitor implements XmlVisitor {
       return;
     }
     const name = cleanName(fields.get('name') ?? '', MAX_PLACE_NAME);
-    const stop = { name, ...toPoint(position), nights: isShaping ? 0 : readNights(fields) };
+    const stop: ImportedStop = {
+      name,
+      ...toPoint(position),
+      nights: isShaping ? 0 : readNights(fields),
+    };
+    const note = cleanText(fields.get('desc') ?? '', MAX_STOP_NOTE);
+    // Some programs repeat a point's name as its description.
+    if (note && (note !== name || this.contents.isOwnExport)) {
+      stop.note = note;
+    }
     if (isOnRoute) {
       const way = readWay(fields);
       this.addRoutePoint(way ? { ...stop, way } : stop);

@@ -7,6 +7,7 @@ export type RouteFormat = 'gpx' | 'kml';
 export interface ImportedStop extends Pick<StopBody, 'name' | 'lat' | 'lon' | 'nights'> {
   /** To the next stop. */
   way?: ChosenWay;
+  note?: string;
 }
 
 export type ImportedClosure = Omit<ClosureBody, 'tripId' | 'afterStopId'>;

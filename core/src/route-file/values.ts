@@ -8,7 +8,7 @@ export function writable(text: string): string {
 }
 
 /** Text from a file, made valid for a record's field of `max` characters. */
-function cleanText(text: string, max: number): string {
+export function cleanText(text: string, max: number): string {
   const start = writable(text.trim().slice(0, max * 4)).trim();
   return start.length <= max ? start : Array.from(start).slice(0, max).join('').trim();
 }

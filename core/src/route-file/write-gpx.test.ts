@@ -67,6 +67,15 @@ test.each([1, 2, 501, 5000])('lodging comes back as lodging beside %i stops', as
   expect(route.lodgings).toEqual([{ ...camp, stopIndex: count - 1 }]);
 });
 
+test('a stop’s note comes back as typed, also from a program that drops our extensions', async () => {
+  const note = 'Trocar <b>dólares</b> & SOAPEX\nhttps://a.example/?x=1&y=2 ]]>';
+  const [first, second] = stopsAlong(2);
+  const file = exported([{ ...first, note }, second]);
+  for (const text of [file, file.replace('creator="Sulear"', 'creator="Other"')]) {
+    expect((await routeOf(text)).stops).toEqual([{ ...first, note }, second]);
+  }
+});
+
 test('lodging outlives a program that drops our extensions', async () => {
   const file = exported(stopsAlong(2), { lodgings: [{ ...camp, stopId: 'stop-1' }] });
   const { lodgings } = await routeOf(file.replace(/<extensions>.*<\/extensions>/, ''));
@@ -76,7 +85,7 @@ test('lodging outlives a program that drops our extensions', async () => {
 });
 
 test('500 stops with a million road points and full notes stay under the import limit', async () => {
-  const stops = stopsAlong(500);
+  const stops = stopsAlong(500).map(stop => ({ ...stop, note: '🏕'.repeat(2000) }));
   const road = windingRoad(1_000_000);
   const roads = stops.map((_, index) => road.slice(index * 2000, index * 2000 + 2001));
   const lodgings = stops.map(() => ({ ...camp, notes: '🏕'.repeat(2000), stopId: null }));

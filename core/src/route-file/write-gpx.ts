@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import { kmBetween, toLonLat, type Line, type LonLat } from '../geo/index.ts';
 import {
   MAX_TRIP_NAME,
@@ -9,12 +10,13 @@ import {
 } from '../records/index.ts';
 import type { ImportedClosure } from './imported-route.ts';
 import { CREATOR, waypointType } from './own-gpx.ts';
+import { MAX_ROUTE_FILE_BYTES } from './refusal.ts';
 import { writable } from './values.ts';
 
 export interface ExportedTrip {
   name: string;
   /** In the order of the journey. */
-  stops: readonly Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'nights'>[];
+  stops: readonly Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'nights' | 'note'>[];
   /** For the leg that leaves each stop: its way, and the points that hold another app to its road. */
   legs?: readonly { way: ChosenWay | null; shaping: readonly Point[] }[];
   closures?: readonly ImportedClosure[];
@@ -23,8 +25,10 @@ export interface ExportedTrip {
   lodgings: readonly Omit<LodgingBody, 'tripId'>[];
 }
 
-// About 4 MB, which leaves over half of the import limit to stops, lodging and notes.
+// About 4 MB. A trip whose notes leave less than that under the import limit gets fewer.
 const MAX_TRACK_POINTS = 100_000;
+/** With room for the ends of each leg, which are always kept. */
+const TRACK_POINT_BYTES = 50;
 const MAX_JOINT_KM = 0.5;
 
 const GARMIN_SYMBOLS: Record<LodgingType, string> = {
@@ -78,7 +82,7 @@ function route({ name, stops, legs = [], closures = [] }: ExportedTrip): string 
     const { way = null, shaping = [] } = legs[index] ?? {};
     const own = extensions({ nights: stop.nights, way: way && JSON.stringify(way) });
     return [
-      routePoint(stop, elements({ name: stop.name }) + own),
+      routePoint(stop, elements({ name: stop.name, desc: stop.note }) + own),
       ...shaping.map(point => routePoint(point, '<extensions><trp:ShapingPoint/></extensions>')),
     ];
   });
@@ -91,8 +95,8 @@ function route({ name, stops, legs = [], closures = [] }: ExportedTrip): string 
 }
 
 /** Legs that meet share a segment, because OsmAnd follows one segment at a time. */
-function segmentsOf(roads: readonly Line[]): Line[] {
-  const stride = Math.ceil(roads.reduce((sum, road) => sum + road.length, 0) / MAX_TRACK_POINTS);
+function segmentsOf(roads: readonly Line[], maxPoints: number): Line[] {
+  const stride = Math.ceil(roads.reduce((sum, road) => sum + road.length, 0) / maxPoints);
   const segments: Line[][] = [];
   for (const road of roads.filter(each => each.length > 1)) {
     const kept = road.filter((_, index) => index % stride === 0 || index === road.length - 1);
@@ -106,9 +110,10 @@ function segmentsOf(roads: readonly Line[]): Line[] {
   return segments.map(legs => legs.flat());
 }
 
-function track({ name, roads }: ExportedTrip): string {
+function track({ name, roads }: ExportedTrip, roomBytes: number): string {
+  const maxPoints = Math.max(1, Math.min(MAX_TRACK_POINTS, roomBytes / TRACK_POINT_BYTES));
   const toMetre = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
-  const segments = segmentsOf(roads).map(line => {
+  const segments = segmentsOf(roads, maxPoints).map(line => {
     const points = line.map(at => `<trkpt ${coordinates([toMetre(at[0]), toMetre(at[1])])}/>\n`);
     return `<trkseg>\n${points.join('')}</trkseg>`;
   });
@@ -118,7 +123,7 @@ function track({ name, roads }: ExportedTrip): string {
 /** The trip as GPX 1.1, to be saved as UTF-8. */
 export function writeGpx(trip: ExportedTrip): string {
   const stopIds = trip.stops.map(stop => stop.id);
-  return [
+  const plan = [
     '<?xml version="1.0" encoding="UTF-8"?>',
     `<gpx version="1.1" creator="${CREATOR}" xmlns="http://www.topografix.com/GPX/1/1"`,
     '  xmlns:sulear="urn:sulear:gpx:1" xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance"',
@@ -127,8 +132,8 @@ export function writeGpx(trip: ExportedTrip): string {
     `<metadata>${elements({ name: trip.name })}</metadata>`,
     ...trip.lodgings.map(lodging => waypoint(lodging, stopIds)),
     route(trip),
-    `${track(trip)}</gpx>\n`,
   ].join('\n');
+  return `${plan}\n${track(trip, MAX_ROUTE_FILE_BYTES - strToU8(plan).length)}</gpx>\n`;
 }
 
 /** A name that is safe in a path, in a file URL and on a navigator's memory card. */

@@ -1,4 +1,4 @@
-import type { Dated, Totals, Travel } from '@sulear/core/itinerary';
+import type { Dated, FuelGap, Totals, Travel } from '@sulear/core/itinerary';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './format';
 
@@ -9,6 +9,8 @@ interface RouteWords {
   when(moment: Dated): string;
   wait(minutes: number): string | false;
   gravel(travel: Travel): string | false;
+  /** `part` says how much of it falls on what is shown. */
+  fuelGap(gap: FuelGap, part?: string | false): string;
   country(code: string | null): string;
 }
 
@@ -36,6 +38,13 @@ export function useRouteWords(): RouteWords {
       minutes > 0 && unbroken(t('routeWords.wait', { time: format.duration(minutes) })),
     gravel: ({ gravelKm }) =>
       gravelKm > 0 && unbroken(t('routeWords.gravel', { km: format.km(gravelKm) })),
+    fuelGap: (gap, part) =>
+      facts(
+        t('route.fuelGap', { km: atLeast(format.km(gap.km), gap.atLeast) }),
+        part,
+        gap.spareLitres !== null &&
+          t('route.spareLitres', { litres: format.number(gap.spareLitres) }),
+      ),
     country: code => (code ? format.country(code) : t('routeWords.unknownCountry')),
   };
 }

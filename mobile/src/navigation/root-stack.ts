@@ -12,6 +12,7 @@ import {
   ReferencePrices,
 } from '../features/costs';
 import { CrossingNoteScreen, DetourScreen } from '../features/crossings';
+import { NightScreen } from '../features/days';
 import { DraftStopScreen } from '../features/drafts';
 import { ImportScreen } from '../features/import';
 import { LegOptionsScreen } from '../features/leg-detail';
@@ -24,7 +25,7 @@ import {
   PrivacyScreen,
   SubscriptionScreen,
 } from '../features/settings';
-import { StopScreen } from '../features/stops';
+import { NightsScreen, StopScreen } from '../features/stops';
 import { PaywallScreen } from '../features/subscription';
 import { SignInAgainScreen, SyncScreen } from '../features/sync';
 import { TripFormScreen, tripScreen } from '../features/trips';
@@ -38,6 +39,8 @@ export const RootStack = createNativeStackNavigator({
     Tabs,
     TripForm: TripFormScreen,
     Stop: StopScreen,
+    Nights: NightsScreen,
+    Night: NightScreen,
     RouteOptions: RouteOptionsScreen,
     LegOptions: LegOptionsScreen,
     CrossingNote: CrossingNoteScreen,

@@ -2,7 +2,7 @@ import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/format';
-import { facts, useRouteWords } from '../../i18n/route-words';
+import { useRouteWords } from '../../i18n/route-words';
 import { Badge } from '../ui/Badge';
 
 interface FuelGapWarningsProps {
@@ -19,15 +19,14 @@ export function FuelGapWarnings({ leg }: FuelGapWarningsProps): ReactNode {
   const words = useRouteWords();
   return leg.fuelGaps
     .filter(gap => gap.spareLitres !== null || gap.km >= NOTABLE_GAP_KM)
-    .map(({ km, atLeast, kmOnLeg, spareLitres }, index) => (
+    .map((gap, index) => (
       <Badge
         key={index}
         tone="warning"
-        icon={spareLitres ? 'alert-outline' : 'gas-station-outline'}
-        label={facts(
-          t('route.fuelGap', { km: words.atLeast(format.km(km), atLeast) }),
-          kmOnLeg < km && t('route.onThisLeg', { km: format.km(kmOnLeg) }),
-          spareLitres !== null && t('route.spareLitres', { litres: format.number(spareLitres) }),
+        icon={gap.spareLitres ? 'alert-outline' : 'gas-station-outline'}
+        label={words.fuelGap(
+          gap,
+          gap.kmOnLeg < gap.km && t('route.onThisLeg', { km: format.km(gap.kmOnLeg) }),
         )}
       />
     ));

@@ -16,22 +16,34 @@ interface ChipsProps<Value> {
   choices: Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Outlines the chosen one, for a place under a bar whose own choice is black. */
+  quiet?: boolean;
 }
 
 /** One of a few choices, all in sight and one tap away. */
-export function Chips<Value>({ label, choices, value, onChange }: ChipsProps<Value>): ReactNode {
+export function Chips<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+  quiet,
+}: ChipsProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={styles.chips}>
       {choices.map(choice => {
         const chosen = choice.value === value;
-        const ink = chosen ? 'onShell' : 'heading';
+        const ink = chosen && !quiet ? 'onShell' : 'heading';
         return (
           <Touchable
             key={String(choice.value)}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(choice.value)}
-            style={[styles.chip, chosen && styles.chosen]}>
+            style={[
+              styles.chip,
+              quiet && styles.quiet,
+              chosen && (quiet ? styles.outlined : styles.chosen),
+            ]}>
             {choice.icon && <Icon name={choice.icon} size={18} color={ink} />}
             <Text variant="strong" color={ink}>
               {choice.label}
@@ -55,5 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.well,
   },
+  quiet: { paddingHorizontal: space.m, borderWidth: 2, borderColor: colors.well },
+  outlined: { borderColor: colors.shell, backgroundColor: colors.sheet },
   chosen: { backgroundColor: colors.shell },
 });

@@ -14,9 +14,19 @@ interface StepperProps {
   min: number;
   max: number;
   onChange: (value: number) => void;
+  /** A box to type the value in, which stands in for its text. */
+  children?: ReactNode;
 }
 
-export function Stepper({ label, value, text, min, max, onChange }: StepperProps): ReactNode {
+export function Stepper({
+  label,
+  value,
+  text,
+  min,
+  max,
+  onChange,
+  children,
+}: StepperProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="xs">
@@ -31,9 +41,11 @@ export function Stepper({ label, value, text, min, max, onChange }: StepperProps
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - 1))}
       />
-      <Text variant="cardTitle" centered aria-live="polite" style={styles.value}>
-        {text ?? value}
-      </Text>
+      {children ?? (
+        <Text variant="cardTitle" centered aria-live="polite" style={styles.value}>
+          {text ?? value}
+        </Text>
+      )}
       <IconButton
         look="outline"
         icon="plus"

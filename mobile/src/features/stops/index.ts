@@ -1,6 +1,6 @@
-export { addStop, changeTrip, reachStop, skipStop, updateStop } from './actions';
+export { addStop, changeTrip, reachStop, removeStop, skipStop, updateStop } from './actions';
 export { AddStopCard } from './screens/AddStopCard';
-export { addAndAnnounce, deleteStop } from './screens/stop-actions';
-export { StopScreen } from './screens/StopScreen';
+export { addAndAnnounce, deleteStop, skipAndTell } from './screens/stop-actions';
+export { NightsScreen, StopScreen } from './screens/StopScreen';
 export { useStopOffer } from './screens/use-stop-offer';
 export { useStopPinTaps } from './screens/use-stop-pin-taps';

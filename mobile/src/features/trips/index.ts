@@ -7,9 +7,11 @@ export {
   type NewTrip,
 } from './actions';
 export {
+  ROUTE_LISTS,
   TRIP_SEGMENTS,
   type MapContext,
   type MapExtra,
+  type RouteList,
   type SegmentProps,
   type TripSegment,
   type TripView,

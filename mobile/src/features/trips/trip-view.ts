@@ -10,6 +10,9 @@ export type { TripView };
 export const TRIP_SEGMENTS = ['route', 'costs', 'lodging', 'vehicle'] as const;
 export type TripSegment = (typeof TRIP_SEGMENTS)[number];
 
+export const ROUTE_LISTS = ['countries', 'days'] as const;
+export type RouteList = (typeof ROUTE_LISTS)[number];
+
 export interface SegmentProps extends TripView {
   /** Frames a place on the map, lowering the drawer if it hides it. */
   onShowOnMap: (focus: Bbox) => void;

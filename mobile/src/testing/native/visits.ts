@@ -6,6 +6,7 @@ import { pickRouteFile } from '../../features/import/store';
 import { pickPlace } from '../../features/places/screens/pick-place';
 import { RootStack } from '../../navigation/root-stack';
 import { navigationRef } from '../../platform/navigation-ref';
+import { useToday } from '../../platform/today';
 
 export const { user, token, tripId, emptyTripId, post } = JSON.parse(process.env.TEST_SERVER)
   .travellers[Platform.OS];
@@ -70,6 +71,14 @@ const ofBothTrips = (shows?: string, more = {}) => [
   ofTrip(shows, () => more),
   ofTrip(undefined, () => ({ ...more, tripId: emptyTripId })),
 ];
+/** Days that are past offer nothing. */
+const beforeTheStart = ({ prepare, shows }) => ({
+  prepare() {
+    useToday.setState('2027-01-01', true);
+    return prepare();
+  },
+  shows,
+});
 
 /** The ways to open each screen. A screen that is missing here fails the test. */
 export const VISITS: Record<string, Visit[]> = {
@@ -79,6 +88,7 @@ export const VISITS: Record<string, Visit[]> = {
   TripForm: [{}, ofTrip('Andes crossing')],
   TripDetail: [
     ...ofBothTrips('Mendoza', { segment: 'route' }),
+    ...ofBothTrips('Mendoza → Santiago', { segment: 'route', list: 'days' }).map(beforeTheStart),
     ...ofBothTrips('500', { segment: 'costs' }),
     ...ofBothTrips('Camping del Río', { segment: 'lodging' }),
     ...ofBothTrips('Snow chains', { segment: 'vehicle' }),
@@ -88,7 +98,17 @@ export const VISITS: Record<string, Visit[]> = {
     ofTrip('Into Chile', () => ({ stopId: trip().stops[1].id })),
     ofTrip('no longer', () => ({ stopId: 'gone' })),
   ],
-  Day: [ofTrip('→', () => ({ day: 1 })), ofTrip('no longer', () => ({ day: 99 }))],
+  Day: [
+    ofTrip('Buenos Aires →', () => ({ day: 1 })),
+    ofTrip('Camping del Río', () => ({ day: 3 })),
+    ofTrip('→ Santiago', () => ({ day: 4 })),
+    ofTrip('99', () => ({ day: 99 })),
+  ],
+  Night: [
+    beforeTheStart(ofTrip('Buenos Aires', () => ({ day: 1 }))),
+    ofTrip(undefined, () => ({ day: 99 })),
+  ],
+  Nights: [ofTrip('Mendoza', () => ({ stopId: trip().stops[1].id }))],
   LegOptions: [ofTrip('Avoid tolls', () => ({ stopId: trip().stops[1].id }))],
   Crossing: [
     ofTrip('SOAPEX', () => ({ crossingKey: `border:${trip().stops[1].id}:1` })),
@@ -103,7 +123,7 @@ export const VISITS: Record<string, Visit[]> = {
   ],
   Detour: [ofTrip(PASS.name, () => ({ spot: { ...PASS, type: 'border' } }))],
   Ahead: ofBothTrips('Towns'),
-  RouteOptions: [ofTrip()],
+  RouteOptions: [ofTrip(), ofTrip(undefined, () => ({ only: 'range' }))],
   PlacePicker: [{ prepare: () => void pickPlace({ title: 'Campsite' }) }],
   ExpenseForm: [ofTrip(), ofTrip('100', () => ({ expenseId: trip().expenses[0].id }))],
   Converter: ofBothTrips(),

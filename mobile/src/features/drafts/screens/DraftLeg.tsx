@@ -1,4 +1,4 @@
-import type { Leg } from '@sulear/core/itinerary';
+import type { Day, Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistanceBadge } from '../../../components/trips/DistanceBadge';
@@ -10,21 +10,15 @@ import { facts } from '../../../i18n/route-words';
 
 interface DraftLegProps {
   leg: Leg;
+  /** All of the draft's. */
+  days: Day[];
 }
 
-export function DraftLeg({ leg }: DraftLegProps): ReactNode {
+export function DraftLeg({ leg, days }: DraftLegProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { roadNights } = leg;
-  const dayEnds = [
-    ...roadNights.map(({ day, atKm, town }) => ({
-      day,
-      atKm,
-      night: town ? t('drafts.nightIn', { town: town.name }) : t('route.roadNight'),
-    })),
-    { day: leg.to.day, atKm: leg.km, night: null },
-  ];
-  const inOneDay = roadNights.length === 0;
+  const driven = [...leg.roadNights, leg.to].map(({ day }) => days[day - 1]!);
+  const inOneDay = driven.length === 1;
 
   return (
     <Rail testID="draft-leg">
@@ -38,12 +32,13 @@ export function DraftLeg({ leg }: DraftLegProps): ReactNode {
         </Text>
       </Row>
       {!inOneDay &&
-        dayEnds.map(({ day, atKm, night }, index) => (
+        driven.map(({ day, km, to }) => (
           <Text key={day} variant="caption">
             {facts(
               t('routeWords.day', { day }),
-              format.km(atKm - (dayEnds[index - 1]?.atKm ?? 0)),
-              night,
+              format.km(km),
+              to.kind === 'night' &&
+                (to.town ? t('drafts.nightIn', { town: to.town.name }) : t('route.roadNight')),
             )}
           </Text>
         ))}

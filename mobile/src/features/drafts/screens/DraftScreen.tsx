@@ -119,7 +119,7 @@ function DraftView({ draft }: DraftViewProps): ReactNode {
           return (
             <>
               <DraftStopCard planned={item} stop={draft.stops[index]!} />
-              {leg && <DraftLeg leg={leg} />}
+              {leg && <DraftLeg leg={leg} days={itinerary.days} />}
             </>
           );
         }}

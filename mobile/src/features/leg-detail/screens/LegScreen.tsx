@@ -28,6 +28,7 @@ function LegDetail({ content, itinerary, leg }: LegView): ReactNode {
   return (
     <RoadDetail
       title={legName(leg)}
+      content={content}
       itinerary={itinerary}
       slices={slices}
       travel={leg}

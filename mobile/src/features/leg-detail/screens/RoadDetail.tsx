@@ -3,10 +3,10 @@ import type { Bbox } from '@sulear/core/geo';
 import {
   courseOf,
   factsOf,
+  gapsOn,
   milestonesOf,
   pointOnCourse,
   type Course,
-  type Itinerary,
   type Slice,
   type Travel,
 } from '@sulear/core/itinerary';
@@ -14,6 +14,7 @@ import { useMemo, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { tripBounds } from '../../../components/map/camera';
 import type { DrawerRest } from '../../../components/map/Drawer';
 import { FloatingBack } from '../../../components/map/FloatingBack';
 import { MapWithDrawer } from '../../../components/map/MapWithDrawer';
@@ -22,17 +23,23 @@ import { TripMap } from '../../../components/map/TripMap';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
+import { TextLink } from '../../../components/ui/TextLink';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { size, space } from '../../../theme';
+import type { TripView } from '../../trips';
+import { useFillUps } from '../fuel';
 import { AlongTheWay } from './AlongTheWay';
 import { ApproximateReason } from './ApproximateReason';
+import { FuelGapCard } from './FuelGapCard';
+import { gapBands, gapEnds } from './gap-overlays';
 import { HeightProfile } from './HeightProfile';
 import { RoadHeader } from './RoadHeader';
 import { RoadSummary } from './RoadSummary';
 
-interface RoadDetailProps {
+interface RoadDetailProps extends TripView {
   title: string;
-  itinerary: Itinerary;
+  /** Stands over the title. */
+  when?: string;
   /** The length of the route to show. Keep it the same array between renders. */
   slices: readonly Slice[];
   travel: Travel;
@@ -52,6 +59,8 @@ function drawnRoute(slices: readonly Slice[]): DrawnRoute {
 /** The screen of a leg, a day or any other length of the route: its map, over what it is like. */
 export function RoadDetail({
   title,
+  when,
+  content,
   itinerary,
   slices,
   travel,
@@ -67,7 +76,13 @@ export function RoadDetail({
   const [picked, setPicked] = useState<{ course: Course; atKm: number } | null>(null);
   const course = useMemo(() => courseOf(slices), [slices]);
   const route = useMemo(() => drawnRoute(slices), [slices]);
-  const milestones = useMemo(() => milestonesOf(itinerary, slices), [itinerary, slices]);
+  const fillUps = useFillUps({ content, itinerary });
+  const milestones = useMemo(
+    () => milestonesOf(itinerary, slices, [...fillUps.values()].flat()),
+    [itinerary, slices, fillUps],
+  );
+  const gaps = useMemo(() => gapsOn(itinerary, slices), [itinerary, slices]);
+  const drawnGaps = useMemo(() => ({ bands: gapBands(gaps), ends: gapEnds(gaps) }), [gaps]);
   const pickedKm = picked?.course === course ? picked.atKm : null;
   const spot = useMemo(
     () => (pickedKm === null ? null : pointOnCourse(course, pickedKm)),
@@ -81,11 +96,18 @@ export function RoadDetail({
     setRest(rest === 'full' ? 'middle' : rest);
   }
 
+  function frame(length: readonly Slice[]): void {
+    setFocus(tripBounds({ stops: [], slices: length }));
+    setRest(rest === 'full' ? 'middle' : rest);
+  }
+
   const renderMap = (bottom: number): ReactNode => (
     <>
       <TripMap
         {...map}
         itinerary={route}
+        underlays={[...(map?.underlays ?? []), drawnGaps.bands]}
+        overlays={[...(map?.overlays ?? []), drawnGaps.ends]}
         covered={{ top, bottom }}
         focus={focus}
         spot={spot}
@@ -111,6 +133,7 @@ export function RoadDetail({
       )}
       <RoadHeader
         title={title}
+        when={when}
         travel={travel}
         approximate={unanswered !== undefined}
         roads={facts?.mainRoads}
@@ -125,8 +148,20 @@ export function RoadDetail({
         {facts && <RoadSummary travel={travel} tolls={facts.tolls} />}
         {!facts && !unanswered && <Notice message={t('legDetail.noFacts')} />}
         {children}
+        {gaps.map((gap, index) => (
+          <FuelGapCard key={index} gap={gap} onShowOnMap={() => frame(gap.slices)} />
+        ))}
         <HeightProfile course={course} pickedKm={pickedKm} />
         <AlongTheWay milestones={milestones} pickedKm={pickedKm} onPick={pick} />
+        {itinerary.rangeKm === null && !unanswered && (
+          <TextLink
+            label={t(content.trip.tankLitres ? 'legDetail.giveConsumption' : 'legDetail.giveTank')}
+            onPress={() =>
+              navigation.navigate('RouteOptions', { tripId: content.trip.id, only: 'range' })
+            }
+            style={styles.tank}
+          />
+        )}
       </ScrollView>
     </MapWithDrawer>
   );
@@ -134,5 +169,6 @@ export function RoadDetail({
 
 const styles = StyleSheet.create({
   back: { marginLeft: -space.m },
+  tank: { marginTop: 0 },
   content: { gap: space.xs, paddingTop: space.xs },
 });

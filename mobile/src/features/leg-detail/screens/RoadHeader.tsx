@@ -10,6 +10,7 @@ import { facts, unbroken } from '../../../i18n/route-words';
 
 interface RoadHeaderProps {
   title: string;
+  when?: string;
   travel: Travel;
   approximate: boolean;
   roads?: string[];
@@ -19,12 +20,19 @@ interface RoadHeaderProps {
 const BESIDE_TITLE = 80;
 const LETTER_WIDTH = 13;
 
-export function RoadHeader({ title, travel, approximate, roads }: RoadHeaderProps): ReactNode {
+export function RoadHeader({
+  title,
+  when,
+  travel,
+  approximate,
+  roads,
+}: RoadHeaderProps): ReactNode {
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
   const isShort = title.length * LETTER_WIDTH * fontScale <= width - BESIDE_TITLE;
   return (
     <Column gap="xs" grow>
+      {when ? <Text variant="section">{when}</Text> : null}
       <Text role="heading" variant={isShort ? 'drawerTitle' : 'button'} numberOfLines={2}>
         {title}
       </Text>

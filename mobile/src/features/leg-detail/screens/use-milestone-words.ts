@@ -6,6 +6,7 @@ import type { IconName } from '../../../components/ui/Icon';
 import { useFormat } from '../../../i18n/format';
 import { facts, useRouteWords } from '../../../i18n/route-words';
 import { crossingName } from '../../crossings';
+import { stationName } from '../fuel';
 import { useTollPrice } from './use-toll-price';
 
 interface MilestoneWords {
@@ -21,12 +22,29 @@ export function useMilestoneWords(): (milestone: Milestone) => MilestoneWords {
   const words = useRouteWords();
   const tollPrice = useTollPrice();
 
-  function markName({ kind, name, near }: MarkOf<'fuel' | 'toll'>): string {
-    if (name) {
-      // A toll is named after its place, and a station after its brand.
-      return kind === 'fuel' && near && !name.includes(near) ? `${name}, ${near}` : name;
+  function tollName({ name, near }: MarkOf<'toll'>): string {
+    return name || (near ? t('legDetail.tollNear', { place: near }) : t('legDetail.toll'));
+  }
+
+  function fuelWords({ mark, next, isLast, fillUp }: Milestone & { kind: 'fuel' }): MilestoneWords {
+    const station = mark ?? fillUp;
+    const name = station ? stationName(station) : t('legDetail.fuel');
+    const km = next && words.atLeast(format.km(next.km), next.atLeast);
+    const after = km && t(isLast ? 'legDetail.lastFuel' : 'legDetail.nextFuel', { km });
+    if (!fillUp) {
+      const detail = after ?? t('legDetail.fuelAgain');
+      return { icon: 'gas-station-outline', title: name, detail, warns: isLast };
     }
-    return near ? t(`legDetail.${kind}Near`, { place: near }) : t(`legDetail.${kind}`);
+    const detail = facts(
+      isLast ? after : t('legDetail.tankFor', { km: format.km(fillUp.nextKm) }),
+      fillUp.reason === 'dearer' && t('legDetail.dearerAhead'),
+    );
+    return {
+      icon: 'gas-station',
+      title: t('legDetail.fillUp', { where: name }),
+      detail,
+      warns: isLast,
+    };
   }
 
   function crossingWords(crossing: Crossing): MilestoneWords {
@@ -59,20 +77,10 @@ export function useMilestoneWords(): (milestone: Milestone) => MilestoneWords {
       case 'toll': {
         const { mark } = milestone;
         const detail = facts(mark.name && t('legDetail.toll'), tollPrice([mark]));
-        return { icon: 'cash', title: markName(mark), detail };
+        return { icon: 'cash', title: tollName(mark), detail };
       }
-      case 'fuel': {
-        const { mark, next, isLast } = milestone;
-        const km = next && words.atLeast(format.km(next.km), next.atLeast);
-        return {
-          icon: 'gas-station-outline',
-          title: mark ? markName(mark) : t('legDetail.fuel'),
-          detail: km
-            ? t(isLast ? 'legDetail.lastFuel' : 'legDetail.nextFuel', { km })
-            : t('legDetail.fuelAgain'),
-          warns: isLast,
-        };
-      }
+      case 'fuel':
+        return fuelWords(milestone);
       case 'gravel': {
         const title = t('legDetail.gravelFor', { km: format.km(milestone.lengthKm) });
         return { icon: 'road-variant', title, detail: milestone.ref };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { LODGING_TYPES, nightsSchema } from '@sulear/core/records';
+import { LODGING_TYPES } from '@sulear/core/records';
 import { useState, type ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { changedValues } from '../../../components/form/changed-values';
 import { ChipsField } from '../../../components/form/ChipsField';
@@ -9,8 +9,8 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { LODGING_ICONS } from '../../../components/trips/lodging-icons';
+import { NightsStepper } from '../../../components/trips/NightsStepper';
 import { Column } from '../../../components/ui/Column';
-import { Stepper } from '../../../components/ui/Stepper';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { MoneyFields, RateField, ValueInReais } from '../../money';
@@ -40,7 +40,7 @@ export function LodgingForm({
     lodgingSchema(itinerary),
     entry ? entryText(entry, itinerary, format) : newEntryText(trip, itinerary, stopId, format),
   );
-  const nights = useController({ control: form.control, name: 'nights' }).field;
+  const nights = useWatch({ control: form.control, name: 'nights' });
   const priced = useWatch({ control: form.control, name: 'money.amount' }) !== '';
 
   async function save(values: LodgingValues): Promise<void> {
@@ -78,14 +78,8 @@ export function LodgingForm({
         }))}
       />
       <Column gap="xs">
-        <Stepper
-          label={t('lodging.nights')}
-          value={nights.value}
-          min={0}
-          max={nightsSchema.maxValue!}
-          onChange={nights.onChange}
-        />
-        {nights.value === 0 && <Text variant="caption">{t('lodging.optionHint')}</Text>}
+        <NightsStepper name="nights" label={t('lodging.nights')} />
+        {nights === 0 && <Text variant="caption">{t('lodging.optionHint')}</Text>}
       </Column>
       <Column gap="xs">
         <MoneyFields label={t('lodging.cost')} optional />

@@ -12,6 +12,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useRouteWords } from '../../../i18n/route-words';
+import { useToday } from '../../../platform/today';
 import { space } from '../../../theme';
 import type { SegmentProps } from '../../trips';
 import { lodgingRows, type LodgingRow } from './lodging-rows';
@@ -22,7 +23,8 @@ export function LodgingSegment({ content, itinerary, onShowOnMap }: SegmentProps
   const { t } = useTranslation();
   const words = useRouteWords();
   const navigation = useNavigation();
-  const rows = useMemo(() => lodgingRows(itinerary), [itinerary]);
+  const today = useToday();
+  const rows = useMemo(() => lodgingRows(itinerary, today), [itinerary, today]);
   const add = (stopId?: string): void =>
     navigation.navigate('LodgingForm', { tripId: content.trip.id, stopId });
 

@@ -21,7 +21,7 @@ test('entries and the nights ahead without one go by country, in route order', (
     makeLodging('a lay-by', 260),
     makeLodging('wild camp', 540),
   ];
-  const rows = lodgingRows(buildItinerary(makeTrip(), stops, new Map(), lodgings));
+  const rows = lodgingRows(buildItinerary(makeTrip(), stops, new Map(), lodgings), '2026-01-01');
   expect(rows.map(row => (row.kind === 'open' ? `${row.key}: ${row.nights}` : row.key))).toEqual([
     'country AR',
     'first hotel',

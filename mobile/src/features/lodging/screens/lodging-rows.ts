@@ -8,6 +8,7 @@ import {
   type PlannedStop,
   type Stay,
 } from '@sulear/core/itinerary';
+import type { CalendarDay } from '@sulear/core/records';
 
 export type LodgingRow = { key: string; countryCode: string | null } & (
   | { kind: 'country' }
@@ -25,17 +26,14 @@ function listPosition(itinerary: Itinerary, stay: Stay): number {
 }
 
 /** By country, in route order: the entries, and among them the stops ahead that still need one. */
-export function lodgingRows(itinerary: Itinerary): LodgingRow[] {
+export function lodgingRows(itinerary: Itinerary, today: CalendarDay): LodgingRow[] {
   const stays = staysByCountry(itinerary).flatMap(({ countryCode, stays: own }) =>
     own.map(stay => ({
       at: listPosition(itinerary, stay),
       row: { kind: 'stay', key: stay.lodging.id, countryCode, stay } as const,
     })),
   );
-  const ahead = [...openNights(itinerary)].filter(
-    ([stop]) => stop.index >= (itinerary.lastReached?.index ?? 0),
-  );
-  const open = ahead.map(([stop, nights]) => ({
+  const open = [...openNights(itinerary, today)].map(([stop, nights]) => ({
     at: stop.index,
     row: { kind: 'open', key: stop.stop.id, countryCode: stop.countryCode, stop, nights } as const,
   }));

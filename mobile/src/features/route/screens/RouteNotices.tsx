@@ -10,10 +10,17 @@ import type { TripView } from '../../trips';
 export function RouteNotices(view: TripView): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { longestFuelGap: gap, rangeKm } = view.itinerary;
+  const { longestFuelGap: gap, rangeKm, daysToSpare } = view.itinerary;
   return (
     <Column gap="s">
       <TrackLengthNotice {...view} />
+      {daysToSpare !== null && daysToSpare < 0 && (
+        <Notice
+          tone="warning"
+          icon="calendar-alert-outline"
+          message={t('route.pastReturn', { days: t('common.days', { count: -daysToSpare }) })}
+        />
+      )}
       {gap?.spareLitres && rangeKm ? (
         <Notice
           tone="warning"

@@ -23,7 +23,7 @@ const schema = tripBodySchema
 
 export const RouteOptionsScreen = tripScreen(RouteOptions);
 
-function RouteOptions({ content: { trip } }: TripView): ReactNode {
+function RouteOptions({ content: { trip }, only }: TripView & { only?: 'range' }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -37,23 +37,27 @@ function RouteOptions({ content: { trip } }: TripView): ReactNode {
 
   return (
     <FormScreen
-      title={t('routeOptions.title')}
+      title={t(only ? 'routeOptions.range' : 'routeOptions.title')}
       form={form}
       onSubmit={values =>
         updateTrip(trip.id, changedValues(form, values)).then(() => navigation.goBack())
       }>
-      <Card>
-        <Stepper
-          label={t('routeOptions.dailyLimit')}
-          value={hours.value!}
-          text={format.duration(hours.value! * 60)}
-          min={HOURS.minValue!}
-          max={HOURS.maxValue!}
-          onChange={hours.onChange}
-        />
-        <Text variant="caption">{t('routeOptions.dailyLimitHint')}</Text>
-      </Card>
-      <AvoidField label={t('routeOptions.roads')} />
+      {!only && (
+        <>
+          <Card>
+            <Stepper
+              label={t('routeOptions.dailyLimit')}
+              value={hours.value!}
+              text={format.duration(hours.value! * 60)}
+              min={HOURS.minValue!}
+              max={HOURS.maxValue!}
+              onChange={hours.onChange}
+            />
+            <Text variant="caption">{t('routeOptions.dailyLimitHint')}</Text>
+          </Card>
+          <AvoidField label={t('routeOptions.roads')} />
+        </>
+      )}
       <NumberField
         name="tankLitres"
         label={t('routeOptions.tank')}

@@ -1,113 +1,74 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { PlannedStop } from '@sulear/core/itinerary';
-import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { boxAround } from '../../../components/map/camera';
-import { Rail } from '../../../components/trips/Rail';
-import { stopName } from '../../../components/trips/stop-name';
+import { Chips } from '../../../components/ui/Chips';
 import { Column } from '../../../components/ui/Column';
-import { useContentPadding } from '../../../components/ui/use-content-padding';
-import { useEstimate } from '../../costs';
-import { ClosureNotice, CrossingRow } from '../../crossings';
-import type { SegmentProps } from '../../trips';
-import { DraggedStop } from './list/DraggedStop';
-import { DragHandle } from './list/DragHandle';
-import { LegRow } from './list/LegRow';
-import { NightRow } from './list/NightRow';
-import { routeItems, type RouteItem } from './list/route-items';
-import { RouteFooter } from './list/RouteFooter';
-import { StopCard } from './list/StopCard';
-import { StopTools } from './list/StopTools';
-import { StretchHeader } from './list/StretchHeader';
-import { useKeepInSight } from './list/use-keep-in-sight';
-import { useStopDrag } from './list/use-stop-drag';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { facts, unbroken, useRouteWords } from '../../../i18n/route-words';
+import { space } from '../../../theme';
+import { DayList, spareWords } from '../../days';
+import { ROUTE_LISTS, type RouteList, type SegmentProps } from '../../trips';
+import { CountryList } from './CountryList';
 import { RouteNotices } from './RouteNotices';
 
-// Anchored to a row, the list would jump after a stop that is moved.
-const UNANCHORED = { disabled: true };
+type Routes = { TripDetail: { list?: RouteList } };
 
-export function RouteSegment({ content, itinerary, onShowOnMap }: SegmentProps): ReactNode {
+export function RouteSegment({ onShowOnMap, ...view }: SegmentProps): ReactNode {
   const { t } = useTranslation();
-  const padding = useContentPadding();
-  const list = useRef<FlashListRef<RouteItem>>(null);
-  const [toolsFor, setToolsFor] = useState<string | null>(null);
-  const costs = useEstimate({ content, itinerary });
-  const items = useMemo(() => routeItems(itinerary, costs.stretchCostsBRL), [itinerary, costs]);
-  const drag = useStopDrag(list, items);
-  const showCurrentStop = useKeepInSight(list, items, itinerary, toolsFor);
-
-  function renderStop(planned: PlannedStop): ReactElement {
-    const { stop, index } = planned;
-    const hasTools = toolsFor === stop.id;
-    return (
-      <StopCard
-        planned={planned}
-        itinerary={itinerary}
-        lifted={drag.lifted?.stop.id === stop.id}
-        handle={
-          <DragHandle
-            label={t('route.reorder', { name: stopName(planned) })}
-            expanded={hasTools}
-            onTap={() => setToolsFor(hasTools ? null : stop.id)}
-            onLift={() => drag.lift(planned)}
-            onDrag={drag.drag}
-            onDrop={drag.drop}
-          />
-        }
-        tools={
-          hasTools && (
-            <StopTools
-              planned={planned}
-              isLast={index === itinerary.legs.length}
-              onShowOnMap={() => onShowOnMap(boxAround(stop))}
-            />
-          )
-        }
-      />
-    );
-  }
-
-  function renderItem({ item }: { item: RouteItem }): ReactElement {
-    switch (item.kind) {
-      case 'stretch':
-        return <StretchHeader stretch={item.stretch} costBRL={item.costBRL} />;
-      case 'stop':
-        return renderStop(item.stop);
-      case 'leg':
-        return <LegRow leg={item.leg} />;
-      case 'night':
-        return <NightRow night={item.night} content={content} itinerary={itinerary} />;
-      case 'border':
-      case 'ferry':
-        return <CrossingRow crossing={item} notes={content.crossingNotes} />;
-      case 'closure':
-        return (
-          <Rail testID="closure">
-            <ClosureNotice closure={item.closure} leg={item.leg} />
-          </Rail>
-        );
-    }
-  }
+  const words = useRouteWords();
+  const navigation = useNavigation<NavigationProp<Routes>>();
+  const { list = 'countries' } = useRoute<RouteProp<Routes>>().params;
+  const { totals, legs, stops, daysToSpare } = view.itinerary;
+  const hasLegs = legs.length > 0;
+  const byDay = hasLegs && list === 'days';
+  const spare = byDay ? daysToSpare : null;
+  // A straight line misses the borders that its road would cross.
+  const borders = byDay || totals.atLeast ? 0 : totals.borders;
 
   return (
     <Column grow>
-      <FlashList
-        ref={list}
-        testID="route"
-        data={items}
-        onLoad={showCurrentStop}
-        keyExtractor={item => item.key}
-        getItemType={item => item.kind}
-        renderItem={renderItem}
-        maintainVisibleContentPosition={UNANCHORED}
-        ListHeaderComponent={<RouteNotices content={content} itinerary={itinerary} />}
-        ListFooterComponent={<RouteFooter content={content} itinerary={itinerary} costs={costs} />}
-        contentContainerStyle={[padding, styles.content]}
-      />
-      <DraggedStop drag={drag} itinerary={itinerary} />
+      <Row style={styles.bar}>
+        {hasLegs && (
+          <Chips
+            quiet
+            label={t('route.listBy')}
+            choices={ROUTE_LISTS.map(value => ({ value, label: t(`route.lists.${value}`) }))}
+            value={list}
+            onChange={chosen => navigation.setParams({ list: chosen })}
+          />
+        )}
+        <Text variant="caption" testID="totals" grow style={hasLegs && styles.totals}>
+          {hasLegs
+            ? facts(
+                words.travel(totals),
+                unbroken(t('common.days', { count: totals.days })),
+                borders > 0 && unbroken(t('route.borders', { count: borders })),
+              )
+            : t('common.stops', { count: stops.length })}
+          {spare !== null && (
+            <Text variant="caption" color={spare < 0 ? 'warning' : undefined}>
+              {` · ${unbroken(spareWords(spare))}`}
+            </Text>
+          )}
+        </Text>
+      </Row>
+      {byDay ? (
+        <DayList {...view} header={<RouteNotices {...view} />} />
+      ) : (
+        <CountryList {...view} onShowOnMap={onShowOnMap} />
+      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: 0 } });
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  totals: { textAlign: 'right' },
+});

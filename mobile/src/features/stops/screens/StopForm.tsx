@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { straightLineKm } from '@sulear/core/geo';
-import type { Itinerary, PlannedStop } from '@sulear/core/itinerary';
-import { LODGING_TYPES, pointSchema, stopBodySchema } from '@sulear/core/records';
-import type { ReactNode } from 'react';
+import { reachedOnSchema, type PlannedStop } from '@sulear/core/itinerary';
+import {
+  LODGING_TYPES,
+  pointSchema,
+  stopBodySchema,
+  type CalendarDay,
+  type Stop,
+} from '@sulear/core/records';
+import { useRef, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { changedValues } from '../../../components/form/changed-values';
@@ -13,46 +19,70 @@ import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { NavigateButton } from '../../../components/trips/NavigateButton';
 import { stopName } from '../../../components/trips/stop-name';
+import { Card } from '../../../components/ui/Card';
+import { CheckRow } from '../../../components/ui/CheckRow';
+import { useToday } from '../../../platform/today';
 import { CountryField, PlaceField, type PickedPlace } from '../../places';
+import type { TripView } from '../../trips';
 import { updateStop } from '../actions';
-import { NightsField } from './NightsField';
+import { nameAfterMove } from '../moved-name';
+import { NightsField, nightsToEdit } from './NightsField';
 import { PositionField } from './PositionField';
 import { ReachedField } from './ReachedField';
-import { deleteStop } from './stop-actions';
+import { deleteStop, skipAndTell } from './stop-actions';
 
-interface StopFormProps {
+interface StopFormProps extends TripView {
   planned: PlannedStop;
-  itinerary: Itinerary;
+  focus?: 'note';
 }
 
-// A pin that is only nudged is still the same place, and keeps its name.
-const SAME_PLACE_KM = 5;
+const fields = stopBodySchema.omit({ tripId: true, order: true, lat: true, lon: true }).extend({
+  point: pointSchema,
+  index: z.int(),
+  note: stopBodySchema.shape.note.transform(note => note || null),
+});
 
-const schema = stopBodySchema
-  .omit({ tripId: true, order: true, lat: true, lon: true })
-  .extend({ point: pointSchema, index: z.int() });
+/** A mark that is left as it was never stands in the way of another edit. */
+function stopSchema(stop: Stop, stops: readonly Stop[], today: CalendarDay): typeof fields {
+  return fields.superRefine(({ reachedOn }, context) => {
+    const { error } = reachedOnSchema(stops, stop.id, today).safeParse(reachedOn);
+    if (error && reachedOn !== stop.reachedOn) {
+      context.addIssue({ code: 'custom', path: ['reachedOn'], message: error.issues[0]!.message });
+    }
+  });
+}
 
-export function StopForm({ planned, itinerary }: StopFormProps): ReactNode {
+export function StopForm({ planned, content, itinerary, focus }: StopFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { stop, index } = planned;
-  const form = useSchemaForm(schema, schema.parse({ ...stop, point: stop, index }));
+  const form = useSchemaForm(stopSchema(stop, content.stops, useToday()), {
+    ...fields.parse({ ...stop, point: stop, index, nights: nightsToEdit(planned), skipped: false }),
+    note: stop.note ?? '',
+  });
+  const skip = useController({ control: form.control, name: 'skipped' }).field;
+  const canSkip = !useWatch({ control: form.control, name: 'reachedOn' }) && !planned.behind;
+  // Any other name in the field was typed.
+  const offeredName = useRef(stop.name);
 
   function follow(place: PickedPlace): void {
     const change = { shouldDirty: true };
     form.setValue('countryCode', place.countryCode, change);
-    if (!form.getFieldState('name').isTouched) {
-      form.setValue(
-        'name',
-        straightLineKm(stop, place) > SAME_PLACE_KM ? place.name : stop.name,
-        change,
-      );
+    if (form.getValues('name') === offeredName.current) {
+      offeredName.current = nameAfterMove(stop, place);
+      form.setValue('name', offeredName.current, change);
     }
   }
 
-  async function save(values: z.output<typeof schema>): Promise<void> {
-    const { point, ...change } = changedValues(form, values);
+  async function save(values: z.output<typeof fields>): Promise<void> {
+    const { point, skipped, ...change } = changedValues(form, values);
+    if (change.name !== undefined) {
+      change.isRenamed = change.name !== '' && change.name !== offeredName.current;
+    }
     await updateStop(stop, { ...change, ...point });
+    if (skipped && canSkip) {
+      await skipAndTell(planned);
+    }
     navigation.goBack();
   }
 
@@ -68,6 +98,14 @@ export function StopForm({ planned, itinerary }: StopFormProps): ReactNode {
       <NavigateButton place={{ ...stop, name: stopName(planned) }} />
       <ReachedField name="reachedOn" />
       <NightsField name="nights" planned={planned} />
+      <TextField
+        name="note"
+        label={t('stopForm.note')}
+        hint={t('stopForm.noteHint')}
+        autoFocus={focus === 'note'}
+        optional
+        multiline
+      />
       <ChipsField
         name="lodgingStyle"
         label={t('stopForm.style')}
@@ -91,6 +129,16 @@ export function StopForm({ planned, itinerary }: StopFormProps): ReactNode {
         optional
       />
       <PositionField name="index" count={itinerary.stops.length} />
+      {canSkip && (
+        <Card>
+          <CheckRow
+            label={t('stopForm.skip')}
+            detail={t('stopForm.skipHint')}
+            checked={Boolean(skip.value)}
+            onChange={skip.onChange}
+          />
+        </Card>
+      )}
     </FormScreen>
   );
 }

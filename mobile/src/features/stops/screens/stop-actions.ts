@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { stopName } from '../../../components/trips/stop-name';
 import { attempt } from '../../../components/ui/feedback';
 import { i18n } from '../../../i18n';
-import { addStop, removeStop, type NewStop } from '../actions';
+import { addStop, removeStop, skipStop, type NewStop } from '../actions';
 
 /** With no toast, which would cover the search pill just when the next name is typed. */
 export async function addAndAnnounce(
@@ -16,6 +16,10 @@ export async function addAndAnnounce(
       i18n.t('stops.added', { name: fields.name || i18n.t('places.pin') }),
     );
   }
+}
+
+export function skipAndTell(planned: PlannedStop): Promise<void> {
+  return skipStop(planned.stop, true, i18n.t('stops.skipped', { name: stopName(planned) }));
 }
 
 export function deleteStop(planned: PlannedStop): Promise<void> {

@@ -117,7 +117,7 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
 
   const header = (
     <>
-      <TripHeader {...view} onMore={() => setMenuOpen(true)} />
+      <TripHeader trip={view.content.trip} onMore={() => setMenuOpen(true)} />
       <CapsuleBar
         items={TRIP_SEGMENTS.map(key => ({ key, label: t(`trips.segments.${key}`) }))}
         selected={segment}

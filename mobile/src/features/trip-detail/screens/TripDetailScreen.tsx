@@ -4,10 +4,10 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { WithTrip, type TripSegment } from '../../trips';
+import { WithTrip, type RouteList, type TripSegment } from '../../trips';
 import { TripDetail } from './TripDetail';
 
-type Params = { tripId: string; segment: TripSegment };
+type Params = { tripId: string; segment: TripSegment; list?: RouteList };
 
 export function TripDetailScreen({ route: { params } }: StaticScreenProps<Params>): ReactNode {
   const navigation = useNavigation<NavigationProp<{ TripDetail: Params }>>();

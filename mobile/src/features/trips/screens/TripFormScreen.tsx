@@ -1,4 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { statusOf } from '@sulear/core/itinerary';
 import { TRIP_STATUSES, tripBodySchema } from '@sulear/core/records';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,14 +16,19 @@ import { VehicleField } from '../../../components/trips/VehicleField';
 import { Notice } from '../../../components/ui/Notice';
 import { useLibrary } from '../../../data/library';
 import { useFormat } from '../../../i18n/format';
+import { useToday } from '../../../platform/today';
 import { confirmAndDeleteTrip, createTrip, updateTrip } from '../actions';
 import { showMyTrips, showTrip } from './show-trip';
 
 const schema = tripBodySchema
-  .pick({ name: true, vehicleType: true, startDate: true, status: true })
+  .pick({ name: true, vehicleType: true, startDate: true, returnDate: true, status: true })
   .extend({
     kmPerLitre: typedDecimal(tripBodySchema.shape.kmPerLitre),
     fuelPriceBRL: typedDecimal(tripBodySchema.shape.fuelPriceBRL),
+  })
+  .refine(({ startDate, returnDate }) => !startDate || !returnDate || startDate <= returnDate, {
+    path: ['returnDate'],
+    message: 'returnBeforeStart',
   });
 
 export function TripFormScreen({
@@ -31,12 +37,20 @@ export function TripFormScreen({
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const [trip] = useState(() => route.params && useLibrary.getState()[route.params.tripId]?.trip);
+  const today = useToday();
+  const [content] = useState(() => route.params && useLibrary.getState()[route.params.tripId]);
+  const trip = content?.trip;
+  // Its dates and the stops reached overrule some choices, so those are not offered.
+  const statuses = TRIP_STATUSES.filter(
+    status =>
+      content && statusOf({ ...content, trip: { ...content.trip, status } }, today) === status,
+  );
   const form = useSchemaForm(schema, {
     name: trip?.name ?? '',
     vehicleType: trip?.vehicleType ?? 'car',
     startDate: trip?.startDate ?? null,
-    status: trip?.status ?? 'planning',
+    returnDate: trip?.returnDate ?? null,
+    status: content ? statusOf(content, today) : 'planning',
     kmPerLitre: format.editable(trip?.kmPerLitre),
     fuelPriceBRL: format.editable(trip?.fuelPriceBRL),
   });
@@ -67,14 +81,20 @@ export function TripFormScreen({
       removal={trip && { label: t('trips.deleteTrip'), run: remove }}>
       <TextField name="name" label={t('trips.name')} placeholder={t('trips.namePlaceholder')} />
       <VehicleField name="vehicleType" />
-      {trip && (
+      {statuses.length > 1 && (
         <ChipsField
           name="status"
           label={t('trips.status')}
-          choices={TRIP_STATUSES.map(value => ({ value, label: t(`trips.statuses.${value}`) }))}
+          choices={statuses.map(value => ({ value, label: t(`trips.statuses.${value}`) }))}
         />
       )}
       <DateField name="startDate" label={t('trips.startDate')} optional />
+      <DateField
+        name="returnDate"
+        label={t('trips.returnDate')}
+        hint={t('trips.returnHint')}
+        optional
+      />
       <NumberField name="kmPerLitre" label={t('trips.kmPerLitre')} suffix="km/L" optional />
       <NumberField
         name="fuelPriceBRL"

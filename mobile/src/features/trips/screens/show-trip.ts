@@ -1,11 +1,11 @@
 import { navigationRef } from '../../../platform/navigation-ref';
-import type { TripSegment } from '../trip-view';
+import type { RouteList, TripSegment } from '../trip-view';
 
 /** Opens Trip Detail from anywhere, over My Trips, closing any form on the way. */
-export function showTrip(tripId: string, segment: TripSegment = 'route'): void {
+export function showTrip(tripId: string, segment: TripSegment = 'route', list?: RouteList): void {
   const params = {
     screen: 'TripDetail',
-    params: { tripId, segment },
+    params: { tripId, segment, list },
     initial: false,
     pop: true,
   } as const;

@@ -44,6 +44,11 @@ export function StopSummary({ planned, itinerary: { legs } }: StopSummaryProps):
           stop.plannedDate && t('route.pinned', { day: format.day(stop.plannedDate) }),
         )}
       </Text>
+      {stop.note ? (
+        <Text variant="caption" color="body" numberOfLines={1}>
+          {stop.note}
+        </Text>
+      ) : null}
       {warnings.length > 0 && (
         <Row wrap style={styles.warnings}>
           {warnings.map(warning => (

@@ -6,7 +6,7 @@ import { attempt } from '../../../../components/ui/feedback';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { Row } from '../../../../components/ui/Row';
 import { colors, space } from '../../../../theme';
-import { deleteStop, updateStop } from '../../../stops';
+import { deleteStop, skipAndTell, updateStop } from '../../../stops';
 
 interface StopToolsProps {
   planned: PlannedStop;
@@ -33,6 +33,13 @@ export function StopTools({ planned, isLast, onShowOnMap }: StopToolsProps): Rea
         onPress={() => move(1)}
       />
       <IconButton icon="map-marker-outline" label={t('route.showOnMap')} onPress={onShowOnMap} />
+      {!planned.behind && (
+        <IconButton
+          icon="debug-step-over"
+          label={t('stopForm.skip')}
+          onPress={() => attempt(skipAndTell(planned))}
+        />
+      )}
       <IconButton
         icon="trash-can-outline"
         color="danger"

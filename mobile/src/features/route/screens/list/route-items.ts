@@ -1,16 +1,18 @@
 import {
   ferryRideAt,
+  groupBy,
   type Itinerary,
   type Leg,
   type Row,
   type Stretch,
 } from '@sulear/core/itinerary';
-import type { Closure, Decimal } from '@sulear/core/records';
+import type { Closure, Decimal, Stop } from '@sulear/core/records';
 import { closuresOf } from '../../../crossings';
 
 export type RouteItem =
   | Row
   | { kind: 'stretch'; key: string; stretch: Stretch; costBRL: Decimal }
+  | { kind: 'skipped'; key: string; stop: Stop }
   | { kind: 'closure'; key: string; closure: Closure; leg: Leg };
 
 function itemsOf(row: Row): RouteItem[] {
@@ -30,9 +32,22 @@ function itemsOf(row: Row): RouteItem[] {
   return row.kind === 'ferry' && ferryRideAt(row.leg, row.atKm)?.fromKm !== row.atKm ? [] : [row];
 }
 
-export function routeItems({ stretches }: Itinerary, costsBRL: Decimal[]): RouteItem[] {
-  return stretches.flatMap((stretch, index): RouteItem[] => [
+export function routeItems(
+  { stretches, stops, skipped }: Itinerary,
+  costsBRL: Decimal[],
+): RouteItem[] {
+  const skips = groupBy(skipped, ({ beforeIndex }) => beforeIndex);
+  const skippedBefore = (index: number): RouteItem[] =>
+    (skips.get(index) ?? []).map(({ stop }) => ({
+      kind: 'skipped',
+      key: `skipped:${stop.id}`,
+      stop,
+    }));
+  const items = stretches.flatMap((stretch, index): RouteItem[] => [
     { kind: 'stretch', key: `stretch:${index}`, stretch, costBRL: costsBRL[index]! },
-    ...stretch.rows.flatMap(itemsOf),
+    ...stretch.rows.flatMap(row =>
+      row.kind === 'stop' ? [...skippedBefore(row.stop.index), row] : itemsOf(row),
+    ),
   ]);
+  return [...items, ...skippedBefore(stops.length)];
 }

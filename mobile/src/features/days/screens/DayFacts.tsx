@@ -1,0 +1,94 @@
+import { factsOfDay, warningsOf, type DayWarning, type Itinerary } from '@sulear/core/itinerary';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DistanceBadge } from '../../../components/trips/DistanceBadge';
+import { RoadWarnings } from '../../../components/trips/RoadWarnings';
+import { Badge } from '../../../components/ui/Badge';
+import { Flag } from '../../../components/ui/Flag';
+import type { IconName } from '../../../components/ui/Icon';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../i18n/format';
+import { facts, unbroken, useRouteWords } from '../../../i18n/route-words';
+import type { DayRow } from '../day-rows';
+
+interface DayFactsProps {
+  itinerary: Itinerary;
+  row: DayRow;
+}
+
+/** Below this, a town's height matters to nobody. */
+const NOTABLE_METRES = 2000;
+
+/** A day's km, hours, roads, borders and warnings. A day behind keeps only the first two. */
+export function DayFacts({
+  itinerary,
+  row: { first: day, last, behind },
+}: DayFactsProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useRouteWords();
+  const time = format.duration(day.minutes);
+
+  if (day.slices.length === 0) {
+    const metres = day.to.metres ?? 0;
+    const rest = t('days.rest', { count: last.day - day.day + 1 });
+    return (
+      <Text variant="caption">
+        {facts(rest, metres >= NOTABLE_METRES && format.metres(metres))}
+      </Text>
+    );
+  }
+  if (behind) {
+    return (
+      <Text variant="caption">{facts(words.atLeast(format.km(day.km), day.atLeast), time)}</Text>
+    );
+  }
+
+  /** The other kinds are told by the distance, by `RoadWarnings` and by the bed. */
+  function badgeOf(warning: DayWarning): { icon: IconName; label: string } | [] {
+    switch (warning.kind) {
+      case 'long': {
+        const label = t('route.longDay', { time: format.duration(warning.minutes) });
+        return { icon: 'clock-alert-outline', label };
+      }
+      case 'highNight':
+        return {
+          icon: 'sleep',
+          label: t('days.highNight', { height: format.metres(warning.metres) }),
+        };
+      case 'fuelGap':
+        return { icon: 'gas-station-outline', label: words.fuelGap(warning.gap) };
+      default:
+        return [];
+    }
+  }
+
+  const road = factsOfDay(day);
+  return (
+    <Row wrap>
+      <DistanceBadge km={day.km} approximate={day.atLeast} />
+      <Text variant="caption">{facts(time, road?.mainRoads.map(unbroken).join(', '))}</Text>
+      {day.crossings.map(
+        crossing =>
+          crossing.kind === 'border' && (
+            <Row
+              key={crossing.key}
+              gap="xs"
+              role="img"
+              aria-label={t('legDetail.into', { country: words.country(crossing.to) })}>
+              <Flag country={crossing.from} />
+              <Text variant="caption">→</Text>
+              <Flag country={crossing.to} />
+            </Row>
+          ),
+      )}
+      <RoadWarnings travel={day} facts={road} />
+      {warningsOf(itinerary, day)
+        .flatMap(badgeOf)
+        .map((badge, index) => (
+          <Badge key={index} tone="warning" {...badge} />
+        ))}
+    </Row>
+  );
+}

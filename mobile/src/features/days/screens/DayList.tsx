@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useContentPadding } from '../../../components/ui/use-content-padding';
+import { useToday } from '../../../platform/today';
+import { useFillUps } from '../../leg-detail';
+import type { TripView } from '../../trips';
+import { dayRows } from '../day-rows';
+import { DayListRow } from './DayListRow';
+import { ReturnRow } from './ReturnRow';
+
+interface DayListProps extends TripView {
+  header: ReactElement;
+}
+
+// Rows go by their number, so one to anchor to is another day once the nights change.
+const UNANCHORED = { disabled: true };
+
+export function DayList({ header, ...view }: DayListProps): ReactNode {
+  const padding = useContentPadding();
+  const today = useToday();
+  const fillUps = useFillUps(view);
+  const rows = useMemo(() => dayRows(view.itinerary, today), [view.itinerary, today]);
+  const [firstAhead] = useState(() => rows.findIndex(row => !row.behind));
+  return (
+    <FlashList
+      testID="days"
+      data={rows}
+      keyExtractor={row => String(row.first.day)}
+      renderItem={({ item }) => (
+        <DayListRow {...view} row={item} fillUps={fillUps.get(item.first)} />
+      )}
+      initialScrollIndex={firstAhead > 0 ? firstAhead : undefined}
+      maintainVisibleContentPosition={UNANCHORED}
+      ListHeaderComponent={header}
+      ListFooterComponent={<ReturnRow {...view} />}
+      contentContainerStyle={[padding, styles.content]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: 0 } });

@@ -1,0 +1,35 @@
+import { pointOnCourse, type FuelGap } from '@sulear/core/itinerary';
+import { namedDots } from '../../../components/map/named-dots';
+import { lineFeature, overlayOf } from '../../../components/map/overlays';
+import { strokesOf } from '../../../components/map/route-shapes';
+import type { Overlay, OverlayLayer } from '../../../platform/map/types';
+import { colors } from '../../../theme';
+import { stationName } from '../fuel';
+
+const BAND: OverlayLayer[] = [
+  {
+    id: 'fuel-gap-band',
+    type: 'line',
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+    paint: { 'line-color': colors.warning, 'line-width': 13 },
+  },
+];
+
+/** It goes under the route, which keeps its own look. */
+export function gapBands(gaps: FuelGap[]): Overlay {
+  const strokes = gaps.flatMap(({ slices }) => strokesOf({ slices }));
+  return overlayOf(
+    'fuel-gaps',
+    BAND,
+    strokes.map(({ line }) => lineFeature(line, {})),
+  );
+}
+
+export function gapEnds(gaps: FuelGap[]): Overlay {
+  const ends = gaps.flatMap(({ from, to }) => [from, to]).filter(end => end !== null);
+  const dots = ends.map(end => ({
+    ...pointOnCourse(end.leg.course, end.atKm),
+    name: stationName(end),
+  }));
+  return namedDots('fuel-gap-end', 'warningOnShell', dots);
+}
