@@ -8,6 +8,7 @@ import { worldOutlines } from './countries/index.ts';
 import type { Jobs, WorkerSetup } from './fair/jobs.ts';
 import { serveJobs } from './fair/serve-jobs.ts';
 import { Turns } from './fair/turns.ts';
+import { CellFile } from './map-data/cell-file.ts';
 import { MapSizeService } from './map/map-size.service.ts';
 import { TileRepository } from './map/tile.repository.ts';
 import { PlacesService } from './places/places.service.ts';
@@ -18,7 +19,12 @@ await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
   const { AI_URL, VALHALLA_URL } = settings;
   const sources = await openLegSources(mapData, VALHALLA_URL);
   const places = new PlacesService(sources.places);
-  const sizes = new MapSizeService(new TileRepository(mapData.tilesFile), sources.terrain, places);
+  const sizes = new MapSizeService(
+    new TileRepository(mapData.tilesFile),
+    sources.terrain,
+    places,
+    new CellFile(mapData.cellsFile),
+  );
   const legs = new LegsService(sources);
   const planner = AI_URL
     ? new ModelPlanner(new ChatClient(AI_URL, settings), places)

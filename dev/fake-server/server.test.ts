@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as contract from '@sulear/core/contract';
+import { cellFault } from '@sulear/core/routing';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { createClient } from '../../test/support/client.ts';
 import { LOOPBACK } from '../stack/ports.ts';
@@ -49,7 +50,9 @@ test('every answer fits its shared schema', async () => {
   await fitting(contract.postSchema, get(`/posts/${tip.id}`));
   await fitting(contract.feedPageSchema, get('/posts', { kind: 'tip' }));
   await fitting(contract.ownWritingPageSchema, get('/posts/mine'));
-  await fitting(contract.healthSchema, anonymous.get('/health'));
+  const { cellBuild } = await fitting(contract.healthSchema, anonymous.get('/health'));
+  const cell = await (await fetch(`${url}/map/cells/${cellBuild}/7`)).bytes();
+  expect(await cellFault(cell, cellBuild, 7)).toBeNull();
   await fitting(contract.entitlementSchema, post('/dev/purchase', { plan: 'annual' }));
   await fitting(contract.accountSchema, get('/account'));
   await fitting(contract.accountSchema, patch('/account', { displayName: 'Ana' }));

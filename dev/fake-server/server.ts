@@ -7,7 +7,7 @@ import { serveSwitches } from './switches.ts';
 import { serveSync } from './sync.ts';
 import { serveWorld } from './world.ts';
 
-const OPEN_ROUTES = ['/health', '/auth/session', '/switches'];
+const OPEN_ROUTES = ['/health', '/auth/session', '/switches', '/map/cells/:build/:cell'];
 
 /** The API's contract from memory, with no database, routing engine or map. */
 export async function createFakeServer(

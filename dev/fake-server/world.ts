@@ -2,8 +2,10 @@ import { countryAt } from '@sulear/backend/countries/index.ts';
 import { HIGHLIGHTS } from '@sulear/backend/places/highlights/index.ts';
 import { localDay } from '@sulear/core/calendar';
 import {
+  cellPathSchema,
   draftRequestSchema,
   legsRequestSchema,
+  mapSizeRequestSchema,
   placeSchema,
   pointQuerySchema,
   reverseRequestSchema,
@@ -25,11 +27,14 @@ import {
 import { encodePolyline, measureLine, toLonLat } from '@sulear/core/geo';
 import { gazetteerOf, searchPlaces } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
+import { sealCell, writeCell } from '@sulear/core/routing';
 import type { FastifyInstance } from 'fastify';
 import type { AccountOf, FakeAccount } from './accounts.ts';
 import { refuse } from './refusals.ts';
 
 const BUILD = `${SAMPLE_BUILD_PREFIX}fake`;
+const CELL_BUILD = 'fake';
+const EMPTY_CELL = writeCell(0, {});
 const ROAD_PER_STRAIGHT_KM = 1.3;
 const KM_PER_MINUTE = 1.25;
 const RATES = {
@@ -110,16 +115,28 @@ function quota({ draftsLeft, entitlement }: FakeAccount): DraftQuota {
 
 /** Roads, places, rates and drafts, in the right shapes and with made-up figures. It has no map. */
 export function serveWorld(server: FastifyInstance, accountOf: AccountOf): void {
-  server.get('/health', () => ({ status: 'ok', roads: 'sample', build: BUILD, tileBuild: null }));
-  server.post('/map/size', (): MapSize => ({
+  server.get('/health', () => ({
+    status: 'ok',
+    roads: 'sample',
+    build: BUILD,
+    cellBuild: CELL_BUILD,
+    tileBuild: null,
+  }));
+  server.post('/map/size', ({ body }): MapSize => ({
     tiles: 0,
     bytes: 0,
     placeBytes: 0,
+    cellBytes: new Set(mapSizeRequestSchema.parse(body).cells).size * EMPTY_CELL.length,
+    cellBuild: CELL_BUILD,
     styleBytes: 0,
     maxZoom: 0,
     build: BUILD,
     tileBuild: null,
   }));
+  server.get('/map/cells/:build/:cell', ({ params }) => {
+    const { build, cell } = cellPathSchema.parse(params);
+    return build === CELL_BUILD ? sealCell(EMPTY_CELL, build, cell) : refuse('not_found');
+  });
   server.get('/fx', () => ({ base: 'BRL', date: localDay(), rates: RATES }));
   server.post('/routes/legs', ({ body }) => ({
     legs: legsRequestSchema.parse(body).pairs.map(leg),

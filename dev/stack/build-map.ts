@@ -18,6 +18,7 @@ async function build({ dataDir, ...own }: MapBuild): Promise<MapSettings> {
     dataDir,
     roads: own.extract ? 'osm' : 'sample',
     tiles: !tiles,
+    terrain: source.terrain,
     onProgress: console.log,
   });
   return { MAP_DATA_DIR: dataDir, MAP_TILES: tiles, MAP_TERRAIN: source.terrain };

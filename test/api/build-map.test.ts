@@ -19,6 +19,7 @@ const BUILDS_ALL = [
   'Building the place index',
   'Building the road facts',
   'Building the routing graph',
+  'Building the road cells',
 ];
 
 let dataDir;

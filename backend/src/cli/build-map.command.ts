@@ -1,6 +1,12 @@
 import { constants, setPriority } from 'node:os';
 import { Command, Option } from 'commander';
 
+interface Options {
+  dataDir: string;
+  terrain?: string;
+  tiles?: boolean;
+}
+
 export const buildMapCommand = new Command('build-map')
   .description('Turn an OpenStreetMap extract into the routing graph and the place index')
   .argument('[extract]', 'an .osm.pbf file or URL (env: OSM_EXTRACT)', process.env.OSM_EXTRACT)
@@ -9,8 +15,11 @@ export const buildMapCommand = new Command('build-map')
       .env('MAP_DATA_DIR')
       .makeOptionMandatory(),
   )
+  .addOption(
+    new Option('--terrain <file>', 'heights for the roads that phones save').env('MAP_TERRAIN'),
+  )
   .option('--tiles', "make the extract's map tiles too; needs tilemaker")
-  .action(async (extract: string | undefined, options: { dataDir: string; tiles?: boolean }) => {
+  .action(async (extract: string | undefined, options: Options) => {
     if (!extract) {
       throw new Error('Name an .osm.pbf file or URL, or set OSM_EXTRACT.');
     }

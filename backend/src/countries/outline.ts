@@ -59,6 +59,21 @@ export class Outline {
     });
   }
 
+  /** The lengths of the border that may touch a box. */
+  linesIn(box: Bbox): Line[] {
+    this.#index ??= this.#buildIndex();
+    const lines: Line[] = [];
+    for (const id of this.#index.search(...box).sort((a, b) => a - b)) {
+      const [x1, y1, x2, y2] = this.#segment(id);
+      const end = lines.at(-1)?.at(-1);
+      if (end?.[0] !== x1 || end[1] !== y1) {
+        lines.push([[x1, y1]]);
+      }
+      lines.at(-1)!.push([x2, y2]);
+    }
+    return lines;
+  }
+
   overlaps(box: Bbox): boolean {
     const own = this.bbox;
     return box[0] <= own[2] && box[2] >= own[0] && box[1] <= own[3] && box[3] >= own[1];

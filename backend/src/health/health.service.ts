@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Health } from '@sulear/core/contract';
 import { Database } from '../database/database.ts';
+import { CellFile } from '../map-data/cell-file.ts';
 import { MapData } from '../map-data/map-data.ts';
 
 @Injectable()
@@ -8,11 +9,12 @@ export class HealthService {
   constructor(
     private readonly database: Database,
     private readonly mapData: MapData,
+    private readonly cells: CellFile,
   ) {}
 
   async check(): Promise<Health> {
     await this.database.query('SELECT 1');
     const { roads, build, tileBuild } = this.mapData;
-    return { status: 'ok', roads, build, tileBuild };
+    return { status: 'ok', roads, build, tileBuild, cellBuild: this.cells.build };
   }
 }

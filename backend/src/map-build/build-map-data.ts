@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { publishManifest, readManifest, type Manifest, type Roads } from '../map-data/manifest.ts';
+import { cellsPart } from './cells/index.ts';
 import { downloadExtract } from './download-extract.ts';
 import { checkExtract, hashExtract } from './extract-file.ts';
 import { lockFolder } from './folder-lock.ts';
@@ -20,6 +21,8 @@ export interface BuildOptions {
   roads: Roads;
   /** Make the extract's map tiles too. Without it, tiles made earlier stay in use. */
   tiles?: boolean;
+  /** An `.mbtiles` of Terrarium tiles, for the heights of the roads that phones save. */
+  terrain?: string;
   onProgress?: (line: string) => void;
 }
 
@@ -34,8 +37,13 @@ interface Build {
 }
 
 /** The API cannot start without these, and they must be of one extract, so they go out together. */
-const ROUTING_PARTS = [placesPart, factsPart, graphPart];
-const ALL_PARTS = [...ROUTING_PARTS, tilesPart];
+const routingParts = (terrain?: string): MapPart[] => [
+  placesPart,
+  factsPart,
+  graphPart,
+  cellsPart(terrain),
+];
+const ALL_PARTS = [...routingParts(), tilesPart];
 
 const WORK_PREFIX = '.building-';
 /** With work folders, the only names that a build may delete: the rest are the operator's. */
@@ -52,7 +60,8 @@ const remove = (file: string): Promise<void> =>
  */
 export async function buildMapData(options: BuildOptions): Promise<void> {
   const { extract: source, roads, tiles, onProgress: say = () => {} } = options;
-  for (const part of tiles ? ALL_PARTS : ROUTING_PARTS) {
+  const parts = routingParts(options.terrain);
+  for (const part of tiles ? ALL_PARTS : parts) {
     await part.checkTools?.();
   }
   const dataDir = path.resolve(options.dataDir);
@@ -66,7 +75,7 @@ export async function buildMapData(options: BuildOptions): Promise<void> {
     await removeFrom(dataDir, name => name.startsWith(WORK_PREFIX));
     const extract = await obtainExtract(source, dataDir, say);
     const build = { source, extract, hash: await hashExtract(extract), dataDir, roads, say };
-    await buildAndPublish(ROUTING_PARTS, build);
+    await buildAndPublish(parts, build);
     if (tiles) {
       if (!(await isBuilt(tilesPart, build))) {
         say('Roads and places are ready: the API can start, and route, before the tiles are done.');
@@ -114,7 +123,8 @@ async function buildPart(part: MapPart, build: Build): Promise<void> {
     const out = path.join(workDir, name);
     const scratchDir = path.join(workDir, 'scratch');
     await mkdir(scratchDir);
-    await part.build({ extract, out, scratchDir, report }).catch((cause: Error) => {
+    const pathOf = (built: MapPart): string => path.join(dataDir, nameOf(built, build));
+    await part.build({ extract, out, scratchDir, pathOf, report }).catch((cause: Error) => {
       throw new MapDataError(`Could not build the ${part.label} from ${source}: ${cause.message}`, {
         cause,
       });

@@ -8,6 +8,8 @@ export interface PartJob {
   out: string;
   /** An empty folder on the data folder's disk, removed after the job. */
   scratchDir: string;
+  /** Where a part lies that was built before this one. */
+  pathOf(part: MapPart): string;
   report: Report;
 }
 

@@ -8,7 +8,7 @@ export type Roads = Health['roads'];
 /** Names the parts of a data folder that belong together. Replacing it publishes a build. */
 export interface Manifest {
   roads: Roads;
-  parts: { graph: string; places: string; facts?: string; tiles?: string };
+  parts: { graph: string; places: string; facts?: string; cells?: string; tiles?: string };
   /** The last replaced part of each kind, which a running API reads until it restarts. */
   retired: string[];
 }

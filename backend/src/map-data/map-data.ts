@@ -14,6 +14,7 @@ export class MapData {
   readonly graphDir: string;
   readonly placesFile: string;
   readonly factsFile: string;
+  readonly cellsFile: string;
   /** Null when MAP_TILES is not set and no tiles were built. */
   readonly tilesFile: string | null;
   readonly terrainFile: string | null;
@@ -31,14 +32,15 @@ export class MapData {
         throw new SettingsError(`${setting}: there is no file at ${file}`);
       }
     }
-    const { graph, places, facts, tiles } = manifest.parts;
-    if (!facts) {
+    const { graph, places, facts, cells, tiles } = manifest.parts;
+    if (!facts || !cells) {
       throw needsBuild(`${MAP_DATA_DIR} was built by an earlier version of Sulear`);
     }
     this.roads = manifest.roads;
     this.graphDir = existingPart(MAP_DATA_DIR, graph);
     this.placesFile = existingPart(MAP_DATA_DIR, places);
     this.factsFile = existingPart(MAP_DATA_DIR, facts);
+    this.cellsFile = existingPart(MAP_DATA_DIR, cells);
     this.tilesFile = MAP_TILES ?? (tiles ? existingPart(MAP_DATA_DIR, tiles) : null);
     this.terrainFile = MAP_TERRAIN ?? null;
     const terrain = MAP_TERRAIN && statSync(MAP_TERRAIN).size;

@@ -1,6 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { deserialize, serialize } from 'node:v8';
-import type { MeasuredLine } from '@sulear/core/geo';
+import type { LonLat, MeasuredLine } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import type { Booth, Path } from '@sulear/core/routing';
 
@@ -61,6 +61,13 @@ export class RoadFacts {
     return wayIds[low] === id ? facts[factsOfWay[low]!]! : NOTHING_KNOWN;
   }
 
+  boothAt(point: LonLat): Booth | undefined {
+    const booth = this.boothsByLat
+      .get(toMillionths(point[1]))
+      ?.find(({ lon }) => Math.abs(toMillionths(lon) - toMillionths(point[0])) <= 1);
+    return booth && { name: booth.name, charge: booth.charge };
+  }
+
   /**
    * The booths that are points of the line itself, so not those of the other carriageway or a slip
    * road. One at its very start was paid on the leg before.
@@ -68,11 +75,9 @@ export class RoadFacts {
   boothsOn({ line, kmAt }: MeasuredLine): Path['booths'] {
     const booths: Path['booths'] = [];
     line.forEach((point, index) => {
-      const booth = this.boothsByLat
-        .get(toMillionths(point[1]))
-        ?.find(({ lon }) => Math.abs(toMillionths(lon) - toMillionths(point[0])) <= 1);
+      const booth = this.boothAt(point);
       if (booth && kmAt[index]! > 0) {
-        booths.push({ name: booth.name, charge: booth.charge, atKm: kmAt[index]! });
+        booths.push({ ...booth, atKm: kmAt[index]! });
       }
     });
     return booths;

@@ -1,4 +1,5 @@
 import { MAX_VIA } from '@sulear/core/records';
+import { WIDE_SEARCH_KM } from '@sulear/core/routing';
 import type { ValhallaConfig } from '@valhallajs/valhallajs';
 import { graphArchive } from './graph-archive.ts';
 // What `valhalla build_config` prints, less its paths and servers. That program needs Python.
@@ -11,12 +12,6 @@ const MOST_POINTS_IN_A_LEG = 5_000_000;
 
 /** Each thread of Node's pool keeps its own search labels. More makes no route faster. */
 const LABELS_KEPT_PER_THREAD = 200_000;
-
-/**
- * Valhalla leaves secondary roads out when it is over 20 km from both ends, and with them most gravel
- * passes. A search for another way looks this far. Streets are left out as ever.
- */
-export const WIDE_SEARCH_METRES = 300_000;
 
 export function routerConfig(graphDir: string): ValhallaConfig {
   const limits = defaults.service_limits;
@@ -38,7 +33,7 @@ export function routerConfig(graphDir: string): ValhallaConfig {
           ...search,
           max_expand_within_distance: {
             ...search.max_expand_within_distance,
-            1: WIDE_SEARCH_METRES,
+            1: WIDE_SEARCH_KM * 1000,
           },
         },
       },

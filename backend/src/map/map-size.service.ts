@@ -14,9 +14,11 @@ import {
   type TileBox,
   type TileRange,
 } from '@sulear/core/geo';
+import { sumBy } from '@sulear/core/itinerary';
 import { inSlices } from '../fair/caller.ts';
 import type { DownloadSize } from '../fair/jobs.ts';
 import { Refusal } from '../http/refusal.ts';
+import type { CellFile } from '../map-data/cell-file.ts';
 import type { PlacesService } from '../places/places.service.ts';
 import type { Terrain } from './terrain.ts';
 import type { TileRepository, Tileset } from './tile.repository.ts';
@@ -29,6 +31,7 @@ export class MapSizeService {
     private readonly tiles: TileRepository,
     private readonly terrain: Terrain,
     private readonly places: PlacesService,
+    private readonly cells: CellFile,
   ) {}
 
   async measure(request: MapSizeRequest, hangUp: AbortSignal): Promise<DownloadSize> {
@@ -55,7 +58,9 @@ export class MapSizeService {
       });
     }
     const { maxZoom } = this.tiles.tileset;
-    return { tiles, bytes, placeBytes: places * BYTES_PER_PLACE, maxZoom };
+    const cellBytes = sumBy([...new Set(request.cells)], cell => this.cells.sizeOf(cell));
+    const placeBytes = places * BYTES_PER_PLACE;
+    return { tiles, bytes, placeBytes, cellBytes, cellBuild: this.cells.build, maxZoom };
   }
 
   private async placesAlong(roads: string[], hangUp: AbortSignal): Promise<number> {

@@ -1,4 +1,6 @@
-import { mercatorOf, type LonLat } from '@sulear/core/geo';
+import type { Height } from '@sulear/core/contract';
+import { mercatorOf, positionAt, type LonLat, type MeasuredLine } from '@sulear/core/geo';
+import type { KmRange } from '@sulear/core/routing';
 import { LRUCache } from 'lru-cache';
 import { decodeTerrarium, encodeTerrarium, isWholePng, TILE_PIXELS } from './terrarium.ts';
 import { TileRepository, type TileKind, type Tileset } from './tile.repository.ts';
@@ -15,6 +17,7 @@ const TERRARIUM: TileKind = {
 const DEEPEST_SHADED_ZOOM = 9;
 /** 128 KB each. */
 const DECODED_TILES_KEPT = 768;
+const KM_BETWEEN_HEIGHTS = 0.5;
 const EARTHLY_METRES = { least: -11_000, most: 9000 };
 
 /** The heights of MAP_TERRAIN. Blank when that is not set. */
@@ -65,6 +68,23 @@ export class Terrain extends TileRepository {
     const above = mix(this.pixel(left, top), this.pixel(left + 1, top), x - left);
     const below = mix(this.pixel(left, top + 1), this.pixel(left + 1, top + 1), x - left);
     return Math.max(0, mix(above, below, y - top));
+  }
+
+  /** The ground is read only where the road is on it, so tunnels and bridges are straight lines. */
+  heightsAlong(road: MeasuredLine, offGround: readonly KmRange[]): Height[] {
+    const grounded: KmRange[] = [{ fromKm: 0, toKm: road.lengthKm }];
+    for (const { fromKm, toKm } of offGround) {
+      grounded.at(-1)!.toKm = fromKm;
+      grounded.push({ fromKm: toKm, toKm: road.lengthKm });
+    }
+    const heights: Height[] = [];
+    for (const { fromKm, toKm } of grounded.filter(range => range.toKm > range.fromKm)) {
+      for (let km = fromKm; km < toKm; km += KM_BETWEEN_HEIGHTS) {
+        heights.push([km, this.heightAt(positionAt(road, km))]);
+      }
+      heights.push([toKm, this.heightAt(positionAt(road, toKm))]);
+    }
+    return heights;
   }
 
   private pixel(x: number, y: number): number {

@@ -5,6 +5,9 @@ import { describe, expect, it } from 'vitest';
 import { toPlaceFile } from './place-file.ts';
 import { PlaceIndex } from './place-index.ts';
 
+const along = (index, ...query) =>
+  [...index.eachAlong(...query)].filter(Boolean).sort((a, b) => a.atKm - b.atKm);
+
 const place = (name, kind, lon, lat, more) => ({
   name,
   kind,
@@ -38,7 +41,7 @@ describe('PlaceIndex.along', () => {
         );
         const line = measureLine(vertices);
         const offKmOf = ({ lon, lat }) => projectOnLine(line, [lon, lat]).offKm;
-        const found = index.along(line, withinKm, ['town']);
+        const found = along(index, line, withinKm, ['town']);
         const names = new Set(found.map(({ name }) => name));
         const sure = grid.filter(one => one.kind === 'town' && offKmOf(one) < withinKm * 0.98);
         expect(sure.filter(({ name }) => !names.has(name))).toEqual([]);
@@ -59,7 +62,7 @@ describe('PlaceIndex.along', () => {
       [-60, -40],
     ]);
     expect(
-      indexOf([place('', 'fuel', -60.01, -30)]).along(line, 2, ['fuel', 'city']),
+      along(indexOf([place('', 'fuel', -60.01, -30)]), line, 2, ['fuel', 'city']),
     ).toMatchObject([
       { name: '', atKm: expect.closeTo(1112, 0), offKm: expect.closeTo(0.96, 2), population: 0 },
     ]);

@@ -1,10 +1,10 @@
 import type { LegAnswer, LegsRequest, ShorterAnswer, WaysRequest } from '@sulear/core/contract';
 import { straightLineKm } from '@sulear/core/geo';
+import type { LegQuestion } from '@sulear/core/routing';
 import { LRUCache } from 'lru-cache';
 import type { Caller } from '../fair/caller.ts';
 import { Turns } from '../fair/turns.ts';
 import { Refusal } from '../http/refusal.ts';
-import type { LegQuestion } from './engine/route-query.ts';
 import type { RoutingEngine } from './engine/routing-engine.ts';
 import { computeLeg } from './leg/compute-leg.ts';
 import type { LegSources } from './leg/leg-sources.ts';

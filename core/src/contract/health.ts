@@ -16,9 +16,16 @@ export const mapBuildsSchema = z.object({
 });
 export type MapBuilds = z.infer<typeof mapBuildsSchema>;
 
+export const cellBuildSchema = z
+  .string()
+  .nullable()
+  .default(null)
+  .describe('Names the road cells. Those of two builds do not fit together.');
+
 export const healthSchema = z.object({
   status: z.string(),
   roads: z.enum(['osm', 'sample']),
   ...mapBuildsSchema.shape,
+  cellBuild: cellBuildSchema,
 });
 export type Health = z.infer<typeof healthSchema>;

@@ -3,6 +3,7 @@ import { MAX_ZOOM } from '../geo/index.ts';
 import { pointSchema } from '../records/index.ts';
 import { mapBuildsSchema } from './health.ts';
 import { ALONG_LIMITS, alongRequestSchema, PLACE_KINDS, type AlongRequest } from './places.ts';
+import { cellBuildSchema } from './health.ts';
 
 /** The only font stacks that the server has, and so the only ones that a saved map can draw. */
 export const MAP_FONTS = { regular: 'Geist Medium', bold: 'Geist Bold' } as const;
@@ -33,6 +34,10 @@ const tileBoxSchema = z
   })
   .refine(box => box.minZoom <= box.maxZoom, 'reversedZooms');
 
+/** One for each square degree. */
+const CELL_COUNT = 360 * 180;
+const cellSchema = z.int().min(0).lt(CELL_COUNT);
+
 const tileBoxesSchema = z.array(tileBoxSchema).max(MAX_BOXES_PER_SIZE);
 
 export const mapSizeRequestSchema = z.object({
@@ -43,6 +48,7 @@ export const mapSizeRequestSchema = z.object({
     .max(MAX_ROADS_PER_SIZE)
     .optional()
     .describe('Those whose places are to be saved'),
+  cells: z.array(cellSchema).max(CELL_COUNT).optional().describe('The road cells to be saved'),
 });
 export type MapSizeRequest = z.infer<typeof mapSizeRequestSchema>;
 
@@ -51,6 +57,8 @@ export const mapSizeSchema = mapBuildsSchema.extend({
   bytes: z.int().describe('Their size as sent'),
   styleBytes: z.int().describe('The style, glyphs and sprites, which a phone fetches only once'),
   placeBytes: z.int().describe('About what the places along the roads weigh, gzipped'),
+  cellBytes: z.int().default(0).describe('The size of the cells, as sent and as stored'),
+  cellBuild: cellBuildSchema,
   maxZoom: zoomSchema.describe('The last zoom that the map has'),
 });
 export type MapSize = z.infer<typeof mapSizeSchema>;
@@ -63,6 +71,11 @@ const pathNumberSchema = z
 export const tilePathSchema = z
   .object({ z: pathNumberSchema, x: pathNumberSchema, y: pathNumberSchema })
   .refine(tile => tile.z <= MAX_ZOOM && Math.max(tile.x, tile.y) < 2 ** tile.z, 'noSuchTile');
+
+export const cellPathSchema = z.object({
+  build: z.string(),
+  cell: pathNumberSchema.pipe(cellSchema),
+});
 
 export const GLYPHS_PER_RANGE = 256;
 

@@ -10,6 +10,7 @@ import {
   type Path,
   type PlacesNear,
 } from './path.ts';
+import type { Steps } from '../steps/index.ts';
 
 /** A post or a pass this near to where the road crosses the line is that crossing's own. */
 const AT_THE_LINE_KM = 3;
@@ -34,25 +35,25 @@ const COMMON_WORDS = new Set(
 );
 
 /** A mark for each ride on a ferry and for each change of country. */
-export function crossingMarks(path: Path, near: PlacesNear): MarkOf<'border' | 'ferry'>[] {
+export function* crossingMarks(path: Path, near: PlacesNear): Steps<MarkOf<'border' | 'ferry'>[]> {
   const ferries = ferriesOf(path);
-  const ferryMarks = ferries.map((ferry): MarkOf<'ferry'> => ({
+  const marks: MarkOf<'border' | 'ferry'>[] = ferries.map(ferry => ({
     kind: 'ferry',
     ...spotAt(path, ferry.fromKm),
     name: ferry.name && isProperName(ferry.name) ? ferry.name : placesAtEnds(path, near, ferry),
     km: roundKm(roundKm(ferry.toKm) - roundKm(ferry.fromKm)),
   }));
-  const borderMarks = path.countries.flatMap(({ countryCode: to, fromKm: km }, index) => {
+  for (const [index, { countryCode: to, fromKm: km }] of path.countries.entries()) {
     const from = path.countries[index - 1]?.countryCode ?? to;
-    if (from === to) {
-      return [];
+    if (from !== to) {
+      const aboard = ferries.find(({ fromKm, toKm }) => fromKm <= km && km <= toKm);
+      const name =
+        postName(path, near, km) ?? placesAtEnds(path, near, aboard ?? { fromKm: km, toKm: km });
+      marks.push({ kind: 'border', ...spotAt(path, km), name, from, to });
     }
-    const aboard = ferries.find(({ fromKm, toKm }) => fromKm <= km && km <= toKm);
-    const name =
-      postName(path, near, km) ?? placesAtEnds(path, near, aboard ?? { fromKm: km, toKm: km });
-    return { kind: 'border' as const, ...spotAt(path, km), name, from, to };
-  });
-  return [...ferryMarks, ...borderMarks];
+    yield;
+  }
+  return marks;
 }
 
 function isProperName(name: string): boolean {

@@ -1,5 +1,5 @@
 import type { RoadLeg } from '../contract/index.ts';
-import { encodePolyline } from '../geo/index.ts';
+import { encodePolyline, type Line } from '../geo/index.ts';
 import { sumBy, visitedCountries } from '../itinerary/index.ts';
 import type { VehicleType } from '../records/index.ts';
 import { crossingMarks } from './crossings.ts';
@@ -8,10 +8,13 @@ import { heightProfile } from './profile.ts';
 import { roadside } from './roadside.ts';
 import { simplify } from './simplify.ts';
 import { spansAndParts } from './spans.ts';
+import type { Steps } from '../steps/index.ts';
 import { tollMarks } from './tolls.ts';
 
 /** Raise it when the same map would give other legs, so that phones ask for theirs again. */
 export const LEG_RULES_VERSION = 1;
+
+const POINTS_PER_STEP = 1000;
 
 interface Journey {
   vehicle: VehicleType;
@@ -21,31 +24,42 @@ interface Journey {
 }
 
 /** All that a leg knows of the path that was found for it. */
-export function describePath(
+export function* describePath(
   found: Path,
   near: PlacesNear,
   journey: Journey,
-): Omit<RoadLeg, 'offRoadKm' | 'build'> {
+): Steps<Omit<RoadLeg, 'offRoadKm' | 'build'>> {
   const path = withoutBriefVisits(found, journey);
-  const { spans, parts } = spansAndParts(path, journey.vehicle);
-  const { fuelAtKm, fuelMarks, towns } = roadside(path, near);
+  const { spans, parts } = yield* spansAndParts(path, journey.vehicle);
+  const { fuelAtKm, fuelMarks, towns } = yield* roadside(path, near);
   const { countryCode } = path.countries[0]!;
   return {
     state: 'ok',
     distanceKm: roundKm(path.lengthKm),
     durationMin: sumBy(parts, part => part.minutes),
-    polyline: encodePolyline(simplify(path)),
+    polyline: yield* encodeLine(yield* simplify(path)),
     parts: parts.length > 0 ? parts : [{ countryCode, km: 0, minutes: 0, ferry: false }],
     fuelAtKm,
     towns,
     spans,
     marks: [
       ...fuelMarks,
-      ...tollMarks(path, near, journey.vehicle),
-      ...crossingMarks(path, near),
+      ...(yield* tollMarks(path, near, journey.vehicle)),
+      ...(yield* crossingMarks(path, near)),
     ].sort(byKm),
-    heights: path.heights && heightProfile(path.heights),
+    heights: path.heights && (yield* heightProfile(path.heights)),
   };
+}
+
+/** A point is written as a step from the last, so each piece is encoded after that one. */
+function* encodeLine(line: Line): Steps<string> {
+  let encoded = encodePolyline([line[0]!]);
+  for (let last = 0; last < line.length - 1; last += POINTS_PER_STEP) {
+    const piece = encodePolyline(line.slice(last, last + POINTS_PER_STEP + 1));
+    encoded += piece.slice(encodePolyline([line[last]!]).length);
+    yield;
+  }
+  return encoded;
 }
 
 function withoutBriefVisits(path: Path, { fromCountry, toCountry }: Journey): Path {

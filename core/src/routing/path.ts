@@ -39,8 +39,12 @@ export interface Path extends MeasuredLine {
 }
 
 export interface PlacesNear extends PlacesAround {
-  /** The places within `withinKm` of a line, each once. */
-  along(line: MeasuredLine, withinKm: number, kinds: readonly PlaceKind[]): PlaceOnLine[];
+  /** The places within `withinKm` of a line, each once, with a null for each step that finds none. */
+  eachAlong(
+    line: MeasuredLine,
+    withinKm: number,
+    kinds: readonly PlaceKind[],
+  ): Iterable<PlaceOnLine | null>;
 }
 
 /** To ten metres. */

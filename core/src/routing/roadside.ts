@@ -9,10 +9,15 @@ import { toLonLat } from '../geo/index.ts';
 import { nearestTown } from '../places/index.ts';
 import type { Point } from '../records/index.ts';
 import { byKm, countryAtKm, ferriesOf, roundKm, type Path, type PlacesNear } from './path.ts';
+import type { Steps } from '../steps/index.ts';
 
 const ROADSIDE_KM = 2;
 /** A town is mapped by its centre, which a bypass keeps well away from. */
 const TOWN_CENTRE_KM = 5;
+const WANTED: [withinKm: number, kinds: PlaceKind[]][] = [
+  [TOWN_CENTRE_KM, [...TOWN_KINDS]],
+  [ROADSIDE_KM, ['fuel']],
+];
 const PEOPLE_TO_HAVE_BEDS = 2000;
 const PEOPLE_TO_HAVE_FUEL = 10_000;
 /** Closer than these, a second station or town tells the traveller nothing new. */
@@ -31,19 +36,25 @@ interface Roadside {
 }
 
 /** Where along a road there is fuel, and a place to sleep. What lies over a border does not count. */
-export function roadside(path: Path, near: PlacesNear): Roadside {
+export function* roadside(path: Path, near: PlacesNear): Steps<Roadside> {
   const ferries = ferriesOf(path);
   const isInReach = ({ atKm, countryCode }: PlaceOnLine): boolean =>
     (countryCode === null || countryCode === countryAtKm(path, atKm)) &&
     !ferries.some(({ fromKm, toKm }) => atKm > fromKm + ROADSIDE_KM && atKm < toKm - ROADSIDE_KM);
-  const places = [
-    ...near.along(path, TOWN_CENTRE_KM, [...TOWN_KINDS]).filter(isWorthTheTurn),
-    ...near.along(path, ROADSIDE_KM, ['fuel']),
-  ].filter(isInReach);
+  const places: PlaceOnLine[] = [];
+  for (const [withinKm, kinds] of WANTED) {
+    for (const place of near.eachAlong(path, withinKm, kinds)) {
+      if (place && isWorthTheTurn(place) && isInReach(place)) {
+        places.push(place);
+      }
+      yield;
+    }
+  }
   const stations = spacedStations(places);
-  return {
-    fuelAtKm: stations.map(station => roundKm(station.atKm)),
-    fuelMarks: worthNaming(stations).map(station => ({
+  const fuelMarks: MarkOf<'fuel'>[] = [];
+  for (const station of worthNaming(stations)) {
+    yield;
+    fuelMarks.push({
       kind: 'fuel',
       lat: station.lat,
       lon: station.lon,
@@ -51,17 +62,15 @@ export function roadside(path: Path, near: PlacesNear): Roadside {
       ...(station.kind === 'fuel'
         ? { name: station.name || null, near: townNear(path, near, station) }
         : { name: null, near: station.name }),
-    })),
-    towns: mainTowns(places).map(({ name, lat, lon, atKm, kind, population }) => ({
-      name,
-      lat,
-      lon,
-      atKm: roundKm(atKm),
-      kind,
-      population,
-      campsites: near.around([lon, lat], TOWN_CENTRE_KM, ['campsite']).length,
-    })),
-  };
+    });
+  }
+  const towns: LegTown[] = [];
+  for (const { name, lat, lon, atKm, kind, population } of yield* mainTowns(places)) {
+    yield;
+    const campsites = near.around([lon, lat], TOWN_CENTRE_KM, ['campsite']).length;
+    towns.push({ name, lat, lon, atKm: roundKm(atKm), kind, population, campsites });
+  }
+  return { fuelAtKm: stations.map(station => roundKm(station.atKm)), fuelMarks, towns };
 }
 
 export function townNear(
@@ -102,12 +111,13 @@ function worthNaming(stations: PlaceOnLine[]): PlaceOnLine[] {
 }
 
 /** Of settlements that crowd together, only the largest. */
-function mainTowns(places: PlaceOnLine[]): Settlement[] {
+function* mainTowns(places: PlaceOnLine[]): Steps<Settlement[]> {
   const towns: Settlement[] = [];
   for (const place of places.filter(isSettlement).sort(bySize)) {
     if (towns.every(town => Math.abs(town.atKm - place.atKm) >= TOWN_SPACING_KM)) {
       towns.push(place);
     }
+    yield;
   }
   return towns.sort(byKm);
 }

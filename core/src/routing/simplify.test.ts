@@ -2,10 +2,11 @@ import { measureLine, projectOnLine } from '../geo/index.ts';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { simplify } from './simplify.ts';
+import { atOnce } from '../steps/index.ts';
 
 it('keeps only the ends of a straight road', () => {
   const line = Array.from({ length: 1000 }, (_, index) => [-60 + index / 1000, -30]);
-  expect(simplify(measureLine(line))).toEqual([line[0], line[999]]);
+  expect(atOnce(simplify(measureLine(line)))).toEqual([line[0], line[999]]);
 });
 
 it('keeps the turning point of a road that doubles back', () => {
@@ -14,7 +15,7 @@ it('keeps the turning point of a road that doubles back', () => {
     [-60.1, -30],
     [-60, -30],
   ];
-  expect(simplify(measureLine(line))).toEqual(line);
+  expect(atOnce(simplify(measureLine(line)))).toEqual(line);
 });
 
 it('stays within 5 m and 0.2% of any road', async () => {
@@ -34,7 +35,7 @@ it('stays within 5 m and 0.2% of any road', async () => {
           ];
         }),
       );
-      const lean = measureLine(simplify(road));
+      const lean = measureLine(atOnce(simplify(road)));
       expect(lean.lengthKm).toBeGreaterThanOrEqual(road.lengthKm * 0.998);
       expect(Math.max(...road.line.map(vertex => projectOnLine(lean, vertex).offKm))).toBeLessThan(
         0.0051,

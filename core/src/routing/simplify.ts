@@ -5,24 +5,28 @@ import {
   type Line,
   type MeasuredLine,
 } from '../geo/index.ts';
+import type { Steps } from '../steps/index.ts';
 
-const MAX_DEVIATION_KM = 0.005;
-/** Phones measure along the line to place nights and fuel, so bends must not be cut short. */
-const MAX_SHORTENING = 0.002;
+/** Phones measure along a leg's line to place nights and fuel, so bends must not be cut short. */
+const LEG_LIMITS = { offKm: 0.005, shortening: 0.002 };
+const VERTICES_PER_STEP = 64;
 
 /** Douglas and Peucker's method, with a limit on lost length as well as on distance. */
-export function simplify({ line, kmAt }: MeasuredLine): Line {
+export function* simplify({ line, kmAt }: MeasuredLine, most = LEG_LIMITS): Steps<Line> {
   const kept = [line[0]!];
   const ends = [line.length - 1];
   let first = 0;
   while (ends.length > 0) {
     const last = ends.at(-1)!;
+    if (last - first > VERTICES_PER_STEP) {
+      yield;
+    }
     const { index, offKm } = farthestBetween(line, first, last);
     const isStraight =
       last - first < 2 ||
-      (offKm <= MAX_DEVIATION_KM &&
+      (offKm <= most.offKm &&
         kmBetween(line[first]!, line[last]!) >=
-          (kmAt[last]! - kmAt[first]!) * (1 - MAX_SHORTENING));
+          (kmAt[last]! - kmAt[first]!) * (1 - most.shortening));
     if (isStraight) {
       kept.push(line[last]!);
       first = ends.pop()!;

@@ -3,6 +3,7 @@ import type { VehicleType } from '../records/index.ts';
 import { drivingMinutes, windowsIn } from './driving-time.ts';
 import { roundKm, type Edge, type KmRange, type Path } from './path.ts';
 import { thinReadings, type Reading } from './profile.ts';
+import type { Steps } from '../steps/index.ts';
 
 /** Shorter ones are roundabouts, slip roads and bridges, and count towards the road round them. */
 const LEAST_SPAN_KM = 0.4;
@@ -19,7 +20,10 @@ interface SameRoad extends Omit<Edge, 'minutes'> {
 }
 
 /** A leg's spans, and the parts that they add up to. */
-export function spansAndParts(path: Path, vehicle: VehicleType): Pick<RoadLeg, 'spans' | 'parts'> {
+export function* spansAndParts(
+  path: Path,
+  vehicle: VehicleType,
+): Steps<Pick<RoadLeg, 'spans' | 'parts'>> {
   const spans: Span[] = [];
   const parts: LegPart[] = [];
   const driveTo = stopwatchOn(path.edges);
@@ -32,9 +36,10 @@ export function spansAndParts(path: Path, vehicle: VehicleType): Pick<RoadLeg, '
       const minutes = driveTo(toKm);
       elapsed += ferry ? minutes : drivingMinutes(path, { fromKm, toKm, minutes }, vehicle);
       times.push([toKm, elapsed]);
+      yield;
     }
     // The running totals are rounded, and not each span, so that spans still add up to the whole.
-    const cuts = thinReadings(times, PACE_TOLERANCE_MINUTES).map(([atKm, minutes]) => ({
+    const cuts = (yield* thinReadings(times, PACE_TOLERANCE_MINUTES)).map(([atKm, minutes]) => ({
       km: roundKm(atKm),
       minutes: Math.round(minutes),
     }));

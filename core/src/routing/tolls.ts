@@ -2,6 +2,7 @@ import type { MarkOf } from '../contract/index.ts';
 import type { VehicleType } from '../records/index.ts';
 import { spotAt, type Path, type PlacesNear } from './path.ts';
 import { townNear } from './roadside.ts';
+import type { Steps } from '../steps/index.ts';
 
 type Toll = MarkOf<'toll'>;
 
@@ -28,7 +29,7 @@ const THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const SMALL_CURRENCIES = ['ARS', 'CLP', 'COP', 'PYG'];
 
 /** A mark for each plaza that the path drives through. */
-export function tollMarks(path: Path, near: PlacesNear, vehicle: VehicleType): Toll[] {
+export function* tollMarks(path: Path, near: PlacesNear, vehicle: VehicleType): Steps<Toll[]> {
   const tolls: Toll[] = [];
   for (const { atKm, name, charge } of path.booths) {
     const price = charge === null ? null : priceOf(charge, vehicle);
@@ -39,6 +40,7 @@ export function tollMarks(path: Path, near: PlacesNear, vehicle: VehicleType): T
     } else {
       const spot = spotAt(path, atKm);
       tolls.push({ kind: 'toll', ...spot, name, near: townNear(path, near, spot), price });
+      yield;
     }
   }
   return tolls;

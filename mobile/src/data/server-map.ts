@@ -20,6 +20,7 @@ export const useServerMap = create<ServerMap>(() => ({
   roads: 'osm',
   build: null,
   tileBuild: null,
+  cellBuild: null,
 }));
 
 /** As a query's `meta`, it has the query asked again on a new map. The old answer shows meanwhile. */

@@ -6,8 +6,8 @@ import { create as createTar } from 'tar';
 import { graphArchive, writeGraphChecksum } from '../../map-data/graph-archive.ts';
 
 const INDEX = 'index.bin';
-const INDEX_ENTRY_BYTES = 16;
-const TAR_BLOCK_BYTES = 512;
+export const INDEX_ENTRY_BYTES = 16;
+export const TAR_BLOCK_BYTES = 512;
 
 /** A file in a tar takes one block for its header, then whole blocks for its content. */
 const bytesInTar = (size: number): number =>

@@ -2,12 +2,12 @@ import type { Surface } from '@sulear/core/contract';
 import { encodePolyline, projectOnLine, toLonLat } from '@sulear/core/geo';
 import { sumBy } from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
-import type { Edge } from '@sulear/core/routing';
+import { turningPoints, type Edge, type LegQuestion } from '@sulear/core/routing';
 import type { Query } from '@valhallajs/valhallajs';
 import type { RoadFacts } from '../../map-data/road-facts.ts';
-import { routeQuery, type LegQuestion } from '../engine/route-query.ts';
+import { routeQuery } from '../engine/route-query.ts';
 import type { RoutingEngine, ValhallaEdge } from '../engine/routing-engine.ts';
-import { turningPoints, type Road } from './road.ts';
+import type { Road } from './road.ts';
 
 export interface TracedEdge extends Edge {
   /** In a tunnel, on a bridge or aboard a ferry. */
@@ -15,6 +15,7 @@ export interface TracedEdge extends Edge {
 }
 
 type Nature = Pick<TracedEdge, 'ref' | 'surface' | 'offGround'>;
+type EdgeTags = Omit<ValhallaEdge, 'length' | 'end_node'>;
 
 const ATTRIBUTES = [
   'edge.way_id',
@@ -131,7 +132,7 @@ function placeEdges(
   });
 }
 
-function natureOf(edge: ValhallaEdge, facts: RoadFacts): Nature {
+export function natureOf(edge: EdgeTags, facts: RoadFacts): Nature {
   const { ref, surface } = facts.ofWay(edge.way_id);
   const isFerry = edge.use.endsWith('ferry');
   return {
@@ -142,7 +143,7 @@ function natureOf(edge: ValhallaEdge, facts: RoadFacts): Nature {
 }
 
 /** Valhalla knows that a track is unpaved, but it calls any other road with no surface paved. */
-function unmappedSurface({ unpaved, road_class }: ValhallaEdge): Surface {
+function unmappedSurface({ unpaved, road_class }: EdgeTags): Surface {
   if (unpaved) {
     return 'unpaved';
   }

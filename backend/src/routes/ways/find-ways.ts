@@ -1,14 +1,19 @@
 import { isMuchShorter, MAX_WAYS, type LegAnswer, type Way } from '@sulear/core/contract';
 import { leastRoadKm, positionAt, straightLineKm, toPoint } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
-import { labelWays, roundKm } from '@sulear/core/routing';
-import { routeQuery, type LegQuestion } from '../engine/route-query.ts';
+import {
+  findOpenRoad,
+  labelWays,
+  roundKm,
+  withLeastGravel,
+  type LegQuestion,
+} from '@sulear/core/routing';
+import { routeQuery } from '../engine/route-query.ts';
 import type { RoutingEngine } from '../engine/routing-engine.ts';
 import { computeLeg, describeRoad } from '../leg/compute-leg.ts';
 import { crossingsOn, shutPoints } from '../leg/crossings.ts';
-import { withLeastGravel } from '../leg/least-gravel.ts';
 import type { LegSources } from '../leg/leg-sources.ts';
-import { findOpenRoad } from '../leg/open-road.ts';
+import { searchOn } from '../leg/road-search.ts';
 import { toRoad, type Road } from '../leg/road.ts';
 import { isWorthOffering, SHORT_CUT } from './compare-roads.ts';
 import { holdRoad, type HeldRoad } from './hold-road.ts';
@@ -38,7 +43,11 @@ function roundCrossings(
   usual: Road,
 ): Promise<Road | null>[] {
   const round = (crossings: Point[], shut: Point[]): Promise<Road | null> =>
-    findOpenRoad(engine, { ...question, closed: [...(question.closed ?? []), ...crossings] }, shut);
+    findOpenRoad(
+      searchOn(engine),
+      { ...question, closed: [...(question.closed ?? []), ...crossings] },
+      shut,
+    );
   const crossings = choosableCrossings(question, usual);
   if (crossings.length !== 1) {
     return crossings.slice(0, MOST_CROSSINGS_TRIED).map(one => round([one], [one]));
@@ -60,7 +69,7 @@ async function roundMiddle(
 ): Promise<Road | null> {
   const middle = MIDDLE_SHARES.map(share => toPoint(positionAt(usual, usual.lengthKm * share)));
   return choosableCrossings(question, usual).length === 0
-    ? findOpenRoad(engine, question, middle)
+    ? findOpenRoad(searchOn(engine), question, middle)
     : null;
 }
 
@@ -80,7 +89,7 @@ async function waysAsAsked(question: LegQuestion, sources: LegSources): Promise<
     return leg.state === 'ok' ? [{ ...leg, via: [], label: null }] : [];
   }
   const { engine } = sources;
-  const first = findOpenRoad(engine, question);
+  const first = findOpenRoad(searchOn(engine), question);
   const parallel = ahead(engine.route({ ...routeQuery(question), alternates: 2 }));
   const usual = await first;
   if (!usual) {
@@ -90,7 +99,7 @@ async function waysAsAsked(question: LegQuestion, sources: LegSources): Promise<
     held && { ...held, leg: await describeRoad(held.road, question, sources) };
   const mayCutShort = leastRoadKm(question.from, question.to) <= usual.lengthKm * SHORT_CUT;
   const searches = [
-    mayCutShort ? ahead(findOpenRoad(engine, { ...question, shortest: true })) : null,
+    mayCutShort ? ahead(findOpenRoad(searchOn(engine), { ...question, shortest: true })) : null,
     ...roundCrossings(engine, question, usual).map(ahead),
     ahead(parallel.then(best => (best?.alternates ?? []).map(other => toRoad(other, question)))),
     ahead(roundMiddle(engine, question, usual)),
@@ -124,14 +133,14 @@ export async function findShorterKm(
   engine: RoutingEngine,
   question: LegQuestion,
 ): Promise<number | null> {
-  const usual = await findOpenRoad(engine, question);
+  const usual = await findOpenRoad(searchOn(engine), question);
   if (!usual || !isMuchShorter(leastRoadKm(question.from, question.to), usual.lengthKm)) {
     return null;
   }
   const qualifies = (road?: Road | null): road is Road =>
     !!road && isMuchShorter(road.lengthKm, usual.lengthKm) && isWorthOffering(road, [usual]);
   const free = { ...question, via: [] };
-  const shortest = await findOpenRoad(engine, { ...free, shortest: true });
+  const shortest = await findOpenRoad(searchOn(engine), { ...free, shortest: true });
   const held = qualifies(shortest) ? await holdRoad(engine, free, shortest, usual) : null;
   return qualifies(held?.road) ? roundKm(held.road.lengthKm) : null;
 }

@@ -1,12 +1,11 @@
 import { positionAt, roundedPoint } from '@sulear/core/geo';
 import { leastBy } from '@sulear/core/itinerary';
 import { MAX_VIA, type Point } from '@sulear/core/records';
-import type { KmRange } from '@sulear/core/routing';
-import type { LegQuestion } from '../engine/route-query.ts';
+import { findRoad, turningPoints, type KmRange, type LegQuestion } from '@sulear/core/routing';
 import type { RoutingEngine } from '../engine/routing-engine.ts';
 import { shutPoints } from '../leg/crossings.ts';
-import { findRoad } from '../leg/find-road.ts';
-import { turningPoints, type Road } from '../leg/road.ts';
+import { searchOn } from '../leg/road-search.ts';
+import type { Road } from '../leg/road.ts';
 import { apartFrom, kmOf } from './compare-roads.ts';
 
 /** A road as the engine gives it when asked through `via`, with nothing closed. */
@@ -83,8 +82,8 @@ export async function holdRoad(
     const via = [...places].sort((a, b) => a - b).map(km => roundedPoint(positionAt(wanted, km)));
     const back = { ...question, from: question.to, to: question.from, via: via.toReversed() };
     const roads = await Promise.all([
-      findRoad(engine, { ...question, via }),
-      ...(tries > 0 || takesLesserRoads(wanted) ? [findRoad(engine, back)] : []),
+      findRoad(searchOn(engine), { ...question, via }),
+      ...(tries > 0 || takesLesserRoads(wanted) ? [findRoad(searchOn(engine), back)] : []),
     ]);
     strayed = roads.find((road, index) => !follows(road, index === 0 ? via : back.via));
     if (strayed === undefined) {

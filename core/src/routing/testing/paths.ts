@@ -1,5 +1,6 @@
 import { KM_PER_DEGREE, kmBetween, measureLine } from '../../geo/index.ts';
 import { describePath } from '../describe-path.ts';
+import { atOnce } from '../../steps/index.ts';
 
 /** A straight road north. An edge is `[km, minutes, fields]`, and a country `[code, up to km]`. */
 export function straightPath(edges, { countries = [['AR']], ...fields } = {}) {
@@ -39,7 +40,7 @@ export function legOf(path, places = [], vehicle = 'car') {
   const within = (list, km, kinds) =>
     list.filter(place => place.offKm <= km && kinds.includes(place.kind));
   const near = {
-    along: (_, km, kinds) => within(all, km, kinds),
+    eachAlong: (_, km, kinds) => within(all, km, kinds),
     around: (position, km, kinds) =>
       within(
         all.map(place => ({ ...place, offKm: kmBetween(position, [place.lon, place.lat]) })),
@@ -47,7 +48,7 @@ export function legOf(path, places = [], vehicle = 'car') {
         kinds,
       ).sort((a, b) => a.offKm - b.offKm),
   };
-  return describePath(path, near, { vehicle, fromCountry: null, toCountry: null });
+  return atOnce(describePath(path, near, { vehicle, fromCountry: null, toCountry: null }));
 }
 
 export const marksOf = (leg, kind) => leg.marks.filter(mark => mark.kind === kind);

@@ -1,10 +1,13 @@
-import { placesInOrder, projectOnLine, straightLineKm, toLonLat } from '@sulear/core/geo';
-import type { Point } from '@sulear/core/records';
-import type { LegQuestion } from '../engine/route-query.ts';
-import type { RoutingEngine } from '../engine/routing-engine.ts';
-import { shutPoints } from './crossings.ts';
+import { projectOnLine, straightLineKm, toLonLat } from '../geo/index.ts';
+import type { Point } from '../records/index.ts';
 import { findRoad } from './find-road.ts';
-import { turningPoints, type Road } from './road.ts';
+import {
+  turningPoints,
+  viaAtKm,
+  type FoundRoad,
+  type LegQuestion,
+  type RoadSearch,
+} from './road.ts';
 
 /** A border town can have a crossing in every street. Valhalla takes 50. */
 const MAX_SHUT_POINTS = 48;
@@ -18,18 +21,18 @@ const MAX_STRETCH = 1.15;
  * The road that keeps off the closed spots. One that never came near them is left as it is. The
  * points at which it meets them are added to `shut`, so that a later search need not find them again.
  */
-export async function findOpenRoad(
-  engine: RoutingEngine,
+export async function findOpenRoad<Road extends FoundRoad>(
+  search: RoadSearch<Road>,
   question: LegQuestion,
   shut: Point[] = [],
 ): Promise<Road | null> {
-  const { via = [], closed } = question;
+  const { via = [], closed = [] } = question;
   const through = (points: readonly Point[]): Promise<Road | null> =>
-    findRoad(engine, { ...question, via: points, shut });
+    findRoad(search, { ...question, via: points, shut });
 
   /** Shuts each road at the very point where it meets a closure, so the roads beside it stay open. */
   async function goRound(road: Road | null, points: readonly Point[]): Promise<Road | null> {
-    const met = road ? shutPoints(road, closed) : [];
+    const met = road ? await search.shutPoints(road, closed) : [];
     if (met.length === 0) {
       return road;
     }
@@ -44,7 +47,7 @@ export async function findOpenRoad(
   }
 
   const held = await through(via);
-  const met = held && via.length > 0 ? shutPoints(held, closed) : [];
+  const met = held && via.length > 0 ? await search.shutPoints(held, closed) : [];
   if (!held || met.length === 0) {
     return goRound(held, via);
   }
@@ -52,10 +55,10 @@ export async function findOpenRoad(
   // The points on either side of a closed pass would lead up to it and back down.
   const free = await goRound(await through([]), []);
   const metAtKm = met.map(point => projectOnLine(held, toLonLat(point)).atKm);
-  const viaAtKm = placesInOrder(held, via.map(toLonLat));
+  const kms = viaAtKm(held, via);
   let tried = Infinity;
   for (const km of LET_GO_KM) {
-    const kept = via.filter((_, index) => metAtKm.every(at => Math.abs(viaAtKm[index]! - at) > km));
+    const kept = via.filter((_, index) => metAtKm.every(at => Math.abs(kms[index]! - at) > km));
     if (free && kept.length > 0 && kept.length < tried && shut.length <= MAX_SHUT_POINTS) {
       tried = kept.length;
       const road = await goRound(await through(kept), kept);

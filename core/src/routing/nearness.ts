@@ -4,7 +4,7 @@ import {
   type LonLat,
   type MeasuredLine,
   type Projection,
-} from '@sulear/core/geo';
+} from '../geo/index.ts';
 
 const LEAF_SEGMENTS = 8;
 /** A piece of line is opened only if it could come this much nearer. */

@@ -1,6 +1,6 @@
-import type { LegAnswer } from '@sulear/core/contract';
-import { sumBy } from '@sulear/core/itinerary';
-import type { LegQuestion } from '../engine/route-query.ts';
+import type { LegAnswer } from '../contract/index.ts';
+import { sumBy } from '../itinerary/index.ts';
+import type { LegQuestion } from './road.ts';
 
 /** No more than the track to a stop, which is not worth a second search. */
 const LITTLE_GRAVEL_KM = 2;
