@@ -36,6 +36,11 @@ export function minorUnits(currency: string): number {
   return THOUSANDTHS.has(currency) ? 3 : 2;
 }
 
+/** Its prices run to thousands and never to three decimals, so "15.000" has one meaning. */
+export function isCountedInThousands(currency: string): boolean {
+  return NO_CENTS.has(currency) || currency === 'ARS' || currency === 'COP';
+}
+
 // A currency's code starts with its country's, except where it is shared.
 const SHARED_CURRENCIES = {
   USD: 'AS BQ EC FM GU IO MH MP PA PR PW SV TC TL VG VI',

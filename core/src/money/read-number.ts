@@ -1,5 +1,5 @@
 import type { Decimal } from '../records/index.ts';
-import { isCurrency } from './currencies.ts';
+import { isCountedInThousands, isCurrency } from './currencies.ts';
 import { Exact } from './decimal.ts';
 import { SEPARATORS, type Language } from './format.ts';
 
@@ -16,7 +16,22 @@ const PER_LITRE = /\/(l|lt|litro|litre|liter)$/i;
 /** Receipts in Chile and Argentina close a whole amount so: "$1.400.-". */
 const CLOSING_DASH = /[.,]-$/;
 const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(\1\d{3})*$/;
-const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const AMBIGUOUS = /^((?:\D*[^\d.,])?(?:s\.)?[1-9]\d{0,2})[.,](\d{3})(\D*)$/i;
+const GUARANI = /^(gs|₲|guaran)/i;
+
+/** The text with "15.000" or "15,000" settled as fifteen thousand. */
+export function asThousands(text: string): string {
+  return text.replace(AMBIGUOUS, '$1$2$3');
+}
+
+/** The text with "40.125" or "40,125" settled as a little over forty. */
+export function asDecimals(text: string): string {
+  return text.replace(AMBIGUOUS, (_, whole, fraction, label) => `${whole}.${fraction}0${label}`);
+}
+
+function meansThousands(label: string): boolean {
+  return GUARANI.test(label) || isCountedInThousands(label.replace(/[ $]/g, '').toUpperCase());
+}
 
 function isLabel(text: string): boolean {
   const label = text.replace(/ /g, '').replace(PER_LITRE, '');
@@ -41,18 +56,18 @@ function readDigits(digits: string, language: Language): Decimal | null {
 
 /**
  * A number as people type it ("1.234,56", "1,234.56", "R$ 80"), or null when it is unreadable.
- * The language settles "5.000". A negative keeps its sign, so that a form can say what is wrong.
+ * The language settles "5.000", unless its label does. A negative keeps its sign, so that a form
+ * can say what is wrong.
  */
 export function readNumber(text: string, language: Language): Decimal | null {
-  const typed = text
-    .replace(/[\s\u200b-\u200f]+/g, ' ')
-    .trim()
-    .replace(CLOSING_DASH, '');
+  const whole = text.replace(/[\s\u200b-\u200f]+/g, ' ').trim();
+  const typed = whole.replace(CLOSING_DASH, '');
   const [, before = '', digits, after = ''] =
     (typed.length <= MAX_LENGTH && TYPED.exec(typed)) || [];
   if (!digits || !isLabel(before.replace(MINUS, '').replace('+', '')) || !isLabel(after)) {
     return null;
   }
-  const value = readDigits(digits, language);
+  const isGrouped = typed !== whole || [before, after.trim()].some(meansThousands);
+  const value = readDigits(isGrouped ? asThousands(digits) : digits, language);
   return value && value !== '0' && MINUS.test(before) ? `-${value}` : value;
 }

@@ -8,12 +8,17 @@ import { TextField, type TextFieldProps } from './TextField';
 // "5.000" is five thousand to one traveller and five to another.
 const MAY_BE_GROUPED = /\d[.,]\d{3}(?!\d)/;
 
+interface NumberFieldProps extends TextFieldProps {
+  /** What its schema makes of such a text first, where only one reading can be meant. */
+  settle?: (text: string) => string;
+}
+
 /** Holds text; its schema reads it with `typedDecimal` or `typedNumber`. */
-export function NumberField({ hint, ...field }: TextFieldProps): ReactNode {
+export function NumberField({ hint, settle = String, ...field }: NumberFieldProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const typed: string = useWatch({ name: field.name });
-  const reading = MAY_BE_GROUPED.test(typed) ? readNumber(typed, format.language) : null;
+  const reading = MAY_BE_GROUPED.test(typed) ? readNumber(settle(typed), format.language) : null;
   return (
     <TextField
       inputMode="decimal"

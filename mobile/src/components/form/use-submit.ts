@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { describeFailure } from '../ui/feedback';
+import { fieldToCorrect } from './doubts';
 
 interface Submission {
   submit: () => Promise<void>;
@@ -18,6 +19,11 @@ export function useSubmit<Typed extends FieldValues, Values>(
   const [failure, setFailure] = useState<string | null>(null);
   const underWay = useRef(false);
 
+  async function saveIfMeant(values: Values): Promise<unknown> {
+    const field = await fieldToCorrect(form.control);
+    return field ? form.setFocus(field as Path<Typed>) : save(values);
+  }
+
   async function submit(): Promise<void> {
     if (underWay.current) {
       return;
@@ -25,7 +31,7 @@ export function useSubmit<Typed extends FieldValues, Values>(
     underWay.current = true;
     setFailure(null);
     try {
-      await form.handleSubmit(values => save(values), onRefused)();
+      await form.handleSubmit(saveIfMeant, onRefused)();
     } catch (error) {
       setFailure(describeFailure(error));
       onRefused?.();

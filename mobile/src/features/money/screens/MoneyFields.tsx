@@ -12,7 +12,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { OptionPicker } from '../../../platform/OptionPicker';
 import { fonts, space, typography } from '../../../theme';
-import type { MoneyForm } from './typed-money';
+import { settleAmount, type MoneyForm } from './typed-money';
 
 type MoneyFieldsProps = Omit<TextFieldProps, 'name'>;
 
@@ -37,6 +37,7 @@ export function MoneyFields(amount: MoneyFieldsProps): ReactNode {
         <NumberField
           name="money.amount"
           prefix={symbol === field.value ? undefined : symbol}
+          settle={text => settleAmount(text, field.value)}
           style={styles.amount}
           {...amount}
         />

@@ -1,8 +1,18 @@
-import { currencySymbol, formatRate, HOME_CURRENCY, quoteOf, reciprocal } from '@sulear/core/money';
+import {
+  currencySymbol,
+  formatRate,
+  HOME_CURRENCY,
+  lastOwnRate,
+  quoteOf,
+  rateToAskAbout,
+  reciprocal,
+  type Rated,
+} from '@sulear/core/money';
 import type { Decimal } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useDoubt } from '../../../components/form/doubts';
 import { NumberField } from '../../../components/form/NumberField';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
@@ -11,23 +21,16 @@ import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { areRatesOld, publishedRate, useRates } from '../store';
 import type { MoneyForm } from './typed-money';
-import { useRateFiller, type RatedRecord } from './use-rate-filler';
+import { useRateFiller } from './use-rate-filler';
 import { useTypedMoney } from './use-typed-money';
 
 interface RateFieldProps {
   /** The record being edited. */
-  saved?: RatedRecord;
-  /** Newest first. The last rate among them is offered, since cash is changed once and spent for days. */
-  history?: readonly RatedRecord[];
+  saved?: Rated;
+  /** Newest first. The traveller's last own rate among them is offered. */
+  history?: readonly Rated[];
   /** Stays out of sight until there is an amount to convert. */
   onlyWithAmount?: boolean;
-}
-
-// Any nearer, and it is only an earlier day's published rate.
-const CASH_RATE_SPREAD = 0.015;
-
-function isApart(rate: Decimal, published: Decimal | null): boolean {
-  return !published || Math.abs(Number(rate) / Number(published) - 1) > CASH_RATE_SPREAD;
 }
 
 /** The rate of the form's `money`, as people quote it, with where it came from. */
@@ -40,15 +43,29 @@ export function RateField({ saved, history = [], onlyWithAmount }: RateFieldProp
   const { typed, rateToBRL } = useTypedMoney();
   const { currency, direction } = typed;
   const fill = useRateFiller(currency, saved);
+  const rates = cached?.rates ?? null;
+  const last = lastOwnRate(history, currency, rates);
+  const quoted = (rate: Decimal): string => formatRate(rate, currency, format.language);
+  const isHidden =
+    currency === HOME_CURRENCY || (onlyWithAmount && !typed.amount.trim() && !refused);
+  const isNew = !isHidden && rateToBRL !== last && rateToBRL !== saved?.rateToBRL;
+  const usualRate = isNew && rateToAskAbout({ currency, rateToBRL }, rates);
+  useDoubt(
+    'money.rate',
+    usualRate
+      ? {
+          title: t('money.rateDoubt'),
+          message: t('money.rateDoubtWhy', { typed: quoted(rateToBRL!), usual: quoted(usualRate) }),
+        }
+      : null,
+  );
 
-  if (currency === HOME_CURRENCY || (onlyWithAmount && !typed.amount.trim() && !refused)) {
+  if (isHidden) {
     return null;
   }
 
   const published = publishedRate(currency);
-  const last = history.find(record => record.currency === currency)?.rateToBRL;
   const date = cached ? format.date(cached.date) : '';
-  const quoted = (rate: Decimal): string => formatRate(rate, currency, format.language);
   const [one, many] =
     direction === 'perReal' ? [HOME_CURRENCY, currency] : [currency, HOME_CURRENCY];
 
@@ -100,9 +117,7 @@ export function RateField({ saved, history = [], onlyWithAmount }: RateFieldProp
       {published
         ? offer(published, t('money.usePublished', { date, rate: quoted(published) }))
         : null}
-      {last && isApart(last, published)
-        ? offer(last, t('money.useLast', { rate: quoted(last) }))
-        : null}
+      {last ? offer(last, t('money.useLast', { rate: quoted(last) })) : null}
     </Column>
   );
 }

@@ -18,7 +18,8 @@ test.each([
   [{ amount: '0' }, 'amount: mustBePositive'],
   [{ amount: '-5' }, 'amount: negative'],
   [{ amount: '5 mil' }, 'amount: notANumber'],
-  [{ amount: '1,234' }, 'amount: tooManyDecimals:2'],
+  [{ amount: '1,2345' }, 'amount: tooManyDecimals:2'],
+  [{ amount: '1,500', currency: 'UYU' }, 'amount: tooManyDecimals:2'],
   [{ amount: '45,5', currency: 'CLP' }, 'amount: noCents'],
   [{ amount: '9999999999999', direction: 'inReais' }, 'amount: tooManyDigits'],
   [{ currency: 'XYZ' }, 'currency: unknownCurrency'],
@@ -35,4 +36,11 @@ test('a cost that is blank or zero needs no rate', () => {
   const optional = typedMoney(decimalSchema.nullable());
   expect(optional.parse({ ...typed, amount: '', rate: '' }).amount).toBeNull();
   expect(optional.parse({ ...typed, amount: '0', rate: '' }).amount).toBe('0');
+});
+
+test.each(['CLP', 'PYG', 'ARS', 'COP'])('either separator groups thousands of %s', currency => {
+  for (const schema of [required, typedMoney(positiveDecimalSchema, 3)]) {
+    const read = amount => schema.parse({ ...typed, amount, currency }).amount;
+    expect(['15.000', '15,000', '$ 1,444'].map(read)).toEqual(['15000', '15000', '1444']);
+  }
 });

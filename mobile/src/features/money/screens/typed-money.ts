@@ -1,16 +1,21 @@
 import {
+  asThousands,
   Exact,
+  isCountedInThousands,
   isCurrency,
   minorUnits,
   quoteOf,
   rateAfterEdit,
+  readNumber,
   toBRL,
   usualDirection,
+  type Language,
   type Quote,
 } from '@sulear/core/money';
 import { decimalSchema, positiveDecimalSchema, type Decimal } from '@sulear/core/records';
 import { z } from 'zod';
 import { typedDecimal } from '../../../components/form/typed-values';
+import { i18n } from '../../../i18n';
 import type { Format } from '../../../i18n/format';
 import { publishedRate } from '../store';
 
@@ -54,6 +59,16 @@ export function blankMoney(currency: string): Money<null> {
   return { amount: null, currency, rateToBRL: publishedRate(currency) };
 }
 
+export function settleAmount(amount: string, currency: string): string {
+  return isCountedInThousands(currency) ? asThousands(amount) : amount;
+}
+
+/** "1.500" in English would pass for 1.50, though nobody writes that so. */
+function mayMeanThousands(amount: string): boolean {
+  const language = i18n.language as Language;
+  return readNumber(amount, language) !== readNumber(asThousands(amount), language);
+}
+
 function findProblem(
   amount: Decimal,
   rateToBRL: Decimal | null,
@@ -78,7 +93,7 @@ export function typedMoney<Amount extends Decimal | null>(
   amountSchema: z.ZodType<Amount>,
   decimals?: number,
 ): z.ZodType<Money<Amount>, TypedMoney> {
-  return z
+  const read = z
     .object({
       amount: typedDecimal<Decimal | null>(amountSchema),
       currency: z.string().refine(isCurrency, 'unknownCurrency'),
@@ -94,4 +109,14 @@ export function typedMoney<Amount extends Decimal | null>(
       }
       return { amount, currency, rateToBRL } as Money<Amount>;
     });
+  return z
+    .custom<TypedMoney>()
+    .transform((typed, context) => {
+      const amount = settleAmount(typed.amount, typed.currency);
+      if ((decimals ?? minorUnits(typed.currency)) === 2 && mayMeanThousands(amount)) {
+        context.addIssue({ code: 'custom', path: ['amount'], message: 'tooManyDecimals:2' });
+      }
+      return { ...typed, amount };
+    })
+    .pipe(read);
 }

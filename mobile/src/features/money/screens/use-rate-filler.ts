@@ -1,3 +1,4 @@
+import type { Rated } from '@sulear/core/money';
 import type { Decimal } from '@sulear/core/records';
 import { useLayoutEffect, useRef } from 'react';
 import { useFormContext } from 'react-hook-form';
@@ -5,18 +6,13 @@ import { useFormat } from '../../../i18n/format';
 import { publishedRate } from '../store';
 import { moneyText, type MoneyForm } from './typed-money';
 
-export interface RatedRecord {
-  currency: string;
-  rateToBRL: Decimal | null;
-}
-
 /**
  * Puts a rate in the form's field. It does so by itself when the currency changes, and coming back
  * to the currency of the `saved` record brings that record's rate back.
  */
 export function useRateFiller(
   currency: string,
-  saved?: RatedRecord,
+  saved?: Rated,
 ): (rateToBRL: Decimal | null) => void {
   const format = useFormat();
   const { setValue, clearErrors } = useFormContext<MoneyForm>();

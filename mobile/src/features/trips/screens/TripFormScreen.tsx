@@ -17,6 +17,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { useLibrary } from '../../../data/library';
 import { useFormat } from '../../../i18n/format';
 import { useToday } from '../../../platform/today';
+import { LitrePriceField } from '../../money';
 import { confirmAndDeleteTrip, createTrip, updateTrip } from '../actions';
 import { showMyTrips, showTrip } from './show-trip';
 
@@ -96,13 +97,7 @@ export function TripFormScreen({
         optional
       />
       <NumberField name="kmPerLitre" label={t('trips.kmPerLitre')} suffix="km/L" optional />
-      <NumberField
-        name="fuelPriceBRL"
-        label={t('trips.fuelPrice')}
-        prefix="R$"
-        suffix="/L"
-        optional
-      />
+      <LitrePriceField name="fuelPriceBRL" label={t('trips.fuelPrice')} suffix="/L" optional />
       <Notice icon="cash-multiple" message={t('trips.homeCurrency')} />
     </FormScreen>
   );

@@ -17,7 +17,7 @@ import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { useFormat } from '../../../../i18n/format';
 import {
   blankMoney,
-  MoneyFields,
+  LitreMoneyFields,
   moneyText,
   PUMP_DECIMALS,
   RateField,
@@ -78,7 +78,7 @@ export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormP
       onSubmit={save}
       pinned={<ValueInReais />}
       removal={own && { label: t('fuel.useTripPrice'), run: () => store(null) }}>
-      <MoneyFields label={t('fuel.price')} />
+      <LitreMoneyFields label={t('fuel.price')} />
       <RateField saved={own?.ownRate ? own : undefined} />
       {references.length > 0 && (
         <SumCard title={t('fuel.references')}>

@@ -19,6 +19,7 @@ import { Text } from '../../../../components/ui/Text';
 import { useCountAsOpenForm } from '../../../../data/open-forms';
 import { useFormat } from '../../../../i18n/format';
 import { space } from '../../../../theme';
+import { LitrePriceField } from '../../../money';
 import { updateTrip } from '../../../trips';
 
 type FuelNeed = Estimate['fuelNeeds'][number];
@@ -66,10 +67,9 @@ export function FuelQuestions({ trip, needs }: FuelQuestionsProps): ReactNode {
             <NumberField name="kmPerLitre" label={t('fuel.consumption')} suffix="km/L" />
           </Column>
           <Column grow>
-            <NumberField
+            <LitrePriceField
               name="fuelPriceBRL"
               label={t('fuel.price')}
-              prefix="R$"
               returnKeyType="done"
               onSubmitEditing={submit}
             />
