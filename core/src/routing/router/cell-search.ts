@@ -113,7 +113,6 @@ export class CellSearch implements RoadSearch<SavedRoad> {
       const isSaved = (await this.work.cells.graph(cellAt(position))) !== null;
       const suits = (spot: Spot): boolean => isDrivable(spot) && !isLeftOut(spot);
       const spots = isSaved ? await nearestSpots(this.work, position, slackKm, suits) : [];
-      this.hasLackedCells ||= spots.length === 0 && !(await isAllInReachSaved(this.work, position));
       return { position, spots, weightPerKmOff };
     };
   }
@@ -127,6 +126,9 @@ export class CellSearch implements RoadSearch<SavedRoad> {
     const join = (side: number): Promise<SearchEnd> =>
       joiners[side]!(spot => scraps.some(holds => holds(spot)));
     const ends: SearchQuestion['ends'] = [await join(0), await join(1)];
+    for (const { position } of ends.filter(end => end.spots.length === 0)) {
+      this.hasLackedCells ||= !(await isAllInReachSaved(this.work, position));
+    }
     while (ends.every(end => end.spots.length > 0) && scraps.length <= MOST_SCRAPS) {
       const search = new Search(this.work, { ...rules, ends });
       const moves = await search.find();
