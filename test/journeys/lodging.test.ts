@@ -1,3 +1,4 @@
+import { addDays, localDay } from '@sulear/core/calendar';
 import { expect, test } from 'vitest';
 import { figureOf, openSegment, phoneOnSegment, problemAt, shown } from '../support/costs.ts';
 import { lookAt } from '../support/drawn-map.ts';
@@ -48,7 +49,7 @@ test('a mapped campsite replaces the guess, and its cost is logged once', async 
   await phone.see('3 nights with no place yet');
   expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.tap(/^Add lodging at .*San Pedro/);
-  await phone.tap(/^Campsites near/);
+  await phone.tap(/^Places to sleep near/);
   await shown(phone, 'place').first().click();
   expect(await phone.field('Currency').inputValue()).toBe('CLP');
   await phone.field('Cost').fill('45000');
@@ -94,7 +95,7 @@ test('a phone that never had rates picks a saved campsite with no signal, at a t
   await phone.restart();
   await openSegment(phone, 'Lodging');
   await phone.tap(/^Add lodging at .*San Pedro/);
-  await phone.tap(/^Campsites near/);
+  await phone.tap(/^Places to sleep near/);
   await shown(phone, 'place').first().click();
   await phone.field('Cost').fill('18000');
   await phone.see('This phone has no rate for CLP');
@@ -132,4 +133,42 @@ test('a town visited twice asks which visit, and a far entry becomes a stop', as
   await phone.seeNo('from the nearest stop');
   await phone.tap('Route');
   await phone.control(/Uspallata.*2\snights/).waitFor();
+});
+
+test('an entry takes its stop’s nights, moves only when asked, and can take a night on the road', async () => {
+  const stops = ['Santiago', { search: 'Mendoza', nights: 3 }, 'Valparaíso'];
+  const startDate = addDays(localDay(), 30);
+  const phone = await phoneOnSegment(product, 'Lodging', {
+    stops,
+    startDate,
+    dailyDrivingHours: 4,
+  });
+  const onTheRoad = phone.control(/1 night on the road$/);
+  await expect.poll(() => onTheRoad.count()).toBe(2);
+  await phone.see(/^\d+\skm · /);
+
+  await startEntryAt(phone, '-32.9, -68.85');
+  await phone.field('Name').fill('Hotel Plaza');
+  await phone.tap('Save');
+  await stay(phone, 'Hotel Plaza').getByText('3 nights · Mendoza').click();
+  await phone.field('Stop').selectOption({ index: 3 });
+  await phone.see('Move it to Valparaíso?');
+  await phone.tap('Move it');
+  await phone.field('Cost').fill('90000');
+  for (let night = 0; night < 3; night++) {
+    await phone.tap('Decrease: Nights');
+  }
+  await phone.tap('Save');
+  await stay(phone, 'Hotel Plaza').getByText('only an option · Valparaíso').waitFor();
+  expect(await phone.control('Log as expense').count()).toBe(0);
+  const countries = shown(phone, 'lodging').getByRole('heading');
+  expect((await countries.allTextContents()).sort()).toEqual(['Argentina', 'Chile', 'Chile']);
+
+  const [, date] = (await onTheRoad.last().innerText()).match(/(.*) · 1 night/);
+  await onTheRoad.last().click();
+  await phone.field('Name').fill('Refugio');
+  await phone.tap('Save');
+  await stay(phone, 'Refugio').getByText(date).waitFor();
+  expect(await onTheRoad.count()).toBe(1);
+  expect(await phone.accessibilityFaults()).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import type { Itinerary } from '../itinerary/index.ts';
+import type { Itinerary, TripView } from '../itinerary/index.ts';
 import { currencyOf, Exact, HOME_CURRENCY, toBRL } from '../money/index.ts';
 import type {
   BodyInputOf,
@@ -9,10 +9,53 @@ import type {
   LodgingBody,
 } from '../records/index.ts';
 import { lodgingRate } from './lodging.ts';
+import { tiedId, type Payable } from './payables.ts';
 
-/** That of the last stop reached, and reais before the trip starts. */
-export function defaultExpenseCurrency({ lastReached }: Itinerary): string {
-  return currencyOf(lastReached?.countryCode ?? null);
+/**
+ * That of the last expense on the road, or of a stop reached since. Paying ahead does not count, nor,
+ * once a stop is reached, does a currency that no country of the trip uses.
+ */
+export function defaultExpenseCurrency(
+  { content, itinerary }: TripView,
+  today: CalendarDay,
+): string {
+  const { lastReached, countries } = itinerary;
+  const local = countries.map(({ countryCode }) => currencyOf(countryCode));
+  const last = content.expenses.find(
+    paid => paid.date <= today && !tiedId(paid) && (!lastReached || local.includes(paid.currency)),
+  );
+  const { startDate } = content.trip;
+  const since = lastReached?.stop.reachedOn ?? (startDate && startDate <= today ? startDate : '');
+  const isNewer =
+    last &&
+    (last.date === since
+      ? last.updatedAt >= (lastReached?.stop.updatedAt ?? 0)
+      : last.date > since);
+  return isNewer ? last.currency : currencyOf(lastReached?.countryCode ?? null);
+}
+
+/** A stay that has begun was paid for on its first day. One still ahead is being paid for today. */
+export function dayOfPayment(
+  { days, stays }: Itinerary,
+  lodgingId: string,
+  today: CalendarDay,
+): CalendarDay {
+  const stay = stays.find(({ lodging }) => lodging.id === lodgingId);
+  const date = (days.find(day => day.stay === stay) ?? stay?.roadNight ?? stay?.nearestStop)?.date;
+  return date && date < today ? date : today;
+}
+
+/** Whether a sum covers what is owed. Any sum covers a price that was only a guess. */
+export function covers(
+  payable: Payable,
+  { amount, currency, rateToBRL }: Omit<Payment, 'amountBRL'>,
+): boolean {
+  if (payable.owed === null) {
+    return true;
+  }
+  return currency === payable.currency
+    ? Exact(amount).gte(payable.owed)
+    : Exact(toBRL(amount, rateToBRL)).gte(payable.owedBRL);
 }
 
 /** The foreign currency in use now or the next one on the road, and dollars if there is none. */

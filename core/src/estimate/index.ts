@@ -15,5 +15,7 @@ export {
 } from './lodging.ts';
 export * from './payables.ts';
 export * from './planned-costs.ts';
+export * from './real-consumption.ts';
+export * from './real-prices.ts';
 export * from './reference-prices.ts';
 export * from './refuelling.ts';

@@ -44,11 +44,13 @@ export {
 export * from './sleep-here.ts';
 export * from './slots.ts';
 export {
+  countryOfStay,
+  haltPosition,
   isBehind,
   needsBed,
   openNights,
   routePosition,
-  staysByCountry,
+  STOP_REACH_KM,
   stopChoices,
 } from './stays.ts';
 export { placeOnRoute, reachedOnSchema, routeStops } from './stop-order.ts';

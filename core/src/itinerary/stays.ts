@@ -4,9 +4,9 @@ import { BED_REACH_KM, projectPin } from './course.ts';
 import { canPass } from './legs.ts';
 import { groupBy, leastBy } from './lists.ts';
 import { boxAround, indexBoxes, nearestFinder } from './nearby.ts';
-import type { Day, Itinerary, Leg, PlannedStop, Stay } from './types.ts';
+import type { Day, Halt, Itinerary, Leg, PlannedStop, Stay } from './types.ts';
 
-const STOP_REACH_KM = 50;
+export const STOP_REACH_KM = 50;
 /** Two stops this near each other are in one town. */
 export const TOWN_KM = 10;
 
@@ -36,11 +36,16 @@ export function attachToStops(lodgings: readonly Lodging[], stops: readonly Plan
   return stays.sort((a, b) => byRoute(a, b) || (a.lodging.id < b.lodging.id ? -1 : 1));
 }
 
-/** Its stop's index, or a fraction between two stops. */
+/** A stop's index, or a fraction between two stops. */
+export function haltPosition(halt: Halt): number {
+  return halt.kind === 'stop'
+    ? halt.index
+    : halt.leg.from.index + halt.atKm / (halt.leg.course.lengthKm || 1);
+}
+
 export function routePosition({ roadNight, nearestStop }: Stay): number {
-  return roadNight
-    ? roadNight.leg.from.index + roadNight.atKm / (roadNight.leg.course.lengthKm || 1)
-    : (nearestStop?.index ?? 0);
+  const halt = roadNight ?? nearestStop;
+  return halt ? haltPosition(halt) : 0;
 }
 
 export function byRoute(a: Stay, b: Stay): number {
@@ -118,16 +123,8 @@ export function stopChoices({ stops }: Itinerary, point: Point): PlannedStop[] {
   return [...visits.values()].map(visit => leastBy(visit, kmTo)!);
 }
 
-/** The lodging list: by country, in route order. */
-export function staysByCountry({
-  stays,
-}: Itinerary): { countryCode: string | null; stays: Stay[] }[] {
-  const groups = groupBy(
-    stays,
-    ({ lodging, roadNight, nearestStop }) =>
-      lodging.countryCode ?? (roadNight ?? nearestStop)?.countryCode ?? null,
-  );
-  return [...groups].map(([countryCode, own]) => ({ countryCode, stays: own }));
+export function countryOfStay({ lodging, roadNight, nearestStop }: Stay): string | null {
+  return lodging.countryCode ?? (roadNight ?? nearestStop)?.countryCode ?? null;
 }
 
 /** The stops with nights still to come that no entry covers, and how many. */

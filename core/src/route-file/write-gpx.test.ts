@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { gpxFileName, MAX_ROUTE_FILE_BYTES, writeGpx } from './index.ts';
+import { exportFileName, MAX_ROUTE_FILE_BYTES, writeGpx } from './index.ts';
 import { utf8, windingRoad } from './testing/documents.ts';
 import { routeOf } from './testing/read.ts';
 
@@ -118,7 +118,7 @@ test.each([
   ['../../100%/x', 'Sulear-100-x.gpx'],
   ['🏕', 'Sulear.gpx'],
 ])('names the file of %s safely', (tripName, fileName) => {
-  expect(gpxFileName(tripName)).toBe(fileName);
+  expect(exportFileName(tripName, 'gpx')).toBe(fileName);
 });
 
 describe('ways and closures', () => {

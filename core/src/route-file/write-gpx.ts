@@ -137,8 +137,8 @@ export function writeGpx(trip: ExportedTrip): string {
 }
 
 /** A name that is safe in a path, in a file URL and on a navigator's memory card. */
-export function gpxFileName(tripName: string): string {
-  const unaccented = tripName.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
+export function exportFileName(title: string, extension: string): string {
+  const unaccented = title.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
   const words = unaccented.slice(0, MAX_TRIP_NAME).match(/[A-Za-z0-9]+/g) ?? [];
-  return `${[CREATOR, ...words].join('-')}.gpx`;
+  return `${[CREATOR, ...words].join('-')}.${extension}`;
 }

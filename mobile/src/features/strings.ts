@@ -2,6 +2,7 @@ export * from './account/strings';
 export * from './ahead/strings';
 export * from './community/strings';
 export * from './costs/estimate-strings';
+export * from './costs/expense-strings';
 export * from './costs/strings';
 export * from './crossings/strings';
 export * from './days/strings';

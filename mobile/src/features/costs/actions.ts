@@ -1,11 +1,16 @@
+import type { RealPrice } from '@sulear/core/estimate';
 import { toBRL } from '@sulear/core/money';
-import type { Expense, ExpenseBody } from '@sulear/core/records';
+import type { BodyInputOf, Decimal, Expense, ExpenseBody, Trip } from '@sulear/core/records';
+import { showToast } from '../../components/ui/feedback';
 import { editRecords } from '../../data/library';
 import { i18n } from '../../i18n';
-import { deleteWithUndo } from '../trips';
+import { deleteWithUndo, updateTrip } from '../trips';
+import { setFuelPriceIn } from './estimate';
 
 type Money = Pick<ExpenseBody, 'amount' | 'currency' | 'rateToBRL'>;
-type ExpenseFields = Pick<ExpenseBody, 'category' | 'date' | 'note'> & { money: Money };
+type ExpenseFields = Omit<BodyInputOf<'expense'>, keyof Money | 'amountBRL' | 'tripId'> & {
+  money: Money;
+};
 
 /** The value in reais is fixed here, and only ever written with the three that give it. */
 function valued(money: Money): Money & Pick<ExpenseBody, 'amountBRL'> {
@@ -25,4 +30,20 @@ export function updateExpense(
 
 export function deleteExpense(expense: Expense): Promise<void> {
   return deleteWithUndo(expense.id, i18n.t('costs.expenseDeleted'));
+}
+
+function announceEstimate(run: () => Promise<unknown>): void {
+  showToast({ message: i18n.t('fillUps.taken'), action: { label: i18n.t('common.undo'), run } });
+}
+
+export async function takeRealConsumption(trip: Trip, kmPerLitre: Decimal): Promise<void> {
+  await updateTrip(trip.id, { kmPerLitre });
+  announceEstimate(() => updateTrip(trip.id, { kmPerLitre: trip.kmPerLitre }));
+}
+
+export async function takeRealPrice(trip: Trip, { countryCode, price }: RealPrice): Promise<void> {
+  await setFuelPriceIn(trip.id, countryCode, price);
+  announceEstimate(() =>
+    setFuelPriceIn(trip.id, countryCode, trip.countryFuelPrices[countryCode] ?? null),
+  );
 }

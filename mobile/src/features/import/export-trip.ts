@@ -6,7 +6,7 @@ import {
   type Leg,
 } from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
-import { gpxFileName, writeGpx } from '@sulear/core/route-file';
+import { exportFileName, writeGpx } from '@sulear/core/route-file';
 import type { TripContent } from '../../data/library';
 import { shareFile } from '../../platform/share-file';
 
@@ -26,7 +26,7 @@ export function exportTrip(
 ): Promise<void> {
   const roads = legs.filter(leg => leg.onRoad).map(leg => leg.parts.flatMap(partLine));
   return shareFile({
-    name: gpxFileName(trip.name),
+    name: exportFileName(trip.name, 'gpx'),
     mimeType: 'application/gpx+xml',
     text: writeGpx({
       name: trip.name,

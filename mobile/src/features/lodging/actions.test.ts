@@ -26,7 +26,7 @@ beforeEach(async () => {
       rateToBRL: '0.004',
     }),
   );
-  await logAsExpense(entry);
+  await logAsExpense(entry, '2027-01-01');
   [logged] = content().expenses;
 });
 afterEach(closeWorkspace);
@@ -68,4 +68,16 @@ test('an expense that was cut down to a deposit does not follow its entry', asyn
   await updateExpense(logged.id, { money: DEPOSIT });
   await change({ cost: '45000' });
   expect(content().expenses).toMatchObject([{ amountBRL: '40.00' }]);
+});
+
+test('a stay that was settled and then costs more is owed on again', async () => {
+  await updateExpense(logged.id, { money: DEPOSIT, paidInFull: true });
+  await change({ cost: '45000' });
+  expect(content().expenses).toMatchObject([{ amount: '10000', paidInFull: false }]);
+});
+
+test('an entry can be logged again once its expense pays for something else', async () => {
+  await updateExpense(logged.id, { lodgingId: null });
+  await logAsExpense(entry, '2027-01-02');
+  expect(content().expenses.map(each => each.lodgingId)).toEqual([entry.id, null]);
 });

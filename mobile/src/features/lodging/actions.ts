@@ -1,17 +1,44 @@
-import { localDay } from '@sulear/core/calendar';
 import { expenseForLodging, repricedExpense } from '@sulear/core/estimate';
-import { bestInsertion, type Itinerary } from '@sulear/core/itinerary';
-import type { BodyInputOf, Lodging, LodgingBody } from '@sulear/core/records';
+import {
+  bestInsertion,
+  offersFor,
+  takeOffer,
+  type Itinerary,
+  type RoadNight,
+  type TripView,
+} from '@sulear/core/itinerary';
+import type { BodyInputOf, CalendarDay, Lodging, LodgingBody } from '@sulear/core/records';
+import { onceId } from '@sulear/core/sync';
 import { editRecords } from '../../data/library';
 import { i18n } from '../../i18n';
-import { addStop } from '../stops';
+import { addStop, changeTrip } from '../stops';
 import { deleteWithUndo, offerUndo } from '../trips';
 
 export function addLodging(body: BodyInputOf<'lodging'>): Promise<Lodging> {
   return editRecords(edit => edit.create('lodging', body));
 }
 
-/** A new cost also goes to the expense that the entry was logged as. */
+/** The night's town becomes a stop, so the entry keeps its date even on a road that is driven twice. */
+export async function addLodgingForNight(
+  view: TripView,
+  night: RoadNight,
+  body: BodyInputOf<'lodging'>,
+): Promise<Lodging> {
+  const { own } = offersFor(view, night);
+  const change = own && body.nights > 0 ? takeOffer(view, own) : null;
+  if (!change?.newStop) {
+    return addLodging(body);
+  }
+  const newStop = { ...change.newStop, nights: body.nights };
+  await changeTrip(
+    body.tripId,
+    { ...change, newStop },
+    i18n.t('lodging.nowAStop', { name: newStop.name }),
+  );
+  return addLodging({ ...body, stopId: onceId('stop', newStop) });
+}
+
+/** A new cost also goes to the expense that the entry was logged as. After a deposit, a rise is owed. */
 export async function updateLodging(
   { id, tripId }: Lodging,
   change: Partial<LodgingBody>,
@@ -23,6 +50,14 @@ export async function updateLodging(
     const repriced = before && repricedExpense(before, after, expenses);
     if (repriced) {
       edit.update('expense', repriced.expense.id, repriced.payment);
+    } else if (
+      before?.cost &&
+      before.currency === after.currency &&
+      Number(after.cost) > Number(before.cost)
+    ) {
+      for (const paid of expenses.filter(each => each.lodgingId === id && each.paidInFull)) {
+        edit.update('expense', paid.id, { paidInFull: false });
+      }
     }
     return repriced?.expense;
   });
@@ -39,12 +74,17 @@ export function deleteLodging(lodging: Lodging): Promise<void> {
 }
 
 /** One expense, however often and on however many phones it is tapped, at the cost typed last. */
-export async function logAsExpense(lodging: Lodging): Promise<void> {
+export async function logAsExpense(lodging: Lodging, date: CalendarDay): Promise<void> {
   const logged = await editRecords((edit, library) => {
-    const body = expenseForLodging(lodging, library[lodging.tripId]?.expenses ?? [], localDay());
-    return (
-      body && edit.addOnce('expense', body, { amount: edit.stampOf('lodging', lodging.id, 'cost') })
-    );
+    const body = expenseForLodging(lodging, library[lodging.tripId]?.expenses ?? [], date);
+    if (!body) {
+      return null;
+    }
+    const once = edit.addOnce('expense', body, {
+      amount: edit.stampOf('lodging', lodging.id, 'cost'),
+    });
+    // An earlier tap's expense may have been tied to something else since.
+    return once.lodgingId === lodging.id ? once : edit.create('expense', body);
   });
   if (logged) {
     offerUndo(i18n.t('lodging.loggedNow', { name: lodging.name }), edit => edit.remove(logged.id));

@@ -283,9 +283,9 @@ describe.each([
     await on(b, () => addLodging(camp));
     await synced();
     await on(b, ({ lodgings }) => updateLodging(lodgings[0], { cost: '12000' }));
-    await on(b, ({ lodgings }) => logAsExpense(lodgings[0]));
+    await on(b, ({ lodgings }) => logAsExpense(lodgings[0], '2027-01-01'));
     await on(b, ({ expenses }) => updateExpense(expenses[0].id, { note: 'Cash' }));
-    await on(a, ({ lodgings }) => logAsExpense(lodgings[0]));
+    await on(a, ({ lodgings }) => logAsExpense(lodgings[0], '2027-01-01'));
     expect((await synced()).expenses).toMatchObject([{ amount: '12000', note: 'Cash' }]);
   });
 

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { localDay } from '@sulear/core/calendar';
-import { defaultExpenseCurrency } from '@sulear/core/estimate';
-import { EXPENSE_CATEGORIES, expenseBodySchema } from '@sulear/core/records';
+import { payables } from '@sulear/core/estimate';
+import { EXPENSE_CATEGORIES, type Expense } from '@sulear/core/records';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { z } from 'zod';
 import { changedValues } from '../../../components/form/changed-values';
 import { ChipsField } from '../../../components/form/ChipsField';
 import { DateField } from '../../../components/form/DateField';
@@ -13,48 +12,76 @@ import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { showToast } from '../../../components/ui/feedback';
 import { useFormat } from '../../../i18n/format';
-import {
-  blankMoney,
-  MoneyFields,
-  moneyText,
-  RateField,
-  typedMoney,
-  ValueInReais,
-} from '../../money';
+import { useToday } from '../../../platform/today';
+import { MoneyFields, RateField, ValueInReais } from '../../money';
 import type { TripView } from '../../trips';
 import { addExpense, deleteExpense, updateExpense } from '../actions';
 import { CATEGORY_ICONS } from './category-icons';
+import {
+  expenseSchema,
+  expenseText,
+  newExpenseText,
+  tieOf,
+  type ExpenseValues,
+} from './expense-schema';
+import { FillUpFields } from './FillUpFields';
+import { PaysForFields } from './PaysForFields';
 
 interface ExpenseFormProps extends TripView {
   expenseId?: string;
+  /** For a new expense: the stay or planned cost that it pays for. */
+  paysFor?: string;
+  /** Leaves the amount of that payment to be typed. */
+  deposit?: boolean;
 }
 
-const schema = expenseBodySchema.pick({ category: true, date: true }).extend({
-  note: expenseBodySchema.shape.note.transform(note => note || null),
-  money: typedMoney(expenseBodySchema.shape.amount),
-});
-
 /** It opens ready for a fill-up: only the amount is missing. */
-export function ExpenseForm({ content, itinerary, expenseId }: ExpenseFormProps): ReactNode {
+export function ExpenseForm({
+  expenseId,
+  paysFor: payableId,
+  deposit,
+  ...view
+}: ExpenseFormProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const today = useToday();
+  const { content } = view;
   const [expense] = useState(() => content.expenses.find(({ id }) => id === expenseId));
-  const form = useSchemaForm(schema, {
-    money: moneyText(expense ?? blankMoney(defaultExpenseCurrency(itinerary)), format),
-    category: expense?.category ?? 'fuel',
-    date: expense?.date ?? localDay(),
-    note: expense?.note ?? '',
-  });
+  const [owed] = useState(() =>
+    payables({
+      ...view,
+      content: { ...content, expenses: content.expenses.filter(other => other !== expense) },
+    }),
+  );
+  const payable = owed.find(({ id }) => id === payableId);
+  const form = useSchemaForm(
+    expenseSchema,
+    expense
+      ? expenseText(expense, owed, format)
+      : newExpenseText(view, { payable, deposit }, today, format),
+  );
+  const chosenId = useWatch({ control: form.control, name: 'paysFor' });
 
-  async function add(values: z.output<typeof schema>): Promise<void> {
-    const { category, amountBRL } = await addExpense(content.trip.id, values);
+  async function add(values: ExpenseValues): Promise<void> {
+    const { paysFor, inFull, ...fields } = values;
+    const { category, amountBRL } = await addExpense(content.trip.id, {
+      ...fields,
+      ...tieOf(values, owed),
+    });
     const words = { category: t(`costs.categories.${category}`), amount: format.money(amountBRL) };
     showToast({ message: t('costs.expenseAdded', words) });
   }
 
-  async function save(values: z.output<typeof schema>): Promise<void> {
-    await (expense ? updateExpense(expense.id, changedValues(form, values)) : add(values));
+  function update({ id }: Expense, values: ExpenseValues): Promise<Expense> {
+    const { paysFor, inFull, ...fields } = changedValues(form, values);
+    const retied =
+      paysFor !== undefined || (values.paysFor && (fields.money || inFull !== undefined));
+    return updateExpense(id, retied ? { ...fields, ...tieOf(values, owed) } : fields);
+  }
+
+  async function save(values: ExpenseValues): Promise<void> {
+    await (expense ? update(expense, values) : add(values));
     navigation.goBack();
   }
 
@@ -70,7 +97,8 @@ export function ExpenseForm({ content, itinerary, expenseId }: ExpenseFormProps)
           run: () => deleteExpense(expense).then(() => navigation.goBack()),
         }
       }>
-      <MoneyFields label={t('money.amount')} autoFocus={!expense} />
+      <MoneyFields label={t('money.amount')} autoFocus={!expense && (deposit || !payable?.owed)} />
+      {payable && <PaysForFields owed={owed} />}
       <ChipsField
         name="category"
         label={t('costs.category')}
@@ -80,7 +108,12 @@ export function ExpenseForm({ content, itinerary, expenseId }: ExpenseFormProps)
           icon: CATEGORY_ICONS[value],
         }))}
       />
-      <RateField saved={expense} history={expense ? [] : content.expenses} />
+      <RateField
+        saved={expense ?? owed.find(({ id }) => id === chosenId)}
+        history={expense ? [] : content.expenses}
+      />
+      <FillUpFields />
+      {!payable && owed.length > 0 && <PaysForFields owed={owed} />}
       <DateField name="date" label={t('costs.date')} />
       <TextField name="note" label={t('costs.note')} optional />
     </FormScreen>

@@ -22,7 +22,12 @@ export function ExpenseRow({ expense }: ExpenseRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { id, tripId, amount, currency, rateToBRL, amountBRL, category, note } = expense;
+  const { id, tripId, amount, currency, rateToBRL, amountBRL, category, note, litres, odometerKm } =
+    expense;
+  const fillUp = facts(
+    litres && format.litres(Number(litres)),
+    odometerKm !== null && format.km(odometerKm),
+  );
   return (
     <Touchable
       testID="expense"
@@ -37,6 +42,7 @@ export function ExpenseRow({ expense }: ExpenseRowProps): ReactNode {
           <Text variant="strong">{format.money(amountBRL)}</Text>
         </Row>
         {note ? <Text numberOfLines={2}>{note}</Text> : null}
+        {fillUp ? <Text variant="caption">{fillUp}</Text> : null}
         {currency !== HOME_CURRENCY && (
           <Text variant="caption">
             {facts(

@@ -15,14 +15,23 @@ import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { MoneyFields, RateField, ValueInReais } from '../../money';
 import type { TripView } from '../../trips';
-import { addLodging, deleteLodging, updateLodging } from '../actions';
-import { entryText, lodgingSchema, newEntryText, type LodgingValues } from './lodging-schema';
+import { addLodging, addLodgingForNight, deleteLodging, updateLodging } from '../actions';
+import {
+  entryText,
+  findStop,
+  isNear,
+  lodgingSchema,
+  newEntryText,
+  type LodgingValues,
+} from './lodging-schema';
 import { WhereFields } from './WhereFields';
 
 interface LodgingFormProps extends TripView {
   lodgingId?: string;
   /** For a new entry: the stop that fills the form. */
   stopId?: string;
+  /** Or the day whose night does. */
+  day?: number;
 }
 
 export function LodgingForm({
@@ -30,15 +39,18 @@ export function LodgingForm({
   itinerary,
   lodgingId,
   stopId,
+  day,
 }: LodgingFormProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { trip, lodgings, expenses } = content;
   const [entry] = useState(() => lodgings.find(({ id }) => id === lodgingId));
+  const halt = day ? itinerary.days[day - 1]?.to : findStop(itinerary, stopId);
+  const night = halt?.kind === 'night' ? halt : undefined;
   const form = useSchemaForm(
     lodgingSchema(itinerary),
-    entry ? entryText(entry, itinerary, format) : newEntryText(trip, itinerary, stopId, format),
+    entry ? entryText(entry, itinerary, format) : newEntryText(trip, itinerary, halt, format),
   );
   const nights = useWatch({ control: form.control, name: 'nights' });
   const priced = useWatch({ control: form.control, name: 'money.amount' }) !== '';
@@ -49,7 +61,11 @@ export function LodgingForm({
       await updateLodging(entry, { ...rest, ...point, ...money });
     } else {
       const { point, money, ...rest } = values;
-      await addLodging({ ...rest, ...point, ...money, tripId: trip.id });
+      const body = { ...rest, ...point, ...money, tripId: trip.id };
+      const isForNight = night && !body.stopId && isNear(night, point);
+      await (isForNight
+        ? addLodgingForNight({ content, itinerary }, night, body)
+        : addLodging(body));
     }
     navigation.goBack();
   }
@@ -66,7 +82,7 @@ export function LodgingForm({
           run: () => deleteLodging(entry).then(() => navigation.goBack()),
         }
       }>
-      <WhereFields trip={trip} itinerary={itinerary} isNew={!entry} />
+      <WhereFields trip={trip} itinerary={itinerary} night={night} isNew={!entry} />
       <TextField name="name" label={t('lodging.name')} />
       <ChipsField
         name="type"

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { payables } from '@sulear/core/estimate';
+import type { Halt } from '@sulear/core/itinerary';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -25,8 +27,15 @@ export function LodgingSegment({ content, itinerary, onShowOnMap }: SegmentProps
   const navigation = useNavigation();
   const today = useToday();
   const rows = useMemo(() => lodgingRows(itinerary, today), [itinerary, today]);
-  const add = (stopId?: string): void =>
-    navigation.navigate('LodgingForm', { tripId: content.trip.id, stopId });
+  const owed = useMemo(
+    () => new Map(payables({ content, itinerary }).map(each => [each.id, each])),
+    [content, itinerary],
+  );
+  const add = (halt?: Halt): void =>
+    navigation.navigate('LodgingForm', {
+      tripId: content.trip.id,
+      ...(halt?.kind === 'stop' ? { stopId: halt.stop.id } : { day: halt?.day }),
+    });
 
   function renderRow({ item: row }: { item: LodgingRow }): ReactElement {
     switch (row.kind) {
@@ -45,11 +54,20 @@ export function LodgingSegment({ content, itinerary, onShowOnMap }: SegmentProps
             content={content}
             itinerary={itinerary}
             stay={row.stay}
+            from={row.from}
+            payable={owed.get(row.key)}
             onShowOnMap={() => onShowOnMap(boxAround(row.stay.lodging))}
           />
         );
       case 'open':
-        return <OpenNightsRow stop={row.stop} nights={row.nights} onPress={() => add(row.key)} />;
+        return (
+          <OpenNightsRow
+            halt={row.halt}
+            from={row.from}
+            nights={row.nights}
+            onPress={() => add(row.halt)}
+          />
+        );
     }
   }
 

@@ -1,8 +1,8 @@
-import type { PlannedStop } from '@sulear/core/itinerary';
+import type { Dated, Halt } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { stopName } from '../../../components/trips/stop-name';
+import { StyleSheet, View } from 'react-native';
+import { haltName } from '../../../components/trips/stop-name';
 import { StopNumber } from '../../../components/trips/StopNumber';
 import { Column } from '../../../components/ui/Column';
 import { Icon } from '../../../components/ui/Icon';
@@ -12,23 +12,36 @@ import { facts, useRouteWords } from '../../../i18n/route-words';
 import { colors, radius, space } from '../../../theme';
 
 interface OpenNightsRowProps {
-  stop: PlannedStop;
+  halt: Halt;
+  from: Dated;
   nights: number;
   onPress: () => void;
 }
 
-/** A stop whose nights have no entry yet, and the quick way to give them one. */
-export function OpenNightsRow({ stop, nights, onPress }: OpenNightsRowProps): ReactNode {
+/** A stop or a place on the road whose nights have no entry yet, and the quick way to give them one. */
+export function OpenNightsRow({ halt, from, nights, onPress }: OpenNightsRowProps): ReactNode {
   const { t } = useTranslation();
-  const number = stop.index + 1;
-  const name = stopName(stop);
-  const detail = facts(useRouteWords().when(stop), t('lodging.open', { count: nights }));
+  const name = haltName(halt);
+  const detail = facts(
+    useRouteWords().when(from),
+    t(halt.kind === 'stop' ? 'lodging.open' : 'lodging.openOnRoad', { count: nights }),
+  );
   return (
     <Touchable
-      aria-label={t('lodging.addAt', { number, name, detail })}
+      aria-label={
+        halt.kind === 'stop'
+          ? t('lodging.addAt', { number: halt.index + 1, name, detail })
+          : t('lodging.addOnRoad', { name, detail })
+      }
       onPress={onPress}
       style={styles.row}>
-      <StopNumber number={number} reached={stop.reached} />
+      {halt.kind === 'stop' ? (
+        <StopNumber number={halt.index + 1} reached={halt.reached} />
+      ) : (
+        <View style={styles.moon}>
+          <Icon name="weather-night" size={20} />
+        </View>
+      )}
       <Column grow>
         <Text variant="strong">{name}</Text>
         <Text variant="caption">{detail}</Text>
@@ -39,6 +52,7 @@ export function OpenNightsRow({ stop, nights, onPress }: OpenNightsRowProps): Re
 }
 
 const styles = StyleSheet.create({
+  moon: { padding: space.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,8 @@
-import { lodgingCostBRL } from '@sulear/core/estimate';
-import type { Stay } from '@sulear/core/itinerary';
+import { useNavigation } from '@react-navigation/native';
+import { dayOfPayment, type Payable } from '@sulear/core/estimate';
+import type { Dated, Stay } from '@sulear/core/itinerary';
 import { sumBRL } from '@sulear/core/money';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NavigateButton } from '../../../components/trips/NavigateButton';
@@ -11,6 +12,7 @@ import { attempt } from '../../../components/ui/feedback';
 import type { IconName } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
+import { useToday } from '../../../platform/today';
 import { space } from '../../../theme';
 import type { TripView } from '../../trips';
 import { logAsExpense, makeStopOf } from '../actions';
@@ -18,32 +20,40 @@ import { StaySummary } from './StaySummary';
 
 interface StayCardProps extends TripView {
   stay: Stay;
+  from: Dated | null;
+  /** Set while something is owed on it. */
+  payable?: Payable;
   onShowOnMap: () => void;
 }
 
-export function StayCard({ content, itinerary, stay, onShowOnMap }: StayCardProps): ReactNode {
+export function StayCard({
+  content,
+  itinerary,
+  stay,
+  from,
+  payable,
+  onShowOnMap,
+}: StayCardProps): ReactNode {
   const { t } = useTranslation();
-  const underWay = useRef(false);
+  const navigation = useNavigation();
+  const today = useToday();
   const { lodging } = stay;
   const logged = content.expenses.filter(({ lodgingId }) => lodgingId === lodging.id);
   const loggedBRL = logged.length > 0 ? sumBRL(logged.map(({ amountBRL }) => amountBRL)) : null;
-  const payable = loggedBRL === null && Number(lodgingCostBRL(lodging)) > 0;
+  const isWhollyOwed = Boolean(payable?.owed) && loggedBRL === null;
+  const isAhead = !stay.stop?.behind && (!from?.date || from.date > today);
+  const log = (): Promise<boolean> =>
+    attempt(logAsExpense(lodging, dayOfPayment(itinerary, lodging.id, today)));
+  const pay = (deposit: boolean): void =>
+    navigation.navigate('ExpenseForm', { tripId: lodging.tripId, paysFor: lodging.id, deposit });
 
-  async function runOnce(run: () => Promise<unknown>): Promise<void> {
-    if (!underWay.current) {
-      underWay.current = true;
-      await attempt(run());
-      underWay.current = false;
-    }
-  }
-
-  const action = (icon: IconName, label: string, run: () => Promise<unknown>): ReactNode => (
+  const action = (icon: IconName, label: string, onPress: () => unknown): ReactNode => (
     <Button
       small
       look="outline"
       icon={icon}
       label={label}
-      onPress={() => runOnce(run)}
+      onPress={onPress}
       style={styles.action}
     />
   );
@@ -51,7 +61,7 @@ export function StayCard({ content, itinerary, stay, onShowOnMap }: StayCardProp
   return (
     <Card testID="stay" style={styles.card}>
       <Row gap="xs" style={styles.top}>
-        <StaySummary stay={stay} loggedBRL={loggedBRL} />
+        <StaySummary stay={stay} from={from} payable={payable} loggedBRL={loggedBRL} />
         <IconButton
           icon="map-marker-outline"
           label={t('lodging.showOnMap', { name: lodging.name })}
@@ -61,10 +71,16 @@ export function StayCard({ content, itinerary, stay, onShowOnMap }: StayCardProp
       </Row>
       <Row wrap style={styles.actions}>
         <NavigateButton place={lodging} style={styles.action} />
-        {payable && action('cash-plus', t('lodging.logExpense'), () => logAsExpense(lodging))}
+        {payable &&
+          action(
+            'cash-plus',
+            t(loggedBRL ? 'lodging.payBalance' : 'lodging.logExpense'),
+            isWhollyOwed ? log : () => pay(false),
+          )}
+        {isWhollyOwed && isAhead && action('cash-clock', t('lodging.payDeposit'), () => pay(true))}
         {!stay.stop &&
           action('map-marker-plus-outline', t('lodging.makeStop'), () =>
-            makeStopOf(lodging, itinerary),
+            attempt(makeStopOf(lodging, itinerary)),
           )}
       </Row>
     </Card>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { lodgingCostBRL } from '@sulear/core/estimate';
+import { lodgingCostBRL, type Payable } from '@sulear/core/estimate';
 import { straightLineKm } from '@sulear/core/geo';
-import type { Stay } from '@sulear/core/itinerary';
+import type { Dated, Stay } from '@sulear/core/itinerary';
 import { HOME_CURRENCY } from '@sulear/core/money';
 import type { Decimal } from '@sulear/core/records';
 import type { ReactNode } from 'react';
@@ -21,6 +21,8 @@ import { colors, radius, space } from '../../../theme';
 
 interface StaySummaryProps {
   stay: Stay;
+  from: Dated | null;
+  payable?: Payable;
   /** What the expenses hold for it, if it was logged. */
   loggedBRL: Decimal | null;
 }
@@ -28,6 +30,8 @@ interface StaySummaryProps {
 /** What an entry is, when and for how much. It opens the entry's form. */
 export function StaySummary({
   stay: { lodging, stop, nearestStop, roadNight },
+  from,
+  payable,
   loggedBRL,
 }: StaySummaryProps): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +40,6 @@ export function StaySummary({
   const navigation = useNavigation();
   const { id, tripId, type, name, nights, cost, currency, notes } = lodging;
   const costBRL = lodgingCostBRL(lodging);
-  const moment = stop ?? roadNight;
   const free = Number(cost) === 0;
 
   return (
@@ -53,7 +56,7 @@ export function StaySummary({
             t(`lodging.types.${type}`),
             nights > 0 ? t('common.nights', { count: nights }) : t('lodging.option'),
             stop ? stopName(stop) !== name && stopName(stop) : roadNight && t('lodging.onTheRoad'),
-            moment && words.when(moment),
+            from && words.when(from),
           )}
         </Text>
         {cost !== null && (
@@ -68,18 +71,23 @@ export function StaySummary({
         )}
         {loggedBRL !== null && (
           <Row>
-            {loggedBRL === costBRL ? (
-              <Badge icon="check" label={t('lodging.logged')} />
-            ) : (
-              <Badge
-                tone="warning"
-                label={t('lodging.loggedOther', { amount: format.money(loggedBRL) })}
-              />
-            )}
+            <Badge
+              icon={payable ? undefined : 'check'}
+              label={
+                loggedBRL === costBRL
+                  ? t('lodging.logged')
+                  : t('lodging.loggedOther', { amount: format.money(loggedBRL) })
+              }
+            />
           </Row>
         )}
-        {!stop && nearestStop && (
+        {loggedBRL !== null && payable?.owed ? (
           <Text variant="caption" color="warning">
+            {t('lodging.owed', { amount: format.roundMoney(payable.owed, currency) })}
+          </Text>
+        ) : null}
+        {!stop && nearestStop && (
+          <Text variant="caption" color={roadNight ? 'muted' : 'warning'}>
             {t('lodging.far', { km: format.km(straightLineKm(lodging, nearestStop.stop)) })}
           </Text>
         )}

@@ -1,28 +1,35 @@
-import { stopChoices, type Itinerary, type PlannedStop } from '@sulear/core/itinerary';
+import {
+  stopChoices,
+  type Itinerary,
+  type PlannedStop,
+  type RoadNight,
+} from '@sulear/core/itinerary';
 import type { Trip } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../../components/form/FieldFrame';
 import { Select } from '../../../components/form/Select';
-import { stopName } from '../../../components/trips/stop-name';
+import { haltName, stopName } from '../../../components/trips/stop-name';
 import { Chips } from '../../../components/ui/Chips';
 import { Column } from '../../../components/ui/Column';
 import { facts, useRouteWords } from '../../../i18n/route-words';
 import type { Option } from '../../../platform/OptionPicker';
 import { PlaceField } from '../../places';
-import { findStop, type TypedLodging } from './lodging-schema';
-import { NearbyCampsites } from './NearbyCampsites';
+import { findStop, isNear, type TypedLodging } from './lodging-schema';
+import { NearbyBeds } from './NearbyBeds';
 import { usePlacing } from './use-placing';
 
 interface WhereFieldsProps {
   trip: Trip;
   itinerary: Itinerary;
+  /** The night on the road that a new entry is for. */
+  night?: RoadNight;
   isNew: boolean;
 }
 
 /** An entry's stop and its coordinates. Choosing either settles the other where it can. */
-export function WhereFields({ trip, itinerary, isNew }: WhereFieldsProps): ReactNode {
+export function WhereFields({ trip, itinerary, night, isNew }: WhereFieldsProps): ReactNode {
   const { t } = useTranslation();
   const words = useRouteWords();
   const placing = usePlacing(trip, itinerary, isNew);
@@ -31,9 +38,10 @@ export function WhereFields({ trip, itinerary, isNew }: WhereFieldsProps): React
   const visits = point ? stopChoices(itinerary, point) : [];
   const chosen = findStop(itinerary, field.value);
   const nearest = visits.length === 1 ? visits[0] : undefined;
-  const stop = chosen ?? nearest;
+  const onTheRoad = night && point && isNear(night, point) ? night : undefined;
+  const halt = chosen ?? onTheRoad ?? nearest;
   const asksVisit = visits.length > 1 && !chosen;
-  const far = point !== null && visits.length === 0;
+  const far = point !== null && visits.length === 0 && !onTheRoad;
 
   const option = (planned: PlannedStop): Option => ({
     value: planned.stop.id,
@@ -61,7 +69,13 @@ export function WhereFields({ trip, itinerary, isNew }: WhereFieldsProps): React
           hint={far && !chosen ? t('lodging.farHint') : undefined}>
           <Select
             label={t('lodging.stop')}
-            options={[{ value: '', label: unchosen }, ...itinerary.stops.map(option)]}
+            options={[
+              {
+                value: '',
+                label: onTheRoad ? facts(t('lodging.onTheRoad'), words.when(onTheRoad)) : unchosen,
+              },
+              ...itinerary.stops.map(option),
+            ]}
             value={chosen?.stop.id ?? ''}
             onChange={id => placing.atStop(id || null)}
           />
@@ -74,11 +88,11 @@ export function WhereFields({ trip, itinerary, isNew }: WhereFieldsProps): React
           itinerary={itinerary}
           onPick={placing.atPlace}
         />
-        {stop && (
-          <NearbyCampsites
-            key={stop.stop.id}
-            stop={stop}
-            onChoose={place => placing.atCampsite(place, stop.stop.id)}
+        {halt && (
+          <NearbyBeds
+            key={haltName(halt)}
+            halt={halt}
+            onChoose={place => placing.atBed(place, halt)}
           />
         )}
       </Column>

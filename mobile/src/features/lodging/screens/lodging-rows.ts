@@ -1,19 +1,21 @@
 import {
   bestInsertion,
+  countryOfStay,
   groupBy,
-  openNights,
+  haltPosition,
+  needsBed,
   routePosition,
-  staysByCountry,
+  type Dated,
+  type Halt,
   type Itinerary,
-  type PlannedStop,
   type Stay,
 } from '@sulear/core/itinerary';
 import type { CalendarDay } from '@sulear/core/records';
 
 export type LodgingRow = { key: string; countryCode: string | null } & (
   | { kind: 'country' }
-  | { kind: 'stay'; stay: Stay }
-  | { kind: 'open'; stop: PlannedStop; nights: number }
+  | { kind: 'stay'; stay: Stay; from: Dated | null }
+  | { kind: 'open'; halt: Halt; from: Dated; nights: number }
 );
 
 /** A far entry with no night of its own goes on the side of its nearest stop where it lies. */
@@ -25,21 +27,43 @@ function listPosition(itinerary: Itinerary, stay: Stay): number {
   return at + (bestInsertion(itinerary, stay.lodging).index > at ? 0.25 : -0.25);
 }
 
-/** By country, in route order: the entries, and among them the stops ahead that still need one. */
+/** In trip order: the entries, and the nights ahead that still need one, under each country entered. */
 export function lodgingRows(itinerary: Itinerary, today: CalendarDay): LodgingRow[] {
-  const stays = staysByCountry(itinerary).flatMap(({ countryCode, stays: own }) =>
-    own.map(stay => ({
+  const daysOf = groupBy(itinerary.days, day => day.stay);
+  const stays = itinerary.stays.map(stay => {
+    const from = daysOf.get(stay)?.[0] ?? stay.stop ?? stay.roadNight;
+    return {
       at: listPosition(itinerary, stay),
-      row: { kind: 'stay', key: stay.lodging.id, countryCode, stay } as const,
-    })),
-  );
-  const open = [...openNights(itinerary, today)].map(([stop, nights]) => ({
-    at: stop.index,
-    row: { kind: 'open', key: stop.stop.id, countryCode: stop.countryCode, stop, nights } as const,
-  }));
-  const inOrder = [...stays, ...open].sort((a, b) => a.at - b.at).map(({ row }) => row);
-  return [...groupBy(inOrder, row => row.countryCode)].flatMap(([countryCode, rows]) => [
-    { kind: 'country', key: `country ${countryCode}`, countryCode } as const,
-    ...rows,
-  ]);
+      row: {
+        kind: 'stay',
+        key: stay.lodging.id,
+        countryCode: countryOfStay(stay),
+        stay,
+        from,
+      } as const,
+    };
+  });
+  const bedless = itinerary.days.filter(day => needsBed(itinerary, day, today));
+  const open = [...groupBy(bedless, day => day.to)].map(([halt, days]) => {
+    const from = days[0]!;
+    return {
+      at: haltPosition(halt),
+      row: {
+        kind: 'open',
+        key: `day ${from.day}`,
+        countryCode: halt.countryCode,
+        halt,
+        from,
+        nights: days.length,
+      } as const,
+    };
+  });
+  return [...stays, ...open]
+    .sort((a, b) => a.at - b.at || (a.row.from?.day ?? 0) - (b.row.from?.day ?? 0))
+    .flatMap(({ row }, index, all): LodgingRow[] => {
+      const { countryCode, key } = row;
+      return countryCode === all[index - 1]?.row.countryCode
+        ? [row]
+        : [{ kind: 'country', key: `before ${key}`, countryCode }, row];
+    });
 }

@@ -1,14 +1,24 @@
-import { openNights, stopChoices, type Itinerary, type PlannedStop } from '@sulear/core/itinerary';
+import { straightLineKm } from '@sulear/core/geo';
+import {
+  openNights,
+  pointOfHalt,
+  STOP_REACH_KM,
+  stopChoices,
+  type Halt,
+  type Itinerary,
+  type PlannedStop,
+} from '@sulear/core/itinerary';
 import { currencyOf } from '@sulear/core/money';
 import {
   tripLodgingStyle,
   lodgingBodySchema,
   pointSchema,
   type Lodging,
+  type Point,
   type Trip,
 } from '@sulear/core/records';
 import type { z } from 'zod';
-import { stopName } from '../../../components/trips/stop-name';
+import { haltName } from '../../../components/trips/stop-name';
 import type { Format } from '../../../i18n/format';
 import { blankMoney, moneyText, publishedRate, typedMoney } from '../../money';
 
@@ -60,23 +70,32 @@ export function entryText(entry: Lodging, itinerary: Itinerary, format: Format):
   };
 }
 
-/** With a stop, this can be saved as it stands. */
+/** Those of a halt that have no entry yet, and one if all have. */
+export function nightsToOffer(itinerary: Itinerary, at: Halt | undefined): number {
+  return (at?.kind === 'stop' ? openNights(itinerary).get(at) : at?.nights) ?? 1;
+}
+
+/** At a stop or a town on the road, this can be saved as it stands. */
 export function newEntryText(
   trip: Trip,
   itinerary: Itinerary,
-  stopId: string | undefined,
+  at: Halt | undefined,
   format: Format,
 ): TypedLodging {
-  const at = findStop(itinerary, stopId);
   const countryCode = at?.countryCode ?? null;
   return {
-    type: at?.stop.lodgingStyle ?? tripLodgingStyle(trip),
-    name: at ? stopName(at) : '',
-    nights: (at && openNights(itinerary).get(at)) ?? 1,
+    type: (at?.kind === 'stop' ? at.stop.lodgingStyle : null) ?? tripLodgingStyle(trip),
+    name: at && (at.kind === 'stop' || at.town) ? haltName(at) : '',
+    nights: nightsToOffer(itinerary, at),
     countryCode,
     notes: '',
-    stopId: at?.stop.id ?? null,
-    point: at ? { lat: at.stop.lat, lon: at.stop.lon } : null,
+    stopId: at?.kind === 'stop' ? at.stop.id : null,
+    point: at ? pointOfHalt(at) : null,
     money: moneyText(blankMoney(currencyOf(countryCode)), format),
   };
+}
+
+/** Whether a night at that halt could be spent at this point. */
+export function isNear(halt: Halt, point: Point): boolean {
+  return straightLineKm(point, pointOfHalt(halt)) <= STOP_REACH_KM;
 }

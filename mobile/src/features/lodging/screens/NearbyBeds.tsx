@@ -1,17 +1,17 @@
-import type { PlannedStop } from '@sulear/core/itinerary';
+import { pointOfHalt, type Halt } from '@sulear/core/itinerary';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { stopName } from '../../../components/trips/stop-name';
+import { haltName } from '../../../components/trips/stop-name';
 import { Button } from '../../../components/ui/Button';
 import type { PickedPlace } from '../../places';
-import { CampsiteList } from './CampsiteList';
+import { BedList } from './BedList';
 
-interface NearbyCampsitesProps {
-  stop: PlannedStop;
+interface NearbyBedsProps {
+  halt: Halt;
   onChoose: (place: PickedPlace) => void;
 }
 
-export function NearbyCampsites({ stop, onChoose }: NearbyCampsitesProps): ReactNode {
+export function NearbyBeds({ halt, onChoose }: NearbyBedsProps): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
@@ -19,14 +19,18 @@ export function NearbyCampsites({ stop, onChoose }: NearbyCampsitesProps): React
       <Button
         small
         look="outline"
-        icon={open ? 'chevron-up' : 'tent'}
+        icon={open ? 'chevron-up' : 'bed-outline'}
         aria-expanded={open}
-        label={t('lodging.campsitesNear', { name: stopName(stop) })}
+        label={
+          halt.kind === 'stop' || halt.town
+            ? t('lodging.bedsNear', { name: haltName(halt) })
+            : t('lodging.bedsNearby')
+        }
         onPress={() => setOpen(!open)}
       />
       {open && (
-        <CampsiteList
-          near={stop.stop}
+        <BedList
+          near={pointOfHalt(halt)}
           onChoose={place => {
             setOpen(false);
             onChoose(place);

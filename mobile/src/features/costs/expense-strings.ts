@@ -1,0 +1,61 @@
+import { defineStrings } from '../../i18n/define-strings';
+
+export const expense = defineStrings({
+  en: {
+    litres: 'Litres',
+    odometer: 'Odometer',
+    fillUpHint: 'Both optional. They give your real consumption and prices.',
+    paysFor: 'Pays for',
+    nothingPlanned: 'Nothing planned',
+    paysForHint: 'A stay or planned cost, so that it is not counted twice.',
+    owedBefore: '{{amount}} to pay before this.',
+    howMuch: 'How much of it',
+    deposit: 'A deposit',
+    inFull: 'In full',
+    export: 'Export as CSV',
+    rateColumn: 'Reais per unit',
+  },
+  pt: {
+    litres: 'Litros',
+    odometer: 'Odômetro',
+    fillUpHint: 'Os dois são opcionais. Dão o seu consumo e os preços reais.',
+    paysFor: 'Referente a',
+    nothingPlanned: 'Nada planejado',
+    paysForHint: 'Um pernoite ou custo planejado, para não contar duas vezes.',
+    owedBefore: '{{amount}} a pagar antes deste gasto.',
+    howMuch: 'Que parte',
+    deposit: 'Um sinal',
+    inFull: 'Quita tudo',
+    export: 'Exportar em CSV',
+    rateColumn: 'Reais por unidade',
+  },
+});
+
+export const fillUps = defineStrings({
+  en: {
+    title: 'From your fill-ups',
+    aLitre: '{{price}} a litre',
+    count_one: '{{count}} fill-up',
+    count_other: '{{count}} fill-ups',
+    working_one: '{{km}} ÷ {{litres}}',
+    working_other: '{{km}} × {{count}} vehicles ÷ {{litres}}',
+    use: 'Use {{figure}}',
+    inUse: 'The estimate uses it',
+    taken: 'Fuel estimate changed',
+    misfit: 'Check the fill-up of {{date}}',
+    misfitWhy: 'Its odometer, {{km}}, does not fit the others and their litres.',
+  },
+  pt: {
+    title: 'Pelos seus abastecimentos',
+    aLitre: '{{price}} o litro',
+    count_one: '{{count}} abastecimento',
+    count_other: '{{count}} abastecimentos',
+    working_one: '{{km}} ÷ {{litres}}',
+    working_other: '{{km}} × {{count}} veículos ÷ {{litres}}',
+    use: 'Usar {{figure}}',
+    inUse: 'Em uso na estimativa',
+    taken: 'A estimativa de combustível mudou',
+    misfit: 'Confira o abastecimento de {{date}}',
+    misfitWhy: 'O odômetro, {{km}}, não bate com os outros e com os litros.',
+  },
+});

@@ -1,0 +1,27 @@
+import type { TripContent } from '@sulear/core/records';
+import { exportFileName } from '@sulear/core/route-file';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { attempt } from '../../../components/ui/feedback';
+import { shareFile } from '../../../platform/share-file';
+import { expensesCsv } from '../expenses-csv';
+
+export function ExportExpensesButton({ content }: { content: TripContent }): ReactNode {
+  const { t } = useTranslation();
+  const share = async (): Promise<void> =>
+    shareFile({
+      name: exportFileName(`${t('costs.expenses')} ${content.trip.name}`, 'csv'),
+      mimeType: 'text/csv',
+      text: expensesCsv(content),
+    });
+  return (
+    <Button
+      small
+      look="outline"
+      icon="export-variant"
+      label={t('expense.export')}
+      onPress={() => attempt(share())}
+    />
+  );
+}
