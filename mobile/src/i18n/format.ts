@@ -88,6 +88,17 @@ export class Format {
     return this.dayjs(day).format(`ddd${NBSP}D${NBSP}MMM`);
   }
 
+  /** On two short lines: "Mon, 1 Feb", "1–3, Feb" or "31 Jan–, 2 Feb". */
+  stackedDays(first: CalendarDay, last: CalendarDay): string {
+    const [from, to] = [this.dayjs(first), this.dayjs(last)];
+    if (first === last) {
+      return from.format(`ddd\nD${NBSP}MMM`);
+    }
+    return from.isSame(to, 'month')
+      ? `${from.format('D')}–${to.format('D\nMMM')}`
+      : [from, to].map(day => day.format(`D${NBSP}MMM`)).join('–\n');
+  }
+
   /** "1 Feb 2027", of a calendar day or an instant */
   date(when: string | number): string {
     return this.dayjs(when).format(`D${NBSP}MMM${NBSP}YYYY`);

@@ -14,7 +14,7 @@ interface MapWithDrawerProps extends Omit<DrawerProps, 'heights'> {
 }
 
 // The header, and a heading with one card under it.
-const LEAST_DRAWER = 250;
+const LEAST_DRAWER = 276;
 // The header with a row of switches, and a heading with four rows under it.
 const ROOMY_DRAWER = 434;
 const LEAST_STEP = 64;

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
+import { unbroken } from '../../i18n/route-words';
 import { showToast } from '../ui/feedback';
 import { Text } from '../ui/Text';
 import { noteRuns } from './note-links';
@@ -27,7 +28,7 @@ export function NoteText({ note, ...look }: NoteTextProps): ReactNode {
             color="heading"
             onPress={() => open(url)}
             style={styles.link}>
-            {text}
+            {unbroken(text)}
           </Text>
         ) : (
           text

@@ -1,16 +1,16 @@
-import { factsOfDay, warningsOf, type DayWarning, type Itinerary } from '@sulear/core/itinerary';
+import { factsOfDay, gapsOn, leastBy, type Itinerary } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistanceBadge } from '../../../components/trips/DistanceBadge';
 import { RoadWarnings } from '../../../components/trips/RoadWarnings';
 import { Badge } from '../../../components/ui/Badge';
 import { Flag } from '../../../components/ui/Flag';
-import type { IconName } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { facts, unbroken, useRouteWords } from '../../../i18n/route-words';
 import type { DayRow } from '../day-rows';
+import { DayWarnings } from './DayWarnings';
 
 interface DayFactsProps {
   itinerary: Itinerary;
@@ -45,26 +45,8 @@ export function DayFacts({
     );
   }
 
-  /** The other kinds are told by the distance, by `RoadWarnings` and by the bed. */
-  function badgeOf(warning: DayWarning): { icon: IconName; label: string } | [] {
-    switch (warning.kind) {
-      case 'long': {
-        const label = t('route.longDay', { time: format.duration(warning.minutes) });
-        return { icon: 'clock-alert-outline', label };
-      }
-      case 'highNight':
-        return {
-          icon: 'sleep',
-          label: t('days.highNight', { height: format.metres(warning.metres) }),
-        };
-      case 'fuelGap':
-        return { icon: 'gas-station-outline', label: words.fuelGap(warning.gap) };
-      default:
-        return [];
-    }
-  }
-
   const road = factsOfDay(day);
+  const gap = leastBy(gapsOn(itinerary, day.slices), ({ km }) => -km);
   return (
     <Row wrap>
       <DistanceBadge km={day.km} approximate={day.atLeast} />
@@ -84,11 +66,8 @@ export function DayFacts({
           ),
       )}
       <RoadWarnings travel={day} facts={road} />
-      {warningsOf(itinerary, day)
-        .flatMap(badgeOf)
-        .map((badge, index) => (
-          <Badge key={index} tone="warning" {...badge} />
-        ))}
+      <DayWarnings itinerary={itinerary} day={day} />
+      {gap && <Badge tone="warning" icon="gas-station-outline" label={words.fuelGap(gap)} />}
     </Row>
   );
 }

@@ -25,14 +25,17 @@ interface DayListRowProps extends TripView {
   fillUps?: FillUp[];
 }
 
-const DATE_WIDTH = 58;
+// Room for "13–14", and for "113–114".
+const [DATE_WIDTH, LONG_TRIP_DATE_WIDTH] = [60, 80];
 const NOTE_LINES = 3;
 
 export function DayListRow({ row, fillUps = [], ...view }: DayListRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const dateWidth = DATE_WIDTH * useWindowDimensions().fontScale;
+  const dateWidth =
+    (view.itinerary.days.length < 100 ? DATE_WIDTH : LONG_TRIP_DATE_WIDTH) *
+    useWindowDimensions().fontScale;
   const tripId = view.content.trip.id;
   const { first: day, last, behind, isToday, noted } = row;
   const { to, date } = day;
@@ -52,7 +55,7 @@ export function DayListRow({ row, fillUps = [], ...view }: DayListRowProps): Rea
           </Text>
           {date && (
             <Text variant={isToday ? 'small' : 'caption'}>
-              {isToday ? t('days.today') : format.day(date).replace(/\s/, '\n')}
+              {isToday ? t('days.today') : format.stackedDays(date, last.date!)}
             </Text>
           )}
         </Column>

@@ -5,6 +5,7 @@ import { tripBounds } from '../../../components/map/camera';
 import { namedDots } from '../../../components/map/named-dots';
 import { dayName, haltName } from '../../../components/trips/stop-name';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
@@ -14,6 +15,7 @@ import { ClosureNotice, closuresOf } from '../../crossings';
 import { RoadDetail } from '../../leg-detail';
 import { tripScreen, type TripView } from '../../trips';
 import { DayPlans } from './DayPlans';
+import { DayWarnings } from './DayWarnings';
 
 export const DayScreen = tripScreen(OpenedDay);
 
@@ -62,6 +64,9 @@ function DrivenDay({ day, when, ...view }: TripView & { day: Day; when: string }
       slices={day.slices}
       travel={day}
       map={map}>
+      <Row wrap gap="xs">
+        <DayWarnings itinerary={view.itinerary} day={day} />
+      </Row>
       {day.slices.flatMap(({ leg }) =>
         closuresOf(leg).map(closure => (
           <ClosureNotice key={`${leg.from.index} ${closure.id}`} closure={closure} leg={leg} />

@@ -6,6 +6,9 @@ import type { Overlay, OverlayLayer } from '../../../platform/map/types';
 import { colors } from '../../../theme';
 import { stationName } from '../fuel';
 
+/** There the stop's own pin names the place. */
+const AT_STOP_KM = 5;
+
 const BAND: OverlayLayer[] = [
   {
     id: 'fuel-gap-band',
@@ -27,9 +30,12 @@ export function gapBands(gaps: FuelGap[]): Overlay {
 
 export function gapEnds(gaps: FuelGap[]): Overlay {
   const ends = gaps.flatMap(({ from, to }) => [from, to]).filter(end => end !== null);
-  const dots = ends.map(end => ({
-    ...pointOnCourse(end.leg.course, end.atKm),
-    name: stationName(end),
-  }));
+  const dots = ends.map(({ leg: { course }, atKm, ...names }) => {
+    const isAtStop = Math.min(atKm, course.lengthKm - atKm) < AT_STOP_KM;
+    return {
+      ...pointOnCourse(course, atKm),
+      name: isAtStop ? '' : (names.near ?? stationName(names)),
+    };
+  });
   return namedDots('fuel-gap-end', 'warningOnShell', dots);
 }

@@ -41,7 +41,7 @@ export function useMilestoneWords(): (milestone: Milestone) => MilestoneWords {
     );
     return {
       icon: 'gas-station',
-      title: t('legDetail.fillUp', { where: name }),
+      title: t('legDetail.fillUp', { where: fillUp.name ? name : (fillUp.near ?? name) }),
       detail,
       warns: isLast,
     };

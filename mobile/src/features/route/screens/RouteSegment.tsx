@@ -10,27 +10,21 @@ import { StyleSheet } from 'react-native';
 import { Chips } from '../../../components/ui/Chips';
 import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { facts, unbroken, useRouteWords } from '../../../i18n/route-words';
 import { space } from '../../../theme';
-import { DayList, spareWords } from '../../days';
+import { DayList } from '../../days';
 import { ROUTE_LISTS, type RouteList, type SegmentProps } from '../../trips';
 import { CountryList } from './CountryList';
 import { RouteNotices } from './RouteNotices';
+import { RouteTotals } from './RouteTotals';
 
 type Routes = { TripDetail: { list?: RouteList } };
 
 export function RouteSegment({ onShowOnMap, ...view }: SegmentProps): ReactNode {
   const { t } = useTranslation();
-  const words = useRouteWords();
   const navigation = useNavigation<NavigationProp<Routes>>();
   const { list = 'countries' } = useRoute<RouteProp<Routes>>().params;
-  const { totals, legs, stops, daysToSpare } = view.itinerary;
-  const hasLegs = legs.length > 0;
+  const hasLegs = view.itinerary.legs.length > 0;
   const byDay = hasLegs && list === 'days';
-  const spare = byDay ? daysToSpare : null;
-  // A straight line misses the borders that its road would cross.
-  const borders = byDay || totals.atLeast ? 0 : totals.borders;
 
   return (
     <Column grow>
@@ -44,20 +38,7 @@ export function RouteSegment({ onShowOnMap, ...view }: SegmentProps): ReactNode 
             onChange={chosen => navigation.setParams({ list: chosen })}
           />
         )}
-        <Text variant="caption" testID="totals" grow style={hasLegs && styles.totals}>
-          {hasLegs
-            ? facts(
-                words.travel(totals),
-                unbroken(t('common.days', { count: totals.days })),
-                borders > 0 && unbroken(t('route.borders', { count: borders })),
-              )
-            : t('common.stops', { count: stops.length })}
-          {spare !== null && (
-            <Text variant="caption" color={spare < 0 ? 'warning' : undefined}>
-              {` · ${unbroken(spareWords(spare))}`}
-            </Text>
-          )}
-        </Text>
+        <RouteTotals itinerary={view.itinerary} byDay={byDay} />
       </Row>
       {byDay ? (
         <DayList {...view} header={<RouteNotices {...view} />} />
@@ -70,5 +51,4 @@ export function RouteSegment({ onShowOnMap, ...view }: SegmentProps): ReactNode 
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
-  totals: { textAlign: 'right' },
 });
