@@ -25,7 +25,7 @@ export async function seedTrip(
     record('trip', { name: 'Andes', vehicleType: 'car', ...trip }, tripId),
     ...(await Promise.all(stops.map(stopRecord))),
     ...expenses.map(body => record('expense', body)),
-    ...lodgings.map(body => record('lodging', body)),
+    ...lodgings.map(({ id, ...body }) => record('lodging', body, id)),
     ...checklist.map(body => record('checklistItem', body)),
   ];
   let cursor = null;

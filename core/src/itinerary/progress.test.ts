@@ -44,6 +44,18 @@ test('Home shows the trip under way, else the next, else one left a month past i
   expect(homeTrip([], new Map(), TODAY)).toBeNull();
 });
 
+test('a finished trip keeps Home until its nights at the last stop are over', () => {
+  const at = { 1: { reachedOn: '2027-02-01', nights: 2 } };
+  const trips = [
+    along([0, 200], { at, fields: { name: 'finished', startDate: '2027-02-01' } }).content,
+    along([0, 200], { fields: { name: 'in July', startDate: '2027-07-01' } }).content,
+  ];
+  const shown = ['01', '03', '04'].map(
+    day => homeTrip(trips, new Map(), `2027-02-${day}`).trip.name,
+  );
+  expect(shown).toEqual(['finished', 'finished', 'in July']);
+});
+
 describe('reached', () => {
   test.each([
     [3, '2027-03-05', 'reachedInFuture'],

@@ -1,7 +1,8 @@
-import { daysBetween } from '../calendar/index.ts';
+import { daysBetween, localDay } from '../calendar/index.ts';
 import {
   compareText,
   type CalendarDay,
+  type Stop,
   type TripContent,
   type TripStatus,
 } from '../records/index.ts';
@@ -59,6 +60,23 @@ export function markReached(
 }
 
 /**
+ * How late the traveller is, against the plan that they set out with. Negative when early. A stop
+ * skipped on the road wins its days back, and one skipped at home was never in that plan.
+ */
+export function daysOffPlan(content: TripContent, answers: Answers): number {
+  const { days, daysBehind } = itineraryOf(content, answers);
+  const start = days[0]?.date;
+  const wasPlanned = ({ skipped, updatedAt }: Stop): unknown =>
+    skipped && start && localDay(new Date(updatedAt)) >= start;
+  if (!content.stops.some(wasPlanned)) {
+    return daysBehind;
+  }
+  const stops = content.stops.map(stop => (wasPlanned(stop) ? { ...stop, skipped: false } : stop));
+  const unskipped = itineraryOf({ ...content, stops }, answers);
+  return unskipped.daysBehind + days.length - unskipped.days.length;
+}
+
+/**
  * The trip under way, else the next to start, else the last edited. Of several under way it is the
  * one that today is a day of, and then the one that began or reached a stop last.
  */
@@ -67,10 +85,16 @@ export function homeTrip(
   answers: Answers,
   today: CalendarDay,
 ): TripContent | null {
+  /** The last stop is reached, but the traveller is still there, and spending. */
+  function isAtItsEnd({ stops }: TripContent): boolean {
+    const last = routeStops(stops).at(-1);
+    return Boolean(last?.reachedOn && daysBetween(last.reachedOn, today) <= (last.nights ?? 0));
+  }
+
   function rankOf(content: TripContent): [group: number, days: number] {
     const { trip, stops } = content;
     const status = statusOf(content, today);
-    if (status !== 'active') {
+    if (status !== 'active' && !isAtItsEnd(content)) {
       return status === 'planning' && trip.startDate
         ? [2, daysBetween(today, trip.startDate)]
         : [3, 0];

@@ -22,6 +22,7 @@ const HomeTab = createNativeStackNavigator({
   screens: {
     Home: HomeScreen,
     Day: DayScreen,
+    Crossing: CrossingScreen,
     Ahead: AheadScreen,
   },
 });

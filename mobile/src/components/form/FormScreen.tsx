@@ -18,6 +18,7 @@ import { useSubmit } from './use-submit';
 
 interface FormScreenProps<Typed extends FieldValues, Values> {
   title: string;
+  subtitle?: string;
   form: UseFormReturn<Typed, unknown, Values>;
   submitLabel?: string;
   /** Saves, then navigates. If it throws, the cause shows and the form keeps what was typed. */
@@ -31,6 +32,7 @@ interface FormScreenProps<Typed extends FieldValues, Values> {
 
 export function FormScreen<Typed extends FieldValues, Values>({
   title,
+  subtitle,
   form,
   submitLabel,
   onSubmit,
@@ -56,7 +58,7 @@ export function FormScreen<Typed extends FieldValues, Values>({
 
   return (
     <FormProvider {...form}>
-      <Screen title={title} leave="close">
+      <Screen title={title} subtitle={subtitle} leave="close">
         <ScrollContent keyboardAccessory={footerHeight} style={styles.fields}>
           <FlaggedFields value={setFlagged}>{children}</FlaggedFields>
           {removal && (

@@ -13,7 +13,7 @@ const A_DAYS_DRIVE_DEGREES = 3;
 export function tripBounds(route: DrawnRoute): Bbox {
   const { stops } = route;
   const corners = strokesOf(route).flatMap(({ line }) => cornersOf(lineBbox(line)));
-  if (stops.length === 1) {
+  if (stops.length === 1 && corners.length === 0) {
     return regionAround(stops[0]!.stop);
   }
   return bboxOf([...stops.map(({ stop }) => toLonLat(stop)), ...corners]) ?? SOUTHERN_CONE;

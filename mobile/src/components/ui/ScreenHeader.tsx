@@ -4,19 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../theme';
+import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
 
 export interface ScreenHeaderProps {
   title: string;
+  subtitle?: string;
   /** How the screen is left. A tab's first screen has neither. */
   leave?: 'back' | 'close';
   actions?: ReactNode;
 }
 
 /** A screen's title, on the black shell. */
-export function ScreenHeader({ title, leave, actions }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({ title, subtitle, leave, actions }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -31,14 +33,20 @@ export function ScreenHeader({ title, leave, actions }: ScreenHeaderProps): Reac
           style={styles.leave}
         />
       )}
-      <Text
-        role="heading"
-        variant={leave ? 'drawerTitle' : 'screenTitle'}
-        color="onShell"
-        numberOfLines={2}
-        grow>
-        {title}
-      </Text>
+      <Column grow>
+        <Text
+          role="heading"
+          variant={leave ? 'drawerTitle' : 'screenTitle'}
+          color="onShell"
+          numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="onShellMuted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
       {actions}
     </Row>
   );

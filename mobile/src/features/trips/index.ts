@@ -6,6 +6,7 @@ export {
   updateTrip,
   type NewTrip,
 } from './actions';
+export { canReopen, endTrip, reopenTrip } from './ending';
 export {
   ROUTE_LISTS,
   TRIP_SEGMENTS,

@@ -28,6 +28,10 @@ import { AheadRow } from './AheadRow';
 import { useViewpoint } from './use-viewpoint';
 import { Whereabouts } from './Whereabouts';
 
+export interface AheadListProps extends TripView {
+  firstFilter?: AheadFilter;
+}
+
 interface Line {
   key: string;
   row: RowAhead;
@@ -53,7 +57,7 @@ function useHeld<Value>(latest: Value, isHeld: boolean): Value {
   return isHeld ? held : latest;
 }
 
-export function AheadList(view: TripView): ReactNode {
+export function AheadList({ firstFilter = 'all', ...view }: AheadListProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const padding = useContentPadding();
@@ -61,7 +65,7 @@ export function AheadList(view: TripView): ReactNode {
   const today = useToday();
   const viewpoint = useViewpoint();
   const { fix } = viewpoint;
-  const [chosen, setChosen] = useState<AheadFilter>('all');
+  const [chosen, setChosen] = useState(firstFilter);
   const [openTowns, setOpenTowns] = useState<string[]>([]);
   const [openLine, setOpenLine] = useState<string | null>(null);
 

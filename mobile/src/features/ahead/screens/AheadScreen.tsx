@@ -4,10 +4,10 @@ import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
-import { showTrip, tripScreen, type TripView } from '../../trips';
-import { AheadList } from './AheadList';
+import { showTrip, tripScreen } from '../../trips';
+import { AheadList, type AheadListProps } from './AheadList';
 
-function Ahead(view: TripView): ReactNode {
+function Ahead(view: AheadListProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('ahead.title')} leave="back">

@@ -88,6 +88,7 @@ export function ExpenseForm({
   return (
     <FormScreen
       title={t(expense ? 'costs.editExpense' : 'costs.addExpense')}
+      subtitle={content.trip.name}
       form={form}
       onSubmit={save}
       pinned={<ValueInReais dated={!expense} />}

@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
+import { Row } from '../../../components/ui/Row';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { useLibrary } from '../../../data/library';
 import { useToday } from '../../../platform/today';
+import { space } from '../../../theme';
 import { useLegs } from '../../legs';
 import { SyncPill } from '../../sync';
 import { WithTrip } from '../../trips';
@@ -19,6 +22,7 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const library = useLibrary();
+  const clearance = useBottomClearance();
   const legs = useLegs();
   const today = useToday();
   const tripId = useMemo(
@@ -28,32 +32,46 @@ export function HomeScreen(): ReactNode {
   const showCommunity = (): void =>
     navigation.navigate('Tabs', { screen: 'CommunityTab', params: { screen: 'Feed', pop: true } });
 
+  const community = {
+    look: 'raised',
+    label: t('community.title'),
+    onPress: showCommunity,
+  } as const;
+
   return (
     <Column grow>
       <ScreenHeader title="Sulear" actions={<SyncPill />} />
-      <ScrollContent style={styles.content}>
-        {tripId ? (
-          <>
+      {tripId ? (
+        <>
+          <ScrollContent style={styles.trip}>
             <WithTrip tripId={tripId}>{view => <ActiveTripCard {...view} />}</WithTrip>
+          </ScrollContent>
+          <Row wrap style={[styles.footer, { marginBottom: clearance }]}>
             <Button
+              small
               look="white"
               icon="plus"
               label={t('costs.addExpense')}
               onPress={() => navigation.navigate('ExpenseForm', { tripId })}
+              style={styles.addExpense}
             />
-          </>
-        ) : (
+            <Button small {...community} style={styles.community} />
+          </Row>
+        </>
+      ) : (
+        <ScrollContent style={styles.noTrip}>
           <FirstTrip />
-        )}
-        <Button
-          look="raised"
-          icon="account-group-outline"
-          label={t('community.title')}
-          onPress={showCommunity}
-        />
-      </ScrollContent>
+          <Button icon="account-group-outline" {...community} />
+        </ScrollContent>
+      )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, paddingTop: 0 } });
+const styles = StyleSheet.create({
+  noTrip: { flexGrow: 1, paddingTop: 0 },
+  trip: { flexGrow: 1, paddingTop: 0, paddingBottom: 0 },
+  footer: { paddingHorizontal: space.gutter, paddingVertical: space.m },
+  addExpense: { flexGrow: 3 },
+  community: { flexGrow: 1 },
+});

@@ -1,21 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { localDay } from '@sulear/core/calendar';
-import { roadAhead, type Itinerary } from '@sulear/core/itinerary';
-import { useRef, type ReactNode } from 'react';
+import { addDays } from '@sulear/core/calendar';
+import { roadAhead, sumBy, type Itinerary, type Travel } from '@sulear/core/itinerary';
+import type { CalendarDay } from '@sulear/core/records';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { DistanceBadge } from '../../../components/trips/DistanceBadge';
 import { stopName } from '../../../components/trips/stop-name';
-import { StopNumber } from '../../../components/trips/StopNumber';
-import { Card } from '../../../components/ui/Card';
-import { Column } from '../../../components/ui/Column';
-import { attempt } from '../../../components/ui/feedback';
-import { Icon } from '../../../components/ui/Icon';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import { colors, space } from '../../../theme';
-import { reachStop } from '../../stops';
+import { useFormat } from '../../../i18n/format';
+import { facts, useRouteWords } from '../../../i18n/route-words';
+import { useToday } from '../../../platform/today';
+import { ArrivedButton } from './ArrivedButton';
+import { HomeRow } from './HomeRow';
 
 interface NextStopProps {
   itinerary: Itinerary;
@@ -23,70 +17,36 @@ interface NextStopProps {
   underWay: boolean;
 }
 
-// The second of a double tap would reach the stop after it too.
-const DOUBLE_TAP_MS = 700;
+/** What the days before today have driven since the last stop reached. */
+function kmDriven({ days, legs, lastReached }: Itinerary, today: CalendarDay): number {
+  const past = days.filter(({ date }) => date && date < today);
+  const kmOf = (lengths: Travel[]): number => sumBy(lengths, ({ km }) => km);
+  return Math.max(0, kmOf(past) - kmOf(legs.slice(0, lastReached?.index ?? 0)));
+}
 
 export function NextStop({ itinerary, underWay }: NextStopProps): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
+  const words = useRouteWords();
   const navigation = useNavigation();
-  const tappedAt = useRef(0);
+  const today = useToday();
   const ahead = roadAhead(itinerary, null);
   if (!ahead) {
     return null;
   }
-  const { stop, index } = ahead.stop;
-  const name = stopName(ahead.stop);
-
-  function arrive(): void {
-    if (Date.now() - tappedAt.current > DOUBLE_TAP_MS) {
-      void attempt(reachStop(stop, localDay(), t('home.arrivedAt', { name })));
-    }
-    tappedAt.current = Date.now();
-  }
+  const { stop, date } = ahead.stop;
+  const km = ahead.stopKm - kmDriven(itinerary, today);
 
   return (
-    <Card style={styles.card}>
-      <Touchable
-        onPress={() => navigation.navigate('Stop', { tripId: stop.tripId, stopId: stop.id })}
-        style={styles.stop}>
-        <StopNumber number={index + 1} />
-        <Row spread wrap style={styles.words}>
-          <Column style={styles.name}>
-            <Text variant="caption">{t('home.nextStop')}</Text>
-            <Text variant="cardTitle">{name}</Text>
-          </Column>
-          <DistanceBadge km={ahead.stopKm} approximate={ahead.atLeast} />
-        </Row>
-      </Touchable>
-      {underWay && (
-        <Touchable
-          aria-label={`${t('home.arrived')}: ${name}`}
-          onPress={arrive}
-          style={styles.arrived}>
-          <Icon name="map-marker-check-outline" />
-          <Text variant="small">{t('home.arrived')}</Text>
-        </Touchable>
+    <HomeRow
+      icon="map-marker-outline"
+      title={t('home.nextStop', { name: stopName(ahead.stop) })}
+      detail={facts(
+        date && (date === addDays(today, 1) ? t('home.tomorrow') : format.day(date)),
+        km > 0 && words.atLeast(format.km(km), ahead.atLeast),
       )}
-    </Card>
+      onPress={() => navigation.navigate('Stop', { tripId: stop.tripId, stopId: stop.id })}>
+      {underWay && <ArrivedButton look="outline" stop={ahead.stop} />}
+    </HomeRow>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    gap: 0,
-    marginHorizontal: space.l,
-    marginBottom: space.s,
-    padding: 0,
-  },
-  stop: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s, padding: space.m },
-  words: { flex: 1, rowGap: space.xs },
-  name: { maxWidth: '100%' },
-  arrived: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.s,
-    borderLeftWidth: 1,
-    borderColor: colors.hairline,
-  },
-});

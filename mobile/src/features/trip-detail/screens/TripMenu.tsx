@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { statusOf } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,9 +9,10 @@ import { attempt } from '../../../components/ui/feedback';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { useToday } from '../../../platform/today';
 import { space } from '../../../theme';
 import { exportTrip } from '../../import';
-import type { TripView } from '../../trips';
+import { canReopen, endTrip, reopenTrip, type TripView } from '../../trips';
 import { CloseMenu, MenuItem } from './MenuItem';
 
 interface TripMenuProps extends TripView {
@@ -21,6 +23,7 @@ export function TripMenu({ content, itinerary, onClose }: TripMenuProps): ReactN
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: tripId, name } = content.trip;
+  const underWay = statusOf(content, useToday()) === 'active';
   return (
     <CloseMenu value={onClose}>
       <Backdrop onPress={onClose} />
@@ -46,6 +49,20 @@ export function TripMenu({ content, itinerary, onClose }: TripMenuProps): ReactN
             icon="export-variant"
             label={t('routeFiles.export')}
             onPress={() => attempt(exportTrip(content, itinerary))}
+          />
+        )}
+        {underWay && (
+          <MenuItem
+            icon="flag-checkered"
+            label={t('trips.end')}
+            onPress={() => attempt(endTrip(content.trip))}
+          />
+        )}
+        {canReopen(content) && (
+          <MenuItem
+            icon="restore"
+            label={t('trips.reopen')}
+            onPress={() => attempt(reopenTrip(content.trip))}
           />
         )}
       </FloatingCard>
