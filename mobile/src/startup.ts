@@ -5,7 +5,7 @@ import { attachServerMap } from './data/server-map';
 import { resumeSession, setUserStores, type UserStores } from './features/account';
 import { attachCommunity } from './features/community';
 import { attachDraft } from './features/drafts';
-import { attachLegs } from './features/legs';
+import { attachLegs, attachPhoneRouting } from './features/legs';
 import { attachRates } from './features/money';
 import {
   attachMapRegions,
@@ -15,6 +15,7 @@ import {
 } from './features/offline-maps';
 import { attachPlaces } from './features/places';
 import { attachPosition } from './features/position';
+import { attachSavedRoads } from './features/saved-roads';
 import { resumeLanguage } from './features/settings';
 import { attachSubscription, useSubscription } from './features/subscription';
 import { attachSync } from './features/sync';
@@ -27,7 +28,9 @@ export const USER_STORES: UserStores = {
     attachLibrary,
     attachSync,
     attachServerMap,
+    attachSavedRoads,
     attachLegs,
+    attachPhoneRouting,
     attachCommunity,
     attachDraft,
     attachMapRegions,

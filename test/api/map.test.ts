@@ -44,6 +44,15 @@ async function bytesSent(paths) {
   return bytes;
 }
 
+test('a style can name its tiles by a build, and they are the same tiles', async () => {
+  const { body } = await api.get('/map/style.json?build=a1');
+  const path = pathOf({ z: 0, x: 0, y: 0 });
+  const url = body.sources.openmaptiles.tiles[0].replace('{z}/{x}/{y}', '0/0/0');
+  expect(url).toBe(`${api.url}${path}?build=a1`);
+  expect(await (await fetch(url)).bytes()).toEqual(await (await fetch(api.url + path)).bytes());
+  expect((await api.get('/map/style.json?build=a%26b')).status).toBe(400);
+});
+
 test('the style points at this server, with the true zooms and the credit', async () => {
   const { body } = await api.get('/map/style.json');
   expect(body.glyphs).toBe(`${api.url}/map/glyphs/{fontstack}/{range}.pbf`);

@@ -67,13 +67,13 @@ async function restartWithNoSignal(phone) {
   await openTrip(phone);
 }
 
-/** Adds up the bodies, as sent, of the places and of the map's files that are fetched to be saved. */
+/** Adds up the bodies, as sent, of the cells and of the map's files that are fetched to be saved. */
 function countDownload({ page }) {
   const sizes = [];
   page.on('requestfinished', request => {
     const counted = request
       .allHeaders()
-      .then(headers => headers.pragma || request.url().endsWith('/along'));
+      .then(headers => headers.pragma || request.url().includes('/map/cells/'));
     sizes.push(counted.then(async yes => (yes ? (await request.sizes()).responseBodySize : 0)));
   });
   return async () => {

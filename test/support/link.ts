@@ -1,5 +1,5 @@
 import { createServer, request } from 'node:http';
-import { json } from 'node:stream/consumers';
+import { buffer, json } from 'node:stream/consumers';
 import { listen } from '../../dev/stack/ports.ts';
 
 /** How map files fare: they never arrive, or get this status. */
@@ -11,12 +11,15 @@ const sound = () => ({
   hangs: null as RegExp | null,
   /** It begins once this many more tiles have passed. */
   fault: null as { kind: Fault; afterTiles: number } | null,
-  /** This many more requests for places along a road are refused, as by a busy server. */
+  /** This many more requests for cells are refused, as by a busy server. */
   busyFor: 0,
+  /** This many more cells arrive without their second half. */
+  halvesCells: 0,
   /** Multiplies the sizes that the API tells. */
   sizeFactor: 1,
-  /** The paths of the tiles that passed. */
+  /** The paths of the tiles and cells that passed. */
   tiles: [] as string[],
+  cells: [] as string[],
   /** Of every answer's body, as sent. */
   bytes: 0,
   faults: 0,
@@ -27,12 +30,16 @@ export async function startLink(port: number, apiUrl: string) {
   const hung = [];
   const server = createServer((asked, answer) => {
     const isTile = asked.url.startsWith('/map/tiles/');
+    const isCell = asked.url.startsWith('/map/cells/');
+    const [path] = asked.url.split('?');
     if (link.cut) {
       return asked.socket.destroy();
     }
-    if (asked.url === '/places/along' && link.busyFor > 0) {
+    if (isCell && link.busyFor > 0) {
       link.busyFor--;
-      return answer.writeHead(429).end(JSON.stringify({ code: 'rate_limited', message: 'Busy' }));
+      return answer
+        .writeHead(429, { 'content-type': 'application/json' })
+        .end(JSON.stringify({ code: 'rate_limited', message: 'Busy' }));
     }
     if (link.hangs?.test(asked.url)) {
       return hung.push(asked.socket);
@@ -53,11 +60,17 @@ export async function startLink(port: number, apiUrl: string) {
             JSON.stringify({ ...size, bytes: Math.round(size.bytes * link.sizeFactor) }),
           );
         }
+        if (isCell && link.halvesCells > 0) {
+          link.halvesCells--;
+          const cell = await buffer(reply);
+          return answer.end(cell.subarray(0, cell.length / 2));
+        }
         reply.on('data', chunk => (link.bytes += chunk.length));
         reply.pipe(answer.writeHead(reply.statusCode, reply.headers));
       },
     );
-    link.tiles.push(...(isTile ? [asked.url] : []));
+    link.tiles.push(...(isTile ? [path] : []));
+    link.cells.push(...(isCell ? [path] : []));
     asked.pipe(forwarded).on('error', () => answer.destroy());
   });
   server.keepAliveTimeout = 0;

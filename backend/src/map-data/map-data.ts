@@ -46,7 +46,7 @@ export class MapData {
     const terrain = MAP_TERRAIN && statSync(MAP_TERRAIN).size;
     const prefix = this.roads === 'sample' ? SAMPLE_BUILD_PREFIX : '';
     this.build = prefix + shortHash([graph, places, facts, terrain, LEG_RULES_VERSION]);
-    this.tileBuild = this.tilesFile && nameTiles(this.tilesFile);
+    this.tileBuild = this.tilesFile && shortHash([nameTiles(this.tilesFile), terrain]);
   }
 }
 

@@ -1,12 +1,14 @@
-import { Body, Controller, Get, HttpCode, Param, Post, Res } from '@nestjs/common';
+import { Body, Controller, Get, HttpCode, Param, Post, Query, Res } from '@nestjs/common';
 import { ApiOkResponse, ApiOperation, ApiProduces } from '@nestjs/swagger';
 import {
   glyphPathSchema,
   mapSizeRequestSchema,
   mapSizeSchema,
+  styleQuerySchema,
   type GlyphPath,
   type MapSize,
   type MapSizeRequest,
+  type StyleQuery,
 } from '@sulear/core/contract';
 import type { FastifyReply } from 'fastify';
 import { Calling, Heavy } from '../fair/admission.ts';
@@ -28,8 +30,11 @@ export class MapController {
   @Open()
   @Get('style.json')
   @ApiOperation({ summary: 'The MapLibre style' })
-  style(@Res() reply: FastifyReply): void {
-    sendResource(reply, this.map.style, { isBlank: this.map.isBlank });
+  style(
+    @Query({ schema: styleQuerySchema }) { build }: StyleQuery,
+    @Res() reply: FastifyReply,
+  ): void {
+    sendResource(reply, this.map.style(build), { isBlank: this.map.isBlank });
   }
 
   @Open()

@@ -13,25 +13,32 @@ import { TileRepository } from './tile.repository.ts';
 
 @Injectable()
 export class MapService implements OnModuleInit {
-  readonly style: Resource;
   readonly isBlank: boolean;
   private readonly sprites = readSprites();
   private readonly fonts = new Map<MapFont, Glyphs>();
 
   constructor(
-    @Inject(SETTINGS) { PUBLIC_URL }: Settings,
+    @Inject(SETTINGS) private readonly settings: Settings,
     private readonly tiles: TileRepository,
     private readonly terrain: Terrain,
   ) {
-    const style = JSON.stringify(mapStyle(PUBLIC_URL, tiles.tileset, terrain.relief));
     this.isBlank = tiles.isBlank;
-    this.style = { type: 'application/json', body: gzipSync(style) };
   }
 
   async onModuleInit(): Promise<void> {
     await Promise.all(
       Object.values(MAP_FONTS).map(async font => this.fonts.set(font, await drawGlyphs(font))),
     );
+  }
+
+  style(build?: string): Resource {
+    const style = mapStyle(
+      this.settings.PUBLIC_URL,
+      this.tiles.tileset,
+      this.terrain.relief,
+      build,
+    );
+    return { type: 'application/json', body: gzipSync(JSON.stringify(style)) };
   }
 
   tile(tile: Tile): Resource | undefined {
@@ -58,7 +65,7 @@ export class MapService implements OnModuleInit {
   /** All that a saved map needs beside its tiles. */
   styleBytes(): number {
     const glyphs = [...this.fonts.values()].flatMap(font => [...font.values()]);
-    return [this.style, ...this.sprites.values(), ...glyphs].reduce(
+    return [this.style(), ...this.sprites.values(), ...glyphs].reduce(
       (sum, { body }) => sum + body.length,
       0,
     );

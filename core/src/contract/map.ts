@@ -9,7 +9,7 @@ import { cellBuildSchema } from './health.ts';
 export const MAP_FONTS = { regular: 'Geist Medium', bold: 'Geist Bold' } as const;
 export type MapFont = (typeof MAP_FONTS)[keyof typeof MAP_FONTS];
 
-/** The places that a phone saves with the map of a road. */
+/** The places along a road that `placeBytes` weighs, for an app that saves no cells. */
 export const PLACES_TO_SAVE: Omit<AlongRequest, 'polyline'>[] = [
   { kinds: PLACE_KINDS.filter(kind => kind !== 'city' && kind !== 'town'), withinKm: 25 },
   { kinds: ['city', 'town'], withinKm: ALONG_LIMITS.townsWithinKm },
@@ -67,6 +67,17 @@ const pathNumberSchema = z
   .string()
   .regex(/^\d{1,7}$/, 'notWhole')
   .transform(Number);
+
+export const styleQuerySchema = z.object({
+  build: z
+    .string()
+    .regex(/^[\w-]{1,64}$/)
+    .optional()
+    .describe(
+      "Added to the tiles' addresses, to store them apart. They are the present tiles all the same.",
+    ),
+});
+export type StyleQuery = z.infer<typeof styleQuerySchema>;
 
 export const tilePathSchema = z
   .object({ z: pathNumberSchema, x: pathNumberSchema, y: pathNumberSchema })

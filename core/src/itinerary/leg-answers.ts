@@ -6,8 +6,12 @@ import { legKey, type LegOptions, type RoutingOptions } from './leg-key.ts';
 import { legWays } from './leg-ways.ts';
 import { routeStops } from './stop-order.ts';
 
-/** An answer, with the length of a much shorter way once the server has been asked for one. */
-export type KnownLeg = LegAnswer & { shorterKm?: number | null };
+export type KnownLeg = LegAnswer & {
+  /** The length of a much shorter way, once the server has been asked for one. */
+  shorterKm?: number | null;
+  /** The phone worked it out, and the server's answer is still wanted. */
+  fromSavedRoads?: true;
+};
 type KnownRoad = KnownLeg & RoadLeg;
 /** By `legKey`. */
 export type Answers = ReadonlyMap<string, KnownLeg>;

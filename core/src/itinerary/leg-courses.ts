@@ -62,10 +62,11 @@ export function findLegCourses(
   return legs.map(({ way, pairs, answer, road, goesRound }, index) => {
     const pair = pairs.at(-1)!;
     const course = road ? roadCourse(road) : answer ? null : borrow(pair);
+    const source = road?.fromSavedRoads ? 'savedRoads' : null;
     const isChosen = way && (way.via.length > 0 || way.label);
     return {
       key: pair.key,
-      approximate: answer ? (road ? null : 'noRoad') : 'offline',
+      approximate: answer ? (road ? source : 'noRoad') : 'offline',
       onRoad: course !== null,
       course: course ?? straightCourse(pair.from, pair.to),
       offRoadKm: { from: notable(road?.offRoadKm.from), to: notable(road?.offRoadKm.to) },

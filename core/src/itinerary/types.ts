@@ -73,8 +73,8 @@ export interface Leg extends Travel {
   key: string;
   from: PlannedStop;
   to: PlannedStop;
-  /** Why it has no road answer; null when it has one. */
-  approximate: 'offline' | 'noRoad' | null;
+  /** Why it has no road from the server; null when it has one. */
+  approximate: 'offline' | 'savedRoads' | 'noRoad' | null;
   /** False for a straight line, whose fuel is unknown. */
   onRoad: boolean;
   course: Course;

@@ -4,10 +4,9 @@ import type { StretchMap } from './trip-maps.ts';
 /** The stretch's region, made if need be, with all that it lacks waiting to be fetched. */
 export function queuedRegion(
   tripId: string,
-  { index, stretch, region, kept, missing, newRoad }: StretchMap,
+  { index, stretch, region, kept, missing }: StretchMap,
   newId: () => string,
 ): MapRegion {
-  const batches = newRoad ? [{ id: newId(), polyline: newRoad }] : [];
   return withBoxes(
     {
       id: region?.id ?? newId(),
@@ -18,7 +17,7 @@ export function queuedRegion(
       state: 'queued',
       reason: null,
       mobileDataAllowed: false,
-      places: [...(region?.places ?? []), ...batches],
+      places: region?.places ?? [],
     },
     [...kept, ...missing.map(box => ({ ...box, saved: false }))],
   );

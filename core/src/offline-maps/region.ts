@@ -13,21 +13,17 @@ import type { CorridorBox } from './box.ts';
 export type RegionState = 'queued' | 'downloading' | 'paused' | 'ready' | 'failed';
 
 /** Why a region failed or, for `mobileData`, why it paused by itself. */
-export type RegionReason = 'network' | 'stalled' | 'server' | 'diskFull' | 'device' | 'mobileData';
+export type RegionReason =
+  'network' | 'stalled' | 'server' | 'diskFull' | 'device' | 'oldApp' | 'mobileData';
 
 export interface RegionBox extends CorridorBox {
   saved: boolean;
-  /** The server's when the box was saved. Those that 1.0.0 saved have none. */
+  /** What its tiles are stored under: the same for every saved box, and none for 1.0.0's. */
   tileBuild?: string | null;
-}
-
-/** The places beside one length of road. */
-export interface PlaceBatch {
-  id: string;
-  /** That road, until its places are saved. */
-  polyline: string | null;
-  /** The server's when the places were saved. Those that 1.0.0 saved have none. */
-  build?: string | null;
+  /** Set once all the cells round it are stored. The same for every box that has one. */
+  cellBuild?: string;
+  /** Its second pack, while an update is being fetched. */
+  renewal?: { tileBuild: string; saved: boolean };
 }
 
 /** The saved map of one country stretch. */
@@ -46,10 +42,11 @@ export interface MapRegion {
   progress: number;
   mobileDataAllowed: boolean;
   boxes: RegionBox[];
-  places: PlaceBatch[];
+  /** The batches of places that 1.0.0 saved, until cells take their place. */
+  places: { id: string }[];
 }
 
-export function isUnderWay({ state }: MapRegion): boolean {
+export function isUnderWay({ state }: Pick<MapRegion, 'state'>): boolean {
   return state === 'queued' || state === 'downloading';
 }
 
@@ -79,9 +76,17 @@ export function savedBoxesOf(regions: readonly MapRegion[]): RegionBox[] {
   return boxesOf(regions).filter(box => box.saved);
 }
 
-/** The roads whose places are still to be saved. */
-export function unsavedRoadsOf(regions: readonly MapRegion[]): string[] {
-  return regions.flatMap(({ places }) => places.flatMap(({ polyline }) => polyline ?? []));
+/** Regions that the change leaves alone stay the same objects. */
+export function changeBoxes(
+  regions: readonly MapRegion[],
+  change: (box: RegionBox) => Partial<RegionBox> | false,
+): MapRegion[] {
+  return regions.map(region => {
+    const changes = region.boxes.map(change);
+    return changes.some(Boolean)
+      ? { ...region, boxes: region.boxes.map((box, index) => ({ ...box, ...changes[index] })) }
+      : region;
+  });
 }
 
 /** Added up box by box, on a map that ends at `deepestZoom`. */

@@ -57,14 +57,7 @@ function portionOf(region: MapRegion, boxes: RegionBox[]): MapRegion {
   }
   const sizeMB = (region.sizeMB * tilesIn(boxes)) / tilesIn(region.boxes);
   const portion = withBoxes({ ...region, sizeMB }, boxes);
-  return boxes.every(box => box.saved)
-    ? {
-        ...portion,
-        state: 'ready',
-        reason: null,
-        places: portion.places.filter(batch => !batch.polyline),
-      }
-    : portion;
+  return boxes.every(box => box.saved) ? { ...portion, state: 'ready', reason: null } : portion;
 }
 
 function split(region: MapRegion, grounds: Ground[], newId: () => string): MapRegion[] {

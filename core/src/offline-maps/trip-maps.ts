@@ -3,35 +3,23 @@ import type { Itinerary, Stretch } from '../itinerary/index.ts';
 import type { CorridorBox } from './box.ts';
 import { corridorBoxes } from './corridor-boxes.ts';
 import { groundsOf, type Ground } from './ground.ts';
-import { newRoad } from './new-road.ts';
 import { RECIPE } from './recipe.ts';
-import {
-  isOverview,
-  unsavedRoadsOf,
-  type MapRegion,
-  type RegionBox,
-  type RegionState,
-} from './region.ts';
+import { isOverview, type MapRegion, type RegionBox, type RegionState } from './region.ts';
 import { regroup } from './regroup.ts';
 import { SavedTiles } from './saved-tiles.ts';
 
 /** `outdated` was ready, until the route or the detail changed. */
 export type StretchStatus = RegionState | 'none' | 'outdated';
 
-/** What a stretch needs beyond what its region has. */
-interface Lack {
-  missing: CorridorBox[];
-  /** The road along those boxes, as a polyline, to save its places. */
-  newRoad: string | null;
-}
-
-export interface StretchMap extends Lack {
+export interface StretchMap {
   index: number;
   stretch: Stretch;
   status: StretchStatus;
   region: MapRegion | null;
   /** The region's boxes that are saved or still wanted. */
   kept: RegionBox[];
+  /** What the stretch needs beyond those. */
+  missing: CorridorBox[];
 }
 
 export interface TripMaps {
@@ -50,11 +38,16 @@ export interface TripMapsOptions {
 // A download changes its region at every box and an edit makes every stretch anew, but what a
 // stretch lacks stays the same until its own road, stops or boxes change.
 const lacksFrom = onceEach(
-  () => new Map<number, { lines: Line[]; question: string; lack: Lack }>(),
+  () => new Map<number, { lines: Line[]; question: string; missing: CorridorBox[] }>(),
 );
 
-function lackOf(ground: Ground, index: number, kept: RegionBox[], streetDetail: boolean): Lack {
-  const { stretch, corridor, lines } = ground;
+function lackOf(
+  ground: Ground,
+  index: number,
+  kept: RegionBox[],
+  streetDetail: boolean,
+): CorridorBox[] {
+  const { corridor, lines } = ground;
   const keys = [corridor.overview, ...kept].map(box => box.key);
   const question = [streetDetail, corridor.spots, keys].join();
   const lacks = lacksFrom(lines[0] ?? ground);
@@ -64,14 +57,13 @@ function lackOf(ground: Ground, index: number, kept: RegionBox[], streetDetail: 
     last.lines.length === lines.length &&
     last.lines.every((line, index) => line === lines[index])
   ) {
-    return last.lack;
+    return last.missing;
   }
   const boxes = corridorBoxes(corridor, { streetDetail, saved: new SavedTiles(kept) });
   // A trip that grew elsewhere has a wider overview, which comes with the stretch that grew.
   const missing = boxes.every(isOverview) && kept.some(isOverview) ? [] : boxes;
-  const lack = { missing, newRoad: newRoad(stretch, missing) };
-  lacks.set(index, { lines, question, lack });
-  return lack;
+  lacks.set(index, { lines, question, missing });
+  return missing;
 }
 
 /** How a trip's stored regions serve its route as it is now. */
@@ -87,10 +79,10 @@ export function tripMaps(
     const kept = (region?.boxes ?? []).filter(
       box => box.saved || streetDetail || box.minZoom < RECIPE.streets.minZoom,
     );
-    const lack = lackOf(ground, index, kept, streetDetail);
+    const missing = lackOf(ground, index, kept, streetDetail);
     const state = region?.state ?? 'none';
-    const status = state === 'ready' && lack.missing.length > 0 ? 'outdated' : state;
-    return { index, stretch: ground.stretch, status, region, kept, ...lack };
+    const status = state === 'ready' && missing.length > 0 ? 'outdated' : state;
+    return { index, stretch: ground.stretch, status, region, kept, missing };
   });
   // The road that a straight line stands for may well run through them.
   const awaitsRoad = itinerary.legs.some(leg => !leg.onRoad && leg.approximate === 'offline');
@@ -102,15 +94,9 @@ export function canDownload({ status }: StretchMap): boolean {
   return status !== 'ready' && status !== 'queued' && status !== 'downloading';
 }
 
-/** What a download of the stretches would fetch: boxes, and the places along roads. */
-export function unsavedOf(maps: readonly StretchMap[]): { boxes: CorridorBox[]; roads: string[] } {
-  return {
-    boxes: maps.flatMap(({ kept, missing }) => [...kept.filter(box => !box.saved), ...missing]),
-    roads: [
-      ...unsavedRoadsOf(maps.flatMap(map => map.region ?? [])),
-      ...maps.flatMap(map => map.newRoad ?? []),
-    ],
-  };
+/** The boxes that a download of the stretches would fetch. */
+export function unsavedOf(maps: readonly StretchMap[]): CorridorBox[] {
+  return maps.flatMap(({ kept, missing }) => [...kept.filter(box => !box.saved), ...missing]);
 }
 
 /** Every stretch is saved, and no leg's road is unknown. */

@@ -28,9 +28,11 @@ export const FROM_THE_MAP = { fromTheMap: true };
 
 let job: NetworkJob | undefined;
 
-/** For the build that an answer names, which may be the first sign of a new map. */
-export function noticeBuild(build: string | null | undefined): void {
-  if (build && build !== useServerMap.getState().build) {
+const BUILDS = ['build', 'tileBuild', 'cellBuild'] as const;
+
+/** For the builds that an answer names, which may be the first sign of a new map. */
+export function noticeBuilds(named: Partial<Omit<ServerMap, 'roads'>> = {}): void {
+  if (BUILDS.some(name => named[name] && named[name] !== useServerMap.getState()[name])) {
     void job?.wake();
   }
 }
@@ -39,9 +41,9 @@ export const attachServerMap: Attach = async () => {
   useServerMap.setState((await saved.read()) ?? {});
   const { wake, stop } = (job = startNetworkJob(async signal => {
     const { status, ...map } = await fetchHealth(signal);
-    const { build, tileBuild } = useServerMap.getState();
+    const before = useServerMap.getState();
     useServerMap.setState(map);
-    if (build && (build !== map.build || tileBuild !== map.tileBuild)) {
+    if (before.build && BUILDS.some(name => before[name] !== map[name])) {
       void queryClient.invalidateQueries({ predicate: ({ meta }) => meta === FROM_THE_MAP });
     }
     await saved.save(map);

@@ -1,7 +1,17 @@
+import { create } from 'zustand';
 import { colors, size } from '../theme';
 import { config } from './config';
 
-export const STYLE_URL = `${config.apiUrl}/map/style.json`;
+/**
+ * MapLibre never fetches again a tile that a pack has, and one that it is told is old stops drawing
+ * with no signal. So each build's tiles are saved under addresses of their own.
+ */
+export function styleUrl(tileBuild?: string | null): string {
+  return `${config.apiUrl}/map/style.json${tileBuild ? `?build=${tileBuild}` : ''}`;
+}
+
+/** The style that every map draws, which is the one that the saved maps have. */
+export const useStyleUrl = create<string>(() => styleUrl());
 
 /** For when the style can be neither fetched nor found saved, so that the route still draws. */
 export const BLANK_STYLE = {

@@ -89,7 +89,9 @@ export async function planTrip(...stops) {
     reach: (...statuses) => expect.poll(trip.statuses, { timeout: 60_000 }).toEqual(statuses),
     routed: () =>
       expect
-        .poll(() => trip.view.itinerary.legs.some(leg => leg.approximate === 'offline'))
+        .poll(() =>
+          trip.view.itinerary.legs.some(leg => ['offline', 'savedRoads'].includes(leg.approximate)),
+        )
         .toBe(false),
     download: (stretch?: number) => downloadMaps(trip.view, stretch),
     async saveAll() {

@@ -26,6 +26,7 @@ export const colors = {
   dangerGround: '#FFF8F8',
 
   mapLand: '#212121',
+  mapRoad: '#707070',
   scrim: 'rgba(0, 0, 0, 0.55)',
 } as const;
 export type ColorName = keyof typeof colors;

@@ -7,12 +7,14 @@ import { PLACE_LABELS } from './place-labels.ts';
 import { ROAD_LAYERS } from './road-layers.ts';
 import { SOURCE } from './tokens.ts';
 
-/** Saved maps are stored by address, so no address here may carry a version. */
+/** Saved maps are stored by address, so one carries a build only where the phone asks for that. */
 export function mapStyle(
   publicUrl: string,
   tileset: Tileset,
   relief: Tileset | null,
+  build?: string,
 ): StyleSpecification {
+  const query = build ? `?build=${build}` : '';
   return {
     version: 8,
     name: 'Sulear',
@@ -21,7 +23,7 @@ export function mapStyle(
     sources: {
       [SOURCE]: {
         type: 'vector',
-        tiles: [`${publicUrl}/map/tiles/{z}/{x}/{y}.pbf`],
+        tiles: [`${publicUrl}/map/tiles/{z}/{x}/{y}.pbf${query}`],
         minzoom: tileset.minZoom,
         maxzoom: tileset.maxZoom,
         attribution: withOsmCredit(tileset.attribution),
@@ -30,7 +32,7 @@ export function mapStyle(
         [RELIEF_LAYER.source]: {
           type: 'raster-dem',
           encoding: 'terrarium',
-          tiles: [`${publicUrl}/map/terrain/{z}/{x}/{y}.png`],
+          tiles: [`${publicUrl}/map/terrain/{z}/{x}/{y}.png${query}`],
           tileSize: relief.tileSize,
           minzoom: relief.minZoom,
           maxzoom: relief.maxZoom,

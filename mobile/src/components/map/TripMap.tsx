@@ -34,6 +34,7 @@ interface TripMapProps {
   buttons?: ReactNode;
   /** Asked for by a tap on a cluster. Without it the map is a still picture. */
   onFocus?: (focus: Bbox | null) => void;
+  onView?: (view: MapView) => void;
   /** A pin's feature has a `stopId`. */
   onPress?: MapCanvasProps['onPress'];
 }
@@ -50,6 +51,7 @@ export function TripMap({
   underlays = [],
   buttons,
   onFocus,
+  onView,
   onPress,
 }: TripMapProps): ReactNode {
   const { t } = useTranslation();
@@ -83,7 +85,10 @@ export function TripMap({
         overlays={[...underlays, route, ...overlays, ...pinOverlays, marker]}
         camera={camera}
         interactive={onFocus !== undefined}
-        onSettle={setView}
+        onSettle={settled => {
+          setView(settled);
+          onView?.(settled);
+        }}
         onGesture={onFocus && hold}
         onPress={onFocus && press}
       />

@@ -41,6 +41,14 @@ const MIGRATIONS: string[][] = [
     'DROP TABLE records_in_columns',
     'CREATE TABLE ways (ends TEXT PRIMARY KEY, key TEXT NOT NULL, answers TEXT NOT NULL)',
   ],
+  [
+    `CREATE TABLE road_cells (
+       build TEXT NOT NULL,
+       cell INTEGER NOT NULL,
+       bytes BLOB NOT NULL,
+       PRIMARY KEY (build, cell)
+     )`,
+  ],
 ];
 
 export async function migrate(db: Sqlite): Promise<void> {

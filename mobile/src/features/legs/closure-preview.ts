@@ -9,7 +9,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { TripContent } from '../../data/library';
 import { keepLegs } from './job';
-import { routeWholeTrip } from './missing-legs';
+import { awaitsServer, routeWholeTrip } from './missing-legs';
+import { routeOnPhone } from './phone-routing';
 import { useLegs } from './store';
 
 export interface ClosurePreviewState {
@@ -39,22 +40,33 @@ export function useClosurePreview(content: TripContent, spot: Point | null): Clo
       lon,
     };
     const closures = [...content.closures, closure];
-    const missing = wantedPairs(trip, stops, legs, closures)
+    const awaited = wantedPairs(trip, stops, legs, closures)
       .map(pair => pair.key)
-      .filter(key => !legs.has(key));
-    const preview = missing.length === 0 ? previewClosure(content, legs, closure) : undefined;
-    return { closures, missing, preview };
+      .filter(key => awaitsServer(legs, key));
+    const isKnown = awaited.every(key => legs.has(key));
+    const preview = isKnown ? previewClosure(content, legs, closure) : undefined;
+    return { routed: { ...content, closures }, awaited, preview };
   }, [content, legs, lat, lon]);
 
   const { error, refetch } = useQuery({
-    queryKey: ['closure-legs', trial?.missing],
+    queryKey: ['closure-legs', trial?.awaited],
     queryFn: async ({ signal }) => {
-      const routed = await routeWholeTrip({ ...content, closures: trial!.closures }, legs, signal);
-      await keepLegs([...routed].filter(([key]) => !legs.has(key)));
+      const routed = await routeWholeTrip(trial!.routed, legs, signal);
+      await keepLegs([...routed].filter(([key]) => awaitsServer(legs, key)));
       return null;
     },
+    enabled: Boolean(trial?.awaited.length),
+    gcTime: 0,
+  });
+  const onPhone = useQuery({
+    queryKey: ['closure-legs-on-phone', trial?.awaited],
+    queryFn: ({ signal }) => routeOnPhone(() => [trial!.routed], signal).then(() => null),
     enabled: trial !== null && !trial.preview,
     gcTime: 0,
   });
-  return { preview: trial?.preview, error, retry: () => void refetch() };
+  return {
+    preview: trial?.preview,
+    error: onPhone.isFetching ? null : error,
+    retry: () => void refetch(),
+  };
 }

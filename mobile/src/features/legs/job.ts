@@ -1,10 +1,11 @@
 import { isMuchShorter } from '@sulear/core/contract';
 import { leastRoadKm } from '@sulear/core/geo';
 import type { Pair } from '@sulear/core/itinerary';
+import pLimit from 'p-limit';
 import { ApiError } from '../../data/api/client';
 import type { RecordBook } from '../../data/db/record-book';
 import { startNetworkJob, type NetworkJob } from '../../data/network-job';
-import { noticeBuild, useServerMap } from '../../data/server-map';
+import { noticeBuilds, useServerMap } from '../../data/server-map';
 import { workspace, type Attach } from '../../data/workspace';
 import { fetchShorterKm } from './api';
 import { fetchMissingLegs, nextBatch, unusedLegs } from './missing-legs';
@@ -15,11 +16,19 @@ let job: NetworkJob | undefined;
 /** Since the server last named its map. Its copies differ in mid-upgrade, which must not set off a loop. */
 const justAnswered = new Set<string>();
 
-export async function keepLegs(saved: LegEntry[], forgotten: string[] = []): Promise<void> {
-  await saveLegs(workspace().db, saved, forgotten);
-  const legs = new Map([...useLegs.getState(), ...saved]);
-  forgotten.forEach(key => legs.delete(key));
-  useLegs.setState(legs, true);
+const inTurn = pLimit(1);
+
+/** An answer from the saved roads never takes another's place, however the two race. */
+export function keepLegs(answers: LegEntry[], forgotten: string[] = []): Promise<void> {
+  const { db } = workspace();
+  return inTurn(async () => {
+    const known = useLegs.getState();
+    const saved = answers.filter(([key, answer]) => !answer.fromSavedRoads || !known.has(key));
+    await saveLegs(db, saved, forgotten);
+    const legs = new Map([...useLegs.getState(), ...saved]);
+    forgotten.forEach(key => legs.delete(key));
+    useLegs.setState(legs, true);
+  });
 }
 
 /** The next answers: those that are missing first, then those that another map gave. */
@@ -28,7 +37,7 @@ async function fetchNextLegs({ library }: RecordBook, signal: AbortSignal): Prom
   const known = useLegs.getState();
   const { build } = useServerMap.getState();
   const missing = await fetchMissingLegs(trips, known, signal);
-  noticeBuild(missing[0]?.[1].build);
+  noticeBuilds(missing[0]?.[1]);
   return missing.length > 0 || !build
     ? missing
     : fetchMissingLegs(
@@ -52,6 +61,7 @@ function mayHaveShorterWay({ key, from, to, via }: Pair): boolean {
   const road = useLegs.getState().get(key);
   return (
     road?.state === 'ok' &&
+    !road.fromSavedRoads &&
     !('shorterKm' in road) &&
     via.length === 0 &&
     isMuchShorter(leastRoadKm(from, to), road.distanceKm)

@@ -8,7 +8,11 @@ import type { LegEntry } from './queries';
 import type { Legs } from './store';
 
 /** What a trip's legs depend on. */
-type Routed = Pick<TripContent, 'trip' | 'stops'> & Partial<Pick<TripContent, 'closures'>>;
+export type Routed = Pick<TripContent, 'trip' | 'stops'> & Partial<Pick<TripContent, 'closures'>>;
+
+export function awaitsServer(known: Legs, key: string): boolean {
+  return !known.has(key) || known.get(key)!.fromSavedRoads === true;
+}
 
 /** The first of the trips' pairs that `lacks` something, and those that can share its request. */
 export function nextBatch(trips: Routed[], known: Legs, lacks: (pair: Pair) => boolean): Pair[] {
@@ -28,7 +32,7 @@ export async function fetchMissingLegs(
   trips: Routed[],
   known: Legs,
   signal: AbortSignal,
-  lacks = (pair: Pair): boolean => !known.has(pair.key),
+  lacks = (pair: Pair): boolean => awaitsServer(known, pair.key),
 ): Promise<LegEntry[]> {
   const missing = nextBatch(trips, known, lacks);
   const answers = missing.length > 0 ? await fetchLegs(missing, signal) : [];
@@ -59,5 +63,7 @@ export function unusedLegs({ library, deletedTrips }: RecordBook, known: Legs): 
       .map(trip => ({ ...trip, stops: trip.stops.map(stop => ({ ...stop, way: null })) })),
   ];
   const used = new Set([...wanted, ...spare.flatMap(keysOf)]);
-  return wanted.every(key => known.has(key)) ? [...known.keys()].filter(key => !used.has(key)) : [];
+  return wanted.some(key => awaitsServer(known, key))
+    ? []
+    : [...known.keys()].filter(key => !used.has(key));
 }

@@ -28,7 +28,7 @@ import { savedPlaces, searchSavedPlaces } from './saved-places';
 import { useMapRegions } from './store';
 
 const { mendoza, santiago, uspallata, valparaiso } = TOWNS;
-const TILE = /\/map\/tiles\/.+/;
+const TILE = /\/map\/tiles\/[^?]+/;
 const SAVED = ['queued', 'downloading', 'ready'];
 let api, link, trip, email;
 
@@ -81,13 +81,14 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
   });
 
   test('a download fetches each tile once, and within 10% of the size shown', async () => {
-    const shown = bytesToFetch(await measure(unsavedOf(trip.maps.stretches)), []);
+    const shown = bytesToFetch(await measure({ boxes: unsavedOf(trip.maps.stretches) }), []);
     link.reset();
     await trip.saveAll();
 
     expect(Math.abs(link.bytes / shown - 1)).toBeLessThan(0.1);
     expect(trip.states).toEqual({ AR: SAVED, CL: SAVED });
     await expectOnlyTheRestFetched([]);
+    expect(link.cells, 'shared by the two regions').toEqual([...new Set(link.cells)]);
     expect((await files()).join()).toMatch(
       /(?=.*style\.json)(?=.*sprite@2x\.png)(?=.*Bold\/0-255)/,
     );
@@ -251,7 +252,7 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     await eraseTrip(await api.signIn(email), other.id);
     await syncNow();
     await expect.poll(files).toEqual([]);
-    expect(await workspace().db.select('SELECT id FROM map_places')).toEqual([]);
+    expect(await workspace().db.select('SELECT cell FROM road_cells')).toEqual([]);
   });
 
   test('a trip deleted in mid-download pauses, and leaves nothing once erased', async () => {
@@ -290,8 +291,10 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
   });
 
   test('the cap counts each tile once, and it and a full phone refuse before starting', async () => {
-    const { bytes, styleBytes } = await measure(unsavedOf(trip.maps.stretches));
-    const weigh = total => (link.sizeFactor = (total - styleBytes) / bytes);
+    const { bytes, styleBytes, cellBytes } = await measure({
+      boxes: unsavedOf(trip.maps.stretches),
+    });
+    const weigh = total => (link.sizeFactor = (total - styleBytes - cellBytes) / bytes);
 
     weigh(2_119.5e6);
     expect(await trip.download()).toEqual({ of: 'cap', bytesToFree: 120e6 });

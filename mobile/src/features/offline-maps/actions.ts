@@ -5,15 +5,16 @@ import {
   canDownload,
   isUnderWay,
   queuedRegion,
+  restOfUpdate,
   savedBoxesOf,
   shortageOf,
-  unsavedRoadsOf,
   type MapRegion,
   type Shortage,
 } from '@sulear/core/offline-maps';
 import pLimit from 'p-limit';
 import { confirm } from '../../components/ui/feedback';
 import { useNetwork } from '../../data/network';
+import { useServerMap } from '../../data/server-map';
 import { i18n } from '../../i18n';
 import { Format } from '../../i18n/format';
 import { freeSpace } from '../../platform/free-space';
@@ -22,7 +23,7 @@ import { requirePlan } from '../subscription';
 import type { TripView } from '../trips';
 import { storeRegions } from './job';
 import { bytesToFetch, measure, securedBoxes } from './map-sizes';
-import { useMapRegions } from './store';
+import { setUpdate, useMapRegions } from './store';
 import { currentMaps } from './trip-maps';
 
 /** The regions that a download would queue, and all the others on the phone. */
@@ -58,12 +59,15 @@ async function findShortage({ queued, rest }: Order): Promise<Shortage | null> {
   });
 }
 
-async function askAboutMobileData({ queued }: Order): Promise<boolean> {
+async function bytesOf({ queued }: Order): Promise<number> {
   const saved = securedBoxes(useMapRegions.getState().regions);
-  const size = await measure({ boxes: boxesOf(queued), saved, roads: unsavedRoadsOf(queued) });
+  return bytesToFetch(await measure({ boxes: boxesOf(queued), saved }), saved);
+}
+
+function askAboutMobileData(bytes: number): Promise<boolean> {
   return confirm({
     title: i18n.t('offlineMaps.mobileData.title', {
-      size: new Format(i18n.language as Language).bytes(bytesToFetch(size, saved)),
+      size: new Format(i18n.language as Language).bytes(bytes),
     }),
     message: i18n.t('offlineMaps.mobileData.message'),
     confirmLabel: i18n.t('offlineMaps.mobileData.confirm'),
@@ -84,7 +88,7 @@ async function placeOrder(trip: TripView, stretch?: number): Promise<Shortage | 
   if (
     shortage ||
     order.queued.length === 0 ||
-    (mobileDataAllowed && !(await askAboutMobileData(order)))
+    (mobileDataAllowed && !(await askAboutMobileData(await bytesOf(order))))
   ) {
     return shortage;
   }
@@ -112,6 +116,29 @@ export async function downloadMaps(trip: TripView, stretch?: number): Promise<Sh
     ({ index, missing }) => index === (stretch ?? index) && missing.length > 0,
   );
   return !addsMaps || (await requirePlan('maps')) ? inTurn(placeOrder, trip, stretch) : null;
+}
+
+/** Starts, resumes or retries the update of all the saved maps. It adds no box, so it needs no plan. */
+export async function updateMaps(): Promise<Shortage | null> {
+  const { regions } = useMapRegions.getState();
+  const [total, rest, freeBytes] = await Promise.all([
+    measure({ boxes: boxesOf(regions).map(box => ({ ...box, saved: false })) }),
+    measure(restOfUpdate(regions, useServerMap.getState())),
+    freeSpace(),
+  ]);
+  const fetchBytes = rest.bytes + rest.cellBytes;
+  const shortage = shortageOf({ totalBytes: bytesToFetch(total, []), fetchBytes, freeBytes });
+  const mobileDataAllowed = useNetwork.getState().mobileData;
+  if (!shortage && (!mobileDataAllowed || (await askAboutMobileData(fetchBytes)))) {
+    await setUpdate({ state: 'queued', reason: null, mobileDataAllowed });
+    await storeRegions(useMapRegions.getState().regions);
+  }
+  return shortage;
+}
+
+export function pauseUpdate(): Promise<void> {
+  const { update } = useMapRegions.getState();
+  return setUpdate(update && { ...update, state: 'paused' });
 }
 
 /** Pauses one stretch, or the whole trip. */

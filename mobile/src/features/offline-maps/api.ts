@@ -9,13 +9,13 @@ function bare({ bbox, minZoom, maxZoom }: TileBox): TileBox {
 }
 
 export function fetchMapSize(
-  { boxes, saved, roads }: MapSizeRequest,
+  { boxes, saved, cells }: MapSizeRequest,
   signal?: AbortSignal,
 ): Promise<MapSize> {
   return request(mapSizeSchema, {
     method: 'POST',
     url: '/map/size',
-    data: { boxes: boxes.map(bare), saved: saved?.map(bare), roads },
+    data: { boxes: boxes.map(bare), saved: saved?.map(bare), cells },
     signal,
     timeout: SIZE_TIMEOUT_MS,
   });

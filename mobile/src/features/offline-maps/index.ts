@@ -9,4 +9,4 @@ export { OfflineMapsScreen } from './screens/OfflineMapsScreen';
 export { SavedMapsRow } from './screens/SavedMapsRow';
 export { SavedMapsScreen } from './screens/SavedMapsScreen';
 export { showOfflineMaps } from './screens/show-offline-maps';
-export { useServicePins } from './screens/use-service-pins';
+export { useSavedScenery } from './screens/use-saved-scenery';

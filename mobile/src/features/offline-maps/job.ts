@@ -1,22 +1,20 @@
-import { isUnderWay, type MapRegion } from '@sulear/core/offline-maps';
+import { cellsInUse, isUnderWay, savedBoxesOf, type MapRegion } from '@sulear/core/offline-maps';
 import type { RecordBook } from '../../data/db/record-book';
 import { useNetwork } from '../../data/network';
 import type { NetworkJob } from '../../data/network-job';
 import { workspace, type Attach } from '../../data/workspace';
 import { reportError } from '../../platform/crash-reports';
+import { styleUrl, useStyleUrl } from '../../platform/map-style';
+import { setCellsInUse } from '../saved-roads';
 import { startMapDownloads } from './download/map-downloads';
 import { freeUnusedPacks, handOverPacks } from './download/packs';
 import { RegionBook } from './region-book';
-import { detailedTrips, useMapRegions } from './store';
+import { detailedTrips, setUpdate, storedUpdate, useMapRegions, type MapUpdate } from './store';
 
 let open: { regions: RegionBook; job: NetworkJob } | null = null;
 
-function onProgress(regionId: string, progress: number): void {
-  const { percents } = useMapRegions.getState();
-  const percent = Math.floor(progress * 100);
-  if (percent > (percents[regionId] ?? 0)) {
-    useMapRegions.setState({ percents: { ...percents, [regionId]: percent } });
-  }
+function requeued<Task extends MapUpdate>(task: Task): Task {
+  return isUnderWay(task) ? { ...task, state: 'queued' } : task;
 }
 
 /** A deleted trip keeps its maps for Restore, and an erased one leaves them to its copy, if any. */
@@ -37,15 +35,18 @@ export async function storeRegions(all: readonly MapRegion[]): Promise<void> {
   const { userId, book } = workspace();
   const { regions, job } = open!;
   const { percents } = useMapRegions.getState();
-  const begun = all.filter(({ id, state }) => id in percents && state !== 'queued');
+  const queued = all.filter(({ state }) => state === 'queued');
   useMapRegions.setState({
-    percents: Object.fromEntries(begun.map(({ id }) => [id, percents[id]!])),
+    percents: { ...percents, ...Object.fromEntries(queued.map(({ id }) => [id, 0])) },
   });
   const written = regions.replace(all.flatMap(region => followingTrip(region, book) ?? []));
   // It waits for the box being fetched, which nothing on screen should.
   freeUnusedPacks(userId, regions).catch(reportError);
   void job.wake();
   await written;
+  if (regions.regions.length === 0 && useMapRegions.getState().update) {
+    await setUpdate(null);
+  }
 }
 
 /** The regions themselves come with the earlier account's database. */
@@ -56,16 +57,22 @@ export async function handOverMaps(earlierId: string, userId: string): Promise<v
 
 export const attachMapRegions: Attach = async ({ userId, db, book }) => {
   const regions = await RegionBook.open(db);
-  const publish = (): void => useMapRegions.setState({ regions: regions.regions });
+
+  function publish(): void {
+    useStyleUrl.setState(styleUrl(savedBoxesOf(regions.regions)[0]?.tileBuild), true);
+    setCellsInUse(cellsInUse(regions.regions));
+    useMapRegions.setState({ regions: regions.regions });
+  }
 
   function keepOffMobileData(): void {
+    const paused = { state: 'paused', reason: 'mobileData' } as const;
+    const mustPause = (task: MapUpdate): boolean => isUnderWay(task) && !task.mobileDataAllowed;
+    const { update } = useMapRegions.getState();
     if (useNetwork.getState().mobileData) {
-      regions
-        .update(region => isUnderWay(region) && !region.mobileDataAllowed, {
-          state: 'paused',
-          reason: 'mobileData',
-        })
-        .catch(reportError);
+      regions.update(mustPause, paused).catch(reportError);
+      if (update && mustPause(update)) {
+        setUpdate({ ...update, ...paused }).catch(reportError);
+      }
     }
   }
 
@@ -75,13 +82,15 @@ export const attachMapRegions: Attach = async ({ userId, db, book }) => {
     }
   }
 
-  useMapRegions.setState({ detailedTripIds: (await detailedTrips(userId).read()) ?? [] });
-  const job = startMapDownloads({ userId, db, regions, onProgress });
+  const begun = await storedUpdate(userId).read();
+  useMapRegions.setState({
+    detailedTripIds: (await detailedTrips(userId).read()) ?? [],
+    update: begun && requeued(begun),
+  });
+  const job = startMapDownloads({ userId, db, regions });
   open = { regions, job };
   // What a force-quit interrupted goes on: a download, or the freeing of space.
-  storeRegions(
-    regions.regions.map(region => (isUnderWay(region) ? { ...region, state: 'queued' } : region)),
-  ).catch(reportError);
+  storeRegions(regions.regions.map(requeued)).catch(reportError);
   keepOffMobileData();
   publish();
   const watchers = [

@@ -4,27 +4,32 @@ import { sumBy } from '@sulear/core/itinerary';
 import {
   boxesOf,
   BYTES_PER_MB,
+  cellsOf,
+  cellsToFetch,
+  comesWithCells,
   isUnderWay,
+  restOfUpdate,
   savedBoxesOf,
   unsavedOf,
-  type CorridorBox,
+  type AnyBox,
   type MapRegion,
   type StretchMap,
 } from '@sulear/core/offline-maps';
+import type { CellId } from '@sulear/core/routing';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { NIL, v5 } from 'uuid';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { FROM_THE_MAP } from '../../data/server-map';
+import { FROM_THE_MAP, useServerMap } from '../../data/server-map';
 import type { Attach } from '../../data/workspace';
 import { reportError } from '../../platform/crash-reports';
 import { preference, type Preference } from '../../platform/preferences';
 import { fetchMapSize } from './api';
 import { percentSaved, useMapRegions } from './store';
 
-type Boxes = CorridorBox[];
-type Question = { boxes: Boxes; saved?: Boxes; roads?: string[] };
+type Boxes = AnyBox[];
+type Question = { boxes: Boxes; saved?: Boxes; cells?: CellId[] };
 type Sizes = Record<string, MapSize>;
 
 const SIZES_KEPT = 200;
@@ -40,15 +45,22 @@ export const attachMapSizes: Attach = async ({ userId }) => {
   return () => (stored = null);
 };
 
-function textOf({ boxes, saved = [], roads = [] }: Question): string {
-  const keys = (list: Boxes): string[] => [...new Set(list.map(box => box.key))].sort();
-  return [keys(boxes), keys(saved), roads].join(' ');
+function textOf({ boxes, saved = [], cells = [] }: Question): string {
+  const keys = (list: Boxes): string[] =>
+    [...new Set(list.map(box => `${box.key} ${comesWithCells(box)}`))].sort();
+  return [keys(boxes), keys(saved), cells].join(' ');
 }
 
-/** Asks the server for the size of the tiles of `boxes` that `saved` lacks. */
+function cellsIn({ boxes, saved }: Question): CellId[] {
+  return saved
+    ? cellsToFetch(boxes, saved, useServerMap.getState().cellBuild)
+    : [...cellsOf(boxes.filter(comesWithCells))];
+}
+
+/** Asks the server for the size of the tiles and cells of `boxes` that `saved` lacks. */
 export async function measure(question: Question): Promise<MapSize> {
   const asker = stored;
-  const size = await fetchMapSize(question);
+  const size = await fetchMapSize({ ...question, cells: question.cells ?? cellsIn(question) });
   if (stored === asker) {
     const id = v5(textOf(question), NIL);
     const others = Object.entries(useKnownSizes.getState()).filter(([other]) => other !== id);
@@ -59,9 +71,9 @@ export async function measure(question: Question): Promise<MapSize> {
   return size;
 }
 
-/** Undefined until the server has been asked once, and for no boxes. */
+/** Undefined until the server has been asked once, and for nothing. */
 function useMapSize(question: Question): MapSize | undefined {
-  const text = question.boxes.length > 0 ? textOf(question) : '';
+  const text = question.boxes.length > 0 || question.cells?.length ? textOf(question) : '';
   const id = useMemo(() => v5(text, NIL), [text]);
   useQuery({
     queryKey: ['mapSize', id],
@@ -79,15 +91,23 @@ export const securedBoxes = onceEach((regions: readonly MapRegion[]): Boxes => [
 ]);
 
 /** The style comes with the first map. */
-export function bytesToFetch({ bytes, placeBytes, styleBytes }: MapSize, secured: Boxes): number {
-  return bytes + placeBytes + (secured.length > 0 ? 0 : styleBytes);
+export function bytesToFetch({ bytes, cellBytes, styleBytes }: MapSize, secured: Boxes): number {
+  return bytes + cellBytes + (secured.length > 0 ? 0 : styleBytes);
 }
 
 /** What downloading the stretches would fetch, beyond what the phone has or is getting. */
 export function useDownloadBytes(maps: StretchMap[]): number | undefined {
   const secured = securedBoxes(useMapRegions(state => state.regions));
-  const size = useMapSize({ ...unsavedOf(maps), saved: secured });
+  const size = useMapSize({ boxes: unsavedOf(maps), saved: secured });
   return size && bytesToFetch(size, secured);
+}
+
+/** What is left of the update. It is not asked for at every box while that runs. */
+export function useUpdateBytes(): number | undefined {
+  const { regions, update } = useMapRegions();
+  const server = useServerMap();
+  const size = useMapSize(restOfUpdate(update && isUnderWay(update) ? [] : regions, server));
+  return size && size.bytes + size.cellBytes;
 }
 
 /**

@@ -1,8 +1,6 @@
-import type { PlaceOnLine } from '@sulear/core/contract';
-import type { MapRegion } from '@sulear/core/offline-maps';
+import { cellsOf, type MapRegion } from '@sulear/core/offline-maps';
 import type { Sqlite } from '../../platform/sqlite';
-
-export type SavedPlace = Omit<PlaceOnLine, 'atKm' | 'offKm'>;
+import { deleteOtherCells } from '../saved-roads';
 
 const PLACES_PER_PAGE = 256;
 
@@ -13,7 +11,7 @@ export async function selectRegions(db: Sqlite): Promise<MapRegion[]> {
   return rows.map(({ region }) => JSON.parse(region));
 }
 
-/** Writes the changed regions, and erases the regions and places that `all` no longer has. */
+/** Writes the changed regions, and erases the regions, cells and places that `all` no longer has. */
 export function saveRegions(
   db: Sqlite,
   all: readonly MapRegion[],
@@ -23,6 +21,7 @@ export function saveRegions(
     JSON.stringify(items.map(({ id }) => id));
   return db.write([
     ['DELETE FROM map_regions WHERE id NOT IN (SELECT value FROM json_each(?))', [ids(all)]],
+    deleteOtherCells(cellsOf(all.flatMap(region => region.boxes))),
     [
       'DELETE FROM map_places WHERE id NOT IN (SELECT value FROM json_each(?))',
       [ids(all.flatMap(region => region.places))],
@@ -30,15 +29,6 @@ export function saveRegions(
     [
       `INSERT OR REPLACE INTO map_regions (id, region) SELECT value ->> 'id', value FROM json_each(?)`,
       [JSON.stringify(changed)],
-    ],
-  ]);
-}
-
-export function savePlaces(db: Sqlite, batchId: string, places: SavedPlace[]): Promise<void> {
-  return db.write([
-    [
-      'INSERT OR REPLACE INTO map_places (id, places) VALUES (?, ?)',
-      [batchId, JSON.stringify(places)],
     ],
   ]);
 }

@@ -1,24 +1,21 @@
 import { PLACE_KINDS, type FoundPlace } from '@sulear/core/contract';
-import type { MapRegion } from '@sulear/core/offline-maps';
 import { findPlaces, gazetteerInSteps, PlaceGrid, type PlaceSource } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
-import { Pacer, type Steps } from '@sulear/core/steps';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useShallow } from 'zustand/react/shallow';
+import { cellBox, type CellId, type SavedPlace } from '@sulear/core/routing';
+import { eachInSteps, Pacer, type Steps } from '@sulear/core/steps';
 import { queryClient } from '../../data/server-data';
 import { workspace } from '../../data/workspace';
-import { selectPlacePages, type SavedPlace } from './queries';
+import { useSavedRoads } from '../saved-roads';
+import { selectPlacePages } from './queries';
 import { useMapRegions } from './store';
 
-export type { SavedPlace };
-
-// A saved batch never changes, and is too long to compare.
+// What is saved never changes under its key, and is too long to compare.
 const READ_ONCE = { staleTime: Infinity, structuralSharing: false };
 
 const pacer = new Pacer();
 
-function savedBatchIds(regions: readonly MapRegion[]): string[] {
-  const batches = regions.flatMap(region => region.places).filter(batch => !batch.polyline);
+function batchIds(): string[] {
+  const batches = useMapRegions.getState().regions.flatMap(region => region.places);
   return [...new Set(batches.map(batch => batch.id))].sort();
 }
 
@@ -29,27 +26,28 @@ function* addPages(grid: PlaceGrid, pages: string[]): Steps<void> {
   }
 }
 
-async function readPlaces(batchIds: string[]): Promise<PlaceGrid> {
+async function readPlaces(batches: string[], cells: Iterable<CellId>): Promise<PlaceGrid> {
   const { db } = workspace();
+  const { roads } = useSavedRoads.getState();
   const grid = new PlaceGrid();
-  for (const id of batchIds) {
+  for (const cell of cells) {
+    await pacer.run(eachInSteps((await roads?.placesIn(cell)) ?? [], place => grid.add(place)));
+  }
+  for (const id of batches) {
     await pacer.run(addPages(grid, await selectPlacePages(db, id)));
   }
   return grid;
 }
 
 /** Makes something of all that is saved, once for as long as that stays the same. */
-function fromAllSaved<Made>(
-  name: string,
-  make: (batchIds: string[]) => Promise<Made>,
-): Promise<Made> {
-  const ids = savedBatchIds(useMapRegions.getState().regions);
-  return queryClient.fetchQuery({ ...READ_ONCE, queryKey: [name, ids], queryFn: () => make(ids) });
+function fromAllSaved<Made>(name: string, queryFn: () => Promise<Made>): Promise<Made> {
+  const queryKey = [name, batchIds(), useSavedRoads.getState().id];
+  return queryClient.fetchQuery({ ...READ_ONCE, queryKey, queryFn });
 }
 
 /** The places saved with any trip's maps. */
 export function savedPlaces(): Promise<PlaceGrid> {
-  return fromAllSaved('savedPlaces', readPlaces);
+  return fromAllSaved('savedPlaces', () => readPlaces(batchIds(), useSavedRoads.getState().cells));
 }
 
 /** The same with their names indexed, which takes a moment: call it ahead of the first search. */
@@ -66,16 +64,17 @@ export async function searchSavedPlaces(query: string, near?: Point): Promise<Fo
   return findPlaces(source, query, { near: near ?? null, kinds: PLACE_KINDS });
 }
 
-/** The fuel and campsites saved with a trip's maps. */
-export function useSavedServices(tripId: string): SavedPlace[] | undefined {
-  const ids = useMapRegions(
-    useShallow(({ regions }) => savedBatchIds(regions.filter(region => region.tripId === tripId))),
-  );
-  return useQuery({
-    ...READ_ONCE,
-    queryKey: ['savedServices', ids],
-    queryFn: async () =>
-      (await readPlaces(ids)).places.filter(({ kind }) => kind === 'fuel' || kind === 'campsite'),
-    placeholderData: keepPreviousData,
-  }).data;
+/** The saved places of a few cells, without reading all the others. */
+export async function savedPlacesIn(cells: CellId[]): Promise<SavedPlace[]> {
+  const ids = batchIds();
+  const [batches, own] = await Promise.all([
+    queryClient.fetchQuery({
+      ...READ_ONCE,
+      queryKey: ['savedBatches', ids],
+      queryFn: () => readPlaces(ids, []),
+    }),
+    readPlaces([], cells),
+  ]);
+  cells.flatMap(cell => batches.inBox(cellBox(cell), PLACE_KINDS)).forEach(place => own.add(place));
+  return own.places;
 }

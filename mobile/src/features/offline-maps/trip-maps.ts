@@ -1,17 +1,24 @@
 import {
   isAllSaved,
   isUnderWay,
+  needsUpdate,
   tripMaps,
   type MapRegion,
   type TripMaps,
 } from '@sulear/core/offline-maps';
 import { useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { useServerMap } from '../../data/server-map';
 import { newId } from '../../platform/ids';
 import type { TripView } from '../trips';
 import { useMapRegions } from './store';
 
-export type MapsStatus = 'none' | 'partial' | 'downloading' | 'ready';
+/** `uncovered` was ready until the route changed. `old` covers the route, and has an update. */
+export type MapsStatus = 'none' | 'partial' | 'uncovered' | 'downloading' | 'old' | 'ready';
+
+export function useNeedsUpdate(regions: readonly MapRegion[]): boolean {
+  return useServerMap(server => needsUpdate(regions, server));
+}
 
 export function useTripRegions(tripId: string): MapRegion[] {
   return useMapRegions(
@@ -48,6 +55,7 @@ export function currentMaps({
 /** One word for a trip's maps. It looks at the route only when every region is ready. */
 export function useMapsStatus({ content: { trip }, itinerary }: TripView): MapsStatus {
   const regions = useTripRegions(trip.id);
+  const isOld = useNeedsUpdate(regions);
   const route = useDeferredValue(itinerary);
   return useMemo(() => {
     if (regions.length === 0) {
@@ -56,9 +64,13 @@ export function useMapsStatus({ content: { trip }, itinerary }: TripView): MapsS
     if (regions.some(isUnderWay)) {
       return 'downloading';
     }
-    const saved =
-      regions.every(({ state }) => state === 'ready') &&
-      isAllSaved(route, tripMaps(route, regions, { streetDetail: false, newId }));
-    return saved ? 'ready' : 'partial';
-  }, [route, regions]);
+    if (regions.some(({ state }) => state !== 'ready')) {
+      return 'partial';
+    }
+    const maps = tripMaps(route, regions, { streetDetail: false, newId });
+    if (isAllSaved(route, maps)) {
+      return isOld ? 'old' : 'ready';
+    }
+    return maps.stretches.some(({ status }) => status === 'outdated') ? 'uncovered' : 'partial';
+  }, [route, regions, isOld]);
 }

@@ -5,6 +5,7 @@ import type { Point } from '@sulear/core/records';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchPlacesAlong } from '../../data/api/places-along';
 import { savedPlaces } from '../offline-maps';
+import { useSavedRoads } from '../saved-roads';
 import { fetchPlaceAt } from './api';
 import { savedFirst, savedPlacesFirst, type SavedFirstQuery } from './saved-first';
 
@@ -46,6 +47,8 @@ interface PointFacts {
   answer?: ReverseAnswer;
   /** What there is to guess from, once the server is late. */
   saved?: PlaceGrid;
+  /** By the saved borders, where there are any. */
+  savedCountry?: string | null;
 }
 
 /** The country and nearest town of a point. */
@@ -53,7 +56,10 @@ export function placeAtQuery(point: Point): SavedFirstQuery<PointFacts> {
   return savedFirst<PointFacts>({
     queryKey: ['placeAt', toLonLat(point)],
     fromServer: async signal => ({ answer: await fetchPlaceAt(point, signal) }),
-    fromSaved: async () => ({ saved: await savedPlaces() }),
+    fromSaved: async () => ({
+      saved: await savedPlaces(),
+      savedCountry: await useSavedRoads.getState().roads?.countryAt(point),
+    }),
     follow: (shown, next) => ({ ...shown, ...next }),
   });
 }

@@ -3,7 +3,7 @@ import type { Bbox } from '@sulear/core/geo';
 import type { TripView } from '@sulear/core/itinerary';
 import type { Feature } from 'geojson';
 import type { ReactNode } from 'react';
-import type { Overlay } from '../../platform/map/types';
+import type { MapView, Overlay } from '../../platform/map/types';
 
 export type { TripView };
 
@@ -26,6 +26,9 @@ export interface MapContext extends SegmentProps {
 export interface MapExtra {
   /** Always the same ids, with empty data to hide one. */
   overlays: Overlay[];
+  /** Likewise, under the route. */
+  underlays?: Overlay[];
+  onView?: (view: MapView) => void;
   /** Tells whether it took the tap, which otherwise offers a new stop. */
   onPress?: (features: Feature[]) => boolean;
   /** Its own place under a tap that nothing took, to offer instead of the bare point. */

@@ -4,9 +4,8 @@ import {
   type OfflinePackErrorListener,
   type OfflinePackProgressListener,
 } from '@maplibre/maplibre-react-native';
-import type { CorridorBox } from '@sulear/core/offline-maps';
-import { STYLE_URL } from '../map-style';
-import type { MapPacks, PackWatcher } from './types';
+import { styleUrl } from '../map-style';
+import type { MapPacks, Pack, PackWatcher } from './types';
 
 interface Listeners {
   onStatus: OfflinePackProgressListener;
@@ -19,13 +18,13 @@ async function packsOf(owner: string): Promise<OfflinePack[]> {
 
 async function openPack(
   owner: string,
-  { key, bbox, minZoom, maxZoom }: CorridorBox,
+  { key, bbox, minZoom, maxZoom, tileBuild }: Pack,
   { onStatus, onError }: Listeners,
 ): Promise<OfflinePack> {
   const pack = (await packsOf(owner)).find(({ metadata }) => metadata.key === key);
   if (!pack) {
     const options = {
-      mapStyle: STYLE_URL,
+      mapStyle: styleUrl(tileBuild),
       bounds: bbox,
       minZoom,
       maxZoom,
@@ -95,6 +94,4 @@ export const mapPacks: MapPacks = {
       await OfflineManager.clearAmbientCache();
     }
   },
-
-  forgetViewed: () => OfflineManager.clearAmbientCache(),
 };

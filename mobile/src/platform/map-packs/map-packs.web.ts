@@ -1,14 +1,8 @@
+import { groupBy } from '@sulear/core/itinerary';
 import pLimit from 'p-limit';
-import { STYLE_URL } from '../map-style';
+import { styleUrl } from '../map-style';
 import { filesOf, type Style } from './pack-files.web';
-import {
-  fetchFile,
-  packStore,
-  readJson,
-  refreshSavedFile,
-  RefusedFile,
-  savedFile,
-} from './pack-store.web';
+import { fetchFile, packStore, readJson, RefusedFile, savedFile } from './pack-store.web';
 import type { MapPacks, PackTrouble, PackWatcher } from './types';
 
 const FILES_AT_ONCE = 16;
@@ -47,8 +41,8 @@ export const mapPacks: MapPacks = {
   async save(owner, box, watcher) {
     const { signal, onProgress } = watcher;
     await (await packStore()).put('packs', { owner, box });
-    await saveFile(STYLE_URL, watcher);
-    const style = await savedFile(STYLE_URL);
+    await saveFile(styleUrl(box.tileBuild), watcher);
+    const style = await savedFile(styleUrl(box.tileBuild));
     const urls = style ? filesOf(readJson<Style>(style), [box]) : [];
     const inTurn = pLimit(FILES_AT_ONCE);
     let stored = 0;
@@ -73,8 +67,11 @@ export const mapPacks: MapPacks = {
       return;
     }
     const boxes = all.filter(pack => !unwanted.includes(pack)).map(pack => pack.box);
-    const style = boxes.length > 0 && (await files.get(STYLE_URL));
-    const used = new Set(style ? [STYLE_URL, ...filesOf(readJson<Style>(style), boxes)] : []);
+    const used = new Set<string>();
+    for (const [url, own] of groupBy(boxes, box => styleUrl(box.tileBuild))) {
+      const style = await files.get(url);
+      [url, ...(style ? filesOf(readJson<Style>(style), own) : [])].forEach(file => used.add(file));
+    }
     const unused = (await files.getAllKeys()).filter(url => !used.has(url));
     await Promise.all([
       ...unwanted.map(pack => packs.delete([owner, pack.box.key])),
@@ -82,7 +79,4 @@ export const mapPacks: MapPacks = {
       change.done,
     ]);
   },
-
-  // Packs are fetched past the browser's cache, so the style is all that they could take in.
-  forgetViewed: () => refreshSavedFile(STYLE_URL, 'reload'),
 };

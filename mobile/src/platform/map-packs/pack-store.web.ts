@@ -1,8 +1,8 @@
-import type { CorridorBox } from '@sulear/core/offline-maps';
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import type { Pack } from './types';
 
 interface PackSchema extends DBSchema {
-  packs: { key: [owner: string, key: string]; value: { owner: string; box: CorridorBox } };
+  packs: { key: [owner: string, key: string]; value: { owner: string; box: Pack } };
   /** By address. An absent tile is an empty file. */
   files: { key: string; value: ArrayBuffer };
 }
@@ -33,8 +33,8 @@ export async function fetchFile(url: string, options: RequestInit): Promise<Arra
 }
 
 /** With no signal, the saved one stays. */
-export async function refreshSavedFile(url: string, cache?: 'reload'): Promise<void> {
-  const file = (await savedFile(url)) && (await fetchFile(url, { cache }).catch(() => undefined));
+export async function refreshSavedFile(url: string): Promise<void> {
+  const file = (await savedFile(url)) && (await fetchFile(url, {}).catch(() => undefined));
   if (file) {
     await (await packStore()).put('files', file, url);
   }

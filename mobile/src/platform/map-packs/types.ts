@@ -2,6 +2,11 @@ import type { CorridorBox } from '@sulear/core/offline-maps';
 
 export type PackTrouble = 'network' | 'server' | 'diskFull';
 
+/** Its key is its own among its owner's packs. */
+export interface Pack extends CorridorBox {
+  tileBuild?: string | null;
+}
+
 export interface PackWatcher {
   /** Stops the download, keeping what it has. */
   signal: AbortSignal;
@@ -14,9 +19,7 @@ export interface PackWatcher {
 /** A pack is one box's tiles with the style, glyphs and sprites. Packs store what they share once. */
 export interface MapPacks {
   /** Fetches what the pack lacks. True once all of it is stored, false if it was stopped. */
-  save(owner: string, box: CorridorBox, watcher: PackWatcher): Promise<boolean>;
+  save(owner: string, pack: Pack, watcher: PackWatcher): Promise<boolean>;
   /** Deletes the owner's other packs, and frees whatever no pack uses any more. */
   keepOnly(owner: string, keys: ReadonlySet<string>): Promise<void>;
-  /** Drops what was only viewed. A new pack would take that in without asking how old it is. */
-  forgetViewed(): Promise<void>;
 }

@@ -10,7 +10,7 @@ import {
 import { toPoint } from '@sulear/core/geo';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { BLANK_STYLE, CAMERA_MS, STYLE_URL, touchBox } from '../map-style';
+import { BLANK_STYLE, CAMERA_MS, touchBox, useStyleUrl } from '../map-style';
 import type { MapCanvasProps, Overlay } from './types';
 import { useStyleFailure } from './use-style-failure';
 
@@ -27,17 +27,18 @@ const OverlaySource = memo(function OverlaySource({ id, data, layers }: Overlay)
 
 export function MapCanvas(props: MapCanvasProps): ReactNode {
   const [blank, onStyleFailure] = useStyleFailure();
+  const url = useStyleUrl(saved => (blank ? null : saved));
   // Each style gets a new map: on Android a change of style drops or shuffles the overlays' layers.
-  return <StyledMap key={String(blank)} {...props} blank={blank} onStyleFailure={onStyleFailure} />;
+  return <StyledMap key={String(url)} {...props} url={url} onStyleFailure={onStyleFailure} />;
 }
 
 interface StyledMapProps extends MapCanvasProps {
-  blank: boolean;
+  url: string | null;
   onStyleFailure: () => void;
 }
 
 function StyledMap({
-  blank,
+  url,
   onStyleFailure,
   label,
   overlays,
@@ -74,7 +75,7 @@ function StyledMap({
       ref={map}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
-      mapStyle={blank ? BLANK_STYLE : STYLE_URL}
+      mapStyle={url ?? BLANK_STYLE}
       // Only a texture follows a card's round corners and its scrolling.
       androidView={interactive ? 'surface' : 'texture'}
       attribution={false}

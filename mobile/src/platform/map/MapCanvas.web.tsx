@@ -9,7 +9,7 @@ import {
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { savedFirst } from '../map-packs/saved-first.web';
-import { BLANK_STYLE, CAMERA_MS, STYLE_URL, touchBox } from '../map-style';
+import { BLANK_STYLE, CAMERA_MS, touchBox, useStyleUrl } from '../map-style';
 import type { MapCanvasProps, Overlay } from './types';
 import { useStyleFailure } from './use-style-failure';
 import 'maplibre-gl/dist/maplibre-gl.css';
@@ -44,6 +44,7 @@ export function MapCanvas({
   const [map, setMap] = useState<Map>();
   const styleReady = useRef(false);
   const [styleFailed, onStyleFailure] = useStyleFailure();
+  const url = useStyleUrl();
 
   const drawAll = useEffectEvent(
     (target: Map) => styleReady.current && overlays.forEach(overlay => draw(target, overlay)),
@@ -95,8 +96,8 @@ export function MapCanvas({
 
   useEffect(() => {
     styleReady.current = false;
-    map?.setStyle(styleFailed ? BLANK_STYLE : STYLE_URL, { diff: false });
-  }, [map, styleFailed]);
+    map?.setStyle(styleFailed ? BLANK_STYLE : url, { diff: false });
+  }, [map, styleFailed, url]);
 
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
   useEffect(() => void (map && drawAll(map)), [map, overlays]);

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { STYLE_URL } from '../map-style';
+import { useStyleUrl } from '../map-style';
 
 const RECHECK_MS = 10_000;
 
@@ -12,7 +12,7 @@ export function useStyleFailure(): [failed: boolean, onFailure: () => void] {
       return;
     }
     const timer = setInterval(async () => {
-      const answer = await fetch(STYLE_URL)
+      const answer = await fetch(useStyleUrl.getState())
         .then(response => response.json())
         .catch(() => null);
       setFailed(!answer?.layers);

@@ -61,6 +61,9 @@ export function DetourCost({ preview, itinerary, children }: DetourCostProps): R
           <RoadWarnings travel={leg} facts={leg.facts} />
           <FuelGapWarnings leg={leg} />
         </Row>
+        {leg.approximate === 'savedRoads' && (
+          <Text variant="caption">{t('route.reasons.savedRoads')}</Text>
+        )}
       </Column>
     );
   }

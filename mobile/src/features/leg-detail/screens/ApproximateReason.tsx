@@ -12,13 +12,13 @@ interface ApproximateReasonProps {
   leg: Leg;
 }
 
-/** Why a leg has no road, and what can be done about it. */
+/** Why a leg has no road from the server, and what can be done about it. */
 export function ApproximateReason({ leg }: ApproximateReasonProps): ReactNode {
   const { t } = useTranslation();
   const online = useNetwork(network => network.online);
   const failed = useRoutingFailed();
   const unanswered = !online ? 'offline' : failed ? 'failed' : 'routing';
-  const reason = leg.approximate === 'noRoad' ? 'noRoad' : unanswered;
+  const reason = leg.approximate && leg.approximate !== 'offline' ? leg.approximate : unanswered;
   return (
     <>
       <Text variant="caption">

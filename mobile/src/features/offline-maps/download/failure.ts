@@ -2,6 +2,7 @@ import { SPARE_BYTES, type RegionReason } from '@sulear/core/offline-maps';
 import { ApiError, type FailureCode } from '../../../data/api/client';
 import { reportError } from '../../../platform/crash-reports';
 import { freeSpace } from '../../../platform/free-space';
+import { UnreadableCell } from '../../saved-roads';
 
 export class DownloadFailure extends Error {
   constructor(readonly reason: RegionReason) {
@@ -17,6 +18,9 @@ const API_REASONS: Partial<Record<FailureCode, RegionReason>> = {
 export async function reasonFor(error: unknown): Promise<RegionReason> {
   if (error instanceof ApiError) {
     return API_REASONS[error.code] ?? 'server';
+  }
+  if (error instanceof UnreadableCell) {
+    return error.fault === 'newer' ? 'oldApp' : 'network';
   }
   // Neither MapLibre nor SQLite says plainly that the disk is full.
   if ((await freeSpace()) < SPARE_BYTES) {

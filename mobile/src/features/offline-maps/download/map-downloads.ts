@@ -1,37 +1,99 @@
-import { isUnderWay, savedBoxesOf, SPARE_BYTES, type MapRegion } from '@sulear/core/offline-maps';
+import type { MapSizeRequest } from '@sulear/core/contract';
+import {
+  cellsToFetch,
+  isUnderWay,
+  restOfUpdate,
+  savedBoxesOf,
+  SPARE_BYTES,
+  type MapRegion,
+} from '@sulear/core/offline-maps';
 import { ApiError, type FailureCode } from '../../../data/api/client';
 import { startNetworkJob, type NetworkJob } from '../../../data/network-job';
+import { noticeBuilds, useServerMap } from '../../../data/server-map';
+import { whileWanted } from '../../../data/while-wanted';
 import { freeSpace } from '../../../platform/free-space';
 import { fetchMapSize } from '../api';
+import { setUpdate, showProgress, UPDATE_ID, useMapRegions } from '../store';
 import { DownloadFailure, reasonFor } from './failure';
-import { saveRegion, type Downloader } from './save-region';
+import { saveRegion } from './save-region';
+import type { Download } from './save-roads';
+import { saveUpdate } from './save-update';
 
-/** A region that has not begun waits these out in the queue. */
+type Downloader = Pick<Download, 'userId' | 'db' | 'regions'>;
+type Standing = Pick<MapRegion, 'state' | 'reason'>;
+
+/** A region, or the update of all of them. */
+interface Task {
+  id: string;
+  rest: MapSizeRequest;
+  /** Undefined once it is no longer to be worked on. */
+  standing: () => Standing | undefined;
+  set: (change: Partial<Standing>) => Promise<void>;
+  save: (download: Download) => Promise<void>;
+}
+
+/** A task that has not begun waits these out in the queue. */
 const PASSING: FailureCode[] = ['offline', 'timeout', 'unauthorized'];
 
-async function download(
-  downloader: Downloader,
-  { id, boxes }: MapRegion,
-  signal: AbortSignal,
-): Promise<void> {
-  const { regions } = downloader;
-  // What the traveller did meanwhile stands.
-  const set = (change: Partial<MapRegion>): Promise<void> =>
-    regions.update(region => region.id === id && !signal.aborted, change);
-  try {
+function nextTask({ regions }: Downloader): Task | undefined {
+  const server = useServerMap.getState();
+  const region = regions.regions.find(isUnderWay);
+  if (region) {
+    const { id, boxes } = region;
     const saved = savedBoxesOf(regions.regions);
-    const size = await fetchMapSize({ boxes, saved }, signal);
-    if (size.bytes + SPARE_BYTES > (await freeSpace())) {
+    return {
+      id,
+      rest: { boxes, saved, cells: cellsToFetch(boxes, saved, server.cellBuild) },
+      standing: () => regions.regions.find(own => own.id === id && isUnderWay(own)),
+      set: change => regions.update(own => own.id === id, change),
+      save: download => saveRegion(download, id),
+    };
+  }
+  // Road with no map comes before a newer map of the rest.
+  function standing(): Standing | undefined {
+    const { update } = useMapRegions.getState();
+    return update && isUnderWay(update) && !regions.regions.some(isUnderWay) ? update : undefined;
+  }
+  return (
+    standing() && {
+      id: UPDATE_ID,
+      rest: restOfUpdate(regions.regions, server),
+      standing,
+      set: change => setUpdate({ ...useMapRegions.getState().update!, ...change }),
+      async save(download): Promise<void> {
+        await saveUpdate(download);
+        if (!download.signal.aborted) {
+          await setUpdate(null);
+        }
+      },
+    }
+  );
+}
+
+async function carryOut(downloader: Downloader, task: Task, signal: AbortSignal): Promise<void> {
+  // What the traveller did meanwhile stands.
+  const set: Task['set'] = async change => (signal.aborted ? undefined : task.set(change));
+  try {
+    const size = await fetchMapSize(task.rest, signal);
+    const bytes = size.bytes + size.cellBytes;
+    noticeBuilds(size);
+    if (bytes + SPARE_BYTES > (await freeSpace())) {
       throw new DownloadFailure('diskFull');
     }
     await set({ state: 'downloading' });
-    await saveRegion(downloader, id, size, signal);
+    await task.save({
+      ...downloader,
+      size,
+      signal,
+      onProgress: (cells, tiles) =>
+        showProgress(task.id, tiles + ((1 - tiles) * cells * size.cellBytes) / (bytes || 1)),
+    });
   } catch (error) {
     if (signal.aborted) {
       return;
     }
     const code = error instanceof ApiError && error.code;
-    const isQueued = regions.find(id)?.state === 'queued';
+    const isQueued = task.standing()?.state === 'queued';
     // A busy server is no failure, even halfway: the job backs off, and goes on from there.
     if (code === 'rate_limited' || (code && isQueued && PASSING.includes(code))) {
       throw error;
@@ -40,29 +102,19 @@ async function download(
   }
 }
 
-/** Downloads the queued regions one after another. Pausing or deleting a region stops it. */
+/** Downloads the queued regions one after another, then the update. A pause or a delete stops one. */
 export function startMapDownloads(downloader: Downloader): NetworkJob {
-  const { regions } = downloader;
-  const next = (): MapRegion | undefined => regions.regions.find(isUnderWay);
-
+  const watched = [downloader.regions, useMapRegions];
   return startNetworkJob(async lifetime => {
-    for (let region = next(); region && !lifetime.aborted; region = next()) {
-      const { id } = region;
-      const turn = new AbortController();
-      const stop = (): void => turn.abort();
-      const unsubscribe = regions.subscribe(() => {
-        const latest = regions.find(id);
-        if (!latest || !isUnderWay(latest)) {
-          stop();
-        }
-      });
-      lifetime.addEventListener('abort', stop);
-      try {
-        await download(downloader, region, turn.signal);
-      } finally {
-        unsubscribe();
-        lifetime.removeEventListener('abort', stop);
+    while (!lifetime.aborted) {
+      const task = nextTask(downloader);
+      if (!task) {
+        return;
       }
+      const isWanted = (): boolean => task.standing() !== undefined;
+      await whileWanted({ lifetime, isWanted, watched }, signal =>
+        carryOut(downloader, task, signal),
+      );
     }
   });
 }

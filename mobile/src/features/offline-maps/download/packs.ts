@@ -1,9 +1,9 @@
-import { boxesOf, type CorridorBox, type RegionReason } from '@sulear/core/offline-maps';
+import type { RegionReason } from '@sulear/core/offline-maps';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { watchConnectivity } from '../../../platform/connectivity';
 import { mapPacks } from '../../../platform/map-packs/map-packs';
-import type { PackWatcher } from '../../../platform/map-packs/types';
+import type { Pack, PackWatcher } from '../../../platform/map-packs/types';
 import { preference } from '../../../platform/preferences';
 import type { RegionBook } from '../region-book';
 import { DownloadFailure } from './failure';
@@ -32,7 +32,7 @@ export async function handOverPacks(earlierId: string, userId: string): Promise<
 /** A pack never gives up by itself. This stops it, and throws why, once it gets nowhere. */
 async function saveOrGiveUp(
   owner: string,
-  box: CorridorBox,
+  box: Pack,
   { signal, onProgress }: Omit<PackWatcher, 'onTrouble'>,
 ): Promise<void> {
   const attempt = new AbortController();
@@ -72,29 +72,19 @@ async function saveOrGiveUp(
   }
 }
 
-export const savePack: typeof saveOrGiveUp = (userId, ...call) =>
-  inTurn(async () => saveOrGiveUp(await ownerFor(userId), ...call));
-
-const viewedTileBuild = preference('viewedTileBuild', z.string().nullable());
-
-/**
- * Viewed tiles lapse after a day, and still draw until new ones come. Only a download needs those of
- * an earlier map gone at once.
- */
-export function forgetOldViewedTiles(tileBuild: string | null): Promise<void> {
-  return inTurn(async () => {
-    if ((await viewedTileBuild.read()) !== tileBuild) {
-      await mapPacks.forgetViewed();
-      await viewedTileBuild.save(tileBuild);
-    }
-  });
+function packKey({ key, tileBuild }: Pack): string {
+  return tileBuild ? `${key} ${tileBuild}` : key;
 }
+
+export const savePack: typeof saveOrGiveUp = (userId, box, watcher) =>
+  inTurn(async () => saveOrGiveUp(await ownerFor(userId), { ...box, key: packKey(box) }, watcher));
 
 /** Frees the packs that no region has, once the file agrees: no ready region may lose one. */
 export function freeUnusedPacks(userId: string, book: RegionBook): Promise<void> {
   return inTurn(async () => {
     const owner = await ownerFor(userId);
-    const keys = new Set(boxesOf(book.regions).map(box => box.key));
+    const boxes = book.regions.flatMap(region => region.boxes);
+    const keys = new Set(boxes.flatMap(box => [packKey(box), packKey({ ...box, ...box.renewal })]));
     await book.flush();
     await mapPacks.keepOnly(owner, keys);
   });

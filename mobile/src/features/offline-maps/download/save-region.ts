@@ -1,74 +1,50 @@
-import { PLACES_TO_SAVE, type MapSize } from '@sulear/core/contract';
-import { savedBoxesOf, savedShare, tilesIn, type MapRegion } from '@sulear/core/offline-maps';
-import { fetchPlacesAlong } from '../../../data/api/places-along';
-import type { Sqlite } from '../../../platform/sqlite';
-import { savePlaces, type SavedPlace } from '../queries';
-import type { RegionBook } from '../region-book';
-import { forgetOldViewedTiles, savePack } from './packs';
-
-export interface Downloader {
-  userId: string;
-  db: Sqlite;
-  regions: RegionBook;
-  /** Finer than a region's own `progress`, which moves box by box. */
-  onProgress: (regionId: string, progress: number) => void;
-}
-
-async function fetchPlacesToSave(polyline: string, signal: AbortSignal): Promise<SavedPlace[]> {
-  const answers = await Promise.all(
-    PLACES_TO_SAVE.map(wanted => fetchPlacesAlong({ ...wanted, polyline }, signal)),
-  );
-  return answers.flat().map(({ atKm, offKm, ...place }) => place);
-}
+import { savedBoxesOf, savedShare, tilesIn, type RegionBox } from '@sulear/core/offline-maps';
+import { savePack } from './packs';
+import { saveRoads, type Download } from './save-roads';
 
 /**
- * Saves a region's places and then its boxes, until it is ready or the signal stops it. The region
+ * Saves a region's cells and then its boxes, until it is ready or the signal stops it. The region
  * is read afresh at each step, since a changed route may deal its boxes out anew meanwhile.
  */
-export async function saveRegion(
-  { userId, db, regions, onProgress }: Downloader,
-  id: string,
-  { maxZoom: deepestZoom, ...map }: MapSize,
-  signal: AbortSignal,
-): Promise<void> {
-  const amend = (change: (region: MapRegion) => Partial<MapRegion>): Promise<void> =>
-    regions.replace(
-      regions.regions.map(region => (region.id === id ? { ...region, ...change(region) } : region)),
-    );
+export async function saveRegion(download: Download, id: string): Promise<void> {
+  const { userId, regions, size, signal, onProgress } = download;
+  const { maxZoom: deepestZoom, cellBuild } = size;
+  // New boxes join the build that the map draws. Only an update moves to another.
+  const { tileBuild } = savedBoxesOf(regions.regions)[0] ?? size;
 
-  await forgetOldViewedTiles(map.tileBuild);
+  function amend(isMeant: (box: RegionBox) => boolean, change: Partial<RegionBox>): Promise<void> {
+    const boxes = (regions.find(id)?.boxes ?? []).map(box =>
+      !box.saved && isMeant(box) ? { ...box, ...change } : box,
+    );
+    return regions.update(region => region.id === id, {
+      boxes,
+      progress: savedShare(boxes, deepestZoom),
+    });
+  }
+
   while (!signal.aborted) {
-    const region = regions.find(id)!;
-    const batch = region.places.find(({ polyline }) => polyline);
-    const box = region.boxes.find(({ saved }) => !saved);
-    if (batch?.polyline) {
-      await savePlaces(db, batch.id, await fetchPlacesToSave(batch.polyline, signal));
-      await amend(({ places }) => ({
-        places: places.map(own =>
-          own.id === batch.id ? { ...own, polyline: null, build: map.build } : own,
-        ),
-      }));
-    } else if (box) {
-      const before = savedShare(region.boxes, deepestZoom);
-      const weight = tilesIn([box], deepestZoom) / tilesIn(region.boxes, deepestZoom);
+    const { boxes } = regions.find(id)!;
+    const unsaved = boxes.filter(({ saved }) => !saved);
+    const [box] = unsaved;
+    const before = savedShare(boxes, deepestZoom);
+    if (!box) {
+      return regions.update(region => region.id === id, { state: 'ready', progress: 1 });
+    } else if (cellBuild && unsaved.some(own => own.cellBuild !== cellBuild)) {
+      await saveRoads(download, unsaved, cellBuild, share => onProgress(share, before));
+    } else if (box.tileBuild !== tileBuild) {
+      await amend(() => true, { tileBuild });
+    } else {
+      const weight = tilesIn([box], deepestZoom) / tilesIn(boxes, deepestZoom);
       if (box.minZoom <= deepestZoom) {
         await savePack(userId, box, {
           signal,
-          onProgress: share => onProgress(id, before + share * weight),
+          onProgress: share => onProgress(1, before + share * weight),
         });
       }
-      // A pack that another region already has is not fetched again.
-      const { tileBuild } = savedBoxesOf(regions.regions).find(({ key }) => key === box.key) ?? map;
-      await amend(latest => {
-        const boxes = latest.boxes.map(own =>
-          own.key === box.key || (!own.saved && own.minZoom > deepestZoom)
-            ? { ...own, saved: true, tileBuild }
-            : own,
-        );
-        return { boxes, progress: savedShare(boxes, deepestZoom) };
+      await amend(own => own.key === box.key || own.minZoom > deepestZoom, {
+        saved: true,
+        tileBuild,
       });
-    } else {
-      return amend(() => ({ state: 'ready', progress: 1 }));
     }
   }
 }

@@ -15,7 +15,7 @@ interface MapsCardProps {
   tone?: 'warning' | 'danger';
   /** From 0 to 1, for a bar under the words. */
   progress?: number;
-  onPress: () => void;
+  onPress?: () => void;
   /** Its buttons. */
   children: ReactNode;
 }
@@ -29,10 +29,11 @@ export function MapsCard({
   onPress,
   children,
 }: MapsCardProps): ReactNode {
+  const Words = onPress ? Touchable : View;
   return (
     <Card testID="maps" style={styles.card}>
       <Row style={styles.row}>
-        <Touchable onPress={onPress} style={styles.words}>
+        <Words onPress={onPress} style={styles.words}>
           {emblem}
           <Column grow>
             <Text variant="cardTitle">{name}</Text>
@@ -40,7 +41,7 @@ export function MapsCard({
               {detail}
             </Text>
           </Column>
-        </Touchable>
+        </Words>
         {children}
       </Row>
       {progress !== undefined && (

@@ -8,7 +8,7 @@ import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
 import type { TripView } from '../../trips';
-import { pauseMaps } from '../actions';
+import { downloadMaps, pauseMaps } from '../actions';
 import { useDownloadBytes } from '../map-sizes';
 import { useDownload } from './use-download';
 import { useMapsSpace } from './use-maps-space';
@@ -35,7 +35,7 @@ export function MapsSummary({
   const begun = stretches.some(({ region }) => region);
   const bytes = useDownloadBytes(wanted);
   const used = useMapsSpace();
-  const { busy, download } = useDownload(trip);
+  const { busy, download } = useDownload(() => downloadMaps(trip));
   const count = begun
     ? t('offlineMaps.saved', { saved, count: stretches.length })
     : t('offlineMaps.status.none');

@@ -17,6 +17,7 @@ import { MapsSummary } from './MapsSummary';
 import { OffRouteCard } from './OffRouteCard';
 import { RegionCard } from './RegionCard';
 import { StreetDetailRow } from './StreetDetailRow';
+import { UpdateCard } from './UpdateCard';
 import { uncoveredKm, useCoverage } from './use-coverage';
 
 export function OfflineMaps(trip: TripView): ReactNode {
@@ -63,6 +64,7 @@ export function OfflineMaps(trip: TripView): ReactNode {
         ) : (
           <Notice tone="warning" message={t('offlineMaps.noMap')} />
         )}
+        <UpdateCard />
         {listed.map(map => (
           <RegionCard
             key={map.index}

@@ -1,20 +1,14 @@
 import type { Bbox } from '@sulear/core/geo';
-import { canDownload, envelopeOf, isUnderWay, type StretchMap } from '@sulear/core/offline-maps';
+import { envelopeOf, isUnderWay, type StretchMap } from '@sulear/core/offline-maps';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { attempt } from '../../../components/ui/feedback';
 import { Flag } from '../../../components/ui/Flag';
-import { Icon } from '../../../components/ui/Icon';
-import { IconButton } from '../../../components/ui/IconButton';
-import { colors, size } from '../../../theme';
 import type { TripView } from '../../trips';
-import { deleteRegion, pauseMaps } from '../actions';
+import { deleteRegion, downloadMaps, pauseMaps } from '../actions';
 import { percentSaved, useMapRegions } from '../store';
 import { DeleteMapsButton } from './DeleteMapsButton';
+import { DownloadButton } from './DownloadButton';
 import { MapsCard } from './MapsCard';
 import { regionName } from './region-name';
-import { useDownload } from './use-download';
 import { useRegionDetail } from './use-region-detail';
 
 interface RegionCardProps {
@@ -24,23 +18,10 @@ interface RegionCardProps {
   onShow: (place: Bbox) => void;
 }
 
-const BUTTONS = {
-  none: { action: 'download', icon: 'tray-arrow-down' },
-  outdated: { action: 'download', icon: 'tray-arrow-down' },
-  queued: { action: 'pause', icon: 'pause-circle-outline' },
-  downloading: { action: 'pause', icon: 'pause-circle-outline' },
-  paused: { action: 'resume', icon: 'play-circle-outline' },
-  failed: { action: 'retry', icon: 'refresh' },
-  ready: null,
-} as const;
-
 export function RegionCard({ trip, map, uncoveredKm, onShow }: RegionCardProps): ReactNode {
-  const { t } = useTranslation();
   const { index, stretch, status, region } = map;
   const percent = useMapRegions(state => (region ? percentSaved(state, region) : 0));
-  const { busy, download } = useDownload(trip, index);
   const name = regionName(trip.itinerary, index);
-  const button = BUTTONS[status];
 
   return (
     <MapsCard
@@ -53,23 +34,12 @@ export function RegionCard({ trip, map, uncoveredKm, onShow }: RegionCardProps):
       {region && !isUnderWay(region) && (
         <DeleteMapsButton name={name} onDelete={() => deleteRegion(trip, region)} />
       )}
-      {button && !busy ? (
-        <IconButton
-          icon={button.icon}
-          label={t(`offlineMaps.actions.${button.action}`, { name })}
-          onPress={canDownload(map) ? download : () => attempt(pauseMaps(trip, index))}
-        />
-      ) : (
-        <View aria-hidden style={styles.sign}>
-          {busy ? (
-            <ActivityIndicator color={colors.heading} />
-          ) : (
-            <Icon name="check-circle" size={24} />
-          )}
-        </View>
-      )}
+      <DownloadButton
+        name={name}
+        status={status}
+        onStart={() => downloadMaps(trip, index)}
+        onPause={() => pauseMaps(trip, index)}
+      />
     </MapsCard>
   );
 }
-
-const styles = StyleSheet.create({ sign: { width: size.target, alignItems: 'center' } });

@@ -12,6 +12,7 @@ import { useDeletedTrips, useLibrary, type TripContent } from '../../../data/lib
 import { space } from '../../../theme';
 import { useMapRegions } from '../store';
 import { TripMapsCard } from './TripMapsCard';
+import { UpdateCard } from './UpdateCard';
 import { useMapsSpace } from './use-maps-space';
 
 /** Every trip's maps, and the space that they take together. */
@@ -39,10 +40,13 @@ export function SavedMapsScreen(): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useContentPadding()}
         ListHeaderComponent={
-          <Column gap="s" style={styles.space}>
-            <Text variant="cardTitle">{used.words}</Text>
-            <ProgressBar label={used.words} share={used.share} />
-          </Column>
+          <>
+            <Column gap="s" style={styles.space}>
+              <Text variant="cardTitle">{used.words}</Text>
+              <ProgressBar label={used.words} share={used.share} />
+            </Column>
+            <UpdateCard />
+          </>
         }
         ListEmptyComponent={<EmptyState icon="map-outline" message={t('offlineMaps.noTrips')} />}
       />

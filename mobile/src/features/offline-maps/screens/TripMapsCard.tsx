@@ -11,18 +11,12 @@ import { useSpaceUsed } from '../map-sizes';
 import { useMapsStatus, useTripRegions } from '../trip-maps';
 import { DeleteMapsButton } from './DeleteMapsButton';
 import { MapsCard } from './MapsCard';
+import { STATUS_LOOKS } from './status-looks';
 import { useMapsNavigation } from './use-maps-navigation';
 
 interface TripMapsCardProps {
   content: TripContent;
 }
-
-const ICONS = {
-  none: 'tray-arrow-down',
-  partial: 'alert-circle-outline',
-  downloading: 'progress-download',
-  ready: 'check-circle',
-} as const;
 
 export function TripMapsCard({ content }: TripMapsCardProps): ReactNode {
   const { t } = useTranslation();
@@ -33,10 +27,10 @@ export function TripMapsCard({ content }: TripMapsCardProps): ReactNode {
   const bytes = useSpaceUsed(useTripRegions(tripId));
   const isDeleted = useDeletedTrips(deleted => tripId in deleted);
   const state = t(isDeleted ? 'offlineMaps.ofDeletedTrip' : `offlineMaps.status.${status}`);
-  const tone = status === 'partial' && !isDeleted ? 'warning' : undefined;
+  const tone = isDeleted ? undefined : STATUS_LOOKS[status].tone;
   return (
     <MapsCard
-      emblem={<Icon name={isDeleted ? 'clock-outline' : ICONS[status]} color={tone} />}
+      emblem={<Icon name={isDeleted ? 'clock-outline' : STATUS_LOOKS[status].icon} color={tone} />}
       name={name}
       detail={facts(state, status !== 'none' && format.bytes(bytes))}
       tone={tone}

@@ -1,8 +1,8 @@
 import { MAP_FONTS } from '@sulear/core/contract';
+import type { SavedPlace } from '@sulear/core/routing';
 import { overlayOf, pointFeature } from '../../../components/map/overlays';
 import type { Overlay, OverlayLayer } from '../../../platform/map/types';
 import { colors } from '../../../theme';
-import type { SavedPlace } from '../saved-places';
 
 const FIRST_ZOOM = 7;
 const ALL_ZOOM = 14;

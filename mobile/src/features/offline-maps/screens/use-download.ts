@@ -3,8 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { attempt, confirm } from '../../../components/ui/feedback';
 import { useFormat } from '../../../i18n/format';
-import type { TripView } from '../../trips';
-import { downloadMaps } from '../actions';
 import { useMapsNavigation } from './use-maps-navigation';
 
 interface Download {
@@ -13,8 +11,8 @@ interface Download {
   download: () => Promise<void>;
 }
 
-/** Starts one stretch's download, or all that the trip lacks, or says how much space to free. */
-export function useDownload(trip: TripView, stretch?: number): Download {
+/** Starts a download, or says how much space to free. */
+export function useDownload(start: () => Promise<Shortage | null>): Download {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useMapsNavigation();
@@ -37,7 +35,7 @@ export function useDownload(trip: TripView, stretch?: number): Download {
 
   async function download(): Promise<void> {
     setBusy(true);
-    await attempt(downloadMaps(trip, stretch).then(shortage => shortage && explain(shortage)));
+    await attempt(start().then(shortage => shortage && explain(shortage)));
     setBusy(false);
   }
 

@@ -35,7 +35,7 @@ export function PlaceCard({ spot, stops, onClose, onCover, children }: PlaceCard
   const { t } = useTranslation();
   const format = useFormat();
   const countries = useCountryOptions();
-  const { place, isNaming, isAtSea, pickCountry } = usePickedPlace(spot, stops);
+  const { place, isNaming, isAtSea, isInDoubt, pickCountry } = usePickedPlace(spot, stops);
   const { name, countryCode } = place;
   const country = countryCode && format.country(countryCode);
   const details = 'name' in spot ? [spot.region, country] : [country, coordinatesText(spot)];
@@ -54,8 +54,8 @@ export function PlaceCard({ spot, stops, onClose, onCover, children }: PlaceCard
       </Row>
       {pickCountry && countryCode && (
         <Column gap="xs">
-          <Text variant="caption" color={place.isCountryGuessed ? 'warning' : undefined}>
-            {t(place.isCountryGuessed ? 'places.countryByHand' : 'places.country')}
+          <Text variant="caption" color={isInDoubt ? 'warning' : undefined}>
+            {t(isInDoubt ? 'places.countryByHand' : 'places.country')}
           </Text>
           <Select
             label={t('places.country')}

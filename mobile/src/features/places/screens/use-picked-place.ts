@@ -12,6 +12,8 @@ interface Picking {
   place: PickedPlace;
   isNaming: boolean;
   isAtSea: boolean;
+  /** Its country is only that of a neighbour. */
+  isInDoubt: boolean;
   /** Set once the server is late, and from then on, so that the card does not shift. */
   pickCountry: ((countryCode: string) => void) | null;
 }
@@ -37,7 +39,9 @@ export function usePickedPlace(spot: Place | Point, stops: PlannedStop[]): Picki
   const known = found ?? data?.answer;
   const saved = known ? undefined : data?.saved;
   const picked = choice?.spot === spot ? choice.countryCode : null;
-  const countryCode = picked ?? (saved ? guessCountry(spot, saved, stops) : known?.countryCode);
+  const countryCode =
+    picked ??
+    (saved ? (data?.savedCountry ?? guessCountry(spot, saved, stops)) : known?.countryCode);
   const town = saved && countryCode ? nearestTown(saved, toLonLat(spot), countryCode) : known;
   return {
     place: {
@@ -50,6 +54,7 @@ export function usePickedPlace(spot: Place | Point, stops: PlannedStop[]): Picki
     },
     isNaming: isLoading,
     isAtSea: data?.answer?.countryCode === null,
+    isInDoubt: Boolean(saved && !picked && !data?.savedCountry),
     pickCountry: data?.saved ? code => setChoice({ spot, countryCode: code }) : null,
   };
 }

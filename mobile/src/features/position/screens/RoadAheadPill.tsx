@@ -1,4 +1,4 @@
-import { roadAhead, type Fix, type Itinerary } from '@sulear/core/itinerary';
+import { roadAhead, type Fix, type TripView } from '@sulear/core/itinerary';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -9,10 +9,11 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../i18n/format';
 import { useToday } from '../../../platform/today';
 import { colors, floating, radius, size, space } from '../../../theme';
+import { useRoadBack } from '../road-back';
 import { useToStopWords } from './use-to-stop-words';
 
 interface RoadAheadPillProps {
-  itinerary: Itinerary;
+  view: TripView;
   position: Fix | null;
   /** Only one who asked is told why there are no distances: at home, that is noise. */
   asked: boolean;
@@ -22,21 +23,19 @@ interface RoadAheadPillProps {
 const BESIDE_IT = size.target + space.s + 2 * space.l;
 
 /** The road distances from the traveller's position to the next stop and the next fuel. */
-export function RoadAheadPill({
-  itinerary,
-  position,
-  asked,
-  onPress,
-}: RoadAheadPillProps): ReactNode {
+export function RoadAheadPill({ view, position, asked, onPress }: RoadAheadPillProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const toStop = useToStopWords();
   const maxWidth = useWindowDimensions().width - BESIDE_IT;
   const today = useToday();
-  const ahead = useMemo(
+  const { itinerary } = view;
+  const onRoute = useMemo(
     () => position && roadAhead(itinerary, position, today),
     [itinerary, position, today],
   );
+  const back = useRoadBack(view, onRoute ? null : position);
+  const ahead = onRoute ?? back;
 
   if (itinerary.legs.length === 0 || (!ahead && !asked)) {
     return null;

@@ -84,7 +84,7 @@ export function useMyPosition({ content, itinerary, segment, onShowOnMap }: MapC
       <Row style={styles.control}>
         {permission === 'granted' && segment === 'route' && (
           <RoadAheadPill
-            itinerary={itinerary}
+            view={{ content, itinerary }}
             position={position}
             asked={asked}
             onPress={() => showAhead(content.trip.id)}

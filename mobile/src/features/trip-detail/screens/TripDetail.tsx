@@ -15,7 +15,7 @@ import { space } from '../../../theme';
 import { CostsSegment } from '../../costs';
 import { useSampleRoads } from '../../legs';
 import { LodgingSegment, useLodgingPins } from '../../lodging';
-import { useServicePins } from '../../offline-maps';
+import { useSavedScenery } from '../../offline-maps';
 import { SearchPill, usePillClearance } from '../../places';
 import { useMyPosition } from '../../position';
 import { RouteSegment, SampleRoadsBadge } from '../../route';
@@ -56,7 +56,7 @@ const SEGMENTS: Record<TripSegment, Segment> = {
 /** They are drawn from the first up, and offered a tap in the same order. */
 function useMapExtras(context: MapContext): MapExtra[] {
   return [
-    useServicePins(context),
+    useSavedScenery(context),
     useLodgingPins(context),
     useStopPinTaps(context),
     useMyPosition(context),
@@ -104,6 +104,8 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
         focus={focus}
         spot={offered}
         overlays={extras.flatMap(extra => extra.overlays)}
+        underlays={extras.flatMap(extra => extra.underlays ?? [])}
+        onView={settled => extras.forEach(extra => extra.onView?.(settled))}
         buttons={extras.map(({ button }, index) => (
           <Fragment key={index}>{button}</Fragment>
         ))}

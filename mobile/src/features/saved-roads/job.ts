@@ -1,0 +1,109 @@
+import { SavedRoads, type CellId } from '@sulear/core/routing';
+import pLimit from 'p-limit';
+import { startNetworkJob, type NetworkJob } from '../../data/network-job';
+import { useServerMap } from '../../data/server-map';
+import { workspace, type Attach } from '../../data/workspace';
+import { reportError } from '../../platform/crash-reports';
+import { newId } from '../../platform/ids';
+import { fetchCell } from './api';
+import {
+  deleteCell,
+  deleteOtherBuilds,
+  insertCell,
+  selectCell,
+  selectStoredCells,
+} from './queries';
+import { useSavedRoads } from './store';
+
+const CELLS_AT_ONCE = 6;
+
+let mending: NetworkJob | undefined;
+
+function openRoads(build: string, cells: ReadonlySet<CellId>): void {
+  const { db } = workspace();
+  const roads = new SavedRoads({
+    build,
+    read: async cell => (cells.has(cell) ? selectCell(db, build, cell) : null),
+    onDamaged: cell => void deleteCell(db, build, cell).then(mending?.wake, reportError),
+  });
+  useSavedRoads.setState({ roads, id: newId(), build, cells });
+}
+
+/** Says which of the stored cells are to be routed on. */
+export function setCellsInUse({
+  build,
+  cells,
+}: {
+  build: string | null;
+  cells: ReadonlySet<CellId>;
+}): void {
+  const before = useSavedRoads.getState();
+  if (!build) {
+    useSavedRoads.setState(useSavedRoads.getInitialState(), true);
+  } else if (
+    build !== before.build ||
+    cells.size !== before.cells.size ||
+    [...cells].some(cell => !before.cells.has(cell))
+  ) {
+    openRoads(build, cells);
+    void mending?.wake();
+  }
+}
+
+/** Stores those of the cells that the phone lacks, or throws. The build in use stays beside them. */
+export async function saveCells(
+  build: string,
+  cells: ReadonlySet<CellId>,
+  signal: AbortSignal,
+  onProgress?: (share: number) => void,
+): Promise<void> {
+  await deleteOtherBuilds(workspace().db, [build, useSavedRoads.getState().build ?? build]);
+  await fetchLacking(build, cells, signal, onProgress);
+}
+
+const fetchLacking: typeof saveCells = async (build, cells, signal, onProgress) => {
+  const { db } = workspace();
+  const stored = await selectStoredCells(db, build);
+  const lacking = [...cells].filter(cell => !stored.has(cell));
+  const failures: unknown[] = [];
+  let done = 0;
+
+  async function save(cell: CellId): Promise<void> {
+    const bytes = await fetchCell(build, cell, signal);
+    // Its maps may just have been deleted.
+    if (signal.aborted) {
+      throw new Error('The download was stopped.');
+    }
+    await insertCell(db, build, cell, bytes);
+    onProgress?.(++done / lacking.length);
+  }
+
+  // After a failure no more are begun, and those on their way are kept.
+  const inTurn = pLimit(CELLS_AT_ONCE);
+  await Promise.all(
+    lacking.map(cell =>
+      inTurn(async () => failures.length === 0 && save(cell).catch(error => failures.push(error))),
+    ),
+  );
+  if (failures.length > 0) {
+    throw failures[0];
+  }
+  const inUse = useSavedRoads.getState();
+  if (build === inUse.build && lacking.some(cell => inUse.cells.has(cell))) {
+    openRoads(build, inUse.cells);
+  }
+};
+
+/** Fetches again the cells that were found damaged. Once their build is gone, only an update can. */
+export const attachSavedRoads: Attach = () => {
+  const { stop } = (mending = startNetworkJob(async signal => {
+    const { build, cells } = useSavedRoads.getState();
+    if (build && build === useServerMap.getState().cellBuild) {
+      await fetchLacking(build, cells, signal);
+    }
+  }));
+  return async () => {
+    await stop();
+    useSavedRoads.setState(useSavedRoads.getInitialState(), true);
+  };
+};
