@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useToday } from '../../../platform/today';
 import { useFillUps } from '../../leg-detail';
 import type { TripView } from '../../trips';
-import { dayRows } from '../day-rows';
+import { dayRows, type DayRow } from '../day-rows';
 import { DayListRow } from './DayListRow';
 import { ReturnRow } from './ReturnRow';
 
@@ -21,16 +21,25 @@ export function DayList({ header, ...view }: DayListProps): ReactNode {
   const today = useToday();
   const fillUps = useFillUps(view);
   const rows = useMemo(() => dayRows(view.itinerary, today), [view.itinerary, today]);
-  const [firstAhead] = useState(() => rows.findIndex(row => !row.behind));
+  const list = useRef<FlashListRef<DayRow>>(null);
+
+  function showToday(): void {
+    const index = rows.findIndex(row => !row.behind);
+    if (index > 0) {
+      void list.current?.scrollToIndex({ index, animated: false });
+    }
+  }
+
   return (
     <FlashList
+      ref={list}
       testID="days"
       data={rows}
       keyExtractor={row => String(row.first.day)}
       renderItem={({ item }) => (
         <DayListRow {...view} row={item} fillUps={fillUps.get(item.first)} />
       )}
-      initialScrollIndex={firstAhead > 0 ? firstAhead : undefined}
+      onLoad={showToday}
       maintainVisibleContentPosition={UNANCHORED}
       ListHeaderComponent={header}
       ListFooterComponent={<ReturnRow {...view} />}

@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { reachedOnSchema, type PlannedStop } from '@sulear/core/itinerary';
-import {
-  LODGING_TYPES,
-  pointSchema,
-  stopBodySchema,
-  type CalendarDay,
-  type Stop,
-} from '@sulear/core/records';
+import type { PlannedStop } from '@sulear/core/itinerary';
+import { LODGING_TYPES } from '@sulear/core/records';
 import { useRef, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { changedValues } from '../../../components/form/changed-values';
 import { ChipsField } from '../../../components/form/ChipsField';
 import { DateField } from '../../../components/form/DateField';
@@ -26,6 +20,7 @@ import { CountryField, PlaceField, type PickedPlace } from '../../places';
 import type { TripView } from '../../trips';
 import { updateStop } from '../actions';
 import { nameAfterMove } from '../moved-name';
+import { stopFields, stopSchema } from '../stop-schema';
 import { NightsField, nightsToEdit } from './NightsField';
 import { PositionField } from './PositionField';
 import { ReachedField } from './ReachedField';
@@ -36,28 +31,18 @@ interface StopFormProps extends TripView {
   focus?: 'note';
 }
 
-const fields = stopBodySchema.omit({ tripId: true, order: true, lat: true, lon: true }).extend({
-  point: pointSchema,
-  index: z.int(),
-  note: stopBodySchema.shape.note.transform(note => note || null),
-});
-
-/** A mark that is left as it was never stands in the way of another edit. */
-function stopSchema(stop: Stop, stops: readonly Stop[], today: CalendarDay): typeof fields {
-  return fields.superRefine(({ reachedOn }, context) => {
-    const { error } = reachedOnSchema(stops, stop.id, today).safeParse(reachedOn);
-    if (error && reachedOn !== stop.reachedOn) {
-      context.addIssue({ code: 'custom', path: ['reachedOn'], message: error.issues[0]!.message });
-    }
-  });
-}
-
 export function StopForm({ planned, content, itinerary, focus }: StopFormProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { stop, index } = planned;
   const form = useSchemaForm(stopSchema(stop, content.stops, useToday()), {
-    ...fields.parse({ ...stop, point: stop, index, nights: nightsToEdit(planned), skipped: false }),
+    ...stopFields.parse({
+      ...stop,
+      point: stop,
+      index,
+      nights: nightsToEdit(planned),
+      skipped: false,
+    }),
     note: stop.note ?? '',
   });
   const skip = useController({ control: form.control, name: 'skipped' }).field;
@@ -74,7 +59,7 @@ export function StopForm({ planned, content, itinerary, focus }: StopFormProps):
     }
   }
 
-  async function save(values: z.output<typeof fields>): Promise<void> {
+  async function save(values: z.output<typeof stopFields>): Promise<void> {
     const { point, skipped, ...change } = changedValues(form, values);
     if (change.name !== undefined) {
       change.isRenamed = change.name !== '' && change.name !== offeredName.current;
