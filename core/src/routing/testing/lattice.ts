@@ -26,8 +26,9 @@ export function road(from, to, { winding = 1.1, ...kind } = {}) {
   };
 }
 
+/** With a ring of empty cells round them. */
 export function cellsOf(roads, build = 'one') {
-  const edges = new Map(cellsIn([-66, -34, -63.5, -31.5]).map(cell => [cell, []]));
+  const edges = new Map(cellsIn([-67, -35, -62.5, -30.5]).map(cell => [cell, []]));
   const junction = at => ({ key: at, position: positionOf(at), height: 100 * at });
   roads.forEach(({ from, to, metres, kind }, index) => {
     const [start, end] = [junction(from), junction(to)];
