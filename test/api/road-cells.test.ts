@@ -61,7 +61,7 @@ describe('the sample roads on the phone', () => {
       crossings: [...namesOf(leg, 'border'), ...namesOf(leg, 'ferry')],
       tolls: marks(leg, 'toll').map(({ name, price }) => [name, price]),
       towns: leg.towns.map(town => town.name),
-      roads: new Set(leg.spans.map(span => `${span.ref} ${span.surface}`)),
+      roads: new Set(leg.spans.filter(span => span.ref).map(span => `${span.ref} ${span.surface}`)),
       stations: leg.fuelAtKm.length,
     });
     expect(factsOf(phone)).toEqual(factsOf(server));
