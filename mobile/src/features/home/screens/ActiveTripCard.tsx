@@ -3,19 +3,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { ReadinessLink } from '../../../components/trips/ReadinessLink';
 import { Row } from '../../../components/ui/Row';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useToday } from '../../../platform/today';
 import { colors, radius, space } from '../../../theme';
 import { BudgetBar } from '../../costs';
-import { showOfflineMaps, useMapsStatus } from '../../offline-maps';
+import { MapsLink } from '../../offline-maps';
 import { showTrip, type TripView } from '../../trips';
 import { stageOf } from '../stage';
 import { DayHeading } from './DayHeading';
 import { DriveRows } from './DriveRows';
 import { NextStop } from './NextStop';
 import { ReachedQuestion } from './ReachedQuestion';
-import { ReadinessLink } from './ReadinessLink';
 import { Today } from './Today';
 import { TripCover } from './TripCover';
 import { TripDone } from './TripDone';
@@ -27,7 +27,6 @@ export function ActiveTripCard(view: TripView): ReactNode {
   const { itinerary } = view;
   const { trip, checklist } = view.content;
   const { percent } = readiness(checklist);
-  const maps = useMapsStatus(view);
   const stage = stageOf(view, useToday());
   const hasMap = useSafeAreaFrame().height >= LEAST_HEIGHT_FOR_MAP;
 
@@ -71,12 +70,7 @@ export function ActiveTripCard(view: TripView): ReactNode {
             ready={percent === 100}
             onPress={() => showTrip(trip.id, 'vehicle')}
           />
-          <ReadinessLink
-            icon="download-outline"
-            label={t(`offlineMaps.status.${maps}`)}
-            ready={maps === 'ready'}
-            onPress={() => showOfflineMaps(trip.id)}
-          />
+          <MapsLink {...view} />
         </Row>
       </View>
     </View>
