@@ -101,9 +101,25 @@ describe('on a toy map', () => {
     expect(await km({ from: toyPoint(29, 0) }, closed)).toBe(88);
   });
 
+  it('goes round between two stops that are both on or beside the closed road', async () => {
+    const closed = [toyPoint(30, 0)];
+    const between = (a, b) => ({ from: toyPoint(a, 0), to: toyPoint(b, 0) });
+    expect(await km(between(29, 31), closed)).toBe(107);
+    expect(await km(between(31, 29), closed)).toBe(107);
+    expect(await km(between(4, 31), closed)).toBe(84);
+    expect(await km(between(29, 56), closed)).toBe(84);
+    expect(await km(between(20, 29), closed)).toBe(9);
+    expect(
+      await askLegs(traveller, [between(29, 31)], { closed: [...closed, toyPoint(30, 8)] }),
+    ).toMatchObject([{ state: 'noRoad' }]);
+  });
+
   it('closes every line of a ferry', async () => {
     const pair = { from: toyPoint(0, 40), to: toyPoint(60, 40) };
     expect([await km(pair), await km(pair, [toyPoint(30, 40)])]).toEqual([60, 120]);
+    expect(await km({ from: toyPoint(25, 40), to: toyPoint(35, 40) }, [toyPoint(30, 40)])).toBe(
+      150,
+    );
   });
 
   it("lets a pair avoid its own things in place of the request's", async () => {

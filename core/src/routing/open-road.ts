@@ -46,14 +46,22 @@ export async function findOpenRoad<Road extends FoundRoad>(
     return mayTry ? goRound(await through(points), points) : null;
   }
 
+  async function goFreelyRound(open: Road | null): Promise<Road | null> {
+    const road = await goRound(open, []);
+    return road ?? (open && (await search.goRoundOtherwise?.(question, open))) ?? null;
+  }
+
   const held = await through(via);
-  const met = held && via.length > 0 ? await search.shutPoints(held, closed) : [];
+  if (via.length === 0) {
+    return goFreelyRound(held);
+  }
+  const met = held ? await search.shutPoints(held, closed) : [];
   if (!held || met.length === 0) {
-    return goRound(held, via);
+    return held;
   }
 
   // The points on either side of a closed pass would lead up to it and back down.
-  const free = await goRound(await through([]), []);
+  const free = await goFreelyRound(await through([]));
   const metAtKm = met.map(point => projectOnLine(held, toLonLat(point)).atKm);
   const kms = viaAtKm(held, via);
   let tried = Infinity;

@@ -50,6 +50,8 @@ export interface RoadSearch<Road extends FoundRoad> {
   countryAt(position: LonLat): Promise<string | null>;
   /** The points at which closures stop a road. */
   shutPoints(road: Road, closed: readonly Point[]): Promise<Point[]>;
+  /** A last try at a way round the closures on `open`, for an engine that can miss one. */
+  goRoundOtherwise?(question: LegQuestion, open: Road): Promise<Road | null>;
 }
 
 /** Any road this near will do, so that a point holds either carriageway, and both directions. */

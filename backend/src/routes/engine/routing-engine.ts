@@ -40,8 +40,8 @@ export interface ValhallaEdge {
   end_node: { elapsed_time: number };
 }
 
-/** Valhalla's codes for unconnected regions, no road near a pin, and no path. */
-export const NO_ROAD_CODES: readonly unknown[] = [170, 171, 442];
+/** Valhalla's codes for unconnected regions, no road near a pin or under a shunned line, and no path. */
+export const NO_ROAD_CODES: readonly unknown[] = [170, 171, 233, 442];
 /** Those, and its code for a line that it cannot follow. */
 export const NO_TRACE_CODES: readonly unknown[] = [...NO_ROAD_CODES, 443];
 
