@@ -37,6 +37,10 @@ export const about = defineStrings({
     tiles: { title: 'Map layers', text: '© OpenMapTiles, under CC BY 4.0.' },
     towns: { title: 'Town names', text: 'GeoNames, under CC BY 4.0.' },
     coasts: { title: 'Overview map', text: 'Natural Earth, in the public domain.' },
+    terrain: {
+      title: 'Heights and relief',
+      text: 'Mapzen’s Terrain Tiles, with data from NASA, the USGS and NOAA, unless the server uses another source.',
+    },
     rates: {
       title: 'Exchange rates and prices',
       text: 'Fawaz Ahmed’s exchange-api, unless the server names another source. Each reference price shows its own source and date.',
@@ -78,6 +82,10 @@ export const about = defineStrings({
     tiles: { title: 'Camadas do mapa', text: '© OpenMapTiles, sob CC BY 4.0.' },
     towns: { title: 'Nomes de cidades', text: 'GeoNames, sob CC BY 4.0.' },
     coasts: { title: 'Mapa geral', text: 'Natural Earth, em domínio público.' },
+    terrain: {
+      title: 'Altitudes e relevo',
+      text: 'Terrain Tiles, da Mapzen, com dados da NASA, do USGS e da NOAA, a menos que o servidor use outra fonte.',
+    },
     rates: {
       title: 'Câmbio e preços',
       text: 'exchange-api, de Fawaz Ahmed, a menos que o servidor use outra fonte. Cada preço de referência mostra a própria fonte e a data.',

@@ -11,6 +11,7 @@ const SOURCES = [
   ['tiles', 'layers-outline', 'https://openmaptiles.org/'],
   ['towns', 'city-variant-outline', 'https://www.geonames.org/'],
   ['coasts', 'earth', 'https://www.naturalearthdata.com/'],
+  ['terrain', 'terrain', 'https://github.com/tilezen/joerd/blob/master/docs/attribution.md'],
   ['rates', 'cash-multiple', 'https://github.com/fawazahmed0/exchange-api'],
 ] as const;
 
