@@ -1,7 +1,13 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { VEHICLE_TYPES } from '../records/index.ts';
-import { borderSuggestions, readiness, vehicleSuggestions } from './index.ts';
+import {
+  borderSuggestions,
+  entryPapers,
+  readiness,
+  suggestionId,
+  vehicleSuggestions,
+} from './index.ts';
 
 const keys = suggestions => suggestions.map(({ key }) => key);
 
@@ -31,6 +37,18 @@ test('each border asks for its own papers, and home for none', () => {
   expect(keys(borderSuggestions('AR', 'motorcycle', []))).not.toContain('triangles');
   expect(keys(borderSuggestions('EC', 'car', []))).toContain('identity');
   expect(borderSuggestions('BR', 'car', [])).toEqual([]);
+});
+
+test('a paper that ends on leaving is pending again at each later entry, and no other is', () => {
+  const ticked = [];
+  const pendingAt = entry =>
+    keys(entryPapers('CL', 'car', ticked, entry).filter(({ item }) => !item?.done));
+  for (const entry of [1, 2]) {
+    const added = borderSuggestions('CL', 'car', ticked, entry);
+    ticked.push(...added.map(each => ({ suggestion: suggestionId(each), done: true })));
+    expect(pendingAt(entry)).toEqual([]);
+    expect(pendingAt(entry + 1)).toEqual(['chileImport', 'chileFood']);
+  }
 });
 
 test.each([

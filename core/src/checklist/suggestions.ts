@@ -62,6 +62,8 @@ export type SuggestionKey = (typeof BY_SECTION)[ChecklistSection][number];
 export interface Suggestion {
   key: SuggestionKey;
   section: ChecklistSection;
+  /** From 2 on: the entry to its country for which a paper is needed anew. */
+  entry?: number;
 }
 
 const ANY_VEHICLE: SuggestionKey[] = [
@@ -144,12 +146,18 @@ export interface EntryPaper {
 
 type Listed = readonly Pick<ChecklistItem, 'suggestion'>[];
 
-function notYetListed(wanted: SuggestionKey[], listed: Listed): Suggestion[] {
+/** What a checklist item stores of the suggestion that it came from. */
+export function suggestionId({ key, entry }: Suggestion): string {
+  return entry ? `${key}-${entry}` : key;
+}
+
+function notYetListed(wanted: SuggestionKey[], listed: Listed, entry = 1): Suggestion[] {
   const taken = new Set(listed.map(item => item.suggestion));
   return CHECKLIST_SECTIONS.flatMap(section =>
     BY_SECTION[section]
-      .filter(key => wanted.includes(key) && !taken.has(key))
-      .map(key => ({ key, section })),
+      .filter(key => wanted.includes(key))
+      .map(key => ({ key, section, ...(entry > 1 && ON_EVERY_ENTRY.includes(key) && { entry }) }))
+      .filter(suggestion => !taken.has(suggestionId(suggestion))),
   );
 }
 
@@ -161,11 +169,13 @@ export function borderSuggestions(
   country: string,
   vehicle: VehicleType,
   listed: Listed,
+  entry = 1,
 ): Suggestion[] {
   const wanted = country === 'BR' ? [] : [...ANY_BORDER, ...(FOR_COUNTRY[country] ?? [])];
   return notYetListed(
     wanted.filter(key => vehicle !== 'motorcycle' || !NOT_ON_A_MOTORCYCLE.includes(key)),
     listed,
+    entry,
   );
 }
 
@@ -174,14 +184,15 @@ export function entryPapers(
   country: string,
   vehicle: VehicleType,
   checklist: readonly ChecklistItem[],
+  entry = 1,
 ): EntryPaper[] {
   const isCommon = ({ key }: Suggestion): number => Number(ANY_BORDER.includes(key));
-  const asked = borderSuggestions(country, vehicle, [])
+  const asked = borderSuggestions(country, vehicle, [], entry)
     .sort((a, b) => isCommon(a) - isCommon(b))
     .map(suggestion => ({
       key: suggestion.key,
       suggestion,
-      item: checklist.find(item => item.suggestion === suggestion.key) ?? null,
+      item: checklist.find(item => item.suggestion === suggestionId(suggestion)) ?? null,
       everyEntry: ON_EVERY_ENTRY.includes(suggestion.key),
     }));
   const typed = checklist

@@ -79,6 +79,13 @@ export function sidesOf({ stretches }: Itinerary, crossing: Crossing): Sides | n
   return index < 0 ? null : { left: stretches[index]!, entered: stretches[index + 1]! };
 }
 
+/** How many times the trip has entered a stretch's country, that stretch included. */
+export function entryNumber({ stretches }: Itinerary, entered: Stretch): number {
+  return stretches
+    .slice(1, stretches.indexOf(entered) + 1)
+    .filter(stretch => stretch.countryCode === entered.countryCode).length;
+}
+
 function countriesBeside({ parts, from, to }: Leg, atKm: number): string {
   const passed = parts.filter(part => part.fromKm + part.toKm < 2 * atKm).length;
   const sides = [parts[passed - 1] ?? from, parts[passed] ?? to];

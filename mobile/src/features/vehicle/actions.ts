@@ -1,4 +1,4 @@
-import type { EntryPaper, Suggestion } from '@sulear/core/checklist';
+import { suggestionId, type EntryPaper, type Suggestion } from '@sulear/core/checklist';
 import { ORDER_GAP, type BodyInputOf, type ChecklistItem } from '@sulear/core/records';
 import { editRecords } from '../../data/library';
 import { i18n } from '../../i18n';
@@ -31,11 +31,12 @@ export function addSuggestions(
   suggest: (listed: ChecklistItem[]) => Suggestion[],
 ): Promise<ChecklistItem[]> {
   return append(tripId, listed =>
-    suggest(listed).map(({ key, section }) => ({
-      section,
-      suggestion: key,
-      title: i18n.t(`suggestedItems.${key}`),
-    })),
+    suggest(listed).map(suggestion => {
+      const { key, section, entry } = suggestion;
+      const paper = i18n.t(`suggestedItems.${key}`);
+      const title = entry ? i18n.t('vehicle.forEntry', { paper, entry }) : paper;
+      return { section, suggestion: suggestionId(suggestion), title };
+    }),
   );
 }
 

@@ -21,6 +21,7 @@ export const vehicle = defineStrings({
     showAll: 'Show all {{all}}',
     addToList: 'Add {{unlisted}} to Vehicle',
     everyEntry: 'On every entry',
+    forEntry: '{{paper}} · entry {{entry}}',
     confirmRules: 'Border rules change. Confirm them with each consulate.',
     sections: { papers: 'Papers', mechanics: 'Mechanics', gear: 'Gear', living: 'Living aboard' },
   },
@@ -44,6 +45,7 @@ export const vehicle = defineStrings({
     showAll: 'Ver os {{all}}',
     addToList: 'Pôr {{unlisted}} na lista',
     everyEntry: 'A cada entrada',
+    forEntry: '{{paper}} · {{entry}}ª entrada',
     confirmRules: 'As regras de fronteira mudam. Confirme com cada consulado.',
     sections: {
       papers: 'Documentos',

@@ -1,5 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { closureAt, crossingPlace, noteAt, sidesOf, type Crossing } from '@sulear/core/itinerary';
+import {
+  closureAt,
+  crossingPlace,
+  entryNumber,
+  noteAt,
+  sidesOf,
+  type Crossing,
+} from '@sulear/core/itinerary';
 import { currencyOf, HOME_CURRENCY } from '@sulear/core/money';
 import type { CrossingPlace } from '@sulear/core/records';
 import type { ReactNode } from 'react';
@@ -55,7 +62,14 @@ export function CrossingDetail({ content, itinerary, crossing }: CrossingDetailP
       {!place && <Notice message={t('crossings.approximate')} />}
       {closure && <ClosureNotice closure={closure} leg={leg} />}
       {sides && <FuelCard trip={content.trip} sides={sides} behind={leg.to.reached} />}
-      {country && <BorderPapers key={country} content={content} country={country} />}
+      {sides && country && (
+        <BorderPapers
+          key={country}
+          content={content}
+          country={country}
+          entry={entryNumber(itinerary, sides.entered)}
+        />
+      )}
       {(place || currency !== HOME_CURRENCY) && (
         <Card style={styles.rows}>
           {place && (

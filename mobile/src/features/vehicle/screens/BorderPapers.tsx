@@ -17,6 +17,8 @@ import { addSuggestions, tickPaper } from '../actions';
 interface BorderPapersProps {
   content: TripContent;
   country: string;
+  /** 1 the first time that the trip enters it. */
+  entry: number;
 }
 
 const SHOWN_AT_FIRST = 3;
@@ -25,11 +27,12 @@ const SHOWN_AT_FIRST = 3;
 export function BorderPapers({
   content: { trip, checklist },
   country,
+  entry,
 }: BorderPapersProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const papers = entryPapers(country, trip.vehicleType, checklist);
+  const papers = entryPapers(country, trip.vehicleType, checklist, entry);
   const [showsAll, setShowsAll] = useState(false);
   // What is pending comes first, as it was on opening, so that no row moves under the finger.
   const [ranks] = useState(
@@ -43,7 +46,7 @@ export function BorderPapers({
   }
 
   async function addTheRest(): Promise<void> {
-    await addSuggestions(trip.id, now => borderSuggestions(country, trip.vehicleType, now));
+    await addSuggestions(trip.id, now => borderSuggestions(country, trip.vehicleType, now, entry));
     showToast({ message: t('vehicle.added', { count: unlisted }) });
   }
 
