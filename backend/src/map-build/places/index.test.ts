@@ -48,6 +48,10 @@ describe('the place index of a small extract', () => {
     [-69.03, -44, { tourism: 'chalet' }],
     [-69.031, -44.001],
     [-69.04, -44, { tourism: 'hostel', name: 'Mochila' }],
+    [-68.01, -43, { amenity: 'fuel', name: 'GNC del Sur', 'fuel:cng': 'yes' }],
+    [-68.02, -43, { amenity: 'fuel', name: 'Sol', 'fuel:cng': 'yes', 'fuel:diesel': 'no' }],
+    [-68.03, -43, { amenity: 'fuel', name: 'Shell GNC', 'fuel:cng': 'yes' }],
+    [-68.04, -43, { amenity: 'fuel', name: 'GNC Dual', 'fuel:cng': 'yes', 'fuel:diesel': 'yes' }],
   ].map(([lon, lat, tags], at) => ({ id: at + 1, position: [lon, lat], tags }));
   const extract = encodeOsmPbf(nodes, [
     { id: 1, nodeIds: [3, 4, 5, 3], tags: { amenity: 'fuel', brand: 'YPF' } },
@@ -65,6 +69,13 @@ describe('the place index of a small extract', () => {
       { kind: 'campsite', name: '' },
       { kind: 'park', name: 'Estepa', lon: -70.01, lat: -45.0001 },
       { kind: 'pass', name: 'Abra Ventosa' },
+    ]);
+  });
+
+  it('leaves out a station that sells only natural gas', () => {
+    expect(index.around([-68, -43], 10, ['fuel'])).toMatchObject([
+      { name: 'Shell GNC' },
+      { name: 'GNC Dual' },
     ]);
   });
 

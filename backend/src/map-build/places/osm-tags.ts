@@ -36,12 +36,24 @@ const KIND_RULES: [kind: PlaceKind, key: string, values: string[]][] = [
 /** Most who mend tyres are mapped as workshops, and only their name or `service` tells. */
 const MENDS_TYRES = /^tyres|borracharia|gomer[ií]a|vulcaniza|llanter|montallantas/i;
 
+const LIQUID_FUEL_KEYS = [
+  'diesel',
+  'gasoline',
+  'ethanol',
+  'octane_91',
+  'octane_95',
+  'octane_98',
+].map(fuel => `fuel:${fuel}`);
+/** Such as "GNC San Martín". One that also sells petrol puts its brand first. */
+const NAMED_FOR_GAS = /^(estaci[oó]n (de )?(servicio )?)?GN[CV]\b/i;
+
 const ALIAS_KEYS = ['name:pt', 'name:es', 'name:en', 'alt_name', 'short_name', 'loc_name'];
 
 export const TAG_KEYS = [
   ...KIND_RULES.map(([, key]) => key),
   ...ALIAS_KEYS,
-  ...['name', 'brand', 'population', 'access', 'wikipedia', 'service'],
+  ...LIQUID_FUEL_KEYS,
+  ...['name', 'brand', 'population', 'access', 'wikipedia', 'service', 'fuel:cng'],
 ];
 
 /** A sight with an encyclopedia article ranks like a small town; a volcano, above its viewpoints. */
@@ -58,8 +70,21 @@ function readPopulation(value = ''): number {
   return digits.length <= 8 ? Number(digits) : 0;
 }
 
+/** Many stations have only their natural gas mapped, so that tag alone does not tell. */
+function sellsOnlyGas(tags: Tags): boolean {
+  const liquids = LIQUID_FUEL_KEYS.map(key => tags[key]);
+  return (
+    tags['fuel:cng'] === 'yes' &&
+    !liquids.includes('yes') &&
+    (NAMED_FOR_GAS.test(tags.name ?? '') || liquids.includes('no'))
+  );
+}
+
 function kindOf(tags: Tags): PlaceKind | undefined {
   const kind = KIND_RULES.find(([, key, values]) => values.includes(tags[key] ?? ''))?.[0];
+  if (kind === 'fuel' && sellsOnlyGas(tags)) {
+    return undefined;
+  }
   return kind === 'mechanic' && MENDS_TYRES.test(`${tags.service} ${tags.name}`) ? 'tyres' : kind;
 }
 
