@@ -22,15 +22,18 @@ export function LegRow({ leg }: LegRowProps): ReactNode {
   const format = useFormat();
   const words = useRouteWords();
   const countries = leg.through.map(words.country).join(', ');
+  const caption = facts(
+    // A leg that is one long day has its time in that warning.
+    leg.longDayMinutes !== leg.minutes && format.duration(leg.minutes),
+    countries && t('route.through', { countries }),
+  );
 
   return (
     <>
       <Rail testID="leg" onPress={() => showLeg(leg)}>
-        <Row wrap>
+        <Row wrap gap="xs">
           <DistanceBadge km={leg.km} approximate={Boolean(leg.approximate)} />
-          <Text variant="caption">
-            {facts(format.duration(leg.minutes), countries && t('route.through', { countries }))}
-          </Text>
+          {caption !== '' && <Text variant="caption">{caption}</Text>}
           {leg.longDayMinutes !== null && (
             <Badge
               tone="warning"
