@@ -21,6 +21,12 @@ interface Warning {
 }
 
 const LONG_FERRY_KM = 10;
+/** The streets at the two ends of a paved highway often have no surface on the map. */
+const SMALL_SHARE = 0.03;
+
+export function isMuchUnknown({ km, unknownKm }: Travel): boolean {
+  return unknownKm > km * SMALL_SHARE;
+}
 
 export function useRoadWarnings({ gravelKm, ferryKm }: Travel, facts: RoadFacts | null): Warning[] {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistanceBadge } from '../../../components/trips/DistanceBadge';
 import { FuelGapWarnings } from '../../../components/trips/FuelGapWarnings';
-import { RoadWarnings } from '../../../components/trips/RoadWarnings';
+import { isMuchUnknown, RoadWarnings } from '../../../components/trips/RoadWarnings';
 import { legName, stopName } from '../../../components/trips/stop-name';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
@@ -59,6 +59,11 @@ export function DetourCost({ preview, itinerary, children }: DetourCostProps): R
           <DistanceBadge km={leg.km} approximate={Boolean(leg.approximate)} />
           <Text variant="caption">{format.duration(leg.minutes)}</Text>
           <RoadWarnings travel={leg} facts={leg.facts} />
+          {isMuchUnknown(leg) && (
+            <Text variant="caption">
+              {t('routeWords.unknownSurface', { km: format.km(leg.unknownKm) })}
+            </Text>
+          )}
           <FuelGapWarnings leg={leg} />
         </Row>
         {leg.approximate === 'savedRoads' && (

@@ -1,6 +1,7 @@
 import type { RoadFacts, Travel } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isMuchUnknown } from '../../../components/trips/RoadWarnings';
 import { Badge } from '../../../components/ui/Badge';
 import { Row } from '../../../components/ui/Row';
 import { useFormat } from '../../../i18n/format';
@@ -10,13 +11,6 @@ import { useTollPrice } from './use-toll-price';
 interface RoadSummaryProps {
   travel: Travel;
   tolls: RoadFacts['tolls'];
-}
-
-/** The streets at the two ends of a paved highway often have no surface on the map. */
-const SMALL_SHARE = 0.03;
-
-export function isMuchUnknown({ km, unknownKm }: Travel): boolean {
-  return unknownKm > km * SMALL_SHARE;
 }
 
 /** The surface, ferries and tolls of a road whose facts are known. */
@@ -48,7 +42,7 @@ export function RoadSummary({ travel, tolls }: RoadSummaryProps): ReactNode {
       {unknownKm > 0 && !paved && (
         <Badge
           icon="help-circle-outline"
-          label={t('legDetail.unknown', { km: format.km(unknownKm) })}
+          label={t('routeWords.unknownSurface', { km: format.km(unknownKm) })}
         />
       )}
       {ferryKm > 0 && <Badge icon="ferry" label={t('route.byFerry', { km: format.km(ferryKm) })} />}

@@ -2,8 +2,7 @@ import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isMuchUnknown } from './RoadSummary';
-import { useRoadWarnings } from '../../../components/trips/RoadWarnings';
+import { isMuchUnknown, useRoadWarnings } from '../../../components/trips/RoadWarnings';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../i18n/format';
@@ -24,7 +23,7 @@ export function WayCard({ choice: { name, leg, taken, take }, present }: WayCard
   const tolls = leg.facts?.tolls.length ?? 0;
   const traits = facts(
     ...warnings,
-    isMuchUnknown(leg) && t('legDetail.unknown', { km: format.km(leg.unknownKm) }),
+    isMuchUnknown(leg) && t('routeWords.unknownSurface', { km: format.km(leg.unknownKm) }),
     tolls > 0 && t('legDetail.tolls', { count: tolls }),
   );
   const compared = !taken && !present.approximate;
