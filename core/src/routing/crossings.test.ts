@@ -38,8 +38,12 @@ it.each([
   expect(marksOf(leg, 'border')).toMatchObject([{ name, atKm: 100, from: 'AR', to: 'CL' }]);
 });
 
-it('names a side that has no town after its nearest sight', () => {
-  const places = [TOWNS[0], ['Laguna Verde', 'sight', 108, { countryCode: 'CL' }]];
+it('names a side that has no town nearby after its nearest sight', () => {
+  const places = [
+    TOWNS[0],
+    ['Laguna Verde', 'sight', 108, { countryCode: 'CL' }],
+    ['Lejos', 'town', 144, { countryCode: 'CL' }],
+  ];
   expect(legOf(straightPath([[200, 200]], { countries }), places).marks).toMatchObject([
     { name: 'Este – Laguna Verde' },
   ]);
@@ -55,6 +59,7 @@ it('leaves a border in the wilds unnamed, and a brief dip over one unmarked', ()
 it.each([
   ['Primera Angostura', 'Primera Angostura'],
   ['Balsa', 'Este – Oeste'],
+  ['BR-319', 'Este – Oeste'],
 ])('marks the ferry "%s" once, though it crosses a border', (ref, name) => {
   const ferry = { surface: 'ferry', ref };
   const path = straightPath(

@@ -17,6 +17,8 @@ const AT_THE_LINE_KM = 3;
 /** In the Andes, a crossing's post can stand this far down the valley, beside its road. */
 const DOWN_THE_ROAD_KM = 30;
 const BESIDE_THE_ROAD_KM = 0.5;
+/** A ferry is often named after the road that it carries, as is every other on that road. */
+const ROAD_NUMBER = /^[A-Z]{1,3}[- ]?\d+$/;
 
 // These are tested against a folded name.
 const PASS = /^pass?o /;
@@ -57,7 +59,7 @@ export function* crossingMarks(path: Path, near: PlacesNear): Steps<MarkOf<'bord
 }
 
 function isProperName(name: string): boolean {
-  return foldWords(name).some(word => !COMMON_WORDS.has(word));
+  return !ROAD_NUMBER.test(name) && foldWords(name).some(word => !COMMON_WORDS.has(word));
 }
 
 function postName(path: Path, near: PlacesNear, km: number): string | undefined {
@@ -90,9 +92,10 @@ function placesAtEnds(path: Path, near: PlacesNear, { fromKm, toKm }: KmRange): 
 /** The nearest town, or in the wilds the nearest thing with a name. */
 function placeIn(countryCode: string, position: LonLat, near: PlacesNear): string | undefined {
   const place =
-    nearestTown(near, position, countryCode) ??
+    nearestTown(near, position, countryCode, DOWN_THE_ROAD_KM) ??
     near
       .around(position, DOWN_THE_ROAD_KM, ['hamlet', 'sight', 'park'])
-      .find(other => other.countryCode === countryCode);
+      .find(other => other.countryCode === countryCode) ??
+    nearestTown(near, position, countryCode);
   return place?.name;
 }
