@@ -78,6 +78,12 @@ describe.skipIf(!hasShared)('on the roads of South America', () => {
     },
   );
 
+  it('takes from 3 h 30 to 5 h 15 over the winding gravel from Tortel to Villa O’Higgins', async () => {
+    const { durationMin } = await legOf(at(-47.8, -73.53), at(-48.468, -72.56));
+    expect(durationMin).toBeGreaterThan(210);
+    expect(durationMin).toBeLessThan(315);
+  });
+
   it.each([
     ['Chuí – Chuy', at(-33.52, -53.37), at(-34.2, -53.86)],
     ['Foz do Iguaçu – Ciudad del Este', at(-25.54, -54.58), at(-25.28, -57.63)],

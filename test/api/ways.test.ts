@@ -2,6 +2,7 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildMapData } from '@sulear/backend/map-build/build-map-data.ts';
 import { MAX_CLOSED } from '@sulear/core/contract';
+import { sumBy } from '@sulear/core/itinerary';
 import { MAX_VIA } from '@sulear/core/records';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startApi } from '../support/api.ts';
@@ -107,7 +108,7 @@ describe('on a toy map', () => {
     expect(await km(between(29, 31), closed)).toBe(107);
     expect(await km(between(31, 29), closed)).toBe(107);
     expect(await km(between(4, 31), closed)).toBe(84);
-    expect(await km(between(29, 56), closed)).toBe(84);
+    expect(await km(between(56, 29), closed)).toBe(84);
     expect(await km(between(20, 29), closed)).toBe(9);
     expect(
       await askLegs(traveller, [between(29, 31)], { closed: [...closed, toyPoint(30, 8)] }),
@@ -118,7 +119,7 @@ describe('on a toy map', () => {
     const pair = { from: toyPoint(0, 40), to: toyPoint(60, 40) };
     expect([await km(pair), await km(pair, [toyPoint(30, 40)])]).toEqual([60, 120]);
     expect(await km({ from: toyPoint(25, 40), to: toyPoint(35, 40) }, [toyPoint(30, 40)])).toBe(
-      150,
+      151,
     );
   });
 
@@ -212,6 +213,20 @@ describe.skipIf(!hasShared)('on the continent', () => {
       const ways = await askWays(traveller, AT[from], AT[to], { vehicle });
       expect(namesOf(ways)).toEqual(expect.arrayContaining([expect.stringMatching(name)]));
     });
+  });
+
+  it('knows as much of a chosen way as of the same road taken round a closure', async () => {
+    const [from, to] = [
+      { lat: -41.1335, lon: -71.3103 },
+      { lat: -40.574, lon: -73.1335 },
+    ];
+    const [usual, chosen] = await askWays(traveller, from, to);
+    const round = await askLeg(traveller, from, to, { closed: crossingsOf(usual) });
+    const roadsOf = ({ spans }) => [...new Set(spans.map(span => `${span.ref} ${span.surface}`))];
+    const unknownKm = ({ spans }) =>
+      sumBy(spans, span => (span.surface === 'unknown' ? span.toKm - span.fromKm : 0));
+    expect(roadsOf(chosen)).toEqual(roadsOf(round));
+    expect(unknownKm(chosen)).toBeCloseTo(unknownKm(round), 0);
   });
 
   it('tells of a much shorter way, by the length that the way has', async () => {

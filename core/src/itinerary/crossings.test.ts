@@ -57,9 +57,16 @@ describe('a note on a border', () => {
 });
 
 it('counts the entries to each country, and not the start in one', () => {
-  const itinerary = thereAndBack([part('AR', 300), part('CL', 200), part('AR', 200), part('CL', 300)]);
+  const itinerary = thereAndBack([
+    part('AR', 300),
+    part('CL', 200),
+    part('AR', 200),
+    part('CL', 300),
+  ]);
   const entries = crossingsOf(itinerary).map(border => sidesOf(itinerary, border).entered);
-  expect(entries.map(entered => entered.countryCode + entryNumber(itinerary, entered)).join()).toBe('CL1,AR1,CL2,AR2,CL3,AR3');
+  expect(entries.map(entered => entered.countryCode + entryNumber(itinerary, entered)).join()).toBe(
+    'CL1,AR1,CL2,AR2,CL3,AR3',
+  );
 });
 
 describe('a ferry over a border', () => {

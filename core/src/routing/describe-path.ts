@@ -12,7 +12,7 @@ import type { Steps } from '../steps/index.ts';
 import { tollMarks } from './tolls.ts';
 
 /** Raise it when the same map would give other legs, so that phones ask for theirs again. */
-export const LEG_RULES_VERSION = 1;
+export const LEG_RULES_VERSION = 2;
 
 const POINTS_PER_STEP = 1000;
 

@@ -5,6 +5,10 @@ const WINDOW_KM = 2;
 const BEND_WEIGHT = 4;
 /** The engine takes a rough track at walking pace, which would turn 25 km into a day and a half. */
 const SLOWEST_KM_PER_HOUR = 15;
+/** Bends and gravel do not slow a vehicle twice, so on gravel the bends count from this speed. */
+const BEFORE_BENDS_KM_PER_HOUR = 75;
+/** Of the engine's time. It takes a graded road at 30 to 37 km/h, where travellers do 40 to 50. */
+const GRAVEL_PACE = 0.8;
 
 /** Driving time, as a multiple of a car's. */
 const VEHICLE_PACE: Record<VehicleType, number> = {
@@ -15,14 +19,27 @@ const VEHICLE_PACE: Record<VehicleType, number> = {
   motorhome: 1.2,
 };
 
+interface Piece {
+  fromKm: number;
+  toKm: number;
+  minutes: number;
+  /** The part of them on gravel with no speed limit, where the engine has halved its speed. */
+  slowedMinutes: number;
+}
+
 /** The time that a traveller takes for a piece of road, given the engine's. */
 export function drivingMinutes(
   road: MeasuredLine,
-  { fromKm, toKm, minutes }: { fromKm: number; toKm: number; minutes: number },
+  { fromKm, toKm, minutes, slowedMinutes }: Piece,
   vehicle: VehicleType,
 ): number {
-  const crawling = ((toKm - fromKm) / SLOWEST_KM_PER_HOUR) * 60;
-  return Math.min(minutes * windingFactor(road, fromKm, toKm), crawling) * VEHICLE_PACE[vehicle];
+  const minutesAt = (kmPerHour: number): number => ((toKm - fromKm) / kmPerHour) * 60;
+  const bends = windingFactor(road, fromKm, toKm);
+  const unslowed = minutesAt(BEFORE_BENDS_KM_PER_HOUR);
+  const bendsOnGravel = minutes > unslowed ? (bends * unslowed) / minutes : bends;
+  const winding =
+    (minutes - slowedMinutes) * bends + slowedMinutes * Math.max(GRAVEL_PACE, bendsOnGravel);
+  return Math.min(winding, minutesAt(SLOWEST_KM_PER_HOUR)) * VEHICLE_PACE[vehicle];
 }
 
 /**

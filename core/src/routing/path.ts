@@ -15,6 +15,8 @@ export interface Edge extends KmRange {
   surface: Surface;
   /** As mapped: a road's numbers, or a ferry's name. */
   ref: string | null;
+  /** Its time comes from a mapped speed limit, and not from its class. */
+  hasLimit?: boolean;
 }
 
 export interface CountryRun extends KmRange {

@@ -12,7 +12,7 @@ const WINDOWS_PER_STEP = 5;
 /** A span is cut where one speed for all of it would misplace the traveller by more than this. */
 const PACE_TOLERANCE_MINUTES = 4;
 /** Their national roads are mapped with a bare number. */
-const RUTA_COUNTRIES = ['AR', 'BO', 'CL', 'PY', 'UY'];
+const RUTA_COUNTRIES = ['AR', 'BO', 'CL', 'CO', 'PY', 'UY'];
 
 /** Edges that follow each other in one country, with one number and one surface. */
 interface SameRoad extends Omit<Edge, 'minutes'> {
@@ -26,15 +26,18 @@ export function* spansAndParts(
 ): Steps<Pick<RoadLeg, 'spans' | 'parts'>> {
   const spans: Span[] = [];
   const parts: LegPart[] = [];
-  const driveTo = stopwatchOn(path.edges);
+  const driveTo = stopwatchOn(path.edges, edge => edge.minutes);
+  const slowedTo = stopwatchOn(path.edges, edge =>
+    edge.surface === 'unpaved' && !edge.hasLimit ? edge.minutes : 0,
+  );
   let elapsed = 0;
   for (const road of tidy(sameRoads(path))) {
     const { countryCode, surface, ref } = road;
     const ferry = surface === 'ferry';
     const times: Reading[] = [[road.fromKm, elapsed]];
     for (const { fromKm, toKm } of stepsOf(road, path.turnsAtKm)) {
-      const minutes = driveTo(toKm);
-      elapsed += ferry ? minutes : drivingMinutes(path, { fromKm, toKm, minutes }, vehicle);
+      const piece = { fromKm, toKm, minutes: driveTo(toKm), slowedMinutes: slowedTo(toKm) };
+      elapsed += ferry ? piece.minutes : drivingMinutes(path, piece, vehicle);
       times.push([toKm, elapsed]);
       yield;
     }
@@ -72,16 +75,20 @@ function* stepsOf(road: KmRange, turnsAtKm: readonly number[] = []): Generator<K
 }
 
 /** Gives the edges' minutes from the km asked for last to one further on. */
-function stopwatchOn(edges: readonly Edge[]): (km: number) => number {
+function stopwatchOn(
+  edges: readonly Edge[],
+  minutesOf: (edge: Edge) => number,
+): (km: number) => number {
   let index = 0;
   let minutesBefore = 0;
   let reading = 0;
   return km => {
     const lastReading = reading;
     while (index < edges.length - 1 && edges[index]!.toKm <= km) {
-      minutesBefore += edges[index++]!.minutes;
+      minutesBefore += minutesOf(edges[index++]!);
     }
-    const { fromKm, toKm, minutes } = edges[index]!;
+    const { fromKm, toKm } = edges[index]!;
+    const minutes = minutesOf(edges[index]!);
     reading = minutesBefore + (minutes * (km - fromKm)) / (toKm - fromKm || 1);
     return reading - lastReading;
   };

@@ -34,6 +34,8 @@ export interface ValhallaEdge {
   road_class: string;
   use: string;
   unpaved: boolean;
+  /** Only where one is mapped. */
+  speed_limit?: number | 'unlimited';
   tunnel: boolean;
   bridge: boolean;
   /** Seconds from the start of the trace. */

@@ -1,8 +1,8 @@
 import type { Surface } from '@sulear/core/contract';
-import { encodePolyline, projectOnLine, toLonLat } from '@sulear/core/geo';
+import { encodePolyline, placesInOrder, toLonLat } from '@sulear/core/geo';
 import { sumBy } from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
-import { turningPoints, type Edge, type LegQuestion } from '@sulear/core/routing';
+import type { Edge, LegQuestion } from '@sulear/core/routing';
 import type { Query } from '@valhallajs/valhallajs';
 import type { RoadFacts } from '../../map-data/road-facts.ts';
 import { routeQuery } from '../engine/route-query.ts';
@@ -23,6 +23,7 @@ const ATTRIBUTES = [
   'edge.road_class',
   'edge.use',
   'edge.unpaved',
+  'edge.speed_limit',
   'edge.tunnel',
   'edge.bridge',
   'node.elapsed_time',
@@ -59,8 +60,7 @@ export async function traceRoad(
     );
   }
   const pieces: TracedEdge[][] = [];
-  const turns = turningPoints(road, question.via ?? []);
-  for (const [first, last] of traceable(road, turns, engine.traceLimits)) {
+  for (const [first, last] of traceable(road, question.via ?? [], engine.traceLimits)) {
     pieces.push(await trace(first, last, MOST_HALVINGS));
   }
   return pieces.flat();
@@ -86,7 +86,7 @@ function* traceable(
   limits: RoutingEngine['traceLimits'],
 ): Generator<[first: number, last: number]> {
   const { kmAt } = road;
-  const viaKms = via.map(point => projectOnLine(road, toLonLat(point)).atKm);
+  const viaKms = placesInOrder(road, via.map(toLonLat));
   let first = 0;
   for (let last = 1; last < kmAt.length; last++) {
     const isFull = kmAt[last + 1]! - kmAt[first]! > limits.km || last - first + 1 >= limits.points;
@@ -108,6 +108,7 @@ function placeEdges(
   const tracedKm = sumBy(traced, edge => edge.length);
   // Valhalla gives no length or time for a road within one edge, and no edge if it loses the road.
   if (tracedKm === 0) {
+    const hasLimit = traced.some(edge => 'speed_limit' in edge);
     return road.sections
       .filter(({ fromKm, toKm }) => fromKm < endKm && toKm > startKm)
       .map(({ ferry, ...section }) => {
@@ -117,7 +118,7 @@ function placeEdges(
         const nature: Nature = traced[0]
           ? natureOf(traced[0], facts)
           : { ref: null, surface: ferry ? 'ferry' : 'unknown', offGround: ferry };
-        return { fromKm, toKm, minutes, ...nature };
+        return { fromKm, toKm, minutes, hasLimit, ...nature };
       });
   }
   let km = startKm;
@@ -128,7 +129,7 @@ function placeEdges(
     const { ref, surface, offGround } = natureOf(edge, facts);
     km = index === traced.length - 1 ? endKm : km + (edge.length * (endKm - startKm)) / tracedKm;
     seconds = edge.end_node.elapsed_time;
-    return { fromKm, toKm: km, minutes, ref, surface, offGround };
+    return { fromKm, toKm: km, minutes, ref, surface, offGround, hasLimit: 'speed_limit' in edge };
   });
 }
 

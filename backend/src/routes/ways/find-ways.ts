@@ -96,7 +96,10 @@ async function waysAsAsked(question: LegQuestion, sources: LegSources): Promise<
     return [];
   }
   const describe = async (held: HeldRoad | null): Promise<(HeldRoad & { leg: LegAnswer }) | null> =>
-    held && { ...held, leg: await describeRoad(held.road, question, sources) };
+    held && {
+      ...held,
+      leg: await describeRoad(held.road, { ...question, via: held.via }, sources),
+    };
   const mayCutShort = leastRoadKm(question.from, question.to) <= usual.lengthKm * SHORT_CUT;
   const searches = [
     mayCutShort ? ahead(findOpenRoad(searchOn(engine), { ...question, shortest: true })) : null,
