@@ -184,7 +184,7 @@ export function entryPapers(
   country: string,
   vehicle: VehicleType,
   checklist: readonly ChecklistItem[],
-  entry = 1,
+  entry: number,
 ): EntryPaper[] {
   const isCommon = ({ key }: Suggestion): number => Number(ANY_BORDER.includes(key));
   const asked = borderSuggestions(country, vehicle, [], entry)

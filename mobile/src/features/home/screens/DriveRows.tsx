@@ -1,5 +1,11 @@
 import { entryPapers } from '@sulear/core/checklist';
-import { isBorderAboard, sidesOf, type Crossing, type Day } from '@sulear/core/itinerary';
+import {
+  isBorderAboard,
+  entryNumber,
+  sidesOf,
+  type Crossing,
+  type Day,
+} from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/format';
@@ -23,8 +29,11 @@ export function DriveRows({ day, ...view }: DriveRowsProps): ReactNode {
   const fillUps = (useFillUps(view).get(day) ?? []).filter(({ leg }) => !leg.to.behind);
 
   function renderCrossing(crossing: Crossing): ReactNode {
-    const country = sidesOf(view.itinerary, crossing)?.entered.countryCode;
-    const papers = country ? entryPapers(country, trip.vehicleType, checklist) : [];
+    const entered = sidesOf(view.itinerary, crossing)?.entered;
+    const country = entered?.countryCode;
+    const papers = country
+      ? entryPapers(country, trip.vehicleType, checklist, entryNumber(view.itinerary, entered))
+      : [];
     const count = papers.filter(({ item }) => !item?.done).length;
     return (
       <HomeRow
