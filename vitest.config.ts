@@ -45,6 +45,8 @@ export default defineConfig({
           include: ['test/journeys/**/*.test.ts'],
           ...WITH_SERVERS,
           globalSetup: [...WITH_SERVERS.globalSetup, 'test/support/preview-setup.ts'],
+          // Each step has a limit of its own, so this one only needs to outlast a slow machine.
+          testTimeout: 600_000,
         },
       },
       {

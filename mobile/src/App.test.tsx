@@ -139,7 +139,7 @@ describe.each(['en', 'pt'])('in %s', language => {
 
     const params = await prepare?.();
     await act(() => navigate(path, params));
-    await expectSoundScreen(shows);
+    await expectSoundScreen(typeof shows === 'function' ? shows() : shows);
     expect(navigationRef.getCurrentRoute().name).toBe(path.at(-1));
   });
 });

@@ -2,14 +2,12 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildMapData } from '@sulear/backend/map-build/build-map-data.ts';
 import { localDay } from '@sulear/core/calendar';
-import { beforeAll, expect, test, vi } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { prepareMapData } from '../../dev/stack/map-data.ts';
 import { useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
 import { tempDir } from '../support/temp-dir.ts';
 import { toyExtract, toyPoint } from '../support/toy-extract.ts';
-
-vi.setConfig({ testTimeout: 300_000 });
 
 // The sample roads have no hotels or help, so this road is made for the purpose.
 const ROAD = [{ highway: 'primary', ref: 'RN 5' }, ...[0, 30, 60, 90, 120].map(km => [0, km])];

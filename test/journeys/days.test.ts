@@ -1,10 +1,8 @@
 import { addDays, localDay } from '@sulear/core/calendar';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { mapInFront } from '../support/drawn-map.ts';
 import { useProduct } from '../support/journey.ts';
 import { openStop, phoneOnRoute, rows, totals } from '../support/route-screen.ts';
-
-vi.setConfig({ testTimeout: 240_000 });
 
 const product = useProduct();
 

@@ -1,12 +1,9 @@
 import { PNG } from 'pngjs';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { mapInFront } from '../support/drawn-map.ts';
 import { useProduct } from '../support/journey.ts';
 import { phoneOnRoute, rows, totals } from '../support/route-screen.ts';
 import { hasShared } from '../support/shared.ts';
-
-// Chromium shades the relief in software.
-vi.setConfig({ testTimeout: 240_000 });
 
 const phoneOnTrip = (product, stops: string[]) => phoneOnRoute(product, { stops }, {});
 const openLeg = (phone, text: RegExp = /km/) =>

@@ -1,10 +1,8 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { lookAt, mapInFront } from '../support/drawn-map.ts';
 import { useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
 import { hasGeo, sharedPath } from '../support/shared.ts';
-
-vi.setConfig({ testTimeout: 400_000 });
 
 // Only ../shared has streets. The sample's map has the highways, their numbers and the towns.
 const product = useProduct(

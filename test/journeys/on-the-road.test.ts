@@ -1,9 +1,7 @@
 import { addDays, localDay } from '@sulear/core/calendar';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { addStop, useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
-
-vi.setConfig({ testTimeout: 400_000 });
 
 const product = useProduct();
 

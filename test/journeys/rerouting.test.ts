@@ -1,11 +1,9 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { figureOf, shown } from '../support/costs.ts';
 import { lookAt } from '../support/drawn-map.ts';
 import { addStop, useProduct } from '../support/journey.ts';
 import { phoneOnRoute, rows, totals } from '../support/route-screen.ts';
 import { hasGeo } from '../support/shared.ts';
-
-vi.setConfig({ testTimeout: 400_000 });
 
 const USUAL_PASS = /Libertadores|Cristo Redentor/;
 const WHOLE_LIST = { width: 390, height: 1700 };

@@ -4,6 +4,7 @@ import { useSessionExpired } from '../../features/account/store';
 import { requestDraft, useDraft } from '../../features/drafts/store';
 import { pickRouteFile } from '../../features/import/store';
 import { pickPlace } from '../../features/places/screens/pick-place';
+import { i18n } from '../../i18n';
 import { RootStack } from '../../navigation/root-stack';
 import { navigationRef } from '../../platform/navigation-ref';
 import { useToday } from '../../platform/today';
@@ -40,18 +41,22 @@ async function draft() {
   return useDraft.getState().kept.response;
 }
 
+/** The app's own words are a function, since each visit is made in both languages. */
+type Words = string | (() => string);
+
 interface Visit {
   /** Does what the app does before it opens the screen, and gives the screen's params. */
   prepare?: () => unknown;
   /** Text that shows once the screen has its data. */
-  shows?: string;
+  shows?: Words;
 }
 
 const PASS = { name: 'Los Libertadores', lat: -32.824, lon: -70.07 };
 
+const translated = (key: string, values?: object) => () => i18n.t(key, values);
 const plain = [{}];
 const withNoTrips = { prepare: () => useLibrary.setState({}, true) };
-const withDeletedTrips = (shows?: string) => ({
+const withDeletedTrips = (shows?: Words) => ({
   prepare() {
     const { [tripId]: full, [emptyTripId]: empty } = useLibrary.getState();
     useDeletedTrips.setState({
@@ -62,12 +67,12 @@ const withDeletedTrips = (shows?: string) => ({
   },
   shows,
 });
-const ofTrip = (shows?: string, more = () => ({})) => ({
+const ofTrip = (shows?: Words, more = () => ({})) => ({
   prepare: () => ({ tripId, ...more() }),
   shows,
 });
 /** An empty trip too, since a count of 0 is the likeliest text to land outside <Text>. */
-const ofBothTrips = (shows?: string, more = {}) => [
+const ofBothTrips = (shows?: Words, more = {}) => [
   ofTrip(shows, () => more),
   ofTrip(undefined, () => ({ ...more, tripId: emptyTripId })),
 ];
@@ -95,8 +100,10 @@ export const VISITS: Record<string, Visit[]> = {
   ],
   Stop: [ofTrip('Mendoza', () => ({ stopId: trip().stops[1].id }))],
   Leg: [
-    ofTrip('Into Chile', () => ({ stopId: trip().stops[1].id })),
-    ofTrip('no longer', () => ({ stopId: 'gone' })),
+    ofTrip(translated('legDetail.into', { country: 'Chile' }), () => ({
+      stopId: trip().stops[1].id,
+    })),
+    ofTrip(translated('legDetail.gone'), () => ({ stopId: 'gone' })),
   ],
   Day: [
     ofTrip('Buenos Aires →', () => ({ day: 1 })),
@@ -109,10 +116,12 @@ export const VISITS: Record<string, Visit[]> = {
     ofTrip(undefined, () => ({ day: 99 })),
   ],
   Nights: [ofTrip('Mendoza', () => ({ stopId: trip().stops[1].id }))],
-  LegOptions: [ofTrip('Avoid tolls', () => ({ stopId: trip().stops[1].id }))],
+  LegOptions: [
+    ofTrip(translated('routeOptions.avoid.tolls'), () => ({ stopId: trip().stops[1].id })),
+  ],
   Crossing: [
     ofTrip('SOAPEX', () => ({ crossingKey: `border:${trip().stops[1].id}:1` })),
-    ofTrip('no longer passes', () => ({ crossingKey: 'gone' })),
+    ofTrip(translated('crossings.gone'), () => ({ crossingKey: 'gone' })),
   ],
   CrossingNote: [
     ofTrip(PASS.name, () => ({
@@ -122,7 +131,7 @@ export const VISITS: Record<string, Visit[]> = {
     })),
   ],
   Detour: [ofTrip(PASS.name, () => ({ spot: { ...PASS, type: 'border' } }))],
-  Ahead: ofBothTrips('Towns'),
+  Ahead: ofBothTrips(translated('ahead.filters.towns')),
   RouteOptions: [ofTrip(), ofTrip(undefined, () => ({ only: 'range' }))],
   PlacePicker: [{ prepare: () => void pickPlace({ title: 'Campsite' }) }],
   ExpenseForm: [ofTrip(), ofTrip('100', () => ({ expenseId: trip().expenses[0].id }))],
