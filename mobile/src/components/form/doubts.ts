@@ -26,7 +26,7 @@ export async function fieldToCorrect(control: object): Promise<string | null> {
     cancelLabel: i18n.t('common.correct'),
   };
   for (const [name, doubt] of [...(doubtsByForm.get(control) ?? [])]) {
-    if (!(await confirm({ ...doubt, ...answers }))) {
+    if (!(await confirm({ ...doubt, ...answers, destructive: true }))) {
       return name;
     }
   }

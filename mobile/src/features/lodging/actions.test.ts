@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { along, nameOf, town, viewOf } from '../../../../core/src/itinerary/testing/views.ts';
 import { useFeedback } from '../../components/ui/feedback';
 import { attachLibrary, editRecords, useLibrary } from '../../data/library';
 import { closeWorkspace, openWorkspace } from '../../data/workspace';
 import { updateExpense } from '../costs/actions';
-import { logAsExpense, updateLodging } from './actions';
+import { addLodgingForNight, logAsExpense, updateLodging } from './actions';
 
 const DEPOSIT = { amount: '10000', currency: 'ARS', rateToBRL: '0.004' };
 let entry, logged;
@@ -80,4 +81,32 @@ test('an entry can be logged again once its expense pays for something else', as
   await updateExpense(logged.id, { lodgingId: null });
   await logAsExpense(entry, '2027-01-02');
   expect(content().expenses.map(each => each.lodgingId)).toEqual([entry.id, null]);
+});
+
+test('a bed for the way back takes that night, on a road that is driven twice', async () => {
+  const road = { towns: [town('Susques', 400)] };
+  const planned = along([0, 800, 0], { roads: [road, road], at: { 1: { nights: 1 } } });
+  const tripId = await editRecords(edit => {
+    const { id } = edit.create('trip', {
+      name: 'Jama',
+      vehicleType: planned.content.trip.vehicleType,
+    });
+    planned.content.stops.forEach(stop => edit.create('stop', { ...stop, tripId: id }));
+    return id;
+  });
+  const view = () => viewOf(useLibrary.getState()[tripId], planned.answers);
+  const before = view();
+  const night = before.itinerary.days[2].to;
+  await addLodgingForNight(before, night, {
+    ...entry,
+    lat: night.town.lat,
+    lon: night.town.lon,
+    tripId,
+  });
+  expect(view().itinerary.days.map(day => day.stay?.lodging.name ?? nameOf(day.to))).toEqual([
+    'Susques',
+    's1',
+    'By the river',
+    's2',
+  ]);
 });

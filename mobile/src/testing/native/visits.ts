@@ -134,7 +134,11 @@ export const VISITS: Record<string, Visit[]> = {
   Ahead: ofBothTrips(translated('ahead.filters.towns')),
   RouteOptions: [ofTrip(), ofTrip(undefined, () => ({ only: 'range' }))],
   PlacePicker: [{ prepare: () => void pickPlace({ title: 'Campsite' }) }],
-  ExpenseForm: [ofTrip(), ofTrip('100', () => ({ expenseId: trip().expenses[0].id }))],
+  ExpenseForm: [
+    ofTrip(),
+    ofTrip('100', () => ({ expenseId: trip().expenses[0].id })),
+    ofTrip(undefined, () => ({ paysFor: trip().lodgings[0].id, deposit: true })),
+  ],
   Converter: ofBothTrips(),
   Projection: ofBothTrips(),
   CountryEstimate: [ofTrip('Chile', () => ({ countryCode: 'CL' }))],

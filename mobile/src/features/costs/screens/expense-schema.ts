@@ -67,9 +67,10 @@ export function newExpenseText(
   today: CalendarDay,
   format: Format,
 ): TypedExpense {
+  const stay = view.content.lodgings.find(({ id }) => id === payable?.id);
   const money =
     (payable && owedText(payable, format)) ??
-    moneyText(blankMoney(defaultExpenseCurrency(view, today)), format);
+    moneyText(blankMoney(stay?.currency ?? defaultExpenseCurrency(view, today)), format);
   return {
     category: payable?.category ?? 'fuel',
     date: payable ? dayOfPayment(view.itinerary, payable.id, today) : today,
