@@ -9,12 +9,12 @@ const readBack = text =>
 test('each language has its own separators, and figures are never grouped or in powers', () => {
   const rows = [
     ['Observação'],
-    ['2027-01-09', { decimal: '48500.50' }, 1e-7, null, 'Pão, "leite"'],
+    ['2027-01-09', { decimal: '48500.50' }, -1e-7, null, 'Pão, "leite"'],
   ];
   expect(writeCsv(rows, 'pt')).toBe(
-    '\ufeffObservação\r\n2027-01-09;48500,5;0,0000001;;"Pão, ""leite"""',
+    '\ufeffObservação\r\n2027-01-09;48500,5;-0,0000001;;"Pão, ""leite"""',
   );
-  expect(writeCsv(rows, 'en')).toContain('2027-01-09,48500.5,0.0000001,,"Pão');
+  expect(writeCsv(rows, 'en')).toContain('2027-01-09,48500.5,-0.0000001,,"Pão');
 });
 
 test.each(['=1+1', '+55 11 5555', '-10% off', '@hostel', '=A1\nsecond line', ' =A1'])(

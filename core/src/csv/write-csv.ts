@@ -9,12 +9,12 @@ const DELIMITERS: Record<Language, string> = { pt: ';', en: ',' };
 /** Without it, Excel reads accents in the computer's own encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 const SPREADSHEET_DIGITS = 15;
-// The library's own pattern misses a text of several lines.
+// The library's own escaping would turn a negative figure into text too.
 const FORMULA = /^(\s*[=+\-@]|[\t\r])/;
 
 function cellText(cell: CsvCell, language: Language): string {
   if (cell === null || typeof cell === 'string') {
-    return cell ?? '';
+    return (cell ?? '').replace(FORMULA, "'$&");
   }
   return Exact(typeof cell === 'number' ? cell : cell.decimal)
     .prec(SPREADSHEET_DIGITS)
@@ -25,8 +25,5 @@ function cellText(cell: CsvCell, language: Language): string {
 /** Rows as a spreadsheet set to this language expects them. No text becomes a formula. */
 export function writeCsv(rows: readonly (readonly CsvCell[])[], language: Language): string {
   const texts = rows.map(row => row.map(cell => cellText(cell, language)));
-  return (
-    BYTE_ORDER_MARK +
-    Papa.unparse(texts, { delimiter: DELIMITERS[language], escapeFormulae: FORMULA })
-  );
+  return BYTE_ORDER_MARK + Papa.unparse(texts, { delimiter: DELIMITERS[language] });
 }
