@@ -4,7 +4,7 @@ import { skipReporter } from './test/support/skip-reporter.ts';
 import { withoutScreens } from './test/support/without-screens.ts';
 
 const WITH_SERVERS = {
-  globalSetup: ['test/support/cluster-setup.ts'],
+  globalSetup: ['test/support/api-setup.ts', 'test/support/cluster-setup.ts'],
   testTimeout: 120_000,
   // The first hook to ask for a map builds its routing graph, which takes minutes for a continent.
   hookTimeout: 1_800_000,

@@ -8,14 +8,20 @@ export const LOCAL_SETTINGS = {
   SIGN_INS_PER_ADDRESS_PER_HOUR: '0',
 };
 
+interface ApiServerOptions extends ProgramOptions {
+  /** The development entry point ready built, which starts sooner than its source. */
+  bundle?: string;
+}
+
 /** Runs the API's development entry point with the settings in `env`, and waits until it listens. */
 export async function startApiServer(
   port: number,
-  options: ProgramOptions,
+  { bundle, ...options }: ApiServerOptions,
   host = LOOPBACK,
 ): Promise<Program> {
-  const entry = options.env?.API === 'fake' ? 'dev/fake-server/main.ts' : 'dev/api/main.ts';
-  const api = startProgram('The API', typescript(entry), {
+  const real = bundle ? [process.execPath, bundle] : typescript('dev/api/main.ts');
+  const command = options.env?.API === 'fake' ? typescript('dev/fake-server/main.ts') : real;
+  const api = startProgram('The API', command, {
     ...options,
     env: { ...options.env, HOST: host, PORT: String(port) },
   });
