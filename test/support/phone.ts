@@ -93,7 +93,9 @@ export async function openPhone(
 
     /** What axe finds serious or worse on the screen in front. */
     async accessibilityFaults() {
-      await page.evaluate(axe.source);
+      if (await page.evaluate('!window.axe')) {
+        await page.evaluate(axe.source);
+      }
       const { violations } = await page.evaluate<axe.AxeResults>(
         `axe.run({ exclude: '[aria-hidden="true"]' }, { resultTypes: ['violations'] })`,
       );

@@ -18,6 +18,9 @@ setWorkerUrl(workerUrl);
 // A worker that had to be fetched for the first map would fail in airplane mode.
 prewarm();
 
+// MapLibre stills its camera for those who ask for less motion, but goes on fading its labels.
+const FADES = matchMedia('(prefers-reduced-motion: reduce)').matches ? { fadeDuration: 0 } : {};
+
 const drawnData = new WeakMap<GeoJSONSource, Overlay['data']>();
 
 function draw(map: Map, { id, data, layers }: Overlay): void {
@@ -77,6 +80,7 @@ export function MapCanvas({
       attributionControl: false,
       dragRotate: false,
       touchPitch: false,
+      ...FADES,
     });
     created.touchZoomRotate.disableRotation();
     created.on('style.load', () => {
