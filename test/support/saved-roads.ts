@@ -4,8 +4,11 @@ import { computeLeg } from '@sulear/backend/routes/leg/compute-leg.ts';
 import { openLegSources } from '@sulear/backend/routes/leg/leg-sources.ts';
 import { TOWN_KINDS } from '@sulear/core/contract';
 import { decodePolyline, measureLine } from '@sulear/core/geo';
-import { cellsNear, SAVED_WITHIN_KM, SavedRoads } from '@sulear/core/routing';
+import { buildItinerary } from '@sulear/core/itinerary';
+import { cellsOf, corridorBoxes, tripCorridors } from '@sulear/core/offline-maps';
+import { SAVED_WITHIN_KM, SavedRoads } from '@sulear/core/routing';
 import * as fc from 'fast-check';
+import { answersFor, makeStop, makeTrip } from '../../core/src/itinerary/testing/trips.ts';
 
 export const byCar = question => ({ vehicle: 'car', avoid: [], ...question });
 
@@ -26,13 +29,17 @@ export async function openBothSides(settings) {
     });
   }
 
-  /** The cells that a trip saves, and the towns that they are saved for. */
+  /** The cells that the app saves for a trip, and the towns that they are saved for. */
   async function trip(stops) {
     const legs = await Promise.all(stops.slice(1).map((to, at) => server({ from: stops[at], to })));
     const line = measureLine(legs.flatMap(leg => decodePolyline(leg.polyline)));
     const towns = () =>
       [...sources.places.eachAlong(line, SAVED_WITHIN_KM, TOWN_KINDS)].filter(Boolean);
-    return { km: line.lengthKm, cells: cellsNear([line]), towns };
+    const plan = makeTrip();
+    const records = stops.map((point, order) => makeStop(`S${order}`, order, point));
+    const itinerary = buildItinerary(plan, records, answersFor(plan, records, legs), []);
+    const boxes = tripCorridors(itinerary).flatMap(corridor => corridorBoxes(corridor));
+    return { km: line.lengthKm, cells: [...cellsOf(boxes)], towns };
   }
 
   return { mapData, sources, cellFile, server, phone, trip };

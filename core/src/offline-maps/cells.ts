@@ -1,5 +1,5 @@
 import { measureLine, onceEach, type Bbox } from '../geo/index.ts';
-import { cellsNear, type CellId } from '../routing/index.ts';
+import { cellsNear, withBendsFilled, type CellId } from '../routing/index.ts';
 import type { CorridorBox } from './box.ts';
 import { RECIPE } from './recipe.ts';
 import { changeBoxes, type MapRegion, type RegionBox } from './region.ts';
@@ -12,11 +12,14 @@ const cellsRound = onceEach(([west, south, east, north]: Bbox) =>
 );
 
 /** Cells go with the boxes on the road and at its stops, so they follow those through any change of route. */
-export function cellsOf(boxes: readonly CorridorBox[]): Set<CellId> {
+function cellsBeside({ minZoom, maxZoom, bbox }: CorridorBox): CellId[] {
   const zoom = RECIPE.road.maxZoom;
-  return new Set(
-    boxes.flatMap(box => (box.minZoom <= zoom && zoom <= box.maxZoom ? cellsRound(box.bbox) : [])),
-  );
+  return minZoom <= zoom && zoom <= maxZoom ? cellsRound(bbox) : [];
+}
+
+/** With those inside the bends, so boxes need more cells together than they do apart. */
+export function cellsOf(boxes: readonly CorridorBox[]): Set<CellId> {
+  return withBendsFilled(new Set(boxes.flatMap(cellsBeside)));
 }
 
 /** False for a box that was saved without them: only an update brings its cells. */
@@ -41,13 +44,13 @@ export function cellsToFetch(
   return [...cellsOf(all.filter(comesWithCells))].filter(cell => !had.has(cell));
 }
 
-/** The regions once all of `cells` are stored. */
+/** The regions once all of `cells`, which `cellsOf` gave, are stored. */
 export function withCells(
   regions: readonly MapRegion[],
   cells: ReadonlySet<CellId>,
   cellBuild: string,
 ): MapRegion[] {
-  const isServed = (box: RegionBox): boolean => [...cellsOf([box])].every(cell => cells.has(cell));
+  const isServed = (box: RegionBox): boolean => cellsBeside(box).every(cell => cells.has(cell));
   return changeBoxes(
     regions,
     box => box.cellBuild !== cellBuild && isServed(box) && { cellBuild },

@@ -42,10 +42,13 @@ export function restOfUpdate(
   server: ServerBuilds,
 ): { boxes: RegionBox[]; saved: RegionBox[]; cells: CellId[] } {
   const boxes = withOldTiles(regions, server);
-  const had = cellsOf(everySavedBox(regions).filter(box => box.cellBuild === server.cellBuild));
+  const current = everySavedBox(regions).filter(box => box.cellBuild === server.cellBuild);
+  const had = cellsOf(current);
   return {
     boxes,
     saved: boxes.filter(box => isRenewed(box, server)),
-    cells: [...cellsOf(withOldCells(regions, server))].filter(cell => !had.has(cell)),
+    cells: [...cellsOf([...current, ...withOldCells(regions, server)])].filter(
+      cell => !had.has(cell),
+    ),
   };
 }

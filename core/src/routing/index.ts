@@ -16,6 +16,7 @@ export {
   SIDE_STEPS,
   type CellId,
 } from './cells/grid.ts';
+export { withBendsFilled } from './cells/hull.ts';
 export type { RoadLine } from './cells/read-roads.ts';
 export { cellFault, sealCell, type CellFault } from './cells/sections.ts';
 export { writeCell } from './cells/write-cell.ts';
