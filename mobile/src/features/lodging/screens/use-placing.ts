@@ -46,7 +46,7 @@ export function usePlacing(trip: Trip, itinerary: Itinerary, isNew: boolean): Pl
     field: Field,
     value: FieldPathValue<TypedLodging, Field>,
   ): void {
-    if (isNew && getValues(field) === suggested.current[field]) {
+    if ((isNew || field === 'money.currency') && getValues(field) === suggested.current[field]) {
       suggested.current[field] = value;
       set(field, value);
     }
