@@ -12,6 +12,7 @@ import { useCosts } from '../estimate';
 import { BudgetCard } from './BudgetCard';
 import { CategoryChart } from './CategoryChart';
 import { EstimateCard } from './estimate/EstimateCard';
+import { ExportExpensesButton } from './ExportExpensesButton';
 
 interface CostsSummaryProps extends TripView {
   onAddExpense: () => void;
@@ -54,6 +55,7 @@ export function CostsSummary({
           {t('costs.expenses')}
         </Text>
         {expenses.length === 0 && <Text>{t('costs.noExpenses')}</Text>}
+        {expenses.length > 0 && <ExportExpensesButton content={view.content} />}
       </Column>
     </Column>
   );

@@ -11,6 +11,7 @@ import { useEstimate } from '../../estimate';
 import { SumCard } from '../SumCard';
 import { SumRow } from '../SumRow';
 import { EstimateNotice } from './EstimateNotice';
+import { FillUpsCard } from './FillUpsCard';
 import { FuelQuestions } from './FuelQuestions';
 import { ReferencesButton } from './ReferencesButton';
 import { useWorkings } from './use-workings';
@@ -28,6 +29,7 @@ export function FuelEstimate(view: TripView): ReactNode {
   return (
     <Screen title={t('fuel.title')} leave="back">
       <ScrollContent>
+        <FillUpsCard {...view} />
         <FuelQuestions trip={trip} needs={estimate.fuelNeeds} />
         {view.itinerary.countries.length > 0 && <ReferencesButton tripId={trip.id} />}
         <EstimateNotice estimate={estimate} />
