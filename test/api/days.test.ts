@@ -1,6 +1,8 @@
+import { estimate } from '@sulear/core/estimate';
 import { straightLineKm } from '@sulear/core/geo';
 import { offersFor, takeOffer, wantedPairs, warningsOf } from '@sulear/core/itinerary';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { makeLodging } from '../../core/src/itinerary/testing/trips.ts';
 import {
   calendarOf,
   contentOf,
@@ -124,4 +126,22 @@ describe.skipIf(!hasGeo || !hasShared)('days on the roads of South America', () 
     expect(legs).toHaveLength(50);
     expect(counts.filter(Boolean).length / counts.length).toBeGreaterThanOrEqual(0.9);
   }, 300_000);
+
+  it('puts two nights by Laguna Colorada in Bolivia, and leaves the Argentine ones', async () => {
+    const view = await tripThrough(['Corrientes', 'Salta', 'San Pedro de Atacama', 'Uyuni']);
+    const lodgings = [
+      makeLodging('Refugio', 0, { lat: -22.17, lon: -67.82, countryCode: 'BO', nights: 2 }),
+    ];
+    const [before, after] = [view, viewOf({ ...view.content, lodgings }, answers)].map(
+      ({ content, itinerary }) => estimate(content.trip, itinerary, null),
+    );
+    expect(after.countries.slice(0, 2)).toEqual(before.countries.slice(0, 2));
+    expect(after.countries[2].countryCode).toBe('BO');
+    expect(after.countries[2].lodging.lines.at(-1)).toMatchObject({
+      kind: 'entry',
+      nights: 2,
+      costBRL: '560.00',
+    });
+    expect(Number(after.totalBRL)).toBeGreaterThan(Number(before.totalBRL));
+  });
 });

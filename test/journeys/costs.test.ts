@@ -79,6 +79,7 @@ test('acceptance check 7: Stored rate', async () => {
   await phone.tap('Close');
   await expectFigure(phone, 'spent', 500);
 
+  await phone.tap('Expenses');
   await shown(phone, 'expense').click();
   await phone.see('The rate it was saved with');
   await phone.field('Currency').selectOption('ARS');
@@ -99,7 +100,7 @@ test('with no signal, a fill-up takes two taps, bad input is named, and a delete
   await phone.page.keyboard.type('50000');
   expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.tap('Save');
-  await shown(phone, 'categories').getByText('Fuel · 100%').waitFor();
+  await phone.control(/^Fuel R\$\s200\.00/).waitFor();
   await expectFigure(phone, 'spent', 200);
 
   await typeExpense(phone, '0', 'BOB');
@@ -113,8 +114,9 @@ test('with no signal, a fill-up takes two taps, bad input is named, and a delete
   await phone.tap('Food');
   await phone.tap('Save');
   await expectFigure(phone, 'spent', 250);
-  await shown(phone, 'categories').getByText('Food · 20%').waitFor();
+  await phone.control(/^Food R\$\s50\.00/).waitFor();
 
+  await phone.tap('Expenses');
   await shown(phone, 'expense').filter({ hasText: 'R$ 1 = 1.8 BOB' }).click();
   await phone.tap('Delete expense');
   await phone.tap('Undo');
@@ -126,6 +128,7 @@ test('with no signal, a fill-up takes two taps, bad input is named, and a delete
 test('a long list under a form still draws only a screenful of rows', async () => {
   const expenses = Array(200).fill(expenseRecord(tripRecord()).body);
   const phone = await phoneOnSegment(product, 'Costs', { expenses });
+  await phone.tap('Expenses');
   await phone.tap('Add expense');
   await phone.field('Amount').fill('10');
   await phone.tap('Save');

@@ -51,7 +51,8 @@ test("Home shows the active trip's day, next stop, budget, checklist and maps", 
   await expect
     .poll(() => phone.control(/Next stop/).innerText())
     .toMatch(/Ushuaia\s.+ · 5\d\d\skm$/);
-  await phone.see(/3,820.00 left/);
+  await phone.see(/1,180.00 spent/);
+  await phone.see(/R\$\s[\d,]+ a day left/);
   await phone.see('Vehicle 75%');
   expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.tap('Arrived: Ushuaia');

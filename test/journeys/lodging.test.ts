@@ -65,7 +65,7 @@ test('a mapped campsite replaces the guess, and its cost is logged once', async 
   await phone.seeNo('Log as expense');
   await phone.tap('Costs');
   expect(await figureOf(shown(phone, 'spent'))).toBe(250);
-  await phone.control(/^Lodging estimate: 3 nights, R\$\s250\.00/).waitFor();
+  await phone.control(/^Lodging R\$\s250\.00 of about 250/).waitFor();
 
   await phone.tap('Lodging');
   await phone.text('Camping · 3 nights').click();

@@ -52,6 +52,21 @@ export function referenceOffers(
   return countries.flatMap(({ countryCode }) => offerIn(trip, countryCode ?? '', rates) ?? []);
 }
 
+/** The trip's prices once its fuel is `kind`: those taken from the references become that fuel's. */
+export function pricesForFuel(trip: TripBody, kind: FuelKind): TripBody['countryFuelPrices'] {
+  return Object.fromEntries(
+    Object.entries(trip.countryFuelPrices).map(([countryCode, own]) => {
+      const reference = own.referenceDate && referenceFor(countryCode, kind);
+      return [
+        countryCode,
+        reference
+          ? { ...own, pricePerLitre: reference.pricePerLitre, referenceDate: reference.date }
+          : own,
+      ];
+    }),
+  );
+}
+
 /** What to store for a price from a form. It is dated only while it is a reference price. */
 export function typedFuelPrice(
   trip: TripBody,

@@ -1,13 +1,12 @@
 import { groupBy, sumBy, type Itinerary, type Stretch } from '../itinerary/index.ts';
 import { fromCentavos, sumBRL, toCentavos, type Rates } from '../money/index.ts';
-import { tripLodgingStyle, type Decimal, type TripBody } from '../records/index.ts';
+import type { Decimal, TripBody } from '../records/index.ts';
 import { fuelLine, fuelPriceIn, type FuelLine } from './fuel.ts';
 import {
-  chargeNights,
+  chargeEntries,
   chargesByStretch,
   costOf,
   lodgingLines,
-  nightPriceIn,
   type Charge,
   type LodgingLine,
 } from './lodging.ts';
@@ -20,30 +19,16 @@ export interface CountryEstimate {
   atLeast: boolean;
 }
 
-export interface EstimatePart {
-  costBRL: Decimal;
-  /** The share up to the last stop reached, its own nights included. */
-  behindBRL: Decimal;
-}
-
 export interface Estimate {
   /** Null until every country has a price: `fuelNeeds` says what to ask for. */
-  fuel: (EstimatePart & { km: number; litres: number }) | null;
+  fuel: { km: number; litres: number; costBRL: Decimal } | null;
   fuelNeeds: ('kmPerLitre' | 'fuelPriceBRL')[];
-  lodging: EstimatePart & {
-    nights: number;
-    /** What each entry on the road ahead is estimated at, by its id. */
-    entriesAheadBRL: ReadonlyMap<string, Decimal>;
-  };
+  lodging: { nights: number; costBRL: Decimal; charges: Charge[] };
   countries: CountryEstimate[];
-  /** The same, up to the last stop reached: the lines that make each part's `behindBRL`. */
-  behind: CountryEstimate[];
   /** In the order of the itinerary's stretches. */
   stretchCostsBRL: Decimal[];
   totalBRL: Decimal;
   atLeast: boolean;
-  /** A stop has been reached. */
-  underWay: boolean;
 }
 
 type FuelLines = ReadonlyMap<string | null, FuelLine>;
@@ -58,25 +43,12 @@ function findFuelNeeds(trip: TripBody, { countries }: Itinerary): Estimate['fuel
   return needed.filter(field => !trip[field]);
 }
 
-function addUpFuel(fuel: FuelLines, behind: readonly CountryEstimate[]): Estimate['fuel'] {
+function addUpFuel(fuel: FuelLines): Estimate['fuel'] {
   const lines = [...fuel.values()];
   return {
     km: sumBy(lines, line => line.km),
     litres: Math.round(sumBy(lines, line => line.litres * 10)) / 10,
     costBRL: sumBRL(lines.map(line => line.costBRL)),
-    behindBRL: sumBRL(behind.map(country => country.fuel?.costBRL ?? '0')),
-  };
-}
-
-function addUpLodging(charges: readonly Charge[]): Estimate['lodging'] {
-  const entriesAhead = charges.filter(charge => charge.lodging && !charge.behind);
-  return {
-    nights: sumBy(charges, charge => charge.nights),
-    costBRL: fromCentavos(costOf(charges)),
-    behindBRL: fromCentavos(costOf(charges.filter(charge => charge.behind))),
-    entriesAheadBRL: new Map(
-      entriesAhead.map(charge => [charge.lodging!.id, fromCentavos(charge.centavos)]),
-    ),
   };
 }
 
@@ -114,46 +86,6 @@ function countryEstimate(
   return { countryCode, fuel, lodging, totalBRL: sumBRL([fuel?.costBRL ?? '0', costBRL]), atLeast };
 }
 
-/** A trip with no stops yet has no stretches, but its entries already cost money. */
-function chargesByCountry(
-  trip: TripBody,
-  itinerary: Itinerary,
-  charges: ReadonlyMap<Stretch, Charge[]>,
-): [string | null, Charge[]][] {
-  if (itinerary.stretches.length === 0) {
-    const price = nightPriceIn(trip, null, tripLodgingStyle(trip));
-    return [...groupBy(itinerary.stays, stay => stay.lodging.countryCode)].map(
-      ([countryCode, stays]) => [countryCode, chargeNights(0, price, stays, false)],
-    );
-  }
-  return [...groupBy(itinerary.stretches, stretch => stretch.countryCode)].map(
-    ([countryCode, stretches]) => [
-      countryCode,
-      stretches.flatMap(stretch => charges.get(stretch)!),
-    ],
-  );
-}
-
-function estimateBehind(
-  { legs, lastReached }: Itinerary,
-  fuel: FuelLines,
-  byCountry: readonly [string | null, Charge[]][],
-): CountryEstimate[] {
-  const parts = legs.slice(0, lastReached?.index ?? 0).flatMap(leg => leg.parts);
-  const driven = groupBy(parts, part => part.countryCode);
-  return byCountry.map(([countryCode, charges]) => {
-    const own = driven.get(countryCode) ?? [];
-    const km = sumBy(own, part => part.km);
-    const price = fuel.get(countryCode);
-    return countryEstimate(
-      countryCode,
-      price && km > 0 ? fuelLine(km, price) : null,
-      charges.filter(charge => charge.behind),
-      own.some(part => part.leg.approximate),
-    );
-  });
-}
-
 /** What fuel and lodging should cost. Each line is rounded once, and totals are sums of lines. */
 export function estimate(trip: TripBody, itinerary: Itinerary, rates: Rates | null): Estimate {
   const fuelNeeds = findFuelNeeds(trip, itinerary);
@@ -161,29 +93,36 @@ export function estimate(trip: TripBody, itinerary: Itinerary, rates: Rates | nu
   const fuelLines: FuelLines = new Map(
     (priced ? itinerary.countries : []).map(({ countryCode, km }) => [
       countryCode,
-      fuelLine(km, fuelPriceIn(trip, countryCode, rates)!),
+      fuelLine(trip, km, fuelPriceIn(trip, countryCode, rates)!),
     ]),
   );
-  const charges = chargesByStretch(trip, itinerary);
-  const byCountry = chargesByCountry(trip, itinerary, charges);
-  const countries = byCountry.map(([countryCode, own], index) =>
+  const byStretch = chargesByStretch(trip, itinerary);
+  // A trip with no stops yet has no stretches, but its entries already cost money.
+  const charges =
+    byStretch.size > 0
+      ? [...byStretch.values()].flat()
+      : chargeEntries(trip, itinerary.stays, null, 0);
+  const byCountry = groupBy(charges, charge => charge.countryCode);
+  const travel = new Map(itinerary.countries.map(country => [country.countryCode, country]));
+  const countries = [...new Set([...travel.keys(), ...byCountry.keys()])].map(countryCode =>
     countryEstimate(
       countryCode,
       fuelLines.get(countryCode) ?? null,
-      own,
-      itinerary.countries[index]?.atLeast ?? false,
+      byCountry.get(countryCode) ?? [],
+      travel.get(countryCode)?.atLeast ?? false,
     ),
   );
-  const behind = estimateBehind(itinerary, fuelLines, byCountry);
   return {
-    fuel: priced ? addUpFuel(fuelLines, behind) : null,
+    fuel: priced ? addUpFuel(fuelLines) : null,
     fuelNeeds,
-    lodging: addUpLodging(byCountry.flatMap(([, own]) => own)),
+    lodging: {
+      nights: sumBy(charges, charge => charge.nights),
+      costBRL: fromCentavos(costOf(charges)),
+      charges,
+    },
     countries,
-    behind,
-    stretchCostsBRL: stretchCosts(itinerary.stretches, fuelLines, charges),
+    stretchCostsBRL: stretchCosts(itinerary.stretches, fuelLines, byStretch),
     totalBRL: sumBRL(countries.map(country => country.totalBRL)),
     atLeast: itinerary.totals.atLeast,
-    underWay: itinerary.lastReached !== null,
   };
 }

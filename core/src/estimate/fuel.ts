@@ -10,9 +10,11 @@ export interface FuelPrice {
   referenceDate: CalendarDay | null;
 }
 
-/** km ÷ kmPerLitre × pricePerLitre, converted at the rate and rounded once. */
+/** km ÷ kmPerLitre × pricePerLitre × vehicles, plus the margin, converted at the rate and rounded once. */
 export interface FuelLine extends FuelPrice {
   km: number;
+  vehicles: number;
+  marginPercent: number;
   /** To a tenth, for reading only: the cost is worked from the km. */
   litres: number;
   costBRL: Decimal;
@@ -49,11 +51,16 @@ export function fuelPriceIn(
   return null;
 }
 
-function fuelCost(km: number, price: FuelPrice): Decimal {
-  return toBRL(Exact(price.pricePerLitre).times(km).toFixed(), price.rateToBRL, price.kmPerLitre);
-}
-
-export function fuelLine(km: number, price: FuelPrice): FuelLine {
-  const litres = Math.round((km * 10) / Number(price.kmPerLitre)) / 10;
-  return { ...price, km, litres, costBRL: fuelCost(km, price) };
+export function fuelLine(trip: TripBody, km: number, price: FuelPrice): FuelLine {
+  const { vehicles, fuelMarginPercent: marginPercent } = trip;
+  const fuelledKm = Exact(km * vehicles * (100 + marginPercent)).div(100);
+  const amount = fuelledKm.times(price.pricePerLitre).toFixed();
+  return {
+    ...price,
+    km,
+    vehicles,
+    marginPercent,
+    litres: Math.round((fuelledKm.toNumber() * 10) / Number(price.kmPerLitre)) / 10,
+    costBRL: toBRL(amount, price.rateToBRL, price.kmPerLitre),
+  };
 }

@@ -1,4 +1,12 @@
-import { groupBy, sumBy, type Itinerary, type Stay, type Stretch } from '../itinerary/index.ts';
+import {
+  countryOfStay,
+  groupBy,
+  sumBy,
+  type Halt,
+  type Itinerary,
+  type Stay,
+  type Stretch,
+} from '../itinerary/index.ts';
 import { Exact, fromCentavos, HOME_CURRENCY, roundBRL, toBRL, toCentavos } from '../money/index.ts';
 import {
   tripLodgingStyle,
@@ -30,10 +38,11 @@ export interface GuessLine extends NightPrice {
   costBRL: Decimal;
 }
 
-/** The entry's cost, converted at its own rate. */
+/** The entry's cost, converted at its own rate, or else its nights at the `guess`. */
 export interface EntryLine {
   kind: 'entry';
   lodging: Lodging;
+  guess: NightPrice | null;
   /** The nights of the itinerary that it replaces, which may be fewer than its own. */
   nights: number;
   costBRL: Decimal;
@@ -47,7 +56,9 @@ export interface Charge {
   centavos: number;
   price: NightPrice | null;
   lodging: Lodging | null;
-  behind: boolean;
+  countryCode: string | null;
+  /** Null in a trip with no stops. */
+  halt: Halt | null;
 }
 
 export function nightPriceIn(
@@ -73,56 +84,73 @@ export function lodgingCostBRL(lodging: LodgingBody): Decimal | null {
   return lodging.cost && rate ? toBRL(lodging.cost, rate) : null;
 }
 
-/** Entries with a cost take a place's nights first, and what is left keeps the guess. */
-export function chargeNights(
-  nights: number,
-  price: NightPrice,
-  stays: readonly Stay[],
-  behind: boolean,
-): Charge[] {
-  const entries = stays
-    .filter(({ lodging }) => lodging.nights > 0)
-    .map(({ lodging }) => ({ lodging, cost: lodgingCostBRL(lodging) }))
-    .sort((a, b) => Number(a.cost === null) - Number(b.cost === null));
-  const perNight = price.units * toCentavos(price.unitPriceBRL);
-  let left = nights;
-  const charges = entries.map(({ lodging, cost }): Charge => {
-    const taken = Math.min(left, lodging.nights);
-    left -= taken;
-    return cost === null
-      ? { nights: taken, centavos: taken * perNight, price, lodging, behind }
-      : { nights: taken, centavos: toCentavos(cost), price: null, lodging, behind };
-  });
-  if (left > 0) {
-    charges.push({ nights: left, centavos: left * perNight, price, lodging: null, behind });
+/** An entry with no cost is guessed at its own type's price, in its own country. */
+export function priceStay(
+  trip: TripBody,
+  stay: Stay,
+): Pick<Charge, 'centavos' | 'price' | 'countryCode'> {
+  const { lodging } = stay;
+  const countryCode = countryOfStay(stay);
+  const cost = lodgingCostBRL(lodging);
+  if (cost !== null) {
+    return { centavos: toCentavos(cost), price: null, countryCode };
   }
-  return charges;
+  const price = nightPriceIn(trip, countryCode, lodging.type);
+  return { centavos: guessFor(lodging.nights, price), price, countryCode };
+}
+
+function guessFor(nights: number, { units, unitPriceBRL }: NightPrice): number {
+  return nights * units * toCentavos(unitPriceBRL);
+}
+
+/** Entries share out a place's `nights`, those with a cost first. */
+export function chargeEntries(
+  trip: TripBody,
+  stays: readonly Stay[],
+  halt: Halt | null,
+  nights: number,
+): Charge[] {
+  let left = nights;
+  return stays
+    .filter(({ lodging }) => lodging.nights > 0)
+    .map(stay => ({ lodging: stay.lodging, ...priceStay(trip, stay) }))
+    .sort((a, b) => Number(a.price !== null) - Number(b.price !== null))
+    .map(entry => {
+      const taken = Math.min(left, entry.lodging.nights);
+      left -= taken;
+      return { ...entry, halt, nights: taken };
+    });
 }
 
 export function chargesByStretch(trip: TripBody, itinerary: Itinerary): Map<Stretch, Charge[]> {
-  const staysAt = groupBy(itinerary.stays, stay => stay.roadNight ?? stay.stop);
+  const staysAt = groupBy(itinerary.stays, (stay): Halt | null => stay.roadNight ?? stay.stop);
   // A far entry with no night to replace is still money to be paid.
   const extrasNear = groupBy(staysAt.get(null) ?? [], stay => stay.nearestStop);
   const usualStyle = tripLodgingStyle(trip);
   const charges = new Map<Stretch, Charge[]>();
+
+  function chargeNights(halt: Halt, countryCode: string | null, price: NightPrice): Charge[] {
+    const own = chargeEntries(trip, staysAt.get(halt) ?? [], halt, halt.nights);
+    const nights = halt.nights - sumBy(own, charge => charge.nights);
+    if (nights > 0) {
+      const centavos = guessFor(nights, price);
+      own.push({ nights, centavos, price, lodging: null, countryCode, halt });
+    }
+    return own;
+  }
+
   groupBy(itinerary.stretches, stretch => stretch.countryCode).forEach((stretches, countryCode) => {
     const usual = nightPriceIn(trip, countryCode, usualStyle);
     for (const stretch of stretches) {
       const own: Charge[] = [];
       for (const row of stretch.rows) {
         if (row.kind === 'night') {
-          const { nights, leg } = row.night;
-          own.push(...chargeNights(nights, usual, staysAt.get(row.night) ?? [], leg.to.behind));
+          own.push(...chargeNights(row.night, countryCode, usual));
         } else if (row.kind === 'stop') {
-          const { stop, nights, behind } = row.stop;
-          const price = stop.lodgingStyle
-            ? nightPriceIn(trip, countryCode, stop.lodgingStyle)
-            : usual;
-          const extras = extrasNear.get(row.stop);
-          own.push(...chargeNights(nights, price, staysAt.get(row.stop) ?? [], behind));
-          if (extras) {
-            own.push(...chargeNights(0, price, extras, behind));
-          }
+          const { lodgingStyle } = row.stop.stop;
+          const price = lodgingStyle ? nightPriceIn(trip, countryCode, lodgingStyle) : usual;
+          own.push(...chargeNights(row.stop, countryCode, price));
+          own.push(...chargeEntries(trip, extrasNear.get(row.stop) ?? [], row.stop, 0));
         }
       }
       charges.set(stretch, own);
@@ -137,7 +165,7 @@ export function costOf(charges: readonly Charge[]): number {
 
 /** One country's charges as lines: one for each style that is guessed, then each entry. */
 export function lodgingLines(charges: readonly Charge[]): LodgingLine[] {
-  const guessed = charges.filter(charge => charge.price && charge.nights > 0);
+  const guessed = charges.filter(charge => !charge.lodging);
   const guesses = [...groupBy(guessed, charge => charge.price!.style).values()].map(
     (alike): GuessLine => ({
       kind: 'guess',
@@ -147,10 +175,11 @@ export function lodgingLines(charges: readonly Charge[]): LodgingLine[] {
     }),
   );
   const entries = charges
-    .filter(charge => !charge.price)
-    .map(({ lodging, nights, centavos }): EntryLine => ({
+    .filter(charge => charge.lodging)
+    .map(({ lodging, nights, centavos, price }): EntryLine => ({
       kind: 'entry',
       lodging: lodging!,
+      guess: price,
       nights,
       costBRL: fromCentavos(centavos),
     }));

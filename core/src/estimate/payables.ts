@@ -1,7 +1,7 @@
 import { groupBy, sumBy, type TripView } from '../itinerary/index.ts';
 import { Exact, fromCentavos, HOME_CURRENCY, minorUnits, toCentavos } from '../money/index.ts';
 import type { Decimal, ExpenseBody, ExpenseCategory } from '../records/index.ts';
-import { lodgingCostBRL, lodgingRate, nightPriceIn } from './lodging.ts';
+import { lodgingRate, priceStay } from './lodging.ts';
 import { plannedLines } from './planned-costs.ts';
 
 export type Tie = Pick<ExpenseBody, 'lodgingId' | 'plannedCostId'>;
@@ -33,7 +33,7 @@ export function tiedId({ lodgingId, plannedCostId }: Tie): string | null {
 }
 
 /** Centavos left to pay of a price, after the expenses tied to it. */
-export function owedOn(costBRL: Decimal, payments: readonly ExpenseBody[]): number {
+function owedOn(costBRL: Decimal, payments: readonly ExpenseBody[]): number {
   const paid = sumBy(payments, payment => toCentavos(payment.amountBRL));
   return payments.some(payment => payment.paidInFull) ? 0 : Math.max(0, toCentavos(costBRL) - paid);
 }
@@ -41,19 +41,18 @@ export function owedOn(costBRL: Decimal, payments: readonly ExpenseBody[]): numb
 function pricedThings(view: TripView): Priced[] {
   const stays = view.itinerary.stays
     .filter(({ lodging }) => lodging.nights > 0)
-    .map(({ lodging, nearestStop }): Priced => {
-      const costBRL = lodgingCostBRL(lodging);
-      const country = lodging.countryCode ?? nearestStop?.countryCode ?? null;
-      const { units, unitPriceBRL } = nightPriceIn(view.content.trip, country, lodging.type);
+    .map((stay): Priced => {
+      const { lodging } = stay;
+      const { centavos, price: guess } = priceStay(view.content.trip, stay);
       return {
         id: lodging.id,
         tie: { lodgingId: lodging.id, plannedCostId: null },
         name: lodging.name,
         category: 'lodging',
-        currency: costBRL ? lodging.currency : HOME_CURRENCY,
-        rateToBRL: costBRL ? lodgingRate(lodging)! : '1',
-        amount: costBRL && lodging.cost,
-        costBRL: costBRL ?? fromCentavos(lodging.nights * units * toCentavos(unitPriceBRL)),
+        currency: guess ? HOME_CURRENCY : lodging.currency,
+        rateToBRL: guess ? '1' : lodgingRate(lodging)!,
+        amount: guess ? null : lodging.cost,
+        costBRL: fromCentavos(centavos),
       };
     });
   const planned = plannedLines(view).map(({ cost, people, times, costBRL }): Priced => ({

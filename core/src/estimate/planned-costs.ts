@@ -26,10 +26,10 @@ export interface PlannedLine {
   times: number;
   stop: PlannedStop | null;
   crossing: Crossing | null;
-  /** Null for the whole trip. */
+  /** Where it first falls. Null for the whole trip. */
   countryCode: string | null;
-  /** The last day of the trip on which it falls. Null for the whole trip. */
-  day: number | null;
+  /** The first and last day of each time. None for the whole trip. */
+  days: [number, number][];
   costBRL: Decimal;
 }
 
@@ -47,10 +47,24 @@ export function costsAt(costs: readonly PlannedCost[], place: CrossingPlace): Pl
   return costs.filter(({ crossing }) => crossing && isSameCrossing(crossing, place));
 }
 
+/** Each ride on a ferry for which no cost is planned. */
+export function unpricedFerries({ content, itinerary }: TripView): Passage[] {
+  return passagesOf(itinerary).filter(
+    ({ crossing, place }) => crossing.kind === 'ferry' && !costsAt(content.plannedCosts, place)[0],
+  );
+}
+
+/** The first time at each place. */
+export function distinctPassages(passages: readonly Passage[]): Passage[] {
+  return passages.filter(
+    passage => passages.find(({ place }) => isSameCrossing(place, passage.place)) === passage,
+  );
+}
+
 export function plannedLines({ content, itinerary }: TripView): PlannedLine[] {
   const { trip, plannedCosts } = content;
   const passages = plannedCosts.some(cost => cost.crossing) ? passagesOf(itinerary) : [];
-  return plannedCosts.map(cost => {
+  return plannedCosts.map((cost): PlannedLine => {
     const stop = itinerary.stops.find(planned => planned.stop.id === cost.stopId) ?? null;
     const met = passages.filter(
       ({ place }) => cost.crossing && isSameCrossing(cost.crossing, place),
@@ -66,7 +80,9 @@ export function plannedLines({ content, itinerary }: TripView): PlannedLine[] {
       stop,
       crossing,
       countryCode: (crossing ? (crossing.part ?? crossing.leg.to) : stop)?.countryCode ?? null,
-      day: crossing ? crossingDay(met.at(-1)!.crossing).day : stop && stop.day + stop.nights,
+      days: stop
+        ? [[stop.day, stop.day + stop.nights]]
+        : met.map(passage => crossingDay(passage.crossing).day).map(day => [day, day]),
       costBRL: toBRL(amount.toFixed(), cost.rateToBRL ?? '1'),
     };
   });

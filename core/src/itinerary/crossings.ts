@@ -113,6 +113,11 @@ export function closureAt({ closedAt }: Leg, place: CrossingPlace): Closure | un
   return closedAt.find(closure => straightLineKm(closure, place) <= SAME_PLACE_KM);
 }
 
+/** Its place, rounded, so that two phones make the same record for it. */
+export function crossingPlaceKey({ between, lat, lon }: CrossingPlace): string {
+  return `${between} ${lat.toFixed(2)} ${lon.toFixed(2)}`;
+}
+
 export function isSameCrossing(a: CrossingPlace, b: CrossingPlace): boolean {
   return a.between === b.between && straightLineKm(a, b) <= SAME_PLACE_KM;
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays } from '../calendar/index.ts';
-import { estimate } from '../estimate/index.ts';
+import { estimate, forecast } from '../estimate/index.ts';
 import {
   markReached,
   needsBed,
@@ -86,9 +86,10 @@ describe('when a stop’s date passes unmarked', () => {
     expect([todayIs(stayed, 6), dates(stayed)]).toEqual(['Foz → Posadas 400', [1, 1, 8, 10, 11]]);
     expect(itinerary.days.find(day => needsBed(itinerary, day, feb(6))).date).toBe(feb(6));
     expect([...openNights(itinerary, feb(6)).keys()].map(nameOf)).toEqual(['Salta', 'Purmamarca']);
-    expect(estimate(content.trip, itinerary, null).lodging).toMatchObject({
-      costBRL: '800.00',
-      behindBRL: '400.00',
+    const estimated = estimate(content.trip, itinerary, null);
+    expect(forecast(stayed, estimated, null, feb(6)).categories.lodging).toMatchObject({
+      plannedBRL: '800.00',
+      toPayBRL: '400.00',
     });
   });
 

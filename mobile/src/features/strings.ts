@@ -3,6 +3,7 @@ export * from './ahead/strings';
 export * from './community/strings';
 export * from './costs/estimate-strings';
 export * from './costs/expense-strings';
+export * from './costs/forecast-strings';
 export * from './costs/strings';
 export * from './crossings/strings';
 export * from './days/strings';

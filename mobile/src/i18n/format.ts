@@ -49,6 +49,11 @@ export class Format {
     return this.money(amount, currency).replace(/[.,]00$/, '');
   }
 
+  /** A guess, to the nearest real. */
+  wholeMoney(amountBRL: Decimal): string {
+    return this.roundMoney(Exact(amountBRL).round().toFixed());
+  }
+
   /** With every decimal that it has, since a sum is worked from it. */
   unitPrice(price: Decimal, currency = 'BRL'): string {
     const minDecimals = /^\d{3,}$/.test(price) ? 0 : 2;

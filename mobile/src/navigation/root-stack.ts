@@ -1,14 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NewPostScreen, ReplyScreen } from '../features/community';
 import {
+  CategoryEstimate,
   Converter,
   CountryEstimate,
   ExpenseForm,
+  FigureForm,
+  ForecastDetail,
   FuelEstimate,
   FuelPriceForm,
   LodgingEstimate,
   NightPricesForm,
-  ProjectionDetail,
+  PlannedCostForm,
   ReferencePrices,
 } from '../features/costs';
 import { CrossingNoteScreen, DetourScreen } from '../features/crossings';
@@ -48,7 +51,10 @@ export const RootStack = createNativeStackNavigator({
     PlacePicker: PlacePickerScreen,
     ExpenseForm: tripScreen(ExpenseForm),
     Converter: tripScreen(Converter),
-    Projection: tripScreen(ProjectionDetail),
+    Forecast: tripScreen(ForecastDetail),
+    CategoryEstimate: tripScreen(CategoryEstimate),
+    Figure: tripScreen(FigureForm),
+    PlannedCost: tripScreen(PlannedCostForm),
     CountryEstimate: tripScreen(CountryEstimate),
     FuelEstimate: tripScreen(FuelEstimate),
     FuelPrice: tripScreen(FuelPriceForm),

@@ -5,12 +5,12 @@ import { afterEach, expect, test } from 'vitest';
 import { attachLibrary, editRecords, useLibrary } from '../../data/library';
 import { closeWorkspace, openWorkspace } from '../../data/workspace';
 import { useRates } from '../money/store';
-import { updateTrip } from '../trips/actions';
-import { takeReferencePrices } from './estimate';
+import { chooseFuel, setFuelPriceIn, takeReferencePrices } from './estimate';
+import { planCost } from './planned-costs';
 
 afterEach(closeWorkspace);
 
-test('reference prices taken while the choice of diesel is being saved are for diesel', async () => {
+async function tripInChile() {
   await openWorkspace(randomUUID(), [attachLibrary]);
   useRates.setState({ base: 'BRL', date: '2027-02-01', rates: { CLP: 180 }, fetchedAt: 0 }, true);
   const { tripId } = await editRecords(edit => {
@@ -20,11 +20,42 @@ test('reference prices taken while the choice of diesel is being saved are for d
   });
   const content = useLibrary.getState()[tripId];
   const itinerary = buildItinerary(content.trip, content.stops, new Map(), []);
+  return { tripId, content, itinerary };
+}
 
+test('reference prices taken while the choice of diesel is being saved are for diesel', async () => {
+  const { tripId, content, itinerary } = await tripInChile();
   const [, trip] = await Promise.all([
-    updateTrip(tripId, { fuelKind: 'diesel' }),
+    chooseFuel(tripId, 'diesel'),
     takeReferencePrices({ content, itinerary }),
   ]);
   const diesel = referencePrices('CL').find(({ fuelKind }) => fuelKind === 'diesel');
   expect(trip.countryFuelPrices.CL.pricePerLitre).toBe(diesel.pricePerLitre);
+});
+
+test("choosing diesel after taking petrol's reference prices gives diesel's, and keeps a typed one", async () => {
+  const { tripId, ...view } = await tripInChile();
+  await setFuelPriceIn(tripId, 'AR', {
+    pricePerLitre: '1900',
+    currency: 'ARS',
+    rateToBRL: '0.004',
+  });
+  expect((await takeReferencePrices(view)).countryFuelPrices.CL.pricePerLitre).toBe('1444');
+  const { CL, AR } = (await chooseFuel(tripId, 'diesel')).countryFuelPrices;
+  expect([CL.pricePerLitre, AR.pricePerLitre]).toEqual(['1368', '1900']);
+});
+
+test('a second cost on a ferry does not replace its fare', async () => {
+  const { tripId } = await tripInChile();
+  const onFerry = {
+    currency: 'BRL',
+    category: 'tolls',
+    crossing: { between: 'ferry', lat: -52.5, lon: -69.5 },
+  };
+  await planCost(tripId, { ...onFerry, name: 'Car', amount: '120' });
+  await planCost(tripId, { ...onFerry, name: 'Passengers', amount: '15' });
+  expect(useLibrary.getState()[tripId].plannedCosts.map(cost => cost.amount)).toEqual([
+    '120',
+    '15',
+  ]);
 });

@@ -1,26 +1,32 @@
 import {
   balance,
   estimate,
-  projection,
+  forecast,
+  pricesForFuel,
   referenceOffers,
-  spending,
   type Balance,
   type Estimate,
-  type Projection,
+  type Forecast,
   type ReferenceOffer,
-  type Spending,
 } from '@sulear/core/estimate';
-import type { CountryFuelPrice, NightPrices, Trip, TripBody } from '@sulear/core/records';
+import type {
+  CountryFuelPrice,
+  Decimal,
+  FuelKind,
+  NightPrices,
+  Trip,
+  TripBody,
+} from '@sulear/core/records';
 import { useMemo } from 'react';
 import { contentOf, editRecords } from '../../data/library';
+import { useToday } from '../../platform/today';
 import { useRates } from '../money';
 import type { TripView } from '../trips';
 
 export interface Costs {
   estimate: Estimate;
-  spent: Spending;
-  projected: Projection;
-  /** Both are null with no budget. */
+  forecast: Forecast;
+  /** Both are null with no budget, and the second for a finished trip. */
   balanceNow: Balance | null;
   balanceAtEnd: Balance | null;
 }
@@ -36,16 +42,20 @@ export function useReferenceOffers({ content, itinerary }: TripView): ReferenceO
 
 /** The estimate and the expenses, held against the budget. */
 export function useCosts(view: TripView): Costs {
-  const { trip, expenses } = view.content;
+  const { content, itinerary } = view;
+  const { budgetBRL } = content.trip;
+  const rates = useRates(cached => cached?.rates ?? null);
+  const today = useToday();
   const estimated = useEstimate(view);
-  const spent = useMemo(() => spending(expenses), [expenses]);
-  const projected = projection(estimated, spent);
+  const whole = useMemo(
+    () => forecast({ content, itinerary }, estimated, rates, today),
+    [content, itinerary, estimated, rates, today],
+  );
   return {
     estimate: estimated,
-    spent,
-    projected,
-    balanceNow: balance(trip.budgetBRL, spent.totalBRL),
-    balanceAtEnd: balance(trip.budgetBRL, projected.totalBRL),
+    forecast: whole,
+    balanceNow: balance(budgetBRL, whole.spentBRL),
+    balanceAtEnd: whole.forecastBRL ? balance(budgetBRL, whole.forecastBRL) : null,
   };
 }
 
@@ -74,6 +84,35 @@ export function setFuelPriceIn(
   return changePrices(tripId, trip => ({
     countryFuelPrices: withCountry(trip.countryFuelPrices, countryCode, price),
   }));
+}
+
+export function chooseFuel(tripId: string, fuelKind: FuelKind): Promise<Trip> {
+  return changePrices(tripId, trip => ({
+    fuelKind,
+    countryFuelPrices: pricesForFuel(trip, fuelKind),
+  }));
+}
+
+export const FIGURE_TABLES = {
+  allowance: 'countryAllowancesBRL',
+  toll: 'countryTollsBRL',
+} as const;
+/** A sum in reais that the traveller gives for a country. */
+export type Figure = keyof typeof FIGURE_TABLES;
+
+/** With no country, it is the whole trip's allowance. */
+export function setFigure(
+  tripId: string,
+  figure: Figure,
+  countryCode: string | undefined,
+  amountBRL: Decimal | null,
+): Promise<Trip> {
+  const table = FIGURE_TABLES[figure];
+  return changePrices(tripId, trip =>
+    countryCode
+      ? { [table]: withCountry(trip[table], countryCode, amountBRL) }
+      : { allowanceBRL: amountBRL },
+  );
 }
 
 /** The offers are those of the trip as it is when written, so a fuel chosen a moment ago counts. */

@@ -1,4 +1,4 @@
-import { noteRecordsAt, type NoteOnCrossing } from '@sulear/core/itinerary';
+import { crossingPlaceKey, noteRecordsAt, type NoteOnCrossing } from '@sulear/core/itinerary';
 import type { Closure, ClosureBody, CrossingPlace } from '@sulear/core/records';
 import { showToast } from '../../components/ui/feedback';
 import { contentOf, editRecords } from '../../data/library';
@@ -14,7 +14,7 @@ export function saveCrossingNote(
   return editRecords((edit, library) => {
     const records = noteRecordsAt(contentOf(library, tripId).crossingNotes, place);
     if (records.length === 0 && Object.keys(change).length > 0) {
-      const crossing = `${place.between} ${place.lat.toFixed(2)} ${place.lon.toFixed(2)}`;
+      const crossing = crossingPlaceKey(place);
       records.push(edit.addOnce('crossingNote', { ...place, tripId, crossing }));
     }
     records.forEach(({ id }) => edit.update('crossingNote', id, change));

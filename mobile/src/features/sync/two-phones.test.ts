@@ -19,6 +19,7 @@ import { shareFile } from '../../platform/share-file';
 import { syncInTurn, syncPhone } from '../../testing/sync-phone';
 import { addExpense, updateExpense } from '../costs/actions';
 import { changeNightPrices } from '../costs/estimate';
+import { planCost } from '../costs/planned-costs';
 import { saveCrossingNote } from '../crossings/actions';
 import { exportTrip } from '../import/export-trip';
 import { chooseWay, closeCrossing, reopenCrossing } from '../legs/actions';
@@ -123,6 +124,14 @@ describe.each([
     expect((await synced()).crossingNotes).toMatchObject([
       { waitMinutes: 180, text: 'Opens at 9' },
     ]);
+  });
+
+  test("a ferry's fare typed on both is one cost, at the later amount", async () => {
+    const crossing = { between: 'ferry', lat: -52.47, lon: -69.54 };
+    const fare = { name: 'Ferry', currency: 'BRL', rateToBRL: '1', category: 'tolls', crossing };
+    await on(a, () => planCost(tripId, { ...fare, amount: '130' }));
+    await on(b, () => planCost(tripId, { ...fare, amount: '120' }));
+    expect((await synced()).plannedCosts).toMatchObject([{ amount: '120' }]);
   });
 
   test('notes made on maps that place a border apart read as one, and are cleared as one', async () => {

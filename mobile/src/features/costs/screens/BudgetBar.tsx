@@ -13,17 +13,22 @@ export function BudgetBar(view: TripView): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const costs = useCosts(view);
-  const { spent, balanceNow } = costs;
+  const { forecast, balanceNow } = costs;
+  const { left } = forecast.pace;
   const over = balanceNow?.overspendBRL;
   return (
     <Column gap="s">
       <Row spread wrap>
-        <Text variant="strong">{t('money.spent', { amount: format.money(spent.totalBRL) })}</Text>
+        <Text variant="strong">
+          {t('money.spent', { amount: format.money(forecast.spentBRL) })}
+        </Text>
         {balanceNow && (
           <Text variant={over ? 'strong' : 'caption'} color={over ? 'danger' : 'muted'}>
-            {t(over ? 'money.over' : 'money.left', {
-              amount: format.money(over ?? balanceNow.remainingBRL),
-            })}
+            {left
+              ? t('forecast.aDayLeft', { amount: format.wholeMoney(left.aDayBRL) })
+              : t(over ? 'money.over' : 'money.left', {
+                  amount: format.money(over ?? balanceNow.remainingBRL),
+                })}
           </Text>
         )}
       </Row>

@@ -14,6 +14,7 @@ import { space, type ColorName } from '../../../theme';
 import type { Costs } from '../estimate';
 import { BudgetInput } from './BudgetInput';
 import { BudgetTrack } from './BudgetTrack';
+import { useForecastWords } from './forecast/use-forecast-words';
 import { SumRow } from './SumRow';
 
 interface BudgetCardProps {
@@ -26,8 +27,22 @@ export function BudgetCard({ trip, costs }: BudgetCardProps): ReactNode {
   const format = useFormat();
   const navigation = useNavigation();
   const [editing, setEditing] = useState(false);
-  const { estimate, spent, projected, balanceNow, balanceAtEnd } = costs;
-  const overAtEnd = balanceAtEnd?.overspendBRL;
+  const words = useForecastWords();
+  const { forecast, balanceNow } = costs;
+  const { forecastBRL } = forecast;
+  const hasPlan = Number(forecast.plannedBRL) > 0;
+  const headline = forecastBRL
+    ? hasPlan &&
+      t(forecast.missing[0] ? 'forecast.atLeast' : 'forecast.about', {
+        amount: format.wholeMoney(forecastBRL),
+      })
+    : t('forecast.finished');
+  const [label, ...notes] = [
+    headline,
+    hasPlan && words.verdict(forecast),
+    words.pace(forecast),
+    hasPlan && words.missing(forecast),
+  ].filter(Boolean);
 
   const figure = (
     name: 'spent' | 'remaining' | 'overspend',
@@ -61,21 +76,17 @@ export function BudgetCard({ trip, costs }: BudgetCardProps): ReactNode {
       )}
       <BudgetTrack costs={costs} />
       <Row spread wrap style={styles.figures}>
-        {figure('spent', spent.totalBRL)}
+        {figure('spent', forecast.spentBRL)}
         {balanceNow?.overspendBRL
           ? figure('overspend', balanceNow.overspendBRL, 'danger')
           : balanceNow && figure('remaining', balanceNow.remainingBRL)}
       </Row>
-      {balanceAtEnd && (
+      {label && (
         <SumRow
-          label={t('costs.projected')}
-          amountBRL={projected.totalBRL}
-          color={overAtEnd ? 'warning' : undefined}
-          working={t(overAtEnd ? 'money.over' : 'costs.under', {
-            amount: format.money(overAtEnd ?? balanceAtEnd.remainingBRL),
-          })}
-          notes={[t(estimate.fuel ? 'costs.leavesOut' : 'costs.leavesOutFuel')]}
-          onPress={() => navigation.navigate('Projection', { tripId: trip.id })}
+          label={label}
+          color={forecast.verdict?.kind === 'over' ? 'warning' : undefined}
+          notes={notes}
+          onPress={() => navigation.navigate('Forecast', { tripId: trip.id })}
         />
       )}
     </Card>

@@ -7,7 +7,7 @@ interface BudgetTrackProps {
   costs: Costs;
 }
 
-/** What is spent of the budget, with the projection behind it. Nothing without a budget. */
+/** What is spent of the budget, with the forecast behind it. Nothing without a budget. */
 export function BudgetTrack({ costs: { balanceNow, balanceAtEnd } }: BudgetTrackProps): ReactNode {
   const { t } = useTranslation();
   return (

@@ -1,53 +1,87 @@
-import type { Spending } from '@sulear/core/estimate';
+import { useNavigation } from '@react-navigation/native';
+import { EXPENSE_CATEGORIES, type ExpenseCategory } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
 import { Icon } from '../../../components/ui/Icon';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
-import { Row } from '../../../components/ui/Row';
+import { SettingsRow } from '../../../components/ui/SettingsRow';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
-import { space } from '../../../theme';
+import { facts } from '../../../i18n/route-words';
+import type { TripView } from '../../trips';
+import type { Costs } from '../estimate';
 import { CATEGORY_ICONS } from './category-icons';
+import { FuelQuestions } from './estimate/FuelQuestions';
+import { SumCard } from './SumCard';
+import { showCategory } from './forecast/show-category';
+import { TallyRow } from './forecast/TallyRow';
+import { useForecastWords } from './forecast/use-forecast-words';
 
-interface CategoryChartProps {
-  spent: Spending;
+interface CategoryChartProps extends TripView {
+  costs: Costs;
 }
 
-/** A bar for each category's share of what was spent. */
-export function CategoryChart({ spent }: CategoryChartProps): ReactNode {
+/** The categories that every trip has, with the lines that each can lack. */
+const ESTIMATED: Partial<Record<ExpenseCategory, ('fuel' | 'food' | 'tolls' | 'ferries')[]>> = {
+  fuel: ['fuel'],
+  lodging: [],
+  food: ['food'],
+  tolls: ['tolls', 'ferries'],
+};
+
+export function CategoryChart({ costs, ...view }: CategoryChartProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const words = useForecastWords();
+  const navigation = useNavigation();
+  const tripId = view.content.trip.id;
+  const { fuel, fuelNeeds } = costs.estimate;
+  const { categories, missing, planned } = costs.forecast;
+  const hasRoad = view.itinerary.legs.length > 0;
+  const shown = EXPENSE_CATEGORIES.filter(
+    category =>
+      ESTIMATED[category] ||
+      Number(categories[category].spentBRL) > 0 ||
+      planned.some(({ cost }) => cost.category === category),
+  );
+  const fuelNote =
+    fuel && hasRoad
+      ? t('forecast.fuelNote', {
+          amount: format.money(fuel.costBRL),
+          litres: format.litres(fuel.litres),
+        })
+      : undefined;
+
   return (
-    <Card testID="categories" style={styles.card}>
-      <Text role="heading" variant="section">
-        {t('costs.byCategory')}
-      </Text>
-      {spent.categories.map(({ category, amountBRL }) => {
-        const name = t(`costs.categories.${category}`);
-        const share = Number(amountBRL) / Number(spent.totalBRL);
-        return (
-          <Row key={category} gap="m" accessible>
-            <Icon name={CATEGORY_ICONS[category]} />
-            <Column grow gap="xs">
-              <Row spread wrap>
-                <Text color="heading">
-                  {name}
-                  <Text variant="caption"> · {format.number(share * 100)}%</Text>
-                </Text>
-                <Text variant="strong">{format.money(amountBRL)}</Text>
-              </Row>
-              <View aria-hidden>
-                <ProgressBar label={name} share={share} />
-              </View>
-            </Column>
-          </Row>
-        );
-      })}
-    </Card>
+    <Column testID="categories">
+      {!hasRoad && <Text variant="caption">{t('estimate.noRoute')}</Text>}
+      {hasRoad && !fuel && (
+        <SumCard title={t('fuel.title')}>
+          <FuelQuestions {...view} needs={fuelNeeds} />
+        </SumCard>
+      )}
+      {shown.map(category => (
+        <TallyRow
+          key={category}
+          emblem={<Icon name={CATEGORY_ICONS[category]} />}
+          name={words.category(category)}
+          tally={categories[category]}
+          among={Object.values(categories)}
+          note={category === 'fuel' ? fuelNote : undefined}
+          ask={facts(
+            ...(ESTIMATED[category] ?? []).map(
+              line => missing.includes(line) && t(`forecast.asks.${line}`),
+            ),
+          )}
+          onPress={() => showCategory(tripId, category)}
+        />
+      ))}
+      <SettingsRow
+        icon="plus"
+        title={t('plannedCosts.add')}
+        detail={t('plannedCosts.examples')}
+        onPress={() => navigation.navigate('PlannedCost', { tripId })}
+      />
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: space.m } });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { DrawerScrollView } from '../../../components/map/DrawerScrollView';
@@ -9,7 +9,7 @@ import { Column } from '../../../components/ui/Column';
 import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { floating, radius, size, space } from '../../../theme';
 import type { SegmentProps } from '../../trips';
-import { CostsSummary } from './CostsSummary';
+import { CostsSummary, type CostsView } from './CostsSummary';
 import { ExpenseDay } from './ExpenseDay';
 import { ExpenseRow } from './ExpenseRow';
 import { useInSight } from './use-in-sight';
@@ -27,13 +27,14 @@ export function CostsSegment({ content, itinerary }: SegmentProps): ReactNode {
   const navigation = useNavigation();
   const clearance = useBottomClearance();
   const buttons = useInSight({ top: TOP, covered: clearance });
+  const [shown, setShown] = useState<CostsView>('categories');
   const { trip, expenses } = content;
   const addExpense = (): void => navigation.navigate('ExpenseForm', { tripId: trip.id });
 
   return (
     <Column grow onLayout={buttons.onListLayout}>
       <FlashList
-        data={expenses}
+        data={shown === 'expenses' ? expenses : null}
         keyExtractor={expense => expense.id}
         maintainVisibleContentPosition={{ disabled: true }}
         renderScrollComponent={Scroller}
@@ -44,6 +45,8 @@ export function CostsSegment({ content, itinerary }: SegmentProps): ReactNode {
           <CostsSummary
             content={content}
             itinerary={itinerary}
+            shown={shown}
+            onShow={setShown}
             onAddExpense={addExpense}
             onButtonsLayout={buttons.onLayout}
           />

@@ -3,24 +3,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { Button } from '../../../components/ui/Button';
+import { Chips } from '../../../components/ui/Chips';
 import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { space } from '../../../theme';
 import type { TripView } from '../../trips';
 import { useCosts } from '../estimate';
 import { BudgetCard } from './BudgetCard';
 import { CategoryChart } from './CategoryChart';
-import { EstimateCard } from './estimate/EstimateCard';
+import { CountryChart } from './CountryChart';
 import { ExportExpensesButton } from './ExportExpensesButton';
 
+const VIEWS = ['categories', 'countries', 'expenses'] as const;
+export type CostsView = (typeof VIEWS)[number];
+
 interface CostsSummaryProps extends TripView {
+  shown: CostsView;
+  onShow: (view: CostsView) => void;
   onAddExpense: () => void;
   onButtonsLayout: (event: LayoutChangeEvent) => void;
 }
 
 /** All that stands above the list of expenses. */
 export function CostsSummary({
+  shown,
+  onShow,
   onAddExpense,
   onButtonsLayout,
   ...view
@@ -48,17 +55,23 @@ export function CostsSummary({
           onPress={() => navigation.navigate('Converter', { tripId: trip.id })}
         />
       </Row>
-      <EstimateCard {...view} estimate={costs.estimate} />
-      {costs.spent.categories.length > 0 && <CategoryChart spent={costs.spent} />}
-      <Column gap="s" style={styles.expenses}>
-        <Text role="heading" variant="section">
-          {t('costs.expenses')}
-        </Text>
-        {expenses.length === 0 && <Text>{t('costs.noExpenses')}</Text>}
-        {expenses.length > 0 && <ExportExpensesButton content={view.content} />}
-      </Column>
+      <Chips
+        quiet
+        label={t('forecast.show')}
+        choices={VIEWS.map(value => ({ value, label: t(`forecast.views.${value}`) }))}
+        value={shown}
+        onChange={onShow}
+      />
+      {shown === 'categories' && <CategoryChart {...view} costs={costs} />}
+      {shown === 'countries' && <CountryChart tripId={trip.id} forecast={costs.forecast} />}
+      {shown === 'expenses' &&
+        (expenses.length === 0 ? (
+          <Text>{t('costs.noExpenses')}</Text>
+        ) : (
+          <ExportExpensesButton content={view.content} />
+        ))}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ add: { flexGrow: 1 }, expenses: { paddingTop: space.m } });
+const styles = StyleSheet.create({ add: { flexGrow: 1 } });

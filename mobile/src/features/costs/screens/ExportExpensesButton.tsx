@@ -11,7 +11,7 @@ export function ExportExpensesButton({ content }: { content: TripContent }): Rea
   const { t } = useTranslation();
   const share = async (): Promise<void> =>
     shareFile({
-      name: exportFileName(`${t('costs.expenses')} ${content.trip.name}`, 'csv'),
+      name: exportFileName(`${t('forecast.views.expenses')} ${content.trip.name}`, 'csv'),
       mimeType: 'text/csv',
       text: expensesCsv(content),
     });

@@ -22,6 +22,7 @@ import type { TripView } from '../../trips';
 import { BorderPapers } from '../../vehicle';
 import { crossingName } from '../crossing-words';
 import { ClosureNotice } from './ClosureNotice';
+import { CostRows } from './CostRows';
 import { CrossingHeading } from './CrossingHeading';
 import { CurrencyRow } from './CurrencyRow';
 import { FuelCard } from './FuelCard';
@@ -80,6 +81,7 @@ export function CrossingDetail({ content, itinerary, crossing }: CrossingDetailP
               onPress={() => editNote(place, 'wait')}
             />
           )}
+          {place && <CostRows content={content} place={place} />}
           {currency !== HOME_CURRENCY && <CurrencyRow tripId={tripId} currency={currency} />}
           {place && (
             <SettingsRow

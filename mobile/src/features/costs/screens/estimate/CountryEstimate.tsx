@@ -12,11 +12,14 @@ import { Text } from '../../../../components/ui/Text';
 import { useFormat } from '../../../../i18n/format';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
 import type { TripView } from '../../../trips';
-import { useEstimate } from '../../estimate';
+import { useCosts } from '../../estimate';
+import { TallyCard } from '../forecast/TallyCard';
 import { SumCard } from '../SumCard';
 import { SumRow } from '../SumRow';
 import { CountryNights } from './CountryNights';
+import { FigureLines } from './FigureLines';
 import { FuelQuestions } from './FuelQuestions';
+import { PlannedCosts } from './PlannedCosts';
 import { useWorkings } from './use-workings';
 
 interface CountryEstimateProps extends TripView {
@@ -30,8 +33,10 @@ export function CountryEstimate({ countryCode, ...view }: CountryEstimateProps):
   const navigation = useNavigation();
   const { trip } = view.content;
   const workings = useWorkings(trip);
-  const { countries, fuelNeeds } = useEstimate(view);
-  const country = countries.find(one => one.countryCode === countryCode);
+  const { estimate, forecast } = useCosts(view);
+  const tally = forecast.countries.get(countryCode);
+  const lines = { trip, forecast, only: countryCode };
+  const country = estimate.countries.find(one => one.countryCode === countryCode);
   const travel = view.itinerary.countries.find(one => one.countryCode === countryCode);
 
   const setPrice = countryCode !== null && (
@@ -46,36 +51,46 @@ export function CountryEstimate({ countryCode, ...view }: CountryEstimateProps):
 
   return (
     <Screen
-      title={words.country(countryCode)}
+      title={countryCode ? format.country(countryCode) : t('forecast.noCountry')}
       leave="back"
       actions={<Flag country={countryCode} />}>
-      {country ? (
+      {tally ? (
         <ScrollContent>
           <Column accessible>
             <Text variant="section">{t('estimate.title')}</Text>
             <Text testID="country-total" variant="screenTitle">
-              {format.money(country.totalBRL)}
+              {format.money(tally.plannedBRL)}
             </Text>
-            <Text variant="caption">
-              {facts(
-                travel ? words.travel(travel) : null,
-                t('common.nights', { count: country.lodging.nights }),
-              )}
-            </Text>
-          </Column>
-          {country.atLeast && <Notice tone="warning" message={t('estimate.approximate')} />}
-          <SumCard
-            testID="fuel"
-            title={t('costs.categories.fuel')}
-            total={country.fuel ? format.money(country.fuel.costBRL) : undefined}
-            action={setPrice}>
-            {country.fuel ? (
-              <SumRow {...workings.fuel(country.fuel, countryCode)} amountBRL={undefined} />
-            ) : (
-              <FuelQuestions trip={trip} needs={fuelNeeds} />
+            {travel && (
+              <Text variant="caption">
+                {facts(words.travel(travel), t('common.nights', { count: travel.nights }))}
+              </Text>
             )}
-          </SumCard>
-          <CountryNights trip={trip} country={country} title={t('costs.categories.lodging')} />
+          </Column>
+          {country?.atLeast && <Notice tone="warning" message={t('estimate.approximate')} />}
+          {country && travel && (
+            <SumCard
+              testID="fuel"
+              title={t('costs.categories.fuel')}
+              total={country.fuel ? format.money(country.fuel.costBRL) : undefined}
+              action={setPrice}>
+              {country.fuel ? (
+                <SumRow {...workings.fuel(country.fuel, countryCode)} amountBRL={undefined} />
+              ) : (
+                <FuelQuestions {...view} needs={estimate.fuelNeeds} />
+              )}
+            </SumCard>
+          )}
+          {country && (
+            <CountryNights trip={trip} country={country} title={t('costs.categories.lodging')} />
+          )}
+          <FigureLines {...lines} figure="allowance" title={t('costs.categories.food')} />
+          <FigureLines {...lines} figure="toll" title={t('costs.categories.tolls')} />
+          <PlannedCosts
+            trip={trip}
+            lines={forecast.planned.filter(line => line.countryCode === countryCode)}
+          />
+          <TallyCard tally={tally} />
         </ScrollContent>
       ) : (
         <EmptyState icon="flag-outline" message={t('estimate.countryGone')} />

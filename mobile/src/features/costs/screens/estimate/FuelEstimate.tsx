@@ -7,12 +7,16 @@ import { ScrollContent } from '../../../../components/ui/ScrollContent';
 import { useFormat } from '../../../../i18n/format';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
 import type { TripView } from '../../../trips';
-import { useEstimate } from '../../estimate';
+import { useCosts, useReferenceOffers } from '../../estimate';
+import { TallyCard } from '../forecast/TallyCard';
 import { SumCard } from '../SumCard';
 import { SumRow } from '../SumRow';
-import { EstimateNotice } from './EstimateNotice';
 import { FillUpsCard } from './FillUpsCard';
+import { CountStepper } from './CountStepper';
+import { EstimateNotice } from './EstimateNotice';
+import { FuelKindChips } from './FuelKindChips';
 import { FuelQuestions } from './FuelQuestions';
+import { PlannedCosts } from './PlannedCosts';
 import { ReferencesButton } from './ReferencesButton';
 import { useWorkings } from './use-workings';
 
@@ -23,15 +27,19 @@ export function FuelEstimate(view: TripView): ReactNode {
   const navigation = useNavigation();
   const { trip } = view.content;
   const workings = useWorkings(trip);
-  const estimate = useEstimate(view);
+  const { estimate, forecast } = useCosts(view);
+  const hasOffers = useReferenceOffers(view).length > 0;
   const { fuel, countries } = estimate;
 
   return (
     <Screen title={t('fuel.title')} leave="back">
       <ScrollContent>
+        <FuelKindChips trip={trip} />
+        <FuelQuestions {...view} needs={estimate.fuelNeeds} />
+        <CountStepper trip={trip} field="vehicles" />
+        <CountStepper trip={trip} field="fuelMarginPercent" />
+        {hasOffers && <ReferencesButton tripId={trip.id} />}
         <FillUpsCard {...view} />
-        <FuelQuestions trip={trip} needs={estimate.fuelNeeds} />
-        {view.itinerary.countries.length > 0 && <ReferencesButton tripId={trip.id} />}
         <EstimateNotice estimate={estimate} />
         {fuel && (
           <SumCard testID="fuel" title={t('estimate.byCountry')}>
@@ -59,6 +67,11 @@ export function FuelEstimate(view: TripView): ReactNode {
             />
           </SumCard>
         )}
+        <PlannedCosts
+          trip={trip}
+          lines={forecast.planned.filter(({ cost }) => cost.category === 'fuel')}
+        />
+        <TallyCard tally={forecast.categories.fuel} />
       </ScrollContent>
     </Screen>
   );

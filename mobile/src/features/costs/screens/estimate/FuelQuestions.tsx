@@ -1,6 +1,7 @@
 import type { Estimate } from '@sulear/core/estimate';
+import { isLikelyLitrePrice } from '@sulear/core/money';
 import { tripBodySchema, type Decimal, type Trip } from '@sulear/core/records';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -8,11 +9,11 @@ import { z } from 'zod';
 import { changedValues } from '../../../../components/form/changed-values';
 import { NumberField } from '../../../../components/form/NumberField';
 import { typedDecimal } from '../../../../components/form/typed-values';
-import { useDiscardGuard } from '../../../../components/form/use-discard-guard';
 import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { useSubmit } from '../../../../components/form/use-submit';
 import { Button } from '../../../../components/ui/Button';
 import { Column } from '../../../../components/ui/Column';
+import { attempt } from '../../../../components/ui/feedback';
 import { Notice } from '../../../../components/ui/Notice';
 import { Row } from '../../../../components/ui/Row';
 import { Text } from '../../../../components/ui/Text';
@@ -20,16 +21,17 @@ import { useCountAsOpenForm } from '../../../../data/open-forms';
 import { useFormat } from '../../../../i18n/format';
 import { space } from '../../../../theme';
 import { LitrePriceField } from '../../../money';
-import { updateTrip } from '../../../trips';
+import { updateTrip, type TripView } from '../../../trips';
+import { takeReferencePrices, useReferenceOffers } from '../../estimate';
 
 type FuelNeed = Estimate['fuelNeeds'][number];
 
-interface FuelQuestionsProps {
-  trip: Trip;
+interface FuelQuestionsProps extends TripView {
   needs: FuelNeed[];
 }
 
 const { kmPerLitre: consumption, fuelPriceBRL: price } = tripBodySchema.shape;
+const likelyPrice = price.unwrap().unwrap().refine(isLikelyLitrePrice);
 
 function fuelSchema(
   needsPrice: boolean,
@@ -40,8 +42,10 @@ function fuelSchema(
   });
 }
 
-/** The trip's consumption and fuel price, asked for and changed in place. */
-export function FuelQuestions({ trip, needs }: FuelQuestionsProps): ReactNode {
+/** The trip's consumption and fuel price, asked for and changed in place. Leaving saves them. */
+export function FuelQuestions({ needs, ...view }: FuelQuestionsProps): ReactNode {
+  const { trip } = view.content;
+  const offersPrices = useReferenceOffers(view).length > 0 && needs.includes('fuelPriceBRL');
   const { t } = useTranslation();
   const format = useFormat();
   const kmPerLitre = format.editable(trip.kmPerLitre);
@@ -49,15 +53,35 @@ export function FuelQuestions({ trip, needs }: FuelQuestionsProps): ReactNode {
   const needsPrice = trip.fuelPriceBRL !== null || needs.includes('fuelPriceBRL');
   const form = useSchemaForm(fuelSchema(needsPrice), { kmPerLitre, fuelPriceBRL });
   const { reset, control } = form;
-  const { isDirty } = useFormState({ control });
+  const { isDirty, dirtyFields } = useFormState({ control });
   useCountAsOpenForm(isDirty);
-  const { submit, failure, isUnderWay } = useSubmit(form, async values => {
+  const { submit, failure } = useSubmit(form, async values => {
     await updateTrip(trip.id, changedValues(form, values));
     reset(form.getValues());
     Keyboard.dismiss();
   });
   useEffect(() => reset({ kmPerLitre, fuelPriceBRL }), [reset, kmPerLitre, fuelPriceBRL]);
-  useDiscardGuard(isDirty, isUnderWay);
+
+  /** Saves whichever of the two was typed and reads well, without waiting for the other. */
+  async function keepTyped(): Promise<void> {
+    const typed = changedValues(form, form.getValues());
+    const change = {
+      kmPerLitre: typedDecimal(consumption).safeParse(typed.kmPerLitre).data ?? undefined,
+      fuelPriceBRL: typedDecimal(likelyPrice).safeParse(typed.fuelPriceBRL).data,
+    };
+    if (change.kmPerLitre || change.fuelPriceBRL) {
+      await updateTrip(trip.id, change);
+    }
+  }
+  const leave = useEffectEvent(() => attempt(keepTyped()));
+  useEffect(() => () => void leave(), []);
+
+  async function takeReferences(): Promise<void> {
+    if (await form.trigger('kmPerLitre', { shouldFocus: true })) {
+      Keyboard.dismiss();
+      await attempt(keepTyped().then(() => takeReferencePrices(view)));
+    }
+  }
 
   return (
     <FormProvider {...form}>
@@ -77,13 +101,22 @@ export function FuelQuestions({ trip, needs }: FuelQuestionsProps): ReactNode {
         </Row>
         <Text variant="caption">{t('fuel.basisHint')}</Text>
         {failure && <Notice tone="danger" message={failure} />}
-        {(isDirty || needs.length > 0) && (
+        {offersPrices && !dirtyFields.fuelPriceBRL ? (
           <Button
             small
             look={isDirty ? 'black' : 'outline'}
-            label={t('fuel.calculate')}
-            onPress={submit}
+            label={t('fuel.useReferences', { kind: t(`fuel.kinds.${trip.fuelKind}`) })}
+            onPress={takeReferences}
           />
+        ) : (
+          (isDirty || needs.length > 0) && (
+            <Button
+              small
+              look={isDirty ? 'black' : 'outline'}
+              label={t('fuel.calculate')}
+              onPress={submit}
+            />
+          )
         )}
       </Column>
     </FormProvider>

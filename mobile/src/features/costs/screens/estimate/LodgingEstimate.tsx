@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { nightPriceIn, PRICED_STYLES } from '@sulear/core/estimate';
-import { LODGING_TYPES, tripBodySchema, tripLodgingStyle } from '@sulear/core/records';
+import { LODGING_TYPES, tripLodgingStyle } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../../../components/form/FieldFrame';
@@ -11,16 +11,16 @@ import { attempt } from '../../../../components/ui/feedback';
 import { Flag } from '../../../../components/ui/Flag';
 import { Screen } from '../../../../components/ui/Screen';
 import { ScrollContent } from '../../../../components/ui/ScrollContent';
-import { Stepper } from '../../../../components/ui/Stepper';
 import { useFormat } from '../../../../i18n/format';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
 import { updateTrip, type TripView } from '../../../trips';
-import { useEstimate } from '../../estimate';
+import { useCosts } from '../../estimate';
+import { TallyCard } from '../forecast/TallyCard';
 import { SumRow } from '../SumRow';
 import { CountryNights } from './CountryNights';
+import { CountStepper } from './CountStepper';
 import { EstimateNotice } from './EstimateNotice';
-
-const TRAVELLERS = tripBodySchema.shape.travellers.unwrap();
+import { PlannedCosts } from './PlannedCosts';
 
 /** Each choice is saved at once, so that the figures under it follow. */
 export function LodgingEstimate(view: TripView): ReactNode {
@@ -29,7 +29,7 @@ export function LodgingEstimate(view: TripView): ReactNode {
   const words = useRouteWords();
   const navigation = useNavigation();
   const { trip } = view.content;
-  const estimate = useEstimate(view);
+  const { estimate, forecast } = useCosts(view);
 
   const prices = PRICED_STYLES.map(style => {
     const { unitPriceBRL, source } = nightPriceIn(trip, null, style);
@@ -42,13 +42,7 @@ export function LodgingEstimate(view: TripView): ReactNode {
   return (
     <Screen title={t('nightPrices.title')} leave="back">
       <ScrollContent>
-        <Stepper
-          label={t('nightPrices.travellers')}
-          value={trip.travellers}
-          min={TRAVELLERS.minValue!}
-          max={TRAVELLERS.maxValue!}
-          onChange={travellers => attempt(updateTrip(trip.id, { travellers }))}
-        />
+        <CountStepper trip={trip} field="travellers" />
         <FieldFrame label={t('nightPrices.style')}>
           <Chips
             label={t('nightPrices.style')}
@@ -84,6 +78,11 @@ export function LodgingEstimate(view: TripView): ReactNode {
             title={words.country(country.countryCode)}
           />
         ))}
+        <PlannedCosts
+          trip={trip}
+          lines={forecast.planned.filter(({ cost }) => cost.category === 'lodging')}
+        />
+        <TallyCard tally={forecast.categories.lodging} />
       </ScrollContent>
     </Screen>
   );

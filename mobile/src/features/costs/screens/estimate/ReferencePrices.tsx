@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { toBRL } from '@sulear/core/money';
-import { FUEL_KINDS } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldFrame } from '../../../../components/form/FieldFrame';
 import { Button } from '../../../../components/ui/Button';
-import { Chips } from '../../../../components/ui/Chips';
 import { attempt } from '../../../../components/ui/feedback';
 import { Flag } from '../../../../components/ui/Flag';
 import { Notice } from '../../../../components/ui/Notice';
 import { Screen } from '../../../../components/ui/Screen';
 import { ScrollContent } from '../../../../components/ui/ScrollContent';
 import { useFormat } from '../../../../i18n/format';
-import { updateTrip, type TripView } from '../../../trips';
+import type { TripView } from '../../../trips';
 import { takeReferencePrices, useReferenceOffers } from '../../estimate';
 import { SumCard } from '../SumCard';
 import { SumRow } from '../SumRow';
+import { FuelKindChips } from './FuelKindChips';
 import { useWorkings } from './use-workings';
 
 /** The dated price of the trip's fuel in each of its countries, to take all at once. */
@@ -36,14 +34,7 @@ export function ReferencePrices(view: TripView): ReactNode {
   return (
     <Screen title={t('fuel.references')} leave="back">
       <ScrollContent>
-        <FieldFrame label={t('fuel.kind')} hint={t('fuel.referencesHint')}>
-          <Chips
-            label={t('fuel.kind')}
-            choices={FUEL_KINDS.map(value => ({ value, label: t(`fuel.kinds.${value}`) }))}
-            value={trip.fuelKind}
-            onChange={fuelKind => attempt(updateTrip(trip.id, { fuelKind }))}
-          />
-        </FieldFrame>
+        <FuelKindChips trip={trip} hint={t('fuel.referencesHint')} />
         {offers.length === 0 ? (
           <Notice message={t('fuel.noOffers')} />
         ) : (

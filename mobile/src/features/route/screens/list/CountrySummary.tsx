@@ -35,7 +35,7 @@ export function CountrySummary({ itinerary, costs }: CountrySummaryProps): React
         <Text variant="cardTitle" grow>
           {name}
         </Text>
-        {Number(costBRL) > 0 && <Text variant="strong">{format.money(costBRL)}</Text>}
+        {Number(costBRL) > 0 && <Text variant="strong">{format.wholeMoney(costBRL)}</Text>}
       </Row>
       <Text variant="caption">
         {facts(

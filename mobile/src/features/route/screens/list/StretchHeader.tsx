@@ -35,7 +35,7 @@ export function StretchHeader({ stretch, costBRL }: StretchHeaderProps): ReactNo
           nights > 0
             ? unbroken(t('common.nights', { count: nights }))
             : stops.length === 0 && t('route.transit'),
-          Number(costBRL) > 0 && format.money(costBRL),
+          Number(costBRL) > 0 && format.wholeMoney(costBRL),
         )}
       </Text>
     </Row>

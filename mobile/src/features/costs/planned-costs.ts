@@ -1,0 +1,28 @@
+import { crossingPlaceKey } from '@sulear/core/itinerary';
+import type { PlannedCost, PlannedCostBody } from '@sulear/core/records';
+import { contentOf, editRecords } from '../../data/library';
+import { i18n } from '../../i18n';
+import { deleteWithUndo } from '../trips';
+
+export type CostFields = Omit<PlannedCostBody, 'tripId' | 'fareAt'>;
+
+/** A ferry's first cost is its fare, which stays one record when two phones each type it. */
+export function planCost(tripId: string, fields: CostFields): Promise<PlannedCost> {
+  return editRecords((edit, library) => {
+    const fareAt = fields.crossing?.between === 'ferry' ? crossingPlaceKey(fields.crossing) : null;
+    if (!fareAt || contentOf(library, tripId).plannedCosts.some(cost => cost.fareAt === fareAt)) {
+      return edit.create('plannedCost', { ...fields, tripId });
+    }
+    // It is added as free, so that the amount is an edit and the later of two wins.
+    const { id } = edit.addOnce('plannedCost', { ...fields, amount: '0.00', tripId, fareAt });
+    return edit.update('plannedCost', id, fields);
+  });
+}
+
+export function updatePlannedCost(id: string, change: Partial<CostFields>): Promise<PlannedCost> {
+  return editRecords(edit => edit.update('plannedCost', id, change));
+}
+
+export function deletePlannedCost(id: string): Promise<void> {
+  return deleteWithUndo(id, i18n.t('plannedCosts.removed'));
+}

@@ -1,0 +1,34 @@
+import { tripBodySchema, type Trip } from '@sulear/core/records';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { attempt } from '../../../../components/ui/feedback';
+import { Stepper } from '../../../../components/ui/Stepper';
+import { updateTrip } from '../../../trips';
+
+const COUNTS = {
+  travellers: { label: 'nightPrices.travellers', step: 1, unit: '' },
+  vehicles: { label: 'figures.vehicles', step: 1, unit: '' },
+  fuelMarginPercent: { label: 'figures.margin', step: 5, unit: '%' },
+} as const;
+
+interface CountStepperProps {
+  trip: Trip;
+  field: keyof typeof COUNTS;
+}
+
+/** Each step is saved at once, so that the figures under it follow. */
+export function CountStepper({ trip, field }: CountStepperProps): ReactNode {
+  const { t } = useTranslation();
+  const { label, step, unit } = COUNTS[field];
+  const { minValue, maxValue } = tripBodySchema.shape[field].unwrap();
+  return (
+    <Stepper
+      label={t(label)}
+      value={Math.round(trip[field] / step)}
+      text={trip[field] + unit}
+      min={minValue! / step}
+      max={maxValue! / step}
+      onChange={steps => attempt(updateTrip(trip.id, { [field]: steps * step }))}
+    />
+  );
+}
