@@ -45,9 +45,13 @@ export class RecordEdit extends RecordDraft {
   }
 
   /** Adds or replaces such a thing. Of two phones, the one that chose later has its `chosen` values kept. */
-  chooseOnce<K extends ChildKind>(kind: K, body: BodyInputOf<K>, chosen: readonly string[]): void {
+  chooseOnce<K extends ChildKind>(
+    kind: K,
+    body: BodyInputOf<K>,
+    chosen: readonly string[],
+  ): RecordOf<K> {
     const stamps: object = Object.fromEntries(chosen.map(key => [key, this.now]));
-    this.update(kind, this.addOnce(kind, body, stamps).id, body);
+    return this.update(kind, this.addOnce(kind, body, stamps).id, body);
   }
 
   /** Stamps only what differs. It brings back anything but a trip that was deleted meanwhile. */

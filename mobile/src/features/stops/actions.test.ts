@@ -121,3 +121,19 @@ test('one Undo takes back a bed with its stop, or a second choice of bed', async
   await undo();
   expect(names()).toEqual(['A', 'Luna', 'B', 'Luna']);
 });
+
+test('Undo leaves what has been changed on the trip since, as by another phone', async () => {
+  const { tripId, content } = await tripWith(['A', 'B']);
+  const setTrip = change => editRecords(edit => edit.update('trip', tripId, change));
+  const [own, theirs] = [{ '2027-03-06': '2027-03-08' }, { '2027-03-10': '2027-03-12' }];
+  await changeTrip(tripId, { trip: { roadStays: own, status: 'active' } }, 'stayed');
+  await setTrip({ roadStays: { ...own, ...theirs }, status: 'done' });
+  await undo();
+  expect([content().trip.roadStays, content().trip.status]).toEqual([theirs, 'done']);
+
+  const longer = { ...theirs, '2027-03-06': '2027-03-09' };
+  await changeTrip(tripId, { trip: { roadStays: { ...theirs, ...own } } }, 'stayed');
+  await setTrip({ roadStays: longer });
+  await undo();
+  expect(content().trip.roadStays).toEqual(longer);
+});

@@ -1,37 +1,31 @@
 import type { TripChange } from '@sulear/core/itinerary';
-import { isSameValue, type Stop } from '@sulear/core/records';
+import type { Lodging, Stop } from '@sulear/core/records';
 import { onceId } from '@sulear/core/sync';
 import type { RecordEdit } from '../../data/db/record-edit';
 import type { Library, TripContent } from '../../data/library';
+import { valuesToRestore } from '../trips';
 
 export type Undo = (later: RecordEdit, library: Library) => unknown;
-
-function earlierValues<T extends object>(record: T, change: object): Partial<T> {
-  return Object.fromEntries(Object.entries(record).filter(([key]) => key in change)) as Partial<T>;
-}
 
 /** Takes back the `written` values of a stop, apart from those that another phone has replaced. */
 export function undoOnStop(how: 'update' | 'amend', before: Stop, written: Partial<Stop>): Undo {
   return (later, library) => {
     const now = library[before.tripId]?.stops.find(({ id }) => id === before.id);
-    const standing = Object.entries(written).filter(
-      ([key, value]) => now && isSameValue(now[key as keyof Stop], value),
-    );
-    later[how]('stop', before.id, earlierValues(before, Object.fromEntries(standing)));
+    later[how]('stop', before.id, valuesToRestore(before, written, now));
   };
 }
 
 /** Writes a change, and gives the edit that takes it back. */
-export function writeChange(
-  edit: RecordEdit,
-  { trip, stops, lodgings }: TripContent,
-  change: TripChange,
-): Undo {
+export function writeChange(edit: RecordEdit, content: TripContent, change: TripChange): Undo {
+  const { trip, stops } = content;
   const undos: Undo[] = [];
   if (change.trip) {
-    const earlier = earlierValues(trip, change.trip);
-    edit.update('trip', trip.id, change.trip);
-    undos.push(later => later.update('trip', trip.id, earlier));
+    const written = change.trip;
+    edit.update('trip', trip.id, written);
+    undos.push((later, library) => {
+      const now = library[trip.id]?.trip;
+      later.update('trip', trip.id, valuesToRestore(trip, written, now, ['roadStays']));
+    });
   }
   for (const [how, rows = []] of [
     ['update', change.stops],
@@ -43,16 +37,20 @@ export function writeChange(
       undos.push(undoOnStop(how, before ?? written, written));
     }
   }
-  for (const [kind, body, records, chosen] of [
-    ['stop', change.newStop, stops, ['name', 'lat', 'order', 'placeKind', 'drive']],
-    ['lodging', change.newLodging, lodgings, ['name', 'lat', 'type', 'stopId']],
+  for (const [kind, body, list, chosen] of [
+    ['stop', change.newStop, 'stops', ['name', 'lat', 'order', 'placeKind', 'drive']],
+    ['lodging', change.newLodging, 'lodgings', ['name', 'lat', 'type', 'stopId']],
   ] as const) {
     if (body) {
       const id = onceId(kind, body)!;
-      const replaced = records.find(record => record.id === id);
-      edit.chooseOnce(kind, body, chosen);
-      undos.push(later =>
-        replaced ? later.update(kind, id, earlierValues(replaced, body)) : later.remove(id),
+      const recordIn = (records?: TripContent): Stop | Lodging | undefined =>
+        records?.[list].find(record => record.id === id);
+      const replaced = recordIn(content);
+      const written = edit.chooseOnce(kind, body, chosen);
+      undos.push((later, library) =>
+        replaced
+          ? later.update(kind, id, valuesToRestore(replaced, written, recordIn(library[trip.id])))
+          : later.remove(id),
       );
     }
   }

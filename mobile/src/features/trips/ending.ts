@@ -4,11 +4,13 @@ import type { Trip, TripStatus } from '@sulear/core/records';
 import type { TripContent } from '../../data/library';
 import { i18n } from '../../i18n';
 import { updateTrip } from './actions';
-import { offerUndo } from './undo';
+import { offerUndo, valuesToRestore } from './undo';
 
 async function storeStatus(trip: Trip, status: TripStatus, message: string): Promise<void> {
   await updateTrip(trip.id, { status });
-  offerUndo(message, edit => edit.update('trip', trip.id, { status: trip.status }));
+  offerUndo(message, (edit, library) =>
+    edit.update('trip', trip.id, valuesToRestore(trip, { status }, library[trip.id]?.trip)),
+  );
 }
 
 export function endTrip(trip: Trip): Promise<void> {

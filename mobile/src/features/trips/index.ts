@@ -17,7 +17,7 @@ export {
   type TripSegment,
   type TripView,
 } from './trip-view';
-export { deleteWithUndo, offerUndo } from './undo';
+export { deleteWithUndo, offerUndo, valuesToRestore } from './undo';
 export { showMyTrips, showRecentlyDeleted, showTrip } from './screens/show-trip';
 export { TripFormScreen } from './screens/TripFormScreen';
 export { tripScreen, WithTrip } from './screens/WithTrip';

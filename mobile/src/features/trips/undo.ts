@@ -1,3 +1,4 @@
+import { isSameValue, isTable } from '@sulear/core/records';
 import { showToast } from '../../components/ui/feedback';
 import type { RecordEdit } from '../../data/db/record-edit';
 import { editRecords, type Library } from '../../data/library';
@@ -12,6 +13,31 @@ export function offerUndo(
   undo: (edit: RecordEdit, library: Library) => unknown,
 ): void {
   showToast({ message, action: { label: i18n.t('common.undo'), run: () => editRecords(undo) } });
+}
+
+/**
+ * The values that take an edit back, apart from those that another phone has replaced since. A
+ * table goes back entry by entry, as it merges.
+ */
+export function valuesToRestore<T extends object>(
+  before: T,
+  written: Partial<T>,
+  now: T | undefined,
+  tables: readonly (keyof T)[] = [],
+): Partial<T> {
+  const restored: Partial<T> = {};
+  for (const key of now ? (Object.keys(written) as (keyof T)[]) : []) {
+    const [was, set, is] = [before[key], written[key], now![key]];
+    if (tables.includes(key) && isTable(was) && isTable(set) && isTable(is)) {
+      const entries = Object.entries({ ...is, ...valuesToRestore<object>(was, set, is) });
+      restored[key] = Object.fromEntries(
+        entries.filter(([, value]) => value !== undefined),
+      ) as T[keyof T];
+    } else if (isSameValue(is, set)) {
+      restored[key] = was;
+    }
+  }
+  return restored;
 }
 
 /** Deletes at once, without a question, and offers the record back in a toast. */
