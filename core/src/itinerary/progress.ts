@@ -1,4 +1,4 @@
-import { daysBetween, localDay } from '../calendar/index.ts';
+import { daysBetween } from '../calendar/index.ts';
 import {
   compareText,
   type CalendarDay,
@@ -66,8 +66,8 @@ export function markReached(
 export function daysOffPlan(content: TripContent, answers: Answers): number {
   const { days, daysBehind } = itineraryOf(content, answers);
   const start = days[0]?.date;
-  const wasPlanned = ({ skipped, updatedAt }: Stop): unknown =>
-    skipped && start && localDay(new Date(updatedAt)) >= start;
+  const wasPlanned = ({ skipped, skippedOn }: Stop): unknown =>
+    skipped && skippedOn && start && skippedOn >= start;
   if (!content.stops.some(wasPlanned)) {
     return daysBehind;
   }

@@ -76,6 +76,8 @@ export const stopBodySchema = pointSchema.extend({
   placeKind: text(1, 40).nullable().default(null),
   /** It stays in the list, and out of the route. */
   skipped: z.boolean().default(false),
+  /** A stop skipped once under way wins its days back. */
+  skippedOn: calendarDaySchema.nullable().default(null),
   /** The traveller stayed on until this day. Being a date, it is the same from two phones. */
   leavesOn: calendarDaySchema.nullable().default(null),
   /** The day on which the traveller chose to sleep here that very night. */

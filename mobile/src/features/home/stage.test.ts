@@ -37,9 +37,9 @@ test('a trip left unmarked past its end still asks, until it is ended', () => {
 
 test('skipping a stop on the road wins back a lost day, but not one skipped at home', () => {
   const late = reached(trip(), 1, '2027-03-07');
-  const daysLateIfSkippedOn = day => {
-    const updatedAt = Date.parse(`${day}T12:00`);
-    const { content, answers } = changed(late, editOf(late, 2, { skipped: true, updatedAt }));
+  const daysLateIfSkippedOn = skippedOn => {
+    const editedOnTheRoad = { skipped: true, skippedOn, updatedAt: Date.parse('2027-03-08T12:00') };
+    const { content, answers } = changed(late, editOf(late, 2, editedOnTheRoad));
     return daysOffPlan(content, answers);
   };
   expect(daysOffPlan(late.content, late.answers)).toBe(1);

@@ -97,7 +97,7 @@ test('a skipped stop keeps its place among new ones, and Undo puts it back on th
       .join('');
   await skipStop(content().stops[1], true, 'skipped');
   await addStop(tripId, place('D'), 2);
-  expect(route()).toBe('ACDE');
+  expect([route(), content().stops[1].skippedOn]).toEqual(['ACDE', localDay()]);
   await undo();
   expect(route()).toBe('ABCDE');
 });

@@ -148,16 +148,16 @@ export async function reachStop(
 }
 
 export async function skipStop(
-  { id, tripId }: Stop,
+  { id, tripId, skippedOn }: Stop,
   skipped: boolean,
   message: string,
 ): Promise<void> {
   const undoWays = await editRecords((edit, library) => {
-    edit.update('stop', id, { skipped });
+    edit.update('stop', id, { skipped, skippedOn: skipped ? localDay() : null });
     return skipped ? leaveRoute(edit, contentOf(library, tripId).stops, id) : null;
   });
   offerUndo(message, (edit, library) => {
-    edit.update('stop', id, { skipped: !skipped });
+    edit.update('stop', id, { skipped: !skipped, skippedOn });
     undoWays?.(edit, library);
   });
 }
