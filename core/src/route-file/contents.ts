@@ -1,7 +1,12 @@
 import { MAX_CLOSED } from '../contract/index.ts';
 import { toLonLat, type LonLat } from '../geo/index.ts';
 import { MAX_STOPS } from '../records/index.ts';
-import type { ImportedClosure, ImportedLodging, ImportedStop } from './imported-route.ts';
+import type {
+  ImportedClosure,
+  ImportedLodging,
+  ImportedSkippedStop,
+  ImportedStop,
+} from './imported-route.ts';
 import { MAX_IMPORTED_LODGINGS, Refused, type RouteRefusalCause } from './refusal.ts';
 import { Trace } from './trace.ts';
 
@@ -11,6 +16,7 @@ const MAX_EXPORTED_STOPS = 10 * MAX_STOPS;
 /** What a file holds, in terms common to GPX and KML. Its size is bounded whatever the file's. */
 export class Contents {
   readonly waypoints: ImportedStop[] = [];
+  readonly skippedStops: ImportedSkippedStop[] = [];
   readonly lodgings: ImportedLodging[] = [];
   readonly closures: ImportedClosure[] = [];
   /** The route's points, as far as a trip could hold them. */
@@ -34,6 +40,12 @@ export class Contents {
 
   addWaypoint(waypoint: ImportedStop): void {
     if (this.waypoints.push(waypoint) > MAX_STOPS) {
+      throw new Refused('tooManyStops');
+    }
+  }
+
+  addSkippedStop(stop: ImportedSkippedStop): void {
+    if (this.skippedStops.push(stop) > this.maxStops) {
       throw new Refused('tooManyStops');
     }
   }

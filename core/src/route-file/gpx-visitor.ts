@@ -2,7 +2,15 @@ import { toPoint, type LonLat } from '../geo/index.ts';
 import { MAX_PLACE_NAME, MAX_STOP_NOTE } from '../records/index.ts';
 import type { Contents } from './contents.ts';
 import type { ImportedStop } from './imported-route.ts';
-import { CREATOR, readClosure, readLodging, readNights, readWay, type Fields } from './own-gpx.ts';
+import {
+  CREATOR,
+  readClosure,
+  readLodging,
+  readNights,
+  readSkippedStop,
+  readWay,
+  type Fields,
+} from './own-gpx.ts';
 import { cleanName, cleanText, readPosition } from './values.ts';
 import type { Attributes, Path, XmlVisitor } from './xml-walk.ts';
 
@@ -132,8 +140,11 @@ export class GpxVisitor implements XmlVisitor {
       return;
     }
     const lodging = readLodging(stop, fields);
+    const skipped = readSkippedStop(stop, fields);
     if (lodging) {
       this.contents.addLodging(lodging);
+    } else if (skipped) {
+      this.contents.addSkippedStop(skipped);
     } else {
       this.contents.addWaypoint(stop);
     }

@@ -10,6 +10,11 @@ export interface ImportedStop extends Pick<StopBody, 'name' | 'lat' | 'lon' | 'n
   note?: string;
 }
 
+export interface ImportedSkippedStop extends Omit<ImportedStop, 'way'> {
+  /** The stop of the route that it is listed above. Past the last, it ends the list. */
+  beforeIndex: number;
+}
+
 export type ImportedClosure = Omit<ClosureBody, 'tripId' | 'afterStopId'>;
 
 export interface ImportedLodging extends Omit<LodgingBody, 'tripId' | 'stopId' | 'addedFor'> {
@@ -32,6 +37,7 @@ export interface ImportedRoute {
   /** A name for the trip, from the file's content or else its name. It may be empty. */
   name: string;
   stops: ImportedStop[];
+  skippedStops: ImportedSkippedStop[];
   lodgings: ImportedLodging[];
   closures: ImportedClosure[];
   /** The track's own length, before thinning. */

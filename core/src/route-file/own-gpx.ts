@@ -8,7 +8,12 @@ import {
   type ChosenWay,
   type LodgingType,
 } from '../records/index.ts';
-import type { ImportedClosure, ImportedLodging, ImportedStop } from './imported-route.ts';
+import type {
+  ImportedClosure,
+  ImportedLodging,
+  ImportedSkippedStop,
+  ImportedStop,
+} from './imported-route.ts';
 import { writable } from './values.ts';
 
 export const CREATOR = 'Sulear';
@@ -17,7 +22,7 @@ export const CREATOR = 'Sulear';
 export type Fields = Map<string, string>;
 
 /** A waypoint's `type`. OsmAnd shows it as the name of a group, so it reads as words. */
-export function waypointType(type: LodgingType): string {
+export function waypointType(type: LodgingType | 'skipped'): string {
   return `${CREATOR} ${type}`;
 }
 
@@ -58,6 +63,13 @@ export function readWay(fields: Fields): ChosenWay | null {
 
 export function readClosure(text: string): ImportedClosure | null {
   return readJson(closureSchema, text);
+}
+
+/** The skipped stop that a waypoint of our own export stands for, or null for any other. */
+export function readSkippedStop(stop: ImportedStop, fields: Fields): ImportedSkippedStop | null {
+  return fields.get('type')?.trim() === waypointType('skipped')
+    ? { ...stop, beforeIndex: wholeNumber.catch(0).parse(fields.get('beforeIndex')?.trim()) }
+    : null;
 }
 
 /** The lodging entry that a waypoint of our own export stands for, or null for any other. */

@@ -85,6 +85,7 @@ function* readRoute(bytes: Uint8Array, fileName: string): Steps<ImportedRoute> {
     format,
     name: suggestName(contents, fileName),
     stops,
+    skippedStops: contents.skippedStops,
     lodgings: contents.lodgings.map(lodging =>
       stopsMoved || !stops[lodging.stopIndex ?? 0] ? { ...lodging, stopIndex: null } : lodging,
     ),

@@ -76,6 +76,14 @@ test('a stop’s note comes back as typed, also from a program that drops our ex
   }
 });
 
+test('a skipped stop comes back in its place, and is no point of the route', async () => {
+  const [first, between, last] = stopsAlong(3);
+  const stop = { ...between, name: 'Purmamarca', nights: 2, note: 'Cerro & feira' };
+  const file = exported([first, last], { skipped: [{ stop, beforeIndex: 1 }] });
+  const { stops, skippedStops } = await routeOf(file);
+  expect([stops, skippedStops]).toEqual([[first, last], [{ ...stop, beforeIndex: 1 }]]);
+});
+
 test('lodging outlives a program that drops our extensions', async () => {
   const file = exported(stopsAlong(2), { lodgings: [{ ...camp, stopId: 'stop-1' }] });
   const { lodgings } = await routeOf(file.replace(/<extensions>.*<\/extensions>/, ''));

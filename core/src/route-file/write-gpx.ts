@@ -13,10 +13,13 @@ import { CREATOR, waypointType } from './own-gpx.ts';
 import { MAX_ROUTE_FILE_BYTES } from './refusal.ts';
 import { writable } from './values.ts';
 
+type ExportedStop = Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'nights' | 'note'>;
+
 export interface ExportedTrip {
   name: string;
   /** In the order of the journey. */
-  stops: readonly Pick<Stop, 'id' | 'name' | 'lat' | 'lon' | 'nights' | 'note'>[];
+  stops: readonly ExportedStop[];
+  skipped?: readonly { stop: ExportedStop; beforeIndex: number }[];
   /** For the leg that leaves each stop: its way, and the points that hold another app to its road. */
   legs?: readonly { way: ChosenWay | null; shaping: readonly Point[] }[];
   closures?: readonly ImportedClosure[];
@@ -71,6 +74,14 @@ function waypoint(lodging: ExportedTrip['lodgings'][number], stopIds: string[]):
     elements({ name, desc: notes, sym: GARMIN_SYMBOLS[type], type: waypointType(type) }) +
     extensions({ nights, cost, currency, rateToBRL, countryCode, stopIndex });
   return `<wpt ${coordinates(toLonLat(lodging))}>${content}</wpt>`;
+}
+
+/** A navigator shows it on the map, and does not lead there. */
+function skippedWaypoint(stop: ExportedStop, beforeIndex: number): string {
+  const content =
+    elements({ name: stop.name, desc: stop.note, type: waypointType('skipped') }) +
+    extensions({ nights: stop.nights, beforeIndex });
+  return `<wpt ${coordinates(toLonLat(stop))}>${content}</wpt>`;
 }
 
 function routePoint(point: Point, content: string): string {
@@ -131,6 +142,7 @@ export function writeGpx(trip: ExportedTrip): string {
     '  xsi:schemaLocation="http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd">',
     `<metadata>${elements({ name: trip.name })}</metadata>`,
     ...trip.lodgings.map(lodging => waypoint(lodging, stopIds)),
+    ...(trip.skipped ?? []).map(({ stop, beforeIndex }) => skippedWaypoint(stop, beforeIndex)),
     route(trip),
   ].join('\n');
   return `${plan}\n${track(trip, MAX_ROUTE_FILE_BYTES - strToU8(plan).length)}</gpx>\n`;

@@ -22,7 +22,7 @@ function shapingPoints(leg: Leg): Point[] {
 
 export function exportTrip(
   { trip, stops, lodgings }: TripContent,
-  { legs, closures }: Itinerary,
+  { legs, closures, skipped }: Itinerary,
 ): Promise<void> {
   const roads = legs.filter(leg => leg.onRoad).map(leg => leg.parts.flatMap(partLine));
   return shareFile({
@@ -31,6 +31,7 @@ export function exportTrip(
     text: writeGpx({
       name: trip.name,
       stops: routeStops(stops),
+      skipped,
       legs: legs.map(leg => ({ way: leg.way, shaping: shapingPoints(leg) })),
       closures,
       roads,

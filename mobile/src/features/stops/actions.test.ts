@@ -7,6 +7,7 @@ import { describeFailure, useFeedback } from '../../components/ui/feedback';
 import { attachLibrary, editRecords, useLibrary } from '../../data/library';
 import { closeWorkspace, openWorkspace } from '../../data/workspace';
 import { i18n } from '../../i18n';
+import { createTrip } from '../trips';
 import { addStop, changeTrip, reachStop, removeStop, skipStop, updateStop } from './actions';
 
 afterEach(closeWorkspace);
@@ -100,6 +101,21 @@ test('a skipped stop keeps its place among new ones, and Undo puts it back on th
   expect([route(), content().stops[1].skippedOn]).toEqual(['ACDE', localDay()]);
   await undo();
   expect(route()).toBe('ABCDE');
+});
+
+test('imported skipped stops are listed where they stood', async () => {
+  await openWorkspace(randomUUID(), [attachLibrary]);
+  const { id } = await createTrip({
+    trip: { name: 'Pampa', vehicleType: 'car' },
+    stops: ['B', 'E'].map(place),
+    skippedStops: Object.entries({ A: 0, C: 1, D: 1, F: 9 }).map(([name, beforeIndex]) => ({
+      ...place(name),
+      beforeIndex,
+    })),
+  });
+  const { stops } = useLibrary.getState()[id];
+  const names = list => list.map(stop => stop.name).join('');
+  expect([names(stops), names(routeStops(stops))]).toEqual(['ABCDEF', 'BE']);
 });
 
 test('one Undo takes back a bed with its stop, or a second choice of bed', async () => {

@@ -7,7 +7,12 @@ import {
   type Stop,
   type Trip,
 } from '@sulear/core/records';
-import type { ImportedClosure, ImportedLodging, ImportedStop } from '@sulear/core/route-file';
+import type {
+  ImportedClosure,
+  ImportedLodging,
+  ImportedSkippedStop,
+  ImportedStop,
+} from '@sulear/core/route-file';
 import { attempt, confirm, showToast } from '../../components/ui/feedback';
 import { editRecords, useDeletedTrips, useLibrary, type TripContent } from '../../data/library';
 import { i18n } from '../../i18n';
@@ -19,6 +24,7 @@ const FREE_TRIPS = 1;
 export interface NewTrip {
   trip: BodyInputOf<'trip'>;
   stops?: (Omit<BodyInputOf<'stop'>, 'tripId' | 'order' | 'way'> & Pick<ImportedStop, 'way'>)[];
+  skippedStops?: ImportedSkippedStop[];
   lodgings?: ImportedLodging[];
   closures?: ImportedClosure[];
 }
@@ -31,6 +37,7 @@ async function hasRoomForTrip(): Promise<boolean> {
 export async function createTrip({
   trip,
   stops = [],
+  skippedStops = [],
   lodgings = [],
   closures = [],
 }: NewTrip): Promise<Trip | null> {
@@ -51,6 +58,10 @@ export async function createTrip({
         way: way && next && { ...way, nextStopId: next.id },
       });
     }
+    skippedStops.forEach(({ beforeIndex, ...stop }, turn) => {
+      const order = Math.min(beforeIndex, stops.length) * ORDER_GAP + turn + 1;
+      edit.create('stop', { ...stop, tripId, order, skipped: true });
+    });
     closures.forEach(closure => edit.create('closure', { ...closure, tripId }));
     for (const lodging of lodgings) {
       edit.create('lodging', { ...lodging, tripId, stopId: saved[lodging.stopIndex ?? -1]?.id });

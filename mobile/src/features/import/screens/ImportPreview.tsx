@@ -22,10 +22,11 @@ export function ImportPreview({ route }: ImportPreviewProps): ReactNode {
   const form = useSchemaForm(schema, { name: route.name, vehicleType: 'car' });
 
   async function save(values: z.output<typeof schema>): Promise<void> {
-    const { format, trackKm, stops, lodgings, closures } = route;
+    const { format, trackKm, stops, skippedStops, lodgings, closures } = route;
     const created = await createTrip({
       trip: { ...values, source: format, trackKm },
       stops,
+      skippedStops,
       lodgings,
       closures,
     });
