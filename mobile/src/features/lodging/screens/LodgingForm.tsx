@@ -17,6 +17,7 @@ import { MoneyFields, RateField, ValueInReais } from '../../money';
 import type { TripView } from '../../trips';
 import { addLodging, addLodgingForNight, deleteLodging, updateLodging } from '../actions';
 import {
+  addedForOf,
   entryText,
   findStop,
   isNear,
@@ -61,7 +62,8 @@ export function LodgingForm({
       await updateLodging(entry, { ...rest, ...point, ...money });
     } else {
       const { point, money, ...rest } = values;
-      const body = { ...rest, ...point, ...money, tripId: trip.id };
+      const addedFor = addedForOf(itinerary, values);
+      const body = { ...rest, ...point, ...money, tripId: trip.id, addedFor };
       const isForNight = night && !body.stopId && isNear(night, point);
       await (isForNight
         ? addLodgingForNight({ content, itinerary }, night, body)
