@@ -170,7 +170,7 @@ test('ten days from Curitiba to Uyuni, with no signal and the app never closed',
   await phone.tap(/^Paso de Jama/);
   await page.getByTestId('papers').getByRole('checkbox').first().click();
   await phone.tap('Back');
-  await homeSays(`${pending - 1} papers pending`);
+  await homeSays(`${pending - 1} papers pending`, `Vehicle ${Math.round(100 / pending)}%`);
   expect(await phone.accessibilityFaults()).toEqual([]);
   await page.setViewportSize({ width: 320, height: 568 });
   const button = await phone.control('Add expense').boundingBox();

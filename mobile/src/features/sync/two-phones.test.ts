@@ -147,9 +147,8 @@ describe.each([
   });
 
   test('a paper ticked at the border on A is ticked in the set that B adds later', async () => {
-    await on(a, ({ checklist }) =>
-      tickPaper(tripId, entryPapers('CL', 'car', checklist, 1)[0], true),
-    );
+    const papers = entryPapers('CL', 'car', [], 1);
+    await on(a, () => tickPaper(tripId, papers[0], papers, true));
     await on(b, () => addSuggestions(tripId, listed => borderSuggestions('CL', 'car', listed)));
     const { checklist } = await synced();
     expect(checklist).toHaveLength(10);

@@ -46,12 +46,15 @@ export function tickChecklistItem(id: string, done: boolean): Promise<ChecklistI
   );
 }
 
-/** A paper that is ticked at its border joins the checklist, if it is not there yet. */
+/** An unlisted paper brings all of its border's to the checklist, which would else read as ready. */
 export async function tickPaper(
   tripId: string,
-  { item, suggestion }: EntryPaper,
+  { key, item }: EntryPaper,
+  papers: EntryPaper[],
   done: boolean,
 ): Promise<ChecklistItem> {
-  const [listed] = item ? [item] : await addSuggestions(tripId, () => [suggestion!]);
+  const unlisted = papers.flatMap(paper => (paper.item ? [] : paper.suggestion!));
+  const listed =
+    item ?? (await addSuggestions(tripId, () => unlisted)).find(added => added.suggestion === key);
   return tickChecklistItem(listed!.id, done);
 }

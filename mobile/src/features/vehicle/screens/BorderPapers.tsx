@@ -75,7 +75,7 @@ export function BorderPapers({
               }
               detail={paper.everyEntry ? t('vehicle.everyEntry') : undefined}
               checked={paper.item?.done ?? false}
-              onChange={done => attempt(tickPaper(trip.id, paper, done))}
+              onChange={done => attempt(tickPaper(trip.id, paper, papers, done))}
             />
           ))}
       </Column>
