@@ -138,3 +138,10 @@ test('what the server is asked is the same wherever the traveller is on a drive'
   );
   expect(others).toEqual([first, first, first]);
 });
+
+test('the beds of the town where today ends are not folded away from one who looks for a bed', () => {
+  const view = along([0, 99.5], { fields: { startDate: TODAY } });
+  const ahead = look(beside(20), { saved: PLACES, view });
+  const hotels = filter => ahead.lines(filter).filter(line => line.startsWith('Hotel')).length;
+  expect([hotels('sleep'), hotels('all')]).toEqual([4, 0]);
+});

@@ -1,6 +1,7 @@
 import type { PlaceKind } from '../contract/index.ts';
 import { straightLineKm } from '../geo/index.ts';
 import {
+  dayOn,
   drivenKmOn,
   groupBy,
   heightAt,
@@ -34,7 +35,7 @@ const SERVICES_OF = {
 export type Need = keyof typeof SERVICES_OF;
 export type AheadFilter = 'all' | 'towns' | Need;
 
-/** A town with more services than this is one row, which opens to them. */
+/** A town with more services than this is one row, which opens to them. Tonight's beds never fold. */
 const MOST_UNFOLDED = 3;
 const SAME_SPOT_KM = 0.005;
 const STOP_IN_TOWN_KM = { anyName: 1, sameName: 25 };
@@ -230,6 +231,12 @@ export function outlookOf(
     }
   }
 
+  const tonight = dayOn(itinerary, today)?.to;
+  const endsToday = (row: TownRow | StopRow): boolean =>
+    row.kind === 'stop'
+      ? row.stop === tonight
+      : tonight?.kind === 'night' && tonight.town?.name === row.place.name;
+
   function rows(filter: AheadFilter): RowAhead[] {
     const showsTowns = filter === 'all' || filter === 'towns';
     const wanted = showsTowns ? services : services.filter(row => serves(row, filter));
@@ -247,8 +254,11 @@ export function outlookOf(
     const loose: ServiceRow[] = [];
     const byTown = groupBy(wanted, ({ place }) => place.isInTown && placeKey(place.town!));
     for (const [key, own] of byTown) {
-      const isFolded = Boolean(key) && (filter === 'towns' || own.length > MOST_UNFOLDED);
       const holder = key && holderOf({ ...own[0]!, place: own[0]!.place.town! });
+      const isFolded = holder
+        ? filter === 'towns' ||
+          (own.length > MOST_UNFOLDED && !(filter === 'sleep' && endsToday(holder)))
+        : false;
       if (holder && (holders.has(holder.key) || (isFolded && filter !== 'towns'))) {
         holders.set(holder.key, {
           ...holder,
