@@ -4,9 +4,9 @@ import { StopPins } from './stop-pins';
 // 455 points wide.
 const VIEW = { zoom: 5, bounds: [-70, -40, -60, -30] };
 
-function pinsAt(lons, reachedCount = 0) {
+function pinsAt(lons, reachedCount = 0, name = 'Halt') {
   const stops = lons.map((lon, index) => ({
-    stop: { id: String(index), name: 'Halt', lat: -35, lon },
+    stop: { id: String(index), name, lat: -35, lon },
     index,
     reached: index < reachedCount,
   }));
@@ -23,6 +23,12 @@ test('a name keeps away from the edge that its pin is near', () => {
     'neither',
     'east',
   ]);
+});
+
+test('a long name is cut short', () => {
+  const labelOf = name => pinsAt([-65], 0, name)[0].name;
+  expect(labelOf('Campsite in Presidencia Roque Sáenz Peña')).toBe('Campsite in Presidencia…');
+  expect(labelOf('San Carlos de Bariloche')).toBe('San Carlos de Bariloche');
 });
 
 test('the start of a round trip is one pin, which becomes its end once the trip is under way', () => {

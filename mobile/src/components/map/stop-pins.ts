@@ -117,6 +117,19 @@ function mainFirst(stops: PlannedStop[]): PlannedStop[] {
   return oneVisitEach(stops).sort((a, b) => weigh(b) - weigh(a) || a.index - b.index);
 }
 
+/** About three lines, which the low map on Home has room for. */
+const LONGEST_LABEL = 24;
+
+function labelOf(name: string): string {
+  const letters = Array.from(name);
+  return letters.length > LONGEST_LABEL
+    ? `${letters
+        .slice(0, LONGEST_LABEL - 1)
+        .join('')
+        .trim()}…`
+    : name;
+}
+
 /** A trip's numbered pins. Those that would cover each other show as the main one of them. */
 export class StopPins {
   private readonly ranked: PlannedStop[];
@@ -137,11 +150,12 @@ export class StopPins {
   overlaysIn(view: MapView, coveredRight: number): Overlay[] {
     const pins = this.clusters.getClusters(WORLD, Math.floor(view.zoom)).map(({ properties }) => {
       const { stop, index, reached } = this.ranked[properties.rank]!;
+      const name = labelOf(stop.name);
       return pointFeature(stop, {
         ...properties,
         stopId: stop.id,
         number: index + 1,
-        name: properties.cluster ? `${stop.name}\u00a0+${properties.point_count - 1}` : stop.name,
+        name: properties.cluster ? `${name}\u00a0+${properties.point_count - 1}` : name,
         reached,
         edge: edgeNear(stop.lon, view, coveredRight),
       });

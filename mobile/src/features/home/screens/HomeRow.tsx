@@ -26,7 +26,7 @@ export function HomeRow({
   children,
 }: HomeRowProps): ReactNode {
   return (
-    <Row style={styles.row}>
+    <Row style={[styles.row, Boolean(children) && styles.withControl]}>
       <Touchable onPress={onPress} style={styles.link}>
         <Icon name={icon} size={20} />
         <Column grow>
@@ -46,5 +46,6 @@ export function HomeRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.xs, borderTopWidth: 1, borderColor: colors.hairline },
+  withControl: { paddingVertical: space.s },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, paddingVertical: 2 },
 });
