@@ -16,8 +16,8 @@ import { useFormat } from '../../../i18n/format';
 import { MoneyFields, RateField, ValueInReais } from '../../money';
 import type { TripView } from '../../trips';
 import { addLodging, addLodgingForNight, deleteLodging, updateLodging } from '../actions';
+import { addedForOf } from './entry-nights';
 import {
-  addedForOf,
   entryText,
   findStop,
   isNear,

@@ -1,7 +1,5 @@
-import { localDay } from '@sulear/core/calendar';
 import { straightLineKm } from '@sulear/core/geo';
 import {
-  openNights,
   pointOfHalt,
   STOP_REACH_KM,
   stopChoices,
@@ -21,8 +19,8 @@ import {
 import type { z } from 'zod';
 import { haltName } from '../../../components/trips/stop-name';
 import type { Format } from '../../../i18n/format';
-import { newId } from '../../../platform/ids';
 import { blankMoney, moneyText, publishedRate, typedMoney } from '../../money';
+import { nightsToOffer } from './entry-nights';
 
 const fields = lodgingBodySchema
   .pick({ type: true, name: true, nights: true, countryCode: true, stopId: true })
@@ -70,24 +68,6 @@ export function entryText(entry: Lodging, itinerary: Itinerary, format: Format):
     point: { lat, lon },
     money: moneyText({ amount: cost, currency, rateToBRL }, format),
   };
-}
-
-/** Those of a halt that are still to come and have no entry, or else one. */
-export function nightsToOffer(itinerary: Itinerary, at: Halt | undefined): number {
-  return (at?.kind === 'stop' ? openNights(itinerary, localDay()).get(at) : at?.nights) ?? 1;
-}
-
-/** A stop's entries count from its first night. One for the nights that are left must name today. */
-export function addedForOf(
-  itinerary: Itinerary,
-  { stopId, point, nights }: Pick<LodgingValues, 'stopId' | 'point' | 'nights'>,
-): string | null {
-  const today = localDay();
-  const stop = findStop(itinerary, stopId) ?? stopChoices(itinerary, point)[0];
-  const isMidStay = stop?.date && stop.date < today;
-  return isMidStay && nights > 0 && nights <= (openNights(itinerary, today).get(stop) ?? 0)
-    ? `${today} ${newId()}`
-    : null;
 }
 
 /** At a stop or a town on the road, this can be saved as it stands. */

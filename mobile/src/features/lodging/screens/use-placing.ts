@@ -10,7 +10,8 @@ import { stopName } from '../../../components/trips/stop-name';
 import { confirm } from '../../../components/ui/feedback';
 import { useFormat } from '../../../i18n/format';
 import type { PickedPlace } from '../../places';
-import { findStop, isNear, newEntryText, nightsToOffer, type TypedLodging } from './lodging-schema';
+import { nightsToOffer } from './entry-nights';
+import { findStop, isNear, newEntryText, type TypedLodging } from './lodging-schema';
 
 type Suggestible = 'name' | 'type' | 'nights' | 'money.currency';
 

@@ -2,7 +2,7 @@ import { addDays, localDay } from '@sulear/core/calendar';
 import { expect, test } from 'vitest';
 import { makeLodging } from '../../../../../core/src/itinerary/testing/trips.ts';
 import { along } from '../../../../../core/src/itinerary/testing/views.ts';
-import { addedForOf, nightsToOffer } from './lodging-schema';
+import { addedForOf, nightsToOffer } from './entry-nights';
 
 const reachedOn = addDays(localDay(), -3);
 const fourthOfFiveNights = (lodgings = []) =>
