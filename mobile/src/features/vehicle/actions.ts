@@ -49,12 +49,12 @@ export function tickChecklistItem(id: string, done: boolean): Promise<ChecklistI
 /** An unlisted paper brings all of its border's to the checklist, which would else read as ready. */
 export async function tickPaper(
   tripId: string,
-  { key, item }: EntryPaper,
+  { item, suggestion }: EntryPaper,
   papers: EntryPaper[],
   done: boolean,
 ): Promise<ChecklistItem> {
   const unlisted = papers.flatMap(paper => (paper.item ? [] : paper.suggestion!));
   const listed =
-    item ?? (await addSuggestions(tripId, () => unlisted)).find(added => added.suggestion === key);
+    item ?? (await addSuggestions(tripId, () => unlisted))[unlisted.indexOf(suggestion!)];
   return tickChecklistItem(listed!.id, done);
 }
