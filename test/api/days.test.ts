@@ -40,14 +40,17 @@ describe.skipIf(!hasGeo || !hasShared)('days on the roads of South America', () 
   afterAll(() => api?.stop());
 
   async function routed(content) {
-    for (const { key, from, to } of wantedPairs(content.trip, content.stops)) {
-      if (!answers.has(key)) {
-        const pairs = [{ from, to }];
-        const { body } = await traveller.post('/routes/legs', { vehicle: 'car', pairs });
-        answers.set(key, body.legs[0]);
-      }
+    const pair = wantedPairs(content.trip, content.stops, answers).find(
+      ({ key }) => !answers.has(key),
+    );
+    if (!pair) {
+      return viewOf(content, answers);
     }
-    return viewOf(content, answers);
+    const { key, from, to, via } = pair;
+    const pairs = [{ from, to, via }];
+    const { body } = await traveller.post('/routes/legs', { vehicle: 'car', pairs });
+    answers.set(key, body.legs[0]);
+    return routed(content);
   }
 
   const tripOver = (stops, dailyDrivingHours) =>
@@ -83,6 +86,19 @@ describe.skipIf(!hasGeo || !hasShared)('days on the roads of South America', () 
     const view = await tripThrough(['Sucre, Bolivia', 'Corumbá']);
     expect(view.itinerary.totals.days).toBe(2);
     expect((await takeEveryOffer(view))[0]).toBeGreaterThan(0);
+  });
+
+  it('Porto Velho to Corumbá stays in Brazil, whichever town is slept in', async () => {
+    const view = await tripThrough(['Porto Velho', 'Corumbá']);
+    const countries = new Set();
+    for (const night of view.itinerary.legs[0].roadNights) {
+      const { own, others } = offersFor(view, night);
+      for (const offer of [own ?? [], others].flat()) {
+        const { itinerary } = await routed(withChange(view.content, takeOffer(view, offer)));
+        itinerary.stretches.forEach(stretch => countries.add(stretch.countryCode));
+      }
+    }
+    expect([...countries]).toEqual(['BR']);
   });
 
   it.each([

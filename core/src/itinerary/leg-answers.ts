@@ -2,6 +2,7 @@ import type { LegAnswer, RoadLeg } from '../contract/index.ts';
 import type { ChosenWay, Closure, Point, Stop } from '../records/index.ts';
 import { closuresBinding, closuresOn, distinctClosures } from './closures.ts';
 import { roadCourse } from './course.ts';
+import { viaOfFormerRoad } from './former-roads.ts';
 import { legKey, type LegOptions, type RoutingOptions } from './leg-key.ts';
 import { legWays } from './leg-ways.ts';
 import { routeStops } from './stop-order.ts';
@@ -91,10 +92,14 @@ export function findLegAnswers(
 ): LegAnswers[] {
   return legWays(stops).map((way, index) => {
     const options = { vehicleType, avoid: way?.avoid ?? avoid, via: way?.via };
-    const open = pairOf(stops[index]!, stops[index + 1]!, options);
+    const [from, to] = [stops[index]!, stops[index + 1]!];
+    const usual = pairOf(from, to, options);
+    const via = way ? null : viaOfFormerRoad([from, to], usual.key, answers.get(usual.key));
+    const held = via && pairOf(from, to, { ...options, via });
+    const open = held && (answers.get(held.key)?.state ?? 'ok') === 'ok' ? held : usual;
     const binding = closuresBinding(closures, stops, index);
     const { pairs, answer, road, goesRound } = followAnswers(open, answers, binding);
-    return { way, pairs, answer, road, goesRound };
+    return { way, pairs: held ? [usual, held, ...pairs] : pairs, answer, road, goesRound };
   });
 }
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { offersFor, routeStops, takeOffer } from './index.ts';
+import { offersFor, routeStops, takeOffer, wantedPairs } from './index.ts';
 import { answersFor, part, south } from './testing/trips.ts';
 import {
   along,
@@ -113,4 +113,25 @@ test('a night behind offers nothing', () => {
   const view = withTowns(800, [400, 450]);
   const arrived = changed(view, editOf(view, 1, { reachedOn: '2027-02-02' }));
   expect(offersOn(arrived, 1)).toEqual({ own: null, others: [] });
+});
+
+test('a half that comes back through another country is asked for again, along the road it had', () => {
+  const { content } = sleepIn(withTowns(800, [400]), 1, 'km 400');
+  const stops = routeStops(content.stops);
+  const atHome = { parts: [part('AR', 400)] };
+  const abroad = { parts: [part('AR', 50), part('BO', 200), part('AR', 50)] };
+  const kept = answersFor(content.trip, stops, [atHome, atHome]);
+  expect(wantedPairs(content.trip, stops, kept)).toHaveLength(2);
+
+  const strayed = answersFor(content.trip, stops, [atHome, abroad]);
+  const [, usual, held] = wantedPairs(content.trip, stops, strayed);
+  expect(held.via.map(({ lat }) => lat)).toEqual(
+    [500, 600, 700].map(km => expect.closeTo(south(km).lat, 2)),
+  );
+  const countriesWith = answer =>
+    viewOf(content, new Map([...strayed, [held.key, answer]])).itinerary.stretches.map(
+      stretch => stretch.countryCode,
+    );
+  expect(countriesWith(kept.get(usual.key))).toEqual(['AR']);
+  expect(countriesWith({ state: 'noRoad' })).toEqual(['AR', 'BO', 'AR']);
 });

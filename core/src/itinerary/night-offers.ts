@@ -12,6 +12,7 @@ import {
 } from './choose-nights.ts';
 import { minutesAt } from './course.ts';
 import { habitsOf, straightKmThrough } from './drives.ts';
+import { formerRoadsOf } from './former-roads.ts';
 import { drivenKmOn } from './legs.ts';
 import { isFoundBed, placesAlong } from './night-places.ts';
 import { isWayside } from './stop-places.ts';
@@ -184,9 +185,11 @@ export function takeOffer(view: TripView, offer: NightOffer): TripChange {
     return { stops: [{ id, nights: 1, ...stay }], amendedStops: heldBefore(id) };
   }
   const { name, lat, lon, kind: placeKind = 'town' } = town;
+  const formerRoads = formerRoadsOf(leg, town, offer.atKm, view.content.trip.vehicleType);
+  const addedFor = nightKey(view, night);
   const { id, newStop, amendedStops } = addNightStop(
     view.content,
-    { name, lat, lon, countryCode, placeKind, addedFor: nightKey(view, night), ...stay },
+    { name, lat, lon, countryCode, placeKind, formerRoads, addedFor, ...stay },
     leg.to.index,
   );
   return { newStop, amendedStops: [...amendedStops, ...heldBefore(id)] };

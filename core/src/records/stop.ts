@@ -51,6 +51,15 @@ const heldDriveSchema = z.object({
 });
 export type HeldDrive = z.infer<typeof heldDriveSchema>;
 
+/** The road on one side of a town when it was picked for a night. */
+const formerRoadSchema = z.object({
+  /** Of the leg that it became. It lapses once an end moves, or the trip avoids something else. */
+  key: text(1, 200),
+  countries: z.array(countryCodeSchema),
+  via: viaSchema,
+});
+export type FormerRoad = z.infer<typeof formerRoadSchema>;
+
 /** Names the night that a stop or an entry was added for, so that two phones make one record. */
 export const addedForSchema = text(1, 120).nullable().default(null);
 
@@ -83,6 +92,7 @@ export const stopBodySchema = pointSchema.extend({
   /** The day on which the traveller chose to sleep here that very night. */
   expectedOn: calendarDaySchema.nullable().default(null),
   drive: heldDriveSchema.nullable().default(null),
+  formerRoads: z.array(formerRoadSchema).max(2).nullable().default(null),
   addedFor: addedForSchema,
 });
 

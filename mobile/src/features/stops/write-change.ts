@@ -38,7 +38,12 @@ export function writeChange(edit: RecordEdit, content: TripContent, change: Trip
     }
   }
   for (const [kind, body, list, chosen] of [
-    ['stop', change.newStop, 'stops', ['name', 'lat', 'order', 'placeKind', 'drive']],
+    [
+      'stop',
+      change.newStop,
+      'stops',
+      ['name', 'lat', 'order', 'placeKind', 'drive', 'formerRoads'],
+    ],
     ['lodging', change.newLodging, 'lodgings', ['name', 'lat', 'type', 'stopId']],
   ] as const) {
     if (body) {
