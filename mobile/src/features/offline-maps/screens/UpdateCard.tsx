@@ -43,7 +43,9 @@ export function UpdateCard(): ReactNode {
         return facts(
           size,
           t(
-            `offlineMaps.update.${regions.some(({ places }) => places.length > 0) ? 'addsRoads' : 'newer'}`,
+            regions.some(({ places }) => places.length > 0)
+              ? 'offlineMaps.update.addsRoads'
+              : 'offlineMaps.update.newer',
           ),
         );
     }
