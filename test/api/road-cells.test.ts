@@ -21,6 +21,8 @@ const SANTIAGO = { lat: -33.4489, lon: -70.6693 };
 const MALARGUE = { lat: -35.4752, lon: -69.5853 };
 const TALCA = { lat: -35.4264, lon: -71.6554 };
 const SAO_PAULO = { lat: -23.5505, lon: -46.6333 };
+const SAN_PEDRO = { lat: -22.911, lon: -68.2 };
+const UYUNI = { lat: -20.46, lon: -66.825 };
 const USHUAIA = { lat: -54.8019, lon: -68.303 };
 
 const marks = (leg, kind) => leg.marks.filter(mark => mark.kind === kind);
@@ -69,6 +71,14 @@ describe('the sample roads on the phone', () => {
     expect(errorOf(phone.durationMin, server.durationMin)).toBeLessThan(0.03);
     expect(Math.abs(topOf(phone) - topOf(server))).toBeLessThan(50);
     expect(phone.build).toBeNull();
+  });
+
+  it('take as long as the server on gravel', async () => {
+    const pair = { from: SAN_PEDRO, to: UYUNI };
+    const [server, phone] = await Promise.all([map.server(pair), map.phone().route(byCar(pair))]);
+    const gravel = server.spans.filter(span => span.surface === 'unpaved');
+    expect(sumBy(gravel, span => span.toKm - span.fromKm)).toBeGreaterThan(150);
+    expect(errorOf(phone.durationMin, server.durationMin)).toBeLessThan(0.03);
   });
 
   it("give a point the server's country", async () => {

@@ -43,7 +43,8 @@ export function* chainsOf(
     };
     const { ref, surface, offGround } = natureOf(tags, facts);
     const rank = levelOf(edge.tile.id);
-    return { kind: { ref, surface, rank, roughness, toll, track, access }, offGround };
+    const hasLimit = surface === 'unpaved' && edge.hasLimit;
+    return { kind: { ref, surface, rank, roughness, toll, track, hasLimit, access }, offGround };
   }
 
   function goesStraightOn({ node }: Crossroads, saved: GraphEdge[]): boolean {

@@ -207,6 +207,9 @@ export class GraphEdge {
   get wayId(): number {
     return this.tile.bytes.readUInt32LE(this.infoAt) + this.tile.bits(this.infoAt, 56, 8) * 2 ** 32;
   }
+  get hasLimit(): boolean {
+    return this.tile.bits(this.infoAt, 48, 8) > 0;
+  }
   private get infoAt(): number {
     const offset = this.tile.bits(this.at, 64, 25) + (this.tile.bits(this.at, 253, 1) << 25);
     return this.tile.bytes.readUInt32LE(HEADER_AT.edgeInfo) + offset;

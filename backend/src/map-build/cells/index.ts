@@ -26,7 +26,7 @@ import { chainsOf } from './chains.ts';
 import { chooseLesserRoads } from './lesser-roads.ts';
 import { RoadGraph } from './road-graph.ts';
 
-const VERSION = '-v1';
+const VERSION = '-v2';
 const SOURCES = [graphPart, placesPart, factsPart];
 const JOINED_KINDS: PlaceKind[] = ['city', 'town', 'village', 'park', 'sight', 'pass', 'campsite'];
 const MOST_EDGES_IN_MEMORY = 50_000;

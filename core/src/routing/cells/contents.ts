@@ -17,6 +17,8 @@ export interface RoadKind {
   roughness: number;
   toll: boolean;
   track: boolean;
+  /** Gravel with a mapped speed limit, which is timed differently from other gravel. */
+  hasLimit: boolean;
   /** The bits of ACCESS. */
   access: number;
 }
@@ -93,6 +95,7 @@ export type RoadRow = [
   roughness: number,
   toll: boolean,
   track: boolean,
+  hasLimit: boolean,
   access: number,
 ];
 

@@ -70,8 +70,9 @@ type Columns = [Column, Column, Column, Column, Column, Column, Column, Column, 
 const EDGES_PER_STEP = 1024;
 
 function roadOf(row: RoadRow): RoadKind {
-  const [countryCode, ref, surface, rank, kmPerHour, roughness, toll, track, access] = row;
-  return { countryCode, ref, surface, rank, kmPerHour, roughness, toll, track, access };
+  const [countryCode, ref, surface, rank, kmPerHour, roughness, toll, track, hasLimit, access] =
+    row;
+  return { countryCode, ref, surface, rank, kmPerHour, roughness, toll, track, hasLimit, access };
 }
 
 export function* readGraph({ text, columns }: Section<'graph'>, cell: CellId): Steps<Graph> {

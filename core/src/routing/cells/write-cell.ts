@@ -135,8 +135,9 @@ function writeRoads(
 }
 
 function rowOf(road: RoadKind): RoadRow {
-  const { countryCode, ref, surface, rank, kmPerHour, roughness, toll, track, access } = road;
-  return [countryCode, ref, surface, rank, kmPerHour, roughness, toll, track, access];
+  const { countryCode, ref, surface, rank, kmPerHour, roughness, toll, track, hasLimit, access } =
+    road;
+  return [countryCode, ref, surface, rank, kmPerHour, roughness, toll, track, hasLimit, access];
 }
 
 function marksOf({ isBorderPost, booth, gate }: Junction, meeting: CellEdge[]): number {

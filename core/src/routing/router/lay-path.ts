@@ -100,13 +100,13 @@ export class PathLayer {
   }
 
   private addFacts(graph: Graph, { edge, from, to }: Move, km: number): void {
-    const { countryCode, ref, surface, kmPerHour } = graph.roads[graph.kinds[edge]!]!;
+    const { countryCode, ref, surface, kmPerHour, hasLimit } = graph.roads[graph.kinds[edge]!]!;
     const fromKm = this.lengthKm;
     const toKm = fromKm + km;
     const boardings = surface === 'ferry' ? shareOfEnds(graph, edge, MARK.quay) : 0;
     const minutes =
       (km / kmPerHour) * 60 + (boardings * Math.abs(to - from) * BOARDING_SECONDS) / 60;
-    this.edges.push({ fromKm, toKm, minutes, surface, ref });
+    this.edges.push({ fromKm, toKm, minutes, surface, ref, hasLimit });
 
     const run = this.countries.at(-1);
     if (countryCode && countryCode !== run?.countryCode) {

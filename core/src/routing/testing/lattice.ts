@@ -21,7 +21,7 @@ export function road(from, to, { winding = 1.1, ...kind } = {}) {
     metres: kmBetween(positionOf(from), positionOf(to)) * winding * 1000,
     kind: {
       ...{ countryCode: 'AR', ref: null, surface: 'paved', rank: 0, kmPerHour: 80 },
-      ...{ roughness: 0, toll: false, track: false, access: 15, ...kind },
+      ...{ roughness: 0, toll: false, track: false, hasLimit: false, access: 15, ...kind },
     },
   };
 }
