@@ -88,6 +88,7 @@ test('a stay is paid late or in two parts, and all goes out as a Brazilian CSV',
   await phone.seeNo('Anotar o restante');
 
   await phone.tap('Custos');
+  await phone.tap('Gastos');
   await phone.text(/^Gastos$/).click();
   const [file] = await Promise.all([
     phone.page.waitForEvent('download'),
