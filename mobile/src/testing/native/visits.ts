@@ -143,7 +143,7 @@ export const VISITS: Record<string, Visit[]> = {
   Forecast: ofBothTrips(),
   CategoryEstimate: [
     ...ofBothTrips('Chile', { category: 'food' }),
-    ...ofBothTrips('Vehicles', { category: 'tolls' }),
+    ...ofBothTrips(translated('figures.vehicles'), { category: 'tolls' }),
   ],
   Figure: [ofTrip('Chile', () => ({ figure: 'toll', countryCode: 'CL' }))],
   PlannedCost: ofBothTrips(),
