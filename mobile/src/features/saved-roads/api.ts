@@ -22,6 +22,8 @@ export async function fetchCell(
   const bytes = await request(z.instanceof(Uint8Array), {
     url: `/map/cells/${build}/${cell}`,
     params: attempt > 1 ? { again: Date.now() } : undefined,
+    // Cells are open, like tiles. A token would tie them to the account, and cost a browser a preflight each.
+    headers: { Authorization: false },
     signal,
     timeout: CELL_TIMEOUT_MS,
     responseType: 'arraybuffer',

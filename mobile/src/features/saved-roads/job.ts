@@ -9,7 +9,7 @@ import { fetchCell } from './api';
 import {
   deleteCell,
   deleteOtherBuilds,
-  insertCell,
+  insertCells,
   selectCell,
   selectStoredCells,
 } from './queries';
@@ -66,24 +66,35 @@ const fetchLacking: typeof saveCells = async (build, cells, signal, onProgress) 
   const stored = await selectStoredCells(db, build);
   const lacking = [...cells].filter(cell => !stored.has(cell));
   const failures: unknown[] = [];
+  const arrived: [CellId, Uint8Array][] = [];
   let done = 0;
 
-  async function save(cell: CellId): Promise<void> {
-    const bytes = await fetchCell(build, cell, signal);
-    // Its maps may just have been deleted.
+  // After a failure no more are begun, and those on their way are kept.
+  async function fetchOne(cell: CellId): Promise<void> {
+    if (failures.length === 0) {
+      arrived.push([cell, await fetchCell(build, cell, signal)]);
+    }
+  }
+
+  // A commit costs more than a cell, so all that came during one write share the next.
+  async function storeArrived(): Promise<void> {
+    const batch = arrived.splice(0);
+    // Their maps may just have been deleted.
     if (signal.aborted) {
       throw new Error('The download was stopped.');
     }
-    await insertCell(db, build, cell, bytes);
-    onProgress?.(++done / lacking.length);
+    await insertCells(db, build, batch);
+    done += batch.length;
+    onProgress?.(done / lacking.length);
   }
 
-  // After a failure no more are begun, and those on their way are kept.
-  const inTurn = pLimit(CELLS_AT_ONCE);
+  const fail = (error: unknown): void => void failures.push(error);
+  const [fetching, storing] = [pLimit(CELLS_AT_ONCE), pLimit(1)];
   await Promise.all(
-    lacking.map(cell =>
-      inTurn(async () => failures.length === 0 && save(cell).catch(error => failures.push(error))),
-    ),
+    lacking.map(async cell => {
+      await fetching(() => fetchOne(cell).catch(fail));
+      await storing(() => storeArrived().catch(fail));
+    }),
   );
   if (failures.length > 0) {
     throw failures[0];

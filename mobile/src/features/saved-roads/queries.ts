@@ -17,18 +17,17 @@ export async function selectCell(db: Sqlite, build: string, cell: CellId): Promi
   return row ? new Uint8Array(row.bytes) : new Uint8Array();
 }
 
-export function insertCell(
+export function insertCells(
   db: Sqlite,
   build: string,
-  cell: CellId,
-  bytes: Uint8Array,
+  cells: [CellId, Uint8Array][],
 ): Promise<void> {
-  return db.write([
-    [
+  return db.write(
+    cells.map(([cell, bytes]) => [
       'INSERT OR REPLACE INTO road_cells (build, cell, bytes) VALUES (?, ?, ?)',
       [build, cell, bytes],
-    ],
-  ]);
+    ]),
+  );
 }
 
 export function deleteCell(db: Sqlite, build: string, cell: CellId): Promise<void> {
