@@ -8,4 +8,4 @@ export { OfflineMapsButton } from './screens/OfflineMapsButton';
 export { OfflineMapsScreen } from './screens/OfflineMapsScreen';
 export { SavedMapsRow } from './screens/SavedMapsRow';
 export { SavedMapsScreen } from './screens/SavedMapsScreen';
-export { useSavedScenery } from './screens/use-saved-scenery';
+export { useSavedScenery, useSceneryInSight } from './screens/use-saved-scenery';

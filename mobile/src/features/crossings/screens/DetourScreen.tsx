@@ -14,6 +14,7 @@ import { Text } from '../../../components/ui/Text';
 import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { radius, space } from '../../../theme';
 import { useClosurePreview } from '../../legs';
+import { useSceneryInSight } from '../../offline-maps';
 import { showTrip, tripScreen, type TripView } from '../../trips';
 import { closeWithUndo, type ClosedSpot } from '../actions';
 import { closureName } from '../crossing-words';
@@ -38,6 +39,7 @@ function Detour({ content, itinerary, spot }: DetourProps): ReactNode {
     const legs = preview?.rerouted ?? [];
     return { legs, stops: legs.flatMap(leg => [leg.from, leg.to]) };
   }, [preview]);
+  const { underlay, onView } = useSceneryInSight();
   const found = detour.legs.length > 0;
 
   async function close(): Promise<void> {
@@ -62,7 +64,7 @@ function Detour({ content, itinerary, spot }: DetourProps): ReactNode {
         {preview && found && (
           <DetourCost preview={preview} itinerary={itinerary}>
             <View style={[styles.map, { height: height * MAP_SHARE }]}>
-              <TripMap itinerary={detour} spot={spot} />
+              <TripMap itinerary={detour} spot={spot} underlays={[underlay]} onView={onView} />
             </View>
           </DetourCost>
         )}

@@ -26,6 +26,7 @@ import { Row } from '../../../components/ui/Row';
 import { TextLink } from '../../../components/ui/TextLink';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { size, space } from '../../../theme';
+import { useSceneryInSight } from '../../offline-maps';
 import type { TripView } from '../../trips';
 import { useFillUps } from '../fuel';
 import { AlongTheWay } from './AlongTheWay';
@@ -88,6 +89,7 @@ export function RoadDetail({
     () => (pickedKm === null ? null : pointOnCourse(course, pickedKm)),
     [course, pickedKm],
   );
+  const scenery = useSceneryInSight();
   const facts = factsOf(course);
   const unanswered = slices.find(({ leg }) => leg.approximate)?.leg;
 
@@ -106,12 +108,13 @@ export function RoadDetail({
       <TripMap
         {...map}
         itinerary={route}
-        underlays={[...(map?.underlays ?? []), drawnGaps.bands]}
+        underlays={[scenery.underlay, ...(map?.underlays ?? []), drawnGaps.bands]}
         overlays={[...(map?.overlays ?? []), drawnGaps.ends]}
         covered={{ top, bottom }}
         focus={focus}
         spot={spot}
         onFocus={setFocus}
+        onView={scenery.onView}
         onPress={(point, features) => {
           setPicked(null);
           map?.onPress?.(point, features);

@@ -6,7 +6,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui/feedback';
 import { useNetwork } from '../../../data/network';
-import type { MapView } from '../../../platform/map/types';
+import type { MapView, Overlay } from '../../../platform/map/types';
 import { useSavedRoads } from '../../saved-roads';
 import type { MapContext, MapExtra } from '../../trips';
 import { readScenery, sightOf, type Scenery, type Sight } from '../saved-scenery';
@@ -16,12 +16,14 @@ import { serviceOverlay } from './service-overlay';
 
 const NOTHING: Scenery = { services: [], roads: [], towns: [] };
 
-/**
- * The saved fuel and campsites on the trip's map, and the saved roads and towns where it has no
- * tiles. A tap names a station or a campsite and, on the route, offers it.
- */
-export function useSavedScenery({ segment }: MapContext): MapExtra {
-  const { t } = useTranslation();
+interface SceneryInSight {
+  /** The saved roads and towns, where the map has no tiles. */
+  underlay: Overlay;
+  services: SavedPlace[];
+  onView: (view: MapView) => void;
+}
+
+export function useSceneryInSight(): SceneryInSight {
   const [sight, setSight] = useState<Sight | null>(null);
   const lacksTiles = useNetwork(({ online, weak }) => !online || weak);
   const roadsId = useSavedRoads(({ id }) => id);
@@ -35,13 +37,21 @@ export function useSavedScenery({ segment }: MapContext): MapExtra {
       gcTime: 0,
       structuralSharing: false,
     }).data ?? NOTHING;
-  const overlay = useMemo(() => serviceOverlay(services), [services]);
   const underlay = useMemo(() => savedRoadsOverlay(roads, towns), [roads, towns]);
 
   function onView(view: MapView): void {
     const next = sightOf(view);
     setSight(last => (isSameValue(last, next) ? last : next));
   }
+
+  return { underlay, services, onView };
+}
+
+/** The trip's map also has the fuel and campsites. A tap names one and, on the route, offers it. */
+export function useSavedScenery({ segment }: MapContext): MapExtra {
+  const { t } = useTranslation();
+  const { underlay, services, onView } = useSceneryInSight();
+  const overlay = useMemo(() => serviceOverlay(services), [services]);
 
   function placeAt(features: Feature[]): SavedPlace | undefined {
     const place = features.map(({ properties }) => services[properties?.service]).find(Boolean);

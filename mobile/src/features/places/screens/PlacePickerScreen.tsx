@@ -9,6 +9,7 @@ import { TripMap } from '../../../components/map/TripMap';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
 import { useBottomClearance } from '../../../components/ui/use-content-padding';
+import { useSceneryInSight } from '../../offline-maps';
 import { usePlaceRequest } from './pick-place';
 import { PlaceCard } from './PlaceCard';
 import { SearchPill, usePillClearance } from './SearchPill';
@@ -20,6 +21,7 @@ export function PlacePickerScreen(): ReactNode {
   const [focus, setFocus] = useState(around ? boxAround(around) : null);
   const [spot, setSpot] = useState<Place | Point | null>(null);
   const [cardCover, setCardCover] = useState(0);
+  const { underlay, onView } = useSceneryInSight();
   const covered = {
     top: usePillClearance(),
     bottom: Math.max(useBottomClearance(), spot ? cardCover : 0),
@@ -37,7 +39,9 @@ export function PlacePickerScreen(): ReactNode {
         covered={covered}
         focus={focus}
         spot={spot}
+        underlays={[underlay]}
         onFocus={setFocus}
+        onView={onView}
         onPress={point => setSpot(point)}
       />
       {spot && (
