@@ -1,4 +1,5 @@
 import { addDays } from '../calendar/index.ts';
+import { addDoubt } from './certainty.ts';
 import { minutesAt } from './course.ts';
 import { countedMinutes } from './leg-crossings.ts';
 import { addTravel } from './legs.ts';
@@ -58,6 +59,7 @@ function morningAt(halt: Halt, nights: number): Day {
     slices: [],
     stops: [],
     crossings: [],
+    approximate: false,
     atLeast: false,
     isLong: false,
     hasNight: false,
@@ -84,7 +86,7 @@ export function cutIntoDays(start: PlannedStop, legs: readonly Leg[]): Day[] {
       last.toKm = toKm;
     } else {
       day.slices.push({ leg, fromKm, toKm });
-      day.atLeast ||= leg.approximate !== null;
+      addDoubt(day, leg);
     }
   }
 

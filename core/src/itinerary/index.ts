@@ -1,3 +1,4 @@
+export { certaintyOf, isUnrouted } from './certainty.ts';
 export * from './crossings.ts';
 export {
   courseLine,

@@ -42,6 +42,17 @@ test('an unanswered leg is the straight line at 60 km/h, in the country where it
   expect(result.totals.atLeast).toBe(true);
 });
 
+test('a sum with a leg on saved roads is approximate, and only a straight line makes it a lower bound', () => {
+  const sums = stops => {
+    const answers = answersFor(trip, stops, [{ parts: [part('AR', 200), part('CL', 100)] }]);
+    answers.forEach(answer => (answer.fromSavedRoads = true));
+    const { totals, days, countries } = buildItinerary(trip, stops, answers, []);
+    return [totals, days.at(-1), countries.at(-1)];
+  };
+  expect(sums([a, b])).toMatchObject(Array(3).fill({ approximate: true, atLeast: false }));
+  expect(sums([a, b, c])).toMatchObject(Array(3).fill({ approximate: true, atLeast: true }));
+});
+
 test('a pin over 1 km from its road says how far', () => {
   const { legs } = itineraryOf(
     [a, b],

@@ -1,12 +1,13 @@
 import { straightLineKm, type Projection } from '../geo/index.ts';
 import type { CalendarDay, Point } from '../records/index.ts';
+import { certaintyOf } from './certainty.ts';
 import { NEAR_ROAD_KM, projectOnCourse } from './course.ts';
 import { canPass, drivenKmAt, drivenKmOn } from './legs.ts';
 import { leastBy, sumBy } from './lists.ts';
 import { wholeLeg } from './road-facts.ts';
 import { nextStopAfter } from './stop-order.ts';
 import { dayOn } from './today.ts';
-import type { Itinerary, Leg, PlannedStop, Slice } from './types.ts';
+import type { Certainty, Itinerary, Leg, PlannedStop, Slice } from './types.ts';
 
 /** Legs whose distances from a position differ by less are on one road. */
 const SAME_ROAD_KM = 0.2;
@@ -20,11 +21,9 @@ export interface Fix extends Point {
   trail?: [from: Point, to: Point];
 }
 
-export interface RoadAhead {
+export interface RoadAhead extends Certainty {
   stop: PlannedStop;
   stopKm: number;
-  /** An approximate leg is in `stopKm`. */
-  atLeast: boolean;
   /** Null when none is mapped on the known road ahead. */
   fuelKm: number | null;
   /** From here to the trip's end. */
@@ -116,7 +115,7 @@ export function roadAhead(
   return {
     stop,
     stopKm: Math.max(0, Math.round(sumBy(legs, each => each.km) - drivenKmAt(leg, atKm))),
-    atLeast: legs.some(each => each.approximate),
+    ...certaintyOf(legs),
     fuelKm: kmToFuel(slices),
     slices,
   };

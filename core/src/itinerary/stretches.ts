@@ -1,3 +1,4 @@
+import { addDoubt } from './certainty.ts';
 import { groupBy, sumBy } from './lists.ts';
 import type { CountryTotals, Leg, Part, PlannedStop, Stretch, Totals } from './types.ts';
 
@@ -11,6 +12,7 @@ function emptyStretch(countryCode: string | null): Stretch {
     minutes: 0,
     waitMinutes: 0,
     nights: 0,
+    approximate: false,
     atLeast: false,
     rows: [],
     stops: [],
@@ -31,7 +33,7 @@ function addPart(stretch: Stretch, part: Part): void {
   stretch.unknownKm += part.unknownKm;
   stretch.ferryKm += part.ferryKm;
   stretch.minutes += part.minutes;
-  stretch.atLeast ||= part.leg.approximate !== null;
+  addDoubt(stretch, part.leg);
 }
 
 function addNights(stretch: Stretch, leg: Leg, part: Part | null): void {
@@ -85,6 +87,7 @@ export function addUp(totals: readonly Totals[]): Totals {
     minutes: sumBy(totals, each => each.minutes),
     waitMinutes: sumBy(totals, each => each.waitMinutes),
     nights: sumBy(totals, each => each.nights),
+    approximate: totals.some(each => each.approximate),
     atLeast: totals.some(each => each.atLeast),
   };
 }

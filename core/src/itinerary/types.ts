@@ -25,11 +25,17 @@ export interface Travel {
   minutes: number;
 }
 
-export interface Totals extends Travel {
+/** How far a sum of legs can be trusted. */
+export interface Certainty {
+  /** An approximate leg is in it. */
+  approximate: boolean;
+  /** That leg does not follow saved roads either, so the true figure is likely higher. */
+  atLeast: boolean;
+}
+
+export interface Totals extends Travel, Certainty {
   waitMinutes: number;
   nights: number;
-  /** An approximate leg is in it. */
-  atLeast: boolean;
 }
 
 export interface Dated {
@@ -152,7 +158,7 @@ export interface RoadNight extends Stopover, NightPlace {
 /** Where a day begins or ends. */
 export type Halt = PlannedStop | RoadNight;
 
-export interface Day extends Dated, Travel {
+export interface Day extends Dated, Travel, Certainty {
   from: Halt;
   to: Halt;
   /** Its length of the route. None on a day of rest. */
@@ -161,8 +167,6 @@ export interface Day extends Dated, Travel {
   stops: PlannedStop[];
   crossings: Crossing[];
   waitMinutes: number;
-  /** An approximate leg is in it. */
-  atLeast: boolean;
   /** With its typed waits, it is over the daily limit. */
   isLong: boolean;
   /** False on the trip's last day. */

@@ -1,10 +1,11 @@
-import type { Dated, FuelGap, Totals, Travel } from '@sulear/core/itinerary';
+import type { Certainty, Dated, FuelGap, Totals, Travel } from '@sulear/core/itinerary';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './format';
 
 interface RouteWords {
   /** The figure, marked when it is only a lower bound. */
   atLeast(figure: string, isBound: boolean): string;
+  distance(km: number, certainty: Certainty): string;
   travel(totals: Totals): string;
   when(moment: Dated): string;
   wait(minutes: number): string | false;
@@ -29,10 +30,14 @@ export function useRouteWords(): RouteWords {
   const format = useFormat();
   const atLeast: RouteWords['atLeast'] = (figure, isBound) =>
     isBound ? t('routeWords.atLeast', { figure }) : figure;
+  const distance: RouteWords['distance'] = (km, certainty) =>
+    certainty.approximate && !certainty.atLeast
+      ? t('routeWords.approx', { km: format.km(km) })
+      : atLeast(format.km(km), certainty.atLeast);
   return {
     atLeast,
-    travel: totals =>
-      facts(atLeast(format.km(totals.km), totals.atLeast), format.duration(totals.minutes)),
+    distance,
+    travel: totals => facts(distance(totals.km, totals), format.duration(totals.minutes)),
     when: ({ date, day }) => (date ? format.day(date) : t('routeWords.day', { day })),
     wait: minutes =>
       minutes > 0 && unbroken(t('routeWords.wait', { time: format.duration(minutes) })),

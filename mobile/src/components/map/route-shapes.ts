@@ -3,6 +3,7 @@ import { onceEach, type Line } from '@sulear/core/geo';
 import {
   courseLine,
   courseOf,
+  isUnrouted,
   partLine,
   wholeLeg,
   type Course,
@@ -83,7 +84,7 @@ const knownStrokes = onceEach((): Record<string, Stroke[]> => ({}));
 export function strokesOf(route: Lengths): Stroke[] {
   return ('slices' in route ? route.slices : route.legs.map(wholeLeg)).flatMap(slice => {
     const { leg, fromKm, toKm } = slice;
-    const approximate = leg.approximate !== null && leg.approximate !== 'savedRoads';
+    const approximate = isUnrouted(leg);
     const key = `${fromKm} ${toKm} ${approximate}`;
     return (knownStrokes(leg.course)[key] ??= cutIntoStrokes(courseOf([slice]), approximate));
   });

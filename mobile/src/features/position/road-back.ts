@@ -1,4 +1,4 @@
-import type { PlannedStop, TripView } from '@sulear/core/itinerary';
+import type { RoadAhead, TripView } from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
 import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useSavedRoads } from '../saved-roads';
@@ -6,12 +6,7 @@ import { useSavedRoads } from '../saved-roads';
 /** The road is looked for again after a move of about a kilometre. */
 const DECIMALS = 2;
 
-export interface RoadBack {
-  stop: PlannedStop;
-  stopKm: number;
-  /** Null when none is mapped on the way. */
-  fuelKm: number | null;
-}
+type RoadBack = Omit<RoadAhead, 'slices'>;
 
 /** From off the route to the next stop. Only the saved roads are asked, so the position is not sent. */
 export async function findRoadBack(
@@ -26,7 +21,13 @@ export async function findRoadBack(
   const question = { from, to: stop.stop, vehicle: trip.vehicleType, avoid, closed: closures };
   const road = await useSavedRoads.getState().roads?.route(question, signal);
   return road?.state === 'ok'
-    ? { stop, stopKm: road.distanceKm, fuelKm: road.fuelAtKm[0] ?? null }
+    ? {
+        stop,
+        stopKm: road.distanceKm,
+        fuelKm: road.fuelAtKm[0] ?? null,
+        approximate: true,
+        atLeast: false,
+      }
     : null;
 }
 

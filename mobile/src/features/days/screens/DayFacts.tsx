@@ -40,16 +40,14 @@ export function DayFacts({
     );
   }
   if (behind) {
-    return (
-      <Text variant="caption">{facts(words.atLeast(format.km(day.km), day.atLeast), time)}</Text>
-    );
+    return <Text variant="caption">{facts(words.distance(day.km, day), time)}</Text>;
   }
 
   const road = factsOfDay(day);
   const gap = leastBy(gapsOn(itinerary, day.slices), ({ km }) => -km);
   return (
     <Row wrap>
-      <DistanceBadge km={day.km} approximate={day.atLeast} />
+      <DistanceBadge km={day.km} approximate={day.approximate} />
       <Text variant="caption">{facts(time, road?.mainRoads.map(unbroken).join(', '))}</Text>
       {day.crossings.map(
         crossing =>

@@ -53,7 +53,7 @@ export function DayHeading({ content, itinerary, day, drives }: DayHeadingProps)
         <Row wrap>
           {drives ? (
             <>
-              <DistanceBadge km={day.km} approximate={day.atLeast} />
+              <DistanceBadge km={day.km} approximate={day.approximate} />
               <Text variant="caption">{format.duration(day.minutes)}</Text>
               <RoadWarnings travel={day} facts={factsOfDay(day)} />
               {straining.map((gap, index) => (

@@ -43,7 +43,7 @@ export function NextStop({ itinerary, underWay }: NextStopProps): ReactNode {
       title={t('home.nextStop', { name: stopName(ahead.stop) })}
       detail={facts(
         date && (date === addDays(today, 1) ? t('home.tomorrow') : format.day(date)),
-        km > 0 && words.atLeast(format.km(km), ahead.atLeast),
+        km > 0 && words.distance(km, ahead),
       )}
       onPress={() => navigation.navigate('Stop', { tripId: stop.tripId, stopId: stop.id })}>
       {underWay && <ArrivedButton look="outline" stop={ahead.stop} />}

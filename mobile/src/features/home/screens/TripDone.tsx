@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { sumBy } from '@sulear/core/itinerary';
+import { certaintyOf, sumBy } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,19 +9,17 @@ import { Column } from '../../../components/ui/Column';
 import { attempt } from '../../../components/ui/feedback';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../i18n/format';
 import { facts, unbroken, useRouteWords } from '../../../i18n/route-words';
 import { canReopen, reopenTrip, type TripView } from '../../trips';
 
 /** How far a finished trip came, and what to do next. */
 export function TripDone({ content, itinerary }: TripView): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const words = useRouteWords();
   const navigation = useNavigation();
   const end = itinerary.lastReached;
   const driven = itinerary.legs.slice(0, end?.index ?? 0);
-  const km = format.km(sumBy(driven, leg => leg.km));
+  const km = sumBy(driven, leg => leg.km);
 
   return (
     <Column gap="m">
@@ -29,10 +27,7 @@ export function TripDone({ content, itinerary }: TripView): ReactNode {
         <Text>
           {facts(
             t('home.cameTo', { name: stopName(end) }),
-            words.atLeast(
-              km,
-              driven.some(leg => leg.approximate),
-            ),
+            words.distance(km, certaintyOf(driven)),
             unbroken(t('common.days', { count: end.day })),
           )}
         </Text>

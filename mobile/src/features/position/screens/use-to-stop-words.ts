@@ -2,18 +2,13 @@ import type { RoadAhead } from '@sulear/core/itinerary';
 import { useTranslation } from 'react-i18next';
 import { stopName } from '../../../components/trips/stop-name';
 import { useFormat } from '../../../i18n/format';
-import type { RoadBack } from '../road-back';
 
 /** "365 km to San Pedro de Atacama" */
-export function useToStopWords(): (ahead: RoadAhead | RoadBack) => string {
+export function useToStopWords(): (ahead: Omit<RoadAhead, 'slices'>) => string {
   const { t } = useTranslation();
   const format = useFormat();
   return ahead => {
-    const words = !('atLeast' in ahead)
-      ? 'aboutToStop'
-      : ahead.atLeast
-        ? 'atLeastToStop'
-        : 'toStop';
+    const words = ahead.atLeast ? 'atLeastToStop' : ahead.approximate ? 'aboutToStop' : 'toStop';
     return t(`position.${words}`, { km: format.km(ahead.stopKm), name: stopName(ahead.stop) });
   };
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../../components/ui/Text';
-import { useFormat } from '../../../i18n/format';
 import { facts, unbroken, useRouteWords } from '../../../i18n/route-words';
 import { spareWords } from '../../days';
 
@@ -14,7 +13,6 @@ interface RouteTotalsProps {
 
 export function RouteTotals({ itinerary, byDay }: RouteTotalsProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
   const words = useRouteWords();
   const { totals, legs, stops, daysToSpare } = itinerary;
   if (legs.length === 0) {
@@ -34,7 +32,7 @@ export function RouteTotals({ itinerary, byDay }: RouteTotalsProps): ReactNode {
     <Text variant="caption" testID="totals" grow style={styles.totals}>
       {byDay && daysToSpare !== null ? (
         <>
-          {`${facts(words.atLeast(format.km(totals.km), totals.atLeast), days)}\n`}
+          {`${facts(words.distance(totals.km, totals), days)}\n`}
           <Text variant="caption" color={daysToSpare < 0 ? 'warning' : undefined}>
             {spareWords(daysToSpare)}
           </Text>
