@@ -52,12 +52,15 @@ async function goRoundClosedPass(product, { name, ...geolocation }) {
   expect(await rows(phone, 'border')).toEqual([expect.not.stringMatching(USUAL_PASS)]);
   const detour = await totals(phone);
   expect(kmIn(detour)).toBeGreaterThan(usual.km + 200);
+  expect(detour).toMatch(/^approx\./);
   expect(detour).toMatch(/[2-9] days/);
   expect(await estimateOf(phone)).toBeGreaterThan(usual.cost * 1.5);
   expect(await phone.accessibilityFaults()).toEqual([]);
 
   await phone.tap('My position');
-  await phone.see(/^Approx\. [\d,]+\skm to Santiago/);
+  await phone.tap(/^Approx\. [\d,]+\skm to Santiago/);
+  await phone.see(/^Approx\. [\d,]+\skm to Santiago.* by road/);
+  await phone.tap('Back');
   await expect
     .poll(await lookAt(phone, [geolocation.longitude, geolocation.latitude], 9))
     .toEqual(

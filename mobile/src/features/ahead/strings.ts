@@ -16,6 +16,7 @@ export const ahead = defineStrings({
       workshop_other: '{{count}} workshops',
     },
     onRoad: 'On {{road}}',
+    byRoad: '{{toStop}} by road',
     from: {
       denied: 'Location is off, so distances are from {{name}}.',
       searching: 'Finding your position… Until then, distances are from {{name}}.',
@@ -56,6 +57,7 @@ export const ahead = defineStrings({
       workshop_other: '{{count}} oficinas',
     },
     onRoad: 'Na {{road}}',
+    byRoad: '{{toStop}} pela estrada',
     from: {
       denied: 'Sem a localização, as distâncias são a partir de {{name}}.',
       searching: 'Buscando sua posição… Por enquanto, as distâncias são a partir de {{name}}.',

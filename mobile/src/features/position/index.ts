@@ -1,3 +1,4 @@
+export { useRoadBack } from './road-back';
 export { attachPosition, requestPosition, usePosition } from './store';
 export { showAhead } from './screens/show-ahead';
 export { useFollowPosition } from './screens/use-follow-position';

@@ -131,7 +131,7 @@ export function AheadList({ firstFilter = 'all', ...view }: AheadListProps): Rea
           onChange={setChosen}
         />
       )}
-      <Whereabouts {...viewpoint} itinerary={itinerary} outlook={outlook} today={today} />
+      <Whereabouts {...viewpoint} {...view} outlook={outlook} today={today} />
       {!roadside.isSurveyed && isAsking && <Text variant="caption">{t('ahead.looking')}</Text>}
       {!roadside.isSurveyed && failure && (
         <Notice
