@@ -10,6 +10,7 @@ import { mapPacks } from '../../platform/map-packs/map-packs';
 import { planTrip, signInAfresh, TOWNS } from '../../testing/map-phone';
 import { PLATFORMS } from '../../testing/map-platforms';
 import { placeAtQuery, placesNearQuery } from './nearby';
+import { savedPlacesFirst } from './saved-first';
 import { searchQuery } from './search';
 
 const { mendoza, santiago, uspallata } = TOWNS;
@@ -53,6 +54,17 @@ test("saved places answer a search that hangs, and the server's later go below t
   expect(all.slice(0, saved.length)).toEqual(saved);
   expect(all.length).toBeGreaterThan(saved.length);
   expect(all.filter(({ name }) => name === 'Santiago')).toHaveLength(1);
+});
+
+test("the server's late answer does not wait for saved places that are still being read", async () => {
+  const { promise: late, resolve: answer } = Promise.withResolvers();
+  const found = [{ ...santiago, kind: 'city' }];
+  const query = savedPlacesFirst({
+    queryKey: ['late'],
+    fromServer: () => late,
+    fromSaved: () => new Promise(() => answer(found)),
+  });
+  expect(await queryClient.fetchQuery(query)).toEqual(found);
 });
 
 test('saved places answer for what is nearby', async () => {

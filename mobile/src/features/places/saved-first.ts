@@ -59,9 +59,11 @@ export function savedFirst<Answer>({
     };
     const answer = fromServer(signal);
     if (!(await comesAtOnce(answer))) {
-      const saved = await fromSaved();
+      // A long trip's first search takes seconds to index, and must not hold up the server's answer.
+      const saved = fromSaved();
+      const first = await Promise.race([saved, answer.catch(() => saved)]);
       if (!signal.aborted) {
-        client.setQueryData(queryKey, afterShown(saved));
+        client.setQueryData(queryKey, afterShown(first));
       }
     }
     return afterShown(await answer);
