@@ -119,6 +119,11 @@ function boxesAlong(line: Line): Bbox[] {
   return boxes;
 }
 
+/** The ground whose places a lookout takes in. */
+export function groundOfLookout({ lines, around }: Lookout): Bbox[] {
+  return [...lines.flatMap(boxesAlong), ...(around ? [around] : [])];
+}
+
 export interface Roadside {
   places: RoadsidePlace[];
   /** False when its only services are the legs' own fuel. */
@@ -127,14 +132,14 @@ export interface Roadside {
 
 /** The towns and services of a lookout, each once: saved, from the server, and the legs' own. */
 export function* gatherRoadside(
-  { legs, lines, around }: Lookout,
+  lookout: Lookout,
   saved: PlaceGrid,
   fetched: readonly CountedPlace[],
 ): Steps<Roadside> {
   const heard = new PlaceGrid();
   yield* eachInSteps(fetched, place => heard.add(place));
   const grid = new PlaceGrid();
-  for (const box of [...lines.flatMap(boxesAlong), ...(around ? [around] : [])]) {
+  for (const box of groundOfLookout(lookout)) {
     for (const source of [saved, heard]) {
       yield* eachInSteps(source.inBox(box, ROADSIDE.kinds), place => grid.add(place));
       yield;
@@ -143,7 +148,7 @@ export function* gatherRoadside(
   const isSurveyed = grid.places.some(({ kind }) => SERVICE_KINDS.includes(kind));
 
   const missing: CountedPlace[] = [];
-  for (const place of legs.flatMap(placesOfLeg)) {
+  for (const place of lookout.legs.flatMap(placesOfLeg)) {
     const kinds = place.kind === 'fuel' ? [place.kind] : TOWN_KINDS;
     if (grid.around(toLonLat(place), SAME_AS_THE_LEGS_KM, kinds).length === 0) {
       missing.push(place);

@@ -1,12 +1,19 @@
 import type { PlaceOnLine } from '@sulear/core/contract';
 import { encodePolyline } from '@sulear/core/geo';
-import { gatherRoadside, ROADSIDE, type Lookout, type Roadside } from '@sulear/core/places';
+import {
+  gatherRoadside,
+  groundOfLookout,
+  ROADSIDE,
+  type Lookout,
+  type Roadside,
+} from '@sulear/core/places';
+import { cellsIn } from '@sulear/core/routing';
 import { Pacer } from '@sulear/core/steps';
 import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchPlacesAlong } from '../../data/api/places-along';
 import { FROM_THE_MAP } from '../../data/server-map';
-import { savedPlaces } from '../offline-maps';
+import { savedPlacesIn } from '../offline-maps';
 
 /** What was fetched at breakfast serves until night, when the signal has long gone. */
 const KEPT_MS = 18 * 60 * 60_000;
@@ -39,7 +46,8 @@ export function useRoadside(lookout: Lookout): RoadsideQuery {
       // Earlier lines count too: a stop added with no signal changes the line, and not the road.
       const answers = client.getQueriesData<PlaceOnLine[]>({ queryKey: [FETCHED] });
       const fetched = answers.flatMap(([, places]) => places ?? []);
-      return new Pacer().run(gatherRoadside(lookout, await savedPlaces(), fetched));
+      const cells = new Set(groundOfLookout(lookout).flatMap(cellsIn));
+      return new Pacer().run(gatherRoadside(lookout, await savedPlacesIn([...cells]), fetched));
     },
     placeholderData: keepPreviousData,
     staleTime: Infinity,

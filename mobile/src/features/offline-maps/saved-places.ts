@@ -65,7 +65,7 @@ export async function searchSavedPlaces(query: string, near?: Point): Promise<Fo
 }
 
 /** The saved places of a few cells, without reading all the others. */
-export async function savedPlacesIn(cells: CellId[]): Promise<SavedPlace[]> {
+export async function savedPlacesIn(cells: CellId[]): Promise<PlaceGrid> {
   const ids = batchIds();
   const [batches, own] = await Promise.all([
     queryClient.fetchQuery({
@@ -76,5 +76,5 @@ export async function savedPlacesIn(cells: CellId[]): Promise<SavedPlace[]> {
     readPlaces([], cells),
   ]);
   cells.flatMap(cell => batches.inBox(cellBox(cell), PLACE_KINDS)).forEach(place => own.add(place));
-  return own.places;
+  return own;
 }

@@ -36,7 +36,7 @@ export function sightOf({ zoom, bounds }: MapView): Sight | null {
 
 /** With `lacksTiles`, roads and towns stand in for the base map wherever none of it is saved. */
 export async function readScenery({ cells, zoom }: Sight, lacksTiles: boolean): Promise<Scenery> {
-  const places = await savedPlacesIn(cells);
+  const { places } = await savedPlacesIn(cells);
   const services = places.filter(({ kind }) => kind === 'fuel' || kind === 'campsite');
   const scenery: Scenery = { services, roads: [], towns: [] };
   if (!lacksTiles) {

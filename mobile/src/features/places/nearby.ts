@@ -1,17 +1,24 @@
 import type { Place, PlaceKind, ReverseAnswer } from '@sulear/core/contract';
-import { encodePolyline, straightLineKm, toLonLat } from '@sulear/core/geo';
+import { encodePolyline, straightLineKm, toLonLat, widenBox } from '@sulear/core/geo';
 import type { PlaceGrid } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
+import { cellsIn } from '@sulear/core/routing';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchPlacesAlong } from '../../data/api/places-along';
-import { savedPlaces } from '../offline-maps';
+import { savedPlacesIn } from '../offline-maps';
 import { useSavedRoads } from '../saved-roads';
 import { fetchPlaceAt } from './api';
 import { savedFirst, savedPlacesFirst, type SavedFirstQuery } from './saved-first';
 
 const MOST_NEARBY = 20;
+/** As far as a point is named after a town, or takes a neighbour's country. */
+export const NEIGHBOURS_WITHIN_KM = 50;
 
 export type NearbyPlace = Place & { km: number };
+
+function savedPlacesRound({ lat, lon }: Point, withinKm: number): Promise<PlaceGrid> {
+  return savedPlacesIn(cellsIn(widenBox([lon, lat, lon, lat], withinKm)));
+}
 
 export function placesNearQuery(
   point: Point,
@@ -29,7 +36,8 @@ export function placesNearQuery(
     queryKey: ['placesNear', position, kinds, withinKm],
     fromServer: async signal =>
       nearest(await fetchPlacesAlong({ polyline, withinKm, kinds: [...kinds] }, signal)),
-    fromSaved: async () => nearest((await savedPlaces()).around(position, withinKm, kinds)),
+    fromSaved: async () =>
+      nearest((await savedPlacesRound(point, withinKm)).around(position, withinKm, kinds)),
   });
 }
 
@@ -57,7 +65,7 @@ export function placeAtQuery(point: Point): SavedFirstQuery<PointFacts> {
     queryKey: ['placeAt', toLonLat(point)],
     fromServer: async signal => ({ answer: await fetchPlaceAt(point, signal) }),
     fromSaved: async () => ({
-      saved: await savedPlaces(),
+      saved: await savedPlacesRound(point, NEIGHBOURS_WITHIN_KM),
       savedCountry: await useSavedRoads.getState().roads?.countryAt(point),
     }),
     follow: (shown, next) => ({ ...shown, ...next }),

@@ -5,7 +5,7 @@ import { nearestTown, type PlaceGrid } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { placeAtQuery } from '../nearby';
+import { NEIGHBOURS_WITHIN_KM, placeAtQuery } from '../nearby';
 import type { PickedPlace } from '../search';
 
 interface Picking {
@@ -19,7 +19,6 @@ interface Picking {
 }
 
 const HOME_COUNTRY = 'BR';
-const NEIGHBOURS_WITHIN_KM = 50;
 
 /** That of the nearest saved place or stop. */
 function guessCountry(point: Point, saved: PlaceGrid, stops: PlannedStop[]): string {
