@@ -3,6 +3,7 @@ export * from './cells.ts';
 export { corridorBoxes, type Corridor } from './corridor-boxes.ts';
 export { lineCoverage } from './coverage.ts';
 export { queuedRegion } from './queue.ts';
+export { RECIPE } from './recipe.ts';
 export {
   boxesOf,
   changeBoxes,

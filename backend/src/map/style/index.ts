@@ -4,7 +4,7 @@ import type { Tileset } from '../tile.repository.ts';
 import { FEATURE_LABELS } from './feature-labels.ts';
 import { BORDER_LAYERS, GROUND_LAYERS, LAND_LAYERS, RELIEF_LAYER } from './ground-layers.ts';
 import { PLACE_LABELS } from './place-labels.ts';
-import { ROAD_LAYERS } from './road-layers.ts';
+import { roadLayers } from './road-layers.ts';
 import { SOURCE } from './tokens.ts';
 
 /** Saved maps are stored by address, so one carries a build only where the phone asks for that. */
@@ -45,7 +45,7 @@ export function mapStyle(
       ...(relief ? [RELIEF_LAYER] : []),
       ...GROUND_LAYERS,
       ...BORDER_LAYERS,
-      ...ROAD_LAYERS,
+      ...roadLayers(Boolean(build)),
       ...FEATURE_LABELS,
       ...PLACE_LABELS,
     ].map(

@@ -2,6 +2,7 @@ import type {
   ExpressionSpecification,
   LineLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import { RECIPE } from '@sulear/core/offline-maps';
 import { byZoom, COLORS, from, IS_LINE, isClass } from './tokens.ts';
 
 interface Way {
@@ -124,13 +125,33 @@ function bySurface(road: Way): Way[] {
   ];
 }
 
-export const ROAD_LAYERS: LineLayerSpecification[] = [
-  {
-    id: 'runway',
-    type: 'line',
-    ...from('aeroway'),
-    filter: ['all', IS_LINE, isClass('runway')],
-    paint: { 'line-color': COLORS.rail, 'line-width': byZoom({ 10: 1.5, 16: 30 }) },
-  },
-  ...[...OTHER_WAYS, ...ROADS.flatMap(bySurface)].map(wayLayer),
-];
+/**
+ * MapLibre draws an enlarged tile only with the layers of its own zoom. Cut here, the overview's
+ * coarse roads are left out when it is enlarged, and do not double the saved roads.
+ */
+function cutAtOverview(layer: LineLayerSpecification): LineLayerSpecification[] {
+  const zoom = RECIPE.overview.maxZoom + 1;
+  return layer.minzoom! < zoom
+    ? [
+        { ...layer, id: `${layer.id}-overview`, maxzoom: zoom },
+        { ...layer, minzoom: zoom },
+      ]
+    : [layer];
+}
+
+const RUNWAY: LineLayerSpecification = {
+  id: 'runway',
+  type: 'line',
+  ...from('aeroway'),
+  filter: ['all', IS_LINE, isClass('runway')],
+  paint: { 'line-color': COLORS.rail, 'line-width': byZoom({ 10: 1.5, 16: 30 }) },
+};
+
+export function roadLayers(hasSavedRoads: boolean): LineLayerSpecification[] {
+  const roads = ROADS.flatMap(bySurface).map(wayLayer);
+  return [
+    RUNWAY,
+    ...OTHER_WAYS.map(wayLayer),
+    ...(hasSavedRoads ? roads.flatMap(cutAtOverview) : roads),
+  ];
+}

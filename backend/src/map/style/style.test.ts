@@ -7,11 +7,14 @@ import { expect, it } from 'vitest';
 import { mapStyle } from './index.ts';
 import { NAME } from './tokens.ts';
 
-const style = mapStyle(
-  'https://api.example.com',
-  { minZoom: 0, maxZoom: 14, attribution: '©' },
-  { minZoom: 0, maxZoom: 8, attribution: '', tileSize: 256 },
-);
+const styleOf = build =>
+  mapStyle(
+    'https://api.example.com',
+    { minZoom: 0, maxZoom: 14, attribution: '©' },
+    { minZoom: 0, maxZoom: 8, attribution: '', tileSize: 256 },
+    build,
+  );
+const style = styleOf('a1');
 
 const layersDrawing = (sourceLayer, properties, zoom) =>
   style.layers.filter(
@@ -46,6 +49,13 @@ it.each(['motorway', 'trunk', 'primary', 'secondary', 'tertiary', 'minor', 'serv
     expect([undefined, 'paved', 'unpaved'].map(dashed)).toEqual([[false], [false], [true]]);
   },
 );
+
+it("enlarges the overview's highways only for a phone that has no saved roads", () => {
+  const highwaysAt = zoom => layersDrawing('transportation', { class: 'trunk' }, zoom);
+  expect([highwaysAt(7), highwaysAt(8)]).toMatchObject([[{ maxzoom: 8 }], [{ minzoom: 8 }]]);
+  const plain = styleOf(undefined).layers.find(({ id }) => id === 'base-highway');
+  expect([plain.minzoom, plain.maxzoom]).toEqual([4, undefined]);
+});
 
 it('draws country borders at every zoom, but not at sea', () => {
   for (let zoom = 0; zoom <= 16; zoom++) {
