@@ -12,6 +12,9 @@ import { useMapRegions } from './store';
 // What is saved never changes under its key, and is too long to compare.
 const READ_ONCE = { staleTime: Infinity, structuralSharing: false };
 
+/** A long trip's names take seconds to index, so they outlast a pause in the planning. */
+const ALL_KEPT_MS = 60 * 60_000;
+
 const pacer = new Pacer();
 
 function batchIds(): string[] {
@@ -42,7 +45,10 @@ async function readPlaces(batches: string[], cells: Iterable<CellId>): Promise<P
 /** Makes something of all that is saved, once for as long as that stays the same. */
 function fromAllSaved<Made>(name: string, queryFn: () => Promise<Made>): Promise<Made> {
   const queryKey = [name, batchIds(), useSavedRoads.getState().id];
-  return queryClient.fetchQuery({ ...READ_ONCE, queryKey, queryFn });
+  if (!queryClient.getQueryState(queryKey)) {
+    queryClient.removeQueries({ queryKey: [name], fetchStatus: 'idle' });
+  }
+  return queryClient.fetchQuery({ ...READ_ONCE, gcTime: ALL_KEPT_MS, queryKey, queryFn });
 }
 
 /** The places saved with any trip's maps. */
