@@ -23,6 +23,7 @@ const PLACES = [
   [0.1, 120, { place: 'town', name: 'Chegada' }],
 ];
 const HERE = toyPoint(0.013, 20.0437);
+const ON_THE_ROAD = /On RN 5 · 100\skm to Chegada/;
 
 const dir = tempDir('ahead');
 const env = { MAP_DATA_DIR: dir.path };
@@ -44,7 +45,7 @@ async function openAhead(phone) {
   await openTrip(phone);
   await phone.tap('My position');
   await phone.tap(/km to Chegada/);
-  await phone.see(/On RN 5 · 100\skm to Chegada/);
+  await phone.see(ON_THE_ROAD);
 }
 
 test('what is ahead shows with a signal, with none, and on one that hangs', async () => {
@@ -71,6 +72,8 @@ test('what is ahead shows with a signal, with none, and on one that hangs', asyn
   await phone.tap('Undo');
   await phone.control(/^Los Sauces Campsite/).waitFor();
   await phone.control(/^Chegada Stop 2/).waitFor();
+  // The leg's own road is fetched again, and must be back before the signal goes.
+  await phone.see(ON_THE_ROAD);
 
   await phone.setOffline(true);
   await phone.restart();

@@ -5,6 +5,9 @@ import { addStop, useProduct } from '../support/journey.ts';
 import { phoneOnRoute, rows, totals } from '../support/route-screen.ts';
 import { hasGeo } from '../support/shared.ts';
 
+/** A tall map is drawn in software, which on a busy machine holds up any step. */
+const SLOWLY = { timeout: 120_000 };
+
 const USUAL_PASS = /Libertadores|Cristo Redentor/;
 const WHOLE_LIST = { width: 390, height: 1700 };
 /** Drawing a map in software would slow the download. */
@@ -14,7 +17,7 @@ const kmIn = text => Number(text.match(/([\d,]+) km/)[1].replace(',', ''));
 
 async function estimateOf(phone) {
   await phone.tap('Costs');
-  const total = await figureOf(shown(phone, 'estimate').getByTestId('total'));
+  const total = await figureOf(phone.text(/^The whole trip:/));
   await phone.tap('Route');
   return total;
 }
@@ -26,6 +29,7 @@ async function goRoundClosedPass(product, { name, ...geolocation }) {
     { stops: ['Mendoza', 'Santiago'] },
     { viewport: WHOLE_LIST, geolocation, permissions: ['geolocation'] },
   );
+  phone.page.setDefaultTimeout(SLOWLY.timeout);
   const usual = { km: kmIn(await totals(phone)), cost: await estimateOf(phone) };
   await phone.page.setViewportSize(LITTLE_MAP);
   await phone.tap('Download for offline');
@@ -43,13 +47,18 @@ async function goRoundClosedPass(product, { name, ...geolocation }) {
   await phone.tap(USUAL_PASS);
   await phone.tap('Closed? Find another way');
   await phone.see(/^From saved roads/);
+  await expect
+    .poll(await lookAt(phone, [-70, -34], 6.5), SLOWLY)
+    .toContainEqual(expect.objectContaining({ layer: 'transportation' }));
   await phone.tap('Take this way');
 
   await expect
-    .poll(() => rows(phone, 'leg'))
+    .poll(() => rows(phone, 'leg'), SLOWLY)
     .toEqual([expect.stringMatching(/approx\..*no mapped fuel/)]);
   await phone.see(/^From saved roads/);
-  expect(await rows(phone, 'border')).toEqual([expect.not.stringMatching(USUAL_PASS)]);
+  await expect
+    .poll(() => rows(phone, 'border'), SLOWLY)
+    .toEqual([expect.not.stringMatching(USUAL_PASS)]);
   const detour = await totals(phone);
   expect(kmIn(detour)).toBeGreaterThan(usual.km + 200);
   expect(detour).toMatch(/^approx\./);
@@ -62,7 +71,7 @@ async function goRoundClosedPass(product, { name, ...geolocation }) {
   await phone.see(/^Approx\. [\d,]+\skm to Santiago.* by road/);
   await phone.tap('Back');
   await expect
-    .poll(await lookAt(phone, [geolocation.longitude, geolocation.latitude], 9))
+    .poll(await lookAt(phone, [geolocation.longitude, geolocation.latitude], 9), SLOWLY)
     .toEqual(
       expect.arrayContaining(
         [{ layer: 'saved-road' }, { layer: 'saved-town', name }, { layer: 'service' }].map(
@@ -86,7 +95,7 @@ async function goRoundClosedPass(product, { name, ...geolocation }) {
   await phone.seeNo(/is a guess/);
   await phone.tap('Close');
   await addStop(phone, 'Valparaíso');
-  await expect.poll(() => phone.text(/^From saved roads/).count()).toBe(2);
+  await expect.poll(() => phone.text(/^From saved roads/).count(), SLOWLY).toBe(2);
   const onPhone = kmIn(await totals(phone));
 
   await phone.setOffline(false);
