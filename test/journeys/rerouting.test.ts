@@ -26,7 +26,7 @@ async function estimateOf(phone) {
 async function goRoundClosedPass(product, { name, ...geolocation }) {
   const phone = await phoneOnRoute(
     product,
-    { stops: ['Mendoza', 'Santiago'] },
+    { stops: ['Mendoza', 'Santiago'], kmPerLitre: '10', fuelPriceBRL: '6' },
     { viewport: WHOLE_LIST, geolocation, permissions: ['geolocation'] },
   );
   phone.page.setDefaultTimeout(SLOWLY.timeout);
