@@ -1,19 +1,20 @@
 import type { Way } from '@sulear/core/contract';
 import type { Leg } from '@sulear/core/itinerary';
-import type { Avoidable, Trip } from '@sulear/core/records';
+import type { Avoidable, Stop, Trip } from '@sulear/core/records';
 import { i18n } from '../../i18n';
 import { chooseWay, setLegAvoid } from '../legs';
-import { offerUndo } from '../trips';
+import { offerUndo, valuesToRestore } from '../trips';
 
-function offerWayBack({ from, to, way }: Leg, message: string): void {
-  offerUndo(message, edit =>
-    edit.update('stop', from.stop.id, { way: way && { ...way, nextStopId: to.stop.id } }),
-  );
+function offerWayBack({ from, to, way }: Leg, written: Stop, message: string): void {
+  const before = { ...from.stop, way: way && { ...way, nextStopId: to.stop.id } };
+  offerUndo(message, (edit, library) => {
+    const now = library[before.tripId]?.stops.find(({ id }) => id === before.id);
+    edit.update('stop', before.id, valuesToRestore(before, { way: written.way }, now));
+  });
 }
 
 export async function takeWay(leg: Leg, way: Way, name: string): Promise<void> {
-  await chooseWay(leg, way);
-  offerWayBack(leg, i18n.t('ways.taken', { name }));
+  offerWayBack(leg, await chooseWay(leg, way), i18n.t('ways.taken', { name }));
 }
 
 export function avoidTheSame(a: readonly Avoidable[], b: readonly Avoidable[]): boolean {
@@ -23,7 +24,7 @@ export function avoidTheSame(a: readonly Avoidable[], b: readonly Avoidable[]): 
 /** A leg that is set to avoid just what its trip does follows the trip again. */
 export async function avoidOnLeg(trip: Trip, leg: Leg, avoid: Avoidable[]): Promise<void> {
   if (!avoidTheSame(avoid, leg.avoid)) {
-    await setLegAvoid(leg, avoidTheSame(avoid, trip.avoid) ? null : avoid);
-    offerWayBack(leg, i18n.t('ways.avoidSaved'));
+    const written = await setLegAvoid(leg, avoidTheSame(avoid, trip.avoid) ? null : avoid);
+    offerWayBack(leg, written, i18n.t('ways.avoidSaved'));
   }
 }

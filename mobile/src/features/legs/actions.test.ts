@@ -9,6 +9,7 @@ import { config } from '../../platform/config';
 import { shareFile } from '../../platform/share-file';
 import { forceQuit, planTrip, setPaid, signInAfresh, TOWNS, viewOf } from '../../testing/map-phone';
 import { exportTrip } from '../import/export-trip';
+import { takeWay } from '../leg-detail/actions';
 import { addStop, removeStop, updateStop } from '../stops/actions';
 import { createTrip, updateTrip } from '../trips/actions';
 import { chooseWay, closeCrossing, reopenCrossing, setLegAvoid } from './actions';
@@ -70,6 +71,18 @@ test('a chosen way shows at once, and can be changed the next day with no signal
   await chooseWay(last(), ways[0]);
   expect([border().name, last().approximate]).toEqual([expect.stringMatching('Jama'), null]);
   expect(asked()).toBe(0);
+});
+
+test('Undo takes a chosen way back, but not a choice made since', async () => {
+  const sico = (await waysOf(last())).find(way => way.label.name.includes('Sico'));
+  await takeWay(last(), sico, 'Sico');
+  await undo();
+  expect(border().name).toMatch('Jama');
+
+  await takeWay(last(), sico, 'Sico');
+  await setLegAvoid(last(), ['tolls']);
+  await undo();
+  expect(last().avoid).toEqual(['tolls']);
 });
 
 test('a way holds through a stop added on it, its deletion, and a change of what the trip avoids', async () => {

@@ -35,7 +35,8 @@ export function amendWays(edit: RecordEdit, before: Stop[], after: Stop[]): Stop
   return replaced;
 }
 
-function saveWay({ from, to }: Leg, road: Line, choice: Omit<ChosenWay, 'outline'>): Promise<void> {
+/** Gives the leg's first stop as it was written. */
+function saveWay({ from, to }: Leg, road: Line, choice: Omit<ChosenWay, 'outline'>): Promise<Stop> {
   const line = measureLine([toLonLat(from.stop), ...road, toLonLat(to.stop)]);
   const way = { ...choice, outline: outlineOf(line, choice.via) };
   return editRecords((edit, library) => {
@@ -46,13 +47,14 @@ function saveWay({ from, to }: Leg, road: Line, choice: Omit<ChosenWay, 'outline
     }
     const others = withWay(stops, index, way);
     const [chosen] = others.splice(index, 1);
-    edit.update('stop', from.stop.id, { way: chosen!.way });
+    const written = edit.update('stop', from.stop.id, { way: chosen!.way });
     amendWays(edit, stops, others);
+    return written;
   });
 }
 
 /** The way is kept as the leg's answer first, so it shows at once and nothing is asked for. */
-export async function chooseWay(leg: Leg, { via, label, ...road }: Way): Promise<void> {
+export async function chooseWay(leg: Leg, { via, label, ...road }: Way): Promise<Stop> {
   const content = contentOf(useLibrary.getState(), leg.from.stop.tripId);
   const asked = waysPair(content, leg);
   const isUsual = via.length === 0;
@@ -60,11 +62,11 @@ export async function chooseWay(leg: Leg, { via, label, ...road }: Way): Promise
   await keepLegs([[key, road]]);
   // The points hold a way only under the rules that found it.
   const avoid = isUsual && isSameValue(leg.avoid, content.trip.avoid) ? null : leg.avoid;
-  await saveWay(leg, decodePolyline(road.polyline), { via, avoid, label });
+  return saveWay(leg, decodePolyline(road.polyline), { via, avoid, label });
 }
 
 /** Null follows the trip. A chosen way is let go of, since it may take just what is to be avoided. */
-export function setLegAvoid(leg: Leg, avoid: Avoidable[] | null): Promise<void> {
+export function setLegAvoid(leg: Leg, avoid: Avoidable[] | null): Promise<Stop> {
   return saveWay(leg, leg.course.measured().line, { via: [], avoid, label: null });
 }
 
