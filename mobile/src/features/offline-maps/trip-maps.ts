@@ -1,3 +1,4 @@
+import type { Itinerary } from '@sulear/core/itinerary';
 import {
   isAllSaved,
   isUnderWay,
@@ -8,6 +9,7 @@ import {
 } from '@sulear/core/offline-maps';
 import { useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { useNetwork } from '../../data/network';
 import { useServerMap } from '../../data/server-map';
 import { newId } from '../../platform/ids';
 import type { TripView } from '../trips';
@@ -53,24 +55,35 @@ export function currentMaps({
 }
 
 /** One word for a trip's maps. It looks at the route only when every region is ready. */
+export function mapsStatus(
+  route: Itinerary,
+  regions: MapRegion[],
+  { isOld, online }: { isOld: boolean; online: boolean },
+): MapsStatus {
+  if (regions.length === 0) {
+    return 'none';
+  }
+  // With no signal a download only waits, perhaps for days.
+  if (online && regions.some(isUnderWay)) {
+    return 'downloading';
+  }
+  if (regions.some(({ state }) => state !== 'ready')) {
+    return 'partial';
+  }
+  const maps = tripMaps(route, regions, { streetDetail: false, newId });
+  if (isAllSaved(route, maps)) {
+    return isOld ? 'old' : 'ready';
+  }
+  return maps.stretches.some(({ status }) => status === 'outdated') ? 'uncovered' : 'partial';
+}
+
 export function useMapsStatus({ content: { trip }, itinerary }: TripView): MapsStatus {
   const regions = useTripRegions(trip.id);
   const isOld = useNeedsUpdate(regions);
+  const online = useNetwork(network => network.online);
   const route = useDeferredValue(itinerary);
-  return useMemo(() => {
-    if (regions.length === 0) {
-      return 'none';
-    }
-    if (regions.some(isUnderWay)) {
-      return 'downloading';
-    }
-    if (regions.some(({ state }) => state !== 'ready')) {
-      return 'partial';
-    }
-    const maps = tripMaps(route, regions, { streetDetail: false, newId });
-    if (isAllSaved(route, maps)) {
-      return isOld ? 'old' : 'ready';
-    }
-    return maps.stretches.some(({ status }) => status === 'outdated') ? 'uncovered' : 'partial';
-  }, [route, regions, isOld]);
+  return useMemo(
+    () => mapsStatus(route, regions, { isOld, online }),
+    [route, regions, isOld, online],
+  );
 }
