@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '../calendar/index.ts';
-import type { CalendarDay, TripBody } from '../records/index.ts';
+import type { CalendarDay, Stop, TripBody } from '../records/index.ts';
 import { minutesAt } from './course.ts';
 import { runningSums, sumBy } from './lists.ts';
 import type { Drive, Halt, Leg, PlannedStop } from './types.ts';
@@ -8,12 +8,21 @@ import type { Drive, Halt, Leg, PlannedStop } from './types.ts';
 const LONGEST_DAY_MINUTES = 14 * 60;
 /** A mistyped year must not make a million days. */
 const MOST_DAYS_OFF_PLAN = 3660;
+/** No time zone's day begins longer than this before UTC's. */
+const EARLIEST_ZONE_MS = 14 * 3_600_000;
+
+/** 1.0.0 took days that had not come. Such a mark says that the stop was reached, but not when. */
+function isPostdated({ reachedOn, updatedAt }: Stop): boolean {
+  return Date.parse(reachedOn!) - EARLIEST_ZONE_MS > updatedAt;
+}
 
 /** The day of each mark. Whoever reached a stop had passed the earlier ones by then. */
 function reachedDays(stops: readonly PlannedStop[]): Map<Halt, CalendarDay> {
   const marks = new Map<Halt, CalendarDay>();
   let latest: CalendarDay | undefined;
-  for (const planned of stops.filter(({ stop }) => stop.reachedOn).reverse()) {
+  for (const planned of stops
+    .filter(({ stop }) => stop.reachedOn && !isPostdated(stop))
+    .reverse()) {
     const own = planned.stop.reachedOn!;
     latest = latest && latest < own ? latest : own;
     marks.set(planned, latest);

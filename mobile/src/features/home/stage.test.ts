@@ -35,6 +35,14 @@ test('a trip left unmarked past its end still asks, until it is ended', () => {
   expect(stageOf(changed(trip(), { trip: { status: 'done' } }), '2027-04-01').kind).toBe('done');
 });
 
+test('a mark that 1.0.0 stored ahead of its day leaves the plan as it was', () => {
+  const mistyped = { reachedOn: '2027-05-20', updatedAt: Date.parse('2027-03-06T20:00Z') };
+  const view = changed(trip(), editOf(trip(), 1, mistyped));
+  expect(daysOffPlan(view.content, view.answers)).toBe(0);
+  expect(view.itinerary.lastReached).toMatchObject({ index: 1, date: '2027-03-06' });
+  expect(lineOf(stageOf(view, '2027-03-08').day)).toBe('s1 → s2 100');
+});
+
 test('skipping a stop on the road wins back a lost day, but not one skipped at home', () => {
   const late = reached(trip(), 1, '2027-03-07');
   const daysLateIfSkippedOn = skippedOn => {
