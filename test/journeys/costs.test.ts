@@ -27,7 +27,7 @@ async function typeExpense(phone, amount, currency) {
 async function budgetAndSpend100Dollars(phone) {
   await createTrip(phone, 'Andes');
   await phone.tap('Costs');
-  await phone.field('Budget').fill('5,000');
+  await phone.field('Budget').fill('5.000');
   await phone.page.keyboard.press('Enter');
   await typeExpense(phone, '100', 'USD');
   await phone.field('Exchange rate').fill('5.0');

@@ -4,7 +4,13 @@ export { LitreMoneyFields } from './screens/LitreMoneyFields';
 export { LitrePriceField } from './screens/LitrePriceField';
 export { MoneyFields } from './screens/MoneyFields';
 export { RateField } from './screens/RateField';
-export { blankMoney, moneyText, PUMP_DECIMALS, typedMoney } from './screens/typed-money';
+export {
+  blankMoney,
+  moneyText,
+  PUMP_DECIMALS,
+  typedMoney,
+  typedReais,
+} from './screens/typed-money';
 export { useLitreDoubt } from './screens/use-litre-doubt';
 export { useTypedMoney } from './screens/use-typed-money';
 export { ValueInReais } from './screens/ValueInReais';

@@ -1,4 +1,4 @@
-import { Exact } from '@sulear/core/money';
+import { asThousands, Exact } from '@sulear/core/money';
 import { tripBodySchema, type Trip } from '@sulear/core/records';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
@@ -22,9 +22,12 @@ interface BudgetInputProps {
 }
 
 const schema = z.object({
-  budgetBRL: typedDecimal(tripBodySchema.shape.budgetBRL).transform(
-    budget => budget && Exact(budget).round(2, Exact.roundUp).toFixed(),
-  ),
+  // No trip has a budget of five reais, so "5.000" is thousands in either language.
+  budgetBRL: z
+    .string()
+    .transform(asThousands)
+    .pipe(typedDecimal(tripBodySchema.shape.budgetBRL))
+    .transform(budget => budget && Exact(budget).round(2, Exact.roundUp).toFixed()),
 });
 
 /** Saves however it is left: by its button, by the keyboard's, or for another field or segment. */
@@ -51,6 +54,7 @@ export function BudgetInput({ trip, onSaved }: BudgetInputProps): ReactNode {
         name="budgetBRL"
         label={t('costs.budget')}
         prefix="R$"
+        settle={asThousands}
         placeholder={t('costs.budgetPlaceholder')}
         autoFocus={trip.budgetBRL !== null}
         returnKeyType="done"

@@ -1,7 +1,7 @@
 import { decimalSchema, positiveDecimalSchema } from '@sulear/core/records';
 import { expect, test } from 'vitest';
 import { Format } from '../../../i18n/format';
-import { moneyText, typedMoney } from './typed-money';
+import { moneyText, typedMoney, typedReais } from './typed-money';
 
 const stored = { amount: '48500.5', currency: 'ARS', rateToBRL: '0.0037' };
 const typed = moneyText(stored, new Format('pt'));
@@ -43,4 +43,15 @@ test.each(['CLP', 'PYG', 'ARS', 'COP'])('either separator groups thousands of %s
     const read = amount => schema.parse({ ...typed, amount, currency }).amount;
     expect(['15.000', '15,000', '$ 1,444'].map(read)).toEqual(['15000', '15000', '1444']);
   }
+});
+
+test('a price in reais with the other language’s thousands is refused, not read as small change', () => {
+  const price = typedReais(decimalSchema.nullable());
+  expect(['1.950', '7,50', '7.50', ''].map(text => price.parse(text))).toEqual([
+    '1950',
+    '7.5',
+    '7.5',
+    null,
+  ]);
+  expect(price.safeParse('1,950').error.issues).toMatchObject([{ message: 'tooManyDecimals:2' }]);
 });

@@ -69,6 +69,16 @@ function mayMeanThousands(amount: string): boolean {
   return readNumber(amount, language) !== readNumber(asThousands(amount), language);
 }
 
+/** Reads a price that is always in reais. */
+export function typedReais<Amount extends Decimal | null>(
+  schema: z.ZodType<Amount>,
+): z.ZodType<Amount, string> {
+  return z
+    .string()
+    .refine(text => !mayMeanThousands(text), 'tooManyDecimals:2')
+    .pipe(typedDecimal(schema));
+}
+
 function findProblem(
   amount: Decimal,
   rateToBRL: Decimal | null,

@@ -7,9 +7,9 @@ import { z } from 'zod';
 import { changedValues } from '../../../../components/form/changed-values';
 import { FormScreen } from '../../../../components/form/FormScreen';
 import { NumberField } from '../../../../components/form/NumberField';
-import { typedDecimal } from '../../../../components/form/typed-values';
 import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { useFormat } from '../../../../i18n/format';
+import { typedReais } from '../../../money';
 import type { TripView } from '../../../trips';
 import { FIGURE_TABLES, setFigure, type Figure } from '../../estimate';
 
@@ -20,7 +20,7 @@ interface FigureFormProps extends TripView {
 }
 
 const schema = z.object({
-  amountBRL: typedDecimal(decimalSchema.nullable()).transform(
+  amountBRL: typedReais(decimalSchema.nullable()).transform(
     amount => amount && roundBRL(Exact(amount)),
   ),
 });

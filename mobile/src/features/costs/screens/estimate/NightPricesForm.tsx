@@ -7,10 +7,10 @@ import { z } from 'zod';
 import { changedValues } from '../../../../components/form/changed-values';
 import { FormScreen } from '../../../../components/form/FormScreen';
 import { NumberField } from '../../../../components/form/NumberField';
-import { typedDecimal } from '../../../../components/form/typed-values';
 import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { Notice } from '../../../../components/ui/Notice';
 import { useFormat } from '../../../../i18n/format';
+import { typedReais } from '../../../money';
 import type { TripView } from '../../../trips';
 import { changeNightPrices } from '../../estimate';
 
@@ -21,7 +21,7 @@ interface NightPricesFormProps extends TripView {
 
 const UNPRICED: NightPrices = { camping: null, lodging: null };
 const { camping, lodging } = tripBodySchema.shape.nightPrices.unwrap().shape;
-const schema = z.object({ camping: typedDecimal(camping), lodging: typedDecimal(lodging) });
+const schema = z.object({ camping: typedReais(camping), lodging: typedReais(lodging) });
 
 export function NightPricesForm({
   content: { trip },
