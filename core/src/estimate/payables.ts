@@ -1,6 +1,6 @@
 import { groupBy, sumBy, type TripView } from '../itinerary/index.ts';
 import { Exact, fromCentavos, HOME_CURRENCY, minorUnits, toCentavos } from '../money/index.ts';
-import type { Decimal, ExpenseBody, ExpenseCategory } from '../records/index.ts';
+import type { Decimal, Expense, ExpenseBody, ExpenseCategory } from '../records/index.ts';
 import { lodgingRate, priceStay } from './lodging.ts';
 import { plannedLines } from './planned-costs.ts';
 
@@ -93,4 +93,20 @@ export function payables(view: TripView): Payable[] {
       owed: amount && balance.round(minorUnits(currency)).toFixed(),
     };
   });
+}
+
+type Price = Pick<Priced, 'amount' | 'currency'>;
+
+/** The payments that had settled a stay or a planned cost, and no longer do after its price rose. */
+export function outgrownPayments(
+  id: string,
+  before: Price,
+  after: Price,
+  expenses: readonly Expense[],
+): Expense[] {
+  const hasRisen =
+    before.amount &&
+    before.currency === after.currency &&
+    Exact(after.amount ?? 0).gt(before.amount);
+  return hasRisen ? expenses.filter(paid => tiedId(paid) === id && paid.paidInFull) : [];
 }

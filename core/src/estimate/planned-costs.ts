@@ -10,7 +10,7 @@ import {
   type TripView,
 } from '../itinerary/index.ts';
 import { Exact, toBRL } from '../money/index.ts';
-import type { CrossingPlace, Decimal, PlannedCost } from '../records/index.ts';
+import type { CrossingPlace, Decimal, PlannedCost, Trip } from '../records/index.ts';
 
 /** One crossing of a border or a ferry, on a known road. */
 export interface Passage {
@@ -59,6 +59,19 @@ export function distinctPassages(passages: readonly Passage[]): Passage[] {
   return passages.filter(
     passage => passages.find(({ place }) => isSameCrossing(place, passage.place)) === passage,
   );
+}
+
+/** What a cost comes to for everyone, each time that it is met. */
+export function wholePrice(
+  { amount, currency, perPerson }: PlannedCost,
+  { travellers }: Trip,
+): Pick<PlannedCost, 'amount' | 'currency'> {
+  return {
+    amount: Exact(amount)
+      .times(perPerson ? travellers : 1)
+      .toFixed(),
+    currency,
+  };
 }
 
 export function plannedLines({ content, itinerary }: TripView): PlannedLine[] {

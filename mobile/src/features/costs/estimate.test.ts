@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { referencePrices } from '@sulear/core/estimate';
+import { payables, referencePrices } from '@sulear/core/estimate';
 import { buildItinerary } from '@sulear/core/itinerary';
 import { afterEach, expect, test } from 'vitest';
 import { attachLibrary, editRecords, useLibrary } from '../../data/library';
 import { closeWorkspace, openWorkspace } from '../../data/workspace';
 import { useRates } from '../money/store';
+import { addExpense } from './actions';
 import { chooseFuel, setFuelPriceIn, takeReferencePrices } from './estimate';
-import { planCost } from './planned-costs';
+import { planCost, updatePlannedCost } from './planned-costs';
 
 afterEach(closeWorkspace);
 
@@ -58,4 +59,26 @@ test('a second cost on a ferry does not replace its fare', async () => {
     '120',
     '15',
   ]);
+});
+
+test.each([
+  [{ amount: '260' }, ['60.00']],
+  [{ perPerson: true }, ['400.00']],
+  [{ amount: '150' }, []],
+  [{ name: 'Geysers' }, []],
+])('a tour paid in full and then changed by %j leaves %j to pay', async (change, owed) => {
+  const { tripId, itinerary } = await tripInChile();
+  await editRecords(edit => edit.update('trip', tripId, { travellers: 3 }));
+  const money = { amount: '200', currency: 'BRL', rateToBRL: '1' };
+  const { id, category } = await planCost(tripId, { ...money, name: 'Tour', category: 'other' });
+  await addExpense(tripId, {
+    money,
+    category,
+    date: '2027-02-01',
+    plannedCostId: id,
+    paidInFull: true,
+  });
+  await updatePlannedCost(id, change);
+  const content = useLibrary.getState()[tripId];
+  expect(payables({ content, itinerary }).map(each => each.owedBRL)).toEqual(owed);
 });

@@ -1,3 +1,4 @@
+import { outgrownPayments, wholePrice } from '@sulear/core/estimate';
 import { crossingPlaceKey } from '@sulear/core/itinerary';
 import type { PlannedCost, PlannedCostBody } from '@sulear/core/records';
 import { contentOf, editRecords } from '../../data/library';
@@ -19,8 +20,22 @@ export function planCost(tripId: string, fields: CostFields): Promise<PlannedCos
   });
 }
 
+/** A rise is owed, even on a cost that was paid in full. */
 export function updatePlannedCost(id: string, change: Partial<CostFields>): Promise<PlannedCost> {
-  return editRecords(edit => edit.update('plannedCost', id, change));
+  return editRecords((edit, library) => {
+    const after = edit.update('plannedCost', id, change);
+    const { trip, plannedCosts, expenses } = contentOf(library, after.tripId);
+    const before = plannedCosts.find(cost => cost.id === id) ?? after;
+    for (const paid of outgrownPayments(
+      id,
+      wholePrice(before, trip),
+      wholePrice(after, trip),
+      expenses,
+    )) {
+      edit.update('expense', paid.id, { paidInFull: false });
+    }
+    return after;
+  });
 }
 
 export function deletePlannedCost(id: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { expenseForLodging, repricedExpense } from '@sulear/core/estimate';
+import { expenseForLodging, outgrownPayments, repricedExpense } from '@sulear/core/estimate';
 import {
   bestInsertion,
   offersFor,
@@ -50,12 +50,12 @@ export async function updateLodging(
     const repriced = before && repricedExpense(before, after, expenses);
     if (repriced) {
       edit.update('expense', repriced.expense.id, repriced.payment);
-    } else if (
-      before?.cost &&
-      before.currency === after.currency &&
-      Number(after.cost) > Number(before.cost)
-    ) {
-      for (const paid of expenses.filter(each => each.lodgingId === id && each.paidInFull)) {
+    } else if (before) {
+      const [old, now] = [
+        { ...before, amount: before.cost },
+        { ...after, amount: after.cost },
+      ];
+      for (const paid of outgrownPayments(id, old, now, expenses)) {
         edit.update('expense', paid.id, { paidInFull: false });
       }
     }
