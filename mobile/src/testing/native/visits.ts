@@ -156,6 +156,7 @@ export const VISITS: Record<string, Visit[]> = {
   LodgingForm: [
     ...ofBothTrips(),
     ofTrip('Camping del Río', () => ({ lodgingId: trip().lodgings[0].id })),
+    ofTrip(undefined, () => ({ day: 1 })),
   ],
   ChecklistItem: [ofTrip()],
   Import: [{ prepare: async () => void (await pickRouteFile()), shows: 'Uspallata' }],

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isBehind, type Day, type PlannedStop } from '@sulear/core/itinerary';
+import { isBehind, needsBed, type Day, type PlannedStop } from '@sulear/core/itinerary';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -28,9 +28,13 @@ export function DayPlans({ day, ...view }: DayPlansProps): ReactNode {
   const navigation = useNavigation();
   const tripId = view.content.trip.id;
   const { to, stay } = day;
-  const behind = isBehind(view.itinerary, day, useToday());
+  const today = useToday();
+  const behind = isBehind(view.itinerary, day, today);
+  const isBedless = needsBed(view.itinerary, day, today);
   const bed = bedOf(day, behind);
   const { own, others } = useOffers(view, to);
+  const hasTowns = to.kind === 'night' && (Boolean(own) || others.length > 0);
+  const addBed = (): void => navigation.navigate('LodgingForm', { tripId, day: day.day });
 
   function bedAction(): Pick<PlanProps, 'detail' | 'onPress'> {
     if (stay) {
@@ -39,14 +43,13 @@ export function DayPlans({ day, ...view }: DayPlansProps): ReactNode {
         onPress: () => navigation.navigate('LodgingForm', { tripId, lodgingId: stay.lodging.id }),
       };
     }
-    if (to.kind === 'stop') {
+    if (hasTowns) {
       return {
-        detail: t('days.addPlace'),
-        onPress: () => navigation.navigate('LodgingForm', { tripId, stopId: to.stop.id }),
+        detail: t('days.chooseTown'),
+        onPress: () => navigation.navigate('Night', { tripId, day: to.day }),
       };
     }
-    const onPress = (): void => navigation.navigate('Night', { tripId, day: to.day });
-    return own || others.length > 0 ? { detail: t('days.chooseTown'), onPress } : {};
+    return isBedless ? { detail: t('days.addPlace'), onPress: addBed } : {};
   }
 
   function renderNote(planned: PlannedStop): ReactNode {
@@ -66,6 +69,9 @@ export function DayPlans({ day, ...view }: DayPlansProps): ReactNode {
   return (
     <Column>
       {bed && <Plan icon={bed.icon} title={facts(own?.town.name, bed.words)} {...bedAction()} />}
+      {hasTowns && isBedless && (
+        <Plan icon="bed-outline" title={t('days.addPlace')} onPress={addBed} />
+      )}
       {stay?.lodging.notes ? <NoteText note={stay.lodging.notes} style={styles.note} /> : null}
       {to.kind === 'stop' && !behind && (
         <Plan

@@ -19,7 +19,6 @@ export function Tonight({ content, itinerary, day }: TonightProps): ReactNode {
   const navigation = useNavigation();
   const tripId = content.trip.id;
   const lodging = day.stay?.lodging;
-  const stopId = day.to.kind === 'stop' && day.to.stop.id;
 
   if (lodging) {
     return (
@@ -44,14 +43,12 @@ export function Tonight({ content, itinerary, day }: TonightProps): ReactNode {
         title={t('home.tonight')}
         detail={t('home.noBed')}
         onPress={() => showAhead(tripId, 'sleep')}>
-        {stopId && (
-          <IconButton
-            look="outline"
-            icon="plus"
-            label={t('lodging.add')}
-            onPress={() => navigation.navigate('LodgingForm', { tripId, stopId })}
-          />
-        )}
+        <IconButton
+          look="outline"
+          icon="plus"
+          label={t('lodging.add')}
+          onPress={() => navigation.navigate('LodgingForm', { tripId, day: day.day })}
+        />
       </HomeRow>
     )
   );
