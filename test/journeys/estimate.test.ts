@@ -39,78 +39,74 @@ async function checkByHand(phone) {
   return sum(costs);
 }
 
-test(
-  'with no signal, Corrientes to Uyuni is priced line by line, and only then is under budget',
-  { timeout: 360_000 },
-  async () => {
-    const phone = await phoneOnSegment(product, 'Costs', { stops: STOPS, budgetBRL: '20000' });
-    const expectAccessible = async () => expect(await phone.accessibilityFaults()).toEqual([]);
-    await phone.see('Not counted yet: fuel, food');
-    await phone.seeNo('roads not yet known');
-    await phone.setOffline(true);
-    await phone.field('Consumption').fill('51');
-    await phone.tap('Use reference prices: Petrol');
-    expect(await problemAt(phone, 'Consumption')).toBe('Use a number from 1 to 50.');
-    await phone.field('Consumption').fill('9.5');
-    await phone.tap('Vehicle');
-    await phone.tap('Costs');
-    await expect.poll(() => phone.field('Consumption').inputValue()).toBe('9.5');
-    await phone.field('Consumption').fill('10.5');
-    await phone.tap('Use reference prices: Petrol');
+test('with no signal, Corrientes to Uyuni is priced line by line, and only then is under budget', async () => {
+  const phone = await phoneOnSegment(product, 'Costs', { stops: STOPS, budgetBRL: '20000' });
+  const expectAccessible = async () => expect(await phone.accessibilityFaults()).toEqual([]);
+  await phone.see('Not counted yet: fuel, food');
+  await phone.seeNo('roads not yet known');
+  await phone.setOffline(true);
+  await phone.field('Consumption').fill('51');
+  await phone.tap('Use reference prices: Petrol');
+  expect(await problemAt(phone, 'Consumption')).toBe('Use a number from 1 to 50.');
+  await phone.field('Consumption').fill('9.5');
+  await phone.tap('Vehicle');
+  await phone.tap('Costs');
+  await expect.poll(() => phone.field('Consumption').inputValue()).toBe('9.5');
+  await phone.field('Consumption').fill('10.5');
+  await phone.tap('Use reference prices: Petrol');
 
-    await phone.tap(/Fuel estimate: R\$/);
-    await phone.tap('Diesel');
-    await phone.tap('Increase: Vehicles');
-    await phone.tap('Increase: Margin for side trips');
-    await phone.see(/10\.5\skm\/L ×\sCLP\s1,368 .* ×\s2 vehicles ×\s1\.05/);
-    await phone.see('Diesel · Reference price');
-    await phone.tap(/^Bolivia/);
-    await phone.field('Price per litre').fill('12.5');
-    await phone.field('Exchange rate').fill('1.9');
+  await phone.tap(/Fuel estimate: R\$/);
+  await phone.tap('Diesel');
+  await phone.tap('Increase: Vehicles');
+  await phone.tap('Increase: Margin for side trips');
+  await phone.see(/10\.5\skm\/L ×\sCLP\s1,368 .* ×\s2 vehicles ×\s1\.05/);
+  await phone.see('Diesel · Reference price');
+  await phone.tap(/^Bolivia/);
+  await phone.field('Price per litre').fill('12.5');
+  await phone.field('Exchange rate').fill('1.9');
+  await phone.tap('Save');
+  await phone.see('R$ 1 = 1.9 BOB, your rate');
+  await phone.tap('Back');
+
+  await phone.tap(/^Lodging R\$/);
+  await phone.tap('Increase: Travellers');
+  await phone.tap('Night prices: Chile');
+  await phone.field('Room for two, a night').fill('1,950');
+  await phone.tap('Save');
+  await phone.see('2 rooms × R$ 1,950.00');
+  await phone.tap('Back');
+
+  await phone.tap(/^Plan a cost/);
+  await phone.field('What it is').fill('Salar tour');
+  await phone.field('Amount').fill('45');
+  await phone.field('Currency').selectOption('USD');
+  await phone.tap('For each person');
+  await phone.field('Where').selectOption({ label: '4. Uyuni' });
+  await expectAccessible();
+  await phone.tap('Save');
+
+  await phone.tap(/Some booths have no price/);
+  await phone.see('No price on the map');
+  while ((await phone.text('No price on the map').count()) > 0) {
+    await phone.tap(/No price on the map/);
+    await phone.field('For one vehicle, at each booth').fill('7,50');
     await phone.tap('Save');
-    await phone.see('R$ 1 = 1.9 BOB, your rate');
-    await phone.tap('Back');
+    await shown(phone, 'forecast').waitFor();
+  }
+  await phone.tap('Back');
 
-    await phone.tap(/^Lodging R\$/);
-    await phone.tap('Increase: Travellers');
-    await phone.tap('Night prices: Chile');
-    await phone.field('Room for two, a night').fill('1,950');
-    await phone.tap('Save');
-    await phone.see('2 rooms × R$ 1,950.00');
-    await phone.tap('Back');
-
-    await phone.tap(/^Plan a cost/);
-    await phone.field('What it is').fill('Salar tour');
-    await phone.field('Amount').fill('45');
-    await phone.field('Currency').selectOption('USD');
-    await phone.tap('For each person');
-    await phone.field('Where').selectOption({ label: '4. Uyuni' });
-    await expectAccessible();
-    await phone.tap('Save');
-
-    await phone.tap(/Some booths have no price/);
-    await phone.see('No price on the map');
-    while ((await phone.text('No price on the map').count()) > 0) {
-      await phone.tap(/No price on the map/);
-      await phone.field('For one vehicle, at each booth').fill('7,50');
-      await phone.tap('Save');
-      await shown(phone, 'forecast').waitFor();
-    }
-    await phone.tap('Back');
-
-    await phone.see(/Not counted yet: food\. The budget leaves .* a person a day/);
-    expect(await phone.text('under budget').count()).toBe(0);
-    await phone.tap(/Set a daily allowance/);
-    await phone.tap(/^Daily allowance/);
-    await phone.field('For each person, a day').fill('90');
-    await phone.tap('Save');
-    await phone.see('The trip’s allowance');
-    await phone.tap('Back');
-    const under = await figureOf(phone.text('under budget'));
-    await expectAccessible();
-    expect(under).toBe(Math.round(20_000 - (await checkByHand(phone))));
-  },
-);
+  await phone.see(/Not counted yet: food\. The budget leaves .* a person a day/);
+  expect(await phone.text('under budget').count()).toBe(0);
+  await phone.tap(/Set a daily allowance/);
+  await phone.tap(/^Daily allowance/);
+  await phone.field('For each person, a day').fill('90');
+  await phone.tap('Save');
+  await phone.see('The trip’s allowance');
+  await phone.tap('Back');
+  const under = await figureOf(phone.text('under budget'));
+  await expectAccessible();
+  expect(under).toBe(Math.round(20_000 - (await checkByHand(phone))));
+});
 
 test('on the road it gives the pace, and a ferry asks for its fare', async () => {
   const startDate = addDays(localDay(), -3);
