@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { addDays, localDay } from '@sulear/core/calendar';
 import { expect, test } from 'vitest';
-import { openSegment, shown } from '../support/costs.ts';
+import { openSegment, phoneOnSegment, shown } from '../support/costs.ts';
 import { useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
 
@@ -101,4 +101,22 @@ test('a stay is paid late or in two parts, and all goes out as a Brazilian CSV',
     `${today};Pernoites;30000;CLP;0,005;150;;;Hostal Forestal;"'=sinal; por Pix"`,
     `${today};Pernoites;60000;CLP;0,004;240;;;Hostal Forestal;Hostal Forestal`,
   ]);
+});
+
+test('a stay paid ahead is counted once, though "Pays for" was missed', async () => {
+  const price = { cost: '450', currency: 'BRL', rateToBRL: '1' };
+  const phone = await phoneOnSegment(product, 'Costs', {
+    startDate: today,
+    stops: [{ search: 'Mendoza', nights: 3 }, 'Santiago'],
+    lodgings: [{ ...price, type: 'lodging', nights: 2, name: 'Hostal', lat: -33.44, lon: -70.63 }],
+  });
+  await phone.control(/^Lodging R\$\s0\.00 of about 1,290/).waitFor();
+  await phone.tap('Add expense');
+  await phone.field('Currency').selectOption('BRL');
+  await phone.field('Amount').fill('450');
+  await phone.tap('Lodging');
+  await phone.tap('Save');
+  await phone.see('Does this pay for Hostal?');
+  await phone.tap('Yes, it does');
+  await phone.control(/^Lodging R\$\s450\.00 of about 1,290/).waitFor();
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { payables } from '@sulear/core/estimate';
+import { likelyPayable, payables } from '@sulear/core/estimate';
 import { EXPENSE_CATEGORIES, type Expense } from '@sulear/core/records';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -10,7 +10,7 @@ import { DateField } from '../../../components/form/DateField';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
-import { showToast } from '../../../components/ui/feedback';
+import { confirm, showToast } from '../../../components/ui/feedback';
 import { useFormat } from '../../../i18n/format';
 import { useToday } from '../../../platform/today';
 import { MoneyFields, RateField, ValueInReais } from '../../money';
@@ -63,11 +63,27 @@ export function ExpenseForm({
   );
   const chosenId = useWatch({ control: form.control, name: 'paysFor' });
 
+  /** "Pays for" is easy to miss, and a stay paid ahead without it would count twice. */
+  async function askWhatItPays(values: ExpenseValues): Promise<ExpenseValues> {
+    const { paysFor, category, money } = values;
+    const likely = !paysFor && likelyPayable(owed, { ...money, category });
+    const isMeant =
+      likely &&
+      (await confirm({
+        title: t('expense.isItFor', { name: likely.name }),
+        message: t('expense.isItForWhy'),
+        confirmLabel: t('expense.itIs'),
+        cancelLabel: t('expense.itIsNot'),
+        needsAnswer: true,
+      }));
+    return isMeant ? { ...values, paysFor: likely.id, inFull: true } : values;
+  }
+
   async function add(values: ExpenseValues): Promise<void> {
     const { paysFor, inFull, ...fields } = values;
     const { category, amountBRL } = await addExpense(content.trip.id, {
       ...fields,
-      ...tieOf(values, owed),
+      ...tieOf(await askWhatItPays(values), owed),
     });
     const words = { category: t(`costs.categories.${category}`), amount: format.money(amountBRL) };
     showToast({ message: t('costs.expenseAdded', words) });
