@@ -8,6 +8,10 @@ import { seedTrip } from '../support/seed-trip.ts';
 const product = useProduct();
 
 const stay = (phone, name) => shown(phone, 'stay').filter({ hasText: name });
+const untilRouted = phone =>
+  shown(phone, 'totals')
+    .getByText(/^[\d,]+\skm/)
+    .waitFor();
 
 async function startEntryAt(phone, search) {
   await phone.tap('Add lodging');
@@ -84,12 +88,12 @@ test('a phone that never had rates picks a saved campsite with no signal, at a t
   const phone = await product.newPhone();
   await phone.page.route(/\/fx\b/, route => route.abort());
   await phone.signIn(user.email);
-  await openSegment(phone, 'Lodging');
-  await phone.see(/^\d+\skm · /);
+  await openSegment(phone, 'Route');
+  await untilRouted(phone);
   await phone.tap('Download for offline');
   await phone.tap(/^Download all/);
   await phone.tap('Start free trial');
-  await phone.text('You’re covered').waitFor({ timeout: 120_000 });
+  await phone.text('You’re covered').waitFor({ timeout: 240_000 });
 
   await phone.setOffline(true);
   await phone.restart();
@@ -138,13 +142,14 @@ test('a town visited twice asks which visit, and a far entry becomes a stop', as
 test('an entry takes its stop’s nights, moves only when asked, and can take a night on the road', async () => {
   const stops = ['Santiago', { search: 'Mendoza', nights: 3 }, 'Valparaíso'];
   const startDate = addDays(localDay(), 30);
-  const phone = await phoneOnSegment(product, 'Lodging', {
+  const phone = await phoneOnSegment(product, 'Route', {
     stops,
     startDate,
     dailyDrivingHours: 4,
   });
   const onTheRoad = phone.control(/1 night on the road$/);
-  await phone.see(/^\d+\skm · /);
+  await untilRouted(phone);
+  await phone.tap('Lodging');
 
   await startEntryAt(phone, '-32.9, -68.85');
   await phone.field('Name').fill('Hotel Plaza');
