@@ -155,7 +155,7 @@ describe.skipIf(!hasGeo || !hasShared)('days on the roads of South America', () 
     expect(after.countries[2].countryCode).toBe('BO');
     expect(after.countries[2].lodging.lines.at(-1)).toMatchObject({
       kind: 'entry',
-      nights: 2,
+      lodging: { nights: 2 },
       costBRL: '560.00',
     });
     expect(Number(after.totalBRL)).toBeGreaterThan(Number(before.totalBRL));
