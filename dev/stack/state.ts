@@ -26,13 +26,18 @@ function readEnvFile(): Environment {
   return existsSync(file) ? parseEnv(new TextDecoder().decode(readFileSync(file))) : {};
 }
 
+/** Kept from the garbage collector, so that the lock goes only with the process and its ports. */
+const heldLocks: unknown[] = [];
+
 /**
  * Takes the state folder's lock. If a launcher holds it, `onRunning` is told which, and this waits
  * for it to end. The lock dies with its holder, so a record left by a crash is never believed.
  */
-export function lockState(onRunning: (launcher: Launcher) => void): Promise<() => void> {
+export async function lockState(onRunning: (launcher: Launcher) => void): Promise<void> {
   mkdirSync(STATE_DIR, { recursive: true });
-  return lockFolder(STATE_DIR, () => onRunning(JSON.parse(readFileSync(RECORD_FILE, 'utf8'))));
+  heldLocks.push(
+    await lockFolder(STATE_DIR, () => onRunning(JSON.parse(readFileSync(RECORD_FILE, 'utf8')))),
+  );
 }
 
 export function recordLauncher(launcher: Launcher): void {

@@ -7,11 +7,10 @@ import { lockState, recordLauncher, settings, STATE_DIR } from './state.ts';
 async function serve(): Promise<never> {
   const ports = portsFrom(settings.PORT_BASE);
   const url = localUrl(ports.app);
-  const release = await lockState(running => {
+  await lockState(running => {
     console.log(`Sulear is already running at ${running.url}. "make down" stops it.`);
     process.exit();
   });
-  process.on('exit', release);
   recordLauncher({ pid: process.pid, url });
   await requireFree(ports);
   const programs = await startStack(ports);
