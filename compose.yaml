@@ -67,7 +67,11 @@ services:
         ' "$$(cat "$$archive.crc32")" < "$$archive"
         valhalla_build_config --mjolnir-tile-extract "$$archive" --mjolnir-tile-dir "/data/$$graph" \
           --service-limits-auto-max-distance 21000000 \
-          --service-limits-motorcycle-max-distance 21000000 > /tmp/valhalla.json
+          --service-limits-motorcycle-max-distance 21000000 \
+          --service-limits-auto-max-locations 50 \
+          --service-limits-hierarchy-limits-allow-modification true \
+          --service-limits-hierarchy-limits-bidirectional-astar-max-expand-within-distance-1 300000 \
+          > /tmp/valhalla.json
         exec valhalla_service /tmp/valhalla.json
     volumes:
       - map:/data:ro
