@@ -59,7 +59,7 @@ describe.skipIf(!hasTilemaker || !existsSync(ANDORRA))('with tilemaker and ../sh
       report: stage => stages.add(stage),
     });
 
-    const tiles = new TileRepository({ tilesFile });
+    const tiles = new TileRepository(tilesFile);
     const values = (layer, key, zoom) =>
       [...eachTile([tileRange([1.42, 42.43, 1.78, 42.66], zoom)])]
         .flatMap(tile => featuresOf(tiles.find(tile), tile, layer))
