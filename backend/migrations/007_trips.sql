@@ -1,4 +1,4 @@
--- Records belong to a trip, and a trip has members.
+-- Access goes by trip: an account reaches a record only as a member of its trip.
 
 CREATE TABLE trips (
   -- Phones choose a trip's id, so it is unique only among one account's trips. This is unique here.

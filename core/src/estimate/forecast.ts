@@ -31,7 +31,7 @@ export interface Tally {
   plannedBRL: Decimal;
   spentBRL: Decimal;
   toPayBRL: Decimal;
-  /** Spent, plus what is still to pay. A finished trip has none. */
+  /** What the whole trip should come to. Null once it is over. */
   forecastBRL: Decimal | null;
 }
 

@@ -84,7 +84,7 @@ export function lodgingCostBRL(lodging: LodgingBody): Decimal | null {
   return lodging.cost && rate ? toBRL(lodging.cost, rate) : null;
 }
 
-/** An entry with no cost is guessed at its own type's price, in its own country. */
+/** A blank cost takes the usual price for that type of lodging in the entry's country. */
 export function priceStay(
   trip: TripBody,
   stay: Stay,

@@ -99,7 +99,7 @@ function fitting(readings: readonly Reading[], usual: number): Reading[] {
   );
 }
 
-/** The km between the first and last readings over the litres after the first, for one vehicle. */
+/** One vehicle's km per litre. The first fill-up only sets the odometer: its fuel was for the road before. */
 export function consumptionLog({
   trip,
   expenses,

@@ -18,7 +18,7 @@ export type Library = Readonly<Record<string, TripContent>>;
 export interface DeletedTrip extends TripContent {
   /** By the server's clock. Null until the server has heard of the delete. */
   erasesAt: number | null;
-  /** Set if it holds work that the deleting phone had not seen, and different when more comes. */
+  /** Set if it was deleted without knowing of some of its changes, and different when more come. */
   unseenWork: string | null;
 }
 

@@ -12,7 +12,7 @@ interface SyncState {
   syncedAt: number | null;
   /** The copies that this phone kept of erased trips, until the traveller has been told. */
   rescuedTripIds: string[];
-  /** The deleted trips that hold work that the deleting phone had not seen, until dismissed. */
+  /** Trips that were deleted without knowing of some of their changes, until dismissed. */
   unseenWorkTripIds: string[];
 }
 
