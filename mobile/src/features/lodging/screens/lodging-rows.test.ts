@@ -55,3 +55,10 @@ test('nights on the road stand among the rows until they are behind', () => {
   ]);
   expect(lodgingRows(itinerary, '2027-01-02').map(lineOf)).toEqual(['AR', 'Jama: 1', 's1: 2']);
 });
+
+test('an entry far from the road has the date of leaving the stop before it', () => {
+  const lodgings = [makeLodging('Laguna', 400, { lon: -67, nights: 2 })];
+  const { itinerary } = along([0, 300, 600], { at: { 1: { nights: 2 } }, lodgings });
+  const row = lodgingRows(itinerary, '2027-01-01').find(({ key }) => key === 'Laguna');
+  expect(row.from.date).toBe('2027-02-03');
+});

@@ -27,11 +27,18 @@ function listPosition(itinerary: Itinerary, stay: Stay): number {
   return at + (bestInsertion(itinerary, stay.lodging).index > at ? 0.25 : -0.25);
 }
 
+/** A far entry would be reached on the day of leaving the stop before it. */
+function dayOfDetour(itinerary: Itinerary, { lodging }: Stay): Dated | null {
+  const before = itinerary.stops[bestInsertion(itinerary, lodging).index - 1];
+  return (before && itinerary.days[before.day + before.nights - 1]) ?? null;
+}
+
 /** In trip order: the entries, and the nights ahead that still need one, under each country entered. */
 export function lodgingRows(itinerary: Itinerary, today: CalendarDay): LodgingRow[] {
   const daysOf = groupBy(itinerary.days, day => day.stay);
   const stays = itinerary.stays.map(stay => {
-    const from = daysOf.get(stay)?.[0] ?? stay.stop ?? stay.roadNight;
+    const from =
+      daysOf.get(stay)?.[0] ?? stay.stop ?? stay.roadNight ?? dayOfDetour(itinerary, stay);
     return {
       at: listPosition(itinerary, stay),
       row: {

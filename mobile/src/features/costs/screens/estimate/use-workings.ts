@@ -124,7 +124,7 @@ export function useWorkings(trip: Trip): Workings {
     };
   }
 
-  function entry({ lodging, nights, guess: price }: EntryLine): SumRowProps {
+  function entry({ lodging, guess: price }: EntryLine): SumRowProps {
     const { name, cost, currency, rateToBRL } = lodging;
     if (price) {
       const { label, working, notes = [] } = guess({ ...price, nights: lodging.nights });
@@ -137,7 +137,7 @@ export function useWorkings(trip: Trip): Workings {
         ? format.roundMoney(cost!, currency) + conversion(rateToBRL, currency)
         : undefined,
       notes: [
-        facts(t('common.nights', { count: nights }), t('nightPrices.entry')),
+        facts(t('common.nights', { count: lodging.nights }), t('nightPrices.entry')),
         foreign && quoted(rateToBRL, currency),
       ],
     };
