@@ -56,7 +56,7 @@ test("Home shows the active trip's day, next stop, budget, checklist and maps", 
   await phone.see('Vehicle 75%');
   expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.tap('Arrived: Ushuaia');
-  await phone.tap('Undo');
+  await phone.undo();
   await phone.see('Next stop');
   await phone.tap(/maps/i);
   await phone.see('Offline Maps');

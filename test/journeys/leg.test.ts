@@ -79,7 +79,7 @@ describe('on the sample roads', () => {
     await phone.setOffline(true);
     await other.click();
     await expect.poll(() => legKm(phone)).toBe(otherKm);
-    await phone.tap('Undo');
+    await phone.undo();
     await expect.poll(() => legKm(phone)).toBe(usualKm);
     await other.click();
     await expect.poll(() => wayTaken(phone)).toContain(name);

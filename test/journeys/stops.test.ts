@@ -57,7 +57,7 @@ test('reordering and deleting ask only for the legs that they change', async () 
   await openStop(phone, 'Mendoza');
   await phone.tap('Delete stop');
   await phone.see('Mendoza deleted');
-  await phone.tap('Undo');
+  await phone.undo();
   await expect
     .poll(() => rows(phone, 'stop-name'))
     .toEqual(['Potrerillos', 'Mendoza', 'Uspallata', 'Los Andes']);

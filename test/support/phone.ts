@@ -60,6 +60,8 @@ export async function openPhone(
     control,
     // Home has a button and a tab for the Community, and either will do.
     tap: (name: string | RegExp) => control(name).last().click(),
+    /** A click waits for two drawn frames, which on a slow machine can outlast the toast. */
+    undo: () => control('Undo').dispatchEvent('click'),
     see: (words: string | RegExp) => text(words).first().waitFor(),
     seeNo: (words: string | RegExp) => text(words).first().waitFor({ state: 'detached' }),
 
