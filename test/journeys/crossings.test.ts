@@ -70,3 +70,13 @@ test('a crossing is closed with no signal, and one with no way round keeps its r
   await phone.tap('Keep this road');
   await phone.control(FIND_ANOTHER).waitFor();
 });
+
+test('the resting drawer shows a stop, its leg, the border and the stop beyond it', async () => {
+  const stops = ['Salta', 'San Pedro de Atacama', 'Uyuni'];
+  const { page } = await phoneOnRoute(product, { stops }, {});
+  const tabBar = await page.getByRole('tablist').last().boundingBox();
+  const beyond = page.getByTestId('stop').filter({ hasText: 'San Pedro' });
+  await expect
+    .poll(() => beyond.boundingBox().then(({ y, height }) => y + height))
+    .toBeLessThanOrEqual(tabBar.y);
+});

@@ -15,8 +15,8 @@ interface MapWithDrawerProps extends Omit<DrawerProps, 'heights'> {
 
 // The header, and a heading with one card under it.
 const LEAST_DRAWER = 276;
-// The header with a row of switches, and a heading with four rows under it.
-const ROOMY_DRAWER = 434;
+// The header with a row of switches, and four rows under the headings of two countries.
+const ROOMY_DRAWER = 470;
 const LEAST_STEP = 64;
 const LEAST_MAP = 210;
 

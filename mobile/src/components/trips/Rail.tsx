@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     paddingLeft: CONTENT_X,
     paddingVertical: 6,
   },
-  opens: { paddingRight: space.xl },
+  opens: { paddingRight: space.l },
   chevron: { position: 'absolute', right: 0 },
   line: {
     position: 'absolute',

@@ -6,7 +6,7 @@ import { isMuchUnknown, useRoadWarnings } from '../../../components/trips/RoadWa
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../i18n/format';
-import { facts } from '../../../i18n/route-words';
+import { facts, unbroken } from '../../../i18n/route-words';
 import { colors, radius, space } from '../../../theme';
 import type { WayChoice } from './use-way-choices';
 
@@ -24,7 +24,7 @@ export function WayCard({ choice: { name, leg, taken, take }, present }: WayCard
   const traits = facts(
     ...warnings,
     isMuchUnknown(leg) && t('routeWords.unknownSurface', { km: format.km(leg.unknownKm) }),
-    tolls > 0 && t('legDetail.tolls', { count: tolls }),
+    tolls > 0 && unbroken(t('legDetail.tolls', { count: tolls })),
   );
   const compared = !taken && !present.approximate;
   const figure = (own: number, base: number, write: (value: number) => string): string =>
