@@ -32,7 +32,7 @@ export function CrossingRow({ crossing, notes }: CrossingRowProps): ReactNode {
   const detail = facts(
     ride && t('route.byFerry', { km: format.km(ride.km) }),
     !aboard && kmFromStop(crossing, format),
-    words.wait(0),
+    words.wait(note.waitMinutes ?? 0),
   );
   return (
     <Rail
