@@ -12,6 +12,8 @@ const USUAL_PASS = /Libertadores|Cristo Redentor/;
 const WHOLE_LIST = { width: 390, height: 1700 };
 /** Drawing a map in software would slow the download. */
 const LITTLE_MAP = { width: 320, height: 400 };
+/** Far off the saved tiles, and off the detour too. */
+const TRAVELLERS_TOWN = { name: 'San Juan', longitude: -68.53, latitude: -31.54 };
 
 const kmIn = text => Number(text.match(/([\d,]+) km/)[1].replace(',', ''));
 
@@ -22,8 +24,8 @@ async function estimateOf(phone) {
   return total;
 }
 
-/** The traveller is in a town far off the saved tiles. */
-async function goRoundClosedPass(product, { name, ...geolocation }) {
+async function goRoundClosedPass(product) {
+  const { name, ...geolocation } = TRAVELLERS_TOWN;
   const phone = await phoneOnRoute(
     product,
     { stops: ['Mendoza', 'Santiago'], kmPerLitre: '10', fuelPriceBRL: '6' },
@@ -109,14 +111,10 @@ const TITLE = 'with no signal a closed pass is gone round on the saved roads';
 
 describe('on the sample', () => {
   const product = useProduct();
-  test(TITLE, () =>
-    goRoundClosedPass(product, { name: 'San Juan', longitude: -68.53, latitude: -31.54 }),
-  );
+  test(TITLE, () => goRoundClosedPass(product));
 });
 
 describe.skipIf(!hasGeo)('on the continent', () => {
   const product = useProduct({ map: 'geo' });
-  test(TITLE, () =>
-    goRoundClosedPass(product, { name: 'Malargüe', longitude: -69.58, latitude: -35.48 }),
-  );
+  test(TITLE, () => goRoundClosedPass(product));
 });
