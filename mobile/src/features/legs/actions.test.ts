@@ -20,7 +20,6 @@ vi.mock('./api', { spy: true });
 vi.mock('../../platform/share-file', () => ({ shareFile: vi.fn(), forgetSharedFiles: vi.fn() }));
 
 const cafayate = { name: 'Cafayate', lat: -26.073, lon: -65.976, countryCode: 'AR' };
-const cachi = { name: 'Cachi', lat: -25.1203, lon: -66.1625, countryCode: 'AR' };
 const salta = { name: 'Salta', lat: -24.7859, lon: -65.4117, countryCode: 'AR' };
 const cobres = { name: 'San Antonio', lat: -24.2177, lon: -66.3187, countryCode: 'AR' };
 const sanPedro = { name: 'San Pedro', lat: -22.9087, lon: -68.1997, countryCode: 'CL' };
@@ -131,11 +130,11 @@ test('closing asks for the one leg, waits for a signal, and is reopened with non
 });
 
 test('a leg remembers a much shorter way, until one is chosen', async () => {
-  vi.mocked(fetchShorterKm).mockImplementation(async pairs => pairs.map(() => 110));
-  trip = await planTrip(cafayate, cachi);
-  await expect.poll(() => last().shorterKm).toBe(110);
+  vi.mocked(fetchShorterKm).mockImplementation(async pairs => pairs.map(() => 250));
+  trip = await planTrip(TOWNS.mendoza, TOWNS.santiago);
+  await expect.poll(() => last().shorterKm).toBe(250);
   await forceQuit(() => vi.mocked(fetchShorterKm).mockReset());
-  expect(last().shorterKm).toBe(110);
+  expect(last().shorterKm).toBe(250);
   await chooseWay(last(), (await waysOf(last()))[0]);
   expect(last().shorterKm).toBeNull();
 });
