@@ -38,23 +38,6 @@ async function storedOnServer() {
 const found = (secrets: string[], where: string) =>
   secrets.filter(secret => where.includes(secret));
 
-test('a search and a look-up put no text or coordinates in a URL', async () => {
-  const phone = await product.signedInPhone();
-  const asked = new Set<string>();
-  phone.page.on('request', request => {
-    const { origin, pathname, search } = new URL(request.url());
-    if (origin === product.api.url && !pathname.startsWith('/map/')) {
-      asked.add(pathname + search);
-    }
-  });
-  await createTrip(phone, 'Andes');
-  await addStop(phone, 'Uspallata');
-  await addStop(phone, '-33.4512, -70.6734');
-  await phone.see('Santiago');
-  expect([...asked]).toEqual(expect.arrayContaining(['/places/search', '/geocode/reverse']));
-  expect([...asked].filter(url => /\d|usp/i.test(url))).toEqual([]);
-});
-
 test('a journey leaves nothing in logs or crash reports, nor anywhere once the account is deleted', async () => {
   const phone = await product.signedInPhone();
   await createTrip(phone, 'Lua de mel');
@@ -106,4 +89,22 @@ test('a journey leaves nothing in logs or crash reports, nor anywhere once the a
     phone: found(secrets, await storedOnPhone(phone)),
     server: found(secrets, await storedOnServer()),
   }).toEqual({ logs: [], reports: [], phone: [], server: [] });
+});
+
+// It comes last because its stops stay on the server, where the test above expects none.
+test('a search and a look-up put no text or coordinates in a URL', async () => {
+  const phone = await product.signedInPhone();
+  const asked = new Set<string>();
+  phone.page.on('request', request => {
+    const { origin, pathname, search } = new URL(request.url());
+    if (origin === product.api.url && !pathname.startsWith('/map/')) {
+      asked.add(pathname + search);
+    }
+  });
+  await createTrip(phone, 'Andes');
+  await addStop(phone, 'Uspallata');
+  await addStop(phone, '-33.4512, -70.6734');
+  await phone.see('Santiago');
+  expect([...asked]).toEqual(expect.arrayContaining(['/places/search', '/geocode/reverse']));
+  expect([...asked].filter(url => /\d|usp/i.test(url))).toEqual([]);
 });
