@@ -69,7 +69,7 @@ test('what is ahead shows with a signal, with none, and on one that hangs', asyn
   expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.tap('Sleep here tonight');
   await phone.control(/^Los Sauces Tonight · Stop 2/).waitFor();
-  await phone.tap('Undo');
+  await phone.undo();
   await phone.control(/^Los Sauces Campsite/).waitFor();
   await phone.control(/^Chegada Stop 2/).waitFor();
   // The leg's own road is fetched again, and must be back before the signal goes.

@@ -89,6 +89,9 @@ test('a downloaded trip draws and searches with no signal', async () => {
   );
   expect(await phone.accessibilityFaults()).toEqual([]);
 
+  // Drawing the map in software would slow the download.
+  const screen = phone.page.viewportSize();
+  await phone.page.setViewportSize({ width: 320, height: 400 });
   const fetched = countDownload(phone);
   await phone.tap(/^Download all/);
   await phone.tap(/^Monthly/);
@@ -99,6 +102,7 @@ test('a downloaded trip draws and searches with no signal', async () => {
     shownMB * 0.1 + (hasGeo ? 0 : 0.05),
   );
 
+  await phone.page.setViewportSize(screen);
   await restartWithNoSignal(phone);
   for (const { center, zoom, shows } of VIEWS) {
     await expect
