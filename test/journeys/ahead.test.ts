@@ -117,7 +117,9 @@ test('what is ahead shows with a signal, with none, and on one that hangs', asyn
   await search.fill(`${tapped.lat.toFixed(4)}, ${tapped.lon.toFixed(4)}`);
   await page.keyboard.press('Enter');
   await page.getByTestId('place-card').getByRole('heading', { name: 'Meiocaminho' }).waitFor();
-  await phone.see('Its country is a guess');
+  // The saved roads know the country.
+  await phone.see(/^Argentina ·/);
+  await phone.seeNo('Its country is a guess');
 
   expect(sent.join()).not.toContain(String(HERE.lat).slice(0, 8));
 });
