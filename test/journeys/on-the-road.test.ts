@@ -100,7 +100,7 @@ test('ten days from Curitiba to Uyuni, with no signal and the app never closed',
     'Today: to Foz do Iguaçu 629 km',
     /Fill up .*Laranjeiras do Sul/,
     'Tonight Pousada das Cataratas',
-    '11,520.00 left',
+    '1,280 a day left',
     'Vehicle 0%',
   );
   expect(await phone.accessibilityFaults()).toEqual([]);
