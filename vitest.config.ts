@@ -47,6 +47,7 @@ export default defineConfig({
           globalSetup: [...WITH_SERVERS.globalSetup, 'test/support/preview-setup.ts'],
           // Each step has a limit of its own, so this one only needs to outlast a slow machine.
           testTimeout: 600_000,
+          expect: { poll: { timeout: 90_000 } },
         },
       },
       {
