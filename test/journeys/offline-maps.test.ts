@@ -15,6 +15,7 @@ const SANTIAGO = [-70.6483, -33.4569];
 
 // The camera centres on the part of the map that its buttons leave free.
 const BUTTONS_HALF_WIDTH = 25;
+const ABOVE_THE_DRAWER = { x: 170, y: 200 };
 
 const VIEWS = [
   {
@@ -111,11 +112,15 @@ test('a downloaded trip draws and searches with no signal', async () => {
   }
 
   const drawn = await lookAt(phone, USPALLATA, 14);
-  const fuel = async () =>
-    (await drawn()).find(({ kind, at }) => kind === 'fuel' && at.y > 120 && at.y < 460);
+  const fuel = async () => (await drawn()).find(({ kind }) => kind === 'fuel');
   await expect.poll(fuel).toBeDefined();
   const { name, at } = await fuel();
-  await phone.page.mouse.click(at.x, at.y - 16);
+  const map = await mapInFront(phone);
+  await map.evaluate(
+    (drawnMap, by) => drawnMap.panBy(by, { duration: 0 }).once('idle').then(Boolean),
+    [at.x - ABOVE_THE_DRAWER.x, at.y - ABOVE_THE_DRAWER.y],
+  );
+  await phone.page.mouse.click(ABOVE_THE_DRAWER.x, ABOVE_THE_DRAWER.y - 16);
   await phone.page
     .getByTestId('place-card')
     .getByText(name || 'Fuel')
