@@ -117,9 +117,9 @@ async function buildAndPublish(parts: MapPart[], build: Build): Promise<void> {
 async function buildPart(part: MapPart, build: Build): Promise<void> {
   const { source, extract, dataDir, say } = build;
   const name = nameOf(part, build);
-  say(`Building the ${part.label}`);
   const report = progressLines(say);
   await inWorkDir(dataDir, async workDir => {
+    say(`Building the ${part.label}`);
     const out = path.join(workDir, name);
     const scratchDir = path.join(workDir, 'scratch');
     await mkdir(scratchDir);
