@@ -8,3 +8,4 @@ export * from './places.ts';
 export * from './posts.ts';
 export * from './routes.ts';
 export * from './sync.ts';
+export * from './trips.ts';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { epochMillisSchema, idSchema } from '../records/index.ts';
+import { memberSchema } from './trips.ts';
 
 export const SYNC_PROTOCOL = 2;
 export const MAX_RECORDS_PER_PUSH = 200;
@@ -29,6 +30,10 @@ export const storedRecordSchema = z.object({
     .optional()
     .describe('By field: "name", "lat+lon+countryCode", "countryFuelPrices.AR" or "deleted"'),
   ownerId: idSchema.optional().describe("Its trip's owner, which the server sets on each trip"),
+  members: z
+    .array(memberSchema)
+    .optional()
+    .describe('Set by the server on a shared trip, in the order in which they joined'),
   erasesAt: epochMillisSchema.optional().describe('Set by the server on a deleted trip'),
   gone: z
     .enum(['erased', 'removed'])

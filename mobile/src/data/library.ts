@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { DeletedTrip, DeletedTrips, Library, TripContent } from './db/library-index';
 import { RecordGoneError, type RecordEdit } from './db/record-edit';
+import { publishSharing, useSharing } from './sharing';
 import { workspace, type Attach } from './workspace';
 
 export type { DeletedTrip, Library, TripContent };
@@ -8,8 +9,10 @@ export type { DeletedTrip, Library, TripContent };
 export const useLibrary = create<Library>(() => ({}));
 export const useDeletedTrips = create<DeletedTrips>(() => ({}));
 
-export const attachLibrary: Attach = ({ book }) => {
+export const attachLibrary: Attach = opened => {
+  const { book } = opened;
   const publish = (): void => {
+    publishSharing(opened);
     useDeletedTrips.setState(book.deletedTrips, true);
     useLibrary.setState(book.library, true);
   };
@@ -19,6 +22,7 @@ export const attachLibrary: Attach = ({ book }) => {
     unsubscribe();
     useLibrary.setState({}, true);
     useDeletedTrips.setState({}, true);
+    useSharing.setState({}, true);
   };
 };
 

@@ -1,0 +1,1 @@
+export { membersOf, useMembers } from './members';
