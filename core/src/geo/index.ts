@@ -1,5 +1,6 @@
 export * from './bbox.ts';
 export * from './distance.ts';
+export { isMapLink, type Spot } from './map-link.ts';
 export * from './measured-line.ts';
 export * from './once-each.ts';
 export * from './polyline.ts';

@@ -1,161 +1,64 @@
 import type { Point } from '../records/index.ts';
+import { findPair } from './coordinate-pair.ts';
+import { readMapLink, type LinkProblem, type LinkReading, type Spot } from './map-link.ts';
 
-export type CoordinatesProblem =
-  | 'latitudeOutOfRange'
-  | 'longitudeOutOfRange'
-  /** Minutes or seconds of 60 or more. */
-  | 'badMinutes'
-  /** Two latitudes, two longitudes, or a minus sign on a northern or eastern value. */
-  | 'conflictingHemispheres'
-  /** Such as a shortened link, which only its own server can expand. */
-  | 'linkWithoutCoordinates';
+export type CoordinatesProblem = LinkProblem;
 
-export type CoordinatesReading = { point: Point } | { problem: CoordinatesProblem };
+export type CoordinatesReading =
+  | { point: Point }
+  /** A link that only names its place. */
+  | { name: string }
+  /** Directions. */
+  | { spots: Spot[] }
+  | { problem: CoordinatesProblem };
 
-interface Angle {
-  isNegative: boolean;
-  /** Degrees, then any minutes and seconds. */
-  parts: number[];
-  hemisphere: string | undefined;
-}
-
-const MAX_TEXT_CHARS = 4000;
-const MAX_PAIR_CHARS = 120;
-
-const NUMBER = '(\\d{1,3}(?:[.,]\\d+)?)';
-const ANGLE = new RegExp(
-  `^([NSEW])? ?([+-])? ?${NUMBER}` +
-    `(?: ?°|(?: ?[°:] ?| )${NUMBER}(?: ?'|(?: ?[':] ?| )${NUMBER}(?: ?")?)?)? ?([NSEW])?$`,
-);
-
-/** The many ways to write each symbol, and the one that `ANGLE` knows. */
-const SPELLINGS: [RegExp, string][] = [
-  [/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, ''],
-  [/[−‐‑‒–—]/g, '-'],
-  [/[º˚]/g, '°'],
-  [/[′’‘´`]/g, "'"],
-  [/[″”“]|''/g, '"'],
-  [/NORTE|NORTH/g, 'N'],
-  [/SOUTH|SUL|SUR/g, 'S'],
-  [/OESTE|WEST|(?<![A-Z])O(?![A-Z])/g, 'W'],
-  [/L?ESTE|EAST|(?<![A-Z])L(?![A-Z])/g, 'E'],
-  [/[\s()[\]{}]+/g, ' '],
-  [/^[ "']*(?:(?:GPS|COORD[A-Z]*) ?:?)?|[ .,;]+$/g, ''],
-];
-const LABEL = /"?(?:LAT(?:ITUDE?)?|LON(?:G(?:ITUDE?)?)?|LNG)\.?"? ?[:=]? ?/g;
+/** Directions through 25 stops, with the road dragged between them, fit in it. */
+export const MAX_LINK_CHARS = 8000;
 
 const LINK =
-  /(?:https?:\/\/|geo:|www\.|maps\.|google\.|goo\.gl|openstreetmap\.org|osm\.org)(?:, |\S)+/i;
-const DEGREES = '(-?\\d+(?:\\.\\d+)?)';
-/** Where links hold a position. A pin comes before the centre of the view, which may be far off. */
-const LINK_PLACES = [
-  `^.*!3d${DEGREES}!4d${DEGREES}`,
-  `^(?=.*[?&]mlat=${DEGREES})(?=.*[?&]mlon=${DEGREES})`,
-  '[?&](?:q|query|destination|daddr|coordinate|pin)=(?:loc:)?([^&(#@]+)',
-  '/maps/(?:place|search|dir(?:/[^/@]*)*?)/([^/?@]+)/?(?:@|data=|\\?|$)',
-  `^geo:(?!0,0\\?)${DEGREES}, ?${DEGREES}`,
-  `(?:@|[?&](?:ll|sll|center|viewpoint)=)${DEGREES}, ?${DEGREES}`,
-  `#(?:map=)?[\\d.]+/${DEGREES}/${DEGREES}`,
-].map(source => new RegExp(source, 'i'));
+  /\b(?:[a-z]{2,13}:\/\/|geo:|www\.|maps\.[a-z]|google\.[a-z]|share\.google|goo\.gl|(?:[a-z\d]{1,20}\.){1,2}(?:com|org|net|app|me|ly|co)\/)(?:, (?=-?\d+\.\d)|\([^()]{0,120}\)|\S)+/i;
 
-function readAngle(text: string): Angle | null {
-  const [, before, sign, degrees, minutes, seconds, after] = ANGLE.exec(text.trim()) ?? [];
-  const written = [degrees, minutes, seconds].filter(part => part !== undefined);
-  // Only the last part may have a fraction, and bare numbers in a row are not degrees and minutes.
-  const isMarked = before || after || /[°:]/.test(text) || written.length === 1;
-  if (!degrees || (before && after) || !isMarked || /[.,]/.test(written.slice(0, -1).join(''))) {
+/** A sentence's own punctuation, and a chat's marks for bold and italics. */
+function withoutTrail(link: string): string {
+  const marks = link.includes('(') ? '.,;:!?*"”>]' : '.,;:!?*"”>])';
+  let end = link.length;
+  while (marks.includes(link[end - 1]!)) {
+    end--;
+  }
+  return link.slice(0, end);
+}
+
+export interface FoundSpots {
+  reading: LinkReading;
+  /** Empty for bare coordinates. */
+  link: string;
+  /** The words around them. */
+  rest: string;
+}
+
+/** Finds the first link in a text, or else coordinates. */
+export function findSpots(text: string): FoundSpots | null {
+  if (text.length > MAX_LINK_CHARS) {
     return null;
   }
-  const parts = written.map(part => Number(part.replace(',', '.')));
-  return { isNegative: sign === '-', parts, hemisphere: before ?? after };
+  const link = withoutTrail(LINK.exec(text)?.[0] ?? '');
+  const rest = text.replace(link, ' ');
+  const ofLink = link ? { reading: readMapLink(link), link, rest } : null;
+  const pair = ofLink && 'spots' in ofLink.reading ? null : findPair(rest);
+  if (!pair) {
+    return ofLink;
+  }
+  const { reading } = pair;
+  const spots = 'point' in reading ? { spots: [{ name: '', ...reading }] } : reading;
+  return { reading: spots, link: '', rest: pair.rest };
 }
 
-/** Every way to cut the text into two angles. A comma may be a decimal mark or the separator. */
-function splits(text: string): [Angle, Angle][] {
-  const found: [Angle, Angle][] = [];
-  for (const cut of text.matchAll(/ ?[,;/|] ?| - | |(?<=[NSEW])(?=\d)|(?<=[\d°'"])(?=[NSEW])/g)) {
-    const first = readAngle(text.slice(0, cut.index));
-    const second = readAngle(text.slice(cut.index + cut[0].length));
-    // A spaced dash could be a minus sign, unless letters give the hemispheres.
-    const isClear = cut[0] !== ' - ' || second?.hemisphere;
-    if (first && second && isClear && !first.hemisphere === !second.hemisphere) {
-      found.push([first, second]);
-    }
-  }
-  return found;
-}
-
-function isIn(hemispheres: string, { hemisphere }: Angle): boolean {
-  return hemisphere !== undefined && hemispheres.includes(hemisphere);
-}
-
-function toDegrees(angle: Angle): number {
-  const size = angle.parts.reduce((sum, part, index) => sum + part / 60 ** index, 0);
-  const rounded = angle.parts.length > 1 ? Number(size.toFixed(7)) : size;
-  return angle.isNegative || isIn('SW', angle) ? 0 - rounded : rounded;
-}
-
-function toReading(latitude: Angle, longitude: Angle): CoordinatesReading {
-  const angles = [latitude, longitude];
-  const hasStrayMinus = angles.some(angle => angle.isNegative && isIn('NE', angle));
-  if (isIn('EW', latitude) || isIn('NS', longitude) || hasStrayMinus) {
-    return { problem: 'conflictingHemispheres' };
-  }
-  if (angles.some(({ parts }) => parts.slice(1).some(part => part >= 60))) {
-    return { problem: 'badMinutes' };
-  }
-  const point = { lat: toDegrees(latitude), lon: toDegrees(longitude) };
-  if (Math.abs(point.lat) > 90) {
-    return { problem: 'latitudeOutOfRange' };
-  }
-  return Math.abs(point.lon) > 180 ? { problem: 'longitudeOutOfRange' } : { point };
-}
-
-function readPair(text: string): CoordinatesReading | null {
-  if (text.length > MAX_PAIR_CHARS) {
-    return null;
-  }
-  const unquoted = text.toUpperCase().replace(/^["“']([^"]*)["”']$/, '$1');
-  const plain = SPELLINGS.reduce((result, [from, to]) => result.replace(from, to), unquoted).trim();
-  const pair = plain.replace(LABEL, '');
-  const [only, ...others] = splits(pair);
-  // "-25,43" is one number, on its way to being typed in full.
-  if (!only || others.length > 0 || /^[+-]?\d+,\d+$/.test(pair)) {
-    return null;
-  }
-  const [first, second] = only;
-  const isLongitudeFirst = isIn('EW', first) || /^(?:LON|LNG)/.test(plain);
-  return isLongitudeFirst ? toReading(second, first) : toReading(first, second);
-}
-
-function unescapeLink(link: string): string {
-  try {
-    return decodeURIComponent(link.replace(/\+/g, ' '));
-  } catch {
-    return link;
-  }
-}
-
-function readLink(link: string): CoordinatesReading {
-  const unescaped = unescapeLink(link);
-  for (const place of LINK_PLACES) {
-    const found = place.exec(unescaped);
-    const reading = found && readPair(found.slice(1).join('; '));
-    if (reading) {
-      return reading;
-    }
-  }
-  return { problem: 'linkWithoutCoordinates' };
-}
-
-/**
- * Reads typed or pasted coordinates, or a map link. Latitude comes first, unless letters or labels
- * say otherwise. Gives null for any other text, such as the name of a place.
- */
+/** Reads typed or pasted coordinates, or a map link. Null for any other text, such as a name. */
 export function readCoordinates(text: string): CoordinatesReading | null {
-  if (text.length > MAX_TEXT_CHARS) {
-    return null;
+  const reading = findSpots(text)?.reading ?? null;
+  if (reading && 'spots' in reading && reading.spots.length === 1) {
+    const { name, point } = reading.spots[0]!;
+    return point ? { point } : { name };
   }
-  const link = LINK.exec(text);
-  return link ? readLink(link[0]) : readPair(text.trim());
+  return reading;
 }

@@ -1,5 +1,9 @@
 import { MAX_SEARCH_QUERY, PLACE_KINDS, type FoundPlace, type Place } from '@sulear/core/contract';
-import { readCoordinates, type CoordinatesProblem } from '@sulear/core/geo';
+import {
+  readCoordinates,
+  type CoordinatesProblem,
+  type CoordinatesReading,
+} from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -56,10 +60,21 @@ function useAfterPause(text: string): string {
   return settled;
 }
 
+/** Directions stand for where they lead. */
+function readTyped(text: string): Exclude<CoordinatesReading, { spots: unknown }> {
+  const reading = readCoordinates(text) ?? { name: text };
+  if (!('spots' in reading)) {
+    return reading;
+  }
+  const { name, point } = reading.spots.at(-1)!;
+  return point ? { point } : { name };
+}
+
 /** Searches as the traveller types. Of namesakes, the one nearest to `near` comes first. */
 export function usePlaceSearch(text: string, near?: Point): PlaceSearch {
-  const reading = readCoordinates(text);
-  const name = reading ? '' : Array.from(text.trim()).slice(0, MAX_SEARCH_QUERY).join('');
+  const reading = readTyped(text);
+  const name =
+    'name' in reading ? Array.from(reading.name.trim()).slice(0, MAX_SEARCH_QUERY).join('') : '';
   const asked = useAfterPause(name);
   const query = searchQuery(asked, near);
   const { data, error, isFetching, isPlaceholderData, refetch } = useQuery({
@@ -69,7 +84,7 @@ export function usePlaceSearch(text: string, near?: Point): PlaceSearch {
     placeholderData: keepPreviousData,
   });
 
-  if (reading) {
+  if (!('name' in reading)) {
     return 'point' in reading
       ? { status: 'coordinates', ...reading }
       : { status: 'badCoordinates', ...reading };

@@ -42,6 +42,8 @@ export const places = defineStrings({
       longitudeOutOfRange: 'Longitude must be from -180 to 180.',
       badMinutes: 'Minutes and seconds must be under 60.',
       conflictingHemispheres: 'The signs and the letters N, S, E and W disagree.',
+      shortLink: 'This is a short link. Open it in the browser, and copy the long address.',
+      myMaps: 'A My Maps link holds no places. Export the map as KMZ, and import that file.',
       linkWithoutCoordinates: 'This link holds no coordinates. Open it and copy them from there.',
     },
   },
@@ -86,6 +88,9 @@ export const places = defineStrings({
       longitudeOutOfRange: 'A longitude vai de -180 a 180.',
       badMinutes: 'Minutos e segundos precisam ser menores que 60.',
       conflictingHemispheres: 'Os sinais não combinam com as letras N, S, L e O.',
+      shortLink: 'Este é um link curto. Abra-o no navegador e copie o endereço longo.',
+      myMaps:
+        'Um link do My Maps não traz os lugares. Exporte o mapa como KMZ e importe o arquivo.',
       linkWithoutCoordinates: 'Este link não traz coordenadas. Abra-o e copie-as de lá.',
     },
   },
