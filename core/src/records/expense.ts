@@ -38,6 +38,10 @@ export const expenseBodySchema = z.object({
   paidInFull: z.boolean().default(false),
   litres: positiveDecimalSchema.nullable().default(null),
   odometerKm: integerBetween(0, 9_999_999).nullable().default(null),
+  /** The traveller who paid. With none, the expense is not split. */
+  payerId: idSchema.nullable().default(null),
+  /** Those chosen when it was saved, so whoever joins later has no share in it. */
+  sharerIds: z.array(idSchema).default([]),
 });
 
 export type ExpenseBody = z.infer<typeof expenseBodySchema>;

@@ -7,6 +7,8 @@ export * from './kinds.ts';
 export * from './lodging.ts';
 export * from './ordering.ts';
 export * from './planned-cost.ts';
+export * from './repayment.ts';
 export * from './stop.ts';
+export * from './traveller.ts';
 export * from './trip.ts';
 export * from './values.ts';

@@ -6,7 +6,9 @@ import { expenseBodySchema } from './expense.ts';
 import { lodgingBodySchema } from './lodging.ts';
 import { byOrder } from './ordering.ts';
 import { plannedCostBodySchema } from './planned-cost.ts';
+import { repaymentBodySchema } from './repayment.ts';
 import { stopBodySchema } from './stop.ts';
+import { travellerBodySchema } from './traveller.ts';
 import { tripBodySchema, type Trip } from './trip.ts';
 import { compareText, own, type Saved } from './values.ts';
 
@@ -59,6 +61,20 @@ export const KINDS = {
       ['stopId', 'crossing'],
     ],
     once: 'fareAt',
+  }),
+  traveller: kind({
+    schema: travellerBodySchema,
+    list: 'travellers',
+    groups: [['name', 'followsAccount']],
+    once: 'addedFor',
+  }),
+  repayment: kind({
+    schema: repaymentBodySchema,
+    list: 'repayments',
+    groups: [
+      ['amount', 'currency', 'rateToBRL', 'amountBRL'],
+      ['fromId', 'toId'],
+    ],
   }),
   lodging: kind({
     schema: lodgingBodySchema,

@@ -26,6 +26,7 @@ export type FuelKind = (typeof FUEL_KINDS)[number];
 export type LodgingType = (typeof LODGING_TYPES)[number];
 
 export const MAX_TRIP_NAME = 60;
+export const MAX_TRAVELLERS = 30;
 /** With room for those that later versions add. */
 const MAX_CHOICES = 20;
 
@@ -71,7 +72,7 @@ export const tripBodySchema = z.object({
   fuelKind: z.enum(FUEL_KINDS).default('petrol'),
   tankLitres: numberBetween(1, 1000).nullable().default(null),
   countryFuelPrices: z.record(countryCodeSchema, countryFuelPriceSchema).default({}),
-  travellers: integerBetween(1, 30).default(2),
+  travellers: integerBetween(1, MAX_TRAVELLERS).default(2),
   /** Null follows the vehicle: camping for a motorhome, otherwise a room. */
   lodgingStyle: z.enum(LODGING_TYPES).nullable().default(null),
   nightPrices: nightPricesSchema.prefault({}),

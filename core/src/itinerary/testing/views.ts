@@ -22,6 +22,8 @@ export const contentOf = (trip, stops, lists = {}) => ({
   closures: [],
   crossingNotes: [],
   plannedCosts: [],
+  travellers: [],
+  repayments: [],
   ...lists,
 });
 

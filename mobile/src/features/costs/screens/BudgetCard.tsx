@@ -7,6 +7,7 @@ import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
 import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Row';
+import { SumRow } from '../../../components/ui/SumRow';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../i18n/format';
@@ -15,7 +16,6 @@ import type { Costs } from '../estimate';
 import { BudgetInput } from './BudgetInput';
 import { BudgetTrack } from './BudgetTrack';
 import { useForecastWords } from './forecast/use-forecast-words';
-import { SumRow } from './SumRow';
 
 interface BudgetCardProps {
   trip: Trip;

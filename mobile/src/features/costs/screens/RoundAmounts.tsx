@@ -1,10 +1,10 @@
 import { HOME_CURRENCY, roundAmounts, toBRL } from '@sulear/core/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SumCard } from '../../../components/ui/SumCard';
+import { SumRow } from '../../../components/ui/SumRow';
 import { useFormat } from '../../../i18n/format';
 import { useTypedMoney } from '../../money';
-import { SumCard } from './SumCard';
-import { SumRow } from './SumRow';
 
 /** A crib of everyday prices in the form's currency, at its rate. */
 export function RoundAmounts(): ReactNode {

@@ -4,9 +4,9 @@ import type { Trip } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/ui/Button';
+import { SumCard } from '../../../../components/ui/SumCard';
+import { SumRow } from '../../../../components/ui/SumRow';
 import { useFormat } from '../../../../i18n/format';
-import { SumCard } from '../SumCard';
-import { SumRow } from '../SumRow';
 import { useWorkings } from './use-workings';
 
 interface CountryNightsProps {

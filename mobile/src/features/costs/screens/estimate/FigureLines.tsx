@@ -3,9 +3,9 @@ import type { Forecast } from '@sulear/core/estimate';
 import type { Trip } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { Flag } from '../../../../components/ui/Flag';
+import { SumCard } from '../../../../components/ui/SumCard';
+import { SumRow } from '../../../../components/ui/SumRow';
 import type { Figure } from '../../estimate';
-import { SumCard } from '../SumCard';
-import { SumRow } from '../SumRow';
 import { useWorkings } from './use-workings';
 
 interface FigureLinesProps {

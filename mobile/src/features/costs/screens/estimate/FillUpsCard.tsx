@@ -7,14 +7,14 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../../components/ui/Button';
 import { attempt } from '../../../../components/ui/feedback';
 import { Flag } from '../../../../components/ui/Flag';
+import { SumCard } from '../../../../components/ui/SumCard';
+import { SumRow } from '../../../../components/ui/SumRow';
 import { useFormat } from '../../../../i18n/format';
 import { facts } from '../../../../i18n/route-words';
 import { space } from '../../../../theme';
 import { useRates } from '../../../money';
 import type { TripView } from '../../../trips';
 import { takeRealConsumption, takeRealPrice } from '../../actions';
-import { SumCard } from '../SumCard';
-import { SumRow } from '../SumRow';
 
 /** The consumption and prices that the fill-ups give, each with an offer to estimate by it. */
 export function FillUpsCard({ content, itinerary }: TripView): ReactNode {

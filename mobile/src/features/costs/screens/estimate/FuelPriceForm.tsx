@@ -14,6 +14,8 @@ import { z } from 'zod';
 import { changedValues } from '../../../../components/form/changed-values';
 import { FormScreen } from '../../../../components/form/FormScreen';
 import { useSchemaForm } from '../../../../components/form/use-schema-form';
+import { SumCard } from '../../../../components/ui/SumCard';
+import { SumRow } from '../../../../components/ui/SumRow';
 import { useFormat } from '../../../../i18n/format';
 import {
   blankMoney,
@@ -27,8 +29,6 @@ import {
 } from '../../../money';
 import type { TripView } from '../../../trips';
 import { setFuelPriceIn } from '../../estimate';
-import { SumCard } from '../SumCard';
-import { SumRow } from '../SumRow';
 import { useWorkings } from './use-workings';
 
 interface FuelPriceFormProps extends TripView {

@@ -8,11 +8,11 @@ import { Flag } from '../../../../components/ui/Flag';
 import { Notice } from '../../../../components/ui/Notice';
 import { Screen } from '../../../../components/ui/Screen';
 import { ScrollContent } from '../../../../components/ui/ScrollContent';
+import { SumCard } from '../../../../components/ui/SumCard';
+import { SumRow } from '../../../../components/ui/SumRow';
 import { useFormat } from '../../../../i18n/format';
 import type { TripView } from '../../../trips';
 import { takeReferencePrices, useReferenceOffers } from '../../estimate';
-import { SumCard } from '../SumCard';
-import { SumRow } from '../SumRow';
 import { FuelKindChips } from './FuelKindChips';
 import { useWorkings } from './use-workings';
 

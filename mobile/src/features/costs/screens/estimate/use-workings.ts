@@ -14,11 +14,11 @@ import { formatRate, HOME_CURRENCY, quoteOf } from '@sulear/core/money';
 import type { CalendarDay, Decimal, Trip } from '@sulear/core/records';
 import { useTranslation } from 'react-i18next';
 import { stopName } from '../../../../components/trips/stop-name';
+import type { SumRowProps } from '../../../../components/ui/SumRow';
 import { useFormat } from '../../../../i18n/format';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
 import { crossingName } from '../../../crossings';
 import { publishedRate, useRates } from '../../../money';
-import type { SumRowProps } from '../SumRow';
 
 interface Workings {
   fuel(line: FuelLine, countryCode: string | null): SumRowProps;

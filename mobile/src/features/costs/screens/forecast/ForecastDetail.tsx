@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../../components/ui/Notice';
 import { Screen } from '../../../../components/ui/Screen';
 import { ScrollContent } from '../../../../components/ui/ScrollContent';
+import { SumCard } from '../../../../components/ui/SumCard';
+import { SumRow } from '../../../../components/ui/SumRow';
 import { useFormat } from '../../../../i18n/format';
 import type { TripView } from '../../../trips';
 import { useCosts } from '../../estimate';
-import { SumCard } from '../SumCard';
-import { SumRow } from '../SumRow';
 import { showCategory } from './show-category';
 import { useForecastWords } from './use-forecast-words';
 

@@ -2,9 +2,9 @@ import type { Tally } from '@sulear/core/estimate';
 import { Exact } from '@sulear/core/money';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SumCard } from '../../../../components/ui/SumCard';
+import { SumRow } from '../../../../components/ui/SumRow';
 import { useFormat } from '../../../../i18n/format';
-import { SumCard } from '../SumCard';
-import { SumRow } from '../SumRow';
 
 interface TallyCardProps {
   tally: Tally;

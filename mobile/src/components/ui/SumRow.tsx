@@ -1,13 +1,13 @@
 import type { Decimal } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Column } from '../../../components/ui/Column';
-import { Icon } from '../../../components/ui/Icon';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { Touchable } from '../../../components/ui/Touchable';
-import { useFormat } from '../../../i18n/format';
-import { colors, space, type ColorName } from '../../../theme';
+import { useFormat } from '../../i18n/format';
+import { colors, space, type ColorName } from '../../theme';
+import { Column } from './Column';
+import { Icon } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface SumRowProps {
   emblem?: ReactNode;

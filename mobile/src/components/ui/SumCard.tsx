@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../../components/ui/Card';
-import { Row } from '../../../components/ui/Row';
-import { Text } from '../../../components/ui/Text';
-import { space } from '../../../theme';
+import { space } from '../../theme';
+import { Card } from './Card';
+import { Row } from './Row';
+import { Text } from './Text';
 
 interface SumCardProps {
   title: string;
