@@ -11,7 +11,6 @@ import { useMemo } from 'react';
 import { NIL } from 'uuid';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { ApiError } from '../../data/api/client';
 import { queryClient } from '../../data/server-data';
 import { FROM_THE_MAP } from '../../data/server-map';
 import { workspace, type Attach } from '../../data/workspace';
@@ -72,10 +71,6 @@ export async function requestDraft(wish: DraftRequest): Promise<void> {
       createdAt: Date.now(),
     });
   }
-}
-
-export function isOutOfDrafts(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'ai_quota';
 }
 
 export async function editDraftStops(change: (stops: DraftStop[]) => DraftStop[]): Promise<void> {

@@ -1,4 +1,4 @@
 export { requirePlan } from './actions';
-export { attachSubscription } from './job';
+export { attachSubscription, refreshPlan } from './job';
 export { activeEntitlement, useSubscription } from './store';
 export { PaywallScreen } from './screens/PaywallScreen';

@@ -1,5 +1,5 @@
 import { NO_ENTITLEMENT, type Entitlement } from '@sulear/core/contract';
-import { startNetworkJob } from '../../data/network-job';
+import { startNetworkJob, type NetworkJob } from '../../data/network-job';
 import { workspace, type Attach } from '../../data/workspace';
 import { preference, type Preference } from '../../platform/preferences';
 import { fetchAccount } from '../account';
@@ -14,8 +14,11 @@ export async function recordGrant(
   answer: Promise<Entitlement> | undefined,
 ): Promise<void> {
   const asker = workspace();
+  const before = useSubscription.getState().grants[source];
   const entitlement = (await answer) ?? NO_ENTITLEMENT;
-  if (workspace() === asker) {
+  // A slow "no plan" must not undo a purchase that was made while it was on its way.
+  const isOutdated = !entitlement.active && useSubscription.getState().grants[source] !== before;
+  if (workspace() === asker && !isOutdated) {
     const grants = { ...useSubscription.getState().grants, [source]: entitlement };
     useSubscription.setState({ grants });
     await savedGrants(asker.userId).save(grants);
@@ -29,16 +32,23 @@ export function askServer(): Promise<void> {
   );
 }
 
+let job: NetworkJob | undefined;
+
+/** Looks for a plan that was bought, renewed or ended elsewhere. It never rejects. */
+export async function refreshPlan(): Promise<void> {
+  await job?.wake();
+}
+
 export const attachSubscription: Attach = async ({ userId }) => {
   useSubscription.setState({ grants: (await savedGrants(userId).read()) ?? NO_GRANTS });
-  const job = startNetworkJob(async () => {
+  const { stop } = (job = startNetworkJob(async () => {
     await Promise.all([
       recordGrant('billing', useSubscription.getState().billing?.getEntitlement()),
       askServer(),
     ]);
-  });
+  }));
   return () => {
-    void job.stop();
+    void stop();
     useSubscription.setState({ grants: NO_GRANTS });
   };
 };

@@ -31,6 +31,14 @@ export function activeEntitlement({ grants }: SubscriptionState): Entitlement | 
   );
 }
 
+/** When the last plan ran out, for one who has had a plan. */
+export function planEndedAt({ grants }: SubscriptionState): string | undefined {
+  return [grants.billing, grants.server]
+    .flatMap(({ expiresAt }) => (expiresAt && Date.parse(expiresAt) <= Date.now() ? expiresAt : []))
+    .sort()
+    .at(-1);
+}
+
 export function usePlanOffers(): UseQueryResult<PlanOffer[]> {
   const billing = useSubscription(state => state.billing);
   return useQuery({ queryKey: ['plans'], queryFn: billing ? () => billing.getPlans() : skipToken });

@@ -5,10 +5,11 @@ export const paywall = defineStrings({
     title: 'Sulear Plus',
     reasons: {
       trips: 'The free plan holds one trip',
-      maps: 'Take the map where there is no signal',
-      drafts: 'Keep dreaming up trips',
+      maps: 'The free plan has no offline maps',
+      drafts: 'You have used your 3 free drafts',
       none: 'For the long road',
     },
+    ended: 'Your plan ended on {{date}}.',
     benefits: {
       trips: 'As many trips as you like',
       maps: 'Offline maps along your route',
@@ -32,10 +33,11 @@ export const paywall = defineStrings({
     title: 'Sulear Plus',
     reasons: {
       trips: 'O plano grátis guarda uma viagem',
-      maps: 'Leve o mapa para onde não há sinal',
-      drafts: 'Continue sonhando viagens',
+      maps: 'O plano grátis não tem mapas offline',
+      drafts: 'Você já usou suas 3 sugestões grátis',
       none: 'Para a estrada longa',
     },
+    ended: 'Seu plano terminou em {{date}}.',
     benefits: {
       trips: 'Quantas viagens você quiser',
       maps: 'Mapas offline ao longo da rota',

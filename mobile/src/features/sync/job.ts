@@ -8,6 +8,7 @@ import { useOpenForms } from '../../data/open-forms';
 import { SyncEngine } from '../../data/sync/sync-engine';
 import { workspace, type Attach } from '../../data/workspace';
 import { useSessionExpired } from '../account';
+import { refreshPlan } from '../subscription';
 import { useSync } from './store';
 
 const LOOK_FOR_CHANGES_MS = 60_000;
@@ -98,11 +99,11 @@ export const attachSync: Attach = ({ book }) => {
   };
 };
 
-/** Syncs at once, and gives refused records another try. */
+/** Syncs at once, the plan included, and gives refused records another try. */
 export async function syncNow(): Promise<void> {
   const { book } = workspace();
   await book.commit(() => ({ put: useSync.getState().refused.map(asPending) }));
-  await job?.wake();
+  await Promise.all([job?.wake(), refreshPlan()]);
 }
 
 /** Tries one sync, not for long, and tells how many changes are still only on this phone. */

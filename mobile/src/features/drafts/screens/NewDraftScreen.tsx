@@ -21,8 +21,8 @@ import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { CountryField } from '../../places';
-import { requirePlan } from '../../subscription';
-import { isOutOfDrafts, requestDraft, useDraftQuota } from '../store';
+import { askForDraft } from '../actions';
+import { useDraftQuota } from '../store';
 import { LastDraftCard } from './LastDraftCard';
 
 const schema = draftRequestSchema.extend({ days: typedNumber(draftRequestSchema.shape.days) });
@@ -57,20 +57,9 @@ export function NewDraftScreen(): ReactNode {
   }, [vehicleWritten, setValue]);
 
   const { submit, failure } = useSubmit(form, async wish => {
-    try {
-      // Even with none left, since the last one may have been paid for and lost on its way here.
-      await requestDraft({ ...wish, language });
-    } catch (error) {
-      if (!isOutOfDrafts(error) || quota?.period !== 'total') {
-        throw error;
-      }
-      if (!(await requirePlan('drafts'))) {
-        return;
-      }
-      await requestDraft({ ...wish, language });
-    }
+    const hasDraft = await askForDraft({ ...wish, language });
     // A slow answer must not pull the traveller away from what they went on to do.
-    if (navigation.isFocused()) {
+    if (hasDraft && navigation.isFocused()) {
       showDraft();
     }
   });

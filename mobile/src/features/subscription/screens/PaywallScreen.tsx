@@ -10,8 +10,10 @@ import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
+import { useFormat } from '../../../i18n/format';
 import { leavePaywall, purchasePlan, restorePlan } from '../actions';
-import { useSubscription } from '../store';
+import { refreshPlan } from '../job';
+import { activeEntitlement, planEndedAt, useSubscription } from '../store';
 import { PlanOffers } from './PlanOffers';
 
 const BENEFITS = [
@@ -22,22 +24,31 @@ const BENEFITS = [
 
 export function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const hasStore = useSubscription(state => state.billing !== null);
   const wanted = useSubscription(state => state.waiting?.feature);
+  const endedAt = useSubscription(planEndedAt);
+  const entitled = useSubscription(state => activeEntitlement(state) !== undefined);
 
-  // The waiting action goes on only once this screen is gone, since it may navigate.
-  useEffect(() => leavePaywall, []);
+  useEffect(() => {
+    void refreshPlan();
+    // The waiting action goes on only once this screen is gone, since it may navigate.
+    return leavePaywall;
+  }, []);
+
+  // However the plan came: bought here, restored, or bought on another phone.
+  useEffect(() => {
+    if (entitled && navigation.isFocused()) {
+      showToast({ message: t('paywall.active') });
+      navigation.goBack();
+    }
+  }, [entitled, navigation, t]);
 
   const finish = (
     nothing: string,
-  ): { onSuccess(entitled: boolean): void; onError(error: Error): void } => ({
-    onSuccess: (entitled: boolean) => {
-      showToast({ message: entitled ? t('paywall.active') : nothing });
-      if (entitled && navigation.isFocused()) {
-        navigation.goBack();
-      }
-    },
+  ): { onSuccess(hasPlan: boolean): void; onError(error: Error): void } => ({
+    onSuccess: (hasPlan: boolean) => hasPlan || showToast({ message: nothing }),
     onError: (error: Error) => showToast({ message: describeFailure(error), tone: 'error' }),
   });
   const purchase = useMutation({ mutationFn: purchasePlan, ...finish(t('paywall.notBought')) });
@@ -50,6 +61,7 @@ export function PaywallScreen(): ReactNode {
     <Screen title={t('paywall.title')} leave="close">
       <ScrollContent>
         <Text variant="drawerTitle">{t(`paywall.reasons.${wanted ?? 'none'}`)}</Text>
+        {endedAt && <Text>{t('paywall.ended', { date: format.date(endedAt) })}</Text>}
         {BENEFITS.map(({ feature, icon }) => (
           <Row key={feature} gap="m">
             <Icon name={icon} />
