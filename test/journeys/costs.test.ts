@@ -119,7 +119,7 @@ test('with no signal, a fill-up takes two taps, bad input is named, and a delete
   await phone.tap('Expenses');
   await shown(phone, 'expense').filter({ hasText: 'R$ 1 = 1.8 BOB' }).click();
   await phone.tap('Delete expense');
-  await phone.tap('Undo');
+  await phone.undo();
   await shown(phone, 'expense').filter({ hasText: 'ARS' }).click();
   await phone.tap('Delete expense');
   await expectFigure(phone, 'spent', 50);

@@ -33,7 +33,7 @@ test('a double tap is one action, while quick ticks and steps all count', async 
 
   await tapQuickly(phone, 'Delete Jack', 'Delete Jack');
   await phone.seeNo('Jack');
-  await phone.tap('Undo');
+  await phone.undo();
   await phone.see('Jack');
   expect(await phone.page.getByRole('checkbox').count()).toBe(ITEMS.length);
 

@@ -71,7 +71,7 @@ test('with the free drafts used up, a purchase lets the same request go on', asy
   const removals = phone.control(/^Remove /);
   const first = await removals.first().getAttribute('aria-label');
   await phone.tap(first);
-  await phone.tap('Undo');
+  await phone.undo();
   await phone.control(first).waitFor();
   const restore = phone.control('Restore the suggestion');
   while (!(await restore.isVisible())) {

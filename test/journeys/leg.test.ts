@@ -164,6 +164,18 @@ describe.skipIf(!hasShared)('on the continent', () => {
     await phone.seeNo('Avoids unpaved');
   });
 
+  test('São Paulo to Curitiba lists its six tolls, and their sum', async () => {
+    const phone = await phoneOnTrip(product, ['São Paulo', 'Curitiba']);
+    await openLeg(phone);
+    await expect.poll(() => summary(phone)).toContain('6 tolls · R$ 25.80');
+    const lines = await rows(phone, 'milestone');
+    expect(lines.filter(line => line.includes('R$ 4.30'))).toHaveLength(6);
+  });
+});
+
+describe.skipIf(!hasShared)('on a painted map', () => {
+  const product = useProduct({ map: 'geo', paintsMap: true });
+
   test('the relief is shaded with no signal, from the saved maps', async () => {
     const phone = await phoneOnTrip(product, ['Cafayate', 'Cachi, Argentina']);
     await phone.tap('Download for offline');
@@ -188,13 +200,5 @@ describe.skipIf(!hasShared)('on the continent', () => {
     const [shaded, flat] = [await picture('visible'), await picture('none')];
     const changed = shaded.filter((value, at) => value !== flat[at]);
     expect(changed.length / shaded.length).toBeGreaterThan(0.3);
-  });
-
-  test('São Paulo to Curitiba lists its six tolls, and their sum', async () => {
-    const phone = await phoneOnTrip(product, ['São Paulo', 'Curitiba']);
-    await openLeg(phone);
-    await expect.poll(() => summary(phone)).toContain('6 tolls · R$ 25.80');
-    const lines = await rows(phone, 'milestone');
-    expect(lines.filter(line => line.includes('R$ 4.30'))).toHaveLength(6);
   });
 });

@@ -20,7 +20,7 @@ test('acceptance check 9: Checklist', async () => {
 
   await phone.tap('Delete Oil');
   await phone.see('33%');
-  await phone.tap('Undo');
+  await phone.undo();
   await phone.see('25%');
 });
 

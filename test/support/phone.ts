@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import axe from 'axe-core';
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import type { TestApi } from './api.ts';
 
 export interface PhoneOptions {
@@ -18,6 +18,8 @@ const SIGN_IN_WORDS = {
   pt: { signIn: 'Entrar', code: 'Código' },
 };
 const CONTROLS = ['button', 'tab', 'radio', 'checkbox', 'link'] as const;
+const LONGEST_FADE_MS = 400;
+const LATER_LOOKS = 3;
 
 export async function openPhone(
   { browser, api, url }: { browser: Browser; api: TestApi; url: string },
@@ -97,15 +99,25 @@ export async function openPhone(
 
     /** What axe finds serious or worse on the screen in front. */
     async accessibilityFaults() {
-      if (await page.evaluate('!window.axe')) {
-        await page.evaluate(axe.source);
+      let faults = await scanWithAxe(page);
+      // What is fading in lacks contrast for a moment, so a fault counts once it has lasted.
+      for (let looks = 0; faults.length > 0 && looks < LATER_LOOKS; looks++) {
+        await page.waitForTimeout(LONGEST_FADE_MS);
+        faults = await scanWithAxe(page);
       }
-      const { violations } = await page.evaluate<axe.AxeResults>(
-        `axe.run({ exclude: '[aria-hidden="true"]' }, { resultTypes: ['violations'] })`,
-      );
-      return violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
+      return faults;
     },
   };
+}
+
+async function scanWithAxe(page: Page) {
+  if (await page.evaluate('!window.axe')) {
+    await page.evaluate(axe.source);
+  }
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    `axe.run({ exclude: '[aria-hidden="true"]' }, { resultTypes: ['violations'] })`,
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
 }

@@ -9,14 +9,25 @@ import buildOnce from './preview-setup.ts';
 
 const SETUP = path.join(import.meta.dirname, '../../dev/setup.sh');
 
+interface ProductOptions extends ApiOptions {
+  sentryDsn?: string;
+  browserArgs?: string[];
+  /**
+   * Without this the map loads, lays out and answers taps, but its canvas stays blank. Painting
+   * it with no graphics card is half of a journey's time, so only ask where pixels are looked at.
+   */
+  paintsMap?: boolean;
+}
+
 export type Product = Awaited<ReturnType<typeof startProduct>>;
 
 /** The real API, the app's browser preview, and a Chromium to open phones in. */
 export async function startProduct({
   sentryDsn,
   browserArgs = [],
+  paintsMap = Boolean(process.env.PAINT_MAP),
   ...options
-}: ApiOptions & { sentryDsn?: string; browserArgs?: string[] } = {}) {
+}: ProductOptions = {}) {
   const removeBuild = process.env.PREVIEW_DIR ? null : await buildOnce();
   const port = await freePort();
   const url = `http://${LOOPBACK}:${port}`;
@@ -29,7 +40,12 @@ export async function startProduct({
   });
   const browser = await chromium.launch({
     executablePath: execFileSync('bash', [SETUP, 'chromium-path'], { encoding: 'utf8' }).trim(),
-    args: ['--use-angle=swiftshader-webgl', '--enable-unsafe-swiftshader', ...browserArgs],
+    args: [
+      '--use-angle=swiftshader-webgl',
+      '--enable-unsafe-swiftshader',
+      ...(paintsMap ? [] : ['--disable-gl-drawing-for-tests']),
+      ...browserArgs,
+    ],
   });
   const phones: Phone[] = [];
 
