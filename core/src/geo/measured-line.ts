@@ -31,7 +31,7 @@ export function measureLine(line: Line): MeasuredLine {
 }
 
 /** The last vertex at or before `km`. */
-function vertexBefore({ kmAt }: MeasuredLine, km: number): number {
+export function vertexBefore({ kmAt }: MeasuredLine, km: number): number {
   let low = 0;
   let high = kmAt.length - 1;
   while (low < high) {

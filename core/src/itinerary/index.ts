@@ -1,6 +1,7 @@
 export { certaintyOf, isUnrouted } from './certainty.ts';
 export * from './crossings.ts';
 export {
+  BED_REACH_KM,
   courseLine,
   heightAt,
   pointOnCourse,

@@ -1,16 +1,30 @@
 import type { Line } from '../geo/index.ts';
-import type { ChosenWay, ClosureBody, LodgingBody, StopBody } from '../records/index.ts';
+import type {
+  CalendarDay,
+  ChosenWay,
+  ClosureBody,
+  LodgingBody,
+  Point,
+  StopBody,
+  Trip,
+} from '../records/index.ts';
 
 export type RouteFormat = 'gpx' | 'kml';
 
 /** As in a stop record: an unnamed one has an empty name, and 0 nights is a drive-through. */
-export interface ImportedStop extends Pick<StopBody, 'name' | 'lat' | 'lon' | 'nights'> {
-  /** To the next stop. */
+export interface ImportedStop
+  extends
+    Pick<StopBody, 'name' | 'lat' | 'lon' | 'nights'>,
+    Partial<Pick<StopBody, 'countryCode' | 'placeKind' | 'plannedDate' | 'note'>> {
+  /** Points that hold the leg to the next stop. */
+  via?: Point[];
+  /** What the file draws between here and the next stop. With a signal, it gives a better `via`. */
+  line?: Line;
+  /** The way to the next stop, as our own export stores it. */
   way?: ChosenWay;
-  note?: string;
 }
 
-export interface ImportedSkippedStop extends Omit<ImportedStop, 'way'> {
+export interface ImportedSkippedStop extends Omit<ImportedStop, 'via' | 'line' | 'way'> {
   /** The stop of the route that it is listed above. Past the last, it ends the list. */
   beforeIndex: number;
 }
@@ -32,17 +46,22 @@ export interface ImportSummary {
   skipped: number;
 }
 
-export interface ImportedRoute {
-  format: RouteFormat;
-  /** A name for the trip, from the file's content or else its name. It may be empty. */
+/** A trip that was read from a file or from text, and is not saved yet. */
+export interface ImportedTrip {
+  source: Trip['source'];
+  /** It may be empty. */
   name: string;
   stops: ImportedStop[];
-  skippedStops: ImportedSkippedStop[];
-  lodgings: ImportedLodging[];
-  closures: ImportedClosure[];
-  /** The track's own length, before thinning. */
-  trackKm: number | null;
-  /** The track's shape for a map, in a few thousand points at most. Empty without a track. */
-  outline: Line;
+  startDate?: CalendarDay | null;
+  skippedStops?: ImportedSkippedStop[];
+  lodgings?: ImportedLodging[];
+  closures?: ImportedClosure[];
+  /** The length of the file's own line, if that is fine enough to measure a road by. */
+  trackKm?: number | null;
+  /** That line's shape for a map, in a few thousand points at most. */
+  outline?: Line;
+}
+
+export interface ImportedRoute extends Required<Omit<ImportedTrip, 'startDate'>> {
   summary: ImportSummary;
 }

@@ -2,6 +2,7 @@ export type * from './imported-route.ts';
 export * from './read-route-file.ts';
 export {
   explainRefusal,
+  MAX_IMPORTED_LODGINGS,
   MAX_ROUTE_FILE_BYTES,
   type RouteRefusal,
   type RouteRefusalCause,

@@ -82,7 +82,7 @@ function* readRoute(bytes: Uint8Array, fileName: string): Steps<ImportedRoute> {
   const road = contents.road();
   const stopsMoved = stops.length !== contents.route.pointCount;
   return {
-    format,
+    source: format,
     name: suggestName(contents, fileName),
     stops,
     skippedStops: contents.skippedStops,

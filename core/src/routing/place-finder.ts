@@ -1,5 +1,6 @@
 import type { Place, PlaceKind, PlaceOnLine } from '../contract/index.ts';
 import {
+  nearestWithin,
   bboxOf,
   kmBetween,
   sliceLine,
@@ -9,7 +10,6 @@ import {
   type MeasuredLine,
 } from '../geo/index.ts';
 import type { PlaceAround } from '../places/index.ts';
-import { nearestWithin } from './nearness.ts';
 import type { PlacesNear } from './path.ts';
 
 /** A line is looked up in pieces at least this long: shorter ones cost more than they filter. */

@@ -1,3 +1,5 @@
+export { saveImport } from './actions';
 export { exportTrip } from './export-trip';
+export { ImportForm } from './screens/ImportForm';
 export { ImportScreen, startImport } from './screens/ImportScreen';
 export { TrackLengthNotice } from './screens/TrackLengthNotice';

@@ -1,6 +1,7 @@
 export { amendWays, chooseWay, closeCrossing, reopenCrossing, setLegAvoid } from './actions';
+export { fetchLegs } from './api';
 export { useClosurePreview } from './closure-preview';
-export { attachLegs, retryLeg } from './job';
+export { attachLegs, keepLegs, retryLeg } from './job';
 export { routeWholeTrip } from './missing-legs';
 export { attachPhoneRouting } from './phone-routing';
 export { useSampleRoads } from './sample-roads';

@@ -26,7 +26,7 @@ import { undoOnStop, writeChange, type Undo } from './write-change';
 export type StopFields = Omit<BodyInputOf<'stop'>, 'tripId' | 'order'>;
 export type NewStop = StopFields & Pick<PickedPlace, 'isCountryGuessed' | 'kind'>;
 
-const stopCountSchema = z.number().max(MAX_STOPS, `tooManyStops:${MAX_STOPS}`);
+export const stopCountSchema = z.number().max(MAX_STOPS, `tooManyStops:${MAX_STOPS}`);
 
 /** Gives the stops as they then stand. */
 function putAt(edit: RecordEdit, stops: Stop[], stop: Stop, index: number): Stop[] {

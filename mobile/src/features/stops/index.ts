@@ -1,4 +1,13 @@
-export { addStop, changeTrip, reachStop, removeStop, skipStop, updateStop } from './actions';
+export {
+  addStop,
+  changeTrip,
+  reachStop,
+  removeStop,
+  skipStop,
+  stopCountSchema,
+  updateStop,
+} from './actions';
+export { undoOnStop, type Undo } from './write-change';
 export { AddStopCard } from './screens/AddStopCard';
 export { addAndAnnounce, deleteStop, skipAndTell } from './screens/stop-actions';
 export { NightsScreen, StopScreen } from './screens/StopScreen';

@@ -71,13 +71,25 @@ export async function createTrip({
 }
 
 /** The records that `createTrip` would make, to draw a trip before it is saved. */
-export function previewTrip({ trip, stops = [] }: NewTrip): Pick<TripContent, 'trip' | 'stops'> {
+export function previewTrip({
+  trip,
+  stops = [],
+  closures = [],
+}: NewTrip): Pick<TripContent, 'trip' | 'stops' | 'closures'> {
   const tripId = newId();
   return {
     trip: { ...tripBodySchema.parse(trip), id: tripId, updatedAt: 0 },
     stops: stops.map((stop, order) => ({
       ...stopBodySchema.parse({ ...stop, tripId, order, way: null }),
+      way: stop.way ? { ...stop.way, nextStopId: String(order + 1) } : null,
       id: String(order),
+      updatedAt: 0,
+    })),
+    closures: closures.map((closure, index) => ({
+      ...closure,
+      tripId,
+      afterStopId: null,
+      id: String(index),
       updatedAt: 0,
     })),
   };

@@ -1,20 +1,22 @@
-import { bboxOf, toLonLat } from '@sulear/core/geo';
-import { buildItinerary } from '@sulear/core/itinerary';
-import type { ImportedRoute } from '@sulear/core/route-file';
+import { bboxOf, toLonLat, type Line } from '@sulear/core/geo';
+import type { Itinerary } from '@sulear/core/itinerary';
+import type { Point } from '@sulear/core/records';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { overlayOf, pointFeature } from '../../../components/map/overlays';
 import { TripMap } from '../../../components/map/TripMap';
 import type { OverlayLayer } from '../../../platform/map/types';
 import { colors, radius } from '../../../theme';
-import { previewTrip } from '../../trips';
 
 interface ImportMapProps {
-  route: ImportedRoute;
+  itinerary: Itinerary;
+  /** The file's own line, drawn thin under the roads. */
+  outline?: Line;
+  dots: Point[];
 }
 
 const TRACK: OverlayLayer[] = [
-  { id: 'track', type: 'line', paint: { 'line-color': colors.onShell, 'line-width': 3 } },
+  { id: 'track', type: 'line', paint: { 'line-color': colors.onShell, 'line-width': 1.5 } },
 ];
 const DOTS: OverlayLayer[] = [
   {
@@ -32,36 +34,32 @@ const DOTS: OverlayLayer[] = [
 /** More pins than this would hide the track, so all but the ends become dots. */
 const MAX_PINS = 8;
 
-/** The file's own points and track. Roads come once it is a trip. */
-export function ImportMap({ route }: ImportMapProps): ReactNode {
-  const height = Math.max(150, useWindowDimensions().height * 0.33);
+export function ImportMap({ itinerary, outline, dots }: ImportMapProps): ReactNode {
+  const height = Math.max(150, useWindowDimensions().height * 0.28);
   const drawing = useMemo(() => {
-    const { trip, stops } = previewTrip({
-      trip: { name: route.format, vehicleType: 'car' },
-      stops: route.stops,
-    });
-    const geometry = { type: 'LineString' as const, coordinates: route.outline };
-    const itinerary = buildItinerary(trip, stops, new Map(), []);
-    const pinned = itinerary.stops.filter(
+    const { stops } = itinerary;
+    const coordinates = outline ?? [];
+    const geometry = { type: 'LineString' as const, coordinates };
+    const hasLine = coordinates.length > 1;
+    const pinned = stops.filter(
       ({ index }) => stops.length <= MAX_PINS || index === 0 || index === stops.length - 1,
     );
+    const legs = itinerary.legs.filter(leg => leg.onRoad || !hasLine);
     return {
-      itinerary: { ...itinerary, stops: pinned, legs: [] },
+      itinerary: { ...itinerary, stops: pinned, legs },
+      underlays: [
+        overlayOf('track', TRACK, hasLine ? [{ type: 'Feature', properties: {}, geometry }] : []),
+      ],
       overlays: [
-        overlayOf(
-          'track',
-          TRACK,
-          route.outline.length > 1 ? [{ type: 'Feature', properties: {}, geometry }] : [],
-        ),
         overlayOf(
           'dots',
           DOTS,
-          stops.map(stop => pointFeature(stop)),
+          dots.map(dot => pointFeature(dot)),
         ),
       ],
-      focus: bboxOf([...route.outline, ...stops.map(toLonLat)]),
+      focus: bboxOf([...coordinates, ...stops.map(({ stop }) => toLonLat(stop))]),
     };
-  }, [route]);
+  }, [itinerary, outline, dots]);
 
   return (
     <View style={[styles.frame, { height }]}>

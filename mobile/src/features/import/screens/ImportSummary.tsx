@@ -1,9 +1,6 @@
 import type { ImportedRoute } from '@sulear/core/route-file';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/ui/Badge';
-import { Column } from '../../../components/ui/Column';
-import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 
@@ -11,9 +8,7 @@ interface ImportSummaryProps {
   route: ImportedRoute;
 }
 
-export function ImportSummary({
-  route: { stops, lodgings, trackKm, summary },
-}: ImportSummaryProps): ReactNode {
+export function ImportSummary({ route: { lodgings, summary } }: ImportSummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { waypoints, journey, skipped } = summary;
@@ -28,13 +23,5 @@ export function ImportSummary({
     skipped && t('routeFiles.skipped', { count: skipped }),
   ];
 
-  return (
-    <Column gap="xs">
-      <Row spread>
-        <Text variant="button">{t('common.stops', { count: stops.length })}</Text>
-        {trackKm ? <Badge tone="distance" label={format.km(trackKm)} /> : null}
-      </Row>
-      <Text>{sentences.filter(Boolean).join(' ')}</Text>
-    </Column>
-  );
+  return <Text>{sentences.filter(Boolean).join(' ')}</Text>;
 }

@@ -1,10 +1,5 @@
-import {
-  kmBetween,
-  projectOnLine,
-  type LonLat,
-  type MeasuredLine,
-  type Projection,
-} from '../geo/index.ts';
+import { kmBetween, type LonLat } from './distance.ts';
+import { projectOnLine, type MeasuredLine, type Projection } from './measured-line.ts';
 
 const LEAF_SEGMENTS = 8;
 /** A piece of line is opened only if it could come this much nearer. */

@@ -1,0 +1,26 @@
+import { measureLine, toLonLat } from '../geo/index.ts';
+import { outlineOf } from '../itinerary/index.ts';
+import { MAX_VIA } from '../records/index.ts';
+import type { ImportedStop } from '../route-file/index.ts';
+
+export function evenlyChosen<T>(items: T[], most: number): T[] {
+  return items.length <= most
+    ? items
+    : Array.from(
+        { length: most },
+        (_, at) => items[Math.floor(((at + 0.5) * items.length) / most)]!,
+      );
+}
+
+/** The stops as they are saved: the points that hold a leg become its way. */
+export function withWays(stops: readonly ImportedStop[]): ImportedStop[] {
+  return stops.map(({ via: points = [], line, ...stop }, index) => {
+    const next = stops[index + 1];
+    if (!next || points.length === 0) {
+      return stop;
+    }
+    const via = evenlyChosen(points, MAX_VIA).map(({ lat, lon }) => ({ lat, lon }));
+    const drawn = measureLine([toLonLat(stop), ...(line ?? via.map(toLonLat)), toLonLat(next)]);
+    return { ...stop, way: { via, avoid: null, label: null, outline: outlineOf(drawn, via) } };
+  });
+}

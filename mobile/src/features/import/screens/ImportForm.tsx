@@ -1,0 +1,89 @@
+import { tripBodySchema } from '@sulear/core/records';
+import type { ImportedTrip } from '@sulear/core/route-file';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { ChipsField } from '../../../components/form/ChipsField';
+import { FormScreen } from '../../../components/form/FormScreen';
+import { TextField } from '../../../components/form/TextField';
+import { useSchemaForm } from '../../../components/form/use-schema-form';
+import { VehicleField } from '../../../components/trips/VehicleField';
+import { keepLegs } from '../../legs';
+import { showTrip } from '../../trips';
+import { saveImport } from '../actions';
+import { useImportRoads } from '../roads';
+import { ImportLength } from './ImportLength';
+import { ImportMap } from './ImportMap';
+import { NewStops } from './NewStops';
+import { TripChoice, useTripChoice } from './TripChoice';
+
+interface ImportFormProps {
+  /** Memoised, since each new one is routed. */
+  imported: ImportedTrip;
+  title?: string;
+  /** What was read and what was left out. */
+  children?: ReactNode;
+}
+
+const newTrip = tripBodySchema.pick({ name: true, vehicleType: true });
+const schema = z.discriminatedUnion('use', [
+  newTrip.extend({ use: z.literal('trip') }),
+  newTrip.extend({ use: z.literal('stops'), name: z.string() }),
+]);
+const someStopsSchema = z.number().min(1, 'noStops');
+
+/** Previews what was read, and saves it as a new trip or into one that exists. */
+export function ImportForm({ imported, title, children }: ImportFormProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useSchemaForm(schema, { use: 'trip', name: imported.name, vehicleType: 'car' });
+  const [use, ownVehicle] = useWatch({ control: form.control, name: ['use', 'vehicleType'] });
+  const choice = useTripChoice();
+  const target = use === 'stops' ? choice.chosen : undefined;
+  const roads = useImportRoads(imported, target?.trip.vehicleType ?? ownVehicle);
+
+  async function save(values: z.output<typeof schema>): Promise<void> {
+    someStopsSchema.parse(imported.stops.length);
+    const { stops, legs } = await roads.settled();
+    await keepLegs([...legs]);
+    const destination = { ...values, tripId: target?.trip.id ?? null };
+    const tripId = await saveImport({ ...imported, stops }, destination);
+    if (tripId) {
+      showTrip(tripId);
+    }
+  }
+
+  return (
+    <FormScreen
+      title={title ?? t('routeFiles.import')}
+      form={form}
+      submitLabel={target && t('routeFiles.addToTrip')}
+      onSubmit={save}
+      pinned={!target && <TextField name="name" label={t('trips.name')} />}>
+      {imported.stops.length > 0 && (
+        <>
+          <ImportMap itinerary={roads.itinerary} outline={imported.outline} dots={imported.stops} />
+          <ImportLength {...roads} />
+        </>
+      )}
+      {children}
+      {choice.chosen && (
+        <ChipsField
+          name="use"
+          label={t('routeFiles.saveAs')}
+          choices={(['trip', 'stops'] as const).map(value => ({
+            value,
+            label: t(`routeFiles.uses.${value}`),
+          }))}
+        />
+      )}
+      {target ? (
+        <TripChoice {...choice}>
+          <NewStops content={target} stops={imported.stops} />
+        </TripChoice>
+      ) : (
+        <VehicleField name="vehicleType" />
+      )}
+    </FormScreen>
+  );
+}
