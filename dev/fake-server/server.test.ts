@@ -50,6 +50,12 @@ test('every answer fits its shared schema', async () => {
   await fitting(contract.postSchema, get(`/posts/${tip.id}`));
   await fitting(contract.feedPageSchema, get('/posts', { kind: 'tip' }));
   await fitting(contract.ownWritingPageSchema, get('/posts/mine'));
+  await fitting(contract.invitationSchema.array(), get('/invitations'));
+  await fitting(
+    contract.sentInvitationSchema,
+    post(`/trips/${randomUUID()}/invitations`, { email: 'bia@example.com' }),
+  );
+  await fitting(contract.sentInvitationSchema.array(), get('/invitations/sent'));
   const { cellBuild } = await fitting(contract.healthSchema, anonymous.get('/health'));
   const cell = await (await fetch(`${url}/map/cells/${cellBuild}/7`)).bytes();
   expect(await cellFault(cell, cellBuild, 7)).toBeNull();

@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import { fastify, type FastifyInstance } from 'fastify';
 import { serveAccounts, type SendCode } from './accounts.ts';
+import { serveInvitations } from './invitations.ts';
 import { servePosts } from './posts.ts';
 import { answerFailure, refuse } from './refusals.ts';
 import { serveSwitches } from './switches.ts';
@@ -25,6 +26,6 @@ export async function createFakeServer(
       accountOf(request);
     }
   });
-  [serveSync, servePosts, serveWorld].forEach(serve => serve(server, accountOf));
+  [serveSync, serveInvitations, servePosts, serveWorld].forEach(serve => serve(server, accountOf));
   return server;
 }

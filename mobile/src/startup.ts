@@ -4,6 +4,7 @@ import { attachServerData } from './data/server-data';
 import { attachServerMap } from './data/server-map';
 import { resumeSession, setUserStores, type UserStores } from './features/account';
 import { attachCommunity } from './features/community';
+import { attachInvitations } from './features/companions';
 import { attachDraft } from './features/drafts';
 import { attachLegs, attachPhoneRouting } from './features/legs';
 import { attachRates } from './features/money';
@@ -32,6 +33,7 @@ export const USER_STORES: UserStores = {
     attachLegs,
     attachPhoneRouting,
     attachCommunity,
+    attachInvitations,
     attachDraft,
     attachMapRegions,
     attachMapSizes,

@@ -5,8 +5,8 @@ import { startApi } from '../support/api.ts';
 import { createClient } from '../support/client.ts';
 import { createDatabase } from '../support/database.ts';
 import { pgDump, pgRestore, runSulear } from '../support/operator.ts';
+import { invite, removeMember, share } from '../support/sharing.ts';
 import { eraseTrip, sync, syncAll, tripRecord } from '../support/sync-records.ts';
-import { startSyncServer } from '../support/sync-server.ts';
 import { tempDir } from '../support/temp-dir.ts';
 
 it('ends every session and repeats later deletions, though the database was lost', async () => {
@@ -14,37 +14,40 @@ it('ends every session and repeats later deletions, though the database was lost
   onTestFinished(dir.remove);
   const env = { DELETIONS_FILE: path.join(dir.path, 'deletions.jsonl') };
   appendFileSync(env.DELETIONS_FILE, '\n{"at":"A line that a crash cut sh');
-  const lost = await startSyncServer();
-  const api = await startApi({ env, databaseUrl: lost.url });
+  const api = await startApi({ env });
   const [owner, removed, returned, signedOut, deleted] = await Promise.all(
     Array.from({ length: 5 }, () => api.signIn()),
   );
-  const [shared, erased, newer] = ['Shared', 'Erased', 'Newer'].map(tripRecord);
+  const [shared, erased, newer, inherited] = ['Shared', 'Erased', 'Newer', 'Inherited'].map(
+    tripRecord,
+  );
   await sync(owner, [shared, erased]);
-  const members = (change, trip, { user }) => lost.trips[change](owner.user.id, trip.id, user.id);
-  for (const change of ['addMember', 'removeMember', 'addMember']) {
-    await members(change, shared, returned);
-  }
-  await members('addMember', erased, returned);
-  await members('addMember', shared, removed);
+  await share(owner, shared.id, returned);
+  await removeMember(owner, shared.id, returned);
+  await share(owner, shared.id, returned, removed);
+  await share(owner, erased.id, returned);
+  await sync(deleted, [inherited]);
+  await share(deleted, inherited.id, returned);
+  const withdrawn = await invite(owner, shared.id, signedOut.email);
   const [post] = await Promise.all(
     [owner, deleted, returned].map(user =>
       user.post('/posts', { kind: 'tip', title: user.email, body: 'Wind' }),
     ),
   );
   const usedCode = { email: owner.email, code: await api.requestCode(owner.email) };
-  const backup = pgDump(lost.url);
+  const backup = pgDump(api.databaseUrl);
 
   await api.post('/auth/session', usedCode);
   await signedOut.delete('/auth/session');
   await deleted.delete('/account');
   await owner.delete(`/posts/${post.body.id}`);
   await sync(owner, [newer]);
+  await share(owner, newer.id, removed);
   await eraseTrip(owner, erased.id);
   await eraseTrip(owner, newer.id);
-  await members('removeMember', shared, removed);
+  await removeMember(owner, shared.id, removed);
+  await owner.delete(`/invitations/${withdrawn}`);
   await api.stop();
-  await lost.stop();
 
   const { url, remove } = await createDatabase();
   onTestFinished(remove);
@@ -52,9 +55,9 @@ it('ends every session and repeats later deletions, though the database was lost
   const finish = () => runSulear('finish-restore', { ...env, DATABASE_URL: url });
   expect(await finish()).toEqual({
     exit: 0,
-    output: 'Deletions repeated: 6 of 7 on file. Sessions ended: 4.',
+    output: 'Deletions repeated: 7 of 8 on file. Sessions ended: 4.',
   });
-  expect((await finish()).output).toContain('repeated: 0 of 7');
+  expect((await finish()).output).toContain('repeated: 0 of 8');
   const restored = await startApi({ env, databaseUrl: url });
   onTestFinished(restored.stop);
 
@@ -67,12 +70,13 @@ it('ends every session and repeats later deletions, though the database was lost
 
   async function tripsOf({ email }, resent = []) {
     const records = await syncAll(await restored.signIn(email), resent);
-    return [shared, erased, newer].map(trip => {
+    return [shared, erased, newer, inherited].map(trip => {
       const record = records.find(({ id }) => id === trip.id);
       return record?.gone ?? record?.body.name;
     });
   }
-  expect(await tripsOf(owner, [erased, newer])).toEqual(['Shared', 'erased', 'erased']);
-  expect(await tripsOf(returned)).toEqual(['Shared', 'erased', undefined]);
-  expect(await tripsOf(removed)).toEqual(['removed', undefined, undefined]);
+  expect(await tripsOf(owner, [erased, newer])).toEqual(['Shared', 'erased', 'erased', undefined]);
+  expect(await tripsOf(returned)).toEqual(['Shared', 'removed', undefined, 'Inherited']);
+  expect(await tripsOf(removed)).toEqual(['removed', undefined, 'removed', undefined]);
+  expect((await (await restored.signIn(signedOut.email)).get('/invitations')).body).toEqual([]);
 });

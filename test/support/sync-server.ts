@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { AccountService } from '@sulear/backend/account/account.service.ts';
+import { UsersRepository } from '@sulear/backend/account/users.repository.ts';
 import { Database } from '@sulear/backend/database/database.ts';
 import { Sweeper } from '@sulear/backend/database/sweeper.ts';
 import { Refusal } from '@sulear/backend/http/refusal.ts';
@@ -7,6 +9,8 @@ import { PushService } from '@sulear/backend/sync/push.service.ts';
 import { RecordsRepository } from '@sulear/backend/sync/records.repository.ts';
 import { StreamsRepository } from '@sulear/backend/sync/streams.repository.ts';
 import { SyncService } from '@sulear/backend/sync/sync.service.ts';
+import { InvitationsRepository } from '@sulear/backend/trips/invitations.repository.ts';
+import { InvitationsService } from '@sulear/backend/trips/invitations.service.ts';
 import { MembersRepository } from '@sulear/backend/trips/members.repository.ts';
 import { TripsRepository } from '@sulear/backend/trips/trips.repository.ts';
 import { TripsService } from '@sulear/backend/trips/trips.service.ts';
@@ -28,7 +32,16 @@ export async function startSyncServer({ MAX_RECORDS_PER_ACCOUNT = 200_000 } = {}
     new RecordsRepository(),
     new TripsRepository(),
   ];
-  const trips = new TripsService(database, new Sweeper(database), tripRows, members);
+  const invitationRows = new InvitationsRepository();
+  const trips = new TripsService(
+    database,
+    new Sweeper(database),
+    tripRows,
+    members,
+    invitationRows,
+  );
+  const invitations = new InvitationsService(database, invitationRows, trips, { async send() {} });
+  const accounts = new AccountService(new UsersRepository(database), null, trips);
   const sync = new SyncService(
     database,
     members,
@@ -40,9 +53,10 @@ export async function startSyncServer({ MAX_RECORDS_PER_ACCOUNT = 200_000 } = {}
   /** A new account, whose `post` answers as `POST /sync` does. */
   async function account(now = () => Date.now()) {
     const id = randomUUID();
+    const email = `${id}@example.com`;
     await database.query(
-      `INSERT INTO users (id, provider_subject, display_name) VALUES ($1, $2, 'Viajante')`,
-      [id, id],
+      `INSERT INTO users (id, provider_subject, email, display_name) VALUES ($1, $2, $2, 'Viajante')`,
+      [id, email],
     );
     async function post(_path: string, body: unknown) {
       try {
@@ -50,18 +64,25 @@ export async function startSyncServer({ MAX_RECORDS_PER_ACCOUNT = 200_000 } = {}
         return { status: 200, body: overTheWire(await sync.exchange(id, request, now())) };
       } catch (error) {
         if (error instanceof Refusal) {
-          return { status: error.getStatus(), body: error.getResponse() };
+          return { status: error.status, body: error.body };
         }
         throw error;
       }
     }
-    return { id, post };
+    return { id, email, post };
   }
 
   return {
     url,
     trips,
+    invitations,
+    accounts,
     account,
+    /** Invites `user`, who accepts. */
+    async share(owner, tripId: string, user) {
+      const { id } = await invitations.invite(owner.id, tripId, user.email, 'en');
+      await invitations.accept(user.id, id);
+    },
     async stop() {
       await database.onApplicationShutdown();
       await remove();

@@ -32,7 +32,7 @@ export class AccountController {
 
   @Delete()
   @HttpCode(204)
-  @ApiOperation({ summary: 'Delete the account with its trips, posts and replies' })
+  @ApiOperation({ summary: 'Delete the account with its posts, replies and unshared trips' })
   remove(@UserId() userId: string): Promise<void> {
     return this.accounts.remove(userId);
   }

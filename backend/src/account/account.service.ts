@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Account } from '@sulear/core/contract';
+import { TripsService } from '../trips/trips.service.ts';
 import { accountDeleted } from './account-deleted.ts';
 import { EntitlementsService } from './entitlements.service.ts';
 import { UsersRepository } from './users.repository.ts';
@@ -9,6 +10,7 @@ export class AccountService {
   constructor(
     private readonly users: UsersRepository,
     private readonly entitlements: EntitlementsService,
+    private readonly trips: TripsService,
   ) {}
 
   async read(userId: string): Promise<Account> {
@@ -24,10 +26,11 @@ export class AccountService {
 
   async rename(userId: string, displayName: string): Promise<Account> {
     await this.users.rename(userId, displayName);
+    await this.trips.announceName(userId);
     return this.read(userId);
   }
 
   remove(userId: string): Promise<void> {
-    return this.users.remove(userId);
+    return this.trips.leaveAll(userId, sql => this.users.remove(sql, userId));
   }
 }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { User } from '@sulear/core/contract';
-import { Database } from '../database/database.ts';
+import { Database, type Sql } from '../database/database.ts';
 import { isoTime } from '../database/iso-time.ts';
 
 const USER = `id, display_name AS "displayName", email, ${isoTime('created_at')} AS "createdAt"`;
@@ -44,7 +44,7 @@ export class UsersRepository {
   }
 
   /** The foreign keys take everything else of the user's with it. */
-  async remove(id: string): Promise<void> {
-    await this.database.query('DELETE FROM users WHERE id = $1', [id]);
+  async remove(sql: Sql, id: string): Promise<void> {
+    await sql.query('DELETE FROM users WHERE id = $1', [id]);
   }
 }

@@ -1,4 +1,4 @@
-import Negotiator from 'negotiator';
+import { languageOf } from '../http/language.ts';
 import type { Mail } from '../mail/mailer.ts';
 
 export interface Wording {
@@ -48,8 +48,6 @@ const ENGLISH: Wording = {
   }),
 };
 
-/** Portuguese, unless the Accept-Language header prefers English. */
 export function wordingFor(acceptLanguage: string | undefined): Wording {
-  const negotiator = new Negotiator({ headers: { 'accept-language': acceptLanguage } });
-  return negotiator.language(['pt', 'en']) === 'en' ? ENGLISH : PORTUGUESE;
+  return languageOf(acceptLanguage) === 'en' ? ENGLISH : PORTUGUESE;
 }

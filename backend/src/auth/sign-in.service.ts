@@ -1,11 +1,10 @@
 import { randomInt } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable, Logger } from '@nestjs/common';
 import { CODE_DIGITS, LONG_CODE_DIGITS, type Session } from '@sulear/core/contract';
 import { UsersRepository } from '../account/users.repository.ts';
 import { networkOf } from '../http/rate-limit.ts';
 import { Refusal } from '../http/refusal.ts';
-import { Mailer } from '../mail/mailer.ts';
+import { Mailer, waitForRefusal } from '../mail/mailer.ts';
 import type { Wording } from './auth.wording.ts';
 import {
   CODE_MINUTES,
@@ -17,9 +16,6 @@ import { digest } from './digest.ts';
 import { MailedCodesRepository } from './mailed-codes.repository.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInLimits } from './sign-in.limits.ts';
-
-/** Enough to hear a mail server refuse. It leaves most of the app's 10 s to a weak signal. */
-const MAIL_WAIT_MS = 4000;
 
 interface Call {
   email: string;
@@ -53,12 +49,7 @@ export class SignInService {
     const sending = this.mailer.send(call.email, call.wording.codeMail(code, CODE_MINUTES));
     // A mail that fails is not counted, or an outage would lock out those who kept trying. Its code
     // must then have taken no guess, so it is stored only after the wait.
-    try {
-      await Promise.race([sending, sleep(MAIL_WAIT_MS, undefined, { ref: false })]);
-    } catch (cause) {
-      await this.mailed.remove(id);
-      throw new Refusal('unavailable', 'The e-mail could not be sent.', { cause });
-    }
+    await waitForRefusal(sending, () => this.mailed.remove(id));
     await this.codes.add(id, visitor, digest(call.email + code));
     this.undoIfUnsent(
       sending,

@@ -6,7 +6,15 @@ import {
 } from '@nestjs/common';
 import { Database } from './database.ts';
 
-const EXPIRING_TABLES = ['sign_in_codes', 'mailed_codes', 'long_codes', 'sessions', 'sync_streams'];
+const EXPIRING_TABLES = [
+  'sign_in_codes',
+  'mailed_codes',
+  'long_codes',
+  'sessions',
+  'sync_streams',
+  'trip_invitations',
+  'counted_invitations',
+];
 const EVERY_MS = 3_600_000;
 
 /** Removes expired rows, at start and then hourly. No query depends on its having run. */

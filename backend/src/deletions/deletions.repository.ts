@@ -31,10 +31,14 @@ export class DeletionsRepository {
     return rows.map(row => row.value);
   }
 
-  /** Gives how many sessions ended. A deleted account's stay, to tell its phones that it is gone. */
-  async endSessionsAndCodes(): Promise<number> {
+  /**
+   * Ends the sessions, codes and invitations, since any may have been revoked after the backup. Gives
+   * how many sessions ended. A deleted account's stay, to tell its phones that it is gone.
+   */
+  async endWaysIn(): Promise<number> {
     const { rowCount } = await this.database.query(
-      `WITH short AS (DELETE FROM sign_in_codes), long AS (DELETE FROM long_codes)
+      `WITH short AS (DELETE FROM sign_in_codes), long AS (DELETE FROM long_codes),
+         invitations AS (DELETE FROM trip_invitations)
        DELETE FROM sessions WHERE user_id IS NOT NULL`,
     );
     return rowCount ?? 0;

@@ -5,6 +5,7 @@ import { UsersRepository } from '../account/users.repository.ts';
 import type { Database } from '../database/database.ts';
 import { Sweeper } from '../database/sweeper.ts';
 import { PostsRepository } from '../posts/posts.repository.ts';
+import { InvitationsRepository } from '../trips/invitations.repository.ts';
 import { MembersRepository } from '../trips/members.repository.ts';
 import { TripsRepository } from '../trips/trips.repository.ts';
 import { TripsService } from '../trips/trips.service.ts';
@@ -21,13 +22,14 @@ export async function finishRestore(
   const deletions = new DeletionsRepository(database);
   const posts = new PostsRepository(database);
   const entitlements = new EntitlementsService(new EntitlementsRepository(database));
-  const accounts = new AccountService(new UsersRepository(database), entitlements);
   const trips = new TripsService(
     database,
     new Sweeper(database),
     new TripsRepository(),
     new MembersRepository(),
+    new InvitationsRepository(),
   );
+  const accounts = new AccountService(new UsersRepository(database), entitlements, trips);
 
   const undone: Deletion[] = [];
   for (let from = 0; from < known.length; from += DELETIONS_PER_QUERY) {
@@ -41,5 +43,5 @@ export async function finishRestore(
     }
   }
   // Last, so that the sessions of the accounts deleted above stay.
-  return { deletions: undone.length, sessions: await deletions.endSessionsAndCodes() };
+  return { deletions: undone.length, sessions: await deletions.endWaysIn() };
 }

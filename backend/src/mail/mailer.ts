@@ -1,14 +1,30 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
+import { Refusal } from '../http/refusal.ts';
 import { isLoopback } from '../settings/loopback.ts';
 import { SETTINGS, type Settings } from '../settings/settings.ts';
 
 const SHUTDOWN_WAIT_MS = 30_000;
+/** Enough to hear a mail server refuse. It leaves most of the app's 10 s to a weak signal. */
+const MAIL_WAIT_MS = 4000;
 
 export interface Mail {
   subject: string;
   text: string;
+}
+
+/** Waits a little for a mail to go. If it fails in that time, runs `undo` and refuses the request. */
+export async function waitForRefusal(
+  sending: Promise<void>,
+  undo: () => Promise<void>,
+): Promise<void> {
+  try {
+    await Promise.race([sending, sleep(MAIL_WAIT_MS, undefined, { ref: false })]);
+  } catch (cause) {
+    await undo();
+    throw new Refusal('unavailable', 'The e-mail could not be sent.', { cause });
+  }
 }
 
 @Injectable()

@@ -18,7 +18,13 @@ function recordOf(row: StoredRecord, tripId: string, trip: Membership | undefine
   const { id, kind, updatedAt, deleted, body, stamps } = row;
   const record = { id, kind, tripId, updatedAt, deleted, body, stamps: stamps ?? undefined };
   return kind === 'trip'
-    ? { ...record, ownerId: trip?.ownerId, erasesAt: trip?.erasesAt?.getTime() }
+    ? {
+        ...record,
+        ownerId: trip?.ownerId,
+        members: trip?.members ?? undefined,
+        inherited: trip?.inherited || undefined,
+        erasesAt: trip?.erasesAt?.getTime(),
+      }
     : record;
 }
 

@@ -1,14 +1,14 @@
-import type { StoredRecord, SyncResult } from '@sulear/core/contract';
+import type { Role, StoredRecord, SyncResult } from '@sulear/core/contract';
 import { compareStamps, DELETED, markerOf, rejected, stampOf } from '@sulear/core/sync';
 import { Refusal } from '../http/refusal.ts';
+import type { FoundInvitation } from './invitations.repository.ts';
 import type { Membership } from './members.repository.ts';
 
 // Every "may this account touch that trip" is answered here.
 
-type Role = 'owner' | 'companion';
-
 const ALLOWED = {
   edit: ['owner', 'companion'],
+  /** Restoring and erasing too. */
   delete: ['owner'],
   manageMembers: ['owner'],
   leave: ['companion'],
@@ -36,6 +36,22 @@ export function demand(action: TripAction, member: Membership | undefined): Memb
   return member;
 }
 
+export function noSuchInvitation(): Refusal {
+  return new Refusal('not_found', 'You have no such invitation.');
+}
+
+/** The invited address may accept or dismiss it, and the trip's owner may dismiss it. */
+export function demandInvitation(
+  action: 'accept' | 'dismiss',
+  userId: string,
+  invitation: FoundInvitation | undefined,
+): FoundInvitation {
+  if (invitation?.isInvited || (action === 'dismiss' && invitation?.ownerId === userId)) {
+    return invitation;
+  }
+  throw noSuchInvitation();
+}
+
 /** The result for a pushed record that must not be merged. `storedTrip` is given with a trip's. */
 export function turnAway(
   userId: string,
@@ -51,14 +67,14 @@ export function turnAway(
   if (member.gone) {
     return { id, status: 'superseded', record: markerOf(tripId, member.gone) };
   }
-  if (kind !== 'trip' || !deleted || may('delete', member)) {
+  if (kind !== 'trip' || may('delete', member)) {
     return undefined;
   }
   if (gone && storedTrip) {
     return { id, status: 'superseded', record: storedTrip };
   }
-  // A companion's copy of a deleted trip carries the owner's delete, and may still bring changes.
-  const lead = storedTrip && compareStamps(stampOf(sent, DELETED), stampOf(storedTrip, DELETED));
-  const isKnownDelete = lead !== undefined && (storedTrip?.deleted ? lead <= 0 : lead < 0);
-  return isKnownDelete ? undefined : rejected(id, 'forbidden');
+  // A companion's version may carry a delete or a restore that the server knows of, and no other.
+  const lead = storedTrip ? compareStamps(stampOf(sent, DELETED), stampOf(storedTrip, DELETED)) : 1;
+  const isKnown = lead < 0 || (lead === 0 && (!deleted || storedTrip?.deleted));
+  return isKnown ? undefined : rejected(id, 'forbidden');
 }

@@ -10,6 +10,9 @@ export interface Membership {
   joinedRevision: number;
   gone: NonNullable<StoredRecord['gone']> | null;
   ownerId: string;
+  inherited: boolean;
+  /** The owner first, then the longest-standing. Null while the owner is alone. */
+  members: NonNullable<StoredRecord['members']> | null;
   erasesAt: Date | null;
 }
 
@@ -23,7 +26,8 @@ export interface Counters {
 // pg reads a bigint as a string, and a float8 as a number. Ours are all safe integers.
 const MEMBERSHIPS = `
   SELECT user_id AS "userId", trip_id AS "tripId", trip_key::float8 AS "tripKey", gone,
-         joined_revision::float8 AS "joinedRevision", owner_id AS "ownerId", erases_at AS "erasesAt"
+         joined_revision::float8 AS "joinedRevision", owner_id AS "ownerId", erases_at AS "erasesAt",
+         inherited, members
   FROM trip_members LEFT JOIN trips ON key = trip_key`;
 
 /** SQL for the id of a trip if the account belongs to it, and else for null. */
@@ -119,8 +123,21 @@ export class MembersRepository {
     return rows;
   }
 
-  /** False if the account already has a trip with that id. */
-  async add(sql: Sql, { tripId, tripKey }: Membership, userId: string): Promise<boolean> {
+  /** The account's trips that have other members too. */
+  async shared(sql: Sql, userId: string): Promise<Membership[]> {
+    const { rows } = await sql.query<Membership>(
+      `${MEMBERSHIPS} WHERE user_id = $1 AND gone IS NULL AND members IS NOT NULL`,
+      [userId],
+    );
+    return rows;
+  }
+
+  /** Gives the revision of the joining, or nothing if the account already has a trip with that id. */
+  async add(
+    sql: Sql,
+    { tripId, tripKey }: Membership,
+    userId: string,
+  ): Promise<number | undefined> {
     const { rowCount } = await sql.query(
       `INSERT INTO trip_members AS member (user_id, trip_id, trip_key) VALUES ($1, $2, $3)
        ON CONFLICT (user_id, trip_id) DO UPDATE
@@ -128,13 +145,23 @@ export class MembersRepository {
        WHERE member.gone IS NOT NULL`,
       [userId, tripId, tripKey],
     );
-    if (rowCount) {
-      await sql.query(
-        'UPDATE trip_members SET joined_revision = $3 WHERE user_id = $1 AND trip_id = $2',
-        [userId, tripId, await this.advance(sql, [tripKey], 1)],
-      );
+    if (!rowCount) {
+      return undefined;
     }
-    return Boolean(rowCount);
+    const revision = await this.advance(sql, [tripKey], 1);
+    await sql.query(
+      'UPDATE trip_members SET joined_revision = $3 WHERE user_id = $1 AND trip_id = $2',
+      [userId, tripId, revision],
+    );
+    return revision;
+  }
+
+  /** For an account that is being deleted, and so needs no marker. */
+  async forget(sql: Sql, { userId, tripId }: Membership): Promise<void> {
+    await sql.query('DELETE FROM trip_members WHERE user_id = $1 AND trip_id = $2', [
+      userId,
+      tripId,
+    ]);
   }
 
   /** Turns one membership into a marker or, with no `userId`, all of the trip's. Advance first. */

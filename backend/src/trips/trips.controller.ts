@@ -14,4 +14,15 @@ export class TripsController {
   erase(@UserId() userId: string, @Param('id', { schema: idSchema }) id: string): Promise<void> {
     return this.trips.eraseDeleted(userId, id);
   }
+
+  @Delete(':id/members/:userId')
+  @HttpCode(204)
+  @ApiOperation({ summary: 'Remove a companion from your trip, or leave a trip' })
+  removeMember(
+    @UserId() callerId: string,
+    @Param('id', { schema: idSchema }) id: string,
+    @Param('userId', { schema: idSchema }) userId: string,
+  ): Promise<void> {
+    return this.trips.removeMember(callerId, id, userId);
+  }
 }

@@ -1,5 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { Sql } from '../database/database.ts';
+import type { Membership } from './members.repository.ts';
+
+const RECORD_COUNT = '(SELECT count(*)::integer FROM records WHERE trip_key = $1) AS count';
 
 @Injectable()
 export class TripsRepository {
@@ -24,11 +27,38 @@ export class TripsRepository {
     ]);
   }
 
+  /** Lists the members afresh, and gives the trip's record a new revision so that phones pull it. */
+  async announceMembers(
+    sql: Sql,
+    { tripKey, tripId }: Membership,
+    revision: number,
+  ): Promise<void> {
+    await sql.query(
+      `WITH listed AS (
+         UPDATE trips SET members = (
+           SELECT json_agg(json_build_object('userId', id, 'displayName', display_name)
+                           ORDER BY joined_revision)
+           FROM trip_members JOIN users ON id = user_id
+           WHERE trip_key = $1 AND gone IS NULL HAVING count(*) > 1)
+         WHERE key = $1)
+       UPDATE records SET revision = $3 WHERE id = $2 AND trip_key = $1`,
+      [tripKey, tripId, revision],
+    );
+  }
+
+  /** Gives how many records the trip has. */
+  async handOver(sql: Sql, tripKey: number, heirId: string): Promise<number> {
+    const { rows } = await sql.query<{ count: number }>(
+      `UPDATE trips SET owner_id = $2, inherited = true WHERE key = $1 RETURNING ${RECORD_COUNT}`,
+      [tripKey, heirId],
+    );
+    return rows[0]!.count;
+  }
+
   /** Gives how many records went with it. */
   async remove(sql: Sql, tripKey: number): Promise<number> {
     const { rows } = await sql.query<{ count: number }>(
-      `DELETE FROM trips WHERE key = $1
-       RETURNING (SELECT count(*)::integer FROM records WHERE trip_key = $1) AS count`,
+      `DELETE FROM trips WHERE key = $1 RETURNING ${RECORD_COUNT}`,
       [tripKey],
     );
     return rows[0]!.count;

@@ -21,12 +21,19 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** The limits that a traveller can meet, which the app words each in its own way. */
-export const NAMED_LIMITS = ['posts', 'replies', 'reports', 'codes'] as const;
+export const NAMED_LIMITS = [
+  'posts',
+  'replies',
+  'reports',
+  'codes',
+  'invitations',
+  'members',
+] as const;
 export type NamedLimit = (typeof NAMED_LIMITS)[number];
 
 export const errorSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   message: z.string(),
   // A limit that only a newer server knows must not make the refusal unreadable.
-  limit: z.enum(NAMED_LIMITS).optional().catch(undefined).describe('Which, for `rate_limited`'),
+  limit: z.enum(NAMED_LIMITS).optional().catch(undefined).describe('Which one was met, if any'),
 });

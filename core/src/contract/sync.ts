@@ -34,6 +34,10 @@ export const storedRecordSchema = z.object({
     .array(memberSchema)
     .optional()
     .describe('Set by the server on a shared trip, in the order in which they joined'),
+  inherited: z
+    .boolean()
+    .optional()
+    .describe('Set by the server if its owner did not make the trip'),
   erasesAt: epochMillisSchema.optional().describe('Set by the server on a deleted trip'),
   gone: z
     .enum(['erased', 'removed'])

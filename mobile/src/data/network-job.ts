@@ -79,3 +79,9 @@ export function startNetworkJob(work: (signal: AbortSignal) => Promise<void>): N
     },
   };
 }
+
+/** For news that nothing on this phone would set off. It goes on until the result is called. */
+export function eachMinuteInFront(look: () => unknown): () => void {
+  const timer = setInterval(() => AppState.currentState === 'active' && look(), 60_000);
+  return () => clearInterval(timer);
+}

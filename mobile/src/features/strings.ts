@@ -1,6 +1,7 @@
 export * from './account/strings';
 export * from './ahead/strings';
 export * from './community/strings';
+export * from './companions/strings';
 export * from './costs/estimate-strings';
 export * from './costs/expense-strings';
 export * from './costs/forecast-strings';

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NewPostScreen, ReplyScreen } from '../features/community';
+import { CompanionsScreen, InviteScreen } from '../features/companions';
 import {
   CategoryEstimate,
   Converter,
@@ -41,6 +42,8 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Tabs,
     TripForm: TripFormScreen,
+    Companions: tripScreen(CompanionsScreen),
+    Invite: tripScreen(InviteScreen),
     Stop: StopScreen,
     Nights: NightsScreen,
     Night: NightScreen,

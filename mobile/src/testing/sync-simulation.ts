@@ -1,9 +1,13 @@
 import { hash } from 'node:crypto';
 import type { SyncPhone } from './sync-phone';
-import { ROUND_TRIP_MS, Travellers } from './sync-travellers';
+import { ROUND_TRIP_MS } from './sync-travellers';
 
 const DAY = 86_400_000;
 const CLOCK_ERRORS = [0, 3, 90_000, DAY / 24, DAY, 365 * DAY].flatMap(error => [error, -error]);
+
+// Such as "1000", or "501-1000" to share the seeds among several runs.
+const [last, first = 1] = (process.env.SYNC_SEEDS ?? '15').split('-').map(Number).reverse();
+export const SEEDS = Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
 class Mishap extends Error {}
 
@@ -17,25 +21,24 @@ function diceOf(seed: number) {
 }
 
 /** Phones that are used and synced at random, while everything goes wrong. */
-export class Simulation {
+export abstract class Simulation {
   /** The true time, which only the server knows. */
   time = Date.UTC(2027, 0, 1);
-  readonly travellers: Travellers;
-  readonly erasedTripIds = new Set<string>();
   readonly phones: SyncPhone[] = [];
-  private readonly dice: ReturnType<typeof diceOf>;
-  private readonly syncing = new Set<SyncPhone>();
+  protected readonly dice: ReturnType<typeof diceOf>;
+  protected readonly syncing = new Set<SyncPhone>();
   private readonly strays: (() => Promise<unknown>)[] = [];
   private stepBegan = 0;
 
-  constructor(
-    seed: number,
-    /** Delete now. It tells whether the server agreed. */
-    private readonly erase: (tripId: string) => Promise<boolean>,
-  ) {
+  constructor(seed: number) {
     this.dice = diceOf(seed);
-    this.travellers = new Travellers(this.dice);
   }
+
+  /** Somebody uses the phone. */
+  protected abstract act(phone: SyncPhone): Promise<unknown>;
+
+  /** A request reaches the server. */
+  protected abstract deliver(phone: SyncPhone, request): ReturnType<SyncPhone['deliver']>;
 
   add(phone: SyncPhone) {
     phone.clockError = this.dice.pick(CLOCK_ERRORS);
@@ -57,17 +60,11 @@ export class Simulation {
   private async happen() {
     const { dice } = this;
     const phone = dice.pick(this.phones);
-    const deletedId = dice.pick(Object.keys(phone.book.deletedTrips));
     this.time += dice.pick([1, 50, 1000]);
     if (dice.chance(0.1)) {
       await dice.pick(this.strays.slice(-3))?.();
     }
-    if (deletedId && dice.chance(0.05) && (await this.erase(deletedId))) {
-      this.erasedTripIds.add(deletedId);
-    }
-    await (this.syncing.has(phone) || dice.chance(0.75)
-      ? this.travellers.act(phone, this.time)
-      : this.sync(phone));
+    await (this.syncing.has(phone) || dice.chance(0.75) ? this.act(phone) : this.sync(phone));
   }
 
   private async sync(phone: SyncPhone) {
@@ -120,12 +117,5 @@ export class Simulation {
       await (committed ? write(statements) : write(failing).catch(() => {}));
       throw new Mishap('quit');
     };
-  }
-
-  private deliver(phone: SyncPhone, request) {
-    request.records
-      .filter(({ tripId }) => !this.erasedTripIds.has(tripId))
-      .forEach(({ id }) => this.travellers.undelivered.delete(id));
-    return phone.deliver(request);
   }
 }

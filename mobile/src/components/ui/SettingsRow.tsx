@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, space } from '../../theme';
 import { Column } from './Column';
-import { attempt } from './feedback';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useBusy } from './use-busy';
 
 interface SettingsRowProps {
   icon: IconName;
@@ -17,14 +17,12 @@ interface SettingsRowProps {
 }
 
 export function SettingsRow({ icon, title, detail, tone, onPress }: SettingsRowProps): ReactNode {
-  const [busy, setBusy] = useState(false);
+  const [busy, whileBusy] = useBusy();
 
   async function press(): Promise<void> {
     const work = onPress();
     if (work) {
-      setBusy(true);
-      await attempt(work);
-      setBusy(false);
+      await whileBusy(work);
     }
   }
 

@@ -53,6 +53,7 @@ export class RecordBook implements Records {
     return this.byId;
   }
 
+  /** What is to be sent. */
   get pending(): ReadonlyMap<string, LocalRecord> {
     return this.pendingById;
   }
@@ -122,7 +123,7 @@ export class RecordBook implements Records {
       const { id, tripId } = record;
       this.byId.set(id, record);
       this.idsByTrip.set(tripId, (this.idsByTrip.get(tripId) ?? new Set<string>()).add(id));
-      if (record.syncState === 'pending') {
+      if (record.syncState === 'pending' && !this.syncProgress.offeredTripIds.includes(tripId)) {
         this.pendingById.set(id, record);
       } else {
         this.pendingById.delete(id);

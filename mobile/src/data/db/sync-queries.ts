@@ -6,11 +6,13 @@ export interface SyncProgress {
   /** When this phone last had everything, by its own clock. */
   syncedAt: number | null;
   clock: Clock;
-  /** The copy that this phone kept of an erased trip, by that trip's id. */
+  /** The copy that this phone made of a trip that is gone, by that trip's id. */
   copyIds: Record<string, string>;
-  /** Those copies, until the traveller has been told. */
+  /** The copies of erased trips, until the traveller has been told. */
   rescuedTripIds: string[];
-  /** The `unseenWork` of each deleted trip when its notice was dismissed. */
+  /** The copies of trips that the account is no longer on. None is sent unless the traveller keeps it. */
+  offeredTripIds: string[];
+  /** What each deleted trip's notice was about when it was dismissed. */
   dismissedWork: Record<string, string | null | undefined>;
 }
 
@@ -20,6 +22,7 @@ const NO_PROGRESS: SyncProgress = {
   clock: UNCHECKED_CLOCK,
   copyIds: {},
   rescuedTripIds: [],
+  offeredTripIds: [],
   dismissedWork: {},
 };
 

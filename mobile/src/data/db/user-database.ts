@@ -1,3 +1,5 @@
+import { copyTrip } from '@sulear/core/sync';
+import { newId } from '../../platform/ids';
 import { openSqlite, type Sqlite, type Statement } from '../../platform/sqlite';
 import { migrate } from './migrations';
 import { asPending, putRecords, selectRecords, type LocalRecord } from './record-queries';
@@ -56,19 +58,44 @@ async function copyTable(from: Sqlite, to: Sqlite, table: string): Promise<void>
   );
 }
 
+/** The new account is on no trip but its own, so one that somebody else owns becomes a copy. */
+function madeOwn(
+  records: LocalRecord[],
+  earlierId: string,
+): { own: LocalRecord[]; copyIds: Record<string, string> } {
+  const copyIds: Record<string, string> = {};
+  const copies = records
+    .filter(({ members, ownerId }) => members && ownerId !== earlierId)
+    .flatMap(trip => {
+      const copy = copyTrip(
+        trip,
+        records.filter(({ tripId }) => tripId === trip.id),
+        newId,
+      );
+      copyIds[trip.id] = copy[0]!.id;
+      return copy;
+    });
+  const own = [...records.filter(({ tripId }) => !copyIds[tripId]), ...copies].map(
+    ({ ownerId, members, inherited, ...record }) => asPending(record),
+  );
+  return { own, copyIds };
+}
+
 /** Gives a user all that it lacks of an earlier account's file, with the records as its own and unsent. */
 export async function copyUserDatabase(earlierId: string, userId: string): Promise<void> {
   await thenClose(await openUserDatabase(earlierId), async earlier =>
     thenClose(await openUserDatabase(userId), async db => {
       const held = new Set((await selectRecords(db)).map(record => record.id));
-      const lacking = (await selectRecords(earlier))
-        .filter(({ id, gone }) => !gone && !held.has(id))
-        .map(record =>
-          asPending(record.ownerId === earlierId ? { ...record, ownerId: userId } : record),
-        );
+      const lacking = (await selectRecords(earlier)).filter(
+        ({ id, gone }) => !gone && !held.has(id),
+      );
+      const { own, copyIds } = madeOwn(lacking, earlierId);
       // The clock comes too, or stamps that it has already corrected would be shifted again.
       const progress = { ...(await selectProgress(earlier)), cursor: null, syncedAt: null };
-      await db.write([putRecords(lacking), putProgress(progress)]);
+      await db.write([
+        putRecords(own),
+        putProgress({ ...progress, copyIds: { ...progress.copyIds, ...copyIds } }),
+      ]);
       for (const table of await tablesOf(earlier)) {
         if (table !== 'records') {
           await copyTable(earlier, db, table);

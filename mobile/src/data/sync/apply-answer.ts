@@ -1,9 +1,10 @@
-import type { StoredRecord, SyncAnswer, SyncResult } from '@sulear/core/contract';
+import type { Rejection, StoredRecord, SyncAnswer, SyncResult } from '@sulear/core/contract';
 import {
   copyTrip,
   foldTwins,
   isOnceThing,
   isSameVersion,
+  markerOf,
   mergeRecords,
   shiftRecords,
   type Shift,
@@ -15,8 +16,6 @@ import { asOwnWork, asPending, asSynced, type LocalRecord } from '../db/record-q
 
 /** Works out what one answer changes on the phone. */
 class Application extends RecordDraft {
-  /** By the id of the trip that is gone. */
-  readonly copyIds: Record<string, string> = {};
   private readonly markers = new Map<string, StoredRecord>();
   private readonly mayHaveTwins = new Set<string>();
 
@@ -50,6 +49,10 @@ class Application extends RecordDraft {
     if (isOnceThing(record)) {
       this.mayHaveTwins.add(record.tripId);
     }
+    if (record.kind === 'trip' && local?.rejection?.reason === 'forbidden') {
+      // The account is back on a trip whose restored backup had forgotten it.
+      this.retry(this.recordsOf(record.id), 'forbidden');
+    }
     if (record.gone) {
       this.markers.set(record.id, record);
     } else if (local && isSameVersion(local, record)) {
@@ -58,11 +61,11 @@ class Application extends RecordDraft {
       this.write(asSynced(record));
     } else if (!local.gone) {
       const merged = mergeRecords(record, local);
-      const { ownerId, erasesAt } = record;
+      const { ownerId, members, inherited, erasesAt } = record;
       this.write(
         merged === record
           ? asSynced(record)
-          : { ...asPending(merged), ownerId, erasesAt, ownWork: local.ownWork },
+          : { ...asPending(merged), ownerId, members, inherited, erasesAt, ownWork: local.ownWork },
       );
     }
   }
@@ -73,25 +76,44 @@ class Application extends RecordDraft {
     }
   }
 
-  /** Drops the trips that are gone, but first copies those that hold the traveller's unsent work. */
-  applyMarkers(): void {
+  /**
+   * Drops the trips that are gone. It first copies one that the account is no longer on, to offer
+   * that, and an erased one that holds the traveller's unsent work.
+   */
+  applyMarkers(): Required<Changes> {
     if (this.markers.size > 0) {
       // An erased trip makes room in a full account.
-      [...this.book.pending.keys()]
-        .map(id => this.find(id)!)
-        .filter(record => record.rejection?.reason === 'accountFull')
-        .forEach(record => this.write(asPending(record)));
+      this.retry(
+        [...this.book.pending.keys()].map(id => this.find(id)!),
+        'accountFull',
+      );
     }
+    const { progress } = this.book;
+    const copyIds = { ...progress.copyIds };
+    const rescuedTripIds = [...progress.rescuedTripIds];
+    const offeredTripIds = [...progress.offeredTripIds];
     for (const [tripId, marker] of this.markers) {
       const trip = this.find(tripId);
       const records = this.recordsOf(tripId);
-      if (trip?.body && records.some(record => record.ownWork)) {
+      const isOffered = marker.gone === 'removed';
+      if (trip?.body && (isOffered || records.some(record => record.ownWork))) {
         const copies = copyTrip(trip, records, newId);
         copies.forEach(copy => this.write(asOwnWork(copy)));
-        this.copyIds[tripId] = copies[0]!.tripId;
+        copyIds[tripId] = copies[0]!.id;
+        (isOffered ? offeredTripIds : rescuedTripIds).push(copies[0]!.id);
       }
       this.write(asSynced(marker));
     }
+    return {
+      put: [...this.written.values()],
+      progress: { copyIds, rescuedTripIds, offeredTripIds },
+    };
+  }
+
+  private retry(records: LocalRecord[], reason: Rejection['reason']): void {
+    records
+      .filter(record => record.rejection?.reason === reason)
+      .forEach(record => this.write(asPending(record)));
   }
 }
 
@@ -110,14 +132,24 @@ export function applyAnswer(
   }
   answer.records.forEach(record => application.receive(record));
   application.foldTwins();
-  application.applyMarkers();
-  const { copyIds, written } = application;
-  return {
-    put: [...written.values()],
-    progress: {
-      cursor: answer.cursor,
-      copyIds: { ...book.progress.copyIds, ...copyIds },
-      rescuedTripIds: [...book.progress.rescuedTripIds, ...Object.values(copyIds)],
-    },
-  };
+  const { put, progress } = application.applyMarkers();
+  return { put, progress: { ...progress, cursor: answer.cursor } };
+}
+
+/** Does what the server's marker would, for a trip that the account is no longer on. */
+export function applyRemoval(book: RecordBook, tripId: string): Changes {
+  const application = new Application(book);
+  application.receive(markerOf(tripId, 'removed'));
+  return application.applyMarkers();
+}
+
+/** A copy that is kept is sent from now on. One that is not never left this phone. */
+export function settleOffer(book: RecordBook, copyId: string, keep: boolean): Changes {
+  const { offeredTripIds } = book.progress;
+  return offeredTripIds.includes(copyId)
+    ? {
+        put: keep ? book.recordsOf(copyId) : [asSynced(markerOf(copyId, 'removed'))],
+        progress: { offeredTripIds: offeredTripIds.filter(id => id !== copyId) },
+      }
+    : { put: [] };
 }

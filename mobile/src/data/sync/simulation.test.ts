@@ -5,14 +5,11 @@ import { afterAll, beforeAll, test, vi } from 'vitest';
 import { sync, tripWithExpenses } from '../../../../test/support/sync-records.ts';
 import { startSyncServer } from '../../../../test/support/sync-server.ts';
 import { syncPhone } from '../../testing/sync-phone';
-import { Simulation } from '../../testing/sync-simulation';
-import { listed, THINGS } from '../../testing/sync-travellers';
+import { SEEDS, Simulation } from '../../testing/sync-simulation';
+import { listed, THINGS, Travellers } from '../../testing/sync-travellers';
 import { shownRecord } from '../db/library-index';
 import { asSynced } from '../db/record-queries';
 
-// Such as "1000", or "501-1000" to share the seeds among several runs.
-const [last, first = 1] = (process.env.SYNC_SEEDS ?? '25').split('-').map(Number).reverse();
-const SEEDS = Array.from({ length: last - first + 1 }, (_, index) => first + index);
 const STEPS = 60;
 
 /** A second copy of the app's code, as a version that knows fewer kinds, fields and choices. */
@@ -40,8 +37,38 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
+class OneAccount extends Simulation {
+  readonly travellers = new Travellers(this.dice);
+  readonly erasedTripIds = new Set<string>();
+
+  constructor(
+    seed: number,
+    private readonly userId: string,
+  ) {
+    super(seed);
+  }
+
+  protected async act(phone) {
+    const deletedId = this.dice.pick(Object.keys(phone.book.deletedTrips));
+    if (deletedId && this.dice.chance(0.06)) {
+      await server.trips.eraseDeleted(this.userId, deletedId).then(
+        () => this.erasedTripIds.add(deletedId),
+        error => error.code === 'not_found' || Promise.reject(error),
+      );
+    }
+    await this.travellers.act(phone, this.time);
+  }
+
+  protected deliver(phone, request) {
+    request.records
+      .filter(({ tripId }) => !this.erasedTripIds.has(tripId))
+      .forEach(({ id }) => this.travellers.undelivered.delete(id));
+    return phone.deliver(request);
+  }
+}
+
 /** Every phone begins as an upgrade leaves it: with a trip that has no stamps, and an unchecked clock. */
-async function shareOldTrip(user, { phones, travellers, time }: Simulation) {
+async function shareOldTrip(user, { phones, travellers, time }: OneAccount) {
   const [trip, expense] = tripWithExpenses(2);
   const mendoza = {
     tripId: trip.id,
@@ -67,12 +94,7 @@ test.concurrent.for(SEEDS)(
   async (seed, { expect }) => {
     const trueTime = () => simulation.time;
     const user = await server.account(trueTime);
-    const simulation = new Simulation(seed, tripId =>
-      server.trips.eraseDeleted(user.id, tripId).then(
-        () => true,
-        error => (error.code === 'not_found' ? false : Promise.reject(error)),
-      ),
-    );
+    const simulation = new OneAccount(seed, user.id);
     for (const newPhone of [syncPhone, syncPhone, olderPhone]) {
       simulation.add(await newPhone(user, { trueTime }));
     }

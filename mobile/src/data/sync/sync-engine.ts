@@ -70,7 +70,7 @@ export class SyncEngine {
     signal: AbortSignal,
   ): Promise<{ more: boolean; wrongClock: boolean }> {
     const { book } = this;
-    const records = sent.map(({ syncState, rejection, ownWork, ...record }) => ({
+    const records = sent.map(({ syncState, rejection, ownWork, members, ...record }) => ({
       ...record,
       ownerId: book.records.get(record.tripId)?.ownerId,
     }));

@@ -18,7 +18,7 @@ import { USER_STORES } from '../../startup';
 import { device } from '../../testing/device';
 import { confirmAndSignOut } from '../settings/actions';
 import { eraseTripNow } from '../sync/actions';
-import { syncBeforeLeaving, syncNow } from '../sync/job';
+import { syncBriefly, syncNow } from '../sync/job';
 import { useSync } from '../sync/store';
 import { createTrip, deleteTrip, restoreTrip, updateTrip } from '../trips/actions';
 import { deleteAccount } from './actions';
@@ -147,7 +147,7 @@ test("unsent changes outlast a sign-out, unseen by the phone's next user", async
   const { other, trip, userId } = await signedInWithTrip();
   await expire(userId);
   await updateTrip(trip.id, { name: 'Unsent' });
-  expect(await syncBeforeLeaving()).toBe(1);
+  expect(await syncBriefly()).toBe(1);
   await signOut();
 
   await signedInWithTrip('Borrowed phone');

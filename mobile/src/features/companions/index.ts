@@ -1,1 +1,7 @@
+export { confirmAndLeave, fetchInvitations } from './actions';
+export { attachInvitations } from './job';
 export { membersOf, useMembers } from './members';
+export { CompanionsScreen } from './screens/CompanionsScreen';
+export { Invitations } from './screens/Invitations';
+export { InviteScreen } from './screens/InviteScreen';
+export { LeaveButton } from './screens/LeaveButton';

@@ -12,6 +12,7 @@ export const recentlyDeleted = defineStrings({
     daysLeft_one: '{{count}} day left',
     daysLeft_other: '{{count}} days left',
     unseenWork: 'Deleted on a phone that had not seen its latest changes.',
+    ownersToRestore: 'Only {{name}} can restore it. Leave the trip to keep a private copy.',
     restoreNamed: 'Restore {{name}}',
     erase: 'Delete now',
     eraseNamed: 'Delete now: {{name}}',
@@ -33,6 +34,8 @@ export const recentlyDeleted = defineStrings({
     daysLeft_one: 'Resta {{count}} dia',
     daysLeft_other: 'Restam {{count}} dias',
     unseenWork: 'Excluída em um celular que não tinha visto as últimas alterações.',
+    ownersToRestore:
+      'Só {{name}} pode restaurar. Saia da viagem para guardar uma cópia particular.',
     restoreNamed: 'Restaurar {{name}}',
     erase: 'Excluir agora',
     eraseNamed: 'Excluir agora: {{name}}',

@@ -8,7 +8,11 @@ export const about = defineStrings({
     },
     trips: {
       title: 'Your trips are private',
-      text: 'Stops and lodging, with their coordinates, are kept under your account along with expenses and checklists, so that a new phone gets them back. No other traveller sees them.',
+      text: 'Stops and lodging, with their coordinates, are kept under your account along with expenses and checklists, so that a new phone gets them back. No other traveller sees a trip unless it is shared with them.',
+    },
+    sharing: {
+      title: 'Companions see the trip, and your name',
+      text: 'Everyone on a shared trip sees all that is in it, and can keep a copy on leaving. They never see your e-mail address, your position or your other trips. An invited address is kept for {{invitationDays}} days, and shown only to whoever typed it.',
     },
     deleted: {
       title: 'A deleted trip is kept for {{days}} days',
@@ -28,7 +32,7 @@ export const about = defineStrings({
     },
     account: {
       title: 'You can leave with everything',
-      text: 'Your e-mail address is used only to sign you in. Export your data at any time. Deleting the account erases it from the server and from every phone that is signed in.',
+      text: 'Your e-mail address is used only for sign-in and invitations. Export your data at any time. Deleting the account erases it from the server and from every phone that is signed in. Shared trips stay with the others, with what you added and your name beside what you paid.',
     },
     roads: {
       title: 'Roads, places and borders',
@@ -53,7 +57,11 @@ export const about = defineStrings({
     },
     trips: {
       title: 'Suas viagens são privadas',
-      text: 'Paradas e pernoites, com as coordenadas, ficam na sua conta junto com gastos e checklists, para voltarem em um celular novo. Nenhum outro viajante vê.',
+      text: 'Paradas e pernoites, com as coordenadas, ficam na sua conta junto com gastos e checklists, para voltarem em um celular novo. Outro viajante só vê uma viagem se ela for compartilhada com ele.',
+    },
+    sharing: {
+      title: 'Companheiros veem a viagem e o seu nome',
+      text: 'Quem está em uma viagem compartilhada vê tudo o que há nela, e pode guardar uma cópia ao sair. Nunca vê seu e-mail, sua posição nem suas outras viagens. Um endereço convidado fica guardado por {{invitationDays}} dias, e só aparece para quem o digitou.',
     },
     deleted: {
       title: 'Uma viagem excluída fica guardada por {{days}} dias',
@@ -73,7 +81,7 @@ export const about = defineStrings({
     },
     account: {
       title: 'Você pode sair levando tudo',
-      text: 'Seu e-mail serve só para entrar. Exporte seus dados quando quiser. Excluir a conta apaga tudo do servidor e de cada celular conectado a ela.',
+      text: 'Seu e-mail serve só para entrar e receber convites. Exporte seus dados quando quiser. Excluir a conta a apaga do servidor e de cada celular conectado a ela. Viagens compartilhadas ficam com os outros, com o que você adicionou e seu nome ao lado do que pagou.',
     },
     roads: {
       title: 'Estradas, lugares e fronteiras',

@@ -2,29 +2,38 @@ import { localDay } from '@sulear/core/calendar';
 import { confirm, showToast } from '../../components/ui/feedback';
 import { ApiError } from '../../data/api/client';
 import { fetchHealth } from '../../data/api/health';
-import { useDeletedTrips, useLibrary } from '../../data/library';
+import { useDeletedTrips, useLibrary, type TripContent } from '../../data/library';
+import { owns, useSharing } from '../../data/sharing';
 import { i18n } from '../../i18n';
 import { shareFile } from '../../platform/share-file';
 import { deleteAccount, fetchOwnWriting, signOut, useSession } from '../account';
+import { fetchInvitations, membersOf } from '../companions';
 import { activeEntitlement, useSubscription } from '../subscription';
-import { syncBeforeLeaving } from '../sync';
+import { syncBriefly } from '../sync';
+
+function ifReachable<Answer>(call: Promise<Answer>): Promise<Answer | null> {
+  return call.catch(error => (error instanceof ApiError ? null : Promise.reject(error)));
+}
+
+function exported({ trip, ...rest }: TripContent): object {
+  return { ...trip, ...rest, members: membersOf(trip.id) };
+}
 
 /** Tells whether the file has everything: with no signal it lacks what only the server holds. */
 export async function exportData(): Promise<boolean> {
-  const community = await fetchOwnWriting().catch(error =>
-    error instanceof ApiError ? null : Promise.reject(error),
-  );
+  const [community, invitations] = await Promise.all([
+    ifReachable(fetchOwnWriting()),
+    ifReachable(fetchInvitations()),
+  ]);
   const data = {
     exportedAt: new Date().toISOString(),
     account: useSession.getState().user,
     plan: activeEntitlement(useSubscription.getState()) ?? null,
-    trips: Object.values(useLibrary.getState()).map(({ trip, ...lists }) => ({
-      ...trip,
-      ...lists,
-    })),
-    recentlyDeleted: Object.values(useDeletedTrips.getState()).map(
-      ({ trip, unseenWork, ...rest }) => ({ ...trip, ...rest }),
+    trips: Object.values(useLibrary.getState()).map(exported),
+    recentlyDeleted: Object.values(useDeletedTrips.getState()).map(({ unseenWork, ...deleted }) =>
+      exported(deleted),
     ),
+    invitations,
     community,
   };
   await shareFile({
@@ -32,7 +41,7 @@ export async function exportData(): Promise<boolean> {
     mimeType: 'application/json',
     text: JSON.stringify(data, null, 2),
   });
-  return community !== null;
+  return community !== null && invitations !== null;
 }
 
 export async function exportAndTell(): Promise<void> {
@@ -43,7 +52,7 @@ export async function exportAndTell(): Promise<void> {
 
 /** It asks if changes are unsent, or if the server does not answer, since signing in needs it. */
 export async function confirmAndSignOut(): Promise<void> {
-  const [count, health] = await Promise.all([syncBeforeLeaving(), fetchHealth().catch(() => null)]);
+  const [count, health] = await Promise.all([syncBriefly(), fetchHealth().catch(() => null)]);
   const warnings = [
     ...(health ? [] : [i18n.t('settings.noSignalMessage')]),
     ...(count > 0 ? [i18n.t('settings.unsentMessage')] : []),
@@ -59,12 +68,33 @@ export async function confirmAndSignOut(): Promise<void> {
   }
 }
 
+/** What becomes of the account's shared trips, in sentences. */
+function fateOfSharedTrips(): string[] {
+  const trips = { ...useDeletedTrips.getState(), ...useLibrary.getState() };
+  const shared = Object.entries(useSharing.getState()).filter(([, { members }]) => members);
+  const handovers = shared
+    .filter(([, { standing }]) => owns(standing))
+    .map(([id, { members }]) =>
+      i18n.t('settings.deleteHandsOver', {
+        name: trips[id]!.trip.name,
+        heir: members![1]!.displayName,
+      }),
+    );
+  return shared.length > 0 ? [i18n.t('settings.deleteKeepsShared'), ...handovers] : [];
+}
+
 export async function confirmAndDeleteAccount(): Promise<void> {
-  const message = i18n.t('settings.deleteMessage');
+  // Companions get the last changes, and the question names those who are on each trip now.
+  await syncBriefly();
   const subscribed = useSubscription.getState().grants.billing.active;
+  const paragraphs = [
+    i18n.t('settings.deleteMessage'),
+    fateOfSharedTrips().join(' '),
+    subscribed && i18n.t('settings.deleteKeepsPlan'),
+  ];
   const confirmed = await confirm({
     title: i18n.t('settings.deleteTitle'),
-    message: subscribed ? `${message} ${i18n.t('settings.deleteKeepsPlan')}` : message,
+    message: paragraphs.filter(Boolean).join('\n\n'),
     confirmLabel: i18n.t('settings.deleteConfirm'),
     destructive: true,
   });

@@ -5,12 +5,13 @@ export const settings = defineStrings({
     title: 'Settings',
     account: 'Account',
     displayName: 'Display name',
-    displayNameHelp: 'Shown with your posts and replies. Your e-mail address never is.',
+    displayNameHelp:
+      'Shown with your posts, replies and invitations, and to your companions. Your e-mail address never is.',
     language: 'Language',
     languages: { phone: 'Auto', pt: 'Português', en: 'English' },
     plan: {
       free: 'Free plan',
-      freeDetail: 'One trip. See what Sulear Plus adds.',
+      freeDetail: 'One trip of your own. See what Sulear Plus adds.',
       named: 'Sulear Plus · {{plan}}',
       trialUntil: 'Free trial until {{date}}',
       activeUntil: 'Active until {{date}}',
@@ -23,7 +24,8 @@ export const settings = defineStrings({
     data: 'Your data',
     export: 'Export my data',
     exportDetail: 'Account, trips and posts, as a JSON file',
-    exportedInPart: 'The server was out of reach, so the file lacks your posts and replies.',
+    exportedInPart:
+      'The server was out of reach, so the file lacks your posts, replies and invitations.',
     privacy: 'Privacy',
     credits: 'Data credits',
     signOut: 'Sign out',
@@ -39,6 +41,8 @@ export const settings = defineStrings({
     deleteTitle: 'Delete your account?',
     deleteMessage:
       'Your trips, expenses, posts and saved maps are erased from the server and from your phones. This cannot be undone.',
+    deleteKeepsShared: 'Shared trips stay with the others, with what you added to them.',
+    deleteHandsOver: '“{{name}}” passes to {{heir}}.',
     deleteKeepsPlan: 'It does not cancel your subscription: do that in the store.',
     deleteConfirm: 'Delete everything',
     version: 'Sulear {{version}}',
@@ -47,12 +51,13 @@ export const settings = defineStrings({
     title: 'Ajustes',
     account: 'Conta',
     displayName: 'Nome público',
-    displayNameHelp: 'Aparece nas suas publicações e respostas. Seu e-mail nunca aparece.',
+    displayNameHelp:
+      'Aparece nas suas publicações, respostas e convites, e para seus companheiros de viagem. Seu e-mail nunca aparece.',
     language: 'Idioma',
     languages: { phone: 'Auto', pt: 'Português', en: 'English' },
     plan: {
       free: 'Plano grátis',
-      freeDetail: 'Uma viagem. Conheça o Sulear Plus.',
+      freeDetail: 'Uma viagem sua. Conheça o Sulear Plus.',
       named: 'Sulear Plus · {{plan}}',
       trialUntil: 'Teste grátis até {{date}}',
       activeUntil: 'Ativo até {{date}}',
@@ -65,7 +70,8 @@ export const settings = defineStrings({
     data: 'Seus dados',
     export: 'Exportar meus dados',
     exportDetail: 'Conta, viagens e publicações, em JSON',
-    exportedInPart: 'Sem acesso ao servidor, o arquivo saiu sem suas publicações e respostas.',
+    exportedInPart:
+      'Sem acesso ao servidor, o arquivo saiu sem suas publicações, respostas e convites.',
     privacy: 'Privacidade',
     credits: 'Créditos dos dados',
     signOut: 'Sair',
@@ -80,6 +86,9 @@ export const settings = defineStrings({
     deleteTitle: 'Excluir sua conta?',
     deleteMessage:
       'Viagens, gastos, publicações e mapas salvos são apagados do servidor e dos seus celulares. Não dá para desfazer.',
+    deleteKeepsShared:
+      'Viagens compartilhadas ficam com os outros, com o que você adicionou a elas.',
+    deleteHandsOver: '“{{name}}” passa para {{heir}}.',
     deleteKeepsPlan: 'Isso não cancela a assinatura: cancele na loja.',
     deleteConfirm: 'Excluir tudo',
     version: 'Sulear {{version}}',

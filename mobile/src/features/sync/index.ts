@@ -1,5 +1,5 @@
-export { daysLeft, eraseTripNow } from './actions';
-export { attachSync, syncBeforeLeaving } from './job';
+export { confirmAndDiscardCopy, daysLeft, eraseTripNow, syncOrFail } from './actions';
+export { attachSync, syncBriefly } from './job';
 export { SignInAgainScreen } from './screens/SignInAgainScreen';
 export { SyncPill } from './screens/SyncPill';
 export { SyncScreen } from './screens/SyncScreen';

@@ -1,18 +1,18 @@
 import { syncAnswerSchema, type SyncAnswer, type SyncRequest } from '@sulear/core/contract';
-import { AppState } from 'react-native';
 import { ApiError, request } from '../../data/api/client';
 import type { RecordBook } from '../../data/db/record-book';
 import { asPending } from '../../data/db/record-queries';
-import { startNetworkJob, type NetworkJob } from '../../data/network-job';
+import type { DeletedTrip } from '../../data/library';
+import { eachMinuteInFront, startNetworkJob, type NetworkJob } from '../../data/network-job';
 import { useOpenForms } from '../../data/open-forms';
+import { standingOf } from '../../data/sharing';
 import { SyncEngine } from '../../data/sync/sync-engine';
 import { workspace, type Attach } from '../../data/workspace';
 import { useSessionExpired } from '../account';
 import { refreshPlan } from '../subscription';
 import { useSync } from './store';
 
-const LOOK_FOR_CHANGES_MS = 60_000;
-const WAIT_BEFORE_LEAVING_MS = 10_000;
+const BRIEF_SYNC_MS = 10_000;
 // A full page each way, over a roadside signal.
 const SYNC_TIMEOUT_MS = 60_000;
 
@@ -40,14 +40,19 @@ function sparingForms(book: RecordBook, answer: SyncAnswer): SyncAnswer {
 
 let job: NetworkJob | undefined;
 
+/** What the traveller must be told of a delete: a companion of each one, the owner of unseen work. */
+function newsOf({ trip, erasesAt, unseenWork }: DeletedTrip): string | null {
+  return standingOf(trip.id) === 'companion' ? String(erasesAt) : unseenWork;
+}
+
 function publish({ pending, progress, deletedTrips }: RecordBook): void {
-  const { syncedAt, rescuedTripIds, dismissedWork } = progress;
+  const { syncedAt, rescuedTripIds, offeredTripIds, dismissedWork } = progress;
   const refused = [...pending.values()].filter(record => record.rejection);
-  const unseenWorkTripIds = Object.values(deletedTrips)
-    .filter(({ trip, unseenWork }) => unseenWork && unseenWork !== dismissedWork[trip.id])
+  const untoldDeletions = Object.values(deletedTrips)
+    .filter(deleted => ![null, dismissedWork[deleted.trip.id]].includes(newsOf(deleted)))
     .map(({ trip }) => trip.id);
   const unsent = pending.size - refused.length;
-  useSync.setState({ unsent, refused, syncedAt, rescuedTripIds, unseenWorkTripIds });
+  useSync.setState({ unsent, refused, syncedAt, rescuedTripIds, offeredTripIds, untoldDeletions });
 }
 
 export const attachSync: Attach = ({ book }) => {
@@ -85,12 +90,9 @@ export const attachSync: Attach = ({ book }) => {
   });
   const unwatchSession = useSessionExpired.subscribe(wake);
   const unwatchForms = useOpenForms.subscribe(count => awaitsForms && count === 0 && wake());
-  const timer = setInterval(
-    () => AppState.currentState === 'active' && !useSync.getState().failure && wake(),
-    LOOK_FOR_CHANGES_MS,
-  );
+  const stopLooking = eachMinuteInFront(() => !useSync.getState().failure && wake());
   return async () => {
-    clearInterval(timer);
+    stopLooking();
     unsubscribe();
     unwatchSession();
     unwatchForms();
@@ -107,9 +109,9 @@ export async function syncNow(): Promise<void> {
 }
 
 /** Tries one sync, not for long, and tells how many changes are still only on this phone. */
-export async function syncBeforeLeaving(): Promise<number> {
+export async function syncBriefly(): Promise<number> {
   const { book } = workspace();
-  await Promise.race([job?.wake(), new Promise(done => setTimeout(done, WAIT_BEFORE_LEAVING_MS))]);
+  await Promise.race([job?.wake(), new Promise(done => setTimeout(done, BRIEF_SYNC_MS))]);
   return book.pending.size;
 }
 
@@ -122,10 +124,11 @@ export async function acknowledgeRescue(tripId: string): Promise<void> {
   publish(book);
 }
 
-/** The trip stays in Recently deleted, and its notice returns only if more work comes. */
-export async function dismissUnseenWork(tripId: string): Promise<void> {
+/** The trip stays in Recently deleted, and its notice returns only if there is more to tell. */
+export async function dismissDeletion(tripId: string): Promise<void> {
   const { book } = workspace();
-  const seen = { [tripId]: book.deletedTrips[tripId]?.unseenWork };
+  const deleted = book.deletedTrips[tripId];
+  const seen = { [tripId]: deleted && newsOf(deleted) };
   await book.commit(() => ({
     put: [],
     progress: { dismissedWork: { ...book.progress.dismissedWork, ...seen } },

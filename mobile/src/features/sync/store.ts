@@ -12,8 +12,10 @@ interface SyncState {
   syncedAt: number | null;
   /** The copies that this phone kept of erased trips, until the traveller has been told. */
   rescuedTripIds: string[];
-  /** Trips that were deleted without knowing of some of their changes, until dismissed. */
-  unseenWorkTripIds: string[];
+  /** The copies of trips that the account is no longer on, until each is kept or discarded. */
+  offeredTripIds: string[];
+  /** The ids of trips that somebody else deleted, or a phone that had not seen all their changes. */
+  untoldDeletions: string[];
 }
 
 export const useSync = create<SyncState>(() => ({
@@ -23,5 +25,6 @@ export const useSync = create<SyncState>(() => ({
   refused: [],
   syncedAt: null,
   rescuedTripIds: [],
-  unseenWorkTripIds: [],
+  offeredTripIds: [],
+  untoldDeletions: [],
 }));

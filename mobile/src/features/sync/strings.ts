@@ -26,6 +26,17 @@ export const sync = defineStrings({
     signInAgain: 'Sign in again',
     unseenWork: '“{{name}}” was deleted on a phone that had not seen its latest changes.',
     notNow: 'Not now',
+    deletedByOwner: '“{{name}}” was deleted by its owner. You can still keep a private copy.',
+    view: 'View',
+    offer: {
+      message: '“{{name}}” stopped being shared with you. Keep a private copy of it?',
+      keep: 'Keep a copy',
+      kept: 'Your copy of “{{name}}” is in My Trips.',
+      discard: 'Discard',
+      discardTitle: 'Discard “{{name}}”?',
+      discardMessage:
+        'It is erased from this phone, with its saved maps and any changes that were not sent. This cannot be undone.',
+    },
     rescued:
       '“{{name}}” was deleted for good before this phone sent its changes, so a copy was kept in My Trips.',
     gotIt: 'Got it',
@@ -52,9 +63,10 @@ export const sync = defineStrings({
       tooLarge: 'It is too large. Shorten its text.',
       idInUse: 'It clashes with another record. Add it again.',
       accountFull:
-        'Your account is full. To make room, delete a trip, then tap Delete now in Recently deleted.',
+        'The account that owns this trip is full. To make room in it, delete a trip, then tap Delete now in Recently deleted.',
       wrongClock: 'It is dated in the future. Check this phone’s clock.',
-      forbidden: 'Only the trip’s owner can do this.',
+      forbidden:
+        'The server has no record of your joining this trip, or this change is the owner’s to make. Ask the owner.',
     },
   },
   pt: {
@@ -82,6 +94,18 @@ export const sync = defineStrings({
     signInAgain: 'Entrar de novo',
     unseenWork: '“{{name}}” foi excluída em um celular que não tinha visto as últimas alterações.',
     notNow: 'Agora não',
+    deletedByOwner:
+      '“{{name}}” foi excluída por quem a organiza. Você ainda pode guardar uma cópia particular.',
+    view: 'Ver',
+    offer: {
+      message: '“{{name}}” deixou de ser compartilhada com você. Guardar uma cópia particular?',
+      keep: 'Guardar cópia',
+      kept: 'Sua cópia de “{{name}}” está em Viagens.',
+      discard: 'Descartar',
+      discardTitle: 'Descartar “{{name}}”?',
+      discardMessage:
+        'Ela é apagada deste celular, com os mapas salvos e as alterações que não foram enviadas. Não dá para desfazer.',
+    },
     rescued:
       '“{{name}}” foi excluída de vez antes de este celular enviar suas alterações. Uma cópia ficou em Viagens.',
     gotIt: 'Entendi',
@@ -108,9 +132,10 @@ export const sync = defineStrings({
       tooLarge: 'É grande demais. Encurte o texto.',
       idInUse: 'Está em conflito com outro registro. Adicione de novo.',
       accountFull:
-        'Sua conta está cheia. Para abrir espaço, exclua uma viagem e toque em Excluir agora, na Lixeira.',
+        'A conta de quem organiza esta viagem está cheia. Para abrir espaço nela, exclua uma viagem e toque em Excluir agora, na Lixeira.',
       wrongClock: 'Está com data no futuro. Confira o relógio deste celular.',
-      forbidden: 'Só quem criou a viagem pode fazer isso.',
+      forbidden:
+        'O servidor não tem registro da sua entrada nesta viagem, ou só quem organiza pode fazer isso. Fale com essa pessoa.',
     },
   },
 });

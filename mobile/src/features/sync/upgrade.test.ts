@@ -91,7 +91,7 @@ test('the two sync, after a phone that was upgraded first has added the same thi
     failure: null,
     unsent: 0,
     refused: [],
-    unseenWorkTripIds: [],
+    untoldDeletions: [],
   });
   expect(other.book.library).toEqual(useLibrary.getState());
   expect(Object.keys(other.book.library).sort()).toEqual(Object.keys(shown.library).sort());

@@ -15,6 +15,7 @@ import type {
 } from '@sulear/core/route-file';
 import { attempt, confirm, showToast } from '../../components/ui/feedback';
 import { editRecords, useDeletedTrips, useLibrary, type TripContent } from '../../data/library';
+import { standingOf, useSharing } from '../../data/sharing';
 import { i18n } from '../../i18n';
 import { newId } from '../../platform/ids';
 import { requirePlan } from '../subscription';
@@ -30,7 +31,8 @@ export interface NewTrip {
 }
 
 async function hasRoomForTrip(): Promise<boolean> {
-  return Object.keys(useLibrary.getState()).length < FREE_TRIPS || requirePlan('trips');
+  const made = Object.keys(useLibrary.getState()).filter(id => standingOf(id) === 'maker');
+  return made.length < FREE_TRIPS || requirePlan('trips');
 }
 
 /** The one way to make a trip, typed, imported or drafted. Null if the Paywall was declined. */
@@ -124,9 +126,10 @@ export async function restoreAndTell({ id, name }: Trip): Promise<boolean> {
 
 /** Tells whether the trip is gone. */
 export async function confirmAndDeleteTrip({ id, name }: Trip): Promise<boolean> {
+  const message = useSharing.getState()[id]?.members ? 'deleteSharedMessage' : 'deleteMessage';
   const confirmed = await confirm({
     title: i18n.t('trips.deleteTitle', { name }),
-    message: i18n.t('trips.deleteMessage', { days: RECENTLY_DELETED_DAYS }),
+    message: i18n.t(`trips.${message}`, { days: RECENTLY_DELETED_DAYS }),
     confirmLabel: i18n.t('common.delete'),
     destructive: true,
   });

@@ -12,7 +12,10 @@ export const trips = defineStrings({
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage:
       'It moves to Recently deleted on all your phones. You can restore it, with everything in it, for {{days}} days.',
+    deleteSharedMessage:
+      'It moves to Recently deleted for everyone on it. You can restore it, with everything in it, for {{days}} days.',
     deleted: 'This trip was deleted.',
+    gone: 'This trip was deleted, or is no longer shared with you.',
     restore: 'Restore',
     restored: '“{{name}}” is back.',
     name: 'Name',
@@ -42,7 +45,10 @@ export const trips = defineStrings({
     deleteTitle: 'Excluir “{{name}}”?',
     deleteMessage:
       'Ela vai para a Lixeira em todos os seus celulares. Dá para restaurar, com tudo o que tem, por {{days}} dias.',
+    deleteSharedMessage:
+      'Ela vai para a Lixeira de todos os que estão nela. Você pode restaurar, com tudo o que tem, por {{days}} dias.',
     deleted: 'Esta viagem foi excluída.',
+    gone: 'Esta viagem foi excluída, ou não é mais compartilhada com você.',
     restore: 'Restaurar',
     restored: '“{{name}}” está de volta.',
     name: 'Nome',

@@ -18,6 +18,8 @@ export const failures = defineStrings({
       posts: 'You have reached the limit of posts for 24 hours. Try again tomorrow.',
       replies: 'You have reached the limit of replies for 24 hours. Try again tomorrow.',
       reports: 'You have reached the limit of reports for 24 hours. Try again tomorrow.',
+      invitations: 'You have reached the limit of invitations for 24 hours. Try again tomorrow.',
+      members: 'A trip holds 12 people, the invited included. Withdraw an invitation first.',
       codes:
         'Too many codes were asked for this e-mail. Use the 16-digit one that we sent to it in the last 24 hours.',
     },
@@ -45,6 +47,8 @@ export const failures = defineStrings({
       posts: 'Você chegou ao limite de publicações em 24 horas. Tente de novo amanhã.',
       replies: 'Você chegou ao limite de respostas em 24 horas. Tente de novo amanhã.',
       reports: 'Você chegou ao limite de denúncias em 24 horas. Tente de novo amanhã.',
+      invitations: 'Você chegou ao limite de convites em 24 horas. Tente de novo amanhã.',
+      members: 'Uma viagem comporta 12 pessoas, contando os convites. Retire um deles antes.',
       codes:
         'Pediram códigos demais para este e-mail. Use o de 16 dígitos que enviamos para ele nas últimas 24 horas.',
     },

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { useDeletedTrips, useLibrary } from '../../data/library';
+import { useSharing } from '../../data/sharing';
 import { useSessionExpired } from '../../features/account/store';
 import { requestDraft, useDraft } from '../../features/drafts/store';
 import { pickRouteFile } from '../../features/import/store';
@@ -76,6 +77,17 @@ const ofBothTrips = (shows?: Words, more = {}) => [
   ofTrip(shows, () => more),
   ofTrip(undefined, () => ({ ...more, tripId: emptyTripId })),
 ];
+const sharedAs = (standing: string, shows: Words) => ({
+  prepare() {
+    const members = [
+      { userId: user.id, displayName: 'Ana', role: 'owner' },
+      { userId: emptyTripId, displayName: 'Bruno', role: 'companion' },
+    ];
+    useSharing.setState({ [tripId]: { standing, members } });
+    return { tripId };
+  },
+  shows,
+});
 /** Days that are past offer nothing. */
 const beforeTheStart = ({ prepare, shows }) => ({
   prepare() {
@@ -91,6 +103,11 @@ export const VISITS: Record<string, Visit[]> = {
   MyTrips: [{ shows: 'Andes crossing' }, withNoTrips, withDeletedTrips()],
   RecentlyDeleted: [withDeletedTrips('Andes crossing'), {}],
   TripForm: [{}, ofTrip('Andes crossing')],
+  Companions: [
+    ofTrip(translated('companions.invite')),
+    ...['maker', 'companion'].map(standing => sharedAs(standing, 'Andes crossing')),
+  ],
+  Invite: [ofTrip(translated('companions.send'))],
   TripDetail: [
     ...ofBothTrips('Mendoza', { segment: 'route' }),
     ...ofBothTrips('Mendoza → Santiago', { segment: 'route', list: 'days' }).map(beforeTheStart),

@@ -12,6 +12,7 @@ import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { useLibrary } from '../../../data/library';
 import { useToday } from '../../../platform/today';
 import { space } from '../../../theme';
+import { Invitations } from '../../companions';
 import { useLegs } from '../../legs';
 import { SyncPill } from '../../sync';
 import { WithTrip } from '../../trips';
@@ -44,6 +45,7 @@ export function HomeScreen(): ReactNode {
       {tripId ? (
         <>
           <ScrollContent style={styles.trip}>
+            <Invitations atMost={1} />
             <WithTrip tripId={tripId}>{view => <ActiveTripCard {...view} />}</WithTrip>
           </ScrollContent>
           <Row wrap style={[styles.footer, { marginBottom: clearance }]}>
@@ -60,6 +62,7 @@ export function HomeScreen(): ReactNode {
         </>
       ) : (
         <ScrollContent style={styles.noTrip}>
+          <Invitations atMost={1} />
           <FirstTrip />
           <Button icon="account-group-outline" {...community} />
         </ScrollContent>

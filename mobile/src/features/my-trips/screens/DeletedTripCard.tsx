@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
@@ -8,9 +8,12 @@ import { Card } from '../../../components/ui/Card';
 import { attempt } from '../../../components/ui/feedback';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { useBusy } from '../../../components/ui/use-busy';
 import { useDeletedTrips, type DeletedTrip } from '../../../data/library';
+import { useStanding } from '../../../data/sharing';
 import { facts } from '../../../i18n/route-words';
 import { space } from '../../../theme';
+import { LeaveButton, useMembers } from '../../companions';
 import { KeptMapsRow } from '../../offline-maps';
 import { daysLeft } from '../../sync';
 import { restoreAndTell, showMyTrips } from '../../trips';
@@ -25,15 +28,15 @@ const FEW_DAYS = 3;
 export function DeletedTripCard({ deleted }: DeletedTripCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [erasing, setErasing] = useState(false);
+  const [erasing, whileErasing] = useBusy();
   const { trip, stops, expenses, unseenWork } = deleted;
   const { name } = trip;
   const days = daysLeft(deleted);
+  const standing = useStanding(trip.id);
+  const [owner] = useMembers(trip.id);
 
   async function erase(): Promise<void> {
-    setErasing(true);
-    await attempt(confirmAndEraseTrip(deleted));
-    setErasing(false);
+    await whileErasing(confirmAndEraseTrip(deleted));
     if (Object.keys(useDeletedTrips.getState()).length === 0 && navigation.isFocused()) {
       showMyTrips();
     }
@@ -57,25 +60,34 @@ export function DeletedTripCard({ deleted }: DeletedTripCardProps): ReactNode {
       </Row>
       {unseenWork !== null && <Text color="warning">{t('recentlyDeleted.unseenWork')}</Text>}
       <KeptMapsRow trip={trip} />
-      <Row wrap style={styles.actions}>
-        <Button
-          small
-          label={t('trips.restore')}
-          aria-label={t('recentlyDeleted.restoreNamed', { name })}
-          disabled={erasing}
-          onPress={() => attempt(restoreAndTell(trip).then(restored => restored && showMyTrips()))}
-          style={styles.action}
-        />
-        <Button
-          small
-          look="dangerPlain"
-          label={t('recentlyDeleted.erase')}
-          aria-label={t('recentlyDeleted.eraseNamed', { name })}
-          busy={erasing}
-          onPress={erase}
-          style={styles.action}
-        />
-      </Row>
+      {standing === 'companion' ? (
+        <>
+          <Text>{t('recentlyDeleted.ownersToRestore', { name: owner?.displayName })}</Text>
+          <LeaveButton trip={trip} />
+        </>
+      ) : (
+        <Row wrap style={styles.actions}>
+          <Button
+            small
+            label={t('trips.restore')}
+            aria-label={t('recentlyDeleted.restoreNamed', { name })}
+            disabled={erasing}
+            onPress={() =>
+              attempt(restoreAndTell(trip).then(restored => restored && showMyTrips()))
+            }
+            style={styles.action}
+          />
+          <Button
+            small
+            look="dangerPlain"
+            label={t('recentlyDeleted.erase')}
+            aria-label={t('recentlyDeleted.eraseNamed', { name })}
+            busy={erasing}
+            onPress={erase}
+            style={styles.action}
+          />
+        </Row>
+      )}
     </Card>
   );
 }

@@ -14,6 +14,7 @@ import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useDeletedTrips, useLibrary } from '../../../data/library';
 import { useToday } from '../../../platform/today';
 import { space } from '../../../theme';
+import { Invitations } from '../../companions';
 import { startImport } from '../../import';
 import { showRecentlyDeleted } from '../../trips';
 import { TripCard } from './TripCard';
@@ -44,23 +45,26 @@ export function MyTripsScreen(): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useContentPadding()}
         ListHeaderComponent={
-          <Row wrap>
-            <Button
-              small
-              icon="plus"
-              label={t('trips.newTrip')}
-              onPress={() => navigation.navigate('TripForm')}
-              style={styles.action}
-            />
-            <Button
-              small
-              look="outline"
-              icon="file-import-outline"
-              label={t('routeFiles.import')}
-              onPress={startImport}
-              style={styles.action}
-            />
-          </Row>
+          <>
+            <Row wrap>
+              <Button
+                small
+                icon="plus"
+                label={t('trips.newTrip')}
+                onPress={() => navigation.navigate('TripForm')}
+                style={styles.action}
+              />
+              <Button
+                small
+                look="outline"
+                icon="file-import-outline"
+                label={t('routeFiles.import')}
+                onPress={startImport}
+                style={styles.action}
+              />
+            </Row>
+            <Invitations cardStyle={styles.invitation} />
+          </>
         }
         ListEmptyComponent={<EmptyState icon="map-marker-path" message={t('trips.empty')} />}
         ListFooterComponentStyle={styles.footer}
@@ -81,5 +85,6 @@ export function MyTripsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   action: { flexGrow: 1 },
+  invitation: { marginTop: space.m },
   footer: { marginTop: space.s, paddingHorizontal: space.l },
 });

@@ -7,6 +7,7 @@ import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { Notice } from '../../../components/ui/Notice';
 import { renameAccount, useSession } from '../../account';
+import { syncBriefly } from '../../sync';
 
 export function AccountFormScreen(): ReactNode {
   const { t } = useTranslation();
@@ -16,6 +17,8 @@ export function AccountFormScreen(): ReactNode {
 
   async function save(change: AccountChange): Promise<void> {
     await renameAccount(change);
+    // The name comes back on each shared trip.
+    void syncBriefly();
     if (navigation.isFocused()) {
       navigation.goBack();
     }

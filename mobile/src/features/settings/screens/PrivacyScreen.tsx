@@ -1,4 +1,4 @@
-import { RECENTLY_DELETED_DAYS } from '@sulear/core/contract';
+import { INVITATION_DAYS, RECENTLY_DELETED_DAYS } from '@sulear/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
@@ -12,6 +12,7 @@ import { Text } from '../../../components/ui/Text';
 const TOPICS = [
   ['position', 'crosshairs-gps'],
   ['trips', 'lock-outline'],
+  ['sharing', 'account-multiple-outline'],
   ['deleted', 'trash-can-outline'],
   ['searches', 'magnify'],
   ['posts', 'account-group-outline'],
@@ -34,7 +35,7 @@ export function PrivacyScreen(): ReactNode {
                   {t(`about.${topic}.title`, { days: RECENTLY_DELETED_DAYS })}
                 </Text>
               </Row>
-              <Text>{t(`about.${topic}.text`)}</Text>
+              <Text>{t(`about.${topic}.text`, { invitationDays: INVITATION_DAYS })}</Text>
             </Card>
           ))}
         </Column>

@@ -7,11 +7,13 @@ import { attempt } from '../../../components/ui/feedback';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useDeletedTrips, useLibrary } from '../../../data/library';
+import { useStanding } from '../../../data/sharing';
 import { navigationRef } from '../../../platform/navigation-ref';
 import { colors, radius, space } from '../../../theme';
 import { useSessionExpired } from '../../account';
-import { restoreAndTell } from '../../trips';
-import { acknowledgeRescue, dismissUnseenWork } from '../job';
+import { restoreAndTell, showRecentlyDeleted } from '../../trips';
+import { confirmAndDiscardCopy, keepCopy } from '../actions';
+import { acknowledgeRescue, dismissDeletion } from '../job';
 import { useSync } from '../store';
 
 interface WithSyncBannerProps {
@@ -22,7 +24,8 @@ interface Banner {
   message: string;
   label: string;
   onPress: () => void;
-  onDismiss?: () => void;
+  /** The lesser of two answers. */
+  other?: { label: string; onPress: () => void };
 }
 
 function watchRoute(listener: () => void): () => void {
@@ -37,8 +40,11 @@ function useBanner(): Banner | undefined {
   const { t } = useTranslation();
   const rescuedIds = useSync(sync => sync.rescuedTripIds);
   const rescued = useLibrary(library => rescuedIds.map(id => library[id]?.trip).find(Boolean));
-  const unseenId = useSync(sync => sync.unseenWorkTripIds[0]);
-  const deleted = useDeletedTrips(trips => trips[unseenId ?? '']?.trip);
+  const offeredId = useSync(sync => sync.offeredTripIds[0] ?? '');
+  const offered = useLibrary(library => library[offeredId]?.trip);
+  const deletedId = useSync(sync => sync.untoldDeletions[0] ?? '');
+  const deleted = useDeletedTrips(trips => trips[deletedId]?.trip);
+  const isAnothers = useStanding(deletedId) === 'companion';
   const signingIn = useSyncExternalStore(watchRoute, isSigningIn);
   if (useSessionExpired() && !signingIn) {
     return {
@@ -47,13 +53,33 @@ function useBanner(): Banner | undefined {
       onPress: () => navigationRef.navigate('SignInAgain'),
     };
   }
-  if (deleted) {
+  if (offered) {
     return {
-      message: t('sync.unseenWork', { name: deleted.name }),
-      label: t('trips.restore'),
-      onPress: () => attempt(restoreAndTell(deleted)),
-      onDismiss: () => attempt(dismissUnseenWork(deleted.id)),
+      message: t('sync.offer.message', { name: offered.name }),
+      label: t('sync.offer.keep'),
+      onPress: () => attempt(keepCopy(offered)),
+      other: {
+        label: t('sync.offer.discard'),
+        onPress: () => attempt(confirmAndDiscardCopy(offered)),
+      },
     };
+  }
+  if (deleted) {
+    const dismiss = (): Promise<boolean> => attempt(dismissDeletion(deleted.id));
+    const other = { label: t('sync.notNow'), onPress: dismiss };
+    return isAnothers
+      ? {
+          message: t('sync.deletedByOwner', { name: deleted.name }),
+          label: t('sync.view'),
+          onPress: () => dismiss().then(showRecentlyDeleted),
+          other,
+        }
+      : {
+          message: t('sync.unseenWork', { name: deleted.name }),
+          label: t('trips.restore'),
+          onPress: () => attempt(restoreAndTell(deleted)),
+          other,
+        };
   }
   return (
     rescued && {
@@ -66,7 +92,6 @@ function useBanner(): Banner | undefined {
 
 /** Says what sync needs the traveller to know. It pushes the screens down, and so hides nothing. */
 export function WithSyncBanner({ children }: WithSyncBannerProps): ReactNode {
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const banner = useBanner();
   return (
@@ -78,18 +103,16 @@ export function WithSyncBanner({ children }: WithSyncBannerProps): ReactNode {
             variant="caption"
             color="warningOnShell"
             grow
-            style={banner.onDismiss && styles.ownLine}>
+            style={banner.other && styles.ownLine}>
             {banner.message}
           </Text>
-          {banner.onDismiss && (
-            <Button small look="raised" label={t('sync.notNow')} onPress={banner.onDismiss} />
-          )}
+          {banner.other && <Button small look="raised" {...banner.other} />}
           <Button
             small
             look="white"
             label={banner.label}
             onPress={banner.onPress}
-            style={styles.action}
+            style={!banner.other && styles.action}
           />
         </Row>
       )}

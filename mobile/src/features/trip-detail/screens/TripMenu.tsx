@@ -40,6 +40,11 @@ export function TripMenu({ content, itinerary, onClose }: TripMenuProps): ReactN
           onPress={() => navigation.navigate('TripForm', { tripId })}
         />
         <MenuItem
+          icon="account-multiple-outline"
+          label={t('companions.title')}
+          onPress={() => navigation.navigate('Companions', { tripId })}
+        />
+        <MenuItem
           icon="tune-variant"
           label={t('routeOptions.title')}
           onPress={() => navigation.navigate('RouteOptions', { tripId })}

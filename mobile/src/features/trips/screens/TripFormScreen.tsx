@@ -15,6 +15,7 @@ import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { VehicleField } from '../../../components/trips/VehicleField';
 import { Notice } from '../../../components/ui/Notice';
 import { useLibrary } from '../../../data/library';
+import { owns, useStanding } from '../../../data/sharing';
 import { useFormat } from '../../../i18n/format';
 import { useToday } from '../../../platform/today';
 import { LitrePriceField } from '../../money';
@@ -41,6 +42,7 @@ export function TripFormScreen({
   const today = useToday();
   const [content] = useState(() => route.params && useLibrary.getState()[route.params.tripId]);
   const trip = content?.trip;
+  const isOwner = owns(useStanding(trip?.id ?? ''));
   // Its dates and the stops reached overrule some choices, so those are not offered.
   const statuses = TRIP_STATUSES.filter(
     status =>
@@ -79,7 +81,7 @@ export function TripFormScreen({
       form={form}
       submitLabel={t(trip ? 'common.save' : 'trips.createTrip')}
       onSubmit={save}
-      removal={trip && { label: t('trips.deleteTrip'), run: remove }}>
+      removal={trip && isOwner ? { label: t('trips.deleteTrip'), run: remove } : undefined}>
       <TextField name="name" label={t('trips.name')} placeholder={t('trips.namePlaceholder')} />
       <VehicleField name="vehicleType" />
       {statuses.length > 1 && (

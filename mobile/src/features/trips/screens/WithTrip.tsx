@@ -8,6 +8,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { useDeletedTrips, useTripContent, type TripContent } from '../../../data/library';
 import { useOpenForms } from '../../../data/open-forms';
+import { owns, useStanding } from '../../../data/sharing';
 import { useItinerary } from '../../legs';
 import { restoreAndTell } from '../actions';
 import type { TripView } from '../trip-view';
@@ -25,14 +26,15 @@ export function WithTrip({ tripId, children }: WithTripProps): ReactNode {
   // A deleted trip still takes changes, so its screens stay until the form on top of them closes.
   const isHeld = useOpenForms(count => count > 0 && deleted !== undefined);
   const content = useTripContent(tripId) ?? (isHeld && deleted);
+  const standing = useStanding(tripId);
   if (content) {
     return <Planned key={tripId} content={content} render={children} />;
   }
   return (
     <Screen title={t('trips.title')}>
       <ScrollContent>
-        <EmptyState icon="trash-can-outline" message={t('trips.deleted')}>
-          {deleted && (
+        <EmptyState icon="trash-can-outline" message={t(deleted ? 'trips.deleted' : 'trips.gone')}>
+          {deleted && owns(standing) && (
             <Button
               label={t('trips.restore')}
               onPress={() => attempt(restoreAndTell(deleted.trip))}

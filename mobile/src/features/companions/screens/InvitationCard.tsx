@@ -1,0 +1,60 @@
+import type { Invitation } from '@sulear/core/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
+import { useBusy } from '../../../components/ui/use-busy';
+import { accept, confirmAndDecline } from '../actions';
+
+interface InvitationCardProps {
+  invitation: Invitation;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function InvitationCard({ invitation, style }: InvitationCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [accepting, whileAccepting] = useBusy();
+  const [declining, whileDeclining] = useBusy();
+  const { tripName: name, invitedBy } = invitation;
+  return (
+    <Card testID="invitation" style={style}>
+      <Row>
+        <Icon name="email-outline" size={18} color="muted" />
+        <Text variant="caption" numberOfLines={2} grow>
+          {t('companions.from', { name: invitedBy })}
+        </Text>
+      </Row>
+      <Text role="heading" variant="button" numberOfLines={3}>
+        {name}
+      </Text>
+      <Text>{t('companions.acceptHelp')}</Text>
+      <Row wrap>
+        <Button
+          small
+          label={t('companions.accept')}
+          aria-label={t('companions.acceptNamed', { name })}
+          busy={accepting}
+          disabled={declining}
+          onPress={() => whileAccepting(accept(invitation))}
+          style={styles.action}
+        />
+        <Button
+          small
+          look="outline"
+          label={t('companions.decline')}
+          aria-label={t('companions.declineNamed', { name })}
+          busy={declining}
+          disabled={accepting}
+          onPress={() => whileDeclining(confirmAndDecline(invitation))}
+          style={styles.action}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,0 +1,286 @@
+import assert from 'node:assert/strict';
+import { settleOffer } from '../data/sync/apply-answer';
+import { syncPhone, type SyncPhone } from './sync-phone';
+import { Simulation } from './sync-simulation';
+import { ROUND_TRIP_MS } from './sync-travellers';
+
+const ODDS = {
+  startTrip: 1,
+  addRecord: 8,
+  change: 16,
+  deleteOrRestore: 1,
+  erase: 1,
+  invite: 8,
+  accept: 8,
+  dismiss: 1,
+  remove: 4,
+  answerOffer: 2,
+  deleteAccount: 1,
+};
+const DEEDS = Object.entries(ODDS).flatMap(([deed, odds]) => Array(odds).fill(deed));
+
+/** Each kind's fixed values, and the fields in which people type numbers that are never used twice. */
+const TYPED = {
+  trip: [{ vehicleType: 'car' }, ['name', 'budgetBRL']],
+  checklistItem: [{}, ['title', 'section']],
+  expense: [
+    { currency: 'BRL', rateToBRL: '1', amountBRL: '1', category: 'food', date: '2027-02-01' },
+    ['note', 'amount'],
+  ],
+};
+
+export const typedIn = (records): string[] =>
+  records
+    .flatMap(({ kind, body }) => (body ? TYPED[kind][1].map(field => body[field]) : []))
+    .sort();
+
+/**
+ * People who share trips, and a diary of what they did. It knows who was on which trip when each
+ * request arrived, and nothing of stamps, revisions or markers.
+ */
+export class SharingSimulation extends Simulation {
+  /** By id: its `maker`, its `members` with the owner first, and `erasedBy`. */
+  readonly trips = new Map();
+  /** By the number typed, in true order: where and on which phone, and whether it `arrived`. */
+  readonly entries = new Map();
+  /** Each copy that was offered: its `phone`, its `values`, and its `id` if it was kept. */
+  readonly offers = [];
+  /** The ids of the trips that each phone has ever shown. */
+  readonly shownOn = new Map<SyncPhone, Set<string>>();
+  private readonly invitations = [];
+
+  constructor(
+    seed: number,
+    private readonly server,
+  ) {
+    super(seed);
+  }
+
+  async newPhone(account) {
+    return Object.assign(await syncPhone(account, { trueTime: () => this.time }), { account });
+  }
+
+  async signUp(phones: number) {
+    const account = await this.server.account(() => this.time);
+    for (let count = 0; count < phones; count++) {
+      this.add(await this.newPhone(account));
+    }
+  }
+
+  async answerOffer(phone, keep = this.dice.chance(0.5)) {
+    const { book } = phone;
+    for (const id of book.progress.offeredTripIds) {
+      this.offers.push({ phone, values: typedIn(book.recordsOf(id)), id: keep && id });
+      await book.commit(() => settleOffer(book, id, keep));
+    }
+  }
+
+  protected act(phone) {
+    const deed = this.dice.pick(DEEDS);
+    return this[this.trips.size === 0 ? 'startTrip' : deed](phone);
+  }
+
+  protected async deliver(phone, request) {
+    if (!this.phones.includes(phone)) {
+      return assert.rejects(phone.deliver(request), { code: 'account_deleted' });
+    }
+    const shown = Object.keys({ ...phone.book.library, ...phone.book.deletedTrips });
+    this.shownOn.set(phone, new Set([...(this.shownOn.get(phone) ?? []), ...shown]));
+    const answer = await phone.deliver(request);
+    const isOn = tripId => this.trips.get(tripId)?.members.includes(phone.account);
+    const taken = request.records.filter(
+      ({ tripId }, at) => isOn(tripId) && answer.results[at].reason !== 'wrongClock',
+    );
+    typedIn(taken).forEach(value => (this.entries.get(value).arrived = true));
+    for (const { tripId, body } of [
+      ...answer.records,
+      ...answer.results.flatMap(({ record }) => record ?? []),
+    ]) {
+      assert.ok(
+        !body || isOn(tripId) !== false,
+        'A record reached somebody who is not on its trip.',
+      );
+    }
+    return answer;
+  }
+
+  /** Ids are random, so a seed repeats only if trips are taken in the diary's order. */
+  private tripIn(shelf: object): string | undefined {
+    return this.dice.pick([...this.trips.keys()].filter(id => id in shelf));
+  }
+
+  private type(phone, kind, fields, write) {
+    const values = Object.fromEntries(
+      fields.map((field, at) => [field, `${this.entries.size + at + 1}`]),
+    );
+    return phone.book.edit(edit => {
+      const { id, tripId = id } = write(edit, values);
+      for (const field of fields) {
+        this.entries.set(values[field], { id, kind, tripId, field, phone, time: this.time });
+      }
+      return id;
+    });
+  }
+
+  private create(phone, kind, tripId?) {
+    const [fixed, fields] = TYPED[kind];
+    return this.type(phone, kind, fields, (edit, values) =>
+      edit.create(kind, { ...fixed, ...values, tripId }),
+    );
+  }
+
+  private async startTrip(phone) {
+    const { account } = phone;
+    this.trips.set(await this.create(phone, 'trip'), { maker: account, members: [account] });
+  }
+
+  private async addRecord(phone) {
+    const tripId = this.tripIn(phone.book.library);
+    await (tripId
+      ? this.create(phone, this.dice.pick(['expense', 'checklistItem']), tripId)
+      : this.startTrip(phone));
+  }
+
+  private async change(phone) {
+    const { records, library } = phone.book;
+    const held = [...this.entries.values()].filter(
+      ({ id, tripId }) => records.has(id) && tripId in library,
+    );
+    const { id, kind, field } = this.dice.pick(held) ?? {};
+    const hasCloseRival = held.some(
+      other => other.id === id && other.phone !== phone && this.time - other.time <= ROUND_TRIP_MS,
+    );
+    if (id && !hasCloseRival) {
+      await this.type(phone, kind, [field], (edit, values) => edit.update(kind, id, values));
+    }
+  }
+
+  private async deleteOrRestore({ book, account }) {
+    const id = this.tripIn(book.deletedTrips) ?? this.tripIn(book.library);
+    if (this.trips.get(id)?.members[0] === account) {
+      this.trips.get(id).mayBeDeleted = true;
+      await book.edit(edit => (id in book.library ? edit.remove(id) : edit.restore(id)));
+    }
+  }
+
+  /** Makes a call that the server must refuse unless it is allowed, and grant unless it has an excuse. */
+  private async isGranted(call: Promise<unknown>, isAllowed: boolean, hasExcuse = false) {
+    const granted = await call.then(
+      () => true,
+      error => (['forbidden', 'not_found'].includes(error.code) ? false : Promise.reject(error)),
+    );
+    assert.ok(
+      granted ? isAllowed : !isAllowed || hasExcuse,
+      `Wrongly ${granted ? 'granted' : 'refused'}.`,
+    );
+    return granted;
+  }
+
+  private async erase({ book, account }) {
+    const id = this.tripIn(book.deletedTrips);
+    const trip = this.trips.get(id);
+    if (
+      id &&
+      (await this.isGranted(
+        this.server.trips.eraseDeleted(account.id, id),
+        [trip.members[0], trip.erasedBy].includes(account),
+        true,
+      ))
+    ) {
+      Object.assign(trip, { members: [], erasedBy: account });
+      this.close(invitation => invitation.trip === trip);
+    }
+  }
+
+  private async invite({ book, account }) {
+    const tripId = this.tripIn(book.library);
+    const trip = this.trips.get(tripId);
+    const guest = this.dice.pick(this.phones.filter(phone => phone.account !== account)).account;
+    if (trip) {
+      const call = this.server.invitations.invite(account.id, tripId, guest.email, 'en');
+      const isUnsent = ![...this.entries.values()].some(
+        ({ id, arrived }) => id === tripId && arrived,
+      );
+      if (await this.isGranted(call, trip.members[0] === account, isUnsent || trip.mayBeDeleted)) {
+        this.invitations.push({ id: (await call).id, trip, guest, stands: true });
+      }
+    }
+  }
+
+  private close(isOver) {
+    this.invitations.filter(isOver).forEach(invitation => (invitation.stands = false));
+  }
+
+  /** Mostly one of their own, but now and then an old one or somebody else's. */
+  private async accept({ account }) {
+    const theirs = this.invitations.filter(({ guest, stands }) => stands && guest === account);
+    const waiting = theirs.filter(({ trip }) => !trip.members.includes(account));
+    const invitation = this.dice.pick(this.dice.chance(0.8) ? waiting : this.invitations);
+    const { id, trip } = invitation ?? {};
+    if (
+      id &&
+      (await this.isGranted(
+        this.server.invitations.accept(account.id, id),
+        theirs.includes(invitation),
+        trip.mayBeDeleted,
+      ))
+    ) {
+      trip.members = [...new Set([...trip.members, account])];
+    }
+  }
+
+  private async dismiss({ account }) {
+    const { id, trip, guest, stands } = this.dice.pick(this.invitations) ?? {};
+    const isAllowed =
+      stands && !trip.members.includes(guest) && [guest, trip.members[0]].includes(account);
+    if (
+      id &&
+      (await this.isGranted(
+        this.server.invitations.dismiss(account.id, id),
+        isAllowed,
+        trip.mayBeDeleted,
+      ))
+    ) {
+      this.close(invitation => invitation.id === id);
+    }
+  }
+
+  private async remove({ account }) {
+    const [id, trip] =
+      this.dice.pick(
+        [...this.trips].filter(
+          ([, { members }]) => members.length > 1 && members.includes(account),
+        ),
+      ) ?? [];
+    if (trip) {
+      const [owner] = trip.members;
+      const member = this.dice.pick(trip.members);
+      const isAllowed = member !== owner && [owner, member].includes(account);
+      if (
+        await this.isGranted(this.server.trips.removeMember(account.id, id, member.id), isAllowed)
+      ) {
+        this.part(trip, member);
+      }
+    }
+  }
+
+  private part(trip, account) {
+    const isOwner = trip.members[0] === account;
+    this.close(invitation => invitation.trip === trip && (isOwner || invitation.guest === account));
+    trip.members = trip.members.filter(member => member !== account);
+  }
+
+  /** Somebody new takes their place. */
+  private async deleteAccount({ account }) {
+    const theirs = this.phones.filter(phone => phone.account === account);
+    if (!theirs.some(phone => this.syncing.has(phone))) {
+      await this.server.accounts.remove(account.id);
+      this.trips.forEach(trip => this.part(trip, account));
+      for (const phone of theirs) {
+        this.phones.splice(this.phones.indexOf(phone), 1);
+        await phone.db.close();
+      }
+      await this.signUp(theirs.length);
+    }
+  }
+}
