@@ -70,6 +70,7 @@ INSERT INTO trips (key, owner_id) SELECT trip_key, user_id FROM trip_members WHE
 
 ALTER TABLE records RENAME TO records_by_user;
 
+-- No query looks inside a body or its stamps, and json is quicker than jsonb to store and to read.
 CREATE TABLE records (
   id uuid NOT NULL,
   trip_key bigint NOT NULL,
@@ -78,13 +79,13 @@ CREATE TABLE records (
   deleted boolean NOT NULL,
   kind text NOT NULL,
   -- Null only in what the first protocol deleted.
-  body jsonb,
-  -- Null in a record as the first protocol wrote it. No query looks inside, and json is quicker to store.
+  body json,
+  -- Null in a record as the first protocol wrote it.
   stamps json
 );
 
 INSERT INTO records (id, trip_key, revision, updated_at, deleted, kind, body)
-SELECT id, trip_key, earlier.revision, updated_at, body IS NULL, kind, body - 'streetDetail'
+SELECT id, trip_key, earlier.revision, updated_at, body IS NULL, kind, (body - 'streetDetail')::json
 FROM records_by_user AS earlier JOIN trip_members USING (user_id, trip_id)
 WHERE gone IS NULL;
 

@@ -10,6 +10,10 @@ const MAX_JSON_VALUES = 100_000;
 
 /** Every value but the outermost follows a bracket or a comma, so they are counted unparsed. */
 function hasTooManyValues(json: string): boolean {
+  // With its comma or closing bracket, a value takes two characters at least.
+  if (json.length < 2 * MAX_JSON_VALUES) {
+    return false;
+  }
   let values = 1;
   let isInString = false;
   for (let at = 0; at < json.length && values <= MAX_JSON_VALUES; at++) {
@@ -33,7 +37,7 @@ export function limitBodies(server: FastifyInstance, settings: Settings): void {
     'application/json',
     { parseAs: 'string' },
     (request, text, done) =>
-      text.length > MAX_JSON_VALUES && hasTooManyValues(text)
+      hasTooManyValues(text)
         ? done(new Refusal('too_large', `The body holds more than ${MAX_JSON_VALUES} values.`))
         : parseJson(request, text, done),
   );

@@ -5,6 +5,9 @@ import Negotiator from 'negotiator';
 /** Not legs: their polylines are packed already, and gzip would cost more than a cached answer. */
 const GZIPPED_ROUTES = /^\/(sync|places\/along|posts)/;
 
+/** Higher levels hardly shrink these answers further. Most leave the thread pool in one chunk. */
+const ZLIB = { level: 4, chunkSize: 64 * 1024 };
+
 function asksForGzip(request: FastifyRequest): boolean {
   return new Negotiator(request).encoding(['gzip']) === 'gzip';
 }
@@ -21,7 +24,7 @@ export async function gzipLongAnswers(server: FastifyInstance): Promise<void> {
     }
     done();
   });
-  await server.register(compress, { global: false, encodings: ['gzip'] });
+  await server.register(compress, { global: false, encodings: ['gzip'], zlibOptions: ZLIB });
 }
 
 /** Whether the client asked for gzip. It also tells caches that the answer depends on that. */

@@ -50,14 +50,15 @@ export class RecordsRepository {
   }
 
   async put(sql: Sql, placed: Placed[]): Promise<void> {
-    // By column, so that PostgreSQL parses each body once and only copies the stamps.
+    // By column, so that PostgreSQL only copies the bodies and stamps.
     await sql.query(
       `INSERT INTO records (id, trip_key, revision, updated_at, deleted, kind, body, stamps)
-       SELECT id, trip_key, revision, updated_at, deleted, kind, nullif(body, 'null'),
+       SELECT id, trip_key, revision, updated_at, deleted, kind,
+              CASE WHEN json_typeof(body) = 'object' THEN body END,
               CASE WHEN json_typeof(stamps) = 'object' THEN stamps END
        FROM ROWS FROM (
          unnest($1::uuid[]), unnest($2::bigint[]), unnest($3::bigint[]), unnest($4::bigint[]),
-         unnest($5::boolean[]), unnest($6::text[]), jsonb_array_elements($7), json_array_elements($8)
+         unnest($5::boolean[]), unnest($6::text[]), json_array_elements($7), json_array_elements($8)
        ) AS sent(id, trip_key, revision, updated_at, deleted, kind, body, stamps)
        ON CONFLICT (id, trip_key) DO UPDATE
        SET revision = excluded.revision, updated_at = excluded.updated_at,

@@ -104,10 +104,12 @@ function keepUnknown(stored: unknown, shown: unknown, next: unknown): unknown {
   if (Array.isArray(stored) && Array.isArray(shown) && Array.isArray(next)) {
     return [...next, ...stored.filter(item => typeof item === 'string' && !shown.includes(item))];
   }
-  if (isTable(stored) && isTable(shown) && isTable(next)) {
+  if (isTable(shown) && isTable(next)) {
+    // A table that was only shown by default gains just the entries that changed.
+    const table = isTable(stored) ? stored : {};
     return Object.fromEntries(
-      Object.keys({ ...stored, ...next })
-        .map(key => [key, keepUnknown(own(stored, key), own(shown, key), own(next, key))])
+      Object.keys({ ...table, ...next })
+        .map(key => [key, keepUnknown(own(table, key), own(shown, key), own(next, key))])
         .filter(([, value]) => value !== undefined),
     );
   }

@@ -1,6 +1,7 @@
 import type { Stamp, StoredRecord } from '../contract/index.ts';
 import {
   defaultsOf,
+  isSameValue,
   KINDS,
   rulesOf,
   writeBody,
@@ -26,7 +27,10 @@ function stampChanges(
 
 type StampFor = (field: string, body: Body) => Stamp;
 
-/** A new record, in which a value left at its default has no stamp. Throws at a bad value. */
+/**
+ * A new record. A field left at its default is neither stamped nor stored, since reading fills it
+ * in: a record's size does not grow with the fields that it could have. Throws at a bad value.
+ */
 export function newRecord(
   kind: RecordKind,
   id: string,
@@ -34,12 +38,16 @@ export function newRecord(
   stampFor: StampFor,
 ): StoredRecord {
   const { schema } = KINDS[kind];
-  const body: Body = schema.parse(input);
-  const tripId = (body.tripId as string | undefined) ?? id;
-  return restamp(
-    { id, kind, tripId, updatedAt: 0, deleted: false, body, stamps: {} },
-    stampChanges(kind, defaultsOf(schema), body, field => stampFor(field, body)),
+  const defaults = defaultsOf(schema);
+  const values: Body = schema.parse(input);
+  const stamps = stampChanges(kind, defaults, values, field => stampFor(field, values));
+  const body = Object.fromEntries(
+    Object.entries(values).filter(
+      ([key, value]) => fieldOf(kind, key) in stamps || !isSameValue(value, defaults[key]),
+    ),
   );
+  const tripId = (values.tripId as string | undefined) ?? id;
+  return restamp({ id, kind, tripId, updatedAt: 0, deleted: false, body, stamps: {} }, stamps);
 }
 
 /** Stamps only the fields that differ, and gives the record itself when none does. */
