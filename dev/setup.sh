@@ -109,6 +109,7 @@ need_browser() {
 
 need_map_tools() {
   has tilemaker || from_system tilemaker tilemaker
+  has gpsbabel || from_system gpsbabel gpsbabel
 }
 
 # npm writes its own record last, so that record is newer than the lockfile after any install.
