@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { MapCanvas } from '../../platform/map/MapCanvas';
 import type { MapCanvasProps, MapView, Overlay } from '../../platform/map/types';
-import { colors, radius, space } from '../../theme';
+import { colors, space } from '../../theme';
 import { IconButton } from '../ui/IconButton';
-import { Text } from '../ui/Text';
 import { tripBounds } from './camera';
+import { MapCredit, roomForCredit } from './MapCredit';
 import { MapKey } from './MapKey';
 import { routeOverlay } from './route-overlay';
 import { detailAt, strokesOf, type DrawnRoute } from './route-shapes';
 import { spotOverlay } from './spot-overlay';
-import { StopPins, WORLD } from './stop-pins';
+import { pinAt, StopPins, WORLD } from './stop-pins';
 import { useCamera } from './use-camera';
 
 interface TripMapProps {
@@ -58,18 +58,21 @@ export function TripMap({
   const [view, setView] = useState<MapView>({ zoom: 4, bounds: WORLD });
   const { top = 0, bottom = 0 } = covered ?? {};
   const detail = detailAt(view.zoom);
-  const right = onFocus ? BUTTON_ROOM : 0;
+  const isStill = !onFocus;
+  const right = isStill ? 0 : BUTTON_ROOM;
 
   const strokes = useMemo(() => strokesOf(itinerary), [itinerary]);
   const route = useMemo(() => routeOverlay(strokes, detail), [strokes, detail]);
   const pins = useMemo(() => new StopPins(itinerary.stops), [itinerary]);
-  const pinOverlays = useMemo(() => pins.overlaysIn(view, right), [pins, view, right]);
+  const pinOverlay = useMemo(() => pins.overlayIn(view, right), [pins, view, right]);
   const marker = useMemo(() => spotOverlay(spot), [spot]);
+  // What the credit covers on a still map cannot be panned out from under it.
+  const creditRoom = useMemo(() => (isStill ? [roomForCredit(view)] : []), [isStill, view]);
   const whole = useMemo(() => bounds ?? tripBounds(itinerary), [bounds, itinerary]);
   const { camera, hold, release } = useCamera(whole, focus, { top, right, bottom });
 
   const press: MapCanvasProps['onPress'] = (point, features) => {
-    const clusterId = features[0]?.properties?.cluster_id;
+    const clusterId = pinAt(features).cluster_id;
     Keyboard.dismiss();
     if (clusterId) {
       return onFocus?.(pins.boundsOfCluster(clusterId));
@@ -82,9 +85,9 @@ export function TripMap({
     <View style={styles.map}>
       <MapCanvas
         label={t('common.map')}
-        overlays={[...underlays, route, ...overlays, ...pinOverlays, marker]}
+        overlays={[...underlays, route, ...overlays, pinOverlay, marker, ...creditRoom]}
         camera={camera}
-        interactive={onFocus !== undefined}
+        interactive={!isStill}
         onSettle={settled => {
           setView(settled);
           onView?.(settled);
@@ -106,9 +109,7 @@ export function TripMap({
             }}
           />
         )}
-        <Text variant="caption" color="onShellMuted" allowFontScaling={false} style={styles.credit}>
-          © OpenMapTiles © OpenStreetMap
-        </Text>
+        <MapCredit />
       </View>
     </View>
   );
@@ -122,11 +123,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: space.s,
     pointerEvents: 'box-none',
-  },
-  credit: {
-    paddingHorizontal: space.xs,
-    borderRadius: radius.badge,
-    fontSize: 12,
-    backgroundColor: colors.scrim,
   },
 });

@@ -11,7 +11,7 @@ function pinsAt(lons, reachedCount = 0, name = 'Halt') {
     reached: index < reachedCount,
   }));
   return new StopPins(stops)
-    .overlaysIn(VIEW, 0)[0]
+    .overlayIn(VIEW, 0)
     .data.features.map(pin => pin.properties)
     .sort((a, b) => a.number - b.number);
 }
@@ -48,7 +48,7 @@ test('a cluster stands at the stop where most nights are spent, and keeps its na
     index,
     nights,
   }));
-  const { features } = new StopPins(stops).overlaysIn({ ...VIEW, zoom: 3 }, 0)[1].data;
+  const { features } = new StopPins(stops).overlayIn({ ...VIEW, zoom: 3 }, 0).data;
   expect(
     features
       .map(({ properties, geometry }) => [properties.number, properties.name, geometry.coordinates])

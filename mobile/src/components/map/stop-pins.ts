@@ -1,6 +1,7 @@
 import { MAP_FONTS } from '@sulear/core/contract';
 import { bboxOf, type Bbox, type LonLat } from '@sulear/core/geo';
 import type { PlannedStop } from '@sulear/core/itinerary';
+import type { Feature } from 'geojson';
 import Supercluster from 'supercluster';
 import type { MapView, Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors } from '../../theme';
@@ -91,6 +92,8 @@ const LABELS: OverlayLayer[] = [
   },
 ];
 
+const LAYERS = [...DISCS, ...LABELS];
+
 export const WORLD: Bbox = [-180, -90, 180, 90];
 
 /** A place that the trip comes back to has one pin, that of the next visit. */
@@ -130,6 +133,11 @@ function labelOf(name: string): string {
     : name;
 }
 
+/** The pin among a tap's features, whatever lies over it. */
+export function pinAt(features: Feature[]): { stopId?: string; cluster_id?: number } {
+  return features.find(({ properties }) => properties?.stopId)?.properties ?? {};
+}
+
 /** A trip's numbered pins. Those that would cover each other show as the main one of them. */
 export class StopPins {
   private readonly ranked: PlannedStop[];
@@ -146,8 +154,7 @@ export class StopPins {
     this.clusters.load(this.ranked.map(({ stop }, rank) => pointFeature(stop, { rank })));
   }
 
-  /** Two overlays, because a source draws nothing while it waits for glyphs. */
-  overlaysIn(view: MapView, coveredRight: number): Overlay[] {
+  overlayIn(view: MapView, coveredRight: number): Overlay {
     const pins = this.clusters.getClusters(WORLD, Math.floor(view.zoom)).map(({ properties }) => {
       const { stop, index, reached } = this.ranked[properties.rank]!;
       const name = labelOf(stop.name);
@@ -160,7 +167,7 @@ export class StopPins {
         edge: edgeNear(stop.lon, view, coveredRight),
       });
     });
-    return [overlayOf('pin-discs', DISCS, pins), overlayOf('pin-labels', LABELS, pins)];
+    return overlayOf('pins', LAYERS, pins);
   }
 
   boundsOfCluster(clusterId: number): Bbox | null {

@@ -2,24 +2,23 @@ import { groupBy } from '@sulear/core/itinerary';
 import pLimit from 'p-limit';
 import { styleUrl } from '../map-style';
 import { filesOf, type Style } from './pack-files.web';
-import { fetchFile, packStore, readJson, RefusedFile, savedFile } from './pack-store.web';
+import {
+  fetchFile,
+  packStore,
+  readJson,
+  RefusedFile,
+  savedFile,
+  waitToRetry,
+} from './pack-store.web';
 import type { MapPacks, PackTrouble, PackWatcher } from './types';
 
 const FILES_AT_ONCE = 16;
-const RETRY_MS = 2_000;
 
 function troubleOf(error: unknown): PackTrouble {
   if (error instanceof RefusedFile) {
     return 'server';
   }
   return (error as Error).name === 'QuotaExceededError' ? 'diskFull' : 'network';
-}
-
-function waitToRetry(signal: AbortSignal): Promise<unknown> {
-  return new Promise(resolve => {
-    setTimeout(resolve, RETRY_MS);
-    signal.addEventListener('abort', resolve);
-  });
 }
 
 async function saveFile(url: string, { signal, onTrouble }: PackWatcher): Promise<void> {

@@ -32,6 +32,15 @@ export async function fetchFile(url: string, options: RequestInit): Promise<Arra
   return response.arrayBuffer();
 }
 
+const RETRY_MS = 2_000;
+
+export function waitToRetry(signal: AbortSignal): Promise<unknown> {
+  return new Promise(resolve => {
+    setTimeout(resolve, RETRY_MS);
+    signal.addEventListener('abort', resolve);
+  });
+}
+
 /** With no signal, the saved one stays. */
 export async function refreshSavedFile(url: string): Promise<void> {
   const file = (await savedFile(url)) && (await fetchFile(url, {}).catch(() => undefined));

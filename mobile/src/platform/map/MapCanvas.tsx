@@ -10,36 +10,61 @@ import {
 import { toPoint } from '@sulear/core/geo';
 import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { BLANK_STYLE, CAMERA_MS, touchBox, useStyleUrl } from '../map-style';
+import { BLANK_STYLE, CAMERA_MS, touchBox } from '../map-style';
+import { tappedFeatures } from './tapped-features';
 import type { MapCanvasProps, Overlay } from './types';
-import { useStyleFailure } from './use-style-failure';
+import { useBaseStyle } from './use-base-style';
 
-// A source writes all its data out as JSON each time that it renders.
-const OverlaySource = memo(function OverlaySource({ id, data, layers }: Overlay): ReactNode {
+function Source({ id, data, layers }: Overlay): ReactNode {
   return (
-    <GeoJSONSource id={id} data={data}>
-      {layers.map(layer => (
-        <Layer key={layer.id} {...layer} />
-      ))}
-    </GeoJSONSource>
+    layers.length > 0 && (
+      <GeoJSONSource id={id} data={data}>
+        {layers.map(layer => (
+          <Layer key={layer.id} {...layer} />
+        ))}
+      </GeoJSONSource>
+    )
+  );
+}
+
+// A source draws nothing while it waits for glyphs, so labels have one of their own. It also writes
+// all its data out as JSON each time that it renders.
+const OverlaySources = memo(function OverlaySources({ id, data, layers }: Overlay): ReactNode {
+  const points = data.features.filter(({ geometry }) => geometry.type === 'Point');
+  return (
+    <>
+      <Source id={id} data={data} layers={layers.filter(({ type }) => type !== 'symbol')} />
+      <Source
+        id={`${id}-labels`}
+        data={{ ...data, features: points }}
+        layers={layers.filter(({ type }) => type === 'symbol')}
+      />
+    </>
   );
 });
 
 export function MapCanvas(props: MapCanvasProps): ReactNode {
-  const [blank, onStyleFailure] = useStyleFailure();
-  const url = useStyleUrl(saved => (blank ? null : saved));
+  const { url, isMissing, onLoad, onFailure } = useBaseStyle();
   // Each style gets a new map: on Android a change of style drops or shuffles the overlays' layers.
-  return <StyledMap key={String(url)} {...props} url={url} onStyleFailure={onStyleFailure} />;
+  return (
+    <>
+      {url && <StyledMap key={url} {...props} url={url} onLoad={onLoad} onFailure={onFailure} />}
+      {isMissing && <StyledMap {...props} />}
+    </>
+  );
 }
 
 interface StyledMapProps extends MapCanvasProps {
-  url: string | null;
-  onStyleFailure: () => void;
+  /** Without it the ground is blank. */
+  url?: string;
+  onLoad?: () => void;
+  onFailure?: () => void;
 }
 
 function StyledMap({
   url,
-  onStyleFailure,
+  onLoad,
+  onFailure,
   label,
   overlays,
   camera,
@@ -65,9 +90,12 @@ function StyledMap({
   }, [camera, ready]);
 
   async function press({ lngLat, point }: PressEvent): Promise<void> {
-    const layers = overlays.flatMap(overlay => overlay.layers.map(layer => layer.id));
-    const features = await map.current?.queryRenderedFeatures(touchBox(...point), { layers });
-    onPress?.(toPoint(lngLat), features ?? []);
+    const features = await tappedFeatures(
+      overlays,
+      lngLat,
+      layers => map.current?.queryRenderedFeatures(touchBox(...point), { layers }) ?? [],
+    );
+    onPress?.(toPoint(lngLat), features);
   }
 
   return (
@@ -76,8 +104,8 @@ function StyledMap({
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
       mapStyle={url ?? BLANK_STYLE}
-      // Only a texture follows a card's round corners and its scrolling.
-      androidView={interactive ? 'surface' : 'texture'}
+      // Only a texture follows a card's round corners and its scrolling, or lies over another map.
+      androidView={interactive && url ? 'surface' : 'texture'}
       attribution={false}
       logo={false}
       compass={false}
@@ -87,14 +115,17 @@ function StyledMap({
       touchZoom={interactive}
       doubleTapZoom={interactive}
       doubleTapHoldZoom={interactive}
-      onPress={event => press(event.nativeEvent)}
+      onPress={event => onPress && press(event.nativeEvent)}
       onRegionWillChange={event => event.nativeEvent.userInteraction && onGesture?.()}
       onRegionDidChange={event => onSettle?.(event.nativeEvent)}
-      onDidFinishLoadingStyle={() => setReady(true)}
-      onDidFailLoadingMap={() => ready || onStyleFailure()}>
+      onDidFinishLoadingStyle={() => {
+        setReady(true);
+        onLoad?.();
+      }}
+      onDidFailLoadingMap={onFailure}>
       <Camera ref={lens} initialViewState={firstCamera} />
       {overlays.map(overlay => (
-        <OverlaySource key={overlay.id} {...overlay} />
+        <OverlaySources key={overlay.id} {...overlay} />
       ))}
     </Map>
   );

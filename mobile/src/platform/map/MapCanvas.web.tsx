@@ -5,13 +5,15 @@ import {
   setWorkerUrl,
   type GeoJSONSource,
   type LayerSpecification,
+  type StyleSpecification,
 } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { savedFirst } from '../map-packs/saved-first.web';
-import { BLANK_STYLE, CAMERA_MS, touchBox, useStyleUrl } from '../map-style';
+import { loadStyle, savedFirst } from '../map-packs/saved-first.web';
+import { BLANK_STYLE, CAMERA_MS, touchBox } from '../map-style';
+import { tappedFeatures } from './tapped-features';
 import type { MapCanvasProps, Overlay } from './types';
-import { useStyleFailure } from './use-style-failure';
+import { useBaseStyle } from './use-base-style';
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 setWorkerUrl(workerUrl);
@@ -46,8 +48,9 @@ export function MapCanvas({
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Map>();
   const styleReady = useRef(false);
-  const [styleFailed, onStyleFailure] = useStyleFailure();
-  const url = useStyleUrl();
+  const { url, isMissing, onLoad, onFailure } = useBaseStyle();
+  const [loaded, setLoaded] = useState<StyleSpecification>();
+  const style = isMissing ? BLANK_STYLE : loaded;
 
   const drawAll = useEffectEvent(
     (target: Map) => styleReady.current && overlays.forEach(overlay => draw(target, overlay)),
@@ -57,13 +60,13 @@ export function MapCanvas({
     onSettle?.({ zoom: target.getZoom(), bounds: [...southWest, ...northEast] });
   });
   const reportGesture = useEffectEvent(() => onGesture?.());
-  const press = useEffectEvent((target: Map, x: number, y: number) => {
-    const layers = overlays.flatMap(overlay => overlay.layers.map(layer => layer.id));
+  const press = useEffectEvent(async (target: Map, x: number, y: number) => {
     const { lat, lng } = target.unproject([x, y]).wrap();
-    onPress?.(
-      { lat, lon: lng },
-      styleReady.current ? target.queryRenderedFeatures(touchBox(x, y), { layers }) : [],
+    // Reversed, so that the preview leans on no order that a phone lacks.
+    const features = await tappedFeatures(overlays, [lng, lat], layers =>
+      styleReady.current ? target.queryRenderedFeatures(touchBox(x, y), { layers }).reverse() : [],
     );
+    onPress?.({ lat, lon: lng }, features);
   });
   const fit = useEffectEvent((target: Map, duration: number) => {
     const { top, bottom } = camera.padding;
@@ -87,8 +90,8 @@ export function MapCanvas({
       styleReady.current = true;
       drawAll(created);
     });
-    // Once the style is in, an error is a tile out of reach, which is ordinary with no signal.
-    created.on('error', () => styleReady.current || onStyleFailure());
+    // With no listener, it logs each tile out of reach, which is ordinary with no signal.
+    created.on('error', () => {});
     created.on('click', ({ point }) => press(created, point.x, point.y));
     created.on('movestart', ({ originalEvent }) => originalEvent && reportGesture());
     created.on('wheel', () => reportGesture());
@@ -96,12 +99,28 @@ export function MapCanvas({
     fit(created, 0);
     setMap(created);
     return () => created.remove();
-  }, [interactive, onStyleFailure]);
+  }, [interactive]);
 
   useEffect(() => {
-    styleReady.current = false;
-    map?.setStyle(styleFailed ? BLANK_STYLE : url, { diff: false });
-  }, [map, styleFailed, url]);
+    const wanted = new AbortController();
+    if (url) {
+      loadStyle(url, wanted.signal).then(
+        found => {
+          setLoaded(found);
+          onLoad();
+        },
+        () => wanted.signal.aborted || onFailure(),
+      );
+    }
+    return () => wanted.abort();
+  }, [url, onLoad, onFailure]);
+
+  useEffect(() => {
+    if (style) {
+      styleReady.current = false;
+      map?.setStyle(style, { diff: false });
+    }
+  }, [map, style]);
 
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
   useEffect(() => void (map && drawAll(map)), [map, overlays]);

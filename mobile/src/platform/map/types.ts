@@ -16,6 +16,7 @@ export type OverlayLayer = Sourceless<
 export interface Overlay {
   id: string;
   data: FeatureCollection;
+  /** Symbol layers come last, and label only points. */
   layers: OverlayLayer[];
 }
 
@@ -37,7 +38,7 @@ export interface MapCanvasProps {
   /** The map moves whenever this is a new object. */
   camera: MapCamera;
   interactive: boolean;
-  /** With the overlays' features under the finger, topmost first. */
+  /** With the overlays' features under the finger, topmost and then nearest first. */
   onPress?: (point: Point, features: Feature[]) => void;
   /** The traveller has begun to pan or zoom. */
   onGesture?: () => void;

@@ -8,7 +8,7 @@ import { colors } from '../../../theme';
 import type { MapContext, MapExtra } from '../../trips';
 
 // The halo is wider than a stop's pin, so an entry at a stop shows round it.
-const DOTS: OverlayLayer[] = [
+const LAYERS: OverlayLayer[] = [
   {
     id: 'lodging-halo',
     type: 'circle',
@@ -24,9 +24,6 @@ const DOTS: OverlayLayer[] = [
       'circle-stroke-width': 2,
     },
   },
-];
-
-const NAMES: OverlayLayer[] = [
   {
     id: 'lodging-name',
     type: 'symbol',
@@ -50,7 +47,7 @@ function overlaysOf(lodgings: Lodging[]): Overlay[] {
   const pins = lodgings.map(lodging =>
     pointFeature(lodging, { lodgingId: lodging.id, name: lodging.name }),
   );
-  return [overlayOf('lodging-dots', DOTS, pins), overlayOf('lodging-names', NAMES, pins)];
+  return [overlayOf('lodgings', LAYERS, pins)];
 }
 
 /** On the Lodging segment, the map shows each entry, and a tap on one opens it. */

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { pinAt } from '../../../components/map/stop-pins';
 import type { MapContext, MapExtra } from '../../trips';
 
 /** On the Route segment, a tap on a pin opens its stop. */
@@ -7,7 +8,7 @@ export function useStopPinTaps({ content, segment }: MapContext): MapExtra {
   return {
     overlays: [],
     onPress: features => {
-      const stopId = segment === 'route' && features[0]?.properties?.stopId;
+      const stopId = segment === 'route' && pinAt(features).stopId;
       if (stopId) {
         navigation.navigate('Stop', { tripId: content.trip.id, stopId });
       }
