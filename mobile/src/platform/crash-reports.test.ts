@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { init } from '@sentry/react-native';
 import { expect, test, vi } from 'vitest';
 import { config } from './config';
@@ -49,4 +50,23 @@ test('a report is made only with a DSN, and holds only the stack and the model o
     contexts: { device: { model: 'moto g54' }, os: { name: 'Android' } },
     exception: { values: [{ type: 'TypeError', stacktrace: { frames } }] },
   });
+});
+
+test('the native SDKs, which nothing scrubs, write no report of their own', () => {
+  config.sentryDsn = 'https://key@sentry.example.com/1';
+  startCrashReports();
+  expect(vi.mocked(init).mock.lastCall[0]).toMatchObject({
+    enableNativeCrashHandling: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
+    enableMetricKit: false,
+  });
+  // It would replace the manifest's.
+  expect(vi.mocked(init).mock.lastCall[0]).not.toHaveProperty('sampleRate');
+  expect(
+    readFileSync(
+      new URL('../../android/app/src/main/AndroidManifest.xml', import.meta.url),
+      'utf8',
+    ),
+  ).toContain('android:name="io.sentry.sample-rate" android:value="0.0"');
 });

@@ -14,13 +14,18 @@ export function startCrashReports(): void {
   init({
     dsn: config.sentryDsn,
     beforeSend: event => scrubReport(event, contexts),
-    // A native crash is sent without passing `beforeSend`, so the native side must gather nothing.
-    // On iOS it would otherwise note each request, and a tile's address is a location.
+    // A report that a native SDK writes skips `beforeSend`, and holds the time zone and a message that
+    // can quote a coordinate. So those SDKs write none, and only keep ours until there is a signal.
+    // Android also needs the sample rate in its manifest.
+    enableNativeCrashHandling: false,
+    enableNdk: false,
+    enableAppHangTracking: false,
+    enableWatchdogTerminationTracking: false,
+    enableMetricKit: false,
     maxBreadcrumbs: 0,
     enableAutoBreadcrumbTracking: false,
     enableNetworkBreadcrumbs: false,
     enableCaptureFailedRequests: false,
-    enableMemoryIntrospection: false,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     tracePropagationTargets: [],

@@ -25,6 +25,9 @@
         android:localeConfig="@xml/locales"
         android:theme="@style/LaunchTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}">
+        <!-- Sentry drops each report that it writes natively, which nothing scrubs. No JavaScript
+             option stops those of a frozen app. The app's own reports are not sampled here. -->
+        <meta-data android:name="io.sentry.sample-rate" android:value="0.0" />
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
