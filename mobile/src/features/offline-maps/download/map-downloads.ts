@@ -15,6 +15,7 @@ import { freeSpace } from '../../../platform/free-space';
 import { fetchMapSize } from '../api';
 import { setUpdate, showProgress, UPDATE_ID, useMapRegions } from '../store';
 import { DownloadFailure, reasonFor } from './failure';
+import { watchInterruptions } from './interruptions';
 import { saveRegion } from './save-region';
 import type { Download } from './save-roads';
 import { saveUpdate } from './save-update';
@@ -73,6 +74,7 @@ function nextTask({ regions }: Downloader): Task | undefined {
 async function carryOut(downloader: Downloader, task: Task, signal: AbortSignal): Promise<void> {
   // What the traveller did meanwhile stands.
   const set: Task['set'] = async change => (signal.aborted ? undefined : task.set(change));
+  const interruptions = watchInterruptions();
   try {
     const size = await fetchMapSize(task.rest, signal);
     const bytes = size.bytes + size.cellBytes;
@@ -98,7 +100,11 @@ async function carryOut(downloader: Downloader, task: Task, signal: AbortSignal)
     if (code === 'rate_limited' || (code && isQueued && PASSING.includes(code))) {
       throw error;
     }
-    await set({ state: 'failed', reason: await reasonFor(error) });
+    const reason = await reasonFor(error);
+    const goesOn = (reason === 'network' || code === 'timeout') && (await interruptions.happened());
+    await set(goesOn ? { state: 'queued' } : { state: 'failed', reason });
+  } finally {
+    interruptions.unwatch();
   }
 }
 
