@@ -13,7 +13,8 @@ export function isPositionAllowedAgain(): Promise<boolean> {
 }
 
 export async function askForPosition(): Promise<boolean> {
-  // MapLibre takes Android's "approximate only" for a refusal.
+  // MapLibre's first no is not to be trusted. On Android it may be "approximate only". On iOS it may
+  // come while the prompt is still open, and asking again then waits for the traveller.
   return (await LocationManager.requestPermissions()) || isPositionAllowedAgain();
 }
 

@@ -29,7 +29,10 @@ export const attachPosition: Attach = async () => {
   const look = (): unknown => noticeNewPermission().catch(reportError);
   usePosition.setState({ permission: (await wasDenied.read()) ? 'denied' : 'unasked' });
   look();
-  const foreground = AppState.addEventListener('change', state => state === 'active' && look());
+  const foreground = AppState.addEventListener('change', state => {
+    watchWhileShown();
+    return state === 'active' && look();
+  });
   return () => foreground.remove();
 };
 
@@ -42,24 +45,36 @@ export async function requestPosition(): Promise<boolean> {
 
 let followers = 0;
 let unwatch: (() => void) | null = null;
+/** It outlasts a spell in the background, for the direction of travel. */
+let lastFix: Fix | null = null;
 
-function stopUnlessFollowed(): void {
-  if (followers === 0) {
-    unwatch?.();
+/**
+ * The watch starts anew on each return to the app. Last night's position would otherwise pass for
+ * this morning's, and stay for good on an iPhone whose "Allow Once" has run out.
+ */
+function watchWhileShown(): void {
+  if (followers > 0 && AppState.currentState !== 'background') {
+    unwatch ??= watchPosition(point => {
+      lastFix = movedTo(lastFix, point);
+      usePosition.setState({ position: lastFix });
+    });
+  } else if (unwatch) {
+    unwatch();
     unwatch = null;
     usePosition.setState({ position: null });
+  }
+  if (followers === 0) {
+    lastFix = null;
   }
 }
 
 /** Screens share one watch, so one that takes over from another keeps the direction of travel. */
 export function followPosition(): () => void {
   followers++;
-  unwatch ??= watchPosition(point =>
-    usePosition.setState(({ position }) => ({ position: movedTo(position, point) })),
-  );
+  watchWhileShown();
   return () => {
     followers--;
     // The screen that leaves lets go just before the next one takes hold.
-    setTimeout(stopUnlessFollowed, 0);
+    setTimeout(watchWhileShown, 0);
   };
 }
