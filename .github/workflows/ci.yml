@@ -24,7 +24,7 @@ jobs:
         with:
           node-version: 24
           cache: npm
-      - run: sudo apt-get update && sudo apt-get install --yes tilemaker fonts-noto-color-emoji
+      - run: sudo apt-get update && sudo apt-get install --yes tilemaker gpsbabel fonts-noto-color-emoji
       - run: make test
 
   image:

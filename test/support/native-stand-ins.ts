@@ -5,13 +5,9 @@ import { vi } from 'vitest';
 vi.mock('@op-engineering/op-sqlite', async importOriginal => {
   const { open } = await importOriginal();
   const { tempDir } = await import('./temp-dir.ts');
+  const { asOnAPhone } = await import('../../mobile/src/testing/sqlite-connection');
   const location = tempDir('phone').path;
-  return {
-    openAsync: async ({ name }) => {
-      const connection = open({ name, location });
-      return Object.assign(connection, { closeAsync: async () => connection.close() });
-    },
-  };
+  return { openAsync: async ({ name }) => asOnAPhone(open({ name, location })) };
 });
 
 vi.mock('@react-native-async-storage/async-storage', () => {
@@ -26,22 +22,15 @@ vi.mock('@react-native-async-storage/async-storage', () => {
   };
 });
 
-vi.mock('@react-native-community/netinfo', async () => {
-  const { device } = await import('../../mobile/src/testing/device');
-  return {
-    default: { configure() {}, addEventListener: listener => device.watch('network', listener) },
-  };
-});
+vi.mock('@react-native-community/netinfo', async () => ({
+  default: (await import('../../mobile/src/testing/device')).NetInfo,
+}));
 
-vi.mock('react-native', async () => {
-  const { device } = await import('../../mobile/src/testing/device');
-  return {
-    Platform: { OS: 'android' },
-    AppState: {
-      addEventListener: (_, listener) => ({ remove: device.watch('appState', listener) }),
-    },
-  };
-});
+vi.mock('react-native', async () => ({
+  Platform: { OS: 'android' },
+  AppState: (await import('../../mobile/src/testing/device')).AppState,
+  PermissionsAndroid: (await import('../../mobile/src/testing/location-module')).PermissionsAndroid,
+}));
 
 vi.mock(
   '@maplibre/maplibre-react-native',

@@ -1,4 +1,5 @@
 import { vi } from 'vitest';
+import { LocationManager } from '../../../node_modules/@maplibre/maplibre-react-native/src/modules/location/LocationManager';
 import { OfflineManager as first } from '../../../node_modules/@maplibre/maplibre-react-native/src/modules/offline/OfflineManager';
 import { offlineStorage } from './offline-module';
 
@@ -9,15 +10,14 @@ vi.mock(
   }),
 );
 
-export const maplibre = {
-  OfflineManager: first,
-  LocationManager: {
-    requestPermissions: vi.fn(),
-    setMinDisplacement: vi.fn(),
-    addListener: vi.fn(),
-    removeListener: vi.fn(),
-  },
-};
+vi.mock(
+  '../../../node_modules/@maplibre/maplibre-react-native/src/modules/location/NativeLocationModule',
+  async () => ({
+    default: (await import('./location-module')).locationModule,
+  }),
+);
+
+export const maplibre = { OfflineManager: first, LocationManager };
 
 export function restartMaplibre() {
   offlineStorage.quit();

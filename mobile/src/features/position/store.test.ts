@@ -1,58 +1,88 @@
 import { roadAhead } from '@sulear/core/itinerary';
-import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { Platform } from 'react-native';
+import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { south } from '../../../../core/src/itinerary/testing/trips.ts';
 import { along } from '../../../../core/src/itinerary/testing/views.ts';
 import { device } from '../../testing/device';
-import { maplibre } from '../../testing/maplibre';
+import { location } from '../../testing/location-module';
 import { attachPosition, followPosition, requestPosition, usePosition } from './store';
 
-const allowsCoarse = vi.hoisted(() => vi.fn());
-vi.mock('react-native', () => ({
-  Platform: { OS: 'android' },
-  PermissionsAndroid: { check: allowsCoarse },
-  AppState: { addEventListener: (_, listener) => ({ remove: device.watch('appState', listener) }) },
-}));
+const USPALLATA = { lat: -32.6, lon: -69.3 };
+const position = () => usePosition.getState().position;
+let leaveMap;
 
-const { requestPermissions, addListener, removeListener } = maplibre.LocationManager;
-const fix = (latitude, longitude) => ({ coords: { latitude, longitude } });
+async function closeMap() {
+  leaveMap?.();
+  leaveMap = null;
+  await expect.poll(() => location.isWatching).toBe(false);
+}
+
+/** Taps "my position", and answers the prompt once the app has done all that it does unanswered. */
+async function tapAndChoose(choice) {
+  const granted = requestPosition();
+  await new Promise(setImmediate);
+  expect(location.isPrompting).toBe(true);
+  location.choose(choice);
+  return granted;
+}
 
 beforeEach(() => {
-  vi.resetAllMocks();
+  // So that an earlier test's refusal is forgotten.
+  location.choose('precise');
   return attachPosition();
 });
-
-test('nothing is asked at the start, and "approximate only" counts as a yes', async () => {
-  expect(requestPermissions).not.toHaveBeenCalled();
-  requestPermissions.mockResolvedValue(false);
-  allowsCoarse.mockResolvedValue(true);
-  expect(await requestPosition()).toBe(true);
-});
-
-test("a refusal outlasts a restart, until the phone's settings allow it", async () => {
-  allowsCoarse.mockResolvedValue(false);
-  await requestPosition();
-  usePosition.setState(usePosition.getInitialState());
-  const detach = await attachPosition();
-  expect(usePosition.getState().permission).toBe('denied');
-
-  allowsCoarse.mockResolvedValue(true);
-  device.returnToApp();
+beforeEach(async () => {
   await expect.poll(() => usePosition.getState().permission).toBe('unasked');
-  expect(requestPermissions).toHaveBeenCalledOnce();
-  detach();
+  location.reset();
+});
+afterEach(closeMap);
+
+describe.each(['android', 'ios'])('on %s', system => {
+  beforeEach(() => void (Platform.OS = system));
+
+  test.each(['precise', 'approximate'])('only a tap asks, and "%s" is a yes', async choice => {
+    (await attachPosition())();
+    device.returnToApp();
+    expect(location.isPrompting).toBe(false);
+    expect(await tapAndChoose(choice)).toBe(true);
+  });
+
+  test("a refusal outlasts a restart, until the phone's settings allow it", async () => {
+    expect(await tapAndChoose('refused')).toBe(false);
+    usePosition.setState(usePosition.getInitialState());
+    (await attachPosition())();
+    expect(usePosition.getState().permission).toBe('denied');
+
+    location.choose('precise');
+    device.returnToApp();
+    await expect.poll(() => usePosition.getState().permission).toBe('unasked');
+  });
 });
 
-test('an old fix is not shown, and a position is forgotten when its map closes', async () => {
-  addListener.mockImplementation(listener => listener(fix(-23.5, -46.6)));
-  const stop = followPosition();
-  expect(usePosition.getState().position).toBeNull();
+test('a position is forgotten when its map closes, and the next map does not get it back', async () => {
+  location.choose('precise');
+  leaveMap = followPosition();
+  location.moveTo(USPALLATA);
+  expect(position()).toMatchObject(USPALLATA);
 
-  const [listener] = addListener.mock.lastCall;
-  listener(fix(-32.6, -69.3));
-  expect(usePosition.getState().position).toMatchObject({ lat: -32.6, lon: -69.3 });
-  stop();
-  await expect.poll(() => usePosition.getState().position).toBeNull();
-  expect(removeListener).toHaveBeenCalledWith(listener);
+  await closeMap();
+  leaveMap = followPosition();
+  expect(position()).toBeNull();
+});
+
+test('after a night in the background no old position shows, and "Allow Once" is asked again', () => {
+  location.choose('precise');
+  leaveMap = followPosition();
+  location.moveTo(USPALLATA);
+  device.leaveApp();
+  location.choose('unasked');
+
+  device.returnToApp();
+  expect([position(), location.isPrompting]).toEqual([null, true]);
+  location.choose('precise');
+  const portillo = { lat: -32.8, lon: -70.1 };
+  location.moveTo(portillo);
+  expect(position()).toEqual({ ...portillo, trail: [USPALLATA, portillo] });
 });
 
 test('driving back with the far stop unmarked, home and the fuel before it are ahead', () => {
@@ -60,13 +90,12 @@ test('driving back with the far stop unmarked, home and the fuel before it are a
     at: ['Mendoza', 'Santiago', 'Mendoza'].map(name => ({ name })),
     roads: [{ fuelAtKm: [120, 280] }, { fuelAtKm: [80, 240] }],
   });
-  const leaveMap = followPosition();
-  const [listener] = addListener.mock.lastCall;
-  [201, 200.9, 200.5, 200].map(south).forEach(({ lat, lon }) => listener(fix(lat, lon)));
-  leaveMap();
-  onTestFinished(followPosition());
+  location.choose('precise');
+  const leaveHome = followPosition();
+  [201, 200.9, 200.5, 200].map(south).forEach(location.moveTo);
+  leaveHome();
+  leaveMap = followPosition();
 
-  expect(addListener).toHaveBeenCalledOnce();
   expect(roadAhead(itinerary, usePosition.getState().position)).toMatchObject({
     stop: { stop: { name: 'Mendoza' } },
     stopKm: 200,

@@ -117,7 +117,8 @@ function StyledMap({
       doubleTapHoldZoom={interactive}
       onPress={event => onPress && press(event.nativeEvent)}
       onRegionWillChange={event => event.nativeEvent.userInteraction && onGesture?.()}
-      onRegionDidChange={event => onSettle?.(event.nativeEvent)}
+      // Android leaves the bounds out when it cannot work them out.
+      onRegionDidChange={({ nativeEvent: view }) => view.bounds && onSettle?.(view)}
       onDidFinishLoadingStyle={() => {
         setReady(true);
         onLoad?.();

@@ -23,7 +23,6 @@ const SILENT = [
     'GeoJSONSource',
     'Images',
     'Log',
-    'MapView',
     'Network',
     'StaticMap',
     'TransformRequest',
@@ -31,12 +30,19 @@ const SILENT = [
   ].map(name => `MLRN${name}Module`),
   ...['Time', 'MaterialDate', 'MaterialTime'].map(name => `RNC${name}Picker`),
   'RNGetRandomValues',
-  'RNShare',
 ];
 let keychainEntry = false;
 
 Object.assign(NativeModules, Object.fromEntries(SILENT.map(name => [name, nativeModule()])), {
   MLRNLocationModule: nativeModule(),
+  MLRNMapViewModule: nativeModule({
+    /** What lies under the next tap, by layer. */
+    tapped: {},
+    // A phone gives the layers in no set order. This is the worst one: from the bottom up.
+    async queryRenderedFeaturesWithBounds(_view, _box, layers) {
+      return layers.flatMap(layer => this.tapped[layer] ?? []);
+    },
+  }),
   MLRNOfflineModule: nativeModule({ getPacks: async () => [] }),
   PermissionsAndroid: nativeModule({ checkPermission: async () => false }),
   ReactNativeFs: nativeModule({
@@ -58,6 +64,7 @@ Object.assign(NativeModules, Object.fromEntries(SILENT.map(name => [name, native
       (keychainEntry = { username, password }),
     resetGenericPasswordForOptions: async () => (keychainEntry = false),
   }),
+  RNShare: nativeModule({ open: async () => ({ success: false, message: 'CANCELED' }) }),
 });
 
 // op-sqlite's own build for Node, which is real SQLite.
