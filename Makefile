@@ -4,6 +4,8 @@
 SHELL := bash
 export PATH := $(CURDIR)/.local/node/bin:$(CURDIR)/node_modules/.bin:$(PATH)
 
+CHECKS := $(foreach check,format lint types,'npm run --silent $(check)')
+
 .PHONY: help up down test bench lint fix setup
 .SILENT:
 .NOTPARALLEL:
@@ -18,17 +20,16 @@ up: ## Run the app, the API, PostgreSQL and the mail inbox until Ctrl-C
 down: ## Stop what `make up` started, keeping its data
 	if [ -d node_modules ]; then node dev/stack/down.ts; else echo 'Sulear is not running.'; fi
 
-test: setup lint ## Run every check and test
-	node dev/stack/prepare-maps.ts
-	vitest run
-	npm test --silent -w mobile
+test: setup ## Run every check and test
+	concurrently --names format,lint,types,maps $(CHECKS) 'node dev/stack/prepare-maps.ts'
+	concurrently --names vitest,jest 'vitest run' 'npm test --silent -w mobile'
 
 bench: setup ## Run the benchmarks, or some: make bench ONLY=legs
 	exec node test/bench/run.ts $(ONLY)
 
 lint: ## Check format, lint rules and types
 	dev/setup.sh node packages
-	for check in format lint types; do echo "Checking: $$check"; npm run --silent $$check || exit; done
+	concurrently --names format,lint,types $(CHECKS)
 
 fix: ## Mend what the linter and the formatter can
 	dev/setup.sh node packages

@@ -17,8 +17,8 @@ export default defineConfig({
     reporters: ['default', skipReporter],
     testTimeout: 30_000,
     expect: { poll: { timeout: 20_000 } },
-    // A worker often drives an API and a browser, so each is given two cores.
-    maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+    // A worker often drives an API and a browser, and Jest runs alongside.
+    maxWorkers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
     projects: [
       {
         extends: true,
