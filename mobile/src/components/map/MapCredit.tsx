@@ -44,6 +44,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radius.badge,
     fontSize: FONT_SIZE,
+    // Any taller, it would touch the lowest pin.
+    lineHeight: 14,
     backgroundColor: colors.scrim,
   },
 });
