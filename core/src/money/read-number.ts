@@ -14,10 +14,18 @@ const LABELS = [
 ];
 const PER_LITRE = /\/(l|lt|litro|litre|liter)$/i;
 /** Receipts in Chile and Argentina close a whole amount so: "$1.400.-". */
-const CLOSING_DASH = /[.,]-$/;
+const CLOSING_DASH = /[.,] ?[-–](?=\D*$)/;
 const GROUPED = /^[1-9]\d{0,2}([.,' ])\d{3}(\1\d{3})*$/;
 const AMBIGUOUS = /^((?:\D*[^\d.,])?(?:s\.)?[1-9]\d{0,2})[.,](\d{3})(\D*)$/i;
-const GUARANI = /^(gs|₲|guaran)/i;
+/** The signs and words that only one currency has. "$" and "pesos" are not among them. */
+const CURRENCY_LABELS = Object.entries({
+  BRL: /^(r\$|real|reais)$/i,
+  USD: /^(us\$|u\$[ds]?)$/i,
+  EUR: /^(€|euros?)$/i,
+  PYG: /^(gs\.?|₲|guaran[ií](e?s)?)$/i,
+  PEN: /^(s\/\.?|sol|soles|sóis)$/i,
+  BOB: /^bolivianos?$/i,
+});
 
 /** The text with "15.000" or "15,000" settled as fifteen thousand. */
 export function asThousands(text: string): string {
@@ -29,13 +37,39 @@ export function asDecimals(text: string): string {
   return text.replace(AMBIGUOUS, (_, whole, fraction, label) => `${whole}.${fraction}0${label}`);
 }
 
-function meansThousands(label: string): boolean {
-  return GUARANI.test(label) || isCountedInThousands(label.replace(/[ $]/g, '').toUpperCase());
+function bare(label: string): string {
+  return label.replace(/ /g, '').replace(PER_LITRE, '');
 }
 
-function isLabel(text: string): boolean {
-  const label = text.replace(/ /g, '').replace(PER_LITRE, '');
-  return LABELS.some(pattern => pattern.test(label)) || isCurrency(label.toUpperCase());
+function currencyOfLabel(label: string): string | undefined {
+  const code = bare(label).replace('$', '').toUpperCase();
+  return isCurrency(code) ? code : CURRENCY_LABELS.find(([, sign]) => sign.test(bare(label)))?.[0];
+}
+
+function isLabel(label: string): boolean {
+  return LABELS.some(pattern => pattern.test(bare(label))) || isCurrency(bare(label).toUpperCase());
+}
+
+interface Parts {
+  before: string;
+  digits: string | undefined;
+  after: string;
+  isClosed: boolean;
+  currency: string | undefined;
+}
+
+function partsOf(text: string): Parts {
+  const whole = text.replace(/[\s\u200b-\u200f]+/g, ' ').trim();
+  const typed = whole.replace(CLOSING_DASH, '');
+  const [, before = '', digits, after = ''] =
+    (typed.length <= MAX_LENGTH && TYPED.exec(typed)) || [];
+  const currency = currencyOfLabel(before) ?? currencyOfLabel(after);
+  return { before, digits, after, isClosed: typed !== whole, currency };
+}
+
+/** The currency that a typed amount names beyond doubt, as "15.000 CLP" and "Gs. 150.000" do. */
+export function currencyNamedIn(text: string): string | undefined {
+  return partsOf(text).currency;
 }
 
 function readDigits(digits: string, language: Language): Decimal | null {
@@ -60,14 +94,11 @@ function readDigits(digits: string, language: Language): Decimal | null {
  * can say what is wrong.
  */
 export function readNumber(text: string, language: Language): Decimal | null {
-  const whole = text.replace(/[\s\u200b-\u200f]+/g, ' ').trim();
-  const typed = whole.replace(CLOSING_DASH, '');
-  const [, before = '', digits, after = ''] =
-    (typed.length <= MAX_LENGTH && TYPED.exec(typed)) || [];
+  const { before, digits, after, isClosed, currency = '' } = partsOf(text);
   if (!digits || !isLabel(before.replace(MINUS, '').replace('+', '')) || !isLabel(after)) {
     return null;
   }
-  const isGrouped = typed !== whole || [before, after.trim()].some(meansThousands);
+  const isGrouped = isClosed || isCountedInThousands(currency);
   const value = readDigits(isGrouped ? asThousands(digits) : digits, language);
   return value && value !== '0' && MINUS.test(before) ? `-${value}` : value;
 }

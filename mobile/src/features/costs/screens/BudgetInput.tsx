@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { NumberField } from '../../../components/form/NumberField';
-import { typedDecimal } from '../../../components/form/typed-values';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { useSubmit } from '../../../components/form/use-submit';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -14,6 +13,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { useCountAsOpenForm } from '../../../data/open-forms';
 import { useFormat } from '../../../i18n/format';
 import { fonts, typography } from '../../../theme';
+import { typedReais } from '../../money';
 import { updateTrip } from '../../trips';
 
 interface BudgetInputProps {
@@ -26,7 +26,7 @@ const schema = z.object({
   budgetBRL: z
     .string()
     .transform(asThousands)
-    .pipe(typedDecimal(tripBodySchema.shape.budgetBRL))
+    .pipe(typedReais(tripBodySchema.shape.budgetBRL))
     .transform(budget => budget && Exact(budget).round(2, Exact.roundUp).toFixed()),
 });
 

@@ -1,4 +1,4 @@
-import { CURRENCIES, currencySymbol } from '@sulear/core/money';
+import { CURRENCIES, currencyNamedIn, currencySymbol } from '@sulear/core/money';
 import { useMemo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +31,14 @@ export function MoneyFields(amount: MoneyFieldsProps): ReactNode {
   }, [t]);
   const symbol = currencySymbol(field.value);
 
+  /** A pasted "15.000 CLP" must not pass for reais. */
+  function takeCurrencyOf(text: string): void {
+    const named = currencyNamedIn(text);
+    if (named) {
+      field.onChange(named);
+    }
+  }
+
   return (
     <Row style={styles.fields}>
       <Column grow>
@@ -38,6 +46,7 @@ export function MoneyFields(amount: MoneyFieldsProps): ReactNode {
           name="money.amount"
           prefix={symbol === field.value ? undefined : symbol}
           settle={text => settleAmount(text, field.value)}
+          onChange={({ nativeEvent }) => takeCurrencyOf(nativeEvent.text)}
           style={styles.amount}
           {...amount}
         />

@@ -22,6 +22,8 @@ test.each([
   [{ amount: '1,500', currency: 'UYU' }, 'amount: tooManyDecimals:2'],
   [{ amount: '45,5', currency: 'CLP' }, 'amount: noCents'],
   [{ amount: '9999999999999', direction: 'inReais' }, 'amount: tooManyDigits'],
+  [{ amount: '15.000 CLP' }, 'amount: otherCurrency'],
+  [{ amount: 'Gs. 150.000', currency: 'BRL' }, 'amount: otherCurrency'],
   [{ currency: 'XYZ' }, 'currency: unknownCurrency'],
   [{ rate: '' }, 'rate: missingRate'],
   [{ rate: '0' }, 'rate: mustBePositive'],
@@ -43,6 +45,14 @@ test.each(['CLP', 'PYG', 'ARS', 'COP'])('either separator groups thousands of %s
     const read = amount => schema.parse({ ...typed, amount, currency }).amount;
     expect(['15.000', '15,000', '$ 1,444'].map(read)).toEqual(['15000', '15000', '1444']);
   }
+});
+
+test.each([
+  ['15.000 CLP', 'CLP', '15000'],
+  ['$ 15.000.-', 'UYU', '15000'],
+  ['Gs. 150.000', 'PYG', '150000'],
+])('%j from a receipt reads in %s', (amount, currency, expected) => {
+  expect(required.parse({ ...typed, amount, currency }).amount).toBe(expected);
 });
 
 test('a price in reais with the other language’s thousands is refused, not read as small change', () => {

@@ -1,6 +1,8 @@
 import {
   asThousands,
+  currencyNamedIn,
   Exact,
+  HOME_CURRENCY,
   isCountedInThousands,
   isCurrency,
   minorUnits,
@@ -69,12 +71,17 @@ function mayMeanThousands(amount: string): boolean {
   return readNumber(amount, language) !== readNumber(asThousands(amount), language);
 }
 
+function mayBeIn(currency: string, amount: string): boolean {
+  return (currencyNamedIn(amount) ?? currency) === currency;
+}
+
 /** Reads a price that is always in reais. */
 export function typedReais<Amount extends Decimal | null>(
   schema: z.ZodType<Amount>,
 ): z.ZodType<Amount, string> {
   return z
     .string()
+    .refine(text => mayBeIn(HOME_CURRENCY, text), 'otherCurrency')
     .refine(text => !mayMeanThousands(text), 'tooManyDecimals:2')
     .pipe(typedDecimal(schema));
 }
@@ -123,7 +130,9 @@ export function typedMoney<Amount extends Decimal | null>(
     .custom<TypedMoney>()
     .transform((typed, context) => {
       const amount = settleAmount(typed.amount, typed.currency);
-      if ((decimals ?? minorUnits(typed.currency)) === 2 && mayMeanThousands(amount)) {
+      if (!mayBeIn(typed.currency, amount)) {
+        context.addIssue({ code: 'custom', path: ['amount'], message: 'otherCurrency' });
+      } else if ((decimals ?? minorUnits(typed.currency)) === 2 && mayMeanThousands(amount)) {
         context.addIssue({ code: 'custom', path: ['amount'], message: 'tooManyDecimals:2' });
       }
       return { ...typed, amount };
