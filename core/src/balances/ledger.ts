@@ -1,6 +1,6 @@
 import { fromCentavos, toCentavos } from '../money/index.ts';
 import type { Decimal, Expense, TripContent } from '../records/index.ts';
-import { travellerOf, type Party, type Traveller } from './party.ts';
+import { hasAccount, travellerOf, type Party, type Traveller } from './party.ts';
 import { countedRepayments, type CountedRepayment } from './repayments.ts';
 import { sharesOf, splitOf } from './shares.ts';
 
@@ -21,7 +21,7 @@ export interface Debt {
 }
 
 export interface Ledger {
-  /** Of all who are present, and of anyone else who has a part in the money. */
+  /** Of all who are present or are members, and of anyone else who has a part in the money. */
   balances: TravellerBalance[];
   /** The payments that would settle everyone. */
   debts: Debt[];
@@ -62,7 +62,10 @@ export function ledgerOf(
   party: Party,
   content: Pick<TripContent, 'expenses' | 'repayments'>,
 ): Ledger {
-  const sums = new Map(party.present.map(({ id }) => [id, { ...NOTHING }]));
+  const listed = party.travellers.filter(
+    each => !each.left || (hasAccount(each) && !each.isFormerMember),
+  );
+  const sums = new Map(listed.map(({ id }) => [id, { ...NOTHING }]));
   const sumsOf = (id: string): typeof NOTHING =>
     sums.get(id) ?? sums.set(id, { ...NOTHING }).get(id)!;
 

@@ -1,6 +1,6 @@
 import { groupBy } from '../itinerary/index.ts';
 import { foldName } from '../places/index.ts';
-import { compareText, type TravellerRecord } from '../records/index.ts';
+import { compareText, MAX_TRAVELLERS, type TravellerRecord } from '../records/index.ts';
 import { onceId } from '../sync/index.ts';
 
 export interface NamedAccount {
@@ -14,6 +14,7 @@ export interface Traveller {
   /** Null for one whose record has not reached this phone. */
   name: string | null;
   left: boolean;
+  isFormerMember: boolean;
   /** The first gives the id and the name. A member's may not be stored yet. */
   records: TravellerRecord[];
 }
@@ -38,6 +39,10 @@ export function nameKey(name: string): string {
 
 export function answersTo({ records }: Traveller, name: string): boolean {
   return records.some(record => nameKey(record.name) === nameKey(name));
+}
+
+export function hasAccount({ records }: Traveller): boolean {
+  return records.some(({ userId }) => userId);
 }
 
 /** The record that every phone makes for a member. */
@@ -77,15 +82,16 @@ function gather(all: readonly TravellerRecord[], members: readonly NamedAccount[
     .map(records => {
       const { id, name, left } = records[0]!;
       const accounts = records.flatMap(({ userId }) => userId ?? []);
-      const isOut = accounts.length > 0 && !members.some(({ userId }) => accounts.includes(userId));
-      return { id, name, left: left ?? isOut, records };
+      const isFormerMember =
+        accounts.length > 0 && !members.some(({ userId }) => accounts.includes(userId));
+      return { id, name, left: left ?? isFormerMember, isFormerMember, records };
     })
     .sort((a, b) => compareText(nameKey(a.name), nameKey(b.name)) || compareText(a.id, b.id));
   const present = travellers.filter(({ left }) => !left);
   return {
     travellers,
     present,
-    unclaimed: present.filter(({ records }) => records.every(({ userId }) => !userId)),
+    unclaimed: present.filter(traveller => !hasAccount(traveller)),
     newcomers: members.filter(member => !all.some(({ userId }) => userId === member.userId)),
     byRecordId: new Map(travellers.flatMap(each => each.records.map(({ id }) => [id, each]))),
   };
@@ -113,8 +119,26 @@ export function partyOf(
   return gather([...records, ...placed.map(member => memberRecord(tripId, member))], members);
 }
 
+/** How many are present. A trip with no `members` is not shared, and has its one account. */
+export function headcount(
+  tripId: string,
+  stored: readonly TravellerRecord[],
+  members: readonly NamedAccount[] | undefined,
+): number {
+  const { present } = partyOf(tripId, stored, members ?? []);
+  return Math.min(MAX_TRAVELLERS, present.length + (members ? 0 : 1));
+}
+
 export function travellerOf(party: Party, recordId: string): Traveller {
-  return party.byRecordId.get(recordId) ?? { id: recordId, name: null, left: true, records: [] };
+  return (
+    party.byRecordId.get(recordId) ?? {
+      id: recordId,
+      name: null,
+      left: true,
+      isFormerMember: false,
+      records: [],
+    }
+  );
 }
 
 export function travellerWithAccount(party: Party, userId?: string): Traveller | undefined {

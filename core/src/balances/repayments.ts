@@ -16,6 +16,10 @@ function handoverKey(party: Party, { fromId, toId, amount, currency }: Handover)
   return `${from.id} ${to.id} ${Number(amount)} ${currency}`;
 }
 
+export function isSameHandover(party: Party, a: Handover, b: Handover): boolean {
+  return handoverKey(party, a) === handoverKey(party, b);
+}
+
 /** The `turn` that tells a repayment from all those like it that this phone holds. */
 export function nextTurn(party: Party, known: readonly Repayment[], handover: Handover): number {
   const key = handoverKey(party, handover);
@@ -42,7 +46,7 @@ export function countedRepayments(
 
 /** A debt in another currency, to its smallest coin. */
 export function debtIn(owedBRL: Decimal, { currency, rateToBRL }: Rate): Decimal {
-  return Exact(owedBRL).div(rateToBRL).round(minorUnits(currency)).toFixed();
+  return Exact(owedBRL).div(rateToBRL).toFixed(minorUnits(currency));
 }
 
 /** Paying a whole debt in another currency clears it, although that currency's coins round it. */

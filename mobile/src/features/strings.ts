@@ -22,6 +22,7 @@ export * from './position/strings';
 export * from './route/strings';
 export * from './settings/about-strings';
 export * from './settings/strings';
+export * from './split/strings';
 export * from './stops/strings';
 export * from './subscription/strings';
 export * from './sync/strings';

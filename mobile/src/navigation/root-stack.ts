@@ -29,6 +29,13 @@ import {
   PrivacyScreen,
   SubscriptionScreen,
 } from '../features/settings';
+import {
+  BalancesScreen,
+  NewTravellerForm,
+  RepaymentForm,
+  TravellerForm,
+  UnsplitForm,
+} from '../features/split';
 import { NightsScreen, StopScreen } from '../features/stops';
 import { PaywallScreen } from '../features/subscription';
 import { SignInAgainScreen, SyncScreen } from '../features/sync';
@@ -53,6 +60,11 @@ export const RootStack = createNativeStackNavigator({
     Detour: DetourScreen,
     PlacePicker: PlacePickerScreen,
     ExpenseForm: tripScreen(ExpenseForm),
+    Balances: tripScreen(BalancesScreen),
+    NewTraveller: tripScreen(NewTravellerForm),
+    Traveller: tripScreen(TravellerForm),
+    Repayment: tripScreen(RepaymentForm),
+    Unsplit: tripScreen(UnsplitForm),
     Converter: tripScreen(Converter),
     Forecast: tripScreen(ForecastDetail),
     CategoryEstimate: tripScreen(CategoryEstimate),

@@ -14,7 +14,9 @@ export interface Choice<Value> {
 interface ChipsProps<Value> {
   label: string;
   choices: Choice<Value>[];
-  value: Value;
+  value?: Value;
+  /** In place of `value`, where several may be chosen. `onChange` then gives the one tapped. */
+  ticked?: readonly Value[];
   onChange: (value: Value) => void;
   /** Outlines the chosen one, for a place under a bar whose own choice is black. */
   quiet?: boolean;
@@ -25,18 +27,21 @@ export function Chips<Value>({
   label,
   choices,
   value,
+  ticked,
   onChange,
   quiet,
 }: ChipsProps<Value>): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
+    <View role={ticked ? 'group' : 'radiogroup'} aria-label={label} style={styles.chips}>
       {choices.map(choice => {
-        const chosen = choice.value === value;
+        const chosen = ticked ? ticked.includes(choice.value) : choice.value === value;
+        const box = chosen ? 'checkbox-marked' : 'checkbox-blank-outline';
+        const icon = ticked ? box : choice.icon;
         const ink = chosen && !quiet ? 'onShell' : 'heading';
         return (
           <Touchable
             key={String(choice.value)}
-            role="radio"
+            role={ticked ? 'checkbox' : 'radio'}
             aria-checked={chosen}
             onPress={() => onChange(choice.value)}
             style={[
@@ -44,7 +49,7 @@ export function Chips<Value>({
               quiet && styles.quiet,
               chosen && (quiet ? styles.outlined : styles.chosen),
             ]}>
-            {choice.icon && <Icon name={choice.icon} size={18} color={ink} />}
+            {icon && <Icon name={icon} size={18} color={ink} />}
             <Text variant="strong" color={ink}>
               {choice.label}
             </Text>

@@ -17,6 +17,8 @@ export interface SumRowProps {
   /** Where its figures come from. */
   notes?: (string | false | undefined)[];
   amountBRL?: Decimal;
+  /** Words in the place of the amount. */
+  outcome?: string;
   color?: ColorName;
   /** It adds up the rows above it. */
   total?: boolean;
@@ -32,6 +34,7 @@ export function SumRow({
   working,
   notes = [],
   amountBRL,
+  outcome,
   color,
   total,
   onPress,
@@ -39,6 +42,7 @@ export function SumRow({
 }: SumRowProps): ReactNode {
   const format = useFormat();
   const variant = total ? 'cardTitle' : 'strong';
+  const figure = outcome ?? (amountBRL && format.money(amountBRL));
   const frame = {
     testID: total ? 'sum-total' : 'sum-row',
     style: [styles.row, total && styles.total],
@@ -51,9 +55,9 @@ export function SumRow({
           <Text variant={variant} color={color}>
             {label}
           </Text>
-          {amountBRL !== undefined && (
+          {figure !== undefined && (
             <Text testID="amount" variant={variant} color={color} style={styles.amount}>
-              {format.money(amountBRL)}
+              {figure}
             </Text>
           )}
         </Row>

@@ -1,6 +1,8 @@
+import { headcount } from '@sulear/core/balances';
 import type { StoredRecord } from '@sulear/core/contract';
 import {
   compareText,
+  isSameValue,
   KINDS,
   readBody,
   rulesOf,
@@ -86,7 +88,19 @@ export class LibraryIndex {
 
   private contentOf(tripId: string): TripContent {
     const lists = Object.entries(KINDS).map(([kind, { list }]) => [list, this.list(tripId, kind)]);
-    return { ...Object.fromEntries(lists), trip: this.list(tripId, 'trip')[0] };
+    return this.counted({ ...Object.fromEntries(lists), trip: this.list(tripId, 'trip')[0] });
+  }
+
+  /** Raises `trip.travellers` to those named. Stored, it would miss one of two who were added apart. */
+  private counted(content: TripContent): TripContent {
+    const { trip, travellers } = content;
+    const { members } = this.trips.get(trip.id)!;
+    const named = members || travellers[0] ? headcount(trip.id, travellers, members) : 0;
+    if (named <= trip.travellers) {
+      return content;
+    }
+    const [before, raised] = [this.library[trip.id]?.trip, { ...trip, travellers: named }];
+    return { ...content, trip: before && isSameValue(before, raised) ? before : raised };
   }
 
   private asDeleted(trip: StoredRecord): DeletedTrip {

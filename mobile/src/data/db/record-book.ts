@@ -15,7 +15,7 @@ export interface Changes {
 }
 
 /** A change of sync state alone keeps all of these, and so redraws nothing. */
-const SHOWN = ['body', 'stamps', 'updatedAt', 'deleted', 'erasesAt'] as const;
+const SHOWN = ['body', 'stamps', 'updatedAt', 'deleted', 'erasesAt', 'members'] as const;
 
 /**
  * One user's synced records, in SQLite and mirrored in memory. Changes go one at a time, each

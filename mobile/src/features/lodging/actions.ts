@@ -9,8 +9,9 @@ import {
 } from '@sulear/core/itinerary';
 import type { BodyInputOf, CalendarDay, Lodging, LodgingBody } from '@sulear/core/records';
 import { onceId } from '@sulear/core/sync';
-import { editRecords } from '../../data/library';
+import { contentOf, editRecords } from '../../data/library';
 import { i18n } from '../../i18n';
+import { storeSplit } from '../split';
 import { addStop, changeTrip } from '../stops';
 import { deleteWithUndo, offerUndo } from '../trips';
 
@@ -76,12 +77,18 @@ export function deleteLodging(lodging: Lodging): Promise<void> {
 /** One expense, however often and on however many phones it is tapped, at the cost typed last. */
 export async function logAsExpense(lodging: Lodging, date: CalendarDay): Promise<void> {
   const logged = await editRecords((edit, library) => {
-    const body = expenseForLodging(lodging, library[lodging.tripId]?.expenses ?? [], date);
-    if (!body) {
+    const content = contentOf(library, lodging.tripId);
+    const payment = expenseForLodging(lodging, content.expenses, date);
+    if (!payment) {
       return null;
     }
+    const body = { ...payment, ...storeSplit(edit, content) };
+    // With no stamp, the payer would lose to the blank of a phone that knows of no travellers.
+    const priced = edit.stampOf('lodging', lodging.id, 'cost');
     const once = edit.addOnce('expense', body, {
-      amount: edit.stampOf('lodging', lodging.id, 'cost'),
+      amount: priced,
+      payerId: priced,
+      sharerIds: priced,
     });
     // An earlier tap's expense may have been tied to something else since.
     return once.lodgingId === lodging.id ? once : edit.create('expense', body);

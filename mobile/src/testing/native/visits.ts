@@ -1,3 +1,4 @@
+import { travellerBodySchema } from '@sulear/core/records';
 import { Platform } from 'react-native';
 import { useDeletedTrips, useLibrary } from '../../data/library';
 import { useSharing } from '../../data/sharing';
@@ -88,6 +89,20 @@ const sharedAs = (standing: string, shows: Words) => ({
   },
   shows,
 });
+/** Ana paid the first expense, for herself and Bia. */
+const withTravellers = (shows: Words, more = {}) => ({
+  prepare() {
+    const content = trip();
+    const travellers = ['Ana', 'Bia'].map(name => ({
+      ...travellerBodySchema.parse({ tripId, name }),
+      id: name,
+    }));
+    const expenses = [{ ...content.expenses[0], payerId: 'Ana', sharerIds: ['Ana', 'Bia'] }];
+    useLibrary.setState({ [tripId]: { ...content, travellers, expenses } });
+    return { tripId, ...more };
+  },
+  shows,
+});
 /** Days that are past offer nothing. */
 const beforeTheStart = ({ prepare, shows }) => ({
   prepare() {
@@ -155,7 +170,16 @@ export const VISITS: Record<string, Visit[]> = {
     ofTrip(),
     ofTrip('100', () => ({ expenseId: trip().expenses[0].id })),
     ofTrip(undefined, () => ({ paysFor: trip().lodgings[0].id, deposit: true })),
+    withTravellers(translated('split.paidBy')),
   ],
+  Balances: [
+    ofTrip(translated('split.add')),
+    withTravellers(translated('split.pays', { from: 'Bia', to: 'Ana' })),
+  ],
+  NewTraveller: [ofTrip(translated('split.myName'))],
+  Traveller: [withTravellers(translated('split.remove'), { travellerId: 'Ana' })],
+  Repayment: [withTravellers('Bia')],
+  Unsplit: [ofTrip(translated('split.unsplit.title'))],
   Converter: ofBothTrips(),
   Forecast: ofBothTrips(),
   CategoryEstimate: [

@@ -8,6 +8,7 @@ import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
 import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { floating, radius, size, space } from '../../../theme';
+import { useParty } from '../../split';
 import type { SegmentProps } from '../../trips';
 import { CostsSummary, type CostsView } from './CostsSummary';
 import { ExpenseDay } from './ExpenseDay';
@@ -29,6 +30,7 @@ export function CostsSegment({ content, itinerary }: SegmentProps): ReactNode {
   const buttons = useInSight({ top: TOP, covered: clearance });
   const [shown, setShown] = useState<CostsView>('categories');
   const { trip, expenses } = content;
+  const party = useParty(content);
   const addExpense = (): void => navigation.navigate('ExpenseForm', { tripId: trip.id });
 
   return (
@@ -56,7 +58,7 @@ export function CostsSegment({ content, itinerary }: SegmentProps): ReactNode {
             {item.date !== expenses[index - 1]?.date && (
               <ExpenseDay day={item.date} expenses={expenses} start={index} />
             )}
-            <ExpenseRow expense={item} />
+            <ExpenseRow expense={item} party={party} />
           </>
         )}
       />

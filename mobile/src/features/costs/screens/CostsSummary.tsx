@@ -7,6 +7,7 @@ import { Chips } from '../../../components/ui/Chips';
 import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { BalancesCard } from '../../split';
 import type { TripView } from '../../trips';
 import { useCosts } from '../estimate';
 import { BudgetCard } from './BudgetCard';
@@ -55,6 +56,7 @@ export function CostsSummary({
           onPress={() => navigation.navigate('Converter', { tripId: trip.id })}
         />
       </Row>
+      <BalancesCard content={view.content} />
       <Chips
         quiet
         label={t('forecast.show')}

@@ -14,6 +14,7 @@ import { confirm, showToast } from '../../../components/ui/feedback';
 import { useFormat } from '../../../i18n/format';
 import { useToday } from '../../../platform/today';
 import { MoneyFields, RateField, ValueInReais } from '../../money';
+import { NewcomerQuestion } from '../../split';
 import type { TripView } from '../../trips';
 import { addExpense, deleteExpense, updateExpense } from '../actions';
 import { CATEGORY_ICONS } from './category-icons';
@@ -26,6 +27,7 @@ import {
 } from './expense-schema';
 import { FillUpFields } from './FillUpFields';
 import { PaysForFields } from './PaysForFields';
+import { WhoPaidFields } from './WhoPaidFields';
 
 interface ExpenseFormProps extends TripView {
   expenseId?: string;
@@ -115,6 +117,7 @@ export function ExpenseForm({
         }
       }>
       <MoneyFields label={t('money.amount')} autoFocus={!expense && (deposit || !payable?.owed)} />
+      <NewcomerQuestion content={content} />
       {payable && <PaysForFields owed={owed} />}
       <ChipsField
         name="category"
@@ -129,6 +132,7 @@ export function ExpenseForm({
         saved={expense ?? owed.find(({ id }) => id === chosenId)}
         history={expense ? [] : content.expenses}
       />
+      <WhoPaidFields content={content} />
       <FillUpFields />
       {!payable && owed.length > 0 && <PaysForFields owed={owed} />}
       <DateField name="date" label={t('costs.date')} />

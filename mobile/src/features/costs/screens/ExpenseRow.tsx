@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Party } from '@sulear/core/balances';
 import { formatRate, HOME_CURRENCY } from '@sulear/core/money';
 import type { Expense } from '@sulear/core/records';
 import type { ReactNode } from 'react';
@@ -12,13 +13,15 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
 import { colors, radius, space } from '../../../theme';
+import { SplitLine } from '../../split';
 import { CATEGORY_ICONS } from './category-icons';
 
 interface ExpenseRowProps {
   expense: Expense;
+  party: Party;
 }
 
-export function ExpenseRow({ expense }: ExpenseRowProps): ReactNode {
+export function ExpenseRow({ expense, party }: ExpenseRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -51,6 +54,7 @@ export function ExpenseRow({ expense }: ExpenseRowProps): ReactNode {
             )}
           </Text>
         )}
+        <SplitLine party={party} expense={expense} />
       </Column>
     </Touchable>
   );

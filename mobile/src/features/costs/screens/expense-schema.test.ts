@@ -1,3 +1,4 @@
+import { NO_SPLIT } from '@sulear/core/balances';
 import { expect, test, vi } from 'vitest';
 import { Format } from '../../../i18n/format';
 import { expenseSchema, expenseText, tieOf } from './expense-schema';
@@ -13,7 +14,7 @@ test.each([
   ['a whole payment cut to a deposit', '300', true, '100', false],
   ['a discounted price that is corrected', '250', true, '260', true],
 ])('%s', (_, amount, paidInFull, retyped, settles) => {
-  const typed = expenseText({ ...saved, amount, paidInFull }, owed, new Format('pt'));
+  const typed = expenseText({ ...saved, ...NO_SPLIT, amount, paidInFull }, owed, new Format('pt'));
   const values = expenseSchema.parse({ ...typed, money: { ...typed.money, amount: retyped } });
   expect(tieOf(values, owed)).toEqual({ ...tie, paidInFull: settles });
 });

@@ -17,12 +17,14 @@ import { z } from 'zod';
 import { typedDecimal, typedNumber } from '../../../components/form/typed-values';
 import type { Format } from '../../../i18n/format';
 import { blankMoney, moneyText, typedMoney } from '../../money';
+import { splitSchema } from '../../split';
 
 const { amount, note, litres, odometerKm } = expenseBodySchema.shape;
 
 export const expenseSchema = expenseBodySchema.pick({ category: true, date: true }).extend({
   note: note.transform(text => text || null),
   money: typedMoney(amount),
+  split: splitSchema,
   litres: z.string().transform(asDecimals).pipe(typedDecimal(litres)),
   odometerKm: z.string().transform(asThousands).pipe(typedNumber(odometerKm)),
   /** The id of a stay or a planned cost, or empty. */
@@ -40,13 +42,14 @@ export function expenseText(
   format: Format,
 ): TypedExpense {
   const payable = owed.find(({ id }) => id === tiedId(expense));
-  const { category, date, paidInFull } = expense;
+  const { category, date, paidInFull, payerId, sharerIds } = expense;
   // A stay logged in one tap is covered without being marked, so only a guess is told by its mark.
   const follows = !payable || (payable.owed !== null && (covers(payable, expense) || !paidInFull));
   return {
     category,
     date,
     money: moneyText(expense, format),
+    split: { payerId, sharerIds },
     note: expense.note ?? '',
     litres: format.editable(expense.litres),
     odometerKm: format.editable(expense.odometerKm),
@@ -75,6 +78,7 @@ export function newExpenseText(
     category: payable?.category ?? 'fuel',
     date: payable ? dayOfPayment(view.itinerary, payable.id, today) : today,
     money: deposit ? { ...money, amount: '' } : money,
+    split: null,
     note: payable?.name ?? '',
     litres: '',
     odometerKm: '',

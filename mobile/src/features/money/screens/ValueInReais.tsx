@@ -1,4 +1,5 @@
 import { HOME_CURRENCY, toBRL } from '@sulear/core/money';
+import type { Decimal, ExpenseBody } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/ui/Column';
@@ -11,10 +12,15 @@ import { useTypedMoney } from './use-typed-money';
 interface ValueInReaisProps {
   /** Gives an old rate's date here too, for a form whose rate field may be under the keyboard. */
   dated?: boolean;
+  /** For a form that saves something other than amount × rate. */
+  convert?: (money: Pick<ExpenseBody, 'amount' | 'currency' | 'rateToBRL'>) => Decimal;
 }
 
 /** What the form's `money` comes to, as it is typed. */
-export function ValueInReais({ dated }: ValueInReaisProps): ReactNode {
+export function ValueInReais({
+  dated,
+  convert = money => toBRL(money.amount, money.rateToBRL),
+}: ValueInReaisProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const date = useRates()?.date;
@@ -25,7 +31,7 @@ export function ValueInReais({ dated }: ValueInReaisProps): ReactNode {
   } = useTypedMoney();
   const published =
     currency !== HOME_CURRENCY && rateToBRL !== null && rateToBRL === publishedRate(currency);
-  const value = amount && rateToBRL && format.money(toBRL(amount, rateToBRL));
+  const value = amount && rateToBRL && format.money(convert({ amount, currency, rateToBRL }));
   return (
     <Row spread wrap accessible aria-live="polite">
       <Column>

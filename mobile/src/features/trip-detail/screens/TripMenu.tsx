@@ -49,6 +49,11 @@ export function TripMenu({ content, itinerary, onClose }: TripMenuProps): ReactN
           label={t('routeOptions.title')}
           onPress={() => navigation.navigate('RouteOptions', { tripId })}
         />
+        <MenuItem
+          icon="scale-balance"
+          label={t('split.title')}
+          onPress={() => navigation.navigate('Balances', { tripId })}
+        />
         {itinerary.stops.length > 0 && (
           <MenuItem
             icon="export-variant"

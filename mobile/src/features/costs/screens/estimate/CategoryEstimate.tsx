@@ -35,7 +35,7 @@ export function CategoryEstimate({ category, ...view }: CategoryEstimateProps): 
       <ScrollContent>
         {category === 'food' && (
           <>
-            <CountStepper trip={trip} field="travellers" />
+            <CountStepper content={view.content} field="travellers" />
             <SumRow
               label={t('figures.allowance.title')}
               notes={[
@@ -53,7 +53,7 @@ export function CategoryEstimate({ category, ...view }: CategoryEstimateProps): 
         )}
         {category === 'tolls' && (
           <>
-            <CountStepper trip={trip} field="vehicles" />
+            <CountStepper content={view.content} field="vehicles" />
             <EstimateNotice estimate={estimate} />
             <FigureLines {...lines} figure="toll" />
             {forecast.tolls.length === 0 && !forecast.missing.includes('route') && (

@@ -1,8 +1,9 @@
-import { tripBodySchema, type Trip } from '@sulear/core/records';
+import { tripBodySchema, type TripContent } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { attempt } from '../../../../components/ui/feedback';
 import { Stepper } from '../../../../components/ui/Stepper';
+import { useParty } from '../../../split';
 import { updateTrip } from '../../../trips';
 
 const COUNTS = {
@@ -12,13 +13,16 @@ const COUNTS = {
 } as const;
 
 interface CountStepperProps {
-  trip: Trip;
+  content: TripContent;
   field: keyof typeof COUNTS;
 }
 
 /** Each step is saved at once, so that the figures under it follow. */
-export function CountStepper({ trip, field }: CountStepperProps): ReactNode {
+export function CountStepper({ content, field }: CountStepperProps): ReactNode {
   const { t } = useTranslation();
+  const { trip } = content;
+  const { present } = useParty(content);
+  const named = field === 'travellers' ? present.length : 0;
   const { label, step, unit } = COUNTS[field];
   const { minValue, maxValue } = tripBodySchema.shape[field].unwrap();
   return (
@@ -26,7 +30,7 @@ export function CountStepper({ trip, field }: CountStepperProps): ReactNode {
       label={t(label)}
       value={Math.round(trip[field] / step)}
       text={trip[field] + unit}
-      min={minValue! / step}
+      min={Math.max(named, minValue! / step)}
       max={maxValue! / step}
       onChange={steps => attempt(updateTrip(trip.id, { [field]: steps * step }))}
     />

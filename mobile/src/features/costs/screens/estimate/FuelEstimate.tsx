@@ -36,8 +36,8 @@ export function FuelEstimate(view: TripView): ReactNode {
       <ScrollContent>
         <FuelKindChips trip={trip} />
         <FuelQuestions {...view} needs={estimate.fuelNeeds} />
-        <CountStepper trip={trip} field="vehicles" />
-        <CountStepper trip={trip} field="fuelMarginPercent" />
+        <CountStepper content={view.content} field="vehicles" />
+        <CountStepper content={view.content} field="fuelMarginPercent" />
         {hasOffers && <ReferencesButton tripId={trip.id} />}
         <FillUpsCard {...view} />
         <EstimateNotice estimate={estimate} />

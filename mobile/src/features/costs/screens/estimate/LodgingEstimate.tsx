@@ -42,7 +42,7 @@ export function LodgingEstimate(view: TripView): ReactNode {
   return (
     <Screen title={t('nightPrices.title')} leave="back">
       <ScrollContent>
-        <CountStepper trip={trip} field="travellers" />
+        <CountStepper content={view.content} field="travellers" />
         <FieldFrame label={t('nightPrices.style')}>
           <Chips
             label={t('nightPrices.style')}

@@ -1,0 +1,12 @@
+export { storeSplit } from './actions';
+export { nameOf, partyIn, useParty } from './party';
+export { BalancesCard } from './screens/BalancesCard';
+export { BalancesScreen } from './screens/BalancesScreen';
+export { NewcomerQuestion } from './screens/NewcomerQuestion';
+export { NewTravellerForm } from './screens/NewTravellerForm';
+export { RepaymentForm } from './screens/RepaymentForm';
+export { SplitFields } from './screens/SplitFields';
+export { SplitLine } from './screens/SplitLine';
+export { TravellerForm } from './screens/TravellerForm';
+export { UnsplitForm } from './screens/UnsplitForm';
+export { splitSchema } from './split-schema';
