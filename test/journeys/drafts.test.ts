@@ -45,6 +45,24 @@ test('acceptance check 10: AI draft', async () => {
   await expect.poll(syncedTrip).toMatchObject({ source: 'ai', vehicleType: '4x4' });
 });
 
+test('the description fills in only the fields that the traveller has not set', async () => {
+  const phone = await product.signedInPhone();
+  const describeTrip = text => phone.field('Describe your dream trip').fill(text);
+  const days = () => phone.field('Days').inputValue();
+  await phone.tap('Plan');
+  await describeTrip('15 dias de moto');
+  await expect.poll(days).toBe('15');
+  await describeTrip('Um dia quero conhecer Ushuaia');
+  await expect.poll(days).toBe('10');
+
+  await phone.field('Days').fill('25');
+  await phone.tap('Motorhome');
+  await describeTrip('2 dias em Bariloche, alugando uma moto');
+  await phone.see('You wrote 2 days');
+  expect(await days()).toBe('25');
+  expect(await phone.control('Motorhome').isChecked()).toBe(true);
+});
+
 test('the last free draft, lost on its way to the phone, comes at the next try', async () => {
   const user = await product.api.signIn();
   const wish = { prompt: 'praias do Uruguai', vehicle: 'car', days: 5, country: 'UY' };
@@ -66,6 +84,7 @@ test('with the free drafts used up, a purchase lets the same request go on', asy
   await Promise.all([1, 2, 3].map(() => user.post('/ai/draft', wish)));
   const phone = await product.signedInPhone({ email: user.email });
   await askFor(phone, wish.prompt);
+  await phone.see('You have used your 3 free drafts');
   await phone.tap('Start free trial');
   await phone.see('built-in planner');
   const removals = phone.control(/^Remove /);

@@ -61,3 +61,14 @@ test('acceptance check 11: Paywall', async () => {
   await phone.tap('My Trips');
   await expect.poll(() => phone.page.getByTestId('trip').count()).toBe(2);
 });
+
+test('the Paywall gives way to a plan that was bought on another phone', async () => {
+  const other = await product.api.signIn();
+  const phone = await product.signedInPhone({ email: other.email });
+  await phone.tap('Settings');
+  const freePlan = phone.control(/^Free plan/);
+  await freePlan.waitFor();
+  await other.post('/dev/purchase', { plan: 'annual' });
+  await freePlan.click();
+  await phone.see(/Trial until/i);
+});

@@ -24,6 +24,15 @@ const HOURS_A_DAY = new RegExp(
   `${NUMBER} (?:h|hs|hrs|horas?|hours?)(?: \\w+){0,3}? (?:(?:por|ao|al|a|per|each) (?:dia|day)|diarias|daily)\\b`,
 );
 const DURATION = new RegExp(`${NUMBER} (?:dias?|days?|(semanas?|weeks?))\\b`, 'g');
+/** "Um dia quero ir" and "500 km a day" speak of no length. */
+const ANY_DAY = /\b(?:um|un|one|a) (?:dia|day)\b(?! (?:em|en|in|trip)\b)/g;
+/** "Com 2 dias em Bariloche" is a stay, and "daqui a 2 semanas" a date. */
+const STAY_OR_DATE = new RegExp(
+  `\\b(?:com|con|with|incluindo|incluyendo|including|sendo|ficando|parando|staying|stopping) ` +
+    `(?:(?:uns|unos|about|for|pelo menos|al menos|at least) )?${NUMBER} (?:dias?|days?) (?:em|n[oa]s?|en|in|at)\\b|` +
+    `\\b(?:daqui(?: a)?|cada|every) ${DURATION.source}`,
+  'g',
+);
 
 /** "25" or "vinte e cinco"; 0 for other words. */
 export function numberOf(text: string): number {
@@ -40,6 +49,7 @@ export function dailyHoursIn(text: string): number | null {
 
 /** The length of the trip. Several lengths are those of its parts, and say nothing of the whole. */
 export function daysIn(text: string): number | null {
-  const [only, another] = text.replace(HOURS_A_DAY, '').matchAll(DURATION);
+  const rest = text.replace(HOURS_A_DAY, '').replace(STAY_OR_DATE, '').replace(ANY_DAY, '');
+  const [only, another] = rest.matchAll(DURATION);
   return only && !another ? numberOf(only[1]!) * (only[2] ? 7 : 1) : null;
 }

@@ -31,7 +31,7 @@ export const drafts = defineStrings({
         'No place or interest was recognised, so these are the country’s highlights.',
       startsElsewhere:
         'Your start country is too far for these days. It starts here instead: {{country}}.',
-      otherDaysInPrompt: 'You wrote {{days}}, but it follows the Days field.',
+      otherDaysInPrompt: 'You wrote {{days}}, but the itinerary follows the Days field.',
       spareDays: 'Time to spare: {{days}}.',
     },
     nightIn: 'night in {{town}}',

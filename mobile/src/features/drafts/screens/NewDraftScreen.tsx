@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { draftRequestSchema } from '@sulear/core/contract';
 import { foldName } from '@sulear/core/places';
 import { daysIn, vehicleIn } from '@sulear/core/prompt';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -26,6 +26,7 @@ import { useDraftQuota } from '../store';
 import { LastDraftCard } from './LastDraftCard';
 
 const schema = draftRequestSchema.extend({ days: typedNumber(draftRequestSchema.shape.days) });
+const BLANK = { prompt: '', vehicle: 'car', days: '10', country: 'BR' } as const;
 
 /** Of the screen's height. On the smallest phones it leaves the button in sight. */
 const PROMPT_SHARE = 0.125;
@@ -36,25 +37,38 @@ export function NewDraftScreen(): ReactNode {
   const navigation = useNavigation();
   const { height } = useWindowDimensions();
   const quota = useDraftQuota().data;
-  const form = useSchemaForm(schema, { prompt: '', vehicle: 'car', days: '10', country: 'BR' });
+  const form = useSchemaForm(schema, BLANK);
   const showDraft = (): void =>
     navigation.navigate('Tabs', { screen: 'PlanTab', params: { screen: 'Draft' } });
 
-  // "15 dias de moto" fills in the days and the vehicle, so that no draft is spent on the wrong ones.
-  const written = foldName(useWatch({ control: form.control, name: 'prompt' }));
+  // "15 dias de moto" fills in the days and the vehicle, unless the traveller has set them.
+  const [prompt, days] = useWatch({ control: form.control, name: ['prompt', 'days'] });
+  const written = foldName(prompt);
   const daysWritten = daysIn(written);
   const vehicleWritten = vehicleIn(written);
-  const { setValue } = form;
+  const { setValue, subscribe } = form;
+  const [byHand, setByHand] = useState({ days: false, vehicle: false });
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name, type }) => {
+          if (type === 'change' && (name === 'days' || name === 'vehicle')) {
+            setByHand(before => ({ ...before, [name]: true }));
+          }
+        },
+      }),
+    [subscribe],
+  );
   useEffect(() => {
-    if (daysWritten) {
-      setValue('days', String(daysWritten));
+    if (!byHand.days) {
+      setValue('days', String(daysWritten || BLANK.days));
     }
-  }, [daysWritten, setValue]);
-  useEffect(() => {
-    if (vehicleWritten) {
-      setValue('vehicle', vehicleWritten);
+    if (!byHand.vehicle) {
+      setValue('vehicle', vehicleWritten ?? BLANK.vehicle);
     }
-  }, [vehicleWritten, setValue]);
+  }, [byHand, daysWritten, vehicleWritten, setValue]);
+  const disagrees = byHand.days && daysWritten !== null && daysWritten !== Number(days);
 
   const { submit, failure } = useSubmit(form, async wish => {
     const hasDraft = await askForDraft({ ...wish, language });
@@ -84,6 +98,13 @@ export function NewDraftScreen(): ReactNode {
               <CountryField name="country" label={t('drafts.country')} />
             </Column>
           </Row>
+          {disagrees && (
+            <Notice
+              message={t('drafts.notes.otherDaysInPrompt', {
+                days: t('common.days', { count: daysWritten }),
+              })}
+            />
+          )}
           {failure && <Notice tone="danger" message={failure} />}
           <Button
             icon="creation"
