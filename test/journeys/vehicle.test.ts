@@ -38,8 +38,17 @@ test('papers are offered for a country that is only driven through, and added on
   await phone.seeNo('Suggested set');
   expect(await phone.text('Vehicle registration').count()).toBe(1);
 
+  await phone.tap(/^Delete .*SOAPEX/);
+  await phone.seeNo('SOAPEX');
+  await phone.tap(/^Edit .*licence/i);
+  await phone.field('Item').fill('Both our licences');
+  await phone.tap('Save');
+  await phone.control('Both our licences').waitFor();
+  expect(await phone.text('Papers: Chile').count()).toBe(0);
+
   await phone.tap('Settings');
   await phone.tap('Português');
   await phone.tap('Viagens');
   await phone.see('Documento do veículo');
+  await phone.see('Both our licences');
 });

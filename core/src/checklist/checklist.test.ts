@@ -40,9 +40,10 @@ test('each border asks for its own papers, and home for none', () => {
 });
 
 test('a paper that ends on leaving is pending again at each later entry, and no other is', () => {
+  const trip = { vehicleType: 'car', unwantedSuggestions: {} };
   const ticked = [];
   const pendingAt = entry =>
-    keys(entryPapers('CL', 'car', ticked, entry).filter(({ item }) => !item?.done));
+    keys(entryPapers('CL', { trip, checklist: ticked }, entry).filter(({ item }) => !item?.done));
   for (const entry of [1, 2]) {
     const added = borderSuggestions('CL', 'car', ticked, entry);
     ticked.push(...added.map(each => ({ suggestion: suggestionId(each), done: true })));

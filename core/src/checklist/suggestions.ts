@@ -1,4 +1,4 @@
-import type { ChecklistItem, VehicleType } from '../records/index.ts';
+import type { ChecklistItem, Trip, VehicleType } from '../records/index.ts';
 
 /** Stored as these keys and worded by the app. Any other section is the traveller's own text. */
 export const CHECKLIST_SECTIONS = ['papers', 'mechanics', 'gear', 'living'] as const;
@@ -144,7 +144,20 @@ export interface EntryPaper {
   everyEntry: boolean;
 }
 
-type Listed = readonly Pick<ChecklistItem, 'suggestion'>[];
+export type Listed = readonly Pick<ChecklistItem, 'suggestion'>[];
+
+interface Prepared {
+  trip: Pick<Trip, 'vehicleType' | 'unwantedSuggestions'>;
+  checklist: readonly ChecklistItem[];
+}
+
+/** What is on a trip's checklist, and the suggestions that were deleted from it. */
+export function everListed({ trip, checklist }: Prepared): Listed {
+  return [
+    ...checklist,
+    ...Object.keys(trip.unwantedSuggestions).map(suggestion => ({ suggestion })),
+  ];
+}
 
 /** What a checklist item stores of the suggestion that it came from. */
 export function suggestionId({ key, entry }: Suggestion): string {
@@ -182,19 +195,19 @@ export function borderSuggestions(
 /** What entering a country takes: its own demands, those of any border, and the traveller's papers. */
 export function entryPapers(
   country: string,
-  vehicle: VehicleType,
-  checklist: readonly ChecklistItem[],
+  { trip, checklist }: Prepared,
   entry: number,
 ): EntryPaper[] {
   const isCommon = ({ key }: Suggestion): number => Number(ANY_BORDER.includes(key));
-  const asked = borderSuggestions(country, vehicle, [], entry)
+  const asked = borderSuggestions(country, trip.vehicleType, [], entry)
     .sort((a, b) => isCommon(a) - isCommon(b))
     .map(suggestion => ({
       key: suggestion.key,
       suggestion,
       item: checklist.find(item => item.suggestion === suggestionId(suggestion)) ?? null,
       everyEntry: ON_EVERY_ENTRY.includes(suggestion.key),
-    }));
+    }))
+    .filter(({ item, suggestion }) => item || !trip.unwantedSuggestions[suggestionId(suggestion)]);
   const typed = checklist
     .filter(item => item.section === 'papers' && !item.suggestion)
     .map(item => ({ key: item.id, suggestion: null, item, everyEntry: false }));

@@ -10,6 +10,8 @@ export const checklistItemBodySchema = z.object({
   order: z.int().default(0),
   /** The suggestion it came from, so that no set adds it twice, in either language. */
   suggestion: text(1, 60).nullable().default(null),
+  /** The traveller has reworded it, so a suggested item no longer follows the app's language. */
+  renamed: z.boolean().default(false),
 });
 
 export type ChecklistItemBody = z.infer<typeof checklistItemBodySchema>;

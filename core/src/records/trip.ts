@@ -90,6 +90,8 @@ export const tripBodySchema = z.object({
   trackKm: z.number().nonnegative().nullable().default(null),
   /** For a night on the road where the traveller stayed on: by its date, the day of leaving. */
   roadStays: z.record(calendarDaySchema, calendarDaySchema).default({}),
+  /** The suggested items that were deleted from the checklist, which no set or border offers again. */
+  unwantedSuggestions: z.record(text(1, 60), z.boolean()).default({}),
 });
 
 export type TripBody = z.infer<typeof tripBodySchema>;

@@ -28,7 +28,13 @@ import { completePlaces } from '../places/job';
 import { addStop, changeTrip, reachStop, removeStop, updateStop } from '../stops/actions';
 import { leavePaywall } from '../subscription/actions';
 import { createTrip, deleteTrip, restoreTrip, updateTrip } from '../trips/actions';
-import { addSuggestions, tickChecklistItem, tickPaper } from '../vehicle/actions';
+import {
+  addSuggestions,
+  deleteChecklistItem,
+  tickChecklistItem,
+  tickPaper,
+  updateChecklistItem,
+} from '../vehicle/actions';
 
 vi.mock('../../data/workspace');
 vi.mock('../legs/job');
@@ -147,12 +153,42 @@ describe.each([
   });
 
   test('a paper ticked at the border on A is ticked in the set that B adds later', async () => {
-    const papers = entryPapers('CL', 'car', [], 1);
+    const papers = entryPapers('CL', a.book.library[tripId], 1);
     await on(a, () => tickPaper(tripId, papers[0], papers, true));
     await on(b, () => addSuggestions(tripId, listed => borderSuggestions('CL', 'car', listed)));
     const { checklist } = await synced();
     expect(checklist).toHaveLength(10);
     expect(checklist.filter(item => item.done)).toMatchObject([{ suggestion: 'soapex' }]);
+  });
+
+  describe("with Chile's papers on A's checklist", () => {
+    const addPapers = () =>
+      addSuggestions(tripId, listed => borderSuggestions('CL', 'car', listed));
+    const paper = (content, key) => entryPapers('CL', content, 1).find(each => each.key === key);
+    const remove = key => content => deleteChecklistItem(paper(content, key).item);
+    beforeEach(async () => void (await on(a, addPapers)));
+
+    test('one deleted on each phone stays gone from the set and from the border', async () => {
+      await on(a, remove('vest'));
+      await on(b, addPapers);
+      await on(b, remove('ownerConsent'));
+      const content = await synced();
+      expect(content.checklist).toHaveLength(8);
+      expect(entryPapers('CL', content, 1)).toHaveLength(8);
+      expect(await on(a, addPapers)).toEqual([]);
+      await on(b, undo);
+      expect(paper(await synced(), 'ownerConsent').item).not.toBeNull();
+    });
+
+    test('a name typed on A outlasts the same paper added and ticked later on B', async () => {
+      const title = 'SOAPEX, policy 4821';
+      await on(a, content => updateChecklistItem(paper(content, 'soapex').item.id, { title }));
+      await on(b, addPapers);
+      await on(b, content => tickChecklistItem(paper(content, 'soapex').item.id, true));
+      const content = await synced();
+      expect(content.checklist).toHaveLength(10);
+      expect(paper(content, 'soapex').item).toMatchObject({ title, renamed: true, done: true });
+    });
   });
 
   test('the truly later of two edits of one field wins, whichever syncs last', async () => {

@@ -1,18 +1,25 @@
-import { suggestionId, type EntryPaper, type Suggestion } from '@sulear/core/checklist';
+import {
+  everListed,
+  suggestionId,
+  type EntryPaper,
+  type Listed,
+  type Suggestion,
+} from '@sulear/core/checklist';
 import { ORDER_GAP, type BodyInputOf, type ChecklistItem } from '@sulear/core/records';
-import { editRecords } from '../../data/library';
+import { contentOf, editRecords } from '../../data/library';
 import { i18n } from '../../i18n';
+import { offerUndo } from '../trips';
 
 type NewItem = Pick<BodyInputOf<'checklistItem'>, 'section' | 'title' | 'suggestion'>;
 
 function append(
   tripId: string,
-  itemsAfter: (listed: ChecklistItem[]) => NewItem[],
+  itemsAfter: (listed: Listed) => NewItem[],
 ): Promise<ChecklistItem[]> {
   return editRecords((edit, library) => {
-    const listed = library[tripId]?.checklist ?? [];
-    const last = listed.at(-1)?.order ?? 0;
-    return itemsAfter(listed).map((item, index) => {
+    const content = contentOf(library, tripId);
+    const last = content.checklist.at(-1)?.order ?? 0;
+    return itemsAfter(everListed(content)).map((item, index) => {
       const body = { ...item, tripId, order: last + (index + 1) * ORDER_GAP };
       return item.suggestion
         ? edit.addOnce('checklistItem', body)
@@ -28,7 +35,7 @@ export function addChecklistItem(tripId: string, item: NewItem): Promise<unknown
 /** `suggest` sees the list as it is when written, so a double tap adds nothing twice. */
 export function addSuggestions(
   tripId: string,
-  suggest: (listed: ChecklistItem[]) => Suggestion[],
+  suggest: (listed: Listed) => Suggestion[],
 ): Promise<ChecklistItem[]> {
   return append(tripId, listed =>
     suggest(listed).map(suggestion => {
@@ -38,6 +45,31 @@ export function addSuggestions(
       return { section, suggestion: suggestionId(suggestion), title };
     }),
   );
+}
+
+export function updateChecklistItem(
+  id: string,
+  { title, section }: Partial<Pick<NewItem, 'title' | 'section'>>,
+): Promise<ChecklistItem> {
+  return editRecords(edit =>
+    edit.update('checklistItem', id, { section, ...(title && { title, renamed: true }) }),
+  );
+}
+
+/** Undo leaves the suggestion marked as unwanted, which counts only while it is off the list. */
+export async function deleteChecklistItem({
+  id,
+  tripId,
+  suggestion,
+}: ChecklistItem): Promise<void> {
+  await editRecords((edit, library) => {
+    edit.remove(id);
+    if (suggestion) {
+      const before = contentOf(library, tripId).trip.unwantedSuggestions;
+      edit.update('trip', tripId, { unwantedSuggestions: { ...before, [suggestion]: true } });
+    }
+  });
+  offerUndo(i18n.t('vehicle.deleted'), edit => edit.restore(id));
 }
 
 export function tickChecklistItem(id: string, done: boolean): Promise<ChecklistItem> {

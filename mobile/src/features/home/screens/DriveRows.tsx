@@ -25,14 +25,14 @@ export function DriveRows({ day, ...view }: DriveRowsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
-  const { trip, checklist } = view.content;
+  const { trip } = view.content;
   const fillUps = (useFillUps(view).get(day) ?? []).filter(({ leg }) => !leg.to.behind);
 
   function renderCrossing(crossing: Crossing): ReactNode {
     const entered = sidesOf(view.itinerary, crossing)?.entered;
     const country = entered?.countryCode;
     const papers = country
-      ? entryPapers(country, trip.vehicleType, checklist, entryNumber(view.itinerary, entered))
+      ? entryPapers(country, view.content, entryNumber(view.itinerary, entered))
       : [];
     const count = papers.filter(({ item }) => !item?.done).length;
     return (

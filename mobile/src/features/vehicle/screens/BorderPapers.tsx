@@ -32,7 +32,7 @@ export function BorderPapers({
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const papers = entryPapers(country, trip.vehicleType, checklist, entry);
+  const papers = entryPapers(country, { trip, checklist }, entry);
   const [showsAll, setShowsAll] = useState(false);
   // What is pending comes first, as it was on opening, so that no row moves under the finger.
   const [ranks] = useState(
@@ -71,7 +71,9 @@ export function BorderPapers({
             <CheckRow
               key={paper.key}
               label={
-                paper.suggestion ? t(`suggestedItems.${paper.suggestion.key}`) : paper.item!.title
+                paper.suggestion && !paper.item?.renamed
+                  ? t(`suggestedItems.${paper.suggestion.key}`)
+                  : paper.item!.title
               }
               detail={paper.everyEntry ? t('vehicle.everyEntry') : undefined}
               checked={paper.item?.done ?? false}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ChecklistItem } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +9,7 @@ import { attempt } from '../../../components/ui/feedback';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { colors, space } from '../../../theme';
-import { deleteWithUndo } from '../../trips';
-import { tickChecklistItem } from '../actions';
+import { deleteChecklistItem, tickChecklistItem } from '../actions';
 import { itemTitle } from './checklist-words';
 
 interface ChecklistRowProps {
@@ -18,9 +18,10 @@ interface ChecklistRowProps {
 
 export function ChecklistRow({ item }: ChecklistRowProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const title = itemTitle(item);
   return (
-    <Row gap="xs" style={styles.row}>
+    <Row style={styles.row}>
       <Column grow>
         <CheckRow
           label={title}
@@ -29,15 +30,21 @@ export function ChecklistRow({ item }: ChecklistRowProps): ReactNode {
         />
       </Column>
       <IconButton
+        icon="pencil-outline"
+        color="muted"
+        label={t('vehicle.editNamed', { title })}
+        onPress={() => navigation.navigate('ChecklistItem', { tripId: item.tripId, item })}
+      />
+      <IconButton
         icon="trash-can-outline"
         color="muted"
         label={t('vehicle.deleteItem', { title })}
-        onPress={() => attempt(deleteWithUndo(item.id, t('vehicle.deleted')))}
+        onPress={() => attempt(deleteChecklistItem(item))}
       />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.xs, borderBottomWidth: 1, borderColor: colors.hairline },
+  row: { gap: 0, paddingVertical: space.xs, borderBottomWidth: 1, borderColor: colors.hairline },
 });

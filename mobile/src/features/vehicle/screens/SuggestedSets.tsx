@@ -1,5 +1,9 @@
-import { borderSuggestions, vehicleSuggestions } from '@sulear/core/checklist';
-import type { ChecklistItem } from '@sulear/core/records';
+import {
+  borderSuggestions,
+  everListed,
+  vehicleSuggestions,
+  type Listed,
+} from '@sulear/core/checklist';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,33 +21,33 @@ import type { TripView } from '../../trips';
 import { addSuggestions } from '../actions';
 
 /** The vehicle's set, and the papers of each country on the route, while they have more to add. */
-export function SuggestedSets({ content: { trip, checklist }, itinerary }: TripView): ReactNode {
+export function SuggestedSets({ content, itinerary }: TripView): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { vehicleType } = trip;
+  const { id, vehicleType } = content.trip;
   const sets = [
     {
       title: t('vehicle.setFor', { vehicle: t(`common.vehicles.${vehicleType}`) }),
       picture: <Icon name={VEHICLE_ICONS[vehicleType]} />,
-      suggest: (listed: ChecklistItem[]) => vehicleSuggestions(vehicleType, listed),
+      suggest: (listed: Listed) => vehicleSuggestions(vehicleType, listed),
     },
     ...itinerary.countries
       .flatMap(({ countryCode }) => countryCode ?? [])
       .map(country => ({
         title: t('vehicle.papersFor', { country: format.country(country) }),
         picture: <Flag country={country} />,
-        suggest: (listed: ChecklistItem[]) => borderSuggestions(country, vehicleType, listed),
+        suggest: (listed: Listed) => borderSuggestions(country, vehicleType, listed),
       })),
   ];
 
   return sets.map(({ title, picture, suggest }) => {
-    const count = suggest(checklist).length;
+    const count = suggest(everListed(content)).length;
     const tell = (): void => showToast({ message: t('vehicle.added', { count }) });
     return (
       count > 0 && (
         <Card
           key={title}
-          onPress={() => attempt(addSuggestions(trip.id, suggest).then(tell))}
+          onPress={() => attempt(addSuggestions(id, suggest).then(tell))}
           style={styles.set}>
           <Row gap="m">
             {picture}

@@ -8,9 +8,9 @@ export function sectionName(section: string): string {
   return standard ? i18n.t(`vehicle.sections.${standard}`) : section;
 }
 
-/** A suggested item follows the app's language, unless a newer version suggested it. */
-export function itemTitle({ suggestion, title }: ChecklistItem): string {
-  return suggestion && Object.hasOwn(suggestedItems.en, suggestion)
+/** A suggested item follows the app's language, unless it was renamed or a newer version suggested it. */
+export function itemTitle({ suggestion, title, renamed }: ChecklistItem): string {
+  return suggestion && !renamed && Object.hasOwn(suggestedItems.en, suggestion)
     ? i18n.t(`suggestedItems.${suggestion as SuggestionKey}`)
     : title;
 }
