@@ -45,11 +45,16 @@ test('every answer fits its shared schema', async () => {
     post('/posts', { kind: 'tip', title: 'Wind', body: 'Strong' }),
   );
   const wish = { prompt: '10 days in Patagonia', vehicle: '4x4', days: 10, country: 'AR' };
-  await fitting(contract.replySchema, post(`/posts/${tip.id}/replies`, { body: 'Thanks' }));
+  const reply = await fitting(
+    contract.replySchema,
+    post(`/posts/${tip.id}/replies`, { body: 'Thanks' }),
+  );
   await fitting(contract.repliesPageSchema, get(`/posts/${tip.id}/replies`));
   await fitting(contract.postSchema, get(`/posts/${tip.id}`));
   await fitting(contract.feedPageSchema, get('/posts', { kind: 'tip' }));
   await fitting(contract.ownWritingPageSchema, get('/posts/mine'));
+  await fitting(contract.ownWritingSchema, get('/posts/mine/hidden'));
+  expect((await post(`/posts/${tip.id}/replies/${reply.id}/report`)).status).toBe(204);
   await fitting(contract.invitationSchema.array(), get('/invitations'));
   await fitting(
     contract.sentInvitationSchema,

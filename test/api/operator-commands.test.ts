@@ -49,10 +49,31 @@ it('lists, restores and removes a reported post', async () => {
   expect(await api.sql('SELECT FROM posts')).toEqual([]);
 });
 
+it('lists, restores and removes a reported reply, and leaves its post', async () => {
+  const [author, ...readers] = await Promise.all(Array.from({ length: 4 }, () => api.signIn()));
+  const { body: post } = await author.post('/posts', {
+    kind: 'help',
+    title: 'Pneu',
+    body: 'Furou',
+  });
+  const replies = `/posts/${post.id}/replies`;
+  const { body: reply } = await author.post(replies, { body: '11 91234-5678' });
+  const report = (by: TestUser) => by.post(`${replies}/${reply.id}/report`);
+  await report(readers[0]);
+  expect((await sulear('reports list --all')).output).toContain(reply.id);
+  await Promise.all(readers.map(report));
+  expect((await sulear('reports list')).output).toContain('    11 91234-5678');
+
+  await sulear(`reports restore ${reply.id}`);
+  expect((await author.get(replies)).body.replies).toEqual([reply]);
+  await sulear(`reports remove ${reply.id}`);
+  expect((await author.get(replies)).body.replies).toEqual([]);
+});
+
 it.each([
   ['plan grant nobody@example.com monthly', 'No account has the address'],
   ['plan grant a@example.com weekly', 'monthly, annual'],
-  [`reports restore ${randomUUID()}`, 'No post has that id'],
+  [`reports restore ${randomUUID()}`, 'No post or reply has that id'],
   ['finish-restore lost.jsonl', 'add --deletions-lost'],
   [`finish-restore ${import.meta.filename}`, 'Line 1 of'],
 ])('explains a failure: %#', async (command, message) => {

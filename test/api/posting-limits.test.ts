@@ -44,6 +44,17 @@ describe('the posting limit', () => {
     expect((await sendAt(refused)).status).toBeLessThan(300);
   });
 
+  it('counts reports of replies with those of posts', async () => {
+    const [author, reader] = [await api.signIn(), await api.signIn()];
+    const post = `/posts/${(await seedPosts(author, 1))[0]}`;
+    const statuses = [(await reader.post(`${post}/report`)).status];
+    for (const body of ['Um', 'Dois', 'Três']) {
+      const { id } = (await author.post(`${post}/replies`, { body })).body;
+      statuses.push((await reader.post(`${post}/replies/${id}/report`)).status);
+    }
+    expect(statuses).toEqual([204, 204, 204, 429]);
+  });
+
   it('lets someone who has used up their replies still ask for help', async () => {
     const user = await api.signIn();
     const [post] = await seedPosts(user, 1);

@@ -155,12 +155,53 @@ describe('reports', () => {
     expect(await readFeed()).toEqual([]);
   });
 
-  it('close a hidden post to replies and changes, though its author can delete it', async () => {
+  it('close a hidden post to replies and changes, though its author is told and can delete it', async () => {
     const { id } = await publish();
     await report(id, readers);
     expect((await readers[0].get(`/posts/${id}/replies`)).status).toBe(404);
     expect((await readers[0].post(`/posts/${id}/replies`, { body: 'Oi' })).status).toBe(404);
     expect(await publish({ id, body: 'Harmless' })).toMatchObject(TIP);
+    expect((await author.get('/posts/mine/hidden')).body.posts).toMatchObject([{ id }]);
     expect((await author.delete(`/posts/${id}`)).status).toBe(204);
+  });
+});
+
+describe('a reply', () => {
+  let post, reply, path;
+  const PHONE = 'Liga: 11 91234-5678';
+  const shown = async () => (await readers[0].get(`/posts/${post.id}/replies`)).body.replies;
+  beforeEach(async () => {
+    post = await publish({}, readers[0]);
+    reply = (await author.post(`/posts/${post.id}/replies`, { body: PHONE })).body;
+    path = `/posts/${post.id}/replies/${reply.id}`;
+  });
+
+  it('is deleted by its author alone', async () => {
+    expect((await readers[0].delete(path)).status).toBe(403);
+    expect((await author.delete(path)).status).toBe(204);
+    expect((await author.delete(path)).status).toBe(404);
+    expect(await shown()).toEqual([]);
+    expect(await readFeed()).toMatchObject([{ replyCount: 0 }]);
+  });
+
+  it('is hidden by three readers, but stays for its author to export and delete', async () => {
+    expect((await author.post(`${path}/report`)).status).toBe(403);
+    await Promise.all([0, 0, 1].map(at => readers[at].post(`${path}/report`)));
+    expect(await shown()).toEqual([reply]);
+    await readers[2].post(`${path}/report`);
+    await author.post(`/posts/${post.id}/replies`, { id: reply.id, body: 'Harmless' });
+    expect(await shown()).toEqual([]);
+    expect(await readFeed()).toMatchObject([{ id: post.id, replyCount: 0 }]);
+    expect((await readers[0].get('/posts/mine/hidden')).body).toEqual({ posts: [], replies: [] });
+    for (const list of ['/posts/mine', '/posts/mine/hidden']) {
+      expect((await author.get(list)).body.replies).toEqual([reply]);
+    }
+    expect((await author.delete(path)).status).toBe(204);
+  });
+
+  it('never shares an id with a post, which an operator might remove in its place', async () => {
+    await author.post(`/posts/${post.id}/replies`, { id: post.id, body: 'Oi' });
+    await publish({ id: reply.id });
+    expect(await readFeed()).toMatchObject([{ id: post.id, replyCount: 1 }]);
   });
 });

@@ -96,6 +96,8 @@ it('holds nothing of a deleted account in any table', async () => {
   await user.post('/posts', { kind: 'tip', title: 'my title', body: 'my tip' });
   await user.post(`/posts/${post.id}/replies`, { body: 'my reply' });
   await user.post(`/posts/${post.id}/report`);
+  const { body: reply } = await other.post(`/posts/${post.id}/replies`, { body: 'Resolvi' });
+  await user.post(`/posts/${post.id}/replies/${reply.id}/report`);
   await user.post('/ai/draft', {
     prompt: 'Mendoza and Santiago',
     vehicle: 'car',

@@ -29,11 +29,14 @@ it('ends every session and repeats later deletions, though the database was lost
   await sync(deleted, [inherited]);
   await share(deleted, inherited.id, returned);
   const withdrawn = await invite(owner, shared.id, signedOut.email);
-  const [post] = await Promise.all(
+  const [post, , kept] = await Promise.all(
     [owner, deleted, returned].map(user =>
       user.post('/posts', { kind: 'tip', title: user.email, body: 'Wind' }),
     ),
   );
+  const replies = `/posts/${kept.body.id}/replies`;
+  const reply = await owner.post(replies, { body: '11 91234-5678' });
+  await returned.post(`/posts/${post.body.id}/replies`, { body: 'Goes with its post' });
   const usedCode = { email: owner.email, code: await api.requestCode(owner.email) };
   const backup = pgDump(api.databaseUrl);
 
@@ -41,6 +44,7 @@ it('ends every session and repeats later deletions, though the database was lost
   await signedOut.delete('/auth/session');
   await deleted.delete('/account');
   await owner.delete(`/posts/${post.body.id}`);
+  await owner.delete(`${replies}/${reply.body.id}`);
   await sync(owner, [newer]);
   await share(owner, newer.id, removed);
   await eraseTrip(owner, erased.id);
@@ -67,6 +71,7 @@ it('ends every session and repeats later deletions, though the database was lost
   expect((await restored.post('/auth/session', usedCode)).body.code).toBe('wrong_code');
   expect((await restored.signIn(deleted.email)).user.id).not.toBe(deleted.user.id);
   expect(await restored.sql('SELECT title FROM posts')).toEqual([{ title: returned.email }]);
+  expect(await restored.sql('SELECT FROM replies')).toEqual([]);
 
   async function tripsOf({ email }, resent = []) {
     const records = await syncAll(await restored.signIn(email), resent);

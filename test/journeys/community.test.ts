@@ -61,6 +61,53 @@ test('acceptance check 12: Community', async () => {
   expect(await reader.field('Country').inputValue()).toBe('');
 });
 
+test('what is mended after a lost answer is there once, and its author can delete it', async () => {
+  const phone = await product.signedInPhone();
+  const readers = await Promise.all([1, 2, 3].map(() => product.api.signIn()));
+  async function sendTwice(path, button, field, text) {
+    const loseAnswer = route =>
+      route.request().method() === 'POST'
+        ? route.fetch().then(() => route.abort())
+        : route.fallback();
+    await phone.page.route(path, loseAnswer);
+    await phone.field(field).fill(`${text}x`);
+    await phone.tap(button);
+    await phone.see('No connection');
+    await phone.page.unroute(path);
+    await phone.field(field).fill(text);
+    await phone.tap(button);
+    await phone.field(field).waitFor({ state: 'detached' });
+  }
+  await phone.tap('Community');
+  await phone.tap('New Post');
+  await phone.field('Body').fill('Who can tow me?');
+  await sendTwice('**/posts', 'Post', 'Title', 'Stuck in Susques');
+  const { posts } = (await readers[0].get('/posts')).body;
+  expect(posts).toMatchObject([{ title: 'Stuck in Susques' }]);
+
+  const path = `/posts/${posts[0].id}`;
+  await readers[0].post(`${path}/replies`, { body: 'Cheap watches!' });
+  await phone.tap(/Stuck in Susques/);
+  await phone.tap('Reply');
+  await sendTwice('**/replies', 'Send', 'Your reply', 'Call 11 91234-5678');
+  await phone.see('2 replies');
+  await phone.tap('Report reply');
+  await phone.tap('Report');
+  await expect.poll(() => product.api.sql('SELECT FROM reports')).toHaveLength(1);
+  await phone.tap('Delete reply');
+  await phone.tap('Delete');
+  await phone.seeNo('91234-5678');
+
+  await Promise.all(readers.map(reader => reader.post(`${path}/report`)));
+  await phone.tap('Back');
+  await phone.see('Your post was reported');
+  expect(await phone.accessibilityFaults()).toEqual([]);
+  await phone.tap('Delete post');
+  await phone.tap('Delete');
+  await phone.seeNo('Stuck in Susques');
+  expect(await product.api.sql('SELECT FROM posts')).toEqual([]);
+});
+
 test('the feed pages back to its oldest post', async () => {
   const user = await product.api.signIn();
   for (let day = 1; day <= 25; day++) {

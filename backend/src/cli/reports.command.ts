@@ -1,5 +1,8 @@
 import { Command, InvalidArgumentError } from 'commander';
-import type { Post } from '@sulear/core/contract';
+import type { Post, Reply } from '@sulear/core/contract';
+import type { PostsRepository } from '../posts/posts.repository.ts';
+import type { RepliesRepository } from '../posts/replies.repository.ts';
+import type { ReportsRepository } from '../posts/reports.repository.ts';
 import { withDatabase } from './with-database.ts';
 
 function readId(text: string): string {
@@ -9,54 +12,76 @@ function readId(text: string): string {
   return text;
 }
 
-function describe(post: Post): string {
-  const heading = [post.id, post.createdAt, post.kind, post.countryCode].filter(Boolean).join('  ');
-  // Indented and without control characters, a post can neither pass for another nor steer
+function describe(item: Post | Reply): string {
+  const facts = 'title' in item ? [item.kind, item.countryCode] : ['reply'];
+  const heading = [item.id, item.createdAt, ...facts].filter(Boolean).join('  ');
+  // Indented and without control characters, a text can neither pass for another nor steer
   // the terminal.
-  const text = [`By ${post.authorName}`, post.title, post.body]
+  const text = [`By ${item.authorName}`, ...('title' in item ? [item.title] : []), item.body]
     .flatMap(part => part.split(/\r?\n/))
     .map(line => `    ${line.replace(/[\p{Control}\p{Bidi_Control}]/gu, ' ')}`);
   return [heading, ...text].join('\n');
 }
 
-function confirm(existed: boolean, outcome: string): void {
-  if (!existed) {
-    throw new Error('No post has that id.');
-  }
-  console.log(outcome);
+interface Community {
+  posts: PostsRepository;
+  replies: RepliesRepository;
+  reports: ReportsRepository;
 }
 
-export const reportsCommand = new Command('reports').description('Review reported posts');
+/** Prints what `work` gives. It gives false when it finds nothing of its id. */
+function review(work: (community: Community) => Promise<string | false>): Promise<void> {
+  return withDatabase(async database => {
+    const { PostsRepository } = await import('../posts/posts.repository.ts');
+    const { RepliesRepository } = await import('../posts/replies.repository.ts');
+    const { ReportsRepository } = await import('../posts/reports.repository.ts');
+    const outcome = await work({
+      posts: new PostsRepository(database),
+      replies: new RepliesRepository(database),
+      reports: new ReportsRepository(database),
+    });
+    if (!outcome) {
+      throw new Error('No post or reply has that id.');
+    }
+    console.log(outcome);
+  });
+}
+
+export const reportsCommand = new Command('reports').description(
+  'Review reported posts and replies',
+);
 
 reportsCommand
   .command('list')
-  .description('Show the posts that reports have hidden, oldest first')
-  .action(() =>
-    withDatabase(async database => {
-      const { PostsRepository } = await import('../posts/posts.repository.ts');
-      const posts = await new PostsRepository(database).listHidden();
-      console.log(posts.map(describe).join('\n\n') || 'No post is waiting for review.');
+  .description('Show the posts, then the replies, that reports have hidden, oldest first')
+  .option('--all', 'also those with too few reports to be hidden', false)
+  .action(({ all }: { all: boolean }) =>
+    review(async ({ posts, replies }) => {
+      const waiting = [...(await posts.listForReview(all)), ...(await replies.listForReview(all))];
+      return waiting.map(describe).join('\n\n') || 'No post or reply is waiting for review.';
     }),
   );
 
 reportsCommand
   .command('restore')
-  .description('Show a post again, and dismiss its reports')
-  .argument('<id>', "the post's id", readId)
+  .description('Show a post or reply again, and dismiss its reports')
+  .argument('<id>', 'its id', readId)
   .action((id: string) =>
-    withDatabase(async database => {
-      const { ReportsRepository } = await import('../posts/reports.repository.ts');
-      confirm(await new ReportsRepository(database).dismiss(id), 'The post is back in the feed.');
-    }),
+    review(async ({ reports }) =>
+      (await reports.dismiss('posts', id))
+        ? 'The post is back in the feed.'
+        : (await reports.dismiss('replies', id)) && 'The reply is back under its post.',
+    ),
   );
 
 reportsCommand
   .command('remove')
-  .description('Delete a post and its replies for good')
-  .argument('<id>', "the post's id", readId)
+  .description('Delete for good a reply, or a post and its replies')
+  .argument('<id>', 'its id', readId)
   .action((id: string) =>
-    withDatabase(async database => {
-      const { PostsRepository } = await import('../posts/posts.repository.ts');
-      confirm(await new PostsRepository(database).remove(id), 'The post is deleted.');
-    }),
+    review(async ({ posts, replies }) =>
+      (await posts.remove(id))
+        ? 'The post is deleted.'
+        : (await replies.remove(id)) && 'The reply is deleted.',
+    ),
   );

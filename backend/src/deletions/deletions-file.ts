@@ -4,7 +4,7 @@ import { z } from 'zod';
 const when = z.object({ at: z.iso.datetime({ offset: true }), id: z.guid() });
 
 const deletionSchema = z.discriminatedUnion('kind', [
-  when.extend({ kind: z.enum(['account', 'post']) }),
+  when.extend({ kind: z.enum(['account', 'post', 'reply']) }),
   // `id` is the account that the trip was taken from.
   when.extend({ kind: z.enum(['erased', 'removed']), tripId: z.guid() }),
 ]);

@@ -22,6 +22,7 @@ export class DeletionsRepository {
          jsonb_to_record(value) AS given (at timestamptz, kind text, id uuid, "tripId" uuid)
        WHERE CASE given.kind
          WHEN 'post' THEN EXISTS (SELECT FROM posts WHERE id = given.id)
+         WHEN 'reply' THEN EXISTS (SELECT FROM replies WHERE id = given.id)
          ELSE EXISTS (SELECT FROM users WHERE id = given.id) AND NOT EXISTS (
            SELECT FROM trip_members WHERE user_id = given.id AND trip_id = given."tripId"
              AND (gone IS NOT NULL OR joined_at > given.at))

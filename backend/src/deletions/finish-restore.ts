@@ -5,6 +5,7 @@ import { UsersRepository } from '../account/users.repository.ts';
 import type { Database } from '../database/database.ts';
 import { Sweeper } from '../database/sweeper.ts';
 import { PostsRepository } from '../posts/posts.repository.ts';
+import { RepliesRepository } from '../posts/replies.repository.ts';
 import { InvitationsRepository } from '../trips/invitations.repository.ts';
 import { MembersRepository } from '../trips/members.repository.ts';
 import { TripsRepository } from '../trips/trips.repository.ts';
@@ -20,7 +21,7 @@ export async function finishRestore(
   known: Deletion[],
 ): Promise<{ deletions: number; sessions: number }> {
   const deletions = new DeletionsRepository(database);
-  const posts = new PostsRepository(database);
+  const writing = { post: new PostsRepository(database), reply: new RepliesRepository(database) };
   const entitlements = new EntitlementsService(new EntitlementsRepository(database));
   const trips = new TripsService(
     database,
@@ -39,7 +40,7 @@ export async function finishRestore(
     if ('tripId' in deletion) {
       await trips.repeatMarker(deletion.id, deletion.tripId, deletion.kind);
     } else {
-      await (deletion.kind === 'account' ? accounts : posts).remove(deletion.id);
+      await (deletion.kind === 'account' ? accounts : writing[deletion.kind]).remove(deletion.id);
     }
   }
   // Last, so that the sessions of the accounts deleted above stay.

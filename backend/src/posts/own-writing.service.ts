@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { OwnWritingPage } from '@sulear/core/contract';
+import type { OwnWriting, OwnWritingPage } from '@sulear/core/contract';
 import { Refusal } from '../http/refusal.ts';
 import { PostsRepository } from './posts.repository.ts';
 import { RepliesRepository } from './replies.repository.ts';
@@ -28,6 +28,13 @@ export class OwnWritingService {
       posts: posts.items,
       replies: replies.items,
       cursor: posts.cursor || replies.cursor ? next : null,
+    };
+  }
+
+  async hidden(userId: string): Promise<OwnWriting> {
+    return {
+      posts: await this.posts.listHiddenBy(userId),
+      replies: await this.replies.listHiddenBy(userId),
     };
   }
 

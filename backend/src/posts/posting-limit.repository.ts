@@ -7,7 +7,7 @@ import { SETTINGS, type Settings } from '../settings/settings.ts';
 const COUNTED = {
   posts: { by: 'author_id', key: 'id' },
   replies: { by: 'author_id', key: 'id' },
-  reports: { by: 'reporter_id', key: 'post_id' },
+  reports: { by: 'reporter_id', key: 'coalesce(post_id, reply_id)' },
 };
 
 interface Posting {

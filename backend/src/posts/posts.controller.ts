@@ -7,6 +7,7 @@ import {
   newReplySchema,
   ownWritingPageSchema,
   ownWritingQuerySchema,
+  ownWritingSchema,
   pageQuerySchema,
   postSchema,
   repliesPageSchema,
@@ -16,6 +17,7 @@ import {
   type FeedQuery,
   type NewPost,
   type NewReply,
+  type OwnWriting,
   type OwnWritingPage,
   type PageQuery,
   type RepliesPage,
@@ -27,6 +29,7 @@ import { OwnWritingService } from './own-writing.service.ts';
 import { PostsService } from './posts.service.ts';
 
 const PostId = (): ParameterDecorator => Param('id', { schema: z.guid() });
+const ReplyId = (): ParameterDecorator => Param('replyId', { schema: z.guid() });
 
 @Controller('posts')
 export class PostsController {
@@ -60,6 +63,13 @@ export class PostsController {
     @Query({ schema: ownWritingQuerySchema }) { cursor }: PageQuery,
   ): Promise<OwnWritingPage> {
     return cursor === undefined ? this.own.whole(userId) : this.own.page(userId, cursor);
+  }
+
+  @Get('mine/hidden')
+  @ApiOperation({ summary: 'Your newest posts and replies that reports have hidden' })
+  @ApiOkResponse({ standardSchema: ownWritingSchema })
+  hidden(@UserId() userId: string): Promise<OwnWriting> {
+    return this.own.hidden(userId);
   }
 
   @Get(':id')
@@ -102,5 +112,27 @@ export class PostsController {
   @ApiOperation({ summary: "Report someone else's post" })
   report(@UserId() userId: string, @PostId() id: string): Promise<void> {
     return this.posts.report(userId, id);
+  }
+
+  @Delete(':id/replies/:replyId')
+  @HttpCode(204)
+  @ApiOperation({ summary: 'Delete your own reply' })
+  removeReply(
+    @UserId() userId: string,
+    @PostId() postId: string,
+    @ReplyId() id: string,
+  ): Promise<void> {
+    return this.posts.removeReply(userId, postId, id);
+  }
+
+  @Post(':id/replies/:replyId/report')
+  @HttpCode(204)
+  @ApiOperation({ summary: "Report someone else's reply" })
+  reportReply(
+    @UserId() userId: string,
+    @PostId() postId: string,
+    @ReplyId() id: string,
+  ): Promise<void> {
+    return this.posts.reportReply(userId, postId, id);
   }
 }

@@ -2,13 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { FeedQuery, NewPost, Post } from '@sulear/core/contract';
 import { Database, type Sql } from '../database/database.ts';
 import { toPage, type Page, type Positioned } from './page.ts';
-import { WRITTEN } from './written.ts';
+import { awaitsReview, WRITTEN } from './written.ts';
 
 const PAGE_SIZE = 20;
 
 // Replies are counted on reading, so no deleted account can leave the count wrong.
 const POST = `${WRITTEN}, kind, title, country_code AS "countryCode",
-  (SELECT count(*)::int FROM replies WHERE post_id = posts.id) AS "replyCount"`;
+  (SELECT count(*)::int FROM replies WHERE post_id = posts.id AND NOT hidden) AS "replyCount"`;
 
 interface WritingSize {
   items: number;
@@ -62,18 +62,31 @@ export class PostsRepository {
     return rows[0]!;
   }
 
-  async listHidden(): Promise<Post[]> {
+  /** The newest page of them. */
+  async listHiddenBy(authorId: string): Promise<Post[]> {
     const { rows } = await this.database.query<Post>(
-      `SELECT ${POST} FROM posts WHERE hidden ORDER BY position`,
+      `SELECT ${POST} FROM posts WHERE hidden AND author_id = $1 ORDER BY position DESC LIMIT $2`,
+      [authorId, PAGE_SIZE],
     );
     return rows;
   }
 
-  /** A resend may carry a mended text. It replaces the first, unless someone has reported that. */
+  async listForReview(all: boolean): Promise<Post[]> {
+    const { rows } = await this.database.query<Post>(
+      `SELECT ${POST} FROM posts WHERE ${awaitsReview('posts', all)} ORDER BY position`,
+    );
+    return rows;
+  }
+
+  /**
+   * A resend may carry a mended text. It replaces the first, unless someone has reported that.
+   * No post takes a reply's id, since an operator names either by its id alone.
+   */
   async put(sql: Sql, id: string, authorId: string, post: NewPost): Promise<void> {
     await sql.query(
       `INSERT INTO posts (id, author_id, kind, country_code, title, body)
-       SELECT $1, id, $3, $4, $5, $6 FROM users WHERE id = $2 FOR KEY SHARE
+       SELECT $1, id, $3, $4, $5, $6 FROM users
+       WHERE id = $2 AND NOT EXISTS (SELECT FROM replies WHERE id = $1) FOR KEY SHARE
        ON CONFLICT (id) DO UPDATE SET kind = $3, country_code = $4, title = $5, body = $6
        WHERE posts.author_id = $2 AND NOT EXISTS (SELECT FROM reports WHERE post_id = $1)`,
       [id, authorId, post.kind, post.countryCode, post.title, post.body],

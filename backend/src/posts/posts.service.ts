@@ -1,26 +1,33 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import {
-  REPORTS_TO_HIDE,
-  type FeedPage,
-  type FeedQuery,
-  type NewPost,
-  type NewReply,
-  type Post,
-  type RepliesPage,
-  type Reply,
+import type {
+  FeedPage,
+  FeedQuery,
+  NewPost,
+  NewReply,
+  Post,
+  RepliesPage,
+  Reply,
 } from '@sulear/core/contract';
 import { Refusal } from '../http/refusal.ts';
 import { PostingLimitRepository } from './posting-limit.repository.ts';
 import { PostsRepository } from './posts.repository.ts';
 import { RepliesRepository } from './replies.repository.ts';
 import { ReportsRepository } from './reports.repository.ts';
+import type { WritingTable } from './written.ts';
 
 function found<Item>(item: Item | undefined): Item {
   if (!item) {
-    throw new Refusal('not_found', 'This post is gone, or hidden pending review.');
+    throw new Refusal('not_found', 'This post or reply is gone, or hidden pending review.');
   }
   return item;
+}
+
+function own<Item extends Post | Reply>(userId: string, item: Item | undefined): Item {
+  if (item && item.authorId !== userId) {
+    throw new Refusal('forbidden', "This post or reply is someone else's.");
+  }
+  return found(item);
 }
 
 @Injectable()
@@ -67,27 +74,39 @@ export class PostsService {
     postId: string,
     { id = randomUUID(), body }: NewReply,
   ): Promise<Reply> {
-    const reply = await this.limit.within({ table: 'replies', userId: authorId, id }, sql =>
+    await this.limit.within({ table: 'replies', userId: authorId, id }, sql =>
       this.replies.put(sql, { id, postId, authorId, body }),
     );
-    return found(reply);
+    return own(authorId, await this.replies.find(postId, id));
+  }
+
+  async removeReply(userId: string, postId: string, id: string): Promise<void> {
+    own(userId, await this.replies.find(postId, id));
+    await this.replies.remove(id);
   }
 
   async report(userId: string, id: string): Promise<void> {
-    const post = found(await this.posts.find(id, { orHidden: true }));
-    if (post.authorId === userId) {
-      throw new Refusal('forbidden', 'An author can delete a post, but not report it.');
+    await this.addReport(userId, 'posts', found(await this.posts.find(id, { orHidden: true })));
+  }
+
+  async reportReply(userId: string, postId: string, id: string): Promise<void> {
+    await this.addReport(userId, 'replies', found(await this.replies.find(postId, id)));
+  }
+
+  private async addReport(
+    userId: string,
+    table: WritingTable,
+    { id, authorId }: Post | Reply,
+  ): Promise<void> {
+    if (authorId === userId) {
+      throw new Refusal('forbidden', 'An author can delete a post or reply, but not report it.');
     }
     await this.limit.within({ table: 'reports', userId, id }, sql =>
-      this.reports.add(sql, id, userId, REPORTS_TO_HIDE),
+      this.reports.add(sql, table, id, userId),
     );
   }
 
   private async readOwn(userId: string, id: string): Promise<Post> {
-    const post = found(await this.posts.find(id, { orHidden: true }));
-    if (post.authorId !== userId) {
-      throw new Refusal('forbidden', "This post is someone else's.");
-    }
-    return post;
+    return own(userId, await this.posts.find(id, { orHidden: true }));
   }
 }

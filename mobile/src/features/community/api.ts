@@ -1,5 +1,6 @@
 import {
   feedPageSchema,
+  ownWritingSchema,
   postSchema,
   repliesPageSchema,
   replySchema,
@@ -7,6 +8,7 @@ import {
   type FeedQuery,
   type NewPost,
   type NewReply,
+  type OwnWriting,
   type Post,
   type RepliesPage,
   type Reply,
@@ -34,10 +36,18 @@ export function sendReply(id: string, data: NewReply): Promise<Reply> {
   return request(replySchema, { method: 'POST', url: `/posts/${id}/replies`, data });
 }
 
-export function removePost(id: string): Promise<void> {
-  return request(z.void(), { method: 'DELETE', url: `/posts/${id}` });
+export function fetchHiddenWriting(): Promise<OwnWriting> {
+  return request(ownWritingSchema, { url: '/posts/mine/hidden' });
 }
 
-export function reportPost(id: string): Promise<void> {
-  return request(z.void(), { method: 'POST', url: `/posts/${id}/report`, data: {} });
+function pathOf(item: Post | Reply): string {
+  return 'postId' in item ? `/posts/${item.postId}/replies/${item.id}` : `/posts/${item.id}`;
+}
+
+export function sendDelete(item: Post | Reply): Promise<void> {
+  return request(z.void(), { method: 'DELETE', url: pathOf(item) });
+}
+
+export function sendReport(item: Post | Reply): Promise<void> {
+  return request(z.void(), { method: 'POST', url: `${pathOf(item)}/report`, data: {} });
 }

@@ -10,9 +10,16 @@ import { ApiError } from '../../data/api/client';
 import { queryClient } from '../../data/server-data';
 import type { Attach } from '../../data/workspace';
 import { newId } from '../../platform/ids';
-import { fetchFeed, fetchPost, fetchReplies, removePost, sendPost, sendReply } from './api';
-
-export { reportPost } from './api';
+import {
+  fetchFeed,
+  fetchHiddenWriting,
+  fetchPost,
+  fetchReplies,
+  sendDelete,
+  sendPost,
+  sendReply,
+  sendReport,
+} from './api';
 
 const PAGING = {
   initialPageParam: '',
@@ -31,15 +38,18 @@ export function useFeed(): UseInfiniteQueryResult<Post[]> {
   });
 }
 
-function isGone(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'not_found';
+function nullIfGone(error: unknown): null {
+  if (error instanceof ApiError && error.code === 'not_found') {
+    return null;
+  }
+  throw error;
 }
 
 /** Null once the post is deleted or hidden. */
 export function usePost(id: string): UseQueryResult<Post | null> {
   return useQuery({
     queryKey: ['community', 'post', id],
-    queryFn: () => fetchPost(id).catch(error => (isGone(error) ? null : Promise.reject(error))),
+    queryFn: () => fetchPost(id).catch(nullIfGone),
   });
 }
 
@@ -52,36 +62,54 @@ export function useReplies(id: string): UseInfiniteQueryResult<Reply[]> {
   });
 }
 
+/** The traveller's own posts and replies that reports have hidden. */
+export function useHiddenWriting(): (Post | Reply)[] {
+  const { data } = useQuery({ queryKey: ['community', 'hidden'], queryFn: fetchHiddenWriting });
+  return data ? [...data.posts, ...data.replies] : [];
+}
+
 export function refreshCommunity(): void {
   void queryClient.invalidateQueries({ queryKey: ['community'] });
 }
 
-let unanswered: { content: string; id: string } | null = null;
+let unanswered: { form: string; content: string; id: string } | null = null;
 
 export const attachCommunity: Attach = () => () => {
   unanswered = null;
   useFeedFilter.setState({}, true);
 };
 
-/** The same text sent again after a failure keeps its id, in case the first one did arrive. */
-async function sendOnce(text: unknown, send: (id: string) => Promise<unknown>): Promise<void> {
+/**
+ * A try after a failure keeps the id, in case the first one did arrive: from the same opening of a
+ * form whatever was mended, and from another if the text is the same.
+ */
+async function sendOnce(
+  form: string,
+  text: unknown,
+  send: (id: string) => Promise<unknown>,
+): Promise<void> {
   const content = JSON.stringify(text);
-  unanswered = unanswered?.content === content ? unanswered : { content, id: newId() };
+  const isResend = unanswered?.form === form || unanswered?.content === content;
+  unanswered = { form, content, id: isResend ? unanswered!.id : newId() };
   await send(unanswered.id).finally(refreshCommunity);
   unanswered = null;
 }
 
-export async function publishPost(post: NewPost): Promise<void> {
-  await sendOnce(post, id => sendPost({ ...post, id }));
+export async function publishPost(form: string, post: NewPost): Promise<void> {
+  await sendOnce(form, post, id => sendPost({ ...post, id }));
   // A filter must not hide the new post from its author.
   useFeedFilter.setState({}, true);
 }
 
-export function publishReply(postId: string, reply: NewReply): Promise<void> {
-  return sendOnce([postId, reply], id => sendReply(postId, { ...reply, id }));
+export function publishReply(form: string, postId: string, reply: NewReply): Promise<void> {
+  return sendOnce(form, [postId, reply], id => sendReply(postId, { ...reply, id }));
 }
 
-export async function deletePost(id: string): Promise<void> {
-  await removePost(id);
-  await queryClient.invalidateQueries({ queryKey: ['community', 'feed'] });
+/** One that is gone already, as after a lost answer, counts as deleted. */
+export async function deleteWriting(item: Post | Reply): Promise<void> {
+  await sendDelete(item).catch(nullIfGone).finally(refreshCommunity);
+}
+
+export function reportWriting(item: Post | Reply): Promise<void> {
+  return sendReport(item).finally(refreshCommunity);
 }

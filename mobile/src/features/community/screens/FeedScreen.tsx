@@ -10,6 +10,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { Screen } from '../../../components/ui/Screen';
 import { useCountryOptions } from '../../places';
 import { refreshCommunity, useFeed, useFeedFilter } from '../store';
+import { HiddenWriting } from './HiddenWriting';
 import { PagedList } from './PagedList';
 import { PostCard } from './PostCard';
 
@@ -45,6 +46,7 @@ export function FeedScreen(): ReactNode {
               label={t('community.newPost')}
               onPress={() => navigation.navigate('NewPost')}
             />
+            <HiddenWriting />
           </Column>
         }
         empty={<EmptyState icon="forum-outline" message={t('community.empty')} />}

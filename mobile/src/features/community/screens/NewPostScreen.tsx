@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { newPostSchema, POST_KINDS } from '@sulear/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { POST_ICONS } from './PostHeading';
 export function NewPostScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { key } = useRoute();
   const name = useSession(session => session.user?.displayName);
   const { kind = 'tip', country } = useFeedFilter();
   const form = useSchemaForm(newPostSchema, {
@@ -34,7 +35,7 @@ export function NewPostScreen(): ReactNode {
       title={t('community.newPost')}
       form={form}
       submitLabel={t('community.publish')}
-      onSubmit={post => publishPost(post).then(navigation.goBack)}>
+      onSubmit={post => publishPost(key, post).then(navigation.goBack)}>
       <ChipsField name="kind" label={t('community.kind')} choices={kinds} />
       <TextField name="title" label={t('community.postTitle')} />
       <TextField name="body" label={t('community.body')} multiline />

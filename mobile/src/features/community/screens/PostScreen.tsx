@@ -1,6 +1,7 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
@@ -13,8 +14,8 @@ import { Skeleton } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
 import { usePost, useReplies } from '../store';
 import { Byline } from './Byline';
+import { DeleteOrReport } from './DeleteOrReport';
 import { PagedList } from './PagedList';
-import { PostAction } from './PostAction';
 import { PostHeading } from './PostHeading';
 
 export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): ReactNode {
@@ -35,7 +36,12 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
   }
 
   return (
-    <Screen title={t('community.post')} leave="back" actions={post && <PostAction post={post} />}>
+    <Screen
+      title={t('community.post')}
+      leave="back"
+      actions={
+        post && <DeleteOrReport item={post} color="onShell" onDeleted={navigation.goBack} />
+      }>
       {post ? (
         <PagedList
           pages={replies}
@@ -59,10 +65,15 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
           }
           renderItem={reply => (
             <Card>
-              <Byline of={reply} />
-              <Text color="heading" selectable>
-                {reply.body}
-              </Text>
+              <Row gap="xs" style={styles.reply}>
+                <Column grow gap="s">
+                  <Byline of={reply} />
+                  <Text color="heading" selectable>
+                    {reply.body}
+                  </Text>
+                </Column>
+                <DeleteOrReport item={reply} />
+              </Row>
             </Card>
           )}
         />
@@ -72,3 +83,5 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ reply: { alignItems: 'flex-start' } });

@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, useRoute, type StaticScreenProps } from '@react-navigation/native';
 import { newReplySchema, type Post } from '@sulear/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import { PostHeading } from './PostHeading';
 export function ReplyScreen({ route }: StaticScreenProps<{ post: Post }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { key } = useRoute();
   const { post } = route.params;
   const form = useSchemaForm(newReplySchema, { body: '' });
 
@@ -21,7 +22,7 @@ export function ReplyScreen({ route }: StaticScreenProps<{ post: Post }>): React
       title={t('community.reply')}
       form={form}
       submitLabel={t('community.send')}
-      onSubmit={reply => publishReply(post.id, reply).then(navigation.goBack)}>
+      onSubmit={reply => publishReply(key, post.id, reply).then(navigation.goBack)}>
       <TextField name="body" label={t('community.yourReply')} multiline autoFocus />
       <Card>
         <PostHeading post={post} />
