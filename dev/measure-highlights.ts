@@ -65,21 +65,18 @@ for (const { from, to, minutes } of measured) {
   known.get(to)!.set(from, charted);
 }
 
+// One line for each highlight, so that a new measurement is easy to compare.
 const rows = Object.entries(chart).map(
-  ([name, others]) =>
-    `${name}: ${Object.entries(others)
-      .map(link => link.join(' '))
-      .join(', ')}`,
+  row => `    ${row.map(part => JSON.stringify(part)).join(': ')}`,
 );
 await writeFile(
   new URL(import.meta.resolve('@sulear/backend/ai/tour/road-minutes.json')),
-  `${JSON.stringify(
-    {
-      about: 'Written by dev/measure-highlights.ts, from map data © OpenStreetMap contributors.',
-      rows: rows.sort(),
-    },
-    null,
-    2,
-  )}\n`,
+  `{
+  "about": "Written by dev/measure-highlights.ts, from map data © OpenStreetMap contributors.",
+  "minutes": {
+${rows.sort().join(',\n')}
+  }
+}
+`,
 );
 console.log(`Measured ${measured.length} legs between ${HIGHLIGHTS.length} highlights.`);

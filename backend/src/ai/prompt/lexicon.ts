@@ -1,8 +1,6 @@
 import { BRAZILIAN_STATES, COUNTRY_NAMES, foldWords, slipsOf } from '@sulear/core/places';
 import type { Spot } from '../tour/spot.ts';
-import { townsOfArea, type AreaTown } from './area-towns.ts';
-import { CUES, type Cue } from './cues.ts';
-import { AREAS, BLOCS, DEMONYMS, FARAWAY, INTERESTS, PROVINCES } from './subjects.ts';
+import { CUES, SUBJECTS, type AreaTown, type Cue } from './vocabulary/index.ts';
 
 /** Something asked for that many spots could satisfy. */
 export interface Subject {
@@ -29,14 +27,14 @@ function keyOf(words: string[]): string {
   return words.map(word => (word.length > 3 ? word.replace(/s$/, '') : word)).join(' ');
 }
 
-function define(phrases: string, meaning: Meaning): void {
-  for (const words of phrases.split(',').map(foldWords)) {
+function define(phrases: string[], meaning: Meaning): void {
+  for (const words of phrases.map(foldWords)) {
     meanings.set(keyOf(words), meaning);
   }
 }
 
-function defineArea(names: string, has: Subject['has'], towns?: AreaTown[]): void {
-  const [pt, en] = names.split(', ');
+function defineArea(names: string[], has: Subject['has'], towns?: AreaTown[]): void {
+  const [pt, en] = names;
   define(names, { type: 'area', has, towns, nameIn: language => ({ pt, en })[language] });
 }
 
@@ -46,10 +44,8 @@ function isIn(code: string, { countryCode, region }: Spot): boolean {
 }
 
 function defineTerritory(code: string, names: string[], nameIn: Subject['nameIn']): void {
-  const phrases = names.concat(DEMONYMS[code] ?? []);
-  if (phrases.length) {
-    define(phrases.join(), { type: 'territory', has: spot => isIn(code, spot), nameIn });
-  }
+  const phrases = names.concat(SUBJECTS.demonyms[code] ?? []);
+  define(phrases, { type: 'territory', has: spot => isIn(code, spot), nameIn });
 }
 
 /** The world's countries, lest a village called Japão be taken for the one asked for. */
@@ -59,28 +55,26 @@ function farawayNames(): string[] {
   return ['pt', 'es', 'en']
     .map(language => new Intl.DisplayNames(language, { type: 'region', fallback: 'none' }))
     .flatMap(names => codes.flatMap(code => names.of(code) ?? []))
-    .filter(name => !/^S(an|ão)/.test(name));
+    .filter(name => !/^S(an|ão)/.test(name))
+    .flatMap(name => name.split(','));
 }
 
-define([...farawayNames(), FARAWAY].join(), { type: 'unknown' });
+define([...farawayNames(), ...SUBJECTS.faraway], { type: 'unknown' });
 for (const [cue, phrases] of Object.entries(CUES)) {
   define(phrases, { type: 'cue', cue: cue as Cue });
 }
-for (const [list, phrases] of Object.entries(INTERESTS)) {
-  const tags = list.split(' ');
-  define(phrases, { type: 'interest', has: spot => tags.some(tag => spot.tags.includes(tag)) });
+for (const { tags, names } of SUBJECTS.interests) {
+  define(names, { type: 'interest', has: spot => tags.some(tag => spot.tags.includes(tag)) });
 }
-for (const [tag, names] of Object.entries(AREAS)) {
-  const towns = townsOfArea(tag);
+for (const [tag, { names, towns }] of Object.entries(SUBJECTS.areas)) {
   const isTown = (spot: Spot): boolean =>
     towns.some(({ name, code }) => spot.name === name && isIn(code, spot));
   defineArea(names, spot => spot.tags.includes(tag) || isTown(spot), towns);
 }
-for (const name of PROVINCES) {
-  define(name, { type: 'area', has: spot => spot.region === name, nameIn: () => name });
+for (const name of SUBJECTS.provinces) {
+  define([name], { type: 'area', has: spot => spot.region === name, nameIn: () => name });
 }
-for (const [list, names] of Object.entries(BLOCS)) {
-  const codes = list.split(' ');
+for (const { codes, names } of SUBJECTS.blocs) {
   defineArea(names, spot => codes.some(code => isIn(code, spot)));
 }
 for (const [code, names] of Object.entries(COUNTRY_NAMES)) {

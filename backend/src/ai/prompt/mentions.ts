@@ -1,7 +1,6 @@
 import { straightLineKm } from '@sulear/core/geo';
 import { prominenceOf, type PlaceMatch } from '@sulear/core/places';
 import type { Spot } from '../tour/spot.ts';
-import { AND, ANNOUNCEMENT, COMPANY, LEAD_INS, NAME_OPENERS, TWO_FACED } from './cues.ts';
 import { meaningOf, misspeltRegion, type Meaning, type Subject } from './lexicon.ts';
 import {
   isNameLike,
@@ -13,6 +12,7 @@ import {
 } from './name-shapes.ts';
 import { LEAST_PROMINENCE, MOST_COST, type PlaceFinder } from './place-finder.ts';
 import { textOf, type Token } from './tokens.ts';
+import { AND, LEAD_INS, NAME_OPENERS, TWO_FACED } from './vocabulary/index.ts';
 
 /** A run of tokens and what it means. */
 export type Mention = { tokens: Token[] } & (
@@ -23,6 +23,14 @@ export type Mention = { tokens: Token[] } & (
 const MAX_CORRECTIONS = 12;
 const LONGEST_LIST_ITEM = 3;
 const STRAY_KM = 800;
+
+/** In "com a Vitória" and "minha filha Rosário", the name is a person's. */
+const COMPANY =
+  /\b(com [ao]|espos[ao]|marido|namorad[ao]|filh[ao]|hij[ao]|amig[ao]|wife|husband|son|daughter|friend)$/;
+
+/** What follows these is a name, with or without its capital. */
+const ANNOUNCEMENT =
+  /\b(ate|hasta|via|rumo ao?|(saindo|partindo|saliendo) de|pass?a(r|ndo) por|(starting|leaving) from)$/;
 
 function isAnd(mention: Mention | undefined): boolean {
   return mention?.type === 'word' && AND.has(mention.tokens[0]!.word);

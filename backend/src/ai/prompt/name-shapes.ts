@@ -8,9 +8,9 @@ import {
   type KnownPlace,
 } from '@sulear/core/places';
 import { numberOf } from '@sulear/core/prompt';
-import { AND, LEAD_INS, NAME_OPENERS, OF, ORDINARY, TO } from './cues.ts';
 import { LONGEST_PHRASE, meaningOf } from './lexicon.ts';
 import type { Token } from './tokens.ts';
+import { AND, LEAD_INS, NAME_OPENERS, OF, ORDINARY, TO } from './vocabulary/index.ts';
 
 /** Any shorter word is one letter away from some town. */
 export const SHORTEST_MISSPELT_PLACE = 6;

@@ -1,6 +1,6 @@
-import { AND, IN, LEAD_INS, OF, TO, type Cue } from './cues.ts';
 import type { Mention } from './mentions.ts';
 import { textOf, type PromptLanguage } from './tokens.ts';
+import { AND, IN, LEAD_INS, OF, TO, type Cue } from './vocabulary/index.ts';
 
 export type Role = 'start' | 'end' | 'back' | 'not' | 'visit';
 type Compass = 'north' | 'south';

@@ -1,9 +1,9 @@
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import type { Spot } from '../tour/spot.ts';
-import { AND, IN, OF } from './cues.ts';
 import type { Subject } from './lexicon.ts';
 import type { Cast } from './roles.ts';
 import { textOf } from './tokens.ts';
+import { AND, IN, OF } from './vocabulary/index.ts';
 
 /** "The north of" a region is this share of its length. */
 const COMPASS_SHARE = 0.41;

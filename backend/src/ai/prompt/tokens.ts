@@ -1,4 +1,5 @@
 import { foldWords } from '@sulear/core/places';
+import { LANGUAGE_MARKERS } from './vocabulary/index.ts';
 
 export type PromptLanguage = 'pt' | 'es' | 'en';
 
@@ -12,12 +13,6 @@ export interface Token {
   /** It has a capital where the writer had the choice. */
   proper: boolean;
 }
-
-const MARKERS: Record<PromptLanguage, string> = {
-  pt: 'do da das em na pra pro pelo pela pelos um uma com sem e quero ate ao nao viagem saindo',
-  es: 'del en el la los las un una con sin y quiero hasta al viaje saliendo conocer',
-  en: 'the in to from and with without days week weeks trip of by through want i we but on for month near best',
-};
 
 function partingOf(gap: string): Token['after'] {
   if (/[.!?;\n]/.test(gap)) {
@@ -42,8 +37,7 @@ export function tokenize(prompt: string): Token[] {
 
 export function languageOf(tokens: Token[]): PromptLanguage {
   const count = (language: PromptLanguage): number =>
-    tokens.filter(({ word, proper }) => !proper && ` ${MARKERS[language]} `.includes(` ${word} `))
-      .length;
+    tokens.filter(({ word, proper }) => !proper && LANGUAGE_MARKERS[language].has(word)).length;
   return (['pt', 'es', 'en'] as const).toSorted((a, b) => count(b) - count(a))[0]!;
 }
 

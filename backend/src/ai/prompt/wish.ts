@@ -4,12 +4,12 @@ import { straightLineKm } from '@sulear/core/geo';
 import { AVOIDABLE, tripBodySchema, type Avoidable } from '@sulear/core/records';
 import type { PlacesService } from '../../places/places.service.ts';
 import type { Spot } from '../tour/spot.ts';
-import { AND, type Cue } from './cues.ts';
 import { MentionReader, type Mention } from './mentions.ts';
 import { PlaceFinder } from './place-finder.ts';
 import { castMentions, type Cast, type Role } from './roles.ts';
 import { regionsOf, themesOf, type Theme } from './themes.ts';
 import { languageOf, textOf, tokenize, type PromptLanguage } from './tokens.ts';
+import { AND, type Cue } from './vocabulary/index.ts';
 
 const USUAL_HOURS = tripBodySchema.shape.dailyDrivingHours.parse(undefined);
 const RELAXED_HOURS = 5;

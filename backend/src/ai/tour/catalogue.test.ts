@@ -1,8 +1,7 @@
 import { expect, it } from 'vitest';
 import { countryAt } from '../../countries/index.ts';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
-import { townsOfArea } from '../prompt/area-towns.ts';
-import { AREAS, INTERESTS } from '../prompt/subjects.ts';
+import { SUBJECTS } from '../prompt/vocabulary/index.ts';
 import { CHARTED, RoadChart } from './road-chart.ts';
 import { isSameSpot } from './spot.ts';
 
@@ -16,15 +15,11 @@ it('has each highlight once, in its own country', () => {
 });
 
 it('has words for every tag, and a highlight or town for every word', () => {
-  const withTowns = Object.keys(AREAS).filter(tag => townsOfArea(tag).length);
+  const { areas, interests } = SUBJECTS;
+  const withTowns = Object.keys(areas).filter(tag => areas[tag].towns.length);
   const tags = new Set([...HIGHLIGHTS.flatMap(spot => spot.tags), ...withTowns]);
   expect(tags).toEqual(
-    new Set([
-      ...Object.keys({ ...AREAS, ...INTERESTS })
-        .join(' ')
-        .split(' '),
-      'rough',
-    ]),
+    new Set([...Object.keys(areas), ...interests.flatMap(one => one.tags), 'rough']),
   );
 });
 

@@ -1,4 +1,5 @@
 import { straightLineKm } from '@sulear/core/geo';
+import { z } from 'zod';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import measured from './road-minutes.json' with { type: 'json' };
 import { nearestOf, type Spot } from './spot.ts';
@@ -9,14 +10,15 @@ const MINUTES_PER_STRAIGHT_KM = 1.1;
 const STRAIGHT_LINE_TRUSTED_KM = { inCountry: 400, acrossBorder: 200 };
 const WAYS_ONTO_THE_CHART = 4;
 
-/** A row is `from: to minutes, to minutes`. */
-const LINKS = measured.rows.flatMap(row => {
-  const [from, links] = row.split(': ');
-  return links!.split(', ').map(link => {
-    const space = link.lastIndexOf(' ');
-    return { from: from!, to: link.slice(0, space), minutes: Number(link.slice(space)) };
-  });
-});
+const highlightName = z.enum(
+  HIGHLIGHTS.map(({ name }) => name),
+  { error: ({ input }) => `"${input}" is no highlight. Run dev/measure-highlights.ts.` },
+);
+const linkSchema = z.object({ from: highlightName, to: highlightName, minutes: z.int().min(0) });
+
+const LINKS = Object.entries(measured.minutes).flatMap(([from, links]) =>
+  Object.entries(links).map(([to, minutes]) => linkSchema.parse({ from, to, minutes })),
+);
 
 const chartedNames = new Set(LINKS.flatMap(({ from, to }) => [from, to]));
 export const CHARTED = HIGHLIGHTS.filter(({ name }) => chartedNames.has(name));

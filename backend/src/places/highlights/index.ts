@@ -1,11 +1,8 @@
 import { PLACE_KINDS } from '@sulear/core/contract';
 import type { KnownPlace } from '@sulear/core/places';
+import { countryCodeSchema, pointSchema } from '@sulear/core/records';
 import { z } from 'zod';
-import { ARGENTINA } from './argentina.ts';
-import { BRAZIL } from './brazil.ts';
-import { CHILE } from './chile.ts';
-import { LANDMARKS } from './landmarks.ts';
-import { OTHER_COUNTRIES } from './other-countries.ts';
+import rows from './highlights.json' with { type: 'json' };
 
 /** A place where overlanders go. It is pinned where a vehicle can reach, not at its middle. */
 export interface Highlight extends KnownPlace {
@@ -22,37 +19,27 @@ export interface Highlight extends KnownPlace {
 
 const FAME_OF_STARS = [4.2, 5.1, 5.5, 6.3];
 
-/** A row is `name | kind lat lon stars nights | tags | pt:translation; other name`. */
-function readRow(heading: string, row: string): Highlight {
-  const [name, facts, tags, others] = row.trim().split(' | ');
-  const [kind, ...numbers] = facts!.split(' ');
-  const [lat, lon, stars, nights] = numbers.map(Number) as [number, number, number, number];
-  const names = others?.split('; ').map(other => other.split(':')) ?? [];
-  return {
-    name: name!,
-    kind: z.enum(PLACE_KINDS).parse(kind),
-    lat,
-    lon,
-    countryCode: heading.slice(0, 2),
-    region: heading.slice(3),
-    stars,
-    nights,
-    fame: FAME_OF_STARS[stars],
-    tags: (tags?.split(' ') ?? []).concat(kind === 'park' ? 'parks' : []),
-    aliases: names.map(parts => parts.at(-1)!),
-    translations: Object.fromEntries(names.filter(parts => parts.length > 1)),
-  };
-}
+const name = z.string().min(1);
 
-/** Rows are indented under a heading of their country and region. */
-function readCatalogue(catalogue: string): Highlight[] {
-  return catalogue
-    .trim()
-    .split(/\n(?=\S)/)
-    .map(section => section.split('\n'))
-    .flatMap(([heading, ...rows]) => rows.map(row => readRow(heading!, row)));
-}
+const rowSchema = z.strictObject({
+  name,
+  countryCode: countryCodeSchema,
+  region: name,
+  kind: z.enum(PLACE_KINDS),
+  ...pointSchema.shape,
+  stars: z.int().min(0).max(3),
+  nights: z.int().min(0),
+  tags: z.array(name).default([]),
+  translations: z.partialRecord(z.enum(['pt', 'es', 'en']), name).default({}),
+  aliases: z.array(name).default([]),
+});
 
-export const HIGHLIGHTS = [ARGENTINA, BRAZIL, CHILE, OTHER_COUNTRIES, LANDMARKS].flatMap(
-  readCatalogue,
-);
+export const HIGHLIGHTS = z
+  .array(rowSchema)
+  .parse(rows)
+  .map((row): Highlight => ({
+    ...row,
+    fame: FAME_OF_STARS[row.stars],
+    tags: row.tags.concat(row.kind === 'park' ? 'parks' : []),
+    aliases: [...Object.values(row.translations), ...row.aliases],
+  }));
