@@ -59,9 +59,9 @@ it('ends every session and repeats later deletions, though the database was lost
   const finish = () => runSulear('finish-restore', { ...env, DATABASE_URL: url });
   expect(await finish()).toEqual({
     exit: 0,
-    output: 'Deletions repeated: 7 of 8 on file. Sessions ended: 4.',
+    output: 'Deletions repeated: 8 of 9 on file. Sessions ended: 4.',
   });
-  expect((await finish()).output).toContain('repeated: 0 of 8');
+  expect((await finish()).output).toContain('repeated: 0 of 9');
   const restored = await startApi({ env, databaseUrl: url });
   onTestFinished(restored.stop);
 

@@ -16,7 +16,7 @@ export const about = defineStrings({
     },
     deleted: {
       title: 'A deleted trip is kept for {{days}} days',
-      text: 'It waits in Recently deleted, on your phones and on the server, unless you choose Delete now. For an erased trip, post or account, the server keeps only a random id and the time, so that a restored backup does not bring it back.',
+      text: 'It waits in Recently deleted, on your phones and on the server, unless you choose Delete now. For an erased trip, post, reply or account, the server keeps only a random id and the time, so that a restored backup does not bring it back.',
     },
     searches: {
       title: 'Searches are not linked to you',
@@ -65,7 +65,7 @@ export const about = defineStrings({
     },
     deleted: {
       title: 'Uma viagem excluída fica guardada por {{days}} dias',
-      text: 'Ela espera na Lixeira, nos seus celulares e no servidor, a não ser que você escolha Excluir agora. De uma viagem, publicação ou conta apagada, o servidor guarda só um código aleatório e a hora, para que um backup restaurado não a traga de volta.',
+      text: 'Ela espera na Lixeira, nos seus celulares e no servidor, a não ser que você escolha Excluir agora. De uma viagem, publicação, resposta ou conta apagada, o servidor guarda só um código aleatório e a hora, para que um backup restaurado não a traga de volta.',
     },
     searches: {
       title: 'As buscas não são ligadas a você',
