@@ -11,6 +11,7 @@ import { Turns } from './fair/turns.ts';
 import { CellFile } from './map-data/cell-file.ts';
 import { MapSizeService } from './map/map-size.service.ts';
 import { TileRepository } from './map/tile.repository.ts';
+import { matchPlaces } from './places/match-places.ts';
 import { PlacesService } from './places/places.service.ts';
 import { openLegSources } from './routes/leg/leg-sources.ts';
 import { LegsService } from './routes/legs.service.ts';
@@ -33,6 +34,7 @@ await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
 
   // These share one thread, so more at once would only hold more memory. A draft mostly waits.
   const drafting = new Turns({ atOnce: 8, atOnceEach: 1 });
+  const matching = new Turns({ atOnce: 4, atOnceEach: 1 });
   const surveying = new Turns({ atOnce: 2, atOnceEach: 1 });
 
   return {
@@ -44,6 +46,8 @@ await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
       surveying.run(caller, async () =>
         Buffer.from(JSON.stringify(await places.along(request, caller.hangUp))),
       ),
+    matchPlaces: (request, caller) =>
+      matching.run(caller, () => matchPlaces(places, request, caller.hangUp)),
     mapSize: (request, caller) =>
       surveying.run(caller, () => sizes.measure(request, caller.hangUp)),
     reverse: (points, caller) => places.reverse(points, caller.hangUp),

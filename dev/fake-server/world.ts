@@ -6,6 +6,7 @@ import {
   draftRequestSchema,
   legsRequestSchema,
   mapSizeRequestSchema,
+  matchRequestSchema,
   placeSchema,
   pointQuerySchema,
   reverseRequestSchema,
@@ -28,6 +29,8 @@ import { encodePolyline, measureLine, toLonLat } from '@sulear/core/geo';
 import { gazetteerOf, searchPlaces } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
 import { sealCell, writeCell } from '@sulear/core/routing';
+import { atOnce } from '@sulear/core/steps';
+import { matchNames } from '@sulear/core/written-trip';
 import type { FastifyInstance } from 'fastify';
 import type { AccountOf, FakeAccount } from './accounts.ts';
 import { refuse } from './refusals.ts';
@@ -150,6 +153,14 @@ export function serveWorld(server: FastifyInstance, accountOf: AccountOf): void 
     reverseRequestSchema.parse(body).points.map(reverse),
   );
   server.post('/places/along', () => []);
+  server.post('/places/match', ({ body }) =>
+    atOnce(
+      matchNames(
+        (q, options) => searchPlaces([gazetteer], q, options),
+        matchRequestSchema.parse(body),
+      ),
+    ),
+  );
   server.get('/places/search', ({ query }) => search(searchQuerySchema.parse(query)));
   server.post('/places/search', ({ body }) => search(searchRequestSchema.parse(body)));
 

@@ -73,6 +73,7 @@ test('an import with no signal is named and routed later, and its export reads b
   await phone.seeNo('approx.');
 
   await phone.tap('More actions');
+  await phone.tap('Send or export');
   const [download] = await Promise.all([
     phone.page.waitForEvent('download'),
     phone.tap('Export as GPX'),

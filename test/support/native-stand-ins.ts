@@ -43,8 +43,10 @@ vi.mock('@sentry/react-native', () => ({ init: vi.fn(), captureException: vi.fn(
 
 vi.mock('react-native-device-info', () => ({}));
 
+vi.mock('../../mobile/src/platform/pick-file', () => ({ pickFile: vi.fn() }));
 vi.mock('../../mobile/src/platform/share-file', () => ({
   shareFile: vi.fn(),
+  shareText: vi.fn(),
   forgetSharedFiles: vi.fn(),
 }));
 

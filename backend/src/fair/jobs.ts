@@ -6,6 +6,7 @@ import type {
   MapBuilds,
   MapSize,
   MapSizeRequest,
+  MatchRequest,
   ReverseAnswer,
   ShorterAnswer,
   WaysRequest,
@@ -29,6 +30,7 @@ export interface Jobs {
   shorter(request: LegsRequest, caller: Caller): Promise<ShorterAnswer>;
   draft(request: DraftRequest, caller: Caller): Promise<Draft>;
   placesAlong(request: AlongRequest, caller: Caller): Promise<Buffer>;
+  matchPlaces(request: MatchRequest, caller: Caller): Promise<Buffer>;
   mapSize(request: MapSizeRequest, caller: Caller): Promise<DownloadSize>;
   reverse(points: Point[], caller: Caller): Promise<ReverseAnswer[]>;
 }

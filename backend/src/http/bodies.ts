@@ -3,7 +3,7 @@ import type { Settings } from '../settings/settings.ts';
 import { Refusal } from './refusal.ts';
 
 /** The routes that carry a batch of records or a whole trip's geometry. */
-const BULK_ROUTES = ['/sync', '/places/along', '/map/size'];
+const BULK_ROUTES = ['/sync', '/places/along', '/places/match', '/map/size'];
 
 /** Parsing and validation cost by the value, and a few megabytes could hold millions of tiny ones. */
 const MAX_JSON_VALUES = 100_000;

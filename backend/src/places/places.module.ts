@@ -1,12 +1,13 @@
 import { Module } from '@nestjs/common';
 import { MapData } from '../map-data/map-data.ts';
 import { GeocodeController } from './geocode.controller.ts';
+import { MatchController } from './match.controller.ts';
 import { PlaceIndex } from './place-index.ts';
 import { PlacesController } from './places.controller.ts';
 import { PlacesService } from './places.service.ts';
 
 @Module({
-  controllers: [PlacesController, GeocodeController],
+  controllers: [PlacesController, MatchController, GeocodeController],
   providers: [
     {
       provide: PlacesService,

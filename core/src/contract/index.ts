@@ -4,6 +4,7 @@ export * from './errors.ts';
 export * from './fx.ts';
 export * from './health.ts';
 export * from './map.ts';
+export * from './place-matches.ts';
 export * from './places.ts';
 export * from './posts.ts';
 export * from './routes.ts';

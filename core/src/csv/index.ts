@@ -1,1 +1,2 @@
+export * from './read-csv.ts';
 export * from './write-csv.ts';

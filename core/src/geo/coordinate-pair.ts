@@ -42,7 +42,7 @@ const SPELLINGS: [RegExp, string][] = [
 const LABEL = /"?(?:LAT(?:ITUDE?)?|LON(?:G(?:ITUDE?)?)?|LNG)\.?"? ?[:=]? ?/g;
 
 /** Among words, only a figure with decimals or a degree sign can be told from a price or a time. */
-const CLEAR_ANGLE = String.raw`(?:\b[NSEWOL] ?)?[+\-−–]?\d{1,3}(?:[.,]\d{2,15}[°º*]?|[°º*] ?\d{1,2}[\d.,'"′″’” ]{0,18}['"′″’”])(?: ?[NSEWOL](?![\p{L}\d]))?`;
+const CLEAR_ANGLE = String.raw`(?:\b[NSEWOL] ?)?[+\-−–]?\d{1,3}(?:[.,]\d{1,15}[°º*]?|[°º*] ?\d{1,2}[\d.,'"′″’” ]{0,18}['"′″’”])(?: ?[NSEWOL](?![\p{L}\d]))?`;
 const PAIR_AMONG_WORDS = new RegExp(
   String.raw`(?<![\d.])${CLEAR_ANGLE}(?: ?[,;/] ?|\s)(?:l(?:on[a-z]*|ng)[.:= ]{1,3})?${CLEAR_ANGLE}(?:, ?[\d.]+[zm]\b)?`,
   'giu',
@@ -119,18 +119,21 @@ export function readPair(text: string): PairReading | null {
   return isLongitudeFirst ? toReading(second, first) : toReading(first, second);
 }
 
-/** The coordinates in a sentence, and the sentence without them. */
-export function findPair(text: string): { reading: PairReading; rest: string } | null {
+/** The coordinates in a sentence, and the words before and after them. */
+export function findPair(
+  text: string,
+): { reading: PairReading; before: string; after: string } | null {
   const whole = readPair(text.trim());
   if (whole) {
-    return { reading: whole, rest: '' };
+    return { reading: whole, before: '', after: '' };
   }
-  for (const [found] of text.matchAll(PAIR_AMONG_WORDS)) {
+  for (const { 0: found, index } of text.matchAll(PAIR_AMONG_WORDS)) {
     // The last letter may be the word "e" or "o", and no hemisphere.
     for (const pair of [found, found.replace(/ [EO]$/i, '')]) {
       const reading = readPair(pair.replace(/, ?[\d.]+[zm]$/i, ''));
       if (reading && /\d{4}.*\d{4}|[°º]|\d.*[-−–WO]/i.test(pair)) {
-        return { reading, rest: text.replace(pair, ' ').replace(/\b(?:lat\w*|gps)[.:= ]+$/i, '') };
+        const before = text.slice(0, index).replace(/\b(?:lat(?:itude?)?|gps)[.:= ]{1,3}$/i, '');
+        return { reading, before, after: text.slice(index + pair.length) };
       }
     }
   }

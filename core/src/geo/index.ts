@@ -1,4 +1,5 @@
 export * from './bbox.ts';
+export { readPair } from './coordinate-pair.ts';
 export * from './distance.ts';
 export { isMapLink, type Spot } from './map-link.ts';
 export * from './measured-line.ts';

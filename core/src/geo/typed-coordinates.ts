@@ -33,7 +33,8 @@ export interface FoundSpots {
   /** Empty for bare coordinates. */
   link: string;
   /** The words around them. */
-  rest: string;
+  before: string;
+  after: string;
 }
 
 /** Finds the first link in a text, or else coordinates. */
@@ -41,16 +42,17 @@ export function findSpots(text: string): FoundSpots | null {
   if (text.length > MAX_LINK_CHARS) {
     return null;
   }
-  const link = withoutTrail(LINK.exec(text)?.[0] ?? '');
-  const rest = text.replace(link, ' ');
-  const ofLink = link ? { reading: readMapLink(link), link, rest } : null;
-  const pair = ofLink && 'spots' in ofLink.reading ? null : findPair(rest);
+  const { 0: found = '', index = 0 } = LINK.exec(text) ?? {};
+  const link = withoutTrail(found);
+  const [before, after] = [text.slice(0, index), text.slice(index + link.length)];
+  const ofLink = link ? { reading: readMapLink(link), link, before, after } : null;
+  const pair = ofLink && 'spots' in ofLink.reading ? null : findPair(before + after);
   if (!pair) {
     return ofLink;
   }
   const { reading } = pair;
   const spots = 'point' in reading ? { spots: [{ name: '', ...reading }] } : reading;
-  return { reading: spots, link: '', rest: pair.rest };
+  return { ...pair, reading: spots, link: '' };
 }
 
 /** Reads typed or pasted coordinates, or a map link. Null for any other text, such as a name. */

@@ -7,6 +7,7 @@ import type {
   Point,
   StopBody,
   Trip,
+  TripBody,
 } from '../records/index.ts';
 
 export type RouteFormat = 'gpx' | 'kml';
@@ -53,6 +54,9 @@ export interface ImportedTrip {
   name: string;
   stops: ImportedStop[];
   startDate?: CalendarDay | null;
+  settings?: Partial<TripBody>;
+  /** It says which day each drive is on, so the daily limit must split none of them. */
+  hasOwnDays?: boolean;
   skippedStops?: ImportedSkippedStop[];
   lodgings?: ImportedLodging[];
   closures?: ImportedClosure[];
@@ -62,6 +66,8 @@ export interface ImportedTrip {
   outline?: Line;
 }
 
-export interface ImportedRoute extends Required<Omit<ImportedTrip, 'startDate'>> {
+export interface ImportedRoute extends Required<
+  Omit<ImportedTrip, 'startDate' | 'settings' | 'hasOwnDays'>
+> {
   summary: ImportSummary;
 }

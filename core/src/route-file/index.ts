@@ -8,4 +8,5 @@ export {
   type RouteRefusalCause,
 } from './refusal.ts';
 export * from './track-length.ts';
+export { cleanName, cleanText } from './values.ts';
 export * from './write-gpx.ts';

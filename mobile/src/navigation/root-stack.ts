@@ -21,6 +21,7 @@ import { DraftStopScreen } from '../features/drafts';
 import { ImportScreen } from '../features/import';
 import { LegOptionsScreen } from '../features/leg-detail';
 import { LodgingForm } from '../features/lodging';
+import { PastePreviewScreen, PasteScreen } from '../features/paste';
 import { PlacePickerScreen } from '../features/places';
 import { RouteOptionsScreen } from '../features/route';
 import {
@@ -79,6 +80,8 @@ export const RootStack = createNativeStackNavigator({
     LodgingForm: tripScreen(LodgingForm),
     ChecklistItem: ChecklistItemScreen,
     Import: ImportScreen,
+    Paste: PasteScreen,
+    PastePreview: PastePreviewScreen,
     DraftStop: DraftStopScreen,
     NewPost: NewPostScreen,
     Reply: ReplyScreen,

@@ -27,3 +27,8 @@ export async function shareFile({ name, mimeType, text }: SharedFile): Promise<v
     failOnCancel: false,
   });
 }
+
+/** The same, for a message. */
+export async function shareText(message: string): Promise<void> {
+  await Share.open({ message, failOnCancel: false });
+}

@@ -11,3 +11,7 @@ export async function shareFile({ name, mimeType, text }: SharedFile): Promise<v
   lastUrl = URL.createObjectURL(new Blob([text], { type: mimeType }));
   Object.assign(document.createElement('a'), { href: lastUrl, download: name }).click();
 }
+
+export function shareText(text: string): Promise<void> {
+  return shareFile({ name: 'Sulear.txt', mimeType: 'text/plain', text });
+}

@@ -3,6 +3,7 @@ import type { BodyInputOf, ChildKind, RecordKind, RecordOf } from '@sulear/core/
 import {
   addOnce,
   amendRecord,
+  copyTrip,
   createRecord,
   deleteTripRecord,
   editRecord,
@@ -90,6 +91,16 @@ export class RecordEdit extends RecordDraft {
     if (record.deleted) {
       this.save(setDeleted(record, false, this.now));
     }
+  }
+
+  /** Copies a trip with its records of the kinds listed, each changed as given. Gives the new id. */
+  duplicate(tripId: string, changes: { [K in RecordKind]?: Partial<BodyInputOf<K>> }): string {
+    const kept = this.recordsOf(tripId).filter(({ kind }) => Object.hasOwn(changes, kind));
+    const copies = copyTrip(this.held(tripId), kept, newId);
+    for (const copy of copies) {
+      this.write(asOwnWork(editRecord(copy, changes[copy.kind as RecordKind]!, this.now)));
+    }
+    return copies[0]!.id;
   }
 
   /** For a value that is copied into another record. */

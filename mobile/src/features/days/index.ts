@@ -1,3 +1,4 @@
+export { dayRows, type DayRow } from './day-rows';
 export { DayList } from './screens/DayList';
 export { DayScreen } from './screens/DayScreen';
 export { NightScreen } from './screens/NightScreen';

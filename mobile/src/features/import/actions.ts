@@ -132,7 +132,7 @@ export async function saveImport(
   const { source, startDate, trackKm } = imported;
   const created = await createTrip({
     ...imported,
-    trip: { name, vehicleType, source, startDate, trackKm },
+    trip: { ...imported.settings, name, vehicleType, source, startDate, trackKm },
     stops: withWays(imported.stops),
   });
   return created?.id ?? null;

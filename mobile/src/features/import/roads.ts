@@ -1,4 +1,4 @@
-import { followLines, withWays } from '@sulear/core/imported-trip';
+import { followLines, hoursToKeepDays, withWays } from '@sulear/core/imported-trip';
 import { buildItinerary, type Itinerary } from '@sulear/core/itinerary';
 import type { VehicleType } from '@sulear/core/records';
 import type { ImportedStop, ImportedTrip } from '@sulear/core/route-file';
@@ -20,16 +20,21 @@ interface Routed {
 export interface ImportRoads {
   /** In straight lines until the roads have come. */
   itinerary: Itinerary;
+  settings: ImportedTrip['settings'];
   state: 'pending' | 'error' | 'success';
   /** What to save. */
   settled: () => Promise<Routed>;
 }
 
 function recordsOf(
-  { stops, closures }: ImportedTrip,
+  { stops, closures, settings }: ImportedTrip,
   vehicleType: VehicleType,
 ): ReturnType<typeof previewTrip> {
-  return previewTrip({ trip: { name: '-', vehicleType }, stops: withWays(stops), closures });
+  return previewTrip({
+    trip: { ...settings, name: '-', vehicleType },
+    stops: withWays(stops),
+    closures,
+  });
 }
 
 export async function routeImport(
@@ -66,9 +71,17 @@ export function useImportRoads(imported: ImportedTrip, vehicleType: VehicleType)
   };
   const { data: routed = unrouted, status } = useQuery(query);
 
-  const itinerary = useMemo(() => {
+  const { itinerary, settings } = useMemo(() => {
     const { trip, stops, closures } = recordsOf({ ...imported, stops: routed.stops }, vehicleType);
-    return buildItinerary(trip, stops, routed.legs, [], closures);
+    const usual = buildItinerary(trip, stops, routed.legs, [], closures);
+    if (!imported.hasOwnDays) {
+      return { itinerary: usual, settings: imported.settings };
+    }
+    const own = { dailyDrivingHours: hoursToKeepDays(usual, trip.dailyDrivingHours) };
+    return {
+      itinerary: buildItinerary({ ...trip, ...own }, stops, routed.legs, [], closures),
+      settings: own,
+    };
   }, [imported, routed, vehicleType]);
 
   function settled(): Promise<Routed> {
@@ -81,5 +94,5 @@ export function useImportRoads(imported: ImportedTrip, vehicleType: VehicleType)
     ]);
   }
 
-  return { itinerary, state: status, settled };
+  return { itinerary, settings, state: status, settled };
 }

@@ -1,8 +1,11 @@
 export { attachPlaces } from './job';
 export { usePlacesNear } from './nearby';
+export { savedFirst, type SavedFirstQuery } from './saved-first';
 export type { PickedPlace } from './search';
 export { useIsAtSea } from './store';
+export { coordinatesText } from './screens/coordinates-text';
 export { CountryField } from './screens/CountryField';
+export { pickPlace } from './screens/pick-place';
 export { PLACE_ICONS } from './screens/place-icons';
 export { PlaceCard } from './screens/PlaceCard';
 export { PlaceField } from './screens/PlaceField';

@@ -1,5 +1,7 @@
 import { RECENTLY_DELETED_DAYS } from '@sulear/core/contract';
+import { statusOf } from '@sulear/core/itinerary';
 import {
+  MAX_TRIP_NAME,
   ORDER_GAP,
   stopBodySchema,
   tripBodySchema,
@@ -18,6 +20,7 @@ import { editRecords, useDeletedTrips, useLibrary, type TripContent } from '../.
 import { standingOf, useSharing } from '../../data/sharing';
 import { i18n } from '../../i18n';
 import { newId } from '../../platform/ids';
+import { useToday } from '../../platform/today';
 import { requirePlan } from '../subscription';
 
 const FREE_TRIPS = 1;
@@ -70,6 +73,43 @@ export async function createTrip({
     }
     return created;
   });
+}
+
+/**
+ * Copies the plan, and nothing of what has happened or been paid. A trip that has begun loses its
+ * dates, or its copy would be under way too. Null if the Paywall was declined.
+ */
+export async function duplicateTrip(content: TripContent): Promise<string | null> {
+  if (!(await hasRoomForTrip())) {
+    return null;
+  }
+  const hasBegun = statusOf(content, useToday.getState()) !== 'planning';
+  const room = MAX_TRIP_NAME - i18n.t('trips.copyOf', { name: '' }).length;
+  const name = i18n.t('trips.copyOf', {
+    name: Array.from(content.trip.name).slice(0, room).join(''),
+  });
+  return editRecords(edit =>
+    edit.duplicate(content.trip.id, {
+      trip: {
+        name,
+        status: 'planning',
+        roadStays: {},
+        ...(hasBegun && { startDate: null, returnDate: null }),
+      },
+      stop: {
+        reachedOn: null,
+        skippedOn: null,
+        leavesOn: null,
+        expectedOn: null,
+        ...(hasBegun && { plannedDate: null }),
+      },
+      closure: { afterStopId: null },
+      checklistItem: hasBegun ? { done: false, doneAt: null } : {},
+      lodging: {},
+      plannedCost: {},
+      crossingNote: {},
+    }),
+  );
 }
 
 /** The records that `createTrip` would make, to draw a trip before it is saved. */

@@ -1,6 +1,7 @@
 export {
   confirmAndDeleteTrip,
   createTrip,
+  duplicateTrip,
   previewTrip,
   restoreAndTell,
   updateTrip,

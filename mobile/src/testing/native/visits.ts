@@ -201,6 +201,14 @@ export const VISITS: Record<string, Visit[]> = {
   ],
   ChecklistItem: [ofTrip()],
   Import: [{ prepare: async () => void (await pickRouteFile()), shows: 'Uspallata' }],
+  Paste: plain,
+  PastePreview: [
+    {
+      prepare: () => ({ text: 'Dia 1 - Mendoza x Uspallata x Xyzzy\nDia 2 - Santiago' }),
+      shows: 'Chile',
+    },
+    { prepare: () => ({ text: '?' }), shows: translated('paste.noPlaces') },
+  ],
   OfflineMaps: ofBothTrips('Argentina'),
   SavedMaps: plain,
   NewDraft: plain,

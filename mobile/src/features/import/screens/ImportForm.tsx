@@ -22,6 +22,8 @@ interface ImportFormProps {
   /** Memoised, since each new one is routed. */
   imported: ImportedTrip;
   title?: string;
+  /** The trip to add it to, until the traveller chooses otherwise. */
+  intoTripId?: string;
   /** What was read and what was left out. */
   children?: ReactNode;
 }
@@ -34,11 +36,15 @@ const schema = z.discriminatedUnion('use', [
 const someStopsSchema = z.number().min(1, 'noStops');
 
 /** Previews what was read, and saves it as a new trip or into one that exists. */
-export function ImportForm({ imported, title, children }: ImportFormProps): ReactNode {
+export function ImportForm({ imported, title, intoTripId, children }: ImportFormProps): ReactNode {
   const { t } = useTranslation();
-  const form = useSchemaForm(schema, { use: 'trip', name: imported.name, vehicleType: 'car' });
+  const form = useSchemaForm(schema, {
+    use: intoTripId ? 'stops' : 'trip',
+    name: imported.name,
+    vehicleType: imported.settings?.vehicleType ?? 'car',
+  });
   const [use, ownVehicle] = useWatch({ control: form.control, name: ['use', 'vehicleType'] });
-  const choice = useTripChoice();
+  const choice = useTripChoice(intoTripId);
   const target = use === 'stops' ? choice.chosen : undefined;
   const roads = useImportRoads(imported, target?.trip.vehicleType ?? ownVehicle);
 
@@ -47,7 +53,7 @@ export function ImportForm({ imported, title, children }: ImportFormProps): Reac
     const { stops, legs } = await roads.settled();
     await keepLegs([...legs]);
     const destination = { ...values, tripId: target?.trip.id ?? null };
-    const tripId = await saveImport({ ...imported, stops }, destination);
+    const tripId = await saveImport({ ...imported, stops, settings: roads.settings }, destination);
     if (tripId) {
       showTrip(tripId);
     }

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { explainRefusal } from '@sulear/core/route-file';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,8 +13,20 @@ import { navigationRef } from '../../../platform/navigation-ref';
 import { pickRouteFile, usePickedRouteFile, useRouteReading } from '../store';
 import { ImportPreview } from './ImportPreview';
 
+/** A download may have had ".txt" put after its own ending. */
+const TABLE_OR_TEXT = /(?<!\.gpx|\.kml)\.(?:csv|tsv|txt|xlsx?|ods|numbers)$/i;
+const READERS = ['Import', 'PastePreview'];
+
+function showPicked(): void {
+  const reader = TABLE_OR_TEXT.test(usePickedRouteFile.getState().file!.name)
+    ? 'PastePreview'
+    : 'Import';
+  const isReading = READERS.includes(navigationRef.getCurrentRoute()?.name ?? '');
+  navigationRef.dispatch((isReading ? StackActions.replace : StackActions.push)(reader, {}));
+}
+
 export function startImport(): Promise<boolean> {
-  return attempt(pickRouteFile().then(picked => picked && navigationRef.navigate('Import')));
+  return attempt(pickRouteFile().then(picked => picked && showPicked()));
 }
 
 export function ImportScreen(): ReactNode {

@@ -17,10 +17,10 @@ interface TripChoiceProps extends Choosing {
   children: ReactNode;
 }
 
-/** It starts on the unfinished trip that was changed last. */
-export function useTripChoice(): Choosing {
+/** Unless told, it starts on the unfinished trip that was changed last. */
+export function useTripChoice(firstId = ''): Choosing {
   const library = useLibrary();
-  const [tripId, choose] = useState('');
+  const [tripId, choose] = useState(firstId);
   const isDone = ({ trip }: TripContent): number => Number(trip.status === 'done');
   const trips = Object.values(library).sort(
     (a, b) => isDone(a) - isDone(b) || b.trip.updatedAt - a.trip.updatedAt,

@@ -62,6 +62,14 @@ export function MyTripsScreen(): ReactNode {
                 onPress={startImport}
                 style={styles.action}
               />
+              <Button
+                small
+                look="outline"
+                icon="content-paste"
+                label={t('paste.title')}
+                onPress={() => navigation.navigate('Paste')}
+                style={styles.action}
+              />
             </Row>
             <Invitations cardStyle={styles.invitation} />
           </>

@@ -22,10 +22,13 @@ import { reportError } from '../../../platform/crash-reports';
 import { colors, floating, fonts, radius, size, space, typography } from '../../../theme';
 import { indexSavedPlaces } from '../../offline-maps';
 import { usePlaceSearch, type PlaceSearch, type SearchOrigin } from '../search';
+import { DirectionsRow } from './DirectionsRow';
 import { PlaceResults } from './PlaceResults';
 
 interface SearchPillProps {
   near?: SearchOrigin;
+  /** The trip that the stops of a directions link are offered for. */
+  tripId?: string;
   onBack: () => void;
   onChoose: (spot: Place | Point) => void;
   /** Gives each result a plus button, after which the pill is ready for the next name. */
@@ -49,7 +52,13 @@ function bestMatch(search: PlaceSearch): Place | Point | null | undefined {
 }
 
 /** Floats over a map, with its results under it. */
-export function SearchPill({ near, onBack, onChoose, onQuickAdd }: SearchPillProps): ReactNode {
+export function SearchPill({
+  near,
+  tripId,
+  onBack,
+  onChoose,
+  onQuickAdd,
+}: SearchPillProps): ReactNode {
   const { t } = useTranslation();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [text, setText] = useState('');
@@ -125,6 +134,7 @@ export function SearchPill({ near, onBack, onChoose, onQuickAdd }: SearchPillPro
             keyboardShouldPersistTaps="handled"
             style={styles.results}
             contentContainerStyle={styles.rows}>
+            {tripId && <DirectionsRow tripId={tripId} text={text} onTaken={close} />}
             <PlaceResults
               search={search}
               onChoose={choose}

@@ -9,16 +9,20 @@ interface MenuItemProps {
   icon: IconName;
   label: string;
   onPress: () => void;
+  /** It leads to more items, so the menu stays open. */
+  hasMore?: boolean;
 }
 
 export const CloseMenu = createContext(() => {});
 
-export function MenuItem({ icon, label, onPress }: MenuItemProps): ReactNode {
+export function MenuItem({ icon, label, onPress, hasMore }: MenuItemProps): ReactNode {
   const closeMenu = useContext(CloseMenu);
   return (
     <Touchable
       onPress={() => {
-        closeMenu();
+        if (!hasMore) {
+          closeMenu();
+        }
         onPress();
       }}
       style={styles.item}>
@@ -26,10 +30,17 @@ export function MenuItem({ icon, label, onPress }: MenuItemProps): ReactNode {
       <Text variant="cardTitle" grow>
         {label}
       </Text>
+      {hasMore && <Icon name="chevron-right" color="muted" />}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', alignItems: 'center', gap: space.l, minHeight: size.field },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.l,
+    minHeight: size.field,
+    paddingRight: space.s,
+  },
 });

@@ -146,6 +146,7 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
           near={view.content.stops.at(-1)}
           onBack={() => navigation.goBack()}
           onChoose={offer.offerFound}
+          tripId={view.content.trip.id}
           onQuickAdd={place => addAndAnnounce(view.content.trip.id, place)}
         />
       )}

@@ -1,0 +1,175 @@
+import * as fc from 'fast-check';
+import Papa from 'papaparse';
+import { expect, test } from 'vitest';
+import { encodePolyline } from '../geo/index.ts';
+import { contentOf, viewOf } from '../itinerary/testing/views.ts';
+import { lodgingBodySchema } from '../records/index.ts';
+import { writeTripCsv } from './index.ts';
+import { outlineOf, SPREADSHEET, tripIn } from './testing/plans.ts';
+
+const ROWS = Papa.parse(SPREADSHEET, { delimiter: ';' }).data;
+const saved = (delimiter, rows = ROWS, more = {}) => Papa.unparse(rows, { delimiter, ...more });
+const withDates = date => SPREADSHEET.replace(/(\d\d)\/03\/2027/g, (_, day) => date(day));
+
+test('reads a spreadsheet with its nights, date and notes', () => {
+  const trip = tripIn(Buffer.from(SPREADSHEET));
+  expect(outlineOf(trip)).toBe(
+    'Curitiba, Foz do Iguaçu 1, Corrientes 1, Salta 2, San Pedro de Atacama',
+  );
+  expect(trip).toMatchObject({
+    name: 'Roteiro Atacama 2027',
+    startDate: '2027-03-06',
+    hasOwnDays: true,
+  });
+  expect(trip.stops.map(({ note }) => note)).toEqual([
+    undefined,
+    'Hotel do Centro\nsair 6h',
+    'aduana',
+    'descanso',
+    'abastecer em Susques; levar água',
+  ]);
+});
+
+test.each(
+  Object.entries({
+    'with commas': saved(','),
+    'with bars': saved('|'),
+    'with every cell quoted': saved(',', ROWS, { quotes: true }),
+    'as copied rows': saved('\t'),
+    'as copied rows with no headings': saved('\t', ROWS.slice(3)),
+    'with no title': saved(';', ROWS.slice(2)),
+    "with Excel's hint": `sep=;\n${saved(';')}`,
+    'with an empty first column': saved(
+      ';',
+      ROWS.map(row => ['', ...row]),
+    ),
+    'with its headings twice': saved(';', [...ROWS.slice(0, 5), ROWS[2], ...ROWS.slice(5)]),
+    'with empty rows': SPREADSHEET.replaceAll('\n', `\n\n${';;;;;;\r\n'.repeat(90)}`),
+    "with an old Mac's line ends": SPREADSHEET.replaceAll('\n', ''),
+    'in Windows-1252': Buffer.from(SPREADSHEET.slice(1), 'latin1'),
+    'in UTF-16': Buffer.from(SPREADSHEET, 'utf16le'),
+    'in English': SPREADSHEET.replace(/Dia;.*/, 'DAY;Date;From;To;Distance (km);Lodging;Notes'),
+    'with ISO dates': withDates(day => `2027-03-${day} 00:00:00`),
+    'with American dates': withDates(day => `3/${Number(day)}/27`),
+    'with named months': withDates(day => `${day}/mar`),
+    'with dates as numbers': withDates(day => 46446 + Number(day)),
+  }),
+)('reads the same %s', (_, source) => {
+  expect({ ...tripIn(source), name: '' }).toEqual({ ...tripIn(SPREADSHEET), name: '' });
+});
+
+test.each(
+  [
+    [SPREADSHEET.toUpperCase(), outlineOf(tripIn(SPREADSHEET))],
+    ['Cidade\nSalta\nCachi', 'Salta, Cachi'],
+    [
+      'Cidade,País,Noites\nRio Grande,AR,2\nPelotas,BR,0\nSalta,,',
+      'Río Grande 2, Pelotas 0, Salta',
+    ],
+    ['Salta\t2\nCachi\t1', 'Salta 2, Cachi 1'],
+    [
+      'Data;Trecho\n6/3;Salta x Cachi\n7/3;Descanso\n8/3;Cachi - Cafayate',
+      'Salta, Cachi 2, Cafayate',
+    ],
+    ['Dia;De;Para\n1;Salta;Cachi\n;Cachi;Cafayate\n2;;Salta', 'Salta, Cachi 0, Cafayate 1, Salta'],
+    ['Cidade;Chegada;Saída\nSalta;06/03;08/03\nCachi;08/03;09/03', 'Salta 2, Cachi 1'],
+    ['Origem;Saída;Destino;Chegada\nSalta;08:00;Cachi;13h', 'Salta, Cachi'],
+    [
+      'name,longitude,latitude\n"Camping - Rio, 2",-66.1,-25.2\nSalta,0,0',
+      'Camping - Rio, 2, Salta',
+    ],
+    ['WKT,nome,descrição\n"POINT (-66.1 -25.2)",Mirante,', 'Mirante'],
+    ['Mirante;-25,2;-66,1\nRio;-26,1;-66,2', 'Mirante, Rio'],
+    [';;\n;;', 'noPlaces'],
+    [`Cidade;Obs\nSalta;"${'a\n'.repeat(200_000)}`, 'longRow'],
+    [Buffer.from('PK\x03\x04\x14\0\0\0'), 'notText'],
+  ].map(([source, stops]) => ({ source, stops })),
+)('reads $source', ({ source, stops }) => {
+  expect(outlineOf(tripIn(source))).toBe(stops);
+});
+
+const anyText = fc
+  .array(
+    fc.constantFrom('Salta', ' x ', ';', ',', '"', '=1', '-', 'Total', 'Dia 2', '(ç)', '🍷', 'n/a'),
+    { maxLength: 4 },
+  )
+  .map(parts => parts.join('').trim());
+const anyStop = fc.record({
+  name: anyText,
+  lat: fc.constantFrom(-25, -25.123456, 4.5),
+  lon: fc.constantFrom(-60, -66.654321),
+  nights: fc.constantFrom(null, 0, 3),
+  note: fc.option(anyText.map(text => `${text}a\n\n${text}a`)),
+  plannedDate: fc.constantFrom(null, '2027-05-01'),
+  placeKind: fc.constantFrom(null, 'pass'),
+  countryCode: fc.constantFrom(null, 'AR'),
+});
+
+test('our own CSV imports back as the same trip', async () => {
+  const anyFields = fc.record({
+    startDate: fc.constantFrom(null, '2027-03-06'),
+    dailyDrivingHours: fc.constantFrom(4.5, 8),
+    vehicleType: fc.constantFrom('car', 'motorcycle'),
+    avoid: fc.constantFrom([], ['tolls']),
+  });
+  await fc.assert(
+    fc.property(
+      anyFields,
+      fc.array(anyStop, { minLength: 1 }),
+      fc.constantFrom('pt', 'en'),
+      ({ startDate, ...settings }, stops, language) => {
+        const view = viewOf(
+          contentOf({ name: 'Sul; "27"', startDate, ...settings }, stops),
+          new Map(),
+        );
+        const trip = tripIn(Buffer.from(writeTripCsv(view, language)));
+        expect(trip).toMatchObject({ name: 'Sul; "27"', startDate, settings });
+        expect(trip.stops.map(stop => ({ ...stop, note: stop.note ?? null }))).toMatchObject(stops);
+      },
+    ),
+  );
+});
+
+test('it keeps ways, lodging and skipped stops, and takes what was edited in the spreadsheet', () => {
+  const stops = ['Salta', 'Cachi', 'Cafayate'].map((name, at) => ({
+    name,
+    lat: -25 - at,
+    lon: -66,
+    skipped: at === 1,
+  }));
+  const content = contentOf({}, stops);
+  const way = {
+    via: [{ lat: -26, lon: -66.5 }],
+    avoid: [],
+    label: null,
+    outline: encodePolyline([
+      [-66, -25],
+      [-66.5, -26],
+      [-66, -27],
+    ]),
+  };
+  const lodging = {
+    type: 'camping',
+    name: 'Luz',
+    nights: 2,
+    currency: 'ARS',
+    cost: '10.5',
+    lat: -27,
+    lon: -66,
+  };
+  content.stops[0].way = { ...way, nextStopId: content.stops[2].id };
+  content.lodgings = [
+    lodgingBodySchema.parse({ ...lodging, tripId: content.trip.id, stopId: content.stops[2].id }),
+  ];
+  const csv = writeTripCsv(viewOf(content, new Map()), 'pt');
+  expect(tripIn(csv)).toMatchObject({
+    stops: [
+      { name: 'Salta', way: { via: way.via, avoid: [] } },
+      { name: 'Cafayate', nights: null, note: undefined },
+    ],
+    skippedStops: [{ name: 'Cachi', beforeIndex: 1 }],
+    lodgings: [{ ...lodging, stopIndex: 1 }],
+  });
+  const edited = `${csv.replace('Cafayate;;2', 'Cafayate;;4')}\r\n;;Corrientes;;1`;
+  expect(outlineOf(tripIn(edited))).toBe('Salta, Cafayate 4, Corrientes 1');
+});

@@ -1,0 +1,109 @@
+import { straightLineKm } from '../geo/index.ts';
+import { MAX_PLACE_NAME, MAX_STOP_NOTE, MAX_TRIP_NAME, nightsSchema } from '../records/index.ts';
+import { cleanName, cleanText, type ImportedStop, type ImportedTrip } from '../route-file/index.ts';
+import { joinVisits, type Visit } from './visits.ts';
+
+const SAME_PIN_KM = 0.01;
+const toldNightsSchema = nightsSchema.optional();
+
+/** The words of a line that matched nothing stay, as a note of the stop before it. */
+function placedVisits(visits: Visit[]): Visit[] {
+  const placed: Visit[] = [];
+  const opening: string[] = [];
+  for (const visit of visits) {
+    if (visit.place) {
+      placed.push({ ...visit, notes: [...opening.splice(0), ...visit.notes] });
+    } else if (visit.fit === 'none') {
+      (placed.at(-1)?.notes ?? opening).push(visit.name, ...visit.notes);
+    }
+  }
+  return joinVisits(placed);
+}
+
+function nightsAt({ nights, timing, leavesOnDay, own }: Visit, next?: Visit): number | undefined {
+  if (own || !timing || nights === 0) {
+    return nights === own?.automatic ? undefined : nights;
+  }
+  const [told, { day, lastDay }] = [nights ?? 0, timing];
+  if (!next) {
+    return Math.max(told, lastDay - day) || undefined;
+  }
+  if (leavesOnDay !== undefined) {
+    return leavesOnDay < day ? nights : Math.max(told, leavesOnDay - day);
+  }
+  const gap = next.timing ? next.timing.day - day : undefined;
+  // With its nights told, the days that are left over are spent on the road.
+  return nights === undefined ? gap : Math.max(told, Math.min(gap ?? 0, lastDay - day + 1));
+}
+
+function stopOf(visit: Visit, next?: Visit): ImportedStop {
+  const { name, lat, lon, countryCode, kind } = visit.place!;
+  const { to, ...way } = visit.own?.way ?? {};
+  const keepsWay = to && next && straightLineKm(to, next.place!) < SAME_PIN_KM;
+  const isMoved = visit.point?.lat !== lat || visit.point.lon !== lon;
+  return {
+    ...visit.own?.stop,
+    ...(isMoved && { countryCode, placeKind: kind }),
+    name: cleanName(name, MAX_PLACE_NAME),
+    lat,
+    lon,
+    nights: toldNightsSchema.safeParse(nightsAt(visit, next)).data ?? null,
+    note:
+      cleanText([...new Set(visit.notes)].filter(Boolean).join('\n'), MAX_STOP_NOTE) || undefined,
+    via: visit.via,
+    ...(keepsWay && { way: way as ImportedStop['way'] }),
+  };
+}
+
+/** From its start to its end or, if it comes back, to its middle. */
+function nameByEnds(visits: Visit[]): string {
+  const names = visits.flatMap(({ place }) => place?.name || []);
+  const end = names.at(-1) === names[0] ? names[names.length >> 1] : names.at(-1);
+  return [...new Set([names[0], end])].join(' – ');
+}
+
+/** What the visits come to, as the traveller has left them. `keys` has the visit of each stop. */
+export function tripOfVisits(title: string, visits: Visit[]): ImportedTrip & { keys: string[] } {
+  const all = placedVisits(visits);
+  const route = all.filter(({ own }) => !own?.stop.skipped);
+  const stops = route.map((visit, at) => stopOf(visit, route[at + 1]));
+  const startDate = route[0]?.timing?.date ?? null;
+
+  const firstOpen = route.slice(1).findIndex(({ timing, own }, at) => {
+    const before = route[at]!.timing;
+    return own || !before || timing?.day !== before.day + (stops[at]!.nights ?? 0);
+  });
+  // A date is pinned only where it does not follow from the start and the nights before it.
+  route.forEach(({ timing, own }, at) => {
+    if (!own && timing?.date && firstOpen >= 0 && at > firstOpen) {
+      stops[at]!.plannedDate = timing.date;
+    }
+  });
+  if (stops[0]?.nights === 0 && !route[0]!.own) {
+    stops[0].nights = null;
+  }
+
+  const { name = title || nameByEnds(visits), ...settings } =
+    visits.find(({ own }) => own?.trip)?.own?.trip ?? {};
+  let passed = 0;
+  return {
+    source: 'manual',
+    name: cleanName(name, MAX_TRIP_NAME),
+    startDate,
+    settings,
+    hasOwnDays: firstOpen < 0,
+    keys: route.map(({ key }) => key),
+    stops,
+    skippedStops: all.flatMap(visit => {
+      passed += Number(visit === route[passed]);
+      return visit.own?.stop.skipped ? { ...stopOf(visit), beforeIndex: passed } : [];
+    }),
+    lodgings: route.flatMap(({ own }, at) =>
+      (own?.lodgings ?? []).map(({ isPicked, ...lodging }) => ({
+        ...lodging,
+        stopIndex: isPicked ? at : null,
+      })),
+    ),
+    closures: visits.flatMap(({ own }) => own?.closures ?? []),
+  };
+}

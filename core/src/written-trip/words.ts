@@ -1,0 +1,97 @@
+// How travellers word a plan, in Portuguese and English.
+import { BRAZILIAN_STATES, COUNTRY_NAMES, foldName } from '../places/index.ts';
+
+const { raw } = String;
+
+/** A pattern for any one of these whole words. An underscore stands for a space. */
+function anyOf(words: string): string {
+  return raw`(?:${words.trim().split(/\s+/).join('|').replaceAll('_', ' ')})(?![\p{L}\d'’])`;
+}
+
+const SLEEPS = raw`pernoit\p{L}+ dorm(?:ir|imos|e|indo|ida) sleep overnight`;
+const DEPARTS = raw`sa[ií](?:da|r|ndo|mos|o)? part(?:ida|ir|indo|imos) in[ií]cio origem
+  come[cç]\p{L}+ leave leaving start(?:ing)?`;
+const RESTS = raw`descans\p{L}+ (?:dias?_)?livres? folga passeios? city_tour rest(?:_day)? free_day`;
+
+/** What leads up to the name of a place. */
+export const LEAD = anyOf(raw`${SLEEPS} ${RESTS} ${DEPARTS} partiu
+  cheg\p{L}+ destino(?:_final)? fim(?!_do_mundo) termin(?:a|ar|ando) rumo
+  ida volt(?:a|ar|ando|amos)(?!_(?:redonda|grande)) retorn(?:o|ar|ando) trecho trajeto percurso
+  vamos vou pass(?:ar|amos) ir indo seg(?:uir|uimos|uindo|ue) fic(?:ar|amos|a|o) depois ent[aã]o por_fim
+  de_l[aá] da[ií] aqui olha leave leaving start(?:ing)? arriv(?:e|al) then back return drive stay`);
+const LINK_WORD = anyOf(
+  'de do da desde em no na para pra pro por at[eé] a ao à [aà]s e from to in at',
+);
+export const LEAD_IN = new RegExp(raw`^(?:(?:${LEAD}|${LINK_WORD})[ ,]*)+`, 'iu');
+export const TRAIL = new RegExp(
+  raw`(?: (?:${LINK_WORD}|${anyOf(`${SLEEPS} ${RESTS}`)})){1,3}$`,
+  'iu',
+);
+export const SLEEP = new RegExp(raw`(?<!\p{L})${anyOf(SLEEPS)}`, 'iu');
+export const DEPARTURE = new RegExp(`^${anyOf(DEPARTS)}`, 'iu');
+export const REST = new RegExp(`^${anyOf(RESTS)}`, 'iu');
+
+export const THROUGH = anyOf(
+  raw`via(?!_(?:l[aá]ctea|del?)) passando(?:_(?:por|pel[oa]s?|em))? (?:com_)?parada_em pel[oa]s? through`,
+);
+export const ROAD =
+  /^(?:rod(?:ovia)?|estrada|carretera|ruta|rota|route|[a-z]{2}[- ]?\d)(?!\p{L})/iu;
+
+/** What begins a remark, whatever place it goes on to name. */
+export const REMARK = anyOf(raw`obs observa\p{L}+ notas? notes? dicas? aten[cç][aã]o cuidado
+  abastec\p{L}+ almo[cç]\p{L}+ jantar? levar comprar trocar fazer reservar pagar lembrar acordar
+  n[aã]o sair_cedo`);
+export const BED = anyOf(
+  'hotel hostel hostal hoster[ií]a pousada posada hospedagem camping caba[nñ]as? airbnb lodging',
+);
+const STREET = anyOf('r rua av avenida calle rod rodovia ruta estrada pra[cç]a plaza posto');
+export const ADDRESS = new RegExp(raw`^(?:${BED}|${STREET})|\d{3}|^[^,]*,? \d\d(?:,| -)`, 'iu');
+
+/** A line that is no part of the journey: a greeting, or a sum. */
+export const ASIDE = new RegExp(
+  raw`^${anyOf(raw`(?:sub)?total totais soma m[eé]dia dist[aâ]ncia oi ol[aá] bom_dia boa_tarde
+    boa_noite boa_viagem(?!,_ce) pessoal galera valeu abra[cç]os? abs obrigad[oa] hi hello thanks`)}`,
+  'iu',
+);
+export const TITLE = new RegExp(
+  raw`(?<!\p{L})${anyOf(raw`roteiro viagem expedi[cç][aã]o plano planejamento planilha cronograma
+    itiner[aá]rio f[eé]rias trip itinerary plan (?<![\d/.-])20\d\d(?!_?km)`)}`,
+  'iu',
+);
+
+const COUNTS = [
+  'uma?|one',
+  'dois|duas|two',
+  'tr[eê]s|three',
+  'quatro|four',
+  'cinco|five',
+  'seis|six',
+  'sete|seven',
+];
+const NIGHTS = new RegExp(
+  raw`(?:(?:por|for) )?(?<![\p{L}\d/])(?:(\d{1,3}) ?|(?:${COUNTS.map(count => `(${count})`).join('|')}) )` +
+    anyOf('noites? pernoites? di[aá]rias? d[ií]as? noches? nights? days? nts? n'),
+  'iu',
+);
+
+/** Takes "2 noites" or "dois dias" out of a text. */
+export function takeNights(text: string): { nights?: number; rest: string } {
+  const [found = '', figure, ...counts] = NIGHTS.exec(text) ?? [];
+  const nights = figure ? Number(figure) : counts.findIndex(Boolean) + 1;
+  return found ? { nights, rest: text.replace(found, '') } : { rest: text };
+}
+
+/** Cities have these states' names too. */
+const ALSO_CITIES = ['sp', 'rj', 'pr', 'go'];
+const TERRITORIES = new Set([
+  ...Object.entries(COUNTRY_NAMES).flatMap(([code, names]) => [code.toLowerCase(), ...names]),
+  ...'arg bol bra chl chi ch col ecu per pry par ury uru rou ven'.split(' '),
+  ...[...BRAZILIAN_STATES].flatMap(([code, name]) =>
+    ALSO_CITIES.includes(code) ? code : [code, foldName(name)],
+  ),
+]);
+
+/** Whether it is a country or a state, which says where a place is and is no stop itself. */
+export function isTerritory(text: string): boolean {
+  return TERRITORIES.has(foldName(text));
+}

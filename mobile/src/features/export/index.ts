@@ -1,0 +1,1 @@
+export { exportCsv, shareDays } from './actions';

@@ -1,0 +1,2 @@
+export { PastePreviewScreen } from './screens/PastePreviewScreen';
+export { PasteScreen } from './screens/PasteScreen';
