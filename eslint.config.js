@@ -11,6 +11,10 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'test/**'];
 const NO_DEV = { group: ['**/dev/**', '@sulear/dev'], message: 'Nothing in dev/ may ship.' };
 const NO_MOBILE = { group: ['@sulear/mobile'], message: 'Share it through core/.' };
 const NO_MAP_BUILD = { group: ['**/map-build/**'], message: 'Only build-map runs the builders.' };
+const NO_TOOLKIT_BARREL = {
+  regex: '^es-toolkit(/[a-z]+)?$',
+  message: 'That loads up to 200 modules. Import one function, as from es-toolkit/math/sumBy.',
+};
 
 const NATIVE_MODULES = {
   group: [
@@ -35,7 +39,9 @@ const NATIVE_MODULES = {
 const forbid = (files, patterns) => ({
   files,
   ignores: TESTS,
-  rules: { 'no-restricted-imports': ['error', { patterns: [NO_DEV, ...patterns] }] },
+  rules: {
+    'no-restricted-imports': ['error', { patterns: [NO_DEV, NO_TOOLKIT_BARREL, ...patterns] }],
+  },
 });
 
 const WITHOUT_CYCLES = '{backend,core,mobile}/src/**/*.{ts,tsx}';
