@@ -1,6 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
 import type { Rejection, StoredRecord, SyncResult } from '@sulear/core/contract';
-import { mergePush, type Push } from '@sulear/core/sync';
+import { mergePush, rejected, type Push } from '@sulear/core/sync';
 import type { Sql } from '../database/database.ts';
 import { SETTINGS, type Settings } from '../settings/settings.ts';
 import { turnAway } from '../trips/access.ts';
@@ -62,16 +62,40 @@ export class PushService {
       added[ownerId] = count + Number(hasRoom);
       return hasRoom;
     };
+    const clashing = await this.clashing(
+      locked,
+      sent.filter(({ tripId }) => trips.get(tripId)?.members),
+      stored,
+    );
     const allowed = pushed.map(
       record =>
         (isRecord(record) &&
-          turnAway(userId, record, trips.get(record.tripId), storedTrips.get(record.id))) ||
+          (turnAway(userId, record, trips.get(record.tripId), storedTrips.get(record.id)) ??
+            clashing?.get(record.id))) ||
         record,
     );
     const push = mergePush(allowed, { now, stored, takeRoom });
     return push.writes.length > 0
       ? { ...push, revision: await this.store(locked, push.writes, trips, added) }
       : push;
+  }
+
+  /**
+   * Rejects, by id, what is new to a shared trip but has the id of something in a member's other trips.
+   * A phone holds one record for each id, so either could hide the other.
+   */
+  private async clashing(
+    { sql, accounts }: Locked,
+    shared: StoredRecord[],
+    stored: StoredRecord[],
+  ): Promise<Map<string, Rejection> | undefined> {
+    if (shared.length === 0) {
+      return undefined;
+    }
+    const known = new Set(stored.map(({ id }) => id));
+    const newIds = shared.map(({ id }) => id).filter(id => !known.has(id));
+    const held = await this.trips.idsHeldBy(sql, [...accounts.keys()], newIds);
+    return new Map(held.map(id => [id, rejected(id, 'idInUse')]));
   }
 
   /** Gives the revision that the sender's account then has. */

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Sql } from '../database/database.ts';
-import type { Membership } from './members.repository.ts';
+import { visibleTripId, type Membership } from './members.repository.ts';
 
 const RECORD_COUNT = '(SELECT count(*)::integer FROM records WHERE trip_key = $1) AS count';
 
@@ -44,6 +44,30 @@ export class TripsRepository {
        UPDATE records SET revision = $3 WHERE id = $2 AND trip_key = $1`,
       [tripKey, tripId, revision],
     );
+  }
+
+  /** Those of the record ids that any of the accounts has in a trip. */
+  async idsHeldBy(sql: Sql, userIds: string[], ids: string[]): Promise<string[]> {
+    // The subqueries keep it to one probe for each id, here and below.
+    const { rows } = await sql.query<{ id: string }>(
+      `SELECT wanted AS id FROM unnest($2::uuid[]) AS wanted WHERE EXISTS (
+         SELECT FROM records, unnest($1::uuid[]) AS holder
+         WHERE id = wanted AND ${visibleTripId('holder', 'records.trip_key')} IS NOT NULL OFFSET 0)`,
+      [userIds, ids],
+    );
+    return rows.map(({ id }) => id);
+  }
+
+  /** Whether any of the trip's record ids is also in one of the account's trips. */
+  async clashesWith(sql: Sql, tripKey: number, userId: string): Promise<boolean> {
+    const { rowCount } = await sql.query(
+      `SELECT FROM records AS own WHERE own.trip_key = $1 AND EXISTS (
+         SELECT FROM records
+         WHERE id = own.id AND ${visibleTripId('$2', 'records.trip_key')} IS NOT NULL OFFSET 0)
+       LIMIT 1`,
+      [tripKey, userId],
+    );
+    return Boolean(rowCount);
   }
 
   /** Gives how many records the trip has. */

@@ -69,9 +69,10 @@ export class TripsService implements OnModuleInit {
   /** For a caller that holds the locks. The newcomer's phones then pull the trip from its beginning. */
   async admit(sql: Sql, trip: Membership, userId: string): Promise<void> {
     if (!isOn(trip, userId)) {
-      const revision = await this.members.add(sql, trip, userId);
+      const clashes = await this.trips.clashesWith(sql, trip.tripKey, userId);
+      const revision = !clashes && (await this.members.add(sql, trip, userId));
       if (!revision) {
-        throw new Refusal('forbidden', 'You have another trip with the same id.');
+        throw new Refusal('forbidden', 'That trip uses an id that one of yours has.');
       }
       await this.trips.announceMembers(sql, trip, revision);
     }

@@ -6,15 +6,15 @@ import { ROUND_TRIP_MS } from './sync-travellers';
 
 const ODDS = {
   startTrip: 1,
-  addRecord: 8,
-  change: 16,
-  deleteOrRestore: 1,
-  erase: 1,
-  invite: 8,
-  accept: 8,
-  dismiss: 1,
-  remove: 4,
-  answerOffer: 2,
+  addRecord: 14,
+  change: 30,
+  deleteOrRestore: 3,
+  erase: 2,
+  invite: 20,
+  accept: 20,
+  dismiss: 2,
+  remove: 8,
+  answerOffer: 4,
   deleteAccount: 1,
 };
 const DEEDS = Object.entries(ODDS).flatMap(([deed, odds]) => Array(odds).fill(deed));
@@ -60,7 +60,25 @@ export class SharingSimulation extends Simulation {
     return Object.assign(await syncPhone(account, { trueTime: () => this.time }), { account });
   }
 
-  async signUp(phones: number) {
+  /** Three people, one of them with two phones, all on one trip. */
+  async setOut() {
+    for (const phones of [2, 1, 1]) {
+      await this.signUp(phones);
+    }
+    const phone = this.dice.pick(this.phones);
+    await this.startTrip(phone);
+    await phone.sync(request => this.deliver(phone, request));
+    const [[tripId, { maker, members }]] = this.trips;
+    for (const { account } of this.phones) {
+      if (!members.includes(account)) {
+        await this.server.share(maker, tripId, account);
+        members.push(account);
+      }
+    }
+    await this.settle();
+  }
+
+  private async signUp(phones: number) {
     const account = await this.server.account(() => this.time);
     for (let count = 0; count < phones; count++) {
       this.add(await this.newPhone(account));
@@ -76,8 +94,8 @@ export class SharingSimulation extends Simulation {
   }
 
   protected act(phone) {
-    const deed = this.dice.pick(DEEDS);
-    return this[this.trips.size === 0 ? 'startTrip' : deed](phone);
+    const isAnyLeft = [...this.trips.values()].some(({ members }) => members.length > 0);
+    return this[isAnyLeft ? this.dice.pick(DEEDS) : 'startTrip'](phone);
   }
 
   protected async deliver(phone, request) {
@@ -136,9 +154,9 @@ export class SharingSimulation extends Simulation {
 
   private async addRecord(phone) {
     const tripId = this.tripIn(phone.book.library);
-    await (tripId
-      ? this.create(phone, this.dice.pick(['expense', 'checklistItem']), tripId)
-      : this.startTrip(phone));
+    if (tripId) {
+      await this.create(phone, this.dice.pick(['expense', 'checklistItem']), tripId);
+    }
   }
 
   private async change(phone) {

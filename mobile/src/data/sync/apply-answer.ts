@@ -43,7 +43,7 @@ class Application extends RecordDraft {
   receive(record: StoredRecord, hasAllOfOurs = false): void {
     const local = this.find(record.id);
     if (local && (local.kind !== record.kind || local.tripId !== record.tripId)) {
-      // Another member of a trip has reused an id, which must not cost the record that has it here.
+      // A reused id must not cost the record that has it here.
       return;
     }
     if (isOnceThing(record)) {

@@ -16,9 +16,7 @@ test.concurrent.for(SEEDS)(
   async (seed, { expect }) => {
     const simulation = new SharingSimulation(seed, server);
     const { phones, trips, entries, offers, shownOn } = simulation;
-    for (const count of [2, 1, 1]) {
-      await simulation.signUp(count);
-    }
+    await simulation.setOut();
     for (let step = 0; step < STEPS; step++) {
       await simulation.step();
     }

@@ -13,7 +13,7 @@ import { mapPacks } from '../../platform/map-packs/map-packs';
 import { shareFile } from '../../platform/share-file';
 import { forceQuit, setPaid, signInAfresh, TOWNS, viewOf } from '../../testing/map-phone';
 import { PLATFORMS } from '../../testing/map-platforms';
-import { eraseAccount } from '../account/session';
+import { eraseAccount, signIn, signOut } from '../account/session';
 import { addExpense } from '../costs/actions';
 import { downloadMaps } from '../offline-maps/actions';
 import { useMapRegions } from '../offline-maps/store';
@@ -153,6 +153,20 @@ test('a companion whom the server forgot keeps the trip, and a new invitation se
   await forgetJoining();
   await answering(true, confirmAndLeave(trip));
   expect([standingOf(trips()[0].trip.id), useSync.getState().refused]).toEqual(['former', []]);
+});
+
+test("a lost account's shared trip follows its address as a trip of its own", async () => {
+  await spend('Kept');
+  await signOut();
+  await me.delete('/account');
+  await answering(
+    false,
+    signIn(me.email, await api.requestCode(me.email), new AbortController().signal),
+  );
+  me = await api.signIn(me.email);
+  await syncNow();
+  expect([await notesOf(me), standingOf(trips()[0].trip.id)]).toEqual([['Kept'], 'maker']);
+  await share(owner, trip.id, me);
 });
 
 test('Export my data has members and invitations, and Delete account names the heir', async () => {
