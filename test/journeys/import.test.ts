@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
+import { point } from '../../core/src/route-file/testing/documents.ts';
+import { meantFile } from '../../core/src/route-file/testing/read.ts';
 import { useProduct } from '../support/journey.ts';
 
 const product = useProduct();
@@ -83,5 +85,45 @@ test('an import with no signal is named and routed later, and its export reads b
 
   await phone.tap('My Trips');
   await chooseFile(phone, 'Import', download.suggestedFilename(), exported);
-  await phone.see('3 stops');
+  await phone.see(/^3 stops/);
+});
+
+test('a file shows its length, and others add stops and campsites to its trip', async () => {
+  const phone = await product.signedInPhone();
+  await phone.tap('My Trips');
+  await chooseFile(phone, 'Import', 'map.kml', meantFile('pin-at-zero.kml'));
+  await phone.see('2 stops · 1 day');
+  await phone.see(/^3\d\d\skm$/);
+  await phone.see(/1 point had no usable coordinates/);
+  await phone.tap('Save');
+  await phone.control('Costs').waitFor();
+
+  await phone.tap('My Trips');
+  await chooseFile(phone, 'Import', 'line.kml', meantFile('line-with-two-inner-pins.kml'));
+  await phone.tap('Stops in a trip');
+  await phone.see('2 new stops go to their places along the route.');
+  await phone.tap('Add to trip');
+  await phone.see('Potrerillos');
+
+  const campsite = (name, at) =>
+    point('wpt', at, name, '<desc>Água e banho</desc><sym>Campground</sym>');
+  const near = campsite('Camping Municipal', [-69.35, -32.6]);
+  await phone.tap('My Trips');
+  await chooseFile(
+    phone,
+    'Import',
+    'all.gpx',
+    gpx(campsite('Far', [-72, -13.5]).repeat(2999) + near),
+  );
+  await phone.see(/of the route: 1 of 3,000/);
+  expect(await phone.accessibilityFaults()).toEqual([]);
+  await phone.tap('Add to trip');
+  await phone.see('Camping Municipal');
+
+  await phone.tap('My Trips');
+  await chooseFile(phone, 'Import', 'one.gpx', gpx(near));
+  await phone.tap('Lodging options');
+  await phone.see(/The trip has 1 of them already/);
+  await phone.tap('Add to trip');
+  await phone.see('No new place of this file is near that trip.');
 });

@@ -7,18 +7,17 @@ import {
   type Line,
   type LonLat,
 } from '../geo/index.ts';
-import { leastBy, pairOf, roadCourse, sumBy, type Pair } from '../itinerary/index.ts';
+import { evenlyChosen, leastBy, pairOf, roadCourse, sumBy, type Pair } from '../itinerary/index.ts';
 import type { Point, Trip } from '../records/index.ts';
 import type { ImportedStop } from '../route-file/index.ts';
 import { Pacer, type Steps } from '../steps/index.ts';
-import { evenlyChosen } from './with-ways.ts';
 
 const ROUNDS = 6;
 const MOST_CHECKPOINTS = 200;
 /** A line this near the road is on it, or has only pulled in for fuel. */
 const ON_ROAD = { shareOfLeg: 0.01, leastKm: 0.2, mostKm: 2 };
 /** A line drawn in long strokes misses its road by up to this share of a stroke. */
-const STROKE_ERROR = 0.1;
+const STROKE_ERROR = { share: 0.1, mostKm: 15 };
 /** A km of the line that is missed is worse than a km driven off it, since drawn lines cut bends. */
 const MISSED_WEIGHT = 2;
 
@@ -46,11 +45,13 @@ function checkpointsOf(line: Line): Checkpoint[] {
   const onRoadKm = Math.min(mostKm, Math.max(leastKm, lengthKm * shareOfLeg));
   const vertices = evenlyChosen([...line.keys()].slice(1, -1), MOST_CHECKPOINTS);
   return vertices.map((vertex, at) => {
-    const strokeKm = Math.min(kmAt[vertex]! - kmAt[vertex - 1]!, kmAt[vertex + 1]! - kmAt[vertex]!);
+    const strokeKm = Math.sqrt(
+      (kmAt[vertex]! - kmAt[vertex - 1]!) * (kmAt[vertex + 1]! - kmAt[vertex]!),
+    );
     return {
       position: line[vertex]!,
       km: (kmAt[vertices[at + 1] ?? line.length - 1]! - kmAt[vertices[at - 1] ?? 0]!) / 2,
-      reachKm: Math.max(onRoadKm, strokeKm * STROKE_ERROR),
+      reachKm: Math.max(onRoadKm, Math.min(STROKE_ERROR.mostKm, strokeKm * STROKE_ERROR.share)),
     };
   });
 }

@@ -60,6 +60,14 @@ function weave(
   });
 }
 
+/** All together after one stop of the route, which the first of them may repeat. */
+function after(route: Named[], index: number, stops: readonly ImportedStop[]): TripPlace[] {
+  return stops.map((stop, turn) => {
+    const isNew = turn > 0 || !isSameStop(route[index]!, stop);
+    return { stop, index: index + Number(isNew), isNew };
+  });
+}
+
 /** Null unless all are places along the route, which may then be listed in any order. */
 function scatter(
   itinerary: Itinerary,
@@ -95,17 +103,13 @@ export function placeInTrip(itinerary: Itinerary, stops: readonly ImportedStop[]
   const leadsHome =
     isSameStop(last, start) && straightLineKm(first, end) < straightLineKm(first, start);
   if (isSameStop(first, end) || leadsHome) {
-    const joint = twinsInOrder(route, [first], route.length - 1);
-    return weave(
-      route,
-      stops,
-      stops.map((_, turn) => joint[turn] ?? -1),
-      route.length,
-    );
+    return after(route, route.length - 1, stops);
+  }
+  const isOuting = first !== last && isSameStop(first, last);
+  if (isOuting) {
+    return after(route, twins[0]! >= Math.max(0, ahead - 1) ? twins[0]! : route.length - 1, stops);
   }
   const isJourney =
-    isSameStop(last, start) ||
-    (first !== last && isSameStop(first, last)) ||
-    stops.some(stop => stop.line ?? stop.way ?? stop.via?.length);
+    isSameStop(last, start) || stops.some(stop => stop.line ?? stop.way ?? stop.via?.length);
   return (isJourney ? null : scatter(itinerary, route, stops)) ?? weave(route, stops, twins, ahead);
 }

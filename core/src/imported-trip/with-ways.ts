@@ -1,16 +1,7 @@
 import { measureLine, toLonLat } from '../geo/index.ts';
-import { outlineOf } from '../itinerary/index.ts';
+import { evenlyChosen, outlineOf } from '../itinerary/index.ts';
 import { MAX_VIA } from '../records/index.ts';
 import type { ImportedStop } from '../route-file/index.ts';
-
-export function evenlyChosen<T>(items: T[], most: number): T[] {
-  return items.length <= most
-    ? items
-    : Array.from(
-        { length: most },
-        (_, at) => items[Math.floor(((at + 0.5) * items.length) / most)]!,
-      );
-}
 
 /** The stops as they are saved: the points that hold a leg become its way. */
 export function withWays(stops: readonly ImportedStop[]): ImportedStop[] {

@@ -56,3 +56,13 @@ export function countBefore<T>(items: readonly T[], isBefore: (item: T) => boole
 export function isSameList(a: readonly unknown[], b: readonly unknown[]): boolean {
   return a.length === b.length && a.every((item, index) => item === b[index]);
 }
+
+/** At most `most` of the items, spread over the whole list. */
+export function evenlyChosen<T>(items: T[], most: number): T[] {
+  return items.length <= most
+    ? items
+    : Array.from(
+        { length: most },
+        (_, at) => items[Math.floor(((at + 0.5) * items.length) / most)]!,
+      );
+}

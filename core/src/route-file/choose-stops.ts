@@ -1,107 +1,176 @@
-import {
-  measureLine,
-  projectOnLine,
-  straightLineKm,
-  toLonLat,
-  toPoint,
-  type MeasuredLine,
-} from '../geo/index.ts';
-import { MAX_STOPS } from '../records/index.ts';
-import type { Contents } from './contents.ts';
-import type { ImportedStop, ImportSummary, RouteFormat } from './imported-route.ts';
-import { asPart, type Steps } from './pacing.ts';
+import { bboxOf, kmBetween, toLonLat, toPoint, vertexBefore } from '../geo/index.ts';
+import { evenlyChosen } from '../itinerary/index.ts';
+import { MAX_STOPS, MAX_VIA } from '../records/index.ts';
+import type { Contents, Pin } from './contents.ts';
+import type { ImportedStop, ImportSummary } from './imported-route.ts';
+import { joinLines, LEAST_DAY_KM, type JoinedLine } from './join-lines.ts';
+import { stopsAlong } from './line-stops.ts';
+import type { Steps } from './pacing.ts';
+import { isPassed, placeInOrder, placePins, withoutDoubles, type Placed } from './place-pins.ts';
 import { Refused } from './refusal.ts';
-import { thin, toMeasuredLine, type Trace } from './trace.ts';
+import { inTurn, joinLayers, orderPins, stopsOfRoute } from './route-stops.ts';
+import { thin } from './trace.ts';
 
-const MAX_THINNED_STOPS = 50;
-const SAME_SPOT_KM = 0.002;
-const SAME_NAME_KM = 0.1;
+/** Until its roads are known, a line is held at the bends that are this share of the leg. */
+const BEND = { share: 0.03, leastKm: 0.2 };
+/** A line is the journey if it passes this share of the pins, or is half as long as they are spread. */
+const MOST_PINS = 0.8;
+/** A route with more points of any kind is a line. */
+const MAX_ROUTE_POINTS = 4 * MAX_STOPS;
 
-interface Placed {
-  stop: ImportedStop;
-  atKm: number;
+interface Choice extends Pick<ImportSummary, 'journey'> {
+  placed: Placed[];
+  line: JoinedLine | null;
 }
 
-/** The stops, and how many of them came from the route or track. */
-interface Journey {
-  stops: ImportedStop[];
-  kept: number;
+export function countStops(pins: readonly Pin[]): number {
+  return pins.filter(pin => !pin.isShaping).length;
 }
 
-function isSameStop(stop: ImportedStop, waypoint: ImportedStop): boolean {
-  const sameName = stop.name !== '' && stop.name === waypoint.name;
-  return straightLineKm(stop, waypoint) <= (sameName ? SAME_NAME_KM : SAME_SPOT_KM);
+/** Otherwise it is a walk, or a web of trails, on a map of pins. */
+function isJourney(line: JoinedLine, pins: Placed[]): boolean {
+  if (pins.length < 2) {
+    return true;
+  }
+  if (!line.isChain && line.drawnKm < LEAST_DAY_KM) {
+    return false;
+  }
+  const [west, south, east, north] = bboxOf(pins.map(pin => toLonLat(pin.stop)))!;
+  return (
+    line.lengthKm >= kmBetween([west, south], [east, north]) / 2 ||
+    pins.filter(pin => isPassed(line, pin)).length >= pins.length * MOST_PINS
+  );
 }
 
-/** Puts each waypoint that is not yet a stop at its place along `line`, between the two ends. */
-function* addWaypoints(
-  own: Placed[],
-  line: MeasuredLine,
-  waypoints: ImportedStop[],
-): Steps<Journey> {
-  const namedBy = new Map<Placed, ImportedStop>();
-  const added: Placed[] = [];
-  for (const [index, waypoint] of waypoints.entries()) {
-    yield index / waypoints.length;
-    const twins = own.filter(placed => isSameStop(placed.stop, waypoint) && !namedBy.has(placed));
-    twins.filter(twin => !twin.stop.name).forEach(twin => namedBy.set(twin, waypoint));
-    if (twins.length === 0) {
-      added.push({ stop: waypoint, atKm: projectOnLine(line, toLonLat(waypoint)).atKm });
+function* fromPins(
+  pins: readonly Pin[],
+  line: JoinedLine | null,
+  { layerNames }: Contents,
+): Steps<Choice> {
+  if (line) {
+    const layersFromKm = new Map(
+      line.pieces.map(({ trace, first }) => [trace.layer, line.kmAt[first]!] as const).reverse(),
+    );
+    const onLine = yield* placePins(line, pins, layersFromKm);
+    if (isJourney(line, onLine)) {
+      const fromKm = (pin: Pin): number => layersFromKm.get(pin.layer) ?? 0;
+      onLine.sort((a, b) => a.atKm - b.atKm || fromKm(a) - fromKm(b));
+      const once = withoutDoubles(onLine, layer => layersFromKm.has(layer));
+      return { placed: yield* stopsAlong(line, once), line, journey: 'line' };
     }
   }
-  const inner = [...own.slice(1, -1), ...added].sort((a, b) => a.atKm - b.atKm);
-  const all = [own[0]!, ...inner, ...own.slice(1).slice(-1)];
-  return { stops: all.map(placed => namedBy.get(placed) ?? placed.stop), kept: own.length };
+  const ordered = yield* orderPins(pins, layerNames);
+  return {
+    placed: line ? yield* placeInOrder(line, ordered) : inTurn(ordered),
+    line,
+    journey: null,
+  };
 }
 
-function isInner(index: number, list: unknown[]): boolean {
-  return index > 0 && index < list.length - 1;
+/** Other planners leave unnamed the points that a route only passes. */
+function passedIfUnnamed(pin: Pin, index: number, all: Pin[]): Pin {
+  const isInner = all[index - 1]?.layer === pin.layer && all[index + 1]?.layer === pin.layer;
+  return isInner && !pin.stop.name
+    ? { ...pin, stop: { ...pin.stop, nights: pin.stop.nights ?? 0 } }
+    : pin;
 }
 
-function wholeRoute({ routeStops, waypoints, isOwnExport }: Contents): Steps<Journey> {
-  const line = measureLine(routeStops.map(toLonLat));
-  const own = routeStops.map((stop, index) => {
-    // Other planners leave unnamed the points that only hold the route to a road.
-    const onlyShapes = !isOwnExport && !stop.name && isInner(index, routeStops);
-    return { stop: onlyShapes ? { ...stop, nights: 0 } : stop, atKm: line.kmAt[index]! };
-  });
-  return addWaypoints(own, line, waypoints);
+function* choose(contents: Contents): Steps<Choice> {
+  const { routePoints, routes, tracks, layerNames, maxStops } = contents;
+  if (
+    contents.isOwnExport &&
+    routePoints.length > 0 &&
+    routePoints.length <= maxStops &&
+    contents.waypoints.length === 0
+  ) {
+    return { placed: inTurn(routePoints), line: null, journey: 'route' };
+  }
+  const waypoints =
+    contents.waypoints.length > MAX_ROUTE_POINTS
+      ? contents.waypoints.filter(pin => !pin.isShaping)
+      : contents.waypoints;
+  const track = yield* joinLines(tracks, layerNames);
+  const road = function* (): Steps<JoinedLine | null> {
+    return track ?? (yield* joinLines(routes, layerNames));
+  };
+  const line = contents.hasPlannedRoads ? yield* road() : track;
+  if (routePoints.length <= MAX_ROUTE_POINTS && countStops(routePoints) <= MAX_STOPS) {
+    const points = (yield* joinLayers(routePoints.map(passedIfUnnamed), layerNames)).flat();
+    if (points.length < (line ? 2 : 1)) {
+      return yield* fromPins([...points, ...waypoints], line, contents);
+    }
+    const placed = yield* stopsOfRoute(points, waypoints, line);
+    if (countStops(placed) <= MAX_STOPS) {
+      return { placed, line, journey: 'route' };
+    }
+  }
+  const named = routePoints.filter(pin => pin.stop.name && !pin.isShaping);
+  const fit = named.length + countStops(waypoints) <= MAX_STOPS;
+  const choice = yield* fromPins([...(fit ? named : []), ...waypoints], yield* road(), contents);
+  return { ...choice, journey: 'longRoute' };
 }
 
-function* thinned(trace: Trace, waypoints: ImportedStop[]): Steps<Journey> {
-  const outline = trace.outline();
-  const room = Math.max(2, Math.min(MAX_THINNED_STOPS, MAX_STOPS - waypoints.length));
-  const vertices = yield* asPart(thin(outline, room), 0, 0.5);
-  const own = vertices.map(({ name, position, atKm }, index) => ({
-    stop: { name, ...toPoint(position), nights: isInner(index, vertices) ? 0 : null },
-    atKm,
-  }));
-  const journey = yield* asPart(addWaypoints(own, toMeasuredLine(outline), waypoints), 0.5, 1);
-  // Waypoints that fill a trip by themselves leave no room even for the ends.
-  return journey.stops.length > MAX_STOPS
-    ? { stops: [...new Set(journey.stops)].filter(stop => waypoints.includes(stop)), kept: 0 }
-    : journey;
+/** What the line draws between two stops, and the bends that hold a leg to it. */
+function* legAlong(line: JoinedLine, from: Placed, to: Placed): Steps<Partial<ImportedStop>> {
+  // The road from a pin beside the line may join it farther on.
+  const [fromKm, toKm] = [from.atKm + from.offKm, to.atKm - to.offKm];
+  const inner = line.vertices
+    .slice(vertexBefore(line, fromKm), vertexBefore(line, toKm) + 1)
+    .filter(({ atKm }) => atKm > fromKm + BEND.leastKm && atKm < toKm - BEND.leastKm);
+  if (inner.length === 0) {
+    return {};
+  }
+  const [start, end] = [from, to].map(({ stop, atKm }) => ({ position: toLonLat(stop), atKm }));
+  const bendKm = Math.max(BEND.leastKm, (toKm - fromKm) * BEND.share);
+  const bends = yield* thin([start!, ...inner, end!], MAX_VIA, bendKm);
+  return {
+    line: inner.map(vertex => vertex.position),
+    via: bends.map(vertex => toPoint(vertex.position)),
+  };
 }
 
+/** The stops that a file means, in order, each with what holds its leg to the file's road. */
 export function* chooseStops(
   contents: Contents,
-  format: RouteFormat,
-): Steps<{ stops: ImportedStop[]; journey: ImportSummary['journey'] }> {
-  const { waypoints, maxStops } = contents;
-  const kind = contents.route.pointCount > 0 ? 'route' : 'track';
-  const points = contents[kind].pointCount;
-  if (points === 0 && waypoints.length === 0) {
+): Steps<{ stops: ImportedStop[]; line: JoinedLine | null; summary: ImportSummary }> {
+  const { waypoints, routePoints, routes, tracks, skipped } = contents;
+  if (
+    waypoints.length + routePoints.length === 0 &&
+    [...routes, ...tracks].every(trace => trace.pointCount === 0)
+  ) {
     throw new Refused(contents.whyNoPoints());
   }
-  // On a drawn map the pins are the stops, and the lines only join them.
-  if (points === 0 || (format === 'kml' && waypoints.length >= 2)) {
-    return { stops: waypoints, journey: null };
+  const { placed, line, journey } = yield* choose(contents);
+  const listed = [...placed.keys()].filter(
+    at => !placed[at]!.isShaping || at === 0 || at === placed.length - 1,
+  );
+  const stops: ImportedStop[] = [];
+  for (const [turn, at] of listed.entries()) {
+    yield 0;
+    const [from, to] = [placed[at]!, placed[listed[turn + 1]!]];
+    const shaping = placed
+      .slice(at + 1, listed[turn + 1])
+      .map(({ stop }) => toPoint(toLonLat(stop)));
+    const isDrawn =
+      line && to && (journey === 'line' || (isPassed(line, from) && isPassed(line, to)));
+    stops.push({
+      ...from.stop,
+      ...(isDrawn && (yield* legAlong(line, from, to))),
+      ...(shaping.length > 0 && { via: evenlyChosen(shaping, MAX_VIA) }),
+    });
   }
-  const mayFit = kind === 'route' && points <= maxStops;
-  const whole = mayFit ? yield* asPart(wholeRoute(contents), 0, 0.5) : null;
-  const { stops, kept } =
-    whole && whole.stops.length <= maxStops
-      ? whole
-      : yield* asPart(thinned(contents[kind], waypoints), 0.5, 1);
-  return { stops, journey: { kind, points, kept } };
+  const isFollowed = journey !== null || stops.some(stop => stop.line);
+  const sideLines = line ? line.sideLines + (isFollowed ? 0 : line.pieces.length) : 0;
+  return {
+    stops,
+    line: isFollowed ? line : null,
+    summary: {
+      journey,
+      waypoints: countStops(waypoints),
+      shaping: placed.length - listed.length,
+      linePoints: line?.pointCount ?? 0,
+      sideLines,
+      skipped,
+    },
+  };
 }

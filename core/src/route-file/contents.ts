@@ -1,5 +1,5 @@
 import { MAX_CLOSED } from '../contract/index.ts';
-import { toLonLat, type LonLat } from '../geo/index.ts';
+import type { LonLat } from '../geo/index.ts';
 import { MAX_STOPS } from '../records/index.ts';
 import type {
   ImportedClosure,
@@ -12,35 +12,74 @@ import { Trace } from './trace.ts';
 
 /** Phones that each add stops while apart can together pass the limit, and a trip keeps them all. */
 const MAX_EXPORTED_STOPS = 10 * MAX_STOPS;
+/** Lines or routes past this many are read as more of the last one. */
+const MAX_PIECES = 500;
 
-/** What a file holds, in terms common to GPX and KML. Its size is bounded whatever the file's. */
+/** A waypoint, a route point or a placemark. */
+export interface Pin {
+  stop: ImportedStop;
+  /** Its folder or route. */
+  layer: number;
+  /** The file says that it only bends the route. */
+  isShaping: boolean;
+  /** Its type, icon and folder, in the words of the program that wrote it. */
+  category: string;
+  time?: string;
+}
+
+/** What a file holds, in terms common to GPX and KML. */
 export class Contents {
-  readonly waypoints: ImportedStop[] = [];
+  readonly waypoints: Pin[] = [];
+  readonly routePoints: Pin[] = [];
+  /** Each through its points, and along the road that Garmin BaseCamp stores between them. */
+  readonly routes: Trace[] = [];
+  readonly tracks: Trace[] = [];
   readonly skippedStops: ImportedSkippedStop[] = [];
   readonly lodgings: ImportedLodging[] = [];
   readonly closures: ImportedClosure[] = [];
-  /** The route's points, as far as a trip could hold them. */
-  readonly routeStops: ImportedStop[] = [];
-  readonly route = new Trace();
-  readonly track = new Trace();
-  /** The road that Garmin BaseCamp stores between a route's points. */
-  readonly plannedRoad = new Trace();
+  /** The name of each folder, route and track, by its number. */
+  readonly layerNames: string[] = [];
   title = '';
   /** The name of the first route, track or folder. */
   partTitle = '';
   skipped = 0;
   hasAddresses = false;
   hasLinks = false;
+  hasPlannedRoads = false;
   isOwnExport = false;
 
-  /** The most stops that a route gives without being thinned. */
+  /** The most stops that a route gives. With more it is followed as a line. */
   get maxStops(): number {
     return this.isOwnExport ? MAX_EXPORTED_STOPS : MAX_STOPS;
   }
 
-  addWaypoint(waypoint: ImportedStop): void {
-    if (this.waypoints.push(waypoint) > MAX_STOPS) {
-      throw new Refused('tooManyStops');
+  newLayer(): number {
+    return this.layerNames.push('') - 1;
+  }
+
+  startTrace(traces: Trace[], layer: number): Trace {
+    if (traces.length < MAX_PIECES) {
+      traces.push(new Trace(layer));
+      Trace.bound(traces);
+    }
+    const trace = traces.at(-1)!;
+    trace.startSegment();
+    return trace;
+  }
+
+  /** Counts one that is not. A receiver with no fix and a place never found are both saved at 0, 0. */
+  isUsable(position: LonLat | null): position is LonLat {
+    const usable =
+      position !== null && (position[0] !== 0 || position[1] !== 0 || this.isOwnExport);
+    this.skipped += Number(!usable);
+    return usable;
+  }
+
+  /** Far past what a trip holds, the route is a line, and only its named points can still be stops. */
+  addRoutePoint(pin: Pin): void {
+    const { length } = this.routePoints;
+    if (length <= MAX_EXPORTED_STOPS + (pin.stop.name && !pin.isShaping ? MAX_STOPS + 1 : 0)) {
+      this.routePoints.push(pin);
     }
   }
 
@@ -62,31 +101,6 @@ export class Contents {
     } else {
       this.skipped++;
     }
-  }
-
-  addRoutePoint(stop: ImportedStop): void {
-    this.route.add(toLonLat(stop), stop.name);
-    if (this.routeStops.length < this.maxStops) {
-      this.routeStops.push(stop);
-    }
-  }
-
-  addTrackPoint(position: LonLat | null, trace = this.track): void {
-    // A receiver with no fix logs 0, 0.
-    if (position && (position[0] !== 0 || position[1] !== 0)) {
-      trace.add(position);
-    } else {
-      this.skipped++;
-    }
-  }
-
-  /** The line that follows the road best. A route counts only if it is as dense as a track. */
-  road(): Trace {
-    if (this.track.pointCount > 0) {
-      return this.track;
-    }
-    const isRouteDenser = this.route.pointCount > Math.max(MAX_STOPS, this.plannedRoad.pointCount);
-    return isRouteDenser ? this.route : this.plannedRoad;
   }
 
   whyNoPoints(): RouteRefusalCause {

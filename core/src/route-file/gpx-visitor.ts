@@ -2,6 +2,7 @@ import { toPoint, type LonLat } from '../geo/index.ts';
 import { MAX_PLACE_NAME, MAX_STOP_NOTE } from '../records/index.ts';
 import type { Contents } from './contents.ts';
 import type { ImportedStop } from './imported-route.ts';
+import { extended, readNote } from './notes.ts';
 import {
   CREATOR,
   readClosure,
@@ -11,7 +12,8 @@ import {
   readWay,
   type Fields,
 } from './own-gpx.ts';
-import { cleanName, cleanText, readPosition } from './values.ts';
+import type { Trace } from './trace.ts';
+import { cleanName, cleanText, marksShaping, readPosition } from './values.ts';
 import type { Attributes, Path, XmlVisitor } from './xml-walk.ts';
 
 /** Balanced elements with no attributes or entities. `group` numbers the first capture in it. */
@@ -44,35 +46,46 @@ interface OpenPoint {
 export class GpxVisitor implements XmlVisitor {
   readonly plainPattern = PLAIN_ROAD_POINT;
   private readonly contents: Contents;
+  private readonly waypointLayer: number;
   private point: OpenPoint | null = null;
+  /** The route or track that is open. */
+  private trace: Trace | null = null;
   private title = '';
   private closure = '';
-  private isRouteStart = false;
+  /** calimoto writes the road itself as a route, and the stops as waypoints. */
+  private hasRoadAsRoute = false;
 
   constructor(contents: Contents) {
     this.contents = contents;
+    this.waypointLayer = contents.newLayer();
   }
 
   plainElement(_parentPath: Path, match: RegExpExecArray): void {
-    this.addRoadPoint(match[1]!, match[3] ?? match[4], match[2] ?? match[5]);
+    this.addRoadPoint(match[1], readPosition(match[3] ?? match[4], match[2] ?? match[5]), match[0]);
   }
 
-  open(path: Path, { lat, lon, creator }: Attributes): void {
+  open(path: Path, { lat, lon, creator = '' }: Attributes): void {
+    const { contents } = this;
     const name = path[0];
-    if (name === 'trkpt' || name === 'rpt') {
-      this.addRoadPoint(name, lon, lat);
-    } else if (name === 'trkseg' || name === 'trk') {
-      this.contents.track.startSegment();
+    if (name === 'rpt') {
+      this.addRoadPoint(name, readPosition(lon, lat));
     } else if (this.point) {
       this.point.isShaping ||= name === 'ShapingPoint';
-    } else if (name === 'wpt' || name === 'rtept') {
+    } else if (name === 'wpt' || name === 'rtept' || name === 'trkpt') {
       const position = readPosition(lon, lat);
       this.point = { position, depth: path.length, fields: new Map(), isShaping: false };
-    } else if (name === 'rte') {
-      this.isRouteStart = true;
-      this.contents.plannedRoad.startSegment();
+      // Now, since the road that leaves a route point is stored inside it.
+      if (name === 'rtept' && position?.some(Boolean)) {
+        this.trace?.add(position);
+      }
+    } else if (name === 'trkseg') {
+      this.trace?.startSegment();
+    } else if (name === 'rte' || name === 'trk') {
+      const traces = name === 'rte' ? contents.routes : contents.tracks;
+      this.trace = contents.startTrace(traces, contents.newLayer());
     } else if (name === 'gpx') {
-      this.contents.isOwnExport = creator === CREATOR;
+      contents.isOwnExport = creator === CREATOR;
+      this.hasRoadAsRoute = /calimoto/i.test(creator);
     }
   }
 
@@ -82,24 +95,25 @@ export class GpxVisitor implements XmlVisitor {
       const { fields, depth } = this.point;
       const isOwnExtension = path[1] === 'extensions' && name !== 'name' && name !== 'type';
       if ((path.length === depth + 1 || isOwnExtension) && fields.size < MAX_FIELDS) {
-        fields.set(name, (fields.get(name) ?? '') + piece);
+        fields.set(name, extended(fields.get(name) ?? '', piece));
       }
     } else if (name === 'name') {
-      this.title += piece;
+      this.title = extended(this.title, piece);
     } else if (name === 'closure') {
-      this.closure += piece;
+      this.closure = extended(this.closure, piece);
     }
   }
 
   close(path: Path): void {
     const [name, parent] = path;
     if (this.point?.depth === path.length) {
-      this.closePoint(this.point, name === 'rtept');
+      this.closePoint(this.point, name);
       this.point = null;
     } else if (name === 'name') {
       if (parent === 'metadata' || parent === 'gpx') {
         this.contents.title ||= this.title.trim();
-      } else if (parent === 'rte' || parent === 'trk') {
+      } else if (this.trace && (parent === 'rte' || parent === 'trk')) {
+        this.contents.layerNames[this.trace.layer] = this.title;
         this.contents.partTitle ||= this.title.trim();
       }
       this.title = '';
@@ -109,53 +123,62 @@ export class GpxVisitor implements XmlVisitor {
     }
   }
 
-  private addRoadPoint(tag: string, lon?: string, lat?: string): void {
-    const { track, plannedRoad } = this.contents;
-    this.contents.addTrackPoint(readPosition(lon, lat), tag === 'trkpt' ? track : plannedRoad);
+  private addRoadPoint(tag: string | undefined, position: LonLat | null, time?: string): void {
+    if (this.contents.isUsable(position)) {
+      this.contents.hasPlannedRoads ||= tag !== 'trkpt';
+      this.trace?.add(position, time);
+    }
   }
 
-  private closePoint({ position, fields, isShaping }: OpenPoint, isOnRoute: boolean): void {
-    if (!position) {
-      this.contents.skipped++;
+  private closePoint(point: OpenPoint, tag: string | undefined): void {
+    const { contents } = this;
+    const { position, fields } = point;
+    const time = fields.get('time');
+    if (tag === 'trkpt') {
+      this.addRoadPoint(tag, position, time);
       return;
     }
     // Our own shaping points are for other apps. The stops and closures say the same more exactly.
-    if (isShaping && this.contents.isOwnExport) {
+    if (!contents.isUsable(position) || (point.isShaping && contents.isOwnExport)) {
       return;
     }
     const name = cleanName(fields.get('name') ?? '', MAX_PLACE_NAME);
     const stop: ImportedStop = {
       name,
       ...toPoint(position),
-      nights: isShaping ? 0 : readNights(fields),
+      nights: readNights(fields),
+      ...this.noteOf(name, fields),
     };
-    const note = cleanText(fields.get('desc') ?? '', MAX_STOP_NOTE);
-    // Some programs repeat a point's name as its description.
-    if (note && (note !== name || this.contents.isOwnExport)) {
-      stop.note = note;
-    }
-    if (isOnRoute) {
+    const category = ['type', 'sym', 'icon'].map(field => fields.get(field) ?? '').join(' ');
+    const isShaping = point.isShaping || (!contents.isOwnExport && marksShaping(name, category));
+    const pin = { stop, layer: this.waypointLayer, isShaping, category, time };
+    if (tag === 'rtept') {
       const way = readWay(fields);
-      this.addRoutePoint(way ? { ...stop, way } : stop);
+      if (this.hasRoadAsRoute && !name) {
+        contents.hasPlannedRoads = true;
+      } else {
+        const layer = this.trace?.layer ?? pin.layer;
+        contents.addRoutePoint({ ...pin, layer, stop: way ? { ...stop, way } : stop });
+      }
       return;
     }
     const lodging = readLodging(stop, fields);
     const skipped = readSkippedStop(stop, fields);
     if (lodging) {
-      this.contents.addLodging(lodging);
+      contents.addLodging(lodging);
     } else if (skipped) {
-      this.contents.addSkippedStop(skipped);
+      contents.addSkippedStop(skipped);
     } else {
-      this.contents.addWaypoint(stop);
+      contents.waypoints.push(pin);
     }
   }
 
-  /** With a route for each day, one starts where the last ended, and that is a single stop. */
-  private addRoutePoint(stop: ImportedStop): void {
-    const last = this.isRouteStart ? this.contents.routeStops.at(-1) : undefined;
-    this.isRouteStart = false;
-    if (last?.lat !== stop.lat || last.lon !== stop.lon || last.name !== stop.name) {
-      this.contents.addRoutePoint(stop);
+  /** Our own notes are plain text, whatever they look like. */
+  private noteOf(name: string, fields: Fields): { note?: string } {
+    if (!this.contents.isOwnExport) {
+      return readNote(name, [fields.get('desc'), fields.get('cmt')]);
     }
+    const note = cleanText(fields.get('desc') ?? '', MAX_STOP_NOTE);
+    return note ? { note } : {};
   }
 }

@@ -37,14 +37,27 @@ export interface ImportedLodging extends Omit<LodgingBody, 'tripId' | 'stopId' |
   stopIndex: number | null;
 }
 
-/** What was kept and what was thinned, for the preview to tell. */
+/** What was kept and what was left out, for the preview to tell. */
 export interface ImportSummary {
+  /** What gave the stops their order. A long route has too many points for stops, so it is a line. */
+  journey: 'route' | 'longRoute' | 'line' | null;
   /** The file's waypoints or placemarks. Every one is among the stops. */
   waypoints: number;
-  /** The route or track that gave stops. It was thinned if `kept` is less than `points`. */
-  journey: { kind: 'route' | 'track'; points: number; kept: number } | null;
+  /** Points that hold the road, and are not stops. */
+  shaping: number;
+  /** The points of the lines that the trip follows. */
+  linePoints: number;
+  /** Lines left out because they are no part of the journey. */
+  sideLines: number;
   /** Points left out because they have no usable coordinates. */
   skipped: number;
+}
+
+/** A file's pins, where they make no journey and so may be a list of places to sleep. */
+export interface PlaceList {
+  count: number;
+  /** All but those filed as something else. A name may be empty. */
+  lodgings: ImportedLodging[];
 }
 
 /** A trip that was read from a file or from text, and is not saved yet. */
@@ -70,4 +83,5 @@ export interface ImportedRoute extends Required<
   Omit<ImportedTrip, 'startDate' | 'settings' | 'hasOwnDays'>
 > {
   summary: ImportSummary;
+  places: PlaceList | null;
 }

@@ -14,7 +14,7 @@ import type {
   ImportedSkippedStop,
   ImportedStop,
 } from './imported-route.ts';
-import { writable } from './values.ts';
+import { readJson, writable } from './values.ts';
 
 export const CREATOR = 'Sulear';
 
@@ -47,14 +47,6 @@ export function readNights(fields: Fields): number | null {
 }
 
 const closureSchema = closureBodySchema.omit({ tripId: true, afterStopId: true });
-
-function readJson<Value>(schema: z.ZodType<Value>, text: string): Value | null {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
-}
 
 export function readWay(fields: Fields): ChosenWay | null {
   const text = fields.get('way');

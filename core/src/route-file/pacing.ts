@@ -6,8 +6,9 @@ export interface Pacing {
   signal?: { readonly aborted: boolean };
 }
 
-// React Native runs timers once a frame, so shorter turns would mostly wait.
-const TURN_MS = 32;
+// React Native runs timers once a frame, so shorter turns would mostly wait. Longer ones would
+// leave no room, within 50 ms, for the step that ends the turn.
+const TURN_MS = 24;
 
 /** Makes `steps` the part of a larger job that runs from share `from` to share `to`. */
 export function* asPart<T>(steps: Steps<T>, from: number, to: number): Steps<T> {

@@ -1,10 +1,11 @@
 import { getEncoding } from 'encoding-sniffer/sniffer';
-import { MAX_TRIP_NAME } from '../records/index.ts';
-import { chooseStops } from './choose-stops.ts';
+import { MAX_STOPS, MAX_TRIP_NAME } from '../records/index.ts';
+import { chooseStops, countStops } from './choose-stops.ts';
 import { Contents } from './contents.ts';
 import { GpxVisitor } from './gpx-visitor.ts';
-import type { ImportedRoute, RouteFormat } from './imported-route.ts';
+import type { ImportedRoute, PlaceList, RouteFormat } from './imported-route.ts';
 import { KmlVisitor } from './kml-visitor.ts';
+import { lodgingOptions } from './lodging-options.ts';
 import { asPart, runInTurns, type Pacing, type Steps } from './pacing.ts';
 import { MAX_ROUTE_FILE_BYTES, Refused, type RouteRefusal } from './refusal.ts';
 import { isZip, unzipDocuments } from './unzip.ts';
@@ -18,11 +19,14 @@ export interface ReadOptions extends Pacing {
 
 export type RouteReading =
   | { outcome: 'read'; route: ImportedRoute }
-  | ({ outcome: 'refused' } & RouteRefusal)
+  // Pins that are too many for stops can still be cut to the lodging near a trip.
+  | ({ outcome: 'refused'; places?: PlaceList } & RouteRefusal)
   | { outcome: 'cancelled' };
 
 // Enough for the XML declaration, and short of any <meta charset> in a placemark's description.
 const SNIFFED_BYTES = 100;
+/** A line with longer strokes than this cuts too many bends to measure a road by. */
+const MOST_STROKE_KM = 1;
 const PROLOG_CHARS = 65_536;
 const PROLOG_MARKUP = /<!--[^]*?(?:-->|$)|<[?!][^<>]*>?|]\s*>/g;
 // Early versions of Google Earth wrote no <kml> round the document.
@@ -68,7 +72,11 @@ function suggestName({ title, partTitle }: Contents, fileName: string): string {
   return cleanName(name.replace(/\.(gpx|kml|kmz)(\.\w{3})?$/i, ''), MAX_TRIP_NAME);
 }
 
-function* readRoute(bytes: Uint8Array, fileName: string): Steps<ImportedRoute> {
+function* placesIn({ waypoints }: Contents): Steps<PlaceList> {
+  return { count: waypoints.length, lodgings: yield* asPart(lodgingOptions(waypoints), 0.95, 1) };
+}
+
+function* readRoute(bytes: Uint8Array, fileName: string): Steps<RouteReading> {
   if (bytes.length > MAX_ROUTE_FILE_BYTES) {
     throw new Refused('tooLarge');
   }
@@ -78,10 +86,13 @@ function* readRoute(bytes: Uint8Array, fileName: string): Steps<ImportedRoute> {
     0,
     0.9,
   );
-  const { stops, journey } = yield* asPart(chooseStops(contents, format), 0.9, 1);
-  const road = contents.road();
-  const stopsMoved = stops.length !== contents.route.pointCount;
-  return {
+  if (countStops(contents.waypoints) > MAX_STOPS) {
+    return { outcome: 'refused', cause: 'tooManyStops', places: yield* placesIn(contents) };
+  }
+  const { stops, line, summary } = yield* asPart(chooseStops(contents), 0.9, 0.95);
+  const stopsMoved = stops.length !== contents.routePoints.length;
+  const drawnKm = line?.drawnKm ?? 0;
+  const route: ImportedRoute = {
     source: format,
     name: suggestName(contents, fileName),
     stops,
@@ -90,11 +101,15 @@ function* readRoute(bytes: Uint8Array, fileName: string): Steps<ImportedRoute> {
       stopsMoved || !stops[lodging.stopIndex ?? 0] ? { ...lodging, stopIndex: null } : lodging,
     ),
     closures: contents.closures,
-    // Our own track is the routed road, less the legs not yet routed: nothing to compare with.
-    trackKm: road.lengthKm > 0 && !contents.isOwnExport ? road.lengthKm : null,
-    outline: road.outline().map(vertex => vertex.position),
-    summary: { waypoints: contents.waypoints.length, journey, skipped: contents.skipped },
+    trackKm:
+      summary.journey && drawnKm > 0 && drawnKm <= summary.linePoints * MOST_STROKE_KM
+        ? drawnKm
+        : null,
+    outline: line?.line ?? [],
+    summary,
+    places: summary.journey ? null : yield* placesIn(contents),
   };
+  return { outcome: 'read', route };
 }
 
 /** Reads a GPX, KML or KMZ file in short turns, so that the screen stays alive meanwhile. */
@@ -103,8 +118,7 @@ export async function readRouteFile(
   { fileName = '', ...pacing }: ReadOptions = {},
 ): Promise<RouteReading> {
   try {
-    const route = await runInTurns(readRoute(bytes, fileName), pacing);
-    return route ? { outcome: 'read', route } : { outcome: 'cancelled' };
+    return (await runInTurns(readRoute(bytes, fileName), pacing)) ?? { outcome: 'cancelled' };
   } catch (error) {
     if (error instanceof Refused) {
       return { outcome: 'refused', ...error.refusal };

@@ -1,19 +1,47 @@
-import { kmBetween, projectOnLine, type LonLat, type MeasuredLine } from '../geo/index.ts';
+import {
+  KM_PER_DEGREE,
+  kmBetween,
+  RADIANS_PER_DEGREE,
+  projectOnLine,
+  type LonLat,
+  type MeasuredLine,
+} from '../geo/index.ts';
+import { sumBy } from '../itinerary/index.ts';
 import type { Steps } from './pacing.ts';
+import { childText } from './xml-walk.ts';
 
 export interface Vertex {
   position: LonLat;
   /** From the start, across any gaps. */
   atKm: number;
-  name: string;
+  /** As written, or the whole track point that holds it. Few are ever needed, so none is read yet. */
+  time?: string;
 }
 
-const MAX_VERTICES = 8192;
-/** A bend smaller than this is the wander of a GPS receiver. */
-const MIN_BEND_KM = 0.005;
+export const MAX_VERTICES = 8192;
+
+/** In milliseconds, or NaN. */
+export function timeOf({ time = '' }: Pick<Vertex, 'time'>): number {
+  const text = (time.endsWith('</trkpt>') ? childText(time, 'time') : time).trim();
+  // Date.parse finds a date in almost any text with a number.
+  return /^\d{4}-/.test(text) ? Date.parse(text) : NaN;
+}
+
+/** Over a kilometre the ground is flat to within a millimetre, which spares most of the trigonometry. */
+function kmOfStep(from: LonLat, to: LonLat): number {
+  const east = (to[0] - from[0]) * Math.cos(((from[1] + to[1]) / 2) * RADIANS_PER_DEGREE);
+  const north = to[1] - from[1];
+  const km = Math.sqrt(east * east + north * north) * KM_PER_DEGREE;
+  return km < 1 ? km : kmBetween(from, to);
+}
 
 /** A line of any length, read point by point. It keeps its exact length and a bounded outline. */
 export class Trace {
+  readonly layer: number;
+  /** Of its placemark. */
+  name = '';
+  /** It is more of the placemark that the line before it belongs to. */
+  isContinuation = false;
   pointCount = 0;
   /** Without the gaps between segments. */
   lengthKm = 0;
@@ -22,29 +50,47 @@ export class Trace {
   private spacingKm = 0;
   private afterGap = false;
 
+  constructor(layer: number) {
+    this.layer = layer;
+  }
+
   startSegment(): void {
     this.afterGap = true;
   }
 
-  add(position: LonLat, name = ''): void {
+  add(position: LonLat, time?: string): void {
     const { last } = this;
-    const stepKm = last ? kmBetween(last.position, position) : 0;
+    const stepKm = last ? kmOfStep(last.position, position) : 0;
     this.pointCount++;
     this.lengthKm += this.afterGap ? 0 : stepKm;
     this.afterGap = false;
     if (last && stepKm === 0) {
       return;
     }
-    this.last = { position, atKm: (last?.atKm ?? 0) + stepKm, name };
+    this.last = { position, atKm: (last?.atKm ?? 0) + stepKm, time };
     this.keepIfSpaced(this.last);
     if (this.kept.length > MAX_VERTICES) {
-      this.spacingKm = this.last.atKm / (MAX_VERTICES / 2);
-      this.kept.splice(0).forEach(vertex => this.keepIfSpaced(vertex));
+      this.spaceOut(this.last.atKm / (MAX_VERTICES / 2));
+    }
+  }
+
+  /** Bounds the outlines of many lines together, the last of which is about to be read. */
+  static bound(traces: Trace[]): void {
+    traces.at(-1)!.spacingKm =
+      traces.length > 2 ? Math.min(...traces.slice(0, -1).map(trace => trace.spacingKm)) : 0;
+    if (sumBy(traces, trace => trace.kept.length) > 2 * MAX_VERTICES) {
+      const spacingKm = sumBy(traces, trace => trace.lengthKm) / MAX_VERTICES;
+      traces.forEach(trace => trace.spaceOut(spacingKm));
     }
   }
 
   outline(): Vertex[] {
     return !this.last || this.kept.at(-1) === this.last ? this.kept : [...this.kept, this.last];
+  }
+
+  private spaceOut(spacingKm: number): void {
+    this.spacingKm = spacingKm;
+    this.kept.splice(0).forEach(vertex => this.keepIfSpaced(vertex));
   }
 
   private keepIfSpaced(vertex: Vertex): void {
@@ -58,7 +104,7 @@ export class Trace {
 export function toMeasuredLine(vertices: Vertex[]): MeasuredLine {
   return {
     line: vertices.map(vertex => vertex.position),
-    kmAt: Float64Array.from(vertices, vertex => vertex.atKm),
+    kmAt: new Float64Array(vertices.map(vertex => vertex.atKm)),
     lengthKm: vertices.at(-1)!.atKm,
   };
 }
@@ -83,21 +129,18 @@ function arcOf(vertices: Vertex[], first: number, last: number): Arc {
   return arc;
 }
 
-/** Douglas-Peucker to a count: both ends, then always the vertex that the shape misses most. */
-export function* thin(vertices: Vertex[], count: number): Steps<Vertex[]> {
-  if (vertices.length <= count) {
-    return vertices;
-  }
+/** Douglas-Peucker to a count: the inner vertices that the shape misses most, by `bendKm` or more. */
+export function* thin(vertices: Vertex[], count: number, bendKm: number): Steps<Vertex[]> {
   const arcs = [arcOf(vertices, 0, vertices.length - 1)];
-  while (arcs.length + 1 < count) {
-    yield arcs.length / count;
+  while (arcs.length <= count) {
+    yield 0;
     const worst = arcs.reduce((a, b) => (b.bendKm > a.bendKm ? b : a));
-    if (worst.bendKm < MIN_BEND_KM) {
+    if (worst.bendKm < bendKm) {
       break;
     }
     const { first, farthest, last } = worst;
     const halves = [arcOf(vertices, first, farthest), arcOf(vertices, farthest, last)];
     arcs.splice(arcs.indexOf(worst), 1, ...halves);
   }
-  return [vertices[0]!, ...arcs.map(arc => vertices[arc.last]!)];
+  return arcs.slice(1).map(arc => vertices[arc.first]!);
 }

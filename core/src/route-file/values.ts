@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import type { LonLat } from '../geo/index.ts';
 
 // What XML 1.0 forbids, which includes all that our databases cannot store.
@@ -34,4 +35,20 @@ export function readPosition(lonText?: string, latText?: string): LonLat | null 
   const lon = degrees(lonText);
   const lat = degrees(latText);
   return lon >= -180 && lon <= 180 && lat >= -90 && lat <= 90 ? [lon, lat] : null;
+}
+
+const SHAPING_KIND = /shaping|pass.?through/i;
+const SHAPING_NAME = /^shaping(?:[ -]?point)? ?\d*$/i;
+
+/** Kurviger, BRouter and Locus say so in a point's type, and files made from theirs in its name. */
+export function marksShaping(name: string, category: string): boolean {
+  return SHAPING_KIND.test(category) || SHAPING_NAME.test(name);
+}
+
+export function readJson<Value>(schema: z.ZodType<Value>, text: string): Value | null {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
 }

@@ -67,13 +67,13 @@ test.each([1, 2, 501, 5000])('lodging comes back as lodging beside %i stops', as
   expect(route.lodgings).toEqual([{ ...camp, stopIndex: count - 1 }]);
 });
 
-test('a stop’s note comes back as typed, also from a program that drops our extensions', async () => {
+test('a stop’s note comes back as typed, and from another program as plain text', async () => {
   const note = 'Trocar <b>dólares</b> & SOAPEX\nhttps://a.example/?x=1&y=2 ]]>';
   const [first, second] = stopsAlong(2);
   const file = exported([{ ...first, note }, second]);
-  for (const text of [file, file.replace('creator="Sulear"', 'creator="Other"')]) {
-    expect((await routeOf(text)).stops).toEqual([{ ...first, note }, second]);
-  }
+  expect((await routeOf(file)).stops).toEqual([{ ...first, note }, second]);
+  const { stops } = await routeOf(file.replace('creator="Sulear"', 'creator="Other"'));
+  expect(stops[0].note).toBe(note.replace(/<\/?b>/g, ''));
 });
 
 test('a skipped stop comes back in its place, and is no point of the route', async () => {

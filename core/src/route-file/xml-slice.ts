@@ -42,10 +42,20 @@ function passTag(xml: string, at: number, openTags: string[]): number {
   return at + tag.length;
 }
 
+/** The CDATA section or comment that begins at `at`. A comment has no text. */
+export function verbatimAt(xml: string, at: number): { text: string; end: number } | null {
+  const [opener, closer] = VERBATIM.find(([start]) => xml.startsWith(start, at)) ?? [];
+  if (!opener || !closer) {
+    return null;
+  }
+  const end = indexAfter(xml, closer, at + opener.length);
+  return { text: opener === '<!--' ? '' : xml.slice(at + opener.length, end - closer.length), end };
+}
+
 function passDeclaration(xml: string, at: number): number {
-  const verbatim = VERBATIM.find(([opener]) => xml.startsWith(opener, at));
+  const verbatim = verbatimAt(xml, at);
   if (verbatim) {
-    return indexAfter(xml, verbatim[1], at + verbatim[0].length);
+    return verbatim.end;
   }
   const doctype = xml.slice(at, indexAfter(xml, '>', at));
   if (!doctype.startsWith('<!DOCTYPE') || doctype.length > MAX_TAG_CHARS) {
@@ -80,7 +90,12 @@ export function cutSlice(
   const limit = Math.min(xml.length, start + 2 * SLICE_CHARS);
   let end = start;
   do {
-    end = passToken(xml, end, openAtEnd);
+    const tokenEnd = passToken(xml, end, openAtEnd);
+    // Only CDATA or a comment can be this long, and it needs no parser.
+    if (tokenEnd - end > SLICE_CHARS) {
+      break;
+    }
+    end = tokenEnd;
     if (openAtEnd.length > MAX_XML_DEPTH) {
       throw new Refused('tooDeep');
     }

@@ -8,7 +8,7 @@ import {
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import type { Steps } from './pacing.ts';
 import { Refused } from './refusal.ts';
-import { cutSlice, lineAt, SLICE_CHARS } from './xml-slice.ts';
+import { cutSlice, lineAt, SLICE_CHARS, verbatimAt } from './xml-slice.ts';
 
 export type Attributes = Partial<Record<string, string>>;
 /** The element at hand, then its parent, and so on to the root, without namespace prefixes. */
@@ -56,6 +56,14 @@ function parse(document: string, firstLine: () => number): XmlNode[] {
   } catch {
     throw new Refused('badXml', firstLine());
   }
+}
+
+/** The text of one child of a well-formed element. */
+export function childText(element: string, child: string): string {
+  const [root] = parse(element.trim(), () => 1);
+  const children = Object.values(root!)[0] as XmlNode[];
+  const [content] = (children.find(node => child in node)?.[child] ?? []) as XmlNode[];
+  return (content?.['#text'] ?? '') as string;
 }
 
 /** The first `resumed` levels were opened by an earlier slice; the last `unfinished` stay open. */
@@ -115,6 +123,15 @@ export function* walkXml(xml: string, visitor: XmlVisitor): Steps {
     const skimmed = skim(xml.slice(at, at + SLICE_CHARS), path, visitor);
     if (skimmed > 0) {
       at += skimmed;
+      continue;
+    }
+    const verbatim = verbatimAt(xml, at);
+    if (verbatim) {
+      for (let from = 0; from < verbatim.text.length; from += SLICE_CHARS) {
+        visitor.text(path, verbatim.text.slice(from, from + SLICE_CHARS));
+        yield (at + from) / xml.length;
+      }
+      at = verbatim.end;
       continue;
     }
     const { end, openAtEnd } = cutSlice(xml, at, open, visitor.plainPattern);

@@ -11,8 +11,10 @@ export const kml = (body: string) =>
 export const point = (tag: string, [lon, lat]: number[], name = '', more = '') =>
   `<${tag} lat="${lat}" lon="${lon}"><name>${name}</name>${more}</${tag}>\n`;
 
-export const placemark = (position: number[], name = '') =>
-  `<Placemark><name>${name}</name><Point><coordinates>${position}</coordinates></Point></Placemark>\n`;
+export const placemark = (position: number[], name = '', more = '') =>
+  `<Placemark><name>${name}</name>${more}<Point><coordinates>${position}</coordinates></Point></Placemark>\n`;
+
+export const folder = (body: string, name = '') => `<Folder><name>${name}</name>${body}</Folder>\n`;
 
 /** A winding road of about 3,000 km, heading south. */
 export const windingRoad = (points: number): Line =>

@@ -1,5 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { readRouteFile } from '../index.ts';
 import { utf8 } from './documents.ts';
+
+/** One of the samples of how planners write a trip. */
+export const meantFile = (name: string) =>
+  readFileSync(new URL(`../fixtures/meant/${name}`, import.meta.url));
 
 export const read = (file: string | Uint8Array, options = {}) =>
   readRouteFile(typeof file === 'string' ? utf8(file) : file, options);

@@ -1,3 +1,4 @@
+import { measureLine, toLonLat } from '@sulear/core/geo';
 import { followLines, hoursToKeepDays, withWays } from '@sulear/core/imported-trip';
 import { buildItinerary, type Itinerary } from '@sulear/core/itinerary';
 import type { VehicleType } from '@sulear/core/records';
@@ -11,6 +12,8 @@ import { previewTrip } from '../trips';
 
 /** How long Save waits for the roads. Without them, a line is held by its main bends. */
 const PATIENCE_MS = 8000;
+/** Longer than this, the stops are a list in no order, whose roads would be megabytes for nothing. */
+const MOST_ROUTED_KM = 50_000;
 
 interface Routed {
   stops: ImportedStop[];
@@ -21,7 +24,7 @@ export interface ImportRoads {
   /** In straight lines until the roads have come. */
   itinerary: Itinerary;
   settings: ImportedTrip['settings'];
-  state: 'pending' | 'error' | 'success';
+  state: 'pending' | 'error' | 'success' | 'unasked';
   /** What to save. */
   settled: () => Promise<Routed>;
 }
@@ -69,7 +72,9 @@ export function useImportRoads(imported: ImportedTrip, vehicleType: VehicleType)
     staleTime: Infinity,
     gcTime: 0,
   };
-  const { data: routed = unrouted, status } = useQuery(query);
+  const enabled = measureLine(imported.stops.map(toLonLat)).lengthKm <= MOST_ROUTED_KM;
+  const { data: routed = unrouted, status } = useQuery({ ...query, enabled });
+  const state = enabled ? status : 'unasked';
 
   const { itinerary, settings } = useMemo(() => {
     const { trip, stops, closures } = recordsOf({ ...imported, stops: routed.stops }, vehicleType);
@@ -85,7 +90,7 @@ export function useImportRoads(imported: ImportedTrip, vehicleType: VehicleType)
   }, [imported, routed, vehicleType]);
 
   function settled(): Promise<Routed> {
-    if (status !== 'pending' || !imported.stops.some(stop => stop.line)) {
+    if (state !== 'pending' || !imported.stops.some(stop => stop.line)) {
       return Promise.resolve(routed);
     }
     return Promise.race([
@@ -94,5 +99,5 @@ export function useImportRoads(imported: ImportedTrip, vehicleType: VehicleType)
     ]);
   }
 
-  return { itinerary, settings, state: status, settled };
+  return { itinerary, settings, state, settled };
 }

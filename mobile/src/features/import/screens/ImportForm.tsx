@@ -1,5 +1,5 @@
 import { tripBodySchema } from '@sulear/core/records';
-import type { ImportedTrip } from '@sulear/core/route-file';
+import type { ImportedTrip, PlaceList } from '@sulear/core/route-file';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +11,12 @@ import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { VehicleField } from '../../../components/trips/VehicleField';
 import { keepLegs } from '../../legs';
 import { showTrip } from '../../trips';
-import { saveImport } from '../actions';
+import { addToTrip, saveImport } from '../actions';
+import { lodgingFor, useLodgingFor } from '../near-lodging';
 import { useImportRoads } from '../roads';
 import { ImportLength } from './ImportLength';
 import { ImportMap } from './ImportMap';
+import { NearbyLodging } from './NearbyLodging';
 import { NewStops } from './NewStops';
 import { TripChoice, useTripChoice } from './TripChoice';
 
@@ -24,31 +26,51 @@ interface ImportFormProps {
   title?: string;
   /** The trip to add it to, until the traveller chooses otherwise. */
   intoTripId?: string;
+  /** Offered as lodging options for a trip. With no stops, that is their only use. */
+  places?: PlaceList | null;
   /** What was read and what was left out. */
   children?: ReactNode;
 }
 
+const USES = ['trip', 'stops', 'lodging'] as const;
 const newTrip = tripBodySchema.pick({ name: true, vehicleType: true });
 const schema = z.discriminatedUnion('use', [
   newTrip.extend({ use: z.literal('trip') }),
-  newTrip.extend({ use: z.literal('stops'), name: z.string() }),
+  newTrip.extend({ use: z.enum(['stops', 'lodging']), name: z.string() }),
 ]);
 const someStopsSchema = z.number().min(1, 'noStops');
+const someLodgingSchema = z.number().min(1, 'noLodging');
 
 /** Previews what was read, and saves it as a new trip or into one that exists. */
-export function ImportForm({ imported, title, intoTripId, children }: ImportFormProps): ReactNode {
+export function ImportForm({
+  imported,
+  title,
+  intoTripId,
+  places,
+  children,
+}: ImportFormProps): ReactNode {
   const { t } = useTranslation();
+  const isOnlyLodging = places && imported.stops.length === 0;
   const form = useSchemaForm(schema, {
-    use: intoTripId ? 'stops' : 'trip',
+    use: isOnlyLodging ? 'lodging' : intoTripId ? 'stops' : 'trip',
     name: imported.name,
     vehicleType: imported.settings?.vehicleType ?? 'car',
   });
   const [use, ownVehicle] = useWatch({ control: form.control, name: ['use', 'vehicleType'] });
   const choice = useTripChoice(intoTripId);
-  const target = use === 'stops' ? choice.chosen : undefined;
+  const target = use === 'trip' ? undefined : choice.chosen;
+  const list = use === 'lodging' ? places : null;
+  const lodging = useLodgingFor(target, list);
   const roads = useImportRoads(imported, target?.trip.vehicleType ?? ownVehicle);
 
   async function save(values: z.output<typeof schema>): Promise<void> {
+    if (target && list) {
+      const { lodgings } = lodging ?? (await lodgingFor(target, list));
+      someLodgingSchema.parse(lodgings.length);
+      await addToTrip(target.trip.id, { stops: [], lodgings });
+      showTrip(target.trip.id, 'lodging');
+      return;
+    }
     someStopsSchema.parse(imported.stops.length);
     const { stops, legs } = await roads.settled();
     await keepLegs([...legs]);
@@ -66,18 +88,20 @@ export function ImportForm({ imported, title, intoTripId, children }: ImportForm
       submitLabel={target && t('routeFiles.addToTrip')}
       onSubmit={save}
       pinned={!target && <TextField name="name" label={t('trips.name')} />}>
-      {imported.stops.length > 0 && (
+      {lodging && <ImportMap itinerary={lodging.itinerary} dots={lodging.lodgings} />}
+      {!lodging && imported.stops.length > 0 && (
         <>
           <ImportMap itinerary={roads.itinerary} outline={imported.outline} dots={imported.stops} />
           <ImportLength {...roads} />
         </>
       )}
-      {children}
-      {choice.chosen && (
+      {(!list || isOnlyLodging) && children}
+      {list && <NearbyLodging places={list} found={lodging} />}
+      {choice.chosen && !isOnlyLodging && (
         <ChipsField
           name="use"
           label={t('routeFiles.saveAs')}
-          choices={(['trip', 'stops'] as const).map(value => ({
+          choices={USES.filter(value => places || value !== 'lodging').map(value => ({
             value,
             label: t(`routeFiles.uses.${value}`),
           }))}
@@ -85,7 +109,7 @@ export function ImportForm({ imported, title, intoTripId, children }: ImportForm
       )}
       {target ? (
         <TripChoice {...choice}>
-          <NewStops content={target} stops={imported.stops} />
+          {!list && <NewStops content={target} stops={imported.stops} />}
         </TripChoice>
       ) : (
         <VehicleField name="vehicleType" />

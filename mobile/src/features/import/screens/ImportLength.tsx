@@ -21,7 +21,7 @@ export function ImportLength({ itinerary: { stops, totals }, state }: ImportRoad
         </Text>
         {hasLegs && <DistanceBadge km={totals.km} approximate={totals.approximate} />}
       </Row>
-      {hasLegs && state !== 'success' && (
+      {hasLegs && (state === 'pending' || state === 'error') && (
         <Text variant="caption">
           {t(state === 'pending' ? 'routeFiles.findingRoads' : 'routeFiles.roadsLater')}
         </Text>

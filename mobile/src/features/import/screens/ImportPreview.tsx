@@ -9,7 +9,7 @@ interface ImportPreviewProps {
 
 export function ImportPreview({ route }: ImportPreviewProps): ReactNode {
   return (
-    <ImportForm imported={route}>
+    <ImportForm imported={route} places={route.places}>
       <ImportSummary route={route} />
     </ImportForm>
   );

@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { explainRefusal } from '@sulear/core/route-file';
+import { explainRefusal, type ImportedTrip } from '@sulear/core/route-file';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
@@ -9,10 +9,14 @@ import { attempt } from '../../../components/ui/feedback';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { Text } from '../../../components/ui/Text';
+import { useLibrary } from '../../../data/library';
 import { navigationRef } from '../../../platform/navigation-ref';
 import { pickRouteFile, usePickedRouteFile, useRouteReading } from '../store';
+import { ImportForm } from './ImportForm';
 import { ImportPreview } from './ImportPreview';
 
+const NO_STOPS: ImportedTrip = { source: 'manual', name: '', stops: [] };
 /** A download may have had ".txt" put after its own ending. */
 const TABLE_OR_TEXT = /(?<!\.gpx|\.kml)\.(?:csv|tsv|txt|xlsx?|ods|numbers)$/i;
 const READERS = ['Import', 'PastePreview'];
@@ -33,9 +37,18 @@ export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
   const file = usePickedRouteFile(picked => picked.file)!;
   const [{ data: reading, error }, progress] = useRouteReading(file);
+  const hasTrip = useLibrary(library => Object.keys(library).length > 0);
 
   if (reading?.outcome === 'read') {
     return <ImportPreview route={reading.route} />;
+  }
+
+  if (reading?.outcome === 'refused' && reading.places && hasTrip) {
+    return (
+      <ImportForm imported={NO_STOPS} places={reading.places}>
+        <Text>{t('routeFiles.near.tooMany', explainRefusal(reading).figures)}</Text>
+      </ImportForm>
+    );
   }
 
   function renderState(): ReactNode {
@@ -45,11 +58,12 @@ export function ImportScreen(): ReactNode {
     }
     if (reading?.outcome === 'refused') {
       const { headline, figures } = explainRefusal(reading);
+      const cause = t(`routeRefusals.causes.${reading.cause}`, figures);
       return (
         <EmptyState
           icon="file-alert-outline"
           title={t(`routeRefusals.headlines.${headline}`, figures)}
-          message={t(`routeRefusals.causes.${reading.cause}`, figures)}>
+          message={reading.places ? `${cause} ${t('routeFiles.near.needsTrip')}` : cause}>
           <Button label={t('routeFiles.another')} onPress={startImport} />
         </EmptyState>
       );
