@@ -5,7 +5,7 @@ import { indexNames, type KnownPlace, type NameIndex } from '@sulear/core/places
 import { atOnce } from '@sulear/core/steps';
 
 /** Raise it whenever the same extract would give another file, so that built ones are replaced. */
-export const PLACE_INDEX_VERSION = 4;
+export const PLACE_INDEX_VERSION = 5;
 
 /** Coordinates are stored as whole numbers, to about a metre. */
 export const UNITS_PER_DEGREE = 1e5;
@@ -21,6 +21,8 @@ export interface PlaceFile {
   /** Positions in PLACE_KINDS, ascending. */
   kinds: Uint8Array;
   populations: Uint32Array;
+  /** In tenths. */
+  fames: Uint8Array;
   territories: Territory[];
   territoryOfPlace: Uint16Array;
   nameIndex: NameIndex;
@@ -37,6 +39,7 @@ export function toPlaceFile(unsorted: readonly KnownPlace[]): PlaceFile {
     lats: Int32Array.from(places, place => Math.round(place.lat * UNITS_PER_DEGREE)),
     kinds: Uint8Array.from(places, place => PLACE_KINDS.indexOf(place.kind)),
     populations: Uint32Array.from(places, place => place.population ?? 0),
+    fames: Uint8Array.from(places, place => Math.round((place.fame ?? 0) * 10)),
     territories: [...territoryIds.keys()].map(key => JSON.parse(key) as Territory),
     territoryOfPlace: Uint16Array.from(keys, key => territoryIds.get(key)!),
     nameIndex: atOnce(indexNames(places)),

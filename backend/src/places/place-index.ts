@@ -1,14 +1,16 @@
-import { PLACE_KINDS, type Place, type PlaceKind } from '@sulear/core/contract';
-import type { Bbox, LonLat } from '@sulear/core/geo';
-import type { Gazetteer } from '@sulear/core/places';
+import { PLACE_KINDS, type PlaceKind } from '@sulear/core/contract';
+import { toLonLat, type Bbox, type LonLat } from '@sulear/core/geo';
+import { areTwins, SETTLEMENT_KINDS, type Gazetteer, type KnownPlace } from '@sulear/core/places';
 import { PlaceFinder } from '@sulear/core/routing';
 import Flatbush from 'flatbush';
 import { readPlaceFile, UNITS_PER_DEGREE, type PlaceFile } from './place-file.ts';
 
-export interface IndexedPlace extends Place {
+export interface IndexedPlace extends KnownPlace {
   /** 0 when unknown. */
   population: number;
 }
+
+const TWIN_REACH_KM = 10;
 
 /** Every place of the map data, in memory. */
 export class PlaceIndex extends PlaceFinder<number> {
@@ -46,6 +48,13 @@ export class PlaceIndex extends PlaceFinder<number> {
     return places;
   }
 
+  /** The map's own record of a settlement or pass that another source has. */
+  twinOf(place: KnownPlace): IndexedPlace | undefined {
+    return this.around(toLonLat(place), TWIN_REACH_KM, [...SETTLEMENT_KINDS, 'pass']).find(other =>
+      areTwins(place, other),
+    );
+  }
+
   protected visitBox(box: Bbox, kinds: readonly PlaceKind[], visit: (id: number) => void): void {
     for (const kind of kinds) {
       const run = this.trees.get(kind);
@@ -62,10 +71,12 @@ export class PlaceIndex extends PlaceFinder<number> {
   }
 
   protected placeAt(id: number): IndexedPlace {
-    const { names, populations, territories, territoryOfPlace } = this.file;
+    const { names, populations, fames, territories, territoryOfPlace } = this.file;
     const [lon, lat] = this.positionOf(id);
     const [countryCode, region] = territories[territoryOfPlace[id]!]!;
     const kind = this.kindAt(id);
-    return { name: names[id]!, lat, lon, countryCode, kind, region, population: populations[id]! };
+    const population = populations[id]!;
+    const place = { name: names[id]!, lat, lon, countryCode, kind, region, population };
+    return fames[id] ? { ...place, fame: fames[id] / 10 } : place;
   }
 }

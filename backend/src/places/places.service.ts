@@ -3,6 +3,7 @@ import {
   DEFAULT_PLACE_KINDS,
   type AlongRequest,
   type FoundPlace,
+  type PlaceKind,
   type PlaceOnLine,
   type ReverseAnswer,
   type SearchQuery,
@@ -11,6 +12,7 @@ import { decodePolyline, measureLine } from '@sulear/core/geo';
 import {
   findPlaces,
   gazetteerOf,
+  prominenceOf,
   searchPlaces,
   type Gazetteer,
   type PlaceMatch,
@@ -25,12 +27,27 @@ import { Refusal } from '../http/refusal.ts';
 import { HIGHLIGHTS } from './highlights/index.ts';
 import type { PlaceIndex } from './place-index.ts';
 
+/** A search that names no kinds gets these under the closest kind that app 1.0.0 knows. */
+const STAND_IN_KINDS = new Map<PlaceKind, PlaceKind>([
+  ['neighbourhood', 'hamlet'],
+  ['museum', 'sight'],
+  ['airport', 'sight'],
+  ['hotel', 'sight'],
+  ['hostel', 'sight'],
+]);
+
 export class PlacesService {
   /** The highlights and the map data, which are searched as one. */
   private readonly gazetteers: Gazetteer[];
 
   constructor(private readonly index: PlaceIndex) {
-    this.gazetteers = [gazetteerOf(HIGHLIGHTS), index.gazetteer];
+    // A large city's nickname is as well known as the city, however few stars that has.
+    const highlights = HIGHLIGHTS.map(highlight => {
+      const { aliases, fame } = highlight;
+      const twin = aliases?.length ? index.twinOf(highlight) : undefined;
+      return twin && prominenceOf(twin) > fame! ? { ...twin, aliases, fame } : highlight;
+    });
+    this.gazetteers = [gazetteerOf(highlights), index.gazetteer];
   }
 
   /** For drafts, whose stops are never hotels or workshops. */
@@ -38,10 +55,17 @@ export class PlacesService {
     return searchPlaces(this.gazetteers, query, { kinds: DEFAULT_PLACE_KINDS, ...options });
   }
 
-  search({ q, lat, lon, kinds }: SearchQuery): FoundPlace[] {
+  search({ q, lat, lon, among, kinds }: SearchQuery): FoundPlace[] {
     const { gazetteers, index } = this;
     const near = lat === undefined || lon === undefined ? null : { lat, lon };
-    return findPlaces({ gazetteers, index }, q, { near, kinds: kinds ?? DEFAULT_PLACE_KINDS });
+    const found = findPlaces({ gazetteers, index }, q, {
+      near,
+      among,
+      kinds: kinds ?? [...DEFAULT_PLACE_KINDS, ...STAND_IN_KINDS.keys()],
+    });
+    return kinds
+      ? found
+      : found.map(place => ({ ...place, kind: STAND_IN_KINDS.get(place.kind) ?? place.kind }));
   }
 
   async along(

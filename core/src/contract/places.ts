@@ -29,6 +29,9 @@ export const PLACE_KINDS = [
   'hospital',
   'mechanic',
   'tyres',
+  'neighbourhood',
+  'museum',
+  'airport',
 ] as const;
 export type PlaceKind = (typeof PLACE_KINDS)[number];
 
@@ -59,6 +62,7 @@ export const pointQuerySchema = z.object({
 });
 
 export const MAX_SEARCH_QUERY = 200;
+export const MAX_SEARCH_STOPS = 25;
 
 const KINDS_UNSAID = `By default: ${DEFAULT_PLACE_KINDS.join(', ')}`;
 
@@ -82,9 +86,17 @@ export const searchQuerySchema = pointQuerySchema
   .check(hasWholePoint);
 export const searchRequestSchema = pointSchema
   .partial()
-  .extend({ ...searchText, kinds: kindsSchema.optional().describe(KINDS_UNSAID) })
+  .extend({
+    ...searchText,
+    kinds: kindsSchema.optional().describe(KINDS_UNSAID),
+    among: z
+      .array(pointSchema)
+      .max(MAX_SEARCH_STOPS)
+      .optional()
+      .describe('Stops in order, between any two of which the place may go'),
+  })
   .check(hasWholePoint);
-export type SearchQuery = z.infer<typeof searchQuerySchema>;
+export type SearchQuery = z.infer<typeof searchRequestSchema>;
 
 export const ALONG_LIMITS = {
   polylineCharacters: 2_000_000,
@@ -119,6 +131,7 @@ export type AlongRequest = z.infer<typeof alongRequestSchema>;
 
 const placeOnLineSchema = placeSchema.extend({
   population: z.int().describe('0 when unknown'),
+  fame: z.number().optional().describe('As well known as a town of 10 to this power'),
   atKm: z.number().describe('Along the line, from its start'),
   offKm: z.number().describe('From the line'),
 });

@@ -5,7 +5,15 @@ import type { Leg } from './types.ts';
 /** Along the road, a town this near a stop is where that stop is. */
 export const SAME_TOWN_KM = 5;
 
-const WAYSIDE_KINDS = new Set(['pass', 'border', 'sight', 'viewpoint', 'fuel']);
+const WAYSIDE_KINDS = new Set([
+  'pass',
+  'border',
+  'sight',
+  'viewpoint',
+  'fuel',
+  'museum',
+  'airport',
+]);
 const WAYSIDE_NAME =
   /^(pass?o|abra|portezuelo|mirador|mirante|aduana|alfândega|frontei?ra)\b|\b(fronterizo|viewpoint|border|pass)\b/i;
 /** A road that is this much lower on both sides of a stop goes over a pass there. */

@@ -22,6 +22,13 @@ const PLACES = [
   place('Camping', 'campsite', -34.85, -55.27),
   place('', 'campsite', -34.86, -55.28),
   place('El Clavo', 'tyres', -34.87, -55.27),
+  place('Belén', 'village', -15, -70),
+  ...Array.from({ length: 12 }, (_, at) =>
+    place('Belén', 'neighbourhood', -34.9 + at / 10, -56.21),
+  ),
+  place('Museo del Carnaval', 'museum', -34.901, -56.21),
+  place('Aeropuerto de Melilla', 'airport', -34.8, -56.25),
+  { ...place('Aeropuerto Internacional de Carrasco', 'airport', -34.84, -56), fame: 3.2 },
 ];
 const index = new PlaceGrid();
 PLACES.forEach(each => index.add(each));
@@ -40,8 +47,20 @@ test.each([
   ['posadas', ['Posadas', 'Hotel Colonia']],
   ['los cedros', ['Los Cedros']],
   ['borracharia piriapolis', ['El Clavo']],
+  ['salto hotels', ['Hotel Salto', 'Los Cedros']],
+  ['Hotel Sin Mapa, Uruguay 650, Salto', ['Salto']],
+  ['museu do carnaval', ['Museo del Carnaval']],
+  ['museums in montevideo', ['Museo del Carnaval']],
+  ['aeroporto de montevideu', ['Aeropuerto Internacional de Carrasco', 'Aeropuerto de Melilla']],
+  ['melilla airport', ['Aeropuerto de Melilla']],
 ])('"%s" gives %j', (query, expected) => {
   expect(names(query).slice(0, expected.length)).toEqual(expected);
+});
+
+test('neighbourhoods leave room for a far village, and are the town of nothing', () => {
+  expect(find('belen').map(({ kind }) => kind)).toContain('village');
+  expect(find('bairro belen')[0]).toMatchObject({ kind: 'neighbourhood', town: 'Montevideo' });
+  expect(find('museu')[0].town).toBe('Montevideo');
 });
 
 test('a kind alone gives the nearest first, each once and with its town', () => {

@@ -1,11 +1,14 @@
 export * from './find-places.ts';
+export * from './gazetteer.ts';
+export type { Whereabouts } from './lean.ts';
+export type { PlaceMatch, SearchOptions } from './match-words.ts';
 export { indexNames, type NameIndex } from './name-index.ts';
 export * from './nearest-town.ts';
 export * from './outlook.ts';
 export * from './place-grid.ts';
 export * from './prominence.ts';
 export * from './roadside.ts';
-export * from './search.ts';
+export { searchPlaces } from './search.ts';
 export * from './spelling.ts';
 export { BRAZILIAN_STATES, COUNTRY_NAMES } from './territories.ts';
 export { FILLERS, GENERICS } from './vocabulary.ts';

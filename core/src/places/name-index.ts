@@ -30,7 +30,9 @@ interface Entry {
 }
 
 /** A town's own name outranks the former name of a somewhat larger one. */
-const ALIAS_COST = { ordinary: 1.5, famous: 0.4 };
+const ALIAS_COST = { ordinary: 2, famous: 0.4 };
+/** GeoNames counts the people of every large city, but many a small county seat is mapped as one. */
+const UNCOUNTED_CITY = 5000;
 
 function* pack(lists: number[][]): Steps<PackedLists> {
   const starts = new Uint32Array(lists.length + 1);
@@ -43,7 +45,8 @@ function* pack(lists: number[][]): Steps<PackedLists> {
 const inOrder = (a: string, b: string): number => Number(a > b) - Number(a < b);
 
 function entriesOf(place: KnownPlace, position: number): Entry[] {
-  const prominence = prominenceOf(place);
+  const isUncounted = place.kind === 'city' && !place.population;
+  const prominence = prominenceOf(isUncounted ? { ...place, population: UNCOUNTED_CITY } : place);
   const aliasCost = place.fame ? ALIAS_COST.famous : ALIAS_COST.ordinary;
   const names = new Set([place.name, ...(place.aliases ?? [])].map(foldName));
   return [...names].filter(Boolean).map((name, rank) => ({

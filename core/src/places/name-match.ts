@@ -1,13 +1,22 @@
 import type { PlaceKind } from '../contract/index.ts';
 import type { NameIndex } from './name-index.ts';
+import { LOCAL_KINDS } from './prominence.ts';
 import { costOfWord, isCompletion, type Term } from './terms.ts';
-import { FILLERS, GENERICS } from './vocabulary.ts';
+import { FILLERS, GENERICS, TITLES } from './vocabulary.ts';
 
 /** For a word of the name that was not typed. */
-const UNTYPED = { filler: 0.1, generic: 0.35, first: 1.2, further: 0.3, leading: 0.2 };
+const UNTYPED = { filler: 0.1, generic: 0.35, title: 0.9, leading: 1.4, first: 1.2, further: 0.3 };
+/** Hotels and museums have long names, and nobody types them out. */
+const UNTYPED_FURTHER_LOCAL = 0.05;
 /** For a typed word that the name lacks. */
 const SURPLUS = { filler: 0.4, suitableGeneric: 0.4, generic: 3.6 };
 const OUT_OF_ORDER = 0.6;
+/** For a generic typed in place of a name's first word: Mano del Desierto is no "lago". */
+const MISCALLED = 3;
+/** Below this, nothing was left out but an article or two. */
+export const WHOLE_NAME_COST = 0.3;
+const FIRST_BATCH = 1024;
+const BATCH_GROWTH = 4;
 
 function isDistinctive({ isFiller, kinds }: Term): boolean {
   return !isFiller && !kinds;
@@ -22,27 +31,65 @@ function entriesOf({ entriesOfWord: { starts, items } }: NameIndex, term: Term):
   ];
 }
 
-/** The entries that hold the rarest term that a name cannot do without, most prominent first. */
-export function candidatesOf(index: NameIndex, terms: Term[]): Uint32Array {
+/**
+ * The entries that hold the rarest term that a name cannot do without, most prominent first. They
+ * come in ever larger batches, since a letter starts thousands of names and the first few settle it.
+ */
+export function* candidatesOf(index: NameIndex, terms: Term[]): Generator<Uint32Array> {
   const distinctive = terms.filter(isDistinctive);
-  const [rarest] = (distinctive.length ? distinctive : terms)
+  const { lists, size } = (distinctive.length ? distinctive : terms)
     .map(term => entriesOf(index, term))
-    .map(lists => ({ lists, size: lists.reduce((sum, list) => sum + list.length, 0) }))
-    .sort((a, b) => a.size - b.size);
-  const entries = new Uint32Array(rarest!.size);
-  let filled = 0;
-  for (const list of rarest!.lists) {
-    entries.set(list, filled);
-    filled += list.length;
+    .map(each => ({ lists: each, size: each.reduce((sum, list) => sum + list.length, 0) }))
+    .sort((a, b) => a.size - b.size)[0]!;
+  const batch = new Uint32Array(size);
+  let end = size < FIRST_BATCH ? Infinity : FIRST_BATCH;
+  for (let start = 0; start < index.placeOfEntry.length; start = end, end *= BATCH_GROWTH) {
+    yield batch.subarray(0, gather(lists, start, end, batch)).sort();
   }
-  return entries.sort();
 }
 
-function costOfSurplus({ isFiller, kinds }: Term, kind: PlaceKind): number {
+/** Copies the entries from `start` up to `end`, and tells how many they are. */
+function gather(lists: Uint32Array[], start: number, end: number, into: Uint32Array): number {
+  let count = 0;
+  for (const list of lists) {
+    for (let at = 0; at < list.length; at++) {
+      if (list[at]! >= start && list[at]! < end) {
+        into[count++] = list[at]!;
+      }
+    }
+  }
+  return count;
+}
+
+function costOfSurplus({ isFiller, kinds }: Term, terms: Term[], kind: PlaceKind): number {
   if (kinds) {
-    return kinds.includes(kind) ? SURPLUS.suitableGeneric : SURPLUS.generic;
+    // With no other words, as in Lago del Desierto, the generic ones are the name.
+    return kinds.includes(kind) && terms.some(isDistinctive)
+      ? SURPLUS.suitableGeneric
+      : SURPLUS.generic;
   }
   return isFiller ? SURPLUS.filler : Infinity;
+}
+
+/** Whether the terms leave out a word that tells the entry's name from others. */
+export function shortensName(
+  { words, wordsOfEntry: { starts, items } }: NameIndex,
+  entry: number,
+  terms: Term[],
+): boolean {
+  for (let at = starts[entry]!; at < starts[entry + 1]!; at++) {
+    const id = items[at]!;
+    const isTelling = !FILLERS.has(words[id]!) && !GENERICS.has(words[id]!);
+    if (isTelling && terms.every(term => costOfWord(term, id) === Infinity)) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** An inn may be called a hotel, but the words for sights mean different things. */
+function isOtherWordFor(kind: PlaceKind, word: string): boolean {
+  return kind !== 'sight' && Boolean(GENERICS.get(word)?.includes(kind));
 }
 
 /** How far the terms are from an entry's name: 0 when they are it. It gives up at `tooFar`. */
@@ -59,6 +106,7 @@ export function costOfName(
   let typed = 0;
   let total = 0;
   let previous = -1;
+  let lacksGeneric = false;
   for (const term of terms) {
     let best = Infinity;
     let position = -1;
@@ -70,7 +118,8 @@ export function costOfName(
       }
     }
     if (position < 0) {
-      total += costOfSurplus(term, kind);
+      total += costOfSurplus(term, terms, kind);
+      lacksGeneric ||= term.kinds !== undefined;
     } else {
       total += position < previous ? best + OUT_OF_ORDER : best;
       typed |= 1 << position;
@@ -87,11 +136,14 @@ export function costOfName(
       continue;
     }
     const word = words[wordsOfEntry.items[start + at]!]!;
+    if (at === 0 && lacksGeneric && !FILLERS.has(word) && !isOtherWordFor(kind, word)) {
+      total += MISCALLED;
+    }
     if (FILLERS.has(word) || GENERICS.has(word)) {
       total += FILLERS.has(word) ? UNTYPED.filler : UNTYPED.generic;
     } else {
-      total += at ? next : next + UNTYPED.leading;
-      next = UNTYPED.further;
+      total += at ? next : TITLES.has(word) ? UNTYPED.title : UNTYPED.leading;
+      next = LOCAL_KINDS.includes(kind) ? UNTYPED_FURTHER_LOCAL : UNTYPED.further;
     }
   }
   return total;

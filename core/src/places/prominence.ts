@@ -17,6 +17,10 @@ export const HELP_KINDS: readonly PlaceKind[] = ['hospital', 'mechanic', 'tyres'
 export const SERVICE_KINDS: readonly PlaceKind[] = ['fuel', ...BED_KINDS, ...HELP_KINDS];
 /** The services that stand door to door in towns, and are often named after other places. */
 export const BUSINESS_KINDS: readonly PlaceKind[] = ['hotel', 'hostel', ...HELP_KINDS];
+/** They too are often named after other places, and no point is named after them. */
+export const TOWN_PART_KINDS: readonly PlaceKind[] = ['neighbourhood', 'museum', 'airport'];
+/** What is looked for within a town. */
+export const LOCAL_KINDS: readonly PlaceKind[] = [...SERVICE_KINDS, ...TOWN_PART_KINDS];
 
 const PROMINENCE_OF_KIND: Record<PlaceKind, number> = {
   city: 5,
@@ -33,6 +37,9 @@ const PROMINENCE_OF_KIND: Record<PlaceKind, number> = {
   hospital: 0.6,
   mechanic: 0.4,
   tyres: 0.4,
+  neighbourhood: 1.3,
+  museum: 1.5,
+  airport: 1.5,
 };
 
 /** How likely a place is to be the one meant, on the scale of log10 of a town's population. */

@@ -1,3 +1,4 @@
+import type { Steps } from '../steps/index.ts';
 import type { NameIndex } from './name-index.ts';
 import { hasWord, termOf, type Term } from './terms.ts';
 import { readTerritory, type TerritoryTest } from './territories.ts';
@@ -31,10 +32,13 @@ function respacings(index: NameIndex, words: string[]): string[][] {
   return found;
 }
 
-export function readingsOf(index: NameIndex, words: string[], lenient: boolean): Reading[] {
-  const terms = words.map((word, at) =>
-    termOf(index, word, { unfinished: lenient && at === words.length - 1, slips: lenient }),
-  );
+export function* readingsOf(index: NameIndex, words: string[], lenient: boolean): Steps<Reading[]> {
+  const terms: Term[] = [];
+  for (const [at, word] of words.entries()) {
+    const unfinished = lenient && at === words.length - 1;
+    terms.push(termOf(index, word, { unfinished, slips: lenient }));
+    yield;
+  }
   const readings: Reading[] = [];
   for (let length = words.length; length > 0; length--) {
     const name = words.slice(0, length);
@@ -47,6 +51,7 @@ export function readingsOf(index: NameIndex, words: string[], lenient: boolean):
       const exact = respaced.map(word => termOf(index, word, { unfinished: false, slips: false }));
       readings.push({ terms: exact, cost: RESPACING_COST, territory });
     }
+    yield;
   }
   return readings;
 }

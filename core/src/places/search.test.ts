@@ -16,6 +16,7 @@ const PLACES = [
   ['Parque Nacional Lanín', 'park', 'AR', 'Neuquén', -39.9, -71.4, 0],
   ['Jama', 'village', 'AR', 'Jujuy', -23.24, -67.02, 300],
   ['Paso de Jama', 'pass', 'AR', 'Jujuy', -23.23, -67.06, 0],
+  ['Paso San Sebastián', 'pass', 'CL', 'Magallanes', -53.3, -68.6, 0],
   ['Tres Lagos', 'village', 'AR', 'Santa Cruz', -49.6, -71.45, 300],
   ['YPF', 'fuel', 'AR', 'Jujuy', -23.24, -67.02, 0],
   ['YPF', 'fuel', 'AR', 'Santa Cruz', -49.61, -71.48, 0],
@@ -52,6 +53,22 @@ describe('searchPlaces', () => {
     ['assis brasil', 'Assis Brasil, Acre'],
     ['assis, brasil', 'Assis, São Paulo'],
     ['ypf tres lagos', 'YPF, Santa Cruz'],
+    ['Santa Maria-ARG', 'Santa María, Catamarca'],
+    ['ARG - Santa Maria', 'Santa María, Catamarca'],
+    ['santa maria 🇦🇷', 'Santa María, Catamarca'],
+    ['k4139 santa maria', 'Santa María, Catamarca'],
+    ['Santa Maria, CP K4139ABC', 'Santa María, Catamarca'],
+    ['Santa Maria, CEP 59.464-000', 'Santa Maria, Rio Grande do Norte'],
+    ['5290000 Osorno', 'Osorno, Los Lagos'],
+    ['(9301) Tres Lagos', 'Tres Lagos, Santa Cruz'],
+    ['CG2X+2X Tres Lagos, Santa Cruz', 'Tres Lagos, Santa Cruz'],
+    ['Natales, Magallanes y la Antártica Chilena, Chile', 'Puerto Natales, Magallanes'],
+    ['Santa María, Valles Calchaquíes, Argentina', 'Santa María, Catamarca'],
+    ['Montevideo 450, Osorno, Chile', 'Osorno, Los Lagos'],
+    ['Rua Osorno 12 Assis SP', 'Assis, São Paulo'],
+    ['Hotel Sin Mapa, Coyhaique', 'Coyhaique, Aysén'],
+    ['YPF, Ruta 40 s/n, Z9301 Tres Lagos, Santa Cruz', 'YPF, Santa Cruz'],
+    ['passo são sebastião', 'Paso San Sebastián, Magallanes'],
   ])('takes "%s" for %s', (query, intended) => {
     expect(search(query)[0]).toBe(intended);
   });
@@ -64,6 +81,9 @@ describe('searchPlaces', () => {
 
   it.each([
     ['uyuni', 'Uyuni'],
+    ['Uyuni, Bolívia', 'Uyuni'],
+    ['lago del desierto', 'Lago del Desierto'],
+    ['cidade velha', 'Ciudad Vieja'],
     ['poa', 'Porto Alegre'],
     ['Poá', 'Poá'],
     ['qqqzzz', undefined],
@@ -72,9 +92,13 @@ describe('searchPlaces', () => {
       { name: 'Salar de Uyuni', kind: 'sight', fame: 6.3 },
       { name: 'Uyuni', fame: 5.5 },
       { name: 'Porto Alegre', fame: 5.1, aliases: ['poa'] },
-      { name: 'Poá' },
+      { name: 'Poá', population: 100_000 },
       { name: 'José C. Paz' },
-    ].map((place, lat) => ({ kind: 'city', lat, lon: 0, ...place }));
+      { name: 'Mano del Desierto', kind: 'sight', fame: 5.5 },
+      { name: 'Lago del Desierto', kind: 'sight' },
+      { name: 'Vila Velha', population: 500_000 },
+      { name: 'Ciudad Vieja', kind: 'neighbourhood', fame: 2.8 },
+    ].map((place, lat) => ({ kind: 'city', countryCode: 'BO', lat, lon: 0, ...place }));
     expect(searchPlaces([gazetteerOf(rivals)], query)[0]?.place.name).toBe(intended);
   });
 

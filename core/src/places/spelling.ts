@@ -36,15 +36,21 @@ export function soundOf(word: string): string {
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
-/** Every spelling with one letter dropped, added, changed or swapped with the next. */
-export function slipsOf(word: string): string[] {
+/**
+ * Every spelling with one letter dropped, added, changed or swapped with the next. `lettersAfter`
+ * spares trying the letters that follow a beginning in no word.
+ */
+export function slipsOf(
+  word: string,
+  lettersAfter: (head: string) => string[] = () => ALPHABET,
+): string[] {
   const slips: string[] = [];
   for (let cut = 0; cut <= word.length; cut++) {
     const head = word.slice(0, cut);
     const tail = word.slice(cut);
     const rest = tail.slice(1);
     slips.push(head + rest, head + rest.charAt(0) + tail.charAt(0) + rest.slice(1));
-    for (const letter of ALPHABET) {
+    for (const letter of lettersAfter(head)) {
       slips.push(head + letter + tail, head + letter + rest);
     }
   }

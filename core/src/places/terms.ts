@@ -1,13 +1,14 @@
 import type { PlaceKind } from '../contract/index.ts';
 import type { NameIndex } from './name-index.ts';
 import { slipsOf, soundOf } from './spelling.ts';
-import { equivalentsOf, FILLERS, GENERICS } from './vocabulary.ts';
+import { FILLERS, GENERICS, translationsOf } from './vocabulary.ts';
 
 /** On the scale of prominence: a cost of 1 is made up for by a town ten times as large. */
 const COSTS = { equivalent: 0.7, sound: 1.3, unfinished: 1.4, slip: 3 };
 /** Below these lengths a word would be taken for too many others. */
 const SHORTEST = { sound: 3, slip: 3, unfinishedSound: 5, unfinishedSlip: 7 };
 const LONGEST_WORD = 30;
+const AFTER_Z = '{';
 
 /** A typed word, and the words of an index that it may stand for. */
 export interface Term {
@@ -36,9 +37,7 @@ export interface Leniency {
   slips: boolean;
 }
 
-function firstAtOrAfter(sorted: string[], text: string): number {
-  let low = 0;
-  let high = sorted.length;
+function firstAtOrAfter(sorted: string[], text: string, low = 0, high = sorted.length): number {
   while (low < high) {
     const middle = (low + high) >> 1;
     if (sorted[middle]! < text) {
@@ -48,6 +47,19 @@ function firstAtOrAfter(sorted: string[], text: string): number {
     }
   }
   return low;
+}
+
+function slipsAmong(sorted: string[], word: string): string[] {
+  return slipsOf(word, head => {
+    const letters: string[] = [];
+    const end = firstAtOrAfter(sorted, head + AFTER_Z);
+    for (let at = firstAtOrAfter(sorted, `${head}a`, 0, end); at < end;) {
+      const letter = sorted[at]![head.length]!;
+      letters.push(letter);
+      at = firstAtOrAfter(sorted, head + String.fromCharCode(letter.charCodeAt(0) + 1), at, end);
+    }
+    return letters;
+  });
 }
 
 export function hasWord({ words }: NameIndex, word: string): boolean {
@@ -76,7 +88,7 @@ export function termOf(index: NameIndex, word: string, { unfinished, slips }: Le
   const start = firstAtOrAfter(index.words, word);
   const end = unfinished || isInitial ? firstAtOrAfter(index.words, `${word}\uffff`) : start;
   accept(index.words, word, 0);
-  equivalentsOf(word).forEach(other => accept(index.words, other, COSTS.equivalent));
+  translationsOf(word).forEach(other => accept(index.words, other, COSTS.equivalent));
   if (sound.length >= SHORTEST.sound) {
     accept(
       index.sounds,
@@ -87,9 +99,13 @@ export function termOf(index: NameIndex, word: string, { unfinished, slips }: Le
   }
   if (slips && length >= SHORTEST.slip && length <= LONGEST_WORD && !isFiller) {
     const alsoLonger = unfinished && length >= SHORTEST.unfinishedSlip;
-    slipsOf(word).forEach(slip => accept(index.words, slip, COSTS.slip, alsoLonger));
+    slipsAmong(index.words, word).forEach(slip =>
+      accept(index.words, slip, COSTS.slip, alsoLonger),
+    );
     if (sound.length >= SHORTEST.slip && !hasWord(index, word)) {
-      slipsOf(sound).forEach(slip => accept(index.sounds, slip, COSTS.slip + COSTS.sound));
+      slipsAmong(index.sounds, sound).forEach(slip =>
+        accept(index.sounds, slip, COSTS.slip + COSTS.sound),
+      );
     }
   }
   return { isFiller, kinds: GENERICS.get(word), completions: { start, end }, listed };

@@ -20,6 +20,23 @@ export const COUNTRY_NAMES: Record<string, string[]> = {
   VE: ['venezuela'],
 };
 
+/** The three-letter codes of ISO 3166, and those seen in sport and on number plates. */
+const COUNTRY_CODES: Record<string, string[]> = {
+  AR: ['arg'],
+  BO: ['bol'],
+  BR: ['bra'],
+  CL: ['chl', 'chi', 'ch'],
+  CO: ['col'],
+  EC: ['ecu', 'equ'],
+  GF: ['guf'],
+  GY: ['guy'],
+  PE: ['per'],
+  PY: ['pry', 'par'],
+  SR: ['sur'],
+  UY: ['ury', 'uru', 'rou'],
+  VE: ['ven'],
+};
+
 /** By their two-letter codes. */
 export const BRAZILIAN_STATES = new Map(
   `ac Acre, al Alagoas, am Amazonas, ap Amapá, ba Bahia, ce Ceará, df Distrito Federal,
@@ -31,10 +48,28 @@ export const BRAZILIAN_STATES = new Map(
     .map(state => [state.slice(0, 2), state.slice(3)]),
 );
 
+/** What addresses and travellers call some regions, folded. */
+const OTHER_REGION_NAMES: Record<string, string[]> = {
+  Aysén: ['aysen del general carlos ibanez del campo'],
+  'Buenos Aires': ['bs as', 'bsas'],
+  'Ciudad de Buenos Aires': [
+    'buenos aires',
+    'bs as',
+    'bsas',
+    'caba',
+    'capital federal',
+    'cdad autonoma de buenos aires',
+    'ciudad autonoma de buenos aires',
+  ],
+  Magallanes: ['magallanes y la antartica chilena', 'magallanes y de la antartica chilena'],
+  'Metropolitana de Santiago': ['santiago', 'metropolitana', 'rm'],
+  'Tierra del Fuego': ['tdf', 'tierra del fuego antartida e islas del atlantico sur'],
+};
+
 /** Words that may stand between a name and its territory. */
 const LEAD_INS = new Set(
   `de del do da em no na en in el la los the of
-  estado provincia province departamento region regiao state`.split(/\s+/),
+  estado provincia province pcia prov departamento depto dpto region regiao state`.split(/\s+/),
 );
 
 const SHORTEST_PREFIX = 3;
@@ -72,8 +107,13 @@ function costOfTyping(typed: string, name: string): number {
 }
 
 const COUNTRY_SPELLINGS = Object.entries(COUNTRY_NAMES).flatMap(([code, names]) =>
-  [code.toLowerCase(), ...names].map(name => ({ code, name })),
+  [code.toLowerCase(), ...COUNTRY_CODES[code]!, ...names].map(name => ({ code, name })),
 );
+
+/** The two-letter code of the country with this folded name or code. */
+export function countryCalled(typed: string): string | undefined {
+  return COUNTRY_SPELLINGS.find(({ name }) => name === typed)?.code;
+}
 
 function countryTests(words: string[]): TerritoryTest[] {
   const typed = words.join(' ');
@@ -85,10 +125,16 @@ function countryTests(words: string[]): TerritoryTest[] {
 }
 
 function regionTests(words: string[], regions: Region[]): TerritoryTest[] {
-  const state = BRAZILIAN_STATES.get(words.join(' '));
+  const whole = words.join(' ');
+  const state = BRAZILIAN_STATES.get(whole);
+  const known = Object.keys(OTHER_REGION_NAMES).filter(name =>
+    OTHER_REGION_NAMES[name]!.includes(whole),
+  );
   const typed = FILLERS.has(words[0]!) ? '' : keyOf(words);
   const costOf = ({ countryCode, name, key }: Region): number =>
-    name === state && countryCode === 'BR' ? COSTS.whole : costOfTyping(typed, key);
+    (name === state && countryCode === 'BR') || known.includes(name)
+      ? COSTS.whole
+      : costOfTyping(typed, key);
   return regions
     .filter(region => costOf(region) < Infinity)
     .map(region => place => {

@@ -5,7 +5,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { HIGHLIGHTS } from '@sulear/backend/places/highlights/index.ts';
 import { startApi } from '../../support/api.ts';
 import { hasGeo } from '../../support/shared.ts';
-import { readQueries } from './queries.ts';
+import { readQueries, readTrips } from './queries.ts';
 
 const MENDOZA = { lat: -32.8895, lon: -68.8458 };
 const SANTIAGO = { lat: -33.4569, lon: -70.6483 };
@@ -68,6 +68,30 @@ describe.skipIf(!hasGeo)('places on the map of South America', () => {
     },
   );
 
+  it.each(readQueries('plans'))('finds $query.q', async ({ query, isIntended }) => {
+    expect((await search(query))[0]).toSatisfy(isIntended);
+  });
+
+  it.each([
+    ['tuned', 95],
+    ['held-out', 98],
+  ])('knows the next stop of the %s trips %d times in 100', async (set, percent) => {
+    const queries = readTrips(set);
+    const missed = await missesOf(queries);
+    expect((100 * missed.length) / queries.length, missed.join('; ')).toBeLessThanOrEqual(
+      100 - percent,
+    );
+  });
+
+  it('settles namesakes by the stops before and after', async () => {
+    const paysandu = { lat: -32.32, lon: -58.08 };
+    const regionOnTheWayTo = async next =>
+      (await user.post('/places/search', { q: 'mercedes', among: [paysandu, next] })).body[0]
+        .region;
+    expect(await regionOnTheWayTo({ lat: -34.47, lon: -57.84 })).toBe('Soriano');
+    expect(await regionOnTheWayTo({ lat: -27.47, lon: -58.83 })).toBe('Corrientes');
+  });
+
   it.each([
     ['campings em Mendoza', 'campsite'],
     ['posto perto de mendoza argentina', 'fuel'],
@@ -120,6 +144,12 @@ describe('places on the sample roads', () => {
     expect(new Set(body.map(({ kind }) => kind))).toEqual(new Set(['pass']));
     const posted = await user.post('/places/search', { q: 'paso', kinds: ['pass', 'hotel'] });
     expect(posted.body).toEqual(body);
+  });
+
+  it('takes 25 stops with a search, and no more', async () => {
+    const statusWith = async length =>
+      (await user.post('/places/search', { q: 'lima', among: Array(length).fill(MENDOZA) })).status;
+    expect([await statusWith(25), await statusWith(26)]).toEqual([200, 400]);
   });
 
   it.each(['?!', "'; DROP TABLE users; --", 'qzqzqzqzqz', '🏔️'])(

@@ -21,6 +21,7 @@ import type { MapPart, PartJob } from '../part.ts';
 import { placesPart } from '../places/index.ts';
 import { factsPart } from '../road-facts.ts';
 import { countriesOf } from './cell-countries.ts';
+import { placesByCell } from './cell-places.ts';
 import { ChainCutter } from './chain-cutter.ts';
 import { chainsOf } from './chains.ts';
 import { chooseLesserRoads } from './lesser-roads.ts';
@@ -28,7 +29,16 @@ import { RoadGraph } from './road-graph.ts';
 
 const VERSION = '-v2';
 const SOURCES = [graphPart, placesPart, factsPart];
-const JOINED_KINDS: PlaceKind[] = ['city', 'town', 'village', 'park', 'sight', 'pass', 'campsite'];
+const JOINED_KINDS: PlaceKind[] = [
+  'city',
+  'town',
+  'village',
+  'park',
+  'sight',
+  'pass',
+  'campsite',
+  'airport',
+];
 const MOST_EDGES_IN_MEMORY = 50_000;
 
 /**
@@ -77,12 +87,13 @@ async function buildCells(job: PartJob, terrain: Terrain): Promise<void> {
   // A trip saves cells far from any road too, and they tell a point's country.
   const inReach = edges.cells().flatMap(cell => cellsIn(widenBox(cellBox(cell), SAVED_WITHIN_KM)));
   const cells = [...new Set(inReach)].sort((a, b) => a - b);
+  const placesOf = placesByCell(places);
   const packed = cells.values().map((cell, index): [CellId, Uint8Array] => {
     report('packing cells', index / cells.length);
     const contents = {
       edges: edges.of(cell),
       hasHeights: !terrain.isBlank,
-      places: places.inBox(cellBox(cell)).filter(place => cellAt(toLonLat(place)) === cell),
+      places: placesOf(cell),
       ...countriesOf(cell),
     };
     return [cell, writeCell(cell, contents)];

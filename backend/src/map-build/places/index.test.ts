@@ -4,6 +4,7 @@ import { DEFAULT_PLACE_KINDS, PLACE_KINDS } from '@sulear/core/contract';
 import { searchPlaces } from '@sulear/core/places';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { encodeOsmPbf } from '../../../../dev/sample-roads/osm-pbf.ts';
+import { readQueries } from '../../../../test/api/places/queries.ts';
 import { hasGeo, sharedPath } from '../../../../test/support/shared.ts';
 import { tempDir } from '../../../../test/support/temp-dir.ts';
 import { PlaceIndex } from '../../places/place-index.ts';
@@ -102,6 +103,13 @@ describe('the place index of a small extract', () => {
     },
   );
 
+  it('gives a hotel as a sight to a search that names no kinds', () => {
+    expect(new PlacesService(index).search({ q: 'hotel austral' })[0]).toMatchObject({
+      name: 'Hotel Austral',
+      kind: 'sight',
+    });
+  });
+
   it("merges a town with GeoNames' under its longer name", () => {
     const [town, twin] = index.around([-71.3, -41.14], 5, ['city', 'town']);
     expect(twin).toBeUndefined();
@@ -144,6 +152,38 @@ describe.skipIf(!hasGeo)('the place index of Andorra', () => {
     expect(first('vall de sorteny')).toMatchObject({ kind: 'park', lat: expect.closeTo(42.62, 1) });
     expect(first("l'alt pirineu")).toMatchObject({ kind: 'park', countryCode: 'ES' });
   });
+});
+
+describe.skipIf(!hasGeo)('the place index of Uruguay', () => {
+  let service;
+  beforeAll(async () => {
+    await build(sharedPath('geo', 'uruguay.osm.pbf'));
+    service = new PlacesService(index);
+  }, 3 * BUILD_TIMEOUT);
+
+  it.each(readQueries('uruguay'))('finds $query.q', ({ query, isIntended }) => {
+    expect(service.search({ ...query, kinds: PLACE_KINDS })[0]).toSatisfy(isIntended);
+    expect(service.search(query)[0]).toSatisfy(isIntended);
+  });
+
+  it('names a point in a neighbourhood after its city', async () => {
+    const [oldTown] = service.search({ q: 'ciudad vieja' });
+    expect(await service.reverse([oldTown], new AbortController().signal)).toEqual([
+      { countryCode: 'UY', name: 'Montevideo' },
+    ]);
+  });
+});
+
+it.each([
+  [{ place: 'suburb' }, 'neighbourhood'],
+  [{ type: 'boundary', boundary: 'administrative', admin_level: '10' }, 'neighbourhood'],
+  [{ boundary: 'administrative', admin_level: '10' }, undefined],
+  [{ type: 'boundary', boundary: 'administrative', admin_level: '8' }, undefined],
+  [{ type: 'multipolygon', tourism: 'museum' }, 'museum'],
+  [{ aeroway: 'aerodrome', iata: 'XYZ' }, 'airport'],
+  [{ aeroway: 'aerodrome', name: 'Fazenda Boa Vista' }, undefined],
+])('takes %j for the kind %s', (tags, kind) => {
+  expect(describeTags({ name: 'Name', ...tags })?.kind).toBe(kind);
 });
 
 it.each([

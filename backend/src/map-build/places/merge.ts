@@ -7,6 +7,7 @@ import {
   SERVICE_KINDS,
   SETTLEMENT_KINDS,
   soundOf,
+  TOWN_PART_KINDS,
   type KnownPlace,
 } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
@@ -49,7 +50,7 @@ function twinsWithinKm({ kind, isArea }: KnownPlace & { isArea: boolean }): numb
   if (SERVICE_KINDS.includes(kind)) {
     return kind === 'hospital' ? SAME_HOSPITAL_KM : SAME_SERVICE_KM;
   }
-  return isArea ? SAME_NAME_AREA_KM : SAME_NAME_KM;
+  return isArea && !TOWN_PART_KINDS.includes(kind) ? SAME_NAME_AREA_KM : SAME_NAME_KM;
 }
 
 /** For two places that are near enough to be one, with their folded names. */
@@ -79,6 +80,7 @@ export function withoutDuplicates(places: (KnownPlace & { isArea: boolean })[]):
     if (twin) {
       twin.name ||= place.name;
       twin.population ||= place.population;
+      twin.fame = Math.max(twin.fame ?? 0, place.fame ?? 0);
       kept.set(twin, kept.get(twin) || name);
     } else {
       kept.set(place, name);

@@ -12,6 +12,8 @@ const KIND_RULES: [kind: PlaceKind, key: string, values: string[]][] = [
   ['town', 'place', ['town']],
   ['village', 'place', ['village']],
   ['hamlet', 'place', ['hamlet']],
+  ['neighbourhood', 'place', ['suburb', 'borough', 'quarter', 'neighbourhood']],
+  ['airport', 'aeroway', ['aerodrome']],
   ['fuel', 'amenity', ['fuel']],
   ['campsite', 'tourism', ['camp_site', 'caravan_site']],
   ['pass', 'mountain_pass', ['yes']],
@@ -25,6 +27,7 @@ const KIND_RULES: [kind: PlaceKind, key: string, values: string[]][] = [
   ['sight', 'historic', ['archaeological_site']],
   ['sight', 'amenity', ['ferry_terminal']],
   ['hamlet', 'place', ['locality']],
+  ['museum', 'tourism', ['museum']],
   // Not motels, which in South America are let by the hour.
   ['hotel', 'tourism', ['hotel', 'guest_house', 'chalet']],
   ['hostel', 'tourism', ['hostel']],
@@ -47,17 +50,39 @@ const LIQUID_FUEL_KEYS = [
 /** Such as "GNC San Martín". One that also sells petrol puts its brand first. */
 const NAMED_FOR_GAS = /^(estaci[oó]n (de )?(servicio )?)?GN[CV]\b/i;
 
-const ALIAS_KEYS = ['name:pt', 'name:es', 'name:en', 'alt_name', 'short_name', 'loc_name'];
+/** Most aerodromes with no code are a farm's airstrip. */
+const NAMED_AIRPORT = /aero(porto|puerto)|airport/i;
+
+const ALIAS_KEYS = ['name:pt', 'name:es', 'name:en', 'alt_name', 'short_name', 'loc_name', 'iata'];
 
 export const TAG_KEYS = [
   ...KIND_RULES.map(([, key]) => key),
   ...ALIAS_KEYS,
   ...LIQUID_FUEL_KEYS,
   ...['name', 'brand', 'population', 'access', 'wikipedia', 'service', 'fuel:cng'],
+  ...['wikidata', 'aerodrome:type', 'type', 'admin_level'],
 ];
 
+function fameOfAirport(tags: Tags): number {
+  if (!tags.iata) {
+    return 0;
+  }
+  return /interna[ct]ional/i.test(`${tags['aerodrome:type']} ${tags.name}`) ? 3.2 : 2.6;
+}
+
+/** Mappers keep `neighbourhood` for the smallest, which are often one housing estate. */
+function fameOfNeighbourhood({ place, wikipedia, wikidata }: Tags): number {
+  if (place === 'neighbourhood') {
+    return wikipedia ? 2.2 : 0;
+  }
+  return wikipedia || wikidata ? 2.8 : 1.8;
+}
+
 /** A sight with an encyclopedia article ranks like a small town; a volcano, above its viewpoints. */
-function fameOfSight(tags: Tags): number {
+function fameOf(kind: PlaceKind, tags: Tags): number {
+  if (kind === 'airport' || kind === 'neighbourhood') {
+    return kind === 'airport' ? fameOfAirport(tags) : fameOfNeighbourhood(tags);
+  }
   if (tags.wikipedia) {
     return 3.6;
   }
@@ -80,9 +105,21 @@ function sellsOnlyGas(tags: Tags): boolean {
   );
 }
 
+/** The ways of a boundary carry its level too, under the names of their streets. */
+function outlinesNeighbourhood({ type, boundary = '', admin_level: level }: Tags): boolean {
+  return (
+    type === 'boundary' &&
+    (boundary === 'administrative' ? level === '10' : /^(neighbou?rhood|suburb)$/.test(boundary))
+  );
+}
+
 function kindOf(tags: Tags): PlaceKind | undefined {
   const kind = KIND_RULES.find(([, key, values]) => values.includes(tags[key] ?? ''))?.[0];
-  if (kind === 'fuel' && sellsOnlyGas(tags)) {
+  if (!kind) {
+    return outlinesNeighbourhood(tags) ? 'neighbourhood' : undefined;
+  }
+  const isAirstrip = kind === 'airport' && !tags.iata && !NAMED_AIRPORT.test(tags.name ?? '');
+  if (isAirstrip || (kind === 'fuel' && sellsOnlyGas(tags))) {
     return undefined;
   }
   return kind === 'mechanic' && MENDS_TYRES.test(`${tags.service} ${tags.name}`) ? 'tyres' : kind;
@@ -107,6 +144,6 @@ export function describeTags(tags: Tags): Description | null {
     name: name.slice(0, MAX_PLACE_NAME).toWellFormed(),
     aliases,
     population: isSettlement ? readPopulation(tags.population) : 0,
-    fame: isService || isSettlement ? 0 : fameOfSight(tags),
+    fame: isService || isSettlement ? 0 : fameOf(kind, tags),
   };
 }

@@ -1,5 +1,6 @@
-import type { Height, Place, Surface } from '../../contract/index.ts';
+import type { Height, Surface } from '../../contract/index.ts';
 import { KM_PER_DEGREE, RADIANS_PER_DEGREE, type Line, type LonLat } from '../../geo/index.ts';
+import type { KnownPlace } from '../../places/index.ts';
 import type { Booth } from '../path.ts';
 import { cellBox, type CellId } from './grid.ts';
 
@@ -57,7 +58,7 @@ export interface CellEdge {
   heights: Height[];
 }
 
-export interface SavedPlace extends Place {
+export interface SavedPlace extends KnownPlace {
   /** 0 when unknown. */
   population: number;
 }
@@ -103,7 +104,12 @@ export type RoadRow = [
 export interface SectionText {
   graph: { roads: RoadRow[]; booths: [junction: number, Booth][] };
   shapes: { hasHeights: boolean };
-  places: { names: string[]; territories: [countryCode: string | null, region: string | null][] };
+  places: {
+    names: string[];
+    territories: [countryCode: string | null, region: string | null][];
+    /** By position among the names. */
+    famous?: Record<number, Pick<SavedPlace, 'fame' | 'aliases'>>;
+  };
   countries: { probe: LonLat; countries: [countryCode: string, holdsProbe: boolean][] };
 }
 

@@ -33,6 +33,7 @@ export function* readPlaces(
         kind,
         region: territory[1],
         population: populations![index]!,
+        ...text.famous?.[index],
       });
       if (index % PER_STEP === 0) {
         yield;

@@ -203,7 +203,13 @@ function writePlaces(unsorted: SavedPlace[], toUnits: ToUnits): Section<'places'
   const positions = places.map(({ lon, lat }) => toUnits([lon, lat]));
   const territories = new Table<SectionText['places']['territories'][number]>();
   return {
-    text: { names: places.map(place => place.name), territories: territories.rows },
+    text: {
+      names: places.map(place => place.name),
+      territories: territories.rows,
+      famous: Object.fromEntries(
+        places.flatMap(({ fame, aliases }, index) => (fame ? [[index, { fame, aliases }]] : [])),
+      ),
+    },
     columns: [
       runs.map(run => run.length),
       positions.map(([x]) => x),

@@ -1,5 +1,10 @@
 import { PLACE_KINDS, type FoundPlace } from '@sulear/core/contract';
-import { findPlaces, gazetteerInSteps, PlaceGrid, type PlaceSource } from '@sulear/core/places';
+import {
+  findPlacesInSteps,
+  gazetteerInSteps,
+  PlaceGrid,
+  type PlaceSource,
+} from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
 import { cellBox, type CellId, type SavedPlace } from '@sulear/core/routing';
 import { eachInSteps, Pacer, type Steps } from '@sulear/core/steps';
@@ -64,10 +69,13 @@ export function indexSavedPlaces(): Promise<PlaceSource> {
   });
 }
 
-export async function searchSavedPlaces(query: string, near?: Point): Promise<FoundPlace[]> {
+export async function searchSavedPlaces(
+  query: string,
+  near?: Point,
+  among?: Point[],
+): Promise<FoundPlace[]> {
   const source = await indexSavedPlaces();
-  await pacer.rest();
-  return findPlaces(source, query, { near: near ?? null, kinds: PLACE_KINDS });
+  return pacer.run(findPlacesInSteps(source, query, { near, among, kinds: PLACE_KINDS }));
 }
 
 /** The saved places of a few cells, without reading all the others. */

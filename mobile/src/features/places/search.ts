@@ -1,4 +1,10 @@
-import { MAX_SEARCH_QUERY, PLACE_KINDS, type FoundPlace, type Place } from '@sulear/core/contract';
+import {
+  MAX_SEARCH_QUERY,
+  MAX_SEARCH_STOPS,
+  PLACE_KINDS,
+  type FoundPlace,
+  type Place,
+} from '@sulear/core/contract';
 import {
   readCoordinates,
   type CoordinatesProblem,
@@ -42,12 +48,25 @@ export type PlaceSearch =
 /** What results lean towards, and are measured from. */
 export type SearchOrigin = Point & { name?: string };
 
-export function searchQuery(q: string, near?: Point): SavedFirstQuery<FoundPlace[]> {
-  const from = near && { lat: near.lat, lon: near.lon };
+const barePoint = ({ lat, lon }: Point): Point => ({ lat, lon });
+
+/** As many as a search takes, spread evenly from the first to the last. */
+function fewOf(stops: readonly Point[]): Point[] {
+  const step = Math.max(1, (stops.length - 1) / (MAX_SEARCH_STOPS - 1));
+  return stops.slice(0, MAX_SEARCH_STOPS).map((_, at) => barePoint(stops[Math.round(at * step)]!));
+}
+
+export function searchQuery(
+  q: string,
+  near?: Point,
+  stops: readonly Point[] = [],
+): SavedFirstQuery<FoundPlace[]> {
+  const from = near && barePoint(near);
+  const among = stops.length > 0 ? fewOf(stops) : undefined;
   return savedPlacesFirst({
-    queryKey: ['places', q, from],
-    fromServer: signal => fetchPlaces({ q, ...from, kinds: [...PLACE_KINDS] }, signal),
-    fromSaved: () => searchSavedPlaces(q, from),
+    queryKey: ['places', q, from, among],
+    fromServer: signal => fetchPlaces({ q, ...from, among, kinds: [...PLACE_KINDS] }, signal),
+    fromSaved: () => searchSavedPlaces(q, from, among),
   });
 }
 
@@ -70,13 +89,13 @@ function readTyped(text: string): Exclude<CoordinatesReading, { spots: unknown }
   return point ? { point } : { name };
 }
 
-/** Searches as the traveller types. Of namesakes, the one nearest to `near` comes first. */
-export function usePlaceSearch(text: string, near?: Point): PlaceSearch {
+/** Searches as the traveller types. `near` and the stops that the place may go among settle namesakes. */
+export function usePlaceSearch(text: string, near?: Point, among?: readonly Point[]): PlaceSearch {
   const reading = readTyped(text);
   const name =
     'name' in reading ? Array.from(reading.name.trim()).slice(0, MAX_SEARCH_QUERY).join('') : '';
   const asked = useAfterPause(name);
-  const query = searchQuery(asked, near);
+  const query = searchQuery(asked, near, among);
   const { data, error, isFetching, isPlaceholderData, refetch } = useQuery({
     ...query,
     // A blank text has an answer too, or the last search's rows would come back with the next.

@@ -36,6 +36,9 @@ export const places = defineStrings({
       hospital: 'Hospital',
       mechanic: 'Mechanic',
       tyres: 'Tyre shop',
+      neighbourhood: 'Neighbourhood',
+      museum: 'Museum',
+      airport: 'Airport',
     },
     problems: {
       latitudeOutOfRange: 'Latitude must be from -90 to 90.',
@@ -82,6 +85,9 @@ export const places = defineStrings({
       hospital: 'Hospital',
       mechanic: 'Oficina',
       tyres: 'Borracharia',
+      neighbourhood: 'Bairro',
+      museum: 'Museu',
+      airport: 'Aeroporto',
     },
     problems: {
       latitudeOutOfRange: 'A latitude vai de -90 a 90.',

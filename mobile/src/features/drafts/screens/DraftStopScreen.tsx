@@ -16,7 +16,7 @@ import { TextField } from '../../../components/form/TextField';
 import { typedNumber } from '../../../components/form/typed-values';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
 import { CountryField, PlaceField, type PickedPlace } from '../../places';
-import { editDraftStops } from '../store';
+import { editDraftStops, useDraft } from '../store';
 
 const schema = z.object({
   name: text(1, MAX_PLACE_NAME),
@@ -34,6 +34,7 @@ export function DraftStopScreen({
     index,
     stop: { name, nights, lat, lon, countryCode },
   } = route.params;
+  const draft = useDraft(({ kept }) => kept);
   const form = useSchemaForm(schema, {
     name,
     nights: String(nights),
@@ -57,7 +58,12 @@ export function DraftStopScreen({
     <FormScreen title={t('drafts.editStop')} form={form} onSubmit={save}>
       <TextField name="name" label={t('trips.name')} />
       <NumberField name="nights" label={t('drafts.nights')} inputMode="numeric" />
-      <PlaceField name="point" label={t('drafts.place')} onPick={follow} />
+      <PlaceField
+        name="point"
+        label={t('drafts.place')}
+        among={[index - 1, index + 1].flatMap(at => draft?.stops[at] ?? [])}
+        onPick={follow}
+      />
       <CountryField name="countryCode" label={t('community.country')} />
     </FormScreen>
   );

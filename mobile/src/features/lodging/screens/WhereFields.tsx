@@ -1,4 +1,5 @@
 import {
+  pointOfHalt,
   stopChoices,
   type Itinerary,
   type PlannedStop,
@@ -40,6 +41,7 @@ export function WhereFields({ trip, itinerary, night, isNew }: WhereFieldsProps)
   const nearest = visits.length === 1 ? visits[0] : undefined;
   const onTheRoad = night && point && isNear(night, point) ? night : undefined;
   const halt = chosen ?? onTheRoad ?? nearest;
+  const meantFor = chosen ?? night;
   const asksVisit = visits.length > 1 && !chosen;
   const far = point !== null && visits.length === 0 && !onTheRoad;
 
@@ -86,6 +88,7 @@ export function WhereFields({ trip, itinerary, night, isNew }: WhereFieldsProps)
           name="point"
           label={t('places.coordinates')}
           itinerary={itinerary}
+          near={meantFor && pointOfHalt(meantFor)}
           onPick={placing.atPlace}
         />
         {halt && (

@@ -8,9 +8,9 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import type { PickedPlace } from '../search';
 import { coordinatesText } from './coordinates-text';
-import { pickPlace } from './pick-place';
+import { pickPlace, type PlaceRequest } from './pick-place';
 
-interface PlaceFieldProps extends FieldProps {
+interface PlaceFieldProps extends FieldProps, Pick<PlaceRequest, 'near' | 'among'> {
   /** The route to show while picking. */
   itinerary?: Itinerary;
   /** For the fields that follow the place, such as its name and country. */
@@ -18,7 +18,14 @@ interface PlaceFieldProps extends FieldProps {
 }
 
 /** Holds a point, or null. */
-export function PlaceField({ name, itinerary, onPick, ...frame }: PlaceFieldProps): ReactNode {
+export function PlaceField({
+  name,
+  itinerary,
+  near,
+  among,
+  onPick,
+  ...frame
+}: PlaceFieldProps): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
   const text = field.value ? coordinatesText(field.value) : t('places.choose');
@@ -28,6 +35,8 @@ export function PlaceField({ name, itinerary, onPick, ...frame }: PlaceFieldProp
       title: frame.label,
       itinerary,
       around: field.value ?? undefined,
+      near,
+      among,
     });
     if (place) {
       field.onChange({ lat: place.lat, lon: place.lon });

@@ -17,7 +17,7 @@ import { SearchPill, usePillClearance } from './SearchPill';
 export function PlacePickerScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { title, itinerary = NO_ROUTE, around, resolve } = usePlaceRequest()!;
+  const { title, itinerary = NO_ROUTE, around, near, among, resolve } = usePlaceRequest()!;
   const [focus, setFocus] = useState(around ? boxAround(around) : null);
   const [spot, setSpot] = useState<Place | Point | null>(null);
   const [cardCover, setCardCover] = useState(0);
@@ -62,7 +62,8 @@ export function PlacePickerScreen(): ReactNode {
         </PlaceCard>
       )}
       <SearchPill
-        near={around ?? itinerary.stops.at(-1)?.stop}
+        near={around ?? near}
+        among={among ?? itinerary.stops.map(({ stop }) => stop)}
         onBack={() => navigation.goBack()}
         onChoose={chosen => {
           setSpot(chosen);

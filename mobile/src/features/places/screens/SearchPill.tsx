@@ -29,6 +29,8 @@ interface SearchPillProps {
   near?: SearchOrigin;
   /** The trip that the stops of a directions link are offered for. */
   tripId?: string;
+  /** The stops, in order, that the place may go among. */
+  among?: readonly Point[];
   onBack: () => void;
   onChoose: (spot: Place | Point) => void;
   /** Gives each result a plus button, after which the pill is ready for the next name. */
@@ -55,6 +57,7 @@ function bestMatch(search: PlaceSearch): Place | Point | null | undefined {
 export function SearchPill({
   near,
   tripId,
+  among,
   onBack,
   onChoose,
   onQuickAdd,
@@ -63,7 +66,7 @@ export function SearchPill({
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const [text, setText] = useState('');
   const [entered, setEntered] = useState(false);
-  const search = usePlaceSearch(text, near);
+  const search = usePlaceSearch(text, near, among);
   const top = usePillClearance() - size.field;
   const keyboard = useKeyboardState(state => state.height);
   const bottom = Math.max(keyboard, useBottomClearance()) + space.m;

@@ -2,14 +2,18 @@ import type { Point } from '@sulear/core/records';
 import { create } from 'zustand';
 import type { DrawnRoute } from '../../../components/map/route-shapes';
 import { navigationRef } from '../../../platform/navigation-ref';
-import type { PickedPlace } from '../search';
+import type { PickedPlace, SearchOrigin } from '../search';
 
-interface PlaceRequest {
+export interface PlaceRequest {
   /** What a screen reader calls the screen. */
   title: string;
   itinerary?: DrawnRoute;
   /** Where the map opens. */
   around?: Point;
+  /** What a search leans towards when the map opens on the whole route. */
+  near?: SearchOrigin;
+  /** The stops that the place may go among; by default, all of the itinerary's. */
+  among?: Point[];
 }
 
 type OpenRequest = PlaceRequest & { resolve: (place: PickedPlace | null) => void };

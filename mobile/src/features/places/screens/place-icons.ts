@@ -16,4 +16,7 @@ export const PLACE_ICONS: Record<PlaceKind, IconName> = {
   hospital: 'hospital-box-outline',
   mechanic: 'wrench-outline',
   tyres: 'tire',
+  neighbourhood: 'home-group',
+  museum: 'bank-outline',
+  airport: 'airplane',
 };

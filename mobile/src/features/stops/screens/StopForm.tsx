@@ -104,6 +104,7 @@ export function StopForm({ planned, content, itinerary, focus }: StopFormProps):
         name="point"
         label={t('stopForm.location')}
         itinerary={itinerary}
+        among={[index - 1, index + 1].flatMap(at => itinerary.stops[at]?.stop ?? [])}
         onPick={follow}
       />
       <CountryField name="countryCode" label={t('places.country')} />

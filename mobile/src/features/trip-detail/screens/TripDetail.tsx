@@ -144,6 +144,7 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
       {planning && rest !== 'full' && (
         <SearchPill
           near={view.content.stops.at(-1)}
+          among={view.content.stops}
           onBack={() => navigation.goBack()}
           onChoose={offer.offerFound}
           tripId={view.content.trip.id}

@@ -1,0 +1,59 @@
+import type { PlaceKind } from '../contract/index.ts';
+import { straightLineKm } from '../geo/index.ts';
+import { atOnce, type Steps } from '../steps/index.ts';
+import { indexNames, type NameIndex } from './name-index.ts';
+import { SERVICE_KINDS, SETTLEMENT_KINDS, type KnownPlace } from './prominence.ts';
+import { foldName } from './spelling.ts';
+
+/** Places with the index of their names. Build it once and search it often. */
+export interface Gazetteer<Item extends KnownPlace = KnownPlace> {
+  index: NameIndex;
+  placeAt: (position: number) => Item;
+  /** The place's kind, without the cost of putting all of it together. */
+  kindAt: (position: number) => PlaceKind;
+}
+
+const TWINS_WITHIN_KM = { service: 0.1, other: 8 };
+
+export function gazetteerOf<Item extends KnownPlace>(places: readonly Item[]): Gazetteer<Item> {
+  return atOnce(gazetteerInSteps(places));
+}
+
+export function* gazetteerInSteps<Item extends KnownPlace>(
+  places: readonly Item[],
+): Steps<Gazetteer<Item>> {
+  return {
+    index: yield* indexNames(places),
+    placeAt: position => places[position]!,
+    kindAt: position => places[position]!.kind,
+  };
+}
+
+function groupOf({ kind }: KnownPlace): string {
+  if (SERVICE_KINDS.includes(kind)) {
+    return kind;
+  }
+  return SETTLEMENT_KINDS.includes(kind) || kind === 'neighbourhood' ? 'settlement' : 'sight';
+}
+
+function namesOf({ name, aliases = [] }: KnownPlace): string[] {
+  return [name, ...aliases].map(foldName);
+}
+
+/** Whether two records, perhaps from two sources, stand for one place. */
+export function areTwins(a: KnownPlace, b: KnownPlace): boolean {
+  const withinKm = SERVICE_KINDS.includes(a.kind) ? TWINS_WITHIN_KM.service : TWINS_WITHIN_KM.other;
+  if (a.countryCode !== b.countryCode || straightLineKm(a, b) > withinKm) {
+    return false;
+  }
+  const names = namesOf(a);
+  return groupOf(a) === groupOf(b) && namesOf(b).some(name => names.includes(name));
+}
+
+/** The first places as they stand, and after them those of the others that are not among them. */
+export function withNewPlaces<Item extends KnownPlace>(
+  first: readonly Item[],
+  others: readonly Item[],
+): Item[] {
+  return [...first, ...others.filter(other => !first.some(place => areTwins(place, other)))];
+}

@@ -1,0 +1,64 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { gazetteerOf, searchPlaces } from './index.ts';
+
+const GAZETTEER = gazetteerOf(
+  [
+    ['Rio Grande', 'city', 'BR', -32, -52.1, 200_000],
+    ['Río Grande', 'town', 'AR', -53.8, -67.7, 55_000],
+    ['San Julián', 'town', 'BO', -16.9, -62.6, 25_000],
+    ['Puerto San Julián', 'town', 'AR', -49.3, -67.7, 8000],
+    ['Mendoza', 'city', 'AR', -32.9, -68.8, 115_000, 6.3],
+    ['Mendoza', 'village', 'UY', -34.3, -56.2, 700],
+    ['Hotel Plaza', 'hotel', 'BR', -32, -52.1],
+    ['Hotel Plaza', 'hotel', 'AR', -51.6, -69.2],
+  ].map(([name, kind, countryCode, lat, lon, population, fame]) => {
+    return { name, kind, countryCode, lat, lon, population, fame };
+  }),
+);
+const [CURITIBA, PELOTAS, WRONG_RIO_GRANDE, GALLEGOS, USHUAIA] = [
+  [-25.4, -49.3],
+  [-31.8, -52.3],
+  [-32, -52.1],
+  [-51.6, -69.2],
+  [-54.8, -68.3],
+].map(([lat, lon]) => ({ lat, lon }));
+
+const countryOf = (query, near, among) =>
+  searchPlaces([GAZETTEER], query, { near, among })[0].place.countryCode;
+
+test.each(['rio grande', 'Rio Grande', 'río grande', 'rio gran'])(
+  'the stop before settles "%s"',
+  query => {
+    expect([countryOf(query, GALLEGOS), countryOf(query, PELOTAS)]).toEqual(['AR', 'BR']);
+  },
+);
+
+test('a short form nearby beats a whole name that is days away', () => {
+  expect([countryOf('san julian', GALLEGOS), countryOf('san julian')]).toEqual(['AR', 'BO']);
+});
+
+test('a famous place beats an obscure namesake from anywhere', async () => {
+  const near = fc.record({
+    lat: fc.integer({ min: -55, max: 10 }),
+    lon: fc.integer({ min: -80, max: -35 }),
+  });
+  await fc.assert(
+    fc.property(near, point => countryOf('mendoza', point) === 'AR'),
+    { examples: [[{ lat: -34.3, lon: -56.2 }]] },
+  );
+});
+
+test('a trip goes on from its last stop, though it passed a namesake earlier', () => {
+  expect(countryOf('rio grande', GALLEGOS, [CURITIBA, PELOTAS, GALLEGOS])).toBe('AR');
+});
+
+test('a trip that ends at home is searched along its whole route', () => {
+  expect(countryOf('rio grande', CURITIBA)).toBe('BR');
+  expect(countryOf('rio grande', CURITIBA, [CURITIBA, GALLEGOS, USHUAIA, CURITIBA])).toBe('AR');
+});
+
+test('a stop is moved to the town between its neighbours, or to a hotel where it is', () => {
+  const moved = query => countryOf(query, WRONG_RIO_GRANDE, [GALLEGOS, USHUAIA]);
+  expect([moved('rio grande'), moved('hotel plaza')]).toEqual(['AR', 'BR']);
+});
