@@ -186,6 +186,17 @@ describe('with Rui and Ana on their own phones', () => {
     expect(await synced()).toEqual(apart);
   });
 
+  test('a couple who stop sharing a purse each keep their own account', async () => {
+    await on(rui, ({ who }) => mergeTravellers(tripId, who('Ana').id, who('Rui').id));
+    expect(await synced()).toEqual(['Rui 0.00']);
+    await on(rui, ({ who }) =>
+      separateRecord(who('Rui').records.find(each => each.name === 'Ana')),
+    );
+    await synced();
+    await spend(ana, reais('40'));
+    expect(await synced()).toEqual(['Ana -80.00', 'Rui 80.00']);
+  });
+
   test('one removed while the other phone charged them keeps that share, and can come back', async () => {
     await name(rui, 'Caio');
     await synced();

@@ -128,19 +128,20 @@ export async function removeTraveller(tripId: string, traveller: Traveller): Pro
 }
 
 /** No expense is rewritten, so those that other phones have yet to send follow too. */
-export function mergeTravellers(tripId: string, id: string, sameAs: string): Promise<void> {
-  return editParty(tripId, (edit, party) =>
-    travellerOf(party, id).records.forEach(each => edit.update('traveller', each.id, { sameAs })),
-  );
+export function mergeTravellers(tripId: string, id: string, intoId: string): Promise<void> {
+  return editParty(tripId, (edit, party) => {
+    for (const record of travellerOf(party, id).records) {
+      edit.update('traveller', record.id, { sameAs: record.id === id ? intoId : id });
+    }
+  });
 }
 
-/** Takes a merge back. Each keeps the expenses that were saved under their own record. */
+/** Takes a merge back. Each keeps the account that they had, and the expenses saved in their name. */
 export function separateRecord({ tripId, id }: TravellerRecord): Promise<void> {
   return editParty(tripId, (edit, party) => {
-    const traveller = travellerOf(party, id);
-    for (const record of traveller.records) {
-      const standsAlone = [id, traveller.id].includes(record.id);
-      edit.update('traveller', record.id, { sameAs: standsAlone ? null : traveller.id });
+    // Two phones may have merged them, each into the other.
+    for (const each of [id, travellerOf(party, id).id]) {
+      edit.update('traveller', each, { sameAs: null });
     }
   });
 }

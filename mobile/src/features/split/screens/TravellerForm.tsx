@@ -39,7 +39,10 @@ export function TravellerForm({ content, travellerId }: TravellerFormProps): Rea
   const others = useLedger(party, content)
     .balances.map(balance => balance.traveller)
     .filter(other => other !== traveller && other.name !== null);
-  const merged = traveller.records.filter(({ name }) => nameKey(name) !== nameKey(shownName));
+  const own = traveller.records.filter(({ name }) => nameKey(name) === nameKey(shownName));
+  const merged = traveller.records.filter(
+    record => !own.includes(record) && own.some(({ id }) => id === record.sameAs),
+  );
   const isOnlyMember = useMembers(tripId).length === 1 && traveller === party.me;
   const schema = z.object({ name: freeName(others, shownName), sameAs: z.string() });
   const form = useSchemaForm(schema, { name: shownName, sameAs: '' });
