@@ -9,7 +9,7 @@ import { MoneyFields, typedMoney } from '../features/money';
 import { i18n } from '../i18n';
 import { DayPicker } from './DayPicker';
 import { pickFile } from './pick-file';
-import { shareFile } from './share-file';
+import { shareFile, shareText } from './share-file';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -63,10 +63,14 @@ it('hands the share sheet the file that it wrote, and takes its closing for no f
 
   const [path, base64] = written.mock.lastCall;
   expect(Buffer.from(base64, 'base64').toString()).toBe('\ufeffPedágio;12,50 🏕');
-  expect(open.mock.lastCall[0]).toMatchObject({
-    url: encodeURI(`file://${path}`),
-    type: 'text/csv',
-  });
+  const [{ url, urls = [url], type }] = open.mock.lastCall;
+  expect([urls, type]).toEqual([[encodeURI(`file://${path}`)], 'text/csv']);
+});
+
+it('hands it a message as plain text, with no file', async () => {
+  const open = jest.spyOn(NativeModules.RNShare, 'open');
+  await shareText('Dia 1: Mendoza → Uspallata');
+  expect(open).toHaveBeenCalledWith({ message: 'Dia 1: Mendoza → Uspallata', failOnCancel: false });
 });
 
 if (Platform.OS === 'android') {

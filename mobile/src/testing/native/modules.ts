@@ -46,6 +46,7 @@ Object.assign(NativeModules, Object.fromEntries(SILENT.map(name => [name, native
   MLRNOfflineModule: nativeModule({ getPacks: async () => [] }),
   PermissionsAndroid: nativeModule({ checkPermission: async () => false }),
   ReactNativeFs: nativeModule({
+    getConstants: () => ({ CachesDirectoryPath: '/cache' }),
     getFSInfo: async () => ({ freeSpace: 64e9 }),
     readFile: async () => btoa(GPX),
     stat: async () => ({ size: GPX.length }),
