@@ -70,7 +70,9 @@ describe.each(['cells', 'tiles'])('while a map’s %s are on their way', files =
     await expect
       .poll(() => api.sql('SELECT body FROM records WHERE id = $1', [trip.id]))
       .toMatchObject([{ body: { name: 'By night' } }]);
-    expect(useNetwork.getState()).toEqual({ online: true, weak: false, mobileData: false });
+    await expect
+      .poll(useNetwork.getState)
+      .toEqual({ online: true, weak: false, mobileData: false });
   });
 
   test('Wi-Fi gives way to mobile data: it pauses, and goes on only after a yes', async () => {
