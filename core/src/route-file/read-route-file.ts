@@ -25,6 +25,9 @@ export type RouteReading =
 
 // Enough for the XML declaration, and short of any <meta charset> in a placemark's description.
 const SNIFFED_BYTES = 100;
+/** These are slow to decode, and can be cut anywhere. */
+const SINGLE_BYTE = /^(?:windows-125|iso-8859)/i;
+const SINGLE_BYTES_PER_STEP = 2 ** 19;
 /** A line with longer strokes than this cuts too many bends to measure a road by. */
 const MOST_STROKE_KM = 1;
 const PROLOG_CHARS = 65_536;
@@ -32,17 +35,23 @@ const PROLOG_MARKUP = /<!--[^]*?(?:-->|$)|<[?!][^<>]*>?|]\s*>/g;
 // Early versions of Google Earth wrote no <kml> round the document.
 const ROOT = /^\s*<(?:[\w.-]+:)?(gpx|kml|Document|Folder|Placemark)(?![\w:.-])/;
 
-function decode(bytes: Uint8Array): string {
+function* decode(bytes: Uint8Array): Steps<string> {
   const encoding = getEncoding(bytes, { defaultEncoding: 'utf-8', maxBytes: SNIFFED_BYTES });
-  try {
-    return new TextDecoder(encoding).decode(bytes);
-  } catch {
-    throw new Refused('unknownEncoding');
+  const step = SINGLE_BYTE.test(encoding) ? SINGLE_BYTES_PER_STEP : bytes.length;
+  let text = '';
+  for (let at = 0; at < bytes.length; at += step) {
+    try {
+      text += new TextDecoder(encoding).decode(bytes.subarray(at, at + step));
+    } catch {
+      throw new Refused('unknownEncoding');
+    }
+    yield 0;
   }
+  return text;
 }
 
 function* readDocument(bytes: Uint8Array, contents: Contents): Steps<RouteFormat> {
-  const xml = decode(bytes);
+  const xml = yield* decode(bytes);
   const root = ROOT.exec(xml.slice(0, PROLOG_CHARS).replace(PROLOG_MARKUP, ''))?.[1];
   if (!root) {
     throw new Refused(xml.trim() ? 'notRouteFile' : 'emptyFile');

@@ -2,8 +2,8 @@ import { Unzip, UnzipInflate } from 'fflate';
 import type { Steps } from './pacing.ts';
 import { MAX_ROUTE_FILE_BYTES, Refused } from './refusal.ts';
 
-// Deflate expands about a thousandfold at most, so one push overshoots the limit by 4 MB at most.
-const PUSH_BYTES = 4096;
+// Deflate expands about a thousandfold at most, so one push overshoots the limit by 2 MB at most.
+const PUSH_BYTES = 2048;
 const MAX_DOCUMENTS = 1000;
 // Names that start with a dot are the resource forks that macOS adds.
 const ROUTE_ENTRY = /(?:^|\/)[^./][^/]*\.(?:kml|gpx)$/i;

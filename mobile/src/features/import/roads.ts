@@ -40,7 +40,7 @@ function recordsOf(
   });
 }
 
-export async function routeImport(
+async function routeImport(
   imported: ImportedTrip,
   vehicleType: VehicleType,
   known: Legs,

@@ -16,7 +16,11 @@ interface ImportMapProps {
 }
 
 const TRACK: OverlayLayer[] = [
-  { id: 'track', type: 'line', paint: { 'line-color': colors.onShell, 'line-width': 1.5 } },
+  {
+    id: 'track',
+    type: 'line',
+    paint: { 'line-color': colors.onShell, 'line-width': 2, 'line-opacity': 0.55 },
+  },
 ];
 const DOTS: OverlayLayer[] = [
   {

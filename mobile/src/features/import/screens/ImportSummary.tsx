@@ -13,7 +13,7 @@ export function ImportSummary({
   const { t } = useTranslation();
   const { waypoints, journey, shaping, sideLines, skipped } = summary;
   const sentences = [
-    waypoints && t('routeFiles.waypoints', { count: waypoints }),
+    waypoints && !skipped && t('routeFiles.waypoints', { count: waypoints }),
     waypoints > stops.length && t('routeFiles.listedOnce'),
     journey === 'longRoute' && t('routeFiles.longRoute'),
     stops.some(stop => stop.line) && t('routeFiles.followsLine'),
