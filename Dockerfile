@@ -4,13 +4,15 @@ WORKDIR /app
 COPY package.json package-lock.json ./
 COPY core/package.json core/
 COPY backend/package.json backend/
+# npm would run this script at each install, before its source is here.
+RUN npm pkg delete scripts.prepare --workspace backend
 
 FROM base AS build
 RUN npm ci --workspace core --workspace backend --no-audit --no-fund
 COPY tsconfig.json tsconfig.base.json ./
 COPY core core
 COPY backend backend
-RUN npm run build --workspace backend
+RUN npm run prepare --workspace backend && npm run build --workspace backend
 
 FROM base
 # Valhalla links libbsd, which a slim image lacks.
@@ -18,8 +20,8 @@ RUN apt-get update \
   && apt-get install --yes --no-install-recommends libbsd0 tilemaker \
   && rm -rf /var/lib/apt/lists/*
 RUN npm ci --workspace backend --omit dev --no-audit --no-fund && npm cache clean --force
-COPY backend/map-assets backend/map-assets
 COPY backend/migrations backend/migrations
+COPY --from=build /app/backend/map-assets backend/map-assets
 COPY --from=build /app/backend/dist backend/dist
 # The commands can be linked only now that their files exist.
 RUN npm rebuild @sulear/backend && install --directory --owner node --group node /data /deletions

@@ -1,6 +1,5 @@
 // Measures the driving time between neighbouring highlights, for the planner of AI drafts.
 // Run it after changing the catalogue, with MAP_DATA_DIR built from all of South America.
-import 'reflect-metadata';
 import { writeFile } from 'node:fs/promises';
 import { MapData } from '@sulear/backend/map-data/map-data.ts';
 import { HIGHLIGHTS, type Highlight } from '@sulear/backend/places/highlights/index.ts';

@@ -1,10 +1,6 @@
 // The API's second process, which does all of its heavy work. It has no database, and imports
 // nothing from Nest, which would only slow its start.
-import { BuiltinPlanner } from './ai/builtin/builtin-planner.ts';
-import { Drafter } from './ai/drafter.ts';
-import { ChatClient } from './ai/model/chat-client.ts';
-import { ModelPlanner } from './ai/model/model-planner.ts';
-import { worldOutlines } from './countries/index.ts';
+import { once } from 'es-toolkit/function/once';
 import type { Jobs, WorkerSetup } from './fair/jobs.ts';
 import { serveJobs } from './fair/serve-jobs.ts';
 import { Turns } from './fair/turns.ts';
@@ -17,8 +13,7 @@ import { openLegSources } from './routes/leg/leg-sources.ts';
 import { LegsService } from './routes/legs.service.ts';
 
 await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
-  const { AI_URL, VALHALLA_URL } = settings;
-  const sources = await openLegSources(mapData, VALHALLA_URL);
+  const sources = await openLegSources(mapData, settings.VALHALLA_URL);
   const places = new PlacesService(sources.places);
   const sizes = new MapSizeService(
     new TileRepository(mapData.tilesFile),
@@ -27,10 +22,11 @@ await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
     new CellFile(mapData.cellsFile),
   );
   const legs = new LegsService(sources);
-  const planner = AI_URL
-    ? new ModelPlanner(new ChatClient(AI_URL, settings), places)
-    : new BuiltinPlanner(sources.places);
-  const drafter = new Drafter(planner, places, legs);
+  // Its vocabulary and its chart of driving times are slow to set up, so they wait for a draft.
+  const loadDrafter = once(async () => {
+    const { Drafter } = await import('./ai/drafter.ts');
+    return new Drafter(settings, sources.places, places, legs);
+  });
 
   // These share one thread, so more at once would only hold more memory. A draft mostly waits.
   const drafting = new Turns({ atOnce: 8, atOnceEach: 1 });
@@ -41,7 +37,8 @@ await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
     legs: (request, caller) => legs.legsAsJson(request, caller),
     ways: (request, caller) => legs.waysAsJson(request, caller),
     shorter: (request, caller) => legs.shorter(request, caller),
-    draft: (request, caller) => drafting.run(caller, () => drafter.draft(request, caller)),
+    draft: (request, caller) =>
+      drafting.run(caller, async () => (await loadDrafter()).draft(request, caller)),
     placesAlong: (request, caller) =>
       surveying.run(caller, async () =>
         Buffer.from(JSON.stringify(await places.along(request, caller.hangUp))),
@@ -53,6 +50,3 @@ await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
     reverse: (points, caller) => places.reverse(points, caller.hangUp),
   };
 });
-
-// The borders take most of a second to read, so the API starts without waiting for them.
-worldOutlines();

@@ -2,8 +2,13 @@ import type { Draft, DraftNote, DraftRequest } from '@sulear/core/contract';
 import { MAX_TRIP_NAME } from '@sulear/core/records';
 import type { Caller } from '../fair/caller.ts';
 import { Refusal } from '../http/refusal.ts';
+import type { PlaceIndex } from '../places/place-index.ts';
 import type { PlacesService } from '../places/places.service.ts';
 import type { LegsService } from '../routes/legs.service.ts';
+import type { Settings } from '../settings/settings.ts';
+import { BuiltinPlanner } from './builtin/builtin-planner.ts';
+import { ChatClient } from './model/chat-client.ts';
+import { ModelPlanner } from './model/model-planner.ts';
 import type { Plan, Planner, Task } from './planner.ts';
 import { readWish } from './prompt/wish.ts';
 import { RoadChart } from './tour/road-chart.ts';
@@ -43,12 +48,18 @@ function asTripName(title: string): string {
 /** Turns a prompt into a draft. It knows no user, and keeps nothing. */
 export class Drafter {
   private readonly chart = new RoadChart();
+  private readonly planner: Planner;
 
   constructor(
-    private readonly planner: Planner,
+    settings: Settings,
+    index: PlaceIndex,
     private readonly places: PlacesService,
     private readonly legs: LegsService,
-  ) {}
+  ) {
+    this.planner = settings.AI_URL
+      ? new ModelPlanner(new ChatClient(settings.AI_URL, settings), places)
+      : new BuiltinPlanner(index);
+  }
 
   async draft(request: DraftRequest, caller: Caller): Promise<Draft> {
     const wish = readWish(request, this.places);

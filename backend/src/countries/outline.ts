@@ -1,33 +1,30 @@
 import { bboxOf, type Bbox, type Line, type LonLat } from '@sulear/core/geo';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Flatbush from 'flatbush';
 
-/** The border of one country: all its rings, packed, with their segments indexed on first use. */
+export interface Country {
+  countryCode: string;
+  bbox: Bbox;
+  /** Where each ring's first and last vertices are in the world's coordinates. */
+  rings: [first: number, last: number][];
+}
+
+type Segment = [x1: number, y1: number, x2: number, y2: number];
+
+/** The border of one country, whose segments are indexed on first use. */
 export class Outline {
   readonly countryCode: string;
   readonly bbox: Bbox;
+  readonly #rings: Country['rings'];
   /** Longitude and latitude in turn. Single precision is good to a metre; the data, to ten. */
   readonly #coordinates: Float32Array;
-  /** Where each segment starts in `#coordinates`. */
-  readonly #segmentStarts: Uint32Array;
-  #index: Flatbush | undefined;
+  #index: { tree: Flatbush; starts: Uint32Array } | undefined;
 
-  constructor(countryCode: string, rings: Line[]) {
-    const vertices = rings.reduce((count, ring) => count + ring.length, 0);
+  constructor({ countryCode, bbox, rings }: Country, coordinates: Float32Array) {
     this.countryCode = countryCode;
-    this.bbox = bboxOf(([] as Line).concat(...rings))!;
-    this.#coordinates = new Float32Array(vertices * 2);
-    this.#segmentStarts = new Uint32Array(vertices - rings.length);
-    let offset = 0;
-    let segment = 0;
-    for (const ring of rings) {
-      for (let index = 0; index < ring.length; index++) {
-        if (index < ring.length - 1) {
-          this.#segmentStarts[segment++] = offset;
-        }
-        this.#coordinates[offset++] = ring[index]![0];
-        this.#coordinates[offset++] = ring[index]![1];
-      }
-    }
+    this.bbox = bbox;
+    this.#rings = rings;
+    this.#coordinates = coordinates;
   }
 
   /** A ray going east from inside leaves the country one time more than it enters. */
@@ -61,10 +58,9 @@ export class Outline {
 
   /** The lengths of the border that may touch a box. */
   linesIn(box: Bbox): Line[] {
-    this.#index ??= this.#buildIndex();
     const lines: Line[] = [];
-    for (const id of this.#index.search(...box).sort((a, b) => a - b)) {
-      const [x1, y1, x2, y2] = this.#segment(id);
+    for (const start of this.#startsIn(box).sort((a, b) => a - b)) {
+      const [x1, y1, x2, y2] = this.#segmentAt(start);
       const end = lines.at(-1)?.at(-1);
       if (end?.[0] !== x1 || end[1] !== y1) {
         lines.push([[x1, y1]]);
@@ -80,25 +76,31 @@ export class Outline {
   }
 
   #segmentsIn(box: Bbox): Segment[] {
-    this.#index ??= this.#buildIndex();
-    return this.#index.search(...box).map(id => this.#segment(id));
+    return this.#startsIn(box).map(start => this.#segmentAt(start));
   }
 
-  #segment(id: number): Segment {
-    const at = this.#segmentStarts[id]!;
+  /** Where each segment that may touch the box starts in the coordinates. */
+  #startsIn(box: Bbox): number[] {
+    const { tree, starts } = (this.#index ??= this.#buildIndex());
+    return tree.search(...box).map(id => starts[id]!);
+  }
+
+  #segmentAt(start: number): Segment {
     const all = this.#coordinates;
-    return [all[at]!, all[at + 1]!, all[at + 2]!, all[at + 3]!];
+    return [all[start]!, all[start + 1]!, all[start + 2]!, all[start + 3]!];
   }
 
-  #buildIndex(): Flatbush {
-    const index = new Flatbush(this.#segmentStarts.length, 16, Float32Array);
-    for (let id = 0; id < index.numItems; id++) {
-      const [x1, y1, x2, y2] = this.#segment(id);
-      index.add(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2));
+  #buildIndex(): { tree: Flatbush; starts: Uint32Array } {
+    const starts = new Uint32Array(sumBy(this.#rings, ([first, last]) => (last - first) / 2));
+    const tree = new Flatbush(starts.length, 16, Float32Array);
+    for (const [first, last] of this.#rings) {
+      for (let start = first; start < last; start += 2) {
+        const [x1, y1, x2, y2] = this.#segmentAt(start);
+        const id = tree.add(Math.min(x1, x2), Math.min(y1, y2), Math.max(x1, x2), Math.max(y1, y2));
+        starts[id] = start;
+      }
     }
-    index.finish();
-    return index;
+    tree.finish();
+    return { tree, starts };
   }
 }
-
-type Segment = [x1: number, y1: number, x2: number, y2: number];

@@ -1,11 +1,16 @@
 import { Global, Module } from '@nestjs/common';
+import { SETTINGS, type Settings } from '../settings/settings.ts';
 import { CellFile } from './cell-file.ts';
 import { MapData } from './map-data.ts';
 
 @Global()
 @Module({
   providers: [
-    MapData,
+    {
+      provide: MapData,
+      inject: [SETTINGS],
+      useFactory: (settings: Settings) => new MapData(settings),
+    },
     {
       provide: CellFile,
       inject: [MapData],

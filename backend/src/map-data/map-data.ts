@@ -1,14 +1,12 @@
 import { hash } from 'node:crypto';
 import { closeSync, existsSync, openSync, readSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { Inject, Injectable } from '@nestjs/common';
 import { SAMPLE_BUILD_PREFIX } from '@sulear/core/contract';
 import { LEG_RULES_VERSION } from '@sulear/core/routing';
-import { SETTINGS, SettingsError, type Settings } from '../settings/settings.ts';
+import { SettingsError, type Settings } from '../settings/settings.ts';
 import { readManifest, type Roads } from './manifest.ts';
 
 /** Where the published map data lies. Read once, so a new build takes effect at the next start. */
-@Injectable()
 export class MapData {
   readonly roads: Roads;
   readonly graphDir: string;
@@ -22,7 +20,7 @@ export class MapData {
   readonly build: string;
   readonly tileBuild: string | null;
 
-  constructor(@Inject(SETTINGS) { MAP_DATA_DIR, MAP_TILES, MAP_TERRAIN }: Settings) {
+  constructor({ MAP_DATA_DIR, MAP_TILES, MAP_TERRAIN }: Settings) {
     const manifest = readManifest(MAP_DATA_DIR);
     if (!manifest) {
       throw needsBuild(`${MAP_DATA_DIR} holds no map data`);

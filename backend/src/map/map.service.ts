@@ -1,21 +1,21 @@
 import { gzipSync } from 'node:zlib';
-import { Inject, Injectable, type OnModuleInit } from '@nestjs/common';
-import { MAP_FONTS, type GlyphPath, type MapFont } from '@sulear/core/contract';
+import { Inject, Injectable } from '@nestjs/common';
+import type { GlyphPath } from '@sulear/core/contract';
 import type { Tile } from '@sulear/core/geo';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { Refusal } from '../http/refusal.ts';
 import { SETTINGS, type Settings } from '../settings/settings.ts';
-import { drawGlyphs, NO_GLYPHS, type Glyphs } from './glyphs.ts';
+import { glyphFileName, NO_GLYPHS, readGlyphs, readSprites } from './assets.ts';
 import { PROTOBUF, type Resource } from './resource.ts';
-import { readSprites } from './sprites.ts';
 import { mapStyle } from './style/index.ts';
 import { Terrain } from './terrain.ts';
 import { TileRepository } from './tile.repository.ts';
 
 @Injectable()
-export class MapService implements OnModuleInit {
+export class MapService {
   readonly isBlank: boolean;
   private readonly sprites = readSprites();
-  private readonly fonts = new Map<MapFont, Glyphs>();
+  private readonly glyphFiles = readGlyphs();
 
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
@@ -23,12 +23,6 @@ export class MapService implements OnModuleInit {
     private readonly terrain: Terrain,
   ) {
     this.isBlank = tiles.isBlank;
-  }
-
-  async onModuleInit(): Promise<void> {
-    await Promise.all(
-      Object.values(MAP_FONTS).map(async font => this.fonts.set(font, await drawGlyphs(font))),
-    );
   }
 
   style(build?: string): Resource {
@@ -50,8 +44,8 @@ export class MapService implements OnModuleInit {
     return { type: 'image/png', body: this.terrain.find(tile)! };
   }
 
-  glyphs({ font, first }: GlyphPath): Resource {
-    return this.fonts.get(font)?.get(first) ?? NO_GLYPHS;
+  glyphs(range: GlyphPath): Resource {
+    return this.glyphFiles.get(glyphFileName(range)) ?? NO_GLYPHS;
   }
 
   sprite(name: string): Resource {
@@ -64,10 +58,7 @@ export class MapService implements OnModuleInit {
 
   /** All that a saved map needs beside its tiles. */
   styleBytes(): number {
-    const glyphs = [...this.fonts.values()].flatMap(font => [...font.values()]);
-    return [this.style(), ...this.sprites.values(), ...glyphs].reduce(
-      (sum, { body }) => sum + body.length,
-      0,
-    );
+    const files = [this.style(), ...this.sprites.values(), ...this.glyphFiles.values()];
+    return sumBy(files, ({ body }) => body.length);
   }
 }
