@@ -78,10 +78,11 @@ export async function startSyncServer({ MAX_RECORDS_PER_ACCOUNT = 200_000 } = {}
     invitations,
     accounts,
     account,
-    /** Invites `user`, who accepts. */
+    /** Invites `user`, who accepts. Gives the invitation's id. */
     async share(owner, tripId: string, user) {
       const { id } = await invitations.invite(owner.id, tripId, user.email, 'en');
       await invitations.accept(user.id, id);
+      return id;
     },
     async stop() {
       await database.onApplicationShutdown();

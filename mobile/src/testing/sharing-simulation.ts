@@ -48,6 +48,7 @@ export class SharingSimulation extends Simulation {
   /** The ids of the trips that each phone has ever shown. */
   readonly shownOn = new Map<SyncPhone, Set<string>>();
   private readonly invitations = [];
+  private readonly acceptedIds = new Set<string>();
 
   constructor(
     seed: number,
@@ -71,7 +72,7 @@ export class SharingSimulation extends Simulation {
     const [[tripId, { maker, members }]] = this.trips;
     for (const { account } of this.phones) {
       if (!members.includes(account)) {
-        await this.server.share(maker, tripId, account);
+        this.acceptedIds.add(await this.server.share(maker, tripId, account));
         members.push(account);
       }
     }
@@ -243,6 +244,7 @@ export class SharingSimulation extends Simulation {
         trip.mayBeDeleted,
       ))
     ) {
+      this.acceptedIds.add(id);
       trip.members = [...new Set([...trip.members, account])];
     }
   }
@@ -250,7 +252,7 @@ export class SharingSimulation extends Simulation {
   private async dismiss({ account }) {
     const { id, trip, guest, stands } = this.dice.pick(this.invitations) ?? {};
     const isAllowed =
-      stands && !trip.members.includes(guest) && [guest, trip.members[0]].includes(account);
+      stands && !this.acceptedIds.has(id) && [guest, trip.members[0]].includes(account);
     if (
       id &&
       (await this.isGranted(

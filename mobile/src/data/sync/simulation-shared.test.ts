@@ -40,11 +40,21 @@ test.concurrent.for(SEEDS)(
 
       const theirs = [...trips].filter(([, { members }]) => members.includes(account));
       const kept = offers.filter(offer => offer.id && offer.phone.account === account);
+      // An owner's phone keeps, unasked, the unsent work of a trip that another of them erased.
+      const rescued = phones
+        .filter(other => other.account === account)
+        .flatMap(({ book: { progress } }) =>
+          [...trips]
+            .filter(([, { erasedBy }]) => erasedBy === account)
+            .map(([id]) => progress.copyIds[id])
+            .filter(copyId => progress.rescuedTripIds.includes(copyId)),
+        );
       const shown = Object.keys({ ...book.library, ...book.deletedTrips });
       expect(new Map(shown.map(id => [id, typedIn(book.recordsOf(id))]))).toEqual(
         new Map([
           ...theirs.map(([id]) => [id, lastOf(({ tripId, arrived }) => tripId === id && arrived)]),
           ...kept.map(({ id, values }) => [id, values]),
+          ...rescued.map(id => [id, expect.any(Array)]),
         ]),
       );
       for (const [id, { maker, members }] of theirs) {
