@@ -33,7 +33,7 @@ test('a pasted plan is checked and saved, and its CSV imports back', async () =>
   await phone.tap('Send or export');
   const [download] = await Promise.all([
     phone.page.waitForEvent('download'),
-    phone.tap('Export as a spreadsheet (CSV)'),
+    phone.tap('Export spreadsheet (CSV)'),
   ]);
   await phone.tap('More actions');
   await phone.tap('Duplicate trip');

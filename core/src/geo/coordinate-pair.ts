@@ -42,10 +42,10 @@ const SPELLINGS: [RegExp, string][] = [
 const LABEL = /"?(?:LAT(?:ITUDE?)?|LON(?:G(?:ITUDE?)?)?|LNG)\.?"? ?[:=]? ?/g;
 
 /** Among words, only a figure with decimals or a degree sign can be told from a price or a time. */
-const CLEAR_ANGLE = String.raw`(?:\b[NSEWOL] ?)?[+\-−–]?\d{1,3}(?:[.,]\d{1,15}[°º*]?|[°º*] ?\d{1,2}[\d.,'"′″’” ]{0,18}['"′″’”])(?: ?[NSEWOL](?![\p{L}\d]))?`;
+const CLEAR_ANGLE = String.raw`(?:\b[NSEWOL] ?)?[+\-−–]?\d{1,3}(?:[.,]\d{1,15}[°º*]?|[°º*] ?\d{1,2}[\d.,'"′″’” ]{0,18}['"′″’”])(?: ?[NSEWOL](?![a-zà-ü\d]))?`;
 const PAIR_AMONG_WORDS = new RegExp(
   String.raw`(?<![\d.])${CLEAR_ANGLE}(?: ?[,;/] ?|\s)(?:l(?:on[a-z]*|ng)[.:= ]{1,3})?${CLEAR_ANGLE}(?:, ?[\d.]+[zm]\b)?`,
-  'giu',
+  'gi',
 );
 
 function readAngle(text: string): Angle | null {

@@ -30,6 +30,8 @@ interface Link {
   values(...names: string[]): string[];
 }
 
+/** Four times what Google allows. */
+const MOST_STOPS = 100;
 const SHORT_LINK =
   /\b(?:goo\.gl|g\.co|g\.page|share\.google|bit\.ly|tinyurl\.com|t\.co|maps\.apple(?:\.com)?\/[pr])\//i;
 const MY_MAPS = /\/maps\/(?:d\/|ms\b)|\/mymaps\b/i;
@@ -136,7 +138,8 @@ function pointsIn(fields: string[], label: string): Point[] {
 
 /** The path names the stops, and `data` has a group for each, blank ones too. */
 function googleDirections({ path, text }: Link): Found[] {
-  const names = /\/maps\/dir\/(.*?)(?:\/@|\/(?:data|am)=|$)/i.exec(path)?.[1]?.split('/') ?? [];
+  const names =
+    /\/maps\/dir\/(.*?)(?:\/@|\/(?:data|am)=|$)/i.exec(path)?.[1]?.split('/', MOST_STOPS) ?? [];
   const data = /\bdata=!([^?&#]*)/.exec(text.toLowerCase())?.[1]?.split('!') ?? [];
   const details = groups(groups(groups(data, '4m').flat(), '4m').flat(), '1m');
   return names.map((name, at) => {

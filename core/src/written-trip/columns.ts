@@ -47,7 +47,14 @@ export function headingCount(row: string[]): number {
   const isData = row.some(cell =>
     /^(?:dia |day |-)?\d[\d/.,:-]*$|:\/\//i.test(cell.slice(0, MAX_HEADING)),
   );
-  return isData ? 0 : new Set(row.map(roleOf).filter(role => role !== 'other')).size;
+  return isData
+    ? 0
+    : new Set(
+        row
+          .filter(cell => !/\d|→| x |: ./i.test(cell.slice(0, MAX_HEADING)))
+          .map(roleOf)
+          .filter(role => role !== 'other'),
+      ).size;
 }
 
 export function contentOf(written: string): Content {
@@ -59,7 +66,7 @@ export function contentOf(written: string): Content {
   if (/^(?:[-−]\d{1,3}[.,]\d+|\d{1,3}[.,]\d{4,})$/.test(cell)) {
     return 'degrees';
   }
-  if (isTimed(when) && !/\p{L}{3}/u.test(rest)) {
+  if (isTimed(when) && !/[a-zà-ü]{3}/i.test(rest)) {
     return 'when';
   }
   if (findSpots(cell)?.before === '') {
@@ -68,7 +75,9 @@ export function contentOf(written: string): Content {
   if (isTerritory(cell)) {
     return 'territory';
   }
-  return /\p{L}{2}/u.test(cell.replace(/\d ?(?:kms?|hs|min|horas?)\b/gi, '')) ? 'words' : 'figure';
+  return /[a-zà-ü]{2}/i.test(cell.replace(/\d ?(?:kms?|hs|min|horas?)\b/gi, ''))
+    ? 'words'
+    : 'figure';
 }
 
 /** What most of a column's first cells hold. */

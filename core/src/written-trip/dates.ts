@@ -52,30 +52,38 @@ const whole = (sources: string[]): RegExp[] => sources.map(one => new RegExp(`^(
 const [MONTH_NAMES, WEEKDAY_NAMES] = [whole(MONTHS), whole(WEEKDAYS)];
 
 const { raw } = String;
-const END = raw`(?![\p{L}\d])`;
+const END = raw`(?![a-zà-ü\d])`;
 const MONTH = raw`(?:${MONTHS.join('|')})${END}\.?`;
 const YEAR = raw`(?:(?:,? de |,? )20\d\d|[/-](?:20)?\d\d)${END}(?! ?km)`;
 const DATE = [
   raw`20\d\d[-/.]\d\d?[-/.]\d\d?(?:T[\d:.]+Z?)?`,
   raw`\d\d?(?:\.\d\d?\.|-\d\d?-)(?:20)?\d\d`,
+  raw`^[0-3]\d\.(?:0\d|1[0-2])`,
   raw`\d\d?/\d\d?(?:/(?:20)?\d\d)?(?! (?:dia|tanque|hora)\b(?! \d))`,
   raw`\d\d?(?:º|st|nd|rd|th)?(?: de |[ /.-])?${MONTH}(?:${YEAR})?`,
   raw`(?<!del )${MONTH} \d\d?(?:st|nd|rd|th)?(?:${YEAR})?`,
 ].join('|');
 const UNTIL = ' ?(?:a|ao|à|at[eé]|e|to|and|[-–—]) ?';
 const DATES = new RegExp(
-  raw`(?<![\p{L}\d/.-])(?:(${DATE})${UNTIL}|(\d\d?)(?: (?:a|e|at[eé]|to) |[-–]))?(${DATE})${END}`,
-  'iu',
+  raw`(?<![a-zà-ü\d/.-])(?:(${DATE})${UNTIL}|(\d\d?)(?: (?:a|e|at[eé]|to) |[-–]))?(${DATE})${END}`,
+  'i',
 );
 const DAY_WORD = '(?:d[ií]as?|days?)';
 const NOT_A_COUNT = raw`(?![\d/:]\d|\d| ?(?:km|h\b|noites?|nights?|de ))`;
 const DAYS = new RegExp(
   raw`^(?:(?:${DAY_WORD} ?|d)(\d{1,3})(?![\d/])(?:(?:, ?\d{1,3})*(?: (?:a|ao|e|at[eé]|to|and) |[-–])(?:dia )?(\d{1,3})${NOT_A_COUNT})?` +
     raw`|(\d{1,3})[º°ªo]?(?:${UNTIL}(\d{1,3})[º°ªo]?)? ?(?:d[ií]a|(?<=[º°] ?)dias)(?! em )${END})`,
-  'iu',
+  'i',
 );
 /** With a word after it, it is part of a name: Segunda Angostura. */
-const WEEKDAY = new RegExp(raw`^(${WEEKDAYS.join('|')})(?:[- ]feira)?\.?(?! ?(?!dia )\p{L})`, 'iu');
+const WEEKDAY = new RegExp(
+  raw`^(${WEEKDAYS.join('|')})(?:[- ]feira)?\.?(?! ?(?!dia )[a-zà-ü])`,
+  'i',
+);
+const ORDINALS = 'primeiro segundo terceiro quarto quinto sexto sétimo oitavo nono décimo'.split(
+  ' ',
+);
+const ORDINAL_DAY = new RegExp(`^(?:${ORDINALS.join('|')})(?= dia)`, 'i');
 const PUNCTUATION = /^(?:[\s.,:;|·•()[\]–—→]|-(?!\d))+/;
 
 /** The days that Excel counts from, for a date that lost its format. */
@@ -86,7 +94,7 @@ const LONGEST_PAUSE_DAYS = 180;
 
 function dateOf(text: string): WrittenDate {
   const [first, second, third] = text.match(/\d+/g)!.map(Number) as [number, number?, number?];
-  const name = /\p{L}{3,}/u.exec(text)?.[0];
+  const name = /[a-zç]{3,}/i.exec(text)?.[0];
   const inFull = (year?: number): number | undefined => year && 2000 + (year % 100);
   if (name) {
     const month = MONTH_NAMES.findIndex(one => one.test(name)) + 1;
@@ -120,7 +128,9 @@ export function readWhen(line: string): { when: When; rest: string } {
   const when: When = { days: [], dates: [] };
   let rest = line;
   for (;;) {
-    const text = rest.replace(PUNCTUATION, '');
+    const text = rest
+      .replace(PUNCTUATION, '')
+      .replace(ORDINAL_DAY, word => `${ORDINALS.indexOf(word.toLowerCase()) + 1}º`);
     const { dates, before, after } = findDates(text);
     const [days, weekday] = [DAYS.exec(text), WEEKDAY.exec(text)];
     if (when.dates.length === 0 && dates.length > 0 && !before) {

@@ -1,40 +1,37 @@
-import { MAX_NAMES_PER_MATCH, type MatchRequest, type NameMatch } from '../contract/index.ts';
-import { straightLineKm } from '../geo/index.ts';
 import {
-  foldName,
-  prominenceOf,
-  SERVICE_KINDS,
-  SETTLEMENT_KINDS,
-  withNewPlaces,
-  type PlaceMatch,
-  type SearchOptions,
-} from '../places/index.ts';
+  MAX_NAMES_PER_MATCH,
+  placeSchema,
+  type MatchRequest,
+  type NameMatch,
+} from '../contract/index.ts';
+import { straightLineKm } from '../geo/index.ts';
+import { foldWords, prominenceOf, type PlaceMatch, type SearchOptions } from '../places/index.ts';
 import type { Point } from '../records/index.ts';
-import type { Steps } from '../steps/index.ts';
-import { chainCost, detourKm, likeliestChain } from './neighbours.ts';
+import { mapInSteps, type Steps } from '../steps/index.ts';
 import { ADDRESS, isTerritory } from './words.ts';
 
 export type Search = (query: string, options: SearchOptions) => PlaceMatch[];
 
-type Candidate = Point & { worth: number; match?: PlaceMatch };
-
-/** One stop of the chain. A given point has no name, and itself as its only candidate. */
+/** One stop of the journey: a name with what the search last gave for it, or a given point. */
 interface Slot {
   q: string;
   found: PlaceMatch[];
-  /** Its own words say where it is, so its neighbours need not be searched. */
-  isPlaced?: boolean;
   point?: Point;
+  fit: NameMatch['fit'];
+  /** The earlier stop whose name this one may be short for, as Foz for Foz do Iguaçu. */
+  shortFor?: Slot;
 }
+
+type Neighbour = (Point & { countryCode?: string | null }) | undefined;
 
 /** Marks that part a list, or may be within a name: Ji-Paraná, Treinta y Tres. */
 const LIST_MARKS = [/, ?/, / (?:e|y|and) /i, /[-/]/];
-/** On the search's scale of costs. */
-const COSTS = { sameName: 0.2, partOfName: 1, anotherWording: 2, typo: 2.5 };
-/** No neighbour makes up for more than this, or a hamlet next door would replace a capital. */
-const MOST_OUTRANKED = 3.6;
-const CLOSE_CALL = 0.7;
+/** On the search's scale, as are the next two. */
+const COSTS = { sameName: 0.2, partOfName: 1, doubtful: 2, otherWords: 3.5 };
+const CLOSE_CALL = 0.5;
+const SMALL_PLACE = 2.7;
 const KM = { sameTown: 50, offTheWay: 500, farOff: 2000 };
+const MOST_WORDS_OF_TOWN = 5;
 const MAX_OFFERED = 5;
 
 /** The search would fall back on the words before a comma. */
@@ -69,143 +66,120 @@ function* namesIn(search: Search, text: string, [mark, ...finer] = LIST_MARKS): 
   return names;
 }
 
-/** An address that the map lacks stands for its town, which is then a doubtful match. */
-function* slotOf(search: Search, q: string): Steps<Slot> {
-  const found = search(q, {});
-  const [head, ...tail] = q.split(/, ?| - /);
-  const isTown = found[0] && SETTLEMENT_KINDS.includes(found[0].place.kind) && !ADDRESS.test(q);
-  for (const [at, part] of isTown || tail.length === 0 || literally(search, q)[0]
-    ? []
-    : tail.entries()) {
+/** The town that a sentence begins with: "Salta se der tempo". */
+function* leadingTown(search: Search, q: string, options: SearchOptions): Steps<PlaceMatch[]> {
+  const words = q.split(' ').slice(0, -1).slice(0, MOST_WORDS_OF_TOWN);
+  for (; words.length > 0; words.pop()) {
     yield;
-    const where = tail
-      .slice(at, at + 3)
-      .join(' ')
-      .replace(/\S*\d{4}\S*/g, '');
-    const [town] = isTerritory(part) ? [] : literally(search, where);
-    if (town && SETTLEMENT_KINDS.includes(town.place.kind)) {
-      const there = [...found, ...search(head!, { near: town.place })].filter(
-        ({ place, cost }) => cost < COSTS.typo && straightLineKm(place, town.place) <= KM.sameTown,
-      );
-      const isElsewhere = found[0] && !ADDRESS.test(q) && found[0].cost < COSTS.partOfName;
-      const instead = isElsewhere ? found : [{ ...town, cost: COSTS.typo }];
-      return { q, found: there.length > 0 ? there : instead, isPlaced: true };
+    const towns = search(words.join(' '), { ...options, literal: true, kinds: ['city', 'town'] });
+    const named = towns.filter(({ cost }) => cost <= COSTS.sameName);
+    if (named.length > 0) {
+      return named.map(town => ({ ...town, cost: COSTS.doubtful }));
     }
   }
-  return { q, found };
+  return [];
 }
 
-/** The search's own first, and those of its other results that could as well be meant. */
-function candidatesOf({ found, point }: Slot): Candidate[] {
-  const all = found.map(match => {
-    const { lat, lon } = match.place;
-    return { lat, lon, match, worth: prominenceOf(match.place) - match.cost };
-  });
-  const [first] = all;
-  const isService = ({ place }: PlaceMatch): boolean => SERVICE_KINDS.includes(place.kind);
-  return first
-    ? all.filter(
-        ({ match, worth }) =>
-          match.cost <= first.match.cost + COSTS.anotherWording &&
-          worth >= first.worth - MOST_OUTRANKED &&
-          (isService(first.match) || !isService(match)),
-      )
-    : point
-      ? [{ ...point, worth: 0 }]
-      : [];
+function detourKm(before: Neighbour, point: Point, after: Neighbour): number {
+  const km = (a: Neighbour, b: Neighbour): number => (a && b ? straightLineKm(a, b) : 0);
+  return km(before, point) + km(point, after) - km(before, after);
 }
 
-function fitOf(slot: Slot, chosen: Candidate, before?: Point, after?: Point): NameMatch['fit'] {
-  const { cost, place } = chosen.match!;
-  const detour = detourKm(before, chosen, after);
-  const isMinor =
-    place.kind !== 'city' &&
-    chosen.worth < prominenceOf({ ...place, kind: 'village', population: 0, fame: 0 });
-  if (isMinor && detour > KM.offTheWay && !slot.isPlaced) {
-    return cost > COSTS.partOfName ? 'none' : 'doubtful';
+/** Any words are something like the name of a hamlet somewhere, so a loose match must be on the way. */
+function fitOf(
+  [best, ...others]: PlaceMatch[],
+  before: Neighbour,
+  after: Neighbour,
+): NameMatch['fit'] {
+  if (!best) {
+    return 'none';
   }
-  const hasRival = candidatesOf(slot).some(
-    other =>
-      straightLineKm(other, chosen) > KM.sameTown &&
-      chainCost(before, other, after) < chainCost(before, chosen, after) + CLOSE_CALL,
+  const { place, cost, score } = best;
+  const detour = detourKm(before, place, after);
+  const isStray = detour > KM.offTheWay && prominenceOf(place) - cost < SMALL_PLACE;
+  if (isStray && cost > (place.kind === 'city' ? COSTS.otherWords : COSTS.partOfName)) {
+    return 'none';
+  }
+  const hasRival = others.some(
+    other => other.score > score - CLOSE_CALL && straightLineKm(other.place, place) > KM.sameTown,
   );
   const isFarOff = before && after && detour > KM.farOff;
-  return cost >= COSTS.typo || hasRival || isFarOff ? 'doubtful' : 'close';
+  return cost >= COSTS.doubtful || isStray || hasRival || isFarOff ? 'doubtful' : 'close';
 }
 
-function answer({ q, found }: Slot, fit: NameMatch['fit'], ranked: Candidate[]): NameMatch {
-  const matches = [...ranked.map(({ match }) => match!), ...found];
-  const places = matches.reduce<PlaceMatch['place'][]>(
-    (kept, { place }) => (kept.length < MAX_OFFERED ? withNewPlaces(kept, [place]) : kept),
-    [],
-  );
-  return {
-    q,
-    fit,
-    places: places.map(({ name, lat, lon, countryCode, kind, region }) => ({
-      name,
-      lat,
-      lon,
-      countryCode,
-      kind,
-      region,
-    })),
-  };
+function placeOf({ point, found, fit }: Slot): Neighbour {
+  return point ?? (fit === 'none' ? undefined : found[0]!.place);
 }
 
-/** Adds the namesakes that are too small to be found from afar, and those named in full earlier. */
-function* widen(search: Search, slots: Slot[], chain: Candidate[]): Steps<void> {
-  const byFirstWords = new Map<string, PlaceMatch>();
+/** Asks the search which of a name's places lies between its neighbours. */
+function* settle(search: Search, slot: Slot, before: Neighbour, after: Neighbour): Steps<void> {
+  const near = before ?? after;
+  const options =
+    before && after ? { among: [before, after] } : { near, countryCode: near?.countryCode };
+  let found = search(slot.q, { ...options, limit: MAX_OFFERED });
+  found = found.length > 0 ? found : yield* leadingTown(search, slot.q, options);
+
+  const [earlier] = slot.shortFor && placeOf(slot.shortFor) ? slot.shortFor.found : [];
+  const detourOf = (match?: PlaceMatch): number =>
+    match ? detourKm(before, match.place, after) : Infinity;
+  if (earlier && detourOf(earlier) <= detourOf(found[0]) + KM.sameTown) {
+    const others = found.filter(({ place }) => straightLineKm(place, earlier.place) > 0);
+    found = [{ ...earlier, score: Infinity }, ...others];
+  }
+  slot.found = found;
+  slot.fit = fitOf(found, before, after);
+  yield;
+}
+
+/** Settles each name by the one just settled, and by the next as it last stood. */
+function* sweep(search: Search, slots: Slot[]): Steps<void> {
+  const ahead: Neighbour[] = [];
+  for (let at = slots.length - 1; at > 0; at--) {
+    ahead[at - 1] = placeOf(slots[at]!) ?? ahead[at];
+  }
+  let behind: Neighbour;
   for (const [at, slot] of slots.entries()) {
-    const words = foldName(slot.q).split(' ');
-    const earlier = byFirstWords.get(words.join(' '));
-    for (const near of slot.point || slot.isPlaced ? [] : [chain[at - 1], chain[at + 1]]) {
-      yield slot.found.push(...(near ? search(slot.q, { near }) : []));
+    if (!slot.point) {
+      yield* settle(search, slot, behind, ahead[at]);
     }
-    slot.found.push(...(earlier ? [earlier] : []));
-    words
-      .slice(1)
-      .forEach((_, more) =>
-        byFirstWords.set(words.slice(0, more + 1).join(' '), chain[at]!.match!),
-      );
+    behind = placeOf(slot) ?? behind;
   }
 }
 
 /** Finds the place that each name means, taking of its namesakes the one that suits its neighbours. */
 export function* matchNames(search: Search, { stops }: MatchRequest): Steps<NameMatch[][]> {
   const slots: Slot[] = [];
-  const asked: Slot[][] = [];
-  for (const stop of stops) {
-    const own: Slot[] = [];
-    asked.push(own);
-    if (!('q' in stop)) {
-      slots.push({ q: '', found: [], point: stop });
-      continue;
-    }
-    const isWhole = stop.isOnePlace || slots.length >= MAX_NAMES_PER_MATCH;
-    for (const q of isWhole ? [stop.q] : yield* namesIn(search, stop.q)) {
-      if (slots.at(-1)?.q !== q) {
-        yield slots.push(yield* slotOf(search, q));
+  const byFirstWords = new Map<string, Slot>();
+
+  function slotFor(q: string): Slot {
+    if (slots.at(-1)?.q !== q) {
+      const words = foldWords(q);
+      slots.push({ q, found: [], fit: 'none', shortFor: byFirstWords.get(words.join()) });
+      while (words.pop() && words.length > 0) {
+        byFirstWords.set(words.join(), slots.at(-1)!);
       }
-      own.push(slots.at(-1)!);
     }
+    return slots.at(-1)!;
   }
 
-  const placed = slots.filter(slot => slot.point ?? slot.found[0]);
-  yield* widen(search, placed, yield* likeliestChain(placed, candidatesOf));
-  const chain = yield* likeliestChain(placed, candidatesOf);
-  const answers = new Map<Slot, NameMatch>();
-  for (const [at, slot] of placed.entries()) {
-    const [before, chosen, after] = [chain[at - 1], chain[at]!, chain[at + 1]];
-    if (chosen.match) {
-      const others = candidatesOf(slot).sort(
-        (a, b) => chainCost(before, a, after) - chainCost(before, b, after),
-      );
-      yield answers.set(
-        slot,
-        answer(slot, fitOf(slot, chosen, before, after), [chosen, ...others]),
-      );
+  const asked: Slot[][] = [];
+  for (const stop of stops) {
+    if ('q' in stop) {
+      const isWhole = stop.isOnePlace || slots.length >= MAX_NAMES_PER_MATCH;
+      asked.push((isWhole ? [stop.q] : yield* namesIn(search, stop.q)).map(slotFor));
+    } else {
+      slots.push({ q: '', found: [], fit: 'close', point: stop });
+      asked.push([]);
     }
+    yield;
   }
-  return asked.map(own => own.map(slot => answers.get(slot) ?? answer(slot, 'none', [])));
+  yield* sweep(search, slots);
+  yield* sweep(search, slots.reverse());
+  return yield* mapInSteps(asked, own =>
+    own.map(({ q, fit, found }) => ({
+      q,
+      fit,
+      places: found.slice(0, MAX_OFFERED).map(({ place }) => placeSchema.parse(place)),
+    })),
+  );
 }

@@ -17,13 +17,13 @@ interface ReadLine extends WrittenLine {
 const SENDER =
   /^(?:\[(?=[^\]]*\d:\d\d)[\d/.:, apm-]{5,30}\]|\d[\d/.]{5,9},? \d\d?:\d\d(?: ?[ap]m)? -) [^:→>]{1,40}: ?/i;
 const BULLET =
-  /^(?:[-–—•·*+#]+ |-(?=\p{L})|(?:\d\u20e3)+|(?:etapa|trecho|parada|stop|leg) \d{1,3} ?[-–:.)]|\d{1,3}[º°]? ?[-–.)](?!\d|\p{L}{3}\b(?! \p{L})))/iu;
+  /^(?:[-–—•·*+#]+ |-(?=[a-zà-ü])|(?:\d\u20e3)+|(?:etapa|trecho|parada|stop|leg) \d{1,3} ?[-–:.)]|\d{1,3}[º°]? ?[-–.)](?!\d|[a-zà-ü]{3}\b(?! [a-zà-ü])))/i;
 /** A quotation, or the emoji of a note, a bed, fuel, a warning, money or a telephone. */
 const NOTE_MARK = /^(?:> |[📝🛏🏨⛽⚠💰📞☎] ?)/u;
-const LABELLED = new RegExp(`^(?:${BED} ?:|${REMARK})`, 'iu');
+const LABELLED = new RegExp(`^(?:${BED} ?:|${REMARK})`, 'i');
 /** It is a list's only when it counts on from the line above: 3 Lagoas is a town. */
 const BARE_NUMBER =
-  /^\d{1,3} (?!(?:de|a|e|dias?|noites?|jan|fev|mar(?! del)|abr|mai|jun|jul|ago|set|out|nov|dez)(?!\p{L}))(?=\p{L})/iu;
+  /^\d{1,3} (?!(?:de|a|e|dias?|noites?|jan|fev|mar(?! del)|abr|mai|jun|jul|ago|set|out|nov|dez)(?![a-zà-ü]))(?=[a-zà-ü])/i;
 const DAY_WITHIN = / (?=dia \d+ ?[-–:])/i;
 
 function readLine(text: string, isNumbered: boolean): ReadLine {
@@ -40,7 +40,7 @@ function readLine(text: string, isNumbered: boolean): ReadLine {
 }
 
 function asNote({ text }: WrittenLine): WrittenLine {
-  const note = text.replace(/^(?:[-•*>]|📝|obs\.?:) ?/iu, '');
+  const note = text.replace(/^(?:[-•*>]|📝|obs\.?:) ?/i, '');
   return { text, when: { days: [], dates: [] }, mentions: [], notes: [note] };
 }
 
@@ -80,9 +80,25 @@ function* readLines(text: string): Steps<ReadLine[]> {
   return lines.filter(line => /[\p{L}\d]/u.test(line.text));
 }
 
+/** Numbers that skip, as 1, 2, 3, 5, count days and not lines. */
+function withNumbersAsDays(lines: ReadLine[]): ReadLine[] {
+  const numbers = lines.map(({ text }) => Number(BULLET.exec(text)?.[0].match(/^\d+/)?.[0]));
+  const counted = numbers.filter(Boolean);
+  const skips =
+    counted.at(-1)! > counted.length && counted.every((one, at) => one > (counted[at - 1] ?? 0));
+  const isLegs = lines.every(
+    (line, at) => !line.opensDay && (!numbers[at] || line.mentions.length > 1),
+  );
+  return lines.map((line, at) =>
+    skips && isLegs && numbers[at]
+      ? { ...line, opensDay: true, when: { ...line.when, days: [numbers[at]] } }
+      : line,
+  );
+}
+
 /** Reads a list or a message. Where it goes by days, what stands under a day's places is a note. */
 export function* readMessage(text: string): Steps<Writing> {
-  const read = yield* readLines(text);
+  const read = withNumbersAsDays(yield* readLines(text));
   const dayCount = read.filter(line => line.opensDay).length;
   const isByDays = dayCount > 1 || read.some(({ when }) => when.days.length > 0);
   const lines: WrittenLine[] = [];

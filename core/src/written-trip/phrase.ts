@@ -6,6 +6,7 @@ import {
   isTerritory,
   LEAD,
   LEAD_IN,
+  NUMBERED,
   REMARK,
   REST,
   ROAD,
@@ -40,15 +41,15 @@ const JOINT = new RegExp(
   Object.values(JOINTS)
     .map(source => `(${source})`)
     .join('|'),
-  'giu',
+  'gi',
 );
 const ABOUT = raw`(?:[~≈±≥] ?|(?:aprox\.?|approx\.?|cerca de|pelo menos|no mínimo|at least) )?`;
 const DISTANCE = new RegExp(raw`${ABOUT}\d[\d.,]{0,8} ?kms?\b`, 'gi');
 const TIME =
-  /(?<![\p{L}\d])\d\d?(?: ?(?:h|hs|hrs?|horas?)(?: ?\d\d(?: ?min)?)?|:\d\d ?h?| ?min)(?![\p{L}\d])/giu;
+  /(?<![a-zà-ü\d])\d\d?(?: ?(?:h|hs|hrs?|horas?)(?: ?\d\d(?: ?min)?)?|:\d\d ?h?| ?min)(?![a-zà-ü\d])/gi;
 const PRICE = /(?:R|US|U|AR)?\$ ?\d[\d.,]{0,12}/gi;
 const EDGES = /^[^\p{L}\d]+|(?<=[\p{L}\d])[^\p{L}\d]+$/gu;
-const starts = (words: string): RegExp => new RegExp(`^${words} ?`, 'iu');
+const starts = (words: string): RegExp => new RegExp(`^${words} ?`, 'i');
 const [STARTS_REMARK, STARTS_BED, STARTS_THROUGH] = [REMARK, BED, THROUGH].map(starts) as [
   RegExp,
   RegExp,
@@ -110,7 +111,8 @@ function piecesOf(text: string): Piece[] {
 
 function withoutFigures(text: string): string {
   const { rest } = takeNights(text.replace(DISTANCE, ' ').replace(TIME, ' ').replace(PRICE, ' '));
-  return rest.replace(/ +/g, ' ').replace(EDGES, '');
+  const words = rest.replace(/ +/g, ' ').replace(EDGES, '');
+  return NUMBERED.test(words) || ROAD.test(words) ? words : words.replace(/ (?:\d\.)?\d{2,3}$/, '');
 }
 
 function nameIn(text: string, isLed = true): string {
@@ -118,7 +120,7 @@ function nameIn(text: string, isLed = true): string {
   const name = (isLed ? words.replace(LEAD_IN, '') : words).replace(/(?<!,) .*/, tail =>
     tail.replace(TRAIL, ''),
   );
-  return /\p{L}{2}/u.test(name) && !STARTS_REMARK.test(words) ? name.replace(EDGES, '') : '';
+  return /[a-zà-ü]{2}/i.test(name) && !STARTS_REMARK.test(words) ? name.replace(EDGES, '') : '';
 }
 
 /** Whether a piece with no place in it says more than its length or its nights. */
@@ -129,7 +131,7 @@ function isWorthNoting({ text, joint }: Piece): boolean {
   return (
     text.search(PRICE) >= 0 ||
     /\d{4}/.test(words) ||
-    (/\p{L}/u.test(words) && (hasDetail || isAside))
+    (/[a-zà-ü]/i.test(words) && (hasDetail || isAside))
   );
 }
 
@@ -186,7 +188,10 @@ function readWords(text: string): Phrase {
     const first = clause[0]!;
     const isLeg = named[at]!.length > 1;
     const followsPlace =
-      mentions.length > 0 && (first.joint === 'colon' || isLeg || STARTS_BED.test(first.text));
+      mentions.length > 0 &&
+      ((first.joint === 'colon' && named[at - 1]!.length > 0) ||
+        isLeg ||
+        STARTS_BED.test(first.text));
     const isRemark = !hasArrow[at] && !STARTS_THROUGH.test(first.text) && (hasLeg || followsPlace);
     if (isRemark || STARTS_REMARK.test(first.text)) {
       const words = clause.map(piece => (piece === first ? '' : piece.mark) + piece.text);

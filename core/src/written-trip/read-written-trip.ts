@@ -77,7 +77,7 @@ function* mentionsOf(lines: WrittenLine[], timings: (Timing | null)[]): Steps<Ti
 }
 
 function* readText(written: string, today: CalendarDay): Steps<WrittenReading> {
-  if (written.slice(0, 1000).includes('\0')) {
+  if (written.slice(0, 1000).split('\0').length > 3) {
     return { refusal: 'notText' };
   }
   const text = written.replace(FIRST_LINE, '');

@@ -37,6 +37,10 @@ test.each(
     'with every cell quoted': saved(',', ROWS, { quotes: true }),
     'as copied rows': saved('\t'),
     'as copied rows with no headings': saved('\t', ROWS.slice(3)),
+    'with its columns in another order': saved(
+      ';',
+      ROWS.map(row => [...row].reverse()),
+    ),
     'with no title': saved(';', ROWS.slice(2)),
     "with Excel's hint": `sep=;\n${saved(';')}`,
     'with an empty first column': saved(
@@ -81,6 +85,8 @@ test.each(
     ['WKT,nome,descrição\n"POINT (-66.1 -25.2)",Mirante,', 'Mirante'],
     ['Mirante;-25,2;-66,1\nRio;-26,1;-66,2', 'Mirante, Rio'],
     [';;\n;;', 'noPlaces'],
+    [saved(';', ROWS.slice(0, 3)), 'noPlaces'],
+    ['Nome;Lat;Lon\n;-2,52E+01;-6,61E+01', '-25.2'],
     [`Cidade;Obs\nSalta;"${'a\n'.repeat(200_000)}`, 'longRow'],
     [Buffer.from('PK\x03\x04\x14\0\0\0'), 'notText'],
   ].map(([source, stops]) => ({ source, stops })),

@@ -5,7 +5,7 @@ import {
   type Place,
 } from '../contract/index.ts';
 import { straightLineKm } from '../geo/index.ts';
-import { foldName } from '../places/index.ts';
+import { foldName, foldWords } from '../places/index.ts';
 import { MAX_PLACE_NAME, type Point } from '../records/index.ts';
 import { cleanName } from '../route-file/index.ts';
 import { mapInSteps, type Steps } from '../steps/index.ts';
@@ -97,16 +97,24 @@ export function* visitsOf({ mentions }: WrittenTrip, matches: NameMatch[][]): St
         },
       ];
     }
-    return parts.map(({ q, fit, places }, at) => ({
-      ...mention,
-      ...(at < parts.length - 1 && { notes: [], nights: mention.nights === 0 ? 0 : undefined }),
-      key: `${index} ${at} ${q}`,
-      name: q,
-      isOrigin: at === 0 && (mention.isOrigin || parts.length > 1),
-      place: (fit !== 'none' && places[0]) || null,
-      fit: places[0] ? fit : 'none',
-      offered: places,
-    }));
+    return parts.map(({ q, fit, places }, at) => {
+      const isLast = at === parts.length - 1;
+      const place = (fit !== 'none' && places[0]) || null;
+      // Of an address that came down to its town, the rest is worth keeping.
+      const saysMore =
+        fit === 'doubtful' && foldWords(q).length > foldWords(place?.name ?? q).length + 1;
+      return {
+        ...mention,
+        key: `${index} ${at} ${q}`,
+        name: q,
+        notes: [...(saysMore ? [q] : []), ...(isLast ? mention.notes : [])],
+        nights: isLast || mention.nights === 0 ? mention.nights : undefined,
+        isOrigin: at === 0 && (mention.isOrigin || !isLast),
+        place,
+        fit: place ? fit : 'none',
+        offered: places,
+      };
+    });
   });
   return joinVisits(
     visits

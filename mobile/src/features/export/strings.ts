@@ -4,13 +4,13 @@ export const exporting = defineStrings({
   en: {
     title: 'Send or export',
     text: 'Send the days as text',
-    csv: 'Export as a spreadsheet (CSV)',
+    csv: 'Export spreadsheet (CSV)',
     days: 'Days {{first}}–{{last}}',
   },
   pt: {
     title: 'Enviar ou exportar',
     text: 'Enviar os dias como texto',
-    csv: 'Exportar como planilha (CSV)',
+    csv: 'Exportar planilha (CSV)',
     days: 'Dias {{first}}–{{last}}',
   },
 });

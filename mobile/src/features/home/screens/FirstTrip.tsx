@@ -31,7 +31,7 @@ export function FirstTrip(): ReactNode {
           label={t('trips.newTrip')}
           onPress={() => navigation.navigate('TripForm')}
         />
-        <Row wrap>
+        <Row wrap style={styles.others}>
           <Button
             small
             look="outline"
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   picture: { flexGrow: 1, marginHorizontal: -space.gutter },
   card: { padding: space.gutter, borderRadius: radius.drawer, backgroundColor: colors.sheet },
+  others: { rowGap: space.s },
   help: { marginBottom: space.s },
 });

@@ -46,7 +46,7 @@ export function MyTripsScreen(): ReactNode {
         contentContainerStyle={useContentPadding()}
         ListHeaderComponent={
           <>
-            <Row wrap>
+            <Row wrap style={styles.actions}>
               <Button
                 small
                 icon="plus"
@@ -92,6 +92,7 @@ export function MyTripsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  actions: { rowGap: space.s },
   action: { flexGrow: 1 },
   invitation: { marginTop: space.m },
   footer: { marginTop: space.s, paddingHorizontal: space.l },

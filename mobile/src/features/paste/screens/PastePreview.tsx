@@ -1,5 +1,6 @@
 import { tripOfVisits, type ChosenPlace, type Visit } from '@sulear/core/written-trip';
 import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -68,14 +69,20 @@ export function PastePreview({
           message={t('paste.unmatched', { count: unmatched.length, names })}
         />
       )}
-      <Rows rows={rows} />
+      <Rows rows={rows} isChanged={Object.keys(changed).length > 0} />
     </ImportForm>
   );
 }
 
 /** A long plan's rows are drawn a few at a time, so that the screen stays alive. */
-function Rows({ rows }: { rows: ListedRow[] }): ReactNode {
+function Rows({ rows, isChanged }: { rows: ListedRow[]; isChanged: boolean }): ReactNode {
   const { t } = useTranslation();
+  const { setValue } = useFormContext();
+  // The form then asks before it is closed, as it does for typing.
+  useEffect(
+    () => void (isChanged && setValue('hasChoices', true, { shouldDirty: true })),
+    [isChanged, setValue],
+  );
   const [showsAll, setShowsAll] = useState(false);
   const [drawn, setDrawn] = useState(ROWS_PER_TURN);
   const shown = rows.filter(({ wasInDoubt }, at) => showsAll || at < FIRST_ROWS || wasInDoubt);
