@@ -63,11 +63,12 @@ const DATE = [
   raw`\d\d?(?:º|st|nd|rd|th)?(?: de |[ /.-])?${MONTH}(?:${YEAR})?`,
   raw`(?<!del )${MONTH} \d\d?(?:st|nd|rd|th)?(?:${YEAR})?`,
 ].join('|');
-const UNTIL = ' ?(?:a|ao|à|at[eé]|e|to|and|[-–—]) ?';
-const DATES = new RegExp(
-  raw`(?<![a-zà-ü\d/.-])(?:(${DATE})${UNTIL}|(\d\d?)(?: (?:a|e|at[eé]|to) |[-–]))?(${DATE})${END}`,
-  'i',
-);
+const UNTIL = ' ?(?:ao|at[eé]|and|a|à|e|to|[-–—]) ?';
+const ONE_DATE = new RegExp(raw`(?<![a-zà-ü\d/.])(?:${DATE})${END}`, 'i');
+const RANGE = {
+  goesOn: new RegExp(`^${UNTIL}(?=\\w)`, 'i'),
+  fromDay: /\b(\d\d?)(?: (?:a|e|at[eé]|to) |[-–])$/i,
+};
 const DAY_WORD = '(?:d[ií]as?|days?)';
 const NOT_A_COUNT = raw`(?![\d/:]\d|\d| ?(?:km|h\b|noites?|nights?|de ))`;
 const DAYS = new RegExp(
@@ -107,20 +108,25 @@ function dateOf(text: string): WrittenDate {
 
 /** The first date or range of dates in a text, and the text around it. */
 export function findDates(text: string): { dates: WrittenDate[]; before: string; after: string } {
-  const found = DATES.exec(text);
+  const found = ONE_DATE.exec(text);
   if (!found) {
     return { dates: [], before: text, after: '' };
   }
-  const [all, from, fromDay, to] = found;
-  const last = dateOf(to!);
-  const day = Number(fromDay);
-  const first = from ? dateOf(from) : day <= last.day && { ...last, day };
-  const monthBefore = day > last.day && { day, month: ((last.month + 10) % 12) + 1 };
-  return {
-    dates: [first || monthBefore, last].filter(date => date !== false),
-    before: text.slice(0, found.index).replace(/\b(?:(?:no |em )?dias?|de|em) $/i, ''),
-    after: text.slice(found.index + all.length),
-  };
+  const date = dateOf(found[0]);
+  const dates = [date];
+  let [before, after] = [text.slice(0, found.index), text.slice(found.index + found[0].length)];
+  const second = RANGE.goesOn.test(after) && ONE_DATE.exec(after.replace(RANGE.goesOn, ''));
+  const day = Number(RANGE.fromDay.exec(before)?.[1]);
+  if (second && second.index === 0) {
+    dates.push(dateOf(second[0]));
+    after = second.input.slice(second[0].length);
+  } else if (day) {
+    dates.unshift(
+      day <= date.day ? { ...date, day } : { day, month: ((date.month + 10) % 12) + 1 },
+    );
+    before = before.replace(RANGE.fromDay, '');
+  }
+  return { dates, before: before.replace(/\b(?:(?:no |em )?dias?|de|em) $/i, ''), after };
 }
 
 /** Takes the day, date and weekday off the start of a line, in whatever order they stand. */
