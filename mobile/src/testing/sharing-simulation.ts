@@ -295,7 +295,8 @@ export class SharingSimulation extends Simulation {
     const theirs = this.phones.filter(phone => phone.account === account);
     if (!theirs.some(phone => this.syncing.has(phone))) {
       await this.server.accounts.remove(account.id);
-      this.trips.forEach(trip => this.part(trip, account));
+      // An invitation that it never answered is for its address, and stays.
+      this.trips.forEach(trip => trip.members.includes(account) && this.part(trip, account));
       for (const phone of theirs) {
         this.phones.splice(this.phones.indexOf(phone), 1);
         await phone.db.close();
