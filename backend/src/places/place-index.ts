@@ -27,6 +27,7 @@ export class PlaceIndex extends PlaceFinder<number> {
       index: file.nameIndex,
       placeAt: id => this.placeAt(id),
       kindAt: id => this.kindAt(id),
+      latAt: id => file.lats[id]! / UNITS_PER_DEGREE,
     };
     PLACE_KINDS.forEach((kind, code) => {
       const firstId = file.kinds.indexOf(code);

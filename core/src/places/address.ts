@@ -29,7 +29,7 @@ const CODES = new RegExp(
     // Four digits after a word are a house number, or part of a name.
     /(?:^|[,(]) *\d{4}\b/,
     // A plus code, which map apps give for a spot with no street.
-    /\b[2-9C-X]{4,8}\+[2-9C-X]{2,3}\b/,
+    /\b[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2,3}\b/,
   ]
     .map(({ source }) => source)
     .join('|'),
@@ -79,7 +79,7 @@ export function readCodes(query: string): { text: string; territory?: TerritoryT
 /** The folded words of each part of an address. A house number ends its part. */
 export function partsOf(text: string): string[][] {
   return text
-    .replace(/(\p{L} \d+) /gu, '$1,')
+    .replace(/(\p{L} \d{2,}) (?!de )/giu, '$1,')
     .split(/[,;()]| [-–—] /)
     .map(foldWords)
     .filter(words => words.length > 0);

@@ -9,8 +9,9 @@ import { foldName } from './spelling.ts';
 export interface Gazetteer<Item extends KnownPlace = KnownPlace> {
   index: NameIndex;
   placeAt: (position: number) => Item;
-  /** The place's kind, without the cost of putting all of it together. */
+  /** These two spare the cost of putting all of a place together. */
   kindAt: (position: number) => PlaceKind;
+  latAt: (position: number) => number;
 }
 
 const TWINS_WITHIN_KM = { service: 0.1, other: 8 };
@@ -26,6 +27,7 @@ export function* gazetteerInSteps<Item extends KnownPlace>(
     index: yield* indexNames(places),
     placeAt: position => places[position]!,
     kindAt: position => places[position]!.kind,
+    latAt: position => places[position]!.lat,
   };
 }
 

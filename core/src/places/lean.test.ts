@@ -49,6 +49,43 @@ test('a famous place beats an obscure namesake from anywhere', async () => {
   );
 });
 
+test('a short list is the start of a long one, whatever is ruled out to make it', async () => {
+  const point = fc.record({
+    lat: fc.double({ min: -55, max: 10, noNaN: true }),
+    lon: fc.constant(-60),
+  });
+  const name = fc.constantFrom(
+    'Santa Rosa',
+    'Santa Rosa del Sur',
+    'Villa Rosa',
+    'Rosario',
+    'Rosas',
+    'Roza',
+  );
+  const town = fc.tuple(point, name, fc.integer({ min: 1, max: 3_000_000 }));
+  await fc.assert(
+    fc.property(
+      fc.array(town, { minLength: 15, maxLength: 30 }),
+      point,
+      fc.constantFrom('rosa', 'santa ro'),
+      (towns, near, query) => {
+        const gazetteer = gazetteerOf(
+          towns.map(([at, called, population]) => ({
+            ...at,
+            name: called,
+            kind: 'town',
+            population,
+          })),
+        );
+        const [first, ofAll] = [1, 100].map(
+          limit => searchPlaces([gazetteer], query, { near, limit })[0]?.score,
+        );
+        return first === ofAll;
+      },
+    ),
+  );
+});
+
 test('a trip goes on from its last stop, though it passed a namesake earlier', () => {
   expect(countryOf('rio grande', GALLEGOS, [CURITIBA, PELOTAS, GALLEGOS])).toBe('AR');
 });

@@ -63,27 +63,40 @@ function kmAmong(points: readonly Point[]): (place: Point) => number {
   };
 }
 
-/** How far each place counts as being from the trip. Null when nothing is known of the trip. */
-export function kmFrom({ near, among = [] }: Whereabouts): ((place: Place) => number) | null {
-  if (among.length === 0) {
-    return near ? place => straightLineKm(near, place) : null;
-  }
-  const fromStops = kmAmong(among);
+interface Lean {
+  /** How far a place counts as being from the trip. */
+  kmOf: (place: Place) => number;
+  /** The least that this can be at a latitude, which rules most places out cheaply. */
+  leastKmAt: (lat: number) => number;
+}
+
+/** Null when nothing is known of the trip. */
+export function leanOf({ near, among = [] }: Whereabouts): Lean | null {
+  const fromStops = among.length > 0 ? kmAmong(among) : null;
   if (!near) {
-    return fromStops;
+    return fromStops && { kmOf: fromStops, leastKmAt: () => 0 };
   }
-  const fromEither = (place: Place, handicapKm: number): number => {
-    const km = straightLineKm(near, place);
-    return km <= handicapKm ? km : Math.min(km, handicapKm + fromStops(place));
-  };
+  const towardsNear = (handicapKm: number): Lean => ({
+    kmOf(place) {
+      const km = straightLineKm(near, place);
+      return km <= handicapKm ? km : Math.min(km, handicapKm + fromStops!(place));
+    },
+    leastKmAt: lat => Math.min(handicapKm, Math.abs(lat - near.lat) * KM_PER_DEGREE),
+  });
+  if (!fromStops) {
+    return towardsNear(Infinity);
+  }
   const goesOn =
     straightLineKm(near, among[among.length - 1]!) === 0 &&
-    straightLineKm(near, among[0]!) > SAME_TOWN_KM;
+    (among.length === 1 || straightLineKm(near, among[0]!) > SAME_TOWN_KM);
   if (goesOn) {
-    return place => fromEither(place, HANDICAP_KM.leftBehind);
+    return towardsNear(HANDICAP_KM.leftBehind);
   }
-  return place =>
-    LOCAL_KINDS.includes(place.kind) ? fromEither(place, HANDICAP_KM.nextTown) : fromStops(place);
+  const inTown = towardsNear(HANDICAP_KM.nextTown);
+  return {
+    kmOf: place => (LOCAL_KINDS.includes(place.kind) ? inTown.kmOf(place) : fromStops(place)),
+    leastKmAt: () => 0,
+  };
 }
 
 /** A doubtful name is pulled less, or every town nearby would pass for a typo of the far one. */

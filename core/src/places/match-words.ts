@@ -1,8 +1,9 @@
 import type { PlaceKind } from '../contract/index.ts';
 import type { Steps } from '../steps/index.ts';
+import { candidatesOf, inBatches, type Candidates } from './candidates.ts';
 import { areTwins, type Gazetteer } from './gazetteer.ts';
-import { costOfGoing, kmFrom, pullAt, renownOf, type Whereabouts } from './lean.ts';
-import { candidatesOf, costOfName, shortensName, WHOLE_NAME_COST } from './name-match.ts';
+import { costOfGoing, leanOf, pullAt, renownOf, type Whereabouts } from './lean.ts';
+import { costOfName, shortensName, WHOLE_NAME_COST } from './name-match.ts';
 import { BUSINESS_KINDS, TOWN_PART_KINDS, type KnownPlace } from './prominence.ts';
 import { readingsOf, type Reading } from './readings.ts';
 import type { TerritoryTest } from './territories.ts';
@@ -84,16 +85,16 @@ export function* matchWords<Item extends KnownPlace>(
   const { limit = DEFAULT_LIMIT, literal, kinds, countryCode, text = '' } = options;
   const typed = text.trim().toLowerCase().normalize();
   const hasComma = typed.includes(',');
-  const kmOf = kmFrom(options);
+  const lean = leanOf(options);
   // Most people leave accents out, so their absence tells only when nothing else does.
-  const accentsTell = !kmOf || /[^ -~]/.test(typed);
+  const accentsTell = !lean || /[^ -~]/.test(typed);
   const accentsFavour = accentsTell ? FAVOUR.sameAccents : 0;
-  const mostPull = (cost: number): number => (kmOf ? pullAt(0, cost, cost > 0) : 0);
-  const mostGain = mostPull(0) + FAVOUR.wholeName + accentsFavour;
   const asked = words.flatMap(kindsMeantBy);
   const best: PlaceMatch<Item>[] = [];
   const unasked: PlaceMatch<Item>[] = [];
   const lastOf = (list: PlaceMatch[]): number => list[limit - 1]?.score ?? -Infinity;
+  const noiseAt = (cost: number): number =>
+    cost >= DOUBTFUL_COST && best[0] ? best[0].score - NOISE_GAP : -Infinity;
 
   function favourOf(nameCost: number, kind: PlaceKind, { territory }: Reading): number {
     if (nameCost < WHOLE_NAME_COST) {
@@ -105,35 +106,39 @@ export function* matchWords<Item extends KnownPlace>(
     return territory && hasComma ? FAVOUR.partOfSightsAddress : FAVOUR.partOfSightsName;
   }
 
-  /** Tells whether a less prominent entry could still be among the best. */
-  function consider(gazetteer: Gazetteer<Item>, reading: Reading, entry: number): boolean {
+  function consider(
+    gazetteer: Gazetteer<Item>,
+    reading: Reading,
+    entry: number,
+    mostCost: number,
+  ): void {
     const { index } = gazetteer;
     const prominence = index.prominenceOfEntry[entry]!;
-    const lead = prominence + mostGain - reading.cost - lastOf(best);
     const position = index.placeOfEntry[entry]!;
     const kind = gazetteer.kindAt(position);
-    if (lead <= 0 || (kinds && !kinds.includes(kind))) {
-      return lead > 0;
+    if (kinds && !kinds.includes(kind)) {
+      return;
     }
     const share = (!asked.includes(kind) && UNASKED_SHARE.get(kind)) || 1;
     const rivals = share < 1 ? unasked : best;
-    const toBeat = Math.max(lastOf(best), lastOf(rivals));
-    const nameCost = costOfName(index, entry, reading.terms, kind, lead);
+    const nameCost = costOfName(index, entry, reading.terms, kind, mostCost);
     let cost = reading.cost + nameCost;
+    const toBeat = Math.max(lastOf(best), lastOf(rivals), noiseAt(cost));
     let favour = favourOf(nameCost, kind, reading);
     const mostFavour = nameCost === 0 ? favour + accentsFavour : favour;
-    if (prominence + (mostFavour + mostPull(cost)) * share - cost <= toBeat) {
-      return true;
+    const mostPull = lean ? pullAt(0, cost, nameCost > 0) : 0;
+    if (prominence + (mostFavour + mostPull) * share - cost <= toBeat) {
+      return;
     }
     const place = gazetteer.placeAt(position);
     cost += (reading.territory?.(place) ?? 0) + (options.territory?.(place) ?? 0);
     if (cost === Infinity) {
-      return true;
+      return;
     }
     favour = mostFavour > favour && isCalled(place, typed) ? mostFavour : favour;
     let score = prominence + favour * share - cost;
-    if (kmOf) {
-      const km = kmOf(place);
+    if (lean) {
+      const km = lean.kmOf(place);
       const isShortForm = shortensName(index, entry, reading.terms);
       const isAbroad = Boolean(countryCode) && place.countryCode !== countryCode;
       score += pullAt(km, cost, isShortForm) * share;
@@ -142,14 +147,29 @@ export function* matchWords<Item extends KnownPlace>(
     if (score > toBeat) {
       admit(rivals, { place, cost, score }, limit);
     }
-    return true;
   }
 
-  function* considerAll(gazetteer: Gazetteer<Item>, reading: Reading): Steps<void> {
-    for (const entries of candidatesOf(gazetteer.index, reading.terms)) {
+  function* considerAll(
+    gazetteer: Gazetteer<Item>,
+    reading: Reading,
+    candidates: Candidates,
+  ): Steps<void> {
+    const { index, latAt } = gazetteer;
+    const cost = reading.cost + candidates.cost;
+    const mostFavour = candidates.cost ? 0 : FAVOUR.wholeName + accentsFavour;
+    // The stronger pull on a short form never makes up for the words that it lacks.
+    const mostPull = lean ? pullAt(0, cost) : 0;
+    for (const entries of inBatches(index, candidates)) {
       for (let at = 0; at < entries.length; at++) {
-        if (!consider(gazetteer, reading, entries[at]!)) {
+        const entry = entries[at]!;
+        const toBeat = Math.max(lastOf(best), noiseAt(cost));
+        const lead = index.prominenceOfEntry[entry]! + mostFavour - cost - toBeat;
+        if (lead + mostPull <= 0) {
           return;
+        }
+        const pull = lean ? pullAt(lean.leastKmAt(latAt(index.placeOfEntry[entry]!)), cost) : 0;
+        if (lead + pull > 0) {
+          consider(gazetteer, reading, entry, candidates.cost + lead + pull);
         }
         if (at % ENTRIES_PER_STEP === 0) {
           yield;
@@ -170,12 +190,12 @@ export function* matchWords<Item extends KnownPlace>(
     if (reading.territory && !hasComma && best.some(isWholeTownName)) {
       reading.cost += SPLITTING_A_NAME;
     }
-    yield* considerAll(gazetteer, reading);
+    for (const candidates of candidatesOf(gazetteer.index, reading.terms)) {
+      yield* considerAll(gazetteer, reading, candidates);
+    }
   }
 
   const spare = limit - best.filter(({ cost }) => cost < DOUBTFUL_COST).length;
   unasked.slice(0, Math.max(MOST_UNASKED, spare)).forEach(match => admit(best, match, limit));
-  return best.filter(
-    ({ cost, score }) => cost < DOUBTFUL_COST || score > best[0]!.score - NOISE_GAP,
-  );
+  return best.filter(({ cost, score }) => score > noiseAt(cost));
 }

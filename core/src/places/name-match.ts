@@ -1,7 +1,7 @@
 import type { PlaceKind } from '../contract/index.ts';
 import type { NameIndex } from './name-index.ts';
 import { LOCAL_KINDS } from './prominence.ts';
-import { costOfWord, isCompletion, type Term } from './terms.ts';
+import { costOfWord, isDistinctive, type Term } from './terms.ts';
 import { FILLERS, GENERICS, TITLES } from './vocabulary.ts';
 
 /** For a word of the name that was not typed. */
@@ -15,51 +15,6 @@ const OUT_OF_ORDER = 0.6;
 const MISCALLED = 3;
 /** Below this, nothing was left out but an article or two. */
 export const WHOLE_NAME_COST = 0.3;
-const FIRST_BATCH = 1024;
-const BATCH_GROWTH = 4;
-
-function isDistinctive({ isFiller, kinds }: Term): boolean {
-  return !isFiller && !kinds;
-}
-
-/** The lists of the entries that hold a word which the term may stand for. */
-function entriesOf({ entriesOfWord: { starts, items } }: NameIndex, term: Term): Uint32Array[] {
-  const others = [...term.listed.keys()].filter(id => !isCompletion(term, id));
-  return [
-    items.subarray(starts[term.completions.start], starts[term.completions.end]),
-    ...others.map(id => items.subarray(starts[id], starts[id + 1])),
-  ];
-}
-
-/**
- * The entries that hold the rarest term that a name cannot do without, most prominent first. They
- * come in ever larger batches, since a letter starts thousands of names and the first few settle it.
- */
-export function* candidatesOf(index: NameIndex, terms: Term[]): Generator<Uint32Array> {
-  const distinctive = terms.filter(isDistinctive);
-  const { lists, size } = (distinctive.length ? distinctive : terms)
-    .map(term => entriesOf(index, term))
-    .map(each => ({ lists: each, size: each.reduce((sum, list) => sum + list.length, 0) }))
-    .sort((a, b) => a.size - b.size)[0]!;
-  const batch = new Uint32Array(size);
-  let end = size < FIRST_BATCH ? Infinity : FIRST_BATCH;
-  for (let start = 0; start < index.placeOfEntry.length; start = end, end *= BATCH_GROWTH) {
-    yield batch.subarray(0, gather(lists, start, end, batch)).sort();
-  }
-}
-
-/** Copies the entries from `start` up to `end`, and tells how many they are. */
-function gather(lists: Uint32Array[], start: number, end: number, into: Uint32Array): number {
-  let count = 0;
-  for (const list of lists) {
-    for (let at = 0; at < list.length; at++) {
-      if (list[at]! >= start && list[at]! < end) {
-        into[count++] = list[at]!;
-      }
-    }
-  }
-  return count;
-}
 
 function costOfSurplus({ isFiller, kinds }: Term, terms: Term[], kind: PlaceKind): number {
   if (kinds) {

@@ -59,6 +59,7 @@ describe('searchPlaces', () => {
     ['k4139 santa maria', 'Santa María, Catamarca'],
     ['Santa Maria, CP K4139ABC', 'Santa María, Catamarca'],
     ['Santa Maria, CEP 59.464-000', 'Santa Maria, Rio Grande do Norte'],
+    ['puerto+nat', 'Puerto Natales, Magallanes'],
     ['5290000 Osorno', 'Osorno, Los Lagos'],
     ['(9301) Tres Lagos', 'Tres Lagos, Santa Cruz'],
     ['CG2X+2X Tres Lagos, Santa Cruz', 'Tres Lagos, Santa Cruz'],

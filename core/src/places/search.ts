@@ -19,7 +19,7 @@ import { kindsMeantBy } from './vocabulary.ts';
 const MAX_WORDS = 12;
 const MAX_PARTS = 8;
 /** A place that is said to be at another. Such a reading must beat one name by `cost`. */
-const BESIDE = { withinKm: 120, localKm: 50, mostWords: 7, cost: 1.5 };
+const BESIDE = { withinKm: 120, localKm: 50, mostWords: 7, cost: 3 };
 
 type Matches<Item extends KnownPlace> = Steps<PlaceMatch<Item>[]>;
 /** Matches some words under the search's own options, but for those given. */
@@ -46,17 +46,19 @@ function beside(anchor: Point): MatchOptions {
 function* matchBeside<Item extends KnownPlace>(
   match: Matcher<Item>,
   words: string[],
+  mostCost: number,
 ): Matches<Item> {
   let best: PlaceMatch<Item>[] = [];
   let bestScore = -Infinity;
   for (let cut = 1; cut < words.length && words.length <= BESIDE.mostWords; cut++) {
     const [anchor] = yield* match(words.slice(cut), { literal: true, limit: 1 });
-    if (anchor) {
-      const matches = yield* match(words.slice(0, cut), beside(anchor.place));
+    if (anchor && anchor.cost <= mostCost) {
+      const matches = (yield* match(words.slice(0, cut), beside(anchor.place)))
+        .map(one => ({ ...one, cost: one.cost + anchor.cost }))
+        .filter(({ cost }) => cost <= mostCost);
       const score = anchor.score + (matches[0]?.score ?? -Infinity);
       if (score > bestScore) {
-        best = matches.map(one => ({ ...one, cost: one.cost + anchor.cost }));
-        bestScore = score;
+        [best, bestScore] = [matches, score];
       }
     }
   }
@@ -102,13 +104,8 @@ function* matchAddress<Item extends KnownPlace>(
 /** Reads the words as one name and, unless that fits well, as one place beside another too. */
 function* matchName<Item extends KnownPlace>(match: Matcher<Item>, words: string[]): Matches<Item> {
   const named = yield* match(words);
-  if (isSure(named[0])) {
-    return named;
-  }
-  const there = yield* matchBeside(match, words);
-  if (named[0] && (there[0]?.cost ?? Infinity) + BESIDE.cost > named[0].cost) {
-    return named;
-  }
+  const mostCost = (named[0]?.cost ?? Infinity) - BESIDE.cost;
+  const there = mostCost < 0 ? [] : yield* matchBeside(match, words, mostCost);
   return [...there, ...named.filter(one => !there.some(other => areTwins(one.place, other.place)))];
 }
 

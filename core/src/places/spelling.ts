@@ -36,23 +36,19 @@ export function soundOf(word: string): string {
 
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
-/**
- * Every spelling with one letter dropped, added, changed or swapped with the next. `lettersAfter`
- * spares trying the letters that follow a beginning in no word.
- */
-export function slipsOf(
-  word: string,
-  lettersAfter: (head: string) => string[] = () => ALPHABET,
-): string[] {
-  const slips: string[] = [];
-  for (let cut = 0; cut <= word.length; cut++) {
-    const head = word.slice(0, cut);
-    const tail = word.slice(cut);
-    const rest = tail.slice(1);
-    slips.push(head + rest, head + rest.charAt(0) + tail.charAt(0) + rest.slice(1));
-    for (const letter of lettersAfter(head)) {
-      slips.push(head + letter + tail, head + letter + rest);
-    }
+/** The spellings with the letter at `cut` dropped, swapped with the next, changed or added to. */
+export function slipsAt(word: string, cut: number, letters: string[]): string[] {
+  const head = word.slice(0, cut);
+  const tail = word.slice(cut);
+  const rest = tail.slice(1);
+  const slips = [head + rest, head + rest.charAt(0) + tail.charAt(0) + rest.slice(1)];
+  for (const letter of letters) {
+    slips.push(head + letter + tail, head + letter + rest);
   }
   return slips;
+}
+
+/** Every spelling with one typo. */
+export function slipsOf(word: string): string[] {
+  return Array.from({ length: word.length + 1 }, (_, cut) => slipsAt(word, cut, ALPHABET)).flat();
 }

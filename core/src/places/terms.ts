@@ -1,10 +1,10 @@
 import type { PlaceKind } from '../contract/index.ts';
 import type { NameIndex } from './name-index.ts';
-import { slipsOf, soundOf } from './spelling.ts';
+import { slipsAt, soundOf } from './spelling.ts';
 import { FILLERS, GENERICS, translationsOf } from './vocabulary.ts';
 
 /** On the scale of prominence: a cost of 1 is made up for by a town ten times as large. */
-const COSTS = { equivalent: 0.7, sound: 1.3, unfinished: 1.4, slip: 3 };
+export const WORD_COSTS = { equivalent: 0.7, sound: 1.3, unfinished: 1.4, slip: 3 };
 /** Below these lengths a word would be taken for too many others. */
 const SHORTEST = { sound: 3, slip: 3, unfinishedSound: 5, unfinishedSlip: 7 };
 const LONGEST_WORD = 30;
@@ -21,14 +21,18 @@ export interface Term {
   listed: Map<number, number>;
 }
 
-export function isCompletion({ completions }: Term, id: number): boolean {
+export function isDistinctive({ isFiller, kinds }: Term): boolean {
+  return !isFiller && !kinds;
+}
+
+function isCompletion({ completions }: Term, id: number): boolean {
   return id >= completions.start && id < completions.end;
 }
 
 /** Infinite for a word that the term cannot stand for. */
 export function costOfWord(term: Term, id: number): number {
   const listed = term.listed.get(id) ?? Infinity;
-  return isCompletion(term, id) ? Math.min(listed, COSTS.unfinished) : listed;
+  return isCompletion(term, id) ? Math.min(listed, WORD_COSTS.unfinished) : listed;
 }
 
 export interface Leniency {
@@ -49,17 +53,26 @@ function firstAtOrAfter(sorted: string[], text: string, low = 0, high = sorted.l
   return low;
 }
 
-function slipsAmong(sorted: string[], word: string): string[] {
-  return slipsOf(word, head => {
+/** Visits the word's typos that some of the sorted words start with. */
+function visitSlips(sorted: string[], word: string, visit: (slip: string) => void): void {
+  let [low, high] = [0, sorted.length];
+  for (let cut = 0; cut <= word.length && low < high; cut++) {
+    const head = word.slice(0, cut);
+    low = firstAtOrAfter(sorted, head, low, high);
+    high = firstAtOrAfter(sorted, head + AFTER_Z, low, high);
     const letters: string[] = [];
-    const end = firstAtOrAfter(sorted, head + AFTER_Z);
-    for (let at = firstAtOrAfter(sorted, `${head}a`, 0, end); at < end;) {
-      const letter = sorted[at]![head.length]!;
+    for (let at = firstAtOrAfter(sorted, `${head}a`, low, high); at < high;) {
+      const letter = sorted[at]![cut]!;
       letters.push(letter);
-      at = firstAtOrAfter(sorted, head + String.fromCharCode(letter.charCodeAt(0) + 1), at, end);
+      at = firstAtOrAfter(sorted, head + String.fromCharCode(letter.charCodeAt(0) + 1), at, high);
     }
-    return letters;
-  });
+    for (const slip of slipsAt(word, cut, letters)) {
+      const at = firstAtOrAfter(sorted, slip, low, high);
+      if (at < high && sorted[at]!.startsWith(slip)) {
+        visit(slip);
+      }
+    }
+  }
 }
 
 export function hasWord({ words }: NameIndex, word: string): boolean {
@@ -76,7 +89,7 @@ export function termOf(index: NameIndex, word: string, { unfinished, slips }: Le
         return;
       }
       const id = sorted === index.sounds ? index.wordOfSound[at]! : at;
-      const total = isWhole ? cost : cost + COSTS.unfinished;
+      const total = isWhole ? cost : cost + WORD_COSTS.unfinished;
       listed.set(id, Math.min(total, listed.get(id) ?? Infinity));
     }
   }
@@ -88,23 +101,21 @@ export function termOf(index: NameIndex, word: string, { unfinished, slips }: Le
   const start = firstAtOrAfter(index.words, word);
   const end = unfinished || isInitial ? firstAtOrAfter(index.words, `${word}\uffff`) : start;
   accept(index.words, word, 0);
-  translationsOf(word).forEach(other => accept(index.words, other, COSTS.equivalent));
+  translationsOf(word).forEach(other => accept(index.words, other, WORD_COSTS.equivalent));
   if (sound.length >= SHORTEST.sound) {
     accept(
       index.sounds,
       sound,
-      COSTS.sound,
+      WORD_COSTS.sound,
       unfinished && sound.length >= SHORTEST.unfinishedSound,
     );
   }
   if (slips && length >= SHORTEST.slip && length <= LONGEST_WORD && !isFiller) {
     const alsoLonger = unfinished && length >= SHORTEST.unfinishedSlip;
-    slipsAmong(index.words, word).forEach(slip =>
-      accept(index.words, slip, COSTS.slip, alsoLonger),
-    );
+    visitSlips(index.words, word, slip => accept(index.words, slip, WORD_COSTS.slip, alsoLonger));
     if (sound.length >= SHORTEST.slip && !hasWord(index, word)) {
-      slipsAmong(index.sounds, sound).forEach(slip =>
-        accept(index.sounds, slip, COSTS.slip + COSTS.sound),
+      visitSlips(index.sounds, sound, slip =>
+        accept(index.sounds, slip, WORD_COSTS.slip + WORD_COSTS.sound),
       );
     }
   }
