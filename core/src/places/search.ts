@@ -19,7 +19,7 @@ import { kindsMeantBy } from './vocabulary.ts';
 const MAX_WORDS = 12;
 const MAX_PARTS = 8;
 /** A place that is said to be at another. Such a reading must beat one name by `cost`. */
-const BESIDE = { withinKm: 120, localKm: 50, mostWords: 7, cost: 3 };
+const BESIDE = { withinKm: 120, localKm: 50, mostWords: 7, shortestWord: 3, cost: 3 };
 
 type Matches<Item extends KnownPlace> = Steps<PlaceMatch<Item>[]>;
 /** Matches some words under the search's own options, but for those given. */
@@ -105,7 +105,9 @@ function* matchAddress<Item extends KnownPlace>(
 function* matchName<Item extends KnownPlace>(match: Matcher<Item>, words: string[]): Matches<Item> {
   const named = yield* match(words);
   const mostCost = (named[0]?.cost ?? Infinity) - BESIDE.cost;
-  const there = mostCost < 0 ? [] : yield* matchBeside(match, words, mostCost);
+  const isUnfinished = (words[words.length - 1] ?? '').length < BESIDE.shortestWord;
+  const there =
+    mostCost < 0 || (named[0] && isUnfinished) ? [] : yield* matchBeside(match, words, mostCost);
   return [...there, ...named.filter(one => !there.some(other => areTwins(one.place, other.place)))];
 }
 
