@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { useProduct } from '../support/journey.ts';
-import { openStop, phoneOnRoute, rows, totals } from '../support/route-screen.ts';
+import { addStop, createTrip, useProduct } from '../support/journey.ts';
+import { openStop, phoneOnRoute, rows, TALL, totals } from '../support/route-screen.ts';
 
 const product = useProduct();
 
@@ -163,4 +163,25 @@ test('route options change the days and warn of range, and a night on the road b
   await expect
     .poll(() => rows(phone, 'stop'))
     .toContainEqual(expect.stringMatching(`\\d ${town} Day \\d · 1 night`));
+});
+
+test('the stops round it settle a namesake, for a stop that is moved and for a new one', async () => {
+  const phone = await product.signedInPhone({ context: TALL });
+  const names = async () => (await rows(phone, 'stop-name')).join(', ');
+  await createTrip(phone, 'Fim do mundo');
+  for (const search of ['Z9400 Río Gallegos', 'Rio Grande-BRA', 'ushuaia']) {
+    await addStop(phone, search);
+  }
+  await expect.poll(names).toBe('Río Gallegos, Rio Grande, Ushuaia');
+
+  await openStop(phone, 'Rio Grande');
+  await phone.tap(/^Location/);
+  await phone.field('Search or tap the map').fill('rio grande');
+  await phone.page.keyboard.press('Enter');
+  await phone.tap('Use this place');
+  await phone.tap('Save');
+  await expect.poll(names).toBe('Río Gallegos, Río Grande, Ushuaia');
+
+  await addStop(phone, 'rio grande');
+  await expect.poll(names).toBe('Río Gallegos, Río Grande, Ushuaia, Río Grande');
 });
