@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { NO_ENTITLEMENT } from '@sulear/core/contract';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { mapValues } from 'es-toolkit';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 import { startApi, type TestApi, type TestUser } from '../support/api.ts';
 import { runSulear } from '../support/operator.ts';
+import { tempDir } from '../support/temp-dir.ts';
 
 let api: TestApi;
 beforeAll(async () => void (api = await startApi()));
@@ -82,6 +84,19 @@ it.each([
 
 it('asks only for the setting that a command uses', async () => {
   expect(await sulear('reports list', '')).toEqual({ exit: 1, output: 'DATABASE_URL: is not set' });
+});
+
+it('reads an extract that Compose passes in quotes', async () => {
+  const dir = tempDir('quoted');
+  onTestFinished(() => dir.remove());
+  const { output } = await runSulear('build-map', {
+    // Every variable is read as a line of .env, so none may come from the shell.
+    ...mapValues(process.env, () => undefined),
+    COMPOSE_POSTGRES_PASSWORD: 'unused',
+    MAP_DATA_DIR: dir.path,
+    OSM_EXTRACT: "'no such.osm.pbf'",
+  });
+  expect(output).toBe('There is no file at no such.osm.pbf.');
 });
 
 it('prints, with no settings, the OpenAPI document that the API serves', async () => {

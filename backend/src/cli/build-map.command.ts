@@ -9,7 +9,7 @@ interface Options {
 
 export const buildMapCommand = new Command('build-map')
   .description('Turn an OpenStreetMap extract into the routing graph and the place index')
-  .argument('[extract]', 'an .osm.pbf file or URL (env: OSM_EXTRACT)', process.env.OSM_EXTRACT)
+  .argument('[extract]', 'an .osm.pbf file or URL (env: OSM_EXTRACT)')
   .addOption(
     new Option('--data-dir <folder>', 'where the API reads map data')
       .env('MAP_DATA_DIR')
@@ -19,7 +19,9 @@ export const buildMapCommand = new Command('build-map')
     new Option('--terrain <file>', 'heights for the roads that phones save').env('MAP_TERRAIN'),
   )
   .option('--tiles', "make the extract's map tiles too; needs tilemaker")
-  .action(async (extract: string | undefined, options: Options) => {
+  .action(async (named: string | undefined, options: Options) => {
+    // Not the argument's default, which is read before Compose's quotes are taken off.
+    const extract = named ?? process.env.OSM_EXTRACT;
     if (!extract) {
       throw new Error('Name an .osm.pbf file or URL, or set OSM_EXTRACT.');
     }
