@@ -9,6 +9,7 @@ import defaults from '@sulear/backend/map-data/valhalla-defaults.json' with { ty
 import { writeMbtiles } from '@sulear/backend/map/mbtiles.ts';
 import { encodeTerrarium } from '@sulear/backend/map/terrarium.ts';
 import { Actor } from '@valhallajs/valhallajs';
+import { range } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { listen } from '../../dev/stack/ports.ts';
 import { startApi } from '../support/api.ts';
@@ -29,7 +30,26 @@ const choice = (north, tags, post) => [
   [ROAD, [5, north], [5, north + 15], [25, north + 15], [25, north]],
 ];
 const NORTH = { ferries: 0, tolls: 20, unpaved: 40, gravelOnly: 60, borders: 80 };
+/** 20 km eastwards in half circles of `bendKm` each, left and right in turn. */
+function serpentine(north, bendKm) {
+  const radius = bendKm / Math.PI;
+  return range(1201).map(step => {
+    const km = step / 60;
+    const bend = Math.floor(km / bendKm);
+    const angle = km / radius - bend * Math.PI;
+    return [radius * (2 * bend + 1 - Math.cos(angle)), north + radius * Math.sin(km / radius)];
+  });
+}
+const WINDING = {
+  'no bends': [
+    [0, -140],
+    [20, -140],
+  ],
+  'long curves': serpentine(-150, 4),
+  hairpins: serpentine(-160, 0.25),
+};
 const WAYS = [
+  ...Object.values(WINDING).map(points => [ROAD, ...points]),
   ...choice(NORTH.ferries, { route: 'ferry', motor_vehicle: 'yes', duration: '00:15' }),
   ...choice(NORTH.tolls, { ...ROAD, toll: 'yes' }),
   ...choice(NORTH.unpaved, { ...ROAD, surface: 'gravel' }),
@@ -102,6 +122,19 @@ describe.each(['car', 'motorcycle'])('what a %s avoids', vehicle => {
   it('takes gravel where there is no other way', async () => {
     expect(await km(NORTH.gravelOnly, ['unpaved'])).toBeCloseTo(30, -1);
   });
+});
+
+// At the limit each takes 15 minutes. Over 2 km, the straight line is 90% of the curves' length and
+// 64% of the hairpins', which the rule in docs/map-data.md turns into 1.4 and 2.45 times as long.
+it.each([
+  ['no bends', 15],
+  ['long curves', 21],
+  ['hairpins', 37],
+])('drives 20 km with %s in %i minutes', async (shape, minutes) => {
+  const points = WINDING[shape];
+  const leg = await askLeg(traveller, toyPoint(...points[0]), toyPoint(...points.at(-1)));
+  expect(leg.distanceKm).toBeCloseTo(20, 0);
+  expect(leg.durationMin).toBe(minutes);
 });
 
 describe('what a leg knows', () => {
