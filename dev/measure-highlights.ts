@@ -8,6 +8,8 @@ import { LegsService, MAX_WAITING_LEGS } from '@sulear/backend/routes/legs.servi
 import { readSomeSettings, type Settings } from '@sulear/backend/settings/settings.ts';
 import type { LegAnswer } from '@sulear/core/contract';
 import { straightLineKm } from '@sulear/core/geo';
+import { chunk } from 'es-toolkit/array/chunk';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 const NEAREST = 10;
 const DIRECTIONS = 12;
@@ -37,13 +39,10 @@ const mapData = new MapData(readSomeSettings(process.env, 'MAP_DATA_DIR') as Set
 const router = new LegsService(await openLegSources(mapData));
 
 const links = HIGHLIGHTS.flatMap(linksOf);
-const pairs = [
-  ...new Map(links.map(link => [[link.from.name, link.to.name].sort().join(), link])).values(),
-];
+const pairs = uniqBy(links, ({ from, to }) => [from.name, to.name].sort().join());
 const caller = { account: '', hangUp: new AbortController().signal };
 const legs: LegAnswer[] = [];
-while (legs.length < pairs.length) {
-  const batch = pairs.slice(legs.length, legs.length + MAX_WAITING_LEGS);
+for (const batch of chunk(pairs, MAX_WAITING_LEGS)) {
   legs.push(...(await router.legs({ vehicle: 'car', avoid: [], pairs: batch }, caller)));
 }
 const measured = legs

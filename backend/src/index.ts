@@ -1,3 +1,3 @@
-export { createApp, type AppOptions } from './create-app.ts';
+export { createApp } from './create-app.ts';
 export { serve } from './serve.ts';
-export { readSettings, SettingsError, type Settings } from './settings/settings.ts';
+export { readSettings } from './settings/settings.ts';

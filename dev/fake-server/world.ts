@@ -31,6 +31,7 @@ import type { Point } from '@sulear/core/records';
 import { sealCell, writeCell } from '@sulear/core/routing';
 import { atOnce } from '@sulear/core/steps';
 import { matchNames } from '@sulear/core/written-trip';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { FastifyInstance } from 'fastify';
 import type { AccountOf, FakeAccount } from './accounts.ts';
 import { refuse } from './refusals.ts';
@@ -64,7 +65,7 @@ function search({ q }: SearchQuery): Place[] {
 }
 
 function leg({ from, to, via = [] }: { from: Point; to: Point; via?: Point[] }): LegAnswer {
-  const countries = [...new Set([from, to].map(end => reverse(end).countryCode))];
+  const countries = uniq([from, to].map(end => reverse(end).countryCode));
   if (!countries.every(country => country !== null)) {
     return { state: 'noRoad', build: BUILD };
   }

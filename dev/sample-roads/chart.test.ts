@@ -3,7 +3,7 @@ import { parseChart, readChart } from './chart.ts';
 
 describe('parseChart', () => {
   it('joins corridors where their coordinates are the same', () => {
-    const { places, stretches } = parseChart(`
+    const { places, links } = parseChart(`
       # Up the valley
       -32.891 | -68.827 | Mendoza   | city 880000, fuel
       -32.593 | -69.346 | Uspallata | town | 120.5 | 95 | AR | trunk, RN 7, toll | fuel at 20, 66
@@ -16,12 +16,12 @@ describe('parseChart', () => {
       { town: '', fuel: '' },
       {},
     ]);
-    expect(stretches).toMatchObject([
+    expect(links).toMatchObject([
       { km: 120.5, minutes: 95, roadClass: 'trunk', ref: 'RN 7', toll: true, gravel: false },
       { km: 110, country: 'AR', roadClass: 'secondary', ref: undefined, gravel: true },
     ]);
-    expect(stretches.map(stretch => stretch.fuelAtKm)).toEqual([[20, 66], []]);
-    expect(stretches[1].from).toBe(stretches[0].to);
+    expect(links.map(link => link.fuelAtKm)).toEqual([[20, 66], []]);
+    expect(links[1].from).toBe(links[0].to);
   });
 
   it.each([
@@ -37,10 +37,10 @@ describe('parseChart', () => {
 });
 
 describe('the chart', () => {
-  const { places, stretches } = readChart();
+  const { places, links } = readChart();
   const named = name => places.find(place => place.name === name);
 
-  /** The stretch in pieces, with a place of its own at each fuel mark. */
+  /** The link in pieces, with a place of its own at each fuel mark. */
   function cutAtFuel({ from, to, km, toll, fuelAtKm }) {
     const station = () => ({ name: `fuel before ${to.name}`, notes: new Map([['fuel', '']]) });
     const ends = [from, ...fuelAtKm.map(station), to];
@@ -49,7 +49,7 @@ describe('the chart', () => {
       .slice(1)
       .map((end, at) => ({ from: ends[at], to: end, km: marks[at + 1] - marks[at], toll }));
   }
-  const pieces = stretches.flatMap(cutAtFuel);
+  const pieces = links.flatMap(cutAtFuel);
 
   /** The road km from the nearest of `sources` to each place that they lead to. */
   function kmFrom(sources) {
@@ -68,14 +68,12 @@ describe('the chart', () => {
 
   it('is one network', () => {
     const kmTo = kmFrom([named('São Paulo')]);
-    expect(stretches.filter(({ to }) => kmTo(to) === Infinity).map(({ to }) => to.name)).toEqual(
-      [],
-    );
+    expect(links.filter(({ to }) => kmTo(to) === Infinity).map(({ to }) => to.name)).toEqual([]);
   });
 
   it('changes country at its border posts and nowhere else', () => {
     const countriesAt = new Map(places.map(place => [place, new Set()]));
-    for (const { from, to, country } of stretches) {
+    for (const { from, to, country } of links) {
       countriesAt.get(from).add(country);
       countriesAt.get(to).add(country);
     }

@@ -27,7 +27,7 @@ export interface ChartPlace {
 }
 
 /** The road between two neighbouring places. */
-export interface Stretch {
+export interface Link {
   from: ChartPlace;
   to: ChartPlace;
   km: number;
@@ -45,7 +45,7 @@ export interface Stretch {
 
 export interface Chart {
   places: ChartPlace[];
-  stretches: Stretch[];
+  links: Link[];
 }
 
 function oneOf<Word extends string>(words: readonly Word[], text = ''): Word {
@@ -83,12 +83,12 @@ function addPlace(places: Map<string, ChartPlace>, cells: string[]): ChartPlace 
 function fuelMarksOf(cell = '', km: number): number[] {
   const marks = listOf(cell.replace(/^fuel at /, '')).map(numberOf);
   if (marks.some(mark => mark <= 0 || mark >= km)) {
-    throw new Error(`"${cell}" is not within the stretch's ${km} km`);
+    throw new Error(`"${cell}" is not within the link's ${km} km`);
   }
   return marks;
 }
 
-function stretchOf(from: ChartPlace, to: ChartPlace, cells: string[]): Stretch {
+function linkOf(from: ChartPlace, to: ChartPlace, cells: string[]): Link {
   const [km, minutes, country = '', road, fuel] = cells;
   const [roadClass, ...details] = listOf(road);
   const top = details.find(detail => detail.startsWith('top '))?.split(' ');
@@ -113,21 +113,21 @@ function stretchOf(from: ChartPlace, to: ChartPlace, cells: string[]): Stretch {
  */
 export function parseChart(text: string): Chart {
   const places = new Map<string, ChartPlace>();
-  const stretches: Stretch[] = [];
+  const links: Link[] = [];
   let previous: ChartPlace | undefined;
   for (const row of text.split('\n').filter(line => /^\s*[^#\s]/.test(line))) {
     const cells = row.split('|').map(cell => cell.trim());
     try {
       const place = addPlace(places, cells);
       if (previous && cells.length > 4) {
-        stretches.push(stretchOf(previous, place, cells.slice(4)));
+        links.push(linkOf(previous, place, cells.slice(4)));
       }
       previous = place;
     } catch (cause) {
       throw new Error(`${(cause as Error).message} in the chart's row: ${row}`, { cause });
     }
   }
-  return { places: [...places.values()], stretches };
+  return { places: [...places.values()], links };
 }
 
 export function readChart(): Chart {

@@ -12,7 +12,7 @@ const WRITING_TIMEOUT = 180_000;
 
 const dir = tempDir('sample-roads');
 const roads = readChart()
-  .stretches.map(drawRoad)
+  .links.map(drawRoad)
   .map(road => ({ ...road, ...measureLine(road.line) }));
 const namesOf = list => list.map(({ from, to }) => `${from.name} to ${to.name}`);
 let files;

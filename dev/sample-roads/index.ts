@@ -34,8 +34,8 @@ function isCurrent(dir: string, stamp: string): boolean {
 }
 
 async function generate(dir: string, stamp: string): Promise<void> {
-  const { places, stretches } = readChart();
-  const roads = stretches.map(drawRoad);
+  const { places, links } = readChart();
+  const roads = links.map(drawRoad);
   await mkdir(dir, { recursive: true });
   const draft = await mkdtemp(join(dir, 'draft-'));
   try {

@@ -6,6 +6,7 @@ import {
   type Line,
   type LonLat,
 } from '@sulear/core/geo';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 /** The usual straight between two bends on a plain. It shrinks as the road winds more. */
 const PLAIN_STRAIGHT_KM = 3;
@@ -30,7 +31,7 @@ interface Straight {
   swing: number;
 }
 
-/** Park and Miller's generator, so that a stretch is drawn the same every time. */
+/** Park and Miller's generator, so that a link is drawn the same every time. */
 function seededRandom(seed: string): () => number {
   const modulus = 2 ** 31 - 1;
   let state = (crc32(seed) % (modulus - 1)) + 1;
@@ -52,8 +53,8 @@ function randomStraights(count: number, random: () => number): Straight[] {
   }));
   // Swings that all lean one way would turn the road without making it any longer.
   const lean =
-    straights.reduce((sum, { length, swing }) => sum + length * swing, 0) /
-    straights.reduce((sum, { length }) => sum + length, 0);
+    sumBy(straights, ({ length, swing }) => length * swing) /
+    sumBy(straights, ({ length }) => length);
   return straights.map(({ length, swing }) => ({ length, swing: swing - lean }));
 }
 

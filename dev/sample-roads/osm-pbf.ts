@@ -1,5 +1,6 @@
 import { deflateSync } from 'node:zlib';
 import type { LonLat } from '@sulear/core/geo';
+import { chunk } from 'es-toolkit/array/chunk';
 import { PbfWriter } from 'pbf';
 
 // Field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
@@ -79,11 +80,11 @@ function* dataBlocks<Element>(
   elements: Element[],
   encodeGroup: (elements: Element[], indexTags: IndexTags) => Uint8Array,
 ): Generator<Buffer> {
-  for (let start = 0; start < elements.length; start += ELEMENTS_PER_BLOCK) {
+  for (const block of chunk(elements, ELEMENTS_PER_BLOCK)) {
     const strings = new Map([['', 0]]);
     const indexOf = (text: string): number =>
       strings.get(text) ?? strings.set(text, strings.size).size - 1;
-    const group = encodeGroup(elements.slice(start, start + ELEMENTS_PER_BLOCK), tags =>
+    const group = encodeGroup(block, tags =>
       Object.entries(tags).flatMap(([key, value]) =>
         value ? [[indexOf(key), indexOf(value)]] : [],
       ),

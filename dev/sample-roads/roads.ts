@@ -1,11 +1,11 @@
 import type { Line } from '@sulear/core/geo';
-import type { Stretch } from './chart.ts';
+import type { Link } from './chart.ts';
 import { meander } from './meander.ts';
 
-export interface Road extends Stretch {
+export interface Road extends Link {
   line: Line;
 }
 
-export function drawRoad(stretch: Stretch): Road {
-  return { ...stretch, line: meander(stretch.from.position, stretch.to.position, stretch.km) };
+export function drawRoad(link: Link): Road {
+  return { ...link, line: meander(link.from.position, link.to.position, link.km) };
 }

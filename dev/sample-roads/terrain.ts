@@ -8,7 +8,7 @@ import {
   tileRange,
   type Bbox,
 } from '@sulear/core/geo';
-import { sumBy } from '@sulear/core/itinerary';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ChartPlace } from './chart.ts';
 import type { Road } from './roads.ts';
 

@@ -20,7 +20,7 @@ const NAMES = {
 export const hasGeo = Object.values(GEO).every(file => existsSync(file));
 
 /** With no extract, the roads are the sample's. */
-export interface MapFiles {
+interface MapFiles {
   extract?: string;
   tiles?: string;
   terrain?: string;

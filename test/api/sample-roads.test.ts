@@ -2,10 +2,11 @@ import { toPoint } from '@sulear/core/geo';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { readChart } from '../../dev/sample-roads/chart.ts';
 import { startApi } from '../support/api.ts';
+import { errorOf } from '../support/legs.ts';
 import { routePublishedLegs } from '../support/published-legs.ts';
 import { hasShared } from '../support/shared.ts';
 
-const { places, stretches } = readChart();
+const { places, links } = readChart();
 let api;
 let traveller;
 
@@ -25,7 +26,6 @@ async function legBetween(from, to, avoid = []) {
 }
 
 const pin = name => toPoint(places.find(place => place.name === name).position);
-const errorOf = (value, truth) => Math.abs(value / truth - 1);
 const quantile = (values, share) =>
   values.toSorted((a, b) => a - b)[Math.floor(values.length * share)];
 
@@ -48,12 +48,12 @@ describe('legs on the sample roads', () => {
   });
 
   it.each([
-    ['motorways', stretch => stretch.roadClass === 'motorway'],
-    ['gravel', stretch => stretch.gravel],
-    ['slow mountain roads', stretch => stretch.country === 'PE' && stretch.minutes > stretch.km],
+    ['motorways', link => link.roadClass === 'motorway'],
+    ['gravel', link => link.gravel],
+    ['slow mountain roads', link => link.country === 'PE' && link.minutes > link.km],
   ])("takes the chart's time on %s", async (_, isOfKind) => {
     const errors = [];
-    for (const { from, to, minutes } of stretches
+    for (const { from, to, minutes } of links
       .filter(one => one.km > 30 && isOfKind(one))
       .slice(0, 20)) {
       const leg = await legBetween(toPoint(from.position), toPoint(to.position));
@@ -63,7 +63,7 @@ describe('legs on the sample roads', () => {
   });
 
   it('finds fuel at the km that the chart marks', async () => {
-    const { from, to, fuelAtKm } = stretches.find(one => one.fuelAtKm.length > 1);
+    const { from, to, fuelAtKm } = links.find(one => one.fuelAtKm.length > 1);
     const leg = await legBetween(toPoint(from.position), toPoint(to.position));
     expect(leg.fuelAtKm.map(Math.round)).toEqual(expect.arrayContaining(fuelAtKm));
   });

@@ -9,7 +9,7 @@ import type { Settings } from '../settings/settings.ts';
 import { BuiltinPlanner } from './builtin/builtin-planner.ts';
 import { ChatClient } from './model/chat-client.ts';
 import { ModelPlanner } from './model/model-planner.ts';
-import type { Plan, Planner, Task } from './planner.ts';
+import type { Planner, Task, Tour } from './planner.ts';
 import { readWish } from './prompt/wish.ts';
 import { RoadChart } from './tour/road-chart.ts';
 import { Roads } from './tour/roads.ts';
@@ -17,7 +17,7 @@ import { daysOf } from './tour/schedule.ts';
 import { nameOf } from './tour/spot.ts';
 
 /** Where the draft departs from the form's start country and days. */
-function departures({ visits }: Plan, task: Task): DraftNote[] {
+function departures({ visits }: Tour, task: Task): DraftNote[] {
   const { request, wish } = task;
   const first = visits[0]!.spot;
   const spareDays = request.days - daysOf(visits, task);
@@ -68,21 +68,21 @@ export class Drafter {
       this.legs.legs({ vehicle: request.vehicle, avoid, pairs }, caller),
     );
     const task = { request, wish, roads, dailyHours, days: request.days, hangUp: caller.hangUp };
-    const plan = await this.planner.plan(task);
-    if (!plan) {
+    const tour = await this.planner.plan(task);
+    if (!tour) {
       throw new Refusal('ai_failed', "Couldn't build a suggestion");
     }
     return {
-      name: asTripName(plan.name),
+      name: asTripName(tour.name),
       planner: this.planner.kind,
-      stops: plan.visits.map(({ spot, nights }) => {
+      stops: tour.visits.map(({ spot, nights }) => {
         const { lat, lon, countryCode } = spot;
         return { name: nameOf(spot, language), lat, lon, countryCode, nights };
       }),
-      days: daysOf(plan.visits, task),
+      days: daysOf(tour.visits, task),
       dailyDrivingHours: dailyHours,
       avoid,
-      notes: [...plan.notes, ...departures(plan, task)],
+      notes: [...tour.notes, ...departures(tour, task)],
     };
   }
 }

@@ -1,4 +1,5 @@
 import type { DraftNote, DraftRequest } from '@sulear/core/contract';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { Wish } from './prompt/wish.ts';
 import type { Allowance, Visit } from './tour/schedule.ts';
 
@@ -10,7 +11,7 @@ export interface Task extends Allowance {
 }
 
 /** At least two stops, joined by routed roads, that fit the days. */
-export interface Plan {
+export interface Tour {
   name: string;
   visits: Visit[];
   notes: DraftNote[];
@@ -19,12 +20,12 @@ export interface Plan {
 export abstract class Planner {
   abstract readonly kind: 'model' | 'builtin';
   /** Null when it can make nothing of the task. */
-  abstract plan(task: Task): Promise<Plan | null>;
+  abstract plan(task: Task): Promise<Tour | null>;
 }
 
 type LeftOut = Extract<DraftNote, { names: string[] }>;
 
 /** The note that names what was left out for one reason, if anything was. */
 export function leftOut(code: LeftOut['code'], names: string[]): LeftOut[] {
-  return names.length ? [{ code, names: [...new Set(names)] }] : [];
+  return names.length ? [{ code, names: uniq(names) }] : [];
 }

@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array/chunk';
 import { AccountService } from '../account/account.service.ts';
 import { EntitlementsRepository } from '../account/entitlements.repository.ts';
 import { EntitlementsService } from '../account/entitlements.service.ts';
@@ -33,8 +34,8 @@ export async function finishRestore(
   const accounts = new AccountService(new UsersRepository(database), entitlements, trips);
 
   const undone: Deletion[] = [];
-  for (let from = 0; from < known.length; from += DELETIONS_PER_QUERY) {
-    undone.push(...(await deletions.undone(known.slice(from, from + DELETIONS_PER_QUERY))));
+  for (const batch of chunk(known, DELETIONS_PER_QUERY)) {
+    undone.push(...(await deletions.undone(batch)));
   }
   for (const deletion of undone.sort((a, b) => Date.parse(a.at) - Date.parse(b.at))) {
     if ('tripId' in deletion) {

@@ -1,4 +1,5 @@
-import { leastBy } from '@sulear/core/itinerary';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
 import { Refusal } from '../http/refusal.ts';
 import type { Caller } from './caller.ts';
 
@@ -78,9 +79,10 @@ export class Turns {
     const { atOnce, atOnceEach, assuredEach } = this.limits;
     while (this.waiting > 0) {
       const most = this.running < atOnce ? atOnceEach : assuredEach;
-      const next = leastBy(this.queues.values(), ({ running, waiters }) =>
-        waiters.length > 0 && running < most ? running : Infinity,
+      const mayStart = [...this.queues.values()].filter(
+        ({ running, waiters }) => waiters.length > 0 && running < most,
       );
+      const next = minBy(mayStart, ({ running }) => running);
       if (!next) {
         return;
       }
@@ -98,7 +100,7 @@ export class Turns {
       const message = 'This account has too many requests open. Try again when some are answered.';
       this.drop(joined, joined.waiters.at(-1)!, new Refusal('rate_limited', message, RETRY));
     } else if (this.waiting > this.limits.waiting) {
-      const longest = leastBy([joined, ...this.queues.values()], ({ waiters }) => -waiters.length)!;
+      const longest = maxBy([joined, ...this.queues.values()], ({ waiters }) => waiters.length);
       const message = 'The server has too much to do. Try again shortly.';
       this.drop(longest, longest.waiters.at(-1)!, new Refusal('rate_limited', message, RETRY));
     }

@@ -1,7 +1,12 @@
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { publishManifest, readManifest, type Manifest, type Roads } from '../map-data/manifest.ts';
+import {
+  publishManifest,
+  readManifest,
+  type Manifest,
+  type RoadSource,
+} from '../map-data/manifest.ts';
 import { cellsPart } from './cells/index.ts';
 import { downloadExtract } from './download-extract.ts';
 import { checkExtract, hashExtract } from './extract-file.ts';
@@ -18,7 +23,7 @@ export interface BuildOptions {
   /** An `.osm.pbf`: a file, or an http(s) URL. */
   extract: string;
   dataDir: string;
-  roads: Roads;
+  roads: RoadSource;
   /** Make the extract's map tiles too. Without it, tiles made earlier stay in use. */
   tiles?: boolean;
   /** An `.mbtiles` of Terrarium tiles, for the heights of the roads that phones save. */
@@ -32,7 +37,7 @@ interface Build {
   extract: string;
   hash: string;
   dataDir: string;
-  roads: Roads;
+  roads: RoadSource;
   say: (line: string) => void;
 }
 

@@ -3,11 +3,11 @@ import { rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Health } from '@sulear/core/contract';
 
-export type Roads = Health['roads'];
+export type RoadSource = Health['roads'];
 
 /** Names the parts of a data folder that belong together. Replacing it publishes a build. */
 export interface Manifest {
-  roads: Roads;
+  roads: RoadSource;
   parts: { graph: string; places: string; facts?: string; cells?: string; tiles?: string };
   /** The last replaced part of each kind, which a running API reads until it restarts. */
   retired: string[];

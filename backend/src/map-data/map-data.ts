@@ -4,11 +4,11 @@ import path from 'node:path';
 import { SAMPLE_BUILD_PREFIX } from '@sulear/core/contract';
 import { LEG_RULES_VERSION } from '@sulear/core/routing';
 import { SettingsError, type Settings } from '../settings/settings.ts';
-import { readManifest, type Roads } from './manifest.ts';
+import { readManifest, type RoadSource } from './manifest.ts';
 
 /** Where the published map data lies. Read once, so a new build takes effect at the next start. */
 export class MapData {
-  readonly roads: Roads;
+  readonly roads: RoadSource;
   readonly graphDir: string;
   readonly placesFile: string;
   readonly factsFile: string;

@@ -14,7 +14,8 @@ import {
   type TileBox,
   type TileRange,
 } from '@sulear/core/geo';
-import { sumBy } from '@sulear/core/itinerary';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { inSlices } from '../fair/caller.ts';
 import type { DownloadSize } from '../fair/jobs.ts';
 import { Refusal } from '../http/refusal.ts';
@@ -58,7 +59,7 @@ export class MapSizeService {
       });
     }
     const { maxZoom } = this.tiles.tileset;
-    const cellBytes = sumBy([...new Set(request.cells)], cell => this.cells.sizeOf(cell));
+    const cellBytes = sumBy(uniq(request.cells ?? []), cell => this.cells.sizeOf(cell));
     const placeBytes = places * BYTES_PER_PLACE;
     return { tiles, bytes, placeBytes, cellBytes, cellBuild: this.cells.build, maxZoom };
   }

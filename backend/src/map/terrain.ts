@@ -1,6 +1,7 @@
 import type { Height } from '@sulear/core/contract';
 import { mercatorOf, positionAt, type LonLat, type MeasuredLine } from '@sulear/core/geo';
 import type { KmRange } from '@sulear/core/routing';
+import { clamp } from 'es-toolkit/math/clamp';
 import { LRUCache } from 'lru-cache';
 import { decodeTerrarium, encodeTerrarium, isWholePng, TILE_PIXELS } from './terrarium.ts';
 import { TileRepository, type TileKind, type Tileset } from './tile.repository.ts';
@@ -30,7 +31,7 @@ export class Terrain extends TileRepository {
   constructor(file: string | null) {
     super(file, TERRARIUM);
     const { minZoom, maxZoom } = this.tileset;
-    const shadedZoom = Math.max(minZoom, Math.min(maxZoom, DEEPEST_SHADED_ZOOM));
+    const shadedZoom = clamp(DEEPEST_SHADED_ZOOM, minZoom, maxZoom);
     this.relief = this.isBlank
       ? null
       : { ...this.tileset, maxZoom: shadedZoom, tileSize: TILE_PIXELS };
@@ -53,7 +54,7 @@ export class Terrain extends TileRepository {
       }
       return this;
     } catch (error) {
-      throw this.refusal(error);
+      throw this.unusableFile(error);
     }
   }
 
@@ -61,8 +62,8 @@ export class Terrain extends TileRepository {
   heightAt(position: LonLat): number {
     const pixels = this.tilesPerSide * TILE_PIXELS;
     const [east, south] = mercatorOf(position);
-    const x = Math.max(0, Math.min(pixels - 2, east * pixels - 0.5));
-    const y = Math.max(0, Math.min(pixels - 2, south * pixels - 0.5));
+    const x = clamp(east * pixels - 0.5, 0, pixels - 2);
+    const y = clamp(south * pixels - 0.5, 0, pixels - 2);
     const left = Math.floor(x);
     const top = Math.floor(y);
     const above = mix(this.pixel(left, top), this.pixel(left + 1, top), x - left);

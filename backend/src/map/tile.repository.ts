@@ -49,7 +49,7 @@ export class TileRepository implements OnApplicationShutdown {
       );
       this.tileset = this.readTileset();
     } catch (error) {
-      throw this.refusal(error);
+      throw this.unusableFile(error);
     }
   }
 
@@ -77,7 +77,7 @@ export class TileRepository implements OnApplicationShutdown {
     }
   }
 
-  protected refusal(cause: unknown): SettingsError {
+  protected unusableFile(cause: unknown): SettingsError {
     const { setting, name } = this.kind;
     return new SettingsError(
       `${setting}: ${this.file} is not an .mbtiles of ${name} (${(cause as Error).message})`,

@@ -3,6 +3,7 @@ import { deserialize, serialize } from 'node:v8';
 import { PLACE_KINDS } from '@sulear/core/contract';
 import { indexNames, type KnownPlace, type NameIndex } from '@sulear/core/places';
 import { atOnce } from '@sulear/core/steps';
+import { uniq } from 'es-toolkit/array/uniq';
 
 /** Raise it whenever the same extract would give another file, so that built ones are replaced. */
 export const PLACE_INDEX_VERSION = 5;
@@ -31,7 +32,7 @@ export interface PlaceFile {
 export function toPlaceFile(unsorted: readonly KnownPlace[]): PlaceFile {
   const places = PLACE_KINDS.flatMap(kind => unsorted.filter(place => place.kind === kind));
   const keys = places.map(place => JSON.stringify([place.countryCode, place.region]));
-  const territoryIds = new Map([...new Set(keys)].map((key, id) => [key, id]));
+  const territoryIds = new Map(uniq(keys).map((key, id) => [key, id]));
   return {
     version: PLACE_INDEX_VERSION,
     names: places.map(place => place.name),

@@ -2,6 +2,7 @@ import { PLACE_KINDS, type PlaceKind } from '@sulear/core/contract';
 import { toLonLat, type Bbox, type LonLat } from '@sulear/core/geo';
 import { areTwins, SETTLEMENT_KINDS, type Gazetteer, type KnownPlace } from '@sulear/core/places';
 import { PlaceFinder } from '@sulear/core/routing';
+import { once } from 'es-toolkit/function/once';
 import Flatbush from 'flatbush';
 import { readPlaceFile, UNITS_PER_DEGREE, type PlaceFile } from './place-file.ts';
 
@@ -15,7 +16,8 @@ const TWIN_REACH_KM = 10;
 /** Every place of the map data, in memory. */
 export class PlaceIndex extends PlaceFinder<number> {
   readonly gazetteer: Gazetteer<IndexedPlace>;
-  private readonly trees = new Map<PlaceKind, { tree: Flatbush; firstId: number }>();
+  /** Each is built on first use. */
+  private readonly trees = new Map<PlaceKind, { tree: () => Flatbush; firstId: number }>();
 
   static async load(file: string): Promise<PlaceIndex> {
     return new PlaceIndex(await readPlaceFile(file));
@@ -33,12 +35,7 @@ export class PlaceIndex extends PlaceFinder<number> {
       const firstId = file.kinds.indexOf(code);
       const lastId = file.kinds.lastIndexOf(code);
       if (firstId >= 0) {
-        const tree = new Flatbush(lastId - firstId + 1);
-        for (let id = firstId; id <= lastId; id++) {
-          tree.add(...this.positionOf(id));
-        }
-        tree.finish();
-        this.trees.set(kind, { tree, firstId });
+        this.trees.set(kind, { tree: once(() => this.treeOf(firstId, lastId)), firstId });
       }
     });
   }
@@ -59,12 +56,24 @@ export class PlaceIndex extends PlaceFinder<number> {
   protected visitBox(box: Bbox, kinds: readonly PlaceKind[], visit: (id: number) => void): void {
     for (const kind of kinds) {
       const run = this.trees.get(kind);
-      run?.tree.search(...box).forEach(item => visit(run.firstId + item));
+      run
+        ?.tree()
+        .search(...box)
+        .forEach(item => visit(run.firstId + item));
     }
   }
 
   protected positionOf(id: number): LonLat {
     return [this.file.lons[id]! / UNITS_PER_DEGREE, this.file.lats[id]! / UNITS_PER_DEGREE];
+  }
+
+  private treeOf(firstId: number, lastId: number): Flatbush {
+    const tree = new Flatbush(lastId - firstId + 1);
+    for (let id = firstId; id <= lastId; id++) {
+      tree.add(...this.positionOf(id));
+    }
+    tree.finish();
+    return tree;
   }
 
   private kindAt(id: number): PlaceKind {

@@ -2,12 +2,15 @@ import { Body, Controller, Get, Header, HttpCode, Post, Query } from '@nestjs/co
 import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
 import {
   alongRequestSchema,
+  matchesSchema,
+  matchRequestSchema,
   placesOnLineSchema,
   placesSchema,
   searchQuerySchema,
   searchRequestSchema,
   type AlongRequest,
   type FoundPlace,
+  type MatchRequest,
   type SearchQuery,
 } from '@sulear/core/contract';
 import { Calling, Heavy } from '../fair/admission.ts';
@@ -50,5 +53,20 @@ export class PlacesController {
     @Calling() caller: Caller,
   ): Promise<Buffer> {
     return this.worker.run('placesAlong', request, caller);
+  }
+
+  @Post('match')
+  @Heavy()
+  @HttpCode(200)
+  @Header('content-type', 'application/json; charset=utf-8')
+  @ApiOperation({
+    summary: 'A place for each name of a journey, with namesakes settled by their neighbours',
+  })
+  @ApiOkResponse({ standardSchema: matchesSchema })
+  match(
+    @Body({ schema: matchRequestSchema }) request: MatchRequest,
+    @Calling() caller: Caller,
+  ): Promise<Buffer> {
+    return this.worker.run('matchPlaces', request, caller);
   }
 }

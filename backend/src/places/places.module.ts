@@ -1,13 +1,12 @@
 import { Module } from '@nestjs/common';
 import { MapData } from '../map-data/map-data.ts';
 import { GeocodeController } from './geocode.controller.ts';
-import { MatchController } from './match.controller.ts';
 import { PlaceIndex } from './place-index.ts';
 import { PlacesController } from './places.controller.ts';
 import { PlacesService } from './places.service.ts';
 
 @Module({
-  controllers: [PlacesController, MatchController, GeocodeController],
+  controllers: [PlacesController, GeocodeController],
   providers: [
     {
       provide: PlacesService,

@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import type { Rejection, StoredRecord, SyncResult } from '@sulear/core/contract';
 import { mergePush, rejected, type Push } from '@sulear/core/sync';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { Sql } from '../database/database.ts';
 import { SETTINGS, type Settings } from '../settings/settings.ts';
 import { turnAway } from '../trips/access.ts';
@@ -21,7 +22,7 @@ export function isRecord(sent: StoredRecord | SyncResult): sent is StoredRecord 
 }
 
 export function tripIdsOf(records: readonly StoredRecord[]): string[] {
-  return [...new Set(records.map(record => record.tripId))];
+  return uniq(records.map(record => record.tripId));
 }
 
 @Injectable()

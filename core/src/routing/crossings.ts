@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import type { MarkOf } from '../contract/index.ts';
 import { positionAt, projectOnLine, toLonLat, type LonLat } from '../geo/index.ts';
 import { foldName, foldWords, nearestTown } from '../places/index.ts';
@@ -86,7 +87,7 @@ function placesAtEnds(path: Path, near: PlacesNear, { fromKm, toKm }: KmRange): 
     placeIn(leaving, positionAt(path, fromKm), near),
     placeIn(countryAtKm(path, toKm), positionAt(path, toKm), near),
   ];
-  return [...new Set(names)].filter(Boolean).join(' – ') || null;
+  return uniq(names).filter(Boolean).join(' – ') || null;
 }
 
 /** The nearest town, or in the wilds the nearest thing with a name. */

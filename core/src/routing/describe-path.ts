@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { RoadLeg } from '../contract/index.ts';
 import { encodePolyline, type Line } from '../geo/index.ts';
-import { sumBy, visitedCountries } from '../itinerary/index.ts';
+import { visitedCountries } from '../itinerary/index.ts';
 import type { VehicleType } from '../records/index.ts';
 import { crossingMarks } from './crossings.ts';
 import { byKm, roundKm, type Path, type PlacesNear } from './path.ts';

@@ -1,5 +1,6 @@
+import { sum } from 'es-toolkit/math/sum';
 import { positionAt, toLonLat, type LonLat } from '../geo/index.ts';
-import type { FoundRoad, LegQuestion, RoadSearch } from './road.ts';
+import { allowingGravel, type FoundRoad, type LegQuestion, type RoadSearch } from './road.ts';
 
 const ENDS = ['from', 'to'] as const;
 type End = (typeof ENDS)[number];
@@ -28,9 +29,7 @@ export async function findRoad<Road extends FoundRoad>(
   for (const end of ENDS) {
     found = await keepToOwnCountry(search, found, end);
   }
-  const gapsKm = Object.values(found.road.offRoadKm)
-    .filter(km => km > ON_ROAD_KM)
-    .reduce((sum, km) => sum + km, 0);
+  const gapsKm = sum(Object.values(found.road.offRoadKm).filter(km => km > ON_ROAD_KM));
   return gapsKm > found.road.lengthKm ? null : found.road;
 }
 
@@ -41,8 +40,8 @@ async function ask<Road extends FoundRoad>(
   const road = await search.find(question);
   if (!road) {
     // The other things to avoid are only weighed, but unpaved roads are forbidden.
-    const avoid = question.avoid.filter(thing => thing !== 'unpaved');
-    return avoid.length < question.avoid.length ? ask(search, { ...question, avoid }) : null;
+    const withGravel = allowingGravel(question);
+    return withGravel && ask(search, withGravel);
   }
   const atSea = ENDS.find(end => !question[end].onLand && endsAtSea(road, end));
   if (atSea) {
@@ -82,8 +81,8 @@ async function keepToOwnCountry<Road extends FoundRoad>(
 }
 
 /** A pin on a ferry's line asks for that ferry. Any other cannot be reached from its deck. */
-function endsAtSea({ sections, offRoadKm }: FoundRoad, end: End): boolean {
-  return offRoadKm[end] > ON_ROAD_KM && sections.at(end === 'from' ? 0 : -1)?.ferry === true;
+function endsAtSea({ maneuvers, offRoadKm }: FoundRoad, end: End): boolean {
+  return offRoadKm[end] > ON_ROAD_KM && maneuvers.at(end === 'from' ? 0 : -1)?.ferry === true;
 }
 
 /** A border is weighed only at its post, and there is none on the water. */
@@ -93,7 +92,7 @@ async function sailsAbroad<Road extends FoundRoad>(
 ): Promise<boolean> {
   const countryAtKm = (km: number): Promise<string | null> =>
     search.countryAt(positionAt(road, km));
-  for (const { ferry, fromKm, toKm } of road.sections) {
+  for (const { ferry, fromKm, toKm } of road.maneuvers) {
     if (ferry && (await countryAtKm(fromKm)) !== (await countryAtKm(toKm))) {
       return true;
     }

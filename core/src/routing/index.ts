@@ -2,10 +2,10 @@ export { describePath, LEG_RULES_VERSION } from './describe-path.ts';
 export { windingFactor } from './driving-time.ts';
 export { labelWays } from './label-ways.ts';
 export { byKm, roundKm } from './path.ts';
-export type { Booth, CountryRun, Edge, KmRange, Path, PlacesNear } from './path.ts';
+export type { Booth, CountryRun, Edge, KmRange, Path } from './path.ts';
 export { readStoredLeg, writeStoredLeg } from './stored-leg.ts';
 export type { CellStore } from './cells/cell-cache.ts';
-export { ACCESS, reversedAccess } from './cells/contents.ts';
+export { ACCESS, ANY_ONWARD, reversedAccess } from './cells/contents.ts';
 export type { CellCountries, CellEdge, Junction, RoadKind, SavedPlace } from './cells/contents.ts';
 export {
   cellAt,
@@ -25,7 +25,15 @@ export { findRoad } from './find-road.ts';
 export { findOpenRoad } from './open-road.ts';
 export { PlaceFinder } from './place-finder.ts';
 export { fromEndToEnd, thinReadings } from './profile.ts';
-export { asCourse, staysPut, turningPoints, VIA_REACH_KM, WIDE_SEARCH_KM } from './road.ts';
+export {
+  asCourse,
+  offRoadKmOf,
+  standingStill,
+  staysPut,
+  turningPoints,
+  VIA_REACH_KM,
+  WIDE_SEARCH_KM,
+} from './road.ts';
 export type { FoundRoad, LegQuestion, Pin, RoadSearch } from './road.ts';
 export { SavedRoads, type SavedAnswer, type SavedQuestion } from './router/saved-roads.ts';
 export { Weights } from './router/weights.ts';

@@ -1,6 +1,8 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { RoadLeg } from '../contract/index.ts';
 import { decodePolyline, measureLine, positionAt, roundedPoint } from '../geo/index.ts';
-import { groupBy, leastBy, sumBy } from '../itinerary/index.ts';
+import { groupBy } from '../itinerary/index.ts';
 import { MAX_PLACE_NAME, type WayLabel } from '../records/index.ts';
 
 /** A road names a way only if this much more of the way is on it than of any other. */
@@ -50,10 +52,13 @@ export function labelWays<Leg extends RoadLeg>(ways: Leg[]): (Leg & { label: Way
     const isOwn = ({ name }: Feature): boolean => others.every(other => !other.has(name));
     const isNotOnAll = ({ name }: Feature): boolean => others.some(other => !other.has(name));
     const leads = (each: Feature): boolean => each.weight - mostElsewhere(each) > leastKm;
-    const best = (kind: Feature['kind'], tells: (feature: Feature) => boolean): Feature | null =>
-      leastBy(
+    const best = (
+      kind: Feature['kind'],
+      tells: (feature: Feature) => boolean,
+    ): Feature | undefined =>
+      maxBy(
         features[index]!.filter(each => each.kind === kind && !taken.has(each.name) && tells(each)),
-        each => -each.weight,
+        each => each.weight,
       );
     const feature =
       best('ferry', leads) ??

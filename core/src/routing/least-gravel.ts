@@ -1,6 +1,6 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { LegAnswer } from '../contract/index.ts';
-import { sumBy } from '../itinerary/index.ts';
-import type { LegQuestion } from './road.ts';
+import { allowingGravel, type LegQuestion } from './road.ts';
 
 /** No more than the track to a stop, which is not worth a second search. */
 const LITTLE_GRAVEL_KM = 2;
@@ -21,11 +21,11 @@ export async function withLeastGravel<Found>(
   legOf: (found: Found) => LegAnswer | undefined,
 ): Promise<Found> {
   const avoiding = await find(question);
-  const avoid = question.avoid.filter(thing => thing !== 'unpaved');
+  const withGravel = allowingGravel(question);
   const km = gravelKm(legOf(avoiding)) ?? 0;
-  if (avoid.length === question.avoid.length || question.via?.length || km <= LITTLE_GRAVEL_KM) {
+  if (!withGravel || question.via?.length || km <= LITTLE_GRAVEL_KM) {
     return avoiding;
   }
-  const usual = await find({ ...question, avoid });
+  const usual = await find(withGravel);
   return (gravelKm(legOf(usual)) ?? Infinity) < km - LITTLE_GRAVEL_KM ? usual : avoiding;
 }

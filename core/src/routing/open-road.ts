@@ -15,7 +15,7 @@ const SAME_POINT_KM = 0.005;
 /** How far along the road from a closure a leg lets go of its points, in each try. */
 const LET_GO_KM = [0, 50, 200, 800];
 /** The points that are kept may lengthen the way round by no more than this. */
-const MAX_STRETCH = 1.15;
+const MOST_LENGTHENING = 1.15;
 
 /**
  * The road that keeps off the closed spots. One that never came near them is left as it is. The
@@ -70,7 +70,7 @@ export async function findOpenRoad<Road extends FoundRoad>(
     if (free && kept.length > 0 && kept.length < tried && shut.length <= MAX_SHUT_POINTS) {
       tried = kept.length;
       const road = await goRound(await through(kept), kept);
-      const mostKm = Math.max(held.lengthKm, free.lengthKm) * MAX_STRETCH;
+      const mostKm = Math.max(held.lengthKm, free.lengthKm) * MOST_LENGTHENING;
       if (road && road.lengthKm <= mostKm && turningPoints(road, kept).length === 0) {
         return road;
       }

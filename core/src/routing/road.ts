@@ -1,4 +1,6 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import {
+  kmBetween,
   measureLine,
   placesInOrder,
   positionAt,
@@ -37,7 +39,7 @@ export interface LegQuestion {
 
 export interface FoundRoad extends MeasuredLine {
   /** They need cover only its ferries. */
-  sections: (KmRange & { ferry: boolean })[];
+  maneuvers: (KmRange & { ferry: boolean })[];
   offRoadKm: { from: number; to: number };
   /** Where it passes the points that it was held to, if the search knows. */
   viaAtKm?: number[];
@@ -68,6 +70,25 @@ export function staysPut({ from, to, via }: LegQuestion): boolean {
   return straightLineKm(from, to) === 0 && !via?.length;
 }
 
+/** The road of a leg that `staysPut`. */
+export function standingStill(point: Point): Omit<FoundRoad, 'maneuvers'> & { maneuvers: [] } {
+  const line = [toLonLat(point), toLonLat(point)];
+  return { ...measureLine(line), maneuvers: [], offRoadKm: { from: 0, to: 0 } };
+}
+
+export function offRoadKmOf(
+  { line }: MeasuredLine,
+  { from, to }: LegQuestion,
+): FoundRoad['offRoadKm'] {
+  return { from: kmBetween(toLonLat(from), line[0]!), to: kmBetween(toLonLat(to), line.at(-1)!) };
+}
+
+/** The same question with gravel allowed, or null if it already is. */
+export function allowingGravel(question: LegQuestion): LegQuestion | null {
+  const avoid = question.avoid.filter(thing => thing !== 'unpaved');
+  return avoid.length < question.avoid.length ? { ...question, avoid } : null;
+}
+
 export function viaAtKm(road: FoundRoad, via: readonly Point[]): number[] {
   return road.viaAtKm ?? placesInOrder(road, via.map(toLonLat));
 }
@@ -89,9 +110,9 @@ export function asCourse(road: FoundRoad, runs: readonly CountryRun[]): CrossedC
     runs[0]?.countryCode ?? null,
     runs.at(-1)?.countryCode ?? null,
   );
-  const ferries = road.sections.filter(section => section.ferry);
+  const ferries = road.maneuvers.filter(maneuver => maneuver.ferry);
   const ends = [...runs, ...ferries].flatMap(({ fromKm, toKm }) => [fromKm, toKm]);
-  const cuts = [...new Set(ends)].sort((a, b) => a - b);
+  const cuts = uniq(ends).sort((a, b) => a - b);
   return {
     lengthKm: road.lengthKm,
     measured: () => road,

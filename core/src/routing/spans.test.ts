@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { SURFACES } from '../contract/index.ts';
 import { KM_PER_DEGREE, measureLine } from '../geo/index.ts';
-import { sumBy } from '../itinerary/index.ts';
 import { legOf, marksOf, straightPath } from './testing/paths.ts';
 
 const overTheRiver = straightPath(

@@ -2,13 +2,12 @@ import { DatabaseSync } from 'node:sqlite';
 import { gunzipSync } from 'node:zlib';
 import { VectorTile } from '@mapbox/vector-tile';
 import { storedRow } from '@sulear/backend/map/mbtiles.ts';
-import { RADIANS_PER_DEGREE } from '@sulear/core/geo';
+import { mercatorOf } from '@sulear/core/geo';
 import { PbfReader } from 'pbf';
 import { MAX_ZOOM } from '../base-map/tile-pyramid.ts';
 
-function tilePosition([lon, lat], zoom) {
-  const northing = Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)) / Math.PI;
-  return [((lon + 180) / 360) * 2 ** zoom, ((1 - northing) / 2) * 2 ** zoom];
+function tilePosition(position, zoom) {
+  return mercatorOf(position).map(share => share * 2 ** zoom);
 }
 
 function decodeLayer(data, name) {

@@ -1,8 +1,9 @@
 import { straightLineKm, toLonLat } from '@sulear/core/geo';
 import { prominenceOf } from '@sulear/core/places';
+import { uniq } from 'es-toolkit/array/uniq';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import type { PlaceIndex } from '../../places/place-index.ts';
-import { Planner, type Plan, type Task } from '../planner.ts';
+import { Planner, type Tour, type Task } from '../planner.ts';
 import { daysOf, shareNights, type Visit } from '../tour/schedule.ts';
 import { toSpot, type Spot } from '../tour/spot.ts';
 import { Candidates, destinationsOf, isAtHome, isOpenTo } from './candidates.ts';
@@ -42,7 +43,7 @@ async function chooseRoute(task: Task, candidates: Candidates): Promise<Visit[]>
     return chooseStops(task, candidates, { starts: [wish.start] });
   }
   const goals = [...destinationsOf(wish), ...candidates.asked];
-  const gateways = [...new Set([...destinationsOf(wish), ...wish.towns, ...HIGHLIGHTS])]
+  const gateways = uniq([...destinationsOf(wish), ...wish.towns, ...HIGHLIGHTS])
     .filter(spot => isAtHome(task, spot))
     .filter(spot => spot.nights > 0 && spot !== wish.end && isOpenTo(task, spot));
   const fromHome = await chooseStops(task, candidates, { starts: gateways });
@@ -66,7 +67,7 @@ export class BuiltinPlanner extends Planner {
     super();
   }
 
-  async plan(task: Task): Promise<Plan | null> {
+  async plan(task: Task): Promise<Tour | null> {
     const { wish } = task;
     const towns = wish.regions.length
       ? []

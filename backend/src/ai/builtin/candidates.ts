@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import type { Task } from '../planner.ts';
 import type { Wish } from '../prompt/wish.ts';
@@ -48,7 +49,7 @@ export class Candidates {
       .flatMap(({ has }) => HIGHLIGHTS.filter(has));
     const known = new Set([...sights, ...beds, ...task.wish.towns, ...towns]);
     this.open = [...known].filter(spot => isOpenTo(task, spot));
-    this.asked = [...new Set(this.findAsked())];
+    this.asked = uniq(this.findAsked());
   }
 
   worthOf(spot: Spot): number {

@@ -1,4 +1,7 @@
-import { leastBy, sumBy } from '@sulear/core/itinerary';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { giveWay } from '../../fair/caller.ts';
 import type { Task } from '../planner.ts';
 import type { Wish } from '../prompt/wish.ts';
@@ -35,11 +38,7 @@ async function takeNamed(task: Task, route: RouteBuilder, named: readonly Spot[]
   const stops = await takeInTurn(task, route, named);
   return stops.length === named.length
     ? stops
-    : takeInTurn(
-        task,
-        route,
-        named.toSorted((a, b) => remoteness(a) - remoteness(b)),
-      );
+    : takeInTurn(task, route, sortBy(named, [remoteness]));
 }
 
 function seedsOf({ roads, days, wish }: Task, candidates: Candidates): Spot[] {
@@ -56,7 +55,11 @@ function seedsOf({ roads, days, wish }: Task, candidates: Candidates): Spot[] {
 }
 
 /** The beginnings to choose from: the places named, or else each of a few good spots. */
-async function outlinesOf(task: Task, candidates: Candidates, opening: Opening): Promise<Sketch[]> {
+async function beginningsOf(
+  task: Task,
+  candidates: Candidates,
+  opening: Opening,
+): Promise<Sketch[]> {
   const { starts } = opening;
   const { wish, roads } = task;
   const named = wish.places.filter(spot => !roads.unreachable.has(spot));
@@ -65,28 +68,26 @@ async function outlinesOf(task: Task, candidates: Candidates, opening: Opening):
   const oneWay = new RouteBuilder(roads, { ...opening, end });
 
   function routeBy(first: Spot | undefined): RouteBuilder {
-    const base = leastBy(starts, start => (first ? roads.minutes(start, first) : 0)) ?? first;
+    const base = minBy(starts, start => (first ? roads.minutes(start, first) : 0)) ?? first;
     return wish.roundTrip && base ? new RouteBuilder(roads, { starts: [base], end: base }) : oneWay;
   }
 
-  async function outline(spots: Spot[]): Promise<Sketch> {
+  async function sketchOf(spots: Spot[]): Promise<Sketch> {
     const route = routeBy(spots[0]);
     const between = spots.filter(spot => !route.isFixedEnd(spot));
     return new Sketch(task, route, await takeNamed(task, route, between));
   }
 
   const seeds = named.length || end ? [] : seedsOf(task, candidates);
-  const sketches = await Promise.all(seeds.map(seed => outline([seed])));
+  const sketches = await Promise.all(seeds.map(seed => sketchOf([seed])));
   const seeded = sketches.filter(({ spots }, at) => spots.includes(seeds[at]!));
-  return seeded.length && !wish.start ? seeded : [...seeded, await outline(named)];
+  return seeded.length && !wish.start ? seeded : [...seeded, await sketchOf(named)];
 }
 
 /** Turns a round trip about if what was meant for the way back comes first. */
 function inDirection(visits: Visit[], { isHomeward }: Wish): Visit[] {
   const middle = (visits.length - 1) / 2;
-  const lateness = sumBy([...visits.entries()], ([at, { spot }]) =>
-    isHomeward(spot) ? at - middle : 0,
-  );
+  const lateness = sumBy(visits, ({ spot }, at) => (isHomeward(spot) ? at - middle : 0));
   return lateness < 0 && visits[0]!.spot === visits.at(-1)!.spot ? visits.toReversed() : visits;
 }
 
@@ -97,14 +98,13 @@ export async function chooseStops(
 ): Promise<Visit[]> {
   const offers = new Offers(task, candidates);
   const asked = offers.asked();
-  const outlines = await outlinesOf(task, candidates, opening);
-  for (const outline of outlines) {
-    await outline.grow(asked);
+  const beginnings = await beginningsOf(task, candidates, opening);
+  for (const beginning of beginnings) {
+    await beginning.grow(asked);
   }
-  const trips = outlines.filter(({ spots }) => spots.length > 1);
-  const sketch = leastBy(
-    trips.length ? trips : outlines,
-    outline => -outline.worth(spot => candidates.worthOf(spot)),
+  const trips = beginnings.filter(({ spots }) => spots.length > 1);
+  const sketch = maxBy(trips.length ? trips : beginnings, beginning =>
+    beginning.worth(spot => candidates.worthOf(spot)),
   )!;
 
   // What was asked for gets its full stay before its surroundings, and a night more before the way.

@@ -1,5 +1,6 @@
 import type { DraftNote } from '@sulear/core/contract';
 import { MAX_TRIP_NAME } from '@sulear/core/records';
+import { uniq } from 'es-toolkit/array/uniq';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import { leftOut, type Task } from '../planner.ts';
 import type { Theme } from '../prompt/themes.ts';
@@ -68,7 +69,7 @@ export function titleOf(visits: Visit[], task: Task): string {
   );
   const best = stops.sort((a, b) => b.stars - a.stars).slice(0, 2);
   const subjects = reached.length ? reached : best.map(spot => asTheme(spot, language));
-  const names = [...new Set(subjects.map(subject => subject.name.replace(/ \(.*/, '')))];
+  const names = uniq(subjects.map(subject => subject.name.replace(/ \(.*/, '')));
   if (start && end && visits[0]!.spot === start && visits.at(-1)!.spot === end) {
     return `${nameOf(start, language)} – ${nameOf(end, language)}`;
   }

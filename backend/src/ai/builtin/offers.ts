@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import type { Task } from '../planner.ts';
 import { hopsOf } from '../tour/roads.ts';
 import type { Spot } from '../tour/spot.ts';
@@ -87,7 +88,7 @@ export class Offers {
     if (!hops.length) {
       return [];
     }
-    const leisure = Math.max(1, Math.min(LEISURE.most, spareNights / LEISURE.daysEach));
+    const leisure = clamp(spareNights / LEISURE.daysEach, 1, LEISURE.most);
     const minutesOut = (spot: Spot): number => roads.minutes(stops[0]!, spot);
     const farthest = Math.max(1, ...stops.map(minutesOut));
     const { atHome, atFarthest } = WAYSIDE_SHARE;

@@ -1,4 +1,5 @@
-import { leastBy, sumBy } from '@sulear/core/itinerary';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Roads } from '../tour/roads.ts';
 import type { Visit } from '../tour/schedule.ts';
 import type { Spot } from '../tour/spot.ts';
@@ -67,7 +68,7 @@ export class RouteBuilder {
     return stops.toSpliced(this.cheapestPlace(stops, spot).at, 0, spot);
   }
 
-  /** Moves single stops and reverses stretches for as long as that saves driving. */
+  /** Moves single stops and reverses runs of them for as long as that saves driving. */
   shortened(stops: readonly Spot[]): Spot[] {
     let order = [...stops];
     for (let first = 0; first < order.length; first++) {
@@ -89,14 +90,14 @@ export class RouteBuilder {
   }
 
   minutesOf(stops: readonly Spot[]): number {
-    const froms = [undefined, ...stops];
-    return sumBy([...froms.keys()], at => this.link(froms[at], stops.at(at)));
+    return sumBy([undefined, ...stops], (from, at) => this.link(from, stops.at(at)));
   }
 
   private startFor(first: Spot): Spot | null {
     let start = this.nearestStarts.get(first);
     if (start === undefined) {
-      start = leastBy(this.ends.home ?? this.ends.starts, spot => this.roads.minutes(spot, first));
+      start =
+        minBy(this.ends.home ?? this.ends.starts, spot => this.roads.minutes(spot, first)) ?? null;
       this.nearestStarts.set(first, start);
     }
     return start;

@@ -1,4 +1,4 @@
-import { sumBy } from '@sulear/core/itinerary';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { giveWay } from '../../fair/caller.ts';
 import type { Task } from '../planner.ts';
 import type { Theme } from '../prompt/themes.ts';

@@ -1,4 +1,4 @@
-import { leastBy } from '@sulear/core/itinerary';
+import { minBy } from 'es-toolkit/array/minBy';
 import { giveWay } from '../../fair/caller.ts';
 import type { Task } from '../planner.ts';
 import { CHARTED } from '../tour/road-chart.ts';
@@ -34,10 +34,9 @@ export async function withStopovers(visits: Visit[], task: Task): Promise<Visit[
         minutes: task.roads.detour(hop, spot) - spot.stars * MINUTES_PER_STAR,
       })),
   );
-  const best = leastBy(options, option => {
-    const total = daysOf(option.visits, task);
-    const helps = total <= days && roadNights(option.visits, task) < nightsOut;
-    return helps ? total * task.dailyHours * 60 + option.minutes : Infinity;
-  });
+  const helpful = options
+    .map(option => ({ ...option, days: daysOf(option.visits, task) }))
+    .filter(option => option.days <= days && roadNights(option.visits, task) < nightsOut);
+  const best = minBy(helpful, option => option.days * task.dailyHours * 60 + option.minutes);
   return best ? withStopovers(best.visits, task) : visits;
 }

@@ -6,11 +6,11 @@ import { ANY_MODEL, type Settings } from '../../settings/settings.ts';
 const TEMPLATE_SWITCH = { chat_template_kwargs: { enable_thinking: false } };
 
 /**
- * Ways to ask, best first. Thinking counts against `max_tokens`, and a draft needs none. A server
- * that refuses a way, or a model that thinks through its tokens anyway, gets the next. Those have
+ * How to ask, best first. Thinking counts against `max_tokens`, and a draft needs none. A server
+ * that refuses one, or a model that thinks through its tokens anyway, gets the next. Those have
  * no cap but the time limit, because vLLM refuses a cap beyond the model's context.
  */
-const WAYS = [
+const DIALECTS = [
   // The cap is enough for the longest draft, and stops a model that repeats itself.
   { ...TEMPLATE_SWITCH, reasoning_effort: 'none', max_tokens: 4096 },
   { ...TEMPLATE_SWITCH, reasoning_effort: 'low' },
@@ -49,8 +49,8 @@ function spokenIn({ finish_reason, message }: z.infer<typeof choiceSchema>): str
 
 /** Asks a self-hosted server that speaks OpenAI's chat completions: llama.cpp, Ollama or vLLM. */
 export class ChatClient {
-  /** The way that last worked. */
-  private firstWay = 0;
+  /** The dialect that last worked. */
+  private firstDialect = 0;
 
   constructor(
     private readonly url: string,
@@ -92,18 +92,21 @@ export class ChatClient {
       temperature: 0.4,
       stream: false,
     };
-    for (let way = this.firstWay; way < WAYS.length; way++) {
+    for (let dialect = this.firstDialect; dialect < DIALECTS.length; dialect++) {
       try {
-        const answer = await this.call('chat/completions', signal, { ...request, ...WAYS[way] });
+        const answer = await this.call('chat/completions', signal, {
+          ...request,
+          ...DIALECTS[dialect],
+        });
         const [choice] = completionSchema.parse(answer).choices;
         const spoken = choice ? spokenIn(choice) : '';
         if (spoken !== null) {
-          this.firstWay = way;
+          this.firstDialect = dialect;
           return spoken;
         }
       } catch (error) {
         const { code = '' } = error as NodeJS.ErrnoException;
-        if (!BAD_REQUEST.includes(code) || way === WAYS.length - 1) {
+        if (!BAD_REQUEST.includes(code) || dialect === DIALECTS.length - 1) {
           throw error;
         }
       }

@@ -1,9 +1,10 @@
-import { leastBy } from '@sulear/core/itinerary';
 import { MAX_PLACE_NAME } from '@sulear/core/records';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { range } from 'es-toolkit/math/range';
 import { z } from 'zod';
 import { giveWay } from '../../fair/caller.ts';
 import type { PlacesService } from '../../places/places.service.ts';
-import { leftOut, Planner, type Plan, type Task } from '../planner.ts';
+import { leftOut, Planner, type Tour, type Task } from '../planner.ts';
 import { shareNights, type Visit } from '../tour/schedule.ts';
 import { isSameSpot, nameOf, toSpot, type Spot } from '../tour/spot.ts';
 import type { ChatClient } from './chat-client.ts';
@@ -59,12 +60,12 @@ function withoutRepeats(visits: Visit[]): Visit[] {
 
 /** The position of the stop that costs the most driving. The start, and a return to it, stay. */
 function costliest(stops: Spot[], { roads }: Task): number {
-  return leastBy([...stops.keys()].slice(1), at => {
+  return maxBy(range(1, stops.length), at => {
     const [from, spot, to] = [stops[at - 1]!, stops[at]!, stops[at + 1]];
     if (to) {
-      return -roads.detour({ from, to }, spot);
+      return roads.detour({ from, to }, spot);
     }
-    return isSameSpot(spot, stops[0]!) ? Number.MAX_VALUE : -roads.minutes(from, spot);
+    return isSameSpot(spot, stops[0]!) ? -Infinity : roads.minutes(from, spot);
   })!;
 }
 
@@ -96,7 +97,7 @@ export class ModelPlanner extends Planner {
     super();
   }
 
-  async plan(task: Task): Promise<Plan | null> {
+  async plan(task: Task): Promise<Tour | null> {
     const question = {
       system: instructionsFor(task),
       user: task.request.prompt,
@@ -104,15 +105,15 @@ export class ModelPlanner extends Planner {
     };
     for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
       const proposal = await this.chat.ask(question, task.hangUp);
-      const plan = proposal && (await this.ground(proposal, task));
-      if (plan) {
-        return plan;
+      const tour = proposal && (await this.ground(proposal, task));
+      if (tour) {
+        return tour;
       }
     }
     return null;
   }
 
-  private async ground({ name, stops }: Proposal, task: Task): Promise<Plan | null> {
+  private async ground({ name, stops }: Proposal, task: Task): Promise<Tour | null> {
     const found: Visit[] = [];
     const unknown: string[] = [];
     for (const stop of stops) {

@@ -10,7 +10,7 @@ import {
   SHORTEST_MISSPELT_PLACE,
   wholeName,
 } from './name-shapes.ts';
-import { LEAST_PROMINENCE, MOST_COST, type PlaceFinder } from './place-finder.ts';
+import { LEAST_PROMINENCE, MOST_COST, type PlaceChooser } from './place-chooser.ts';
 import { textOf, type Token } from './tokens.ts';
 import { AND, LEAD_INS, NAME_OPENERS, TWO_FACED } from './vocabulary/index.ts';
 
@@ -65,7 +65,7 @@ export class MentionReader {
   private readonly mentions: Mention[] = [];
   private corrections = 0;
 
-  constructor(private readonly finder: PlaceFinder) {}
+  constructor(private readonly chooser: PlaceChooser) {}
 
   read(tokens: Token[]): Mention[] {
     for (let at = 0; at < tokens.length; at += this.mentions.at(-1)!.tokens.length) {
@@ -84,7 +84,7 @@ export class MentionReader {
       tokens.length <= LONGEST_LIST_ITEM &&
       item.some(mention => mention.type === 'word' && isNameLike(mention.tokens[0]!)) &&
       item.every(({ type }) => type !== 'place' && type !== 'cue');
-    const spot = isUnread && mayNameAPlace(tokens) && this.finder.findNeighbour(tokens);
+    const spot = isUnread && mayNameAPlace(tokens) && this.chooser.findNeighbour(tokens);
     return spot ? { type: 'place', spot, tokens } : null;
   }
 
@@ -172,7 +172,7 @@ export class MentionReader {
     const regions = this.mentions.flatMap(one =>
       isListed && (one.type === 'area' || one.type === 'territory') ? one : [],
     );
-    const spot = this.finder.find(tokens, { literal, regions, isConvincing });
+    const spot = this.chooser.find(tokens, { literal, regions, isConvincing });
     return (
       spot &&
       (this.isStray(spot, regions) ? { type: 'unknown', tokens } : { type: 'place', spot, tokens })

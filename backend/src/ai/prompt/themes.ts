@@ -20,9 +20,9 @@ function themeOf(subject: Cast & Subject, language: string): Theme {
     return { name, has: subject.has };
   }
   const sign = subject.compass.side === 'north' ? 1 : -1;
-  const heights = HIGHLIGHTS.filter(subject.has).map(spot => spot.lat * sign);
-  const [top, bottom] = [Math.max(...heights), Math.min(...heights)];
-  const limit = heights.length ? top - (top - bottom) * COMPASS_SHARE : -Infinity;
+  const latitudes = HIGHLIGHTS.filter(subject.has).map(spot => spot.lat * sign);
+  const [top, bottom] = [Math.max(...latitudes), Math.min(...latitudes)];
+  const limit = latitudes.length ? top - (top - bottom) * COMPASS_SHARE : -Infinity;
   return {
     name: subject.compass.around(name),
     has: spot => subject.has(spot) && spot.lat * sign >= limit,

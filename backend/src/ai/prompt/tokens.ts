@@ -1,4 +1,5 @@
 import { foldWords } from '@sulear/core/places';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { LANGUAGE_MARKERS } from './vocabulary/index.ts';
 
 export type PromptLanguage = 'pt' | 'es' | 'en';
@@ -38,7 +39,7 @@ export function tokenize(prompt: string): Token[] {
 export function languageOf(tokens: Token[]): PromptLanguage {
   const count = (language: PromptLanguage): number =>
     tokens.filter(({ word, proper }) => !proper && LANGUAGE_MARKERS[language].has(word)).length;
-  return (['pt', 'es', 'en'] as const).toSorted((a, b) => count(b) - count(a))[0]!;
+  return maxBy<PromptLanguage>(['pt', 'es', 'en'], count);
 }
 
 export function textOf(tokens: Token[]): string {

@@ -1,4 +1,3 @@
-import 'reflect-metadata';
 import { expect, it } from 'vitest';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import { toPlaceFile } from '../../places/place-file.ts';

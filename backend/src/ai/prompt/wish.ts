@@ -2,10 +2,11 @@ import { dailyHoursIn, daysIn } from '@sulear/core/prompt';
 import type { DraftRequest } from '@sulear/core/contract';
 import { straightLineKm } from '@sulear/core/geo';
 import { AVOIDABLE, tripBodySchema, type Avoidable } from '@sulear/core/records';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { PlacesService } from '../../places/places.service.ts';
 import type { Spot } from '../tour/spot.ts';
 import { MentionReader, type Mention } from './mentions.ts';
-import { PlaceFinder } from './place-finder.ts';
+import { PlaceChooser } from './place-chooser.ts';
 import { castMentions, type Cast, type Role } from './roles.ts';
 import { regionsOf, themesOf, type Theme } from './themes.ts';
 import { languageOf, textOf, tokenize, type PromptLanguage } from './tokens.ts';
@@ -78,8 +79,8 @@ function liesBetween(from: Spot, to: Spot, spot: Spot): boolean {
 export function readWish(request: DraftRequest, places: PlacesService): Wish {
   const tokens = tokenize(request.prompt);
   const text = tokens.map(token => token.word).join(' ');
-  const finder = new PlaceFinder(places, request.country);
-  const mentions = new MentionReader(finder).read(tokens);
+  const chooser = new PlaceChooser(places, request.country);
+  const mentions = new MentionReader(chooser).read(tokens);
   // The articles in "el calafate e el chalten" say nothing of the writer's language.
   const written = languageOf(mentions.flatMap(one => (one.type === 'place' ? [] : one.tokens)));
   const language = request.language ?? written;
@@ -97,7 +98,7 @@ export function readWish(request: DraftRequest, places: PlacesService): Wish {
   );
   const roundTrip = isOuting || homeward.length > 0 || hasCue(mentions, 'back');
   const end = roundTrip ? null : last;
-  const roads = wanted.map(one => (one.type === 'area' ? finder.townsOf(one) : []));
+  const roads = wanted.map(one => (one.type === 'area' ? chooser.townsOf(one) : []));
   const roadEnds = hasCue(wanted, 'whole')
     ? roads.flatMap(towns => (towns.length > 1 ? [towns[0]!, towns.at(-1)!] : []))
     : [];
@@ -120,11 +121,11 @@ export function readWish(request: DraftRequest, places: PlacesService): Wish {
       ({ type, lead }) =>
         ['place', 'area', 'territory'].includes(type) && TOWARDS.test(lead.join(' ')),
     ),
-    places: [...new Set([...spotsOf(wanted), ...roadEnds, ...waypoints])].filter(
+    places: uniq([...spotsOf(wanted), ...roadEnds, ...waypoints]).filter(
       spot => spot !== start && spot !== end,
     ),
     regions,
-    towns: [...new Set(roads.flat())],
+    towns: uniq(roads.flat()),
     interests: themesOf(wanted, ['interest'], language),
     sideInterests: themesOf(regions.length ? besides : wanted, ['interest'], language),
     isUnwanted: isAnyOf(unwanted, language),

@@ -8,7 +8,7 @@ import { nearestOf, type Spot } from './spot.ts';
 const MINUTES_PER_STRAIGHT_KM = 1.1;
 /** Farther apart, the straight line may well cross a range or a sea. */
 const STRAIGHT_LINE_TRUSTED_KM = { inCountry: 400, acrossBorder: 200 };
-const WAYS_ONTO_THE_CHART = 4;
+const JUNCTIONS_PER_SPOT = 4;
 
 const highlightName = z.enum(
   HIGHLIGHTS.map(({ name }) => name),
@@ -23,8 +23,8 @@ const LINKS = Object.entries(measured.minutes).flatMap(([from, links]) =>
 const chartedNames = new Set(LINKS.flatMap(({ from, to }) => [from, to]));
 export const CHARTED = HIGHLIGHTS.filter(({ name }) => chartedNames.has(name));
 
-/** The quickest way between every two charted highlights, by Floyd and Warshall's method. */
-function quickestWays(): Float32Array[] {
+/** The driving time between every two charted highlights, by Floyd and Warshall's method. */
+function leastMinutes(): Float32Array[] {
   const ids = new Map(CHARTED.map(({ name }, id) => [name, id]));
   const table = CHARTED.map((_, id) =>
     new Float32Array(ids.size).fill(Infinity).fill(0, id, id + 1),
@@ -56,7 +56,7 @@ function remembered<Value>(memory: WeakMap<Spot, Value>, spot: Spot, find: () =>
  * and ordering stops takes thousands of them, where routing could afford a few dozen.
  */
 export class RoadChart {
-  private readonly table = quickestWays();
+  private readonly table = leastMinutes();
   private readonly ids = new Map(CHARTED.map((spot, id) => [spot, id]));
   private readonly junctions = new WeakMap(CHARTED.map(spot => [spot, [spot]]));
   private readonly estimates = new WeakMap<Spot, WeakMap<Spot, number>>();
@@ -93,7 +93,7 @@ export class RoadChart {
   private junctionsOf(spot: Spot): Spot[] {
     return remembered(this.junctions, spot, () => {
       const compatriots = CHARTED.filter(other => other.countryCode === spot.countryCode);
-      return nearestOf(compatriots.length ? compatriots : CHARTED, spot, WAYS_ONTO_THE_CHART);
+      return nearestOf(compatriots.length ? compatriots : CHARTED, spot, JUNCTIONS_PER_SPOT);
     });
   }
 }

@@ -1,6 +1,6 @@
 import type { LegAnswer } from '@sulear/core/contract';
 import { straightLineKm } from '@sulear/core/geo';
-import { leastBy } from '@sulear/core/itinerary';
+import { minBy } from 'es-toolkit/array/minBy';
 import { CHARTED, type RoadChart } from './road-chart.ts';
 import { nearestOf, type Spot } from './spot.ts';
 
@@ -57,7 +57,7 @@ export class Roads {
       // All are on roads, but on networks that never meet: the smallest group of stops gives way.
       const cuts = [0, ...broken.map(hop => hops.indexOf(hop) + 1)];
       const groups = cuts.map((cut, at) => stops.slice(cut, cuts[at + 1])).reverse();
-      leastBy(groups, group => group.length)!.forEach(stop => this.unreachable.add(stop));
+      minBy(groups, group => group.length)!.forEach(stop => this.unreachable.add(stop));
     }
     return !broken.length && !hasCulprit;
   }

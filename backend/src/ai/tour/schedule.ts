@@ -1,4 +1,6 @@
-import { drivingDays, leastBy, sumBy } from '@sulear/core/itinerary';
+import { drivingDays } from '@sulear/core/itinerary';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Roads } from './roads.ts';
 import type { Spot } from './spot.ts';
 
@@ -14,7 +16,7 @@ export interface Allowance {
   roads: Roads;
 }
 
-/** The nights that fall between stops, because a run takes more than a day. */
+/** The nights that fall between stops, because a drive takes more than a day. */
 export function roadNights(visits: readonly Visit[], { roads, dailyHours }: Allowance): number {
   let nights = 0;
   let minutes = 0;
@@ -57,7 +59,7 @@ export function shareNights(
   }
   const open = new Set(visits.keys());
   while (open.size) {
-    const at = leastBy(open, index => turnOf(visits[index]!, wanted[index]!.nights))!;
+    const at = minBy([...open], index => turnOf(visits[index]!, wanted[index]!.nights))!;
     const visit = visits[at]!;
     visit.nights++;
     if (visit.nights > most(wanted[at]!) || !fits(visits, allowance)) {

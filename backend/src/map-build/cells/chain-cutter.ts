@@ -1,5 +1,4 @@
 import { measureLine, positionAt, sliceLine, type Line, type MeasuredLine } from '@sulear/core/geo';
-import { sumBy } from '@sulear/core/itinerary';
 import {
   cellAt,
   cellBox,
@@ -13,6 +12,7 @@ import {
   type KmRange,
 } from '@sulear/core/routing';
 import { atOnce } from '@sulear/core/steps';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { countryRuns } from '../../countries/index.ts';
 import type { RoadFacts } from '../../map-data/road-facts.ts';
 import type { Terrain } from '../../map/terrain.ts';

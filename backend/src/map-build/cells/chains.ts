@@ -1,4 +1,4 @@
-import { ACCESS, type RoadKind } from '@sulear/core/routing';
+import { ANY_ONWARD, type RoadKind } from '@sulear/core/routing';
 import type { RoadFacts } from '../../map-data/road-facts.ts';
 import { natureOf } from '../../routes/leg/trace-road.ts';
 import { rideOf, turnPenalty } from './edge-weights.ts';
@@ -18,7 +18,6 @@ export interface Chain {
 }
 
 const ROAD_CLASSES = ['motorway', 'trunk', 'primary'];
-const ONWARD = ACCESS.car | ACCESS.motorcycle;
 
 /** The through roads and the chosen lesser ones, each once. */
 export function* chainsOf(
@@ -77,7 +76,10 @@ export function* chainsOf(
       if (to.id === from.id || !goesStraightOn(to, saved)) {
         done.add(back);
         penalties.back += entryPenalty(to, saved, back);
-        const [goesOn, goesBack] = [kind.access & ONWARD ? 1 : 0, kind.access & ~ONWARD ? 1 : 0];
+        const [goesOn, goesBack] = [
+          kind.access & ANY_ONWARD ? 1 : 0,
+          kind.access & ~ANY_ONWARD ? 1 : 0,
+        ];
         const penalty =
           (goesOn * penalties.onward + goesBack * penalties.back) / (goesOn + goesBack);
         return { from, to, kind, links, penalty };

@@ -11,6 +11,7 @@ import {
   type CellEdge,
   type CellId,
 } from '@sulear/core/routing';
+import { uniq } from 'es-toolkit/array/uniq';
 import { CellFile, writeCellFile } from '../../map-data/cell-file.ts';
 import { RoadFacts } from '../../map-data/road-facts.ts';
 import { Terrain } from '../../map/terrain.ts';
@@ -86,7 +87,7 @@ async function buildCells(job: PartJob, terrain: Terrain): Promise<void> {
 
   // A trip saves cells far from any road too, and they tell a point's country.
   const inReach = edges.cells().flatMap(cell => cellsIn(widenBox(cellBox(cell), SAVED_WITHIN_KM)));
-  const cells = [...new Set(inReach)].sort((a, b) => a - b);
+  const cells = uniq(inReach).sort((a, b) => a - b);
   const placesOf = placesByCell(places);
   const packed = cells.values().map((cell, index): [CellId, Uint8Array] => {
     report('packing cells', index / cells.length);

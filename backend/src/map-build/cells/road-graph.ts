@@ -1,5 +1,6 @@
 import { closeSync, openSync, readSync } from 'node:fs';
 import { measureLine, projectOnLine, widenBox, type LonLat } from '@sulear/core/geo';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { LRUCache } from 'lru-cache';
 import { graphArchive } from '../../map-data/graph-archive.ts';
 import { INDEX_ENTRY_BYTES, TAR_BLOCK_BYTES } from '../graph/pack-graph.ts';
@@ -33,11 +34,11 @@ const REACHES_KM = [0.3, 2, 8];
 /** Valhalla's graph, of which only the tiles in use are in memory. */
 export class RoadGraph {
   private readonly file: number;
-  private readonly places = new Map<GraphId, [offset: number, size: number]>();
+  private readonly tileExtents = new Map<GraphId, [offset: number, size: number]>();
   private readonly cache = new LRUCache<GraphId, GraphTile>({
     maxSize: CACHE_BYTES,
     sizeCalculation: tile => tile.bytes.length,
-    memoMethod: id => new GraphTile(id, this.read(...this.places.get(id)!)),
+    memoMethod: id => new GraphTile(id, this.read(...this.tileExtents.get(id)!)),
   });
   private readonly lastOfLevel: GraphTile[] = [];
 
@@ -47,7 +48,7 @@ export class RoadGraph {
     const index = this.read(TAR_BLOCK_BYTES, size);
     for (let at = 0; at < size; at += INDEX_ENTRY_BYTES) {
       const offset = Number(index.readBigUInt64LE(at));
-      this.places.set(index.readUInt32LE(at + 8), [offset, index.readUInt32LE(at + 12)]);
+      this.tileExtents.set(index.readUInt32LE(at + 8), [offset, index.readUInt32LE(at + 12)]);
     }
   }
 
@@ -60,8 +61,8 @@ export class RoadGraph {
     isWanted: (tile: GraphId) => boolean,
     onShare: (share: number) => void,
   ): Generator<Crossroads> {
-    const tiles = [...this.places].filter(([id]) => isWanted(id));
-    const whole = tiles.reduce((sum, [, [, size]]) => sum + size, 0);
+    const tiles = [...this.tileExtents].filter(([id]) => isWanted(id));
+    const whole = sumBy(tiles, ([, [, size]]) => size);
     let done = 0;
     for (const [id, [, size]] of tiles) {
       const tile = this.tile(id);
@@ -128,7 +129,7 @@ export class RoadGraph {
         const row = Math.floor(y / BINS_PER_SIDE);
         const number = row * 360 * LOWEST_TILES_PER_DEGREE + Math.floor(x / BINS_PER_SIDE);
         const id = number * 8 + LESSER;
-        if (this.places.has(id)) {
+        if (this.tileExtents.has(id)) {
           yield* this.tile(id).edgesInBin(
             (y % BINS_PER_SIDE) * BINS_PER_SIDE + (x % BINS_PER_SIDE),
           );

@@ -1,4 +1,5 @@
 import ClipperLib, { type Paths, type PolyFillType } from 'clipper-lib';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 const { Clipper, ClipperOffset, ClipType, EndType, JoinType, JS, PolyTree, PolyType } = ClipperLib;
 const { pftEvenOdd, pftPositive } = ClipperLib.PolyFillType;
@@ -16,7 +17,7 @@ export function toRings(paths: Paths, scale = 1): [x: number, y: number][][] {
 
 /** Holes wind the other way, so they count against it. */
 export function areaOf(paths: Paths): number {
-  return paths.reduce((sum, path) => sum + Clipper.Area(path), 0);
+  return sumBy(paths, path => Clipper.Area(path));
 }
 
 export function inflate(paths: Paths, margin: number): Paths {

@@ -5,7 +5,7 @@ import type {
 import { RECIPE } from '@sulear/core/offline-maps';
 import { byZoom, COLORS, from, IS_LINE, isClass } from './tokens.ts';
 
-interface Way {
+interface LineStyle {
   id: string;
   filter: ExpressionSpecification;
   minzoom: number;
@@ -18,7 +18,7 @@ const IS_UNPAVED: ExpressionSpecification = ['==', ['get', 'surface'], 'unpaved'
 const IS_RAMP: ExpressionSpecification = ['==', ['get', 'ramp'], 1];
 
 /** Least important first, which is the order of drawing. */
-const ROADS: Way[] = [
+const ROADS: LineStyle[] = [
   {
     id: 'service-road',
     filter: isClass('service', 'pedestrian'),
@@ -63,7 +63,7 @@ const ROADS: Way[] = [
   },
 ];
 
-const OTHER_WAYS: Way[] = [
+const OTHER_LINES: LineStyle[] = [
   {
     id: 'ferry',
     filter: isClass('ferry'),
@@ -97,7 +97,7 @@ const OTHER_WAYS: Way[] = [
   },
 ];
 
-function wayLayer({ color, widths, dashes, ...layer }: Way): LineLayerSpecification {
+function lineLayer({ color, widths, dashes, ...layer }: LineStyle): LineLayerSpecification {
   return {
     ...layer,
     type: 'line',
@@ -113,7 +113,7 @@ function wayLayer({ color, widths, dashes, ...layer }: Way): LineLayerSpecificat
   };
 }
 
-function bySurface(road: Way): Way[] {
+function bySurface(road: LineStyle): LineStyle[] {
   return [
     {
       ...road,
@@ -148,10 +148,10 @@ const RUNWAY: LineLayerSpecification = {
 };
 
 export function roadLayers(hasSavedRoads: boolean): LineLayerSpecification[] {
-  const roads = ROADS.flatMap(bySurface).map(wayLayer);
+  const roads = ROADS.flatMap(bySurface).map(lineLayer);
   return [
     RUNWAY,
-    ...OTHER_WAYS.map(wayLayer),
+    ...OTHER_LINES.map(lineLayer),
     ...(hasSavedRoads ? roads.flatMap(cutAtOverview) : roads),
   ];
 }

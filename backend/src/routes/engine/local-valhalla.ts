@@ -85,13 +85,13 @@ export class LocalValhalla implements RoutingEngine {
 
 /** Returns a check that throws when the file has since been removed, replaced or written to. */
 function guardAgainstChange(file: string): () => void {
-  function stamp(): string {
+  function fingerprint(): string {
     const { ino, size, mtimeMs } = statSync(file);
     return `${ino} ${size} ${mtimeMs}`;
   }
-  const first = stamp();
+  const first = fingerprint();
   return () => {
-    if (stamp() !== first) {
+    if (fingerprint() !== first) {
       throw Object.assign(new Error(`${file} has changed`), { code: 'GRAPH_CHANGED' });
     }
   };

@@ -1,6 +1,6 @@
 import type { Query } from '@valhallajs/valhallajs';
 
-export interface Maneuver {
+interface ValhallaManeuver {
   begin_shape_index: number;
   end_shape_index: number;
   /** Seconds. */
@@ -11,7 +11,7 @@ export interface Maneuver {
 export interface ValhallaLeg {
   /** A polyline of precision 6. */
   shape: string;
-  maneuvers: Maneuver[];
+  maneuvers: ValhallaManeuver[];
   /** Other roads between the same ends, when the query asks for them. */
   alternates?: ValhallaLeg[];
 }

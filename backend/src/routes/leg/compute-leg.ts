@@ -1,11 +1,10 @@
 import type { LegAnswer } from '@sulear/core/contract';
-import { measureLine, toLonLat } from '@sulear/core/geo';
-import type { Point } from '@sulear/core/records';
 import {
   describePath,
   findOpenRoad,
   fromEndToEnd,
   roundKm,
+  standingStill,
   staysPut,
   withLeastGravel,
   type LegQuestion,
@@ -28,7 +27,7 @@ export function computeLeg(question: LegQuestion, sources: LegSources): Promise<
 
 async function legAsAsked(question: LegQuestion, sources: LegSources): Promise<LegAnswer> {
   const road = staysPut(question)
-    ? standingStill(question.from)
+    ? { ...standingStill(question.from), shape: '' }
     : await findOpenRoad(searchOn(sources.engine), question);
   return road ? describeRoad(road, question, sources) : { state: 'noRoad', build: sources.build };
 }
@@ -53,7 +52,7 @@ export async function describeRoad(
         road.lengthKm,
         terrain.heightAt(road.line[0]!),
       );
-  const turnsAtKm = road.sections.map(section => section.fromKm);
+  const turnsAtKm = road.maneuvers.map(maneuver => maneuver.fromKm);
   const path = { ...road, edges, turnsAtKm, countries, heights, booths: facts.boothsOn(road) };
   const fromCountry = countryAt(from.lon, from.lat);
   const toCountry = countryAt(to.lon, to.lat);
@@ -62,9 +61,4 @@ export async function describeRoad(
     offRoadKm: { from: roundKm(road.offRoadKm.from), to: roundKm(road.offRoadKm.to) },
     build,
   };
-}
-
-function standingStill(point: Point): Road {
-  const line = [toLonLat(point), toLonLat(point)];
-  return { ...measureLine(line), shape: '', sections: [], offRoadKm: { from: 0, to: 0 } };
 }

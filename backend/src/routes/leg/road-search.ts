@@ -7,8 +7,8 @@ import type { RoutingEngine } from '../engine/routing-engine.ts';
 import { shutPoints } from './crossings.ts';
 import { toRoad, type Road } from './road.ts';
 
-/** A road with more sections than this is not between pins on edges that meet. */
-const MOST_NEIGHBOURING_SECTIONS = 3;
+/** A road with more maneuvers than this is not between pins on edges that meet. */
+const MOST_NEIGHBOURING_MANEUVERS = 3;
 /** On either side of a closed spot. Of a highway, the two together cost about five days. */
 const SHUNNED = { km: 0.05, factor: 100_000 };
 
@@ -39,7 +39,7 @@ async function goRoundByCost(
   question: LegQuestion,
   open: Road,
 ): Promise<Road | null> {
-  if (open.sections.length > MOST_NEIGHBOURING_SECTIONS) {
+  if (open.maneuvers.length > MOST_NEIGHBOURING_MANEUVERS) {
     return null;
   }
   const { from, to, closed } = question;
@@ -59,6 +59,6 @@ async function goRoundByCost(
   // Valhalla ignores the direction of a line within one edge. The way back carries it on to a junction.
   return shunning([
     ...sliceLine(open, atKm - SHUNNED.km, open.lengthKm).slice(0, -1),
-    ...sliceLine(back, 0, back.sections[0]!.toKm).slice(1),
+    ...sliceLine(back, 0, back.maneuvers[0]!.toKm).slice(1),
   ]);
 }

@@ -1,9 +1,9 @@
 import type { Surface } from '@sulear/core/contract';
 import { encodePolyline, placesInOrder, toLonLat } from '@sulear/core/geo';
-import { sumBy } from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
 import type { Edge, LegQuestion } from '@sulear/core/routing';
 import type { Query } from '@valhallajs/valhallajs';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { RoadFacts } from '../../map-data/road-facts.ts';
 import { routeQuery } from '../engine/route-query.ts';
 import type { RoutingEngine, ValhallaEdge } from '../engine/routing-engine.ts';
@@ -109,12 +109,12 @@ function placeEdges(
   // Valhalla gives no length or time for a road within one edge, and no edge if it loses the road.
   if (tracedKm === 0) {
     const hasLimit = traced.some(edge => 'speed_limit' in edge);
-    return road.sections
+    return road.maneuvers
       .filter(({ fromKm, toKm }) => fromKm < endKm && toKm > startKm)
-      .map(({ ferry, ...section }) => {
-        const fromKm = Math.max(startKm, section.fromKm);
-        const toKm = Math.min(endKm, section.toKm);
-        const minutes = (section.minutes * (toKm - fromKm)) / (section.toKm - section.fromKm);
+      .map(({ ferry, ...maneuver }) => {
+        const fromKm = Math.max(startKm, maneuver.fromKm);
+        const toKm = Math.min(endKm, maneuver.toKm);
+        const minutes = (maneuver.minutes * (toKm - fromKm)) / (maneuver.toKm - maneuver.fromKm);
         const nature: Nature = traced[0]
           ? natureOf(traced[0], facts)
           : { ref: null, surface: ferry ? 'ferry' : 'unknown', offGround: ferry };

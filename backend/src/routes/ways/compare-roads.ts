@@ -6,8 +6,8 @@ import {
   type MeasuredLine,
 } from '@sulear/core/geo';
 import { isMuchShorter } from '@sulear/core/contract';
-import { sumBy } from '@sulear/core/itinerary';
 import type { KmRange } from '@sulear/core/routing';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { crossingsOn, shutPoints } from '../leg/crossings.ts';
 import type { Road } from '../leg/road.ts';
 
@@ -25,7 +25,7 @@ const MOST = {
 const LEAST_OWN = { share: 0.25, km: 400 };
 export const SHORT_CUT = 0.85;
 
-const sketchOf = onceEach((road: MeasuredLine) =>
+const coarseLineOf = onceEach((road: MeasuredLine) =>
   measureLine(
     Array.from({ length: STEPS + 1 }, (_, step) =>
       positionAt(road, (road.lengthKm * step) / STEPS),
@@ -37,8 +37,8 @@ const sketchOf = onceEach((road: MeasuredLine) =>
 export function apartFrom(road: Road, others: readonly Road[]): KmRange[] {
   const stepKm = road.lengthKm / STEPS;
   const ranges: [first: number, last: number][] = [];
-  sketchOf(road).line.forEach((position, step) => {
-    if (others.every(other => projectOnLine(sketchOf(other), position).offKm > stepKm)) {
+  coarseLineOf(road).line.forEach((position, step) => {
+    if (others.every(other => projectOnLine(coarseLineOf(other), position).offKm > stepKm)) {
       const last = ranges.at(-1);
       if (last?.[1] === step - 1) {
         last[1] = step;
@@ -65,7 +65,7 @@ function crossesElsewhere(road: Road, other: Road): boolean {
 /** Tells whether a traveller would weigh a road beside those on offer, of which the usual is first. */
 export function isWorthOffering(road: Road, offered: readonly Road[]): boolean {
   const usual = offered[0]!;
-  const minutesOf = ({ sections }: Road): number => sumBy(sections, section => section.minutes);
+  const minutesOf = ({ maneuvers }: Road): number => sumBy(maneuvers, maneuver => maneuver.minutes);
   const length = road.lengthKm / usual.lengthKm;
   const time = minutesOf(road) / minutesOf(usual);
   const { byRoad, byCrossing, shorter } = MOST;

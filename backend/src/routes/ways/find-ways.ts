@@ -8,6 +8,7 @@ import {
   withLeastGravel,
   type LegQuestion,
 } from '@sulear/core/routing';
+import { range } from 'es-toolkit/math/range';
 import { routeQuery } from '../engine/route-query.ts';
 import type { RoutingEngine } from '../engine/routing-engine.ts';
 import { computeLeg, describeRoad } from '../leg/compute-leg.ts';
@@ -21,7 +22,7 @@ import { holdRoad, type HeldRoad } from './hold-road.ts';
 const MOST_CROSSINGS_TRIED = 3;
 const IN_TOWN_KM = 2;
 /** From a fifth of a road to four fifths: its ends may be the only roads out of town. */
-const MIDDLE_SHARES = Array.from({ length: 13 }, (_, step) => 0.2 + step * 0.05);
+const MIDDLE_SHARES = range(13).map(step => 0.2 + step * 0.05);
 
 /** For work that runs ahead of its use, which may never come. A fault is met where it is awaited. */
 function ahead<Result>(work: Promise<Result>): Promise<Result> {

@@ -1,7 +1,7 @@
 import { positionAt, roundedPoint } from '@sulear/core/geo';
-import { leastBy } from '@sulear/core/itinerary';
 import { MAX_VIA, type Point } from '@sulear/core/records';
 import { findRoad, turningPoints, type KmRange, type LegQuestion } from '@sulear/core/routing';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import type { RoutingEngine } from '../engine/routing-engine.ts';
 import { shutPoints } from '../leg/crossings.ts';
 import { searchOn } from '../leg/road-search.ts';
@@ -17,7 +17,7 @@ export interface HeldRoad {
 const TRIES = 3;
 /** The share of the wanted road that the held one may leave out. */
 const MOST_STRAYED = 0.15;
-const MOST_STRETCH = 1.08;
+const MOST_LENGTHENING = 1.08;
 const LESSER_ROADS = { kmPerMinute: 1, leastKm: 15 };
 /** With one in each third of a length, neither direction gains by touching a point and going back. */
 const POINTS_PER_RANGE = 3;
@@ -25,24 +25,24 @@ const POINTS_PER_RANGE = 3;
 const LEAST_SHARE_OF_LONGEST = 0.3;
 
 /** The middle of the longest run between two turns, where a point cannot be taken for a side road. */
-function plainestKm({ sections }: Road, range: KmRange): number {
-  const runs = sections.map(({ fromKm, toKm }) => ({
+function plainestKm({ maneuvers }: Road, range: KmRange): number {
+  const runs = maneuvers.map(({ fromKm, toKm }) => ({
     fromKm: Math.max(fromKm, range.fromKm),
     toKm: Math.min(toKm, range.toKm),
   }));
-  const { fromKm, toKm } = leastBy(runs, run => run.fromKm - run.toKm) ?? range;
+  const { fromKm, toKm } = maxBy(runs, run => run.toKm - run.fromKm) ?? range;
   return (fromKm + toKm) / 2;
 }
 
 /** The engine can miss such roads from one side, so the leg back is tried too. */
-function takesLesserRoads({ sections }: Road): boolean {
-  const slow = sections.filter(
-    section => !section.ferry && kmOf([section]) < section.minutes * LESSER_ROADS.kmPerMinute,
+function takesLesserRoads({ maneuvers }: Road): boolean {
+  const slow = maneuvers.filter(
+    maneuver => !maneuver.ferry && kmOf([maneuver]) < maneuver.minutes * LESSER_ROADS.kmPerMinute,
   );
   return kmOf(slow) > LESSER_ROADS.leastKm;
 }
 
-function placesToHold(road: Road, strayed: Road): number[] {
+function kmsToHold(road: Road, strayed: Road): number[] {
   const ranges = apartFrom(road, [strayed]);
   const leastKm = Math.max(...ranges.map(range => kmOf([range]))) * LEAST_SHARE_OF_LONGEST;
   return ranges
@@ -67,19 +67,19 @@ export async function holdRoad(
 ): Promise<HeldRoad | null> {
   const follows = (road: Road | null, via: Point[]): boolean =>
     road !== null &&
-    road.lengthKm <= wanted.lengthKm * MOST_STRETCH &&
+    road.lengthKm <= wanted.lengthKm * MOST_LENGTHENING &&
     kmOf(apartFrom(wanted, [road])) <= wanted.lengthKm * MOST_STRAYED &&
     turningPoints(road, via).length === 0 &&
     shutPoints(road, question.closed).length === 0;
-  const places = new Set<number>();
+  const heldKms = new Set<number>();
   let strayed: Road | null | undefined = usual;
   for (let tries = 0; strayed && tries < TRIES; tries++) {
-    const count = places.size;
-    placesToHold(wanted, strayed).forEach(km => places.add(km));
-    if (places.size === count || places.size > MAX_VIA) {
+    const count = heldKms.size;
+    kmsToHold(wanted, strayed).forEach(km => heldKms.add(km));
+    if (heldKms.size === count || heldKms.size > MAX_VIA) {
       break;
     }
-    const via = [...places].sort((a, b) => a - b).map(km => roundedPoint(positionAt(wanted, km)));
+    const via = [...heldKms].sort((a, b) => a - b).map(km => roundedPoint(positionAt(wanted, km)));
     const back = { ...question, from: question.to, to: question.from, via: via.toReversed() };
     const roads = await Promise.all([
       findRoad(searchOn(engine), { ...question, via }),

@@ -1,4 +1,4 @@
-import { sumBy } from '../../itinerary/index.ts';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Pacer } from '../../steps/index.ts';
 import type { CellId } from './grid.ts';
 import { readPlaces, type PlacesByKind } from './read-places.ts';

@@ -27,9 +27,10 @@ export interface RoadKind {
 /** May drive an edge from its start to its end. The next bit up is for the way back. */
 export const ACCESS = { car: 1, motorcycle: 4 };
 
+export const ANY_ONWARD = ACCESS.car | ACCESS.motorcycle;
+
 export function reversedAccess(access: number): number {
-  const onward = ACCESS.car | ACCESS.motorcycle;
-  return ((access & onward) << 1) | ((access >> 1) & onward);
+  return ((access & ANY_ONWARD) << 1) | ((access >> 1) & ANY_ONWARD);
 }
 
 export interface Junction {
@@ -79,7 +80,7 @@ export interface CellContents extends CellCountries {
 }
 
 /** What a cell says of a junction, as bits. */
-export const MARK = { borderPost: 1, booth: 2, quay: 4, tollEnd: 8, offGround: 16 };
+export const FLAG = { borderPost: 1, booth: 2, quay: 4, tollEnd: 8, offGround: 16 };
 
 /** A position is stored in whole units from the cell's south-west corner, so to about 10 m. */
 export const UNITS_PER_DEGREE = 10_000;

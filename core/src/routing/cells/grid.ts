@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import {
   KM_PER_DEGREE,
   positionAt,
@@ -19,8 +20,8 @@ export const SIDE_STEPS = [-1, 1, -COLUMNS, COLUMNS];
 export const SAVED_WITHIN_KM = 300;
 const SAMPLE_KM = 20;
 
-const columnAt = (lon: number): number => Math.max(0, Math.min(COLUMNS - 1, Math.floor(lon) + 180));
-const rowAt = (lat: number): number => Math.max(0, Math.min(ROWS - 1, Math.floor(lat) + 90));
+const columnAt = (lon: number): number => clamp(Math.floor(lon) + 180, 0, COLUMNS - 1);
+const rowAt = (lat: number): number => clamp(Math.floor(lat) + 90, 0, ROWS - 1);
 
 export function cellAt(position: LonLat): CellId {
   return rowAt(position[1]) * COLUMNS + columnAt(position[0]);
@@ -50,7 +51,7 @@ export function cellsNear(lines: readonly MeasuredLine[], withinKm = SAVED_WITHI
     for (let km = 0; km < line.lengthKm + SAMPLE_KM; km += SAMPLE_KM) {
       const [lon, lat] = positionAt(line, km);
       for (let south = Math.floor(lat - reach); south <= lat + reach; south++) {
-        const nearestLat = Math.max(south, Math.min(south + 1, lat));
+        const nearestLat = clamp(lat, south, south + 1);
         const shrink = Math.cos(((lat + nearestLat) / 2) * RADIANS_PER_DEGREE);
         const across = Math.sqrt(reach ** 2 - (nearestLat - lat) ** 2) / shrink;
         cellsIn([lon - across, south, lon + across, south]).forEach(cell => cells.add(cell));

@@ -3,7 +3,7 @@ import type { Line } from '../../geo/index.ts';
 import type { Booth } from '../path.ts';
 import type { Steps } from '../../steps/index.ts';
 import {
-  MARK,
+  FLAG,
   METRES_PER_UNIT,
   shrinkOf,
   STEP,
@@ -26,7 +26,7 @@ export interface Graph {
   // For each junction:
   /** Two numbers, in units. */
   positions: Int32Array;
-  marks: Int32Array;
+  flags: Int32Array;
   /** 0, or one more than `4 × gate + side`. */
   gateOf: Int32Array;
   /** How many roads of rank 0 meet there, and of rank 1. */
@@ -76,17 +76,17 @@ function roadOf(row: RoadRow): RoadKind {
 }
 
 export function* readGraph({ text, columns }: Section<'graph'>, cell: CellId): Steps<Graph> {
-  const [starts, ends, positions, marks, kinds, detours, densities, penalties, ...gates] =
+  const [starts, ends, positions, flags, kinds, detours, densities, penalties, ...gates] =
     columns as Columns;
   const [west, south] = cellBox(cell);
   const shrink = shrinkOf(cell);
   const roads = text.roads.map(roadOf);
-  const gateOf = new Int32Array(marks.length);
+  const gateOf = new Int32Array(flags.length);
   const roadCounts: Graph['roadCounts'] = [
-    new Uint8Array(marks.length),
-    new Uint8Array(marks.length),
+    new Uint8Array(flags.length),
+    new Uint8Array(flags.length),
   ];
-  const firstArc = new Int32Array(marks.length).fill(-1);
+  const firstArc = new Int32Array(flags.length).fill(-1);
   const metres = new Float32Array(kinds.length);
   const heads = new Int32Array(2 * kinds.length);
   const nextArc = new Int32Array(2 * kinds.length);
@@ -145,7 +145,7 @@ export function* readGraph({ text, columns }: Section<'graph'>, cell: CellId): S
     booths,
     gates,
     positions,
-    marks,
+    flags,
     gateOf,
     roadCounts,
     firstArc,
@@ -201,7 +201,7 @@ export function heightsOf(graph: Graph, shapes: Shapes, edge: number): Height[] 
   const found: Height[] = [];
   let km = 0;
   let level = levels[from]!;
-  if (!(graph.marks[from]! & MARK.offGround)) {
+  if (!(graph.flags[from]! & FLAG.offGround)) {
     found.push([0, level * STEP.heightMetres]);
   }
   for (let at = edge && heightEnds[edge - 1]!; at < heightEnds[edge]!; at += 2) {
@@ -209,7 +209,7 @@ export function heightsOf(graph: Graph, shapes: Shapes, edge: number): Height[] 
     level += heights[at + 1]!;
     found.push([Math.min(km, lengthKm), level * STEP.heightMetres]);
   }
-  if (!(graph.marks[to]! & MARK.offGround)) {
+  if (!(graph.flags[to]! & FLAG.offGround)) {
     found.push([lengthKm, levels[to]! * STEP.heightMetres]);
   }
   return found;

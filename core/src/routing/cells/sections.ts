@@ -1,6 +1,7 @@
 // A cell is its checksum, its format, the size of each section, and the sections, so that a search
 // can unpack only the graph. A section is some JSON and columns of varints, deflated in blocks.
 import CRC32 from 'crc-32';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { deflateSync, inflateSync, strToU8 } from 'fflate';
 import { atOnce, Pacer, type Steps } from '../../steps/index.ts';
 import type { SectionText } from './contents.ts';
@@ -32,8 +33,12 @@ const viewOf = (bytes: Uint8Array): DataView =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 function join(chunks: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
-  chunks.reduce((at, chunk) => (whole.set(chunk, at), at + chunk.length), 0);
+  const whole = new Uint8Array(sumBy(chunks, ({ length }) => length));
+  let filled = 0;
+  for (const bytes of chunks) {
+    whole.set(bytes, filled);
+    filled += bytes.length;
+  }
   return whole;
 }
 

@@ -1,8 +1,8 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import { PLACE_KINDS, type Height } from '../../contract/index.ts';
 import type { Line, LonLat } from '../../geo/index.ts';
-import { leastBy } from '../../itinerary/index.ts';
 import {
-  MARK,
+  FLAG,
   METRES_PER_UNIT,
   reversedAccess,
   shrinkOf,
@@ -64,7 +64,7 @@ function writeRoads(
     }
   }
   const column = (): number[] => [];
-  const [starts, ends, positions, marks, kinds] = [
+  const [starts, ends, positions, flags, kinds] = [
     column(),
     column(),
     column(),
@@ -97,7 +97,7 @@ function writeRoads(
     const number = written.size;
     positions.push(x - last.x, y - last.y);
     levels.push(level - last.level);
-    marks.push(marksOf(junction, meeting) | (height === undefined ? MARK.offGround : 0));
+    flags.push(flagsOf(junction, meeting) | (height === undefined ? FLAG.offGround : 0));
     if (booth) {
       booths.push([number, booth]);
     }
@@ -128,7 +128,7 @@ function writeRoads(
   return {
     graph: {
       text: { roads: roads.rows, booths },
-      columns: [starts, ends, positions, marks, kinds, detours, densities, penalties, ...gates],
+      columns: [starts, ends, positions, flags, kinds, detours, densities, penalties, ...gates],
     },
     shapes: { text: { hasHeights }, columns: [bendCounts, bends, levels, heightCounts, heights] },
   };
@@ -140,14 +140,14 @@ function rowOf(road: RoadKind): RoadRow {
   return [countryCode, ref, surface, rank, kmPerHour, roughness, toll, track, hasLimit, access];
 }
 
-function marksOf({ isBorderPost, booth, gate }: Junction, meeting: CellEdge[]): number {
+function flagsOf({ isBorderPost, booth, gate }: Junction, meeting: CellEdge[]): number {
   const ferries = meeting.filter(({ road }) => road.surface === 'ferry').length;
   const tollRoads = meeting.filter(({ road }) => road.toll).length;
   return (
-    (isBorderPost ? MARK.borderPost : 0) |
-    (booth ? MARK.booth : 0) |
-    (ferries > 0 && ferries < meeting.length ? MARK.quay : 0) |
-    (tollRoads === 1 && !gate ? MARK.tollEnd : 0)
+    (isBorderPost ? FLAG.borderPost : 0) |
+    (booth ? FLAG.booth : 0) |
+    (ferries > 0 && ferries < meeting.length ? FLAG.quay : 0) |
+    (tollRoads === 1 && !gate ? FLAG.tollEnd : 0)
   );
 }
 
@@ -158,7 +158,7 @@ function* inWalkingOrder(edges: CellEdge[], edgesAt: Map<number, CellEdge[]>): G
     for (const trail = [last.from.key]; trail.length > 0;) {
       const key = trail.at(-1)!;
       const { ref, kmPerHour } = last.road;
-      const edge = leastBy(
+      const edge = minBy(
         edgesAt.get(key)!.filter(one => left.has(one)),
         ({ road }) => Number(road.ref !== ref) + Number(road.kmPerHour !== kmPerHour),
       );

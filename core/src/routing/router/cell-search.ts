@@ -1,4 +1,4 @@
-import { kmBetween, toLonLat, type LonLat } from '../../geo/index.ts';
+import { toLonLat, type LonLat } from '../../geo/index.ts';
 import { CLOSED_SPOT_KM, shutAt } from '../../itinerary/index.ts';
 import type { Point } from '../../records/index.ts';
 import { cellAt } from '../cells/grid.ts';
@@ -6,6 +6,7 @@ import { readCountryAt } from '../cells/read-places.ts';
 import { ferriesOf, type Path } from '../path.ts';
 import {
   asCourse,
+  offRoadKmOf,
   VIA_REACH_KM,
   WIDE_SEARCH_KM,
   type FoundRoad,
@@ -96,11 +97,8 @@ export class CellSearch implements RoadSearch<SavedRoad> {
     return {
       ...path,
       viaAtKm,
-      sections: ferriesOf(path).map(ride => ({ ...ride, ferry: true })),
-      offRoadKm: {
-        from: kmBetween(toLonLat(from), path.line[0]!),
-        to: kmBetween(toLonLat(to), path.line.at(-1)!),
-      },
+      maneuvers: ferriesOf(path).map(ride => ({ ...ride, ferry: true })),
+      offRoadKm: offRoadKmOf(path, question),
     };
   }
 

@@ -2,7 +2,7 @@ import type { Height } from '../../contract/index.ts';
 import { kmBetween, measureLine, sliceLine, type Line, type LonLat } from '../../geo/index.ts';
 import { heightAt } from '../../itinerary/index.ts';
 import { DamagedCell } from '../cells/cell-cache.ts';
-import { MARK } from '../cells/contents.ts';
+import { FLAG } from '../cells/contents.ts';
 import { heightsOf, lineOf, type Graph, type Shapes } from '../cells/read-roads.ts';
 import type { Path } from '../path.ts';
 import { fromEndToEnd } from '../profile.ts';
@@ -103,7 +103,7 @@ export class PathLayer {
     const { countryCode, ref, surface, kmPerHour, hasLimit } = graph.roads[graph.kinds[edge]!]!;
     const fromKm = this.lengthKm;
     const toKm = fromKm + km;
-    const boardings = surface === 'ferry' ? shareOfEnds(graph, edge, MARK.quay) : 0;
+    const boardings = surface === 'ferry' ? shareOfEnds(graph, edge, FLAG.quay) : 0;
     const minutes =
       (km / kmPerHour) * 60 + (boardings * Math.abs(to - from) * BOARDING_SECONDS) / 60;
     this.edges.push({ fromKm, toKm, minutes, surface, ref, hasLimit });

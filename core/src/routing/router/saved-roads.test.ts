@@ -1,8 +1,8 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { legAnswerSchema } from '../../contract/index.ts';
 import { decodePolyline } from '../../geo/index.ts';
-import { sumBy } from '../../itinerary/index.ts';
 import { cellAt } from '../cells/grid.ts';
 import { cellFault, sealCell } from '../cells/sections.ts';
 import {

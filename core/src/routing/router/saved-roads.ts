@@ -1,5 +1,5 @@
 import type { LegAnswer } from '../../contract/index.ts';
-import { measureLine, toLonLat } from '../../geo/index.ts';
+import { toLonLat } from '../../geo/index.ts';
 import type { Point } from '../../records/index.ts';
 import { CellCache, DamagedCell, type CellStore } from '../cells/cell-cache.ts';
 import type { SavedPlace } from '../cells/contents.ts';
@@ -10,7 +10,7 @@ import { describePath } from '../describe-path.ts';
 import { withLeastGravel } from '../least-gravel.ts';
 import { findOpenRoad } from '../open-road.ts';
 import { roundKm } from '../path.ts';
-import { staysPut, type LegQuestion } from '../road.ts';
+import { standingStill, staysPut, type LegQuestion } from '../road.ts';
 import { Pacer } from '../../steps/index.ts';
 import { CellSearch, type SavedRoad } from './cell-search.ts';
 import type { Work } from './spots.ts';
@@ -105,7 +105,7 @@ async function findLeg(work: Work, question: SavedQuestion): Promise<SavedAnswer
   const fromCountry = await search.countryAt(toLonLat(from));
   const toCountry = await search.countryAt(toLonLat(to));
   const road = staysPut(question)
-    ? standingStill(from, fromCountry)
+    ? emptyRoad(from, fromCountry)
     : await findOpenRoad(search, question);
   if (!road?.countries.length) {
     return search.hasLackedCells ? { state: 'outside' } : { state: 'noRoad', build: null };
@@ -121,14 +121,12 @@ async function findLeg(work: Work, question: SavedQuestion): Promise<SavedAnswer
   };
 }
 
-function standingStill(point: Point, countryCode: string | null): SavedRoad {
+function emptyRoad(point: Point, countryCode: string | null): SavedRoad {
   return {
-    ...measureLine([toLonLat(point), toLonLat(point)]),
+    ...standingStill(point),
     edges: [],
     booths: [],
     heights: null,
-    sections: [],
-    offRoadKm: { from: 0, to: 0 },
     countries: countryCode ? [{ countryCode, fromKm: 0, toKm: 0 }] : [],
   };
 }

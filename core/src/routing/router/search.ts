@@ -61,7 +61,7 @@ interface Visit {
 }
 
 /** The half of a search that spreads from one end. */
-export class Front {
+class Front {
   readonly queue = new FlatQueue<number>();
   readonly climbs = [0, 0, 0];
   settled = 0;
@@ -142,9 +142,9 @@ export class Search {
       graph,
       shutEdges: shut.length > 0 ? new Set(shut.map(spot => spot.edge)) : null,
       leastKmOn: [1, 0].map(end => this.kmToEnd(end, graph, 0) - ACROSS_A_CELL_KM),
-      weights: new Float32Array(2 * graph.marks.length),
-      reachedBy: new Int32Array(2 * graph.marks.length),
-      isSettled: new Uint8Array(2 * graph.marks.length),
+      weights: new Float32Array(2 * graph.flags.length),
+      reachedBy: new Int32Array(2 * graph.flags.length),
+      isSettled: new Uint8Array(2 * graph.flags.length),
     };
     this.visitOf.set(cell, visit);
     if (visit) {
@@ -250,8 +250,8 @@ export class Search {
     const { roads, kinds, heads, nextArc, roadCounts } = graph;
     const front = this.fronts[side];
     const by = visit.reachedBy[2 * junction + side]!;
-    const marks = graph.marks[junction]!;
-    const weight = visit.weights[2 * junction + side]! + (marks && weights.ofJunction(marks));
+    const flags = graph.flags[junction]!;
+    const weight = visit.weights[2 * junction + side]! + (flags && weights.ofJunction(flags));
     const cameBy = by < 0 ? -1 - by : by - BY.arc;
     const barsGravel =
       weights.keepsToAsphalt && by !== BY.gate && roads[kinds[cameBy >> 1]!]!.roughness === 0;
@@ -311,7 +311,7 @@ export class Search {
     reachedBy[label] = by;
     if (reachedBy[label ^ 1] !== BY.nothing) {
       const whole =
-        weight + this.question.weights.ofJunction(graph.marks[junction]!) + weights[label ^ 1]!;
+        weight + this.question.weights.ofJunction(graph.flags[junction]!) + weights[label ^ 1]!;
       if (whole < this.bestWeight) {
         this.bestWeight = whole;
         this.best = { visit, junction };

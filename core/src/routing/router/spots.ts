@@ -1,5 +1,5 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import { measureLine, projectOnLine, widenBox, type LonLat } from '../../geo/index.ts';
-import { leastBy } from '../../itinerary/index.ts';
 import type { CellCache } from '../cells/cell-cache.ts';
 import { METRES_PER_UNIT, shrinkOf, UNITS_PER_DEGREE, type RoadKind } from '../cells/contents.ts';
 import { cellsIn, type CellId } from '../cells/grid.ts';
@@ -48,7 +48,7 @@ export async function nearestSpots(
 ): Promise<Spot[]> {
   for (const km of REACHES_KM) {
     const spots = (await spotsWithin(work, position, km + slackKm)).filter(suits);
-    const nearest = leastBy(spots, spot => spot.offKm);
+    const nearest = minBy(spots, spot => spot.offKm);
     if (nearest && nearest.offKm <= km) {
       return spots.filter(spot => spot.offKm <= nearest.offKm + slackKm);
     }

@@ -1,6 +1,6 @@
 // Weighs roads as Valhalla does for the same options, so that the phone chooses as the server
 // would. A weight is in seconds.
-import { ACCESS, MARK, STEP, type RoadKind } from '../cells/contents.ts';
+import { ACCESS, FLAG, STEP, type RoadKind } from '../cells/contents.ts';
 import type { Graph } from '../cells/read-roads.ts';
 import { costOptions } from '../costs.ts';
 import type { LegQuestion } from '../road.ts';
@@ -65,27 +65,27 @@ export class Weights {
     const road = graph.roads[graph.kinds[edge]!]!;
     let penalty = graph.penalties[edge]! * STEP.penaltySeconds;
     if (road.surface === 'ferry') {
-      penalty += this.boarding * shareOfEnds(graph, edge, MARK.quay);
+      penalty += this.boarding * shareOfEnds(graph, edge, FLAG.quay);
     }
     if (road.toll) {
-      penalty += this.booth * shareOfEnds(graph, edge, MARK.tollEnd);
+      penalty += this.booth * shareOfEnds(graph, edge, FLAG.tollEnd);
     }
     return (
       this.ofRoad(road, graph.metres[edge]!, graph.densities[edge]!) + penalty * this.perSecond
     );
   }
 
-  /** Of driving through a junction with these marks. */
-  ofJunction(marks: number): number {
+  /** Of driving through a junction with these flags. */
+  ofJunction(flags: number): number {
     const penalty =
-      (marks & MARK.borderPost ? this.borderPost : 0) + (marks & MARK.booth ? this.booth : 0);
+      (flags & FLAG.borderPost ? this.borderPost : 0) + (flags & FLAG.booth ? this.booth : 0);
     return penalty * this.perSecond;
   }
 }
 
-/** A half for each end of an edge that has the mark. */
-export function shareOfEnds({ marks, heads }: Graph, edge: number, mark: number): number {
+/** A half for each end of an edge that has the flag. */
+export function shareOfEnds({ flags, heads }: Graph, edge: number, flag: number): number {
   return (
-    (marks[heads[2 * edge]!]! & mark ? 0.5 : 0) + (marks[heads[2 * edge + 1]!]! & mark ? 0.5 : 0)
+    (flags[heads[2 * edge]!]! & flag ? 0.5 : 0) + (flags[heads[2 * edge + 1]!]! & flag ? 0.5 : 0)
   );
 }

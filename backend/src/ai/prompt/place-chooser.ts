@@ -1,7 +1,7 @@
 import type { Place } from '@sulear/core/contract';
 import { straightLineKm } from '@sulear/core/geo';
-import { leastBy } from '@sulear/core/itinerary';
 import { prominenceOf, SETTLEMENT_KINDS, type PlaceMatch } from '@sulear/core/places';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import type { PlacesService } from '../../places/places.service.ts';
 import { isSameSpot, toSpot, type Spot } from '../tour/spot.ts';
 import type { Subject } from './lexicon.ts';
@@ -45,7 +45,7 @@ function liesIn(regions: Subject[], place: Place): boolean {
 }
 
 /** Decides which place a name in one prompt means, by the places found before it. */
-export class PlaceFinder {
+export class PlaceChooser {
   private readonly found: Spot[] = [];
 
   constructor(
@@ -62,7 +62,7 @@ export class PlaceFinder {
         isNamesake(match) ||
         (isFamousInShort(match) && (liesIn(regions, match.place) || this.isNeighbour(match.place))),
     );
-    const best = rivals.some(isConvincing) && leastBy(rivals, one => -this.rankOf(one, regions));
+    const best = rivals.some(isConvincing) && maxBy(rivals, one => this.rankOf(one, regions));
     return best ? this.spotOf(best.place) : null;
   }
 
