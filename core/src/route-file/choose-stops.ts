@@ -12,7 +12,7 @@ import { inTurn, joinLayers, orderPins, stopsOfRoute } from './route-stops.ts';
 import { thin } from './trace.ts';
 
 /** Until its roads are known, a line is held at the bends that are this share of the leg. */
-const BEND = { share: 0.03, leastKm: 0.2 };
+const BEND = { share: 0.03, leastKm: 0.2, among: 500 };
 /** A line is the journey if it passes this share of the pins, or is half as long as they are spread. */
 const MOST_PINS = 0.8;
 /** A route with more points of any kind is a line. */
@@ -122,7 +122,7 @@ function* legAlong(line: JoinedLine, from: Placed, to: Placed): Steps<Partial<Im
   }
   const [start, end] = [from, to].map(({ stop, atKm }) => ({ position: toLonLat(stop), atKm }));
   const bendKm = Math.max(BEND.leastKm, (toKm - fromKm) * BEND.share);
-  const bends = yield* thin([start!, ...inner, end!], MAX_VIA, bendKm);
+  const bends = yield* thin([start!, ...evenlyChosen(inner, BEND.among), end!], MAX_VIA, bendKm);
   return {
     line: inner.map(vertex => vertex.position),
     via: bends.map(vertex => toPoint(vertex.position)),

@@ -149,7 +149,7 @@ export class GpxVisitor implements XmlVisitor {
       nights: readNights(fields),
       ...this.noteOf(name, fields),
     };
-    const category = ['type', 'sym', 'icon'].map(field => fields.get(field) ?? '').join(' ');
+    const category = `${fields.get('type') ?? ''} ${fields.get('sym') ?? ''} ${fields.get('icon') ?? ''}`;
     const isShaping = point.isShaping || (!contents.isOwnExport && marksShaping(name, category));
     const pin = { stop, layer: this.waypointLayer, isShaping, category, time };
     if (tag === 'rtept') {

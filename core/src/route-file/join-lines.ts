@@ -1,4 +1,5 @@
 import {
+  KM_PER_DEGREE,
   kmBetween,
   nearestWithin,
   positionAt,
@@ -65,6 +66,7 @@ function* withoutCopies(pieces: LinePiece[]): Steps<LinePiece[]> {
     const rivals = [...kept].filter(
       piece =>
         piece !== copy &&
+        Math.abs(copy.first[1] - piece.first[1]) * KM_PER_DEGREE <= km &&
         piece.trace.pointCount >= copy.trace.pointCount &&
         kmBetween(copy.first, piece.first) <= km &&
         kmBetween(copy.last, piece.last) <= km,
