@@ -42,13 +42,18 @@ function Reading({ source }: { source: string | PickedFile }): ReactNode {
 
 function Matching({ written, isFile }: { written: WrittenTrip; isFile: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { data, error, isFetching, refetch } = useMatches(written);
+  const { data, error, errorUpdateCount, isFetching, refetch } = useMatches(written);
   const { tripId } = useRoute().params as Params;
   const retry = (): void => void refetch();
   if (!data) {
     return <Waiting>{error && <ErrorState error={error} onRetry={retry} />}</Waiting>;
   }
-  if (data.visits.filter(visit => visit.place).length > MAX_STOPS) {
+  const placed = data.visits.filter(visit => visit.place).length;
+  // With nothing saved to show, a list of lines that are not found yet would only alarm.
+  if (placed === 0 && isFetching && errorUpdateCount === 0) {
+    return <Waiting />;
+  }
+  if (placed > MAX_STOPS) {
     return <Refusal refusal="tooManyStops" isFile={isFile} />;
   }
   return (
@@ -85,7 +90,7 @@ function Refusal({ refusal, isFile }: { refusal: WrittenRefusal; isFile: boolean
 }
 
 /** The screen until there is something to preview. */
-function Waiting({ children }: { children: ReactNode }): ReactNode {
+function Waiting({ children }: { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('paste.check')} leave="close">
