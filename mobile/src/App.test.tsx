@@ -24,7 +24,7 @@ import { i18n } from './i18n';
 import { saveToken } from './platform/keychain';
 import { navigationRef } from './platform/navigation-ref';
 import { preference } from './platform/preferences';
-import { navigate, screenPaths, token, user, VISITS } from './testing/native/visits';
+import { navigate, PRETENDED, screenPaths, token, user, VISITS } from './testing/native/visits';
 
 const UNFINISHED_TEXT = /undefined|\bnull\b|NaN|Invalid Date|\[object|\{\{/;
 // @gorhom/bottom-sheet passes them for its web build.
@@ -85,11 +85,13 @@ async function expectSoundScreen(shows = '') {
   expect(faults).toEqual([]);
 }
 
-afterEach(async () => {
+async function quit() {
   await cleanup();
-  answerQuestion(false);
   await closeWorkspace();
   useSession.setState(useSession.getInitialState());
+}
+
+afterEach(() => {
   faults.length = 0;
 });
 
@@ -104,42 +106,64 @@ it('fails, as a phone does, on text outside <Text>', async () => {
 describe.each(['en', 'pt'])('in %s', language => {
   beforeAll(() => chooseLanguage(language));
 
-  it('mounts Sign-in', async () => {
-    await savedUser.forget();
-    await render(<App />);
-    await fireEvent.press(await screen.findByRole('button'));
-    await expectSoundScreen(i18n.t('signIn.email'));
+  describe('signed out', () => {
+    afterAll(quit);
+
+    it('mounts Sign-in', async () => {
+      await savedUser.forget();
+      await render(<App />);
+      await fireEvent.press(await screen.findByRole('button'));
+      await expectSoundScreen(i18n.t('signIn.email'));
+    });
   });
 
-  it('mounts a confirmation', async () => {
-    await render(<App />);
-    await act(
-      () => void confirm({ title: 'Delete?', message: 'For good.', confirmLabel: 'Delete' }),
-    );
-    await expectSoundScreen(i18n.t('common.cancel'));
-  });
+  describe('signed in', () => {
+    let states;
 
-  const visits = screenPaths().flatMap(path =>
-    (VISITS[path.at(-1)] ?? []).map((visit, index) => [
-      `${path.join(' > ')} (${index + 1})`,
-      path,
-      visit,
-    ]),
-  );
+    beforeAll(async () => {
+      await saveToken(token);
+      await savedUser.save(user);
+      await render(<App billing={localBilling} />);
+      await eventually(() => {
+        expect(navigationRef.isReady()).toBe(true);
+        expect(useRates.getState()).not.toBeNull();
+        expect(useLegs.getState().size).toBeGreaterThanOrEqual(2);
+      });
+    });
+    afterAll(quit);
 
-  it.each(visits)('mounts %s', async (_title, path, { prepare, shows }) => {
-    await saveToken(token);
-    await savedUser.save(user);
-    await render(<App billing={localBilling} />);
-    await eventually(() => {
-      expect(navigationRef.isReady()).toBe(true);
-      expect(useRates.getState()).not.toBeNull();
-      expect(useLegs.getState().size).toBeGreaterThanOrEqual(2);
+    beforeEach(() => {
+      states = PRETENDED.map(store => store.getState());
+    });
+    afterEach(async () => {
+      // With one plain screen left, the next visit mounts its own afresh.
+      await act(() => {
+        answerQuestion(false);
+        navigationRef.resetRoot({ routes: [{ name: 'Credits' }] });
+      });
+      await act(() => PRETENDED.forEach((store, at) => store.setState(states[at], true)));
     });
 
-    const params = await prepare?.();
-    await act(() => navigate(path, params));
-    await expectSoundScreen(typeof shows === 'function' ? shows() : shows);
-    expect(navigationRef.getCurrentRoute().name).toBe(path.at(-1));
+    it('mounts a confirmation', async () => {
+      await act(
+        () => void confirm({ title: 'Delete?', message: 'For good.', confirmLabel: 'Delete' }),
+      );
+      await expectSoundScreen(i18n.t('common.cancel'));
+    });
+
+    const visits = screenPaths().flatMap(path =>
+      (VISITS[path.at(-1)] ?? []).map((visit, index) => [
+        `${path.join(' > ')} (${index + 1})`,
+        path,
+        visit,
+      ]),
+    );
+
+    it.each(visits)('mounts %s', async (_title, path, { prepare, shows }) => {
+      const params = await prepare?.();
+      await act(() => navigate(path, params));
+      await expectSoundScreen(typeof shows === 'function' ? shows() : shows);
+      expect(navigationRef.getCurrentRoute().name).toBe(path.at(-1));
+    });
   });
 });

@@ -29,6 +29,9 @@ export function navigate([name, ...nested]: string[], params?: object) {
   );
 }
 
+/** The stores that visits pretend in. Each is put back after a visit. */
+export const PRETENDED = [useLibrary, useDeletedTrips, useSharing, useToday, useSessionExpired];
+
 const trip = () => useLibrary.getState()[tripId];
 
 async function draft() {
