@@ -36,5 +36,7 @@ module.exports = {
   projects: [on('ios'), on('android')],
   globalSetup: '<rootDir>/src/testing/native/start-server.js',
   globalTeardown: '<rootDir>/src/testing/native/stop-server.js',
+  // Each worker would compile the same libraries again, which is most of a first run.
+  maxWorkers: 1,
   testTimeout: 180_000,
 };
