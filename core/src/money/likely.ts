@@ -1,12 +1,14 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import type { Decimal } from '../records/index.ts';
-import { cachedRate, type Rates } from './rates.ts';
+import { cachedRate, type Quote, type Rates } from './rates.ts';
+import { asDecimals, asThousands, readNumber } from './read-number.ts';
 
 export interface Rated {
   currency: string;
   rateToBRL: Decimal | null;
 }
 
-/** Only to question a typed rate on a phone that has none. Nothing is converted with these. */
+/** Only to read and question a typed rate on a phone that has none. Nothing is converted with these. */
 const ROUGH_RATES: Rates = {
   ARS: 280,
   CLP: 180,
@@ -31,12 +33,30 @@ export function timesApart(a: number | Decimal, b: number | Decimal): number {
   return Math.max(Number(a) / Number(b), Number(b) / Number(a));
 }
 
+function usualRate(currency: string, rates: Rates | null): Decimal | null {
+  return cachedRate(rates, currency) ?? cachedRate(ROUGH_RATES, currency);
+}
+
+/** The typed rate in the reading nearer the usual one: "1.300" is 1300 guaraníes, but 1.3 bolivianos. */
+export function settleRate(
+  { rate, currency, direction }: { rate: string; currency: string; direction: Quote['direction'] },
+  rates: Rates | null,
+): string {
+  if (direction === 'inReais') {
+    return asDecimals(rate);
+  }
+  const usual = usualRate(currency, rates);
+  const apart = (text: string): number =>
+    timesApart(readNumber(text, 'en') ?? 0, 1 / Number(usual));
+  return usual ? minBy([asDecimals(rate), asThousands(rate)], apart) : rate;
+}
+
 /** The usual rate, when the typed one is far from it or looks like it upside down. */
 export function rateToAskAbout(
   { currency, rateToBRL }: Rated,
   rates: Rates | null,
 ): Decimal | null {
-  const usual = cachedRate(rates, currency) ?? cachedRate(ROUGH_RATES, currency);
+  const usual = usualRate(currency, rates);
   if (!usual || !rateToBRL) {
     return null;
   }

@@ -1,14 +1,19 @@
-import { readNumber, type Language } from '@sulear/core/money';
+import { asDecimals, readNumber, type Language } from '@sulear/core/money';
 import type { Decimal } from '@sulear/core/records';
 import { z } from 'zod';
 import { i18n } from '../../i18n';
 
 // Each of these takes a field's text to a record's own schema, so that a rule is declared once.
 // A blank field is null, which is "required" unless that schema allows it.
+// A keypad has one separator, which may not be the language's, so "5,899" and "5.899" are both under
+// six. A field whose values reach thousands passes its own `settle`, to its NumberField too.
+
+export type Settle = (text: string) => string;
 
 function typed<Value, Output>(
   schema: z.ZodType<Output>,
   convert: (reading: Decimal) => Value,
+  settle: Settle = asDecimals,
 ): z.ZodType<Output, string> {
   return z.string().transform((text, context) => {
     const refuse = (message: string): never => {
@@ -19,7 +24,7 @@ function typed<Value, Output>(
       const blank = schema.safeParse(null);
       return blank.success ? blank.data : refuse('required');
     }
-    const reading = readNumber(text, i18n.language as Language);
+    const reading = readNumber(settle(text), i18n.language as Language);
     if (reading === null) {
       return refuse('notANumber');
     }
@@ -37,12 +42,14 @@ function typed<Value, Output>(
 
 export function typedDecimal<Output extends Decimal | null>(
   schema: z.ZodType<Output>,
+  settle?: Settle,
 ): z.ZodType<Output, string> {
-  return typed(schema, String);
+  return typed(schema, String, settle);
 }
 
 export function typedNumber<Output extends number | null>(
   schema: z.ZodType<Output>,
+  settle?: Settle,
 ): z.ZodType<Output, string> {
-  return typed(schema, Number);
+  return typed(schema, Number, settle);
 }

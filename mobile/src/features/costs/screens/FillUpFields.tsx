@@ -1,5 +1,5 @@
 import { litrePrice } from '@sulear/core/estimate';
-import { asDecimals, asThousands, toBRL } from '@sulear/core/money';
+import { asThousands, toBRL } from '@sulear/core/money';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export function FillUpFields(): ReactNode {
     <Column gap="xs">
       <Row style={styles.fields}>
         <Column style={styles.litres}>
-          <NumberField name="litres" label={t('expense.litres')} suffix="L" settle={asDecimals} />
+          <NumberField name="litres" label={t('expense.litres')} suffix="L" />
         </Column>
         <Column grow>
           <NumberField

@@ -6,7 +6,7 @@ import {
   type Payable,
 } from '@sulear/core/estimate';
 import type { TripView } from '@sulear/core/itinerary';
-import { asDecimals, asThousands } from '@sulear/core/money';
+import { asThousands } from '@sulear/core/money';
 import {
   expenseBodySchema,
   type CalendarDay,
@@ -25,8 +25,8 @@ export const expenseSchema = expenseBodySchema.pick({ category: true, date: true
   note: note.transform(text => text || null),
   money: typedMoney(amount),
   split: splitSchema,
-  litres: z.string().transform(asDecimals).pipe(typedDecimal(litres)),
-  odometerKm: z.string().transform(asThousands).pipe(typedNumber(odometerKm)),
+  litres: typedDecimal(litres),
+  odometerKm: typedNumber(odometerKm, asThousands),
   /** The id of a stay or a planned cost, or empty. */
   paysFor: z.string(),
   /** Null until the traveller says, while the amount decides. */

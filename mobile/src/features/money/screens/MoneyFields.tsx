@@ -1,6 +1,6 @@
 import { CURRENCIES, currencyNamedIn, currencySymbol } from '@sulear/core/money';
 import { useMemo, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fieldBox, FieldFrame } from '../../../components/form/FieldFrame';
@@ -22,6 +22,7 @@ export function MoneyFields(amount: MoneyFieldsProps): ReactNode {
   const { field, fieldState } = useController<MoneyForm, 'money.currency'>({
     name: 'money.currency',
   });
+  const { getValues } = useFormContext<MoneyForm>();
   const options = useMemo(() => {
     const names: Record<string, string> = t('money.currencies', { returnObjects: true });
     return CURRENCIES.map(value => ({
@@ -45,7 +46,7 @@ export function MoneyFields(amount: MoneyFieldsProps): ReactNode {
         <NumberField
           name="money.amount"
           prefix={symbol === field.value ? undefined : symbol}
-          settle={text => settleAmount(text, field.value)}
+          settle={text => settleAmount({ ...getValues('money'), amount: text })}
           onChange={({ nativeEvent }) => takeCurrencyOf(nativeEvent.text)}
           style={styles.amount}
           {...amount}

@@ -1,4 +1,5 @@
 import {
+  asDecimals,
   asThousands,
   currencyNamedIn,
   Exact,
@@ -9,6 +10,7 @@ import {
   quoteOf,
   rateAfterEdit,
   readNumber,
+  settleRate,
   toBRL,
   usualDirection,
   type Language,
@@ -19,9 +21,9 @@ import { z } from 'zod';
 import { typedDecimal } from '../../../components/form/typed-values';
 import { i18n } from '../../../i18n';
 import type { Format } from '../../../i18n/format';
-import { publishedRate } from '../store';
+import { publishedRate, useRates } from '../store';
 
-export const PUMP_DECIMALS = 3;
+const PUMP_DECIMALS = 3;
 
 /** What a form holds under `money`, for MoneyFields and RateField. */
 export interface TypedMoney {
@@ -31,6 +33,8 @@ export interface TypedMoney {
   direction: Quote['direction'];
   /** The exact rate that filled the field, which stands until the text is changed. */
   filledRate: Decimal | null;
+  /** The amount is a pump's price, which may have a third decimal. */
+  perLitre?: boolean;
 }
 
 export type MoneyForm = { money: TypedMoney };
@@ -61,8 +65,12 @@ export function blankMoney(currency: string): Money<null> {
   return { amount: null, currency, rateToBRL: publishedRate(currency) };
 }
 
-export function settleAmount(amount: string, currency: string): string {
-  return isCountedInThousands(currency) ? asThousands(amount) : amount;
+/** Where both readings of "5,899" could be meant, the language decides. */
+export function settleAmount({ amount, currency, perLitre }: TypedMoney): string {
+  if (isCountedInThousands(currency)) {
+    return asThousands(amount);
+  }
+  return perLitre ? asDecimals(amount) : amount;
 }
 
 /** "1.500" in English would pass for 1.50, though nobody writes that so. */
@@ -83,7 +91,7 @@ export function typedReais<Amount extends Decimal | null>(
     .string()
     .refine(text => mayBeIn(HOME_CURRENCY, text), 'otherCurrency')
     .refine(text => !mayMeanThousands(text), 'tooManyDecimals:2')
-    .pipe(typedDecimal(schema));
+    .pipe(typedDecimal(schema, asThousands));
 }
 
 function findProblem(
@@ -105,22 +113,26 @@ function findProblem(
     : ['amount', 'tooManyDigits'];
 }
 
-/** Reads an amount, its currency and its rate. It may have the currency's decimals, or `decimals`. */
+function decimalsOf({ currency, perLitre }: Pick<TypedMoney, 'currency' | 'perLitre'>): number {
+  return perLitre ? PUMP_DECIMALS : minorUnits(currency);
+}
+
+/** Reads an amount, its currency and its rate. */
 export function typedMoney<Amount extends Decimal | null>(
   amountSchema: z.ZodType<Amount>,
-  decimals?: number,
 ): z.ZodType<Money<Amount>, TypedMoney> {
   const read = z
     .object({
-      amount: typedDecimal<Decimal | null>(amountSchema),
+      amount: typedDecimal<Decimal | null>(amountSchema, String),
       currency: z.string().refine(isCurrency, 'unknownCurrency'),
-      rate: typedDecimal(positiveDecimalSchema.nullable()),
+      rate: typedDecimal(positiveDecimalSchema.nullable(), String),
       direction: z.enum(['perReal', 'inReais']),
       filledRate: decimalSchema.nullable(),
+      perLitre: z.boolean().optional(),
     })
-    .transform(({ amount, currency, rate, direction, filledRate }, context) => {
+    .transform(({ amount, currency, rate, direction, filledRate, perLitre }, context) => {
       const rateToBRL = rate && rateAfterEdit(filledRate, { direction, value: rate });
-      const problem = findProblem(amount ?? '0', rateToBRL, decimals ?? minorUnits(currency));
+      const problem = findProblem(amount ?? '0', rateToBRL, decimalsOf({ currency, perLitre }));
       if (problem) {
         context.addIssue({ code: 'custom', path: [problem[0]], message: problem[1] });
       }
@@ -129,13 +141,13 @@ export function typedMoney<Amount extends Decimal | null>(
   return z
     .custom<TypedMoney>()
     .transform((typed, context) => {
-      const amount = settleAmount(typed.amount, typed.currency);
+      const amount = settleAmount(typed);
       if (!mayBeIn(typed.currency, amount)) {
         context.addIssue({ code: 'custom', path: ['amount'], message: 'otherCurrency' });
-      } else if ((decimals ?? minorUnits(typed.currency)) === 2 && mayMeanThousands(amount)) {
+      } else if (decimalsOf(typed) === 2 && mayMeanThousands(amount)) {
         context.addIssue({ code: 'custom', path: ['amount'], message: 'tooManyDecimals:2' });
       }
-      return { ...typed, amount };
+      return { ...typed, amount, rate: settleRate(typed, useRates.getState()?.rates ?? null) };
     })
     .pipe(read);
 }

@@ -1,8 +1,8 @@
 import { decimalSchema, type Decimal } from '@sulear/core/records';
 import { useWatch } from 'react-hook-form';
-import { PUMP_DECIMALS, typedMoney, type MoneyForm, type TypedMoney } from './typed-money';
+import { typedMoney, type MoneyForm, type TypedMoney } from './typed-money';
 
-const anyMoney = typedMoney(decimalSchema.nullable(), PUMP_DECIMALS);
+const anyMoney = typedMoney(decimalSchema.nullable());
 
 interface MoneyReading {
   typed: TypedMoney;

@@ -21,7 +21,6 @@ import {
   blankMoney,
   LitreMoneyFields,
   moneyText,
-  PUMP_DECIMALS,
   RateField,
   typedMoney,
   useRates,
@@ -35,7 +34,7 @@ interface FuelPriceFormProps extends TripView {
   countryCode: string;
 }
 
-const schema = z.object({ money: typedMoney(positiveDecimalSchema, PUMP_DECIMALS) });
+const schema = z.object({ money: typedMoney(positiveDecimalSchema) });
 
 export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormProps): ReactNode {
   const { t } = useTranslation();
@@ -47,7 +46,7 @@ export function FuelPriceForm({ content: { trip }, countryCode }: FuelPriceFormP
   const references = referencePrices(countryCode);
   const current = own && { ...own, amount: own.pricePerLitre, rateToBRL: fuelRate(own, rates) };
   const form = useSchemaForm(schema, {
-    money: moneyText(current ?? blankMoney(currencyOf(countryCode)), format),
+    money: { ...moneyText(current ?? blankMoney(currencyOf(countryCode)), format), perLitre: true },
   });
   const typed = useWatch({ control: form.control, name: 'money' });
 
