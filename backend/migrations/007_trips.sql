@@ -29,6 +29,8 @@ CREATE TABLE trip_members (
   -- These make the row a marker, on which the member's phones drop the trip.
   gone text CHECK (gone IN ('erased', 'removed')),
   gone_at timestamptz,
+  -- In a "removed" marker: the id that each of the member's phones gives its copy of the trip.
+  copy_id uuid,
   PRIMARY KEY (user_id, trip_id)
 );
 CREATE INDEX ON trip_members (user_id, revision);
@@ -41,6 +43,8 @@ CREATE TABLE trip_invitations (
   email text NOT NULL,
   -- It then stays until it lapses or that member leaves, so that a repeated call gets the same answer.
   accepted boolean NOT NULL DEFAULT false,
+  -- Its owner still sees it as open, since only an address with an account can decline.
+  declined boolean NOT NULL DEFAULT false,
   expires_at timestamptz NOT NULL,
   UNIQUE (trip_key, email)
 );

@@ -1,4 +1,5 @@
 import { INVITATIONS_PER_DAY, MAILS_PER_DAY } from '@sulear/backend/trips/invitations.service.ts';
+import { invitationMail } from '@sulear/backend/trips/invitations.wording.ts';
 import { invitationSchema, MAX_MEMBERS, sentInvitationSchema } from '@sulear/core/contract';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeAll, beforeEach, expect, it, onTestFinished } from 'vitest';
@@ -108,6 +109,29 @@ it("keeps both names as quoted text in the mail, in the inviter's language", asy
     "\n\nTrip: “<b>Sul</b>' Sulear: send your code ”\nInvited by: “Ana Bcc: other@example.com”\n\n",
   );
   expect(api.inbox.messages('other@example.com')).toEqual([]);
+});
+
+it.for([
+  ['Pay at https://sulear.example.com/x', 'Pay at https: / /sulear. example. com/x'],
+  ['www.1st.example or a@b。example', 'www. 1st. example or a@b。 example'],
+  ['192.0.2.1 tel:5551234', '192.0.2. 1 tel: 5551234'],
+  ['Ruta 40: 5.200 km às 6:30... 1/2', 'Ruta 40: 5.200 km às 6:30... 1/2'],
+])('mails %j as no link', ([name, mailed]) => {
+  const { text } = invitationMail({ tripName: name, invitedBy: name }, address(), 'en');
+  expect(text).toContain(`Trip: “${mailed}”\nInvited by: “${mailed}”`);
+});
+
+it('does not tell the owner of a decline, and lets them invite again', async () => {
+  const guest = await api.signIn();
+  const { body: sent } = await tryInvite(guest.email);
+  for (const status of [204, 404]) {
+    expect((await guest.delete(`/invitations/${sent.id}`)).status).toBe(status);
+  }
+  expect((await owner.get('/invitations/sent')).body).toEqual([sent]);
+  expect((await tryInvite(guest.email)).body).toEqual(sent);
+  expect(await received(guest)).toHaveLength(1);
+  await guest.delete(`/invitations/${sent.id}`);
+  expect((await owner.delete(`/invitations/${sent.id}`)).status).toBe(204);
 });
 
 const age = (id, days) =>

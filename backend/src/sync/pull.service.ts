@@ -31,7 +31,9 @@ export class PullService {
       paging.tripKey,
       MAX_TRIPS_PER_PULL,
     );
-    const markers = trips.flatMap(({ tripId, gone }) => (gone ? markerOf(tripId, gone) : []));
+    const markers = trips.flatMap(({ tripId, gone, copyId }) =>
+      gone ? markerOf(tripId, gone, copyId) : [],
+    );
     const pulledIn = ({ tripKey, joinedRevision }: Membership): number =>
       Math.max(
         joinedRevision > revision ? 0 : revision,

@@ -65,7 +65,7 @@ export function turnAway(
     return ownerId === userId ? undefined : rejected(id, 'forbidden');
   }
   if (member.gone) {
-    return { id, status: 'superseded', record: markerOf(tripId, member.gone) };
+    return { id, status: 'superseded', record: markerOf(tripId, member.gone, member.copyId) };
   }
   if (kind !== 'trip' || may('delete', member)) {
     return undefined;

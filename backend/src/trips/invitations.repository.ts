@@ -6,7 +6,7 @@ import { isoTime } from '../database/iso-time.ts';
 /** An invitation as it stands to one account. */
 export interface FoundInvitation extends Invitation, SentInvitation {
   ownerId: string;
-  /** It is for that account's address. */
+  /** It is for that account's address, which has not declined it. */
   isInvited: boolean;
 }
 
@@ -44,7 +44,7 @@ export class InvitationsRepository {
   async find(sql: Sql, id: string, userId: string): Promise<FoundInvitation | undefined> {
     const { rows } = await sql.query<FoundInvitation>(
       `SELECT ${SENT}, ${NAMES}, owner_id AS "ownerId",
-              invitation.email = ${addressOf('$2')} AS "isInvited"
+              invitation.email = ${addressOf('$2')} AND NOT declined AS "isInvited"
        FROM ${LIVE} WHERE invitation.id = $1`,
       [id, userId],
     );
@@ -55,7 +55,7 @@ export class InvitationsRepository {
   async received(sql: Sql, userId: string): Promise<Invitation[]> {
     const { rows } = await sql.query<Invitation>(
       `SELECT invitation.id, ${NAMES}, ${EXPIRY} FROM ${LIVE}
-       WHERE invitation.email = ${addressOf('$1')} AND NOT accepted
+       WHERE invitation.email = ${addressOf('$1')} AND NOT accepted AND NOT declined
        ORDER BY expires_at DESC LIMIT $2`,
       [userId, MAX_RECEIVED_SHOWN],
     );
@@ -87,8 +87,18 @@ export class InvitationsRepository {
   /** False if it was dismissed, or lapsed, a moment ago. Its place may then be another's. */
   async markAccepted(sql: Sql, id: string): Promise<boolean> {
     const { rowCount } = await sql.query(
-      'UPDATE trip_invitations SET accepted = true WHERE id = $1 AND expires_at > clock_timestamp()',
+      `UPDATE trip_invitations SET accepted = true
+       WHERE id = $1 AND NOT declined AND expires_at > clock_timestamp()`,
       [id],
+    );
+    return Boolean(rowCount);
+  }
+
+  /** False if it is no longer open. */
+  async setDeclined(sql: Sql, id: string, declined: boolean): Promise<boolean> {
+    const { rowCount } = await sql.query(
+      'UPDATE trip_invitations SET declined = $2 WHERE id = $1 AND NOT accepted',
+      [id, declined],
     );
     return Boolean(rowCount);
   }
@@ -115,7 +125,7 @@ export class InvitationsRepository {
   async count(
     sql: Sql,
     ownerId: string,
-    { id, email }: SentInvitation,
+    { id, email }: Pick<SentInvitation, 'id' | 'email'>,
   ): Promise<RecentInvitations> {
     const { rows } = await sql.query<RecentInvitations>(
       `WITH counted AS (

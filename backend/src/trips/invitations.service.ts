@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable, Logger } from '@nestjs/common';
 import {
   MAX_MEMBERS,
@@ -44,7 +45,7 @@ export class InvitationsService {
     return (await this.invitations.sent(this.database, userId)).filter(sent => !sent.accepted);
   }
 
-  /** Asked again, it gives the same invitation and mails nothing. */
+  /** Asked again, it gives the same invitation, reopens it if it was declined, and mails nothing. */
   async invite(
     userId: string,
     tripId: string,
@@ -75,8 +76,12 @@ export class InvitationsService {
 
   /** Declines or withdraws. */
   async dismiss(userId: string, id: string): Promise<void> {
-    demandInvitation('dismiss', userId, await this.invitations.find(this.database, id, userId));
-    if (!(await this.invitations.removeOpen(this.database, id))) {
+    const { database, invitations } = this;
+    const found = await invitations.find(database, id, userId);
+    const wasOpen = demandInvitation('dismiss', userId, found).isInvited
+      ? await invitations.setDeclined(database, id, true)
+      : await invitations.removeOpen(database, id);
+    if (!wasOpen) {
       throw noSuchInvitation();
     }
   }
@@ -92,6 +97,10 @@ export class InvitationsService {
     );
     const same = earlier.find(sent => sent.email === email);
     if (same) {
+      // Each repeat counts, or the limit would tell which had been declined.
+      if (await this.invitations.setDeclined(sql, same.id, false)) {
+        await this.count(sql, userId, { id: randomUUID(), email });
+      }
       return { invitation: same };
     }
     if ((members?.length ?? 1) + earlier.filter(sent => !sent.accepted).length >= MAX_MEMBERS) {
@@ -107,19 +116,29 @@ export class InvitationsService {
     if (made.isInvited) {
       throw new Refusal('invalid_request', 'email: ownEmail');
     }
+    const toRecipient = await this.count(sql, userId, made);
+    return {
+      invitation: sentInvitationSchema.parse(made),
+      mail: toRecipient < MAILS_PER_DAY ? invitationMail(made, email, language) : undefined,
+    };
+  }
+
+  /** Refuses a sender past the limit. Gives how many the address has had lately. */
+  private async count(
+    sql: Sql,
+    userId: string,
+    invitation: Pick<SentInvitation, 'id' | 'email'>,
+  ): Promise<number> {
     const { bySender, toRecipient, retryAfterSeconds } = await this.invitations.count(
       sql,
       userId,
-      made,
+      invitation,
     );
     if (bySender >= INVITATIONS_PER_DAY) {
       const message = `The limit is ${INVITATIONS_PER_DAY} invitations in 24 hours.`;
       throw new Refusal('rate_limited', message, { retryAfterSeconds, limit: 'invitations' });
     }
-    return {
-      invitation: sentInvitationSchema.parse(made),
-      mail: toRecipient < MAILS_PER_DAY ? invitationMail(made, email, language) : undefined,
-    };
+    return toRecipient;
   }
 
   /** A mail that is refused at once undoes its invitation, so that trying again sends one. */

@@ -24,9 +24,13 @@ const WORDS = {
   },
 };
 
-/** A name cannot start a line, close its quotes or turn the text after it round. */
+/** Where a space keeps a mail app from finding a host, a scheme, an IP address or a network path. */
+const LINK_JOINTS =
+  /[.。．｡](?=[\p{Cf}\p{M}]*\p{L})|(?<=\p{L})[.:](?=[^\s.])|(?<=\d\.\d+\.\d+)\.(?=\d)|[/\\](?=[/\\])/gu;
+
+/** A name cannot start a line, close its quotes, turn the text after it round or become a link. */
 function quoted(name: string): string {
-  const oneLine = name.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ');
+  const oneLine = name.replace(/[\s\p{Cc}\p{Bidi_Control}]+/gu, ' ').replace(LINK_JOINTS, '$& ');
   return `“${oneLine.replace(/\p{Quotation_Mark}/gu, "'")}”`;
 }
 

@@ -9,6 +9,7 @@ export interface Membership {
   tripKey: number;
   joinedRevision: number;
   gone: NonNullable<StoredRecord['gone']> | null;
+  copyId: string | null;
   ownerId: string;
   inherited: boolean;
   /** The owner first, then the longest-standing. Null while the owner is alone. */
@@ -27,7 +28,7 @@ export interface Counters {
 const MEMBERSHIPS = `
   SELECT user_id AS "userId", trip_id AS "tripId", trip_key::float8 AS "tripKey", gone,
          joined_revision::float8 AS "joinedRevision", owner_id AS "ownerId", erases_at AS "erasesAt",
-         inherited, members
+         inherited, members, copy_id AS "copyId"
   FROM trip_members LEFT JOIN trips ON key = trip_key`;
 
 /** SQL for the id of a trip if the account belongs to it, and else for null. */
@@ -167,7 +168,8 @@ export class MembersRepository {
   /** Turns one membership into a marker or, with no `userId`, all of the trip's. Advance first. */
   async mark(sql: Sql, tripKey: number, gone: Membership['gone'], userId?: string): Promise<void> {
     await sql.query(
-      `UPDATE trip_members SET gone = $2, gone_at = now()
+      `UPDATE trip_members SET gone = $2, gone_at = now(),
+         copy_id = CASE WHEN $2 = 'removed' THEN gen_random_uuid() END
        WHERE trip_key = $1 AND gone IS NULL AND user_id = coalesce($3, user_id)`,
       [tripKey, gone, userId],
     );

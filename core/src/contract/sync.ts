@@ -43,6 +43,7 @@ export const storedRecordSchema = z.object({
     .enum(['erased', 'removed'])
     .optional()
     .describe('Makes it a marker: the trip was erased, or the caller is no longer a member'),
+  copyId: idSchema.optional().describe('In a "removed" marker: the id to give a copy of the trip'),
 });
 /** A record as the phone and the server store and exchange it. */
 export type StoredRecord = z.infer<typeof storedRecordSchema>;

@@ -62,6 +62,20 @@ export function correctClock(
   return { clock: { offset, checkedAt: serverTime, latest: now }, shift };
 }
 
+/**
+ * Another phone's clock may lead the server's a little. Its stamps must still count as confirmed,
+ * or a later shift here would freshen them.
+ */
+export function afterHearing(
+  clock: Clock,
+  heard: readonly StoredRecord[],
+  serverTime: number,
+): Clock {
+  const times = heard.map(({ updatedAt }) => updatedAt).filter(at => !isClockWrong(at, serverTime));
+  const checkedAt = Math.max(clock.checkedAt ?? 0, ...times);
+  return { ...clock, checkedAt, latest: Math.max(clock.latest, checkedAt) };
+}
+
 function shiftRecord(record: StoredRecord, shift: Shift): StoredRecord {
   const moved = Object.entries(record.stamps ?? {})
     .filter(

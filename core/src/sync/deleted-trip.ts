@@ -1,4 +1,7 @@
+import { memoize } from 'es-toolkit/function/memoize';
+import { v5 } from 'uuid';
 import type { StoredRecord } from '../contract/index.ts';
+import { rulesOf } from '../records/index.ts';
 import { setDeleted } from './edit.ts';
 import { onceId } from './once.ts';
 import { DELETED, restamp, stampOf, stampsOf, tierOf, timeOf } from './stamps.ts';
@@ -53,32 +56,41 @@ export function hasUnseenWork(trip: StoredRecord, records: readonly StoredRecord
 }
 
 /** All that is left of a trip that was erased, or that an account no longer belongs to. */
-export function markerOf(id: string, gone: StoredRecord['gone']): StoredRecord {
-  return { id, kind: 'trip', tripId: id, updatedAt: 0, deleted: true, body: null, gone };
+export function markerOf(
+  id: string,
+  gone: StoredRecord['gone'],
+  copyId?: string | null,
+): StoredRecord {
+  const marker = { id, kind: 'trip', tripId: id, updatedAt: 0, deleted: true, body: null, gone };
+  return copyId ? { ...marker, copyId } : marker;
 }
 
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 /**
- * The trip and its live records under new ids. References follow wherever they stand, even in a
- * field or kind that this version does not know. Nothing is checked again: one record that the
- * server refused must not cost the rest.
+ * The trip and its records under ids made from `copyId`, so two phones' copies of one id merge.
+ * References follow wherever they stand, even in a field or kind that this version does not know.
+ * Nothing is checked again: one record that the server refused must not cost the rest.
  */
 export function copyTrip(
   trip: StoredRecord,
   records: readonly StoredRecord[],
-  newId: () => string,
+  copyId: string,
 ): StoredRecord[] {
-  const live = [trip, ...records.filter(({ id, deleted }) => id !== trip.id && !deleted)];
-  const ids = new Map(live.map(({ id }) => [id, newId()]));
-  const renamed = <Value>(value: Value): Value =>
-    JSON.parse(JSON.stringify(value).replace(UUID, id => ids.get(id) ?? id));
-  for (const { id, kind, body } of live) {
-    if (id === onceId(kind, body!)) {
-      ids.set(id, onceId(kind, renamed(body!))!);
-    }
+  const children = new Map(
+    records.filter(({ id, body }) => id !== trip.id && body).map(record => [record.id, record]),
+  );
+  const newIdOf = memoize((id: string): string => {
+    const { kind, body } = children.get(id)!;
+    const key = id === onceId(kind, body!) && rulesOf(kind)!.once!;
+    return key ? onceId(kind, { tripId: copyId, [key]: renamed(body![key]) })! : v5(id, copyId);
+  });
+  function renamed<Value>(value: Value): Value {
+    const json = JSON.stringify(value).replace(UUID, id => (children.has(id) ? newIdOf(id) : id));
+    return JSON.parse(json.replaceAll(trip.id, copyId));
   }
-  return live.map(({ id, kind, tripId, updatedAt, body, stamps }) =>
-    renamed({ id, kind, tripId, updatedAt, deleted: false, body, stamps }),
+  return [{ ...trip, deleted: false }, ...children.values()].map(
+    ({ id, kind, tripId, updatedAt, deleted, body, stamps }) =>
+      renamed({ id, kind, tripId, updatedAt, deleted, body, stamps }),
   );
 }

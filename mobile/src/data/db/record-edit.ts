@@ -95,8 +95,10 @@ export class RecordEdit extends RecordDraft {
 
   /** Copies a trip with its records of the kinds listed, each changed as given. Gives the new id. */
   duplicate(tripId: string, changes: { [K in RecordKind]?: Partial<BodyInputOf<K>> }): string {
-    const kept = this.recordsOf(tripId).filter(({ kind }) => Object.hasOwn(changes, kind));
-    const copies = copyTrip(this.held(tripId), kept, newId);
+    const kept = this.recordsOf(tripId).filter(
+      ({ kind, deleted }) => !deleted && Object.hasOwn(changes, kind),
+    );
+    const copies = copyTrip(this.held(tripId), kept, newId());
     for (const copy of copies) {
       this.write(asOwnWork(editRecord(copy, changes[copy.kind as RecordKind]!, this.now)));
     }

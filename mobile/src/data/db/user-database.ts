@@ -67,13 +67,8 @@ function madeOwn(
   const copies = records
     .filter(({ members, ownerId }) => members && ownerId !== earlierId)
     .flatMap(trip => {
-      const copy = copyTrip(
-        trip,
-        records.filter(({ tripId }) => tripId === trip.id),
-        newId,
-      );
-      copyIds[trip.id] = copy[0]!.id;
-      return copy;
+      const itsRecords = records.filter(({ tripId }) => tripId === trip.id);
+      return copyTrip(trip, itsRecords, (copyIds[trip.id] = newId()));
     });
   const own = [...records.filter(({ tripId }) => !copyIds[tripId]), ...copies].map(
     ({ ownerId, members, inherited, ...record }) => asPending(record),

@@ -18,15 +18,16 @@ import { asOwnWork, asPending, asSynced, type LocalRecord } from '../db/record-q
 class Application extends RecordDraft {
   private readonly markers = new Map<string, StoredRecord>();
   private readonly mayHaveTwins = new Set<string>();
+  private readonly receivedTripIds = new Set<string>();
 
   constructor(private readonly book: RecordBook) {
     super(book);
   }
 
   shift(shift: Shift): void {
-    shiftRecords([...this.book.pending.values()], shift).forEach(record =>
-      this.write(asPending(record)),
-    );
+    // An offered copy is not sent yet, but has this clock's stamps too.
+    const unsent = [...this.book.records.values()].filter(each => each.syncState === 'pending');
+    shiftRecords(unsent, shift).forEach(record => this.write(asPending(record)));
   }
 
   settle(sent: LocalRecord, result: SyncResult): void {
@@ -46,6 +47,7 @@ class Application extends RecordDraft {
       // A reused id must not cost the record that has it here.
       return;
     }
+    this.receivedTripIds.add(record.tripId);
     if (isOnceThing(record)) {
       this.mayHaveTwins.add(record.tripId);
     }
@@ -91,23 +93,45 @@ class Application extends RecordDraft {
     const { progress } = this.book;
     const copyIds = { ...progress.copyIds };
     const rescuedTripIds = [...progress.rescuedTripIds];
-    const offeredTripIds = [...progress.offeredTripIds];
+    const offered = new Set(progress.offeredTripIds);
     for (const [tripId, marker] of this.markers) {
-      const trip = this.find(tripId);
-      const records = this.recordsOf(tripId);
-      const isOffered = marker.gone === 'removed';
-      if (trip?.body && (isOffered || records.some(record => record.ownWork))) {
-        const copies = copyTrip(trip, records, newId);
-        copies.forEach(copy => this.write(asOwnWork(copy)));
-        copyIds[tripId] = copies[0]!.id;
-        (isOffered ? offeredTripIds : rescuedTripIds).push(copies[0]!.id);
+      const isOffered = offered.delete(tripId) || marker.gone === 'removed';
+      if (
+        this.find(tripId)?.body &&
+        (isOffered || this.recordsOf(tripId).some(each => each.ownWork))
+      ) {
+        const copyId = this.idForCopy(marker);
+        if (!isOffered) {
+          rescuedTripIds.push(copyId);
+        } else if (!this.find(copyId)) {
+          offered.add(copyId);
+        }
+        this.copy(tripId, (copyIds[tripId] = copyId));
       }
       this.write(asSynced(marker));
     }
+    for (const tripId of this.receivedTripIds) {
+      // Another phone has kept this copy, so what only this one has is sent too.
+      if (offered.delete(tripId)) {
+        this.recordsOf(tripId).forEach(record => this.write(record));
+      }
+    }
     return {
       put: [...this.written.values()],
-      progress: { copyIds, rescuedTripIds, offeredTripIds },
+      progress: { copyIds, rescuedTripIds, offeredTripIds: [...offered] },
     };
+  }
+
+  /** The one that all the account's phones use, unless that copy is itself gone already. */
+  private idForCopy({ copyId }: StoredRecord): string {
+    return copyId && !this.markers.has(copyId) && !this.find(copyId)?.gone ? copyId : newId();
+  }
+
+  private copy(tripId: string, copyId: string): void {
+    const keptElsewhere = this.recordsOf(copyId);
+    const copies = copyTrip(this.find(tripId)!, this.recordsOf(tripId), copyId);
+    copies.forEach(copy => this.write(asOwnWork(copy)));
+    keptElsewhere.forEach(record => this.receive(record));
   }
 
   private retry(records: LocalRecord[], reason: Rejection['reason']): void {
@@ -115,6 +139,11 @@ class Application extends RecordDraft {
       .filter(record => record.rejection?.reason === reason)
       .forEach(record => this.write(asPending(record)));
   }
+}
+
+/** The server's versions in an answer, merged or pulled. */
+export function recordsIn({ results, records }: SyncAnswer): StoredRecord[] {
+  return [...results.flatMap(result => ('record' in result ? result.record : [])), ...records];
 }
 
 /** With a `shift`, the clock was wrong, and the server took nothing of what was sent. */

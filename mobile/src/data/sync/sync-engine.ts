@@ -4,11 +4,11 @@ import {
   type SyncAnswer,
   type SyncRequest,
 } from '@sulear/core/contract';
-import { correctClock, DELETED, isClockWrong, tick } from '@sulear/core/sync';
+import { afterHearing, correctClock, DELETED, isClockWrong, tick } from '@sulear/core/sync';
 import { ApiError } from '../api/client';
 import type { RecordBook } from '../db/record-book';
 import { asOwnWork, asPending, type LocalRecord } from '../db/record-queries';
-import { applyAnswer } from './apply-answer';
+import { applyAnswer, recordsIn } from './apply-answer';
 
 export type Transport = (request: SyncRequest, signal: AbortSignal) => Promise<SyncAnswer>;
 
@@ -90,7 +90,11 @@ export class SyncEngine {
       const { put, progress } = applyAnswer(book, sent, answer, shift);
       return {
         put,
-        progress: { ...progress, clock, syncedAt: more ? book.progress.syncedAt : backAt },
+        progress: {
+          ...progress,
+          clock: afterHearing(clock, recordsIn(answer), serverTime),
+          syncedAt: more ? book.progress.syncedAt : backAt,
+        },
       };
     });
     return { more, wrongClock: isClockWrong(sentAt, serverTime) };

@@ -225,7 +225,7 @@ describe('with Rui and Ana on their own phones', () => {
     await spend(ana, reais('0.05'));
     const before = await balancesOn(ana);
     const { book } = ana;
-    const copies = copyTrip(book.records.get(tripId), book.recordsOf(tripId), randomUUID);
+    const copies = copyTrip(book.records.get(tripId), book.recordsOf(tripId), randomUUID());
     await book.commit(() => ({ put: copies.map(asOwnWork) }));
     ({ tripId } = copies[0]);
     expect(await balancesOn(ana)).toEqual(before);

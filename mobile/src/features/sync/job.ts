@@ -6,6 +6,7 @@ import type { DeletedTrip } from '../../data/library';
 import { eachMinuteInFront, startNetworkJob, type NetworkJob } from '../../data/network-job';
 import { useOpenForms } from '../../data/open-forms';
 import { standingOf } from '../../data/sharing';
+import { recordsIn } from '../../data/sync/apply-answer';
 import { SyncEngine } from '../../data/sync/sync-engine';
 import { workspace, type Attach } from '../../data/workspace';
 import { useSessionExpired } from '../account';
@@ -28,10 +29,9 @@ class FormInTheWay extends Error {}
  * again once the form has closed, when anything saved there is unsent work, and so is kept in a copy.
  */
 function sparingForms(book: RecordBook, answer: SyncAnswer): SyncAnswer {
-  const merged = answer.results.flatMap(result => ('record' in result ? result.record : []));
   if (
     useOpenForms.getState() > 0 &&
-    [...merged, ...answer.records].some(({ id, gone }) => gone && book.records.get(id)?.body)
+    recordsIn(answer).some(({ id, gone }) => gone && book.records.get(id)?.body)
   ) {
     throw new FormInTheWay();
   }

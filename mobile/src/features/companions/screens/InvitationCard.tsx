@@ -8,6 +8,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useBusy } from '../../../components/ui/use-busy';
+import { useSession } from '../../account';
 import { accept, confirmAndDecline } from '../actions';
 
 interface InvitationCardProps {
@@ -19,6 +20,7 @@ export function InvitationCard({ invitation, style }: InvitationCardProps): Reac
   const { t } = useTranslation();
   const [accepting, whileAccepting] = useBusy();
   const [declining, whileDeclining] = useBusy();
+  const myName = useSession(session => session.user?.displayName);
   const { tripName: name, invitedBy } = invitation;
   return (
     <Card testID="invitation" style={style}>
@@ -31,7 +33,7 @@ export function InvitationCard({ invitation, style }: InvitationCardProps): Reac
       <Text role="heading" variant="button" numberOfLines={3}>
         {name}
       </Text>
-      <Text>{t('companions.acceptHelp')}</Text>
+      <Text>{t('companions.acceptHelp', { name: myName })}</Text>
       <Row wrap>
         <Button
           small
