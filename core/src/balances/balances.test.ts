@@ -5,10 +5,10 @@ import { describe, expect, test } from 'vitest';
 import { fromCentavos, rateOf, sumBRL, toCentavos } from '../money/index.ts';
 import {
   debtIn,
+  freeTurn,
   headcount,
   ledgerOf,
   memberRecord,
-  nextTurn,
   partyOf,
   repaidBRL,
   sharesOf,
@@ -184,7 +184,7 @@ describe('for any trip', () => {
         expect(debts.length).toBeLessThanOrEqual(Math.max(0, open.length - 1));
         for (const { from, to, amountBRL } of debts) {
           const payment = repaid(from.id, to.id, amountBRL);
-          repayments.push({ ...payment, turn: nextTurn(party, repayments, payment) });
+          repayments.push({ ...payment, turn: freeTurn(party, repayments, payment) });
         }
         const after = ledgerOf(party, { expenses, repayments });
         expect(after.balances.filter(({ balanceBRL }) => balanceBRL !== '0.00')).toEqual([]);

@@ -15,7 +15,7 @@ export const repaymentBodySchema = expenseBodySchema
   .extend({
     fromId: idSchema,
     toId: idSchema,
-    /** Its number among the repayments of this sum between these two that its phone knew of. */
+    /** Its number among the repayments of about this sum between these two that its phone knew of. */
     turn: z.int().nonnegative().default(0),
   });
 

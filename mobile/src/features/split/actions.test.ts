@@ -256,6 +256,25 @@ describe('with Rui and Ana on their own phones', () => {
     expect(await synced()).toEqual(['Ana -10.00', 'Rui 10.00']);
   });
 
+  test('one that each types in their own way counts once, unless they say that there were two', async () => {
+    await repay(ana, reais('10'));
+    await repay(ana, { amount: '18000', currency: 'CLP', rateToBRL: '0.005', amountBRL: '90.00' });
+    await repay(rui, reais('95'), '2027-02-02');
+    expect(await synced()).toEqual(['Ana 0.00', 'Rui 0.00']);
+    await on(rui, ({ repayments }) => countTwins(repayments[0]));
+    expect(await synced()).toEqual(['Ana 95.00', 'Rui -95.00']);
+  });
+
+  test('near sums count apart if one phone typed both, or they are days apart', async () => {
+    await repay(ana, reais('20'));
+    await repay(ana, reais('30'));
+    await on(ana, ({ repayments }) =>
+      updateRepayment(repayments[0], { ...reais('21'), amountBRL: '21' }),
+    );
+    await repay(rui, reais('19'), '2027-02-09');
+    expect(await synced()).toEqual(['Ana -40.00', 'Rui 40.00']);
+  });
+
   test('the same part, repaid in pesos again and again, counts each time', async () => {
     const pesos = { amount: '4000', currency: 'CLP', rateToBRL: '0.005', amountBRL: '20.00' };
     await repay(ana, pesos);

@@ -1,9 +1,8 @@
 import {
   answersTo,
-  isSameHandover,
+  freeTurn,
   memberRecord,
   nameKey,
-  nextTurn,
   NO_SPLIT,
   splitOf,
   travellerOf,
@@ -11,13 +10,13 @@ import {
   type CountedRepayment,
   type NamedAccount,
   type Party,
+  type RepaymentFields,
   type Split,
   type Traveller,
 } from '@sulear/core/balances';
 import {
   isSameValue,
   type Repayment,
-  type RepaymentBody,
   type TravellerRecord,
   type TripContent,
 } from '@sulear/core/records';
@@ -158,8 +157,6 @@ export async function placeMember(
   });
 }
 
-type RepaymentFields = Omit<RepaymentBody, 'tripId' | 'turn'>;
-
 /** `seen` are those from before the form opened. One that arrived since may be this very payment. */
 export async function addRepayment(
   tripId: string,
@@ -167,9 +164,13 @@ export async function addRepayment(
   seen: readonly Repayment[],
 ): Promise<void> {
   const { id } = await editParty(tripId, (edit, party) =>
-    edit.create('repayment', { ...fields, tripId, turn: nextTurn(party, seen, fields) }),
+    edit.create('repayment', { ...fields, tripId, turn: freeTurn(party, seen, fields) }),
   );
   offerUndo(i18n.t('repayments.recorded'), edit => edit.remove(id));
+}
+
+export function recordIdsOf(repayment: CountedRepayment | undefined): string[] {
+  return repayment ? [repayment, ...repayment.twins].map(({ id }) => id) : [];
 }
 
 /** Its twins go, or they would count beside it once it differs from them. */
@@ -181,24 +182,23 @@ export function updateRepayment(
   return editParty(tripId, (edit, party, { repayments }) => {
     const after = edit.update('repayment', id, change);
     twins.forEach(twin => edit.remove(twin.id));
-    if (!isSameHandover(party, repayment, after)) {
-      edit.update('repayment', id, { turn: nextTurn(party, repayments, after) });
-    }
+    const others = repayments.filter(other => !recordIdsOf(repayment).includes(other.id));
+    edit.update('repayment', id, { turn: freeTurn(party, others, after) });
   });
 }
 
 export async function deleteRepayment(repayment: CountedRepayment): Promise<void> {
-  const ids = [repayment, ...repayment.twins].map(({ id }) => id);
+  const ids = recordIdsOf(repayment);
   await editRecords(edit => ids.forEach(id => edit.remove(id)));
   offerUndo(i18n.t('repayments.deleted'), edit => ids.forEach(id => edit.restore(id)));
 }
 
-/** For when the same sum really changed hands again. */
+/** For when money really changed hands again. */
 export function countTwins(repayment: CountedRepayment): Promise<void> {
   return editParty(repayment.tripId, (edit, party, { repayments }) => {
-    const next = nextTurn(party, repayments, repayment);
-    repayment.twins.forEach(({ id }, index) =>
-      edit.update('repayment', id, { turn: next + index }),
-    );
+    const others = [...repayments];
+    for (const twin of repayment.twins) {
+      others.push(edit.update('repayment', twin.id, { turn: freeTurn(party, others, twin) }));
+    }
   });
 }

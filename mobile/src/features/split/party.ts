@@ -2,6 +2,7 @@ import {
   ledgerOf,
   partyOf,
   travellerWithAccount,
+  type CountedRepayment,
   type Ledger,
   type Party,
   type Traveller,
@@ -10,6 +11,7 @@ import type { Member } from '@sulear/core/contract';
 import type { TravellerRecord, TripContent } from '@sulear/core/records';
 import { useMemo } from 'react';
 import { i18n } from '../../i18n';
+import type { Format } from '../../i18n/format';
 import { useSession } from '../account';
 import { membersOf, useMembers } from '../companions';
 
@@ -51,4 +53,9 @@ export function choicesOf(
   travellers: readonly Traveller[],
 ): { value: string; label: string }[] {
   return travellers.map(traveller => ({ value: traveller.id, label: labelOf(party, traveller) }));
+}
+
+export function twinsNote({ twins }: Pick<CountedRepayment, 'twins'>, format: Format): string {
+  const sums = twins.map(({ amount, currency }) => format.roundMoney(amount, currency));
+  return i18n.t('repayments.twins', { sums: sums.join(' / ') });
 }

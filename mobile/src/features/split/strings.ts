@@ -129,7 +129,7 @@ export const repayments = defineStrings({
     recorded: 'Repayment recorded',
     delete: 'Delete repayment',
     deleted: 'Repayment deleted',
-    twins: 'Recorded on {{phones}} phones, and counted once.',
+    twins: 'Also recorded on another phone, as {{sums}}. It counts once.',
     countTwins: 'They were separate payments',
   },
   pt: {
@@ -143,7 +143,7 @@ export const repayments = defineStrings({
     recorded: 'Acerto anotado',
     delete: 'Excluir acerto',
     deleted: 'Acerto excluído',
-    twins: 'Anotado em {{phones}} celulares e contado uma vez.',
+    twins: 'Também anotado em outro celular, como {{sums}}. Conta só uma vez.',
     countTwins: 'Foram pagamentos diferentes',
   },
 });

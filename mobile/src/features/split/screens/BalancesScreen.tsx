@@ -13,7 +13,7 @@ import { SumRow } from '../../../components/ui/SumRow';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
 import type { TripView } from '../../trips';
-import { labelOf, nameOf, useLedger, useParty } from '../party';
+import { labelOf, nameOf, twinsNote, useLedger, useParty } from '../party';
 import { NewcomerQuestion } from './NewcomerQuestion';
 import { useBalanceWords } from './use-balance-words';
 
@@ -125,7 +125,7 @@ export function BalancesScreen({ content }: TripView): ReactNode {
                       format.date(date),
                       currency !== HOME_CURRENCY && format.roundMoney(amount, currency),
                     ),
-                    twins.length > 0 && t('repayments.twins', { phones: twins.length + 1 }),
+                    twins.length > 0 && twinsNote({ twins }, format),
                   ]}
                   onPress={() => navigation.navigate('Repayment', { tripId, repaymentId: id })}
                 />

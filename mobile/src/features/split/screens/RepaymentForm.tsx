@@ -4,7 +4,6 @@ import {
   ledgerOf,
   repaidBRL,
   travellerOf,
-  type CountedRepayment,
   type Debt,
 } from '@sulear/core/balances';
 import { HOME_CURRENCY } from '@sulear/core/money';
@@ -24,8 +23,14 @@ import { useFormat } from '../../../i18n/format';
 import { useToday } from '../../../platform/today';
 import { moneyText, RateField, typedMoney, ValueInReais } from '../../money';
 import type { TripView } from '../../trips';
-import { addRepayment, countTwins, deleteRepayment, updateRepayment } from '../actions';
-import { choicesOf, useParty } from '../party';
+import {
+  addRepayment,
+  countTwins,
+  deleteRepayment,
+  recordIdsOf,
+  updateRepayment,
+} from '../actions';
+import { choicesOf, twinsNote, useParty } from '../party';
 import { RepaidAmount } from './RepaidAmount';
 
 const { amount, date } = repaymentBodySchema.shape;
@@ -33,9 +38,6 @@ const someone = z.string().min(1, 'required');
 const schema = z
   .object({ fromId: someone, toId: someone, money: typedMoney(amount), date })
   .refine(({ fromId, toId }) => fromId !== toId, { path: ['toId'], message: 'samePerson' });
-
-const recordIds = (repayment?: CountedRepayment): (string | undefined)[] =>
-  repayment ? [repayment, ...repayment.twins].map(({ id }) => id) : [];
 
 interface RepaymentFormProps extends TripView {
   repaymentId?: string;
@@ -51,12 +53,12 @@ export function RepaymentForm({ content, repaymentId, ...ends }: RepaymentFormPr
   const today = useToday();
   const party = useParty(content);
   const latest = countedRepayments(party, content.repayments).find(each =>
-    recordIds(each).includes(repaymentId),
+    recordIdsOf(each).includes(repaymentId ?? ''),
   );
   const [opened] = useState(latest);
   const repayment = latest ?? opened;
   const [seen] = useState(() =>
-    content.repayments.filter(({ id }) => !recordIds(opened).includes(id)),
+    content.repayments.filter(({ id }) => !recordIdsOf(opened).includes(id)),
   );
   const [{ balances, debts }] = useState(() => ledgerOf(party, { ...content, repayments: seen }));
   const debtOf = (fromId?: string, toId?: string): Debt | undefined =>
@@ -108,7 +110,7 @@ export function RepaymentForm({ content, repaymentId, ...ends }: RepaymentFormPr
       }>
       {latest?.twins[0] && (
         <Notice
-          message={t('repayments.twins', { phones: latest.twins.length + 1 })}
+          message={twinsNote(latest, format)}
           action={{ label: t('repayments.countTwins'), onPress: () => attempt(countTwins(latest)) }}
         />
       )}
