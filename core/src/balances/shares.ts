@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ExpenseBody } from '../records/index.ts';
 import { travellerOf, type Party, type Traveller } from './party.ts';
 
@@ -20,7 +21,7 @@ export function splitOf(
   return payerId && sharerIds.length > 0
     ? {
         payerId: travellerOf(party, payerId).id,
-        sharerIds: [...new Set(sharerIds.map(id => travellerOf(party, id).id))],
+        sharerIds: uniq(sharerIds.map(id => travellerOf(party, id).id)),
       }
     : null;
 }

@@ -1,4 +1,5 @@
-import { groupBy, sumBy, type TripView } from '../itinerary/index.ts';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { groupBy, type TripView } from '../itinerary/index.ts';
 import { Exact, fromCentavos, roundBRL } from '../money/index.ts';
 import type { Decimal, ExpenseCategory } from '../records/index.ts';
 import type { Weight } from './dues.ts';

@@ -1,8 +1,7 @@
-import { sumBy } from '../itinerary/index.ts';
 import { fromCentavos, toCentavos } from '../money/index.ts';
-import type { Decimal, ExpenseBody } from '../records/index.ts';
+import type { Decimal } from '../records/index.ts';
 
-export interface Balance {
+export interface BudgetUse {
   /** Negative when over the budget. */
   remainingBRL: Decimal;
   overspendBRL: Decimal | null;
@@ -10,14 +9,8 @@ export interface Balance {
   share: number;
 }
 
-export function spending(expenses: readonly Pick<ExpenseBody, 'amountBRL'>[]): {
-  totalBRL: Decimal;
-} {
-  return { totalBRL: fromCentavos(sumBy(expenses, expense => toCentavos(expense.amountBRL))) };
-}
-
 /** What is spent, or forecast, against the budget. Null with no budget. */
-export function balance(budgetBRL: Decimal | null, usedBRL: Decimal): Balance | null {
+export function budgetUse(budgetBRL: Decimal | null, usedBRL: Decimal): BudgetUse | null {
   if (!budgetBRL) {
     return null;
   }

@@ -1,4 +1,5 @@
-import { sumBy, type Itinerary } from '../itinerary/index.ts';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { type Itinerary } from '../itinerary/index.ts';
 import { toCentavos } from '../money/index.ts';
 import type { Decimal, ExpenseCategory } from '../records/index.ts';
 import type { Estimate } from './estimate.ts';

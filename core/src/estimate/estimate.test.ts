@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { buildItinerary } from '../itinerary/index.ts';
 import { answersFor, makeLodging, makeStop, makeTrip, part } from '../itinerary/testing/trips.ts';
-import { balance, estimate, expenseForLodging, referencePrices } from './index.ts';
+import { budgetUse, estimate, expenseForLodging, referencePrices } from './index.ts';
 
 const ROADS = [
   { parts: [part('AR', 1200, 840)] },
@@ -153,12 +153,12 @@ test.each([
 });
 
 test('an overspend fills the bar, and no budget gives no balance', () => {
-  expect(balance('100', '100.01')).toEqual({
+  expect(budgetUse('100', '100.01')).toEqual({
     remainingBRL: '-0.01',
     overspendBRL: '0.01',
     share: 1,
   });
-  expect(balance(null, '5')).toBeNull();
+  expect(budgetUse(null, '5')).toBeNull();
 });
 
 test('an entry is logged as an expense once', () => {

@@ -1,4 +1,6 @@
-import { groupBy, sumBy, type Itinerary, type Stretch } from '../itinerary/index.ts';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { groupBy, type Itinerary, type Stretch } from '../itinerary/index.ts';
 import { fromCentavos, sumBRL, toCentavos, type Rates } from '../money/index.ts';
 import type { Decimal, TripBody } from '../records/index.ts';
 import { fuelLine, fuelPriceIn, type FuelLine } from './fuel.ts';
@@ -104,7 +106,7 @@ export function estimate(trip: TripBody, itinerary: Itinerary, rates: Rates | nu
       : chargeEntries(trip, itinerary.stays, null, 0);
   const byCountry = groupBy(charges, charge => charge.countryCode);
   const travel = new Map(itinerary.countries.map(country => [country.countryCode, country]));
-  const countries = [...new Set([...travel.keys(), ...byCountry.keys()])].map(countryCode =>
+  const countries = uniq([...travel.keys(), ...byCountry.keys()]).map(countryCode =>
     countryEstimate(
       countryCode,
       fuelLines.get(countryCode) ?? null,

@@ -1,4 +1,6 @@
-import { crossingDay, groupBy, statusOf, sumBy, type TripView } from '../itinerary/index.ts';
+import { uniq } from 'es-toolkit/array/uniq';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { crossingDay, groupBy, statusOf, type TripView } from '../itinerary/index.ts';
 import { fromCentavos, toCentavos, type Rates } from '../money/index.ts';
 import {
   EXPENSE_CATEGORIES,
@@ -90,7 +92,7 @@ function tallyBy<Key>(
   const spent = groupBy(amounts.spent, keyOf);
   const toPay = amounts.toPay && groupBy(amounts.toPay, keyOf);
   return new Map(
-    [...new Set([...keys, ...planned.keys(), ...spent.keys()])].map(key => [
+    uniq([...keys, ...planned.keys(), ...spent.keys()]).map(key => [
       key,
       tally({
         planned: planned.get(key) ?? [],

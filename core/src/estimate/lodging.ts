@@ -1,7 +1,7 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import {
   countryOfStay,
   groupBy,
-  sumBy,
   type Halt,
   type Itinerary,
   type Stay,

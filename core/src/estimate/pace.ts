@@ -1,4 +1,5 @@
-import { sumBy, type TripView } from '../itinerary/index.ts';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { type TripView } from '../itinerary/index.ts';
 import { fromCentavos, toCentavos } from '../money/index.ts';
 import type { Decimal } from '../records/index.ts';
 import { tripDayOf, type Outlay } from './outlays.ts';

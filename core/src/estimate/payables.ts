@@ -1,4 +1,5 @@
-import { groupBy, sumBy, type TripView } from '../itinerary/index.ts';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { groupBy, type TripView } from '../itinerary/index.ts';
 import { Exact, fromCentavos, HOME_CURRENCY, minorUnits, toCentavos } from '../money/index.ts';
 import type { Decimal, Expense, ExpenseBody, ExpenseCategory } from '../records/index.ts';
 import { lodgingRate, priceStay } from './lodging.ts';

@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import * as fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { buildItinerary, sumBy } from '../itinerary/index.ts';
+import { buildItinerary } from '../itinerary/index.ts';
 import { answersFor, makeLodging, makeStop, makeTrip } from '../itinerary/testing/trips.ts';
 import { cachedRate, sumBRL } from '../money/index.ts';
 import { estimate } from './index.ts';

@@ -1,14 +1,21 @@
-import { groupBy, leastBy, sumBy } from '../itinerary/index.ts';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { groupBy, leastBy } from '../itinerary/index.ts';
 import { timesApart } from '../money/index.ts';
-import { tripBodySchema, type Decimal, type Expense, type TripContent } from '../records/index.ts';
+import {
+  compareText,
+  tripBodySchema,
+  type Decimal,
+  type Expense,
+  type TripContent,
+} from '../records/index.ts';
 
-interface Span {
+interface Interval {
   km: number;
   litres: number;
 }
 
 /** km × sharedBy ÷ litres, to a tenth. */
-export interface RealConsumption extends Span {
+export interface RealConsumption extends Interval {
   kmPerLitre: Decimal;
   /** Over 1 when a group has logged all its vehicles' litres together. */
   sharedBy: number;
@@ -21,7 +28,7 @@ export interface ConsumptionLog {
 }
 
 /** The odometer at a fill-up, and the litres bought in its series until then. */
-interface Reading extends Span {
+interface Reading extends Interval {
   expense: Expense;
 }
 
@@ -30,18 +37,18 @@ const LONGEST_TANK_KM = 1500;
 const WIDEST_SWING = 1.7;
 
 const hasReading = ({ odometerKm }: Expense): boolean => odometerKm !== null;
-const perLitre = ({ km, litres }: Span): number => km / litres;
+const perLitre = ({ km, litres }: Interval): number => km / litres;
 const isPossible = (kmPerLitre: number): boolean =>
   tripBodySchema.shape.kmPerLitre.safeParse(kmPerLitre.toFixed(1)).success;
 
-function spanOf(from: Reading, to: Reading): Span {
+function between(from: Reading, to: Reading): Interval {
   return { km: to.km - from.km, litres: to.litres - from.litres };
 }
 
 /** Within a day, the odometer tells the order better than the time of typing does. */
 function inDrivingOrder(fillUps: readonly Expense[]): Expense[] {
   const typed = [...fillUps].sort(
-    (a, b) => Number(a.date > b.date) - Number(a.date < b.date) || a.updatedAt - b.updatedAt,
+    (a, b) => compareText(a.date, b.date) || a.updatedAt - b.updatedAt,
   );
   return [...groupBy(typed, fillUp => fillUp.date).values()].flatMap(day => {
     const read = day.filter(hasReading).sort((a, b) => b.odometerKm! - a.odometerKm!);
@@ -81,7 +88,7 @@ function pairsOnOneOdometer(fillUps: readonly Expense[]): Expense[][] {
 /** The median tank. The planned consumption breaks a tie. */
 function usualPerLitre(series: readonly Reading[][], planned: Decimal | null): number {
   const tanks = series
-    .flatMap(own => own.slice(1).map((to, index) => perLitre(spanOf(own[index]!, to))))
+    .flatMap(own => own.slice(1).map((to, index) => perLitre(between(own[index]!, to))))
     .filter(isPossible);
   if (planned && tanks.length % 2 === 0) {
     tanks.push(Number(planned));
@@ -94,7 +101,7 @@ function fitting(readings: readonly Reading[], usual: number): Reading[] {
   return readings.filter((reading, index) =>
     readings
       .slice(Math.max(0, index - 2), index + 3)
-      .map(other => perLitre(spanOf(other, reading)))
+      .map(other => perLitre(between(other, reading)))
       .some(figure => timesApart(figure, usual) < WIDEST_SWING && isPossible(figure)),
   );
 }
@@ -115,10 +122,10 @@ export function consumptionLog({
     expense => !kept.has(expense),
   );
 
-  const spans = sound.flatMap(readings =>
-    readings[0] ? spanOf(readings[0], readings.at(-1)!) : [],
+  const intervals = sound.flatMap(readings =>
+    readings[0] ? between(readings[0], readings.at(-1)!) : [],
   );
-  const [km, litres] = [sumBy(spans, span => span.km), sumBy(spans, span => span.litres)];
+  const [km, litres] = [sumBy(intervals, each => each.km), sumBy(intervals, each => each.litres)];
   const planned = trip.kmPerLitre ?? km / litres;
   const sharedBy =
     leastBy([1, trip.vehicles], count => timesApart((km * count) / litres, planned)) ?? 1;

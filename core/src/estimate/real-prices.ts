@@ -1,4 +1,5 @@
-import { groupBy, sumBy, type TripView } from '../itinerary/index.ts';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { groupBy, type TripView } from '../itinerary/index.ts';
 import {
   cachedRate,
   currencyOf,

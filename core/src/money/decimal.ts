@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Decimal } from '../records/index.ts';
 
 /** Our own constructor, so that its precision is no other library's concern. It rounds half up. */
@@ -19,5 +20,5 @@ export function fromCentavos(centavos: number): Decimal {
 }
 
 export function sumBRL(amounts: readonly Decimal[]): Decimal {
-  return fromCentavos(amounts.reduce((sum, amount) => sum + toCentavos(amount), 0));
+  return fromCentavos(sumBy(amounts, toCentavos));
 }

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import { defaultsOf, isTable, jsonOf, own, rulesOf, type Body } from '../records/index.ts';
 
 // A field is what merges as one. Its name says which values it holds, so a version can merge
@@ -25,7 +26,7 @@ export function fieldsIn(kind: string, body: Body): string[] {
       ? Object.keys(value).map(entry => `${key}.${entry}`)
       : fieldOf(kind, key),
   );
-  return [...new Set(fields)].filter(field => field !== 'tripId');
+  return uniq(fields).filter(field => field !== 'tripId');
 }
 
 function tableIn(body: Body, key: string): Body {

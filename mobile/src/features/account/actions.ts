@@ -1,20 +1,18 @@
-import type { AccountChange } from '@sulear/core/contract';
-import { useQuery } from '@tanstack/react-query';
+import type { AccountChange, Entitlement } from '@sulear/core/contract';
 import { workspace } from '../../data/workspace';
 import { changeAccount, fetchAccount, removeAccount } from './api';
 import { eraseAccount, updateUser } from './session';
-import { isSignedIn } from './store';
+import { isSignedIn, useSession } from './store';
 
-/** Picks up a name that was changed on another phone. */
-export function useAccountRefresh(): void {
-  useQuery({
-    queryKey: ['account'],
-    queryFn: async () => {
-      const account = await fetchAccount();
-      await updateUser(account.user);
-      return account;
-    },
-  });
+/** Picks up a name that was changed on another phone, and gives the server's word on the plan. */
+export async function refreshAccount(): Promise<Entitlement> {
+  const before = useSession.getState().user;
+  const { user, entitlement } = await fetchAccount();
+  // A slow answer must not undo a renaming that was made while it was on its way.
+  if (!before || before === useSession.getState().user) {
+    await updateUser(user);
+  }
+  return entitlement;
 }
 
 export async function renameAccount(change: AccountChange): Promise<void> {

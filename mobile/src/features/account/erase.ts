@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import { eraseUserDatabase } from '../../data/db/user-database';
 import { forgetPreferencesOf, preference } from '../../platform/preferences';
@@ -12,7 +13,7 @@ export async function markedForErasing(): Promise<string[]> {
 
 /** From here on the erase will happen, even if the app is quit halfway. */
 export async function markForErasing(userId: string): Promise<void> {
-  await marked.save([...new Set([...(await markedForErasing()), userId])]);
+  await marked.save(uniq([...(await markedForErasing()), userId]));
 }
 
 export async function finishErasing(erasers: Eraser[]): Promise<void> {

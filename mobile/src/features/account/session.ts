@@ -1,4 +1,5 @@
 import { userSchema, type User } from '@sulear/core/contract';
+import { isSameValue } from '@sulear/core/records';
 import pLimit from 'p-limit';
 import { showToast } from '../../components/ui/feedback';
 import { setApiToken, watchApi } from '../../data/api/client';
@@ -128,7 +129,7 @@ export function signOut(): Promise<void> {
 
 export function updateUser(user: User): Promise<void> {
   return inTurn(async () => {
-    if (isSignedIn(user.id)) {
+    if (isSignedIn(user.id) && !isSameValue(user, useSession.getState().user)) {
       await savedUser.save(user);
       useSession.setState({ user });
     }

@@ -1,10 +1,10 @@
 import {
-  balance,
+  budgetUse,
   estimate,
   forecast,
   pricesForFuel,
   referenceOffers,
-  type Balance,
+  type BudgetUse,
   type Estimate,
   type Forecast,
   type ReferenceOffer,
@@ -27,8 +27,8 @@ export interface Costs {
   estimate: Estimate;
   forecast: Forecast;
   /** Both are null with no budget, and the second for a finished trip. */
-  balanceNow: Balance | null;
-  balanceAtEnd: Balance | null;
+  budgetNow: BudgetUse | null;
+  budgetAtEnd: BudgetUse | null;
 }
 
 export function useEstimate({ content: { trip }, itinerary }: TripView): Estimate {
@@ -54,8 +54,8 @@ export function useCosts(view: TripView): Costs {
   return {
     estimate: estimated,
     forecast: whole,
-    balanceNow: balance(budgetBRL, whole.spentBRL),
-    balanceAtEnd: whole.forecastBRL ? balance(budgetBRL, whole.forecastBRL) : null,
+    budgetNow: budgetUse(budgetBRL, whole.spentBRL),
+    budgetAtEnd: whole.forecastBRL ? budgetUse(budgetBRL, whole.forecastBRL) : null,
   };
 }
 

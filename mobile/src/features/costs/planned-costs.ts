@@ -14,9 +14,7 @@ export function planCost(tripId: string, fields: CostFields): Promise<PlannedCos
     if (!fareAt || contentOf(library, tripId).plannedCosts.some(cost => cost.fareAt === fareAt)) {
       return edit.create('plannedCost', { ...fields, tripId });
     }
-    // It is added as free, so that the amount is an edit and the later of two wins.
-    const { id } = edit.addOnce('plannedCost', { ...fields, amount: '0.00', tripId, fareAt });
-    return edit.update('plannedCost', id, fields);
+    return edit.chooseOnce('plannedCost', { ...fields, tripId, fareAt }, ['amount']);
   });
 }
 

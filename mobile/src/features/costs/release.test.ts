@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { copyFileSync, readFileSync } from 'node:fs';
-import { balance, estimate, forecast } from '@sulear/core/estimate';
+import { budgetUse, estimate, forecast } from '@sulear/core/estimate';
 import { itineraryOf } from '@sulear/core/itinerary';
 import { expect, test } from 'vitest';
 import { fromRelease } from '../../../../test/support/release.ts';
@@ -44,5 +44,5 @@ test("a trip stored by 1.0.0 has the spent, remaining and fuel that 1.0.0's own 
   const estimated = estimate(content.trip, view.itinerary, RATES);
   const now = forecast(view, estimated, RATES, '2027-01-09');
   expect([now.spentBRL, estimated.fuel]).toEqual([spentBRL, { km, litres, costBRL }]);
-  expect(balance(BUDGET, now.spentBRL)).toEqual(old.balance(BUDGET, spentBRL));
+  expect(budgetUse(BUDGET, now.spentBRL)).toEqual(old.balance(BUDGET, spentBRL));
 });

@@ -2,7 +2,7 @@ import { NO_ENTITLEMENT, type Entitlement } from '@sulear/core/contract';
 import { startNetworkJob, type NetworkJob } from '../../data/network-job';
 import { workspace, type Attach } from '../../data/workspace';
 import { preference, type Preference } from '../../platform/preferences';
-import { fetchAccount } from '../account';
+import { refreshAccount } from '../account';
 import { grantsSchema, NO_GRANTS, useSubscription, type Grants } from './store';
 
 function savedGrants(userId: string): Preference<Grants> {
@@ -26,15 +26,12 @@ export async function recordGrant(
 }
 
 export function askServer(): Promise<void> {
-  return recordGrant(
-    'server',
-    fetchAccount().then(account => account.entitlement),
-  );
+  return recordGrant('server', refreshAccount());
 }
 
 let job: NetworkJob | undefined;
 
-/** Looks for a plan that was bought, renewed or ended elsewhere. It never rejects. */
+/** Looks for a plan that was bought, renewed or ended elsewhere, and for a new name. It never rejects. */
 export async function refreshPlan(): Promise<void> {
   await job?.wake();
 }

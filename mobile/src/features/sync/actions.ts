@@ -15,8 +15,8 @@ import { useSync } from './store';
 
 const DAY_MS = 86_400_000;
 
-/** Until a deleted trip is erased, by the server's clock. They start once it hears of the delete. */
-export function daysLeft({ erasesAt }: DeletedTrip): number {
+/** By the server's clock. They start once it hears of the delete. */
+export function daysUntilErased({ erasesAt }: DeletedTrip): number {
   const { book } = workspace();
   const now = book.deviceTime() + book.progress.clock.offset;
   const days = Math.ceil(((erasesAt ?? Infinity) - now) / DAY_MS);

@@ -1,4 +1,4 @@
-export { confirmAndDiscardCopy, daysLeft, eraseTripNow, syncOrFail } from './actions';
+export { confirmAndDiscardCopy, daysUntilErased, eraseTripNow, syncOrFail } from './actions';
 export { attachSync, syncBriefly } from './job';
 export { SignInAgainScreen } from './screens/SignInAgainScreen';
 export { SyncPill } from './screens/SyncPill';

@@ -13,21 +13,21 @@ export function BudgetBar(view: TripView): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const costs = useCosts(view);
-  const { forecast, balanceNow } = costs;
+  const { forecast, budgetNow } = costs;
   const { left } = forecast.pace;
-  const over = balanceNow?.overspendBRL;
+  const over = budgetNow?.overspendBRL;
   return (
     <Column gap="s">
       <Row spread wrap>
         <Text variant="strong">
           {t('money.spent', { amount: format.money(forecast.spentBRL) })}
         </Text>
-        {balanceNow && (
+        {budgetNow && (
           <Text variant={over ? 'strong' : 'caption'} color={over ? 'danger' : 'muted'}>
             {left
               ? t('forecast.aDayLeft', { amount: format.wholeMoney(left.aDayBRL) })
               : t(over ? 'money.over' : 'money.left', {
-                  amount: format.money(over ?? balanceNow.remainingBRL),
+                  amount: format.money(over ?? budgetNow.remainingBRL),
                 })}
           </Text>
         )}

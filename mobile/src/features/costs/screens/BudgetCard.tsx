@@ -28,7 +28,7 @@ export function BudgetCard({ trip, costs }: BudgetCardProps): ReactNode {
   const navigation = useNavigation();
   const [editing, setEditing] = useState(false);
   const words = useForecastWords();
-  const { forecast, balanceNow } = costs;
+  const { forecast, budgetNow } = costs;
   const { forecastBRL } = forecast;
   const hasPlan = Number(forecast.plannedBRL) > 0;
   const headline = forecastBRL
@@ -77,9 +77,9 @@ export function BudgetCard({ trip, costs }: BudgetCardProps): ReactNode {
       <BudgetTrack costs={costs} />
       <Row spread wrap style={styles.figures}>
         {figure('spent', forecast.spentBRL)}
-        {balanceNow?.overspendBRL
-          ? figure('overspend', balanceNow.overspendBRL, 'danger')
-          : balanceNow && figure('remaining', balanceNow.remainingBRL)}
+        {budgetNow?.overspendBRL
+          ? figure('overspend', budgetNow.overspendBRL, 'danger')
+          : budgetNow && figure('remaining', budgetNow.remainingBRL)}
       </Row>
       {label && (
         <SumRow

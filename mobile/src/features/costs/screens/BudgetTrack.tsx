@@ -8,15 +8,15 @@ interface BudgetTrackProps {
 }
 
 /** What is spent of the budget, with the forecast behind it. Nothing without a budget. */
-export function BudgetTrack({ costs: { balanceNow, balanceAtEnd } }: BudgetTrackProps): ReactNode {
+export function BudgetTrack({ costs: { budgetNow, budgetAtEnd } }: BudgetTrackProps): ReactNode {
   const { t } = useTranslation();
   return (
-    balanceNow && (
+    budgetNow && (
       <ProgressBar
         label={t('money.budgetUsed')}
-        share={balanceNow.share}
-        expectedShare={balanceAtEnd?.share}
-        color={balanceNow.overspendBRL ? 'danger' : 'shell'}
+        share={budgetNow.share}
+        expectedShare={budgetAtEnd?.share}
+        color={budgetNow.overspendBRL ? 'danger' : 'shell'}
       />
     )
   );

@@ -1,4 +1,4 @@
-import { spending } from '@sulear/core/estimate';
+import { sumBRL } from '@sulear/core/money';
 import type { CalendarDay, Expense } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -22,10 +22,11 @@ export function ExpenseDay({ day, expenses, start }: ExpenseDayProps): ReactNode
   while (expenses[end]?.date === day) {
     end++;
   }
+  const totalBRL = sumBRL(expenses.slice(start, end).map(({ amountBRL }) => amountBRL));
   return (
     <Row spread accessible style={styles.day}>
       <Text variant="small">{format.date(day)}</Text>
-      <Text variant="caption">{format.money(spending(expenses.slice(start, end)).totalBRL)}</Text>
+      <Text variant="caption">{format.money(totalBRL)}</Text>
     </Row>
   );
 }

@@ -15,7 +15,7 @@ import { facts } from '../../../i18n/route-words';
 import { space } from '../../../theme';
 import { LeaveButton, useMembers } from '../../companions';
 import { KeptMapsRow } from '../../offline-maps';
-import { daysLeft } from '../../sync';
+import { daysUntilErased } from '../../sync';
 import { restoreAndTell, showMyTrips } from '../../trips';
 import { confirmAndEraseTrip } from '../actions';
 
@@ -31,7 +31,7 @@ export function DeletedTripCard({ deleted }: DeletedTripCardProps): ReactNode {
   const [erasing, whileErasing] = useBusy();
   const { trip, stops, expenses, unseenWork } = deleted;
   const { name } = trip;
-  const days = daysLeft(deleted);
+  const days = daysUntilErased(deleted);
   const standing = useStanding(trip.id);
   const [owner] = useMembers(trip.id);
 

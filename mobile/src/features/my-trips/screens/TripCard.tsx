@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { straightLineKm } from '@sulear/core/geo';
-import { leastBy, routeStops, statusOf } from '@sulear/core/itinerary';
+import { routeStops, statusOf } from '@sulear/core/itinerary';
 import type { Stop, Trip } from '@sulear/core/records';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -41,8 +42,7 @@ function outline(stops: Stop[]): string[] {
   if (!first?.name || !last?.name) {
     return [];
   }
-  const turn =
-    first.name === last.name ? leastBy(rest, stop => -straightLineKm(first, stop)) : null;
+  const turn = first.name === last.name ? maxBy(rest, stop => straightLineKm(first, stop)) : null;
   return turn?.name ? [first.name, turn.name, last.name] : [first.name, last.name];
 }
 

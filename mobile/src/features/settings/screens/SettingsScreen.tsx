@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chips } from '../../../components/ui/Chips';
@@ -10,8 +10,9 @@ import { SettingsRow } from '../../../components/ui/SettingsRow';
 import { Text } from '../../../components/ui/Text';
 import { appVersion } from '../../../platform/app-version';
 import { space } from '../../../theme';
-import { useAccountRefresh, useSession } from '../../account';
+import { useSession } from '../../account';
 import { SavedMapsRow } from '../../offline-maps';
+import { refreshPlan } from '../../subscription';
 import { useSyncStatus } from '../../sync';
 import { confirmAndDeleteAccount, confirmAndSignOut, exportAndTell } from '../actions';
 import { chooseLanguage, useLanguageChoice } from '../language';
@@ -26,7 +27,7 @@ export function SettingsScreen(): ReactNode {
   const user = useSession(session => session.user);
   const plan = usePlanStatus();
   const sync = useSyncStatus();
-  useAccountRefresh();
+  useEffect(() => void refreshPlan(), []);
 
   return (
     <Screen title={t('settings.title')}>

@@ -1,6 +1,7 @@
 import { travellerOf, usualSplit, type Split } from '@sulear/core/balances';
 import { fromCentavos, toCentavos } from '@sulear/core/money';
 import type { Decimal, TripContent } from '@sulear/core/records';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,9 +37,8 @@ export function SplitFields({ content, amountBRL }: SplitFieldsProps): ReactNode
     return null;
   }
 
-  const idsNow = (ids: (string | null)[]): string[] => [
-    ...new Set(ids.flatMap(id => (id ? travellerOf(party, id).id : []))),
-  ];
+  const idsNow = (ids: (string | null)[]): string[] =>
+    uniq(ids.flatMap(id => (id ? travellerOf(party, id).id : [])));
   const [payerId = null] = idsNow([split.payerId]);
   const sharerIds = idsNow(split.sharerIds);
   // One who has left since stays a choice for an expense that names them.

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
-import { describeFailure, showToast } from '../../../components/ui/feedback';
+import { showToast } from '../../../components/ui/feedback';
 import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
+import { useBusy } from '../../../components/ui/use-busy';
 import { useFormat } from '../../../i18n/format';
 import { leavePaywall, purchasePlan, restorePlan } from '../actions';
 import { refreshPlan } from '../job';
@@ -30,6 +30,8 @@ export function PaywallScreen(): ReactNode {
   const wanted = useSubscription(state => state.waiting?.feature);
   const endedAt = useSubscription(planEndedAt);
   const entitled = useSubscription(state => activeEntitlement(state) !== undefined);
+  const [buying, whileBuying] = useBusy();
+  const [restoring, whileRestoring] = useBusy();
 
   useEffect(() => {
     void refreshPlan();
@@ -45,17 +47,8 @@ export function PaywallScreen(): ReactNode {
     }
   }, [entitled, navigation, t]);
 
-  const finish = (
-    nothing: string,
-  ): { onSuccess(hasPlan: boolean): void; onError(error: Error): void } => ({
-    onSuccess: (hasPlan: boolean) => hasPlan || showToast({ message: nothing }),
-    onError: (error: Error) => showToast({ message: describeFailure(error), tone: 'error' }),
-  });
-  const purchase = useMutation({ mutationFn: purchasePlan, ...finish(t('paywall.notBought')) });
-  const restore = useMutation({
-    mutationFn: restorePlan,
-    ...finish(t('paywall.nothingToRestore')),
-  });
+  const sayIfNoPlan = async (asked: Promise<boolean>, message: string): Promise<unknown> =>
+    (await asked) || showToast({ message });
 
   return (
     <Screen title={t('paywall.title')} leave="close">
@@ -71,7 +64,12 @@ export function PaywallScreen(): ReactNode {
           </Row>
         ))}
         {hasStore ? (
-          <PlanOffers busy={purchase.isPending} onPurchase={purchase.mutate} />
+          <PlanOffers
+            busy={buying}
+            onPurchase={plan =>
+              whileBuying(sayIfNoPlan(purchasePlan(plan), t('paywall.notBought')))
+            }
+          />
         ) : (
           <Notice message={t('paywall.noStore')} />
         )}
@@ -79,8 +77,8 @@ export function PaywallScreen(): ReactNode {
           small
           look="plain"
           label={t('paywall.restore')}
-          busy={restore.isPending}
-          onPress={() => restore.mutate()}
+          busy={restoring}
+          onPress={() => whileRestoring(sayIfNoPlan(restorePlan(), t('paywall.nothingToRestore')))}
         />
         <Text variant="caption" centered>
           {t('paywall.neverLocked')}

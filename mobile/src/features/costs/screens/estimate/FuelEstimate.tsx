@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/ui/Button';
 import { Flag } from '../../../../components/ui/Flag';
 import { Screen } from '../../../../components/ui/Screen';
 import { ScrollContent } from '../../../../components/ui/ScrollContent';
@@ -17,7 +18,6 @@ import { EstimateNotice } from './EstimateNotice';
 import { FuelKindChips } from './FuelKindChips';
 import { FuelQuestions } from './FuelQuestions';
 import { PlannedCosts } from './PlannedCosts';
-import { ReferencesButton } from './ReferencesButton';
 import { useWorkings } from './use-workings';
 
 export function FuelEstimate(view: TripView): ReactNode {
@@ -38,7 +38,15 @@ export function FuelEstimate(view: TripView): ReactNode {
         <FuelQuestions {...view} needs={estimate.fuelNeeds} />
         <CountStepper content={view.content} field="vehicles" />
         <CountStepper content={view.content} field="fuelMarginPercent" />
-        {hasOffers && <ReferencesButton tripId={trip.id} />}
+        {hasOffers && (
+          <Button
+            small
+            look="outline"
+            icon="earth"
+            label={t('fuel.seeReferences')}
+            onPress={() => navigation.navigate('ReferencePrices', { tripId: trip.id })}
+          />
+        )}
         <FillUpsCard {...view} />
         <EstimateNotice estimate={estimate} />
         {fuel && (
