@@ -15,7 +15,8 @@ test('three riders split their costs on one phone with no signal, and settle in 
   await phone.setOffline(true);
 
   await phone.tap('More actions');
-  await phone.tap('Split costs');
+  await phone.tap('Companions');
+  await phone.tap(/^Split costs/);
   await phone.tap('Add a traveller');
   await phone.field('Name').fill('Ana');
   await phone.field('Your name on this trip').fill('Rui');
@@ -32,6 +33,7 @@ test('three riders split their costs on one phone with no signal, and settle in 
   await phone.tap('Save');
   await phone.see('Caio pays Rui');
   await phone.tap('Back');
+  await phone.tap('Close');
 
   await phone.tap('Add expense');
   await phone.field('Amount').fill('36.000 CLP');

@@ -12,7 +12,7 @@ export const about = defineStrings({
     },
     sharing: {
       title: 'Companions see the trip, and your name',
-      text: 'Everyone on a shared trip sees all that is in it, and can keep a copy on leaving. Your name and balance stay in it if you leave or delete your account. They never see your e-mail address, your position or your other trips. An invited address is kept for {{invitationDays}} days, and shown only to whoever typed it.',
+      text: 'Everyone on a shared trip sees all that is in it, and can keep a copy on leaving. They never see your e-mail address, your position or your other trips. Your name and balance stay in the trip if you leave or delete your account. An invited address is kept for {{invitationDays}} days, and shown only to whoever typed it.',
     },
     deleted: {
       title: 'A deleted trip is kept for {{days}} days',
@@ -61,7 +61,7 @@ export const about = defineStrings({
     },
     sharing: {
       title: 'Companheiros veem a viagem e o seu nome',
-      text: 'Quem está em uma viagem compartilhada vê tudo o que há nela, e pode guardar uma cópia ao sair. Seu nome e seu saldo ficam nela se você sair ou excluir a conta. Nunca vê seu e-mail, sua posição nem suas outras viagens. Um endereço convidado fica guardado por {{invitationDays}} dias, e só aparece para quem o digitou.',
+      text: 'Quem está em uma viagem compartilhada vê tudo o que há nela, e pode guardar uma cópia ao sair. Nunca vê seu e-mail, sua posição nem suas outras viagens. Seu nome e seu saldo ficam na viagem se você sair ou excluir a conta. Um endereço convidado fica guardado por {{invitationDays}} dias, e só aparece para quem o digitou.',
     },
     deleted: {
       title: 'Uma viagem excluída fica guardada por {{days}} dias',

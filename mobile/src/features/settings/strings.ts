@@ -41,7 +41,7 @@ export const settings = defineStrings({
     deleteTitle: 'Delete your account?',
     deleteMessage:
       'Your trips, expenses, posts and saved maps are erased from the server and from your phones. This cannot be undone.',
-    deleteKeepsShared: 'Shared trips stay with the others, with what you added to them.',
+    deleteKeepsShared: 'Shared trips stay with the others, with your name and what you added.',
     deleteHandsOver: '“{{name}}” passes to {{heir}}.',
     deleteKeepsPlan: 'It does not cancel your subscription: do that in the store.',
     deleteConfirm: 'Delete everything',
@@ -87,7 +87,7 @@ export const settings = defineStrings({
     deleteMessage:
       'Viagens, gastos, publicações e mapas salvos são apagados do servidor e dos seus celulares. Não dá para desfazer.',
     deleteKeepsShared:
-      'Viagens compartilhadas ficam com os outros, com o que você adicionou a elas.',
+      'Viagens compartilhadas ficam com os outros, com seu nome e o que você adicionou.',
     deleteHandsOver: '“{{name}}” passa para {{heir}}.',
     deleteKeepsPlan: 'Isso não cancela a assinatura: cancele na loja.',
     deleteConfirm: 'Excluir tudo',

@@ -12,7 +12,7 @@ import { useSession } from '../account/store';
 import { addExpense, deleteExpense, updateExpense } from '../costs/actions';
 import { expensesCsv } from '../costs/expenses-csv';
 import { addLodging, logAsExpense } from '../lodging/actions';
-import { createTrip, updateTrip } from '../trips/actions';
+import { createTrip, duplicateTrip, updateTrip } from '../trips/actions';
 import {
   addRepayment,
   addTraveller,
@@ -169,6 +169,8 @@ describe('with Rui and Ana on their own phones', () => {
     await name(ana, 'Davi');
     await synced();
     expect([countOn(rui), countOn(ana)]).toEqual([4, 4]);
+    const copyId = await on(ana, ({ content }) => duplicateTrip(content));
+    expect(ana.book.library[copyId].trip.travellers).toBe(4);
     await on(rui, () => updateTrip(tripId, { travellers: 6 }));
     expect(countOn(rui)).toBe(6);
   });

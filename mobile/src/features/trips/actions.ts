@@ -93,6 +93,8 @@ export async function duplicateTrip(content: TripContent): Promise<string | null
       trip: {
         name,
         status: 'planning',
+        // The named travellers stay behind, but their number prices the plan.
+        travellers: content.trip.travellers,
         roadStays: {},
         ...(hasBegun && { startDate: null, returnDate: null }),
       },

@@ -8,6 +8,7 @@ import { Column } from '../../../components/ui/Column';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { SettingsRow } from '../../../components/ui/SettingsRow';
 import { Text } from '../../../components/ui/Text';
 import { owns, useStanding } from '../../../data/sharing';
 import { facts } from '../../../i18n/route-words';
@@ -76,6 +77,12 @@ export function CompanionsScreen({ content: { trip } }: TripView): ReactNode {
           })}
         </Column>
         {isOwner && <OpenInvitations tripId={trip.id} />}
+        <SettingsRow
+          icon="scale-balance"
+          title={t('split.title')}
+          detail={t('companions.splitHelp')}
+          onPress={() => navigation.navigate('Balances', { tripId: trip.id })}
+        />
         {standing === 'companion' && <LeaveButton trip={trip} />}
       </ScrollContent>
     </Screen>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { statusOf } from '@sulear/core/itinerary';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Backdrop } from '../../../components/map/Backdrop';
 import { FloatingCard } from '../../../components/map/FloatingCard';
 import { attempt, showToast } from '../../../components/ui/feedback';
@@ -80,11 +80,6 @@ export function TripMenu({ content, itinerary, onClose }: TripMenuProps): ReactN
         label={t('routeOptions.title')}
         onPress={() => navigation.navigate('RouteOptions', { tripId })}
       />
-      <MenuItem
-        icon="scale-balance"
-        label={t('split.title')}
-        onPress={() => navigation.navigate('Balances', { tripId })}
-      />
       {itinerary.stops.length > 0 && (
         <MenuItem
           hasMore
@@ -134,7 +129,7 @@ function Menu({ name, onClose, children }: MenuProps): ReactNode {
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
-        {children}
+        <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
       </FloatingCard>
     </CloseMenu>
   );
@@ -143,6 +138,7 @@ function Menu({ name, onClose, children }: MenuProps): ReactNode {
 const styles = StyleSheet.create({
   menu: {
     zIndex: 1,
+    maxHeight: '75%',
     gap: 0,
     paddingTop: space.s,
     paddingRight: space.s,
