@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { uniq } from 'es-toolkit/array/uniq';
 import { settleOffer } from '../data/sync/apply-answer';
 import { syncPhone, type SyncPhone } from './sync-phone';
 import { Simulation } from './sync-simulation';
@@ -6,7 +7,7 @@ import { ROUND_TRIP_MS } from './sync-travellers';
 
 const ODDS = {
   startTrip: 1,
-  addRecord: 14,
+  addRecord: 20,
   change: 30,
   deleteOrRestore: 3,
   erase: 2,
@@ -19,14 +20,15 @@ const ODDS = {
 };
 const DEEDS = Object.entries(ODDS).flatMap(([deed, odds]) => Array(odds).fill(deed));
 
+const REAIS = { currency: 'BRL', rateToBRL: '1', date: '2027-02-01' };
+
 /** Each kind's fixed values, and the fields in which people type numbers that are never used twice. */
 const TYPED = {
   trip: [{ vehicleType: 'car' }, ['name', 'budgetBRL']],
   checklistItem: [{}, ['title', 'section']],
-  expense: [
-    { currency: 'BRL', rateToBRL: '1', amountBRL: '1', category: 'food', date: '2027-02-01' },
-    ['note', 'amount'],
-  ],
+  expense: [{ ...REAIS, amountBRL: '6', category: 'food' }, ['note', 'amount']],
+  traveller: [{}, ['name']],
+  repayment: [{ ...REAIS, amountBRL: '0.70' }, ['amount']],
 };
 
 export const typedIn = (records): string[] =>
@@ -43,11 +45,14 @@ export class SharingSimulation extends Simulation {
   readonly trips = new Map();
   /** By the number typed, in true order: where and on which phone, and whether it `arrived`. */
   readonly entries = new Map();
-  /** Each copy that was offered: its `phone`, its `values`, and its `id` if it was kept. */
-  readonly offers = [];
-  /** The ids of the trips that each phone has ever shown. */
-  readonly shownOn = new Map<SyncPhone, Set<string>>();
-  private readonly invitations = [];
+  /** By the id of an expense or a repayment: the centavos that it adds to each traveller's balance. */
+  readonly owings = new Map();
+  /** Each trip that left a phone: the `phone`, `tripId`, the `values` held, its `copyId`, and whether that was `kept`. */
+  readonly partings = [];
+  /** For each phone, the values that it last held in each trip. */
+  private readonly held = new Map<SyncPhone, Map<string, string[]>>();
+  /** By id. One that `stands` may still be `declined`, which only its guest knows. */
+  private readonly invitations = new Map();
   private readonly acceptedIds = new Set<string>();
 
   constructor(
@@ -88,23 +93,35 @@ export class SharingSimulation extends Simulation {
 
   async answerOffer(phone, keep = this.dice.chance(0.5)) {
     const { book } = phone;
+    this.look(phone);
     for (const id of book.progress.offeredTripIds) {
-      this.offers.push({ phone, values: typedIn(book.recordsOf(id)), id: keep && id });
+      this.partings.find(each => each.phone === phone && each.copyId === id).kept = keep;
       await book.commit(() => settleOffer(book, id, keep));
     }
   }
 
-  protected act(phone) {
+  private look(phone) {
+    const { book } = phone;
+    const shown = [...this.trips.keys()].filter(id => book.records.get(id)?.body);
+    for (const [tripId, values] of this.held.get(phone) ?? []) {
+      if (!shown.includes(tripId)) {
+        this.partings.push({ phone, tripId, values, copyId: book.progress.copyIds[tripId] });
+      }
+    }
+    this.held.set(phone, new Map(shown.map(id => [id, typedIn(book.recordsOf(id))])));
+  }
+
+  protected async act(phone) {
     const isAnyLeft = [...this.trips.values()].some(({ members }) => members.length > 0);
-    return this[isAnyLeft ? this.dice.pick(DEEDS) : 'startTrip'](phone);
+    await this[isAnyLeft ? this.dice.pick(DEEDS) : 'startTrip'](phone);
+    this.look(phone);
   }
 
   protected async deliver(phone, request) {
     if (!this.phones.includes(phone)) {
       return assert.rejects(phone.deliver(request), { code: 'account_deleted' });
     }
-    const shown = Object.keys({ ...phone.book.library, ...phone.book.deletedTrips });
-    this.shownOn.set(phone, new Set([...(this.shownOn.get(phone) ?? []), ...shown]));
+    this.look(phone);
     const answer = await phone.deliver(request);
     const isOn = tripId => this.trips.get(tripId)?.members.includes(phone.account);
     const taken = request.records.filter(
@@ -141,22 +158,50 @@ export class SharingSimulation extends Simulation {
     });
   }
 
-  private create(phone, kind, tripId?) {
+  private create(phone, kind, given = {}) {
     const [fixed, fields] = TYPED[kind];
     return this.type(phone, kind, fields, (edit, values) =>
-      edit.create(kind, { ...fixed, ...values, tripId }),
+      edit.create(kind, { ...fixed, ...values, ...given }),
     );
   }
 
   private async startTrip(phone) {
     const { account } = phone;
-    this.trips.set(await this.create(phone, 'trip'), { maker: account, members: [account] });
+    const tripId = await this.create(phone, 'trip');
+    this.trips.set(tripId, { maker: account, members: [account] });
+    await this.create(phone, 'traveller', { tripId, userId: account.id });
+    await this.create(phone, 'traveller', { tripId });
   }
 
   private async addRecord(phone) {
+    const { dice } = this;
     const tripId = this.tripIn(phone.book.library);
-    if (tripId) {
-      await this.create(phone, this.dice.pick(['expense', 'checklistItem']), tripId);
+    if (!tripId) {
+      return;
+    }
+    const known = phone.book.library[tripId].travellers.map(({ id }) => id);
+    const people = [...this.entries.values()].map(({ id }) => id).filter(id => known.includes(id));
+    const kind = dice.pick([
+      'checklistItem',
+      'traveller',
+      ...(known[0] ? ['expense', 'expense', 'repayment'] : []),
+    ]);
+    const payerId = dice.pick(people);
+    const sharerIds = uniq([1, 2, 3].map(() => dice.pick(people)));
+    const [toId] = sharerIds;
+    // Each is a payment of its own, so none has another's turn.
+    const ends = { fromId: payerId, toId, turn: this.entries.size };
+    const id = await this.create(phone, kind, { tripId, payerId, sharerIds, ...ends });
+    if (kind === 'expense') {
+      this.owings.set(id, [
+        [payerId, 600],
+        ...sharerIds.map(each => [each, -600 / sharerIds.length]),
+      ]);
+    } else if (kind === 'repayment') {
+      this.owings.set(id, [
+        [payerId, 70],
+        [toId, -70],
+      ]);
     }
   }
 
@@ -221,20 +266,26 @@ export class SharingSimulation extends Simulation {
         ({ id, arrived }) => id === tripId && arrived,
       );
       if (await this.isGranted(call, trip.members[0] === account, isUnsent || trip.mayBeDeleted)) {
-        this.invitations.push({ id: (await call).id, trip, guest, stands: true });
+        const { id } = await call;
+        this.invitations.set(id, { id, trip, guest, stands: true });
       }
     }
   }
 
   private close(isOver) {
-    this.invitations.filter(isOver).forEach(invitation => (invitation.stands = false));
+    [...this.invitations.values()]
+      .filter(isOver)
+      .forEach(invitation => (invitation.stands = false));
   }
 
   /** Mostly one of their own, but now and then an old one or somebody else's. */
   private async accept({ account }) {
-    const theirs = this.invitations.filter(({ guest, stands }) => stands && guest === account);
+    const all = [...this.invitations.values()];
+    const theirs = all.filter(
+      ({ guest, stands, declined }) => stands && !declined && guest === account,
+    );
     const waiting = theirs.filter(({ trip }) => !trip.members.includes(account));
-    const invitation = this.dice.pick(this.dice.chance(0.8) ? waiting : this.invitations);
+    const invitation = this.dice.pick(this.dice.chance(0.8) ? waiting : all);
     const { id, trip } = invitation ?? {};
     if (
       id &&
@@ -250,9 +301,12 @@ export class SharingSimulation extends Simulation {
   }
 
   private async dismiss({ account }) {
-    const { id, trip, guest, stands } = this.dice.pick(this.invitations) ?? {};
+    const { id, trip, guest, stands, declined } =
+      this.dice.pick([...this.invitations.values()]) ?? {};
     const isAllowed =
-      stands && !this.acceptedIds.has(id) && [guest, trip.members[0]].includes(account);
+      stands &&
+      !this.acceptedIds.has(id) &&
+      [!declined && guest, trip.members[0]].includes(account);
     if (
       id &&
       (await this.isGranted(
@@ -261,7 +315,10 @@ export class SharingSimulation extends Simulation {
         trip.mayBeDeleted,
       ))
     ) {
-      this.close(invitation => invitation.id === id);
+      Object.assign(
+        this.invitations.get(id),
+        account === guest ? { declined: true } : { stands: false },
+      );
     }
   }
 

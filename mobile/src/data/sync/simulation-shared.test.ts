@@ -1,3 +1,6 @@
+import { ledgerOf, partyOf } from '@sulear/core/balances';
+import { toCentavos } from '@sulear/core/money';
+import { sumBy } from 'es-toolkit';
 import { afterAll, beforeAll, test } from 'vitest';
 import { startSyncServer } from '../../../../test/support/sync-server.ts';
 import { SharingSimulation, typedIn } from '../../testing/sharing-simulation';
@@ -11,11 +14,17 @@ afterAll(() => server.stop());
 
 const heldBy = ({ book }) => Object.fromEntries([...book.records].filter(([, { gone }]) => !gone));
 
+function openBalancesIn(content) {
+  const { balances } = ledgerOf(partyOf(content.trip.id, content.travellers, []), content);
+  const all = balances.map(({ traveller, balanceBRL }) => [traveller.name, toCentavos(balanceBRL)]);
+  return all.filter(([, centavos]) => centavos).sort();
+}
+
 test.concurrent.for(SEEDS)(
   'three accounts that come and go end with what members last entered: seed %i',
   async (seed, { expect }) => {
     const simulation = new SharingSimulation(seed, server);
-    const { phones, trips, entries, offers, shownOn } = simulation;
+    const { phones, trips, entries, owings, partings } = simulation;
     await simulation.setOut();
     for (let step = 0; step < STEPS; step++) {
       await simulation.step();
@@ -32,6 +41,18 @@ test.concurrent.for(SEEDS)(
       ].sort();
     };
 
+    /** What the diary says that each traveller is owed, by name, in a trip with these values. */
+    const owedBy = values => {
+      const ids = new Set(values.map(value => entries.get(value).id));
+      const sums = [...ids].flatMap(id => owings.get(id) ?? []);
+      const owed = name =>
+        sumBy(sums, ([id, centavos]) => (id === entries.get(name).id ? centavos : 0));
+      return values
+        .map(name => [name, owed(name)])
+        .filter(([, centavos]) => centavos)
+        .sort();
+    };
+
     for (const phone of phones) {
       const { account, book } = phone;
       const newcomer = await simulation.newPhone(account);
@@ -39,7 +60,11 @@ test.concurrent.for(SEEDS)(
       expect(heldBy(phone)).toEqual(heldBy(newcomer));
 
       const theirs = [...trips].filter(([, { members }]) => members.includes(account));
-      const kept = offers.filter(offer => offer.id && offer.phone.account === account);
+      const kept = partings.filter(each => each.kept && each.phone.account === account);
+      const broughtTo = id =>
+        partings
+          .filter(each => each.copyId === id && each.kept !== false)
+          .flatMap(({ values }) => values.map(value => entries.get(value)));
       // An owner's phone keeps, unasked, the unsent work of a trip that another of them erased.
       const rescued = phones
         .filter(other => other.account === account)
@@ -53,10 +78,13 @@ test.concurrent.for(SEEDS)(
       expect(new Map(shown.map(id => [id, typedIn(book.recordsOf(id))]))).toEqual(
         new Map([
           ...theirs.map(([id]) => [id, lastOf(({ tripId, arrived }) => tripId === id && arrived)]),
-          ...kept.map(({ id, values }) => [id, values]),
+          ...kept.map(({ copyId }) => [copyId, lastOf(entry => broughtTo(copyId).includes(entry))]),
           ...rescued.map(id => [id, expect.any(Array)]),
         ]),
       );
+      for (const [id, content] of Object.entries(book.library)) {
+        expect(openBalancesIn(content), 'balances').toEqual(owedBy(typedIn(book.recordsOf(id))));
+      }
       for (const [id, { maker, members }] of theirs) {
         const {
           ownerId,
@@ -71,16 +99,18 @@ test.concurrent.for(SEEDS)(
       }
 
       const wasTaken = id => trips.has(id) && trips.get(id).erasedBy !== account;
-      expect(Object.keys(book.progress.copyIds), 'an offer for each trip that left').toEqual(
-        expect.arrayContaining(
-          [...shownOn.get(phone)].filter(id => wasTaken(id) && !shown.includes(id)),
+      const left = partings.filter(each => each.phone === phone && wasTaken(each.tripId));
+      expect(
+        left.filter(
+          each => each.kept === undefined && !kept.some(({ copyId }) => copyId === each.copyId),
         ),
-      );
+        'trips that left with no offer',
+      ).toEqual([]);
       const unsent = lastOf(
         entry => wasTaken(entry.tripId) && (entry.arrived || entry.phone === phone),
       ).filter(value => !entries.get(value).arrived);
       expect(
-        offers.flatMap(offer => (offer.phone === phone ? offer.values : [])),
+        left.flatMap(({ values }) => values),
         'unsent work is in the offer',
       ).toEqual(expect.arrayContaining(unsent));
       await Promise.all([phone.db.close(), newcomer.db.close()]);
