@@ -1,7 +1,7 @@
 import { entitlementSchema, NO_ENTITLEMENT, type Entitlement } from '@sulear/core/contract';
 import { request } from '@sulear/mobile/src/data/api/client';
 import { workspace } from '@sulear/mobile/src/data/workspace';
-import { fetchAccount } from '@sulear/mobile/src/features/account';
+import { refreshAccount } from '@sulear/mobile/src/features/account';
 import type { Billing } from '@sulear/mobile/src/platform/billing';
 import { preference, type Preference } from '@sulear/mobile/src/platform/preferences';
 import { TRIAL_DAYS } from '../api/trial.ts';
@@ -25,6 +25,6 @@ export const localBilling: Billing = {
     keep(
       await request(entitlementSchema, { method: 'POST', url: '/dev/purchase', data: { plan } }),
     ),
-  restore: async () => keep((await fetchAccount()).entitlement),
+  restore: async () => keep(await refreshAccount()),
   getEntitlement: async () => (await receipt().read()) ?? NO_ENTITLEMENT,
 };
