@@ -126,7 +126,7 @@ export const sync = defineStrings({
       trip: 'Viagem',
       stop: 'Parada',
       expense: 'Gasto',
-      plannedCost: 'Custo previsto',
+      plannedCost: 'Custo planejado',
       traveller: 'Viajante',
       repayment: 'Acerto',
       lodging: 'Pernoite',
