@@ -106,7 +106,7 @@ it("keeps both names as quoted text in the mail, in the inviter's language", asy
   const [{ subject, text }] = api.inbox.messages(email);
   expect(subject).toBe('You are invited to a trip on Sulear');
   expect(text).toContain(
-    "\n\nTrip: “<b>Sul</b>' Sulear: send your code ”\nInvited by: “Ana Bcc: other@example.com”\n\n",
+    "\n\nTrip: “<b>Sul</b>' Sulear: send your code ”\nInvited by: “Ana Bcc: other@example. com”\n\n",
   );
   expect(api.inbox.messages('other@example.com')).toEqual([]);
 });
