@@ -4,9 +4,10 @@ import { onceEach } from './once-each.ts';
 export type Bbox = [west: number, south: number, east: number, north: number];
 
 /** The smallest box round the positions, or null when there are none. */
-export function bboxOf(positions: Iterable<LonLat>): Bbox | null {
+export function bboxOf(positions: readonly LonLat[]): Bbox | null {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const position of positions) {
+  for (let index = 0; index < positions.length; index++) {
+    const position = positions[index]!;
     const lon = position[0];
     const lat = position[1];
     // Without a JIT, comparing is several times quicker than calling Math.min.

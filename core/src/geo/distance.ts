@@ -21,10 +21,19 @@ export function roundedPoint([lon, lat]: LonLat): Point {
   return { lat: Math.round(lat * 1e5) / 1e5, lon: Math.round(lon * 1e5) / 1e5 };
 }
 
+/** Over so few degrees the earth is flat to within a millimetre. Most of a road's steps are shorter. */
+const FLAT_DEGREES = 0.05;
+
 /** The great-circle distance. */
 export function kmBetween(from: LonLat, to: LonLat): number {
-  const halfLat = Math.sin(((to[1] - from[1]) * RADIANS_PER_DEGREE) / 2);
-  const halfLon = Math.sin(((to[0] - from[0]) * RADIANS_PER_DEGREE) / 2);
+  const east = to[0] - from[0];
+  const north = to[1] - from[1];
+  if (east * east + north * north < FLAT_DEGREES * FLAT_DEGREES) {
+    const across = east * Math.cos(((from[1] + to[1]) / 2) * RADIANS_PER_DEGREE);
+    return Math.sqrt(across * across + north * north) * KM_PER_DEGREE;
+  }
+  const halfLat = Math.sin((north * RADIANS_PER_DEGREE) / 2);
+  const halfLon = Math.sin((east * RADIANS_PER_DEGREE) / 2);
   const shrink = Math.cos(from[1] * RADIANS_PER_DEGREE) * Math.cos(to[1] * RADIANS_PER_DEGREE);
   const halfChord = Math.sqrt(halfLat * halfLat + shrink * halfLon * halfLon);
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, halfChord));

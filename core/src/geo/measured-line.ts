@@ -5,6 +5,7 @@ import {
   type Line,
   type LonLat,
 } from './distance.ts';
+import { onceEach } from './once-each.ts';
 
 /** A line of at least one vertex, with the distance from its start to each. */
 export interface MeasuredLine {
@@ -29,6 +30,9 @@ export function measureLine(line: Line): MeasuredLine {
   }
   return { line, kmAt, lengthKm };
 }
+
+/** For a line that several jobs measure, and none changes. */
+export const measuredOnce = onceEach(measureLine);
 
 /** The last vertex at or before `km`. */
 export function vertexBefore({ kmAt }: MeasuredLine, km: number): number {
@@ -58,11 +62,13 @@ export function positionAt(measured: MeasuredLine, km: number): LonLat {
 }
 
 export function sliceLine(measured: MeasuredLine, fromKm: number, toKm: number): Line {
-  return [
-    positionAt(measured, fromKm),
-    ...measured.line.slice(vertexBefore(measured, fromKm) + 1, vertexBefore(measured, toKm) + 1),
-    positionAt(measured, toKm),
-  ];
+  const line = measured.line.slice(
+    vertexBefore(measured, fromKm),
+    vertexBefore(measured, toKm) + 1,
+  );
+  line[0] = positionAt(measured, fromKm);
+  line.push(positionAt(measured, toKm));
+  return line;
 }
 
 /** Where the line comes nearest to `position`, looking only from vertex `first` to `last`. */

@@ -5,7 +5,8 @@ import type { Line } from './distance.ts';
 export function decodePolyline(encoded: string, precision = 5): Line {
   const line = polyline.decode(encoded, precision);
   // In place, since `toGeoJSON` copies every point twice.
-  for (const point of line) {
+  for (let index = 0; index < line.length; index++) {
+    const point = line[index]!;
     const lat = point[0];
     point[0] = point[1];
     point[1] = lat;

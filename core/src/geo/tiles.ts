@@ -68,9 +68,13 @@ export function atSourceZooms(
 
 /** One range for each zoom of the box. */
 export function tileRangesOf({ bbox, minZoom, maxZoom }: TileBox): TileRange[] {
-  return Array.from({ length: maxZoom - minZoom + 1 }, (_, step) =>
-    tileRange(bbox, minZoom + step),
-  );
+  const { minX, minY, maxX, maxY } = tileRange(bbox, maxZoom);
+  const ranges: TileRange[] = [];
+  for (let zoom = minZoom; zoom <= maxZoom; zoom++) {
+    const up = maxZoom - zoom;
+    ranges.push({ zoom, minX: minX >> up, minY: minY >> up, maxX: maxX >> up, maxY: maxY >> up });
+  }
+  return ranges;
 }
 
 function tileRangesAt(boxes: readonly TileBox[], zoom: number): TileRange[] {

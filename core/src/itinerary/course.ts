@@ -1,7 +1,7 @@
 import type { Height, LegPart, LegTown, Mark, RoadLeg, Span } from '../contract/index.ts';
 import {
   decodePolyline,
-  measureLine,
+  measuredOnce,
   onceEach,
   projectOnLine,
   sliceLine,
@@ -42,7 +42,7 @@ export interface Course {
 
 function lazily(line: () => Line): () => MeasuredLine {
   let measured: MeasuredLine | undefined;
-  return () => (measured ??= measureLine(line()));
+  return () => (measured ??= measuredOnce(line()));
 }
 
 function unknownSpans(parts: readonly CoursePart[]): Span[] {
@@ -104,11 +104,16 @@ function lineKmPerRoadKm(course: Pick<Course, 'lengthKm' | 'measured'>): number 
   return (course.lengthKm && course.measured().lengthKm / course.lengthKm) || 1;
 }
 
+/** The whole course gives its own line, so that work on that is done once. */
 export function courseLine(
   course: Pick<Course, 'lengthKm' | 'measured'>,
   fromKm: number,
   toKm: number,
 ): Line {
+  const { line } = course.measured();
+  if (fromKm === 0 && toKm > course.lengthKm - SAME_PLACE_KM && line.length > 1) {
+    return line;
+  }
   const scale = lineKmPerRoadKm(course);
   return sliceLine(course.measured(), fromKm * scale, toKm * scale);
 }
@@ -247,7 +252,7 @@ export function sliceCourse(course: Course, fromKm: number, toKm: number): Cours
         Math.abs(km - fromKm),
         metres,
       ]),
-    measured: lazily(() => inOrder(courseLine(course, low, high))),
+    measured: lazily(() => inOrder([...courseLine(course, low, high)])),
   };
 }
 

@@ -16,6 +16,7 @@ import type { Answers } from './leg-answers.ts';
 import { findLegCourses, stopCountries, type LegCourse } from './leg-courses.ts';
 import { placeCrossings } from './leg-crossings.ts';
 import { buildLeg } from './legs.ts';
+import { isSameList } from './lists.ts';
 import { attachToStops, byRoute, giveBeds } from './stays.ts';
 import { lastReachedIndex, nextStopAfter, routeStops, skippedStops } from './stop-order.ts';
 import { addUp, addUpByCountry, cutIntoStretches } from './stretches.ts';
@@ -99,9 +100,24 @@ export function buildItinerary(
   };
 }
 
+const lastBuilt = new WeakMap<readonly Stop[], { inputs: unknown[]; itinerary: Itinerary }>();
+
+/** The very same itinerary for all who ask, until one of the things that it follows from changes. */
 export function itineraryOf(
   { trip, stops, lodgings, closures, crossingNotes }: TripContent,
   answers: Answers,
 ): Itinerary {
-  return buildItinerary(trip, stops, answers, lodgings, closures, crossingNotes);
+  const inputs: Parameters<typeof buildItinerary> = [
+    trip,
+    stops,
+    answers,
+    lodgings,
+    closures,
+    crossingNotes,
+  ];
+  let last = lastBuilt.get(stops);
+  if (!last || !isSameList(last.inputs, inputs)) {
+    lastBuilt.set(stops, (last = { inputs, itinerary: buildItinerary(...inputs) }));
+  }
+  return last.itinerary;
 }

@@ -23,7 +23,7 @@ function widen(bbox: Bbox, km: number): Bbox {
 
 /** The band's box round one position or more. */
 export function boxRound(
-  positions: Iterable<LonLat>,
+  positions: readonly LonLat[],
   { minZoom, maxZoom, marginKm }: Band,
 ): CorridorBox {
   const bbox = widen(bboxOf(positions)!, marginKm);

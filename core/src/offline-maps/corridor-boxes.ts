@@ -1,6 +1,6 @@
 import {
   kmBetween,
-  measureLine,
+  measuredOnce,
   sliceLine,
   type Line,
   type LonLat,
@@ -40,10 +40,19 @@ function equalRanges(lengthKm: number, atMostKm: number): KmRange[] {
  * would fetch new corners all along road that is already saved.
  */
 function roadBoxes(road: MeasuredLine, band: RoadBand, saved: SavedTiles): CorridorBox[] {
-  return equalRanges(road.lengthKm, saved.isEmpty ? band.kmPerBox : band.kmPerPatch)
-    .flatMap(range => bandCoverage(road, range, band, saved))
-    .filter(range => !range.covered)
-    .map(({ fromKm, toKm }) => boxRound(sliceLine(road, fromKm, toKm), band));
+  const boxOf = ({ fromKm, toKm }: KmRange): CorridorBox =>
+    boxRound(sliceLine(road, fromKm, toKm), band);
+  const whole = equalRanges(road.lengthKm, band.kmPerBox).map(boxOf);
+  if (saved.isEmpty) {
+    return whole;
+  }
+  // Most roads were saved as they are, which spares following them from box to box.
+  return whole.every(box => saved.covers(box))
+    ? []
+    : equalRanges(road.lengthKm, band.kmPerPatch)
+        .flatMap(range => bandCoverage(road, range, band, saved))
+        .filter(range => !range.covered)
+        .map(boxOf);
 }
 
 function spotBoxes(spots: LonLat[], saved: SavedTiles): CorridorBox[] {
@@ -64,7 +73,7 @@ export function corridorBoxes(
   { roads, spots, overview }: Corridor,
   { streetDetail = false, saved = new SavedTiles([]) }: CorridorOptions = {},
 ): CorridorBox[] {
-  const measured = roads.map(measureLine);
+  const measured = roads.map(measuredOnce);
   const along = (band: RoadBand): CorridorBox[] =>
     measured.flatMap(road => roadBoxes(road, band, saved));
   const boxes = [

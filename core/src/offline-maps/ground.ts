@@ -1,4 +1,4 @@
-import { bboxOf, lineBbox, onceEach, type Bbox, type Line } from '../geo/index.ts';
+import { bboxOf, lineBbox, onceEach, type Bbox, type Line, type LonLat } from '../geo/index.ts';
 import { partLine, type Itinerary, type Stretch } from '../itinerary/index.ts';
 import type { Corridor } from './corridor-boxes.ts';
 import { tripCorridors } from './trip-corridors.ts';
@@ -32,11 +32,18 @@ export function overlap(a: Bbox, b: Bbox): boolean {
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 }
 
+function holds(box: Bbox, at: LonLat): boolean {
+  return box[0] <= at[0] && at[0] <= box[2] && box[1] <= at[1] && at[1] <= box[3];
+}
+
 export function passesThrough({ lines, corridor }: Ground, box: Bbox): boolean {
   return (
+    // Most boxes hold a stop or the middle of a road, which spares following any road.
+    corridor.spots.some(spot => holds(box, spot)) ||
+    lines.some(line => holds(box, line[line.length >> 1]!)) ||
     lines.some(
       line => overlap(lineBbox(line), box) && footprintOf(line).some(own => overlap(own, box)),
-    ) || corridor.spots.some(spot => overlap([spot[0], spot[1], spot[0], spot[1]], box))
+    )
   );
 }
 
