@@ -30,8 +30,14 @@ let job: NetworkJob | undefined;
 
 const BUILDS = ['build', 'tileBuild', 'cellBuild'] as const;
 
+type Builds = Partial<Omit<ServerMap, 'roads'>>;
+
+export function isSameMap(a: Builds, b: Builds): boolean {
+  return BUILDS.every(name => a[name] === b[name]);
+}
+
 /** For the builds that an answer names, which may be the first sign of a new map. */
-export function noticeBuilds(named: Partial<Omit<ServerMap, 'roads'>> = {}): void {
+export function noticeBuilds(named: Builds = {}): void {
   if (BUILDS.some(name => named[name] && named[name] !== useServerMap.getState()[name])) {
     void job?.wake();
   }
@@ -43,7 +49,7 @@ export const attachServerMap: Attach = async () => {
     const { status, ...map } = await fetchHealth(signal);
     const before = useServerMap.getState();
     useServerMap.setState(map);
-    if (before.build && BUILDS.some(name => before[name] !== map[name])) {
+    if (before.build && !isSameMap(before, map)) {
       void queryClient.invalidateQueries({ predicate: ({ meta }) => meta === FROM_THE_MAP });
     }
     await saved.save(map);

@@ -10,7 +10,8 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/pt-br';
 import englishCountries from 'i18n-iso-countries/langs/en.json';
 import portugueseCountries from 'i18n-iso-countries/langs/pt.json';
-import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
+import { i18n } from '.';
 
 const COUNTRY_NAMES: Record<Language, Record<string, string | string[]>> = {
   en: englishCountries.countries,
@@ -130,6 +131,6 @@ export class Format {
 
 const FORMATS: Record<Language, Format> = { en: new Format('en'), pt: new Format('pt') };
 
-export function useFormat(): Format {
-  return FORMATS[useTranslation().i18n.language as Language];
-}
+export const useFormat = create<Format>(() => FORMATS[i18n.language as Language]);
+
+i18n.on('languageChanged', language => useFormat.setState(FORMATS[language as Language], true));

@@ -1,6 +1,7 @@
+import { onceEach } from '@sulear/core/geo';
 import type { Certainty, Dated, FuelGap, Totals, Travel } from '@sulear/core/itinerary';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from './format';
+import { i18n } from '.';
+import { useFormat, type Format } from './format';
 
 interface RouteWords {
   /** The figure, marked when it is only a lower bound. */
@@ -25,9 +26,8 @@ export function unbroken(phrase: string): string {
   return phrase.replaceAll(' ', '\u00a0');
 }
 
-export function useRouteWords(): RouteWords {
-  const { t } = useTranslation();
-  const format = useFormat();
+const wordsIn = onceEach((format: Format): RouteWords => {
+  const t = i18n.getFixedT(format.language);
   const atLeast: RouteWords['atLeast'] = (figure, isBound) =>
     isBound ? t('routeWords.atLeast', { figure }) : figure;
   const distance: RouteWords['distance'] = (km, certainty) =>
@@ -52,4 +52,8 @@ export function useRouteWords(): RouteWords {
       ),
     country: code => (code ? format.country(code) : t('routeWords.unknownCountry')),
   };
+});
+
+export function useRouteWords(): RouteWords {
+  return wordsIn(useFormat());
 }

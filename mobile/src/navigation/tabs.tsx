@@ -11,32 +11,36 @@ import { MyTripsScreen, RecentlyDeletedScreen } from '../features/my-trips';
 import { OfflineMapsScreen, SavedMapsScreen } from '../features/offline-maps';
 import { SettingsScreen } from '../features/settings';
 import { TripDetailScreen } from '../features/trip-detail';
+import { lazy } from './lazy-screen';
 import { TabBar } from './TabBar';
 
 export const screenOptions = { headerShown: false };
 
-const MAPS_SCREENS = { OfflineMaps: OfflineMapsScreen, SavedMaps: SavedMapsScreen };
+const MAPS_SCREENS = {
+  OfflineMaps: lazy(() => OfflineMapsScreen),
+  SavedMaps: lazy(() => SavedMapsScreen),
+};
 
 const HomeTab = createNativeStackNavigator({
   screenOptions,
   screens: {
     Home: HomeScreen,
-    Day: DayScreen,
-    Crossing: CrossingScreen,
-    Ahead: AheadScreen,
+    Day: lazy(() => DayScreen),
+    Crossing: lazy(() => CrossingScreen),
+    Ahead: lazy(() => AheadScreen),
   },
 });
 
 const TripsTab = createNativeStackNavigator({
   screenOptions,
   screens: {
-    MyTrips: MyTripsScreen,
-    RecentlyDeleted: RecentlyDeletedScreen,
-    TripDetail: TripDetailScreen,
-    Leg: LegScreen,
-    Day: DayScreen,
-    Crossing: CrossingScreen,
-    Ahead: AheadScreen,
+    MyTrips: lazy(() => MyTripsScreen),
+    RecentlyDeleted: lazy(() => RecentlyDeletedScreen),
+    TripDetail: lazy(() => TripDetailScreen),
+    Leg: lazy(() => LegScreen),
+    Day: lazy(() => DayScreen),
+    Crossing: lazy(() => CrossingScreen),
+    Ahead: lazy(() => AheadScreen),
     ...MAPS_SCREENS,
   },
 });
@@ -44,23 +48,23 @@ const TripsTab = createNativeStackNavigator({
 const PlanTab = createNativeStackNavigator({
   screenOptions,
   screens: {
-    NewDraft: NewDraftScreen,
-    Draft: DraftScreen,
+    NewDraft: lazy(() => NewDraftScreen),
+    Draft: lazy(() => DraftScreen),
   },
 });
 
 const CommunityTab = createNativeStackNavigator({
   screenOptions,
   screens: {
-    Feed: FeedScreen,
-    Post: PostScreen,
+    Feed: lazy(() => FeedScreen),
+    Post: lazy(() => PostScreen),
   },
 });
 
 const SettingsTab = createNativeStackNavigator({
   screenOptions,
   screens: {
-    Settings: SettingsScreen,
+    Settings: lazy(() => SettingsScreen),
     ...MAPS_SCREENS,
   },
 });

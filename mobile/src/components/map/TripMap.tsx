@@ -64,7 +64,9 @@ export function TripMap({
   const strokes = useMemo(() => strokesOf(itinerary), [itinerary]);
   const route = useMemo(() => routeOverlay(strokes, detail), [strokes, detail]);
   const pins = useMemo(() => new StopPins(itinerary.stops), [itinerary]);
-  const pinOverlay = useMemo(() => pins.overlayIn(view, right), [pins, view, right]);
+  // Most edits and pans leave every pin as it was, and the map then has nothing to lay out again.
+  const pinsJson = useMemo(() => JSON.stringify(pins.overlayIn(view, right)), [pins, view, right]);
+  const pinOverlay = useMemo((): Overlay => JSON.parse(pinsJson), [pinsJson]);
   const marker = useMemo(() => spotOverlay(spot), [spot]);
   // What the credit covers on a still map cannot be panned out from under it.
   const creditRoom = useMemo(() => (isStill ? [roomForCredit(view)] : []), [isStill, view]);

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -12,7 +12,7 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const { ink, ground } = TONES[tone];
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: colors[ground] }]}>
@@ -22,7 +22,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

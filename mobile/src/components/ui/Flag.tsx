@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { colors } from '../../theme';
 import { Icon } from './Icon';
@@ -9,7 +9,7 @@ interface FlagProps {
 
 const REGIONAL_INDICATOR_SHIFT = 0x1f1e6 - 'A'.charCodeAt(0);
 
-export function Flag({ country }: FlagProps): ReactNode {
+export const Flag = memo(function Flag({ country }: FlagProps): ReactNode {
   if (!country) {
     return <Icon name="flag-outline" color="muted" />;
   }
@@ -19,6 +19,6 @@ export function Flag({ country }: FlagProps): ReactNode {
       {String.fromCodePoint(...letters)}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({ flag: { fontSize: 18, lineHeight: 24, color: colors.heading } });

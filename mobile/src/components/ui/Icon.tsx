@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { colors, type ColorName } from '../../theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -13,6 +13,10 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ name, size = 22, color = 'heading' }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'heading',
+}: IconProps): ReactNode {
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '../../theme';
+import { styleForEach } from './style-for-each';
 
 interface RowProps extends ViewProps {
   gap?: keyof typeof space;
@@ -12,17 +13,13 @@ interface RowProps extends ViewProps {
 export function Row({ gap = 's', wrap, spread, style, ...rest }: RowProps): ReactNode {
   return (
     <View
-      style={[
-        styles.row,
-        { columnGap: space[gap] },
-        wrap && styles.wrap,
-        spread && styles.spread,
-        style,
-      ]}
+      style={[styles.row, gaps[gap], wrap && styles.wrap, spread && styles.spread, style]}
       {...rest}
     />
   );
 }
+
+const gaps = styleForEach(space, columnGap => ({ columnGap }));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

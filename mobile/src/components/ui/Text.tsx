@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { colors, typography, type ColorName } from '../../theme';
+import { styleForEach } from './style-for-each';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -10,7 +11,7 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color,
   grow,
@@ -23,7 +24,7 @@ export function Text({
       style={[
         styles.text,
         variants[variant],
-        color && { color: colors[color] },
+        color && inks[color],
         grow && styles.grow,
         centered && styles.centered,
         style,
@@ -31,9 +32,10 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 const variants = StyleSheet.create(typography);
+const inks = styleForEach(colors, color => ({ color }));
 
 const styles = StyleSheet.create({
   text: { color: colors.heading, flexShrink: 1, minWidth: 0 },

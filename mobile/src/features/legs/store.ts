@@ -1,5 +1,4 @@
-import { buildItinerary, type Answers, type Itinerary } from '@sulear/core/itinerary';
-import { useMemo } from 'react';
+import { itineraryOf, type Answers, type Itinerary } from '@sulear/core/itinerary';
 import { create } from 'zustand';
 import type { TripContent } from '../../data/library';
 
@@ -12,10 +11,5 @@ export const useRoutingFailed = create<boolean>(() => false);
 
 /** Legs, countries and days, derived afresh from the records whenever one of them changes. */
 export function useItinerary(content: TripContent): Itinerary {
-  const { trip, stops, lodgings, closures, crossingNotes } = content;
-  const legs = useLegs();
-  return useMemo(
-    () => buildItinerary(trip, stops, legs, lodgings, closures, crossingNotes),
-    [trip, stops, legs, lodgings, closures, crossingNotes],
-  );
+  return itineraryOf(content, useLegs());
 }

@@ -8,6 +8,7 @@ import {
   cellsToFetch,
   comesWithCells,
   isUnderWay,
+  needsUpdate,
   restOfUpdate,
   savedBoxesOf,
   unsavedOf,
@@ -17,11 +18,10 @@ import {
 } from '@sulear/core/offline-maps';
 import type { CellId } from '@sulear/core/routing';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { NIL, v5 } from 'uuid';
+import { str as crc32 } from 'crc-32';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { FROM_THE_MAP, useServerMap } from '../../data/server-map';
+import { FROM_THE_MAP, isSameMap, useServerMap } from '../../data/server-map';
 import type { Attach } from '../../data/workspace';
 import { reportError } from '../../platform/crash-reports';
 import { preference, type Preference } from '../../platform/preferences';
@@ -45,10 +45,12 @@ export const attachMapSizes: Attach = async ({ userId }) => {
   return () => (stored = null);
 };
 
-function textOf({ boxes, saved = [], cells = [] }: Question): string {
+/** Short, since it is stored with the answer. */
+function idOf({ boxes, saved = [], cells = [] }: Question): string {
   const keys = (list: Boxes): string[] =>
     [...new Set(list.map(box => `${box.key} ${comesWithCells(box)}`))].sort();
-  return [keys(boxes), keys(saved), cells].join(' ');
+  const text = [keys(boxes), keys(saved), cells].join(' ');
+  return `${text.length} ${crc32(text)}`;
 }
 
 function cellsIn({ boxes, saved }: Question): CellId[] {
@@ -62,7 +64,7 @@ export async function measure(question: Question): Promise<MapSize> {
   const asker = stored;
   const size = await fetchMapSize({ ...question, cells: question.cells ?? cellsIn(question) });
   if (stored === asker) {
-    const id = v5(textOf(question), NIL);
+    const id = idOf(question);
     const others = Object.entries(useKnownSizes.getState()).filter(([other]) => other !== id);
     const sizes = Object.fromEntries([...others.slice(1 - SIZES_KEPT), [id, size]]);
     useKnownSizes.setState(sizes, true);
@@ -73,15 +75,18 @@ export async function measure(question: Question): Promise<MapSize> {
 
 /** Undefined until the server has been asked once, and for nothing. */
 function useMapSize(question: Question): MapSize | undefined {
-  const text = question.boxes.length > 0 || question.cells?.length ? textOf(question) : '';
-  const id = useMemo(() => v5(text, NIL), [text]);
+  const id = question.boxes.length > 0 || question.cells?.length ? idOf(question) : '';
+  const known = useKnownSizes(sizes => sizes[id]);
+  const isCurrent = useServerMap(server => known !== undefined && isSameMap(known, server));
   useQuery({
     queryKey: ['mapSize', id],
     meta: FROM_THE_MAP,
-    queryFn: text ? () => measure(question) : skipToken,
+    queryFn: id && !isCurrent ? () => measure(question) : skipToken,
     staleTime: FRESH_MS,
+    // The answer comes through the known sizes.
+    notifyOnChangeProps: [],
   });
-  return useKnownSizes(sizes => sizes[id]);
+  return known;
 }
 
 /** The boxes that are saved or on their way. It holds still while a download runs. */
@@ -106,7 +111,8 @@ export function useDownloadBytes(maps: StretchMap[]): number | undefined {
 export function useUpdateBytes(): number | undefined {
   const { regions, update } = useMapRegions();
   const server = useServerMap();
-  const size = useMapSize(restOfUpdate(update && isUnderWay(update) ? [] : regions, server));
+  const isOffered = needsUpdate(regions, server) && !(update && isUnderWay(update));
+  const size = useMapSize(restOfUpdate(isOffered ? regions : [], server));
   return size && size.bytes + size.cellBytes;
 }
 

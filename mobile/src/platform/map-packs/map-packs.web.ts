@@ -60,22 +60,18 @@ export const mapPacks: MapPacks = {
     const change = (await packStore()).transaction(['packs', 'files'], 'readwrite');
     const packs = change.objectStore('packs');
     const files = change.objectStore('files');
-    const all = await packs.getAll();
-    const unwanted = all.filter(pack => pack.owner === owner && !keys.has(pack.box.key));
+    const unwanted = (await packs.getAllKeys()).filter(id => id[0] === owner && !keys.has(id[1]));
     if (unwanted.length === 0) {
       return;
     }
-    const boxes = all.filter(pack => !unwanted.includes(pack)).map(pack => pack.box);
+    await Promise.all(unwanted.map(id => packs.delete(id)));
+    const boxes = (await packs.getAll()).map(pack => pack.box);
     const used = new Set<string>();
     for (const [url, own] of groupBy(boxes, box => styleUrl(box.tileBuild))) {
       const style = await files.get(url);
       [url, ...(style ? filesOf(readJson<Style>(style), own) : [])].forEach(file => used.add(file));
     }
     const unused = (await files.getAllKeys()).filter(url => !used.has(url));
-    await Promise.all([
-      ...unwanted.map(pack => packs.delete([owner, pack.box.key])),
-      ...unused.map(url => files.delete(url)),
-      change.done,
-    ]);
+    await Promise.all([...unused.map(url => files.delete(url)), change.done]);
   },
 };

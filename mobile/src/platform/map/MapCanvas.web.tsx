@@ -23,17 +23,49 @@ prewarm();
 // MapLibre stills its camera for those who ask for less motion, but goes on fading its labels.
 const FADES = matchMedia('(prefers-reduced-motion: reduce)').matches ? { fadeDuration: 0 } : {};
 
-const drawnData = new WeakMap<GeoJSONSource, Overlay['data']>();
+/** A source whose layers are all hidden cuts no tiles. */
+function visibilityOf({ data }: Overlay): 'visible' | 'none' {
+  return data.features.length > 0 ? 'visible' : 'none';
+}
 
-function draw(map: Map, { id, data, layers }: Overlay): void {
-  const source = map.getSource<GeoJSONSource>(id);
-  if (!source) {
-    map.addSource(id, { type: 'geojson', data });
-    layers.forEach(layer => map.addLayer({ ...layer, source: id } as LayerSpecification));
-  } else if (drawnData.get(source) !== data) {
-    void source.setData(data);
+// Each layer that is added to a loaded style has that whole style copied and checked again.
+function withOverlays(style: StyleSpecification, overlays: Overlay[]): StyleSpecification {
+  const sources = overlays.map(({ id, data }) => [id, { type: 'geojson', data }]);
+  const layers = overlays.flatMap(overlay =>
+    overlay.layers.map(layer => ({
+      ...layer,
+      source: overlay.id,
+      layout: { ...layer.layout, visibility: visibilityOf(overlay) },
+    })),
+  );
+  return {
+    ...style,
+    sources: { ...style.sources, ...Object.fromEntries(sources) },
+    layers: [...style.layers, ...(layers as LayerSpecification[])],
+  };
+}
+
+function redraw(map: Map, overlay: Overlay, before: Overlay): void {
+  if (overlay.data !== before.data) {
+    void map.getSource<GeoJSONSource>(overlay.id)!.setData(overlay.data);
   }
-  drawnData.set(map.getSource<GeoJSONSource>(id)!, data);
+  if (visibilityOf(overlay) !== visibilityOf(before)) {
+    overlay.layers.forEach(({ id }) =>
+      map.setLayoutProperty(id, 'visibility', visibilityOf(overlay)),
+    );
+  }
+}
+
+/** In a browser a covered screen has no size. Its map stays as it was, as on a phone. */
+function followSize(map: Map): ResizeObserver {
+  const [box, canvas] = [map.getContainer(), map.getCanvas()];
+  const observer = new ResizeObserver(() => {
+    if (box.clientWidth !== canvas.clientWidth || box.clientHeight !== canvas.clientHeight) {
+      map.resize().triggerRepaint();
+    }
+  });
+  observer.observe(box);
+  return observer;
 }
 
 export function MapCanvas({
@@ -52,9 +84,18 @@ export function MapCanvas({
   const [loaded, setLoaded] = useState<StyleSpecification>();
   const style = isMissing ? BLANK_STYLE : loaded;
 
-  const drawAll = useEffectEvent(
-    (target: Map) => styleReady.current && overlays.forEach(overlay => draw(target, overlay)),
-  );
+  const drawn = useRef(overlays);
+  const setStyle = useEffectEvent((target: Map, base: StyleSpecification) => {
+    styleReady.current = false;
+    drawn.current = overlays;
+    target.setStyle(withOverlays(base, overlays), { diff: false });
+  });
+  const drawAll = useEffectEvent((target: Map) => {
+    if (styleReady.current) {
+      overlays.forEach((overlay, index) => redraw(target, overlay, drawn.current[index]!));
+      drawn.current = overlays;
+    }
+  });
   const reportView = useEffectEvent((target: Map) => {
     const [southWest, northEast] = target.getBounds().toArray();
     onSettle?.({ zoom: target.getZoom(), bounds: [...southWest, ...northEast] });
@@ -81,6 +122,8 @@ export function MapCanvas({
       interactive,
       transformRequest: savedFirst,
       attributionControl: false,
+      validateStyle: false,
+      trackResize: false,
       dragRotate: false,
       touchPitch: false,
       ...FADES,
@@ -98,7 +141,11 @@ export function MapCanvas({
     created.on('moveend', () => reportView(created));
     fit(created, 0);
     setMap(created);
-    return () => created.remove();
+    const sizes = followSize(created);
+    return () => {
+      sizes.disconnect();
+      created.remove();
+    };
   }, [interactive]);
 
   useEffect(() => {
@@ -115,13 +162,8 @@ export function MapCanvas({
     return () => wanted.abort();
   }, [url, onLoad, onFailure]);
 
-  useEffect(() => {
-    if (style) {
-      styleReady.current = false;
-      map?.setStyle(style, { diff: false });
-    }
-  }, [map, style]);
-
+  const overlayIds = overlays.map(({ id }) => id).join();
+  useEffect(() => map && style && setStyle(map, style), [map, style, overlayIds]);
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
   useEffect(() => void (map && drawAll(map)), [map, overlays]);
   useEffect(() => map && fit(map, CAMERA_MS), [map, camera]);

@@ -1,12 +1,13 @@
 import type { Bbox } from '@sulear/core/geo';
 import type { Itinerary } from '@sulear/core/itinerary';
 import type { MapRegion } from '@sulear/core/offline-maps';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { tripBounds } from '../../../components/map/camera';
+import { detailAt, type Detail } from '../../../components/map/route-shapes';
 import { TripMap } from '../../../components/map/TripMap';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { colors, size, space } from '../../../theme';
@@ -35,7 +36,11 @@ export function CoverageMap({
   const { t } = useTranslation();
   const top = useSafeAreaInsets().top + space.m + size.target;
   const ranges = useMemo(() => coverage.flat(), [coverage]);
-  const overlay = useMemo(() => coverageOverlay(ranges, offRoute), [ranges, offRoute]);
+  const [detail, setDetail] = useState<Detail>('continent');
+  const overlay = useMemo(
+    () => coverageOverlay(ranges, offRoute, detail),
+    [ranges, offRoute, detail],
+  );
   // The overlay draws the known roads, which leaves the pins and the straight lines.
   const rest = useMemo(
     () => ({ stops: itinerary.stops, legs: itinerary.legs.filter(leg => !leg.onRoad) }),
@@ -51,6 +56,7 @@ export function CoverageMap({
         focus={focus ?? whole}
         overlays={[overlay]}
         onFocus={onFocus}
+        onView={({ zoom }) => setDetail(detailAt(zoom))}
       />
       <View aria-hidden style={styles.shade}>
         <Svg width="100%" height={top + space.xl}>

@@ -1,6 +1,7 @@
 import type { Bbox, Line } from '@sulear/core/geo';
 import type { MapRegion } from '@sulear/core/offline-maps';
 import { lineFeature, overlayOf } from '../../../components/map/overlays';
+import { thinned, type Detail } from '../../../components/map/route-shapes';
 import type { Overlay, OverlayLayer } from '../../../platform/map/types';
 import { colors } from '../../../theme';
 import type { RoadRange } from './use-coverage';
@@ -39,11 +40,15 @@ function outline([west, south, east, north]: Bbox): Line {
   ];
 }
 
-export function coverageOverlay(ranges: RoadRange[], offRoute: MapRegion[]): Overlay {
+export function coverageOverlay(
+  ranges: RoadRange[],
+  offRoute: MapRegion[],
+  detail: Detail,
+): Overlay {
   const features = [
     ...offRoute.map(({ bbox }) => lineFeature(outline(bbox), { kind: 'offRoute' })),
     ...ranges.map(({ line, covered }) =>
-      lineFeature(line, { kind: covered ? 'covered' : 'uncovered' }),
+      lineFeature(thinned(line, detail), { kind: covered ? 'covered' : 'uncovered' }),
     ),
   ];
   return overlayOf('coverage', LAYERS, features);

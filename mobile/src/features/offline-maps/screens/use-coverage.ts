@@ -1,4 +1,4 @@
-import { measureLine, sliceLine, type Line, type MeasuredLine } from '@sulear/core/geo';
+import { measuredOnce, sliceLine, type Line, type MeasuredLine } from '@sulear/core/geo';
 import { sumBy, type Itinerary, type Part } from '@sulear/core/itinerary';
 import { lineCoverage, savedBoxesOf, SavedTiles } from '@sulear/core/offline-maps';
 import { useDeferredValue, useMemo } from 'react';
@@ -27,7 +27,7 @@ export function useCoverage(itinerary: Itinerary): RoadRange[][] {
       itinerary.stretches.map(({ parts }) =>
         parts
           .filter(part => part.leg.onRoad)
-          .map(part => ({ part, road: measureLine(drawnLine(part, 'region')) })),
+          .map(part => ({ part, road: measuredOnce(drawnLine(part, 'region')) })),
       ),
     [itinerary],
   );

@@ -1,24 +1,22 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { PlannedStop } from '@sulear/core/itinerary';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { boxAround } from '../../../components/map/camera';
 import { Rail } from '../../../components/trips/Rail';
-import { stopName } from '../../../components/trips/stop-name';
 import { Column } from '../../../components/ui/Column';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useEstimate } from '../../costs';
 import { ClosureNotice, CrossingRow } from '../../crossings';
 import type { SegmentProps } from '../../trips';
 import { DraggedStop } from './list/DraggedStop';
-import { DragHandle } from './list/DragHandle';
 import { LegRow } from './list/LegRow';
 import { NightRow } from './list/NightRow';
 import { routeItems, type RouteItem } from './list/route-items';
 import { RouteFooter } from './list/RouteFooter';
 import { SkippedRow } from './list/SkippedRow';
-import { StopCard } from './list/StopCard';
+import { StopRow } from './list/StopRow';
+import { stopOnRoute } from './list/StopSummary';
 import { StopTools } from './list/StopTools';
 import { StretchHeader } from './list/StretchHeader';
 import { useKeepInSight } from './list/use-keep-in-sight';
@@ -29,38 +27,28 @@ import { RouteNotices } from './RouteNotices';
 const UNANCHORED = { disabled: true };
 
 export function CountryList({ content, itinerary, onShowOnMap }: SegmentProps): ReactNode {
-  const { t } = useTranslation();
   const padding = useContentPadding();
   const list = useRef<FlashListRef<RouteItem>>(null);
   const [toolsFor, setToolsFor] = useState<string | null>(null);
   const costs = useEstimate({ content, itinerary });
   const items = useMemo(() => routeItems(itinerary, costs.stretchCostsBRL), [itinerary, costs]);
-  const drag = useStopDrag(list, items);
+  const drag = useStopDrag(list);
   const showCurrentStop = useKeepInSight(list, items, itinerary, toolsFor);
 
   function renderStop(planned: PlannedStop): ReactElement {
-    const { stop, index } = planned;
-    const hasTools = toolsFor === stop.id;
+    const { stop } = planned;
+    const onRoute = stopOnRoute(planned, itinerary);
     return (
-      <StopCard
-        planned={planned}
-        itinerary={itinerary}
+      <StopRow
+        {...onRoute}
         lifted={drag.lifted?.stop.id === stop.id}
-        handle={
-          <DragHandle
-            label={t('route.reorder', { name: stopName(planned) })}
-            expanded={hasTools}
-            onTap={() => setToolsFor(hasTools ? null : stop.id)}
-            onLift={() => drag.lift(planned)}
-            onDrag={drag.drag}
-            onDrop={drag.drop}
-          />
-        }
+        hand={drag.hand}
+        onToolsFor={setToolsFor}
         tools={
-          hasTools && (
+          toolsFor === stop.id && (
             <StopTools
               planned={planned}
-              isLast={index === itinerary.legs.length}
+              isLast={onRoute.isLast}
               onShowOnMap={() => onShowOnMap(boxAround(stop))}
             />
           )

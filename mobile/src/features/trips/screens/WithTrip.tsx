@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+import { itineraryOf } from '@sulear/core/itinerary';
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ComponentType, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { attempt } from '../../../components/ui/feedback';
@@ -9,7 +12,7 @@ import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { useDeletedTrips, useTripContent, type TripContent } from '../../../data/library';
 import { useOpenForms } from '../../../data/open-forms';
 import { owns, useStanding } from '../../../data/sharing';
-import { useItinerary } from '../../legs';
+import { useLegs, type Legs } from '../../legs';
 import { restoreAndTell } from '../actions';
 import type { TripView } from '../trip-view';
 import { showMyTrips } from './show-trip';
@@ -27,8 +30,12 @@ export function WithTrip({ tripId, children }: WithTripProps): ReactNode {
   const isHeld = useOpenForms(count => count > 0 && deleted !== undefined);
   const content = useTripContent(tripId) ?? (isHeld && deleted);
   const standing = useStanding(tripId);
+  const legs = useLegs();
+  const inFront = useIsFocused();
   if (content) {
-    return <Planned key={tripId} content={content} render={children} />;
+    return (
+      <Planned key={tripId} content={content} legs={legs} inFront={inFront} render={children} />
+    );
   }
   return (
     <Screen title={t('trips.title')}>
@@ -47,15 +54,20 @@ export function WithTrip({ tripId, children }: WithTripProps): ReactNode {
   );
 }
 
-function Planned({
-  content,
-  render,
-}: {
+interface PlannedProps {
   content: TripContent;
+  legs: Legs;
+  inFront: boolean;
   render: WithTripProps['children'];
-}): ReactNode {
-  return render({ content, itinerary: useItinerary(content) });
 }
+
+/** A covered screen keeps the trip as it last showed it, and catches up on coming to the front. */
+const Planned = memo(
+  function Planned({ content, legs, render }: PlannedProps): ReactNode {
+    return render({ content, itinerary: itineraryOf(content, legs) });
+  },
+  (last, next) => !next.inFront || shallow({ ...last, inFront: true }, next),
+);
 
 type ParamsOf<Props> = { tripId: string } & Omit<Props, keyof TripView>;
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors, floating, radius, space } from '../../../../theme';
 import { StopCard } from './StopCard';
+import { stopOnRoute } from './StopSummary';
 import type { StopDrag } from './use-stop-drag';
 
 interface DraggedStopProps {
@@ -25,7 +26,7 @@ export function DraggedStop({
       <View aria-hidden style={styles.layer}>
         <Animated.View style={[styles.dropLine, dropLine]} />
         <Animated.View style={[styles.card, card]}>
-          <StopCard planned={lifted} itinerary={itinerary} />
+          <StopCard {...stopOnRoute(lifted, itinerary)} />
         </Animated.View>
       </View>
     )

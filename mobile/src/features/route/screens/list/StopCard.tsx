@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Itinerary, PlannedStop } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { StopNumber } from '../../../../components/trips/StopNumber';
@@ -7,19 +6,18 @@ import { Card } from '../../../../components/ui/Card';
 import { Row } from '../../../../components/ui/Row';
 import { Touchable } from '../../../../components/ui/Touchable';
 import { colors, space } from '../../../../theme';
-import { StopSummary } from './StopSummary';
+import { StopSummary, type StopOnRoute } from './StopSummary';
 
-interface StopCardProps {
-  planned: PlannedStop;
-  itinerary: Itinerary;
+interface StopCardProps extends StopOnRoute {
   /** Its copy is being dragged. */
   lifted?: boolean;
   handle?: ReactNode;
   tools?: ReactNode;
 }
 
-export function StopCard({ planned, itinerary, lifted, handle, tools }: StopCardProps): ReactNode {
+export function StopCard({ lifted, handle, tools, ...summary }: StopCardProps): ReactNode {
   const navigation = useNavigation();
+  const { planned } = summary;
   const { id: stopId, tripId } = planned.stop;
   return (
     <Card
@@ -30,7 +28,7 @@ export function StopCard({ planned, itinerary, lifted, handle, tools }: StopCard
           onPress={() => navigation.navigate('Stop', { tripId, stopId })}
           style={styles.body}>
           <StopNumber number={planned.index + 1} reached={planned.reached} />
-          <StopSummary planned={planned} itinerary={itinerary} />
+          <StopSummary {...summary} />
         </Touchable>
         {handle}
       </Row>

@@ -12,18 +12,24 @@ import { facts, useRouteWords } from '../../../../i18n/route-words';
 import { space } from '../../../../theme';
 import { useIsAtSea } from '../../../places';
 
-interface StopSummaryProps {
+export interface StopOnRoute {
   planned: PlannedStop;
-  itinerary: Itinerary;
+  isLast: boolean;
+  offRoadKm: number | null;
 }
 
-export function StopSummary({ planned, itinerary: { legs } }: StopSummaryProps): ReactNode {
+export function stopOnRoute(planned: PlannedStop, { legs }: Itinerary): StopOnRoute {
+  const { index } = planned;
+  const offRoadKm = legs[index - 1]?.offRoadKm.to ?? legs[index]?.offRoadKm.from ?? null;
+  return { planned, isLast: index === legs.length, offRoadKm };
+}
+
+export function StopSummary({ planned, isLast, offRoadKm }: StopOnRoute): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
   const { index, nights, daysLate, reached, stop } = planned;
-  const offRoadKm = legs[index - 1]?.offRoadKm.to ?? legs[index]?.offRoadKm.from;
-  const role = index === 0 ? 'start' : index === legs.length ? 'end' : 'driveThrough';
+  const role = index === 0 ? 'start' : isLast ? 'end' : 'driveThrough';
   const atSea = useIsAtSea(stop);
   const warnings = [
     atSea && t('route.atSea'),

@@ -39,10 +39,22 @@ export function useKeepInSight(
   const seen = useRef(itinerary);
   const followed = useRef({ id: '', until: 0 });
 
+  const indexOf = (stopId?: string): number => items.findIndex(item => item.key === stopId);
+
   function show(stopId: string | undefined, how: { viewOffset?: number; animated: boolean }): void {
-    const index = items.findIndex(item => item.key === stopId);
+    const index = indexOf(stopId);
     if (index >= 0) {
       void list.current?.scrollToIndex({ index, ...how });
+    }
+  }
+
+  /** For a stop that has been shown. `show` would draw the rows on the way to it all over again. */
+  function stayOn(stopId: string): void {
+    const view = list.current;
+    const layout = view?.getLayout(indexOf(stopId));
+    if (view && layout) {
+      const offset = Math.max(0, view.getFirstItemOffset() + layout.y - ROW_ABOVE);
+      view.scrollToOffset({ offset, animated: false });
     }
   }
 
@@ -50,9 +62,9 @@ export function useKeepInSight(
     const id = changedStopId(before, itinerary, movingId);
     if (id) {
       followed.current = { id, until: Date.now() + FOLLOW_MS };
-    }
-    if (Date.now() < followed.current.until) {
-      show(followed.current.id, { viewOffset: -ROW_ABOVE, animated: id !== undefined });
+      show(id, { viewOffset: -ROW_ABOVE, animated: true });
+    } else if (Date.now() < followed.current.until) {
+      stayOn(followed.current.id);
     }
   });
   useEffect(() => {

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { PlannedStop } from '@sulear/core/itinerary';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { attempt } from '../../../../components/ui/feedback';
 import { useBottomClearance } from '../../../../components/ui/use-content-padding';
@@ -8,61 +8,61 @@ import { updateStop } from '../../../stops';
 import { nearestSlot, scrollSpeed, type Slot } from './drag-geometry';
 import type { RouteItem } from './route-items';
 
-export interface StopDrag {
-  lifted: PlannedStop | null;
-  /** From the top of the list's window: the dragged copy, and the line where it would land. */
+type List = RefObject<FlashListRef<RouteItem> | null>;
+
+/** From the top of the list's window: the dragged copy, and the line where it would land. */
+interface Tops {
   cardTop: SharedValue<number>;
   dropLineTop: SharedValue<number>;
-  lift: (planned: PlannedStop) => void;
-  drag: (travel: number) => void;
-  drop: (cancelled: boolean) => void;
 }
 
 /**
  * Drags a copy of the card over the list, which only scrolls meanwhile. Rows are recycled as they
  * leave the screen, so the card itself could not be carried far.
  */
-export function useStopDrag(
-  list: RefObject<FlashListRef<RouteItem> | null>,
-  items: RouteItem[],
-): StopDrag {
-  const [lifted, setLifted] = useState<PlannedStop | null>(null);
-  const hand = useRef<{ planned: PlannedStop; from: Slot; travel: number }>(null);
-  const cardTop = useSharedValue(0);
-  const dropLineTop = useSharedValue(0);
-  const covered = useBottomClearance();
+export class Hand {
+  private held: { planned: PlannedStop; from: Slot; travel: number } | null = null;
+  /** How much of the list's foot other things cover. */
+  private covered = 0;
 
-  const heightInSight = (): number => list.current!.getWindowSize().height - covered;
+  constructor(
+    private readonly list: List,
+    private readonly tops: Tops,
+    private readonly onLifted: (planned: PlannedStop | null) => void,
+  ) {}
 
-  function slotsInWindow(): Slot[] {
-    const view = list.current!;
-    const shift = view.getFirstItemOffset() - view.getAbsoluteLastScrollOffset();
-    return items.flatMap((item, index) => {
-      const layout = item.kind === 'stop' && view.getLayout(index);
-      return layout ? [{ top: layout.y + shift, height: layout.height }] : [];
-    });
+  keepClearOf(covered: number): void {
+    this.covered = covered;
   }
 
-  /** Puts the copy and the drop line in place, and gives the index at which it would land. */
-  function aim(): number {
-    const { planned, from, travel } = hand.current!;
-    const slots = slotsInWindow();
-    const index = nearestSlot(slots, from.top + travel + from.height / 2);
-    const { top, height } = slots[index]!;
-    cardTop.set(Math.max(0, Math.min(from.top + travel, heightInSight() - from.height / 2)));
-    dropLineTop.set(index > planned.index ? top + height : top);
-    return index;
+  lift(planned: PlannedStop): void {
+    this.held = { planned, from: this.slotsInWindow()[planned.index]!, travel: 0 };
+    this.aim();
+    this.onLifted(planned);
   }
 
-  const scrollAtEdges = useEffectEvent((elapsedMs: number) => {
-    const view = list.current;
-    if (view && hand.current) {
-      const { from, travel } = hand.current;
+  drag(travel: number): void {
+    this.held &&= { ...this.held, travel };
+  }
+
+  drop(cancelled: boolean): void {
+    const planned = this.held?.planned;
+    if (planned && !cancelled && this.aim() !== planned.index) {
+      void attempt(updateStop(planned.stop, { index: this.aim() }));
+    }
+    this.held = null;
+    this.onLifted(null);
+  }
+
+  scrollAtEdges(elapsedMs: number): void {
+    const view = this.list.current;
+    if (view && this.held) {
+      const { from, travel } = this.held;
       const speed = scrollSpeed(
         from.top + travel + from.height / 2,
         travel,
-        heightInSight(),
-        slotsInWindow().at(-1)!,
+        this.heightInSight(),
+        this.slotsInWindow().at(-1)!,
       );
       if (speed !== 0) {
         view.scrollToOffset({
@@ -70,9 +70,48 @@ export function useStopDrag(
           animated: false,
         });
       }
-      aim();
+      this.aim();
     }
-  });
+  }
+
+  private heightInSight(): number {
+    return this.list.current!.getWindowSize().height - this.covered;
+  }
+
+  private slotsInWindow(): Slot[] {
+    const view = this.list.current!;
+    const shift = view.getFirstItemOffset() - view.getAbsoluteLastScrollOffset();
+    return view.props.data!.flatMap((item, index) => {
+      const layout = item.kind === 'stop' && view.getLayout(index);
+      return layout ? [{ top: layout.y + shift, height: layout.height }] : [];
+    });
+  }
+
+  /** Puts the copy and the drop line in place, and gives the index at which it would land. */
+  private aim(): number {
+    const { planned, from, travel } = this.held!;
+    const slots = this.slotsInWindow();
+    const index = nearestSlot(slots, from.top + travel + from.height / 2);
+    const { top, height } = slots[index]!;
+    const lowest = this.heightInSight() - from.height / 2;
+    this.tops.cardTop.set(Math.max(0, Math.min(from.top + travel, lowest)));
+    this.tops.dropLineTop.set(index > planned.index ? top + height : top);
+    return index;
+  }
+}
+
+export interface StopDrag extends Tops {
+  lifted: PlannedStop | null;
+  /** The same one for as long as the list is shown. */
+  hand: Hand;
+}
+
+export function useStopDrag(list: List): StopDrag {
+  const [lifted, setLifted] = useState<PlannedStop | null>(null);
+  const tops = { cardTop: useSharedValue(0), dropLineTop: useSharedValue(0) };
+  const [hand] = useState(() => new Hand(list, tops, setLifted));
+  const covered = useBottomClearance();
+  useEffect(() => hand.keepClearOf(covered), [hand, covered]);
 
   useEffect(() => {
     if (!lifted) {
@@ -80,32 +119,12 @@ export function useStopDrag(
     }
     let before: number | undefined;
     let frame = requestAnimationFrame(function step(now) {
-      scrollAtEdges(now - (before ?? now));
+      hand.scrollAtEdges(now - (before ?? now));
       before = now;
       frame = requestAnimationFrame(step);
     });
     return () => cancelAnimationFrame(frame);
-  }, [lifted]);
+  }, [hand, lifted]);
 
-  return {
-    lifted,
-    cardTop,
-    dropLineTop,
-    lift(planned) {
-      hand.current = { planned, from: slotsInWindow()[planned.index]!, travel: 0 };
-      aim();
-      setLifted(planned);
-    },
-    drag(travel) {
-      hand.current &&= { ...hand.current, travel };
-    },
-    drop(cancelled) {
-      const planned = hand.current?.planned;
-      if (planned && !cancelled && aim() !== planned.index) {
-        void attempt(updateStop(planned.stop, { index: aim() }));
-      }
-      hand.current = null;
-      setLifted(null);
-    },
-  };
+  return { lifted, hand, ...tops };
 }
