@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { MAX_RECORDS_PER_PUSH, SYNC_PROTOCOL } from '@sulear/core/contract';
 import { ORDER_GAP } from '@sulear/core/records';
-import { createRecord } from '@sulear/core/sync';
+import { createRecord, deleteTripRecord } from '@sulear/core/sync';
 import type { TestUser } from './api.ts';
 
 /**
@@ -11,7 +11,15 @@ import type { TestUser } from './api.ts';
  */
 export async function seedTrip(
   user: TestUser,
-  { stops = [], expenses = [], lodgings = [], checklist = [], ...trip },
+  {
+    stops = [],
+    expenses = [],
+    lodgings = [],
+    checklist = [],
+    travellers = [],
+    deleted = false,
+    ...trip
+  },
 ) {
   const tripId = randomUUID();
   const record = (kind, body, id = randomUUID()) =>
@@ -21,12 +29,14 @@ export async function seedTrip(
     const place = search && (await user.get('/places/search', { q: search })).body[0];
     return record('stop', { ...place, ...fields, order: (index + 1) * ORDER_GAP });
   };
+  const tripRecord = record('trip', { name: 'Andes', vehicleType: 'car', ...trip }, tripId);
   const records = [
-    record('trip', { name: 'Andes', vehicleType: 'car', ...trip }, tripId),
+    deleted ? deleteTripRecord(tripRecord, [], Date.now()) : tripRecord,
     ...(await Promise.all(stops.map(stopRecord))),
     ...expenses.map(body => record('expense', body)),
     ...lodgings.map(({ id, ...body }) => record('lodging', body, id)),
     ...checklist.map(body => record('checklistItem', body)),
+    ...travellers.map(({ id, ...body }) => record('traveller', body, id)),
   ];
   let cursor = null;
   while (records.length > 0) {
