@@ -1,8 +1,6 @@
 /// <reference types="vite/client" />
 import { App } from '@sulear/mobile/src/App';
 import { i18n } from '@sulear/mobile/src/i18n';
-// Its worker must be fetched while there is a signal, whichever screen opens first.
-import '@sulear/mobile/src/platform/map/MapCanvas';
 import { createRoot } from 'react-dom/client';
 import { InboxPanel } from './InboxPanel';
 import { localBilling } from './local-billing';

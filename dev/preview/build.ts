@@ -1,7 +1,6 @@
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type Rolldown } from 'vite';
-import { lazyFeaturesPlugin } from './lazy-features-plugin.ts';
 import { workletsPlugin } from './worklets-plugin.ts';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
@@ -14,7 +13,7 @@ export async function buildPreview(outDir: string, { watch = false } = {}): Prom
     envDir: false,
     logLevel: 'error',
     root: path.join(import.meta.dirname, '../app'),
-    plugins: [workletsPlugin(), lazyFeaturesPlugin()],
+    plugins: [workletsPlugin()],
     define: { __DEV__: 'false', global: 'globalThis', 'process.env.NODE_ENV': '"production"' },
     oxc: { jsx: { runtime: 'automatic', development: false } },
     resolve: {

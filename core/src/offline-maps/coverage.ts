@@ -1,4 +1,11 @@
-import { sliceLine, type MeasuredLine } from '../geo/index.ts';
+import {
+  bboxOf,
+  cornersOf,
+  sliceLine,
+  widenBox,
+  type Bbox,
+  type MeasuredLine,
+} from '../geo/index.ts';
 import { boxRound } from './box.ts';
 import { RECIPE, type Band } from './recipe.ts';
 import type { SavedTiles } from './saved-tiles.ts';
@@ -17,6 +24,12 @@ const FINEST_KM = 0.5;
 
 const UNDER_THE_WHEELS: Band = { minZoom: 0, maxZoom: RECIPE.road.maxZoom, marginKm: 0 };
 
+/** Whether the band lacks something that is within its margin of everywhere in the box. */
+function lacksAllOver([west, south, east, north]: Bbox, band: Band, saved: SavedTiles): boolean {
+  const bbox = widenBox([east, north, west, south], band.marginKm);
+  return bbox[0] <= bbox[2] && bbox[1] <= bbox[3] && !saved.covers({ ...band, bbox });
+}
+
 /** Splits a range of a line, in order, by whether the band round it is saved. */
 export function bandCoverage(
   line: MeasuredLine,
@@ -26,10 +39,16 @@ export function bandCoverage(
 ): CoverageRange[] {
   const ranges: CoverageRange[] = [];
   const visit = (fromKm: number, toKm: number): void => {
-    const box = boxRound(sliceLine(line, fromKm, toKm), band);
+    const road = bboxOf(sliceLine(line, fromKm, toKm))!;
+    const box = boxRound(cornersOf(road), band);
     const covered = saved.covers(box);
     const previous = ranges[ranges.length - 1];
-    if (!covered && toKm - fromKm > FINEST_KM && saved.touches(box)) {
+    if (
+      !covered &&
+      toKm - fromKm > FINEST_KM &&
+      !lacksAllOver(road, band, saved) &&
+      saved.touches(box)
+    ) {
       visit(fromKm, (fromKm + toKm) / 2);
       visit((fromKm + toKm) / 2, toKm);
     } else if (previous?.covered === covered) {

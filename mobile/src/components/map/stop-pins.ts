@@ -1,6 +1,7 @@
 import { MAP_FONTS } from '@sulear/core/contract';
 import { bboxOf, type Bbox, type LonLat } from '@sulear/core/geo';
-import type { PlannedStop } from '@sulear/core/itinerary';
+import { isSameList, type PlannedStop } from '@sulear/core/itinerary';
+import type { Stop } from '@sulear/core/records';
 import type { Feature } from 'geojson';
 import Supercluster from 'supercluster';
 import type { MapView, Overlay, OverlayLayer } from '../../platform/map/types';
@@ -138,20 +139,31 @@ export function pinAt(features: Feature[]): { stopId?: string; cluster_id?: numb
   return features.find(({ properties }) => properties?.stopId)?.properties ?? {};
 }
 
+let last: { stops: Stop[]; clusters: Supercluster } | undefined;
+
+/** The last are kept, since a new road or a second map of the trip has the same stops. */
+function clustersOf(stops: Stop[]): Supercluster {
+  if (!last || !isSameList(last.stops, stops)) {
+    const clusters = new Supercluster({
+      radius: 24,
+      maxZoom: 11,
+      reduce: (cluster, { rank }) => {
+        cluster.rank = Math.min(cluster.rank, rank);
+      },
+    }).load(stops.map((stop, rank) => pointFeature(stop, { rank })));
+    last = { stops, clusters };
+  }
+  return last.clusters;
+}
+
 /** A trip's numbered pins. Those that would cover each other show as the main one of them. */
 export class StopPins {
   private readonly ranked: PlannedStop[];
-  private readonly clusters = new Supercluster({
-    radius: 24,
-    maxZoom: 11,
-    reduce: (cluster, { rank }) => {
-      cluster.rank = Math.min(cluster.rank, rank);
-    },
-  });
+  private readonly clusters: Supercluster;
 
   constructor(stops: PlannedStop[]) {
     this.ranked = mainFirst(stops);
-    this.clusters.load(this.ranked.map(({ stop }, rank) => pointFeature(stop, { rank })));
+    this.clusters = clustersOf(this.ranked.map(({ stop }) => stop));
   }
 
   overlayIn(view: MapView, coveredRight: number): Overlay {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { homeTrip } from '@sulear/core/itinerary';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -20,16 +20,20 @@ import { ActiveTripCard } from './ActiveTripCard';
 import { FirstTrip } from './FirstTrip';
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const library = useLibrary();
-  const clearance = useBottomClearance();
   const legs = useLegs();
   const today = useToday();
   const tripId = useMemo(
     () => homeTrip(Object.values(library), legs, today)?.trip.id,
     [library, legs, today],
   );
+  return <Home tripId={tripId} />;
+}
+
+const Home = memo(function Home({ tripId }: { tripId: string | undefined }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const clearance = useBottomClearance();
   const showCommunity = (): void =>
     navigation.navigate('Tabs', { screen: 'CommunityTab', params: { screen: 'Feed', pop: true } });
 
@@ -69,7 +73,7 @@ export function HomeScreen(): ReactNode {
       )}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   noTrip: { flexGrow: 1, paddingTop: 0 },

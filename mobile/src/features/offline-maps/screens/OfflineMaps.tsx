@@ -24,7 +24,7 @@ export function OfflineMaps(trip: TripView): ReactNode {
   const { t } = useTranslation();
   const { content, itinerary } = trip;
   const maps = useTripMaps(trip);
-  const coverage = useCoverage(itinerary);
+  const coverage = useCoverage(maps);
   // With no build, the server has not been heard from yet.
   const serverHasMap = useServerMap(({ build, tileBuild }) => !build || tileBuild !== null);
   const listed = maps.stretches.filter(({ region }) => serverHasMap || region);

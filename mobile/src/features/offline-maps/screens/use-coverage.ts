@@ -1,6 +1,6 @@
-import { measuredOnce, sliceLine, type Line, type MeasuredLine } from '@sulear/core/geo';
-import { sumBy, type Itinerary, type Part } from '@sulear/core/itinerary';
-import { lineCoverage, savedBoxesOf, SavedTiles } from '@sulear/core/offline-maps';
+import { measuredOnce, onceEach, sliceLine, type Line } from '@sulear/core/geo';
+import { partLine, sumBy, type Part } from '@sulear/core/itinerary';
+import { lineCoverage, savedBoxesOf, SavedTiles, type TripMaps } from '@sulear/core/offline-maps';
 import { useDeferredValue, useMemo } from 'react';
 import { drawnLine } from '../../../components/map/route-shapes';
 import { useMapRegions } from '../store';
@@ -11,7 +11,8 @@ export interface RoadRange {
   covered: boolean;
 }
 
-function rangesOf(part: Part, road: MeasuredLine, saved: SavedTiles): RoadRange[] {
+function rangesOf(part: Part, saved: SavedTiles): RoadRange[] {
+  const road = measuredOnce(drawnLine(part, 'region'));
   return lineCoverage(road, saved).map(({ fromKm, toKm, covered }) => ({
     line: sliceLine(road, fromKm, toKm),
     km: (part.km * (toKm - fromKm)) / (road.lengthKm || 1),
@@ -20,21 +21,23 @@ function rangesOf(part: Part, road: MeasuredLine, saved: SavedTiles): RoadRange[
 }
 
 /** Each stretch's known road, split by whether any trip's saved maps cover it. */
-export function useCoverage(itinerary: Itinerary): RoadRange[][] {
+export function useCoverage({ stretches }: TripMaps): RoadRange[][] {
   const regions = useDeferredValue(useMapRegions(state => state.regions));
-  const roads = useMemo(
+  const saved = useMemo(() => new SavedTiles(savedBoxesOf(regions)), [regions]);
+  const rangesOnce = useMemo(() => onceEach((part: Part) => rangesOf(part, saved)), [saved]);
+  return useMemo(
     () =>
-      itinerary.stretches.map(({ parts }) =>
-        parts
+      stretches.map(({ stretch, status }) =>
+        stretch.parts
           .filter(part => part.leg.onRoad)
-          .map(part => ({ part, road: measuredOnce(drawnLine(part, 'region')) })),
+          .flatMap(part =>
+            status === 'ready'
+              ? { line: partLine(part), km: part.km, covered: true }
+              : rangesOnce(part),
+          ),
       ),
-    [itinerary],
+    [stretches, rangesOnce],
   );
-  return useMemo(() => {
-    const saved = new SavedTiles(savedBoxesOf(regions));
-    return roads.map(stretch => stretch.flatMap(({ part, road }) => rangesOf(part, road, saved)));
-  }, [roads, regions]);
 }
 
 export function uncoveredKm(ranges: RoadRange[]): number {

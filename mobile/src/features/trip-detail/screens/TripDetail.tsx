@@ -2,7 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { Bbox } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import type { Feature } from 'geojson';
-import { Fragment, useState, type ComponentType, type ReactNode } from 'react';
+import {
+  Fragment,
+  useCallback,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { DrawerRest } from '../../../components/map/Drawer';
@@ -72,7 +79,6 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
   const offer = useStopOffer(view.itinerary, setFocus);
   const [cardCover, setCardCover] = useState(0);
   const [menuOpen, setMenuOpen] = useState(false);
-  const extras = useMapExtras({ ...view, segment, onShowOnMap: showOnMap });
   const planning = segment === 'route';
   const { Content, ...usual } = SEGMENTS[segment];
   const cramped = useWindowDimensions().height < ROOM_FOR_MAP_AND_LIST;
@@ -83,10 +89,14 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
   const sampleRoads = useSampleRoads(view.itinerary.legs) && planning;
   const offered = planning ? offer.spot : null;
 
-  function showOnMap(place: Bbox): void {
-    setFocus(place);
-    setRest(rest === 'full' ? 'middle' : rest);
-  }
+  const showOnMap = useCallback(
+    (place: Bbox) => {
+      setFocus(place);
+      setRests(all => ({ ...all, [segment]: rest === 'full' ? 'middle' : rest }));
+    },
+    [segment, rest],
+  );
+  const extras = useMapExtras({ ...view, segment, onShowOnMap: showOnMap });
 
   function pressMap(point: Point, features: Feature[]): void {
     if (extras.some(extra => extra.onPress?.(features))) {
@@ -117,15 +127,19 @@ export function TripDetail({ segment, onSegment, ...view }: TripDetailProps): Re
     </>
   );
 
-  const header = (
-    <>
-      <TripHeader trip={view.content.trip} onMore={() => setMenuOpen(true)} />
-      <CapsuleBar
-        items={TRIP_SEGMENTS.map(key => ({ key, label: t(`trips.segments.${key}`) }))}
-        selected={segment}
-        onSelect={onSegment}
-      />
-    </>
+  const { trip } = view.content;
+  const header = useMemo(
+    () => (
+      <>
+        <TripHeader trip={trip} onMore={() => setMenuOpen(true)} />
+        <CapsuleBar
+          items={TRIP_SEGMENTS.map(key => ({ key, label: t(`trips.segments.${key}`) }))}
+          selected={segment}
+          onSelect={onSegment}
+        />
+      </>
+    ),
+    [t, trip, segment, onSegment],
   );
 
   return (

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors, floating, radius, space } from '../../../../theme';
+import { stopOnRoute } from './route-items';
 import { StopCard } from './StopCard';
-import { stopOnRoute } from './StopSummary';
 import type { StopDrag } from './use-stop-drag';
 
 interface DraggedStopProps {

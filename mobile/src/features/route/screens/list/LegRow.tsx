@@ -1,5 +1,5 @@
-import { isSameList, type Leg } from '@sulear/core/itinerary';
-import { memo, type ReactNode } from 'react';
+import type { Leg } from '@sulear/core/itinerary';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistanceBadge } from '../../../../components/trips/DistanceBadge';
 import { FuelGapWarnings } from '../../../../components/trips/FuelGapWarnings';
@@ -17,24 +17,7 @@ interface LegRowProps {
   leg: Leg;
 }
 
-/** Legs are made anew at every edit. All that a row shows follows from these. */
-function sourcesOf({ leg }: LegRowProps): unknown[] {
-  return [
-    leg.course,
-    leg.from.stop,
-    leg.approximate && leg,
-    leg.longDayMinutes,
-    leg.shorterKm,
-    ...leg.through,
-    ...leg.fuelGaps,
-  ];
-}
-
-function isSameRow(last: LegRowProps, next: LegRowProps): boolean {
-  return isSameList(sourcesOf(last), sourcesOf(next));
-}
-
-export const LegRow = memo(function LegRow({ leg }: LegRowProps): ReactNode {
+export function LegRow({ leg }: LegRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
@@ -76,4 +59,4 @@ export const LegRow = memo(function LegRow({ leg }: LegRowProps): ReactNode {
       <BeyondSampleRoads leg={leg} />
     </>
   );
-}, isSameRow);
+}

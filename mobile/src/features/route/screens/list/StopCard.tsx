@@ -6,7 +6,8 @@ import { Card } from '../../../../components/ui/Card';
 import { Row } from '../../../../components/ui/Row';
 import { Touchable } from '../../../../components/ui/Touchable';
 import { colors, space } from '../../../../theme';
-import { StopSummary, type StopOnRoute } from './StopSummary';
+import type { StopOnRoute } from './route-items';
+import { StopSummary } from './StopSummary';
 
 interface StopCardProps extends StopOnRoute {
   /** Its copy is being dragged. */

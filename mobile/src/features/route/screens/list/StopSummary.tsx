@@ -1,4 +1,3 @@
-import type { Itinerary, PlannedStop } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,18 +10,7 @@ import { useFormat } from '../../../../i18n/format';
 import { facts, useRouteWords } from '../../../../i18n/route-words';
 import { space } from '../../../../theme';
 import { useIsAtSea } from '../../../places';
-
-export interface StopOnRoute {
-  planned: PlannedStop;
-  isLast: boolean;
-  offRoadKm: number | null;
-}
-
-export function stopOnRoute(planned: PlannedStop, { legs }: Itinerary): StopOnRoute {
-  const { index } = planned;
-  const offRoadKm = legs[index - 1]?.offRoadKm.to ?? legs[index]?.offRoadKm.from ?? null;
-  return { planned, isLast: index === legs.length, offRoadKm };
-}
+import type { StopOnRoute } from './route-items';
 
 export function StopSummary({ planned, isLast, offRoadKm }: StopOnRoute): ReactNode {
   const { t } = useTranslation();
