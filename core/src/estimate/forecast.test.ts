@@ -166,6 +166,11 @@ describe('three motorcycles, Curitiba to Uyuni and back', () => {
     expect([missing, verdict.kind]).toEqual([[line], 'leaves']);
   });
 
+  test('what the budget leaves for tolls is one sum, not so much a person a day', () => {
+    const { verdict } = forecastOf(edited(view, { trip: { countryTollsBRL: {} } }));
+    expect(verdict).toMatchObject({ kind: 'leaves', aPersonADayBRL: null });
+  });
+
   test('a ferry taken twice asks for one fare, and a free one for none', () => {
     expect(forecastOf(route).ferries).toHaveLength(1);
     const free = cost('Balsa', '0', { crossing: ferry, rateToBRL: null });
@@ -211,6 +216,24 @@ describe('on the road', () => {
     expect(forecastOf(view)).toMatchObject({
       forecastBRL: '1620.00',
       verdict: { kind: 'leaves', amountBRL: '1380.00', aPersonADayBRL: '69.00' },
+    });
+  });
+
+  test.each([null, feb(6), feb(14)])(
+    'living on that keeps to the budget, back by %s',
+    returnDate => {
+      const { verdict } = forecastOf(edited(view, { trip: { returnDate } }));
+      const trip = { returnDate, allowanceBRL: verdict.aPersonADayBRL };
+      expect(forecastOf(edited(view, { trip })).verdict.kind).toBe('under');
+    },
+  );
+
+  test('with an allowance, what is left goes to the days with no plan alone', () => {
+    const trip = { returnDate: feb(20), allowanceBRL: '50' };
+    expect(forecastOf(edited(view, { trip })).verdict).toEqual({
+      kind: 'leaves',
+      amountBRL: '380.00',
+      aPersonADayBRL: '19.00',
     });
   });
 
@@ -266,6 +289,13 @@ describe('on the road', () => {
     expect(on(3, meals, { budgetBRL: null }).pace).toMatchObject({
       left: null,
       toPay: { totalBRL: '1380.00', days: 7 },
+    });
+  });
+
+  test('the money lasts to the end of a plan that overruns the return date', () => {
+    expect(on(3, meals, { returnDate: feb(6) }).pace).toMatchObject({
+      left: { days: 7 },
+      toPay: { days: 7 },
     });
   });
 

@@ -40,7 +40,10 @@ export interface Tally {
 /** What the forecast leaves out for want of a figure. */
 export type MissingLine = 'route' | 'days' | 'fuel' | 'food' | 'tolls' | 'ferries';
 
-/** The forecast against the budget. With a line missing it is never `under`. */
+/**
+ * The forecast against the budget. With a line missing it is never `under`, and what it leaves is
+ * shared among the days that have no allowance, if there are any.
+ */
 export type Verdict =
   | { kind: 'over' | 'under'; amountBRL: Decimal }
   | { kind: 'leaves'; amountBRL: Decimal; aPersonADayBRL: Decimal | null };
@@ -155,6 +158,10 @@ export function forecast(
   };
   const missing = (Object.keys(lacks) as MissingLine[]).filter(line => !isFinished && lacks[line]);
   const route = itinerary.countries.map(country => country.countryCode);
+  const daysCounted = sumBy(allowances, line =>
+    line.costBRL ? line.days.filter(each => each.day > day).length : 0,
+  );
+  const daysNotCounted = lacks.food || lacks.days ? daysLeft(view, day) - daysCounted : 0;
 
   return {
     ...whole,
@@ -173,7 +180,7 @@ export function forecast(
         ? verdictOf(
             toCentavos(trip.budgetBRL) - toCentavos(whole.forecastBRL),
             missing.length === 0,
-            trip.travellers * daysLeft(view, day),
+            trip.travellers * daysNotCounted,
           )
         : null,
     pace: paceOf(view, outlays, day, toPay && sumOf(toPay)),

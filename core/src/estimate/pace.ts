@@ -26,13 +26,13 @@ function daily(centavos: number, days: number): Daily | null {
     : null;
 }
 
-/** After `day`, up to the return date or else the route's end. The last day counts itself. */
+/** After `day`, up to the later of the return date and the route's end. The last day counts itself. */
 export function daysLeft(view: TripView, day: number): number {
   const { returnDate } = view.content.trip;
   const { days, legs } = view.itinerary;
   const back = returnDate ? tripDayOf(view, returnDate) : 0;
   const planned = legs.length > 0 || days.length > 1 ? days.length : 0;
-  const last = back >= Math.max(1, day) ? back : planned;
+  const last = Math.max(back, planned);
   return last > 0 && last === day ? 1 : Math.max(0, last - day);
 }
 

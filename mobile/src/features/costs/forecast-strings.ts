@@ -45,6 +45,7 @@ export const forecast = defineStrings({
     fuelNote: 'Fuel estimate: {{amount}} for {{litres}}',
     asks: {
       fuel: 'Give your consumption to estimate it',
+      fuelPrice: 'Give a price to estimate it',
       food: 'Set a daily allowance',
       tolls: 'Some booths have no price',
       ferries: 'A ferry has no fare',
@@ -95,6 +96,7 @@ export const forecast = defineStrings({
     fuelNote: 'Estimativa: {{amount}} para {{litres}}',
     asks: {
       fuel: 'Informe o consumo para estimar',
+      fuelPrice: 'Informe o preço para estimar',
       food: 'Defina um valor por dia',
       tolls: 'Há praças sem preço',
       ferries: 'Há balsa sem tarifa',

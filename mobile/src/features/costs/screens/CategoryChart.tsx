@@ -44,6 +44,7 @@ export function CategoryChart({ costs, ...view }: CategoryChartProps): ReactNode
       Number(categories[category].spentBRL) > 0 ||
       planned.some(({ cost }) => cost.category === category),
   );
+  const fuelAsk = fuelNeeds.includes('kmPerLitre') ? 'fuel' : 'fuelPrice';
   const fuelNote =
     fuel && hasRoad
       ? t('forecast.fuelNote', {
@@ -70,7 +71,8 @@ export function CategoryChart({ costs, ...view }: CategoryChartProps): ReactNode
           note={category === 'fuel' ? fuelNote : undefined}
           ask={facts(
             ...(ESTIMATED[category] ?? []).map(
-              line => missing.includes(line) && t(`forecast.asks.${line}`),
+              line =>
+                missing.includes(line) && t(`forecast.asks.${line === 'fuel' ? fuelAsk : line}`),
             ),
           )}
           onPress={() => showCategory(tripId, category)}
