@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { canHold, MAX_PAIRS_PER_REQUEST, type LegAnswer } from '../contract/index.ts';
 import {
   measureLine,
@@ -7,7 +8,7 @@ import {
   type Line,
   type LonLat,
 } from '../geo/index.ts';
-import { evenlyChosen, leastBy, pairOf, roadCourse, sumBy, type Pair } from '../itinerary/index.ts';
+import { evenlyChosen, leastBy, pairOf, roadCourse, type Pair } from '../itinerary/index.ts';
 import type { Point, Trip } from '../records/index.ts';
 import type { ImportedStop } from '../route-file/index.ts';
 import { Pacer, type Steps } from '../steps/index.ts';

@@ -342,3 +342,34 @@ test('thousands of places are too many for stops, and those to sleep at are stil
     'lodging',
   ]);
 });
+
+test.each([
+  ['1º dia', '2º dia', '10º dia'],
+  ['D1', 'D2', 'D10'],
+  ['01 Salta', '02 - Cachi', '3. Cafayate'],
+  ['2026-12-30', '2026-12-31 08:10', 'Track 2027-01-02'],
+  ['Dia 30/12/26', 'Dia 31/12/26', 'Dia 02/01/27'],
+  ['Ida', 'Ida pela serra', 'Volta'],
+])('a round trip starts with the layer called %s, wherever that is listed', async (...names) => {
+  const [first, second, third] = ['ac', 'cx', 'xa'].map((day, at) => directions(day, names[at]));
+  expect(await orderOf(kml(third + first + second))).toBe('acxa');
+});
+
+test('one day drawn backwards does not turn the trip round, even if it is the longest', async () => {
+  const days = ['ab', 'db', 'de'].map(lineBy).join('') + kmlLine([AT.e, [-68, -34.5]]);
+  expect((await positionsOf(kml(days)))[0]).toEqual(AT.a);
+});
+
+test('the segments of one track go by their times', async () => {
+  const day = (from, to, start) => recording([AT[from], start], [AT[to], start + 3]);
+  const days = day('b', 'c', 24) + day('a', 'b', 0) + day('c', 'd', 48);
+  expect(await positionsOf(gpx(days.replaceAll('</trk><trk>', '')))).toEqual(
+    [...'abcd'].map(town => AT[town]),
+  );
+});
+
+test('one wild fix is no part of a track', async () => {
+  const clean = await routeOf(gpx(gpxTrack(road)));
+  const wild = await routeOf(gpx(gpxTrack(road.toSpliced(9000, 0, [-60, -30]))));
+  expect([wild.stops, wild.trackKm]).toEqual([clean.stops, clean.trackKm]);
+});

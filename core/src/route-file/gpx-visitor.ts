@@ -124,10 +124,17 @@ export class GpxVisitor implements XmlVisitor {
   }
 
   private addRoadPoint(tag: string | undefined, position: LonLat | null, time?: string): void {
-    if (this.contents.isUsable(position)) {
-      this.contents.hasPlannedRoads ||= tag !== 'trkpt';
-      this.trace?.add(position, time);
+    const { contents, trace } = this;
+    if (!contents.isUsable(position)) {
+      return;
     }
+    if (tag !== 'trkpt') {
+      contents.hasPlannedRoads = true;
+    } else if (trace?.breaksOffAt(position)) {
+      this.trace = contents.startTrace(contents.tracks, trace.layer);
+      this.trace.isContinuation = true;
+    }
+    this.trace?.add(position, time);
   }
 
   private closePoint(point: OpenPoint, tag: string | undefined): void {

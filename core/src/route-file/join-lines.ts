@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import {
   KM_PER_DEGREE,
   kmBetween,
@@ -9,7 +10,7 @@ import {
   type MeasuredLine,
   type Projection,
 } from '../geo/index.ts';
-import { evenlyChosen, leastBy, sumBy } from '../itinerary/index.ts';
+import { evenlyChosen, leastBy } from '../itinerary/index.ts';
 import { lengthOf, meetingKm, runsOf, type Piece } from './order-pieces.ts';
 import type { Steps } from './pacing.ts';
 import { MAX_VERTICES, timeOf, toMeasuredLine, type Trace, type Vertex } from './trace.ts';
@@ -123,10 +124,14 @@ function* nearestOn(main: LinePiece[], position: LonLat): Steps<Projection & { i
   return leastBy(places, place => place.offKm)!;
 }
 
-/** Adds each run to the longest: at the nearer end, or as a side trip where it branches off. */
+/**
+ * Adds each run to the longest: at the nearer end, or as a side trip where it branches off. The
+ * whole goes the way that most of it was drawn.
+ */
 function* mainLine(runs: LinePiece[][]): Steps<LinePiece[]> {
   const main = leastBy(runs, run => -lengthOf(run))!;
   const left = new Set(runs.filter(run => run !== main));
+  let turnedKm = 0;
   while (left.size > 0) {
     const joints = [...left].flatMap(run => jointsOf(main, run));
     const { run, isAfter, isBackwards, km, nearKm } = leastBy(joints, joint => joint.km)!;
@@ -139,6 +144,7 @@ function* mainLine(runs: LinePiece[][]): Steps<LinePiece[]> {
     }
     if (km <= nearKm + 2 * fork.offKm) {
       main.splice(isAfter ? main.length : 0, 0, ...(isBackwards ? reversed(run) : run));
+      turnedKm += isBackwards ? lengthOf(run) : 0;
     } else if (lengthOf(run) >= LEAST_DAY_KM) {
       const piece = main[fork.index]!;
       const at = vertexBefore(piece.shape, fork.atKm);
@@ -153,7 +159,7 @@ function* mainLine(runs: LinePiece[][]): Steps<LinePiece[]> {
       );
     }
   }
-  return main;
+  return turnedKm > lengthOf(main) / 2 ? reversed(main) : main;
 }
 
 function* concatenate(ordered: LinePiece[]): Steps<Omit<JoinedLine, 'isChain' | 'sideLines'>> {

@@ -1,5 +1,5 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { kmBetween, type LonLat } from '../geo/index.ts';
-import { sumBy } from '../itinerary/index.ts';
 import type { Steps } from './pacing.ts';
 
 /** A line, a route or a layer of pins: perhaps one day of the trip. */
@@ -16,7 +16,19 @@ export interface Piece {
 const MEETING = { mostKm: 10, shareOfLength: 0.1 };
 /** Pieces that are listed in order can leave out a ferry or a day, but not this share of the trip. */
 const MOST_GAPS = 0.25;
-const DAY_NUMBER = /\b(?:d[ií]a|day|etapa|trecho|tramo|stage)[\s_#-]*(\d+)/i;
+const DAY = '(?:d[ií]a|day|etapa|trecho|tramo|stage)';
+/** The ways in which names tell an order, the surest first. */
+const NUMBERINGS: [RegExp, (found: string[]) => number][] = [
+  [new RegExp(`^\\s*(\\d+)[º°ªoa]? ?${DAY}`, 'i'), ([, day]) => Number(day)],
+  [/(20\d\d)[-_.]?([01]\d)[-_.]?([0-3]\d)/, ([, ...date]) => Number(date.join(''))],
+  [
+    /\b([0-3]\d)[/.-]([01]\d)[/.-](?:20)?(\d\d)\b/,
+    ([, ...date]) => Number(date.reverse().join('')),
+  ],
+  [new RegExp(`\\b(?:${DAY}[\\s_#-]*|d)(\\d+)(?![\\d/])`, 'i'), ([, day]) => Number(day)],
+  [/^\s*(\d\d?)(?: ?[-–._)]| (?!de |km))(?!\d)/i, ([, turn]) => Number(turn)],
+  [/\b(?:ida|(volta|vuelta|retorno|regreso))\b/i, ([, back]) => (back ? 2 : 1)],
+];
 
 /** How near a piece has to come to a place to meet it. */
 export function meetingKm({ lengthKm }: Pick<Piece, 'lengthKm'>): number {
@@ -39,6 +51,15 @@ function sortedBy<T>(pieces: T[], numberOf: (piece: T) => number): T[] | null {
     : [...pieces].sort((a, b) => numbers.get(a)! - numbers.get(b)!);
 }
 
+function inNamedOrder<T extends Piece>(pieces: T[]): T[] | undefined {
+  return NUMBERINGS.map(([pattern, numberOf]) =>
+    sortedBy(pieces, ({ name }) => {
+      const found = pattern.exec(name);
+      return found ? numberOf(found) : NaN;
+    }),
+  ).find(sorted => sorted !== null);
+}
+
 function* isInOrder(pieces: Piece[]): Steps<boolean> {
   let gapsKm = 0;
   for (const [index, piece] of pieces.slice(0, -1).entries()) {
@@ -55,8 +76,7 @@ function* isInOrder(pieces: Piece[]): Steps<boolean> {
 
 /** Puts pieces end to start. Each run holds those that follow on, and one run is the usual result. */
 export function* runsOf<T extends Piece>(pieces: T[]): Steps<T[][]> {
-  const left = sortedBy(pieces, piece => piece.startsAt) ??
-    sortedBy(pieces, piece => Number(DAY_NUMBER.exec(piece.name)?.[1])) ?? [...pieces];
+  const left = sortedBy(pieces, piece => piece.startsAt) ?? inNamedOrder(pieces) ?? [...pieces];
   if (yield* isInOrder(left)) {
     return [left];
   }

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import {
   KM_PER_DEGREE,
   kmBetween,
@@ -6,7 +7,6 @@ import {
   type LonLat,
   type MeasuredLine,
 } from '../geo/index.ts';
-import { sumBy } from '../itinerary/index.ts';
 import type { Steps } from './pacing.ts';
 import { childText } from './xml-walk.ts';
 
@@ -19,6 +19,10 @@ export interface Vertex {
 }
 
 export const MAX_VERTICES = 8192;
+/** One fix that is this many strides from both of its neighbours is the receiver's mistake. */
+const STRAY = { strides: 100, leastKm: 5, leastPointsBefore: 5 };
+/** A segment that starts this far from the last one's end may belong elsewhere in the journey. */
+const APART_KM = 10;
 
 /** In milliseconds, or NaN. */
 export function timeOf({ time = '' }: Pick<Vertex, 'time'>): number {
@@ -40,13 +44,15 @@ export class Trace {
   readonly layer: number;
   /** Of its placemark. */
   name = '';
-  /** It is more of the placemark that the line before it belongs to. */
+  /** It is more of the placemark or track that the line before it belongs to. */
   isContinuation = false;
   pointCount = 0;
   /** Without the gaps between segments. */
   lengthKm = 0;
   private kept: Vertex[] = [];
   private last: Vertex | undefined;
+  private beforeLast: Vertex | undefined;
+  private lengthBeforeLastKm = 0;
   private spacingKm = 0;
   private afterGap = false;
 
@@ -58,15 +64,26 @@ export class Trace {
     this.afterGap = true;
   }
 
+  /** Whether a new segment, which starts here, fails to follow on. */
+  breaksOffAt(position: LonLat): boolean {
+    return this.afterGap && kmOfStep(this.last?.position ?? position, position) > APART_KM;
+  }
+
   add(position: LonLat, time?: string): void {
-    const { last } = this;
+    const { last, afterGap } = this;
     const stepKm = last ? kmOfStep(last.position, position) : 0;
+    if (stepKm > STRAY.leastKm && this.dropIfStray(position, stepKm)) {
+      this.add(position, time);
+      return;
+    }
     this.pointCount++;
-    this.lengthKm += this.afterGap ? 0 : stepKm;
     this.afterGap = false;
     if (last && stepKm === 0) {
       return;
     }
+    this.beforeLast = last;
+    this.lengthBeforeLastKm = this.lengthKm;
+    this.lengthKm += afterGap ? 0 : stepKm;
     this.last = { position, atKm: (last?.atKm ?? 0) + stepKm, time };
     this.keepIfSpaced(this.last);
     if (this.kept.length > MAX_VERTICES) {
@@ -86,6 +103,23 @@ export class Trace {
 
   outline(): Vertex[] {
     return !this.last || this.kept.at(-1) === this.last ? this.kept : [...this.kept, this.last];
+  }
+
+  /** Takes back the last point if the line only leaps out to it, and comes back to `next`. */
+  private dropIfStray(next: LonLat, leapKm: number): boolean {
+    const { beforeLast, pointCount } = this;
+    if (!beforeLast || pointCount <= STRAY.leastPointsBefore) {
+      return false;
+    }
+    const strideKm = Math.max(beforeLast.atKm / pointCount, kmOfStep(beforeLast.position, next));
+    if (leapKm < strideKm * STRAY.strides) {
+      return false;
+    }
+    if (this.kept.at(-1) === this.last) {
+      this.kept.pop();
+    }
+    [this.last, this.beforeLast, this.lengthKm] = [beforeLast, undefined, this.lengthBeforeLastKm];
+    return true;
   }
 
   private spaceOut(spacingKm: number): void {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { Unzip, UnzipInflate } from 'fflate';
 import type { Steps } from './pacing.ts';
 import { MAX_ROUTE_FILE_BYTES, Refused } from './refusal.ts';
@@ -13,7 +14,7 @@ export function isZip(bytes: Uint8Array): boolean {
 }
 
 function join(chunks: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
+  const whole = new Uint8Array(sumBy(chunks, chunk => chunk.length));
   let at = 0;
   for (const chunk of chunks) {
     whole.set(chunk, at);

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { strToU8 } from 'fflate';
 import { kmBetween, toLonLat, type Line, type LonLat } from '../geo/index.ts';
 import {
@@ -107,7 +108,7 @@ function route({ name, stops, legs = [], closures = [] }: ExportedTrip): string 
 
 /** Legs that meet share a segment, because OsmAnd follows one segment at a time. */
 function segmentsOf(roads: readonly Line[], maxPoints: number): Line[] {
-  const stride = Math.ceil(roads.reduce((sum, road) => sum + road.length, 0) / maxPoints);
+  const stride = Math.ceil(sumBy(roads, road => road.length) / maxPoints);
   const segments: Line[][] = [];
   for (const road of roads.filter(each => each.length > 1)) {
     const kept = road.filter((_, index) => index % stride === 0 || index === road.length - 1);
