@@ -7,7 +7,6 @@ import { Turns } from './fair/turns.ts';
 import { CellFile } from './map-data/cell-file.ts';
 import { MapSizeService } from './map/map-size.service.ts';
 import { TileRepository } from './map/tile.repository.ts';
-import { matchPlaces } from './places/match-places.ts';
 import { PlacesService } from './places/places.service.ts';
 import { openLegSources } from './routes/leg/leg-sources.ts';
 import { LegsService } from './routes/legs.service.ts';
@@ -44,7 +43,9 @@ await serveJobs(async ({ settings, mapData }: WorkerSetup): Promise<Jobs> => {
         Buffer.from(JSON.stringify(await places.along(request, caller.hangUp))),
       ),
     matchPlaces: (request, caller) =>
-      matching.run(caller, () => matchPlaces(places, request, caller.hangUp)),
+      matching.run(caller, async () =>
+        Buffer.from(JSON.stringify(await places.matchNames(request, caller.hangUp))),
+      ),
     mapSize: (request, caller) =>
       surveying.run(caller, () => sizes.measure(request, caller.hangUp)),
     reverse: (points, caller) => places.reverse(points, caller.hangUp),

@@ -155,12 +155,7 @@ export function serveWorld(server: FastifyInstance, accountOf: AccountOf): void 
   );
   server.post('/places/along', () => []);
   server.post('/places/match', ({ body }) =>
-    atOnce(
-      matchNames(
-        (q, options) => searchPlaces([gazetteer], q, options),
-        matchRequestSchema.parse(body),
-      ),
-    ),
+    atOnce(matchNames([gazetteer], matchRequestSchema.parse(body))),
   );
   server.get('/places/search', ({ query }) => search(searchQuerySchema.parse(query)));
   server.post('/places/search', ({ body }) => search(searchRequestSchema.parse(body)));

@@ -3,6 +3,8 @@ import {
   DEFAULT_PLACE_KINDS,
   type AlongRequest,
   type FoundPlace,
+  type MatchRequest,
+  type NameMatch,
   type PlaceKind,
   type PlaceOnLine,
   type ReverseAnswer,
@@ -19,10 +21,11 @@ import {
   type SearchOptions,
   nearestTown,
 } from '@sulear/core/places';
+import { matchNames } from '@sulear/core/written-trip';
 import { byKm } from '@sulear/core/routing';
 import type { Point } from '@sulear/core/records';
 import { countryAt } from '../countries/index.ts';
-import { inSlices } from '../fair/caller.ts';
+import { giveWay, inSlices } from '../fair/caller.ts';
 import { Refusal } from '../http/refusal.ts';
 import { HIGHLIGHTS } from './highlights/index.ts';
 import type { PlaceIndex } from './place-index.ts';
@@ -66,6 +69,18 @@ export class PlacesService {
     return kinds
       ? found
       : found.map(place => ({ ...place, kind: STAND_IN_KINDS.get(place.kind) ?? place.kind }));
+  }
+
+  /** It gives way within each search. */
+  async matchNames(request: MatchRequest, hangUp: AbortSignal): Promise<NameMatch[][]> {
+    const steps = matchNames(this.gazetteers, request);
+    for (;;) {
+      const step = steps.next();
+      if (step.done) {
+        return step.value;
+      }
+      await giveWay(hangUp);
+    }
   }
 
   async along(

@@ -10,6 +10,8 @@ const GAZETTEER = gazetteerOf(
     ['Puerto San Julián', 'town', 'AR', -49.3, -67.7, 8000],
     ['Mendoza', 'city', 'AR', -32.9, -68.8, 115_000, 6.3],
     ['Mendoza', 'village', 'UY', -34.3, -56.2, 700],
+    ['Santiago', 'city', 'CL', -33.4, -70.7, 4_800_000],
+    ['Santiago', 'town', 'BR', -29.2, -54.9, 49_000],
     ['Hotel Plaza', 'hotel', 'BR', -32, -52.1],
     ['Hotel Plaza', 'hotel', 'AR', -51.6, -69.2],
   ].map(([name, kind, countryCode, lat, lon, population, fame]) => {
@@ -36,6 +38,14 @@ test.each(['rio grande', 'Rio Grande', 'río grande', 'rio gran'])(
 
 test('a short form nearby beats a whole name that is days away', () => {
   expect([countryOf('san julian', GALLEGOS), countryOf('san julian')]).toEqual(['AR', 'BO']);
+});
+
+test('a trip that goes town by town means the next town, and not the far capital', () => {
+  const after = degrees => {
+    const stops = [3, 2, 1, 0].map(legs => ({ lat: -28.5 + legs * degrees, lon: -56 }));
+    return countryOf('santiago', stops[3], stops);
+  };
+  expect([after(1), after(6)]).toEqual(['BR', 'CL']);
 });
 
 test('a famous place beats an obscure namesake from anywhere', async () => {

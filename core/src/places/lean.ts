@@ -30,6 +30,8 @@ const RENOWN = { fame: 4.2, prominence: 5.1 };
 /** Added to the distance from stops that are not where the traveller is looking. */
 const HANDICAP_KM = { leftBehind: 900, nextTown: 100 };
 const SAME_TOWN_KM = 30;
+/** After this many legs this short, the next is unlikely to cross the continent. */
+const SHORT_LEGS = { count: 3, mostKm: 400, renownShare: 0.5 };
 /** A place on the way between two stops counts as this much nearer to them. */
 const ON_THE_WAY = 4;
 
@@ -68,6 +70,17 @@ interface Lean {
   kmOf: (place: Place) => number;
   /** The least that this can be at a latitude, which rules most places out cheaply. */
   leastKmAt: (lat: number) => number;
+  /** What is left of a far place's renown. By default, all. */
+  renownShare?: number;
+}
+
+function goesTownByTown(stops: readonly Point[]): boolean {
+  const { count, mostKm } = SHORT_LEGS;
+  const last = stops.slice(-count - 1);
+  return (
+    last.length > count &&
+    last.slice(1).every((stop, at) => straightLineKm(last[at]!, stop) <= mostKm)
+  );
 }
 
 /** Null when nothing is known of the trip. */
@@ -90,7 +103,8 @@ export function leanOf({ near, among = [] }: Whereabouts): Lean | null {
     straightLineKm(near, among[among.length - 1]!) === 0 &&
     (among.length === 1 || straightLineKm(near, among[0]!) > SAME_TOWN_KM);
   if (goesOn) {
-    return towardsNear(HANDICAP_KM.leftBehind);
+    const renownShare = goesTownByTown(among) ? SHORT_LEGS.renownShare : 1;
+    return { ...towardsNear(HANDICAP_KM.leftBehind), renownShare };
   }
   const inTown = towardsNear(HANDICAP_KM.nextTown);
   return {

@@ -142,7 +142,8 @@ export function* matchWords<Item extends KnownPlace>(
       const isShortForm = shortensName(index, entry, reading.terms);
       const isAbroad = Boolean(countryCode) && place.countryCode !== countryCode;
       score += pullAt(km, cost, isShortForm) * share;
-      score -= costOfGoing(km, isAbroad) * (1 - renownOf(place, prominence, isShortForm));
+      const renown = renownOf(place, prominence, isShortForm) * (lean.renownShare ?? 1);
+      score -= costOfGoing(km, isAbroad) * (1 - renown);
     }
     if (score > toBeat) {
       admit(rivals, { place, cost, score }, limit);

@@ -19,7 +19,7 @@ const HEADINGS = {
   to: /^(?:para|ate|a|to|hasta|end|fim)$|\b(?:destinos?|destination|chegada|llegada|arrival)\b/,
   through: /^(?:via|passando|passa por)\b/,
   territory: /^(?:pais|country|uf|estado|state|provincia|province)$/,
-  bed: /\b(?:hotel|hoteis|hospedagem|pousada|camping|acomodacao|alojamento|lodging)\b/,
+  bed: /\b(?:hotel|hoteis|hospedagem|pousada|camping|acomodacao|alojami?ento|lodging)\b/,
   note: /^(?:obs|notas?\b|notes?\b|anotac|coment|comment|descri|detalhe|dicas?\b|remarks?\b)/,
   place:
     /^(?:cidades?|city|town|ciudad|municipio|trechos?|trajeto|percurso|rota|route|roteiro|itinerario|etapas?|leg)\b/,

@@ -41,11 +41,11 @@ const MONTHS = [
 ];
 const WEEKDAYS = [
   'dom(?:ingo)?|sun(?:day)?',
-  'seg(?:unda)?|mon(?:day)?',
-  'ter(?:[cç]a)?|tue(?:sday)?',
-  'qua(?:rta)?|wed(?:nesday)?',
-  'qui(?:nta)?|thu(?:rsday)?',
-  'sex(?:ta)?|fri(?:day)?',
+  'seg(?:unda)?|mon(?:day)?|lunes',
+  'ter(?:[cç]a)?|tue(?:sday)?|martes',
+  'qua(?:rta)?|wed(?:nesday)?|mi[eé]rcoles',
+  'qui(?:nta)?|thu(?:rsday)?|jueves',
+  'sex(?:ta)?|fri(?:day)?|viernes',
   's[aá]b(?:ado)?|sat(?:urday)?',
 ];
 const whole = (sources: string[]): RegExp[] => sources.map(one => new RegExp(`^(?:${one})$`, 'i'));
@@ -67,9 +67,10 @@ const UNTIL = ' ?(?:ao|at[eé]|and|a|à|e|to|[-–—]) ?';
 const ONE_DATE = new RegExp(raw`(?<![a-zà-ü\d/.])(?:${DATE})${END}`, 'i');
 const RANGE = {
   goesOn: new RegExp(`^${UNTIL}(?=\\w)`, 'i'),
+  toDay: /^[-–](\d\d?)\b/,
   fromDay: /\b(\d\d?)(?: (?:a|e|at[eé]|to) |[-–])$/i,
 };
-const DAY_WORD = '(?:d[ií]as?|days?)';
+const DAY_WORD = '(?:d[ií]as?|days?|noites?|nights?)';
 const NOT_A_COUNT = raw`(?![\d/:]\d|\d| ?(?:km|h\b|noites?|nights?|de ))`;
 const DAYS = new RegExp(
   raw`^(?:(?:${DAY_WORD} ?|d)(\d{1,3})(?![\d/])(?:(?:, ?\d{1,3})*(?: (?:a|ao|e|at[eé]|to|and) |[-–])(?:dia )?(\d{1,3})${NOT_A_COUNT})?` +
@@ -120,6 +121,9 @@ export function findDates(text: string): { dates: WrittenDate[]; before: string;
   if (second && second.index === 0) {
     dates.push(dateOf(second[0]));
     after = second.input.slice(second[0].length);
+  } else if (/^[a-z]/i.test(found[0]) && RANGE.toDay.test(after)) {
+    dates.push({ ...date, day: Number(RANGE.toDay.exec(after)![1]) });
+    after = after.replace(RANGE.toDay, '');
   } else if (day) {
     dates.unshift(
       day <= date.day ? { ...date, day } : { day, month: ((date.month + 10) % 12) + 1 },

@@ -1,3 +1,4 @@
+import { median } from 'es-toolkit/math/median';
 import {
   MAX_NAMES_PER_MATCH,
   placeSchema,
@@ -5,12 +6,19 @@ import {
   type NameMatch,
 } from '../contract/index.ts';
 import { straightLineKm } from '../geo/index.ts';
-import { foldWords, prominenceOf, type PlaceMatch, type SearchOptions } from '../places/index.ts';
+import {
+  foldWords,
+  prominenceOf,
+  searchInSteps,
+  type Gazetteer,
+  type PlaceMatch,
+  type SearchOptions,
+} from '../places/index.ts';
 import type { Point } from '../records/index.ts';
 import { mapInSteps, type Steps } from '../steps/index.ts';
 import { ADDRESS, isTerritory } from './words.ts';
 
-export type Search = (query: string, options: SearchOptions) => PlaceMatch[];
+type Search = (query: string, options: SearchOptions) => Steps<PlaceMatch[]>;
 
 /** One stop of the journey: a name with what the search last gave for it, or a given point. */
 interface Slot {
@@ -22,7 +30,8 @@ interface Slot {
   shortFor?: Slot;
 }
 
-type Neighbour = (Point & { countryCode?: string | null }) | undefined;
+type Placed = Point & { countryCode?: string | null };
+type Neighbour = Placed | undefined;
 
 /** Marks that part a list, or may be within a name: Ji-Paraná, Treinta y Tres. */
 const LIST_MARKS = [/, ?/, / (?:e|y|and) /i, /[-/]/];
@@ -31,13 +40,10 @@ const COSTS = { sameName: 0.2, partOfName: 1, doubtful: 2, otherWords: 3.5 };
 const CLOSE_CALL = 0.5;
 const SMALL_PLACE = 2.7;
 const KM = { sameTown: 50, offTheWay: 500, farOff: 2000 };
+const LEAP = { leastKm: 800, usualLegs: 6 };
+const TRAIL_STOPS = 4;
 const MOST_WORDS_OF_TOWN = 5;
 const MAX_OFFERED = 5;
-
-/** The search would fall back on the words before a comma. */
-function literally(search: Search, name: string): PlaceMatch[] {
-  return search(name.replaceAll(',', ' '), { literal: true, limit: 1 });
-}
 
 /** Cuts at each kind of mark in turn, unless the whole is the name of a place. */
 function* namesIn(search: Search, text: string, [mark, ...finer] = LIST_MARKS): Steps<string[]> {
@@ -53,10 +59,13 @@ function* namesIn(search: Search, text: string, [mark, ...finer] = LIST_MARKS): 
   if (parts.length < 2) {
     return yield* namesIn(search, /\d/.test(text) ? text : (parts[0] ?? text), finer);
   }
-  yield;
+  if (ADDRESS.test(text)) {
+    return [text];
+  }
   // Only a comma puts a place in a province: "Cafayate/Salta" is a day's drive.
   const mostCost = mark === LIST_MARKS[0] ? Infinity : COSTS.sameName;
-  if (ADDRESS.test(text) || literally(search, text).some(({ cost }) => cost <= mostCost)) {
+  const whole = yield* search(text.replaceAll(',', ' '), { literal: true, limit: 1 });
+  if (whole.some(({ cost }) => cost <= mostCost)) {
     return [text];
   }
   const names = [];
@@ -70,8 +79,11 @@ function* namesIn(search: Search, text: string, [mark, ...finer] = LIST_MARKS): 
 function* leadingTown(search: Search, q: string, options: SearchOptions): Steps<PlaceMatch[]> {
   const words = q.split(' ').slice(0, -1).slice(0, MOST_WORDS_OF_TOWN);
   for (; words.length > 0; words.pop()) {
-    yield;
-    const towns = search(words.join(' '), { ...options, literal: true, kinds: ['city', 'town'] });
+    const towns = yield* search(words.join(' '), {
+      ...options,
+      literal: true,
+      kinds: ['city', 'town'],
+    });
     const named = towns.filter(({ cost }) => cost <= COSTS.sameName);
     if (named.length > 0) {
       return named.map(town => ({ ...town, cost: COSTS.doubtful }));
@@ -112,11 +124,14 @@ function placeOf({ point, found, fit }: Slot): Neighbour {
 }
 
 /** Asks the search which of a name's places lies between its neighbours. */
-function* settle(search: Search, slot: Slot, before: Neighbour, after: Neighbour): Steps<void> {
+function* settle(search: Search, slot: Slot, trail: Placed[], after: Neighbour): Steps<void> {
+  const before = trail.at(-1);
   const near = before ?? after;
   const options =
-    before && after ? { among: [before, after] } : { near, countryCode: near?.countryCode };
-  let found = search(slot.q, { ...options, limit: MAX_OFFERED });
+    before && after
+      ? { among: [before, after] }
+      : { near, among: trail, countryCode: near?.countryCode };
+  let found = yield* search(slot.q, { ...options, limit: MAX_OFFERED });
   found = found.length > 0 ? found : yield* leadingTown(search, slot.q, options);
 
   const [earlier] = slot.shortFor && placeOf(slot.shortFor) ? slot.shortFor.found : [];
@@ -128,7 +143,6 @@ function* settle(search: Search, slot: Slot, before: Neighbour, after: Neighbour
   }
   slot.found = found;
   slot.fit = fitOf(found, before, after);
-  yield;
 }
 
 /** Settles each name by the one just settled, and by the next as it last stood. */
@@ -137,17 +151,32 @@ function* sweep(search: Search, slots: Slot[]): Steps<void> {
   for (let at = slots.length - 1; at > 0; at--) {
     ahead[at - 1] = placeOf(slots[at]!) ?? ahead[at];
   }
-  let behind: Neighbour;
+  let trail: Placed[] = [];
   for (const [at, slot] of slots.entries()) {
-    if (!slot.point) {
-      yield* settle(search, slot, behind, ahead[at]);
+    // The way back starts with nothing new about the stop where it turns.
+    if (!slot.point && (trail.length > 0 || slot.fit === 'none')) {
+      yield* settle(search, slot, trail, ahead[at]);
     }
-    behind = placeOf(slot) ?? behind;
+    trail = trail.concat(placeOf(slot) ?? []).slice(-TRAIL_STOPS);
   }
 }
 
+/** Where the map lacks a place, its far namesake is matched, and draws the next names after it. */
+function doubtLeaps(slots: Slot[]): void {
+  const placed = slots.filter(placeOf);
+  const legsKm = placed
+    .slice(1)
+    .map((slot, at) => straightLineKm(placeOf(placed[at]!)!, placeOf(slot)!));
+  const mostKm = Math.max(LEAP.leastKm, median(legsKm) * LEAP.usualLegs);
+  placed.slice(1).forEach((slot, at) => (slot.fit = legsKm[at]! > mostKm ? 'doubtful' : slot.fit));
+}
+
 /** Finds the place that each name means, taking of its namesakes the one that suits its neighbours. */
-export function* matchNames(search: Search, { stops }: MatchRequest): Steps<NameMatch[][]> {
+export function* matchNames(
+  gazetteers: readonly Gazetteer[],
+  { stops }: MatchRequest,
+): Steps<NameMatch[][]> {
+  const search: Search = (query, options) => searchInSteps(gazetteers, query, options);
   const slots: Slot[] = [];
   const byFirstWords = new Map<string, Slot>();
 
@@ -174,7 +203,8 @@ export function* matchNames(search: Search, { stops }: MatchRequest): Steps<Name
     yield;
   }
   yield* sweep(search, slots);
-  yield* sweep(search, slots.reverse());
+  yield* sweep(search, [...slots].reverse());
+  doubtLeaps(slots);
   return yield* mapInSteps(asked, own =>
     own.map(({ q, fit, found }) => ({
       q,

@@ -174,6 +174,45 @@ test('a short link says why it matched nothing', () => {
   });
 });
 
+test.each([
+  [
+    'Dia 1 Pelotas x Curitiba\nDia 2 praia\nDia 3 Curitiba x Foz',
+    'Pelotas, Curitiba 2, Foz do Iguaçu',
+  ],
+  ['Day 1: Salta to Cachi\nDay 2: ferry to Cafayate', 'Salta, Cachi 1, Cafayate'],
+  ['Lunes: Salta a Cachi\nMiércoles: Cachi a Cafayate', 'Salta, Cachi 2, Cafayate'],
+  [
+    'Dia 1 Salta x San Pedro de Atacama\nDia 2 Valle de la Luna\nDia 3 Tatio\nDia 5 San Pedro x Salta',
+    'Salta, @ 1, Valle de la Luna 0, @ 1, El Tatio 0, @ 2, Salta'.replaceAll(
+      '@',
+      'San Pedro de Atacama',
+    ),
+  ],
+  ['Mar 3-5 Salta\nMar 5-6 Cachi\nMar 6-9 Cafayate', 'Salta 2, Cachi 1, Cafayate 3'],
+  ['Noite 1: Salta\nNoites 2 e 3: Cachi\nNoite 4: Cafayate', 'Salta 1, Cachi 2, Cafayate'],
+  ['Foz\nfronteira\nConhecendo Corrientes\nvolta pra casa', 'Foz do Iguaçu, Corrientes'],
+  ['Salta (3 dias), Cachi (2), Cafayate (160)', 'Salta 3, Cachi 2, Cafayate'],
+  ['Semana 1\n- [x] Salta\nSemana 2\n- [ ] Cachi', 'Salta, Cachi'],
+  [
+    'Dia 1 Corrientes x Salta\nDia 2 Salta x Cachi\nDia 3 Salta x Cafayate',
+    'Corrientes, Salta 1, Cachi 0, Salta 1, Cafayate',
+  ],
+])('%j is %s, with nothing to check', (text, stops) => {
+  expect(stopsIn(text)).toBe(stops);
+  expect(visitsIn(text).visits.filter(({ fit }) => fit !== 'close')).toEqual([]);
+});
+
+test('a short link is told of, whatever words stand before it', () => {
+  const after = words => visitsIn(`${words} https://maps.app.goo.gl/AbC123`).visits;
+  expect(after('Olha a rota')).toMatchObject([{ place: null, problem: 'shortLink' }]);
+  expect(after('Salta')).toMatchObject([{ fit: 'doubtful', problem: 'shortLink' }]);
+});
+
+test('a leap among short legs is to be checked', () => {
+  const { visits } = visitsIn('Salta\nCachi\nCafayate\nMar del Plata');
+  expect(visits.map(({ fit }) => fit)).toEqual(['close', 'close', 'close', 'doubtful']);
+});
+
 test('any text gives stops that can be saved, or a refusal', async () => {
   const piece = fc.constantFrom(
     ...'\n\n\t;,"()-:/ *\0\ud83d',

@@ -17,7 +17,7 @@ interface ReadLine extends WrittenLine {
 const SENDER =
   /^(?:\[(?=[^\]]*\d:\d\d)[\d/.:, apm-]{5,30}\]|\d[\d/.]{5,9},? \d\d?:\d\d(?: ?[ap]m)? -) [^:→>]{1,40}: ?/i;
 const BULLET =
-  /^(?:[-–—•·*+#]+ |-(?=[a-zà-ü])|(?:\d\u20e3)+|(?:etapa|trecho|parada|stop|leg) \d{1,3} ?[-–:.)]|\d{1,3}[º°]? ?[-–.)](?!\d|[a-zà-ü]{3}\b(?! [a-zà-ü])))/i;
+  /^(?:[-–—•·*+#]+ (?:\[[ x]\])?|-(?=[a-zà-ü])|(?:\d\u20e3)+|(?:etapa|trecho|parada|stop|leg|semana|week) \d{1,3}(?: ?[-–:.)]|$)|\d{1,3}[º°]? ?[-–.)](?!\d|[a-zà-ü]{3}\b(?! [a-zà-ü])))/i;
 /** A quotation, or the emoji of a note, a bed, fuel, a warning, money or a telephone. */
 const NOTE_MARK = /^(?:> |[📝🛏🏨⛽⚠💰📞☎] ?)/u;
 const LABELLED = new RegExp(`^(?:${BED} ?:|${REMARK})`, 'i');

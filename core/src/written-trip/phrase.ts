@@ -6,6 +6,7 @@ import {
   isTerritory,
   LEAD,
   LEAD_IN,
+  NO_NAME,
   NUMBERED,
   REMARK,
   REST,
@@ -120,13 +121,15 @@ function nameIn(text: string, isLed = true): string {
   const name = (isLed ? words.replace(LEAD_IN, '') : words).replace(/(?<!,) .*/, tail =>
     tail.replace(TRAIL, ''),
   );
-  return /[a-zà-ü]{2}/i.test(name) && !STARTS_REMARK.test(words) ? name.replace(EDGES, '') : '';
+  const isName = /[a-zà-ü]{2}/i.test(name) && !STARTS_REMARK.test(words) && !NO_NAME.test(name);
+  return isName ? name.replace(EDGES, '') : '';
 }
 
 /** Whether a piece with no place in it says more than its length or its nights. */
 function isWorthNoting({ text, joint }: Piece): boolean {
   const words = withoutFigures(text);
-  const hasDetail = text.search(TIME) >= 0 || REST.test(words) || STARTS_REMARK.test(words);
+  const hasDetail =
+    text.search(TIME) >= 0 || [REST, STARTS_REMARK, NO_NAME].some(kind => kind.test(words));
   const isAside = Boolean(nameIn(text)) || (joint === 'bracket' && !SLEEP.test(words));
   return (
     text.search(PRICE) >= 0 ||
@@ -161,7 +164,9 @@ function readWords(text: string): Phrase {
   function annotate(piece: Piece, isNamed: boolean): void {
     const owner = mentions.at(-1) ?? phrase;
     const sleeps = SLEEP.test(piece.text) ? 1 : undefined;
-    owner.nights = takeNights(piece.text).nights ?? owner.nights ?? sleeps;
+    const isCount = piece.joint === 'bracket' && owner !== phrase && /^\d$/.test(piece.text);
+    const told = isCount ? Number(piece.text) : takeNights(piece.text).nights;
+    owner.nights = told ?? owner.nights ?? sleeps;
     if (isNamed ? piece.text.search(PRICE) >= 0 : isWorthNoting(piece)) {
       owner.notes.push(piece.text);
     }

@@ -70,7 +70,7 @@ export function readRow(written: string[], roles: Role[], headings: string[]): W
   const cells: Cells = role => row.filter((cell, at) => cell && roles[at] === role);
   const point = pointOf(cells);
   const naming: Role[] = point ? ['to', 'spot', 'place'] : ['to', 'place', 'spot'];
-  const [end = '', ...unused] = naming.flatMap(cells);
+  const [end = ''] = naming.flatMap(cells);
   const [from = ''] = cells('from');
   const arrival = readArrival(end, point, cells);
   const phrases = [
@@ -90,7 +90,7 @@ export function readRow(written: string[], roles: Role[], headings: string[]): W
   };
 
   const labelled = row.flatMap((cell, at) =>
-    cell && (roles[at] === 'other' || (unused.includes(cell) && !end.includes(cell)))
+    cell && (roles[at] === 'other' || (naming.includes(roles[at]!) && !end.includes(cell)))
       ? [headings[at], cell].filter(Boolean).join(': ')
       : [],
   );

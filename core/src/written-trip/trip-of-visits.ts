@@ -1,9 +1,11 @@
+import { addDays } from '../calendar/index.ts';
 import { straightLineKm } from '../geo/index.ts';
 import { MAX_PLACE_NAME, MAX_STOP_NOTE, MAX_TRIP_NAME, nightsSchema } from '../records/index.ts';
 import { cleanName, cleanText, type ImportedStop, type ImportedTrip } from '../route-file/index.ts';
 import { joinVisits, type Visit } from './visits.ts';
 
 const SAME_PIN_KM = 0.01;
+const OUTINGS = { withinKm: 150, most: 20 };
 const toldNightsSchema = nightsSchema.optional();
 
 /** The words of a line that matched nothing stay, as a note of the stop before it. */
@@ -18,6 +20,52 @@ function placedVisits(visits: Visit[]): Visit[] {
     }
   }
   return joinVisits(placed);
+}
+
+/** Where the visits begin that were made, all nearby, since the last one to the base. Else -1. */
+function outingsFrom(base: Visit, route: Visit[]): number {
+  for (let at = route.length - 1; at >= Math.max(0, route.length - OUTINGS.most); at--) {
+    const km = straightLineKm(route[at]!.place!, base.place!);
+    if (km < SAME_PIN_KM || km > OUTINGS.withinKm || !route[at]!.timing) {
+      return km < SAME_PIN_KM ? at + 1 : -1;
+    }
+  }
+  return -1;
+}
+
+function arrivingOn(day: number, visit: Visit): Visit {
+  const timing = visit.timing!;
+  const date = timing.date && addDays(timing.date, day - timing.day);
+  return { ...visit, timing: { ...timing, day, date } };
+}
+
+/** Whoever sets out again from a town slept there after the last outing, and after each day of sights. */
+function backFromOutings(visits: Visit[]): Visit[] {
+  const route: Visit[] = [];
+  for (const base of visits) {
+    const first = base.isOrigin && base.timing ? outingsFrom(base, route) : -1;
+    const outings = first < 0 ? [] : route.splice(first);
+    let arrival = base;
+    outings.forEach((outing, at) => {
+      route.push(outing);
+      const [next = base, day] = [outings[at + 1], outing.timing!.day];
+      if (outing.nights !== undefined || next.timing!.day <= day) {
+        return;
+      }
+      const isSight = outing.place!.kind === 'sight' || outing.place!.kind === 'museum';
+      if (next === base) {
+        arrival = arrivingOn(
+          isSight ? day : Math.min(outing.timing!.lastDay, base.timing!.day),
+          base,
+        );
+      } else if (isSight && (outing.leavesOnDay ?? day) === day) {
+        const night = { key: `${outing.key} back`, notes: [], leavesOnDay: next.timing!.day };
+        route.push({ ...arrivingOn(day, base), ...night, nights: undefined });
+      }
+    });
+    route.push(arrival);
+  }
+  return route;
 }
 
 function nightsAt({ nights, timing, leavesOnDay, own }: Visit, next?: Visit): number | undefined {
@@ -65,7 +113,7 @@ function nameByEnds(visits: Visit[]): string {
 /** What the visits come to, as the traveller has left them. `keys` has the visit of each stop. */
 export function tripOfVisits(title: string, visits: Visit[]): ImportedTrip & { keys: string[] } {
   const all = placedVisits(visits);
-  const route = all.filter(({ own }) => !own?.stop.skipped);
+  const route = backFromOutings(all.filter(({ own }) => !own?.stop.skipped));
   const stops = route.map((visit, at) => stopOf(visit, route[at + 1]));
   const startDate = route[0]?.timing?.date ?? null;
 

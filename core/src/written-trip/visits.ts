@@ -27,6 +27,8 @@ export interface Visit extends TimedMention {
 
 /** Two maps put the middle of one town about this far apart. */
 const SAME_TOWN_KM = 8;
+/** The words before a link may not be its place, so their match is trusted less. */
+const BESIDE_UNREAD_LINK = { close: 'doubtful', doubtful: 'none', none: 'none' } as const;
 
 function isAskedAbout({ name, point }: TimedMention): boolean {
   return Boolean(point ?? cleanName(name, MAX_SEARCH_QUERY));
@@ -97,7 +99,8 @@ export function* visitsOf({ mentions }: WrittenTrip, matches: NameMatch[][]): St
         },
       ];
     }
-    return parts.map(({ q, fit, places }, at) => {
+    return parts.map(({ q, fit: byName, places }, at) => {
+      const fit = mention.problem ? BESIDE_UNREAD_LINK[byName] : byName;
       const isLast = at === parts.length - 1;
       const place = (fit !== 'none' && places[0]) || null;
       // Of an address that came down to its town, the rest is worth keeping.

@@ -1,6 +1,6 @@
 // How travellers word a plan, in Portuguese and English. Letters are spelt out as a range, since
 // a pattern with many \p{L} takes hundreds of milliseconds to compile.
-import { BRAZILIAN_STATES, COUNTRY_NAMES, foldName } from '../places/index.ts';
+import { BRAZILIAN_STATES, countryCalled, foldName } from '../places/index.ts';
 
 const { raw } = String;
 
@@ -20,7 +20,8 @@ export const LEAD = anyOf(raw`${SLEEPS} ${RESTS} ${DEPARTS} partiu
   ida volt(?:a|ar|ando|amos)(?!_(?:redonda|grande)) retorn(?:o|ar|ando) trecho trajeto percurso
   paradas cidades [uú]ltimo_dia
   vamos vou pass(?:ar|amos) ir indo seg(?:uir|uimos|uindo|ue) fic(?:ar|amos|a|o) depois ent[aã]o por_fim
-  de_l[aá] da[ií] aqui olha leave leaving start(?:ing)? arriv(?:e|al) then back return drive stay`);
+  de_l[aá] da[ií] aqui olha (?:ferry|balsa|barco|travessia)(?=_(?:to|para|pra|at[eé]|a)_)
+  conhec(?:er|endo) visit(?:ar?|ando)? arriv(?:e|al) then back return drive stay`);
 const LINK_WORD = anyOf(
   'de do da desde em no na para pra pro por at[eé] a ao à [aà]s e from to in at',
 );
@@ -33,6 +34,13 @@ export const SLEEP = new RegExp(raw`(?<![a-zà-ü])${anyOf(SLEEPS)}`, 'i');
 export const DEPARTURE = new RegExp(`^${anyOf(DEPARTS)}`, 'i');
 export const REST = new RegExp(`^${anyOf(RESTS)}`, 'i');
 
+/** Alone, these say what a day or a link is for, although they are also part of many names. */
+export const NO_NAME = new RegExp(
+  `^${anyOf(`praias? beach compras shopping trilhas? trekking hike museus? museum vin[ií]colas? bodegas?
+    cachoeiras centro cidade casa home ferry balsa barco travessia aduana fronteira border estrada
+    rota route roteiro mapa link`)}$`,
+  'i',
+);
 export const THROUGH = anyOf(
   raw`via(?!_(?:l[aá]ctea|del?)) passando(?:_(?:por|pel[oa]s?|em))? (?:com_)?parada_em pel[oa]s? through`,
 );
@@ -87,15 +95,14 @@ export function takeNights(text: string): { nights?: number; rest: string } {
 
 /** Cities have these states' names too. */
 const ALSO_CITIES = ['sp', 'rj', 'pr', 'go'];
-const TERRITORIES = new Set([
-  ...Object.entries(COUNTRY_NAMES).flatMap(([code, names]) => [code.toLowerCase(), ...names]),
-  ...'arg bol bra chl chi ch col ecu per pry par ury uru rou ven'.split(' '),
-  ...[...BRAZILIAN_STATES].flatMap(([code, name]) =>
+const STATES = new Set(
+  [...BRAZILIAN_STATES].flatMap(([code, name]) =>
     ALSO_CITIES.includes(code) ? code : [code, foldName(name)],
   ),
-]);
+);
 
 /** Whether it is a country or a state, which says where a place is and is no stop itself. */
 export function isTerritory(text: string): boolean {
-  return TERRITORIES.has(foldName(text));
+  const folded = foldName(text);
+  return STATES.has(folded) || countryCalled(folded) !== undefined;
 }

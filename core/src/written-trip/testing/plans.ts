@@ -1,5 +1,5 @@
 import { matchRequestSchema } from '../../contract/index.ts';
-import { gazetteerOf, searchPlaces } from '../../places/index.ts';
+import { gazetteerOf } from '../../places/index.ts';
 import { atOnce } from '../../steps/index.ts';
 import { matchNames, matchRequestOf, readWrittenTrip, tripOfVisits, visitsOf } from '../index.ts';
 
@@ -30,6 +30,7 @@ Ji-Paraná|BR|Rondônia|city|130000|-10.88|-61.95
 Volta Redonda|BR|Rio de Janeiro|city|270000|-22.52|-44.1
 Descanso|BR|Santa Catarina|town|8000|-26.83|-53.5
 Rio Grande|BR|Rio Grande do Sul|city|200000|-32.03|-52.1
+Praia Grande|BR|São Paulo|city|330000|-24.01|-46.41
 Pelotas|BR|Rio Grande do Sul|city|340000|-31.77|-52.34
 Corrientes|AR|Corrientes|city|350000|-27.47|-58.83
 Salta|AR|Salta|city|540000|-24.79|-65.41
@@ -39,6 +40,8 @@ San Pedro|AR|Buenos Aires|town|47000|-33.68|-59.66
 25 de Mayo|AR|La Pampa|town|8000|-37.77|-67.72
 Mar del Plata|AR|Buenos Aires|city|600000|-38|-57.55
 Río Grande|AR|Tierra del Fuego|town|67000|-53.79|-67.7
+Valle de la Luna|CL|Antofagasta|sight|0|-22.92|-68.29
+El Tatio|CL|Antofagasta|sight|0|-22.33|-68.01
 Ushuaia|AR|Tierra del Fuego|town|57000|-54.81|-68.31
 San Pedro de Atacama|CL|Antofagasta|town|5000|-22.91|-68.2`
   .split('\n')
@@ -55,7 +58,7 @@ export function visitsIn(source) {
     return written;
   }
   const request = matchRequestSchema.parse(matchRequestOf(written));
-  const matches = atOnce(matchNames((q, options) => searchPlaces(gazetteers, q, options), request));
+  const matches = atOnce(matchNames(gazetteers, request));
   return { title: written.title, visits: atOnce(visitsOf(written, matches)) };
 }
 

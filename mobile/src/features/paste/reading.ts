@@ -1,5 +1,4 @@
 import type { MatchRequest, NameMatch } from '@sulear/core/contract';
-import { searchPlaces } from '@sulear/core/places';
 import { MAX_ROUTE_FILE_BYTES } from '@sulear/core/route-file';
 import { Pacer } from '@sulear/core/steps';
 import {
@@ -50,7 +49,7 @@ export function useWriting(source: string | PickedFile): UseQueryResult<WrittenR
 
 async function savedMatches(request: MatchRequest): Promise<NameMatch[][]> {
   const { gazetteers } = await indexSavedPlaces();
-  return pacer.run(matchNames((q, options) => searchPlaces(gazetteers, q, options), request));
+  return pacer.run(matchNames(gazetteers, request));
 }
 
 export function matchQuery(written: WrittenTrip, id: string): SavedFirstQuery<Matched> {
