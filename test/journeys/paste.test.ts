@@ -52,3 +52,14 @@ test('a pasted plan is checked and saved, and its CSV imports back', async () =>
     .toMatch(/Mendoza.*Uspallata.*1\snight.*sair 6h.*Los Andes.*2\snights.*Santiago/s);
   expect(await phone.field('Name').inputValue()).toBe('Roteiro Andes');
 });
+
+test('a plan with no title is named by its ends, once a late signal has found them', async () => {
+  const phone = await product.signedInPhone();
+  await phone.tap('Paste a plan');
+  await phone.field('Your plan').fill('Mendoza x Uspallata');
+  await phone.setOffline(true);
+  await phone.tap('Find the stops');
+  await phone.see('Only the places saved with your maps were searched.');
+  await phone.setOffline(false);
+  await expect.poll(() => phone.field('Name').inputValue()).toBe('Mendoza – Uspallata');
+});

@@ -62,3 +62,12 @@ test('many stops in one gap keep their order, and too many change nothing', asyn
   await addToTrip(tripId, { stops: between(60) });
   expect(content().stops.slice(1, -1)).toMatchObject(between(60));
 });
+
+test('a long list of options is saved whole, and one Undo takes it back', async () => {
+  const option = { type: 'camping', nights: 0, currency: 'BRL', stopIndex: null };
+  const lodgings = Array.from({ length: 120 }, (_, index) => stop(`c${index}`, -31, option));
+  await addToTrip(tripId, { stops: [], lodgings });
+  expect(content().lodgings).toHaveLength(120);
+  await useFeedback.getState().toast.action.run();
+  expect(content().lodgings).toEqual([]);
+});

@@ -2,6 +2,9 @@ import { isAmong, placeInTrip, withWays, type TripPlace } from '@sulear/core/imp
 import { isSameClosure, itineraryOf, lastReachedId, routeStops } from '@sulear/core/itinerary';
 import { MAX_CLOSURES, MAX_STOP_NOTE, placeAt, type Stop, type Trip } from '@sulear/core/records';
 import type { ImportedStop, ImportedTrip } from '@sulear/core/route-file';
+import { Pacer } from '@sulear/core/steps';
+import { chunk } from 'es-toolkit/array/chunk';
+import { partition } from 'es-toolkit/array/partition';
 import type { RecordEdit } from '../../data/db/record-edit';
 import { contentOf, editRecords, type TripContent } from '../../data/library';
 import { i18n } from '../../i18n';
@@ -13,6 +16,9 @@ import { createTrip, offerUndo } from '../trips';
 export type Destination = Pick<Trip, 'name' | 'vehicleType'> & { tripId: string | null };
 
 type Additions = Omit<ImportedTrip, 'source' | 'name'>;
+
+/** Thousands in one edit would hold the screen. */
+const LODGINGS_PER_EDIT = 50;
 
 /** What a stop of the trip gains from its imported twin. Nothing that it has is replaced. */
 function gainsOf(own: Stop, { name, nights, plannedDate, note }: ImportedStop): Partial<Stop> {
@@ -105,16 +111,30 @@ class TripWriter {
   }
 }
 
-/** Adds what the trip lacks, with one Undo. */
-export async function addToTrip(tripId: string, additions: Additions): Promise<void> {
+function addPart(tripId: string, additions: Additions): Promise<{ name: string; undos: Undo[] }> {
   const stops = withWays(additions.stops);
-  const { name, undos } = await editRecords((edit, library) => {
+  return editRecords((edit, library) => {
     const content = contentOf(library, tripId);
     const writer = new TripWriter(edit, content);
-    const places = placeInTrip(itineraryOf(content, useLegs.getState()), stops);
+    const places =
+      stops.length > 0 ? placeInTrip(itineraryOf(content, useLegs.getState()), stops) : [];
     writer.addRest(additions, writer.addStops(stops, places));
     return { name: content.trip.name, undos: writer.undos };
   });
+}
+
+/** Adds what the trip lacks, with one Undo. If it is cut short, the same import adds the rest. */
+export async function addToTrip(tripId: string, additions: Additions): Promise<void> {
+  const [loose, atStops] = partition(
+    additions.lodgings ?? [],
+    ({ stopIndex }) => stopIndex === null,
+  );
+  const { name, undos } = await addPart(tripId, { ...additions, lodgings: atStops });
+  const pacer = new Pacer();
+  for (const lodgings of chunk(loose, LODGINGS_PER_EDIT)) {
+    await pacer.rest();
+    undos.push(...(await addPart(tripId, { stops: [], lodgings })).undos);
+  }
   offerUndo(i18n.t('routeFiles.added', { name }), (edit, library) =>
     undos.forEach(undo => undo(edit, library)),
   );

@@ -85,7 +85,7 @@ export function useImportRoads(imported: ImportedTrip, vehicleType: VehicleType)
     const own = { dailyDrivingHours: hoursToKeepDays(usual, trip.dailyDrivingHours) };
     return {
       itinerary: buildItinerary({ ...trip, ...own }, stops, routed.legs, [], closures),
-      settings: own,
+      settings: { ...imported.settings, ...own },
     };
   }, [imported, routed, vehicleType]);
 

@@ -1,6 +1,6 @@
 import { tripBodySchema } from '@sulear/core/records';
 import type { ImportedTrip, PlaceList } from '@sulear/core/route-file';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -62,6 +62,15 @@ export function ImportForm({
   const list = use === 'lodging' ? places : null;
   const lodging = useLodgingFor(target, list);
   const roads = useImportRoads(imported, target?.trip.vehicleType ?? ownVehicle);
+
+  // A name made from the stops follows them as they are matched, until the traveller types another.
+  const suggestedName = useRef(imported.name);
+  useEffect(() => {
+    if (form.getValues('name') === suggestedName.current) {
+      form.setValue('name', imported.name);
+    }
+    suggestedName.current = imported.name;
+  }, [form, imported.name]);
 
   async function save(values: z.output<typeof schema>): Promise<void> {
     if (target && list) {

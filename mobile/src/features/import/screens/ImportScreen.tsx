@@ -14,7 +14,7 @@ import { useLibrary } from '../../../data/library';
 import { navigationRef } from '../../../platform/navigation-ref';
 import { pickRouteFile, usePickedRouteFile, useRouteReading } from '../store';
 import { ImportForm } from './ImportForm';
-import { ImportPreview } from './ImportPreview';
+import { ImportSummary } from './ImportSummary';
 
 const NO_STOPS: ImportedTrip = { source: 'manual', name: '', stops: [] };
 /** A download may have had ".txt" put after its own ending. */
@@ -40,7 +40,12 @@ export function ImportScreen(): ReactNode {
   const hasTrip = useLibrary(library => Object.keys(library).length > 0);
 
   if (reading?.outcome === 'read') {
-    return <ImportPreview route={reading.route} />;
+    const { route } = reading;
+    return (
+      <ImportForm imported={route} places={route.places}>
+        <ImportSummary route={route} />
+      </ImportForm>
+    );
   }
 
   if (reading?.outcome === 'refused' && reading.places && hasTrip) {
