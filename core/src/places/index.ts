@@ -1,7 +1,7 @@
 export * from './find-places.ts';
 export * from './gazetteer.ts';
 export type { Whereabouts } from './lean.ts';
-export type { PlaceMatch, SearchOptions } from './match-words.ts';
+export { DOUBTFUL_COST, type PlaceMatch, type SearchOptions } from './match-words.ts';
 export { indexNames, type NameIndex } from './name-index.ts';
 export * from './nearest-town.ts';
 export * from './outlook.ts';

@@ -7,6 +7,7 @@ import {
 } from '../contract/index.ts';
 import { straightLineKm } from '../geo/index.ts';
 import {
+  DOUBTFUL_COST,
   foldWords,
   prominenceOf,
   searchInSteps,
@@ -36,7 +37,7 @@ type Neighbour = Placed | undefined;
 /** Marks that part a list, or may be within a name: Ji-Paraná, Treinta y Tres. */
 const LIST_MARKS = [/, ?/, / (?:e|y|and) /i, /[-/]/];
 /** On the search's scale, as are the next two. */
-const COSTS = { sameName: 0.2, partOfName: 1, doubtful: 2, otherWords: 3.5 };
+const COSTS = { sameName: 0.2, partOfName: 1, otherWords: 3.5 };
 const CLOSE_CALL = 0.5;
 const SMALL_PLACE = 2.7;
 const KM = { sameTown: 50, offTheWay: 500, farOff: 2000 };
@@ -86,7 +87,7 @@ function* leadingTown(search: Search, q: string, options: SearchOptions): Steps<
     });
     const named = towns.filter(({ cost }) => cost <= COSTS.sameName);
     if (named.length > 0) {
-      return named.map(town => ({ ...town, cost: COSTS.doubtful }));
+      return named.map(town => ({ ...town, cost: DOUBTFUL_COST }));
     }
   }
   return [];
@@ -116,7 +117,7 @@ function fitOf(
     other => other.score > score - CLOSE_CALL && straightLineKm(other.place, place) > KM.sameTown,
   );
   const isFarOff = before && after && detour > KM.farOff;
-  return cost >= COSTS.doubtful || isStray || hasRival || isFarOff ? 'doubtful' : 'close';
+  return cost >= DOUBTFUL_COST || isStray || hasRival || isFarOff ? 'doubtful' : 'close';
 }
 
 function placeOf({ point, found, fit }: Slot): Neighbour {

@@ -1,12 +1,11 @@
-import { MAX_ROUTE_FILE_BYTES, readRouteFile } from '@sulear/core/route-file';
+import { MAX_ROUTE_FILE_BYTES, readRouteFile, type RouteReading } from '@sulear/core/route-file';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { create } from 'zustand';
 import { newId } from '../../platform/ids';
 import { pickFile, type PickedFile } from '../../platform/pick-file';
 
-export type RouteFile = PickedFile & { id: string };
-type Reading = Awaited<ReturnType<typeof readRouteFile>>;
+type RouteFile = PickedFile & { id: string };
 
 export const usePickedRouteFile = create<{ file: RouteFile | null }>(() => ({ file: null }));
 
@@ -22,11 +21,11 @@ export async function pickRouteFile(): Promise<boolean> {
 /** Reads the file, and stops reading when its screen is left. */
 export function useRouteReading(
   file: RouteFile,
-): [reading: UseQueryResult<Reading>, progress: number] {
+): [reading: UseQueryResult<RouteReading>, progress: number] {
   const [progress, onProgress] = useState(0);
   const reading = useQuery({
     queryKey: ['route-file', file.id],
-    queryFn: async ({ signal }): Promise<Reading> => {
+    queryFn: async ({ signal }): Promise<RouteReading> => {
       const bytes = await file.read(MAX_ROUTE_FILE_BYTES);
       return bytes
         ? readRouteFile(bytes, { fileName: file.name, onProgress, signal })

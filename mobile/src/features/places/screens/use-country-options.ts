@@ -1,10 +1,10 @@
-import { foldName } from '@sulear/core/places';
+import { COUNTRY_NAMES, foldName } from '@sulear/core/places';
 import english from 'i18n-iso-countries/langs/en.json';
 import { useMemo } from 'react';
 import { useFormat } from '../../../i18n/format';
 import type { Option } from '../../../platform/OptionPicker';
 
-const SOUTH_AMERICA = 'AR BO BR CL CO EC GF GY PE PY SR UY VE'.split(' ');
+const SOUTH_AMERICA = Object.keys(COUNTRY_NAMES);
 const ELSEWHERE = Object.keys(english.countries).filter(code => !SOUTH_AMERICA.includes(code));
 
 /** Every country by name, those of South America first. */
