@@ -29,6 +29,7 @@ async function budgetAndSpend100Dollars(phone) {
   await phone.tap('Costs');
   await phone.field('Budget').fill('5.000');
   await phone.page.keyboard.press('Enter');
+  expect(await phone.control(/^(Categories|Countries|Expenses|Fuel)/).count()).toBe(0);
   await typeExpense(phone, '100', 'USD');
   await phone.field('Exchange rate').fill('5.0');
   await expectFigure(phone, 'in-reais', 500);

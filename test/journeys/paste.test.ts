@@ -12,6 +12,7 @@ Dia 4 - Qwertyu → Santiago`;
 test('a pasted plan is checked and saved, and its CSV imports back', async () => {
   const phone = await product.signedInPhone({ width: 320 });
   const rows = () => phone.page.getByTestId('visit').allInnerTexts();
+  await phone.tap('My Trips');
   await phone.tap('Paste a plan');
   await phone.field('Your plan').fill(PLAN);
   await phone.setOffline(true);

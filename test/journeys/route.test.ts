@@ -7,15 +7,42 @@ const product = useProduct();
 
 const SEARCH = 'Search or tap the map';
 const ROAD_DISTANCE = /^\d+ km \d+ (h|min)/;
+const TAPS_IN_FIRST_RELEASE = 8;
 
 test('acceptance check 2: Leg distances', async () => {
-  const phone = await product.signedInPhone();
-  await createTrip(phone, 'Andes');
+  const phone = await product.newPhone();
+  const { page } = phone;
+  await page.evaluate(
+    `window.taps = 0; addEventListener('pointerdown', () => window.taps++, true)`,
+  );
+  async function tapAndType(label, words) {
+    await phone.field(label).click();
+    await page.keyboard.insertText(words);
+  }
+  async function expectNone(...names) {
+    for (const name of names) {
+      expect(await phone.control(name).or(phone.field(name)).count(), name).toBe(0);
+    }
+  }
+
+  await phone.signIn();
+  await phone.see('Create your first trip');
+  await expectNone('Paste a plan');
+  await phone.tap('New trip');
+  await tapAndType('Name', 'Andes');
+  await expectNone('Return date');
+  await phone.tap('Create trip');
   await phone.see('add your first stop');
-  await addStop(phone, 'mendoza');
-  await addStop(phone, 'santiago');
+  await expectNone('Download for offline', 'Route options', 'Days');
+  await tapAndType(SEARCH, 'mendoza');
+  await phone.control('Add Mendoza at the end').first().click();
+  await page.keyboard.type('santiago');
+  await phone.control('Add Santiago at the end').first().click();
 
   await expect.poll(() => rows(phone, 'leg')).toEqual([expect.stringMatching(ROAD_DISTANCE)]);
+  // The keyboard's keys are not counted, and its Enter sends the e-mail address.
+  expect(await page.evaluate('window.taps')).toBe(TAPS_IN_FIRST_RELEASE);
+  await expectNone('Days');
   // The straight line is 180 km.
   const km = parseInt((await rows(phone, 'leg'))[0]);
   expect(km).toBeGreaterThan(340);

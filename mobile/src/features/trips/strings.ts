@@ -3,7 +3,7 @@ import { defineStrings } from '../../i18n/define-strings';
 export const trips = defineStrings({
   en: {
     title: 'My Trips',
-    empty: 'No trips yet. Start one, or import a GPX or KML route.',
+    empty: 'No trips yet. Start one, import a route file, or paste a message or link.',
     newTrip: 'New trip',
     editTrip: 'Edit trip',
     duplicate: 'Duplicate trip',
@@ -39,7 +39,8 @@ export const trips = defineStrings({
   },
   pt: {
     title: 'Minhas viagens',
-    empty: 'Nenhuma viagem ainda. Comece uma ou importe uma rota GPX ou KML.',
+    empty:
+      'Nenhuma viagem ainda. Comece uma, importe um arquivo de rota ou cole uma mensagem ou link.',
     newTrip: 'Nova viagem',
     editTrip: 'Editar viagem',
     duplicate: 'Duplicar viagem',

@@ -9,7 +9,7 @@ import { Column } from '../../../components/ui/Column';
 import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { floating, radius, size, space } from '../../../theme';
 import { useParty } from '../../split';
-import type { SegmentProps } from '../../trips';
+import type { SegmentProps, TripView } from '../../trips';
 import { CostsSummary, type CostsView } from './CostsSummary';
 import { ExpenseDay } from './ExpenseDay';
 import { ExpenseRow } from './ExpenseRow';
@@ -23,12 +23,25 @@ function Scroller(props: ScrollViewProps): ReactNode {
   return <DrawerScrollView bottomOffset={KEYBOARD_ROOM} {...props} />;
 }
 
+/** The views that have something to show. */
+function viewsOf({ content, itinerary }: TripView): CostsView[] {
+  if (content.expenses.length > 0) {
+    return ['categories', 'countries', 'expenses'];
+  }
+  const hasPlans = [itinerary.stops, content.lodgings, content.plannedCosts].some(
+    list => list.length > 0,
+  );
+  return hasPlans ? ['categories', 'countries'] : [];
+}
+
 export function CostsSegment({ content, itinerary }: SegmentProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clearance = useBottomClearance();
   const buttons = useInSight({ top: TOP, covered: clearance });
-  const [shown, setShown] = useState<CostsView>('categories');
+  const [chosen, setChosen] = useState<CostsView>('categories');
+  const views = viewsOf({ content, itinerary });
+  const shown = views.includes(chosen) ? chosen : views[0];
   const { trip, expenses } = content;
   const party = useParty(content);
   const addExpense = (): void => navigation.navigate('ExpenseForm', { tripId: trip.id });
@@ -47,8 +60,9 @@ export function CostsSegment({ content, itinerary }: SegmentProps): ReactNode {
           <CostsSummary
             content={content}
             itinerary={itinerary}
+            views={views}
             shown={shown}
-            onShow={setShown}
+            onShow={setChosen}
             onAddExpense={addExpense}
             onButtonsLayout={buttons.onLayout}
           />

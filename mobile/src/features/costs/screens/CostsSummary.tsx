@@ -15,11 +15,11 @@ import { CategoryChart } from './CategoryChart';
 import { CountryChart } from './CountryChart';
 import { ExportExpensesButton } from './ExportExpensesButton';
 
-const VIEWS = ['categories', 'countries', 'expenses'] as const;
-export type CostsView = (typeof VIEWS)[number];
+export type CostsView = 'categories' | 'countries' | 'expenses';
 
 interface CostsSummaryProps extends TripView {
-  shown: CostsView;
+  views: CostsView[];
+  shown: CostsView | undefined;
   onShow: (view: CostsView) => void;
   onAddExpense: () => void;
   onButtonsLayout: (event: LayoutChangeEvent) => void;
@@ -27,6 +27,7 @@ interface CostsSummaryProps extends TripView {
 
 /** All that stands above the list of expenses. */
 export function CostsSummary({
+  views,
   shown,
   onShow,
   onAddExpense,
@@ -35,7 +36,7 @@ export function CostsSummary({
 }: CostsSummaryProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { trip, expenses } = view.content;
+  const { trip } = view.content;
   const costs = useCosts(view);
   return (
     <Column gap="m">
@@ -57,21 +58,20 @@ export function CostsSummary({
         />
       </Row>
       <BalancesCard content={view.content} />
-      <Chips
-        quiet
-        label={t('forecast.show')}
-        choices={VIEWS.map(value => ({ value, label: t(`forecast.views.${value}`) }))}
-        value={shown}
-        onChange={onShow}
-      />
+      {shown ? (
+        <Chips
+          quiet
+          label={t('forecast.show')}
+          choices={views.map(value => ({ value, label: t(`forecast.views.${value}`) }))}
+          value={shown}
+          onChange={onShow}
+        />
+      ) : (
+        <Text variant="caption">{t('estimate.noRoute')}</Text>
+      )}
       {shown === 'categories' && <CategoryChart {...view} costs={costs} />}
       {shown === 'countries' && <CountryChart tripId={trip.id} forecast={costs.forecast} />}
-      {shown === 'expenses' &&
-        (expenses.length === 0 ? (
-          <Text>{t('costs.noExpenses')}</Text>
-        ) : (
-          <ExportExpensesButton content={view.content} />
-        ))}
+      {shown === 'expenses' && <ExportExpensesButton content={view.content} />}
     </Column>
   );
 }

@@ -42,13 +42,6 @@ export function FirstTrip(): ReactNode {
           <Button
             small
             look="outline"
-            label={t('paste.title')}
-            onPress={() => navigation.navigate('Paste')}
-            style={styles.grow}
-          />
-          <Button
-            small
-            look="outline"
             label={t('drafts.title')}
             onPress={planWithAi}
             style={styles.grow}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/ui/IconButton';
+import { useLibrary } from '../../../data/library';
 import { showOfflineMaps } from './show-offline-maps';
 
 interface OfflineMapsButtonProps {
@@ -9,6 +10,10 @@ interface OfflineMapsButtonProps {
 
 export function OfflineMapsButton({ tripId }: OfflineMapsButtonProps): ReactNode {
   const { t } = useTranslation();
+  const hasStops = useLibrary(library => Boolean(library[tripId]?.stops.length));
+  if (!hasStops) {
+    return null;
+  }
   return (
     <IconButton
       look="outline"

@@ -25,11 +25,12 @@ export function RouteSegment({ onShowOnMap, ...view }: SegmentProps): ReactNode 
   const { list = 'countries' } = useRoute<RouteProp<Routes>>().params;
   const hasLegs = view.itinerary.legs.length > 0;
   const byDay = hasLegs && list === 'days';
+  const offersDays = byDay || (hasLegs && view.itinerary.totals.days > 1);
 
   return (
     <Column grow>
       <Row style={styles.bar}>
-        {hasLegs && (
+        {offersDays && (
           <Chips
             quiet
             label={t('route.listBy')}
@@ -38,7 +39,7 @@ export function RouteSegment({ onShowOnMap, ...view }: SegmentProps): ReactNode 
             onChange={chosen => navigation.setParams({ list: chosen })}
           />
         )}
-        <RouteTotals itinerary={view.itinerary} byDay={byDay} />
+        <RouteTotals itinerary={view.itinerary} byDay={byDay} besideChips={offersDays} />
       </Row>
       {byDay ? (
         <DayList {...view} header={<RouteNotices {...view} />} />

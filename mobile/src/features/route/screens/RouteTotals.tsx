@@ -9,9 +9,10 @@ import { spareWords } from '../../days';
 interface RouteTotalsProps {
   itinerary: Itinerary;
   byDay: boolean;
+  besideChips: boolean;
 }
 
-export function RouteTotals({ itinerary, byDay }: RouteTotalsProps): ReactNode {
+export function RouteTotals({ itinerary, byDay, besideChips }: RouteTotalsProps): ReactNode {
   const { t } = useTranslation();
   const words = useRouteWords();
   const { totals, legs, stops, daysToSpare } = itinerary;
@@ -29,7 +30,7 @@ export function RouteTotals({ itinerary, byDay }: RouteTotalsProps): ReactNode {
     totals.borders > 0 &&
     unbroken(t('route.borders', { count: totals.borders }));
   return (
-    <Text variant="caption" testID="totals" grow style={styles.totals}>
+    <Text variant="caption" testID="totals" grow style={besideChips && styles.besideChips}>
       {byDay && daysToSpare !== null ? (
         <>
           {`${facts(words.distance(totals.km, totals), days)}\n`}
@@ -38,10 +39,10 @@ export function RouteTotals({ itinerary, byDay }: RouteTotalsProps): ReactNode {
           </Text>
         </>
       ) : (
-        `${words.travel(totals)}\n${facts(days, borders)}`
+        [words.travel(totals), facts(days, borders)].join(besideChips ? '\n' : ' · ')
       )}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ totals: { textAlign: 'right' } });
+const styles = StyleSheet.create({ besideChips: { textAlign: 'right' } });

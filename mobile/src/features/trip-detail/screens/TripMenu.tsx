@@ -32,6 +32,7 @@ export function TripMenu({ content, itinerary, onClose }: TripMenuProps): ReactN
   const navigation = useNavigation();
   const { id: tripId, name } = content.trip;
   const underWay = statusOf(content, useToday()) === 'active';
+  const hasStops = itinerary.stops.length > 0;
   const [isExporting, setExporting] = useState(false);
 
   async function duplicate(): Promise<void> {
@@ -75,12 +76,14 @@ export function TripMenu({ content, itinerary, onClose }: TripMenuProps): ReactN
         label={t('companions.title')}
         onPress={() => navigation.navigate('Companions', { tripId })}
       />
-      <MenuItem
-        icon="tune-variant"
-        label={t('routeOptions.title')}
-        onPress={() => navigation.navigate('RouteOptions', { tripId })}
-      />
-      {itinerary.stops.length > 0 && (
+      {hasStops && (
+        <MenuItem
+          icon="tune-variant"
+          label={t('routeOptions.title')}
+          onPress={() => navigation.navigate('RouteOptions', { tripId })}
+        />
+      )}
+      {hasStops && (
         <MenuItem
           hasMore
           icon="export-variant"
@@ -88,11 +91,13 @@ export function TripMenu({ content, itinerary, onClose }: TripMenuProps): ReactN
           onPress={() => setExporting(true)}
         />
       )}
-      <MenuItem
-        icon="content-copy"
-        label={t('trips.duplicate')}
-        onPress={() => attempt(duplicate())}
-      />
+      {hasStops && (
+        <MenuItem
+          icon="content-copy"
+          label={t('trips.duplicate')}
+          onPress={() => attempt(duplicate())}
+        />
+      )}
       {underWay && (
         <MenuItem
           icon="flag-checkered"

@@ -92,12 +92,14 @@ export function TripFormScreen({
         />
       )}
       <DateField name="startDate" label={t('trips.startDate')} optional />
-      <DateField
-        name="returnDate"
-        label={t('trips.returnDate')}
-        hint={t('trips.returnHint')}
-        optional
-      />
+      {trip && (
+        <DateField
+          name="returnDate"
+          label={t('trips.returnDate')}
+          hint={t('trips.returnHint')}
+          optional
+        />
+      )}
       <NumberField name="kmPerLitre" label={t('trips.kmPerLitre')} suffix="km/L" optional />
       <LitrePriceField name="fuelPriceBRL" label={t('trips.fuelPrice')} suffix="/L" optional />
       <Notice icon="cash-multiple" message={t('trips.homeCurrency')} />
