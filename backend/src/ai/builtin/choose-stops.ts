@@ -20,8 +20,9 @@ async function takeInTurn(
   task: Task,
   route: RouteBuilder,
   named: readonly Spot[],
+  taken: Spot[] = [],
 ): Promise<Spot[]> {
-  let stops: Spot[] = [];
+  let stops = taken;
   for (const spot of named) {
     await giveWay(task.hangUp);
     const longer = route.shortened(route.including(stops, spot));
@@ -39,6 +40,20 @@ async function takeNamed(task: Task, route: RouteBuilder, named: readonly Spot[]
   return stops.length === named.length
     ? stops
     : takeInTurn(task, route, sortBy(named, [remoteness]));
+}
+
+/** The quickest way back is the way out, so only a stop halfway home holds a trip to the way asked for. */
+function halfwayHome({ roads, wish }: Task, { open }: Candidates, spots: Spot[]): Spot[] {
+  const home = spots[0];
+  if (!home || spots.length < 3) {
+    return [];
+  }
+  const farthest = maxBy(spots, spot => roads.minutes(home, spot))!;
+  const halfway = minBy(
+    open.filter(spot => spot.nights > 0 && wish.isHomeward(spot)),
+    spot => Math.max(roads.minutes(farthest, spot), roads.minutes(spot, home)),
+  );
+  return halfway && !spots.includes(halfway) ? [halfway] : [];
 }
 
 function seedsOf({ roads, days, wish }: Task, candidates: Candidates): Spot[] {
@@ -75,7 +90,9 @@ async function beginningsOf(
   async function sketchOf(spots: Spot[]): Promise<Sketch> {
     const route = routeBy(spots[0]);
     const between = spots.filter(spot => !route.isFixedEnd(spot));
-    return new Sketch(task, route, await takeNamed(task, route, between));
+    const taken = await takeNamed(task, route, between);
+    const wayHome = halfwayHome(task, candidates, new Sketch(task, route, taken).spots);
+    return new Sketch(task, route, await takeInTurn(task, route, wayHome, taken));
   }
 
   const seeds = named.length || end ? [] : seedsOf(task, candidates);
