@@ -143,7 +143,7 @@ test('ten days from Curitiba to Uyuni, with no signal and the app never closed',
   await wakeOn(6, 'In Salta No driving today', 'Change cash', 'Next stop: Purmamarca Tomorrow');
   await phone.tap('One more night');
   await phone.see(/Uyuni is pinned to .* 1 day late/);
-  await phone.see('Hostal do Vulcão is already paid');
+  await phone.see('You have made a payment to Hostal do Vulcão');
   expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.tap('Keep the plan');
   await homeSays('DAY 6 OF 10');

@@ -2,7 +2,7 @@ import {
   crossingDay,
   crossingPlace,
   crossingsOf,
-  ferryRideAt,
+  isRestOfRide,
   isSameCrossing,
   type Crossing,
   type Itinerary,
@@ -36,9 +36,7 @@ export interface PlannedLine {
 /** A ferry that a border cuts in two is one ride. */
 export function passagesOf(itinerary: Itinerary): Passage[] {
   return crossingsOf(itinerary).flatMap(crossing => {
-    const { kind, leg, atKm } = crossing;
-    const isAboard = kind === 'ferry' && ferryRideAt(leg, atKm)?.fromKm !== atKm;
-    const place = isAboard ? null : crossingPlace(crossing);
+    const place = isRestOfRide(crossing) ? null : crossingPlace(crossing);
     return place ? [{ crossing, place }] : [];
   });
 }

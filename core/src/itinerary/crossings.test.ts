@@ -6,6 +6,8 @@ import {
   entryNumber,
   ferryRideAt,
   findCrossingNote,
+  isBorderAboard,
+  isRestOfRide,
   sidesOf,
 } from './crossings.ts';
 import { buildItinerary } from './itinerary.ts';
@@ -88,6 +90,11 @@ describe('a ferry over a border', () => {
     });
     expect(sidesOf(itinerary, ferry).entered.countryCode).toBe('CL');
     expect(sidesOf(itinerary, crossings[3]).entered.countryCode).toBe('AR');
+  });
+
+  it('is boarded once each way', () => {
+    const boarded = crossings.filter(each => !isBorderAboard(each) && !isRestOfRide(each));
+    expect(boarded.map(({ kind, atKm }) => `${kind} ${atKm}`)).toEqual(['ferry 400', 'ferry 549']);
   });
 
   it("keeps its note from either shore, apart from the border's", () => {

@@ -65,6 +65,11 @@ export function isBorderAboard({ kind, leg, atKm }: CrossingAt): boolean {
   return kind === 'border' && ferryRideAt(leg, atKm) !== null;
 }
 
+/** The part of a ferry's ride past a border. A ride is listed and paid once, where it is boarded. */
+export function isRestOfRide({ kind, leg, atKm }: CrossingAt): boolean {
+  return kind === 'ferry' && ferryRideAt(leg, atKm)?.fromKm !== atKm;
+}
+
 /** The stretches that a border parts. A ferry has them when a border falls on its ride. */
 export function sidesOf({ stretches }: Itinerary, crossing: Crossing): Sides | null {
   const { kind, leg, atKm } = crossing;

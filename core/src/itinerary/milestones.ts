@@ -1,5 +1,5 @@
 import type { MarkOf, Span } from '../contract/index.ts';
-import { ferryRideAt } from './crossings.ts';
+import { isRestOfRide } from './crossings.ts';
 import type { FillUp } from './fill-ups.ts';
 import { LONG_WITHOUT_FUEL_KM } from './fuel-gaps.ts';
 import { drivenKmAt, drivenKmOn } from './legs.ts';
@@ -86,7 +86,7 @@ function notableFuel({ legs, rangeKm }: Itinerary, leg: Leg, fillUps: readonly F
 
 function crossingsOn(leg: Leg): Met[] {
   return leg.crossings
-    .filter(({ kind, atKm }) => kind !== 'ferry' || ferryRideAt(leg, atKm)?.fromKm === atKm)
+    .filter(crossing => !isRestOfRide(crossing))
     .map(crossing => ({ kind: 'crossing', atKm: crossing.atKm, crossing }));
 }
 

@@ -25,7 +25,7 @@ export const forecast = defineStrings({
     },
     pace: {
       spent: 'You spend {{spent}} a day',
-      finished: 'You spent {{spent}} a day',
+      finished: 'You spent {{spent}} a day on the road',
       left: 'You can spend {{rest}} a day',
       toPay: 'About {{rest}} a day still to pay',
       leftAndSpent: 'You spend {{spent}} a day, and can spend {{rest}}',
@@ -76,7 +76,7 @@ export const forecast = defineStrings({
     },
     pace: {
       spent: 'Você gasta {{spent}} por dia',
-      finished: 'Você gastou {{spent}} por dia',
+      finished: 'Você gastou {{spent}} por dia na estrada',
       left: 'Você pode gastar {{rest}} por dia',
       toPay: 'Cerca de {{rest}} por dia a pagar',
       leftAndSpent: 'Você gasta {{spent}} por dia e pode gastar {{rest}}',

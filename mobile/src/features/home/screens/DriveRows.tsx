@@ -1,11 +1,13 @@
 import { entryPapers } from '@sulear/core/checklist';
 import {
   isBorderAboard,
+  isRestOfRide,
   entryNumber,
   sidesOf,
   type Crossing,
   type Day,
 } from '@sulear/core/itinerary';
+import { partition } from 'es-toolkit/array/partition';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../i18n/format';
@@ -20,7 +22,7 @@ interface DriveRowsProps extends TripView {
   day: Day;
 }
 
-/** What to see to on a day's drive: its borders and ferries, and where to fill up. */
+/** What to see to on a day's drive, in driving order: its borders and ferries, and where to fill up. */
 export function DriveRows({ day, ...view }: DriveRowsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -60,11 +62,17 @@ export function DriveRows({ day, ...view }: DriveRowsProps): ReactNode {
     ),
   );
 
+  const [fuel] = fillUps;
+  const [beforeFuel, afterFuel] = partition(
+    day.crossings.filter(
+      each => !each.leg.to.behind && !isBorderAboard(each) && !isRestOfRide(each),
+    ),
+    ({ leg, atKm }) => !fuel || (leg.from.index - fuel.leg.from.index || atKm - fuel.atKm) < 0,
+  );
+
   return (
     <>
-      {day.crossings
-        .filter(each => !each.leg.to.behind && !isBorderAboard(each))
-        .map(renderCrossing)}
+      {beforeFuel.map(renderCrossing)}
       {stations.length > 0 && (
         <HomeRow
           icon="gas-station-outline"
@@ -73,6 +81,7 @@ export function DriveRows({ day, ...view }: DriveRowsProps): ReactNode {
           onPress={() => showDay(trip.id, day.day)}
         />
       )}
+      {afterFuel.map(renderCrossing)}
     </>
   );
 }

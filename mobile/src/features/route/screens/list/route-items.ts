@@ -1,6 +1,6 @@
 import {
-  ferryRideAt,
   groupBy,
+  isRestOfRide,
   isSameList,
   type Crossing,
   type Itinerary,
@@ -53,8 +53,7 @@ function itemsOf(row: Row, view: TripView): RouteItem[] {
         })),
       ];
     default:
-      // A ferry over a border is listed once, where it is boarded.
-      return row.kind === 'ferry' && ferryRideAt(row.leg, row.atKm)?.fromKm !== row.atKm
+      return isRestOfRide(row)
         ? []
         : [{ kind: 'crossing', key, crossing: row, notes: view.content.crossingNotes }];
   }
