@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 import { colors, type ColorName } from '../../theme';
 
 interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   share: number;
-  /** A lighter bar behind it, for what is expected. */
+  /** What is expected, drawn hollow so that it is not read as spent. */
   expectedShare?: number;
   color?: ColorName;
 }
@@ -22,11 +21,6 @@ export function ProgressBar({
   expectedShare = 0,
   color = 'shell',
 }: ProgressBarProps): ReactNode {
-  const bars = [
-    [1, 'hairline'],
-    [expectedShare, 'outline'],
-    [share, color],
-  ] as const;
   return (
     <View
       accessible
@@ -34,18 +28,18 @@ export function ProgressBar({
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(percent(share))}>
-      <Svg width="100%" height={HEIGHT}>
-        {bars.map(([part, fill], layer) => (
-          <Rect
-            key={layer}
-            width={`${percent(part)}%`}
-            height={HEIGHT}
-            rx={HEIGHT / 2}
-            fill={colors[fill]}
-          />
-        ))}
-      </Svg>
+      aria-valuenow={Math.round(percent(share))}
+      style={styles.track}>
+      {expectedShare > 0 && (
+        <View style={[styles.bar, styles.expected, { width: `${percent(expectedShare)}%` }]} />
+      )}
+      <View style={[styles.bar, { width: `${percent(share)}%`, backgroundColor: colors[color] }]} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  track: { height: HEIGHT, borderRadius: HEIGHT / 2, backgroundColor: colors.hairline },
+  bar: { position: 'absolute', height: HEIGHT, borderRadius: HEIGHT / 2 },
+  expected: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.sheet },
+});
