@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Invitation } from '@sulear/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
+import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useBusy } from '../../../components/ui/use-busy';
@@ -18,6 +20,7 @@ interface InvitationCardProps {
 
 export function InvitationCard({ invitation, style }: InvitationCardProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [accepting, whileAccepting] = useBusy();
   const [declining, whileDeclining] = useBusy();
   const myName = useSession(session => session.user?.displayName);
@@ -33,7 +36,15 @@ export function InvitationCard({ invitation, style }: InvitationCardProps): Reac
       <Text role="heading" variant="button" numberOfLines={3}>
         {name}
       </Text>
-      <Text>{t('companions.acceptHelp', { name: myName })}</Text>
+      <Row>
+        <Text grow>{t('companions.acceptHelp', { name: myName })}</Text>
+        <IconButton
+          icon="pencil-outline"
+          color="muted"
+          label={t('companions.rename')}
+          onPress={() => navigation.navigate('AccountForm')}
+        />
+      </Row>
       <Row wrap>
         <Button
           small
