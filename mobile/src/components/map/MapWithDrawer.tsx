@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../theme';
 import { useBottomClearance } from '../ui/use-content-padding';
+import { useCornerTitle } from '../ui/use-corner-title';
 import { Drawer, type DrawerProps } from './Drawer';
 
 interface MapWithDrawerProps extends Omit<DrawerProps, 'heights'> {
@@ -36,13 +37,13 @@ export function MapWithDrawer({
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(stowed ? full : 0) }],
   }));
+  const isFull = drawer.rest === 'full' && !stowed;
+  useCornerTitle(isFull);
 
   return (
     <View style={styles.screen}>
       {renderMap(drawer.rest === 'low' ? low : middle)}
-      {drawer.rest === 'full' && !stowed && (
-        <View style={[styles.lid, { height: top + space.s + radius.drawer }]} />
-      )}
+      {isFull && <View style={[styles.lid, { height: top + space.s + radius.drawer }]} />}
       <Animated.View aria-hidden={stowed} style={[styles.drawer, slide]}>
         <Drawer heights={{ low, middle, full }} {...drawer} />
       </Animated.View>

@@ -8,6 +8,7 @@ import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useCornerTitle } from './use-corner-title';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -22,6 +23,7 @@ export function ScreenHeader({ title, subtitle, leave, actions }: ScreenHeaderPr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  useCornerTitle(!leave);
   return (
     <Row gap="xs" style={[styles.header, { marginTop: top + space.m }]}>
       {leave && (

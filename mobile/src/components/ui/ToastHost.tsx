@@ -6,6 +6,7 @@ import { Button } from './Button';
 import { attempt, showToast, useFeedback } from './feedback';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useCornerTitles } from './use-corner-title';
 
 const READ_MS = 3_000;
 const DECIDE_MS = 6_000;
@@ -13,6 +14,7 @@ const DECIDE_MS = 6_000;
 export function ToastHost(): ReactNode {
   const toast = useFeedback(state => state.toast);
   const { top } = useSafeAreaInsets();
+  const left = useCornerTitles(count => (count > 0 ? 0 : size.target) + space.m);
 
   useEffect(() => {
     if (!toast) {
@@ -28,7 +30,7 @@ export function ToastHost(): ReactNode {
 
   const action = toast?.action;
   return (
-    <View role="status" style={[styles.place, { top: top + space.s }]}>
+    <View role="status" style={[styles.place, { top: top + space.s, left }]}>
       {toast && (
         <Row style={[styles.toast, toast.tone && styles.error]}>
           <Text variant="strong" color="onShell" grow style={styles.message}>
@@ -53,12 +55,7 @@ export function ToastHost(): ReactNode {
 
 const styles = StyleSheet.create({
   // It leaves Close and Back in sight, and taps go through to the rest of the header.
-  place: {
-    position: 'absolute',
-    left: size.target + space.m,
-    right: space.m,
-    pointerEvents: 'box-none',
-  },
+  place: { position: 'absolute', right: space.m, pointerEvents: 'box-none' },
   toast: {
     ...floating,
     pointerEvents: 'box-none',
