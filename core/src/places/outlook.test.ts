@@ -4,7 +4,7 @@ import { roadOf } from '../itinerary/testing/roads.ts';
 import { south } from '../itinerary/testing/trips.ts';
 import { along, changed, town } from '../itinerary/testing/views.ts';
 import { atOnce } from '../steps/index.ts';
-import { gatherRoadside, lookoutOf, outlookOf, PlaceGrid } from './index.ts';
+import { gatherRoadside, lodgingTypeAt, lookoutOf, outlookOf, PlaceGrid } from './index.ts';
 
 const TODAY = '2027-03-12';
 const ROAD = {
@@ -125,6 +125,18 @@ test('a bed that was taken is listed once, as a stop', () => {
   const rows = look(fix, { saved: PLACES, view }).rows('sleep');
   expect(rows.map(({ kind }) => kind)).toEqual(['stop', 'town', 'crossing', 'stop']);
 });
+
+test.each([
+  ['car', null, ['camping', 'lodging', null, null]],
+  ['motorhome', null, ['camping', 'lodging', 'overnight', null]],
+  ['car', 'overnight', ['camping', 'lodging', 'overnight', null]],
+])(
+  'a fuel station is a bed only for those who sleep aboard: %s, %s',
+  (vehicleType, lodgingStyle, types) => {
+    const kinds = ['campsite', 'hostel', 'fuel', 'hospital'];
+    expect(kinds.map(kind => lodgingTypeAt(kind, { vehicleType, lodgingStyle }))).toEqual(types);
+  },
+);
 
 test('on the way back along the same road, what was behind is ahead', () => {
   const view = along([0, 200, 0]);

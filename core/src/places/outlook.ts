@@ -21,7 +21,7 @@ import {
   type PlannedStop,
   type Slice,
 } from '../itinerary/index.ts';
-import type { CalendarDay, Point } from '../records/index.ts';
+import type { CalendarDay, LodgingType, Point, TripBody } from '../records/index.ts';
 import { placeKey, type CountedPlace } from './place-grid.ts';
 import { BED_KINDS, HELP_KINDS, SERVICE_KINDS } from './prominence.ts';
 import type { RoadsidePlace } from './roadside.ts';
@@ -85,8 +85,20 @@ export interface Outlook {
   rows: (filter: AheadFilter) => RowAhead[];
 }
 
-export function serves({ place }: ServiceRow, need: Need): boolean {
+function serves({ place }: ServiceRow, need: Need): boolean {
   return SERVICES_OF[need].some(kind => kind === place.kind);
+}
+
+/** What a night at this kind of place would be. Null where these travellers would not sleep. */
+export function lodgingTypeAt(
+  kind: PlaceKind,
+  { vehicleType, lodgingStyle }: Pick<TripBody, 'vehicleType' | 'lodgingStyle'>,
+): LodgingType | null {
+  if (BED_KINDS.includes(kind)) {
+    return kind === 'campsite' ? 'camping' : 'lodging';
+  }
+  const sleepsAboard = vehicleType === 'motorhome' || lodgingStyle === 'overnight';
+  return kind === 'fuel' && sleepsAboard ? 'overnight' : null;
 }
 
 /** What the road is like where a place turns off it. */

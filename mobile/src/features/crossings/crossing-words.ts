@@ -14,7 +14,6 @@ export function crossingName({ mark, kind }: Crossing): string {
 
 /** "68 km from Río Gallegos". On a straight line, nobody knows where the border falls. */
 export function kmFromStop({ leg, afterKm }: Crossing, format: Format): string | false {
-  return (
-    leg.onRoad && i18n.t('crossings.kmFrom', { km: format.km(afterKm), stop: stopName(leg.from) })
-  );
+  const words = afterKm < 1 ? 'crossings.at' : 'crossings.kmFrom';
+  return leg.onRoad && i18n.t(words, { km: format.km(afterKm), stop: stopName(leg.from) });
 }

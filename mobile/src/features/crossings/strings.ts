@@ -4,6 +4,7 @@ export const crossings = defineStrings({
   en: {
     unnamed: { border: 'Border', ferry: 'Ferry', other: 'Road' },
     kmFrom: '{{km}} from {{stop}}',
+    at: 'As you leave {{stop}}',
     ferry: 'Ferry, {{km}}',
     aboard: 'Border, on the ferry',
     gone: 'The route no longer passes here.',
@@ -58,6 +59,7 @@ export const crossings = defineStrings({
   pt: {
     unnamed: { border: 'Fronteira', ferry: 'Balsa', other: 'Estrada' },
     kmFrom: 'a {{km}} de {{stop}}',
+    at: 'na saída de {{stop}}',
     ferry: 'Balsa, {{km}}',
     aboard: 'Fronteira, na travessia',
     gone: 'A rota não passa mais por aqui.',

@@ -108,6 +108,7 @@ export function AheadList({ firstFilter = 'all', ...view }: AheadListProps): Rea
     return (
       <AheadRow
         row={row}
+        trip={content.trip}
         byRoad={byRoad}
         isInner={isInner}
         isOpen={isOpen}

@@ -1,5 +1,6 @@
-import type { Place } from '@sulear/core/contract';
-import { serves, type RowAhead } from '@sulear/core/places';
+import type { Bed } from '@sulear/core/itinerary';
+import { lodgingTypeAt, type RowAhead } from '@sulear/core/places';
+import type { Trip } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,17 +20,19 @@ import { useRowWords } from './use-row-words';
 
 interface AheadRowProps {
   row: RowAhead;
+  trip: Trip;
   byRoad: boolean;
   /** It stands under its town's row. */
   isInner: boolean;
   isOpen: boolean;
   isTonight: boolean;
   onToggle: () => void;
-  onSleep: (bed: Place) => void;
+  onSleep: (bed: Bed) => void;
 }
 
 export function AheadRow({
   row,
+  trip,
   byRoad,
   isInner,
   isOpen,
@@ -43,6 +46,7 @@ export function AheadRow({
   const isCrossing = row.kind === 'crossing';
   const isFolded = 'isFolded' in row && row.isFolded;
   const hasButtons = isOpen && !isCrossing && !isFolded;
+  const type = row.kind === 'service' && lodgingTypeAt(row.place.kind, trip);
   const caption = facts(isTonight && t('ahead.tonight'), detail);
 
   return (
@@ -73,11 +77,11 @@ export function AheadRow({
       </Touchable>
       {hasButtons && (
         <Row wrap style={styles.buttons}>
-          {row.kind === 'service' && serves(row, 'sleep') && !isTonight && (
+          {row.kind === 'service' && type && !isTonight && (
             <Button
               small
               label={t('ahead.sleepHere')}
-              onPress={() => onSleep({ ...row.place, name: title })}
+              onPress={() => onSleep({ ...row.place, name: title, type })}
               style={styles.button}
             />
           )}

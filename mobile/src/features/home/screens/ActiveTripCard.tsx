@@ -58,20 +58,22 @@ export function ActiveTripCard(view: TripView): ReactNode {
   return (
     <View testID="active-trip" style={[styles.card, hasMap && styles.filling]}>
       <TripCover {...view} stage={stage} hasMap={hasMap} />
-      <View style={styles.body}>
+      <View style={[styles.body, stage.kind === 'done' && styles.finished]}>
         {renderStage()}
         <Touchable onPress={() => showTrip(trip.id, 'costs')} style={styles.budget}>
           <BudgetBar {...view} />
         </Touchable>
-        <Row spread wrap>
-          <ReadinessLink
-            icon="car-wrench"
-            label={t('home.vehicle', { percent })}
-            ready={percent === 100}
-            onPress={() => showTrip(trip.id, 'vehicle')}
-          />
-          <MapsLink {...view} />
-        </Row>
+        {stage.kind !== 'done' && (
+          <Row spread wrap>
+            <ReadinessLink
+              icon="car-wrench"
+              label={t('home.vehicle', { percent })}
+              ready={percent === 100}
+              onPress={() => showTrip(trip.id, 'vehicle')}
+            />
+            <MapsLink {...view} />
+          </Row>
+        )}
       </View>
     </View>
   );
@@ -87,5 +89,6 @@ const styles = StyleSheet.create({
   },
   filling: { flexGrow: 1 },
   body: { paddingHorizontal: space.l, paddingBottom: space.xs },
+  finished: { paddingBottom: space.l },
   budget: { justifyContent: 'center', marginTop: space.m },
 });

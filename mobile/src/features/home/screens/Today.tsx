@@ -1,5 +1,5 @@
 import { oneMoreNight, type Day, type Halt } from '@sulear/core/itinerary';
-import { BED_KINDS } from '@sulear/core/places';
+import { SERVICE_KINDS } from '@sulear/core/places';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -48,7 +48,7 @@ export function Today({ day, isDriving, ...view }: TodayProps): ReactNode {
     }
     // The heading names another place, where the drive ends.
     const isTown =
-      at.kind === 'stop' ? !BED_KINDS.some(kind => kind === at.stop.placeKind) : at.town;
+      at.kind === 'stop' ? !SERVICE_KINDS.some(kind => kind === at.stop.placeKind) : at.town;
     return isTown ? t('home.oneMoreNightIn', { name: haltName(at) }) : t('home.oneMoreNightHere');
   }
 
