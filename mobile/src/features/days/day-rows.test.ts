@@ -31,6 +31,19 @@ test('today begins a row, and takes over the note from the days behind', () => {
   ]);
 });
 
+test('the plan as it is sent keeps the notes of stops already reached', () => {
+  const view = along([0, 400, 800, 1200], {
+    at: {
+      1: { nights: 1, note: 'Cash', reachedOn: '2027-02-01' },
+      2: { nights: 1, reachedOn: '2027-02-02' },
+    },
+    fields: { startDate: '2027-02-01' },
+  });
+  const notes = today => dayRows(view.itinerary, today).flatMap(row => row.noted);
+  expect(notes('2027-01-01')).toEqual([]);
+  expect(notes(null)).toMatchObject([{ stop: { note: 'Cash' } }]);
+});
+
 test('the rows hold each day and each km once', () =>
   fc.assert(
     fc.property(anyTrip, ({ itinerary }) => {

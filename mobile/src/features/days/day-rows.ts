@@ -21,19 +21,25 @@ function isSameRest(before: Day, day: Day): boolean {
   return rests && (day.stay === before.stay || !day.hasNight);
 }
 
-/** A note shows once, on the first of its days that is not behind. */
-export function dayRows(itinerary: Itinerary, today: CalendarDay): DayRow[] {
+/** A note shows once, on the first of its days that is not behind. With no `today`, none is. */
+export function dayRows(itinerary: Itinerary, today: CalendarDay | null): DayRow[] {
   const rows: DayRow[] = [];
   const shown = new Set<PlannedStop>();
   for (const day of itinerary.days) {
-    const behind = isBehind(itinerary, day, today);
+    const behind = today !== null && isBehind(itinerary, day, today);
     const row = rows.at(-1);
     if (row?.behind === behind && isSameRest(row.last, day)) {
       row.last = day;
     } else {
       const noted = behind ? [] : stopsOf(day).filter(each => each.stop.note && !shown.has(each));
       noted.forEach(each => shown.add(each));
-      rows.push({ first: day, last: day, behind, isToday: day.date === today, noted });
+      rows.push({
+        first: day,
+        last: day,
+        behind,
+        isToday: today !== null && day.date === today,
+        noted,
+      });
     }
   }
   return rows;

@@ -7,9 +7,6 @@ import { Format } from '../../i18n/format';
 import { facts } from '../../i18n/route-words';
 import { dayRows, type DayRow } from '../days';
 
-/** As of this day none is behind, so each keeps its notes. */
-const LONG_AGO = '0000-01-01';
-
 /** Without the marks that would cut it in two when it is pasted back. */
 function nameOf(halt: Halt): string {
   return haltName(halt).replace(/ ?(?: [-–—/] |[:;|→·]) ?/g, ', ');
@@ -71,7 +68,7 @@ export function daysText({ content, itinerary }: TripView): string {
   const summary = facts(i18n.t('common.days', { count: totals.days }), distanceOf(totals, format));
   return [
     [`*${content.trip.name}*`, summary],
-    ...dayRows(itinerary, LONG_AGO).map(row => linesOf(row, format)),
+    ...dayRows(itinerary, null).map(row => linesOf(row, format)),
   ]
     .map(lines => lines.join('\n'))
     .join('\n\n');

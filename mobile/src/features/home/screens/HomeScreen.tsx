@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { homeTrip } from '@sulear/core/itinerary';
-import { memo, useMemo, type ReactNode } from 'react';
+import { memo, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
@@ -34,6 +35,13 @@ const Home = memo(function Home({ tripId }: { tripId: string | undefined }): Rea
   const { t } = useTranslation();
   const navigation = useNavigation();
   const clearance = useBottomClearance();
+  const today = useToday();
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  // Each day opens at the top, where its drive or its question is.
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [today]);
+
   const showCommunity = (): void =>
     navigation.navigate('Tabs', { screen: 'CommunityTab', params: { screen: 'Feed', pop: true } });
 
@@ -48,7 +56,7 @@ const Home = memo(function Home({ tripId }: { tripId: string | undefined }): Rea
       <ScreenHeader title="Sulear" actions={<SyncPill />} />
       {tripId ? (
         <>
-          <ScrollContent style={styles.trip}>
+          <ScrollContent ref={scroller} style={styles.trip}>
             <Invitations atMost={1} />
             <WithTrip tripId={tripId}>{view => <ActiveTripCard {...view} />}</WithTrip>
           </ScrollContent>
