@@ -138,6 +138,17 @@ test.each([
   },
 );
 
+test('a night at a fuel station hides neither its town nor its pumps', () => {
+  const fix = beside(20);
+  const station = { ...place('YPF', 'fuel', 100), type: 'overnight' };
+  const view = changed(JAMA, sleepHere(JAMA, station, TODAY, fix));
+  const ahead = look(fix, { saved: PLACES, view });
+  expect(ahead.lines('towns').slice(0, 2).join()).toMatch(/^Susques \d+,YPF/);
+  expect(ahead.rows('fuel').filter(({ kind }) => kind === 'service')).toMatchObject([
+    { place: { name: 'YPF' } },
+  ]);
+});
+
 test('on the way back along the same road, what was behind is ahead', () => {
   const view = along([0, 200, 0]);
   const fix = [50, 49].map(km => beside(km)).reduce(movedTo, null);

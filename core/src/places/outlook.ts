@@ -203,9 +203,11 @@ export function outlookOf(
   const slices = roadInSight(itinerary, fix, today);
   const milestones = milestonesAhead(itinerary, slices);
   const stops = stopsAhead(itinerary, slices, standpointOf(itinerary, fix));
-  const isBed = ({ stop }: StopRow): boolean =>
-    BED_KINDS.some(kind => kind === stop.stop.placeKind);
-  const [bedStops, townStops] = [stops.filter(isBed), stops.filter(stop => !isBed(stop))];
+  const isAt = (kinds: readonly PlaceKind[], { stop }: StopRow): boolean =>
+    kinds.some(kind => kind === stop.stop.placeKind);
+  // A station that is a stop keeps its own row too, which warns of a long way without fuel.
+  const bedStops = stops.filter(stop => isAt(BED_KINDS, stop));
+  const townStops = stops.filter(stop => !isAt(SERVICE_KINDS, stop));
 
   const towns: PlaceAhead<CountedPlace>[] = [];
   const services: ServiceRow[] = [];
