@@ -20,6 +20,8 @@ interface ChipsProps<Value> {
   onChange: (value: Value) => void;
   /** Outlines the chosen one, for a place under a bar whose own choice is black. */
   quiet?: boolean;
+  /** They share out the width, so that three keep to one line on a narrow phone. */
+  fills?: boolean;
 }
 
 /** One of a few choices, all in sight and one tap away. */
@@ -30,6 +32,7 @@ export function Chips<Value>({
   ticked,
   onChange,
   quiet,
+  fills,
 }: ChipsProps<Value>): ReactNode {
   return (
     <View role={ticked ? 'group' : 'radiogroup'} aria-label={label} style={styles.chips}>
@@ -47,6 +50,7 @@ export function Chips<Value>({
             style={[
               styles.chip,
               quiet && styles.quiet,
+              fills && styles.filling,
               chosen && (quiet ? styles.outlined : styles.chosen),
             ]}>
             {icon && <Icon name={icon} size={18} color={ink} />}
@@ -73,6 +77,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.well,
   },
   quiet: { paddingHorizontal: space.m, borderWidth: 2, borderColor: colors.well },
+  filling: { flexGrow: 1, paddingHorizontal: space.xs },
   outlined: { borderColor: colors.shell, backgroundColor: colors.sheet },
   chosen: { backgroundColor: colors.shell },
 });

@@ -61,6 +61,7 @@ export function CostsSummary({
       {shown ? (
         <Chips
           quiet
+          fills
           label={t('forecast.show')}
           choices={views.map(value => ({ value, label: t(`forecast.views.${value}`) }))}
           value={shown}
