@@ -72,6 +72,7 @@ test('with no signal, Corrientes to Uyuni is priced line by line, and only then 
   await phone.tap('Increase: Travellers');
   await phone.tap('Night prices: Chile');
   await phone.field('Room for two, a night').fill('1,950');
+  await phone.see('Read as 1950');
   await phone.tap('Save');
   await phone.see('2 rooms × R$ 1,950.00');
   await phone.tap('Back');

@@ -20,10 +20,11 @@ export function NumberField({ hint, settle = asDecimals, ...field }: NumberField
   const format = useFormat();
   const typed: string = useWatch({ name: field.name });
   const reading = MAY_BE_GROUPED.test(typed) ? readNumber(settle(typed), format.language) : null;
+  const value = format.editable(reading);
   return (
     <TextField
       inputMode="decimal"
-      hint={reading ? t('common.readAs', { value: format.editable(reading) }) : hint}
+      hint={reading && value !== typed ? t('common.readAs', { value }) : hint}
       {...field}
     />
   );

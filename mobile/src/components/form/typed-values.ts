@@ -10,6 +10,8 @@ import { i18n } from '../../i18n';
 
 export type Settle = (text: string) => string;
 
+export const byLanguage: Settle = text => text;
+
 function typed<Value, Output>(
   schema: z.ZodType<Output>,
   convert: (reading: Decimal) => Value,

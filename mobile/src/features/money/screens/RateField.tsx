@@ -6,6 +6,7 @@ import {
   quoteOf,
   rateToAskAbout,
   reciprocal,
+  settleRate,
   type Rated,
 } from '@sulear/core/money';
 import type { Decimal } from '@sulear/core/records';
@@ -105,6 +106,7 @@ export function RateField({ saved, history = [], onlyWithAmount }: RateFieldProp
       <NumberField
         name="money.rate"
         label={t('money.rate')}
+        settle={rate => settleRate({ ...typed, rate }, rates)}
         prefix={`${currencySymbol(one)} 1 =${many === HOME_CURRENCY ? ' R$' : ''}`}
         suffix={many === HOME_CURRENCY ? undefined : many}
         action={<IconButton icon="swap-horizontal" label={t('money.turnRate')} onPress={turn} />}

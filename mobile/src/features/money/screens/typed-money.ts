@@ -18,7 +18,7 @@ import {
 } from '@sulear/core/money';
 import { decimalSchema, positiveDecimalSchema, type Decimal } from '@sulear/core/records';
 import { z } from 'zod';
-import { typedDecimal } from '../../../components/form/typed-values';
+import { byLanguage, typedDecimal } from '../../../components/form/typed-values';
 import { i18n } from '../../../i18n';
 import type { Format } from '../../../i18n/format';
 import { publishedRate, useRates } from '../store';
@@ -91,7 +91,7 @@ export function typedReais<Amount extends Decimal | null>(
     .string()
     .refine(text => mayBeIn(HOME_CURRENCY, text), 'otherCurrency')
     .refine(text => !mayMeanThousands(text), 'tooManyDecimals:2')
-    .pipe(typedDecimal(schema, asThousands));
+    .pipe(typedDecimal(schema, byLanguage));
 }
 
 function findProblem(
@@ -123,9 +123,9 @@ export function typedMoney<Amount extends Decimal | null>(
 ): z.ZodType<Money<Amount>, TypedMoney> {
   const read = z
     .object({
-      amount: typedDecimal<Decimal | null>(amountSchema, String),
+      amount: typedDecimal<Decimal | null>(amountSchema, byLanguage),
       currency: z.string().refine(isCurrency, 'unknownCurrency'),
-      rate: typedDecimal(positiveDecimalSchema.nullable(), String),
+      rate: typedDecimal(positiveDecimalSchema.nullable(), byLanguage),
       direction: z.enum(['perReal', 'inReais']),
       filledRate: decimalSchema.nullable(),
       perLitre: z.boolean().optional(),

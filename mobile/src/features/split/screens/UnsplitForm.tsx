@@ -35,7 +35,9 @@ export function UnsplitForm({ content }: TripView): ReactNode {
       subtitle={t('split.unsplit.count', { count: unsplit.length })}
       form={form}
       onSubmit={save}>
-      <Text>{t('split.unsplit.help', { amount: format.money(totalBRL) })}</Text>
+      {unsplit.length > 1 && (
+        <Text>{t('split.unsplit.help', { amount: format.money(totalBRL) })}</Text>
+      )}
       <SplitFields content={content} amountBRL={totalBRL} />
     </FormScreen>
   );

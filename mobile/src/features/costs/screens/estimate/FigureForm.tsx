@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { changedValues } from '../../../../components/form/changed-values';
 import { FormScreen } from '../../../../components/form/FormScreen';
 import { NumberField } from '../../../../components/form/NumberField';
+import { byLanguage } from '../../../../components/form/typed-values';
 import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { useFormat } from '../../../../i18n/format';
 import { typedReais } from '../../../money';
@@ -51,6 +52,7 @@ export function FigureForm({ content: { trip }, figure, countryCode }: FigureFor
         name="amountBRL"
         label={t(`figures.${figure}.field`)}
         prefix="R$"
+        settle={byLanguage}
         autoFocus
         hint={
           inherited

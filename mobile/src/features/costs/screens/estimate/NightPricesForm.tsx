@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { changedValues } from '../../../../components/form/changed-values';
 import { FormScreen } from '../../../../components/form/FormScreen';
 import { NumberField } from '../../../../components/form/NumberField';
+import { byLanguage } from '../../../../components/form/typed-values';
 import { useSchemaForm } from '../../../../components/form/use-schema-form';
 import { Notice } from '../../../../components/ui/Notice';
 import { useFormat } from '../../../../i18n/format';
@@ -59,6 +60,7 @@ export function NightPricesForm({
             name={style}
             label={t(`nightPrices.fields.${style}`)}
             prefix="R$"
+            settle={byLanguage}
             hint={t('nightPrices.blank', {
               price: format.roundMoney(unitPriceBRL),
               source: t(`nightPrices.sources.${source}`),
