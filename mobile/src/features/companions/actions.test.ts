@@ -133,6 +133,16 @@ test('leaving needs a signal, and first sends what was entered', async () => {
   ]);
 });
 
+test('one who has left is shown so, though the signal fails right after', async () => {
+  link.hangs = { test: url => void (link.cut = url.includes('/members/')) };
+  await answering(true, confirmAndLeave(trip));
+  const standings = () => trips().map(content => standingOf(content.trip.id));
+  expect([link.cut, standings()]).toEqual([true, ['former']]);
+  link.reset();
+  await syncNow();
+  expect(standings()).toEqual(['former']);
+});
+
 /** As a backup from before the joining would. */
 async function forgetJoining() {
   for (const table of ['trip_members', 'sync_streams']) {

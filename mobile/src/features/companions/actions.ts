@@ -95,7 +95,7 @@ export async function confirmAndRemove(tripId: string, member: Member): Promise<
   }
 }
 
-/** Tells whether the account has left. The sync that follows offers a private copy. */
+/** Tells whether the account has left, and so is offered a private copy. */
 export async function confirmAndLeave({ id, name }: Trip): Promise<boolean> {
   const { userId, book } = workspace();
   const confirmed = await confirm({
@@ -107,10 +107,10 @@ export async function confirmAndLeave({ id, name }: Trip): Promise<boolean> {
   if (confirmed) {
     // What was entered here reaches the others first.
     await syncOrFail();
-    if (await wasFound(deleteMember(id, userId))) {
-      await syncOrFail();
-    } else {
-      // A server restored from a backup has forgotten the joining, and so has no marker to give.
+    await wasFound(deleteMember(id, userId));
+    await syncBriefly();
+    // No marker comes if the signal has just failed, or a restored backup has forgotten the joining.
+    if (!book.records.get(id)?.gone) {
       await book.commit(() => applyRemoval(book, id));
     }
   }
