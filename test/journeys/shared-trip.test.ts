@@ -80,7 +80,13 @@ test('three accounts share a trip, edit and pay apart with no signal, and end wi
   }
   const [, bruno, carla] = phones;
 
-  await Promise.all(phones.map(phone => phone.setOffline(true)));
+  for (const phone of phones) {
+    await catchUp(phone);
+    await phone.tap('My Trips');
+    await phone.tap('My Trips');
+    await phone.see('3 people');
+    await phone.setOffline(true);
+  }
   // R$ 100 for all, with the odd centavo the payer's; R$ 200 for two; and R$ 400 for all.
   await spend(ana, '100');
   await spend(bruno, '36.000 CLP', '180', 'Carla');
