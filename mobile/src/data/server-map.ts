@@ -14,6 +14,8 @@ const serverMapSchema = healthSchema.omit({ status: true });
 type ServerMap = z.infer<typeof serverMapSchema>;
 
 const saved = preference('serverMap', serverMapSchema);
+/** All that 1.0.0 kept of it. */
+const savedRoads = preference('roads', serverMapSchema.shape.roads);
 
 /** The map that the server has, as it last said. Each answer sets it anew. */
 export const useServerMap = create<ServerMap>(() => ({
@@ -44,7 +46,7 @@ export function noticeBuilds(named: Builds = {}): void {
 }
 
 export const attachServerMap: Attach = async () => {
-  useServerMap.setState((await saved.read()) ?? {});
+  useServerMap.setState((await saved.read()) ?? { roads: (await savedRoads.read()) ?? 'osm' });
   const { wake, stop } = (job = startNetworkJob(async signal => {
     const { status, ...map } = await fetchHealth(signal);
     const before = useServerMap.getState();
