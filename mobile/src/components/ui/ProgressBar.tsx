@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 import { colors, type ColorName } from '../../theme';
 
 interface ProgressBarProps {
@@ -12,6 +13,15 @@ interface ProgressBarProps {
 }
 
 const HEIGHT = 8;
+const BAR = { height: HEIGHT, rx: HEIGHT / 2 };
+/** Half of a stroke lies outside its shape. */
+const HOLLOW_BAR = {
+  ...BAR,
+  y: 0.5,
+  height: HEIGHT - 1,
+  fill: colors.sheet,
+  stroke: colors.outline,
+};
 
 const percent = (share: number): number => Math.max(0, Math.min(1, share || 0)) * 100;
 
@@ -28,18 +38,12 @@ export function ProgressBar({
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={Math.round(percent(share))}
-      style={styles.track}>
-      {expectedShare > 0 && (
-        <View style={[styles.bar, styles.expected, { width: `${percent(expectedShare)}%` }]} />
-      )}
-      <View style={[styles.bar, { width: `${percent(share)}%`, backgroundColor: colors[color] }]} />
+      aria-valuenow={Math.round(percent(share))}>
+      <Svg width="100%" height={HEIGHT}>
+        <Rect {...BAR} width="100%" fill={colors.hairline} />
+        <Rect {...HOLLOW_BAR} width={`${percent(expectedShare)}%`} />
+        <Rect {...BAR} width={`${percent(share)}%`} fill={colors[color]} />
+      </Svg>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  track: { height: HEIGHT, borderRadius: HEIGHT / 2, backgroundColor: colors.hairline },
-  bar: { position: 'absolute', height: HEIGHT, borderRadius: HEIGHT / 2 },
-  expected: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.sheet },
-});
