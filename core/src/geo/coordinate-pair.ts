@@ -110,8 +110,8 @@ export function readPair(text: string): PairReading | null {
   const plain = SPELLINGS.reduce((result, [from, to]) => result.replace(from, to), unquoted).trim();
   const pair = plain.replace(LABEL, '');
   const [only, ...others] = splits(pair);
-  // "-25,43" is one number, on its way to being typed in full.
-  if (!only || others.length > 0 || /^[+-]?\d+,\d+$/.test(pair)) {
+  // "-25,43" is one number, on its way to being typed in full, and "08/03" is a date.
+  if (!only || others.length > 0 || /^(?:[+-]?\d+,|\d+ ?\/ ?)\d+$/.test(pair)) {
     return null;
   }
   const [first, second] = only;

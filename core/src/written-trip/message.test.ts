@@ -191,6 +191,7 @@ test.each([
   ['Mar 3-5 Salta\nMar 5-6 Cachi\nMar 6-9 Cafayate', 'Salta 2, Cachi 1, Cafayate 3'],
   ['Noite 1: Salta\nNoites 2 e 3: Cachi\nNoite 4: Cafayate', 'Salta 1, Cachi 2, Cafayate'],
   ['Foz\nfronteira\nConhecendo Corrientes\nvolta pra casa', 'Foz do Iguaçu, Corrientes'],
+  ['06/03\nFoz x Corrientes\n\n(08/03)\nCorrientes x Salta', 'Foz do Iguaçu, Corrientes 2, Salta'],
   ['Salta (3 dias), Cachi (2), Cafayate (160)', 'Salta 3, Cachi 2, Cafayate'],
   ['Semana 1\n- [x] Salta\nSemana 2\n- [ ] Cachi', 'Salta, Cachi'],
   [
