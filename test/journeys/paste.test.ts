@@ -56,6 +56,7 @@ test('a pasted plan is checked and saved, and its CSV imports back', async () =>
 
 test('a plan with no title is named by its ends, once a late signal has found them', async () => {
   const phone = await product.signedInPhone();
+  await phone.tap('My Trips');
   await phone.tap('Paste a plan');
   await phone.field('Your plan').fill('Mendoza x Uspallata');
   await phone.setOffline(true);
