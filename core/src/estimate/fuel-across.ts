@@ -97,8 +97,9 @@ export function fuelAcross(
   trip: TripBody,
   { left, entered }: Sides,
   rates: Rates | null,
+  priceIn = (countryCode: string | null): PumpPrice | null => pumpPrice(trip, countryCode, rates),
 ): FuelAcross {
-  const prices = [left, entered].flatMap(side => pumpPrice(trip, side.countryCode, rates) ?? []);
+  const prices = [left, entered].flatMap(side => priceIn(side.countryCode) ?? []);
   const first = toFirstFuel(entered);
   const advice = cheaperSide(prices, trip.tankLitres);
   const canWait = first.found && first.km <= NEAR_KM;

@@ -1,4 +1,5 @@
 import { measureLine, onceEach, type Bbox } from '../geo/index.ts';
+import { isSameList } from '../itinerary/index.ts';
 import { cellsNear, withBendsFilled, type CellId } from '../routing/index.ts';
 import type { CorridorBox } from './box.ts';
 import { RECIPE } from './recipe.ts';
@@ -17,9 +18,21 @@ function cellsBeside({ minZoom, maxZoom, bbox }: CorridorBox): CellId[] {
   return minZoom <= zoom && zoom <= maxZoom ? cellsRound(bbox) : [];
 }
 
+// A download asks again after each box that it saves, and saving moves none.
+const lastFilled = new WeakMap<Bbox, { around: CellId[][]; cells: ReadonlySet<CellId> }>();
+
 /** With those inside the bends, so boxes need more cells together than they do apart. */
-export function cellsOf(boxes: readonly CorridorBox[]): Set<CellId> {
-  return withBendsFilled(new Set(boxes.flatMap(cellsBeside)));
+export function cellsOf(boxes: readonly CorridorBox[]): ReadonlySet<CellId> {
+  const end = boxes.at(-1)?.bbox;
+  if (!end) {
+    return new Set();
+  }
+  const around = boxes.map(cellsBeside).filter(cells => cells.length > 0);
+  let last = lastFilled.get(end);
+  if (!last || !isSameList(last.around, around)) {
+    lastFilled.set(end, (last = { around, cells: withBendsFilled(new Set(around.flat())) }));
+  }
+  return last.cells;
 }
 
 /** False for a box that was saved without them: only an update brings its cells. */
@@ -64,7 +77,7 @@ export function withCells(
 /** Those of a download that is not whole are left out: a route would go round the holes. */
 export function cellsInUse(regions: readonly MapRegion[]): {
   build: string | null;
-  cells: Set<CellId>;
+  cells: ReadonlySet<CellId>;
 } {
   const boxes = regions.flatMap(region => region.boxes).filter(box => box.cellBuild);
   return { build: boxes[0]?.cellBuild ?? null, cells: cellsOf(boxes) };

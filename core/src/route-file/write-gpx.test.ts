@@ -1,17 +1,20 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { atOnce } from '../steps/index.ts';
 import { exportFileName, MAX_ROUTE_FILE_BYTES, writeGpx } from './index.ts';
 import { utf8, windingRoad } from './testing/documents.ts';
 import { routeOf } from './testing/read.ts';
 
 const exported = (stops, more = {}) =>
-  writeGpx({
-    name: 'Ida & volta',
-    stops: stops.map((stop, index) => ({ ...stop, id: `stop-${index}` })),
-    roads: [],
-    lodgings: [],
-    ...more,
-  });
+  atOnce(
+    writeGpx({
+      name: 'Ida & volta',
+      stops: stops.map((stop, index) => ({ ...stop, id: `stop-${index}` })),
+      roads: [],
+      lodgings: [],
+      ...more,
+    }),
+  );
 
 const stopsAlong = count =>
   windingRoad(count).map(([lon, lat]) => ({ name: '', lat, lon, nights: null }));

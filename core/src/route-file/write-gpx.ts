@@ -9,6 +9,7 @@ import {
   type Point,
   type Stop,
 } from '../records/index.ts';
+import { mapInSteps, type Steps } from '../steps/index.ts';
 import type { ImportedClosure } from './imported-route.ts';
 import { CREATOR, waypointType } from './own-gpx.ts';
 import { MAX_ROUTE_FILE_BYTES } from './refusal.ts';
@@ -122,18 +123,22 @@ function segmentsOf(roads: readonly Line[], maxPoints: number): Line[] {
   return segments.map(legs => legs.flat());
 }
 
-function track({ name, roads }: ExportedTrip, roomBytes: number): string {
-  const maxPoints = Math.max(1, Math.min(MAX_TRACK_POINTS, roomBytes / TRACK_POINT_BYTES));
+function trackPoint(at: LonLat): string {
   const toMetre = (degrees: number): number => Math.round(degrees * 1e5) / 1e5;
-  const segments = segmentsOf(roads, maxPoints).map(line => {
-    const points = line.map(at => `<trkpt ${coordinates([toMetre(at[0]), toMetre(at[1])])}/>\n`);
-    return `<trkseg>\n${points.join('')}</trkseg>`;
-  });
-  return segments.length > 0 ? `<trk>${elements({ name })}${segments.join('')}</trk>` : '';
+  return `<trkpt ${coordinates([toMetre(at[0]), toMetre(at[1])])}/>\n`;
+}
+
+function* track({ name, roads }: ExportedTrip, roomBytes: number): Steps<string> {
+  const maxPoints = Math.max(1, Math.min(MAX_TRACK_POINTS, roomBytes / TRACK_POINT_BYTES));
+  let segments = '';
+  for (const line of segmentsOf(roads, maxPoints)) {
+    segments += `<trkseg>\n${(yield* mapInSteps(line, trackPoint)).join('')}</trkseg>`;
+  }
+  return segments && `<trk>${elements({ name })}${segments}</trk>`;
 }
 
 /** The trip as GPX 1.1, to be saved as UTF-8. */
-export function writeGpx(trip: ExportedTrip): string {
+export function* writeGpx(trip: ExportedTrip): Steps<string> {
   const stopIds = trip.stops.map(stop => stop.id);
   const plan = [
     '<?xml version="1.0" encoding="UTF-8"?>',
@@ -146,7 +151,7 @@ export function writeGpx(trip: ExportedTrip): string {
     ...(trip.skipped ?? []).map(({ stop, beforeIndex }) => skippedWaypoint(stop, beforeIndex)),
     route(trip),
   ].join('\n');
-  return `${plan}\n${track(trip, MAX_ROUTE_FILE_BYTES - strToU8(plan).length)}</gpx>\n`;
+  return `${plan}\n${yield* track(trip, MAX_ROUTE_FILE_BYTES - strToU8(plan).length)}</gpx>\n`;
 }
 
 /** A name that is safe in a path, in a file URL and on a navigator's memory card. */

@@ -54,7 +54,10 @@ export function cellsNear(lines: readonly MeasuredLine[], withinKm = SAVED_WITHI
         const nearestLat = clamp(lat, south, south + 1);
         const shrink = Math.cos(((lat + nearestLat) / 2) * RADIANS_PER_DEGREE);
         const across = Math.sqrt(reach ** 2 - (nearestLat - lat) ** 2) / shrink;
-        cellsIn([lon - across, south, lon + across, south]).forEach(cell => cells.add(cell));
+        const last = cellAt([lon + across, south]);
+        for (let cell = cellAt([lon - across, south]); cell <= last; cell++) {
+          cells.add(cell);
+        }
       }
     }
   }

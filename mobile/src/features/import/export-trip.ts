@@ -7,6 +7,7 @@ import {
 } from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
 import { exportFileName, writeGpx } from '@sulear/core/route-file';
+import { Pacer } from '@sulear/core/steps';
 import type { TripContent } from '../../data/library';
 import { shareFile } from '../../platform/share-file';
 
@@ -20,7 +21,7 @@ function shapingPoints(leg: Leg): Point[] {
     : via;
 }
 
-export function exportTrip(
+export async function exportTrip(
   { trip, stops, lodgings }: TripContent,
   { legs, closures, skipped }: Itinerary,
 ): Promise<void> {
@@ -28,14 +29,16 @@ export function exportTrip(
   return shareFile({
     name: exportFileName(trip.name, 'gpx'),
     mimeType: 'application/gpx+xml',
-    text: writeGpx({
-      name: trip.name,
-      stops: routeStops(stops),
-      skipped,
-      legs: legs.map(leg => ({ way: leg.way, shaping: shapingPoints(leg) })),
-      closures,
-      roads,
-      lodgings,
-    }),
+    text: await new Pacer().run(
+      writeGpx({
+        name: trip.name,
+        stops: routeStops(stops),
+        skipped,
+        legs: legs.map(leg => ({ way: leg.way, shaping: shapingPoints(leg) })),
+        closures,
+        roads,
+        lodgings,
+      }),
+    ),
   });
 }

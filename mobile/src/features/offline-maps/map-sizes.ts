@@ -45,12 +45,14 @@ export const attachMapSizes: Attach = async ({ userId }) => {
   return () => (stored = null);
 };
 
+const idOfBoxes = onceEach((boxes: Boxes): number[] => {
+  const keys = [...new Set(boxes.map(box => `${box.key} ${comesWithCells(box)}`))].sort();
+  return [keys.length, crc32(keys.join())];
+});
+
 /** Short, since it is stored with the answer. */
 function idOf({ boxes, saved = [], cells = [] }: Question): string {
-  const keys = (list: Boxes): string[] =>
-    [...new Set(list.map(box => `${box.key} ${comesWithCells(box)}`))].sort();
-  const text = [keys(boxes), keys(saved), cells].join(' ');
-  return `${text.length} ${crc32(text)}`;
+  return [idOfBoxes(boxes), idOfBoxes(saved), crc32(cells.join())].join(' ');
 }
 
 function cellsIn({ boxes, saved }: Question): CellId[] {
