@@ -85,19 +85,6 @@ describe.skipIf(!hasGeo)('built-in drafts on the map of South America', () => {
   it('goes down one road and comes back up the other', async () => {
     const prompt = 'de Porto Alegre até Ushuaia, descendo pela Ruta 3 e subindo pela Ruta 40';
     const { names } = await draftOf({ prompt, days: 30, vehicle: '4x4' });
-    for (const prompt of [
-      'Somos um casal de Porto Alegre e queremos ir até Ushuaia e voltar, descendo pela Ruta 3 e subindo pela Ruta 40. Queremos ver pinguins e geleiras.',
-      'de Curitiba a Ushuaia voltando pelo Chile',
-      'descendo pela ruta 3 e subindo pela 40',
-    ]) {
-      const d = await draftOf({ prompt, days: 30, vehicle: '4x4' });
-      console.log(
-        'DBG',
-        d.name,
-        d.stops.map(s => s.name + ' ' + s.nights).join(),
-        JSON.stringify(d.notes),
-      );
-    }
     const inOrder = ['Puerto Madryn', 'Ushuaia', 'El Calafate', 'San Carlos de Bariloche'];
     expect(names.filter(name => inOrder.includes(name))).toEqual(inOrder);
   });
