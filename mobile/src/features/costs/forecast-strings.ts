@@ -44,6 +44,7 @@ export const forecast = defineStrings({
     sum: '{{spent}} spent + {{toPay}} to pay',
     fuelNote: 'Fuel estimate: {{amount}} for {{litres}}',
     asks: {
+      motorcycles: 'You are {{travellers}} people. On how many motorcycles?',
       fuel: 'Give your consumption to estimate it',
       fuelPrice: 'Give a price to estimate it',
       food: 'Set a daily allowance',
@@ -95,6 +96,7 @@ export const forecast = defineStrings({
     sum: '{{spent}} gastos + {{toPay}} a pagar',
     fuelNote: 'Estimativa: {{amount}} para {{litres}}',
     asks: {
+      motorcycles: 'Vocês são {{travellers}} pessoas. Em quantas motos?',
       fuel: 'Informe o consumo para estimar',
       fuelPrice: 'Informe o preço para estimar',
       food: 'Defina um valor por dia',

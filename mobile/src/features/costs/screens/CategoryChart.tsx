@@ -8,7 +8,7 @@ import { SettingsRow } from '../../../components/ui/SettingsRow';
 import { SumCard } from '../../../components/ui/SumCard';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
-import { facts } from '../../../i18n/route-words';
+import { facts, unbroken } from '../../../i18n/route-words';
 import type { TripView } from '../../trips';
 import type { Costs } from '../estimate';
 import { CATEGORY_ICONS } from './category-icons';
@@ -29,12 +29,14 @@ const ESTIMATED: Partial<Record<ExpenseCategory, ('fuel' | 'food' | 'tolls' | 'f
   tolls: ['tolls', 'ferries'],
 };
 
+const MOTORCYCLE_SEATS = 2;
+
 export function CategoryChart({ costs, ...view }: CategoryChartProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useForecastWords();
   const navigation = useNavigation();
-  const tripId = view.content.trip.id;
+  const { id: tripId, vehicleType, vehicles, travellers } = view.content.trip;
   const { fuel, fuelNeeds } = costs.estimate;
   const { categories, missing, planned } = costs.forecast;
   const hasRoad = view.itinerary.legs.length > 0;
@@ -45,12 +47,17 @@ export function CategoryChart({ costs, ...view }: CategoryChartProps): ReactNode
       planned.some(({ cost }) => cost.category === category),
   );
   const fuelAsk = fuelNeeds.includes('kmPerLitre') ? 'fuel' : 'fuelPrice';
+  const lacksMotorcycles = vehicleType === 'motorcycle' && travellers > MOTORCYCLE_SEATS * vehicles;
   const fuelNote =
     fuel && hasRoad
-      ? t('forecast.fuelNote', {
-          amount: format.money(fuel.costBRL),
-          litres: format.litres(fuel.litres),
-        })
+      ? facts(
+          t('forecast.fuelNote', {
+            amount: format.money(fuel.costBRL),
+            litres: format.litres(fuel.litres),
+          }),
+          (vehicles > 1 || lacksMotorcycles) &&
+            unbroken(t('figures.vehicleCount', { count: vehicles })),
+        )
       : undefined;
 
   return (
@@ -74,6 +81,9 @@ export function CategoryChart({ costs, ...view }: CategoryChartProps): ReactNode
               line =>
                 missing.includes(line) && t(`forecast.asks.${line === 'fuel' ? fuelAsk : line}`),
             ),
+            category === 'fuel' &&
+              lacksMotorcycles &&
+              t('forecast.asks.motorcycles', { travellers }),
           )}
           onPress={() => showCategory(tripId, category)}
         />
