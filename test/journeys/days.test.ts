@@ -91,6 +91,7 @@ test('a day names and draws its fuel gap, and says where to fill up once it know
     .poll(async () => (await rows(phone, 'fuel-gap')).join())
     .toMatch(/no mapped fuel · carry \d+ L extra .+ → .+/);
   expect(await phone.accessibilityFaults()).toEqual([]);
+  expect((await rows(phone, 'map-key')).join()).toContain('No fuel');
   await phone.page.getByTestId('fuel-gap').last().click();
   await phone.page.waitForFunction(
     map =>

@@ -9,6 +9,7 @@ import type { Stroke } from './route-shapes';
 
 interface MapKeyProps {
   strokes: Stroke[];
+  hasFuelGap: boolean;
   bottom: number;
 }
 
@@ -17,12 +18,13 @@ const SAMPLES = [
   { look: 'ferry', pieces: 3 },
   { look: 'approximate', pieces: 2 },
 ] as const;
+const FUEL_GAP = { look: 'fuelGap', pieces: 1 } as const;
 
 /** Less of the route than this is too short to see. */
 const VISIBLE_SHARE = 0.01;
 
 /** Names the lines that are not plain road. A route with none has no key. */
-export function MapKey({ strokes, bottom }: MapKeyProps): ReactNode {
+export function MapKey({ strokes, hasFuelGap, bottom }: MapKeyProps): ReactNode {
   const { t } = useTranslation();
   const visibleKm = sumBy(strokes, stroke => stroke.km) * VISIBLE_SHARE;
   const shown = SAMPLES.filter(
@@ -30,7 +32,7 @@ export function MapKey({ strokes, bottom }: MapKeyProps): ReactNode {
   );
   return (
     <View aria-hidden testID="map-key" style={[styles.key, { bottom }]}>
-      {shown.map(({ look, pieces }) => (
+      {(hasFuelGap ? [FUEL_GAP, ...shown] : shown).map(({ look, pieces }) => (
         <Row key={look} gap="xs" style={styles.entry}>
           <View style={styles.sample}>
             {Array.from({ length: pieces }, (_, piece) => (
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.warningOnShell,
   },
+  fuelGap: { flex: 1, height: 8, borderRadius: radius.pill, backgroundColor: colors.warning },
   ferry: { width: 3.5, height: 3.5, borderRadius: radius.pill, backgroundColor: colors.onShell },
   approximate: { width: 6, height: 3, backgroundColor: colors.warningOnShell },
 });

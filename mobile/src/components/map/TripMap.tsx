@@ -30,6 +30,8 @@ interface TripMapProps {
   overlays?: Overlay[];
   /** Likewise, under the route. */
   underlays?: Overlay[];
+  /** An underlay marks road with no fuel, which the key then names. */
+  hasFuelGap?: boolean;
   /** They float on the right, over the one that frames the route. */
   buttons?: ReactNode;
   /** Asked for by a tap on a cluster. Without it the map is a still picture. */
@@ -49,6 +51,7 @@ export function TripMap({
   spot = null,
   overlays = [],
   underlays = [],
+  hasFuelGap = false,
   buttons,
   onFocus,
   onView,
@@ -97,7 +100,7 @@ export function TripMap({
         onGesture={onFocus && hold}
         onPress={onFocus && press}
       />
-      {onFocus && <MapKey strokes={strokes} bottom={bottom + space.xs} />}
+      {onFocus && <MapKey strokes={strokes} hasFuelGap={hasFuelGap} bottom={bottom + space.xs} />}
       <View style={[styles.corner, { bottom: bottom + space.xs }]}>
         {!spot && buttons}
         {onFocus && itinerary.stops.length > 0 && !spot && (

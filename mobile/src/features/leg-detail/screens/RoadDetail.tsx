@@ -110,6 +110,7 @@ export function RoadDetail({
         itinerary={route}
         underlays={[scenery.underlay, ...(map?.underlays ?? []), drawnGaps.bands]}
         overlays={[...(map?.overlays ?? []), drawnGaps.ends]}
+        hasFuelGap={gaps.length > 0}
         covered={{ top, bottom }}
         focus={focus}
         spot={spot}

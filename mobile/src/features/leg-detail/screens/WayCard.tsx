@@ -21,11 +21,13 @@ export function WayCard({ choice: { name, leg, taken, take }, present }: WayCard
   const format = useFormat();
   const warnings = useRoadWarnings(leg, leg.facts).map(warning => warning.label);
   const tolls = leg.facts?.tolls.length ?? 0;
-  const traits = facts(
+  const traits = [
     ...warnings,
     isMuchUnknown(leg) && t('routeWords.unknownSurface', { km: format.km(leg.unknownKm) }),
     tolls > 0 && unbroken(t('legDetail.tolls', { count: tolls })),
-  );
+  ]
+    .filter(Boolean)
+    .join('\n');
   const compared = !taken && !present.approximate;
   const figure = (own: number, base: number, write: (value: number) => string): string =>
     compared ? `${own < base ? '−' : '+'}${write(Math.abs(own - base))}` : write(own);
