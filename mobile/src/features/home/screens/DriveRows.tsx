@@ -52,12 +52,13 @@ export function DriveRows({ day, ...view }: DriveRowsProps): ReactNode {
     );
   }
 
+  // Each starts with its distance, which tells them apart when names wrap.
   const stations = fillUps.map(fillUp =>
     facts(
-      stationName(fillUp),
       fillUp.km < 1
         ? t('home.beforeLeaving')
         : unbroken(t('home.atKm', { km: format.number(fillUp.km) })),
+      stationName(fillUp),
       fillUp.reason === 'gap' && t('home.beforeGap'),
     ),
   );

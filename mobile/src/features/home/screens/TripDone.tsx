@@ -10,6 +10,7 @@ import { attempt } from '../../../components/ui/feedback';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { facts, unbroken, useRouteWords } from '../../../i18n/route-words';
+import { BalancesCard } from '../../split';
 import { canReopen, reopenTrip, type TripView } from '../../trips';
 
 /** How far a finished trip came, and what to do next. */
@@ -32,6 +33,7 @@ export function TripDone({ content, itinerary }: TripView): ReactNode {
           )}
         </Text>
       )}
+      <BalancesCard content={content} />
       <Row wrap>
         {canReopen(content) && (
           <Button
