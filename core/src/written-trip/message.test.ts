@@ -32,6 +32,16 @@ test('reads a message, however it is saved', () => {
   expect(tripIn(MESSAGE)).toMatchObject({ name: 'Roteiro', startDate: null, hasOwnDays: true });
 });
 
+test('a day that sets out from the end of a list does not drive the list again', () => {
+  const text = 'Dia 1 - Curitiba, Foz do Iguaçu, Corrientes\nDia 2 - Corrientes > Salta';
+  expect(tripIn(text).stops.map(({ name }) => name)).toEqual([
+    'Curitiba',
+    'Foz do Iguaçu',
+    'Corrientes',
+    'Salta',
+  ]);
+});
+
 test.each(
   [
     (day, from, to) => `*Dia ${day}* ${from} ➡️ ${to}`,

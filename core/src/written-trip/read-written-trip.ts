@@ -1,3 +1,4 @@
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { MAX_NAMES_PER_MATCH } from '../contract/index.ts';
 import { csvText, RowTooLong } from '../csv/index.ts';
 import { foldWords } from '../places/index.ts';
@@ -8,6 +9,7 @@ import { countDays, type Timing } from './dates.ts';
 import { Refused, type Mention, type WrittenLine, type WrittenRefusal } from './lines.ts';
 import { readMessage } from './message.ts';
 import { readTable } from './table.ts';
+import { isTerritory } from './words.ts';
 
 /** A mention with its line, and what the lines below add to it. */
 export interface TimedMention extends Mention {
@@ -48,6 +50,15 @@ function isSameName(a: string, b: string): boolean {
   return shorter!.length > 0 && shorter!.every(word => longer!.includes(word));
 }
 
+/** Of a list such as "Cafayate, Cachi, Argentina", the one place that `name` means, with its region. */
+function partNamed(list: string, name: string): string {
+  const parts = list.split(/, ?/);
+  const at = parts.findIndex(part => isSameName(part, name));
+  return at < 0
+    ? list
+    : [parts[at], ...takeWhile(parts.slice(at + 1), part => isTerritory(part))].join(', ');
+}
+
 function* mentionsOf(lines: WrittenLine[], timings: (Timing | null)[]): Steps<TimedMention[]> {
   const all: TimedMention[] = [];
   const opening: string[] = [];
@@ -67,7 +78,8 @@ function* mentionsOf(lines: WrittenLine[], timings: (Timing | null)[]): Steps<Ti
         last &&
         !mention.point &&
         (isOrigin ? isSameName(last.name, mention.name) : last.name === mention.name);
-      const { name, point, isOnePlace } = isAgain ? last : mention;
+      const { name: whole, point, isOnePlace } = isAgain ? last : mention;
+      const name = isAgain && isOrigin && !isOnePlace ? partNamed(whole, mention.name) : whole;
       all.push({ ...mention, name, point, isOnePlace, line: text, timing, isOrigin });
     });
     yield;
