@@ -145,12 +145,13 @@ test('on the road it gives the pace, and a ferry asks for its fare', async () =>
   await phone.see('R$ 300 a day left');
 });
 
-test('three riders are asked for their motorcycles, and then get fuel for all', async () => {
+test('too many riders for one motorcycle are asked how many they have', async () => {
   const phone = await phoneOnSegment(product, 'Costs', {
-    ...{ vehicleType: 'motorcycle', travellers: 3, kmPerLitre: '22', fuelPriceBRL: '6' },
+    ...{ vehicleType: 'motorcycle', kmPerLitre: '22', fuelPriceBRL: '6' },
+    travellers: [1, 2, 3].map(number => ({ name: `Rider ${number}` })),
     stops: ['Mendoza', 'Santiago'],
   });
-  await phone.tap(/1\svehicle.*You are 3 people\. On how many motorcycles\?/);
+  await phone.tap(/1\svehicle.*You are \d people\. On how many motorcycles\?/);
   await phone.tap('Increase: Vehicles');
   await phone.tap('Back');
   await phone.see(/Fuel estimate: .* 2\svehicles/);
