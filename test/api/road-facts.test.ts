@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { sumBy } from '@sulear/core/itinerary';
 import { foldName } from '@sulear/core/places';
+import { sumBy } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startApi } from '../support/api.ts';
 import { askLeg } from '../support/legs.ts';

@@ -1,7 +1,7 @@
 export * from './bbox.ts';
 export { readPair } from './coordinate-pair.ts';
 export * from './distance.ts';
-export { isMapLink, type Spot } from './map-link.ts';
+export { isMapLink, type LinkedPlace } from './map-link.ts';
 export * from './measured-line.ts';
 export * from './nearness.ts';
 export * from './once-each.ts';

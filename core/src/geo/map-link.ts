@@ -2,7 +2,7 @@ import type { Point } from '../records/index.ts';
 import { readPair, type PairProblem } from './coordinate-pair.ts';
 
 /** A place as a link or a sentence gives it: by name, by position, or both. */
-export interface Spot {
+export interface LinkedPlace {
   name: string;
   point: Point | null;
   /** Where the road from here to the next one was dragged to. */
@@ -17,9 +17,9 @@ export type LinkProblem =
   | 'myMaps'
   | 'linkWithoutCoordinates';
 
-export type LinkReading = { spots: Spot[] } | { problem: LinkProblem };
+export type LinkReading = { spots: LinkedPlace[] } | { problem: LinkProblem };
 
-type Found = Spot | { problem: PairProblem } | null;
+type Found = LinkedPlace | { problem: PairProblem } | null;
 
 interface Link {
   /** Still escaped, since a name may hold an escaped slash. */
@@ -214,7 +214,7 @@ export function readMapLink(address: string): LinkReading {
     return { problem: MY_MAPS.test(link.path) ? 'myMaps' : 'shortLink' };
   }
   const stops = directions(link);
-  const spots: Spot[] = [];
+  const spots: LinkedPlace[] = [];
   for (const found of stops.length > 0 ? stops : [onePlace(link)]) {
     if (found && 'problem' in found) {
       return found;

@@ -1,6 +1,6 @@
 import type { Point } from '../records/index.ts';
 import { findPair } from './coordinate-pair.ts';
-import { readMapLink, type LinkProblem, type LinkReading, type Spot } from './map-link.ts';
+import { readMapLink, type LinkProblem, type LinkReading, type LinkedPlace } from './map-link.ts';
 
 export type CoordinatesProblem = LinkProblem;
 
@@ -9,7 +9,7 @@ export type CoordinatesReading =
   /** A link that only names its place. */
   | { name: string }
   /** Directions. */
-  | { spots: Spot[] }
+  | { spots: LinkedPlace[] }
   | { problem: CoordinatesProblem };
 
 /** Directions through 25 stops, with the road dragged between them, fit in it. */

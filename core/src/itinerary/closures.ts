@@ -25,7 +25,7 @@ export type CrossedCourse = Pick<Course, 'lengthKm' | 'measured'> & {
 };
 
 /** The line of each ferry, and the point of each border. */
-function crossingsOf(course: CrossedCourse): MeasuredLine[] {
+function crossingLines(course: CrossedCourse): MeasuredLine[] {
   const ranges: [fromKm: number, toKm: number][] = [];
   let toKm = 0;
   course.parts.forEach(({ countryCode, km, ferry }, index) => {
@@ -46,7 +46,7 @@ function middleOf(line: MeasuredLine): Point {
 }
 
 export function crossingPoints(course: CrossedCourse): Point[] {
-  return crossingsOf(course).map(middleOf);
+  return crossingLines(course).map(middleOf);
 }
 
 /** The point at which closing `spot` stops a course, or null when it does not. */
@@ -55,7 +55,7 @@ export function shutAt(course: CrossedCourse, spot: Point): Point | null {
   if (nearest.offKm > SAME_CROSSING_KM) {
     return null;
   }
-  const crossing = crossingsOf(course).find(
+  const crossing = crossingLines(course).find(
     line => projectOnLine(line, toLonLat(spot)).offKm <= SAME_CROSSING_KM,
   );
   if (crossing) {

@@ -22,7 +22,7 @@ export const BED_REACH_KM = 25;
 /** Sums of km differ by less than this only through rounding. */
 const SAME_PLACE_KM = 1e-6;
 
-export type CoursePart = Omit<LegPart, 'countryCode'> & { countryCode: string | null };
+type CoursePart = Omit<LegPart, 'countryCode'> & { countryCode: string | null };
 
 /** Where a leg goes: by its own road, by a slice of replaced legs, or in a straight line. */
 export interface Course {

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { straightLineKm } from '../geo/index.ts';
 import {
   compareText,
@@ -6,7 +7,6 @@ import {
   type CrossingPlace,
 } from '../records/index.ts';
 import { pointOnCourse } from './course.ts';
-import { sumBy } from './lists.ts';
 import type { Crossing, Dated, Itinerary, Leg, Stretch } from './types.ts';
 
 /** A crossing's row is one. `atKm` is the `fromKm` of the part that it opens. */

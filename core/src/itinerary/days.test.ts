@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays } from '../calendar/index.ts';
-import { crossingDay, crossingPlace, factsOfDay, sumBy, warningsOf } from './index.ts';
+import { crossingDay, crossingPlace, factsOfDay, warningsOf } from './index.ts';
 import { roadOf } from './testing/roads.ts';
 import { makeLodging, part } from './testing/trips.ts';
 import { along, anyTrip, changed, editOf, lineOf, town, viewOf } from './testing/views.ts';

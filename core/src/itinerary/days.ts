@@ -2,7 +2,7 @@ import { addDays } from '../calendar/index.ts';
 import { addDoubt } from './certainty.ts';
 import { minutesAt } from './course.ts';
 import { countedMinutes } from './leg-crossings.ts';
-import { addTravel } from './legs.ts';
+import { addTravel, NO_TRAVEL } from './legs.ts';
 import { shareOutSurfaces } from './road-facts.ts';
 import type { Day, Halt, Leg, Part, PlannedStop } from './types.ts';
 
@@ -46,15 +46,11 @@ function splitPart(whole: Part, atKm: number): [Part, Part] {
 /** The day that begins at a halt after so many nights there. */
 function morningAt(halt: Halt, nights: number): Day {
   return {
+    ...NO_TRAVEL,
     day: halt.day + nights,
     date: halt.date && nights > 0 ? addDays(halt.date, nights) : halt.date,
     from: halt,
     to: halt,
-    km: 0,
-    gravelKm: 0,
-    unknownKm: 0,
-    ferryKm: 0,
-    minutes: 0,
     waitMinutes: 0,
     slices: [],
     stops: [],

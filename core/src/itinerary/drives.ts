@@ -87,7 +87,7 @@ function townServes(
 /** The index of the stop at which the drive from stop `first` ends. */
 function endOfDrive(route: Route, first: number): number {
   const { legs, hours, clock, wayside, onward } = route;
-  const daysBetween = (from: number, to: number): number =>
+  const daysToDrive = (from: number, to: number): number =>
     drivingDays(clock[to]! - clock[from]!, hours);
   const isLow = ({ metres }: Pick<NightPlace, 'metres'>): boolean =>
     !isSuddenHeight(legs[first]!.from.metres, metres);
@@ -102,8 +102,8 @@ function endOfDrive(route: Route, first: number): number {
     if (planned.nights > 0 || (hasMovedNight && !wayside[index])) {
       return index;
     }
-    const days = daysBetween(first, index);
-    const added = daysBetween(first, wayside[index] ? index + 1 : onward[index]!) - days;
+    const days = daysToDrive(first, index);
+    const added = daysToDrive(first, wayside[index] ? index + 1 : onward[index]!) - days;
     if (added > 0 && clock[index]! - clock[first]! >= (hours * 60) / 2) {
       hasMovedNight = wayside[index]
         ? townServes(route, first, index, () => true)
@@ -183,12 +183,12 @@ export function planDrives(legs: readonly Leg[], trip: TripBody, stays: readonly
     // A bed found on the way ends the drive, and leaves the nights before it where they were.
     const { to } = whole.find(leg => isFoundBed(leg.to)) ?? whole[whole.length - 1]!;
     const nights = planned.filter(({ leg }) => leg.from.index < to.index);
-    const daysLeft = to.index < end ? drivingDays(clock[end]! - clock[to.index]!, hours) : 0;
+    const daysOnward = to.index < end ? drivingDays(clock[end]! - clock[to.index]!, hours) : 0;
     const drive = {
       legs: whole.slice(0, to.index - first),
       minutes: clock[to.index]! - clock[first]!,
       nights,
-      daysAdded: nights.length + daysLeft - planned.length,
+      daysAdded: nights.length + daysOnward - planned.length,
     };
     nights.forEach(place => spendNight(drive, place));
     drives.push(drive);

@@ -1,7 +1,9 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { Exact } from '../money/index.ts';
 import type { TripBody } from '../records/index.ts';
 import { drivenKmAt, drivenKmOn } from './legs.ts';
-import { leastBy, runningSums, sumBy } from './lists.ts';
+import { leastBy, runningSums } from './lists.ts';
 import { marksOf } from './road-facts.ts';
 import type { FuelGap, Itinerary, Leg, Slice, Station } from './types.ts';
 
@@ -105,7 +107,7 @@ export function placeFuelGaps(
     };
   });
 
-  const longestFuelGap = leastBy(gaps, gap => -gap.km);
+  const longestFuelGap = maxBy(gaps, gap => gap.km) ?? null;
   for (const gap of gaps.filter(each => each.km > safeKm || each === longestFuelGap)) {
     const enough = Math.min(MIN_OVERLAP_KM, Math.max(...gap.slices.map(drivenKmOn)));
     for (const slice of gap.slices.filter(each => drivenKmOn(each) >= enough)) {

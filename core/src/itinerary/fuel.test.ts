@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { refuelling } from '../estimate/index.ts';
-import { planFillUps, sumBy, warningsOf } from './index.ts';
+import { planFillUps, warningsOf } from './index.ts';
 import { roadOf } from './testing/roads.ts';
 import { part } from './testing/trips.ts';
 import { along as viewAlong, anyTrip } from './testing/views.ts';

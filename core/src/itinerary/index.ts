@@ -26,23 +26,16 @@ export * from './fill-ups.ts';
 export { gapsOn } from './fuel-gaps.ts';
 export { buildItinerary, itineraryOf } from './itinerary.ts';
 export { pairOf, wantedPairs, type Answers, type KnownLeg, type Pair } from './leg-answers.ts';
-export { legKey } from './leg-key.ts';
+export { legKey, pointKey } from './leg-key.ts';
 export { hasWayLapsed, legWays, outlineOf, wayTaken, withoutStop, withWay } from './leg-ways.ts';
 export { canPass, drivenKmOn, legByRoad, partLine } from './legs.ts';
-export { evenlyChosen, groupBy, isSameList, leastBy, sumBy } from './lists.ts';
+export { evenlyChosen, groupBy, isSameList, leastBy } from './lists.ts';
 export { milestonesOf, type Milestone } from './milestones.ts';
 export * from './night-offers.ts';
 export * from './places-ahead.ts';
 export * from './progress.ts';
 export { movedTo, roadAhead, type Fix, type RoadAhead } from './road-ahead.ts';
-export {
-  courseOf,
-  factsOf,
-  marksOf,
-  shareOutSurfaces,
-  tollPrices,
-  wholeLeg,
-} from './road-facts.ts';
+export { courseOf, factsOf, marksOf, tollPrices, wholeLeg } from './road-facts.ts';
 export * from './sleep-here.ts';
 export * from './slots.ts';
 export {
@@ -56,14 +49,7 @@ export {
   stopChoices,
 } from './stays.ts';
 export { placeOnRoute, reachedOnSchema, routeStops } from './stop-order.ts';
-export {
-  dayOn,
-  oneMoreNight,
-  todayOf,
-  type OneMoreNight,
-  type Question,
-  type Today,
-} from './today.ts';
+export { dayOn, oneMoreNight, todayOf, type OneMoreNight, type Question } from './today.ts';
 export type { TripChange } from './trip-change.ts';
 export type * from './types.ts';
 export { visitedCountries } from './visits.ts';

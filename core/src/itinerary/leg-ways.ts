@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import { canHold, type Way } from '../contract/index.ts';
 import {
   decodePolyline,
@@ -17,7 +18,7 @@ import {
 } from '../geo/index.ts';
 import type { ChosenWay, Point, Stop } from '../records/index.ts';
 import { NEAR_ROAD_KM, projectOnCourse, type Course } from './course.ts';
-import { isSameList, leastBy } from './lists.ts';
+import { isSameList } from './lists.ts';
 
 // A way is stored for two stops, and which legs follow it is worked out from where the stops stand
 // now. So nothing has to be rewritten when another phone adds, moves or reorders them.
@@ -229,5 +230,5 @@ export function wayTaken(course: Course, ways: readonly Way[]): number {
   const alike = ways.filter(
     way => gapKm(way) <= course.lengthKm * SAME_LENGTH && [...way.via, way.label].every(isPassed),
   );
-  return ways.indexOf(leastBy(alike, gapKm)!);
+  return ways.indexOf(minBy(alike, gapKm)!);
 }

@@ -7,6 +7,14 @@ import { factsOf, shareOutSurfaces } from './road-facts.ts';
 import type { Leg, Part, PlannedStop, Slice, Travel } from './types.ts';
 import { visitedCountries } from './visits.ts';
 
+export const NO_TRAVEL: Readonly<Travel> = {
+  km: 0,
+  gravelKm: 0,
+  unknownKm: 0,
+  ferryKm: 0,
+  minutes: 0,
+};
+
 function cutIntoParts(leg: Leg): Part[] {
   const countries = visitedCountries(leg.course.parts, leg.from.countryCode, leg.to.countryCode);
   const parts: Part[] = [];
@@ -17,18 +25,7 @@ function cutIntoParts(leg: Leg): Part[] {
     const countryCode = countries[index] ?? null;
     if (part?.countryCode !== countryCode || part.ferry !== ferry) {
       const fromKm = part?.toKm ?? 0;
-      part = {
-        leg,
-        countryCode,
-        ferry,
-        fromKm,
-        toKm: fromKm,
-        km: 0,
-        gravelKm: 0,
-        unknownKm: 0,
-        ferryKm: 0,
-        minutes: 0,
-      };
+      part = { ...NO_TRAVEL, leg, countryCode, ferry, fromKm, toKm: fromKm };
       parts.push(part);
     }
     part.toKm += km;
@@ -59,11 +56,7 @@ export function buildLeg(legCourse: LegCourse, from: PlannedStop, to: PlannedSto
     from,
     to,
     facts: factsOf(legCourse.course),
-    km: 0,
-    gravelKm: 0,
-    unknownKm: 0,
-    ferryKm: 0,
-    minutes: 0,
+    ...NO_TRAVEL,
     waitMinutes: 0,
     longDayMinutes: null,
     crossings: [],

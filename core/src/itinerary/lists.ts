@@ -1,4 +1,4 @@
-/** The first of the items that cost least. */
+/** Like `minBy`, but a cost of Infinity rules an item out. Null when none is left. */
 export function leastBy<T>(items: Iterable<T>, cost: (item: T) => number): T | null {
   let best: T | null = null;
   let least = Infinity;
@@ -25,10 +25,6 @@ export function groupBy<T, Key>(items: Iterable<T>, keyOf: (item: T) => Key): Ma
     }
   }
   return groups;
-}
-
-export function sumBy<T>(items: readonly T[], valueOf: (item: T) => number): number {
-  return items.reduce((sum, item) => sum + valueOf(item), 0);
 }
 
 /** The sum before each item, and last the sum of all. */

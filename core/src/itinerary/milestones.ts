@@ -1,15 +1,16 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { MarkOf, Span } from '../contract/index.ts';
 import { isRestOfRide } from './crossings.ts';
 import type { FillUp } from './fill-ups.ts';
 import { LONG_WITHOUT_FUEL_KM } from './fuel-gaps.ts';
 import { drivenKmAt, drivenKmOn } from './legs.ts';
-import { leastBy, sumBy } from './lists.ts';
 import { courseOf, factsOf, marksOf } from './road-facts.ts';
+import { TOWN_KM } from './stays.ts';
 import type { Crossing, Itinerary, Leg, PlannedStop, RoadNight, Slice } from './types.ts';
 
 /** Where stations are closer together than this, none is worth naming. */
 const SPARSE_FUEL_KM = 60;
-const SAME_TOWN_KM = 10;
 /** A paved village or bridge does not end a gravel road. */
 const BRIEF_ASPHALT_KM = 5;
 const LEAST_GRAVEL_KM = 1;
@@ -21,7 +22,7 @@ interface NextFuel {
   atLeast: boolean;
 }
 
-interface Station {
+interface NotableFuel {
   /** Null on a leg with no facts. */
   mark: MarkOf<'fuel'> | null;
   /** Null at the first fuel after a gap, when more follows soon. */
@@ -36,7 +37,7 @@ type Met = { atKm: number } & (
   | { kind: 'night'; night: RoadNight }
   | { kind: 'crossing'; crossing: Crossing }
   | { kind: 'toll'; mark: MarkOf<'toll'> }
-  | ({ kind: 'fuel' } & Station)
+  | ({ kind: 'fuel' } & NotableFuel)
   | { kind: 'gravel'; lengthKm: number; ref: string | null }
   | { kind: 'highest'; metres: number }
 );
@@ -75,7 +76,7 @@ function notableFuel({ legs, rangeKm }: Itinerary, leg: Leg, fillUps: readonly F
     const next = gaps[station] ?? null;
     const endsAGap =
       drivenKmOn({ leg, fromKm: fuelAtKm[station - 1] ?? 0, toKm: atKm }) >= SPARSE_FUEL_KM &&
-      !gapStarts.some(km => km > atKm && km - atKm < SAME_TOWN_KM);
+      !gapStarts.some(km => km > atKm && km - atKm < TOWN_KM);
     const isLast = next !== null && next.km >= longKm;
     const fillUp = fills.get(atKm) ?? null;
     return next || endsAGap || fillUp
@@ -113,7 +114,7 @@ function gravelRoads(spans: readonly Span[]): Met[] {
   }
   return roads.flatMap((road): Met[] => {
     const km = sumBy(road, span => span.toKm - span.fromKm);
-    const { ref } = leastBy(road, span => span.fromKm - span.toKm)!;
+    const { ref } = maxBy(road, span => span.toKm - span.fromKm)!;
     return km < LEAST_GRAVEL_KM
       ? []
       : [{ kind: 'gravel', atKm: road[0]!.fromKm, lengthKm: Math.round(km), ref }];

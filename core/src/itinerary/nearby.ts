@@ -1,7 +1,7 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import Flatbush from 'flatbush';
 import { straightLineKm, widenBox, type Bbox } from '../geo/index.ts';
 import type { Point } from '../records/index.ts';
-import { leastBy } from './lists.ts';
 
 /** A box that holds everything within `km` of the point. */
 export function boxAround({ lat, lon }: Point, km: number): Bbox {
@@ -35,7 +35,7 @@ export function nearestFinder<T>(items: readonly T[], pointOf: (item: T) => Poin
     }
     const rivals = index.search(...boxAround(point, kmTo(bound) + 0.001), accepted);
     return items[
-      leastBy(
+      minBy(
         rivals.sort((a, b) => a - b),
         kmTo,
       ) ?? bound

@@ -8,17 +8,20 @@ import type { FindBeds } from './stays.ts';
 import { isWayside, metresAt, SAME_TOWN_KM, townAtStop } from './stop-places.ts';
 import type { Leg, NightPlace, Part, PlannedStop, Stay } from './types.ts';
 
-interface Spot {
+/** Where, when and how high a course passes something. */
+interface Passing {
   atKm: number;
   minutes: number;
   metres: number | null;
 }
 
-function spotAt(course: Course, atKm: number): Spot {
+function passingAt(course: Course, atKm: number): Passing {
   return { atKm, minutes: minutesAt(course, atKm), metres: metresAt(course, atKm) };
 }
 
-const townSpots = onceEach((course: Course) => course.towns.map(town => spotAt(course, town.atKm)));
+const townPassings = onceEach((course: Course) =>
+  course.towns.map(town => passingAt(course, town.atKm)),
+);
 
 /** A stop that Sleep here tonight added, which is added for a date. */
 export function isFoundBed({ stop, nights }: PlannedStop): boolean {
@@ -48,14 +51,14 @@ export function placesAlong(legs: readonly Leg[], bedsOn?: FindBeds): NightPlace
     const { course, from } = leg;
     const beds = bedsOn?.(leg) ?? [];
 
-    function add(spot: Spot, town: LegTown | null, stay: Stay | null): void {
-      const part = partAshore(leg, spot.atKm);
+    function add(passing: Passing, town: LegTown | null, stay: Stay | null): void {
+      const part = partAshore(leg, passing.atKm);
       if (part) {
-        const atKm = Math.max(part.fromKm, Math.min(part.toKm, spot.atKm));
-        const driven = atKm === spot.atKm ? spot.minutes : minutesAt(course, atKm);
+        const atKm = Math.max(part.fromKm, Math.min(part.toKm, passing.atKm));
+        const driven = atKm === passing.atKm ? passing.minutes : minutesAt(course, atKm);
         const minutes = start + Math.min(driven, leg.minutes) + typedWaits(leg.crossings, part);
         const { countryCode } = part;
-        places.push({ leg, part, atKm, minutes, countryCode, metres: spot.metres, town, stay });
+        places.push({ leg, part, atKm, minutes, countryCode, metres: passing.metres, town, stay });
       }
     }
 
@@ -69,14 +72,14 @@ export function placesAlong(legs: readonly Leg[], bedsOn?: FindBeds): NightPlace
     }
     const fromKm = isTown[index] ? SAME_TOWN_KM : 0;
     const toKm = course.lengthKm - (isTown[index + 1] ? SAME_TOWN_KM : 0);
-    townSpots(course).forEach((spot, at) => {
-      if (spot.atKm >= fromKm && spot.atKm <= toKm) {
-        add(spot, course.towns[at]!, null);
+    townPassings(course).forEach((passing, at) => {
+      if (passing.atKm >= fromKm && passing.atKm <= toKm) {
+        add(passing, course.towns[at]!, null);
       }
     });
     for (const { stay, atKm } of beds) {
       if (atKm !== null) {
-        add(spotAt(course, atKm), null, stay);
+        add(passingAt(course, atKm), null, stay);
       }
     }
     start += countedMinutes(leg);

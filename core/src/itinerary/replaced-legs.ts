@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import type Flatbush from 'flatbush';
 import type { LegAnswer } from '../contract/index.ts';
 import { straightLineKm, type Projection } from '../geo/index.ts';
@@ -12,7 +13,7 @@ import {
   type Course,
 } from './course.ts';
 import { endsOfKey, pointKey } from './leg-key.ts';
-import { groupBy, leastBy } from './lists.ts';
+import { groupBy } from './lists.ts';
 import { boxAround, indexBoxes } from './nearby.ts';
 
 /** A deleted stop that bent the route more than roads usually bend was a detour. */
@@ -72,10 +73,10 @@ export class ReplacedLegs {
     }
     const best = (courses: Course[]): Course | null =>
       courses.length > 1
-        ? leastBy(
+        ? minBy(
             courses.sort((a, b) => a.lengthKm - b.lengthKm),
             faults,
-          )
+          )!
         : (courses[0] ?? null);
     const sameEnds = this.leaving(from).filter(leg => pointKey(leg.to) === pointKey(to));
     if (sameEnds.length > 0) {

@@ -1,9 +1,10 @@
+import { minBy } from 'es-toolkit/array/minBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { straightLineKm, type Projection } from '../geo/index.ts';
 import type { CalendarDay, Point } from '../records/index.ts';
 import { certaintyOf } from './certainty.ts';
 import { NEAR_ROAD_KM, projectOnCourse } from './course.ts';
 import { canPass, drivenKmAt, drivenKmOn } from './legs.ts';
-import { leastBy, sumBy } from './lists.ts';
 import { wholeLeg } from './road-facts.ts';
 import { nextStopAfter } from './stop-order.ts';
 import { dayOn } from './today.ts';
@@ -70,11 +71,11 @@ export function whereOnRoute(
     return to! < from!;
   };
   return places.length > 1
-    ? leastBy(
+    ? minBy(
         places,
         ({ leg }) =>
           2 * Number(isBackwards(leg)) + Number(!driving.some(slice => slice.leg === leg)),
-      )
+      )!
     : (places[0] ?? null);
 }
 

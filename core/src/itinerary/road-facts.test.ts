@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { joinCourses, sliceCourse } from './course.ts';
-import { factsOf, heightAt, legByRoad, marksOf, sumBy, tollPrices } from './index.ts';
+import { factsOf, heightAt, legByRoad, marksOf, tollPrices } from './index.ts';
 import { anyRoad, drive, roadOf } from './testing/roads.ts';
 import { makeStop, part, south } from './testing/trips.ts';
 

@@ -1,8 +1,10 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Mark, MarkOf, Surface } from '../contract/index.ts';
 import { onceEach } from '../geo/index.ts';
 import { Exact } from '../money/index.ts';
 import { joinCourses, sliceCourse, type Course } from './course.ts';
-import { countBefore, groupBy, leastBy, runningSums, sumBy } from './lists.ts';
+import { countBefore, groupBy, runningSums } from './lists.ts';
 import type { Leg, RoadFacts, Slice, Travel } from './types.ts';
 
 const DRIVEN: Surface[] = ['paved', 'unpaved', 'unknown'];
@@ -75,7 +77,7 @@ function mainRoads({ spans }: Course): string[] {
 }
 
 const readFacts = onceEach((course: Course): RoadFacts => {
-  const top = leastBy(course.heights ?? [], ([, metres]) => -metres);
+  const top = maxBy(course.heights ?? [], ([, metres]) => metres) ?? null;
   return {
     mainRoads: mainRoads(course),
     tolls: marksOf(course, 'toll'),

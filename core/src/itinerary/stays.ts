@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import { straightLineKm } from '../geo/index.ts';
 import type { CalendarDay, Lodging, Point } from '../records/index.ts';
 import { BED_REACH_KM, projectPin } from './course.ts';
@@ -112,7 +113,7 @@ export function needsBed(itinerary: Itinerary, day: Day, today: CalendarDay | nu
  */
 export function stopChoices({ stops }: Itinerary, point: Point): PlannedStop[] {
   const kmTo = ({ stop }: PlannedStop): number => straightLineKm(point, stop);
-  const nearest = leastBy(stops, kmTo);
+  const nearest = minBy(stops, kmTo);
   if (!nearest || kmTo(nearest) > STOP_REACH_KM) {
     return [];
   }
@@ -120,7 +121,7 @@ export function stopChoices({ stops }: Itinerary, point: Point): PlannedStop[] {
   // Stops that follow one another are one visit: as many stops out of town come before each.
   let position = 0;
   const visits = groupBy(inTown, ({ index }) => index - position++);
-  return [...visits.values()].map(visit => leastBy(visit, kmTo)!);
+  return [...visits.values()].map(visit => minBy(visit, kmTo)!);
 }
 
 export function countryOfStay({ lodging, roadNight, nearestStop }: Stay): string | null {

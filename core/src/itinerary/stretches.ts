@@ -1,15 +1,13 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { addDoubt } from './certainty.ts';
-import { groupBy, sumBy } from './lists.ts';
+import { addTravel, NO_TRAVEL } from './legs.ts';
+import { groupBy } from './lists.ts';
 import type { CountryTotals, Leg, Part, PlannedStop, Stretch, Totals } from './types.ts';
 
 function emptyStretch(countryCode: string | null): Stretch {
   return {
+    ...NO_TRAVEL,
     countryCode,
-    km: 0,
-    gravelKm: 0,
-    unknownKm: 0,
-    ferryKm: 0,
-    minutes: 0,
     waitMinutes: 0,
     nights: 0,
     approximate: false,
@@ -28,11 +26,7 @@ function addStop(stretch: Stretch, stop: PlannedStop): void {
 
 function addPart(stretch: Stretch, part: Part): void {
   stretch.parts.push(part);
-  stretch.km += part.km;
-  stretch.gravelKm += part.gravelKm;
-  stretch.unknownKm += part.unknownKm;
-  stretch.ferryKm += part.ferryKm;
-  stretch.minutes += part.minutes;
+  addTravel(stretch, part);
   addDoubt(stretch, part.leg);
 }
 

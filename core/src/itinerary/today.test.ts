@@ -1,16 +1,9 @@
+import { sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays } from '../calendar/index.ts';
 import { estimate, forecast } from '../estimate/index.ts';
-import {
-  markReached,
-  needsBed,
-  oneMoreNight,
-  openNights,
-  sleepHere,
-  sumBy,
-  todayOf,
-} from './index.ts';
+import { markReached, needsBed, oneMoreNight, openNights, sleepHere, todayOf } from './index.ts';
 import { makeLodging, south } from './testing/trips.ts';
 import { along, anyTrip, changed, editOf, lineOf, nameOf, town } from './testing/views.ts';
 

@@ -28,7 +28,7 @@ const footprintOf = onceEach((line: Line): Bbox[] => {
   return boxes;
 });
 
-export function overlap(a: Bbox, b: Bbox): boolean {
+function overlap(a: Bbox, b: Bbox): boolean {
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 }
 

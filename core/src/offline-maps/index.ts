@@ -1,6 +1,6 @@
 export type { CorridorBox } from './box.ts';
 export * from './cells.ts';
-export { corridorBoxes, type Corridor } from './corridor-boxes.ts';
+export { corridorBoxes } from './corridor-boxes.ts';
 export { lineCoverage } from './coverage.ts';
 export { queuedRegion } from './queue.ts';
 export { RECIPE } from './recipe.ts';

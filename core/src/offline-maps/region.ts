@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import {
   bboxOf,
   cornersOf,
@@ -7,7 +8,6 @@ import {
   type Bbox,
   type TileBox,
 } from '../geo/index.ts';
-import { sumBy } from '../itinerary/index.ts';
 import type { CorridorBox } from './box.ts';
 
 export type RegionState = 'queued' | 'downloading' | 'paused' | 'ready' | 'failed';

@@ -1,4 +1,7 @@
-import { groupBy, leastBy, sumBy } from '../itinerary/index.ts';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { groupBy } from '../itinerary/index.ts';
 import { passesThrough, type Ground } from './ground.ts';
 import {
   boxesOf,
@@ -43,7 +46,7 @@ function claimsOn(region: MapRegion, grounds: Ground[]): Claim[] {
   const gain = ({ boxes }: Claim): number => boxes.filter(box => unclaimed.has(box)).length;
   const claims: Claim[] = [];
   let best;
-  while ((best = leastBy(candidates.filter(gain), claim => -gain(claim)))) {
+  while ((best = maxBy(candidates.filter(gain), gain))) {
     best.boxes.forEach(box => unclaimed.delete(box));
     claims.push({ ...best, boxes: [...region.boxes.filter(isOverview), ...best.boxes] });
   }
@@ -68,7 +71,7 @@ function split(region: MapRegion, grounds: Ground[], newId: () => string): MapRe
 }
 
 function merge(regions: MapRegion[]): MapRegion {
-  const leader = leastBy(regions, ({ state }) => LEADING_STATES.indexOf(state))!;
+  const leader = minBy(regions, ({ state }) => LEADING_STATES.indexOf(state))!;
   if (regions.length === 1) {
     return leader;
   }

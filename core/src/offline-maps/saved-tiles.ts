@@ -4,8 +4,8 @@ import { tileRangesOf, type TileBox, type TileRange } from '../geo/index.ts';
 /** A box's ranges, each at the index of its zoom. */
 type RangesByZoom = (TileRange | undefined)[];
 
-/** The ground that a range takes on the square world map, from 0 to 1. */
-function groundOf({ zoom, minX, minY, maxX, maxY }: TileRange): [number, number, number, number] {
+/** The part that a range takes of the square world map, from 0 to 1. */
+function extentOf({ zoom, minX, minY, maxX, maxY }: TileRange): [number, number, number, number] {
   const side = 1 << zoom;
   return [minX / side, minY / side, (maxX + 1) / side, (maxY + 1) / side];
 }
@@ -47,7 +47,7 @@ export class SavedTiles {
     if (withTiles.length > 0) {
       this.index = new Flatbush(withTiles.length);
       for (const ranges of withTiles) {
-        this.index.add(...groundOf(ranges[0]!));
+        this.index.add(...extentOf(ranges[0]!));
         this.boxes.push([...Array<undefined>(ranges[0]!.zoom), ...ranges]);
       }
       this.index.finish();
@@ -76,7 +76,7 @@ export class SavedTiles {
   ): boolean {
     // The deepest zoom is the likeliest to be missing.
     const ranges = tileRangesOf(box).reverse();
-    const found = ranges[0] && this.index?.search(...groundOf(ranges[0]));
+    const found = ranges[0] && this.index?.search(...extentOf(ranges[0]));
     const near = found?.map(at => this.boxes[at]!) ?? [];
     return ranges.every(range => holds(range, near));
   }

@@ -1,5 +1,5 @@
 import { onceEach, type Line } from '../geo/index.ts';
-import type { Itinerary, Stretch } from '../itinerary/index.ts';
+import { isSameList, type Itinerary, type Stretch } from '../itinerary/index.ts';
 import type { CorridorBox } from './box.ts';
 import { corridorBoxes } from './corridor-boxes.ts';
 import { groundsOf, type Ground } from './ground.ts';
@@ -52,11 +52,7 @@ function lackOf(
   const question = [streetDetail, corridor.spots, keys].join();
   const lacks = lacksFrom(lines[0] ?? ground);
   const last = lacks.get(index);
-  if (
-    last?.question === question &&
-    last.lines.length === lines.length &&
-    last.lines.every((line, index) => line === lines[index])
-  ) {
+  if (last?.question === question && isSameList(last.lines, lines)) {
     return last.missing;
   }
   const boxes = corridorBoxes(corridor, { streetDetail, saved: new SavedTiles(kept) });

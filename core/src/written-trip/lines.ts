@@ -1,4 +1,4 @@
-import type { CoordinatesProblem, Spot } from '../geo/index.ts';
+import type { CoordinatesProblem, LinkedPlace } from '../geo/index.ts';
 import { MAX_STOPS } from '../records/index.ts';
 import type { When } from './dates.ts';
 import type { OwnRow } from './own-csv.ts';
@@ -18,7 +18,7 @@ export class Refused extends Error {
 }
 
 /** A place as one line names it. */
-export interface Mention extends Spot {
+export interface Mention extends LinkedPlace {
   /** Its commas part an address, and not a list. */
   isOnePlace?: boolean;
   nights?: number;

@@ -15,7 +15,7 @@ type ServerMap = z.infer<typeof serverMapSchema>;
 
 const saved = preference('serverMap', serverMapSchema);
 /** All that 1.0.0 kept of it. */
-const savedRoads = preference('roads', serverMapSchema.shape.roads);
+const savedSource = preference('roads', serverMapSchema.shape.roads);
 
 /** The map that the server has, as it last said. Each answer sets it anew. */
 export const useServerMap = create<ServerMap>(() => ({
@@ -46,7 +46,7 @@ export function noticeBuilds(named: Builds = {}): void {
 }
 
 export const attachServerMap: Attach = async () => {
-  useServerMap.setState((await saved.read()) ?? { roads: (await savedRoads.read()) ?? 'osm' });
+  useServerMap.setState((await saved.read()) ?? { roads: (await savedSource.read()) ?? 'osm' });
   const { wake, stop } = (job = startNetworkJob(async signal => {
     const { status, ...map } = await fetchHealth(signal);
     const before = useServerMap.getState();

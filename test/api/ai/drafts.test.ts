@@ -1,6 +1,7 @@
 import { draftAnswerSchema } from '@sulear/core/contract';
-import { buildItinerary, sumBy, wantedPairs } from '@sulear/core/itinerary';
+import { buildItinerary, wantedPairs } from '@sulear/core/itinerary';
 import { stopBodySchema, tripBodySchema } from '@sulear/core/records';
+import { sumBy } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { lineOf } from '../../../core/src/itinerary/testing/views.ts';
 import { startApi } from '../../support/api.ts';

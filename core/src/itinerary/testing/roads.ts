@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import * as fc from 'fast-check';
-import { buildItinerary, sumBy } from '../index.ts';
+import { buildItinerary } from '../index.ts';
 import { answersFor, makeStop, makeTrip, south } from './trips.ts';
 
 /**

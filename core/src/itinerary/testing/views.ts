@@ -1,8 +1,9 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import * as fc from 'fast-check';
 import { v5 } from 'uuid';
 import { lodgingBodySchema, stopBodySchema } from '../../records/index.ts';
 import { onceId } from '../../sync/index.ts';
-import { itineraryOf, routeStops, sumBy } from '../index.ts';
+import { itineraryOf, routeStops } from '../index.ts';
 import { anyRoad } from './roads.ts';
 import { answersFor, makeStop, makeTrip, part, south } from './trips.ts';
 

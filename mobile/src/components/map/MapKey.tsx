@@ -1,4 +1,4 @@
-import { sumBy } from '@sulear/core/itinerary';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

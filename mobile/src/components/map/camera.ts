@@ -1,5 +1,6 @@
 import { bboxOf, cornersOf, lineBbox, toLonLat, type Bbox } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { MapCamera } from '../../platform/map/types';
 import { space } from '../../theme';
 import { strokesOf, type DrawnRoute } from './route-shapes';
@@ -20,13 +21,13 @@ export function tripBounds(route: DrawnRoute): Bbox {
 }
 
 /** A box that reaches `degrees` from the point on every side. */
-export function boxAround({ lat, lon }: Point, degrees = 0): Bbox {
+export function frameAround({ lat, lon }: Point, degrees = 0): Bbox {
   return [lon - degrees, lat - degrees, lon + degrees, lat + degrees];
 }
 
 /** A trip's first stop shows with room to tap the next one. */
 export function regionAround(point: Point): Bbox {
-  return boxAround(point, A_DAYS_DRIVE_DEGREES);
+  return frameAround(point, A_DAYS_DRIVE_DEGREES);
 }
 
 /** How much of each edge of the map other things cover. */
@@ -61,7 +62,7 @@ export function cameraOn(
   screen: Size,
 ): MapCamera {
   const grow = Math.max(0, SMALLEST_VIEW_DEGREES - Math.max(east - west, north - south)) / 2;
-  const onMap = (lat: number): number => Math.max(-85, Math.min(85, lat));
+  const onMap = (lat: number): number => clamp(lat, -85, 85);
   const box: Bbox = [west - grow, onMap(south) - grow, east + grow, onMap(north) + grow];
   const padding = {
     top: top + space.xl,

@@ -1,8 +1,7 @@
-import { MAP_FONTS } from '@sulear/core/contract';
 import type { Point } from '@sulear/core/records';
 import type { Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors, type ColorName } from '../../theme';
-import { overlayOf, pointFeature } from './overlays';
+import { nameLayer, overlayOf, pointFeature } from './overlays';
 
 /** Places on the route that are not stops, each with its name. */
 export function namedDots(id: string, ink: ColorName, dots: (Point & { name: string })[]): Overlay {
@@ -17,19 +16,10 @@ export function namedDots(id: string, ink: ColorName, dots: (Point & { name: str
         'circle-stroke-width': 3,
       },
     },
-    {
-      id: `${id}-name`,
-      type: 'symbol',
-      layout: {
-        'text-field': ['get', 'name'],
-        'text-font': [MAP_FONTS.bold],
-        'text-size': 12,
-        'text-max-width': 8,
-        'text-variable-anchor': ['bottom', 'top', 'right', 'left'],
-        'text-radial-offset': 1.4,
-      },
-      paint: { 'text-color': colors[ink], 'text-halo-color': colors.shell, 'text-halo-width': 2 },
-    },
+    nameLayer(`${id}-name`, ink, {
+      'text-variable-anchor': ['bottom', 'top', 'right', 'left'],
+      'text-radial-offset': 1.4,
+    }),
   ];
   return overlayOf(
     id,

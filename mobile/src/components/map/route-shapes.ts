@@ -47,7 +47,7 @@ export function drawnLine(part: Part, detail: Detail): Line {
   return thinned(partLine(part), detail);
 }
 
-export type Look = 'road' | 'gravel' | 'ferry' | 'approximate';
+type Look = 'road' | 'gravel' | 'ferry' | 'approximate';
 
 /** A length of the route that is drawn in one look. */
 export interface Stroke {

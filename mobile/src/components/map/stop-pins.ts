@@ -6,7 +6,7 @@ import type { Feature } from 'geojson';
 import Supercluster from 'supercluster';
 import type { MapView, Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors } from '../../theme';
-import { overlayOf, pointFeature } from './overlays';
+import { nameLayer, overlayOf, pointFeature } from './overlays';
 
 const DISCS: OverlayLayer[] = [
   {
@@ -57,29 +57,21 @@ function edgeNear(
   return roomLeft < roomRight ? 'west' : 'east';
 }
 
-function nameLayer(edge: Edge): OverlayLayer {
-  return {
-    id: `pin-name-${edge}`,
-    type: 'symbol',
-    filter: ['==', ['get', 'edge'], edge],
-    layout: {
-      'text-field': ['get', 'name'],
-      'text-font': [MAP_FONTS.bold],
-      'text-size': 12,
-      'text-max-width': 7,
-      'text-variable-anchor': [...NAME_ANCHORS[edge]],
-      'text-radial-offset': 1.45,
-      'text-justify': 'auto',
-      'symbol-sort-key': ['get', 'rank'],
-    },
-    paint: { 'text-color': colors.onShell, 'text-halo-color': colors.shell, 'text-halo-width': 2 },
-  };
+function namesNear(edge: Edge): OverlayLayer {
+  const names = nameLayer(`pin-name-${edge}`, 'onShell', {
+    'text-max-width': 7,
+    'text-variable-anchor': [...NAME_ANCHORS[edge]],
+    'text-radial-offset': 1.45,
+    'text-justify': 'auto',
+    'symbol-sort-key': ['get', 'rank'],
+  });
+  return { ...names, filter: ['==', ['get', 'edge'], edge] };
 }
 
 const LABELS: OverlayLayer[] = [
-  nameLayer('west'),
-  nameLayer('east'),
-  nameLayer('neither'),
+  namesNear('west'),
+  namesNear('east'),
+  namesNear('neither'),
   {
     id: 'pin-number',
     type: 'symbol',

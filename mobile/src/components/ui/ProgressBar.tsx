@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
@@ -23,7 +24,7 @@ const HOLLOW_BAR = {
   stroke: colors.outline,
 };
 
-const percent = (share: number): number => Math.max(0, Math.min(1, share || 0)) * 100;
+const percent = (share: number): number => clamp(share || 0, 0, 1) * 100;
 
 export function ProgressBar({
   label,

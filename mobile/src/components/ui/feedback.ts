@@ -5,8 +5,6 @@ import { RecordGoneError } from '../../data/db/record-edit';
 import { i18n } from '../../i18n';
 import { describeProblem } from '../../i18n/problems';
 
-export { ApiError };
-
 export interface Toast {
   message: string;
   tone?: 'error';

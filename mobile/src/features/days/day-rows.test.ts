@@ -1,4 +1,4 @@
-import { sumBy } from '@sulear/core/itinerary';
+import { sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { along, anyTrip } from '../../../../core/src/itinerary/testing/views';

@@ -1,9 +1,8 @@
 import { pointOfHalt, type Certainty, type Halt, type TripView } from '@sulear/core/itinerary';
-import type { Language } from '@sulear/core/money';
 import { SETTLEMENT_KINDS } from '@sulear/core/places';
 import { dayName, haltName } from '../../components/trips/stop-name';
 import { i18n } from '../../i18n';
-import { Format } from '../../i18n/format';
+import { Format, useFormat } from '../../i18n/format';
 import { facts } from '../../i18n/route-words';
 import { dayRows, type DayRow } from '../days';
 
@@ -63,7 +62,7 @@ function linesOf(row: DayRow, format: Format): string[] {
 
 /** The trip day by day, in the marks that WhatsApp shows as bold. Paste a plan reads it back. */
 export function daysText({ content, itinerary }: TripView): string {
-  const format = new Format(i18n.language as Language);
+  const format = useFormat.getState();
   const { totals } = itinerary;
   const summary = facts(i18n.t('common.days', { count: totals.days }), distanceOf(totals, format));
   return [

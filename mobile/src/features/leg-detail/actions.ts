@@ -3,14 +3,12 @@ import type { Leg } from '@sulear/core/itinerary';
 import type { Avoidable, Stop, Trip } from '@sulear/core/records';
 import { i18n } from '../../i18n';
 import { chooseWay, setLegAvoid } from '../legs';
-import { offerUndo, valuesToRestore } from '../trips';
+import { undoOnStop } from '../stops';
+import { offerUndo } from '../trips';
 
 function offerWayBack({ from, to, way }: Leg, written: Stop, message: string): void {
   const before = { ...from.stop, way: way && { ...way, nextStopId: to.stop.id } };
-  offerUndo(message, (edit, library) => {
-    const now = library[before.tripId]?.stops.find(({ id }) => id === before.id);
-    edit.update('stop', before.id, valuesToRestore(before, { way: written.way }, now));
-  });
+  offerUndo(message, undoOnStop('update', before, { way: written.way }));
 }
 
 export async function takeWay(leg: Leg, way: Way, name: string): Promise<void> {

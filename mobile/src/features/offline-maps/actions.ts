@@ -1,4 +1,3 @@
-import type { Language } from '@sulear/core/money';
 import {
   boxesOf,
   BYTES_PER_MB,
@@ -16,7 +15,7 @@ import { confirm } from '../../components/ui/feedback';
 import { useNetwork } from '../../data/network';
 import { useServerMap } from '../../data/server-map';
 import { i18n } from '../../i18n';
-import { Format } from '../../i18n/format';
+import { useFormat } from '../../i18n/format';
 import { freeSpace } from '../../platform/free-space';
 import { newId } from '../../platform/ids';
 import { requirePlan } from '../subscription';
@@ -67,7 +66,7 @@ async function bytesOf({ queued }: Order): Promise<number> {
 function askAboutMobileData(bytes: number): Promise<boolean> {
   return confirm({
     title: i18n.t('offlineMaps.mobileData.title', {
-      size: new Format(i18n.language as Language).bytes(bytes),
+      size: useFormat.getState().bytes(bytes),
     }),
     message: i18n.t('offlineMaps.mobileData.message'),
     confirmLabel: i18n.t('offlineMaps.mobileData.confirm'),

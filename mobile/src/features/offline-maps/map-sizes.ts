@@ -1,6 +1,5 @@
 import { mapSizeSchema, type MapSize } from '@sulear/core/contract';
 import { onceEach } from '@sulear/core/geo';
-import { sumBy } from '@sulear/core/itinerary';
 import {
   boxesOf,
   BYTES_PER_MB,
@@ -19,6 +18,7 @@ import {
 import type { CellId } from '@sulear/core/routing';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { str as crc32 } from 'crc-32';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { FROM_THE_MAP, isSameMap, useServerMap } from '../../data/server-map';
@@ -55,7 +55,7 @@ function idOf({ boxes, saved = [], cells = [] }: Question): string {
   return [idOfBoxes(boxes), idOfBoxes(saved), crc32(cells.join())].join(' ');
 }
 
-function cellsIn({ boxes, saved }: Question): CellId[] {
+function cellsToMeasure({ boxes, saved }: Question): CellId[] {
   return saved
     ? cellsToFetch(boxes, saved, useServerMap.getState().cellBuild)
     : [...cellsOf(boxes.filter(comesWithCells))];
@@ -64,7 +64,10 @@ function cellsIn({ boxes, saved }: Question): CellId[] {
 /** Asks the server for the size of the tiles and cells of `boxes` that `saved` lacks. */
 export async function measure(question: Question): Promise<MapSize> {
   const asker = stored;
-  const size = await fetchMapSize({ ...question, cells: question.cells ?? cellsIn(question) });
+  const size = await fetchMapSize({
+    ...question,
+    cells: question.cells ?? cellsToMeasure(question),
+  });
   if (stored === asker) {
     const id = idOf(question);
     const others = Object.entries(useKnownSizes.getState()).filter(([other]) => other !== id);

@@ -1,3 +1,4 @@
+import { isSameList } from '@sulear/core/itinerary';
 import type { MapRegion } from '@sulear/core/offline-maps';
 import pLimit from 'p-limit';
 import type { Sqlite } from '../../platform/sqlite';
@@ -37,10 +38,7 @@ export class RegionBook {
   }
 
   replace(regions: readonly MapRegion[]): Promise<void> {
-    if (
-      regions.length !== this.current.length ||
-      regions.some((region, index) => region !== this.current[index])
-    ) {
+    if (!isSameList(regions, this.current)) {
       this.current = regions;
       this.listeners.forEach(listener => listener());
     }

@@ -1,11 +1,12 @@
 import { MAX_POINTS_PER_REVERSE } from '@sulear/core/contract';
+import { pointKey } from '@sulear/core/itinerary';
 import type { Lodging, Point, Stop } from '@sulear/core/records';
 import { awaitingGeocoding } from '@sulear/core/sync';
 import type { RecordBook } from '../../data/db/record-book';
 import { startNetworkJob } from '../../data/network-job';
 import type { Attach } from '../../data/workspace';
 import { fetchPlacesAt } from './api';
-import { pointKey, useKnownPoints, type KnownPoints } from './store';
+import { useKnownPoints, type KnownPoints } from './store';
 
 function findIncomplete({ library, records }: RecordBook): (Stop | Lodging)[] {
   return Object.values(library)

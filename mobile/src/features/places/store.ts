@@ -1,13 +1,10 @@
 import type { ReverseAnswer } from '@sulear/core/contract';
+import { pointKey } from '@sulear/core/itinerary';
 import type { Point } from '@sulear/core/records';
 import { create } from 'zustand';
 
 /** By point. An empty answer is kept too, so that a pin at sea is asked about only once. */
 export type KnownPoints = Map<string, ReverseAnswer>;
-
-export function pointKey({ lat, lon }: Point): string {
-  return `${lat},${lon}`;
-}
 
 export const useKnownPoints = create<KnownPoints>(() => new Map());
 

@@ -1,4 +1,5 @@
-import { factsOfDay, gapsOn, leastBy, type Itinerary } from '@sulear/core/itinerary';
+import { factsOfDay, gapsOn, type Itinerary } from '@sulear/core/itinerary';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DistanceBadge } from '../../../components/trips/DistanceBadge';
@@ -44,7 +45,7 @@ export function DayFacts({
   }
 
   const road = factsOfDay(day);
-  const gap = leastBy(gapsOn(itinerary, day.slices), ({ km }) => -km);
+  const gap = maxBy(gapsOn(itinerary, day.slices), ({ km }) => km);
   return (
     <Row wrap>
       <DistanceBadge km={day.km} approximate={day.approximate} />

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@sulear/core/calendar';
-import { roadAhead, sumBy, type Itinerary, type Travel } from '@sulear/core/itinerary';
+import { roadAhead, type Itinerary, type Travel } from '@sulear/core/itinerary';
 import type { CalendarDay } from '@sulear/core/records';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stopName } from '../../../components/trips/stop-name';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { certaintyOf, sumBy } from '@sulear/core/itinerary';
+import { certaintyOf } from '@sulear/core/itinerary';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,6 @@
 import type { Travel } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useFitsAsTitle } from '../../../components/map/use-fits-as-title';
 import { DistanceBadge } from '../../../components/trips/DistanceBadge';
 import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
@@ -16,9 +16,8 @@ interface RoadHeaderProps {
   roads?: string[];
 }
 
-// The gutters and a Back button, and a letter of the large title.
+// The gutters and a Back button.
 const BESIDE_TITLE = 80;
-const LETTER_WIDTH = 13;
 
 export function RoadHeader({
   title,
@@ -28,8 +27,7 @@ export function RoadHeader({
   roads,
 }: RoadHeaderProps): ReactNode {
   const format = useFormat();
-  const { width, fontScale } = useWindowDimensions();
-  const isShort = title.length * LETTER_WIDTH * fontScale <= width - BESIDE_TITLE;
+  const isShort = useFitsAsTitle(title, BESIDE_TITLE);
   return (
     <Column gap="xs" grow>
       {when ? <Text variant="section">{when}</Text> : null}

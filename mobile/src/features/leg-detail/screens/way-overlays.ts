@@ -1,6 +1,5 @@
-import { MAP_FONTS } from '@sulear/core/contract';
 import type { Feature } from 'geojson';
-import { lineFeature, overlayOf, pointFeature } from '../../../components/map/overlays';
+import { lineFeature, nameLayer, overlayOf, pointFeature } from '../../../components/map/overlays';
 import type { Overlay, OverlayLayer } from '../../../platform/map/types';
 import { colors } from '../../../theme';
 import type { WayChoice } from './use-way-choices';
@@ -15,23 +14,10 @@ const LINES: OverlayLayer[] = [
 ];
 
 const NAMES: OverlayLayer[] = [
-  {
-    id: 'way-name',
-    type: 'symbol',
-    layout: {
-      'text-field': ['get', 'name'],
-      'text-font': [MAP_FONTS.bold],
-      'text-size': 12,
-      'text-max-width': 8,
-      'text-variable-anchor': ['top', 'bottom', 'right', 'left'],
-      'text-radial-offset': 0.6,
-    },
-    paint: {
-      'text-color': colors.onShellMuted,
-      'text-halo-color': colors.shell,
-      'text-halo-width': 2,
-    },
-  },
+  nameLayer('way-name', 'onShellMuted', {
+    'text-variable-anchor': ['top', 'bottom', 'right', 'left'],
+    'text-radial-offset': 0.6,
+  }),
 ];
 
 export function wayLines(choices: WayChoice[]): Overlay {

@@ -5,7 +5,7 @@ import type { Halt } from '@sulear/core/itinerary';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { boxAround } from '../../../components/map/camera';
+import { frameAround } from '../../../components/map/camera';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -56,7 +56,7 @@ export function LodgingSegment({ content, itinerary, onShowOnMap }: SegmentProps
             stay={row.stay}
             from={row.from}
             payable={owed.get(row.key)}
-            onShowOnMap={() => onShowOnMap(boxAround(row.stay.lodging))}
+            onShowOnMap={() => onShowOnMap(frameAround(row.stay.lodging))}
           />
         );
       case 'open':

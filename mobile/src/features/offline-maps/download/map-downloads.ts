@@ -21,15 +21,15 @@ import type { Download } from './save-roads';
 import { saveUpdate } from './save-update';
 
 type Downloader = Pick<Download, 'userId' | 'db' | 'regions'>;
-type Standing = Pick<MapRegion, 'state' | 'reason'>;
+type TaskState = Pick<MapRegion, 'state' | 'reason'>;
 
 /** A region, or the update of all of them. */
 interface Task {
   id: string;
   rest: MapSizeRequest;
   /** Undefined once it is no longer to be worked on. */
-  standing: () => Standing | undefined;
-  set: (change: Partial<Standing>) => Promise<void>;
+  current: () => TaskState | undefined;
+  set: (change: Partial<TaskState>) => Promise<void>;
   save: (download: Download) => Promise<void>;
 }
 
@@ -45,21 +45,21 @@ function nextTask({ regions }: Downloader): Task | undefined {
     return {
       id,
       rest: { boxes, saved, cells: cellsToFetch(boxes, saved, server.cellBuild) },
-      standing: () => regions.regions.find(own => own.id === id && isUnderWay(own)),
+      current: () => regions.regions.find(own => own.id === id && isUnderWay(own)),
       set: change => regions.update(own => own.id === id, change),
       save: download => saveRegion(download, id),
     };
   }
   // Road with no map comes before a newer map of the rest.
-  function standing(): Standing | undefined {
+  function current(): TaskState | undefined {
     const { update } = useMapRegions.getState();
     return update && isUnderWay(update) && !regions.regions.some(isUnderWay) ? update : undefined;
   }
   return (
-    standing() && {
+    current() && {
       id: UPDATE_ID,
       rest: restOfUpdate(regions.regions, server),
-      standing,
+      current,
       set: change => setUpdate({ ...useMapRegions.getState().update!, ...change }),
       async save(download): Promise<void> {
         await saveUpdate(download);
@@ -95,7 +95,7 @@ async function carryOut(downloader: Downloader, task: Task, signal: AbortSignal)
       return;
     }
     const code = error instanceof ApiError && error.code;
-    const isQueued = task.standing()?.state === 'queued';
+    const isQueued = task.current()?.state === 'queued';
     // A busy server is no failure, even halfway: the job backs off, and goes on from there.
     if (code === 'rate_limited' || (code && isQueued && PASSING.includes(code))) {
       throw error;
@@ -117,7 +117,7 @@ export function startMapDownloads(downloader: Downloader): NetworkJob {
       if (!task) {
         return;
       }
-      const isWanted = (): boolean => task.standing() !== undefined;
+      const isWanted = (): boolean => task.current() !== undefined;
       await whileWanted({ lifetime, isWanted, watched }, signal =>
         carryOut(downloader, task, signal),
       );

@@ -1,6 +1,7 @@
 import { measuredOnce, onceEach, sliceLine, type Line } from '@sulear/core/geo';
-import { partLine, sumBy, type Part } from '@sulear/core/itinerary';
+import { partLine, type Part } from '@sulear/core/itinerary';
 import { lineCoverage, savedBoxesOf, SavedTiles, type TripMaps } from '@sulear/core/offline-maps';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useDeferredValue, useMemo } from 'react';
 import { drawnLine } from '../../../components/map/route-shapes';
 import { useMapRegions } from '../store';

@@ -1,7 +1,7 @@
 import { MAPS_CAP_BYTES, type Shortage } from '@sulear/core/offline-maps';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { attempt, confirm } from '../../../components/ui/feedback';
+import { confirm } from '../../../components/ui/feedback';
+import { useBusy } from '../../../components/ui/use-busy';
 import { useFormat } from '../../../i18n/format';
 import { useMapsNavigation } from './use-maps-navigation';
 
@@ -16,7 +16,7 @@ export function useDownload(start: () => Promise<Shortage | null>): Download {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useMapsNavigation();
-  const [busy, setBusy] = useState(false);
+  const [busy, whileBusy] = useBusy();
 
   async function explain({ of, bytesToFree }: Shortage): Promise<void> {
     const manage = await confirm({
@@ -33,11 +33,8 @@ export function useDownload(start: () => Promise<Shortage | null>): Download {
     }
   }
 
-  async function download(): Promise<void> {
-    setBusy(true);
-    await attempt(start().then(shortage => shortage && explain(shortage)));
-    setBusy(false);
-  }
-
-  return { busy, download };
+  return {
+    busy,
+    download: () => whileBusy(start().then(shortage => shortage && explain(shortage))),
+  };
 }

@@ -3,7 +3,7 @@ import type { Place } from '@sulear/core/contract';
 import type { Point } from '@sulear/core/records';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { boxAround } from '../../../components/map/camera';
+import { frameAround } from '../../../components/map/camera';
 import { NO_ROUTE } from '../../../components/map/route-shapes';
 import { TripMap } from '../../../components/map/TripMap';
 import { Button } from '../../../components/ui/Button';
@@ -18,7 +18,7 @@ export function PlacePickerScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { title, itinerary = NO_ROUTE, around, near, among, resolve } = usePlaceRequest()!;
-  const [focus, setFocus] = useState(around ? boxAround(around) : null);
+  const [focus, setFocus] = useState(around ? frameAround(around) : null);
   const [spot, setSpot] = useState<Place | Point | null>(null);
   const [cardCover, setCardCover] = useState(0);
   const { underlay, onView } = useSceneryInSight();
@@ -67,7 +67,7 @@ export function PlacePickerScreen(): ReactNode {
         onBack={() => navigation.goBack()}
         onChoose={chosen => {
           setSpot(chosen);
-          setFocus(boxAround(chosen));
+          setFocus(frameAround(chosen));
         }}
       />
     </Column>

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { boxAround } from '../../../components/map/camera';
+import { frameAround } from '../../../components/map/camera';
 import { overlayOf, pointFeature } from '../../../components/map/overlays';
 import { attempt, showToast } from '../../../components/ui/feedback';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -48,7 +48,7 @@ export function useMyPosition({ content, itinerary, segment, onShowOnMap }: MapC
 
   const showMe = useEffectEvent(() => {
     if (position) {
-      onShowOnMap(boxAround(position, ROUND_ME_DEGREES));
+      onShowOnMap(frameAround(position, ROUND_ME_DEGREES));
       setSeeking(false);
     }
   });
@@ -56,7 +56,7 @@ export function useMyPosition({ content, itinerary, segment, onShowOnMap }: MapC
 
   function showFirstStop(): void {
     if (content.stops[0]) {
-      onShowOnMap(boxAround(content.stops[0], ROUND_FIRST_STOP_DEGREES));
+      onShowOnMap(frameAround(content.stops[0], ROUND_FIRST_STOP_DEGREES));
     }
   }
 

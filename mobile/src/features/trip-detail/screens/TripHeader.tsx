@@ -1,7 +1,7 @@
 import type { Trip } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useFitsAsTitle } from '../../../components/map/use-fits-as-title';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
@@ -12,14 +12,12 @@ interface TripHeaderProps {
   onMore: () => void;
 }
 
-// The gutters and the two buttons, and a letter of the large title.
+// The gutters and the two buttons.
 const BESIDE_TITLE = 144;
-const LETTER_WIDTH = 13;
 
 export function TripHeader({ trip, onMore }: TripHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isShort = trip.name.length * LETTER_WIDTH * fontScale <= width - BESIDE_TITLE;
+  const isShort = useFitsAsTitle(trip.name, BESIDE_TITLE);
   return (
     <Row>
       <Text role="heading" variant={isShort ? 'drawerTitle' : 'cardTitle'} numberOfLines={2} grow>

@@ -1,7 +1,7 @@
 import type { Bbox } from '@sulear/core/geo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { boxAround } from '../../../../components/map/camera';
+import { frameAround } from '../../../../components/map/camera';
 import { Rail } from '../../../../components/trips/Rail';
 import { stopName } from '../../../../components/trips/stop-name';
 import { ClosureNotice, CrossingRow } from '../../../crossings';
@@ -58,7 +58,7 @@ function StopRow({
           <StopTools
             planned={planned}
             isLast={isLast}
-            onShowOnMap={() => onShowOnMap(boxAround(stop))}
+            onShowOnMap={() => onShowOnMap(frameAround(stop))}
           />
         )
       }

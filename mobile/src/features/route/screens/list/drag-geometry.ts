@@ -1,7 +1,7 @@
-import { leastBy } from '@sulear/core/itinerary';
+import { minBy } from 'es-toolkit/array/minBy';
 
 /** Where a stop's card lies, from the top of the list's window. */
-export interface Slot {
+export interface CardFrame {
   top: number;
   height: number;
 }
@@ -10,9 +10,9 @@ const EDGE = 56;
 const FASTEST_PIXELS_PER_MS = 1.2;
 
 /** The index of the stop whose place a card with its middle at `middle` takes. */
-export function nearestSlot(slots: Slot[], middle: number): number {
-  return leastBy(slots.keys(), index =>
-    Math.abs(slots[index]!.top + slots[index]!.height / 2 - middle),
+export function nearestCard(cards: CardFrame[], middle: number): number {
+  return minBy([...cards.keys()], index =>
+    Math.abs(cards[index]!.top + cards[index]!.height / 2 - middle),
   )!;
 }
 
@@ -25,7 +25,7 @@ export function scrollSpeed(
   middle: number,
   travel: number,
   visibleHeight: number,
-  last: Slot,
+  last: CardFrame,
 ): number {
   if (travel > 0 && last.top + last.height < visibleHeight - EDGE) {
     return 0;

@@ -5,7 +5,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { attempt } from '../../../../components/ui/feedback';
 import { useBottomClearance } from '../../../../components/ui/use-content-padding';
 import { updateStop } from '../../../stops';
-import { nearestSlot, scrollSpeed, type Slot } from './drag-geometry';
+import { nearestCard, scrollSpeed, type CardFrame } from './drag-geometry';
 import type { RouteItem } from './route-items';
 
 type List = RefObject<FlashListRef<RouteItem> | null>;
@@ -21,7 +21,7 @@ interface Tops {
  * leave the screen, so the card itself could not be carried far.
  */
 export class Hand {
-  private held: { planned: PlannedStop; from: Slot; travel: number } | null = null;
+  private held: { planned: PlannedStop; from: CardFrame; travel: number } | null = null;
   /** How much of the list's foot other things cover. */
   private covered = 0;
 
@@ -36,7 +36,7 @@ export class Hand {
   }
 
   lift(planned: PlannedStop): void {
-    this.held = { planned, from: this.slotsInWindow()[planned.index]!, travel: 0 };
+    this.held = { planned, from: this.cardsInWindow()[planned.index]!, travel: 0 };
     this.aim();
     this.onLifted(planned);
   }
@@ -62,7 +62,7 @@ export class Hand {
         from.top + travel + from.height / 2,
         travel,
         this.heightInSight(),
-        this.slotsInWindow().at(-1)!,
+        this.cardsInWindow().at(-1)!,
       );
       if (speed !== 0) {
         view.scrollToOffset({
@@ -78,7 +78,7 @@ export class Hand {
     return this.list.current!.getWindowSize().height - this.covered;
   }
 
-  private slotsInWindow(): Slot[] {
+  private cardsInWindow(): CardFrame[] {
     const view = this.list.current!;
     const shift = view.getFirstItemOffset() - view.getAbsoluteLastScrollOffset();
     return view.props.data!.flatMap((item, index) => {
@@ -90,9 +90,9 @@ export class Hand {
   /** Puts the copy and the drop line in place, and gives the index at which it would land. */
   private aim(): number {
     const { planned, from, travel } = this.held!;
-    const slots = this.slotsInWindow();
-    const index = nearestSlot(slots, from.top + travel + from.height / 2);
-    const { top, height } = slots[index]!;
+    const cards = this.cardsInWindow();
+    const index = nearestCard(cards, from.top + travel + from.height / 2);
+    const { top, height } = cards[index]!;
     const lowest = this.heightInSight() - from.height / 2;
     this.tops.cardTop.set(Math.max(0, Math.min(from.top + travel, lowest)));
     this.tops.dropLineTop.set(index > planned.index ? top + height : top);
