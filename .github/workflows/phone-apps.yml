@@ -1,4 +1,4 @@
-# Builds both apps, signed if the repository has the secrets in docs/phone-builds.md.
+# Builds both apps, signed if the repository has the secrets named below. See docs/phone-builds.md.
 name: Phone apps
 
 on:

@@ -125,7 +125,7 @@ describe.each(['car', 'motorcycle'])('what a %s avoids', vehicle => {
 });
 
 // At the limit each takes 15 minutes. Over 2 km, the straight line is 90% of the curves' length and
-// 64% of the hairpins', which the rule in docs/map-data.md turns into 1.4 and 2.45 times as long.
+// 64% of the hairpins', which the rule in docs/routing.md turns into 1.4 and 2.45 times as long.
 it.each([
   ['no bends', 15],
   ['long curves', 21],
