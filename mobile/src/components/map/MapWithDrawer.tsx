@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../theme';
+import { useCornerTitle } from '../ui/toast-place';
 import { useBottomClearance } from '../ui/use-content-padding';
-import { useCornerTitle } from '../ui/use-corner-title';
 import { Drawer, type DrawerProps } from './Drawer';
 
 interface MapWithDrawerProps extends Omit<DrawerProps, 'heights'> {

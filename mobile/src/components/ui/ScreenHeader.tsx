@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../theme';
-import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
-import { useCornerTitle } from './use-corner-title';
+import { TitlePlace } from './TitlePlace';
+import { useCornerTitle } from './toast-place';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -35,7 +35,7 @@ export function ScreenHeader({ title, subtitle, leave, actions }: ScreenHeaderPr
           style={styles.leave}
         />
       )}
-      <Column grow>
+      <TitlePlace>
         <Text
           role="heading"
           variant={leave ? 'drawerTitle' : 'screenTitle'}
@@ -48,7 +48,7 @@ export function ScreenHeader({ title, subtitle, leave, actions }: ScreenHeaderPr
             {subtitle}
           </Text>
         )}
-      </Column>
+      </TitlePlace>
       {actions}
     </Row>
   );

@@ -6,14 +6,14 @@ import { Button } from './Button';
 import { attempt, showToast, useFeedback } from './feedback';
 import { Row } from './Row';
 import { Text } from './Text';
-import { useCornerTitles } from './use-corner-title';
+import { useBannerFoot, useCornerTitles } from './toast-place';
 
 const READ_MS = 3_000;
 const DECIDE_MS = 6_000;
 
 export function ToastHost(): ReactNode {
   const toast = useFeedback(state => state.toast);
-  const { top } = useSafeAreaInsets();
+  const top = Math.max(useSafeAreaInsets().top, useBannerFoot());
   const left = useCornerTitles(count => (count > 0 ? 0 : size.target) + space.m);
 
   useEffect(() => {

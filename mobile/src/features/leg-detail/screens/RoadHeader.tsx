@@ -5,6 +5,7 @@ import { DistanceBadge } from '../../../components/trips/DistanceBadge';
 import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { TitlePlace } from '../../../components/ui/TitlePlace';
 import { useFormat } from '../../../i18n/format';
 import { facts, unbroken } from '../../../i18n/route-words';
 
@@ -29,17 +30,19 @@ export function RoadHeader({
   const format = useFormat();
   const isShort = useFitsAsTitle(title, BESIDE_TITLE);
   return (
-    <Column gap="xs" grow>
-      {when ? <Text variant="section">{when}</Text> : null}
-      <Text role="heading" variant={isShort ? 'drawerTitle' : 'button'} numberOfLines={2}>
-        {title}
-      </Text>
-      <Row testID="road-travel">
-        <DistanceBadge km={travel.km} approximate={approximate} />
-        <Text variant="caption" grow>
-          {facts(format.duration(travel.minutes), roads?.map(unbroken).join(', '))}
+    <TitlePlace inDrawer>
+      <Column gap="xs">
+        {when ? <Text variant="section">{when}</Text> : null}
+        <Text role="heading" variant={isShort ? 'drawerTitle' : 'button'} numberOfLines={2}>
+          {title}
         </Text>
-      </Row>
-    </Column>
+        <Row testID="road-travel">
+          <DistanceBadge km={travel.km} approximate={approximate} />
+          <Text variant="caption" grow>
+            {facts(format.duration(travel.minutes), roads?.map(unbroken).join(', '))}
+          </Text>
+        </Row>
+      </Column>
+    </TitlePlace>
   );
 }

@@ -5,6 +5,7 @@ import { useFitsAsTitle } from '../../../components/map/use-fits-as-title';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { TitlePlace } from '../../../components/ui/TitlePlace';
 import { OfflineMapsButton } from '../../offline-maps';
 
 interface TripHeaderProps {
@@ -20,9 +21,11 @@ export function TripHeader({ trip, onMore }: TripHeaderProps): ReactNode {
   const isShort = useFitsAsTitle(trip.name, BESIDE_TITLE);
   return (
     <Row>
-      <Text role="heading" variant={isShort ? 'drawerTitle' : 'cardTitle'} numberOfLines={2} grow>
-        {trip.name}
-      </Text>
+      <TitlePlace inDrawer>
+        <Text role="heading" variant={isShort ? 'drawerTitle' : 'cardTitle'} numberOfLines={2}>
+          {trip.name}
+        </Text>
+      </TitlePlace>
       <OfflineMapsButton tripId={trip.id} />
       <IconButton look="outline" icon="dots-horizontal" label={t('route.more')} onPress={onMore} />
     </Row>
