@@ -105,11 +105,14 @@ export function bytesToFetch({ bytes, cellBytes, styleBytes }: MapSize, secured:
   return bytes + cellBytes + (secured.length > 0 ? 0 : styleBytes);
 }
 
-/** What downloading the stretches would fetch, beyond what the phone has or is getting. */
+/**
+ * What downloading the stretches would fetch, beyond what the phone has or is getting. There is no
+ * size to tell when other regions hold it all.
+ */
 export function useDownloadBytes(maps: StretchMap[]): number | undefined {
   const secured = securedBoxes(useMapRegions(state => state.regions));
   const size = useMapSize({ boxes: unsavedOf(maps), saved: secured });
-  return size && bytesToFetch(size, secured);
+  return (size && bytesToFetch(size, secured)) || undefined;
 }
 
 /** What is left of the update. It is not asked for at every box while that runs. */

@@ -33,7 +33,7 @@ export function ActiveTripCard(view: TripView): ReactNode {
   function renderStage(): ReactNode {
     switch (stage.kind) {
       case 'today':
-        return <Today {...view} day={stage.day} isDriving={stage.isDriving} />;
+        return <Today {...view} day={stage.day} isDriving={stage.isDriving} isShort={!hasMap} />;
       case 'question':
         return <ReachedQuestion trip={trip} question={stage.question} isOver={!stage.day} />;
       case 'done':

@@ -24,9 +24,11 @@ interface TodayProps extends TripView {
   day: Day;
   /** Some of the day's drive is still ahead. */
   isDriving: boolean;
+  /** On a short screen, a drive's rows would push its buttons out of sight. */
+  isShort: boolean;
 }
 
-export function Today({ day, isDriving, ...view }: TodayProps): ReactNode {
+export function Today({ day, isDriving, isShort, ...view }: TodayProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { itinerary } = view;
@@ -52,9 +54,36 @@ export function Today({ day, isDriving, ...view }: TodayProps): ReactNode {
     return isTown ? t('home.oneMoreNightIn', { name: haltName(at) }) : t('home.oneMoreNightHere');
   }
 
+  const stay = night && (
+    <Button
+      small
+      look={isDriving ? 'plain' : 'outline'}
+      icon="weather-night"
+      label={stayLabel(night.at)}
+      onPress={() => attempt(stayOneMoreNight(tripId, night, format))}
+      style={isDriving ? styles.ownLine : styles.action}
+    />
+  );
+  const actionsLead = isShort && isDriving;
+  const actions = (
+    <Row wrap style={actionsLead ? styles.leadingActions : styles.actions}>
+      <Button
+        small
+        look={isDriving && !goal ? 'black' : 'outline'}
+        icon="navigation-variant"
+        label={t('ahead.title')}
+        onPress={() => showAhead(tripId)}
+        style={styles.action}
+      />
+      {goal && <ArrivedButton icon="map-marker-check-outline" stop={goal} style={styles.action} />}
+      {!isDriving && stay}
+    </Row>
+  );
+
   return (
     <>
       <DayHeading {...view} day={day} drives={isDriving ? 'today' : null} />
+      {actionsLead && actions}
       {isDriving && <DriveRows {...view} day={day} />}
       {noted.map(planned => (
         <Row key={planned.stop.id} gap="m" style={styles.note}>
@@ -70,29 +99,8 @@ export function Today({ day, isDriving, ...view }: TodayProps): ReactNode {
       ))}
       <Tonight {...view} day={day} />
       {!goal && <NextStop itinerary={itinerary} underWay />}
-      <Row wrap style={styles.actions}>
-        <Button
-          small
-          look={isDriving && !goal ? 'black' : 'outline'}
-          icon="navigation-variant"
-          label={t('ahead.title')}
-          onPress={() => showAhead(tripId)}
-          style={styles.action}
-        />
-        {goal && (
-          <ArrivedButton icon="map-marker-check-outline" stop={goal} style={styles.action} />
-        )}
-        {night && (
-          <Button
-            small
-            look={isDriving ? 'plain' : 'outline'}
-            icon="weather-night"
-            label={stayLabel(night.at)}
-            onPress={() => attempt(stayOneMoreNight(tripId, night, format))}
-            style={isDriving ? styles.ownLine : styles.action}
-          />
-        )}
-      </Row>
+      {!actionsLead && actions}
+      {isDriving && stay}
     </>
   );
 }
@@ -101,5 +109,6 @@ const styles = StyleSheet.create({
   note: { paddingVertical: space.m, borderTopWidth: 1, borderColor: colors.hairline },
   actions: { marginTop: space.xs },
   action: { flexGrow: 1, paddingHorizontal: space.s },
-  ownLine: { width: '100%', paddingHorizontal: 0 },
+  leadingActions: { marginBottom: space.m },
+  ownLine: { marginTop: space.xs, paddingHorizontal: 0 },
 });
