@@ -1,4 +1,14 @@
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import { startApi } from '../../../../../test/support/api.ts';
 import { startLink } from '../../../../../test/support/link.ts';
 import { answerQuestion, useFeedback } from '../../../components/ui/feedback';
@@ -88,4 +98,19 @@ describe.each(['cells', 'tiles'])('while a map’s %s are on their way', files =
     await trip.reach('ready');
     expect(trip.states.AR.join()).not.toMatch(/failed/);
   });
+});
+
+test('in the background, a download that keeps failing waits between its tries', async () => {
+  const timers = vi.spyOn(globalThis, 'setTimeout');
+  onTestFinished(() => timers.mockRestore());
+  const isBackingOff = () => timers.mock.calls.some(([run]) => run.name === 'wake');
+  link.halvesCells = Infinity;
+  device.leaveApp();
+  await trip.download();
+  await expect.poll(isBackingOff, { timeout: 60_000 }).toBe(true);
+
+  link.reset();
+  device.returnToApp();
+  await trip.reach('ready');
+  expect(trip.states.AR.join()).not.toMatch(/failed/);
 });

@@ -103,6 +103,10 @@ async function carryOut(downloader: Downloader, task: Task, signal: AbortSignal)
     const reason = await reasonFor(error);
     const goesOn = (reason === 'network' || code === 'timeout') && (await interruptions.happened());
     await set(goesOn ? { state: 'queued' } : { state: 'failed', reason });
+    // In the background every failure looks like an interruption, so the job must back off too.
+    if (goesOn) {
+      throw new ApiError('offline');
+    }
   } finally {
     interruptions.unwatch();
   }
