@@ -1,47 +1,25 @@
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
-import { buildMapData } from '@sulear/backend/map-build/build-map-data.ts';
 import { QueryObserver } from '@tanstack/react-query';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startApi } from '../../../test/support/api.ts';
-import { startLink } from '../../../test/support/link.ts';
-import { tempDir } from '../../../test/support/temp-dir.ts';
-import { toyExtract, toyPoint } from '../../../test/support/toy-extract.ts';
 import { showsSampleRoads } from '../features/legs/sample-roads';
 import { useLegs } from '../features/legs/store';
 import { measure } from '../features/offline-maps/map-sizes';
-import { config } from '../platform/config';
 import { device } from '../testing/device';
 import { forceQuit, planTrip, signInAfresh, TOWNS } from '../testing/map-phone';
+import { ESTANCIAS, startTwoMaps } from '../testing/two-maps';
 import { queryClient } from './server-data';
 import { FROM_THE_MAP, useServerMap } from './server-map';
 import { closeWorkspace } from './workspace';
 
 const SLOWLY = { timeout: 60_000 };
-const dir = tempDir('new-map');
-let sample, real, link;
+let sample, newer, link, stop;
 
 beforeAll(async () => {
-  const extract = path.join(dir.path, 'pampa.osm.pbf');
-  const dataDir = path.join(dir.path, 'map');
-  writeFileSync(extract, toyExtract([[{ highway: 'primary' }, [0, 0], [30, 0], [30, 40]]]));
-  const env = { PUBLIC_URL: config.apiUrl };
-  [sample] = await Promise.all([
-    startApi({ env }),
-    buildMapData({ extract, dataDir, roads: 'osm', tiles: true }),
-  ]);
-  real = await startApi({
-    env: { ...env, MAP_DATA_DIR: dataDir },
-    databaseUrl: sample.databaseUrl,
-  });
-  link = await startLink(Number(new URL(config.apiUrl).port), sample.url);
+  ({ sample, newer, link, stop } = await startTwoMaps());
 });
 
 afterAll(async () => {
   await closeWorkspace();
-  link.close();
-  await real.stop();
-  await sample.stop();
+  await stop();
 });
 
 function swapTo(api) {
@@ -56,18 +34,12 @@ const hasBadge = trip =>
 
 test("a phone uses the old map's answers until the new map's have come", async () => {
   const [{ body: before }, { body: after }] = await Promise.all(
-    [sample, real].map(api => api.get('/health')),
+    [sample, newer].map(api => api.get('/health')),
   );
   expect(after.tileBuild).not.toBe(before.tileBuild);
   await signInAfresh(sample);
   const andes = await planTrip(TOWNS.mendoza, TOWNS.uspallata);
-  const pampa = await planTrip(
-    ...[toyPoint(0, 0), toyPoint(30, 40)].map(point => ({
-      ...point,
-      name: 'Estancia',
-      countryCode: 'AR',
-    })),
-  );
+  const pampa = await planTrip(...ESTANCIAS);
   const size = new QueryObserver(queryClient, {
     queryKey: ['size'],
     queryFn: () => measure({ boxes: [] }),
@@ -79,7 +51,7 @@ test("a phone uses the old map's answers until the new map's have come", async (
   await expect.poll(sizeBuild, SLOWLY).toBe(before.tileBuild);
 
   link.hangs = /^\/routes/;
-  swapTo(real);
+  swapTo(newer);
   await expect.poll(sizeBuild, SLOWLY).toBe(after.tileBuild);
   await forceQuit();
   expect(useServerMap.getState().roads).toBe('osm');

@@ -13,6 +13,7 @@ import {
   unsavedOf,
   type AnyBox,
   type MapRegion,
+  type ServerBuilds,
   type StretchMap,
 } from '@sulear/core/offline-maps';
 import type { CellId } from '@sulear/core/routing';
@@ -61,6 +62,18 @@ function cellsToMeasure({ boxes, saved }: Question): CellId[] {
     : [...cellsOf(boxes.filter(comesWithCells))];
 }
 
+/** A download fetches those again, so its size holds only until they are renewed. */
+function countsOldCells({ boxes, saved, cells }: Question, { cellBuild }: ServerBuilds): boolean {
+  const isOld = (box: AnyBox): boolean => Boolean(box.cellBuild) && box.cellBuild !== cellBuild;
+  return !cells && saved !== undefined && (saved.some(isOld) || boxes.some(isOld));
+}
+
+/** Whether the known size of a question is still right, so that the server need not be asked. */
+export function isMeasured(question: Question, server = useServerMap.getState()): boolean {
+  const known = useKnownSizes.getState()[idOf(question)];
+  return known !== undefined && isSameMap(known, server);
+}
+
 /** Asks the server for the size of the tiles and cells of `boxes` that `saved` lacks. */
 export async function measure(question: Question): Promise<MapSize> {
   const asker = stored;
@@ -71,7 +84,8 @@ export async function measure(question: Question): Promise<MapSize> {
   if (stored === asker) {
     const id = idOf(question);
     const others = Object.entries(useKnownSizes.getState()).filter(([other]) => other !== id);
-    const sizes = Object.fromEntries([...others.slice(1 - SIZES_KEPT), [id, size]]);
+    const kept = countsOldCells(question, size) ? { ...size, cellBuild: null } : size;
+    const sizes = Object.fromEntries([...others.slice(1 - SIZES_KEPT), [id, kept]]);
     useKnownSizes.setState(sizes, true);
     stored?.save(sizes).catch(reportError);
   }
@@ -82,9 +96,10 @@ export async function measure(question: Question): Promise<MapSize> {
 function useMapSize(question: Question): MapSize | undefined {
   const id = question.boxes.length > 0 || question.cells?.length ? idOf(question) : '';
   const known = useKnownSizes(sizes => sizes[id]);
-  const isCurrent = useServerMap(server => known !== undefined && isSameMap(known, server));
+  const isCurrent = useServerMap(server => isMeasured(question, server));
+  const hasOldCells = useServerMap(server => countsOldCells(question, server));
   useQuery({
-    queryKey: ['mapSize', id],
+    queryKey: ['mapSize', id, hasOldCells],
     meta: FROM_THE_MAP,
     queryFn: id && !isCurrent ? () => measure(question) : skipToken,
     staleTime: FRESH_MS,

@@ -1,13 +1,7 @@
 import 'fake-indexeddb/auto';
-import { copyFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
-import { buildMapData } from '@sulear/backend/map-build/build-map-data.ts';
-import { needsUpdate, restOfUpdate } from '@sulear/core/offline-maps';
+import { copyFileSync } from 'node:fs';
+import { needsUpdate, restOfUpdate, unsavedOf } from '@sulear/core/offline-maps';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { startApi } from '../../../../test/support/api.ts';
-import { startLink } from '../../../../test/support/link.ts';
-import { tempDir } from '../../../../test/support/temp-dir.ts';
-import { toyExtract, toyPoint } from '../../../../test/support/toy-extract.ts';
 import { useLibrary } from '../../data/library';
 import { watchNetwork } from '../../data/network';
 import { useServerMap } from '../../data/server-map';
@@ -18,44 +12,24 @@ import { useStyleUrl } from '../../platform/map-style';
 import { device } from '../../testing/device';
 import { forceQuit, planTrip, signInAfresh } from '../../testing/map-phone';
 import { PLATFORMS, quietFor } from '../../testing/map-platforms';
+import { ESTANCIAS, startTwoMaps } from '../../testing/two-maps';
 import { eraseAccount } from '../account/session';
 import { useSavedRoads } from '../saved-roads';
 import { pauseUpdate, updateMaps } from './actions';
-import { measure } from './map-sizes';
+import { isMeasured, measure, securedBoxes } from './map-sizes';
 import { savedPlaces } from './saved-places';
 import { useMapRegions } from './store';
 
 const SLOWLY = { timeout: 60_000 };
 const RELEASE_FILE = new URL('../../../../test/fixtures/1.0.0/phone.sqlite', import.meta.url);
-const [from, to] = [toyPoint(0, 0), toyPoint(30, 40)].map(point => ({
-  ...point,
-  name: 'Estancia',
-  countryCode: 'AR',
-}));
-const dir = tempDir('map-update');
-let sample, newer, link;
+const [from, to] = ESTANCIAS;
+let sample, newer, link, stop;
 
 beforeAll(async () => {
-  const extract = path.join(dir.path, 'pampa.osm.pbf');
-  const dataDir = path.join(dir.path, 'map');
-  writeFileSync(extract, toyExtract([[{ highway: 'primary' }, [0, 0], [30, 0], [30, 40]]]));
-  const env = { PUBLIC_URL: config.apiUrl };
-  [sample] = await Promise.all([
-    startApi({ env }),
-    buildMapData({ extract, dataDir, roads: 'osm', tiles: true }),
-  ]);
-  newer = await startApi({
-    env: { ...env, MAP_DATA_DIR: dataDir },
-    databaseUrl: sample.databaseUrl,
-  });
-  link = await startLink(Number(new URL(config.apiUrl).port), sample.url);
+  ({ sample, newer, link, stop } = await startTwoMaps());
   return watchNetwork();
 });
-afterAll(async () => {
-  link.close();
-  await newer.stop();
-  await sample.stop();
-});
+afterAll(() => stop());
 
 const isOffered = () => needsUpdate(useMapRegions.getState().regions, useServerMap.getState());
 const reach = state =>
@@ -122,6 +96,20 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     expect((await tiles()).length).toBeGreaterThanOrEqual(old.length);
     expect((await tiles()).filter(url => old.includes(url))).toEqual([]);
     expect(await cellBuilds()).toEqual([{ build: useServerMap.getState().cellBuild }]);
+  });
+
+  test('the size of a download is asked for again once an update has renewed the cells', async () => {
+    await (await planTrip(from)).saveAll();
+    await swapMap();
+    const boxes = unsavedOf((await planTrip(to)).maps.stretches);
+    const question = () => ({ boxes, saved: securedBoxes(useMapRegions.getState().regions) });
+    const before = await measure(question());
+
+    await updateMaps();
+    await reach(undefined);
+    expect(isMeasured(question())).toBe(false);
+    expect((await measure(question())).cellBytes).toBeLessThan(before.cellBytes);
+    expect(isMeasured(question())).toBe(true);
   });
 
   test('a download before the update joins the map that is drawn', async () => {
