@@ -37,7 +37,7 @@ export type AheadFilter = 'all' | 'towns' | Need;
 
 /** A town with more services than this is one row, which opens to them. Tonight's beds never fold. */
 const MOST_UNFOLDED = 3;
-const SAME_SPOT_KM = 0.005;
+const SAME_SITE_KM = 0.005;
 const STOP_IN_TOWN_KM = { anyName: 1, sameName: 25 };
 const SAME_STATION_KM = 2;
 const ON_THE_ROAD_KM = 0.2;
@@ -216,7 +216,7 @@ export function outlookOf(
       towns.push({ place, km, offKm });
     } else if (
       !bedStops.some(
-        ({ stop: { stop } }) => stop.placeKind === place.kind && isSameSpot(stop, place),
+        ({ stop: { stop } }) => stop.placeKind === place.kind && isSameSite(stop, place),
       )
     ) {
       services.push({
@@ -298,6 +298,6 @@ export function outlookOf(
   };
 }
 
-export function isSameSpot(a: Point, b: Point): boolean {
-  return straightLineKm(a, b) <= SAME_SPOT_KM;
+export function isSameSite(a: Point, b: Point): boolean {
+  return straightLineKm(a, b) <= SAME_SITE_KM;
 }

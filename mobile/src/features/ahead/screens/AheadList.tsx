@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { BESIDE_ROAD_KM, LOOK_AHEAD_KM, LOOK_AROUND_KM } from '@sulear/core/itinerary';
 import {
-  isSameSpot,
+  isSameSite,
   lookoutOf,
   outlookOf,
   type AheadFilter,
@@ -112,7 +112,7 @@ export function AheadList({ firstFilter = 'all', ...view }: AheadListProps): Rea
         byRoad={byRoad}
         isInner={isInner}
         isOpen={isOpen}
-        isTonight={tonight.some(lodging => point && isSameSpot(lodging, point))}
+        isTonight={tonight.some(lodging => point && isSameSite(lodging, point))}
         onToggle={toggle}
         onSleep={bed => {
           setOpenLine(null);
