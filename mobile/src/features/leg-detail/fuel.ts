@@ -17,3 +17,8 @@ export function stationName({ name, near }: Pick<Station, 'name' | 'near'>): str
   }
   return near ? i18n.t('legDetail.fuelNear', { place: near }) : i18n.t('legDetail.fuel');
 }
+
+/** For a line that already speaks of fuel: an unnamed station goes by its town. */
+export function stationPlace(station: Pick<Station, 'name' | 'near'>): string {
+  return (!station.name && station.near) || stationName(station);
+}

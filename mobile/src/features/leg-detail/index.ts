@@ -1,4 +1,4 @@
-export { stationName, useFillUps } from './fuel';
+export { stationPlace, useFillUps } from './fuel';
 export { ApproximateReason } from './screens/ApproximateReason';
 export { LegOptionsScreen } from './screens/LegOptionsScreen';
 export { LegScreen } from './screens/LegScreen';

@@ -40,7 +40,8 @@ export const stopForm = defineStrings({
     gone: 'This stop was deleted.',
     name: 'Name',
     note: 'Note',
-    noteHint: 'Shown on its days. Links and phone numbers, such as +54 387 412 3456, open.',
+    noteHint:
+      'Shown on its days. A tap opens a link, or a phone number with + and its country code.',
     skip: 'Skip this stop',
     skipHint: 'The route leaves it out. It stays in the list, to put back.',
     location: 'Location',
@@ -66,7 +67,8 @@ export const stopForm = defineStrings({
     gone: 'Esta parada foi excluída.',
     name: 'Nome',
     note: 'Anotação',
-    noteHint: 'Aparece nos dias da parada. Links e telefones, como +54 387 412 3456, abrem.',
+    noteHint:
+      'Aparece nos dias da parada. Um toque abre links e telefones com + e o código do país.',
     skip: 'Pular esta parada',
     skipHint: 'A rota deixa de passar por ela. Ela fica na lista, para repor.',
     location: 'Local',

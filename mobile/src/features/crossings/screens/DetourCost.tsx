@@ -21,11 +21,9 @@ interface DetourCostProps {
   preview: ClosurePreview;
   /** The trip as it is now. */
   itinerary: Itinerary;
-  /** The map, between the figures and the legs. */
-  children: ReactNode;
 }
 
-export function DetourCost({ preview, itinerary, children }: DetourCostProps): ReactNode {
+export function DetourCost({ preview, itinerary }: DetourCostProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { stops } = preview.itinerary;
@@ -95,7 +93,6 @@ export function DetourCost({ preview, itinerary, children }: DetourCostProps): R
           </Text>
         ))}
       </Card>
-      {children}
       {preview.rerouted.map(renderLeg)}
     </>
   );

@@ -62,11 +62,13 @@ function Detour({ content, itinerary, spot }: DetourProps): ReactNode {
         ))}
         {preview?.stuck.length === 0 && !found && <Notice message={t('crossings.gone')} />}
         {preview && found && (
-          <DetourCost preview={preview} itinerary={itinerary}>
+          <>
+            {/* Gravel and fuel gaps come before the map, to be in sight with the button. */}
+            <DetourCost preview={preview} itinerary={itinerary} />
             <View style={[styles.map, { height: height * MAP_SHARE }]}>
               <TripMap itinerary={detour} spot={spot} underlays={[underlay]} onView={onView} />
             </View>
-          </DetourCost>
+          </>
         )}
         {!preview && (
           <>

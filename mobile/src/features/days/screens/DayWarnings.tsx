@@ -15,7 +15,11 @@ export function DayWarnings({ itinerary, day }: DayWarningsProps): ReactNode {
   const format = useFormat();
   return warningsOf(itinerary, day).map(warning => {
     if (warning.kind === 'long') {
-      const label = t('route.longDay', { time: format.duration(warning.minutes) });
+      // The driving time stands beside it, so only a time that waits make longer is told.
+      const label =
+        warning.minutes === day.minutes
+          ? t('days.long')
+          : t('route.longDay', { time: format.duration(warning.minutes) });
       return <Badge key={warning.kind} tone="warning" icon="clock-alert-outline" label={label} />;
     }
     if (warning.kind === 'highNight') {

@@ -13,7 +13,9 @@ import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { attempt } from '../../../components/ui/feedback';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { TitlePlace } from '../../../components/ui/TitlePlace';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { facts, useRouteWords } from '../../../i18n/route-words';
 import { colors, size } from '../../../theme';
@@ -76,19 +78,21 @@ function DraftView({ draft }: DraftViewProps): ReactNode {
       )}
       header={
         <>
-          <View>
-            <Text role="heading" variant="button" numberOfLines={2}>
-              {draft.response.name}
-            </Text>
-            <Text variant="caption">
-              {hasStops
-                ? facts(
-                    words.travel(itinerary.totals),
-                    t('common.days', { count: itinerary.totals.days }),
-                  )
-                : t('common.stops', { count: 0 })}
-            </Text>
-          </View>
+          <Row>
+            <TitlePlace inDrawer>
+              <Text role="heading" variant="button" numberOfLines={2}>
+                {draft.response.name}
+              </Text>
+              <Text variant="caption">
+                {hasStops
+                  ? facts(
+                      words.travel(itinerary.totals),
+                      t('common.days', { count: itinerary.totals.days }),
+                    )
+                  : t('common.stops', { count: 0 })}
+              </Text>
+            </TitlePlace>
+          </Row>
           <Button
             small
             icon="check"

@@ -14,7 +14,7 @@ import { useFormat } from '../../../i18n/format';
 import { facts, unbroken, useRouteWords } from '../../../i18n/route-words';
 import { crossingName, showCrossing } from '../../crossings';
 import { showDay } from '../../days';
-import { stationName, useFillUps } from '../../leg-detail';
+import { stationPlace, useFillUps } from '../../leg-detail';
 import type { TripView } from '../../trips';
 import { HomeRow } from './HomeRow';
 
@@ -58,7 +58,7 @@ export function DriveRows({ day, ...view }: DriveRowsProps): ReactNode {
       fillUp.km < 1
         ? t('home.beforeLeaving')
         : unbroken(t('home.atKm', { km: format.number(fillUp.km) })),
-      stationName(fillUp),
+      stationPlace(fillUp),
       fillUp.reason === 'gap' && t('home.beforeGap'),
     ),
   );

@@ -9,7 +9,7 @@ import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useRouteWords } from '../../../i18n/route-words';
 import { colors, radius, space } from '../../../theme';
-import { stationName } from '../fuel';
+import { stationPlace } from '../fuel';
 
 interface FuelGapCardProps {
   gap: FuelGap;
@@ -18,7 +18,7 @@ interface FuelGapCardProps {
 
 /** A gap with no station at one end runs to the stop where the known road ends. */
 function endName(station: Station | null, stop: PlannedStop): string {
-  return station ? stationName(station) : stopName(stop);
+  return station ? stationPlace(station) : stopName(stop);
 }
 
 export function FuelGapCard({ gap, onShowOnMap }: FuelGapCardProps): ReactNode {

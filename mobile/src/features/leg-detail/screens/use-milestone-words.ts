@@ -6,7 +6,7 @@ import type { IconName } from '../../../components/ui/Icon';
 import { useFormat } from '../../../i18n/format';
 import { facts, useRouteWords } from '../../../i18n/route-words';
 import { crossingName } from '../../crossings';
-import { stationName } from '../fuel';
+import { stationName, stationPlace } from '../fuel';
 import { useTollPrice } from './use-toll-price';
 
 interface MilestoneWords {
@@ -41,7 +41,7 @@ export function useMilestoneWords(): (milestone: Milestone) => MilestoneWords {
     );
     return {
       icon: 'gas-station',
-      title: t('legDetail.fillUp', { where: fillUp.name ? name : (fillUp.near ?? name) }),
+      title: t('legDetail.fillUp', { where: stationPlace(fillUp) }),
       detail,
       warns: isLast,
     };

@@ -17,6 +17,8 @@ const NAMES: OverlayLayer[] = [
   nameLayer('way-name', 'onShellMuted', {
     'text-variable-anchor': ['top', 'bottom', 'right', 'left'],
     'text-radial-offset': 0.6,
+    // A name with no room around it waits for a closer zoom, since the cards name every way.
+    'text-padding': 8,
   }),
 ];
 

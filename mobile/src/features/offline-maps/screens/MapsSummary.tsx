@@ -2,9 +2,10 @@ import { canDownload, isAllSaved, isUnderWay, type TripMaps } from '@sulear/core
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
-import { Column } from '../../../components/ui/Column';
 import { attempt } from '../../../components/ui/feedback';
+import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { TitlePlace } from '../../../components/ui/TitlePlace';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
 import type { TripView } from '../../trips';
@@ -42,20 +43,22 @@ export function MapsSummary({
 
   return (
     <>
-      <Column>
-        <Text role="heading" aria-live="polite" variant="drawerTitle">
-          {isAllSaved(trip.itinerary, maps) ? t('offlineMaps.allSaved') : count}
-        </Text>
-        <Text variant="caption">
-          {facts(
-            uncoveredKm > 0 && t('offlineMaps.uncovered', { km: format.km(uncoveredKm) }),
-            used.words,
-          )}
-        </Text>
-      </Column>
+      <Row>
+        <TitlePlace inDrawer>
+          <Text role="heading" aria-live="polite" variant="drawerTitle">
+            {isAllSaved(trip.itinerary, maps) ? t('offlineMaps.allSaved') : count}
+          </Text>
+          <Text variant="caption">
+            {facts(
+              uncoveredKm > 0 && t('offlineMaps.uncovered', { km: format.km(uncoveredKm) }),
+              used.words,
+            )}
+          </Text>
+        </TitlePlace>
+      </Row>
       {wanted.length > 0 ? (
         <Button
-          icon="tray-arrow-down"
+          icon={begun ? undefined : 'tray-arrow-down'}
           label={facts(
             t(begun ? 'offlineMaps.downloadRest' : 'offlineMaps.downloadAll'),
             bytes !== undefined && format.bytes(bytes),
