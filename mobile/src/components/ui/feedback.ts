@@ -33,6 +33,13 @@ export function showToast(toast: Toast | null): void {
   useFeedback.setState({ toast });
 }
 
+/** Clears a toast that is in the way. A failure stays to be read. */
+export function dismissToast(): void {
+  if (useFeedback.getState().toast?.tone !== 'error') {
+    showToast(null);
+  }
+}
+
 export function confirm(question: Question): Promise<boolean> {
   answerQuestion(false);
   return new Promise(resolve => useFeedback.setState({ question: { ...question, resolve } }));

@@ -14,6 +14,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '../../../components/map/Backdrop';
 import { useCloseOnBack } from '../../../components/map/use-close-on-back';
+import { dismissToast } from '../../../components/ui/feedback';
 import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
@@ -116,7 +117,11 @@ export function SearchPill({
             placeholder={t('places.search')}
             placeholderTextColor={colors.muted}
             value={text}
-            onChangeText={type}
+            onChangeText={next => {
+              // A toast lies just where this field is.
+              dismissToast();
+              type(next);
+            }}
             onFocus={() => void indexSavedPlaces().catch(reportError)}
             onSubmitEditing={() => setEntered(true)}
             enterKeyHint="search"
