@@ -1,5 +1,5 @@
 import type { PlaceKind, PlaceOnLine } from '../contract/index.ts';
-import type { LonLat } from '../geo/index.ts';
+import { kmBetween, toLonLat, type LonLat } from '../geo/index.ts';
 import { leastBy } from '../itinerary/index.ts';
 import { prominenceOf } from './prominence.ts';
 
@@ -25,6 +25,9 @@ const HAMLET_HANDICAP = 3;
 /** Stations and campsites stand on the roads out of a town. */
 const OUTSKIRTS = { radii: 2, km: 1.5 };
 
+/** Positions in one square share a look round its centre, and none is farther from that. */
+const SQUARE = { degrees: 0.1, fromCentreKm: 8 };
+
 function radiusKmOf(town: PlaceAround): number {
   return RADIUS_KM_PER_ROOT_PERSON * 10 ** (prominenceOf(town) / 2);
 }
@@ -35,9 +38,8 @@ export function isInTown(town: PlaceAround): boolean {
 }
 
 /** From -1 at a town's centre to 0 at its edge, and from there the km beyond it. */
-function remoteness(town: PlaceAround): number {
-  const radiusKm = radiusKmOf(town);
-  const km = town.kind === 'hamlet' ? town.offKm * HAMLET_HANDICAP : town.offKm;
+function remoteness(town: PlaceAround, offKm = town.offKm, radiusKm = radiusKmOf(town)): number {
+  const km = town.kind === 'hamlet' ? offKm * HAMLET_HANDICAP : offKm;
   return km < radiusKm ? km / radiusKm - 1 : km - radiusKm;
 }
 
@@ -53,6 +55,58 @@ export function nearestTown(
   );
   return leastBy(
     towns.filter(town => town.countryCode === countryCode),
-    remoteness,
+    town => remoteness(town),
   );
+}
+
+interface Contender {
+  town: PlaceAround;
+  position: LonLat;
+  radiusKm: number;
+  withinKm: number;
+  /** From anywhere in the square. */
+  leastRemoteness: number;
+}
+
+function contendersRound(index: PlacesAround, centre: LonLat, reachKm: number): Contender[] {
+  return REACH.flatMap(([kindKm, kinds]) => {
+    const withinKm = Math.min(kindKm, reachKm);
+    return index.around(centre, withinKm + SQUARE.fromCentreKm, kinds).map(town => {
+      const radiusKm = radiusKmOf(town);
+      const leastRemoteness = remoteness(town, town.offKm - SQUARE.fromCentreKm, radiusKm);
+      return { town, position: toLonLat(town), radiusKm, withinKm, leastRemoteness };
+    });
+  }).sort((a, b) => a.leastRemoteness - b.leastRemoteness);
+}
+
+/** `nearestTown` for thousands of positions that crowd together, as a city's hotels do. */
+export function townFinder(
+  index: PlacesAround,
+  reachKm: number,
+): (position: LonLat, countryCode: string) => PlaceAround | null {
+  const contendersOfSquare: Record<string, Contender[]> = {};
+  return (from, countryCode) => {
+    const x = Math.round(from[0] / SQUARE.degrees);
+    const y = Math.round(from[1] / SQUARE.degrees);
+    const centre: LonLat = [x * SQUARE.degrees, y * SQUARE.degrees];
+    const contenders = (contendersOfSquare[`${x} ${y}`] ??= contendersRound(
+      index,
+      centre,
+      reachKm,
+    ));
+    let best: { town: PlaceAround; offKm: number } | null = null;
+    let least = Infinity;
+    for (const { town, position, radiusKm, withinKm, leastRemoteness } of contenders) {
+      if (leastRemoteness >= least) {
+        break;
+      }
+      const offKm = kmBetween(from, position);
+      const own = remoteness(town, offKm, radiusKm);
+      if (own < least && offKm <= withinKm && town.countryCode === countryCode) {
+        best = { town, offKm };
+        least = own;
+      }
+    }
+    return best && { ...best.town, offKm: best.offKm };
+  };
 }

@@ -12,13 +12,14 @@ const keyOf = (x: number, y: number): number => y * 360 * SQUARES_PER_DEGREE + x
 /** Places by position. Unlike a tree it is filled one place at a time, so a phone can pause. */
 export class PlaceGrid implements PlacesAround {
   readonly places: CountedPlace[] = [];
-  private readonly seen = new Set<string>();
+  /** A number is a far cheaper key than a text made of numbers. */
+  private readonly placesAtLat = new Map<number, CountedPlace[]>();
   private readonly squaresOfKind = new Map<PlaceKind, Map<number, CountedPlace[]>>();
 
   /** A place that it already has is left out. */
   add(place: CountedPlace): void {
-    const key = placeKey(place);
-    if (this.seen.has(key)) {
+    const abreast = this.placesAtLat.get(place.lat);
+    if (abreast?.some(({ kind, lon }) => kind === place.kind && lon === place.lon)) {
       return;
     }
     const squares = this.squaresOfKind.get(place.kind) ?? new Map<number, CountedPlace[]>();
@@ -26,7 +27,7 @@ export class PlaceGrid implements PlacesAround {
     const neighbours = squares.get(square) ?? [];
     neighbours.push(place);
     this.squaresOfKind.set(place.kind, squares.set(square, neighbours));
-    this.seen.add(key);
+    this.placesAtLat.set(place.lat, abreast ? [...abreast, place] : [place]);
     this.places.push(place);
   }
 

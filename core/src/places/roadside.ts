@@ -24,7 +24,7 @@ import {
 } from '../itinerary/index.ts';
 import type { CalendarDay, Point } from '../records/index.ts';
 import { eachInSteps, type Steps } from '../steps/index.ts';
-import { isInTown, nearestTown } from './nearest-town.ts';
+import { isInTown, townFinder } from './nearest-town.ts';
 import { PlaceGrid, type CountedPlace } from './place-grid.ts';
 import { SERVICE_KINDS, SETTLEMENT_KINDS } from './prominence.ts';
 
@@ -157,11 +157,12 @@ export function* gatherRoadside(
   }
   missing.forEach(place => grid.add(place));
 
+  const townAt = townFinder(grid, NAMING_REACH_KM);
   const places: RoadsidePlace[] = [];
   for (const place of grid.places.filter(({ kind }) => kind !== 'hamlet')) {
     const town =
       place.countryCode && SERVICE_KINDS.includes(place.kind)
-        ? nearestTown(grid, toLonLat(place), place.countryCode, NAMING_REACH_KM)
+        ? townAt(toLonLat(place), place.countryCode)
         : null;
     places.push({ ...place, town, isInTown: town !== null && isInTown(town) });
     yield;
