@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { PLACE_KINDS, placesOnLineSchema, placesSchema } from '../contract/index.ts';
-import { findPlaces, gazetteerOf, PlaceGrid } from './index.ts';
+import { atOnce } from '../steps/index.ts';
+import { findPlaces, fromIndexPages, gazetteerOf, PlaceGrid, toIndexPages } from './index.ts';
 
 const CAPITAL = { lat: -34.9, lon: -56.2 };
 const place = (name, kind, lat, lon) => ({
@@ -75,4 +76,13 @@ test("the app leaves out a later server's kinds, and keeps the rest of the answe
   const answer = ['spaceport', 'hotel'].map(kind => ({ ...PLACES[0], kind, atKm: 0, offKm: 0 }));
   expect(placesSchema.parse(answer)).toMatchObject([{ kind: 'hotel' }]);
   expect(placesOnLineSchema.parse(answer)).toMatchObject([{ kind: 'hotel' }]);
+});
+
+test.each([0, 3000])('an index of %i places comes back from its pages as it was', count => {
+  const places = Array.from({ length: count }, (_, at) => {
+    const { name, ...rest } = PLACES[at % PLACES.length];
+    return { ...rest, name: `${name} ${at}`, region: 'Salto', population: at };
+  });
+  const indexed = { places, index: gazetteerOf(places).index };
+  expect(atOnce(fromIndexPages(atOnce(toIndexPages(indexed))))).toEqual(indexed);
 });

@@ -1,6 +1,6 @@
 import type { PlaceKind } from '../contract/index.ts';
 import { straightLineKm } from '../geo/index.ts';
-import { atOnce, type Steps } from '../steps/index.ts';
+import { atOnce } from '../steps/index.ts';
 import { indexNames, type NameIndex } from './name-index.ts';
 import { SERVICE_KINDS, SETTLEMENT_KINDS, type KnownPlace } from './prominence.ts';
 import { foldName } from './spelling.ts';
@@ -16,15 +16,12 @@ export interface Gazetteer<Item extends KnownPlace = KnownPlace> {
 
 const TWINS_WITHIN_KM = { service: 0.1, other: 8 };
 
-export function gazetteerOf<Item extends KnownPlace>(places: readonly Item[]): Gazetteer<Item> {
-  return atOnce(gazetteerInSteps(places));
-}
-
-export function* gazetteerInSteps<Item extends KnownPlace>(
+export function gazetteerOf<Item extends KnownPlace>(
   places: readonly Item[],
-): Steps<Gazetteer<Item>> {
+  index: NameIndex = atOnce(indexNames(places)),
+): Gazetteer<Item> {
   return {
-    index: yield* indexNames(places),
+    index,
     placeAt: position => places[position]!,
     kindAt: position => places[position]!.kind,
     latAt: position => places[position]!.lat,

@@ -49,6 +49,14 @@ const MIGRATIONS: string[][] = [
        PRIMARY KEY (build, cell)
      )`,
   ],
+  [
+    `CREATE TABLE place_index (
+       key INTEGER NOT NULL,
+       page INTEGER NOT NULL,
+       json TEXT NOT NULL,
+       PRIMARY KEY (key, page)
+     )`,
+  ],
 ];
 
 export async function migrate(db: Sqlite): Promise<void> {

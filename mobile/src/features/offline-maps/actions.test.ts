@@ -30,6 +30,7 @@ import { useMapRegions } from './store';
 const { mendoza, santiago, uspallata, valparaiso } = TOWNS;
 const TILE = /\/map\/tiles\/[^?]+/;
 const SAVED = ['queued', 'downloading', 'ready'];
+const indexPages = () => workspace().db.select('SELECT page FROM place_index');
 let api, link, trip, email;
 
 beforeAll(async () => {
@@ -92,6 +93,7 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     expect((await files()).join()).toMatch(
       /(?=.*style\.json)(?=.*sprite@2x\.png)(?=.*Bold\/0-255)/,
     );
+    await expect.poll(indexPages, { timeout: 60_000 }).not.toEqual([]);
     link.cut = true;
     await forceQuit();
     expect(trip.statuses()).toEqual(['ready', 'ready']);
@@ -246,13 +248,14 @@ describe.each(PLATFORMS)('through $name', ({ packs, files }) => {
     await deleteTrip(trip.id);
     await eraseTripNow(workspace().book.deletedTrips[trip.id]);
     await expectToHoldJust(other.maps.regions);
-    expect((await savedPlaces()).places).not.toEqual([]);
+    expect((await savedPlaces()).index.places).not.toEqual([]);
 
     await syncNow();
     await eraseTrip(await api.signIn(email), other.id);
     await syncNow();
     await expect.poll(files).toEqual([]);
     expect(await workspace().db.select('SELECT cell FROM road_cells')).toEqual([]);
+    expect(await indexPages()).toEqual([]);
   });
 
   test('a trip deleted in mid-download pauses, and leaves nothing once erased', async () => {

@@ -1,7 +1,7 @@
 export { freeAllPacks } from './download/packs';
 export { attachMapRegions, handOverMaps } from './job';
 export { attachMapSizes } from './map-sizes';
-export { indexSavedPlaces, savedPlacesIn, searchSavedPlaces } from './saved-places';
+export { savedPlaces, savedPlacesIn, searchSavedPlaces } from './saved-places';
 export { KeptMapsRow } from './screens/KeptMapsRow';
 export { MapsLink } from './screens/MapsLink';
 export { OfflineMapsButton } from './screens/OfflineMapsButton';

@@ -1,5 +1,7 @@
-import { cellsOf, type MapRegion } from '@sulear/core/offline-maps';
-import type { Sqlite } from '../../platform/sqlite';
+import { cellsInUse, cellsOf, type MapRegion } from '@sulear/core/offline-maps';
+import { INDEX_PAGES_VERSION } from '@sulear/core/places';
+import CRC32 from 'crc-32';
+import type { Sqlite, Statement } from '../../platform/sqlite';
 import { deleteOtherCells } from '../saved-roads';
 
 const PLACES_PER_PAGE = 256;
@@ -9,6 +11,16 @@ export async function selectRegions(db: Sqlite): Promise<MapRegion[]> {
     `SELECT region FROM map_regions ORDER BY region ->> 'tripId', region ->> 'stretch'`,
   );
   return rows.map(({ region }) => JSON.parse(region));
+}
+
+export function batchIdsOf(regions: readonly MapRegion[]): string[] {
+  return [...new Set(regions.flatMap(region => region.places).map(batch => batch.id))].sort();
+}
+
+/** Stands for all the places that some regions have saved. */
+function placeIndexKey(regions: readonly MapRegion[]): number {
+  const { build, cells } = cellsInUse(regions);
+  return CRC32.str([INDEX_PAGES_VERSION, build, [...cells].sort(), batchIdsOf(regions)].join());
 }
 
 /** Writes the changed regions, and erases the regions, cells and places that `all` no longer has. */
@@ -26,6 +38,7 @@ export function saveRegions(
       'DELETE FROM map_places WHERE id NOT IN (SELECT value FROM json_each(?))',
       [ids(all.flatMap(region => region.places))],
     ],
+    ['DELETE FROM place_index WHERE key != ?', [placeIndexKey(all)]],
     [
       `INSERT OR REPLACE INTO map_regions (id, region) SELECT value ->> 'id', value FROM json_each(?)`,
       [JSON.stringify(changed)],
@@ -42,4 +55,34 @@ export async function selectPlacePages(db: Sqlite, batchId: string): Promise<str
     [batchId],
   );
   return rows.map(({ page }) => page);
+}
+
+/** None unless the index is of just these regions' places. */
+export async function selectIndexPages(
+  db: Sqlite,
+  regions: readonly MapRegion[],
+): Promise<string[]> {
+  const rows = await db.select<{ json: string }>(
+    'SELECT json FROM place_index WHERE key = ? ORDER BY page',
+    [placeIndexKey(regions)],
+  );
+  return rows.map(({ json }) => json);
+}
+
+/** Stores nothing when the `indexed` regions' places are no longer those of the `present` ones. */
+export async function saveIndexPages(
+  db: Sqlite,
+  pages: string[],
+  { indexed, present }: Record<'indexed' | 'present', readonly MapRegion[]>,
+): Promise<void> {
+  const key = placeIndexKey(indexed);
+  if (key === placeIndexKey(present)) {
+    await db.write([
+      ['DELETE FROM place_index'],
+      ...pages.map((json, page): Statement => [
+        'INSERT INTO place_index (page, key, json) VALUES (?, ?, ?)',
+        [page, key, json],
+      ]),
+    ]);
+  }
 }

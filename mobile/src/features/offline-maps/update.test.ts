@@ -134,7 +134,7 @@ test("1.0.0's maps keep their places until an update of the size shown brings th
   await forceQuit(() => copyFileSync(RELEASE_FILE, file));
   await expect.poll(isOffered).toBe(true);
   const { regions } = useMapRegions.getState();
-  const names = async () => (await savedPlaces()).places.map(({ name }) => name);
+  const names = async () => (await savedPlaces()).index.places.map(({ name }) => name);
   const before = await names();
   expect([before.length > 0, useSavedRoads.getState().roads]).toEqual([true, null]);
   expect(useStyleUrl.getState()).toBe(`${config.apiUrl}/map/style.json`);

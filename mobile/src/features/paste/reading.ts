@@ -14,7 +14,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
 import type { PickedFile } from '../../platform/pick-file';
 import { useToday } from '../../platform/today';
-import { indexSavedPlaces } from '../offline-maps';
+import { savedPlaces } from '../offline-maps';
 import { savedFirst, type SavedFirstQuery } from '../places';
 import { fetchMatches } from './api';
 
@@ -48,7 +48,7 @@ export function useWriting(source: string | PickedFile): UseQueryResult<WrittenR
 }
 
 async function savedMatches(request: MatchRequest): Promise<NameMatch[][]> {
-  const { gazetteers } = await indexSavedPlaces();
+  const { gazetteers } = await savedPlaces();
   return pacer.run(matchNames(gazetteers, request));
 }
 

@@ -1,4 +1,4 @@
-export { attachSavedRoads, saveCells, setCellsInUse } from './job';
+export { attachSavedRoads, readerOfCells, saveCells, setCellsInUse } from './job';
 export { UnreadableCell } from './api';
 export { deleteOtherBuilds, deleteOtherCells } from './queries';
 export { useSavedRoads } from './store';

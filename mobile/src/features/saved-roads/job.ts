@@ -5,6 +5,7 @@ import { useServerMap } from '../../data/server-map';
 import { workspace, type Attach } from '../../data/workspace';
 import { reportError } from '../../platform/crash-reports';
 import { newId } from '../../platform/ids';
+import type { Sqlite } from '../../platform/sqlite';
 import { fetchCell } from './api';
 import {
   deleteCell,
@@ -19,13 +20,25 @@ const CELLS_AT_ONCE = 6;
 
 let mending: NetworkJob | undefined;
 
-function openRoads(build: string, cells: ReadonlySet<CellId>): void {
-  const { db } = workspace();
-  const roads = new SavedRoads({
+/** A reader of stored cells, with a memory of its own. It has a damaged cell fetched again. */
+export function readerOfCells(
+  db: Sqlite,
+  build: string,
+  cells: ReadonlySet<CellId>,
+  onDamaged?: () => void,
+): SavedRoads {
+  return new SavedRoads({
     build,
     read: async cell => (cells.has(cell) ? selectCell(db, build, cell) : null),
-    onDamaged: cell => void deleteCell(db, build, cell).then(mending?.wake, reportError),
+    onDamaged: cell => {
+      onDamaged?.();
+      deleteCell(db, build, cell).then(mending?.wake, reportError);
+    },
   });
+}
+
+function openRoads(build: string, cells: ReadonlySet<CellId>): void {
+  const roads = readerOfCells(workspace().db, build, cells);
   useSavedRoads.setState({ roads, id: newId(), build, cells });
 }
 

@@ -118,5 +118,5 @@ test('the two sync, after a phone that was upgraded first has added the same thi
     { trip: { name: 'Deleted, unsent' }, expenses: [{ note: 'In the deleted trip' }] },
   ]);
   expect(useMapRegions.getState().regions).toMatchObject(shown.regions);
-  expect((await savedPlaces()).places).toHaveLength(shown.savedPlaces);
+  expect((await savedPlaces()).index.places).toHaveLength(shown.savedPlaces);
 });

@@ -13,6 +13,7 @@ import { noticeBuilds, useServerMap } from '../../../data/server-map';
 import { whileWanted } from '../../../data/while-wanted';
 import { freeSpace } from '../../../platform/free-space';
 import { fetchMapSize } from '../api';
+import { storePlaceIndex } from '../saved-places';
 import { setUpdate, showProgress, UPDATE_ID, useMapRegions } from '../store';
 import { DownloadFailure, reasonFor } from './failure';
 import { watchInterruptions } from './interruptions';
@@ -125,6 +126,9 @@ export function startMapDownloads(downloader: Downloader): NetworkJob {
       await whileWanted({ lifetime, isWanted, watched }, signal =>
         carryOut(downloader, task, signal),
       );
+      if (!lifetime.aborted && !nextTask(downloader)) {
+        await storePlaceIndex(downloader.db, downloader.regions.regions);
+      }
     }
   });
 }

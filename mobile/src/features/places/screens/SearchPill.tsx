@@ -19,9 +19,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { useBottomClearance } from '../../../components/ui/use-content-padding';
-import { reportError } from '../../../platform/crash-reports';
 import { colors, floating, fonts, radius, size, space, typography } from '../../../theme';
-import { indexSavedPlaces } from '../../offline-maps';
 import { usePlaceSearch, type PlaceSearch, type SearchOrigin } from '../search';
 import { DirectionsRow } from './DirectionsRow';
 import { PlaceResults } from './PlaceResults';
@@ -122,7 +120,6 @@ export function SearchPill({
               dismissToast();
               type(next);
             }}
-            onFocus={() => void indexSavedPlaces().catch(reportError)}
             onSubmitEditing={() => setEntered(true)}
             enterKeyHint="search"
             autoCorrect={false}
