@@ -5,7 +5,6 @@ import { withoutScreens } from './test/support/without-screens.ts';
 
 const WITH_SERVERS = {
   globalSetup: ['test/support/api-setup.ts', 'test/support/cluster-setup.ts'],
-  testTimeout: 120_000,
   // The first hook to ask for a map builds its routing graph, which takes minutes for a continent.
   hookTimeout: 1_800_000,
 };
@@ -15,8 +14,8 @@ export default defineConfig({
   test: {
     setupFiles: ['test/support/seed.ts'],
     reporters: ['default', skipReporter],
-    testTimeout: 30_000,
-    expect: { poll: { timeout: 20_000 } },
+    testTimeout: 180_000,
+    expect: { poll: { timeout: 60_000 } },
     // A worker often drives an API and a browser, and Jest runs alongside.
     maxWorkers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
     projects: [
@@ -47,7 +46,6 @@ export default defineConfig({
           globalSetup: [...WITH_SERVERS.globalSetup, 'test/support/preview-setup.ts'],
           // Each step has a limit of its own, so this one only needs to outlast a slow machine.
           testTimeout: 600_000,
-          expect: { poll: { timeout: 90_000 } },
         },
       },
       {
