@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import dgram from 'node:dgram';
 import { once } from 'node:events';
 import net from 'node:net';
 
@@ -10,11 +11,19 @@ export async function listen(server: net.Server, port: number): Promise<number> 
   return (server.address() as net.AddressInfo).port;
 }
 
-/** Below the range that the system hands out, so that it stays free until its server starts. */
+/**
+ * A port that stays free until its server starts. It is below the range that the system hands out,
+ * and this process keeps the UDP port of that number, so that no other caller chooses it meanwhile.
+ */
 export async function freePort(): Promise<number> {
+  const port = randomInt(11_000, 32_000);
+  const claim = dgram.createSocket('udp4').unref();
   const server = net.createServer();
-  const port = await listen(server, randomInt(11_000, 32_000)).catch(() => null);
-  if (port === null) {
+  try {
+    await once(claim.bind(port, LOOPBACK), 'listening');
+    await listen(server, port);
+  } catch {
+    claim.close();
     return freePort();
   }
   await once(server.close(), 'close');
