@@ -6,6 +6,7 @@ import { forgetSharedFiles, shareFile } from './share-file';
 
 const disk = vi.hoisted(() => new Map<string, Buffer>());
 
+vi.unmock('./pick-file');
 vi.unmock('./share-file');
 vi.mock('react-native-share', () => ({ default: { open: vi.fn() } }));
 vi.mock('@react-native-documents/picker', () => ({
