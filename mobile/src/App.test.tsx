@@ -137,10 +137,10 @@ describe.each(['en', 'pt'])('in %s', language => {
     });
     afterEach(async () => {
       // With one plain screen left, the next visit mounts its own afresh.
-      await act(() => {
-        answerQuestion(false);
-        navigationRef.resetRoot({ routes: [{ name: 'Credits' }] });
-      });
+      await act(() => navigationRef.resetRoot({ routes: [{ name: 'Credits' }] }));
+      // A form asks before it is discarded.
+      await act(async () => answerQuestion(true));
+      expect(navigationRef.getCurrentRoute().name).toBe('Credits');
       await act(() => PRETENDED.forEach((store, at) => store.setState(states[at], true)));
     });
 
