@@ -4,6 +4,14 @@ import { visibleTripId, type Membership } from './members.repository.ts';
 
 const RECORD_COUNT = '(SELECT count(*)::integer FROM records WHERE trip_key = $1) AS count';
 
+/**
+ * SQL for one probe of the index. Under EXISTS or LIMIT, a planner with no statistics hopes for an
+ * early match and reads the whole table instead.
+ */
+function recordsWithId(id: string): string {
+  return `LATERAL (SELECT trip_key FROM records WHERE id = ${id} OFFSET 0)`;
+}
+
 @Injectable()
 export class TripsRepository {
   /** Gives the key of each, by id. */
@@ -48,11 +56,12 @@ export class TripsRepository {
 
   /** Those of the record ids that any of the accounts has in a trip. */
   async idsHeldBy(sql: Sql, userIds: string[], ids: string[]): Promise<string[]> {
-    // The subqueries keep it to one probe for each id, here and below.
     const { rows } = await sql.query<{ id: string }>(
-      `SELECT wanted AS id FROM unnest($2::uuid[]) AS wanted WHERE EXISTS (
-         SELECT FROM records, unnest($1::uuid[]) AS holder
-         WHERE id = wanted AND ${visibleTripId('holder', 'records.trip_key')} IS NOT NULL OFFSET 0)`,
+      `SELECT DISTINCT wanted AS id
+       FROM unnest($2::uuid[]) AS wanted, ${recordsWithId('wanted')} AS found
+       WHERE EXISTS (
+         SELECT FROM unnest($1::uuid[]) AS holder
+         WHERE ${visibleTripId('holder', 'found.trip_key')} IS NOT NULL OFFSET 0)`,
       [userIds, ids],
     );
     return rows.map(({ id }) => id);
@@ -61,10 +70,8 @@ export class TripsRepository {
   /** Whether any of the trip's record ids is also in one of the account's trips. */
   async clashesWith(sql: Sql, tripKey: number, userId: string): Promise<boolean> {
     const { rowCount } = await sql.query(
-      `SELECT FROM records AS own WHERE own.trip_key = $1 AND EXISTS (
-         SELECT FROM records
-         WHERE id = own.id AND ${visibleTripId('$2', 'records.trip_key')} IS NOT NULL OFFSET 0)
-       LIMIT 1`,
+      `SELECT FROM records AS own, ${recordsWithId('own.id')} AS found
+       WHERE own.trip_key = $1 AND ${visibleTripId('$2', 'found.trip_key')} IS NOT NULL`,
       [tripKey, userId],
     );
     return Boolean(rowCount);
