@@ -105,7 +105,18 @@ export class SharingSimulation extends Simulation {
     const shown = [...this.trips.keys()].filter(id => book.records.get(id)?.body);
     for (const [tripId, values] of this.held.get(phone) ?? []) {
       if (!shown.includes(tripId)) {
-        this.partings.push({ phone, tripId, values, copyId: book.progress.copyIds[tripId] });
+        // Its owner is offered no copy on erasing it, though they may have one from an earlier leaving.
+        const isOwnErasure = this.trips.get(tripId).erasedBy === phone.account;
+        const copyId = book.progress.copyIds[tripId];
+        const isEarlier = this.partings.some(
+          each => each.phone === phone && each.copyId === copyId,
+        );
+        this.partings.push({
+          phone,
+          tripId,
+          values,
+          copyId: isOwnErasure && isEarlier ? null : copyId,
+        });
       }
     }
     this.held.set(phone, new Map(shown.map(id => [id, typedIn(book.recordsOf(id))])));

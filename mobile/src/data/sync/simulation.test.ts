@@ -124,6 +124,7 @@ test.concurrent.for(SEEDS)(
         seen.some(
           record =>
             record.id === id &&
+            !(record.deleted && entry.wanted) &&
             isDeepStrictEqual(valuesOf(entry, shownRecord(record)), entry.values),
         );
       const { unseenWork } = book.deletedTrips[tripId];
