@@ -76,9 +76,12 @@ export class Contents {
   }
 
   /** Far past what a trip holds, the route is a line, and only its named points can still be stops. */
+  hasRoomInRoute({ isNamedStop }: { isNamedStop: boolean }): boolean {
+    return this.routePoints.length <= MAX_EXPORTED_STOPS + (isNamedStop ? MAX_STOPS + 1 : 0);
+  }
+
   addRoutePoint(pin: Pin): void {
-    const { length } = this.routePoints;
-    if (length <= MAX_EXPORTED_STOPS + (pin.stop.name && !pin.isShaping ? MAX_STOPS + 1 : 0)) {
+    if (this.hasRoomInRoute({ isNamedStop: pin.stop.name !== '' && !pin.isShaping })) {
       this.routePoints.push(pin);
     }
   }

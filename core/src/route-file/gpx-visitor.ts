@@ -149,7 +149,15 @@ export class GpxVisitor implements XmlVisitor {
     if (!contents.isUsable(position) || (point.isShaping && contents.isOwnExport)) {
       return;
     }
-    const name = cleanName(fields.get('name') ?? '', MAX_PLACE_NAME);
+    const written = fields.get('name');
+    const name = written ? cleanName(written, MAX_PLACE_NAME) : '';
+    if (tag === 'rtept') {
+      const isRoad = this.hasRoadAsRoute && !name;
+      contents.hasPlannedRoads ||= isRoad;
+      if (isRoad || !contents.hasRoomInRoute({ isNamedStop: name !== '' })) {
+        return;
+      }
+    }
     const stop: ImportedStop = {
       name,
       ...toPoint(position),
@@ -161,12 +169,8 @@ export class GpxVisitor implements XmlVisitor {
     const pin = { stop, layer: this.waypointLayer, isShaping, category, time };
     if (tag === 'rtept') {
       const way = readWay(fields);
-      if (this.hasRoadAsRoute && !name) {
-        contents.hasPlannedRoads = true;
-      } else {
-        const layer = this.trace?.layer ?? pin.layer;
-        contents.addRoutePoint({ ...pin, layer, stop: way ? { ...stop, way } : stop });
-      }
+      const layer = this.trace?.layer ?? pin.layer;
+      contents.addRoutePoint({ ...pin, layer, stop: way ? { ...stop, way } : stop });
       return;
     }
     const lodging = readLodging(stop, fields);

@@ -7,7 +7,14 @@ import type { Trace } from './trace.ts';
 import { cleanName, marksShaping, readJson, readPosition } from './values.ts';
 import type { Attributes, Path, XmlVisitor } from './xml-walk.ts';
 
-const PLAIN_TRACK_ENTRY = /\s{0,256}<((?:gx:)?(?:coord|when|angles|value))>([^<&]*)<\/\1>/y;
+/** The start of "lon lat altitude", or of the same with commas. It matches any text. */
+const COORD = /\s*([^\s,<]*)[\s,]*([^\s,<]*)/;
+const PLAIN_TRACK_ENTRY = new RegExp(
+  '\\s{0,256}<(gx:|)(?:when>([^<&]*)</\\1when' +
+    `|coord>(?=${COORD.source})[^<&]*</\\1coord` +
+    '|(angles|value)>[^<&]*</\\1\\5)>',
+  'y',
+);
 
 // "lon,lat,altitude". People put spaces round the commas or leave the altitude out, so a number
 // after a comma and a space is an altitude only if it does not begin the next tuple.
@@ -73,8 +80,13 @@ export class KmlVisitor implements XmlVisitor {
   }
 
   plainElement(parentPath: Path, match: RegExpExecArray): void {
-    if (parentPath[0] === 'Track') {
-      this.addTrackEntry(match[1]!, match[2]!);
+    if (parentPath[0] !== 'Track') {
+      return;
+    }
+    if (match[2] !== undefined) {
+      this.times.push(match[2]);
+    } else if (match[3] !== undefined) {
+      this.addTrackCoord(match[3], match[4]);
     }
   }
 
@@ -134,8 +146,11 @@ export class KmlVisitor implements XmlVisitor {
       this.column = undefined;
     } else if (name === 'name' && (parent === 'Document' || parent === 'Folder')) {
       this.nameLayer(parent, cleanName(this.pending, MAX_PLACE_NAME));
-    } else if (parent === 'Track') {
-      this.addTrackEntry(name!, this.pending);
+    } else if (name === 'when' && parent === 'Track') {
+      this.times.push(this.pending);
+    } else if (name === 'coord' && parent === 'Track') {
+      const [, lon, lat] = COORD.exec(this.pending)!;
+      this.addTrackCoord(lon, lat);
     } else if (name === 'coordinates' && parent === 'LineString') {
       this.addLineTuples(this.pending.length);
     } else if (name === 'coordinates' && parent === 'Point') {
@@ -204,16 +219,11 @@ export class KmlVisitor implements XmlVisitor {
     }
   }
 
-  private addTrackEntry(tag: string, text: string): void {
-    if (tag === 'when') {
-      this.times.push(text);
-    } else if (tag.endsWith('coord')) {
-      const time = this.times[this.coordCount++] ?? this.times.at(-1);
-      const numbers = text.trim().split(/[\s,]+/, 2);
-      // An empty one marks a pause in the recording.
-      if (numbers[0]) {
-        this.addLinePoint(readPosition(numbers[0], numbers[1]), time);
-      }
+  private addTrackCoord(lon?: string, lat?: string): void {
+    const time = this.times[this.coordCount++] ?? this.times.at(-1);
+    // An empty one marks a pause in the recording.
+    if (lon) {
+      this.addLinePoint(readPosition(lon, lat), time);
     }
   }
 

@@ -1,12 +1,5 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import {
-  KM_PER_DEGREE,
-  kmBetween,
-  RADIANS_PER_DEGREE,
-  projectOnLine,
-  type LonLat,
-  type MeasuredLine,
-} from '../geo/index.ts';
+import { kmBetween, projectOnLine, type LonLat, type MeasuredLine } from '../geo/index.ts';
 import type { Steps } from './pacing.ts';
 import { childText } from './xml-walk.ts';
 
@@ -29,14 +22,6 @@ export function timeOf({ time = '' }: Pick<Vertex, 'time'>): number {
   const text = (time.endsWith('</trkpt>') ? childText(time, 'time') : time).trim();
   // Date.parse finds a date in almost any text with a number.
   return /^\d{4}-/.test(text) ? Date.parse(text) : NaN;
-}
-
-/** Over a kilometre the ground is flat to within a millimetre, which spares most of the trigonometry. */
-function kmOfStep(from: LonLat, to: LonLat): number {
-  const east = (to[0] - from[0]) * Math.cos(((from[1] + to[1]) / 2) * RADIANS_PER_DEGREE);
-  const north = to[1] - from[1];
-  const km = Math.sqrt(east * east + north * north) * KM_PER_DEGREE;
-  return km < 1 ? km : kmBetween(from, to);
 }
 
 /** A line of any length, read point by point. It keeps its exact length and a bounded outline. */
@@ -66,12 +51,12 @@ export class Trace {
 
   /** Whether a new segment, which starts here, fails to follow on. */
   breaksOffAt(position: LonLat): boolean {
-    return this.afterGap && kmOfStep(this.last?.position ?? position, position) > APART_KM;
+    return this.afterGap && kmBetween(this.last?.position ?? position, position) > APART_KM;
   }
 
   add(position: LonLat, time?: string): void {
     const { last, afterGap } = this;
-    const stepKm = last ? kmOfStep(last.position, position) : 0;
+    const stepKm = last ? kmBetween(last.position, position) : 0;
     if (stepKm > STRAY.leastKm && this.dropIfStray(position, stepKm)) {
       this.add(position, time);
       return;
@@ -111,7 +96,7 @@ export class Trace {
     if (!beforeLast || pointCount <= STRAY.leastPointsBefore) {
       return false;
     }
-    const strideKm = Math.max(beforeLast.atKm / pointCount, kmOfStep(beforeLast.position, next));
+    const strideKm = Math.max(beforeLast.atKm / pointCount, kmBetween(beforeLast.position, next));
     if (leapKm < strideKm * STRAY.strides) {
       return false;
     }

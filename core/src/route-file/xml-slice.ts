@@ -76,6 +76,18 @@ function passToken(xml: string, at: number, openTags: string[]): number {
   return xml[at + 1] === '!' ? passDeclaration(xml, at) : passTag(xml, at, openTags);
 }
 
+export function hasMarkup(text: string): boolean {
+  return text.includes('<') || text.includes('&');
+}
+
+/** Whether a whole slice of nothing but text, such as a line's coordinates, follows a tag here. */
+function startsLongText(xml: string, at: number): boolean {
+  const end = at + SLICE_CHARS;
+  return (
+    xml[at] !== '<' && xml[at - 1] === '>' && end < xml.length && !hasMarkup(xml.slice(at, end))
+  );
+}
+
 /**
  * Finds where the slice that begins at `start` can end without splitting a tag or an entity, by
  * choice just before a match of the sticky `preferred`. Gives the tags that are open there.
@@ -91,8 +103,8 @@ export function cutSlice(
   let end = start;
   do {
     const tokenEnd = passToken(xml, end, openAtEnd);
-    // Only CDATA or a comment can be this long, and it needs no parser.
-    if (tokenEnd - end > SLICE_CHARS) {
+    // Long CDATA, comments and texts need no parser, which would copy them letter by letter.
+    if (tokenEnd - end > SLICE_CHARS || startsLongText(xml, end)) {
       break;
     }
     end = tokenEnd;

@@ -8,7 +8,7 @@ import {
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import type { Steps } from './pacing.ts';
 import { Refused } from './refusal.ts';
-import { cutSlice, lineAt, SLICE_CHARS, verbatimAt } from './xml-slice.ts';
+import { cutSlice, hasMarkup, lineAt, SLICE_CHARS, verbatimAt } from './xml-slice.ts';
 
 export type Attributes = Partial<Record<string, string>>;
 /** The element at hand, then its parent, and so on to the root, without namespace prefixes. */
@@ -94,12 +94,21 @@ function visit(
   });
 }
 
-/** Hands over what needs no parser at the start of `ahead`, and gives its length. */
-function skim(ahead: string, path: Path, visitor: XmlVisitor): number {
-  if (!ahead.includes('<') && !ahead.includes('&')) {
-    visitor.text(path, ahead);
-    return ahead.length;
-  }
+/** Hands over a long text, up to the next tag or entity, and gives where that is. */
+function* skimText(xml: string, at: number, path: Path, visitor: XmlVisitor): Steps<number> {
+  let piece: string;
+  do {
+    const ahead = xml.slice(at, at + SLICE_CHARS);
+    piece = hasMarkup(ahead) ? ahead.slice(0, ahead.search(/[<&]/)) : ahead;
+    visitor.text(path, piece);
+    at += piece.length;
+    yield at / xml.length;
+  } while (piece.length === SLICE_CHARS);
+  return at;
+}
+
+/** Hands over the plain elements at the start of `ahead`, and gives their length. */
+function skimElements(ahead: string, path: Path, visitor: XmlVisitor): number {
   const pattern = visitor.plainPattern;
   let length = 0;
   pattern.lastIndex = 0;
@@ -120,7 +129,12 @@ export function* walkXml(xml: string, visitor: XmlVisitor): Steps {
   let at = DECLARATION.exec(xml)?.[0].length ?? 0;
   while (at < xml.length) {
     yield at / xml.length;
-    const skimmed = skim(xml.slice(at, at + SLICE_CHARS), path, visitor);
+    const ahead = xml.slice(at, at + SLICE_CHARS);
+    if (!hasMarkup(ahead)) {
+      at = yield* skimText(xml, at, path, visitor);
+      continue;
+    }
+    const skimmed = skimElements(ahead, path, visitor);
     if (skimmed > 0) {
       at += skimmed;
       continue;
