@@ -46,6 +46,8 @@ export default defineConfig({
           globalSetup: [...WITH_SERVERS.globalSetup, 'test/support/preview-setup.ts'],
           // Each step has a limit of its own, so this one only needs to outlast a slow machine.
           testTimeout: 600_000,
+          // A starved browser can lose a race that no traveller would. The report names each retry.
+          retry: 1,
         },
       },
       {

@@ -121,9 +121,10 @@ test('a downloaded trip draws and searches with no signal', async () => {
     [at.x - ABOVE_THE_DRAWER.x, at.y - ABOVE_THE_DRAWER.y],
   );
   await phone.page.mouse.click(ABOVE_THE_DRAWER.x, ABOVE_THE_DRAWER.y - 16);
+  // The sample puts a town's station and campsite on the very same spot.
   await phone.page
     .getByTestId('place-card')
-    .getByText(name || 'Fuel')
+    .getByText(hasGeo ? name || 'Fuel' : /^(Fuel|Campsite)/)
     .first()
     .waitFor();
   await phone.tap('Close');

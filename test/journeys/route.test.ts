@@ -65,12 +65,13 @@ test('the resting drawer shows four rows, under a map with the whole route', asy
   const segments = phone.page.getByRole('tablist').first();
   const tabBar = await boxOf(phone.page.getByRole('tablist').last());
   const rowsInSight = async () => {
+    // The list scrolls to the new stop in its own time.
+    await phone.page.getByTestId('stretch').scrollIntoViewIfNeeded();
     const { y, height } = await boxOf(segments);
     const drawn = await phone.page.getByTestId(/^(stop|leg)$/).all();
     const boxes = await Promise.all(drawn.map(boxOf));
     return boxes.filter(box => box.y >= y + height && box.y + box.height <= tabBar.y).length;
   };
-  await phone.page.getByTestId('stretch').scrollIntoViewIfNeeded();
   await expect.poll(rowsInSight).toBeGreaterThanOrEqual(4);
 
   const map = await mapInFront(phone);
