@@ -14,6 +14,7 @@ import { addStop, removeStop, updateStop } from '../stops/actions';
 import { createTrip, updateTrip } from '../trips/actions';
 import { chooseWay, closeCrossing, reopenCrossing, setLegAvoid } from './actions';
 import { fetchLegs, fetchShorterKm } from './api';
+import { useLegs } from './store';
 import { loadWays } from './ways';
 
 vi.mock('./api', { spy: true });
@@ -113,6 +114,19 @@ test.each([
   expect(legs().flatMap(leg => leg.way?.via ?? [])).toEqual([]);
   await undo();
   expect(legs().map(leg => leg.key)).toEqual(before);
+});
+
+test('Undo has the old road although the signal has gone, and the next launch drops the spare ones', async () => {
+  const { km } = last();
+  await updateStop(trip.view.content.stops[2], TOWNS.mendoza);
+  await trip.routed();
+  link.cut = true;
+  await undo();
+  expect(last()).toMatchObject({ km, approximate: null });
+  await forceQuit();
+  await expect
+    .poll(() => new Set(useLegs.getState().keys()))
+    .toEqual(new Set(legs().map(leg => leg.key)));
 });
 
 test('closing asks for the one leg, waits for a signal, and is reopened with none', async () => {

@@ -7,6 +7,7 @@ import type { RecordBook } from '../../data/db/record-book';
 import { startNetworkJob, type NetworkJob } from '../../data/network-job';
 import { noticeBuilds, useServerMap } from '../../data/server-map';
 import { workspace, type Attach } from '../../data/workspace';
+import { reportError } from '../../platform/crash-reports';
 import { fetchShorterKm } from './api';
 import { fetchMissingLegs, nextBatch, unusedLegs } from './missing-legs';
 import { saveLegs, selectLegs, type LegEntry } from './queries';
@@ -52,8 +53,7 @@ async function fillLegs(book: RecordBook, signal: AbortSignal): Promise<void> {
   let answers;
   while ((answers = await fetchNextLegs(book, signal)).length > 0) {
     answers.forEach(([key]) => justAnswered.add(key));
-    // Old roads are dropped only here, with a signal, where an Undo can fetch them again.
-    await keepLegs(answers, unusedLegs(book, new Map([...useLegs.getState(), ...answers])));
+    await keepLegs(answers);
   }
 }
 
@@ -85,6 +85,9 @@ async function fillShorterWays(book: RecordBook, signal: AbortSignal): Promise<v
 
 export const attachLegs: Attach = async ({ db, book }) => {
   useLegs.setState(new Map(await selectLegs(db)), true);
+  // Old roads are dropped only at launch: until then an Undo may want one back, with no signal.
+  const unused = unusedLegs(book, useLegs.getState());
+  const dropping = unused.length > 0 && keepLegs([], unused).catch(reportError);
   const shorterJob = startNetworkJob(signal => fillShorterWays(book, signal));
   job = startNetworkJob(async signal => {
     try {
@@ -104,7 +107,7 @@ export const attachLegs: Attach = async ({ db, book }) => {
   return async () => {
     unsubscribe();
     unwatchMap();
-    await Promise.all([job?.stop(), shorterJob.stop()]);
+    await Promise.all([dropping, job?.stop(), shorterJob.stop()]);
     useLegs.setState(new Map(), true);
   };
 };
