@@ -1,4 +1,4 @@
-import { groupBy } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import { foldName } from '../places/index.ts';
 import { compareText, MAX_TRAVELLERS, type TravellerRecord } from '../records/index.ts';
 import { onceId } from '../sync/index.ts';
@@ -65,7 +65,7 @@ function samePeople(records: readonly TravellerRecord[]): TravellerRecord[][] {
     }
   }
   records.forEach(({ id, sameAs }) => unite(id, sameAs));
-  for (const namesakes of groupBy(records, ({ name }) => nameKey(name)).values()) {
+  for (const namesakes of groupInMap(records, ({ name }) => nameKey(name)).values()) {
     if (namesakes.filter(({ userId }) => userId).length < 2) {
       namesakes.forEach(({ id }) => unite(id, namesakes[0]!.id));
     }

@@ -1,5 +1,5 @@
 import { daysBetween } from '../calendar/index.ts';
-import { groupBy } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import { Exact, minorUnits, timesApart, toBRL } from '../money/index.ts';
 import { compareText, type Decimal, type Repayment, type RepaymentBody } from '../records/index.ts';
 import { travellerOf, type Party } from './party.ts';
@@ -59,7 +59,7 @@ export function countedRepayments(
   party: Party,
   repayments: readonly Repayment[],
 ): CountedRepayment[] {
-  const rivals = groupBy(
+  const rivals = groupInMap(
     [...repayments].sort(byAge),
     each => `${endsOf(party, each)} ${each.turn}`,
   );

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { groupBy, type TripView } from '../itinerary/index.ts';
+import type { TripView } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import { Exact, fromCentavos, roundBRL } from '../money/index.ts';
 import type { Decimal, ExpenseCategory } from '../records/index.ts';
 import type { Weight } from './dues.ts';
@@ -49,7 +50,7 @@ export function allowanceLines(
 ): AllowanceLine[] {
   const { travellers: people, allowanceBRL } = trip;
   const inherited = allowanceBRL ? 'trip' : 'average';
-  return [...groupBy(itinerary.days, day => day.to.countryCode)].map(([countryCode, own]) => {
+  return [...groupInMap(itinerary.days, day => day.to.countryCode)].map(([countryCode, own]) => {
     const local = trip.countryAllowancesBRL[countryCode ?? ''];
     const eachBRL = local ?? allowanceBRL ?? average?.eachBRL ?? null;
     return {

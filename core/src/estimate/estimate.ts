@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit/array/uniq';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { groupBy, type Itinerary, type Stretch } from '../itinerary/index.ts';
+import type { Itinerary, Stretch } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import { fromCentavos, sumBRL, toCentavos, type Rates } from '../money/index.ts';
 import type { Decimal, TripBody } from '../records/index.ts';
 import { fuelLine, fuelPriceIn, type FuelLine } from './fuel.ts';
@@ -104,7 +105,7 @@ export function estimate(trip: TripBody, itinerary: Itinerary, rates: Rates | nu
     byStretch.size > 0
       ? [...byStretch.values()].flat()
       : chargeEntries(trip, itinerary.stays, null, 0);
-  const byCountry = groupBy(charges, charge => charge.countryCode);
+  const byCountry = groupInMap(charges, charge => charge.countryCode);
   const travel = new Map(itinerary.countries.map(country => [country.countryCode, country]));
   const countries = uniq([...travel.keys(), ...byCountry.keys()]).map(countryCode =>
     countryEstimate(

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit/array/uniq';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { crossingDay, groupBy, statusOf, type TripView } from '../itinerary/index.ts';
+import { crossingDay, statusOf, type TripView } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import { fromCentavos, toCentavos, type Rates } from '../money/index.ts';
 import {
   EXPENSE_CATEGORIES,
@@ -91,9 +92,9 @@ function tallyBy<Key>(
   keys: readonly Key[],
   keyOf: (amount: Amount) => Key,
 ): Map<Key, Tally> {
-  const planned = groupBy(amounts.planned, keyOf);
-  const spent = groupBy(amounts.spent, keyOf);
-  const toPay = amounts.toPay && groupBy(amounts.toPay, keyOf);
+  const planned = groupInMap(amounts.planned, keyOf);
+  const spent = groupInMap(amounts.spent, keyOf);
+  const toPay = amounts.toPay && groupInMap(amounts.toPay, keyOf);
   return new Map(
     uniq([...keys, ...planned.keys(), ...spent.keys()]).map(key => [
       key,

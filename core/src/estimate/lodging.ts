@@ -1,12 +1,13 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import {
   countryOfStay,
-  groupBy,
   type Halt,
   type Itinerary,
   type Stay,
   type Stretch,
 } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import { Exact, fromCentavos, HOME_CURRENCY, roundBRL, toBRL, toCentavos } from '../money/index.ts';
 import {
   tripLodgingStyle,
@@ -123,9 +124,9 @@ export function chargeEntries(
 }
 
 export function chargesByStretch(trip: TripBody, itinerary: Itinerary): Map<Stretch, Charge[]> {
-  const staysAt = groupBy(itinerary.stays, (stay): Halt | null => stay.roadNight ?? stay.stop);
+  const staysAt = groupInMap(itinerary.stays, (stay): Halt | null => stay.roadNight ?? stay.stop);
   // A far entry with no night to replace is still money to be paid.
-  const extrasNear = groupBy(staysAt.get(null) ?? [], stay => stay.nearestStop);
+  const extrasNear = groupInMap(staysAt.get(null) ?? [], stay => stay.nearestStop);
   const usualStyle = tripLodgingStyle(trip);
   const charges = new Map<Stretch, Charge[]>();
 
@@ -139,23 +140,25 @@ export function chargesByStretch(trip: TripBody, itinerary: Itinerary): Map<Stre
     return own;
   }
 
-  groupBy(itinerary.stretches, stretch => stretch.countryCode).forEach((stretches, countryCode) => {
-    const usual = nightPriceIn(trip, countryCode, usualStyle);
-    for (const stretch of stretches) {
-      const own: Charge[] = [];
-      for (const row of stretch.rows) {
-        if (row.kind === 'night') {
-          own.push(...chargeNights(row.night, countryCode, usual));
-        } else if (row.kind === 'stop') {
-          const { lodgingStyle } = row.stop.stop;
-          const price = lodgingStyle ? nightPriceIn(trip, countryCode, lodgingStyle) : usual;
-          own.push(...chargeNights(row.stop, countryCode, price));
-          own.push(...chargeEntries(trip, extrasNear.get(row.stop) ?? [], row.stop, 0));
+  groupInMap(itinerary.stretches, stretch => stretch.countryCode).forEach(
+    (stretches, countryCode) => {
+      const usual = nightPriceIn(trip, countryCode, usualStyle);
+      for (const stretch of stretches) {
+        const own: Charge[] = [];
+        for (const row of stretch.rows) {
+          if (row.kind === 'night') {
+            own.push(...chargeNights(row.night, countryCode, usual));
+          } else if (row.kind === 'stop') {
+            const { lodgingStyle } = row.stop.stop;
+            const price = lodgingStyle ? nightPriceIn(trip, countryCode, lodgingStyle) : usual;
+            own.push(...chargeNights(row.stop, countryCode, price));
+            own.push(...chargeEntries(trip, extrasNear.get(row.stop) ?? [], row.stop, 0));
+          }
         }
+        charges.set(stretch, own);
       }
-      charges.set(stretch, own);
-    }
-  });
+    },
+  );
   return charges;
 }
 
@@ -166,7 +169,7 @@ export function costOf(charges: readonly Charge[]): number {
 /** One country's charges as lines: one for each style that is guessed, then each entry. */
 export function lodgingLines(charges: readonly Charge[]): LodgingLine[] {
   const guessed = charges.filter(charge => !charge.lodging);
-  const guesses = [...groupBy(guessed, charge => charge.price!.style).values()].map(
+  const guesses = Object.values(groupBy(guessed, charge => charge.price!.style)).map(
     (alike): GuessLine => ({
       kind: 'guess',
       ...alike[0]!.price!,

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { groupBy, type TripView } from '../itinerary/index.ts';
+import type { TripView } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import { Exact, fromCentavos, HOME_CURRENCY, minorUnits, toCentavos } from '../money/index.ts';
 import type { Decimal, Expense, ExpenseBody, ExpenseCategory } from '../records/index.ts';
 import { lodgingRate, priceStay } from './lodging.ts';
@@ -73,7 +74,7 @@ function pricedThings(view: TripView): Priced[] {
 
 /** The stays, in route order, and then the planned costs, that an expense can still pay for. */
 export function payables(view: TripView): Payable[] {
-  const paymentsOf = groupBy(view.content.expenses.filter(tiedId), tiedId);
+  const paymentsOf = groupInMap(view.content.expenses.filter(tiedId), tiedId);
   return pricedThings(view).flatMap(thing => {
     const { id, amount, currency, rateToBRL, costBRL } = thing;
     const payments = paymentsOf.get(id) ?? [];

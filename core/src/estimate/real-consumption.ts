@@ -1,5 +1,6 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { groupBy, leastBy } from '../itinerary/index.ts';
+import { leastBy } from '../lists/index.ts';
 import { timesApart } from '../money/index.ts';
 import {
   compareText,
@@ -50,7 +51,7 @@ function inDrivingOrder(fillUps: readonly Expense[]): Expense[] {
   const typed = [...fillUps].sort(
     (a, b) => compareText(a.date, b.date) || a.updatedAt - b.updatedAt,
   );
-  return [...groupBy(typed, fillUp => fillUp.date).values()].flatMap(day => {
+  return Object.values(groupBy(typed, fillUp => fillUp.date)).flatMap(day => {
     const read = day.filter(hasReading).sort((a, b) => b.odometerKm! - a.odometerKm!);
     return day.map(fillUp => (hasReading(fillUp) ? read.pop()! : fillUp));
   });

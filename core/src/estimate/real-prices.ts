@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { groupBy, type TripView } from '../itinerary/index.ts';
+import type { TripView } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import {
   cachedRate,
   currencyOf,
@@ -26,7 +27,7 @@ export function litrePrice(amount: number, litres: number, currency: string): De
 
 /** What a litre has cost in each country of the trip, by the fill-ups paid in its currency. */
 export function realPrices({ content, itinerary }: TripView, rates: Rates | null): RealPrice[] {
-  const paidIn = groupBy(
+  const paidIn = groupInMap(
     content.expenses.filter(
       ({ category, litres, amountBRL }) =>
         category === 'fuel' && litres && isLikelyLitrePrice(Number(amountBRL) / Number(litres)),

@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit/function/memoize';
-import { groupBy, planFillUps, type Day, type FillUp, type Itinerary } from '../itinerary/index.ts';
+import { planFillUps, type Day, type FillUp, type Itinerary } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import type { Rates } from '../money/index.ts';
 import type { TripBody } from '../records/index.ts';
 import { fuelAcross, pumpPrice } from './fuel-across.ts';
@@ -21,5 +22,5 @@ export function refuelling(
       ? [border]
       : [];
   });
-  return groupBy(planFillUps(itinerary, dearer), fillUp => fillUp.day);
+  return groupInMap(planFillUps(itinerary, dearer), fillUp => fillUp.day);
 }

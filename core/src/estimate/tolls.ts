@@ -1,4 +1,5 @@
-import { groupBy, type Itinerary } from '../itinerary/index.ts';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import type { Itinerary } from '../itinerary/index.ts';
 import { cachedRate, Exact, HOME_CURRENCY, roundBRL, toBRL, type Rates } from '../money/index.ts';
 import type { Decimal, TripBody } from '../records/index.ts';
 import type { Weight } from './dues.ts';
@@ -43,7 +44,7 @@ export function tollLines(trip: TripBody, { legs }: Itinerary, rates: Rates | nu
   );
   const paid = all.filter(({ amount, currency }) => !currency || Number(amount) > 0);
   const groups = groupBy(paid, booth => `${booth.countryCode} ${booth.currency}`);
-  return [...groups.values()].map((own): TollLine => {
+  return Object.values(groups).map((own): TollLine => {
     const { countryCode, currency } = own[0]!;
     const booths = own.map(({ day, amount }) => ({ day, weight: currency ? Number(amount) : 1 }));
     if (currency) {

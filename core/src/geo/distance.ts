@@ -43,6 +43,12 @@ export function straightLineKm(from: Point, to: Point): number {
   return kmBetween(toLonLat(from), toLonLat(to));
 }
 
+const SAME_SPOT_KM = 0.005;
+
+export function isSameSpot(a: Point, b: Point): boolean {
+  return straightLineKm(a, b) <= SAME_SPOT_KM;
+}
+
 /** Hardly any road between two towns is straighter than this. */
 export function leastRoadKm(from: Point, to: Point): number {
   return straightLineKm(from, to) * 1.1;

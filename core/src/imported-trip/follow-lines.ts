@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { canHold, MAX_PAIRS_PER_REQUEST, type LegAnswer } from '../contract/index.ts';
 import {
@@ -8,7 +10,8 @@ import {
   type Line,
   type LonLat,
 } from '../geo/index.ts';
-import { evenlyChosen, leastBy, pairOf, roadCourse, type Pair } from '../itinerary/index.ts';
+import { pairOf, roadCourse, type Pair } from '../itinerary/index.ts';
+import { evenlyChosen } from '../lists/index.ts';
 import type { Point, Trip } from '../records/index.ts';
 import type { ImportedStop } from '../route-file/index.ts';
 import { Pacer, type Steps } from '../steps/index.ts';
@@ -85,7 +88,7 @@ class LineFollower {
     }
     this.attempts.push({ pair, answer, roadKm: answer.distanceKm, offKm });
     this.excuseUnmapped(offKm);
-    const added = this.missedRuns(offKm).map(run => leastBy(run, at => -offKm[at]!)!);
+    const added = this.missedRuns(offKm).map(run => maxBy(run, at => offKm[at]!)!);
     this.held = [...this.held, ...added].sort((a, b) => a - b);
     const via = this.held.map(at => roundedPoint(this.checkpoints[at]!.position));
     if (added.length > 0 && canHold(pair.from, via, pair.to)) {
@@ -94,9 +97,9 @@ class LineFollower {
   }
 
   /** The attempt that is most like the line. More points are not always better, on a poor map. */
-  best(): Attempt | null {
+  best(): Attempt | undefined {
     const kmOf = (checkpoints: Checkpoint[]): number => sumBy(checkpoints, ({ km }) => km);
-    return leastBy(this.attempts, ({ roadKm, offKm }) => {
+    return minBy(this.attempts, ({ roadKm, offKm }) => {
       const missedKm = kmOf(this.checkpoints.filter(({ reachKm }, at) => offKm[at]! > reachKm));
       return MISSED_WEIGHT * missedKm + Math.max(0, roadKm - kmOf(this.checkpoints) + missedKm);
     });

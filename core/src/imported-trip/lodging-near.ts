@@ -1,5 +1,6 @@
 import { measureLine, nearestWithin, straightLineKm, toLonLat } from '../geo/index.ts';
-import { BED_REACH_KM, canPass, groupBy, type Itinerary } from '../itinerary/index.ts';
+import { BED_REACH_KM, canPass, type Itinerary } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import type { Point } from '../records/index.ts';
 import { MAX_IMPORTED_LODGINGS, type ImportedLodging } from '../route-file/index.ts';
 import { sortInSteps, type Steps } from '../steps/index.ts';
@@ -18,7 +19,7 @@ export interface NearLodging {
 
 /** Gives a test of whether a place is one of `places`, by its name and position. */
 export function isAmong(places: readonly Named[]): (place: Named) => boolean {
-  const byName = groupBy(places, ({ name }) => name);
+  const byName = groupInMap(places, ({ name }) => name);
   return place =>
     (byName.get(place.name) ?? []).some(other => straightLineKm(other, place) <= SAME_PLACE_KM);
 }

@@ -1,5 +1,6 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import { straightLineKm } from '../geo/index.ts';
-import { bestInsertion, leastBy, type Itinerary } from '../itinerary/index.ts';
+import { bestInsertion, type Itinerary } from '../itinerary/index.ts';
 import type { Point } from '../records/index.ts';
 import type { ImportedStop } from '../route-file/index.ts';
 
@@ -52,7 +53,7 @@ function weave(
     }
     const last = twins.find((index, at) => at > turn && index >= 0) ?? route.length;
     const slots = Array.from({ length: Math.max(1, last - first + 1) }, (_, at) => first + at);
-    first = leastBy(slots, index => {
+    first = minBy(slots, index => {
       const [before, after] = [route[index - 1], route[index]];
       return km(before, stop) + km(stop, after) - km(before, after);
     })!;

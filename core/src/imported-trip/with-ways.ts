@@ -1,5 +1,6 @@
 import { measureLine, toLonLat } from '../geo/index.ts';
-import { evenlyChosen, outlineOf } from '../itinerary/index.ts';
+import { outlineOf } from '../itinerary/index.ts';
+import { evenlyChosen } from '../lists/index.ts';
 import { MAX_VIA } from '../records/index.ts';
 import type { ImportedStop } from '../route-file/index.ts';
 

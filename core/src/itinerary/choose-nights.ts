@@ -1,7 +1,7 @@
+import { countBefore, isSameList } from '../lists/index.ts';
 import type { HeldDrive } from '../records/index.ts';
 import type { Course } from './course.ts';
 import { ferryRideAt } from './crossings.ts';
-import { countBefore, isSameList } from './lists.ts';
 import { placesAlong, roadsideFinder } from './night-places.ts';
 import type { FindBeds } from './stays.ts';
 import type { Leg, NightPlace } from './types.ts';

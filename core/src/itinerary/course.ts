@@ -11,9 +11,9 @@ import {
   type MeasuredLine,
   type Projection,
 } from '../geo/index.ts';
+import { countBefore, runningSums } from '../lists/index.ts';
 import type { Point } from '../records/index.ts';
 import { pointKey } from './leg-key.ts';
-import { countBefore, runningSums } from './lists.ts';
 
 const STRAIGHT_LINE_KMH = 60;
 export const NEAR_ROAD_KM = 2;

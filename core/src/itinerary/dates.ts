@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { addDays, daysBetween } from '../calendar/index.ts';
+import { runningSums } from '../lists/index.ts';
 import type { CalendarDay, Stop, TripBody } from '../records/index.ts';
 import { minutesAt } from './course.ts';
-import { runningSums } from './lists.ts';
 import type { Drive, Halt, Leg, PlannedStop } from './types.ts';
 
 /** Whoever arrives early has more likely cut a stay short than driven longer than this in a day. */

@@ -1,4 +1,5 @@
 import { measureLine, toLonLat } from '../geo/index.ts';
+import { countBefore, runningSums } from '../lists/index.ts';
 import { tripLodgingStyle, type Point, type TripBody } from '../records/index.ts';
 import {
   chooseNights,
@@ -8,7 +9,6 @@ import {
   type Habits,
 } from './choose-nights.ts';
 import { countedMinutes } from './leg-crossings.ts';
-import { countBefore, runningSums } from './lists.ts';
 import { automaticStopAt, isFoundBed, placesAlong } from './night-places.ts';
 import { bedFinder } from './stays.ts';
 import { isWayside } from './stop-places.ts';

@@ -1,3 +1,4 @@
+import { countBefore } from '../lists/index.ts';
 import {
   odometerOf,
   stationAt,
@@ -6,7 +7,6 @@ import {
   type Pump,
 } from './fuel-gaps.ts';
 import { drivenKmAt } from './legs.ts';
-import { countBefore } from './lists.ts';
 import { marksOf } from './road-facts.ts';
 import type { Crossing, Day, Itinerary, Leg, Station } from './types.ts';
 

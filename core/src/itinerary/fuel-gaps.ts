@@ -1,9 +1,9 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { leastBy, runningSums } from '../lists/index.ts';
 import { Exact } from '../money/index.ts';
 import type { TripBody } from '../records/index.ts';
 import { drivenKmAt, drivenKmOn } from './legs.ts';
-import { leastBy, runningSums } from './lists.ts';
 import { marksOf } from './road-facts.ts';
 import type { FuelGap, Itinerary, Leg, Slice, Station } from './types.ts';
 

@@ -29,7 +29,6 @@ export { pairOf, wantedPairs, type Answers, type KnownLeg, type Pair } from './l
 export { legKey, pointKey } from './leg-key.ts';
 export { hasWayLapsed, legWays, outlineOf, wayTaken, withoutStop, withWay } from './leg-ways.ts';
 export { canPass, drivenKmOn, legByRoad, partLine } from './legs.ts';
-export { evenlyChosen, groupBy, isSameList, leastBy } from './lists.ts';
 export { milestonesOf, type Milestone } from './milestones.ts';
 export * from './night-offers.ts';
 export * from './places-ahead.ts';

@@ -1,4 +1,5 @@
 import { daysBetween } from '../calendar/index.ts';
+import { isSameList } from '../lists/index.ts';
 import type {
   Closure,
   CrossingNote,
@@ -16,7 +17,6 @@ import type { Answers } from './leg-answers.ts';
 import { findLegCourses, stopCountries, type LegCourse } from './leg-courses.ts';
 import { placeCrossings } from './leg-crossings.ts';
 import { buildLeg } from './legs.ts';
-import { isSameList } from './lists.ts';
 import { attachToStops, byRoute, giveBeds } from './stays.ts';
 import { lastReachedIndex, nextStopAfter, routeStops, skippedStops } from './stop-order.ts';
 import { addUp, addUpByCountry, cutIntoStretches } from './stretches.ts';

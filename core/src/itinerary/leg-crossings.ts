@@ -1,7 +1,7 @@
 import type { MarkOf } from '../contract/index.ts';
+import { leastBy } from '../lists/index.ts';
 import type { CrossingNote } from '../records/index.ts';
 import { findCrossingNote } from './crossings.ts';
-import { leastBy } from './lists.ts';
 import { marksOf } from './road-facts.ts';
 import type { Crossing, Leg, Part } from './types.ts';
 

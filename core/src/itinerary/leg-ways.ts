@@ -16,9 +16,9 @@ import {
   type MeasuredLine,
   type Projection,
 } from '../geo/index.ts';
+import { isSameList } from '../lists/index.ts';
 import type { ChosenWay, Point, Stop } from '../records/index.ts';
 import { NEAR_ROAD_KM, projectOnCourse, type Course } from './course.ts';
-import { isSameList } from './lists.ts';
 
 // A way is stored for two stops, and which legs follow it is worked out from where the stops stand
 // now. So nothing has to be rewritten when another phone adds, moves or reorders them.

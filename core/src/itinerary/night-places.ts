@@ -1,9 +1,9 @@
 import type { LegTown } from '../contract/index.ts';
 import { onceEach } from '../geo/index.ts';
+import { countBefore, runningSums } from '../lists/index.ts';
 import { calendarDaySchema } from '../records/index.ts';
 import { kmAfter, minutesAt, type Course } from './course.ts';
 import { countedMinutes, typedWaits } from './leg-crossings.ts';
-import { countBefore, runningSums } from './lists.ts';
 import type { FindBeds } from './stays.ts';
 import { isWayside, metresAt, SAME_TOWN_KM, townAtStop } from './stop-places.ts';
 import type { Leg, NightPlace, Part, PlannedStop, Stay } from './types.ts';

@@ -2,6 +2,7 @@ import { minBy } from 'es-toolkit/array/minBy';
 import type Flatbush from 'flatbush';
 import type { LegAnswer } from '../contract/index.ts';
 import { straightLineKm, type Projection } from '../geo/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import type { Point } from '../records/index.ts';
 import {
   BED_REACH_KM,
@@ -13,7 +14,6 @@ import {
   type Course,
 } from './course.ts';
 import { endsOfKey, pointKey } from './leg-key.ts';
-import { groupBy } from './lists.ts';
 import { boxAround, indexBoxes } from './nearby.ts';
 
 /** A deleted stop that bent the route more than roads usually bend was a detour. */
@@ -62,7 +62,7 @@ export class ReplacedLegs {
         this.legs.push({ course: roadCourse(answer), from, to, reachKm });
       }
     });
-    this.byStart = groupBy(this.legs, leg => pointKey(leg.from));
+    this.byStart = groupInMap(this.legs, leg => pointKey(leg.from));
     this.index = indexBoxes(this.legs.map(leg => boxAround(leg.from, leg.reachKm + BED_REACH_KM)));
   }
 

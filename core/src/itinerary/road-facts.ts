@@ -1,10 +1,11 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Mark, MarkOf, Surface } from '../contract/index.ts';
 import { onceEach } from '../geo/index.ts';
+import { countBefore, groupInMap, runningSums } from '../lists/index.ts';
 import { Exact } from '../money/index.ts';
 import { joinCourses, sliceCourse, type Course } from './course.ts';
-import { countBefore, groupBy, runningSums } from './lists.ts';
 import type { Leg, RoadFacts, Slice, Travel } from './types.ts';
 
 const DRIVEN: Surface[] = ['paved', 'unpaved', 'unknown'];
@@ -63,7 +64,7 @@ function mainRoads({ spans }: Course): string[] {
   const driven = spans.filter(span => span.surface !== 'ferry');
   const lengthOf = (some: typeof driven): number => sumBy(some, span => span.toKm - span.fromKm);
   const enoughKm = lengthOf(driven) * MAIN_ROAD_SHARE;
-  return [...groupBy(driven, span => span.ref)]
+  return [...groupInMap(driven, span => span.ref)]
     .flatMap(([ref, own]) => {
       const km = lengthOf(own);
       // By where most of it lies: a road may be touched long before it is followed.
@@ -94,7 +95,7 @@ type Price = NonNullable<MarkOf<'toll'>['price']>;
 /** What one vehicle pays at the tolls that have a price, in each of their currencies. */
 export function tollPrices(tolls: readonly MarkOf<'toll'>[]): Price[] {
   const prices = tolls.flatMap(toll => toll.price ?? []);
-  return [...groupBy(prices, price => price.currency)].map(([currency, own]) => ({
+  return Object.entries(groupBy(prices, price => price.currency)).map(([currency, own]) => ({
     amount: own.reduce((sum, price) => sum.plus(price.amount), Exact(0)).toFixed(),
     currency,
   }));

@@ -1,9 +1,10 @@
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { minBy } from 'es-toolkit/array/minBy';
 import { straightLineKm } from '../geo/index.ts';
+import { groupInMap, leastBy } from '../lists/index.ts';
 import type { CalendarDay, Lodging, Point } from '../records/index.ts';
 import { BED_REACH_KM, projectPin } from './course.ts';
 import { canPass } from './legs.ts';
-import { groupBy, leastBy } from './lists.ts';
 import { boxAround, indexBoxes, nearestFinder } from './nearby.ts';
 import type { Day, Halt, Itinerary, Leg, PlannedStop, Stay } from './types.ts';
 
@@ -58,7 +59,7 @@ export type FindBeds = (leg: Leg) => { stay: Stay; atKm: number | null }[];
 
 /** Finds the entries that have no stop to sleep at, and so can take a night on the road. */
 export function bedFinder(stays: readonly Stay[]): FindBeds {
-  const atStop = groupBy(
+  const atStop = groupInMap(
     stays.filter(({ stop, lodging }) => lodging.nights > 0 && !stop?.nights),
     stay => stay.stop,
   );
@@ -77,7 +78,7 @@ export function bedFinder(stays: readonly Stay[]): FindBeds {
 
 /** Gives each night its entry. Those of one stop follow one another, but for one added for a date. */
 export function giveBeds(days: readonly Day[], stays: readonly Stay[]): void {
-  const staysAt = groupBy(stays, stay => stay.roadNight ?? stay.stop);
+  const staysAt = groupInMap(stays, stay => stay.roadNight ?? stay.stop);
   const used = new Map<Stay, number>();
   for (const day of days) {
     const own = day.hasNight && staysAt.get(day.to);
@@ -119,9 +120,8 @@ export function stopChoices({ stops }: Itinerary, point: Point): PlannedStop[] {
   }
   const inTown = stops.filter(({ stop }) => straightLineKm(stop, nearest.stop) <= TOWN_KM);
   // Stops that follow one another are one visit: as many stops out of town come before each.
-  let position = 0;
-  const visits = groupBy(inTown, ({ index }) => index - position++);
-  return [...visits.values()].map(visit => minBy(visit, kmTo)!);
+  const visits = groupBy(inTown, ({ index }, position) => index - position);
+  return Object.values(visits).map(visit => minBy(visit, kmTo)!);
 }
 
 export function countryOfStay({ lodging, roadNight, nearestStop }: Stay): string | null {

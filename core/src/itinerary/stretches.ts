@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { groupInMap } from '../lists/index.ts';
 import { addDoubt } from './certainty.ts';
 import { addTravel, NO_TRAVEL } from './legs.ts';
-import { groupBy } from './lists.ts';
 import type { CountryTotals, Leg, Part, PlannedStop, Stretch, Totals } from './types.ts';
 
 function emptyStretch(countryCode: string | null): Stretch {
@@ -88,7 +88,7 @@ export function addUp(totals: readonly Totals[]): Totals {
 
 /** In the order in which the trip first enters them. */
 export function addUpByCountry(stretches: readonly Stretch[]): CountryTotals[] {
-  return [...groupBy(stretches, stretch => stretch.countryCode)].map(([countryCode, own]) => ({
+  return [...groupInMap(stretches, stretch => stretch.countryCode)].map(([countryCode, own]) => ({
     countryCode,
     ...addUp(own),
   }));

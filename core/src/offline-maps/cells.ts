@@ -1,5 +1,5 @@
 import { measureLine, onceEach, type Bbox } from '../geo/index.ts';
-import { isSameList } from '../itinerary/index.ts';
+import { isSameList } from '../lists/index.ts';
 import { cellsNear, withBendsFilled, type CellId } from '../routing/index.ts';
 import type { CorridorBox } from './box.ts';
 import { RECIPE } from './recipe.ts';

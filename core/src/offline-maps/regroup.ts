@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { minBy } from 'es-toolkit/array/minBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
-import { groupBy } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import { passesThrough, type Ground } from './ground.ts';
 import {
   boxesOf,
@@ -90,7 +90,7 @@ export function regroup(
   newId: () => string,
 ): MapRegion[] {
   const portions = regions.flatMap(region => split(region, grounds, newId));
-  return [...groupBy(portions, portion => portion.stretch ?? portion.countryCode).values()].map(
+  return [...groupInMap(portions, portion => portion.stretch ?? portion.countryCode).values()].map(
     merge,
   );
 }

@@ -1,5 +1,6 @@
 import { onceEach, type Line } from '../geo/index.ts';
-import { isSameList, type Itinerary, type Stretch } from '../itinerary/index.ts';
+import type { Itinerary, Stretch } from '../itinerary/index.ts';
+import { isSameList } from '../lists/index.ts';
 import type { CorridorBox } from './box.ts';
 import { corridorBoxes } from './corridor-boxes.ts';
 import { groundsOf, type Ground } from './ground.ts';

@@ -1,4 +1,4 @@
-import { leastBy } from '../itinerary/index.ts';
+import { minBy } from 'es-toolkit/array/minBy';
 import type { NameIndex } from './name-index.ts';
 import { isDistinctive, WORD_COSTS, type Term } from './terms.ts';
 
@@ -30,7 +30,7 @@ function entriesOf({ entriesOfWord: { starts, items } }: NameIndex, term: Term):
 /** The entries that hold the rarest term that a name cannot do without, the cheapest first. */
 export function candidatesOf(index: NameIndex, terms: Term[]): Candidates[] {
   const distinctive = terms.filter(isDistinctive);
-  const rarest = leastBy(
+  const rarest = minBy(
     (distinctive.length ? distinctive : terms).map(term => entriesOf(index, term)),
     groups => groups.reduce((sum, { lists }) => sum + sizeOf(lists), 0),
   );

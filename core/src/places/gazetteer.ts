@@ -1,8 +1,9 @@
 import type { PlaceKind } from '../contract/index.ts';
 import { straightLineKm } from '../geo/index.ts';
 import { atOnce } from '../steps/index.ts';
+import { SERVICE_KINDS, SETTLEMENT_KINDS } from './kinds.ts';
 import { indexNames, type NameIndex } from './name-index.ts';
-import { SERVICE_KINDS, SETTLEMENT_KINDS, type KnownPlace } from './prominence.ts';
+import type { KnownPlace } from './prominence.ts';
 import { foldName } from './spelling.ts';
 
 /** Places with the index of their names. Build it once and search it often. */

@@ -1,7 +1,8 @@
 import type { Place } from '../contract/index.ts';
 import { KM_PER_DEGREE, RADIANS_PER_DEGREE, straightLineKm } from '../geo/index.ts';
 import type { Point } from '../records/index.ts';
-import { LOCAL_KINDS, type KnownPlace } from './prominence.ts';
+import { LOCAL_KINDS } from './kinds.ts';
+import type { KnownPlace } from './prominence.ts';
 
 /** Where the trip is, which settles namesakes. */
 export interface Whereabouts {

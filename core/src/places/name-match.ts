@@ -1,6 +1,6 @@
 import type { PlaceKind } from '../contract/index.ts';
+import { LOCAL_KINDS } from './kinds.ts';
 import type { NameIndex } from './name-index.ts';
-import { LOCAL_KINDS } from './prominence.ts';
 import { costOfWord, isDistinctive, type Term } from './terms.ts';
 import { FILLERS, GENERICS, TITLES } from './vocabulary.ts';
 

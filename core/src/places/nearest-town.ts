@@ -1,6 +1,6 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import type { PlaceKind, PlaceOnLine } from '../contract/index.ts';
 import { kmBetween, toLonLat, type LonLat } from '../geo/index.ts';
-import { leastBy } from '../itinerary/index.ts';
 import { prominenceOf } from './prominence.ts';
 
 export type PlaceAround = Omit<PlaceOnLine, 'atKm'>;
@@ -53,10 +53,8 @@ export function nearestTown(
   const towns = REACH.flatMap(([withinKm, kinds]) =>
     index.around(position, Math.min(withinKm, reachKm), kinds),
   );
-  return leastBy(
-    towns.filter(town => town.countryCode === countryCode),
-    town => remoteness(town),
-  );
+  const inCountry = towns.filter(town => town.countryCode === countryCode);
+  return minBy(inCountry, town => remoteness(town)) ?? null;
 }
 
 interface Contender {

@@ -1,12 +1,11 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import type { PlaceKind } from '../contract/index.ts';
-import { straightLineKm } from '../geo/index.ts';
+import { isSameSpot, straightLineKm } from '../geo/index.ts';
 import {
   dayOn,
   drivenKmOn,
-  groupBy,
   heightAt,
   JUST_PASSED_KM,
-  leastBy,
   LOOK_AHEAD_KM,
   LOOK_AROUND_KM,
   milestonesOf,
@@ -21,9 +20,10 @@ import {
   type PlannedStop,
   type Slice,
 } from '../itinerary/index.ts';
-import type { CalendarDay, LodgingType, Point, TripBody } from '../records/index.ts';
+import { groupInMap } from '../lists/index.ts';
+import type { CalendarDay, Point } from '../records/index.ts';
+import { BED_KINDS, HELP_KINDS, SERVICE_KINDS } from './kinds.ts';
 import { placeKey, type CountedPlace } from './place-grid.ts';
-import { BED_KINDS, HELP_KINDS, SERVICE_KINDS } from './prominence.ts';
 import type { RoadsidePlace } from './roadside.ts';
 import { foldName } from './spelling.ts';
 
@@ -37,7 +37,6 @@ export type AheadFilter = 'all' | 'towns' | Need;
 
 /** A town with more services than this is one row, which opens to them. Tonight's beds never fold. */
 const MOST_UNFOLDED = 3;
-const SAME_SITE_KM = 0.005;
 const STOP_IN_TOWN_KM = { anyName: 1, sameName: 25 };
 const SAME_STATION_KM = 2;
 const ON_THE_ROAD_KM = 0.2;
@@ -87,18 +86,6 @@ export interface Outlook {
 
 function serves({ place }: ServiceRow, need: Need): boolean {
   return SERVICES_OF[need].some(kind => kind === place.kind);
-}
-
-/** What a night at this kind of place would be. Null where these travellers would not sleep. */
-export function lodgingTypeAt(
-  kind: PlaceKind,
-  { vehicleType, lodgingStyle }: Pick<TripBody, 'vehicleType' | 'lodgingStyle'>,
-): LodgingType | null {
-  if (BED_KINDS.includes(kind)) {
-    return kind === 'campsite' ? 'camping' : 'lodging';
-  }
-  const sleepsAboard = vehicleType === 'motorhome' || lodgingStyle === 'overnight';
-  return kind === 'fuel' && sleepsAboard ? 'overnight' : null;
 }
 
 /** What the road is like where a place turns off it. */
@@ -216,7 +203,7 @@ export function outlookOf(
       towns.push({ place, km, offKm });
     } else if (
       !bedStops.some(
-        ({ stop: { stop } }) => stop.placeKind === place.kind && isSameSite(stop, place),
+        ({ stop: { stop } }) => stop.placeKind === place.kind && isSameSpot(stop, place),
       )
     ) {
       services.push({
@@ -238,7 +225,7 @@ export function outlookOf(
     } else if (milestone.kind === 'fuel' && milestone.next) {
       const near = stations.filter(({ km }) => Math.abs(km - milestone.km) <= SAME_STATION_KM);
       const { mark } = milestone;
-      const station = leastBy(near, row => (mark ? straightLineKm(mark, row.place) : row.offKm));
+      const station = minBy(near, row => (mark ? straightLineKm(mark, row.place) : row.offKm));
       if (station) {
         station.fuel = milestone;
       }
@@ -266,7 +253,7 @@ export function outlookOf(
     (showsTowns ? listed : []).map(holderOf).forEach(row => holders.set(row.key, row));
 
     const loose: ServiceRow[] = [];
-    const byTown = groupBy(wanted, ({ place }) => place.isInTown && placeKey(place.town!));
+    const byTown = groupInMap(wanted, ({ place }) => place.isInTown && placeKey(place.town!));
     for (const [key, own] of byTown) {
       const holder = key && holderOf({ ...own[0]!, place: own[0]!.place.town! });
       const isFolded = holder
@@ -296,8 +283,4 @@ export function outlookOf(
     filters: (['all', 'fuel', 'sleep', 'towns', 'help'] as const).filter(has),
     rows,
   };
-}
-
-export function isSameSite(a: Point, b: Point): boolean {
-  return straightLineKm(a, b) <= SAME_SITE_KM;
 }

@@ -12,7 +12,6 @@ import {
 import {
   BESIDE_ROAD_KM,
   canPass,
-  groupBy,
   LOOK_AROUND_KM,
   marksOf,
   pointOnCourse,
@@ -22,11 +21,12 @@ import {
   type Itinerary,
   type Leg,
 } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import type { CalendarDay, Point } from '../records/index.ts';
 import { eachInSteps, type Steps } from '../steps/index.ts';
+import { SERVICE_KINDS, SETTLEMENT_KINDS } from './kinds.ts';
 import { isInTown, townFinder } from './nearest-town.ts';
 import { PlaceGrid, type CountedPlace } from './place-grid.ts';
-import { SERVICE_KINDS, SETTLEMENT_KINDS } from './prominence.ts';
 
 /** What to ask for along a rough line, which cuts the road's bends by up to a km. */
 export const ROADSIDE = {
@@ -61,7 +61,9 @@ export interface Lookout {
 /** Whole legs, counted off from the trip's start. */
 const groupsOf = onceEach((legs: readonly Leg[]): Leg[][] => {
   let km = 0;
-  return [...groupBy(legs, leg => Math.floor(((km += leg.km) - leg.km) / KM_IN_A_GROUP)).values()];
+  return [
+    ...groupInMap(legs, leg => Math.floor(((km += leg.km) - leg.km) / KM_IN_A_GROUP)).values(),
+  ];
 });
 
 const lineOf = onceEach((legs: Leg[]) => legs.flatMap(leg => roughLine(leg.course.measured())));

@@ -3,6 +3,7 @@ import type { Point } from '../records/index.ts';
 import { atOnce, type Steps } from '../steps/index.ts';
 import { isStreet, partsOf, readCodes } from './address.ts';
 import { areTwins, type Gazetteer } from './gazetteer.ts';
+import { LOCAL_KINDS, SETTLEMENT_KINDS } from './kinds.ts';
 import {
   DEFAULT_LIMIT,
   DOUBTFUL_COST,
@@ -11,7 +12,7 @@ import {
   type PlaceMatch,
   type SearchOptions,
 } from './match-words.ts';
-import { LOCAL_KINDS, SETTLEMENT_KINDS, type KnownPlace } from './prominence.ts';
+import type { KnownPlace } from './prominence.ts';
 import { foldWords } from './spelling.ts';
 import { countryCalled } from './territories.ts';
 import { kindsMeantBy } from './vocabulary.ts';

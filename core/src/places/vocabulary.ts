@@ -1,5 +1,5 @@
 import type { PlaceKind } from '../contract/index.ts';
-import { SETTLEMENT_KINDS } from './prominence.ts';
+import { SETTLEMENT_KINDS } from './kinds.ts';
 
 // Every word here is folded.
 

@@ -1,5 +1,5 @@
 import { bboxOf, kmBetween, toLonLat, toPoint, vertexBefore } from '../geo/index.ts';
-import { evenlyChosen } from '../itinerary/index.ts';
+import { evenlyChosen } from '../lists/index.ts';
 import { MAX_STOPS, MAX_VIA } from '../records/index.ts';
 import type { Contents, Pin } from './contents.ts';
 import type { ImportedStop, ImportSummary } from './imported-route.ts';

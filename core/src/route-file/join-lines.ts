@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import {
   KM_PER_DEGREE,
@@ -10,7 +12,7 @@ import {
   type MeasuredLine,
   type Projection,
 } from '../geo/index.ts';
-import { evenlyChosen, leastBy } from '../itinerary/index.ts';
+import { evenlyChosen } from '../lists/index.ts';
 import { lengthOf, meetingKm, runsOf, type Piece } from './order-pieces.ts';
 import type { Steps } from './pacing.ts';
 import { MAX_VERTICES, timeOf, toMeasuredLine, type Trace, type Vertex } from './trace.ts';
@@ -121,7 +123,7 @@ function* nearestOn(main: LinePiece[], position: LonLat): Steps<Projection & { i
     yield 0;
     places.push({ index, ...projectOnLine(shape, position) });
   }
-  return leastBy(places, place => place.offKm)!;
+  return minBy(places, place => place.offKm)!;
 }
 
 /**
@@ -129,16 +131,16 @@ function* nearestOn(main: LinePiece[], position: LonLat): Steps<Projection & { i
  * whole goes the way that most of it was drawn.
  */
 function* mainLine(runs: LinePiece[][]): Steps<LinePiece[]> {
-  const main = leastBy(runs, run => -lengthOf(run))!;
+  const main = maxBy(runs, lengthOf)!;
   const left = new Set(runs.filter(run => run !== main));
   let turnedKm = 0;
   while (left.size > 0) {
     const joints = [...left].flatMap(run => jointsOf(main, run));
-    const { run, isAfter, isBackwards, km, nearKm } = leastBy(joints, joint => joint.km)!;
+    const { run, isAfter, isBackwards, km, nearKm } = minBy(joints, joint => joint.km)!;
     left.delete(run);
     const [first, last] = [run[0]!.first, run.at(-1)!.last];
     const ends = [yield* nearestOn(main, first), yield* nearestOn(main, last)];
-    const fork = leastBy(ends, end => end.offKm)!;
+    const fork = minBy(ends, end => end.offKm)!;
     if (ends.every(end => end.offKm <= nearKm) && kmBetween(first, last) > nearKm) {
       continue;
     }

@@ -1,3 +1,5 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { minBy } from 'es-toolkit/array/minBy';
 import {
   kmBetween,
   positionAt,
@@ -6,7 +8,7 @@ import {
   toPoint,
   vertexBefore,
 } from '../geo/index.ts';
-import { evenlyChosen, leastBy } from '../itinerary/index.ts';
+import { evenlyChosen } from '../lists/index.ts';
 import { MAX_STOPS } from '../records/index.ts';
 import { LEAST_DAY_KM, type JoinedLine } from './join-lines.ts';
 import type { Steps } from './pacing.ts';
@@ -82,7 +84,7 @@ function* turningPoints(measured: JoinedLine): Steps<number[]> {
     if (isTurn) {
       const rival =
         atKm - (kmAt[turns.at(-1)?.vertex ?? -1] ?? -Infinity) < km ? turns.splice(-1) : [];
-      turns.push(leastBy([...rival, { vertex, apartKm: apartAt(1) }], turn => turn.apartKm)!);
+      turns.push(minBy([...rival, { vertex, apartKm: apartAt(1) }], turn => turn.apartKm)!);
     }
   }
   return turns.map(turn => turn.vertex);
@@ -107,7 +109,7 @@ function cutsIn(line: JoinedLine, from: Placed, to: Placed): number[] {
     vertexBefore(line, from.atKm),
     vertexBefore(line, to.atKm) + 1,
   );
-  return [leastBy(inner, vertex => -kmBetween(toLonLat(from.stop), line.line[vertex]!))!];
+  return [maxBy(inner, vertex => kmBetween(toLonLat(from.stop), line.line[vertex]!))!];
 }
 
 /**
@@ -126,10 +128,10 @@ export function* stopsAlong(line: JoinedLine, pins: Placed[]): Steps<Placed[]> {
     const near = listed().filter(pin => kmTo(pin) <= nearKm);
     const here = near.filter(pin => pin !== taken && Math.abs(pin.atKm - atKm) <= 2 * nearKm);
     if (here.length > 0 || listed().length >= MAX_STOPS) {
-      return leastBy(here, kmTo) ?? undefined;
+      return minBy(here, kmTo);
     }
     // A pin of another visit, such as the start of a round trip, still tells the name.
-    const name = leastBy(near, kmTo)?.stop.name ?? '';
+    const name = minBy(near, kmTo)?.stop.name ?? '';
     const stop = { name, ...toPoint(position), nights };
     stops.push({ stop, atKm, offKm: 0, layer: -1, isShaping: false, category: '' });
     return stops.at(-1);

@@ -8,7 +8,7 @@ import {
   type MeasuredLine,
   type Projection,
 } from '../geo/index.ts';
-import { evenlyChosen, leastBy } from '../itinerary/index.ts';
+import { evenlyChosen, leastBy } from '../lists/index.ts';
 import type { Pin } from './contents.ts';
 import { joinNotes } from './notes.ts';
 import type { Steps } from './pacing.ts';

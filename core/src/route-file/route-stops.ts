@@ -1,5 +1,6 @@
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { measureLine, straightLineKm, toLonLat, type MeasuredLine } from '../geo/index.ts';
-import { groupBy, leastBy } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import type { Pin } from './contents.ts';
 import type { JoinedLine } from './join-lines.ts';
 import { runsOf } from './order-pieces.ts';
@@ -33,7 +34,7 @@ export function inTurn(pins: readonly Pin[]): Placed[] {
 export function* joinLayers(pins: readonly Pin[], layerNames: string[]): Steps<Pin[][]> {
   let turn = 0;
   // A folder's pins on either side of a folder inside it are two pieces.
-  const layers = groupBy(
+  const layers = groupInMap(
     pins.keys(),
     at => (turn += Number(pins[at]!.layer !== pins[at - 1]?.layer)),
   );
@@ -103,7 +104,7 @@ export function* orderPins(pins: readonly Pin[], layerNames: string[]): Steps<Pi
   );
   const kmOf = (some: readonly Pin[]): number => lineThrough(some).lengthKm;
   const listed = runs.flat();
-  const main = leastBy(runs, run => -kmOf(run))!;
+  const main = maxBy(runs, kmOf)!;
   const halfKm = kmOf(main) / 2;
   const startsOver = runs
     .slice(1)

@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { RoadLeg } from '../contract/index.ts';
 import { decodePolyline, measureLine, positionAt, roundedPoint } from '../geo/index.ts';
-import { groupBy } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import { MAX_PLACE_NAME, type WayLabel } from '../records/index.ts';
 
 /** A road names a way only if this much more of the way is on it than of any other. */
@@ -21,7 +21,7 @@ function featuresOf({ marks, spans, towns }: RoadLeg): Feature[] {
       : [],
   );
   const numbered = spans.filter(span => span.ref && span.surface !== 'ferry');
-  const roads = [...groupBy(numbered, span => span.ref!)].map(([name, own]): Feature => {
+  const roads = [...groupInMap(numbered, span => span.ref!)].map(([name, own]): Feature => {
     const { fromKm, toKm } = own[own.length >> 1]!;
     return {
       kind: 'road',

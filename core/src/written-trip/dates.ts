@@ -1,5 +1,5 @@
+import { minBy } from 'es-toolkit/array/minBy';
 import { addDays, daysBetween } from '../calendar/index.ts';
-import { leastBy } from '../itinerary/index.ts';
 import type { CalendarDay } from '../records/index.ts';
 import { mapInSteps, type Steps } from '../steps/index.ts';
 
@@ -195,7 +195,7 @@ function* inCalendar(
 /** Day first, unless month first makes more of them real, or brings them closer together. */
 function* likeliestDates(whens: When[], from: CalendarDay): Steps<CalendarDay[][]> {
   const readings = [yield* inCalendar(whens, from, false), yield* inCalendar(whens, from, true)];
-  return leastBy(readings, reading => {
+  return minBy(readings, reading => {
     const dates = reading.flat().sort();
     const isOrdered = reading.flat().every((date, at) => date === dates[at]);
     const span = dates[0] ? daysBetween(dates[0], dates.at(-1)!) : 0;

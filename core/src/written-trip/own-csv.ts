@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { writeCsv, type CsvCell } from '../csv/index.ts';
-import { groupBy, type PlannedStop, type Stay, type TripView } from '../itinerary/index.ts';
+import type { PlannedStop, Stay, TripView } from '../itinerary/index.ts';
+import { groupInMap } from '../lists/index.ts';
 import type { Language } from '../money/index.ts';
 import {
   chosenWaySchema,
@@ -73,7 +74,7 @@ function withoutDefaults(key: string, value: unknown): unknown {
 /** One row for each stop, skipped ones too. */
 export function writeTripCsv({ content, itinerary }: TripView, language: Language): string {
   const planned = new Map(itinerary.stops.map(each => [each.stop.id, each]));
-  const staysAt = groupBy(itinerary.stays, stay => stay.nearestStop?.stop.id);
+  const staysAt = groupInMap(itinerary.stays, stay => stay.nearestStop?.stop.id);
 
   function rowOf(stop: Stop, at: PlannedStop | undefined, stays: Stay[]): CsvCell[] {
     const [legIn, legOut] = at ? [itinerary.legs[at.index - 1], itinerary.legs[at.index]] : [];

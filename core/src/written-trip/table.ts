@@ -1,5 +1,5 @@
 import { csvRows } from '../csv/index.ts';
-import { leastBy } from '../itinerary/index.ts';
+import { leastBy } from '../lists/index.ts';
 import type { Steps } from '../steps/index.ts';
 import { contentOf, headingCount, namesPlaces, rolesOf } from './columns.ts';
 import { isTimed } from './dates.ts';

@@ -1,6 +1,6 @@
 import { placesOnLineSchema } from '@sulear/core/contract';
 import { encodePolyline, straightLineKm } from '@sulear/core/geo';
-import { leastBy } from '@sulear/core/itinerary';
+import { minBy } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { HIGHLIGHTS } from '@sulear/backend/places/highlights/index.ts';
 import { startApi } from '../../support/api.ts';
@@ -107,7 +107,7 @@ describe.skipIf(!hasGeo)('places on the map of South America', () => {
       ({ kind, stars }) => stars && !['city', 'town'].includes(kind),
     );
     for (const from of sights) {
-      const pairs = [{ from, to: leastBy(cities, city => straightLineKm(city, from)) }];
+      const pairs = [{ from, to: minBy(cities, city => straightLineKm(city, from)) }];
       const [leg] = (await user.post('/routes/legs', { vehicle: 'car', pairs })).body.legs;
       expect(leg.offRoadKm?.from ?? Infinity, from.name).toBeLessThan(4);
     }

@@ -1,6 +1,7 @@
 import { MAP_FONTS } from '@sulear/core/contract';
 import { bboxOf, type Bbox, type LonLat } from '@sulear/core/geo';
-import { isSameList, type PlannedStop } from '@sulear/core/itinerary';
+import type { PlannedStop } from '@sulear/core/itinerary';
+import { isSameList } from '@sulear/core/lists';
 import type { Stop } from '@sulear/core/records';
 import type { Feature } from 'geojson';
 import Supercluster from 'supercluster';

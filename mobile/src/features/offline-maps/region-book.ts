@@ -1,4 +1,4 @@
-import { isSameList } from '@sulear/core/itinerary';
+import { isSameList } from '@sulear/core/lists';
 import type { MapRegion } from '@sulear/core/offline-maps';
 import pLimit from 'p-limit';
 import type { Sqlite } from '../../platform/sqlite';

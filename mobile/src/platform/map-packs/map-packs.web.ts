@@ -1,4 +1,4 @@
-import { groupBy } from '@sulear/core/itinerary';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import pLimit from 'p-limit';
 import { styleUrl } from '../map-style';
 import { filesOf, type Style } from './pack-files.web';
@@ -67,7 +67,7 @@ export const mapPacks: MapPacks = {
     await Promise.all(unwanted.map(id => packs.delete(id)));
     const boxes = (await packs.getAll()).map(pack => pack.box);
     const used = new Set<string>();
-    for (const [url, own] of groupBy(boxes, box => styleUrl(box.tileBuild))) {
+    for (const [url, own] of Object.entries(groupBy(boxes, box => styleUrl(box.tileBuild)))) {
       const style = await files.get(url);
       [url, ...(style ? filesOf(readJson<Style>(style), own) : [])].forEach(file => used.add(file));
     }

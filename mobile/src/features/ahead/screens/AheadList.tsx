@@ -1,12 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
+import { isSameSpot } from '@sulear/core/geo';
 import { BESIDE_ROAD_KM, LOOK_AHEAD_KM, LOOK_AROUND_KM } from '@sulear/core/itinerary';
-import {
-  isSameSite,
-  lookoutOf,
-  outlookOf,
-  type AheadFilter,
-  type RowAhead,
-} from '@sulear/core/places';
+import { lookoutOf, outlookOf, type AheadFilter, type RowAhead } from '@sulear/core/places';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -112,7 +107,7 @@ export function AheadList({ firstFilter = 'all', ...view }: AheadListProps): Rea
         byRoad={byRoad}
         isInner={isInner}
         isOpen={isOpen}
-        isTonight={tonight.some(lodging => point && isSameSite(lodging, point))}
+        isTonight={tonight.some(lodging => point && isSameSpot(lodging, point))}
         onToggle={toggle}
         onSleep={bed => {
           setOpenLine(null);

@@ -1,7 +1,6 @@
 import {
   bestInsertion,
   countryOfStay,
-  groupBy,
   haltPosition,
   needsBed,
   routePosition,
@@ -10,6 +9,7 @@ import {
   type Itinerary,
   type Stay,
 } from '@sulear/core/itinerary';
+import { groupInMap } from '@sulear/core/lists';
 import type { CalendarDay } from '@sulear/core/records';
 
 export type LodgingRow = { key: string; countryCode: string | null } & (
@@ -35,7 +35,7 @@ function dayOfDetour(itinerary: Itinerary, { lodging }: Stay): Dated | null {
 
 /** In trip order: the entries, and the nights ahead that still need one, under each country entered. */
 export function lodgingRows(itinerary: Itinerary, today: CalendarDay): LodgingRow[] {
-  const daysOf = groupBy(itinerary.days, day => day.stay);
+  const daysOf = groupInMap(itinerary.days, day => day.stay);
   const stays = itinerary.stays.map(stay => {
     const from =
       daysOf.get(stay)?.[0] ?? stay.stop ?? stay.roadNight ?? dayOfDetour(itinerary, stay);
@@ -51,7 +51,7 @@ export function lodgingRows(itinerary: Itinerary, today: CalendarDay): LodgingRo
     };
   });
   const bedless = itinerary.days.filter(day => needsBed(itinerary, day, today));
-  const open = [...groupBy(bedless, day => day.to)].map(([halt, days]) => {
+  const open = [...groupInMap(bedless, day => day.to)].map(([halt, days]) => {
     const from = days[0]!;
     return {
       at: haltPosition(halt),

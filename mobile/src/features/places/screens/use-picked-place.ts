@@ -1,9 +1,10 @@
 import { PLACE_KINDS, type Place } from '@sulear/core/contract';
 import { straightLineKm, toLonLat } from '@sulear/core/geo';
-import { leastBy, type PlannedStop } from '@sulear/core/itinerary';
+import type { PlannedStop } from '@sulear/core/itinerary';
 import { nearestTown, type PlaceGrid } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
 import { useQuery } from '@tanstack/react-query';
+import { minBy } from 'es-toolkit/array/minBy';
 import { useState } from 'react';
 import { NEIGHBOURS_WITHIN_KM, placeAtQuery } from '../nearby';
 import type { PickedPlace } from '../search';
@@ -26,7 +27,7 @@ function guessCountry(point: Point, saved: PlaceGrid, stops: PlannedStop[]): str
     ...saved.around(toLonLat(point), NEIGHBOURS_WITHIN_KM, PLACE_KINDS),
     ...stops.map(({ stop, countryCode }) => ({ ...stop, countryCode })),
   ].filter(({ countryCode }) => countryCode);
-  return leastBy(neighbours, other => straightLineKm(other, point))?.countryCode ?? HOME_COUNTRY;
+  return minBy(neighbours, other => straightLineKm(other, point))?.countryCode ?? HOME_COUNTRY;
 }
 
 /** A search's result as it is, or a bare point with the best name and country to be had so far. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { groupBy } from '@sulear/core/itinerary';
+import { groupInMap } from '@sulear/core/lists';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -19,7 +19,7 @@ export function VehicleSegment({ content, itinerary }: SegmentProps): ReactNode 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { trip, checklist } = content;
-  const rows = useMemo(() => [...groupBy(checklist, item => item.section)].flat(2), [checklist]);
+  const rows = useMemo(() => [...groupInMap(checklist, item => item.section)].flat(2), [checklist]);
 
   return (
     <FlashList

@@ -1,7 +1,5 @@
 import {
-  groupBy,
   isRestOfRide,
-  isSameList,
   type Crossing,
   type Itinerary,
   type Leg,
@@ -11,7 +9,9 @@ import {
   type Stretch,
   type TripView,
 } from '@sulear/core/itinerary';
+import { isSameList } from '@sulear/core/lists';
 import type { Closure, CrossingNote, Decimal, Stop } from '@sulear/core/records';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { closuresOf } from '../../../crossings';
 
 export interface StopOnRoute {
@@ -63,7 +63,7 @@ export function routeItems(view: TripView, costsBRL: Decimal[]): RouteItem[] {
   const { stretches, stops, skipped } = view.itinerary;
   const skips = groupBy(skipped, ({ beforeIndex }) => beforeIndex);
   const skippedBefore = (index: number): RouteItem[] =>
-    (skips.get(index) ?? []).map(({ stop }) => ({
+    (skips[index] ?? []).map(({ stop }) => ({
       kind: 'skipped',
       key: `skipped:${stop.id}`,
       stop,

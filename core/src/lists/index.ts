@@ -1,3 +1,5 @@
+// What es-toolkit has no function for.
+
 /** Like `minBy`, but a cost of Infinity rules an item out. Null when none is left. */
 export function leastBy<T>(items: Iterable<T>, cost: (item: T) => number): T | null {
   let best: T | null = null;
@@ -12,8 +14,11 @@ export function leastBy<T>(items: Iterable<T>, cost: (item: T) => number): T | n
   return best;
 }
 
-/** Map.groupBy, which Hermes lacks. */
-export function groupBy<T, Key>(items: Iterable<T>, keyOf: (item: T) => Key): Map<Key, T[]> {
+/**
+ * `Map.groupBy`, which Hermes lacks. Unlike those of `groupBy`, its keys keep their order, and may be
+ * objects, null or text that travellers type.
+ */
+export function groupInMap<T, Key>(items: Iterable<T>, keyOf: (item: T) => Key): Map<Key, T[]> {
   const groups = new Map<Key, T[]>();
   for (const item of items) {
     const key = keyOf(item);
