@@ -14,12 +14,12 @@ import { readWish } from './prompt/wish.ts';
 import { RoadChart } from './tour/road-chart.ts';
 import { Roads } from './tour/roads.ts';
 import { daysOf } from './tour/schedule.ts';
-import { nameOf } from './tour/spot.ts';
+import { nameOf } from './tour/site.ts';
 
 /** Where the draft departs from the form's start country and days. */
 function departures({ visits }: Tour, task: Task): DraftNote[] {
   const { request, wish } = task;
-  const first = visits[0]!.spot;
+  const first = visits[0]!.site;
   const spareDays = request.days - daysOf(visits, task);
   const notes: DraftNote[] = [];
   if (first.countryCode !== request.country && first !== wish.start && !wish.origin?.has(first)) {
@@ -75,9 +75,9 @@ export class Drafter {
     return {
       name: asTripName(tour.name),
       planner: this.planner.kind,
-      stops: tour.visits.map(({ spot, nights }) => {
-        const { lat, lon, countryCode } = spot;
-        return { name: nameOf(spot, language), lat, lon, countryCode, nights };
+      stops: tour.visits.map(({ site, nights }) => {
+        const { lat, lon, countryCode } = site;
+        return { name: nameOf(site, language), lat, lon, countryCode, nights };
       }),
       days: daysOf(tour.visits, task),
       dailyDrivingHours: dailyHours,

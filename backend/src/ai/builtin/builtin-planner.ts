@@ -5,7 +5,7 @@ import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import type { PlaceIndex } from '../../places/place-index.ts';
 import { Planner, type Tour, type Task } from '../planner.ts';
 import { daysOf, shareNights, type Visit } from '../tour/schedule.ts';
-import { toSpot, type Spot } from '../tour/spot.ts';
+import { toSite, type Site } from '../tour/site.ts';
 import { Candidates, destinationsOf, isAtHome, isOpenTo } from './candidates.ts';
 import { chooseStops } from './choose-stops.ts';
 import { namedIn, notesOn, titleOf } from './explain.ts';
@@ -27,8 +27,8 @@ function mostApproachDays({ days, wish }: Task): number {
 }
 
 /** With days to spare, a stay may grow to this many nights. */
-function longestStay({ spot, nights }: Visit): number {
-  return nights && (spot.stars ? Math.min(nights, spot.nights) + 2 : nights);
+function longestStay({ site, nights }: Visit): number {
+  return nights && (site.stars ? Math.min(nights, site.nights) + 2 : nights);
 }
 
 function missesAllNamed(visits: Visit[], task: Task): boolean {
@@ -44,11 +44,11 @@ async function chooseRoute(task: Task, candidates: Candidates): Promise<Visit[]>
   }
   const goals = [...destinationsOf(wish), ...candidates.asked];
   const gateways = uniq([...destinationsOf(wish), ...wish.towns, ...HIGHLIGHTS])
-    .filter(spot => isAtHome(task, spot))
-    .filter(spot => spot.nights > 0 && spot !== wish.end && isOpenTo(task, spot));
+    .filter(site => isAtHome(task, site))
+    .filter(site => site.nights > 0 && site !== wish.end && isOpenTo(task, site));
   const fromHome = await chooseStops(task, candidates, { starts: gateways });
-  const goal = fromHome.find(({ spot }) => goals.includes(spot))?.spot;
-  const approachDays = goal ? roads.minutes(fromHome[0]!.spot, goal) / 60 / task.dailyHours : 0;
+  const goal = fromHome.find(({ site }) => goals.includes(site))?.site;
+  const approachDays = goal ? roads.minutes(fromHome[0]!.site, goal) / 60 / task.dailyHours : 0;
   const isTooFar = !wish.origin && approachDays > mostApproachDays(task);
   const missesOf = (visits: Visit[]): number =>
     themesMissedBy(visits, [...namedIn(task), ...wish.interests]).length;
@@ -79,11 +79,11 @@ export class BuiltinPlanner extends Planner {
         return null;
       }
       const mostExpected = daysOf(wanted, task) * MISJUDGEMENT.factor + MISJUDGEMENT.days;
-      const isJoined = await task.roads.join(wanted.map(visit => visit.spot));
+      const isJoined = await task.roads.join(wanted.map(visit => visit.site));
       // Off the chart, the road may take days longer than was guessed, and another order be better.
       const wasMisled =
         round < MAX_ROUNDS / 2 &&
-        wanted.some(({ spot }) => !HIGHLIGHTS.includes(spot)) &&
+        wanted.some(({ site }) => !HIGHLIGHTS.includes(site)) &&
         daysOf(wanted, task) > mostExpected;
       const visits = isJoined && !wasMisled && shareNights(wanted, task, longestStay);
       if (visits) {
@@ -94,10 +94,10 @@ export class BuiltinPlanner extends Planner {
   }
 
   /** The main towns round the one place named, if the catalogue has nothing near it. */
-  private townsAround([centre, another]: Spot[]): Spot[] {
+  private townsAround([centre, another]: Site[]): Site[] {
     const { fromKm, toKm, count } = NEARBY_TOWNS;
-    const others = HIGHLIGHTS.filter(spot => spot.stars && spot !== centre);
-    if (!centre || another || others.some(spot => straightLineKm(spot, centre) < toKm)) {
+    const others = HIGHLIGHTS.filter(site => site.stars && site !== centre);
+    if (!centre || another || others.some(site => straightLineKm(site, centre) < toKm)) {
       return [];
     }
     return this.index
@@ -105,6 +105,6 @@ export class BuiltinPlanner extends Planner {
       .filter(town => town.offKm > fromKm)
       .sort((a, b) => prominenceOf(b) - prominenceOf(a))
       .slice(0, count)
-      .flatMap(town => toSpot(town) ?? []);
+      .flatMap(town => toSite(town) ?? []);
   }
 }

@@ -5,7 +5,7 @@ import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import { leftOut, type Task } from '../planner.ts';
 import type { Theme } from '../prompt/themes.ts';
 import { daysOf, type Visit } from '../tour/schedule.ts';
-import { nameOf, type Spot } from '../tour/spot.ts';
+import { nameOf, type Site } from '../tour/site.ts';
 import { destinationsOf, type Candidates } from './candidates.ts';
 import { themesMissedBy } from './sketch.ts';
 
@@ -21,13 +21,13 @@ function wordingOf(language: string, within: string): (names: string[], days: nu
 
 const TITLE = { pt: wordingOf('pt', 'em'), es: wordingOf('es', 'en'), en: wordingOf('en', 'in') };
 
-function asTheme(place: Spot, language: string): Theme {
-  return { name: nameOf(place, language), has: spot => spot === place };
+function asTheme(place: Site, language: string): Theme {
+  return { name: nameOf(place, language), has: site => site === place };
 }
 
 /** The places and regions that the traveller named. */
 export function namedIn({ wish }: Task): Theme[] {
-  const places = [wish.start, ...wish.places, wish.end].filter(spot => spot !== null);
+  const places = [wish.start, ...wish.places, wish.end].filter(site => site !== null);
   return [...wish.regions, ...places.map(place => asTheme(place, wish.language))];
 }
 
@@ -36,15 +36,15 @@ export function notesOn(visits: Visit[], task: Task, candidates: Candidates): Dr
   const { wish, roads } = task;
   const namesOf = (themes: Theme[] = []): string[] => themes.map(theme => theme.name);
   const known = [...HIGHLIGHTS, ...wish.towns, ...destinationsOf(wish), ...roads.unreachable];
-  const inBounds = wish.regions.length ? known.filter(spot => candidates.inRegions(spot)) : known;
+  const inBounds = wish.regions.length ? known.filter(site => candidates.inRegions(site)) : known;
 
   function reasonFor(theme: Theme): 'notThere' | 'noRoad' | 'noTime' {
-    const spots = wish.interests.includes(theme) ? inBounds : known;
-    const fitting = spots.filter(theme.has);
+    const sites = wish.interests.includes(theme) ? inBounds : known;
+    const fitting = sites.filter(theme.has);
     if (!fitting.length) {
       return 'notThere';
     }
-    return fitting.every(spot => roads.unreachable.has(spot)) ? 'noRoad' : 'noTime';
+    return fitting.every(site => roads.unreachable.has(site)) ? 'noRoad' : 'noTime';
   }
 
   const asked = [...namedIn(task), ...wish.interests];
@@ -61,16 +61,16 @@ export function notesOn(visits: Visit[], task: Task, candidates: Candidates): Dr
 /** "Atacama e Salar de Uyuni em 15 dias", after what was asked for or else the best stops. */
 export function titleOf(visits: Visit[], task: Task): string {
   const { language, start, end, regions } = task.wish;
-  const stops = visits.map(visit => visit.spot).filter(spot => spot !== start);
+  const stops = visits.map(visit => visit.site).filter(site => site !== start);
   // A region stands for the places in it.
   const places = destinationsOf(task.wish).filter(place => !regions.some(({ has }) => has(place)));
   const reached = [...regions, ...places.map(place => asTheme(place, language))].filter(({ has }) =>
     stops.some(has),
   );
   const best = stops.sort((a, b) => b.stars - a.stars).slice(0, 2);
-  const subjects = reached.length ? reached : best.map(spot => asTheme(spot, language));
+  const subjects = reached.length ? reached : best.map(site => asTheme(site, language));
   const names = uniq(subjects.map(subject => subject.name.replace(/ \(.*/, '')));
-  if (start && end && visits[0]!.spot === start && visits.at(-1)!.spot === end) {
+  if (start && end && visits[0]!.site === start && visits.at(-1)!.site === end) {
     return `${nameOf(start, language)} – ${nameOf(end, language)}`;
   }
   const days = daysOf(visits, task);

@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit/array/minBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Roads } from '../tour/roads.ts';
 import type { Visit } from '../tour/schedule.ts';
-import type { Spot } from '../tour/spot.ts';
+import type { Site } from '../tour/site.ts';
 
 /** Nobody starts or ends a trip at a viewpoint, so doing so counts as this much more driving. */
 const BEDLESS_END_MINUTES = 300;
@@ -13,18 +13,18 @@ const APPROACH_SHARE = 0.5;
 
 export interface Opening {
   /** The route starts at whichever of these is nearest; with none, at its first stop. */
-  starts: readonly Spot[];
+  starts: readonly Site[];
   /** With no starts, where the traveller comes from. */
-  home?: readonly Spot[];
+  home?: readonly Site[];
 }
 
 interface Ends extends Opening {
-  end: Spot | null;
+  end: Site | null;
 }
 
 /** Orders stops between given ends so that they take the least driving. */
 export class RouteBuilder {
-  private readonly nearestStarts = new Map<Spot, Spot | null>();
+  private readonly nearestStarts = new Map<Site, Site | null>();
 
   constructor(
     private readonly roads: Roads,
@@ -32,30 +32,30 @@ export class RouteBuilder {
   ) {}
 
   /** The stops with both ends. The start, and a return to it, get no nights. */
-  visitsOf(stops: readonly Spot[], nightsAt: (spot: Spot) => number): Visit[] {
+  visitsOf(stops: readonly Site[], nightsAt: (site: Site) => number): Visit[] {
     const { starts, end } = this.ends;
-    const spots = end ? [...stops, end] : stops;
+    const sites = end ? [...stops, end] : stops;
     const start =
-      starts.length === 1 ? starts[0] : starts[0] && spots[0] && this.startFor(spots[0]);
-    const visits = spots.map(spot => ({ spot, nights: nightsAt(spot) }));
+      starts.length === 1 ? starts[0] : starts[0] && sites[0] && this.startFor(sites[0]);
+    const visits = sites.map(site => ({ site, nights: nightsAt(site) }));
     if (end && start === end) {
       visits.at(-1)!.nights = 0;
     }
-    return start && start !== spots[0] ? [{ spot: start, nights: 0 }, ...visits] : visits;
+    return start && start !== sites[0] ? [{ site: start, nights: 0 }, ...visits] : visits;
   }
 
-  isFixedEnd(spot: Spot): boolean {
+  isFixedEnd(site: Site): boolean {
     const { starts, end } = this.ends;
-    return spot === end || (starts.length === 1 && spot === starts[0]);
+    return site === end || (starts.length === 1 && site === starts[0]);
   }
 
-  /** Where a spot adds the least driving, and how many minutes that is. */
-  cheapestPlace(stops: readonly Spot[], spot: Spot): { at: number; minutes: number } {
+  /** Where a site adds the least driving, and how many minutes that is. */
+  cheapestPlace(stops: readonly Site[], site: Site): { at: number; minutes: number } {
     const best = { at: 0, minutes: Infinity };
     // From the end, so that a tie keeps the order in which places were named.
     for (let at = stops.length; at >= 0; at--) {
       const [from, to] = [at ? stops[at - 1] : undefined, stops.at(at)];
-      const minutes = this.link(from, spot) + this.link(spot, to) - this.link(from, to);
+      const minutes = this.link(from, site) + this.link(site, to) - this.link(from, to);
       if (minutes < best.minutes) {
         best.at = at;
         best.minutes = minutes;
@@ -64,12 +64,12 @@ export class RouteBuilder {
     return best;
   }
 
-  including(stops: readonly Spot[], spot: Spot): Spot[] {
-    return stops.toSpliced(this.cheapestPlace(stops, spot).at, 0, spot);
+  including(stops: readonly Site[], site: Site): Site[] {
+    return stops.toSpliced(this.cheapestPlace(stops, site).at, 0, site);
   }
 
   /** Moves single stops and reverses runs of them for as long as that saves driving. */
-  shortened(stops: readonly Spot[]): Spot[] {
+  shortened(stops: readonly Site[]): Site[] {
     let order = [...stops];
     for (let first = 0; first < order.length; first++) {
       for (let last = first + 1; last < order.length; last++) {
@@ -80,31 +80,31 @@ export class RouteBuilder {
         }
       }
     }
-    for (const spot of stops) {
+    for (const site of stops) {
       order = this.including(
-        order.filter(other => other !== spot),
-        spot,
+        order.filter(other => other !== site),
+        site,
       );
     }
     return this.minutesOf(order) < this.minutesOf(stops) - 1 ? this.shortened(order) : [...stops];
   }
 
-  minutesOf(stops: readonly Spot[]): number {
+  minutesOf(stops: readonly Site[]): number {
     return sumBy([undefined, ...stops], (from, at) => this.link(from, stops.at(at)));
   }
 
-  private startFor(first: Spot): Spot | null {
+  private startFor(first: Site): Site | null {
     let start = this.nearestStarts.get(first);
     if (start === undefined) {
       start =
-        minBy(this.ends.home ?? this.ends.starts, spot => this.roads.minutes(spot, first)) ?? null;
+        minBy(this.ends.home ?? this.ends.starts, site => this.roads.minutes(site, first)) ?? null;
       this.nearestStarts.set(first, start);
     }
     return start;
   }
 
   /** The minutes between neighbours, where a missing one stands for that end of the route. */
-  private link(before: Spot | undefined, after: Spot | undefined): number {
+  private link(before: Site | undefined, after: Site | undefined): number {
     const to = after ?? this.ends.end;
     const from = before ?? (to && this.startFor(to));
     const opensBadly = !before && this.ends.starts.length !== 1 && to?.nights === 0;

@@ -6,7 +6,7 @@ import { giveWay } from '../../fair/caller.ts';
 import type { PlacesService } from '../../places/places.service.ts';
 import { leftOut, Planner, type Tour, type Task } from '../planner.ts';
 import { shareNights, type Visit } from '../tour/schedule.ts';
-import { isSameSpot, nameOf, toSpot, type Spot } from '../tour/spot.ts';
+import { isSameSite, nameOf, toSite, type Site } from '../tour/site.ts';
 import type { ChatClient } from './chat-client.ts';
 
 const ATTEMPTS = 2;
@@ -49,7 +49,7 @@ function withoutRepeats(visits: Visit[]): Visit[] {
   const merged: Visit[] = [];
   for (const visit of visits) {
     const last = merged.at(-1);
-    if (last && isSameSpot(last.spot, visit.spot)) {
+    if (last && isSameSite(last.site, visit.site)) {
       last.nights += visit.nights;
     } else {
       merged.push({ ...visit });
@@ -59,21 +59,21 @@ function withoutRepeats(visits: Visit[]): Visit[] {
 }
 
 /** The position of the stop that costs the most driving. The start, and a return to it, stay. */
-function costliest(stops: Spot[], { roads }: Task): number {
+function costliest(stops: Site[], { roads }: Task): number {
   return maxBy(range(1, stops.length), at => {
-    const [from, spot, to] = [stops[at - 1]!, stops[at]!, stops[at + 1]];
+    const [from, site, to] = [stops[at - 1]!, stops[at]!, stops[at + 1]];
     if (to) {
-      return roads.detour({ from, to }, spot);
+      return roads.detour({ from, to }, site);
     }
-    return isSameSpot(spot, stops[0]!) ? -Infinity : roads.minutes(from, spot);
+    return isSameSite(site, stops[0]!) ? -Infinity : roads.minutes(from, site);
   })!;
 }
 
 /** Leaves out what no road reaches, and then what the days do not allow. */
 async function makeDrivable(proposed: Visit[], task: Task): Promise<Visit[] | null> {
   await giveWay(task.hangUp);
-  const wanted = withoutRepeats(proposed.filter(({ spot }) => !task.roads.unreachable.has(spot)));
-  const stops = wanted.map(visit => visit.spot);
+  const wanted = withoutRepeats(proposed.filter(({ site }) => !task.roads.unreachable.has(site)));
+  const stops = wanted.map(visit => visit.site);
   if (stops.length < 2) {
     return null;
   }
@@ -118,9 +118,9 @@ export class ModelPlanner extends Planner {
     const unknown: string[] = [];
     for (const stop of stops) {
       await giveWay(task.hangUp);
-      const spot = this.locate(stop, found.at(-1)?.spot);
-      if (spot) {
-        found.push({ spot, nights: stop.nights });
+      const site = this.locate(stop, found.at(-1)?.site);
+      if (site) {
+        found.push({ site, nights: stop.nights });
       } else {
         unknown.push(stop.name);
       }
@@ -129,11 +129,11 @@ export class ModelPlanner extends Planner {
     if (!visits) {
       return null;
     }
-    const dropped = found.filter(({ spot }) => !visits.some(kept => isSameSpot(kept.spot, spot)));
+    const dropped = found.filter(({ site }) => !visits.some(kept => isSameSite(kept.site, site)));
     const namesOf = (unreachable: boolean): string[] =>
       dropped
-        .filter(({ spot }) => task.roads.unreachable.has(spot) === unreachable)
-        .map(({ spot }) => nameOf(spot, task.wish.language));
+        .filter(({ site }) => task.roads.unreachable.has(site) === unreachable)
+        .map(({ site }) => nameOf(site, task.wish.language));
     const notes = [
       ...leftOut('notFound', unknown),
       ...leftOut('noRoad', namesOf(true)),
@@ -142,7 +142,7 @@ export class ModelPlanner extends Planner {
     return { name, visits, notes };
   }
 
-  private locate({ name, countryCode }: Proposal['stops'][number], near?: Spot): Spot | null {
+  private locate({ name, countryCode }: Proposal['stops'][number], near?: Site): Site | null {
     // Models add glosses, as in "Aguas Calientes (Machu Picchu)" or "Bariloche, Patagonia".
     const match = [name, name.split(/[,(/]| - /)[0]!]
       .flatMap(text => [`${text}, ${countryCode}`, text])
@@ -153,6 +153,6 @@ export class ModelPlanner extends Planner {
           place.kind !== 'fuel' &&
           place.countryCode === countryCode.toUpperCase(),
       );
-    return match ? toSpot(match.place) : null;
+    return match ? toSite(match.place) : null;
   }
 }

@@ -1,12 +1,12 @@
 import { BRAZILIAN_STATES, COUNTRY_NAMES, foldWords, slipsOf } from '@sulear/core/places';
-import type { Spot } from '../tour/spot.ts';
+import type { Site } from '../tour/site.ts';
 import { CUES, SUBJECTS, type AreaTown, type Cue } from './vocabulary/index.ts';
 
-/** Something asked for that many spots could satisfy. */
+/** Something asked for that many sites could satisfy. */
 export interface Subject {
   /** An area may cross borders; a territory is a country or a state. */
   type: 'area' | 'territory' | 'interest';
-  has: (spot: Spot) => boolean;
+  has: (site: Site) => boolean;
   /** Missing where the traveller's own word serves. */
   nameIn?: (language: string) => string | undefined;
   /** In order along its road. */
@@ -39,13 +39,13 @@ function defineArea(names: string[], has: Subject['has'], towns?: AreaTown[]): v
 }
 
 /** By a country's code in upper case, or a Brazilian state's in lower. */
-function isIn(code: string, { countryCode, region }: Spot): boolean {
+function isIn(code: string, { countryCode, region }: Site): boolean {
   return countryCode === code || (countryCode === 'BR' && region === BRAZILIAN_STATES.get(code));
 }
 
 function defineTerritory(code: string, names: string[], nameIn: Subject['nameIn']): void {
   const phrases = names.concat(SUBJECTS.demonyms[code] ?? []);
-  define(phrases, { type: 'territory', has: spot => isIn(code, spot), nameIn });
+  define(phrases, { type: 'territory', has: site => isIn(code, site), nameIn });
 }
 
 /** The world's countries, lest a village called Japão be taken for the one asked for. */
@@ -64,18 +64,18 @@ for (const [cue, phrases] of Object.entries(CUES)) {
   define(phrases, { type: 'cue', cue: cue as Cue });
 }
 for (const { tags, names } of SUBJECTS.interests) {
-  define(names, { type: 'interest', has: spot => tags.some(tag => spot.tags.includes(tag)) });
+  define(names, { type: 'interest', has: site => tags.some(tag => site.tags.includes(tag)) });
 }
 for (const [tag, { names, towns }] of Object.entries(SUBJECTS.areas)) {
-  const isTown = (spot: Spot): boolean =>
-    towns.some(({ name, code }) => spot.name === name && isIn(code, spot));
-  defineArea(names, spot => spot.tags.includes(tag) || isTown(spot), towns);
+  const isTown = (site: Site): boolean =>
+    towns.some(({ name, code }) => site.name === name && isIn(code, site));
+  defineArea(names, site => site.tags.includes(tag) || isTown(site), towns);
 }
 for (const name of SUBJECTS.provinces) {
-  define([name], { type: 'area', has: spot => spot.region === name, nameIn: () => name });
+  define([name], { type: 'area', has: site => site.region === name, nameIn: () => name });
 }
 for (const { codes, names } of SUBJECTS.blocs) {
-  defineArea(names, spot => codes.some(code => isIn(code, spot)));
+  defineArea(names, site => codes.some(code => isIn(code, site)));
 }
 for (const [code, names] of Object.entries(COUNTRY_NAMES)) {
   defineTerritory(code, names, language =>

@@ -1,6 +1,6 @@
 import { straightLineKm } from '@sulear/core/geo';
 import { prominenceOf, type PlaceMatch } from '@sulear/core/places';
-import type { Spot } from '../tour/spot.ts';
+import type { Site } from '../tour/site.ts';
 import { meaningOf, misspeltRegion, type Meaning, type Subject } from './lexicon.ts';
 import {
   isNameLike,
@@ -16,7 +16,7 @@ import { AND, LEAD_INS, NAME_OPENERS, TWO_FACED } from './vocabulary/index.ts';
 
 /** A run of tokens and what it means. */
 export type Mention = { tokens: Token[] } & (
-  Meaning | { type: 'place'; spot: Spot } | { type: 'word' }
+  Meaning | { type: 'place'; site: Site } | { type: 'word' }
 );
 
 /** Forgiving a typo is the slow search, so a prompt gets only so many. */
@@ -84,8 +84,8 @@ export class MentionReader {
       tokens.length <= LONGEST_LIST_ITEM &&
       item.some(mention => mention.type === 'word' && isNameLike(mention.tokens[0]!)) &&
       item.every(({ type }) => type !== 'place' && type !== 'cue');
-    const spot = isUnread && mayNameAPlace(tokens) && this.chooser.findNeighbour(tokens);
-    return spot ? { type: 'place', spot, tokens } : null;
+    const site = isUnread && mayNameAPlace(tokens) && this.chooser.findNeighbour(tokens);
+    return site ? { type: 'place', site, tokens } : null;
   }
 
   private isLedUpTo({ after }: Token): boolean {
@@ -172,22 +172,22 @@ export class MentionReader {
     const regions = this.mentions.flatMap(one =>
       isListed && (one.type === 'area' || one.type === 'territory') ? one : [],
     );
-    const spot = this.chooser.find(tokens, { literal, regions, isConvincing });
+    const site = this.chooser.find(tokens, { literal, regions, isConvincing });
     return (
-      spot &&
-      (this.isStray(spot, regions) ? { type: 'unknown', tokens } : { type: 'place', spot, tokens })
+      site &&
+      (this.isStray(site, regions) ? { type: 'unknown', tokens } : { type: 'place', site, tokens })
     );
   }
 
   /** In "Paraná: Morretes e Vila Velha", the far city is only a namesake of what the map lacks. */
-  private isStray(spot: Spot, regions: Subject[]): boolean {
+  private isStray(site: Site, regions: Subject[]): boolean {
     const before = this.mentions.findLast(one => !isAnd(one));
     return (
-      !spot.fame &&
+      !site.fame &&
       before?.type === 'place' &&
-      regions.some(({ has }) => has(before.spot)) &&
-      !regions.some(({ has }) => has(spot)) &&
-      straightLineKm(before.spot, spot) > STRAY_KM
+      regions.some(({ has }) => has(before.site)) &&
+      !regions.some(({ has }) => has(site)) &&
+      straightLineKm(before.site, site) > STRAY_KM
     );
   }
 }

@@ -3,7 +3,7 @@ import { straightLineKm } from '@sulear/core/geo';
 import { prominenceOf, SETTLEMENT_KINDS, type PlaceMatch } from '@sulear/core/places';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import type { PlacesService } from '../../places/places.service.ts';
-import { isSameSpot, toSpot, type Spot } from '../tour/spot.ts';
+import { isSameSite, toSite, type Site } from '../tour/site.ts';
 import type { Subject } from './lexicon.ts';
 import { goesByOneWord } from './name-shapes.ts';
 import { textOf, type Token } from './tokens.ts';
@@ -27,7 +27,7 @@ interface Search {
 function withFame(match: PlaceMatch): PlaceMatch {
   const { place } = match;
   return place.kind === 'city'
-    ? { ...match, place: { ...place, fame: toSpot(place)?.fame } }
+    ? { ...match, place: { ...place, fame: toSite(place)?.fame } }
     : match;
 }
 
@@ -40,20 +40,20 @@ function isFamousInShort({ place, cost }: PlaceMatch): boolean {
 }
 
 function liesIn(regions: Subject[], place: Place): boolean {
-  const spot = regions.length > 0 && toSpot(place);
-  return regions.some(({ has }) => spot && has(spot));
+  const site = regions.length > 0 && toSite(place);
+  return regions.some(({ has }) => site && has(site));
 }
 
 /** Decides which place a name in one prompt means, by the places found before it. */
 export class PlaceChooser {
-  private readonly found: Spot[] = [];
+  private readonly found: Site[] = [];
 
   constructor(
     private readonly places: PlacesService,
     private readonly homeCountry: string,
   ) {}
 
-  find(tokens: Token[], { literal, regions, isConvincing }: Search): Spot | null {
+  find(tokens: Token[], { literal, regions, isConvincing }: Search): Site | null {
     const matches = this.matchesOf(tokens, literal);
     // Once a well-known place shows that the words are a name, its lesser namesakes have a chance.
     const rivals = matches.filter(
@@ -63,29 +63,29 @@ export class PlaceChooser {
         (isFamousInShort(match) && (liesIn(regions, match.place) || this.isNeighbour(match.place))),
     );
     const best = rivals.some(isConvincing) && maxBy(rivals, one => this.rankOf(one, regions));
-    return best ? this.spotOf(best.place) : null;
+    return best ? this.siteOf(best.place) : null;
   }
 
   /** A small place, or part of a famous one's name, that counts for lying near those found. */
-  findNeighbour(tokens: Token[]): Spot | null {
+  findNeighbour(tokens: Token[]): Site | null {
     const best = this.matchesOf(tokens, true).find(
       match => (isNamesake(match) || isFamousInShort(match)) && this.isNeighbour(match.place),
     );
-    return best ? this.spotOf(best.place) : null;
+    return best ? this.siteOf(best.place) : null;
   }
 
   /** Those of an area's towns that the map has. */
-  townsOf({ towns = [], has }: Subject): Spot[] {
+  townsOf({ towns = [], has }: Subject): Site[] {
     return towns
       .flatMap(({ name, code }) =>
         this.places.match(`${name}, ${code}`, { literal: true, limit: 1 }),
       )
-      .flatMap(({ place }) => this.spotOf(place) ?? [])
+      .flatMap(({ place }) => this.siteOf(place) ?? [])
       .filter(has);
   }
 
   private isNeighbour(place: Place): boolean {
-    return this.found.some(spot => straightLineKm(spot, place) < NEIGHBOURHOOD_KM);
+    return this.found.some(site => straightLineKm(site, place) < NEIGHBOURHOOD_KM);
   }
 
   private matchesOf(tokens: Token[], literal: boolean): PlaceMatch[] {
@@ -107,12 +107,12 @@ export class PlaceChooser {
     );
   }
 
-  /** A place named twice must be one spot, for a trip that ends where it began. */
-  private spotOf(place: Place): Spot | null {
-    const spot = this.found.find(seen => isSameSpot(seen, place)) ?? toSpot(place);
-    if (spot) {
-      this.found.push(spot);
+  /** A place named twice must be one site, for a trip that ends where it began. */
+  private siteOf(place: Place): Site | null {
+    const site = this.found.find(seen => isSameSite(seen, place)) ?? toSite(place);
+    if (site) {
+      this.found.push(site);
     }
-    return spot;
+    return site;
   }
 }

@@ -98,7 +98,7 @@ function onlyLocates(clause: Clause, before: Clause | undefined): boolean {
   return (
     before?.subject.type === 'place' &&
     (subject.type === 'territory' || subject.type === 'area') &&
-    subject.has(before.subject.spot) &&
+    subject.has(before.subject.site) &&
     wordsOf(clause).every(word => IN.has(word) || OF.has(word))
   );
 }

@@ -1,5 +1,5 @@
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
-import type { Spot } from '../tour/spot.ts';
+import type { Site } from '../tour/site.ts';
 import type { Subject } from './lexicon.ts';
 import type { Cast } from './roles.ts';
 import { textOf } from './tokens.ts';
@@ -11,7 +11,7 @@ const COMPASS_SHARE = 0.41;
 /** A region or an interest, named for the traveller. */
 export interface Theme {
   name: string;
-  has: (spot: Spot) => boolean;
+  has: (site: Site) => boolean;
 }
 
 function themeOf(subject: Cast & Subject, language: string): Theme {
@@ -20,12 +20,12 @@ function themeOf(subject: Cast & Subject, language: string): Theme {
     return { name, has: subject.has };
   }
   const sign = subject.compass.side === 'north' ? 1 : -1;
-  const latitudes = HIGHLIGHTS.filter(subject.has).map(spot => spot.lat * sign);
+  const latitudes = HIGHLIGHTS.filter(subject.has).map(site => site.lat * sign);
   const [top, bottom] = [Math.max(...latitudes), Math.min(...latitudes)];
   const limit = latitudes.length ? top - (top - bottom) * COMPASS_SHARE : -Infinity;
   return {
     name: subject.compass.around(name),
-    has: spot => subject.has(spot) && spot.lat * sign >= limit,
+    has: site => subject.has(site) && site.lat * sign >= limit,
   };
 }
 
@@ -40,7 +40,7 @@ export function themesOf(cast: Cast[], types: Subject['type'][], language: strin
 }
 
 function overlap(a: Pick<Theme, 'has'>, b: Pick<Theme, 'has'>): boolean {
-  return HIGHLIGHTS.some(spot => a.has(spot) && b.has(spot));
+  return HIGHLIGHTS.some(site => a.has(site) && b.has(site));
 }
 
 /** The territories that only say which part of an area: "Patagônia argentina e chilena". */
@@ -72,7 +72,7 @@ export function regionsOf(cast: Cast[], language: string): Theme[] {
   );
   const areas = themesOf(cast, ['area'], language).map(area => {
     const parts = territories.filter(territory => overlap(area, territory));
-    const has = (spot: Spot): boolean => area.has(spot) && parts.some(part => part.has(spot));
+    const has = (site: Site): boolean => area.has(site) && parts.some(part => part.has(site));
     return parts.length ? { ...area, has } : area;
   });
   const qualifiers = cast.flatMap(one => (one.type === 'area' ? qualifiersOf(cast, one) : []));

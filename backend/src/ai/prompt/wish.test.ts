@@ -81,7 +81,7 @@ it.each([
   ['southern Peru', 'Arequipa', 'Máncora'],
 ])('takes "%s" to hold %s but not %s', (prompt, inside, outside) => {
   const { regions } = wishOf(prompt);
-  const names = namesWhere(spot => regions.some(({ has }) => has(spot)));
+  const names = namesWhere(site => regions.some(({ has }) => has(site)));
   expect(names).toContain(inside);
   expect(names).not.toContain(outside);
 });

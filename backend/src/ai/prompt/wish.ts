@@ -4,7 +4,7 @@ import { straightLineKm } from '@sulear/core/geo';
 import { AVOIDABLE, tripBodySchema, type Avoidable } from '@sulear/core/records';
 import { uniq } from 'es-toolkit/array/uniq';
 import type { PlacesService } from '../../places/places.service.ts';
-import type { Spot } from '../tour/spot.ts';
+import type { Site } from '../tour/site.ts';
 import { MentionReader, type Mention } from './mentions.ts';
 import { PlaceChooser } from './place-chooser.ts';
 import { castMentions, type Cast, type Role } from './roles.ts';
@@ -26,38 +26,38 @@ const TOWARDS = /\b(ate|hasta|hacia|rumo|ao|al|para|pra|pro|to)( (a|o|ao|el|la|t
 export interface Wish {
   /** To name things in. */
   language: PromptLanguage;
-  start: Spot | null;
+  start: Site | null;
   /** Where to start, when that is a region rather than a place. */
   origin: Theme | null;
-  end: Spot | null;
+  end: Site | null;
   roundTrip: boolean;
   /** What a round trip leaves for the way back. */
-  isHomeward: (spot: Spot) => boolean;
+  isHomeward: (site: Site) => boolean;
   /** It is a trip to somewhere rather than in it, so getting there is part of it. */
   isJourney: boolean;
   /** Besides the start and the end. */
-  places: Spot[];
+  places: Site[];
   regions: Theme[];
   /** Those of the roads and areas named. */
-  towns: Spot[];
+  towns: Site[];
   interests: Theme[];
   /** The interests that may lie outside the regions, as in "Missões e cataratas". */
   sideInterests: Theme[];
-  isUnwanted: (spot: Spot) => boolean;
+  isUnwanted: (site: Site) => boolean;
   avoid: Avoidable[];
   dailyHours: number;
   days: number | null;
   unknownNames: string[];
 }
 
-function spotsOf(cast: Cast[]): Spot[] {
-  return cast.flatMap(one => (one.type === 'place' ? one.spot : []));
+function sitesOf(cast: Cast[]): Site[] {
+  return cast.flatMap(one => (one.type === 'place' ? one.site : []));
 }
 
-function isAnyOf(cast: Cast[], language: string): (spot: Spot) => boolean {
-  const spots = spotsOf(cast);
+function isAnyOf(cast: Cast[], language: string): (site: Site) => boolean {
+  const sites = sitesOf(cast);
   const themes = themesOf(cast, ['area', 'territory', 'interest'], language);
-  return spot => spots.includes(spot) || themes.some(({ has }) => has(spot));
+  return site => sites.includes(site) || themes.some(({ has }) => has(site));
 }
 
 function hasCue(mentions: Mention[], cue: Cue | Avoidable): boolean {
@@ -72,8 +72,8 @@ function avoidedBy(mentions: Mention[], wanted: Cast[], unwanted: Cast[]): Avoid
   return AVOIDABLE.filter(kind => implied[kind] || hasCue(unwanted, kind));
 }
 
-function liesBetween(from: Spot, to: Spot, spot: Spot): boolean {
-  return Math.max(straightLineKm(from, spot), straightLineKm(spot, to)) < straightLineKm(from, to);
+function liesBetween(from: Site, to: Site, site: Site): boolean {
+  return Math.max(straightLineKm(from, site), straightLineKm(site, to)) < straightLineKm(from, to);
 }
 
 export function readWish(request: DraftRequest, places: PlacesService): Wish {
@@ -89,8 +89,8 @@ export function readWish(request: DraftRequest, places: PlacesService): Wish {
   const castAs = (...roles: Role[]): Cast[] => cast.filter(({ role }) => roles.includes(role));
 
   const [wanted, unwanted] = [castAs('start', 'visit', 'end', 'back'), castAs('not')];
-  const start = spotsOf(castAs('start'))[0] ?? spotsOf(castAs('back'))[0] ?? null;
-  const last = spotsOf(castAs('end')).at(-1) ?? null;
+  const start = sitesOf(castAs('start'))[0] ?? sitesOf(castAs('back'))[0] ?? null;
+  const last = sitesOf(castAs('end')).at(-1) ?? null;
   const isOuting = start !== null && (last ? last === start : request.days <= LONG_WEEKEND_DAYS);
   const backBy = DOWN_AND_UP.test(text) ? UP_BY : BACK_BY;
   const homeward = wanted.filter(({ lead, tokens }) =>
@@ -103,7 +103,7 @@ export function readWish(request: DraftRequest, places: PlacesService): Wish {
     ? roads.flatMap(towns => (towns.length > 1 ? [towns[0]!, towns.at(-1)!] : []))
     : [];
   // The router takes the quickest way, so only a road's towns can hold a trip to that road.
-  const goal = last ?? spotsOf(castAs('visit')).at(-1);
+  const goal = last ?? sitesOf(castAs('visit')).at(-1);
   const waypoints = roads.flat().filter(town => start && goal && liesBetween(start, goal, town));
   const regions = regionsOf(wanted, language);
   const besides = wanted.filter(
@@ -121,8 +121,8 @@ export function readWish(request: DraftRequest, places: PlacesService): Wish {
       ({ type, lead }) =>
         ['place', 'area', 'territory'].includes(type) && TOWARDS.test(lead.join(' ')),
     ),
-    places: uniq([...spotsOf(wanted), ...roadEnds, ...waypoints]).filter(
-      spot => spot !== start && spot !== end,
+    places: uniq([...sitesOf(wanted), ...roadEnds, ...waypoints]).filter(
+      site => site !== start && site !== end,
     ),
     regions,
     towns: uniq(roads.flat()),

@@ -3,28 +3,28 @@ import { countryAt } from '../../countries/index.ts';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import { SUBJECTS } from '../prompt/vocabulary/index.ts';
 import { CHARTED, RoadChart } from './road-chart.ts';
-import { isSameSpot } from './spot.ts';
+import { isSameSite } from './site.ts';
 
-const namesOf = spots => spots.map(({ name }) => name);
-const named = name => HIGHLIGHTS.find(spot => spot.name === name);
+const namesOf = sites => sites.map(({ name }) => name);
+const named = name => HIGHLIGHTS.find(site => site.name === name);
 
 it('has each highlight once, in its own country', () => {
   expect(new Set(namesOf(HIGHLIGHTS)).size).toBe(HIGHLIGHTS.length);
-  expect(HIGHLIGHTS.filter(a => HIGHLIGHTS.some(b => a !== b && isSameSpot(a, b)))).toEqual([]);
-  expect(HIGHLIGHTS.filter(spot => countryAt(spot.lon, spot.lat) !== spot.countryCode)).toEqual([]);
+  expect(HIGHLIGHTS.filter(a => HIGHLIGHTS.some(b => a !== b && isSameSite(a, b)))).toEqual([]);
+  expect(HIGHLIGHTS.filter(site => countryAt(site.lon, site.lat) !== site.countryCode)).toEqual([]);
 });
 
 it('has words for every tag, and a highlight or town for every word', () => {
   const { areas, interests } = SUBJECTS;
   const withTowns = Object.keys(areas).filter(tag => areas[tag].towns.length);
-  const tags = new Set([...HIGHLIGHTS.flatMap(spot => spot.tags), ...withTowns]);
+  const tags = new Set([...HIGHLIGHTS.flatMap(site => site.tags), ...withTowns]);
   expect(tags).toEqual(
     new Set([...Object.keys(areas), ...interests.flatMap(one => one.tags), 'rough']),
   );
 });
 
 it('has measured driving times for every highlight that the map joins to another', () => {
-  expect(namesOf(HIGHLIGHTS.filter(spot => !CHARTED.includes(spot)))).toEqual([]);
+  expect(namesOf(HIGHLIGHTS.filter(site => !CHARTED.includes(site)))).toEqual([]);
 });
 
 it('knows that neighbours across the ice field are days apart by road', () => {

@@ -2,13 +2,13 @@ import { straightLineKm } from '@sulear/core/geo';
 import { z } from 'zod';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import measured from './road-minutes.json' with { type: 'json' };
-import { nearestOf, type Spot } from './spot.ts';
+import { nearestOf, type Site } from './site.ts';
 
 /** Roads run about 1.3 times the straight line, at about 70 km/h. */
 const MINUTES_PER_STRAIGHT_KM = 1.1;
 /** Farther apart, the straight line may well cross a range or a sea. */
 const STRAIGHT_LINE_TRUSTED_KM = { inCountry: 400, acrossBorder: 200 };
-const JUNCTIONS_PER_SPOT = 4;
+const JUNCTIONS_PER_SITE = 4;
 
 const highlightName = z.enum(
   HIGHLIGHTS.map(({ name }) => name),
@@ -43,12 +43,12 @@ function leastMinutes(): Float32Array[] {
   return table;
 }
 
-function guessMinutes(from: Spot, to: Spot): number {
+function guessMinutes(from: Site, to: Site): number {
   return straightLineKm(from, to) * MINUTES_PER_STRAIGHT_KM;
 }
 
-function remembered<Value>(memory: WeakMap<Spot, Value>, spot: Spot, find: () => Value): Value {
-  return memory.get(spot) ?? memory.set(spot, find()).get(spot)!;
+function remembered<Value>(memory: WeakMap<Site, Value>, site: Site, find: () => Value): Value {
+  return memory.get(site) ?? memory.set(site, find()).get(site)!;
 }
 
 /**
@@ -57,27 +57,27 @@ function remembered<Value>(memory: WeakMap<Spot, Value>, spot: Spot, find: () =>
  */
 export class RoadChart {
   private readonly table = leastMinutes();
-  private readonly ids = new Map(CHARTED.map((spot, id) => [spot, id]));
-  private readonly junctions = new WeakMap(CHARTED.map(spot => [spot, [spot]]));
-  private readonly estimates = new WeakMap<Spot, WeakMap<Spot, number>>();
+  private readonly ids = new Map(CHARTED.map((site, id) => [site, id]));
+  private readonly junctions = new WeakMap(CHARTED.map(site => [site, [site]]));
+  private readonly estimates = new WeakMap<Site, WeakMap<Site, number>>();
 
-  minutes(from: Spot, to: Spot): number {
+  minutes(from: Site, to: Site): number {
     const charted = this.charted(from, to);
     if (charted < Infinity) {
       return charted;
     }
-    const onward = remembered(this.estimates, from, () => new WeakMap<Spot, number>());
+    const onward = remembered(this.estimates, from, () => new WeakMap<Site, number>());
     return remembered(onward, to, () => this.estimate(from, to));
   }
 
-  private charted(from: Spot, to: Spot): number {
+  private charted(from: Site, to: Site): number {
     const row = this.ids.get(from);
     const column = this.ids.get(to);
     return row === undefined || column === undefined ? Infinity : this.table[row]![column]!;
   }
 
-  /** For a spot off the chart: straight to the other, or by way of the highlights nearest to it. */
-  private estimate(from: Spot, to: Spot): number {
+  /** For a site off the chart: straight to the other, or by way of the highlights nearest to it. */
+  private estimate(from: Site, to: Site): number {
     const { inCountry, acrossBorder } = STRAIGHT_LINE_TRUSTED_KM;
     const trustedKm = from.countryCode === to.countryCode ? inCountry : acrossBorder;
     let least = straightLineKm(from, to) < trustedKm ? guessMinutes(from, to) : Infinity;
@@ -90,10 +90,10 @@ export class RoadChart {
     return least < Infinity ? least : guessMinutes(from, to);
   }
 
-  private junctionsOf(spot: Spot): Spot[] {
-    return remembered(this.junctions, spot, () => {
-      const compatriots = CHARTED.filter(other => other.countryCode === spot.countryCode);
-      return nearestOf(compatriots.length ? compatriots : CHARTED, spot, JUNCTIONS_PER_SPOT);
+  private junctionsOf(site: Site): Site[] {
+    return remembered(this.junctions, site, () => {
+      const compatriots = CHARTED.filter(other => other.countryCode === site.countryCode);
+      return nearestOf(compatriots.length ? compatriots : CHARTED, site, JUNCTIONS_PER_SITE);
     });
   }
 }

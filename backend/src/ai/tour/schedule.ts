@@ -2,10 +2,10 @@ import { drivingDays } from '@sulear/core/itinerary';
 import { minBy } from 'es-toolkit/array/minBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import type { Roads } from './roads.ts';
-import type { Spot } from './spot.ts';
+import type { Site } from './site.ts';
 
 export interface Visit {
-  spot: Spot;
+  site: Site;
   nights: number;
 }
 
@@ -21,7 +21,7 @@ export function roadNights(visits: readonly Visit[], { roads, dailyHours }: Allo
   let nights = 0;
   let minutes = 0;
   for (let at = 1; at < visits.length; at++) {
-    minutes += roads.minutes(visits[at - 1]!.spot, visits[at]!.spot);
+    minutes += roads.minutes(visits[at - 1]!.site, visits[at]!.site);
     if (visits[at]!.nights > 0 || at === visits.length - 1) {
       nights += drivingDays(minutes, dailyHours) - 1;
       minutes = 0;
@@ -40,8 +40,8 @@ export function fits(visits: readonly Visit[], allowance: Allowance): boolean {
 }
 
 /** Lower comes first: a bed at every stop, the nights that each lacks most, and then spare ones. */
-function turnOf({ spot, nights }: Visit, wanted: number): number {
-  return (nights < wanted ? nights / wanted : 1 + nights / (spot.nights || 1)) - spot.stars / 20;
+function turnOf({ site, nights }: Visit, wanted: number): number {
+  return (nights < wanted ? nights / wanted : 1 + nights / (site.nights || 1)) - site.stars / 20;
 }
 
 /**
@@ -53,7 +53,7 @@ export function shareNights(
   allowance: Allowance,
   most: (visit: Visit) => number,
 ): Visit[] | null {
-  const visits = wanted.map(({ spot }) => ({ spot, nights: 0 }));
+  const visits = wanted.map(({ site }) => ({ site, nights: 0 }));
   if (!fits(visits, allowance)) {
     return null;
   }

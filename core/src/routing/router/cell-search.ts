@@ -17,14 +17,14 @@ import {
 import type { Steps } from '../../steps/index.ts';
 import { PathLayer } from './lay-path.ts';
 import { Search, type Move, type SearchEnd, type SearchQuestion } from './search.ts';
-import { isAllInReachSaved, nearestSpots, spotsWithin, type Spot, type Work } from './spots.ts';
+import { isAllInReachSaved, nearestSnaps, snapsWithin, type Snap, type Work } from './snaps.ts';
 import { Weights } from './weights.ts';
 
 export type SavedRoad = Path & FoundRoad;
 
 type Rules = Omit<SearchQuestion, 'ends'>;
-/** Finds where a pin joins the roads, other than at the spots that it is told to leave out. */
-type Joiner = (isLeftOut: (spot: Spot) => boolean) => Promise<SearchEnd>;
+/** Finds where a pin joins the roads, other than at the snaps that it is told to leave out. */
+type Joiner = (isLeftOut: (snap: Snap) => boolean) => Promise<SearchEnd>;
 
 /** A saved line can be this far from its road, so the nearer of two carriageways is not certain. */
 const PIN = { slackKm: 0.04, weightPerKmOff: 1000 };
@@ -72,9 +72,9 @@ export class CellSearch implements RoadSearch<SavedRoad> {
   async find(question: LegQuestion): Promise<SavedRoad | null> {
     const { from, to, via = [] } = question;
     const weights = new Weights(question);
-    const shut: Spot[] = [];
+    const shut: Snap[] = [];
     for (const point of question.shut ?? []) {
-      shut.push(...(await spotsWithin(this.work, toLonLat(point), CLOSED_SPOT_KM)));
+      shut.push(...(await snapsWithin(this.work, toLonLat(point), CLOSED_SPOT_KM)));
     }
     const keptWithinKm = KEPT_WITHIN_KM[shut.length > 0 ? 'roundClosure' : 'usual'];
 
@@ -90,8 +90,8 @@ export class CellSearch implements RoadSearch<SavedRoad> {
       await layer.add(this.work, found.moves);
       viaAtKm.push(layer.lengthKm);
       const { cell, edge } = found.moves.at(-1)!;
-      const spots = found.goal.spots.filter(spot => spot.cell === cell && spot.edge === edge);
-      start = async isLeftOut => ({ ...found.goal, spots: spots.filter(at => !isLeftOut(at)) });
+      const snaps = found.goal.snaps.filter(snap => snap.cell === cell && snap.edge === edge);
+      start = async isLeftOut => ({ ...found.goal, snaps: snaps.filter(at => !isLeftOut(at)) });
     }
     const path = layer.finish();
     return {
@@ -104,14 +104,14 @@ export class CellSearch implements RoadSearch<SavedRoad> {
 
   private joiner(pin: Pin, { slackKm, weightPerKmOff }: typeof PIN, weights: Weights): Joiner {
     const position = toLonLat(pin.joinNear ?? pin);
-    const isDrivable = ({ road }: Spot): boolean =>
+    const isDrivable = ({ road }: Snap): boolean =>
       (weights.allows(road, 0) || weights.allows(road, 1)) &&
       !(pin.onLand && road.surface === 'ferry');
     return async isLeftOut => {
       const isSaved = (await this.work.cells.graph(cellAt(position))) !== null;
-      const suits = (spot: Spot): boolean => isDrivable(spot) && !isLeftOut(spot);
-      const spots = isSaved ? await nearestSpots(this.work, position, slackKm, suits) : [];
-      return { position, spots, weightPerKmOff };
+      const suits = (snap: Snap): boolean => isDrivable(snap) && !isLeftOut(snap);
+      const snaps = isSaved ? await nearestSnaps(this.work, position, slackKm, suits) : [];
+      return { position, snaps, weightPerKmOff };
     };
   }
 
@@ -120,14 +120,14 @@ export class CellSearch implements RoadSearch<SavedRoad> {
     joiners: [Joiner, Joiner],
     rules: Rules,
   ): Promise<{ moves: Move[]; goal: SearchEnd } | null> {
-    const scraps: ((spot: Spot) => boolean)[] = [];
+    const scraps: ((snap: Snap) => boolean)[] = [];
     const join = (side: number): Promise<SearchEnd> =>
-      joiners[side]!(spot => scraps.some(holds => holds(spot)));
+      joiners[side]!(snap => scraps.some(holds => holds(snap)));
     const ends: SearchQuestion['ends'] = [await join(0), await join(1)];
-    for (const { position } of ends.filter(end => end.spots.length === 0)) {
+    for (const { position } of ends.filter(end => end.snaps.length === 0)) {
       this.hasLackedCells ||= !(await isAllInReachSaved(this.work, position));
     }
-    while (ends.every(end => end.spots.length > 0) && scraps.length <= MOST_SCRAPS) {
+    while (ends.every(end => end.snaps.length > 0) && scraps.length <= MOST_SCRAPS) {
       const search = new Search(this.work, { ...rules, ends });
       const moves = await search.find();
       if (moves) {
@@ -145,11 +145,11 @@ export class CellSearch implements RoadSearch<SavedRoad> {
         this.hasLackedCells ||= leavesCells;
         return null;
       } else {
-        const { spots } = ends[side]!;
+        const { snaps } = ends[side]!;
         scraps.push(
-          spot =>
-            search.hasCovered(side, spot) ||
-            spots.some(({ cell, edge }) => cell === spot.cell && edge === spot.edge),
+          snap =>
+            search.hasCovered(side, snap) ||
+            snaps.some(({ cell, edge }) => cell === snap.cell && edge === snap.edge),
         );
         ends[side] = await join(side);
       }

@@ -8,7 +8,7 @@ import type { Path } from '../path.ts';
 import { fromEndToEnd } from '../profile.ts';
 import type { Steps } from '../../steps/index.ts';
 import type { Move } from './search.ts';
-import type { Work } from './spots.ts';
+import type { Work } from './snaps.ts';
 import { BOARDING_SECONDS, shareOfEnds } from './weights.ts';
 
 /** Of over about 45°. */

@@ -13,7 +13,7 @@ import { roundKm } from '../path.ts';
 import { standingStill, staysPut, type LegQuestion } from '../road.ts';
 import { Pacer } from '../../steps/index.ts';
 import { CellSearch, type SavedRoad } from './cell-search.ts';
-import type { Work } from './spots.ts';
+import type { Work } from './snaps.ts';
 
 export type SavedQuestion = Pick<
   LegQuestion,

@@ -5,7 +5,7 @@ import { UNITS_PER_DEGREE } from '../cells/contents.ts';
 import { SIDE_STEPS, type CellId } from '../cells/grid.ts';
 import type { Graph } from '../cells/read-roads.ts';
 import type { Steps } from '../../steps/index.ts';
-import type { Spot, Work } from './spots.ts';
+import type { Snap, Work } from './snaps.ts';
 import { LEAST_WEIGHT_PER_KM, type Weights } from './weights.ts';
 
 /** A drive along one edge, between two shares of its length. */
@@ -19,8 +19,8 @@ export interface Move {
 export interface SearchEnd {
   position: LonLat;
   /** The road may begin or end at any of these. */
-  spots: Spot[];
-  /** What a spot's distance from the position counts against it. */
+  snaps: Snap[];
+  /** What a snap's distance from the position counts against it. */
   weightPerKmOff: number;
 }
 
@@ -28,7 +28,7 @@ export interface SearchQuestion {
   ends: [from: SearchEnd, to: SearchEnd];
   weights: Weights;
   /** No road may pass these. */
-  shut: Spot[];
+  shut: Snap[];
   /** For each rank of road: this near to the far end it is never left out. */
   keptWithinKm: number[];
 }
@@ -43,7 +43,7 @@ const JUNCTIONS_PER_STEP = 64;
 /** A junction is queued as its number, plus this times the number of its cell's visit. */
 const VISIT_STRIDE = 1 << 20;
 
-/** How a junction was reached. From `arc` up it is an arc, and below zero the arc from a spot. */
+/** How a junction was reached. From `arc` up it is an arc, and below zero the arc from a snap. */
 const BY = { nothing: 0, gate: 1, arc: 2 };
 
 /** What the search knows of a cell. A junction has two labels: `2 × junction + front`. */
@@ -99,8 +99,8 @@ export class Search {
   /** The lightest road, or null. Then the front with an empty queue tells why there is none. */
   async find(): Promise<Move[] | null> {
     for (const [side, end] of this.question.ends.entries()) {
-      for (const spot of end.spots) {
-        this.setOut(side, spot, await this.reopen(spot.cell));
+      for (const snap of end.snaps) {
+        this.setOut(side, snap, await this.reopen(snap.cell));
       }
     }
     const { cells } = this.work;
@@ -121,8 +121,8 @@ export class Search {
     return toStart.reverse().concat(await this.retrace(1, visit, junction));
   }
 
-  /** Tells whether a front got to both ends of the spot's edge. */
-  hasCovered(side: number, { cell, edge }: Spot): boolean {
+  /** Tells whether a front got to both ends of the snap's edge. */
+  hasCovered(side: number, { cell, edge }: Snap): boolean {
     const visit = this.visitOf.get(cell);
     const ends = visit?.graph?.heads.subarray(2 * edge, 2 * edge + 2);
     return ends?.every(junction => visit!.isSettled[2 * junction + side]) ?? false;
@@ -135,12 +135,12 @@ export class Search {
       visit.graph = graph;
       return visit;
     }
-    const shut = this.question.shut.filter(spot => spot.cell === cell);
+    const shut = this.question.shut.filter(snap => snap.cell === cell);
     visit = graph && {
       cell,
       firstId: this.visits.length * VISIT_STRIDE,
       graph,
-      shutEdges: shut.length > 0 ? new Set(shut.map(spot => spot.edge)) : null,
+      shutEdges: shut.length > 0 ? new Set(shut.map(snap => snap.edge)) : null,
       leastKmOn: [1, 0].map(end => this.kmToEnd(end, graph, 0) - ACROSS_A_CELL_KM),
       weights: new Float32Array(2 * graph.flags.length),
       reachedBy: new Int32Array(2 * graph.flags.length),
@@ -162,16 +162,16 @@ export class Search {
     return visit;
   }
 
-  private setOut(side: number, spot: Spot, visit: Visit): void {
+  private setOut(side: number, snap: Snap, visit: Visit): void {
     const { ends, weights, shut } = this.question;
-    const { cell, edge, road, share } = spot;
+    const { cell, edge, road, share } = snap;
     const graph = visit.graph!;
-    const isOnEdge = (other: Spot): boolean => other.cell === cell && other.edge === edge;
+    const isOnEdge = (other: Snap): boolean => other.cell === cell && other.edge === edge;
     const weightTo = (end: number): number => {
       const isShut = shut.some(at => isOnEdge(at) && (at.share - share) * (at.share - end) <= 0);
       this.fronts[side]!.wasBarred ||= isShut;
       const driven = isShut ? Infinity : Math.abs(end - share) * weights.ofEdge(graph, edge);
-      return driven + spot.offKm * ends[side]!.weightPerKmOff;
+      return driven + snap.offKm * ends[side]!.weightPerKmOff;
     };
     for (const end of [0, 1]) {
       const arc = 2 * edge + 1 - end;
@@ -180,7 +180,7 @@ export class Search {
         this.reach(side, visit, graph.heads[arc]!, weight, -1 - arc);
       }
     }
-    for (const goal of side === 0 ? ends[1].spots.filter(isOnEdge) : []) {
+    for (const goal of side === 0 ? ends[1].snaps.filter(isOnEdge) : []) {
       const weight = weightTo(goal.share) + goal.offKm * ends[1].weightPerKmOff;
       const isAllowed = goal.share === share || weights.allows(road, Number(goal.share < share));
       if (isAllowed && weight < this.bestWeight) {
@@ -355,7 +355,7 @@ export class Search {
       const inner = 1 - (arc & 1);
       const outer =
         by < 0
-          ? this.question.ends[side]!.spots.find(at => at.cell === cell && at.edge === edge)!.share
+          ? this.question.ends[side]!.snaps.find(at => at.cell === cell && at.edge === edge)!.share
           : arc & 1;
       moves.push({ cell, edge, from: side ? inner : outer, to: side ? outer : inner });
       if (by < 0) {

@@ -50,7 +50,7 @@ interface PlannedCostFormProps extends TripView {
 
 type Anchor = Pick<CostFields, 'stopId' | 'crossing'>;
 
-interface Spot {
+interface Choice {
   label: string;
   anchor: Anchor;
   countryCode?: string | null;
@@ -62,7 +62,7 @@ const schema = z.object({
   money: typedMoney(shape.amount),
   perPerson: z.boolean(),
   category: shape.category,
-  spot: z.string(),
+  choice: z.string(),
 });
 
 function isSameAnchor(a: Anchor, b: Anchor): boolean {
@@ -72,8 +72,8 @@ function isSameAnchor(a: Anchor, b: Anchor): boolean {
 }
 
 /** Where a cost can fall. Its `own` place stays among them after it has left the route. */
-function spotsOf(itinerary: Itinerary, own: Anchor): Spot[] {
-  const spots: Spot[] = [
+function choicesOf(itinerary: Itinerary, own: Anchor): Choice[] {
+  const choices: Choice[] = [
     { label: i18n.t('forecast.wholeTrip'), anchor: { stopId: null, crossing: null } },
     ...itinerary.stops.map(planned => ({
       label: `${planned.index + 1}. ${stopName(planned)}`,
@@ -85,9 +85,9 @@ function spotsOf(itinerary: Itinerary, own: Anchor): Spot[] {
       countryCode: crossing.part?.countryCode,
     })),
   ];
-  return spots.some(({ anchor }) => isSameAnchor(anchor, own))
-    ? spots
-    : [...spots, { label: i18n.t('plannedCosts.offRoute'), anchor: own }];
+  return choices.some(({ anchor }) => isSameAnchor(anchor, own))
+    ? choices
+    : [...choices, { label: i18n.t('plannedCosts.offRoute'), anchor: own }];
 }
 
 export function PlannedCostForm({
@@ -103,26 +103,26 @@ export function PlannedCostForm({
   const navigation = useNavigation();
   const [cost] = useState(() => content.plannedCosts.find(({ id }) => id === costId));
   const own = { stopId: cost?.stopId ?? null, crossing: cost?.crossing ?? at ?? null };
-  const [spots] = useState(() => spotsOf(itinerary, own));
-  const first = spots.findIndex(({ anchor }) => isSameAnchor(anchor, own));
+  const [choices] = useState(() => choicesOf(itinerary, own));
+  const first = choices.findIndex(({ anchor }) => isSameAnchor(anchor, own));
   const ofCrossing = at && (at.between === 'ferry' ? 'tolls' : 'border');
   const form = useSchemaForm(schema, {
-    name: cost?.name ?? (at ? spots[first]!.label : ''),
-    money: moneyText(cost ?? blankMoney(currencyOf(spots[first]!.countryCode ?? null)), format),
+    name: cost?.name ?? (at ? choices[first]!.label : ''),
+    money: moneyText(cost ?? blankMoney(currencyOf(choices[first]!.countryCode ?? null)), format),
     perPerson: cost?.perPerson ?? false,
     category: cost?.category ?? category ?? ofCrossing ?? 'other',
-    spot: String(first),
+    choice: String(first),
   });
-  const { field: where } = useController({ control: form.control, name: 'spot' });
-  const anchorAt = (spot: string): Anchor => spots[Number(spot)]!.anchor;
+  const { field: where } = useController({ control: form.control, name: 'choice' });
+  const anchorAt = (choice: string): Anchor => choices[Number(choice)]!.anchor;
 
   async function save(values: z.output<typeof schema>): Promise<void> {
     if (cost) {
-      const { money, spot, ...rest } = changedValues(form, values);
-      await updatePlannedCost(cost.id, { ...rest, ...money, ...(spot && anchorAt(spot)) });
+      const { money, choice, ...rest } = changedValues(form, values);
+      await updatePlannedCost(cost.id, { ...rest, ...money, ...(choice && anchorAt(choice)) });
     } else {
-      const { money, spot, ...rest } = values;
-      await planCost(content.trip.id, { ...rest, ...money, ...anchorAt(spot) });
+      const { money, choice, ...rest } = values;
+      await planCost(content.trip.id, { ...rest, ...money, ...anchorAt(choice) });
     }
     navigation.goBack();
   }
@@ -160,7 +160,7 @@ export function PlannedCostForm({
         hint={anchorAt(where.value).crossing ? t('plannedCosts.eachTime') : undefined}>
         <Select
           label={t('plannedCosts.where')}
-          options={spots.map(({ label }, index) => ({ value: String(index), label }))}
+          options={choices.map(({ label }, index) => ({ value: String(index), label }))}
           value={where.value}
           onChange={where.onChange}
         />

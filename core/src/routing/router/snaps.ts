@@ -14,7 +14,7 @@ export interface Work {
 }
 
 /** Where an edge comes nearest to a position. */
-export interface Spot {
+export interface Snap {
   cell: CellId;
   edge: number;
   road: RoadKind;
@@ -30,27 +30,27 @@ const EDGES_PER_STEP = 4096;
 /** Room for rounded lengths, and for taking a cell as flat. */
 const LEEWAY = { share: 1.03, metres: 50 };
 
-export async function spotsWithin(work: Work, position: LonLat, km: number): Promise<Spot[]> {
-  const found: Spot[][] = [];
+export async function snapsWithin(work: Work, position: LonLat, km: number): Promise<Snap[]> {
+  const found: Snap[][] = [];
   for (const cell of cellsIn(widenBox([...position, ...position], km))) {
     const roads = await work.cells.roads(cell);
-    found.push(roads ? await work.run(spotsIn(cell, roads.graph, roads.shapes, position, km)) : []);
+    found.push(roads ? await work.run(snapsIn(cell, roads.graph, roads.shapes, position, km)) : []);
   }
   return found.flat();
 }
 
-/** The nearest spot that `suits`, and those that are up to `slackKm` farther. */
-export async function nearestSpots(
+/** The nearest snap that `suits`, and those that are up to `slackKm` farther. */
+export async function nearestSnaps(
   work: Work,
   position: LonLat,
   slackKm: number,
-  suits: (spot: Spot) => boolean,
-): Promise<Spot[]> {
+  suits: (snap: Snap) => boolean,
+): Promise<Snap[]> {
   for (const km of REACHES_KM) {
-    const spots = (await spotsWithin(work, position, km + slackKm)).filter(suits);
-    const nearest = minBy(spots, spot => spot.offKm);
+    const snaps = (await snapsWithin(work, position, km + slackKm)).filter(suits);
+    const nearest = minBy(snaps, snap => snap.offKm);
     if (nearest && nearest.offKm <= km) {
-      return spots.filter(spot => spot.offKm <= nearest.offKm + slackKm);
+      return snaps.filter(snap => snap.offKm <= nearest.offKm + slackKm);
     }
   }
   return [];
@@ -61,13 +61,13 @@ export async function isAllInReachSaved(work: Work, position: LonLat): Promise<b
   return (await Promise.all(cells.map(cell => work.cells.graph(cell)))).every(Boolean);
 }
 
-function* spotsIn(
+function* snapsIn(
   cell: CellId,
   graph: Graph,
   shapes: Shapes,
   position: LonLat,
   km: number,
-): Steps<Spot[]> {
+): Steps<Snap[]> {
   const { positions, heads, metres } = graph;
   const x = (position[0] - graph.west) * UNITS_PER_DEGREE;
   const y = (position[1] - graph.south) * UNITS_PER_DEGREE;
@@ -75,7 +75,7 @@ function* spotsIn(
   const metresTo = (junction: number): number =>
     Math.hypot((positions[2 * junction]! - x) * shrink, positions[2 * junction + 1]! - y) *
     METRES_PER_UNIT;
-  const spots: Spot[] = [];
+  const snaps: Snap[] = [];
   for (let edge = 0, edges = metres.length; edge < edges; edge++) {
     // An edge that comes near is at least as long as the way between its ends by the position.
     const most = (metres[edge]! + 2000 * km) * LEEWAY.share + LEEWAY.metres;
@@ -86,12 +86,12 @@ function* spotsIn(
       const { atKm, offKm } = projectOnLine(line, position);
       if (offKm <= km) {
         const road = graph.roads[graph.kinds[edge]!]!;
-        spots.push({ cell, edge, road, share: atKm / (line.lengthKm || 1), offKm });
+        snaps.push({ cell, edge, road, share: atKm / (line.lengthKm || 1), offKm });
       }
       yield;
     } else if (edge % EDGES_PER_STEP === 0) {
       yield;
     }
   }
-  return spots;
+  return snaps;
 }
