@@ -8,15 +8,9 @@ import {
 import type { CalendarDay, Decimal } from '@sulear/core/records';
 import dayjs from 'dayjs';
 import 'dayjs/locale/pt-br';
-import englishCountries from 'i18n-iso-countries/langs/en.json';
-import portugueseCountries from 'i18n-iso-countries/langs/pt.json';
 import { create } from 'zustand';
 import { i18n } from '.';
-
-const COUNTRY_NAMES: Record<Language, Record<string, string | string[]>> = {
-  en: englishCountries.countries,
-  pt: portugueseCountries.countries,
-};
+import { countryName } from './countries';
 
 const DATE_LOCALES: Record<Language, string> = { en: 'en', pt: 'pt-br' };
 
@@ -121,7 +115,7 @@ export class Format {
   }
 
   country(code: string): string {
-    return [COUNTRY_NAMES[this.language][code]].flat()[0] ?? code;
+    return countryName(code, this.language);
   }
 
   private dayjs(when: string | number): dayjs.Dayjs {

@@ -1,11 +1,11 @@
 import { COUNTRY_NAMES, foldName } from '@sulear/core/places';
-import english from 'i18n-iso-countries/langs/en.json';
 import { useMemo } from 'react';
+import { countryCodes } from '../../../i18n/countries';
 import { useFormat } from '../../../i18n/format';
 import type { Option } from '../../../platform/OptionPicker';
 
 const SOUTH_AMERICA = Object.keys(COUNTRY_NAMES);
-const ELSEWHERE = Object.keys(english.countries).filter(code => !SOUTH_AMERICA.includes(code));
+const ELSEWHERE = countryCodes().filter(code => !SOUTH_AMERICA.includes(code));
 
 /** Every country by name, those of South America first. */
 export function useCountryOptions(): Option[] {
