@@ -118,7 +118,7 @@ test.each([
 
 test('Undo has the old road although the signal has gone, and the next launch drops the spare ones', async () => {
   const { km } = last();
-  await updateStop(trip.view.content.stops[2], TOWNS.mendoza);
+  await removeStop(trip.view.content.stops[1], 'deleted');
   await trip.routed();
   link.cut = true;
   await undo();
