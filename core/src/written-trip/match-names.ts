@@ -11,6 +11,7 @@ import {
   foldWords,
   prominenceOf,
   searchInSteps,
+  SETTLEMENT_KINDS,
   type Gazetteer,
   type PlaceMatch,
   type SearchOptions,
@@ -42,6 +43,9 @@ const CLOSE_CALL = 0.5;
 const SMALL_PLACE = 2.7;
 const KM = { sameTown: 50, offTheWay: 500, farOff: 2000 };
 const LEAP = { leastKm: 800, usualLegs: 6 };
+/** A detour this long, and this many times the way between its neighbours, needs a better reason than fame. */
+const FAR_DETOUR = { leastKm: 300, times: 2 };
+const ON_THE_WAY = { share: 0.3, namesakes: 20 };
 const TRAIL_STOPS = 4;
 const MOST_WORDS_OF_TOWN = 5;
 const MAX_OFFERED = 5;
@@ -124,6 +128,10 @@ function placeOf({ point, found, fit }: Slot): Neighbour {
   return point ?? (fit === 'none' ? undefined : found[0]!.place);
 }
 
+function withFirst(first: PlaceMatch, found: PlaceMatch[]): PlaceMatch[] {
+  return [first, ...found.filter(({ place }) => straightLineKm(place, first.place) > 0)];
+}
+
 /** Asks the search which of a name's places lies between its neighbours. */
 function* settle(search: Search, slot: Slot, trail: Placed[], after: Neighbour): Steps<void> {
   const before = trail.at(-1);
@@ -139,8 +147,7 @@ function* settle(search: Search, slot: Slot, trail: Placed[], after: Neighbour):
   const detourOf = (match?: PlaceMatch): number =>
     match ? detourKm(before, match.place, after) : Infinity;
   if (earlier && detourOf(earlier) <= detourOf(found[0]) + KM.sameTown) {
-    const others = found.filter(({ place }) => straightLineKm(place, earlier.place) > 0);
-    found = [{ ...earlier, score: Infinity }, ...others];
+    found = withFirst({ ...earlier, score: Infinity }, found);
   }
   slot.found = found;
   slot.fit = fitOf(found, before, after);
@@ -159,6 +166,41 @@ function* sweep(search: Search, slots: Slot[]): Steps<void> {
       yield* settle(search, slot, trail, ahead[at]);
     }
     trail = trail.concat(placeOf(slot) ?? []).slice(-TRAIL_STOPS);
+  }
+}
+
+/** The search ranks by fame, which outweighs a hamlet even where the plan goes right through it. */
+function* takeHamletsOnTheWay(search: Search, slots: Slot[]): Steps<void> {
+  const placed = slots.filter(placeOf);
+  for (let at = 1; at < placed.length - 1; at++) {
+    const [slot, beside] = [placed[at]!, [placed[at - 1]!, placed[at + 1]!]];
+    const [before, after] = beside.map(placeOf) as [Placed, Placed];
+    const [far] = slot.found;
+    const directKm = straightLineKm(before, after);
+    // A plan of long legs or of cities, or one that only goes there and back, may well mean the far one.
+    const isSketch =
+      directKm > KM.offTheWay ||
+      beside.every(({ found }) => found[0]?.place.kind === 'city') ||
+      (placed.length === 3 && directKm <= KM.sameTown);
+    const mostKm = Math.max(FAR_DETOUR.leastKm, directKm * FAR_DETOUR.times);
+    if (!far || isSketch || detourKm(before, far.place, after) <= mostKm) {
+      continue;
+    }
+    const namesakes = yield* search(slot.q, {
+      among: [before, after],
+      literal: true,
+      kinds: SETTLEMENT_KINDS,
+      limit: ON_THE_WAY.namesakes,
+    });
+    const near = namesakes.find(
+      ({ place, cost }) =>
+        cost <= COSTS.sameName &&
+        detourKm(before, place, after) <= Math.max(KM.sameTown, directKm * ON_THE_WAY.share),
+    );
+    if (near) {
+      slot.found = withFirst(near, slot.found);
+      slot.fit = 'doubtful';
+    }
   }
 }
 
@@ -205,6 +247,7 @@ export function* matchNames(
   }
   yield* sweep(search, slots);
   yield* sweep(search, [...slots].reverse());
+  yield* takeHamletsOnTheWay(search, slots);
   doubtLeaps(slots);
   return yield* mapInSteps(asked, own =>
     own.map(({ q, fit, found }) => ({
