@@ -173,10 +173,11 @@ function calendarDay(year: number, month: number, day: number): CalendarDay | nu
   return date.getUTCMonth() === month - 1 ? date.toISOString().slice(0, 10) : null;
 }
 
-/** A date with no year is the first that does not fall well before the one above it. */
+/** A date with no year is the first that falls no more than `daysBack` before the one above it. */
 function* inCalendar(
   whens: When[],
   from: CalendarDay,
+  daysBack: number,
   monthFirst: boolean,
 ): Steps<CalendarDay[][]> {
   return yield* mapInSteps(whens, ({ dates }) =>
@@ -186,21 +187,33 @@ function* inCalendar(
       const date = years
         .map(each => calendarDay(each, ...order))
         .find(one => one && (year || one >= from));
-      from = date ? addDays(date, -MOST_DAYS_AGO) : from;
+      from = date ? addDays(date, -daysBack) : from;
       return date ?? [];
     }),
   );
 }
 
 /** Day first, unless month first makes more of them real, or brings them closer together. */
-function* likeliestDates(whens: When[], from: CalendarDay): Steps<CalendarDay[][]> {
-  const readings = [yield* inCalendar(whens, from, false), yield* inCalendar(whens, from, true)];
+function* likeliestDates(
+  whens: When[],
+  from: CalendarDay,
+  daysBack = MOST_DAYS_AGO,
+): Steps<CalendarDay[][]> {
+  const readings = [
+    yield* inCalendar(whens, from, daysBack, false),
+    yield* inCalendar(whens, from, daysBack, true),
+  ];
   return minBy(readings, reading => {
     const dates = reading.flat().sort();
     const isOrdered = reading.flat().every((date, at) => date === dates[at]);
     const span = dates[0] ? daysBetween(dates[0], dates.at(-1)!) : 0;
     return (isOrdered || reading === readings[0] ? span : 1e5) - dates.length * 1e6;
   })!;
+}
+
+/** For lines in any order: a date with no year is the one nearest to that above it. */
+export function nearestDates(whens: When[], today: CalendarDay): Steps<CalendarDay[][]> {
+  return likeliestDates(whens, addDays(today, -MOST_DAYS_AGO), LONGEST_PAUSE_DAYS);
 }
 
 /** Puts the days, dates and weekdays of all lines on one count of days. */

@@ -1,15 +1,15 @@
 import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { MAX_NAMES_PER_MATCH } from '../contract/index.ts';
 import { csvText, RowTooLong } from '../csv/index.ts';
-import { foldWords } from '../places/index.ts';
 import type { CalendarDay } from '../records/index.ts';
 import { MAX_ROUTE_FILE_BYTES } from '../route-file/index.ts';
 import type { Steps } from '../steps/index.ts';
 import { countDays, type Timing } from './dates.ts';
 import { Refused, type Mention, type WrittenLine, type WrittenRefusal } from './lines.ts';
 import { readMessage } from './message.ts';
+import { orderRows } from './order-rows.ts';
 import { readTable } from './table.ts';
-import { isTerritory } from './words.ts';
+import { isSameName, isTerritory } from './words.ts';
 
 /** A mention with its line, and what the lines below add to it. */
 export interface TimedMention extends Mention {
@@ -42,12 +42,6 @@ function fillDays(lines: WrittenLine[], timings: (Timing | null)[]): void {
   if (lines[timed[0] ?? 0]?.when.days[0] === 1) {
     timings.fill(timings[timed[0]!]!, 0, timed[0]);
   }
-}
-
-/** "Foz" and "Foz do Iguaçu", or "Bariloche" and "San Carlos de Bariloche". */
-function isSameName(a: string, b: string): boolean {
-  const [shorter, longer] = [a, b].map(foldWords).sort((x, y) => x.length - y.length);
-  return shorter!.length > 0 && shorter!.every(word => longer!.includes(word));
 }
 
 /** Of a list such as "Cafayate, Cachi, Argentina", the one place that `name` means, with its region. */
@@ -93,7 +87,10 @@ function* readText(written: string, today: CalendarDay): Steps<WrittenReading> {
     return { refusal: 'notText' };
   }
   const text = written.replace(FIRST_LINE, '');
-  const { title, lines } = (yield* readTable(text)) ?? (yield* readMessage(text));
+  const table = yield* readTable(text);
+  const { title, lines } = table
+    ? { ...table, lines: yield* orderRows(table.lines, today) }
+    : yield* readMessage(text);
   const timings = yield* countDays(
     lines.map(({ when }) => when),
     title,

@@ -94,6 +94,73 @@ test.each(
   expect(outlineOf(tripIn(source))).toBe(stops);
 });
 
+test.each(
+  Object.entries({
+    'days and dates': ROWS,
+    'only days': ROWS.map(row => row.toSpliced(1, 1)),
+    'only dates': ROWS.map(row => row.slice(1)),
+    'dates with no year': ROWS.map(row => row.slice(1).map(cell => cell.replace('/2027', ''))),
+  }),
+)('rows with %s read the same in any order', async (_, rows) => {
+  const days = rows.slice(3, 8);
+  await fc.assert(
+    fc.property(fc.shuffledSubarray(days, { minLength: days.length }), shuffled => {
+      expect(tripIn(saved(';', rows.toSpliced(3, 5, ...shuffled)))).toEqual(
+        tripIn(saved(';', rows)),
+      );
+    }),
+    { numRuns: 30 },
+  );
+});
+
+test.each([
+  [
+    'a row added last',
+    'Data;Cidade|6/3;Salta|9/3;Cafayate|8/3;Cachi',
+    'Salta 2, Cachi 1, Cafayate',
+  ],
+  ['New Year', 'Data;Cidade|2/1;Cafayate|30/12;Salta|31/12;Cachi', 'Salta 1, Cachi 2, Cafayate'],
+  ['American dates', 'Date;City|3/14;Cafayate|3/11;Salta|3/12;Cachi', 'Salta 1, Cachi 2, Cafayate'],
+  [
+    'months, last first',
+    'Data;Cidade|15/7;Cafayate|15/5;Cachi|15/3;Salta',
+    'Salta 61, Cachi 61, Cafayate',
+  ],
+  [
+    'a merged cell',
+    'Dia;Cidade|2;Cachi|;Cafayate|3;Corrientes|1;Salta',
+    'Salta 1, Cachi 0, Cafayate 1, Corrientes',
+  ],
+  [
+    'two legs a day, last first',
+    'Dia;De;Para|2;Cafayate;Corrientes|1;Cachi;Cafayate|1;Salta;Cachi',
+    'Salta, Cachi 0, Cafayate 1, Corrientes',
+  ],
+])('rows go by their days, with %s', (_, rows, stops) => {
+  expect(outlineOf(tripIn(rows.replaceAll('|', '\n')))).toBe(stops);
+});
+
+test.each([
+  ['the way back is counted anew', 'Dia;Cidade|1;Salta|2;Cachi|1;Cafayate|2;Corrientes'],
+  ['the days are those of the month', 'Dia;Cidade|18;Salta|29;Cachi|2;Cafayate|9;Corrientes'],
+  [
+    'January has the old year',
+    'Data;Cidade|30/12/27;Salta|31/12/27;Cachi|1/1/27;Cafayate|2/1/27;Corrientes',
+  ],
+  ['a month is mistyped', 'Data;Cidade|16/3;Salta|17/3;Cachi|18/2;Cafayate|19/3;Corrientes'],
+  [
+    'the days are in order',
+    'Dia;Data;Cidade|1;6/3;Salta|2;17/3;Cachi|3;8/3;Cafayate|4;9/3;Corrientes',
+  ],
+  [
+    'each starts where the last ended',
+    'Data;De;Para|6/3;Salta;Cachi|17/3;Cachi;Cafayate|8/3;Cafayate;Corrientes',
+  ],
+])('rows keep their order where %s', (_, rows) => {
+  const { stops } = tripIn(rows.replaceAll('|', '\n'));
+  expect(stops.map(({ name }) => name)).toEqual(['Salta', 'Cachi', 'Cafayate', 'Corrientes']);
+});
+
 const anyText = fc
   .array(
     fc.constantFrom('Salta', ' x ', ';', ',', '"', '=1', '-', 'Total', 'Dia 2', '(ç)', '🍷', 'n/a'),

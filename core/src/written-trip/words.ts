@@ -1,6 +1,6 @@
 // How travellers word a plan, in Portuguese and English. Letters are spelt out as a range, since
 // a pattern with many \p{L} takes hundreds of milliseconds to compile.
-import { BRAZILIAN_STATES, countryCalled, foldName } from '../places/index.ts';
+import { BRAZILIAN_STATES, countryCalled, foldName, foldWords } from '../places/index.ts';
 
 const { raw } = String;
 
@@ -105,4 +105,10 @@ const STATES = new Set(
 export function isTerritory(text: string): boolean {
   const folded = foldName(text);
   return STATES.has(folded) || countryCalled(folded) !== undefined;
+}
+
+/** "Foz" and "Foz do Iguaçu", or "Bariloche" and "San Carlos de Bariloche". */
+export function isSameName(a: string, b: string): boolean {
+  const [shorter, longer] = [a, b].map(foldWords).sort((x, y) => x.length - y.length);
+  return shorter!.length > 0 && shorter!.every(word => longer!.includes(word));
 }
