@@ -6,6 +6,7 @@ import { resumeSession, setUserStores, type UserStores } from './features/accoun
 import { attachCommunity } from './features/community';
 import { attachInvitations } from './features/companions';
 import { attachDraft } from './features/drafts';
+import { attachImportedLines } from './features/import';
 import { attachLegs, attachPhoneRouting } from './features/legs';
 import { attachRates } from './features/money';
 import {
@@ -35,6 +36,7 @@ export const USER_STORES: UserStores = {
     attachCommunity,
     attachInvitations,
     attachDraft,
+    attachImportedLines,
     attachMapRegions,
     attachMapSizes,
     attachPlaces,

@@ -146,7 +146,7 @@ export async function followLines(
   const chosen = followers.map(follower => follower?.best());
   return {
     stops: stops.map((stop, index) =>
-      chosen[index] ? { ...stop, via: [...chosen[index].pair.via] } : stop,
+      chosen[index] ? { ...stop, via: [...chosen[index].pair.via], isFollowed: true } : stop,
     ),
     answers: new Map(chosen.flatMap(best => (best ? [[best.pair.key, best.answer]] : []))),
   };

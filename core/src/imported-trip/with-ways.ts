@@ -6,7 +6,7 @@ import type { ImportedStop } from '../route-file/index.ts';
 
 /** The stops as they are saved: the points that hold a leg become its way. */
 export function withWays(stops: readonly ImportedStop[]): ImportedStop[] {
-  return stops.map(({ via: points = [], line, ...stop }, index) => {
+  return stops.map(({ via: points = [], line, isFollowed, ...stop }, index) => {
     const next = stops[index + 1];
     if (!next || points.length === 0) {
       return stop;

@@ -21,6 +21,8 @@ export interface ImportedStop
   via?: Point[];
   /** What the file draws between here and the next stop. With a signal, it gives a better `via`. */
   line?: Line;
+  /** Its `via` comes from the roads, and no longer from the bends of its `line`. */
+  isFollowed?: true;
   /** The way to the next stop, as our own export stores it. */
   way?: ChosenWay;
 }

@@ -6,11 +6,12 @@ import { Pacer } from '@sulear/core/steps';
 import { chunk } from 'es-toolkit/array/chunk';
 import { partition } from 'es-toolkit/array/partition';
 import type { RecordEdit } from '../../data/db/record-edit';
-import { contentOf, editRecords, type TripContent } from '../../data/library';
+import { contentOf, editRecords, useLibrary, type TripContent } from '../../data/library';
 import { i18n } from '../../i18n';
 import { useLegs } from '../legs';
 import { stopCountSchema, undoOnStop, type Undo } from '../stops';
 import { createTrip, offerUndo } from '../trips';
+import { followLater } from './job';
 
 /** A new trip, unless it has a `tripId`. */
 export type Destination = Pick<Trip, 'name' | 'vehicleType'> & { tripId: string | null };
@@ -58,7 +59,7 @@ class TripWriter {
       const way = stop.way && next && { ...stop.way, nextStopId: next.id };
       const change = { ...gainsOf(own, stop), ...(way && { way }) };
       if (Object.keys(change).length > 0) {
-        this.edit.update('stop', own.id, change);
+        saved[index] = this.edit.update('stop', own.id, change);
         // Before any removal, since an edit brings a deleted stop back.
         this.undos.unshift(undoOnStop('update', own, change));
       }
@@ -111,15 +112,19 @@ class TripWriter {
   }
 }
 
-function addPart(tripId: string, additions: Additions): Promise<{ name: string; undos: Undo[] }> {
+function addPart(
+  tripId: string,
+  additions: Additions,
+): Promise<{ name: string; undos: Undo[]; saved: Stop[] }> {
   const stops = withWays(additions.stops);
   return editRecords((edit, library) => {
     const content = contentOf(library, tripId);
     const writer = new TripWriter(edit, content);
     const places =
       stops.length > 0 ? placeInTrip(itineraryOf(content, useLegs.getState()), stops) : [];
-    writer.addRest(additions, writer.addStops(stops, places));
-    return { name: content.trip.name, undos: writer.undos };
+    const saved = writer.addStops(stops, places);
+    writer.addRest(additions, saved);
+    return { name: content.trip.name, undos: writer.undos, saved };
   });
 }
 
@@ -129,7 +134,8 @@ export async function addToTrip(tripId: string, additions: Additions): Promise<v
     additions.lodgings ?? [],
     ({ stopIndex }) => stopIndex === null,
   );
-  const { name, undos } = await addPart(tripId, { ...additions, lodgings: atStops });
+  const { name, undos, saved } = await addPart(tripId, { ...additions, lodgings: atStops });
+  await followLater(additions.stops, saved);
   const pacer = new Pacer();
   for (const lodgings of chunk(loose, LODGINGS_PER_EDIT)) {
     await pacer.rest();
@@ -155,5 +161,11 @@ export async function saveImport(
     trip: { ...imported.settings, name, vehicleType, source, startDate, trackKm },
     stops: withWays(imported.stops),
   });
+  if (created) {
+    await followLater(
+      imported.stops,
+      routeStops(contentOf(useLibrary.getState(), created.id).stops),
+    );
+  }
   return created?.id ?? null;
 }

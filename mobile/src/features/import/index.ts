@@ -1,5 +1,6 @@
 export { saveImport } from './actions';
 export { exportTrip } from './export-trip';
+export { attachImportedLines } from './job';
 export { usePickedRouteFile } from './store';
 export { ImportForm } from './screens/ImportForm';
 export { ImportScreen, startImport } from './screens/ImportScreen';
