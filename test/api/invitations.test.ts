@@ -57,7 +57,7 @@ it('waits for a new account, and gives the same answers when each call is repeat
   expect((await tripOf(guest)).members).toHaveLength(2);
 
   for (const caller of [guest, guest, owner]) {
-    expect((await removeMember(caller, trip.id, guest)).status).toBe(204);
+    expect((await removeMember(caller, trip.id, guest)).status).toBe(200);
   }
   expect(await accept(guest, id)).toBe(404);
   expect((await tripOf(owner)).members).toBeUndefined();
@@ -218,5 +218,5 @@ it('tells members of a new name, and passes the trip to the longest-standing one
 
   await owner.delete('/account');
   expect(await tripOf(returned)).toMatchObject({ ownerId: heir.user.id, members: { length: 2 } });
-  expect((await removeMember(heir, trip.id, returned)).status).toBe(204);
+  expect((await removeMember(heir, trip.id, returned)).status).toBe(200);
 });

@@ -31,8 +31,8 @@ const TRIP_ROUTES = {
   ],
   'DELETE /trips/{id}/members/{userId}': [
     [[403, 403, 404, 404, 404], (user, { tripId }) => removeMember(user, tripId, people.owner)],
-    [[204, 403, 404, 404, 404], (user, { tripId }) => removeMember(user, tripId, people.bystander)],
-    [[403, 204, 404, 204, 404], (user, { tripId }) => removeMember(user, tripId, user)],
+    [[200, 403, 404, 404, 404], (user, { tripId }) => removeMember(user, tripId, people.bystander)],
+    [[403, 200, 404, 200, 404], (user, { tripId }) => removeMember(user, tripId, user)],
   ],
   'DELETE /trips/{id}': [
     [

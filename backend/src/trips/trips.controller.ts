@@ -1,5 +1,6 @@
 import { Controller, Delete, HttpCode, Param } from '@nestjs/common';
-import { ApiOperation } from '@nestjs/swagger';
+import { ApiOkResponse, ApiOperation } from '@nestjs/swagger';
+import { removalSchema, type Removal } from '@sulear/core/contract';
 import { idSchema } from '@sulear/core/records';
 import { UserId } from '../http/session.decorators.ts';
 import { TripsService } from './trips.service.ts';
@@ -16,13 +17,13 @@ export class TripsController {
   }
 
   @Delete(':id/members/:userId')
-  @HttpCode(204)
   @ApiOperation({ summary: 'Remove a companion from your trip, or leave a trip' })
+  @ApiOkResponse({ standardSchema: removalSchema })
   removeMember(
     @UserId() callerId: string,
     @Param('id', { schema: idSchema }) id: string,
     @Param('userId', { schema: idSchema }) userId: string,
-  ): Promise<void> {
+  ): Promise<Removal> {
     return this.trips.removeMember(callerId, id, userId);
   }
 }

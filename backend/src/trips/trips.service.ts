@@ -1,4 +1,5 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import type { Removal } from '@sulear/core/contract';
 import { Database, type Sql } from '../database/database.ts';
 import { Sweeper } from '../database/sweeper.ts';
 import { Refusal } from '../http/refusal.ts';
@@ -79,12 +80,14 @@ export class TripsService implements OnModuleInit {
   }
 
   /** Removes a companion, or leaves. Doing either again changes nothing. */
-  removeMember(callerId: string, tripId: string, userId: string): Promise<void> {
+  removeMember(callerId: string, tripId: string, userId: string): Promise<Removal> {
     const action = userId === callerId ? 'leave' : 'manageMembers';
     return this.withTrip([callerId], tripId, async (sql, caller) => {
       if (action !== 'leave' || caller?.gone !== 'removed') {
         await this.takeFrom(sql, demand(action, caller), userId);
       }
+      const [after] = await this.members.find(sql, callerId, [tripId]);
+      return { copyId: after?.gone ? after.copyId : null };
     });
   }
 

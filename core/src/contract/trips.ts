@@ -48,3 +48,8 @@ export type Invitation = z.infer<typeof invitationSchema>;
 
 export const acceptanceSchema = z.object({ tripId: idSchema.describe('The next sync brings it') });
 export type Acceptance = z.infer<typeof acceptanceSchema>;
+
+export const removalSchema = z.object({
+  copyId: idSchema.nullable().describe('If you left: that of the marker that the next sync brings'),
+});
+export type Removal = z.infer<typeof removalSchema>;

@@ -128,10 +128,16 @@ class Application extends RecordDraft {
   }
 
   private copy(tripId: string, copyId: string): void {
-    const keptElsewhere = this.recordsOf(copyId);
+    const earlier = this.recordsOf(copyId);
     const copies = copyTrip(this.find(tripId)!, this.recordsOf(tripId), copyId);
     copies.forEach(copy => this.write(asOwnWork(copy)));
-    keptElsewhere.forEach(record => this.receive(record));
+    for (const record of earlier) {
+      if (record.syncState === 'pending') {
+        this.write(asOwnWork(mergeRecords(record, this.find(record.id)!)));
+      } else {
+        this.receive(record);
+      }
+    }
   }
 
   private retry(records: LocalRecord[], reason: Rejection['reason']): void {
@@ -166,9 +172,9 @@ export function applyAnswer(
 }
 
 /** Does what the server's marker would, for a trip that the account is no longer on. */
-export function applyRemoval(book: RecordBook, tripId: string): Changes {
+export function applyRemoval(book: RecordBook, tripId: string, copyId: string | null): Changes {
   const application = new Application(book);
-  application.receive(markerOf(tripId, 'removed'));
+  application.receive(markerOf(tripId, 'removed', copyId));
   return application.applyMarkers();
 }
 

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startSyncServer } from '../../../../test/support/sync-server.ts';
 import { syncInTurn, syncPhone } from '../../testing/sync-phone';
-import { settleOffer } from './apply-answer';
+import { applyRemoval, settleOffer } from './apply-answer';
 
 const DAY = 86_400_000;
 
@@ -81,6 +81,26 @@ describe('one who leaves with two phones', () => {
     for (const phone of [a, b]) {
       const { pending, progress } = phone.book;
       expect([listsOn(phone), pending.size, progress.offeredTripIds]).toEqual([[list], 0, []]);
+    }
+  });
+
+  test.for([
+    ['the signal dies before its marker comes', false],
+    ['an answer from before also brings the trip back for a moment', true],
+  ])('has one copy, though %s', async ([, isBack]) => {
+    const before = a.book.records.get(tripId);
+    const { copyId } = await leave();
+    await a.book.commit(() => applyRemoval(a.book, tripId, copyId));
+    await answer(a, true);
+    await a.book.commit(() => ({ put: isBack ? [before] : [] }));
+    await syncInTurn(a, b, a);
+    for (const phone of [a, b]) {
+      const { pending, progress } = phone.book;
+      expect([listsOn(phone), pending.size, progress.offeredTripIds]).toEqual([
+        ['Jack Rope Tape'],
+        0,
+        [],
+      ]);
     }
   });
 

@@ -141,6 +141,8 @@ test('one who has left is shown so, though the signal fails right after', async 
   link.reset();
   await syncNow();
   expect(standings()).toEqual(['former']);
+  // The account's other phones give their copies this id, so that all are one trip.
+  expect(await syncAll(me)).toMatchObject([{ gone: 'removed', copyId: trips()[0].trip.id }]);
 });
 
 /** As a backup from before the joining would. */

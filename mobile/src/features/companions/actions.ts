@@ -107,11 +107,12 @@ export async function confirmAndLeave({ id, name }: Trip): Promise<boolean> {
   if (confirmed) {
     // What was entered here reaches the others first.
     await syncOrFail();
-    await wasFound(deleteMember(id, userId));
+    const leaving = deleteMember(id, userId);
+    const copyId = (await wasFound(leaving)) ? (await leaving).copyId : null;
     await syncBriefly();
     // No marker comes if the signal has just failed, or a restored backup has forgotten the joining.
     if (!book.records.get(id)?.gone) {
-      await book.commit(() => applyRemoval(book, id));
+      await book.commit(() => applyRemoval(book, id, copyId));
     }
   }
   return confirmed;

@@ -1,10 +1,12 @@
 import {
   acceptanceSchema,
   invitationSchema,
+  removalSchema,
   sentInvitationSchema,
   type Acceptance,
   type Invitation,
   type NewInvitation,
+  type Removal,
   type SentInvitation,
 } from '@sulear/core/contract';
 import { z } from 'zod';
@@ -34,6 +36,6 @@ export function deleteInvitation(id: string): Promise<void> {
   return request(z.void(), { method: 'DELETE', url: `/invitations/${id}` });
 }
 
-export function deleteMember(tripId: string, userId: string): Promise<void> {
-  return request(z.void(), { method: 'DELETE', url: `/trips/${tripId}/members/${userId}` });
+export function deleteMember(tripId: string, userId: string): Promise<Removal> {
+  return request(removalSchema, { method: 'DELETE', url: `/trips/${tripId}/members/${userId}` });
 }
