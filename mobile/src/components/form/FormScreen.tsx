@@ -11,6 +11,7 @@ import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScrollContent } from '../ui/ScrollContent';
 import { Text } from '../ui/Text';
+import { useToastsAbove } from '../ui/toast-place';
 import { useBottomClearance } from '../ui/use-content-padding';
 import { FlaggedFields } from './flagged-fields';
 import { useDiscardGuard } from './use-discard-guard';
@@ -49,6 +50,7 @@ export function FormScreen<Typed extends FieldValues, Values>({
   const removing = useRef(false);
   useDiscardGuard(isDirty, () => isUnderWay() || removing.current);
   useCountAsOpenForm();
+  useToastsAbove(footerHeight);
 
   async function remove(run: () => Promise<unknown>): Promise<void> {
     removing.current = true;

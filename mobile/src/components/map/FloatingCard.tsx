@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, floating, radius, space } from '../../theme';
+import { useToastsAbove } from '../ui/toast-place';
 import { useBottomClearance } from '../ui/use-content-padding';
 import { useCloseOnBack } from './use-close-on-back';
 
@@ -13,10 +14,15 @@ interface FloatingCardProps extends ViewProps {
 /** A white card over the foot of a map, clear of the tab bar. */
 export function FloatingCard({ onClose, onCover, style, ...rest }: FloatingCardProps): ReactNode {
   const bottom = useBottomClearance() + space.m;
+  const [height, setHeight] = useState(0);
+  useToastsAbove(bottom + height);
   useCloseOnBack(true, onClose);
   return (
     <View
-      onLayout={event => onCover?.(bottom + event.nativeEvent.layout.height)}
+      onLayout={({ nativeEvent: { layout } }) => {
+        setHeight(layout.height);
+        onCover?.(bottom + layout.height);
+      }}
       style={[styles.card, { bottom }, style]}
       {...rest}
     />

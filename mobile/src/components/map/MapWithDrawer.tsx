@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, space } from '../../theme';
-import { useCornerTitle } from '../ui/toast-place';
 import { useBottomClearance } from '../ui/use-content-padding';
 import { Drawer, type DrawerProps } from './Drawer';
 
@@ -38,7 +37,6 @@ export function MapWithDrawer({
     transform: [{ translateY: withTiming(stowed ? full : 0) }],
   }));
   const isFull = drawer.rest === 'full' && !stowed;
-  useCornerTitle(isFull);
 
   return (
     <View style={styles.screen}>

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../theme';
+import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
-import { TitlePlace } from './TitlePlace';
-import { useCornerTitle } from './toast-place';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -23,7 +22,6 @@ export function ScreenHeader({ title, subtitle, leave, actions }: ScreenHeaderPr
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  useCornerTitle(!leave);
   return (
     <Row gap="xs" style={[styles.header, { marginTop: top + space.m }]}>
       {leave && (
@@ -35,7 +33,7 @@ export function ScreenHeader({ title, subtitle, leave, actions }: ScreenHeaderPr
           style={styles.leave}
         />
       )}
-      <TitlePlace>
+      <Column grow>
         <Text
           role="heading"
           variant={leave ? 'drawerTitle' : 'screenTitle'}
@@ -48,7 +46,7 @@ export function ScreenHeader({ title, subtitle, leave, actions }: ScreenHeaderPr
             {subtitle}
           </Text>
         )}
-      </TitlePlace>
+      </Column>
       {actions}
     </Row>
   );

@@ -1,20 +1,18 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, floating, radius, size, space } from '../../theme';
 import { Button } from './Button';
 import { attempt, showToast, useFeedback } from './feedback';
 import { Row } from './Row';
 import { Text } from './Text';
-import { useBannerFoot, useCornerTitles } from './toast-place';
+import { useToastClearance } from './toast-place';
 
 const READ_MS = 3_000;
 const DECIDE_MS = 6_000;
 
 export function ToastHost(): ReactNode {
   const toast = useFeedback(state => state.toast);
-  const top = Math.max(useSafeAreaInsets().top, useBannerFoot());
-  const left = useCornerTitles(count => (count > 0 ? 0 : size.target) + space.m);
+  const bottom = useToastClearance() + space.m;
 
   useEffect(() => {
     if (!toast) {
@@ -30,7 +28,7 @@ export function ToastHost(): ReactNode {
 
   const action = toast?.action;
   return (
-    <View role="status" style={[styles.place, { top: top + space.s, left }]}>
+    <View role="status" style={[styles.place, { bottom }]}>
       {toast && (
         <Row style={[styles.toast, toast.tone && styles.error]}>
           <Text variant="strong" color="onShell" grow style={styles.message}>
@@ -54,14 +52,14 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // It leaves Close and Back in sight, and taps go through to the rest of the header.
-  place: { position: 'absolute', right: space.m, pointerEvents: 'box-none' },
+  // Only its button takes a touch, so the list under it can still be scrolled.
+  place: { position: 'absolute', left: space.m, right: space.m, pointerEvents: 'box-none' },
   toast: {
     ...floating,
     pointerEvents: 'box-none',
     minHeight: size.button,
     padding: 6,
-    borderRadius: radius.badge,
+    borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.shellHairline,
     backgroundColor: colors.shellRaised,

@@ -1,26 +1,27 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useCallback } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
+import { size } from '../../theme';
+import { useBottomClearance } from './use-content-padding';
 
-/** A count, since one screen may gain the focus before the last has lost it. */
-export const useCornerTitles = create<number>(() => 0);
+/** A list, since one screen may gain the focus before the last has lost it. */
+const useFooters = create<{ height: number }[]>(() => []);
 
-/** Where a banner that pushes the screens down ends, or 0 with none. */
-export const useBannerFoot = create<number>(() => 0);
-
-/** Says that a title, not Back or Close, is in this screen's top corner, so a toast covers it whole. */
-export function useCornerTitle(isInCorner: boolean): void {
+/** Keeps toasts off the controls that are fixed in the lowest `height` points of this screen. */
+export function useToastsAbove(height: number): void {
   useFocusEffect(
     useCallback(() => {
-      useCornerTitles.setState(count => count + Number(isInCorner));
-      return () => useCornerTitles.setState(count => count - Number(isInCorner));
-    }, [isInCorner]),
+      const footer = { height };
+      useFooters.setState(all => [...all, footer], true);
+      return () => useFooters.setState(all => all.filter(other => other !== footer), true);
+    }, [height]),
   );
 }
 
-/** Gives a banner the `onLayout` that keeps toasts below it while it shows. */
-export function useToastsBelow(isShown: boolean): (event: LayoutChangeEvent) => void {
-  useEffect(() => (isShown ? () => useBannerFoot.setState(0) : undefined), [isShown]);
-  return ({ nativeEvent: { layout } }) => useBannerFoot.setState(layout.y + layout.height);
+/** How much of the screen's foot a toast leaves free: at least a tab bar's or a button's height. */
+export function useToastClearance(): number {
+  const least = useBottomClearance() + size.tabBar;
+  const tallest = useFooters(all => Math.max(least, ...all.map(({ height }) => height)));
+  return useKeyboardState(keyboard => keyboard.height) + tallest;
 }

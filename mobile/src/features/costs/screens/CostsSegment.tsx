@@ -6,6 +6,7 @@ import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { DrawerScrollView } from '../../../components/map/DrawerScrollView';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
+import { useToastsAbove } from '../../../components/ui/toast-place';
 import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { floating, radius, size, space } from '../../../theme';
 import { useParty } from '../../split';
@@ -39,6 +40,7 @@ export function CostsSegment({ content, itinerary }: SegmentProps): ReactNode {
   const navigation = useNavigation();
   const clearance = useBottomClearance();
   const buttons = useInSight({ top: TOP, covered: clearance });
+  useToastsAbove(buttons.inSight ? 0 : clearance + space.m + size.target);
   const [chosen, setChosen] = useState<CostsView>('categories');
   const views = viewsOf({ content, itinerary });
   const shown = views.includes(chosen) ? chosen : views[0];

@@ -7,15 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DrawerRest } from '../../../components/map/Drawer';
+import { DrawerTitle } from '../../../components/map/DrawerTitle';
 import { MapWithDrawer } from '../../../components/map/MapWithDrawer';
 import { TripMap } from '../../../components/map/TripMap';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { attempt } from '../../../components/ui/feedback';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
-import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { TitlePlace } from '../../../components/ui/TitlePlace';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { facts, useRouteWords } from '../../../i18n/route-words';
 import { colors, size } from '../../../theme';
@@ -71,28 +70,26 @@ function DraftView({ draft }: DraftViewProps): ReactNode {
             focus={focus}
             onFocus={setFocus}
           />
-          <View style={styles.title}>
+          <View aria-hidden={rest === 'full'} style={styles.title}>
             <ScreenHeader title={t('drafts.suggestion')} leave="back" />
           </View>
         </>
       )}
       header={
         <>
-          <Row>
-            <TitlePlace inDrawer>
-              <Text role="heading" variant="button" numberOfLines={2}>
-                {draft.response.name}
-              </Text>
-              <Text variant="caption">
-                {hasStops
-                  ? facts(
-                      words.travel(itinerary.totals),
-                      t('common.days', { count: itinerary.totals.days }),
-                    )
-                  : t('common.stops', { count: 0 })}
-              </Text>
-            </TitlePlace>
-          </Row>
+          <DrawerTitle>
+            <Text role="heading" variant="button" numberOfLines={2}>
+              {draft.response.name}
+            </Text>
+            <Text variant="caption">
+              {hasStops
+                ? facts(
+                    words.travel(itinerary.totals),
+                    t('common.days', { count: itinerary.totals.days }),
+                  )
+                : t('common.stops', { count: 0 })}
+            </Text>
+          </DrawerTitle>
           <Button
             small
             icon="check"

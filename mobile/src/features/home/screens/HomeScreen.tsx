@@ -6,19 +6,17 @@ import { StyleSheet } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
-import { Row } from '../../../components/ui/Row';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
-import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { useLibrary } from '../../../data/library';
 import { useToday } from '../../../platform/today';
-import { space } from '../../../theme';
 import { Invitations } from '../../companions';
 import { useLegs } from '../../legs';
 import { SyncPill } from '../../sync';
 import { WithTrip } from '../../trips';
 import { ActiveTripCard } from './ActiveTripCard';
 import { FirstTrip } from './FirstTrip';
+import { HomeFooter } from './HomeFooter';
 
 export function HomeScreen(): ReactNode {
   const library = useLibrary();
@@ -34,7 +32,6 @@ export function HomeScreen(): ReactNode {
 const Home = memo(function Home({ tripId }: { tripId: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const clearance = useBottomClearance();
   const today = useToday();
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   // Each day opens at the top, where its drive or its question is.
@@ -60,7 +57,7 @@ const Home = memo(function Home({ tripId }: { tripId: string | undefined }): Rea
             <Invitations atMost={1} />
             <WithTrip tripId={tripId}>{view => <ActiveTripCard {...view} />}</WithTrip>
           </ScrollContent>
-          <Row wrap style={[styles.footer, { marginBottom: clearance }]}>
+          <HomeFooter>
             <Button
               small
               look="white"
@@ -70,7 +67,7 @@ const Home = memo(function Home({ tripId }: { tripId: string | undefined }): Rea
               style={styles.addExpense}
             />
             <Button small {...community} style={styles.community} />
-          </Row>
+          </HomeFooter>
         </>
       ) : (
         <ScrollContent style={styles.noTrip}>
@@ -86,7 +83,6 @@ const Home = memo(function Home({ tripId }: { tripId: string | undefined }): Rea
 const styles = StyleSheet.create({
   noTrip: { flexGrow: 1, paddingTop: 0 },
   trip: { flexGrow: 1, paddingTop: 0, paddingBottom: 0 },
-  footer: { paddingHorizontal: space.gutter, paddingVertical: space.m },
   addExpense: { flexGrow: 3 },
   community: { flexGrow: 1 },
 });

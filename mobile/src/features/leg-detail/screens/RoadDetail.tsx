@@ -20,9 +20,7 @@ import { FloatingBack } from '../../../components/map/FloatingBack';
 import { MapWithDrawer } from '../../../components/map/MapWithDrawer';
 import type { DrawnRoute } from '../../../components/map/route-shapes';
 import { TripMap } from '../../../components/map/TripMap';
-import { IconButton } from '../../../components/ui/IconButton';
 import { Notice } from '../../../components/ui/Notice';
-import { Row } from '../../../components/ui/Row';
 import { TextLink } from '../../../components/ui/TextLink';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { size, space } from '../../../theme';
@@ -126,23 +124,13 @@ export function RoadDetail({
   );
 
   const header = (
-    <Row gap="xs">
-      {rest === 'full' && (
-        <IconButton
-          icon="arrow-left"
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-          style={styles.back}
-        />
-      )}
-      <RoadHeader
-        title={title}
-        when={when}
-        travel={travel}
-        approximate={unanswered !== undefined}
-        roads={facts?.mainRoads}
-      />
-    </Row>
+    <RoadHeader
+      title={title}
+      when={when}
+      travel={travel}
+      approximate={unanswered !== undefined}
+      roads={facts?.mainRoads}
+    />
   );
 
   return (
@@ -172,7 +160,6 @@ export function RoadDetail({
 }
 
 const styles = StyleSheet.create({
-  back: { marginLeft: -space.m },
   tank: { marginTop: 0 },
   content: { gap: space.xs, paddingTop: space.xs },
 });

@@ -1,11 +1,11 @@
 import type { Travel } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
+import { DrawerTitle } from '../../../components/map/DrawerTitle';
 import { useFitsAsTitle } from '../../../components/map/use-fits-as-title';
 import { DistanceBadge } from '../../../components/trips/DistanceBadge';
 import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { TitlePlace } from '../../../components/ui/TitlePlace';
 import { useFormat } from '../../../i18n/format';
 import { facts, unbroken } from '../../../i18n/route-words';
 
@@ -30,7 +30,7 @@ export function RoadHeader({
   const format = useFormat();
   const isShort = useFitsAsTitle(title, BESIDE_TITLE);
   return (
-    <TitlePlace inDrawer>
+    <DrawerTitle>
       <Column gap="xs">
         {when ? <Text variant="section">{when}</Text> : null}
         <Text role="heading" variant={isShort ? 'drawerTitle' : 'button'} numberOfLines={2}>
@@ -43,6 +43,6 @@ export function RoadHeader({
           </Text>
         </Row>
       </Column>
-    </TitlePlace>
+    </DrawerTitle>
   );
 }

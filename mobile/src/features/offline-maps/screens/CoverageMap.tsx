@@ -21,6 +21,8 @@ interface CoverageMapProps {
   offRoute: MapRegion[];
   /** How much of the map's foot the drawer covers. */
   bottom: number;
+  /** The drawer is raised over all of it. */
+  isCovered: boolean;
   focus: Bbox | null;
   onFocus: (focus: Bbox | null) => void;
 }
@@ -30,6 +32,7 @@ export function CoverageMap({
   coverage,
   offRoute,
   bottom,
+  isCovered,
   focus,
   onFocus,
 }: CoverageMapProps): ReactNode {
@@ -69,7 +72,7 @@ export function CoverageMap({
           <Rect width="100%" height="100%" fill="url(#shade)" />
         </Svg>
       </View>
-      <View style={styles.top}>
+      <View aria-hidden={isCovered} style={styles.top}>
         <ScreenHeader title={t('offlineMaps.title')} leave="back" />
         {new Set(ranges.map(range => range.covered)).size > 1 && <CoverageLegend />}
       </View>

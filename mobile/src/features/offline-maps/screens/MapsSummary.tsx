@@ -1,11 +1,10 @@
 import { canDownload, isAllSaved, isUnderWay, type TripMaps } from '@sulear/core/offline-maps';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DrawerTitle } from '../../../components/map/DrawerTitle';
 import { Button } from '../../../components/ui/Button';
 import { attempt } from '../../../components/ui/feedback';
-import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { TitlePlace } from '../../../components/ui/TitlePlace';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
 import type { TripView } from '../../trips';
@@ -43,19 +42,17 @@ export function MapsSummary({
 
   return (
     <>
-      <Row>
-        <TitlePlace inDrawer>
-          <Text role="heading" aria-live="polite" variant="drawerTitle">
-            {isAllSaved(trip.itinerary, maps) ? t('offlineMaps.allSaved') : count}
-          </Text>
-          <Text variant="caption">
-            {facts(
-              uncoveredKm > 0 && t('offlineMaps.uncovered', { km: format.km(uncoveredKm) }),
-              used.words,
-            )}
-          </Text>
-        </TitlePlace>
-      </Row>
+      <DrawerTitle>
+        <Text role="heading" aria-live="polite" variant="drawerTitle">
+          {isAllSaved(trip.itinerary, maps) ? t('offlineMaps.allSaved') : count}
+        </Text>
+        <Text variant="caption">
+          {facts(
+            uncoveredKm > 0 && t('offlineMaps.uncovered', { km: format.km(uncoveredKm) }),
+            used.words,
+          )}
+        </Text>
+      </DrawerTitle>
       {wanted.length > 0 ? (
         <Button
           icon={begun ? undefined : 'tray-arrow-down'}

@@ -46,6 +46,7 @@ export function OfflineMaps(trip: TripView): ReactNode {
           coverage={coverage}
           offRoute={maps.offRoute}
           bottom={bottom}
+          isCovered={rest === 'full'}
           focus={focus}
           onFocus={setFocus}
         />

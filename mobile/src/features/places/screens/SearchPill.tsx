@@ -116,7 +116,7 @@ export function SearchPill({
             placeholderTextColor={colors.muted}
             value={text}
             onChangeText={next => {
-              // A toast lies just where this field is.
+              // The last stop's Undo would lie among the new results' plus buttons.
               dismissToast();
               type(next);
             }}

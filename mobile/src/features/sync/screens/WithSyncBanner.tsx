@@ -6,7 +6,6 @@ import { Button } from '../../../components/ui/Button';
 import { attempt } from '../../../components/ui/feedback';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { useToastsBelow } from '../../../components/ui/toast-place';
 import { useDeletedTrips, useLibrary } from '../../../data/library';
 import { useStanding } from '../../../data/sharing';
 import { navigationRef } from '../../../platform/navigation-ref';
@@ -95,11 +94,10 @@ function useBanner(): Banner | undefined {
 export function WithSyncBanner({ children }: WithSyncBannerProps): ReactNode {
   const insets = useSafeAreaInsets();
   const banner = useBanner();
-  const onLayout = useToastsBelow(Boolean(banner));
   return (
     <>
       {banner && (
-        <Row wrap onLayout={onLayout} style={[styles.banner, { marginTop: insets.top + space.s }]}>
+        <Row wrap style={[styles.banner, { marginTop: insets.top + space.s }]}>
           <Text
             role="alert"
             variant="caption"

@@ -2,10 +2,10 @@ import type { Trip } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFitsAsTitle } from '../../../components/map/use-fits-as-title';
+import { Column } from '../../../components/ui/Column';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
-import { TitlePlace } from '../../../components/ui/TitlePlace';
 import { OfflineMapsButton } from '../../offline-maps';
 
 interface TripHeaderProps {
@@ -21,11 +21,11 @@ export function TripHeader({ trip, onMore }: TripHeaderProps): ReactNode {
   const isShort = useFitsAsTitle(trip.name, BESIDE_TITLE);
   return (
     <Row>
-      <TitlePlace inDrawer>
+      <Column grow>
         <Text role="heading" variant={isShort ? 'drawerTitle' : 'cardTitle'} numberOfLines={2}>
           {trip.name}
         </Text>
-      </TitlePlace>
+      </Column>
       <OfflineMapsButton tripId={trip.id} />
       <IconButton look="outline" icon="dots-horizontal" label={t('route.more')} onPress={onMore} />
     </Row>
