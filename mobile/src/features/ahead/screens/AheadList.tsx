@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { isSameSpot } from '@sulear/core/geo';
 import { BESIDE_ROAD_KM, LOOK_AHEAD_KM, LOOK_AROUND_KM } from '@sulear/core/itinerary';
 import { lookoutOf, outlookOf, type AheadFilter, type RowAhead } from '@sulear/core/places';
@@ -8,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Chips } from '../../../components/ui/Chips';
 import { Column } from '../../../components/ui/Column';
 import { attempt, describeFailure, isNoSignal } from '../../../components/ui/feedback';
+import { List } from '../../../components/ui/List';
 import { Notice } from '../../../components/ui/Notice';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Skeleton } from '../../../components/ui/Skeleton';
@@ -140,7 +140,7 @@ export function AheadList({ firstFilter = 'all', ...view }: AheadListProps): Rea
   );
 
   return (
-    <FlashList
+    <List
       data={lines}
       keyExtractor={({ key }) => key}
       renderItem={({ item }) => renderLine(item)}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorState } from '../../../components/ui/ErrorState';
+import { List } from '../../../components/ui/List';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { space } from '../../../theme';
@@ -39,7 +39,7 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <List
       data={pages.data ?? []}
       keyExtractor={item => item.id}
       renderItem={({ item }) => <View style={styles.spaced}>{renderItem(item)}</View>}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 import { DrawerScrollView } from '../../../components/map/DrawerScrollView';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
+import { List } from '../../../components/ui/List';
 import { useToastsAbove } from '../../../components/ui/toast-place';
 import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { floating, radius, size, space } from '../../../theme';
@@ -50,7 +50,7 @@ export function CostsSegment({ content, itinerary }: SegmentProps): ReactNode {
 
   return (
     <Column grow onLayout={buttons.onListLayout}>
-      <FlashList
+      <List
         data={shown === 'expenses' ? expenses : null}
         keyExtractor={expense => expense.id}
         maintainVisibleContentPosition={{ disabled: true }}

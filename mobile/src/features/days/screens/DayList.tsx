@@ -1,6 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { List } from '../../../components/ui/List';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useToday } from '../../../platform/today';
 import { useFillUps } from '../../leg-detail';
@@ -31,7 +32,7 @@ export function DayList({ header, ...view }: DayListProps): ReactNode {
   }
 
   return (
-    <FlashList
+    <List
       ref={list}
       testID="days"
       data={rows}

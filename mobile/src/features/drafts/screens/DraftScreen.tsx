@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { Bbox } from '@sulear/core/geo';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -13,6 +12,7 @@ import { TripMap } from '../../../components/map/TripMap';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { attempt } from '../../../components/ui/feedback';
+import { List } from '../../../components/ui/List';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
@@ -100,7 +100,7 @@ function DraftView({ draft }: DraftViewProps): ReactNode {
           />
         </>
       }>
-      <FlashList
+      <List
         data={itinerary.stops}
         keyExtractor={({ stop }) => stop.id}
         contentContainerStyle={useContentPadding()}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { payables } from '@sulear/core/estimate';
 import type { Halt } from '@sulear/core/itinerary';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Flag } from '../../../components/ui/Flag';
+import { List } from '../../../components/ui/List';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
@@ -73,7 +73,7 @@ export function LodgingSegment({ content, itinerary, onShowOnMap }: SegmentProps
 
   const addButton = <Button small icon="plus" label={t('lodging.add')} onPress={() => add()} />;
   return (
-    <FlashList
+    <List
       testID="lodging"
       data={rows}
       keyExtractor={row => row.key}

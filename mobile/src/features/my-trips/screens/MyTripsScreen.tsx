@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { statusOf } from '@sulear/core/itinerary';
 import type { TripStatus } from '@sulear/core/records';
 import { useMemo, type ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { List } from '../../../components/ui/List';
 import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { SettingsRow } from '../../../components/ui/SettingsRow';
@@ -38,7 +38,7 @@ export function MyTripsScreen(): ReactNode {
 
   return (
     <Screen title={t('trips.title')}>
-      <FlashList
+      <List
         data={trips}
         keyExtractor={({ trip }) => trip.id}
         renderItem={({ item }) => <TripCard key={item.trip.id} content={item} />}

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { RECENTLY_DELETED_DAYS } from '@sulear/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { List } from '../../../components/ui/List';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
@@ -20,7 +20,7 @@ export function RecentlyDeletedScreen(): ReactNode {
 
   return (
     <Screen title={t('recentlyDeleted.title')} leave="back">
-      <FlashList
+      <List
         data={trips}
         keyExtractor={({ trip }) => trip.id}
         renderItem={({ item }) => <DeletedTripCard key={item.trip.id} deleted={item} />}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../../components/ui/Column';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { List } from '../../../components/ui/List';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
@@ -29,7 +29,7 @@ export function SavedMapsScreen(): ReactNode {
 
   return (
     <Screen title={t('offlineMaps.title')} leave="back">
-      <FlashList
+      <List
         data={[...trips, ...deleted]}
         keyExtractor={({ trip }) => trip.id}
         renderItem={({ item }) => (

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../../components/ui/Column';
+import { List } from '../../../components/ui/List';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { useEstimate } from '../../costs';
 import type { SegmentProps } from '../../trips';
@@ -48,7 +49,7 @@ export function CountryList({ content, itinerary, onShowOnMap }: SegmentProps): 
 
   return (
     <Column grow>
-      <FlashList
+      <List
         ref={list}
         testID="route"
         data={items}

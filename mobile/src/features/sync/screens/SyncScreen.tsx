@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/ui/Column';
+import { List } from '../../../components/ui/List';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
@@ -14,7 +14,7 @@ export function SyncScreen(): ReactNode {
   const refused = useSync(sync => sync.refused);
   return (
     <Screen title={t('sync.title')} leave="close">
-      <FlashList
+      <List
         data={refused}
         keyExtractor={record => record.id}
         renderItem={({ item }) => <RefusedRecord record={item} />}

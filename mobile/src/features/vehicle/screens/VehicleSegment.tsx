@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { groupInMap } from '@sulear/core/lists';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
+import { List } from '../../../components/ui/List';
 import { Text } from '../../../components/ui/Text';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { space } from '../../../theme';
@@ -22,7 +22,7 @@ export function VehicleSegment({ content, itinerary }: SegmentProps): ReactNode 
   const rows = useMemo(() => [...groupInMap(checklist, item => item.section)].flat(2), [checklist]);
 
   return (
-    <FlashList
+    <List
       data={rows}
       keyExtractor={row => (typeof row === 'string' ? row : row.id)}
       getItemType={row => typeof row}
