@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { MapView, Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors, radius, space } from '../../theme';
 import { Text } from '../ui/Text';
+import { cornerInSight } from './camera';
 import { overlayOf, pointFeature } from './overlays';
 
 const CREDIT = '© OpenMapTiles © OpenStreetMap';
@@ -27,8 +28,8 @@ const UNSEEN_COPY: OverlayLayer[] = [
 ];
 
 /** An unseen copy of the credit in the map's corner, which the map's own labels keep clear of. */
-export function roomForCredit({ bounds: [, south, east] }: MapView): Overlay {
-  return overlayOf('credit-room', UNSEEN_COPY, [pointFeature({ lat: south, lon: east })]);
+export function roomForCredit(view: MapView, coveredBottom: number): Overlay {
+  return overlayOf('credit-room', UNSEEN_COPY, [pointFeature(cornerInSight(view, coveredBottom))]);
 }
 
 export function MapCredit(): ReactNode {

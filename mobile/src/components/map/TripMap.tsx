@@ -71,8 +71,7 @@ export function TripMap({
   const pinsJson = useMemo(() => JSON.stringify(pins.overlayIn(view, right)), [pins, view, right]);
   const pinOverlay = useMemo((): Overlay => JSON.parse(pinsJson), [pinsJson]);
   const marker = useMemo(() => spotOverlay(spot), [spot]);
-  // What the credit covers on a still map cannot be panned out from under it.
-  const creditRoom = useMemo(() => (isStill ? [roomForCredit(view)] : []), [isStill, view]);
+  const creditRoom = useMemo(() => roomForCredit(view, bottom), [view, bottom]);
   const whole = useMemo(() => bounds ?? tripBounds(itinerary), [bounds, itinerary]);
   const { camera, hold, release } = useCamera(whole, focus, { top, right, bottom });
 
@@ -90,7 +89,7 @@ export function TripMap({
     <View style={styles.map}>
       <MapCanvas
         label={t('common.map')}
-        overlays={[...underlays, route, ...overlays, pinOverlay, marker, ...creditRoom]}
+        overlays={[...underlays, route, ...overlays, pinOverlay, marker, creditRoom]}
         camera={camera}
         interactive={!isStill}
         onSettle={settled => {

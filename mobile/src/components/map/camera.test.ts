@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { cameraOn } from './camera';
+import { cameraOn, cornerInSight } from './camera';
 
 const CONTINENT = [-70, -55, -50, -3];
 const framed = (bottom, screen) => cameraOn(CONTINENT, { top: 62, right: 36, bottom }, screen);
@@ -15,4 +15,10 @@ test('the map zooms out only until the edge of the world meets the foot of the s
   const scale = (568 - padding.top - padding.bottom) / (y(north) - y(south));
   expect((y(south) + Math.PI) * scale).toBeCloseTo(padding.bottom);
   expect((west + east) / 2).toBeCloseTo(-60);
+});
+
+test('the corner in sight is where the drawer begins', () => {
+  const wholeWorld = { zoom: 1, bounds: [-180, -85.0511, 180, 85.0511] };
+  const latitudes = [0, 256, 512].map(covered => cornerInSight(wholeWorld, covered).lat);
+  expect(latitudes).toEqual([-85.0511, -66.5133, 0].map(lat => expect.closeTo(lat)));
 });

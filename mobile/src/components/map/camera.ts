@@ -1,7 +1,7 @@
 import { bboxOf, cornersOf, lineBbox, toLonLat, type Bbox } from '@sulear/core/geo';
 import type { Point } from '@sulear/core/records';
 import { clamp } from 'es-toolkit/math/clamp';
-import type { MapCamera } from '../../platform/map/types';
+import type { MapCamera, MapView } from '../../platform/map/types';
 import { space } from '../../theme';
 import { strokesOf, type DrawnRoute } from './route-shapes';
 
@@ -38,6 +38,15 @@ type Size = Record<'width' | 'height', number>;
 const RADIANS = Math.PI / 180;
 const mercatorY = (lat: number): number => Math.asinh(Math.tan(lat * RADIANS));
 const latitudeAt = (y: number): number => Math.atan(Math.sinh(y)) / RADIANS;
+
+/** In points, at zoom 0. */
+export const WORLD_WIDTH = 512;
+
+/** The lower right corner of what shows of a view whose foot is covered. */
+export function cornerInSight({ zoom, bounds: [, south, east] }: MapView, bottom: number): Point {
+  const rise = (2 * Math.PI * bottom) / (WORLD_WIDTH * 2 ** zoom);
+  return { lat: latitudeAt(mercatorY(south) + rise), lon: east };
+}
 
 /**
  * The map never scrolls past the world's southern edge, even under a drawer: zoomed too far out,

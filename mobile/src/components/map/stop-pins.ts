@@ -7,6 +7,7 @@ import type { Feature } from 'geojson';
 import Supercluster from 'supercluster';
 import type { MapView, Overlay, OverlayLayer } from '../../platform/map/types';
 import { colors } from '../../theme';
+import { WORLD_WIDTH } from './camera';
 import { nameLayer, overlayOf, pointFeature } from './overlays';
 
 const DISCS: OverlayLayer[] = [
@@ -38,7 +39,6 @@ const NAME_ANCHORS = {
 type Edge = keyof typeof NAME_ANCHORS;
 
 const NAME_ROOM = 120;
-const WORLD_WIDTH = 512;
 
 /** Null off the screen, where half a name would show. */
 function edgeNear(
