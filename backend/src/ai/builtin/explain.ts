@@ -4,22 +4,16 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { HIGHLIGHTS } from '../../places/highlights/index.ts';
 import { leftOut, type Task } from '../planner.ts';
 import type { Theme } from '../prompt/themes.ts';
-import { daysOf, type Visit } from '../tour/schedule.ts';
+import type { Visit } from '../tour/schedule.ts';
 import { nameOf, type Site } from '../tour/site.ts';
 import { destinationsOf, type Candidates } from './candidates.ts';
 import { themesMissedBy } from './sketch.ts';
 
-function wordingOf(language: string, within: string): (names: string[], days: number) => string {
-  const list = new Intl.ListFormat(language);
-  const length = new Intl.NumberFormat(language, {
-    style: 'unit',
-    unit: 'day',
-    unitDisplay: 'long',
-  });
-  return (names, days) => `${list.format(names)} ${within} ${length.format(days)}`;
-}
-
-const TITLE = { pt: wordingOf('pt', 'em'), es: wordingOf('es', 'en'), en: wordingOf('en', 'in') };
+const LISTS = {
+  pt: new Intl.ListFormat('pt'),
+  es: new Intl.ListFormat('es'),
+  en: new Intl.ListFormat('en'),
+};
 
 function asTheme(place: Site, language: string): Theme {
   return { name: nameOf(place, language), has: site => site === place };
@@ -58,7 +52,10 @@ export function notesOn(visits: Visit[], task: Task, candidates: Candidates): Dr
   ];
 }
 
-/** "Atacama e Salar de Uyuni em 15 dias", after what was asked for or else the best stops. */
+/**
+ * "Atacama e Salar de Uyuni", after what was asked for or else the best stops. It has no number of
+ * days, which any edit of the draft or the trip can change.
+ */
 export function titleOf(visits: Visit[], task: Task): string {
   const { language, start, end, regions } = task.wish;
   const stops = visits.map(visit => visit.site).filter(site => site !== start);
@@ -73,7 +70,6 @@ export function titleOf(visits: Visit[], task: Task): string {
   if (start && end && visits[0]!.site === start && visits.at(-1)!.site === end) {
     return `${nameOf(start, language)} – ${nameOf(end, language)}`;
   }
-  const days = daysOf(visits, task);
-  const titles = [3, 2, 1].map(count => TITLE[language](names.slice(0, count), days));
+  const titles = [3, 2, 1].map(count => LISTS[language].format(names.slice(0, count)));
   return titles.find(title => title.length <= MAX_TRIP_NAME) ?? names[0]!;
 }

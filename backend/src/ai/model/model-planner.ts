@@ -37,7 +37,7 @@ function instructionsFor({ request, wish, days, dailyHours }: Task): string {
     `The vehicle is: ${request.vehicle}.`,
     `It starts in the country with ISO code ${request.country}, unless the user names a start.`,
     'Answer with JSON only: {"name": string, "stops": [{"name", "countryCode", "nights"}]}.',
-    `The trip's name is a short title in ${LANGUAGE_NAMES[wish.language]}.`,
+    `The trip's name is a short title in ${LANGUAGE_NAMES[wish.language]}, without its duration.`,
     'List the stops in driving order, the start first. Each is one real town, park or pass that a',
     'road reaches, under its local name alone, with its two-letter ISO country code and the nights',
     'spent there, 0 for passing through.',
