@@ -13,7 +13,7 @@ test("a border has Vehicle's papers, and keeps its note while it is closed and r
   await phone.tap(/Libertadores/);
   await phone.see(/Day 1 · \d+\skm from Mendoza · 3,\d{3}\sm/);
   await phone.tap('Add 10 to Vehicle');
-  await phone.tap('Chile: SOAPEX insurance');
+  await phone.tap('SOAPEX insurance');
   await phone.see('1 of 10 ready');
   expect(await phone.accessibilityFaults()).toEqual([]);
 

@@ -13,6 +13,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { addSuggestions, tickPaper } from '../actions';
+import { paperTitle } from './checklist-words';
 
 interface BorderPapersProps {
   content: TripContent;
@@ -72,7 +73,7 @@ export function BorderPapers({
               key={paper.key}
               label={
                 paper.suggestion && !paper.item?.renamed
-                  ? t(`suggestedItems.${paper.suggestion.key}`)
+                  ? paperTitle(paper.suggestion.key, format.country(country))
                   : paper.item!.title
               }
               detail={paper.everyEntry ? t('vehicle.everyEntry') : undefined}

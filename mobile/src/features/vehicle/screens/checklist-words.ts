@@ -1,5 +1,6 @@
 import { CHECKLIST_SECTIONS, type SuggestionKey } from '@sulear/core/checklist';
 import type { ChecklistItem } from '@sulear/core/records';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { i18n } from '../../../i18n';
 import { suggestedItems } from '../suggestion-strings';
 
@@ -13,4 +14,9 @@ export function itemTitle({ suggestion, title, renamed }: ChecklistItem): string
   return suggestion && !renamed && Object.hasOwn(suggestedItems.en, suggestion)
     ? i18n.t(`suggestedItems.${suggestion as SuggestionKey}`)
     : title;
+}
+
+/** On the checklist a paper starts with its country, which a border's heading has already named. */
+export function paperTitle(key: SuggestionKey, countryName: string): string {
+  return upperFirst(i18n.t(`suggestedItems.${key}`).replace(`${countryName}: `, ''));
 }
