@@ -163,7 +163,7 @@ export function useRegionBytes(region: MapRegion | null): number {
   return size ? bytesToFetch(size, []) : (region?.sizeMB ?? 0) * BYTES_PER_MB;
 }
 
-/** The last zoom of the server's map, as it last said. */
-export function useDeepestZoom(): number {
-  return useKnownSizes(sizes => Object.values(sizes).at(-1)?.maxZoom ?? Infinity);
+/** The last zoom of the server's map, as it last said, if it has. */
+export function useDeepestZoom(): number | undefined {
+  return useKnownSizes(sizes => Object.values(sizes).at(-1)?.maxZoom);
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CheckRow } from '../../../components/ui/CheckRow';
 import { attempt } from '../../../components/ui/feedback';
+import { Text } from '../../../components/ui/Text';
 import { useDeepestZoom } from '../map-sizes';
 import { setStreetDetail } from '../store';
 import { useStreetDetail } from '../trip-maps';
@@ -13,13 +14,19 @@ interface StreetDetailRowProps {
 
 export function StreetDetailRow({ tripId }: StreetDetailRowProps): ReactNode {
   const { t } = useTranslation();
+  const deepestZoom = useDeepestZoom();
+  const isWanted = useStreetDetail(tripId);
+  if (deepestZoom === undefined) {
+    return null;
+  }
+  if (!hasStreets(deepestZoom)) {
+    return <Text variant="caption">{t('offlineMaps.noStreets')}</Text>;
+  }
   return (
     <CheckRow
       label={t('offlineMaps.streetDetail')}
-      detail={t(
-        hasStreets(useDeepestZoom()) ? 'offlineMaps.streetDetailHint' : 'offlineMaps.noStreets',
-      )}
-      checked={useStreetDetail(tripId)}
+      detail={t('offlineMaps.streetDetailHint')}
+      checked={isWanted}
       onChange={wanted => attempt(setStreetDetail(tripId, wanted))}
     />
   );
