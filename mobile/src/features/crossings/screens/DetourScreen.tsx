@@ -15,10 +15,11 @@ import { useBottomClearance } from '../../../components/ui/use-content-padding';
 import { radius, space } from '../../../theme';
 import { useClosurePreview } from '../../legs';
 import { useSceneryInSight } from '../../offline-maps';
-import { showTrip, tripScreen, type TripView } from '../../trips';
+import { tripScreen, type TripView } from '../../trips';
 import { closeWithUndo, type ClosedSpot } from '../actions';
 import { closureName } from '../crossing-words';
 import { DetourCost } from './DetourCost';
+import { leaveCrossing } from './show-crossing';
 
 interface DetourProps extends TripView {
   spot: ClosedSpot;
@@ -44,7 +45,7 @@ function Detour({ content, itinerary, spot }: DetourProps): ReactNode {
 
   async function close(): Promise<void> {
     await closeWithUndo(content.trip.id, spot);
-    showTrip(content.trip.id);
+    leaveCrossing();
   }
 
   return (

@@ -7,3 +7,12 @@ export function showCrossing({ key: crossingKey, leg }: Crossing): void {
   const { tripId } = leg.from.stop;
   navigationRef.dispatch(CommonActions.navigate('Crossing', { tripId, crossingKey }));
 }
+
+/** Goes back to where the crossing was opened from, as the traveller left it. */
+export function leaveCrossing(): void {
+  for (const screen of ['Detour', 'Crossing']) {
+    if (navigationRef.getCurrentRoute()?.name === screen) {
+      navigationRef.goBack();
+    }
+  }
+}
