@@ -47,7 +47,7 @@ test("Home shows the active trip's day, next stop, budget, checklist and maps", 
   await seedTrip(user, { name: 'Only an idea' });
   const phone = await product.signedInPhone({ email: user.email });
 
-  await phone.see(/Day \d of \d/);
+  await phone.see(/Day\s\d\sof\s\d/);
   await expect
     .poll(() => phone.control(/Next stop/).innerText())
     .toMatch(/Ushuaia\s.+ · 5\d\d\skm$/);

@@ -65,6 +65,7 @@ export function Today({ day, isDriving, isShort, ...view }: TodayProps): ReactNo
     />
   );
   const actionsLead = isShort && isDriving;
+  const nextStop = !goal && <NextStop itinerary={itinerary} underWay />;
   const actions = (
     <Row wrap style={actionsLead ? styles.leadingActions : styles.actions}>
       <Button
@@ -84,6 +85,7 @@ export function Today({ day, isDriving, isShort, ...view }: TodayProps): ReactNo
     <>
       <DayHeading {...view} day={day} drives={isDriving ? 'today' : null} />
       {actionsLead && actions}
+      {actionsLead && nextStop}
       {isDriving && <DriveRows {...view} day={day} />}
       {noted.map(planned => (
         <Row key={planned.stop.id} gap="m" style={styles.note}>
@@ -98,7 +100,7 @@ export function Today({ day, isDriving, isShort, ...view }: TodayProps): ReactNo
         </Row>
       ))}
       <Tonight {...view} day={day} />
-      {!goal && <NextStop itinerary={itinerary} underWay />}
+      {!actionsLead && nextStop}
       {!actionsLead && actions}
       {isDriving && stay}
     </>

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { tripBounds } from '../../../components/map/camera';
 import { TripMap } from '../../../components/map/TripMap';
-import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
+import { facts, unbroken } from '../../../i18n/route-words';
 import { space } from '../../../theme';
 import { showTrip, type TripView } from '../../trips';
 import type { Stage } from '../stage';
@@ -68,12 +68,9 @@ export function TripCover({
         </View>
       )}
       {isAboutADay ? (
-        <Row style={styles.words}>
-          <Text variant="section" numberOfLines={1} grow>
-            {trip.name}
-          </Text>
-          <Text variant="section">{progress()}</Text>
-        </Row>
+        <Text variant="section" style={styles.words}>
+          {facts(trip.name, unbroken(progress()))}
+        </Text>
       ) : (
         <View style={styles.words}>
           <Text variant="section">{progress()}</Text>
