@@ -4,7 +4,7 @@ import { straightLineKm, type Projection } from '../geo/index.ts';
 import type { CalendarDay, Point } from '../records/index.ts';
 import { certaintyOf } from './certainty.ts';
 import { NEAR_ROAD_KM, projectOnCourse } from './course.ts';
-import { canPass, drivenKmAt, drivenKmOn } from './legs.ts';
+import { canPass, drivenKmOn } from './legs.ts';
 import { wholeLeg } from './road-facts.ts';
 import { nextStopAfter } from './stop-order.ts';
 import { dayOn } from './today.ts';
@@ -115,7 +115,9 @@ export function roadAhead(
   slices[0]!.fromKm = atKm;
   return {
     stop,
-    stopKm: Math.max(0, Math.round(sumBy(legs, each => each.km) - drivenKmAt(leg, atKm))),
+    stopKm: fix
+      ? Math.round(sumBy(slices.slice(0, legs.length), drivenKmOn))
+      : sumBy(legs, each => each.km),
     ...certaintyOf(legs),
     fuelKm: kmToFuel(slices),
     slices,

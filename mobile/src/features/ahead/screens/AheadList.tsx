@@ -4,7 +4,6 @@ import { lookoutOf, outlookOf, type AheadFilter, type RowAhead } from '@sulear/c
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chips } from '../../../components/ui/Chips';
 import { Column } from '../../../components/ui/Column';
 import { attempt, describeFailure, isNoSignal } from '../../../components/ui/feedback';
 import { List } from '../../../components/ui/List';
@@ -19,6 +18,7 @@ import { space } from '../../../theme';
 import type { TripView } from '../../trips';
 import { sleepAt } from '../actions';
 import { useRoadside } from '../roadside';
+import { AheadFilters } from './AheadFilters';
 import { AheadRow } from './AheadRow';
 import { useViewpoint } from './use-viewpoint';
 import { Whereabouts } from './Whereabouts';
@@ -120,12 +120,7 @@ export function AheadList({ firstFilter = 'all', ...view }: AheadListProps): Rea
   const header = (
     <Column gap="m" style={styles.header}>
       {outlook.filters.length > 1 && (
-        <Chips
-          label={t('ahead.show')}
-          choices={outlook.filters.map(value => ({ value, label: t(`ahead.filters.${value}`) }))}
-          value={filter}
-          onChange={setChosen}
-        />
+        <AheadFilters filters={outlook.filters} value={filter} onChange={setChosen} />
       )}
       <Whereabouts {...viewpoint} {...view} outlook={outlook} today={today} />
       {!roadside.isSurveyed && isAsking && <Text variant="caption">{t('ahead.looking')}</Text>}

@@ -27,9 +27,11 @@ export function useRowWords(row: RowAhead, isUnderItsTown: boolean): RowWords {
   const format = useFormat();
   const milestoneWords = useMilestoneWords();
   const offRoad = row.offKm >= 1 && t('ahead.offRoad', { km: format.km(Math.round(row.offKm)) });
+  // A height matters where one stays or climbs, not at a pump.
+  const isPump = row.kind === 'service' && row.place.kind === 'fuel';
   const where = facts(
     offRoad && unbroken(offRoad),
-    row.metres !== null && format.metres(row.metres),
+    !isPump && row.metres !== null && format.metres(row.metres),
   );
   const abroad = row.abroad && t('ahead.abroad', { country: format.country(row.abroad) });
 

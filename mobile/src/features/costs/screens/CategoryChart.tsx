@@ -59,15 +59,18 @@ export function CategoryChart({ costs, ...view }: CategoryChartProps): ReactNode
             unbroken(t('figures.vehicleCount', { count: vehicles })),
         )
       : undefined;
+  // By then the chart is what the traveller comes for, and the questions would push it out of sight.
+  const hasBoughtFuel = Number(categories.fuel.spentBRL) > 0;
+  const questions = hasRoad && !fuel && (
+    <SumCard title={t('fuel.title')}>
+      <FuelQuestions {...view} needs={fuelNeeds} />
+    </SumCard>
+  );
 
   return (
     <Column testID="categories">
       {!hasRoad && <Text variant="caption">{t('estimate.noRoute')}</Text>}
-      {hasRoad && !fuel && (
-        <SumCard title={t('fuel.title')}>
-          <FuelQuestions {...view} needs={fuelNeeds} />
-        </SumCard>
-      )}
+      {!hasBoughtFuel && questions}
       {shown.map(category => (
         <TallyRow
           key={category}
@@ -94,6 +97,7 @@ export function CategoryChart({ costs, ...view }: CategoryChartProps): ReactNode
         detail={t('plannedCosts.examples')}
         onPress={() => navigation.navigate('PlannedCost', { tripId })}
       />
+      {hasBoughtFuel && questions}
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import { factsOfDay, gapsOn, type Itinerary } from '@sulear/core/itinerary';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { DistanceBadge } from '../../../components/trips/DistanceBadge';
 import { RoadWarnings } from '../../../components/trips/RoadWarnings';
 import { Badge } from '../../../components/ui/Badge';
@@ -21,7 +22,7 @@ interface DayFactsProps {
 /** Below this, a town's height matters to nobody. */
 const NOTABLE_METRES = 2000;
 
-/** A day's km, hours, roads, borders and warnings. A day behind keeps only the first two. */
+/** A day's km, hours, borders or else roads, and warnings. A day behind keeps only the first two. */
 export function DayFacts({
   itinerary,
   row: { first: day, last, behind },
@@ -46,27 +47,37 @@ export function DayFacts({
 
   const road = factsOfDay(day);
   const gap = maxBy(gapsOn(itinerary, day.slices), ({ km }) => km);
+  const isWithinRange = itinerary.rangeKm !== null && gap?.spareLitres === null && !gap.atLeast;
+  const borders = day.crossings.filter(crossing => crossing.kind === 'border');
+  const roads = borders.length === 0 && road?.mainRoads.map(unbroken).join(', ');
   return (
     <Row wrap>
       <DistanceBadge km={day.km} approximate={day.approximate} />
-      <Text variant="caption">{facts(time, road?.mainRoads.map(unbroken).join(', '))}</Text>
-      {day.crossings.map(
-        crossing =>
-          crossing.kind === 'border' && (
-            <Row
-              key={crossing.key}
-              gap="xs"
-              role="img"
-              aria-label={t('legDetail.into', { country: words.country(crossing.to) })}>
-              <Flag country={crossing.from} />
-              <Text variant="caption">→</Text>
-              <Flag country={crossing.to} />
-            </Row>
-          ),
-      )}
+      <Text variant="caption">{facts(time, roads)}</Text>
+      {borders.map(crossing => (
+        <Row
+          key={crossing.key}
+          gap="xs"
+          role="img"
+          aria-label={t('legDetail.into', { country: words.country(crossing.to) })}>
+          <Flag country={crossing.from} />
+          <Text variant="caption">→</Text>
+          <Flag country={crossing.to} />
+        </Row>
+      ))}
       <RoadWarnings travel={day} facts={road} />
       <DayWarnings itinerary={itinerary} day={day} />
-      {gap && <Badge tone="warning" icon="gas-station-outline" label={words.fuelGap(gap)} />}
+      {gap && (
+        <Row accessible role="img" aria-label={words.fuelGap(gap)} style={styles.gap}>
+          <Badge
+            tone="warning"
+            icon="gas-station-off-outline"
+            label={isWithinRange ? format.km(gap.km) : words.fuelGap(gap)}
+          />
+        </Row>
+      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ gap: { maxWidth: '100%' } });

@@ -5,7 +5,6 @@ import { tripBounds } from '../../../components/map/camera';
 import { namedDots } from '../../../components/map/named-dots';
 import { dayName, haltName } from '../../../components/trips/stop-name';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
@@ -63,10 +62,8 @@ function DrivenDay({ day, when, ...view }: TripView & { day: Day; when: string }
       when={when}
       slices={day.slices}
       travel={day}
-      map={map}>
-      <Row wrap gap="xs">
-        <DayWarnings itinerary={view.itinerary} day={day} />
-      </Row>
+      map={map}
+      warnings={<DayWarnings itinerary={view.itinerary} day={day} />}>
       {day.slices.flatMap(({ leg }) =>
         closuresOf(leg).map(closure => (
           <ClosureNotice key={`${leg.from.index} ${closure.id}`} closure={closure} leg={leg} />

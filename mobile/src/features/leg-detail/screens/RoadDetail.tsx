@@ -7,9 +7,11 @@ import {
   milestonesOf,
   pointOnCourse,
   type Course,
+  type FuelGap,
   type Slice,
   type Travel,
 } from '@sulear/core/itinerary';
+import { partition } from 'es-toolkit/array/partition';
 import { useMemo, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -21,6 +23,7 @@ import { MapWithDrawer } from '../../../components/map/MapWithDrawer';
 import type { DrawnRoute } from '../../../components/map/route-shapes';
 import { TripMap } from '../../../components/map/TripMap';
 import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
 import { TextLink } from '../../../components/ui/TextLink';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
 import { size, space } from '../../../theme';
@@ -43,6 +46,8 @@ interface RoadDetailProps extends TripView {
   slices: readonly Slice[];
   travel: Travel;
   map?: Pick<ComponentProps<typeof TripMap>, 'bounds' | 'overlays' | 'underlays' | 'onPress'>;
+  /** More badges for the summary. */
+  warnings?: ReactNode;
   /** They go between the summary and the profile. */
   children?: ReactNode;
 }
@@ -64,6 +69,7 @@ export function RoadDetail({
   slices,
   travel,
   map,
+  warnings,
   children,
 }: RoadDetailProps): ReactNode {
   const { t } = useTranslation();
@@ -81,6 +87,7 @@ export function RoadDetail({
     [itinerary, slices, fillUps],
   );
   const gaps = useMemo(() => gapsOn(itinerary, slices), [itinerary, slices]);
+  const [strainingGaps, otherGaps] = partition(gaps, gap => gap.spareLitres !== null);
   const drawnGaps = useMemo(() => ({ bands: gapBands(gaps), ends: gapEnds(gaps) }), [gaps]);
   const pickedKm = picked?.course === course ? picked.atKm : null;
   const spot = useMemo(
@@ -100,6 +107,10 @@ export function RoadDetail({
     setFocus(tripBounds({ stops: [], slices: length }));
     setRest(rest === 'full' ? 'middle' : rest);
   }
+
+  const renderGap = (gap: FuelGap, index: number): ReactNode => (
+    <FuelGapCard key={index} gap={gap} onShowOnMap={() => frame(gap.slices)} />
+  );
 
   const renderMap = (bottom: number): ReactNode => (
     <>
@@ -137,13 +148,15 @@ export function RoadDetail({
     <MapWithDrawer rest={rest} onRest={setRest} renderMap={renderMap} header={header}>
       <ScrollView contentContainerStyle={[padding, styles.content]}>
         {unanswered && <ApproximateReason leg={unanswered} />}
-        {facts && <RoadSummary travel={travel} tolls={facts.tolls} />}
+        <Row wrap testID="road-summary">
+          {facts && <RoadSummary travel={travel} tolls={facts.tolls} />}
+          {warnings}
+        </Row>
         {!facts && !unanswered && <Notice message={t('legDetail.noFacts')} />}
         {children}
-        {gaps.map((gap, index) => (
-          <FuelGapCard key={index} gap={gap} onShowOnMap={() => frame(gap.slices)} />
-        ))}
+        {strainingGaps.map(renderGap)}
         <HeightProfile course={course} pickedKm={pickedKm} />
+        {otherGaps.map(renderGap)}
         <AlongTheWay milestones={milestones} pickedKm={pickedKm} onPick={pick} />
         {itinerary.rangeKm === null && !unanswered && (
           <TextLink

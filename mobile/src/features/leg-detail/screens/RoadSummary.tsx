@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isMuchUnknown } from '../../../components/trips/RoadWarnings';
 import { Badge } from '../../../components/ui/Badge';
-import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
-import { facts } from '../../../i18n/route-words';
+import { facts, unbroken } from '../../../i18n/route-words';
 import { useTollPrice } from './use-toll-price';
 
 interface RoadSummaryProps {
@@ -13,25 +13,20 @@ interface RoadSummaryProps {
   tolls: RoadFacts['tolls'];
 }
 
-/** The surface, ferries and tolls of a road whose facts are known. */
+/** For a wrapping row: the surface, ferries and tolls of a road whose facts are known. */
 export function RoadSummary({ travel, tolls }: RoadSummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const tollPrice = useTollPrice();
   const { km, gravelKm, unknownKm, ferryKm } = travel;
   const paved = km > 0 && gravelKm === 0 && !isMuchUnknown(travel);
+  const unknown = { km: format.km(unknownKm) };
+  const surface =
+    unknownKm > 0
+      ? t(paved ? 'legDetail.pavedBut' : 'routeWords.unknownSurface', unknown)
+      : paved && t('legDetail.paved');
   return (
-    <Row wrap gap="xs" testID="road-summary">
-      {paved && (
-        <Badge
-          icon="road"
-          label={
-            unknownKm > 0
-              ? t('legDetail.pavedBut', { km: format.km(unknownKm) })
-              : t('legDetail.paved')
-          }
-        />
-      )}
+    <>
       {gravelKm > 0 && (
         <Badge
           tone="warning"
@@ -39,21 +34,15 @@ export function RoadSummary({ travel, tolls }: RoadSummaryProps): ReactNode {
           label={t('routeWords.gravel', { km: format.km(gravelKm) })}
         />
       )}
-      {unknownKm > 0 && !paved && (
-        <Badge
-          icon="help-circle-outline"
-          label={t('routeWords.unknownSurface', { km: format.km(unknownKm) })}
-        />
-      )}
-      {ferryKm > 0 && <Badge icon="ferry" label={t('route.byFerry', { km: format.km(ferryKm) })} />}
-      <Badge
-        icon="cash"
-        label={
+      <Text variant="caption">
+        {facts(
+          surface,
+          ferryKm > 0 && t('route.byFerry', { km: format.km(ferryKm) }),
           tolls.length > 0
             ? facts(t('legDetail.tolls', { count: tolls.length }), tollPrice(tolls))
-            : t('legDetail.noTolls')
-        }
-      />
-    </Row>
+            : unbroken(t('legDetail.noTolls')),
+        )}
+      </Text>
+    </>
   );
 }

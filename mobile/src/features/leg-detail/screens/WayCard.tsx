@@ -19,15 +19,13 @@ interface WayCardProps {
 export function WayCard({ choice: { name, leg, taken, take }, present }: WayCardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const warnings = useRoadWarnings(leg, leg.facts).map(warning => warning.label);
+  const warnings = useRoadWarnings(leg, leg.facts).map(warning => unbroken(warning.label));
   const tolls = leg.facts?.tolls.length ?? 0;
-  const traits = [
+  const traits = facts(
     ...warnings,
     isMuchUnknown(leg) && t('routeWords.unknownSurface', { km: format.km(leg.unknownKm) }),
     tolls > 0 && unbroken(t('legDetail.tolls', { count: tolls })),
-  ]
-    .filter(Boolean)
-    .join('\n');
+  );
   const compared = !taken && !present.approximate;
   const figure = (own: number, base: number, write: (value: number) => string): string =>
     compared ? `${own < base ? '−' : '+'}${write(Math.abs(own - base))}` : write(own);
