@@ -28,7 +28,7 @@ export function ToastHost(): ReactNode {
 
   const action = toast?.action;
   return (
-    <View role="status" style={[styles.place, { bottom }]}>
+    <View role="status" testID="toasts" style={[styles.place, { bottom }]}>
       {toast && (
         <Row style={[styles.toast, toast.tone && styles.error]}>
           <Text variant="strong" color="onShell" grow style={styles.message}>
