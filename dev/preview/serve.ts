@@ -20,6 +20,11 @@ export function servePreview({ outDir, port, ...config }: PreviewOptions): Promi
       {
         name: 'build-config',
         configurePreviewServer({ middlewares }): void {
+          // On loopback, compressing the bundle takes far longer than sending it.
+          middlewares.use((request, _, next) => {
+            delete request.headers['accept-encoding'];
+            next();
+          });
           middlewares.use('/config.js', (_, response) => {
             response.setHeader('Content-Type', 'text/javascript');
             response.end(`var BUILD_CONFIG = ${JSON.stringify(config)};`);
