@@ -55,10 +55,11 @@ function kindOf(population: number): PlaceKind {
 }
 
 /**
- * GeoNames' towns. One package has populations and other names; the other is newer,
+ * GeoNames' wanted towns in some countries. One package has populations and other names; the other is newer,
  * with more towns and the regions' names. A town in both comes twice.
  */
 export async function readGeoNames(
+  countryCodes: string[],
   isWanted: (countryCode: string, lon: number, lat: number) => boolean,
 ): Promise<KnownPlace[]> {
   const regionNames = await readRegionNames();
@@ -76,7 +77,10 @@ export async function readGeoNames(
     }
   }
 
-  for (const line of (await readFile(file, 'utf8')).trimEnd().split('\n')) {
+  // Most of the world's lines need not be taken apart.
+  const namesCountry = new RegExp(`\t(${countryCodes.join('|')})\t`);
+  const lines = (await readFile(file, 'utf8')).split('\n');
+  for (const line of lines.filter(each => namesCountry.test(each))) {
     const row = line.split('\t');
     const cell = (field: string): string => row[fields.indexOf(field)]!;
     const [name, lat, lng] = [cell('name'), cell('lat'), cell('lon')];

@@ -26,6 +26,7 @@ async function buildPlaceIndex({ extract, out, report }: PartJob): Promise<void>
   const box = bboxOf(mapped.map(toLonLat));
   const mappedCountries = new Set(mapped.map(place => place.countryCode));
   const towns = await readGeoNames(
+    [...Object.keys(COUNTRY_NAMES), ...mappedCountries].filter(code => code !== null),
     (countryCode, lon, lat) =>
       countryCode in COUNTRY_NAMES ||
       (box !== null &&

@@ -11,6 +11,7 @@ import {
   type KnownPlace,
 } from '@sulear/core/places';
 import type { Point } from '@sulear/core/records';
+import { memoize } from 'es-toolkit/function/memoize';
 import Flatbush from 'flatbush';
 
 /** A station is often mapped twice, as a node and as its roof; so is a campsite. */
@@ -89,26 +90,24 @@ export function withoutDuplicates(places: (KnownPlace & { isArea: boolean })[]):
   return [...kept.keys()];
 }
 
-function soundsOf(name: string): string[] {
-  return foldWords(name).map(soundOf);
-}
+type SoundsOf = (name: string) => string[];
 
-function isSameTown(town: KnownPlace, spellings: Set<string>, mapped: KnownPlace): boolean {
+function isSameTown(town: KnownPlace, mapped: KnownPlace, soundsOf: SoundsOf): boolean {
   const km = straightLineKm(town, mapped);
   const isLarge = mapped.kind === 'city' || mapped.kind === 'town';
   if (town.countryCode !== mapped.countryCode || (km > SAME_VILLAGE_KM && !isLarge)) {
     return false;
   }
   const theirs = soundsOf(mapped.name);
-  if (km > SAME_NAME_KM) {
-    return spellings.has(theirs.join(''));
+  const spelling = theirs.join('');
+  if ([town.name, ...town.aliases!].some(name => soundsOf(name).join('') === spelling)) {
+    return true;
   }
   // Close by, one name may be short for the other: Bariloche and San Carlos de Bariloche.
   const ours = soundsOf(town.name);
   return (
-    spellings.has(theirs.join('')) ||
-    ours.every(word => theirs.includes(word)) ||
-    theirs.every(word => ours.includes(word))
+    km <= SAME_NAME_KM &&
+    (ours.every(word => theirs.includes(word)) || theirs.every(word => ours.includes(word)))
   );
 }
 
@@ -134,17 +133,16 @@ function regionGuesser(towns: KnownPlace[]): (place: KnownPlace) => string | nul
 /** Gives mapped places GeoNames' populations, other names and regions, and adds the missing towns. */
 export function withGeoNames(mapped: KnownPlace[], towns: KnownPlace[]): KnownPlace[] {
   const places = new Set(mapped);
+  const soundsOf = memoize((name: string) => foldWords(name).map(soundOf));
   const near = finderOf([...mapped.filter(isSettlement), ...towns]);
   for (const town of towns.toSorted((a, b) => b.population! - a.population!)) {
-    const names = [town.name, ...town.aliases!];
-    const spellings = new Set(names.map(name => soundsOf(name).join('')));
     const [twin] = near(town, SAME_TOWN_KM)
-      .filter(other => places.has(other) && isSameTown(town, spellings, other))
+      .filter(other => places.has(other) && isSameTown(town, other, soundsOf))
       .sort((a, b) => prominenceOf(b) - prominenceOf(a));
     if (twin) {
       twin.population ||= town.population;
       twin.region ??= town.region;
-      twin.aliases = [...twin.aliases!, ...names];
+      twin.aliases = [...twin.aliases!, town.name, ...town.aliases!];
     } else {
       places.add(town);
     }
