@@ -5,6 +5,7 @@ SHELL := bash
 export PATH := $(CURDIR)/.local/node/bin:$(CURDIR)/node_modules/.bin:$(PATH)
 
 CHECKS := $(foreach check,format lint types,'npm run --silent $(check)')
+RUNNERS := 'vitest run $(VITEST_OPTIONS)' 'npm test --silent -w mobile'
 
 .PHONY: help up down test bench lint fix setup
 .SILENT:
@@ -21,8 +22,8 @@ down: ## Stop what `make up` started, keeping its data
 	if [ -d node_modules ]; then node dev/stack/down.ts; else echo 'Sulear is not running.'; fi
 
 test: setup ## Run every check and test
-	concurrently --names format,lint,types,maps $(CHECKS) 'node dev/stack/prepare-maps.ts'
-	concurrently --names vitest,jest 'vitest run' 'npm test --silent -w mobile'
+	node dev/stack/prepare-maps.ts
+	concurrently --kill-others-on-fail --names format,lint,types,vitest,jest $(CHECKS) $(RUNNERS)
 
 bench: setup ## Run the benchmarks, or some: make bench ONLY=legs
 	exec node test/bench/run.ts $(ONLY)

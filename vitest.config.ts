@@ -1,7 +1,10 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
-import { skipReporter } from './test/support/skip-reporter.ts';
+import { closingReporter } from './test/support/closing-reporter.ts';
 import { withoutScreens } from './test/support/without-screens.ts';
+
+/** A worker often drives an API and a browser, which together take over 1 GB. */
+const MOST_WORKERS = 6;
 
 const WITH_SERVERS = {
   globalSetup: ['test/support/api-setup.ts', 'test/support/cluster-setup.ts'],
@@ -13,11 +16,10 @@ export default defineConfig({
   oxc: { decorator: { legacy: true, emitDecoratorMetadata: true } },
   test: {
     setupFiles: ['test/support/seed.ts'],
-    reporters: ['default', skipReporter],
+    reporters: ['default', closingReporter],
     testTimeout: 180_000,
     expect: { poll: { timeout: 60_000 } },
-    // A worker often drives an API and a browser, and Jest runs alongside.
-    maxWorkers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
+    maxWorkers: Math.max(2, Math.min(availableParallelism(), MOST_WORKERS)),
     projects: [
       {
         extends: true,

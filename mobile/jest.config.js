@@ -18,12 +18,15 @@ const UNCOMPILED = [
 
 const on = platform => ({
   displayName: platform,
+  // It names the cache of compiled files, which the platforms share.
+  id: 'sulear',
   preset: '@react-native/jest-preset',
   haste: { ...haste, defaultPlatform: platform },
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.tsx'],
   resolver: '<rootDir>/src/testing/native/resolver.js',
   moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+  transform: { '^.+\\.(js|ts|tsx)$': '<rootDir>/src/testing/native/transformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(@[^/]+/)?[^/]*react-native|${UNCOMPILED.join('|')})`],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',

@@ -9,17 +9,15 @@ export const LOCAL_SETTINGS = {
 };
 
 interface ApiServerOptions extends ProgramOptions {
-  /** The development entry point ready built, which starts sooner than its source. */
-  bundle?: string;
+  command?: string[];
 }
 
 /** Runs the API's development entry point with the settings in `env`, and waits until it listens. */
 export async function startApiServer(
   port: number,
-  { bundle, ...options }: ApiServerOptions,
+  { command: real = typescript('dev/api/main.ts'), ...options }: ApiServerOptions,
   host = LOOPBACK,
 ): Promise<Program> {
-  const real = bundle ? [process.execPath, bundle] : typescript('dev/api/main.ts');
   const command = options.env?.API === 'fake' ? typescript('dev/fake-server/main.ts') : real;
   const api = startProgram('The API', command, {
     ...options,

@@ -1,13 +1,15 @@
-import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { getPriority } from 'node:os';
 import path from 'node:path';
 import { buildMapData } from '@sulear/backend/map-build/build-map-data.ts';
 import { MapData } from '@sulear/backend/map-data/map-data.ts';
+import { once } from 'es-toolkit';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { listen } from '../../dev/stack/ports.ts';
-import { startProgram, typescript } from '../../dev/stack/program.ts';
+import { startProgram } from '../../dev/stack/program.ts';
 import { startApi } from '../support/api.ts';
+import { backendCommand } from '../support/backend.ts';
 import { askLeg, errorOf, partsOf } from '../support/legs.ts';
 import { hasShared, sharedPath } from '../support/shared.ts';
 import { tempDir } from '../support/temp-dir.ts';
@@ -38,10 +40,22 @@ async function build(extract) {
   return steps.filter(step => step.startsWith('Building'));
 }
 
+const first = tempDir('first build');
+const buildFirst = once(() =>
+  buildMapData({ extract: save('old.osm.pbf', EXTRACT), dataDir: first.path, roads: 'osm' }),
+);
+
+/** Fills the folder as a build of EXTRACT would. */
+async function withGoodData() {
+  await buildFirst();
+  cpSync(first.path, dataDir, { recursive: true });
+  return published();
+}
+
 const command = (extract, options, ...flags) =>
   startProgram(
     'build-map',
-    typescript('backend/src/cli/main.ts', 'build-map', extract, '--data-dir', dataDir, ...flags),
+    backendCommand('cli', 'build-map', extract, '--data-dir', dataDir, ...flags),
     options,
   );
 
@@ -69,6 +83,7 @@ beforeAll(async () => {
   origin = `http://127.0.0.1:${await listen(server, 0)}`;
 });
 afterAll(() => server.close());
+afterAll(first.remove);
 beforeEach(() => {
   const dir = tempDir('map data');
   dataDir = dir.path;
@@ -102,6 +117,7 @@ it('builds once when asked twice at the same time', async () => {
 });
 
 it("keeps the build that a running API reads, and the operator's own files", async () => {
+  await withGoodData();
   const graphs = [];
   for (const km of [10, 20, 30, 30]) {
     await build(save('tiles-of-mine.pbf', roadOf(km)));
@@ -118,8 +134,7 @@ it('downloads a URL again only if it has changed', async () => {
 });
 
 it('names what is wrong with a bad extract, and keeps the good data', async () => {
-  await build(save('roads.osm.pbf', EXTRACT));
-  const good = published();
+  const good = await withGoodData();
   const damaged = Buffer.from(EXTRACT).fill(7, EXTRACT.length - 20);
   for (const [extract, message] of [
     [path.join(dataDir, 'absent.osm.pbf'), /There is no file at .*absent/],
@@ -144,8 +159,7 @@ it('names what is wrong with a bad extract, and keeps the good data', async () =
 });
 
 it('keeps the good data when the command is killed, and tidies up at the next run', async () => {
-  await build(save('old.osm.pbf', EXTRACT));
-  const good = published();
+  const good = await withGoodData();
   const extract = save('new.osm.pbf', roadOf(20));
 
   const killed = command(extract, { onLine: line => line === BUILDS_ALL.at(-1) && killed.kill() });
@@ -159,8 +173,7 @@ it('keeps the good data when the command is killed, and tidies up at the next ru
 });
 
 it('leaves a server that routes and searches when it is killed during the tiles', async () => {
-  await build(save('old.osm.pbf', EXTRACT));
-  const inUse = published();
+  const inUse = await withGoodData();
   const extract = save('new.osm.pbf', toyExtract([[{ highway: 'primary' }, [0, 0], [12, 16]]]));
   let priority;
   function onLine(line) {

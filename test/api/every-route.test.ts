@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createApp, readSettings } from '@sulear/backend';
 import { errorSchema } from '@sulear/core/contract';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
-import { prepareMapData } from '../../dev/stack/map-data.ts';
 import { startApi, type TestApi, type TestUser } from '../support/api.ts';
+import { prepareMap } from '../support/backend.ts';
 
 const OPEN = /^((GET|HEAD) \/(health$|map\/)|POST \/auth\/session$|OPTIONS )/;
 const JSON_TYPE = { 'content-type': 'application/json' };
@@ -17,7 +17,7 @@ beforeAll(async () => {
   api = await startApi();
   user = await api.signIn();
   const settings = readSettings({
-    ...(await prepareMapData('sample')),
+    ...(await prepareMap('sample')),
     PUBLIC_URL: api.url,
     DATABASE_URL: api.databaseUrl,
     DELETIONS_FILE: api.deletionsFile,

@@ -13,9 +13,9 @@ import {
   vi,
 } from 'vitest';
 import { freePortBase, localUrl } from '../../dev/stack/addresses.ts';
-import { prepareMapData } from '../../dev/stack/map-data.ts';
 import { isListening, listen } from '../../dev/stack/ports.ts';
 import { startProgram, stopAllPrograms } from '../../dev/stack/program.ts';
+import { prepareMap } from '../support/backend.ts';
 import { createClient } from '../support/client.ts';
 import { WITHOUT_OWN_SETTINGS } from '../support/environment.ts';
 import { tempDir } from '../support/temp-dir.ts';
@@ -66,7 +66,7 @@ async function signIn(email: string) {
   return createClient(apiUrl, (await api.post('/auth/session', { email, code })).body.token);
 }
 
-beforeAll(async () => void (await prepareMapData('sample')));
+beforeAll(async () => void (await prepareMap('sample')));
 beforeEach(() => writeFileSync(envFile, ''));
 afterEach(stopAllPrograms);
 afterAll(() => state.remove());

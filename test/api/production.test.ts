@@ -2,9 +2,10 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { readManifest } from '@sulear/backend/map-data/manifest.ts';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
-import { prepareMapData, type MapSettings } from '../../dev/stack/map-data.ts';
+import type { MapSettings } from '../../dev/stack/map-data.ts';
 import { freePort, isListening, LOOPBACK } from '../../dev/stack/ports.ts';
-import { startProgram, typescript, type Environment } from '../../dev/stack/program.ts';
+import { startProgram, type Environment } from '../../dev/stack/program.ts';
+import { backendCommand, prepareMap } from '../support/backend.ts';
 import { createDatabase } from '../support/database.ts';
 import { tempDir } from '../support/temp-dir.ts';
 
@@ -13,7 +14,7 @@ let sample: MapSettings;
 let safe: Environment;
 
 beforeAll(async () => {
-  sample = await prepareMapData('sample');
+  sample = await prepareMap('sample');
   // The sample's files under a manifest that calls them real, as there may be no other extract.
   const parts = Object.entries(readManifest(sample.MAP_DATA_DIR)!.parts).map(([part, name]) => [
     part,
@@ -34,7 +35,7 @@ beforeAll(async () => {
 afterAll(() => realMap.remove());
 
 function startProduction(env: Environment) {
-  const api = startProgram('The API', typescript('backend/src/main.ts'), {
+  const api = startProgram('The API', backendCommand('api'), {
     env: { ...safe, ...env },
   });
   onTestFinished(api.kill);

@@ -8,8 +8,8 @@ import { cellAt, cellFault, SavedRoads } from '@sulear/core/routing';
 import { sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
-import { prepareMapData } from '../../dev/stack/map-data.ts';
 import { startApi } from '../support/api.ts';
+import { prepareMap } from '../support/backend.ts';
 import { errorOf, partsOf } from '../support/legs.ts';
 import { agreement, byCar, openBothSides, seededPairs } from '../support/saved-roads.ts';
 import { hasShared } from '../support/shared.ts';
@@ -32,7 +32,7 @@ const topOf = leg => Math.max(...leg.heights.map(([, metres]) => metres));
 describe('the sample roads on the phone', () => {
   let map;
   beforeAll(async () => {
-    map = await openBothSides(await prepareMapData('sample'));
+    map = await openBothSides(await prepareMap('sample'));
   });
 
   it('agree with the server between any two towns', async () => {
@@ -201,7 +201,7 @@ describe('the cells of a toy extract', () => {
 
 describe.skipIf(!hasShared)('the continent on the phone', () => {
   it('crosses by another pass within the cells of Mendoza to Santiago', async () => {
-    const map = await openBothSides(await prepareMapData('geo'));
+    const map = await openBothSides(await prepareMap('geo'));
     const roads = map.phone((await map.trip([MENDOZA, SANTIAGO])).cells);
     const pair = { from: MENDOZA, to: SANTIAGO };
     const [{ lat, lon }] = marks(await roads.route(byCar(pair)), 'border');

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { buildMapData } from '@sulear/backend/map-build/build-map-data.ts';
 import { localDay } from '@sulear/core/calendar';
 import { beforeAll, expect, test } from 'vitest';
-import { prepareMapData } from '../../dev/stack/map-data.ts';
+import { prepareMap } from '../support/backend.ts';
 import { useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
 import { tempDir } from '../support/temp-dir.ts';
@@ -31,7 +31,7 @@ beforeAll(async () => {
   const extract = path.join(dir.path, 'toy.osm.pbf');
   writeFileSync(extract, toyExtract([ROAD], PLACES));
   await buildMapData({ extract, dataDir: dir.path, roads: 'osm' });
-  env.MAP_TILES = (await prepareMapData('sample')).MAP_TILES;
+  env.MAP_TILES = (await prepareMap('sample')).MAP_TILES;
   return () => dir.remove();
 });
 const product = useProduct({ env });

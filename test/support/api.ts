@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { startInbox } from '../../dev/inbox/inbox.ts';
 import { LOCAL_SETTINGS, startApiServer } from '../../dev/stack/api.ts';
-import { prepareMapData, type MapSettings, type MapSource } from '../../dev/stack/map-data.ts';
+import type { MapSource } from '../../dev/stack/map-data.ts';
 import { freePort, LOOPBACK } from '../../dev/stack/ports.ts';
 import type { Environment } from '../../dev/stack/program.ts';
+import { backendCommand, prepareMap } from './backend.ts';
 import { createClient } from './client.ts';
 import { createDatabase, query } from './database.ts';
 import { WITHOUT_OWN_SETTINGS } from './environment.ts';
@@ -24,23 +24,6 @@ export interface ApiOptions {
 export type TestApi = Awaited<ReturnType<typeof startApi>>;
 export type TestUser = Awaited<ReturnType<TestApi['signIn']>>;
 
-/** Set by api-setup.ts, and so only under Vitest. */
-const { TEST_API_DIR } = process.env;
-
-/** Even finding that a map is current takes seconds, so a run's tests share the first answer. */
-async function prepareMap(map: MapSource): Promise<MapSettings> {
-  if (!TEST_API_DIR || typeof map !== 'string') {
-    return prepareMapData(map, TEST_API_DIR ? undefined : console.error);
-  }
-  const file = path.join(TEST_API_DIR, `${map}-map.json`);
-  if (!existsSync(file)) {
-    const unfinished = `${file}.${randomUUID()}`;
-    writeFileSync(unfinished, JSON.stringify(await prepareMapData(map)));
-    renameSync(unfinished, file);
-  }
-  return JSON.parse(readFileSync(file, 'utf8'));
-}
-
 /** The real API in a process of its own, with a fresh database and inbox. */
 export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOptions = {}) {
   const mapSettings = env.MAP_DATA_DIR ? {} : await prepareMap(map);
@@ -53,7 +36,7 @@ export async function startApi({ map = 'sample', env = {}, databaseUrl }: ApiOpt
   const port = Number(env.PORT ?? (await freePort()));
   const url = `http://${LOOPBACK}:${port}`;
   const server = await startApiServer(port, {
-    bundle: TEST_API_DIR && path.join(TEST_API_DIR, 'dist/api.mjs'),
+    command: backendCommand('dev-api'),
     env: {
       ...WITHOUT_OWN_SETTINGS,
       ...LOCAL_SETTINGS,

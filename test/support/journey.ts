@@ -2,13 +2,28 @@ import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import type { Phone } from './phone.ts';
 import { startProduct, type Product } from './product.ts';
 
+/** A journey's page lives too briefly to repay their work. */
+const WITHOUT_OPTIMIZERS =
+  '--js-flags=--no-maglev --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering';
+
+async function wordsInFront(phone: Phone) {
+  return (await phone.text(/\w/).allInnerTexts()).join(' | ');
+}
+
 /** Runs the product for one file or `describe`. A test fails if a phone logged an error. */
 export function useProduct(options?: Parameters<typeof startProduct>[0]) {
   const product = {} as Product;
-  beforeAll(async () => void Object.assign(product, await startProduct(options)));
+  const browserArgs = [WITHOUT_OPTIMIZERS, ...(options?.browserArgs ?? [])];
+  beforeAll(
+    async () => void Object.assign(product, await startProduct({ ...options, browserArgs })),
+  );
   afterAll(() => product.stop?.());
-  afterEach(async () => {
+  afterEach(async ({ task: { result } }) => {
     const phones = product.phones.splice(0);
+    if (result.state === 'fail') {
+      const screens = await Promise.all(phones.map(phone => wordsInFront(phone).catch(String)));
+      result.errors.at(-1).message += screens.map(words => `\nOn the screen: ${words}`).join('');
+    }
     await Promise.all(phones.map(phone => phone.context.close()));
     expect(phones.flatMap(phone => phone.errors)).toEqual([]);
   });

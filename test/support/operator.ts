@@ -1,12 +1,13 @@
 import { execFileSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 import path from 'node:path';
-import { startProgram, typescript, type Environment } from '../../dev/stack/program.ts';
+import { startProgram, type Environment } from '../../dev/stack/program.ts';
 import { setUp } from '../../dev/stack/setup.ts';
+import { backendCommand } from './backend.ts';
 
-/** The operator's command, from the source. */
+/** The operator's command. */
 export async function runSulear(command: string, env: Environment) {
-  const cli = typescript('backend/src/cli/main.ts', ...command.split(' '));
+  const cli = backendCommand('cli', ...command.split(' '));
   const program = startProgram('sulear', cli, { env });
   return { exit: await program.exited, output: program.logs() };
 }

@@ -2,7 +2,7 @@ import { PLACE_KINDS } from '@sulear/core/contract';
 import { findPlaces, gazetteerOf, PlaceGrid } from '@sulear/core/places';
 import { cellsIn } from '@sulear/core/routing';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { prepareMapData } from '../../../dev/stack/map-data.ts';
+import { prepareMap } from '../../support/backend.ts';
 import { openBothSides } from '../../support/saved-roads.ts';
 import { hasGeo } from '../../support/shared.ts';
 import { readQueries, readTrips } from './queries.ts';
@@ -10,7 +10,7 @@ import { readQueries, readTrips } from './queries.ts';
 describe.skipIf(!hasGeo)('a phone that has saved all of South America', () => {
   let source;
   beforeAll(async () => {
-    const roads = (await openBothSides(await prepareMapData('geo'))).phone();
+    const roads = (await openBothSides(await prepareMap('geo'))).phone();
     const index = new PlaceGrid();
     for (const cell of cellsIn([-82, -56, -34, 13])) {
       (await roads.placesIn(cell)).forEach(place => index.add(place));
