@@ -98,6 +98,25 @@ test('what is mended after a lost answer is there once, and its author can delet
   await phone.tap('Delete');
   await phone.seeNo('91234-5678');
 
+  // On a signal that hangs, closing asks first, and the late answer closes nothing else. The
+  // request's time limit is lifted, since a slow machine would race it.
+  await phone.page.evaluate(
+    `void Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} })`,
+  );
+  const hung = Promise.withResolvers();
+  await phone.page.route('**/replies', route =>
+    route.request().method() === 'POST' ? hung.resolve(route) : route.fallback(),
+  );
+  await phone.tap('Reply');
+  await phone.field('Your reply').fill('A lorry towed me.');
+  await phone.tap('Send');
+  const request = await hung.promise;
+  await phone.tap('Close');
+  await phone.tap('Close anyway');
+  await phone.control('Delete post').waitFor();
+  await request.fallback();
+  await phone.control('Delete reply').waitFor();
+
   await Promise.all(readers.map(reader => reader.post(`${path}/report`)));
   await phone.tap('Back');
   await phone.see('Your post was reported');

@@ -15,6 +15,7 @@ import { useToastsAbove } from '../ui/toast-place';
 import { useBottomClearance } from '../ui/use-content-padding';
 import { FlaggedFields } from './flagged-fields';
 import { useDiscardGuard } from './use-discard-guard';
+import { useServerWait, type WhileOpen } from './use-server-wait';
 import { useSubmit } from './use-submit';
 
 interface FormScreenProps<Typed extends FieldValues, Values> {
@@ -23,7 +24,7 @@ interface FormScreenProps<Typed extends FieldValues, Values> {
   form: UseFormReturn<Typed, unknown, Values>;
   submitLabel?: string;
   /** Saves, then navigates. If it throws, the cause shows and the form keeps what was typed. */
-  onSubmit: (values: Values) => Promise<unknown>;
+  onSubmit: (values: Values, whileOpen: WhileOpen) => Promise<unknown>;
   /** A delete button under the fields. It may navigate without the question about typing. */
   removal?: { label: string; run: () => Promise<unknown> };
   /** Stays in sight over the button, above the keyboard. */
@@ -46,9 +47,10 @@ export function FormScreen<Typed extends FieldValues, Values>({
   const [footerHeight, setFooterHeight] = useState(0);
   const [flagged, setFlagged] = useState<string[]>([]);
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const { submit, failure, isUnderWay } = useSubmit(form, onSubmit);
+  const { whileOpen, isWaiting } = useServerWait();
+  const { submit, failure, isUnderWay } = useSubmit(form, values => onSubmit(values, whileOpen));
   const removing = useRef(false);
-  useDiscardGuard(isDirty, () => isUnderWay() || removing.current);
+  useDiscardGuard(isDirty, { isSaving: () => isUnderWay() || removing.current, isWaiting });
   useCountAsOpenForm();
   useToastsAbove(footerHeight);
 

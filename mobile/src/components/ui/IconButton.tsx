@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, floating, radius, type ColorName } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -10,19 +10,31 @@ interface IconButtonProps extends TouchableProps {
   label: string;
   look?: 'plain' | 'outline' | 'floating';
   color?: ColorName;
+  busy?: boolean;
 }
 
 export function IconButton({
   icon,
   label,
   look = 'plain',
-  color,
+  color = 'heading',
+  busy,
+  disabled,
   style,
   ...rest
 }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} style={[styles.plain, styles[look], style]} {...rest}>
-      <Icon name={icon} color={color} />
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[styles.plain, styles[look], style]}
+      {...rest}>
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[color]} />
+      ) : (
+        <Icon name={icon} color={color} />
+      )}
     </Touchable>
   );
 }

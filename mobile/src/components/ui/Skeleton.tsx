@@ -9,6 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { colors, radius, space } from '../../theme';
 import { Card } from './Card';
+import { Column } from './Column';
+import { SlowNote } from './SlowNote';
 
 interface SkeletonProps {
   cards?: number;
@@ -26,19 +28,22 @@ export function Skeleton({ cards = 3, linesPerCard = 2 }: SkeletonProps): ReactN
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.list, pulse]}>
-      {Array.from({ length: cards }, (_, card) => (
-        <Card key={card}>
-          {Array.from({ length: linesPerCard }, (_, line) => (
-            <View key={line} style={[styles.line, line === 0 && styles.title]} />
-          ))}
-        </Card>
-      ))}
-    </Animated.View>
+    <Column gap="s">
+      <SlowNote waiting />
+      <Animated.View
+        accessible
+        role="progressbar"
+        aria-label={t('common.loading')}
+        style={[styles.list, pulse]}>
+        {Array.from({ length: cards }, (_, card) => (
+          <Card key={card}>
+            {Array.from({ length: linesPerCard }, (_, line) => (
+              <View key={line} style={[styles.line, line === 0 && styles.title]} />
+            ))}
+          </Card>
+        ))}
+      </Animated.View>
+    </Column>
   );
 }
 

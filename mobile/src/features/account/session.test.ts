@@ -16,7 +16,7 @@ import { forgetSharedFiles } from '../../platform/share-file';
 import { openSqlite } from '../../platform/sqlite';
 import { USER_STORES } from '../../startup';
 import { device } from '../../testing/device';
-import { confirmAndSignOut } from '../settings/actions';
+import { confirmAndDeleteAccount, confirmAndSignOut } from '../settings/actions';
 import { eraseTripNow } from '../sync/actions';
 import { syncBriefly, syncNow } from '../sync/job';
 import { useSync } from '../sync/store';
@@ -170,6 +170,12 @@ test('signing out with all synced asks only if the signal is gone or hangs', asy
   }
   await confirmAndSignOut();
   expect(useSession.getState().status).toBe('signedOut');
+});
+
+test('Delete account asks nothing of one who left Settings while it waited', async () => {
+  await signedInWithTrip();
+  await confirmAndDeleteAccount(() => false);
+  expect([useFeedback.getState().question, names()]).toEqual([null, ['Andes']]);
 });
 
 test('Delete now erases nothing unless a sync has just brought all that the trip holds', async () => {

@@ -1,7 +1,8 @@
-import type { FeedQuery, NewPost, NewReply, Post, Reply } from '@sulear/core/contract';
+import type { FeedPage, FeedQuery, NewPost, NewReply, Post, Reply } from '@sulear/core/contract';
 import {
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -45,11 +46,19 @@ function nullIfGone(error: unknown): null {
   throw error;
 }
 
-/** Null once the post is deleted or hidden. */
+function postInFeed(id: string): Post | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<FeedPage>>({ queryKey: ['community', 'feed'], type: 'active' })
+    .flatMap(([, feed]) => feed?.pages.flatMap(page => page.posts) ?? [])
+    .find(post => post.id === id);
+}
+
+/** Null once the post is deleted or hidden. The feed's copy shows first, and with no signal. */
 export function usePost(id: string): UseQueryResult<Post | null> {
   return useQuery({
     queryKey: ['community', 'post', id],
     queryFn: () => fetchPost(id).catch(nullIfGone),
+    initialData: () => postInFeed(id),
   });
 }
 

@@ -5,10 +5,10 @@ import { fetchDraftQuota } from './api';
 import { requestDraft } from './store';
 
 /** Opens the Paywall once the free drafts are used up. False if it was declined. */
-export async function askForDraft(wish: DraftRequest): Promise<boolean> {
+export async function askForDraft(wish: DraftRequest, signal?: AbortSignal): Promise<boolean> {
   try {
     // Even with none left, since the last one may have been paid for and lost on its way here.
-    await requestDraft(wish);
+    await requestDraft(wish, signal);
     return true;
   } catch (error) {
     const isOutOfDrafts = error instanceof ApiError && error.code === 'ai_quota';
@@ -20,7 +20,7 @@ export async function askForDraft(wish: DraftRequest): Promise<boolean> {
   await refreshPlan();
   const hasPlan = await requirePlan('drafts');
   if (hasPlan) {
-    await requestDraft(wish);
+    await requestDraft(wish, signal);
   }
   return hasPlan;
 }

@@ -54,11 +54,11 @@ export function useDraftQuota(): UseQueryResult<DraftQuota> {
   return useQuery({ queryKey: ['draft-quota', subscribed], queryFn: fetchDraftQuota });
 }
 
-export async function requestDraft(wish: DraftRequest): Promise<void> {
+export async function requestDraft(wish: DraftRequest, signal?: AbortSignal): Promise<void> {
   const asker = workspace();
   // It changes only once a draft arrives, so asking again for one lost on the way is free.
   const id = useDraft.getState().kept?.id ?? NIL;
-  const { draft } = await fetchDraft({ ...wish, id }).finally(
+  const { draft } = await fetchDraft({ ...wish, id }, signal).finally(
     () => void queryClient.invalidateQueries({ queryKey: ['draft-quota'] }),
   );
   if (workspace() === asker) {

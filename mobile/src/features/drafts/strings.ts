@@ -8,6 +8,8 @@ export const drafts = defineStrings({
     days: 'Days',
     country: 'Start country',
     suggest: 'Suggest an itinerary',
+    slow: 'This can take a few minutes. You can use the rest of the app meanwhile.',
+    stopWaiting: 'Stop waiting',
     left: {
       total_zero: 'No free drafts left',
       total_one: '{{count}} free draft left',
@@ -50,6 +52,8 @@ export const drafts = defineStrings({
     days: 'Dias',
     country: 'País de partida',
     suggest: 'Sugerir roteiro',
+    slow: 'Pode levar alguns minutos. Enquanto isso, dá para usar o resto do app.',
+    stopWaiting: 'Parar de esperar',
     left: {
       total_zero: 'Suas sugestões grátis acabaram',
       total_one: 'Resta {{count}} sugestão grátis',

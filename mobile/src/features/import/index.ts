@@ -5,3 +5,4 @@ export { usePickedRouteFile } from './store';
 export { ImportForm } from './screens/ImportForm';
 export { ImportScreen, startImport } from './screens/ImportScreen';
 export { TrackLengthNotice } from './screens/TrackLengthNotice';
+export { UnreadFile } from './screens/UnreadFile';

@@ -5,6 +5,11 @@ export const routeFiles = defineStrings({
     import: 'Import',
     reading: 'Reading {{name}}',
     another: 'Choose another file',
+    unread: {
+      title: 'The file could not be opened',
+      message: 'One kept in the cloud needs a signal. Check the phone’s free space too.',
+      pickAgain: 'Choose it again',
+    },
     waypoints_one: 'The file’s waypoint is kept.',
     waypoints_other: 'All {{count}} waypoints are kept.',
     listedOnce: 'A stop that the file repeats is listed once.',
@@ -55,6 +60,12 @@ export const routeFiles = defineStrings({
     import: 'Importar',
     reading: 'Lendo {{name}}',
     another: 'Escolher outro arquivo',
+    unread: {
+      title: 'Não deu para abrir o arquivo',
+      message:
+        'Se ele fica na nuvem, é preciso ter sinal. Confira também o espaço livre no celular.',
+      pickAgain: 'Escolher de novo',
+    },
     waypoints_one: 'O waypoint do arquivo foi mantido.',
     waypoints_other: 'Todos os {{count}} waypoints foram mantidos.',
     listedOnce: 'Uma parada repetida no arquivo aparece só uma vez.',

@@ -81,7 +81,6 @@ export const ways = defineStrings({
     shorter: 'Another way is {{km}} shorter',
     status: {
       looking: 'Looking for other ways…',
-      slow: 'Still looking for other ways. The signal may be weak.',
       offline: 'No signal. Other ways come when it returns.',
       failed: 'Could not look for other ways.',
       onlyOne: 'No other way was found.',
@@ -109,7 +108,6 @@ export const ways = defineStrings({
     shorter: 'Outro caminho tem {{km}} a menos',
     status: {
       looking: 'Buscando outros caminhos…',
-      slow: 'Ainda buscando outros caminhos. O sinal pode estar fraco.',
       offline: 'Sem sinal. Outros caminhos aparecem quando ele voltar.',
       failed: 'Não foi possível buscar outros caminhos.',
       onlyOne: 'Nenhum outro caminho encontrado.',

@@ -117,8 +117,7 @@ export async function searchSavedPlaces(
   return pacer.run(findPlacesInSteps(source, query, { near, among, kinds: PLACE_KINDS }));
 }
 
-/** The saved places of a few cells, without reading all the others. */
-export async function savedPlacesIn(cells: CellId[]): Promise<PlaceGrid> {
+async function readPlacesIn(cells: CellId[]): Promise<PlaceGrid> {
   const { db } = workspace();
   const ids = batchIdsOf(useMapRegions.getState().regions);
   const [batches, own] = await Promise.all([
@@ -131,4 +130,12 @@ export async function savedPlacesIn(cells: CellId[]): Promise<PlaceGrid> {
   ]);
   cells.flatMap(cell => batches.inBox(cellBox(cell), PLACE_KINDS)).forEach(place => own.add(place));
   return own;
+}
+
+/** The saved places of a few cells, without reading all the others. None if they cannot be read. */
+export function savedPlacesIn(cells: CellId[]): Promise<PlaceGrid> {
+  return readPlacesIn(cells).catch(error => {
+    reportError(error);
+    return new PlaceGrid();
+  });
 }

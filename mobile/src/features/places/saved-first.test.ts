@@ -1,14 +1,25 @@
 import 'fake-indexeddb/auto';
 import { QueryObserver } from '@tanstack/react-query';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import { startApi } from '../../../../test/support/api.ts';
 import { startLink } from '../../../../test/support/link.ts';
 import { queryClient } from '../../data/server-data';
-import { closeWorkspace } from '../../data/workspace';
+import { closeWorkspace, workspace } from '../../data/workspace';
 import { config } from '../../platform/config';
 import { mapPacks } from '../../platform/map-packs/map-packs';
 import { planTrip, signInAfresh, TOWNS } from '../../testing/map-phone';
 import { PLATFORMS } from '../../testing/map-platforms';
+import { savedPlacesIn } from '../offline-maps';
+import { useSavedRoads } from '../saved-roads';
 import { placeAtQuery, placesNearQuery } from './nearby';
 import { savedPlacesFirst } from './saved-first';
 import { searchQuery } from './search';
@@ -65,6 +76,28 @@ test("the server's late answer does not wait for saved places that are still bei
     fromSaved: () => new Promise(() => answer(found)),
   });
   expect(await queryClient.fetchQuery(query)).toEqual(found);
+});
+
+test("saved places that cannot be read do not cost the server's late answer", async () => {
+  const { promise: late, resolve: answer } = Promise.withResolvers();
+  const found = [{ ...santiago, kind: 'city' }];
+  const query = savedPlacesFirst({
+    queryKey: ['unread'],
+    fromServer: () => late,
+    fromSaved: () => Promise.reject(new Error('disk I/O error')),
+  });
+  const report = vi.spyOn(console, 'error').mockImplementation(() => answer(found));
+  onTestFinished(() => report.mockRestore());
+  expect(await queryClient.fetchQuery(query)).toEqual(found);
+});
+
+test('cells that cannot be read have no places, so that no screen waits for them', async () => {
+  const failure = new Error('disk I/O error');
+  const report = vi.spyOn(console, 'error').mockImplementation(() => {});
+  onTestFinished(() => report.mockRestore());
+  vi.spyOn(workspace().db, 'select').mockRejectedValue(failure);
+  expect((await savedPlacesIn([...useSavedRoads.getState().cells])).places).toEqual([]);
+  expect(report).toHaveBeenCalledWith(failure);
 });
 
 test('saved places answer for what is nearby', async () => {

@@ -3,6 +3,7 @@ import { withNewPlaces } from '@sulear/core/places';
 import type { QueryFunction, QueryKey } from '@tanstack/react-query';
 import { useNetwork } from '../../data/network';
 import { FROM_THE_MAP } from '../../data/server-map';
+import { reportError } from '../../platform/crash-reports';
 
 /** The server knows more, so on a good signal its answer is worth a blink. */
 const HEAD_START_MS = 400;
@@ -44,7 +45,7 @@ function comesAtOnce(answer: Promise<unknown>): Promise<boolean> | false {
 
 /**
  * A query that a weak signal cannot hold up: what is saved on the phone shows while the server is
- * awaited. It keeps that data when the server fails.
+ * awaited. Either one answers alone when the other fails.
  */
 export function savedFirst<Answer>({
   queryKey,
@@ -60,7 +61,10 @@ export function savedFirst<Answer>({
     const answer = fromServer(signal);
     if (!(await comesAtOnce(answer))) {
       // A long trip's first search takes seconds to index, and must not hold up the server's answer.
-      const saved = fromSaved();
+      const saved = fromSaved().catch(error => {
+        reportError(error);
+        return answer;
+      });
       const first = await Promise.race([saved, answer.catch(() => saved)]);
       if (!signal.aborted) {
         client.setQueryData(queryKey, afterShown(first));

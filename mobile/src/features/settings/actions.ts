@@ -83,9 +83,13 @@ function fateOfSharedTrips(): string[] {
   return shared.length > 0 ? [i18n.t('settings.deleteKeepsShared'), ...handovers] : [];
 }
 
-export async function confirmAndDeleteAccount(): Promise<void> {
+/** The question follows a wait, and must not spring up under a finger on another screen. */
+export async function confirmAndDeleteAccount(isInFront = (): boolean => true): Promise<void> {
   // Companions get the last changes, and the question names those who are on each trip now.
   await syncBriefly();
+  if (!isInFront()) {
+    return;
+  }
   const subscribed = useSubscription.getState().grants.billing.active;
   const paragraphs = [
     i18n.t('settings.deleteMessage'),

@@ -62,6 +62,15 @@ test('a slow answer from before a purchase does not undo it', async () => {
   expect(plan()).toBe('annual');
 });
 
+test('the wait for a draft on a signal that hangs can be ended, and costs no draft', async () => {
+  link.hangs = /^\/ai\/draft/;
+  const wait = new AbortController();
+  const asked = askForDraft(WISH, wait.signal);
+  wait.abort();
+  await expect(asked).rejects.toMatchObject({ code: 'ERR_CANCELED' });
+  expect((await other.get('/ai/quota')).body.draftsLeft).toBe(3);
+});
+
 test('a fourth free draft opens the Paywall, though the phone remembers an ended plan', async () => {
   await buyOnOther('annual');
   await refreshPlan();

@@ -3,7 +3,8 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '../../../components/ui/Button';
-import { attempt, showToast } from '../../../components/ui/feedback';
+import { showToast } from '../../../components/ui/feedback';
+import { useBusy } from '../../../components/ui/use-busy';
 import type { MailedCode } from '../api';
 import { requestCode, signIn } from '../session';
 import { SignInStep } from './SignInStep';
@@ -22,6 +23,7 @@ export function SignInSteps({ knownEmail = '' }: SignInStepsProps): ReactNode {
   const { t } = useTranslation();
   const [email, setEmail] = useState(knownEmail);
   const [sent, setSent] = useState<MailedCode | null>(null);
+  const [resending, whileResending] = useBusy();
   const lifetime = useRef(new AbortController());
   useEffect(() => {
     const controller = (lifetime.current = new AbortController());
@@ -49,7 +51,13 @@ export function SignInSteps({ knownEmail = '' }: SignInStepsProps): ReactNode {
       field={{ label: t('signIn.code'), inputMode: 'numeric', autoComplete: 'one-time-code' }}
       submitLabel={t('signIn.signIn')}
       onSubmit={code => signIn(email, code, lifetime.current.signal)}>
-      <Button small look="plain" label={t('signIn.resend')} onPress={() => attempt(resend())} />
+      <Button
+        small
+        look="plain"
+        label={t('signIn.resend')}
+        busy={resending}
+        onPress={() => whileResending(resend())}
+      />
       <Button small look="plain" label={t('signIn.otherEmail')} onPress={() => setSent(null)} />
     </SignInStep>
   ) : (

@@ -1,8 +1,9 @@
 import type { Post, Reply } from '@sulear/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { attempt, confirm, showToast } from '../../../components/ui/feedback';
+import { confirm, showToast } from '../../../components/ui/feedback';
 import { IconButton } from '../../../components/ui/IconButton';
+import { useBusy } from '../../../components/ui/use-busy';
 import type { ColorName } from '../../../theme';
 import { useSession } from '../../account';
 import { deleteWriting, reportWriting } from '../store';
@@ -21,6 +22,7 @@ export function DeleteOrReport({
 }: DeleteOrReportProps): ReactNode {
   const { t } = useTranslation();
   const isOwn = useSession(session => session.user?.id === item.authorId);
+  const [busy, whileBusy] = useBusy();
   const kind = 'postId' in item ? 'reply' : 'post';
 
   async function remove(): Promise<void> {
@@ -30,8 +32,8 @@ export function DeleteOrReport({
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (sure && (await attempt(deleteWriting(item)))) {
-      onDeleted?.();
+    if (sure) {
+      await whileBusy(deleteWriting(item).then(onDeleted));
     }
   }
 
@@ -41,8 +43,9 @@ export function DeleteOrReport({
       message: t('community.reportMessage'),
       confirmLabel: t('community.report'),
     });
-    if (sure && (await attempt(reportWriting(item)))) {
-      showToast({ message: t(`community.of.${kind}.reported`) });
+    if (sure) {
+      const message = t(`community.of.${kind}.reported`);
+      await whileBusy(reportWriting(item).then(() => showToast({ message })));
     }
   }
 
@@ -50,6 +53,7 @@ export function DeleteOrReport({
     <IconButton
       icon={isOwn ? 'trash-can-outline' : 'flag-outline'}
       color={color}
+      busy={busy}
       label={t(`community.of.${kind}.${isOwn ? 'delete' : 'report'}`)}
       onPress={isOwn ? remove : report}
     />

@@ -35,7 +35,7 @@ export function NewPostScreen(): ReactNode {
       title={t('community.newPost')}
       form={form}
       submitLabel={t('community.publish')}
-      onSubmit={post => publishPost(key, post).then(navigation.goBack)}>
+      onSubmit={(post, whileOpen) => whileOpen(publishPost(key, post)).then(navigation.goBack)}>
       <ChipsField name="kind" label={t('community.kind')} choices={kinds} />
       <TextField name="title" label={t('community.postTitle')} />
       <TextField name="body" label={t('community.body')} multiline />

@@ -12,7 +12,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
-import { usePost, useReplies } from '../store';
+import { refreshCommunity, usePost, useReplies } from '../store';
 import { Byline } from './Byline';
 import { DeleteOrReport } from './DeleteOrReport';
 import { PagedList } from './PagedList';
@@ -21,15 +21,18 @@ import { PostHeading } from './PostHeading';
 export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: post, error, refetch } = usePost(route.params.postId);
+  const { data: post, error } = usePost(route.params.postId);
   const replies = useReplies(route.params.postId);
+
+  // On a weak signal, the traveller may be on another screen by then.
+  const leave = (): void => void (navigation.isFocused() && navigation.goBack());
 
   function renderState(): ReactNode {
     if (post === null) {
       return <EmptyState icon="forum-remove-outline" message={t('community.gone')} />;
     }
     return error ? (
-      <ErrorState error={error} onRetry={refetch} />
+      <ErrorState error={error} onRetry={refreshCommunity} />
     ) : (
       <Skeleton cards={1} linesPerCard={5} />
     );
@@ -39,9 +42,7 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
     <Screen
       title={t('community.post')}
       leave="back"
-      actions={
-        post && <DeleteOrReport item={post} color="onShell" onDeleted={navigation.goBack} />
-      }>
+      actions={post && <DeleteOrReport item={post} color="onShell" onDeleted={leave} />}>
       {post ? (
         <PagedList
           pages={replies}
@@ -72,7 +73,7 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
                     {reply.body}
                   </Text>
                 </Column>
-                <DeleteOrReport item={reply} />
+                <DeleteOrReport key={reply.id} item={reply} />
               </Row>
             </Card>
           )}

@@ -22,7 +22,9 @@ export function ReplyScreen({ route }: StaticScreenProps<{ post: Post }>): React
       title={t('community.reply')}
       form={form}
       submitLabel={t('community.send')}
-      onSubmit={reply => publishReply(key, post.id, reply).then(navigation.goBack)}>
+      onSubmit={(reply, whileOpen) =>
+        whileOpen(publishReply(key, post.id, reply)).then(navigation.goBack)
+      }>
       <TextField name="body" label={t('community.yourReply')} multiline autoFocus />
       <Card>
         <PostHeading post={post} />

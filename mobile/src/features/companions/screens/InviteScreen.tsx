@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
+import type { WhileOpen } from '../../../components/form/use-server-wait';
 import { showToast } from '../../../components/ui/feedback';
 import { Notice } from '../../../components/ui/Notice';
 import { useSession } from '../../account';
@@ -22,8 +23,8 @@ export function InviteScreen({ content: { trip } }: TripView): ReactNode {
   const name = useSession(session => session.user?.displayName);
   const form = useSchemaForm(schema, { email: '' });
 
-  async function send(invitation: NewInvitation): Promise<void> {
-    const { email, accepted } = await invite(trip.id, invitation);
+  async function send(invitation: NewInvitation, whileOpen: WhileOpen): Promise<void> {
+    const { email, accepted } = await whileOpen(invite(trip.id, invitation));
     if (accepted) {
       return form.setError('email', { message: 'alreadyOnTrip' });
     }

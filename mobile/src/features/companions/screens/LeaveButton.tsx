@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Trip } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,15 @@ interface LeaveButtonProps {
 
 export function LeaveButton({ trip }: LeaveButtonProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [busy, whileBusy] = useBusy();
+
+  async function leave(): Promise<void> {
+    if ((await confirmAndLeave(trip)) && navigation.isFocused()) {
+      showMyTrips();
+    }
+  }
+
   return (
     <Button
       small
@@ -20,7 +29,7 @@ export function LeaveButton({ trip }: LeaveButtonProps): ReactNode {
       icon="exit-to-app"
       label={t('companions.leave')}
       busy={busy}
-      onPress={() => whileBusy(confirmAndLeave(trip).then(left => left && showMyTrips()))}
+      onPress={() => whileBusy(leave())}
     />
   );
 }

@@ -19,6 +19,7 @@ import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Text } from '../../../components/ui/Text';
+import { useIsSlow } from '../../../components/ui/use-is-slow';
 import { useFormat } from '../../../i18n/format';
 import { CountryField } from '../../places';
 import { askForDraft } from '../actions';
@@ -70,8 +71,14 @@ export function NewDraftScreen(): ReactNode {
   }, [byHand, daysWritten, vehicleWritten, setValue]);
   const disagrees = byHand.days && daysWritten !== null && daysWritten !== Number(days);
 
+  const [asking, setAsking] = useState<AbortController>();
+  const isSlow = useIsSlow(form.formState.isSubmitting);
   const { submit, failure } = useSubmit(form, async wish => {
-    const hasDraft = await askForDraft({ ...wish, language });
+    const wait = new AbortController();
+    setAsking(wait);
+    const hasDraft = await askForDraft({ ...wish, language }, wait.signal).catch(error =>
+      wait.signal.aborted ? false : Promise.reject(error),
+    );
     // A slow answer must not pull the traveller away from what they went on to do.
     if (hasDraft && navigation.isFocused()) {
       showDraft();
@@ -103,6 +110,13 @@ export function NewDraftScreen(): ReactNode {
               message={t('drafts.notes.otherDaysInPrompt', {
                 days: t('common.days', { count: daysWritten }),
               })}
+            />
+          )}
+          {isSlow && (
+            <Notice
+              icon="timer-sand"
+              message={t('drafts.slow')}
+              action={{ label: t('drafts.stopWaiting'), onPress: () => asking?.abort() }}
             />
           )}
           {failure && <Notice tone="danger" message={failure} />}

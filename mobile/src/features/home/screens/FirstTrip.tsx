@@ -9,10 +9,12 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { colors, radius, space } from '../../../theme';
 import { startImport } from '../../import';
+import { useIsFirstSyncLate } from '../../sync';
 
 export function FirstTrip(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const help = useIsFirstSyncLate() ? t('sync.firstIsLate') : t('home.firstTripHelp');
   const planWithAi = (): void =>
     navigation.navigate('Tabs', { screen: 'PlanTab', params: { screen: 'NewDraft', pop: true } });
 
@@ -25,7 +27,7 @@ export function FirstTrip(): ReactNode {
         <Text role="heading" variant="drawerTitle">
           {t('home.firstTrip')}
         </Text>
-        <Text style={styles.help}>{t('home.firstTripHelp')}</Text>
+        <Text style={styles.help}>{help}</Text>
         <Button
           icon="plus"
           label={t('trips.newTrip')}

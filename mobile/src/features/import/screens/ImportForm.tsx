@@ -8,6 +8,7 @@ import { ChipsField } from '../../../components/form/ChipsField';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
+import type { WhileOpen } from '../../../components/form/use-server-wait';
 import { VehicleField } from '../../../components/trips/VehicleField';
 import { keepLegs } from '../../legs';
 import { showTrip } from '../../trips';
@@ -72,7 +73,7 @@ export function ImportForm({
     suggestedName.current = imported.name;
   }, [form, imported.name]);
 
-  async function save(values: z.output<typeof schema>): Promise<void> {
+  async function save(values: z.output<typeof schema>, whileOpen: WhileOpen): Promise<void> {
     if (target && list) {
       const { lodgings } = lodging ?? (await lodgingFor(target, list));
       someLodgingSchema.parse(lodgings.length);
@@ -81,7 +82,7 @@ export function ImportForm({
       return;
     }
     someStopsSchema.parse(imported.stops.length);
-    const { stops, legs } = await roads.settled();
+    const { stops, legs } = await whileOpen(roads.settled());
     await keepLegs([...legs]);
     const destination = { ...values, tripId: target?.trip.id ?? null };
     const tripId = await saveImport({ ...imported, stops, settings: roads.settings }, destination);

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { ErrorState } from '../../../components/ui/ErrorState';
 import { attempt } from '../../../components/ui/feedback';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
@@ -15,6 +14,7 @@ import { navigationRef } from '../../../platform/navigation-ref';
 import { pickRouteFile, usePickedRouteFile, useRouteReading } from '../store';
 import { ImportForm } from './ImportForm';
 import { ImportSummary } from './ImportSummary';
+import { UnreadFile } from './UnreadFile';
 
 const NO_STOPS: ImportedTrip = { source: 'manual', name: '', stops: [] };
 /** A download may have had ".txt" put after its own ending. */
@@ -58,8 +58,7 @@ export function ImportScreen(): ReactNode {
 
   function renderState(): ReactNode {
     if (error) {
-      // iOS hands a picked file over only once, so Retry picks it again.
-      return <ErrorState error={error} onRetry={startImport} />;
+      return <UnreadFile onPickAgain={startImport} />;
     }
     if (reading?.outcome === 'refused') {
       const { headline, figures } = explainRefusal(reading);

@@ -2,9 +2,9 @@ import type { Leg } from '@sulear/core/itinerary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
-import { attempt } from '../../../components/ui/feedback';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { useBusy } from '../../../components/ui/use-busy';
 import { useNetwork } from '../../../data/network';
 import { retryLeg, useRoutingFailed } from '../../legs';
 
@@ -17,6 +17,7 @@ export function ApproximateReason({ leg }: ApproximateReasonProps): ReactNode {
   const { t } = useTranslation();
   const online = useNetwork(network => network.online);
   const failed = useRoutingFailed();
+  const [retrying, whileRetrying] = useBusy();
   const unanswered = !online ? 'offline' : failed ? 'failed' : 'routing';
   const reason = leg.approximate && leg.approximate !== 'offline' ? leg.approximate : unanswered;
   return (
@@ -32,7 +33,8 @@ export function ApproximateReason({ leg }: ApproximateReasonProps): ReactNode {
             look="outline"
             icon="refresh"
             label={t('common.retry')}
-            onPress={() => attempt(retryLeg(leg.key))}
+            busy={retrying}
+            onPress={() => whileRetrying(retryLeg(leg.key))}
           />
         </Row>
       )}

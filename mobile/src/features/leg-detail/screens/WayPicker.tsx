@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Leg } from '@sulear/core/itinerary';
 import type { Trip } from '@sulear/core/records';
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -20,31 +20,16 @@ interface WayPickerProps extends WayChoices {
   leg: Leg;
 }
 
-const PATIENCE_MS = 8_000;
-
-function useIsSlow(waiting: boolean): boolean {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = waiting ? setTimeout(() => setSlow(true), PATIENCE_MS) : undefined;
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [waiting]);
-  return slow;
-}
-
 /** A leg's ways side by side or, while there are none to choose from, why not. */
 export function WayPicker({ trip, leg, choices, error, retry }: WayPickerProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useNetwork(network => network.online);
   const waiting = online && !choices && !error;
-  const slow = useIsSlow(waiting);
   const failed = online && error !== null;
   const hasChoice = choices?.some(choice => !choice.taken) ?? false;
   const onOwnWay = hasChoice && !leg.approximate && !choices?.some(choice => choice.taken);
-  const search = failed ? 'failed' : slow ? 'slow' : 'looking';
+  const search = failed ? 'failed' : 'looking';
   const status = choices ? 'onlyOne' : online ? search : 'offline';
   const kinds = leg.avoid.map(kind => t(`ways.kinds.${kind}`)).join(', ');
 

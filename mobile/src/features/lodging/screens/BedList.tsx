@@ -4,11 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../../components/ui/Chips';
 import { Column } from '../../../components/ui/Column';
-import { describeFailure } from '../../../components/ui/feedback';
+import { describeFailure, isNoSignal } from '../../../components/ui/feedback';
 import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { Skeleton } from '../../../components/ui/Skeleton';
-import { useNetwork } from '../../../data/network';
 import { useFormat } from '../../../i18n/format';
 import { facts } from '../../../i18n/route-words';
 import { PLACE_ICONS, PlaceRow, usePlacesNear, type PickedPlace } from '../../places';
@@ -24,7 +23,6 @@ const REACH_KM = 40;
 export function BedList({ near, onChoose }: BedListProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const online = useNetwork(network => network.online);
   const type = useWatch<TypedLodging, 'type'>({ name: 'type' });
   const [wantsRoom, setWantsRoom] = useState(type === 'lodging');
   // Asked for apart, since a town's hotels would crowd out the campsites on its edge.
@@ -40,7 +38,7 @@ export function BedList({ near, onChoose }: BedListProps): ReactNode {
     return error ? (
       <Notice
         icon="cloud-off-outline"
-        message={online ? describeFailure(error) : t('lodging.bedsOffline')}
+        message={isNoSignal(error) ? t('lodging.bedsOffline') : describeFailure(error)}
         action={{ label: t('common.retry'), onPress: () => void refetch() }}
       />
     ) : (

@@ -16,6 +16,7 @@ import { useToday } from '../../../platform/today';
 import { space } from '../../../theme';
 import { Invitations } from '../../companions';
 import { startImport } from '../../import';
+import { useIsFirstSyncLate } from '../../sync';
 import { showRecentlyDeleted } from '../../trips';
 import { TripCard } from './TripCard';
 
@@ -26,6 +27,7 @@ export function MyTripsScreen(): ReactNode {
   const navigation = useNavigation();
   const library = useLibrary();
   const deletedCount = useDeletedTrips(deleted => Object.keys(deleted).length);
+  const whyEmpty = useIsFirstSyncLate() ? t('sync.firstIsLate') : t('trips.empty');
   const today = useToday();
   const trips = useMemo(
     () =>
@@ -74,7 +76,7 @@ export function MyTripsScreen(): ReactNode {
             <Invitations cardStyle={styles.invitation} />
           </>
         }
-        ListEmptyComponent={<EmptyState icon="map-marker-path" message={t('trips.empty')} />}
+        ListEmptyComponent={<EmptyState icon="map-marker-path" message={whyEmpty} />}
         ListFooterComponentStyle={styles.footer}
         ListFooterComponent={
           deletedCount > 0 ? (

@@ -14,7 +14,7 @@ import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
 import type { PickedFile } from '../../../platform/pick-file';
-import { startImport, usePickedRouteFile } from '../../import';
+import { startImport, UnreadFile, usePickedRouteFile } from '../../import';
 import { useMatches, useWriting } from '../reading';
 import { PastePreview } from './PastePreview';
 
@@ -30,8 +30,7 @@ function Reading({ source }: { source: string | PickedFile }): ReactNode {
   const { data: reading, error } = useWriting(source);
   const isFile = typeof source !== 'string';
   if (!reading) {
-    // iOS hands a picked file over only once, so Retry picks it again.
-    return <Waiting>{error && <ErrorState error={error} onRetry={startImport} />}</Waiting>;
+    return <Waiting>{error && <UnreadFile onPickAgain={startImport} />}</Waiting>;
   }
   return 'refusal' in reading ? (
     <Refusal {...reading} isFile={isFile} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/use-schema-form';
+import type { WhileOpen } from '../../../components/form/use-server-wait';
 import { Notice } from '../../../components/ui/Notice';
 import { renameAccount, useSession } from '../../account';
 import { syncBriefly } from '../../sync';
@@ -15,13 +16,11 @@ export function AccountFormScreen(): ReactNode {
   const displayName = useSession(session => session.user?.displayName ?? '');
   const form = useSchemaForm(accountChangeSchema, { displayName });
 
-  async function save(change: AccountChange): Promise<void> {
-    await renameAccount(change);
+  async function save(change: AccountChange, whileOpen: WhileOpen): Promise<void> {
+    await whileOpen(renameAccount(change));
     // The name comes back on each shared trip.
     void syncBriefly();
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    navigation.goBack();
   }
 
   return (

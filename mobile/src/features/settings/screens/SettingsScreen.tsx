@@ -23,7 +23,7 @@ const LANGUAGES = ['phone', 'pt', 'en'] as const;
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const { navigate, isFocused } = useNavigation();
   const user = useSession(session => session.user);
   const plan = usePlanStatus();
   const sync = useSyncStatus();
@@ -96,7 +96,7 @@ export function SettingsScreen(): ReactNode {
             icon="trash-can-outline"
             title={t('settings.deleteAccount')}
             tone="danger"
-            onPress={confirmAndDeleteAccount}
+            onPress={() => confirmAndDeleteAccount(isFocused)}
           />
         </SettingsGroup>
         <Text variant="caption" centered>

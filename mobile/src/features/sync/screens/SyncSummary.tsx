@@ -8,6 +8,7 @@ import { attempt } from '../../../components/ui/feedback';
 import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
+import { SlowNote } from '../../../components/ui/SlowNote';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
 import { useSessionExpired } from '../../account';
@@ -55,6 +56,7 @@ export function SyncSummary(): ReactNode {
           onPress={() => attempt(syncNow())}
         />
       )}
+      <SlowNote waiting={running} />
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/ui/Icon';
+import { useIsSlow } from '../../../components/ui/use-is-slow';
 import { useNetwork } from '../../../data/network';
 import { useSessionExpired } from '../../account';
 import { useSync } from '../store';
@@ -39,6 +40,13 @@ function useSyncState(): State {
     return 'syncing';
   }
   return refused.length > 0 ? 'refused' : 'synced';
+}
+
+/** Until a phone's first sync, an empty list does not mean that the account has no trips. */
+export function useIsFirstSyncLate(): boolean {
+  const isDue = useSync(({ syncedAt }) => syncedAt === null);
+  const hasFailed = useSync(({ failure }) => isDue && failure !== null);
+  return useIsSlow(isDue) || hasFailed;
 }
 
 export function useSyncStatus(): SyncStatus {
