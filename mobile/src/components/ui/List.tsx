@@ -6,9 +6,18 @@ interface ListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+// Anchored to a row, a list would follow one that is moved, and hide a new one above it.
+const UNANCHORED = { disabled: true };
+
 /** A list that draws only the rows in sight. */
 export function List<Item>(props: ListProps<Item>): ReactNode {
-  return <FlashList CellRendererComponent={Cell} {...props} />;
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      maintainVisibleContentPosition={UNANCHORED}
+      {...props}
+    />
+  );
 }
 
 // A row's size is reported a moment after its layout. If the list has shrunk by then, FlashList

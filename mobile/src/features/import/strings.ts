@@ -7,7 +7,7 @@ export const routeFiles = defineStrings({
     another: 'Choose another file',
     unread: {
       title: 'The file could not be opened',
-      message: 'One kept in the cloud needs a signal. Check the phone’s free space too.',
+      message: 'If it is kept in the cloud, you need a signal. Check the phone’s free space too.',
       pickAgain: 'Choose it again',
     },
     waypoints_one: 'The file’s waypoint is kept.',

@@ -3,5 +3,5 @@ export { attachSync, syncBriefly } from './job';
 export { SignInAgainScreen } from './screens/SignInAgainScreen';
 export { SyncPill } from './screens/SyncPill';
 export { SyncScreen } from './screens/SyncScreen';
-export { useIsFirstSyncLate, useSyncStatus } from './screens/use-sync-status';
+export { useAwaitsFirstSync, useSyncStatus } from './screens/use-sync-status';
 export { WithSyncBanner } from './screens/WithSyncBanner';

@@ -5,9 +5,9 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../../components/ui/Column';
-import { attempt, describeFailure, isNoSignal } from '../../../components/ui/feedback';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
+import { attempt } from '../../../components/ui/feedback';
 import { List } from '../../../components/ui/List';
-import { Notice } from '../../../components/ui/Notice';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
@@ -117,6 +117,10 @@ export function AheadList({ firstFilter = 'all', ...view }: AheadListProps): Rea
     );
   }
 
+  // Off the road it goes last, since two notices would leave no place in sight on a small phone.
+  const failed = !roadside.isSurveyed && failure && (
+    <FailureNotice error={failure} withNoSignal={t('ahead.bare')} onRetry={retry} />
+  );
   const header = (
     <Column gap="m" style={styles.header}>
       {outlook.filters.length > 1 && (
@@ -124,13 +128,7 @@ export function AheadList({ firstFilter = 'all', ...view }: AheadListProps): Rea
       )}
       <Whereabouts {...viewpoint} {...view} outlook={outlook} today={today} />
       {!roadside.isSurveyed && isAsking && <Text variant="caption">{t('ahead.looking')}</Text>}
-      {!roadside.isSurveyed && failure && (
-        <Notice
-          icon="cloud-off-outline"
-          message={isNoSignal(failure) ? t('ahead.bare') : describeFailure(failure)}
-          action={{ label: t('common.retry'), onPress: retry }}
-        />
-      )}
+      {byRoad && failed}
     </Column>
   );
 
@@ -139,15 +137,20 @@ export function AheadList({ firstFilter = 'all', ...view }: AheadListProps): Rea
       data={lines}
       keyExtractor={({ key }) => key}
       renderItem={({ item }) => renderLine(item)}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={padding}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <Text variant="caption" style={styles.footer}>
-          {byRoad
-            ? t('ahead.end', { beside: format.km(BESIDE_ROAD_KM), ahead: format.km(LOOK_AHEAD_KM) })
-            : t('ahead.endAround', { km: format.km(LOOK_AROUND_KM) })}
-        </Text>
+        <Column gap="m" style={styles.footer}>
+          {!byRoad && failed}
+          <Text variant="caption">
+            {byRoad
+              ? t('ahead.end', {
+                  beside: format.km(BESIDE_ROAD_KM),
+                  ahead: format.km(LOOK_AHEAD_KM),
+                })
+              : t('ahead.endAround', { km: format.km(LOOK_AROUND_KM) })}
+          </Text>
+        </Column>
       }
     />
   );

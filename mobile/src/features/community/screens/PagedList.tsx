@@ -51,7 +51,6 @@ export function PagedList<Item extends { id: string }>({
         setPulled(true);
         void pages.refetch().then(() => setPulled(false));
       }}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={useContentPadding()}
     />
   );

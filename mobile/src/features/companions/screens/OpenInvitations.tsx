@@ -2,8 +2,7 @@ import { localDay } from '@sulear/core/calendar';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../../../components/ui/Column';
-import { describeFailure, isNoSignal } from '../../../components/ui/feedback';
-import { Notice } from '../../../components/ui/Notice';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
 import { useFormat } from '../../../i18n/format';
@@ -27,11 +26,7 @@ export function OpenInvitations({ tripId }: OpenInvitationsProps): ReactNode {
 
   if (error) {
     return (
-      <Notice
-        icon="cloud-off-outline"
-        message={isNoSignal(error) ? t('companions.needsSignal') : describeFailure(error)}
-        action={{ label: t('common.retry'), onPress: () => void refetch() }}
-      />
+      <FailureNotice error={error} withNoSignal={t('companions.needsSignal')} onRetry={refetch} />
     );
   }
   if (!open) {

@@ -53,7 +53,6 @@ export function CostsSegment({ content, itinerary }: SegmentProps): ReactNode {
       <List
         data={shown === 'expenses' ? expenses : null}
         keyExtractor={expense => expense.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderScrollComponent={Scroller}
         keyboardShouldPersistTaps="handled"
         onScroll={buttons.onScroll}

@@ -5,7 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TripMap } from '../../../components/map/TripMap';
 import { stopName } from '../../../components/trips/stop-name';
 import { Button } from '../../../components/ui/Button';
-import { attempt, describeFailure } from '../../../components/ui/feedback';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
+import { attempt } from '../../../components/ui/feedback';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
@@ -73,15 +74,7 @@ function Detour({ content, itinerary, spot }: DetourProps): ReactNode {
         )}
         {!preview && (
           <>
-            {error ? (
-              <Notice
-                icon="cloud-off-outline"
-                message={describeFailure(error)}
-                action={{ label: t('common.retry'), onPress: retry }}
-              />
-            ) : (
-              <Skeleton cards={2} />
-            )}
+            {error ? <FailureNotice error={error} onRetry={retry} /> : <Skeleton cards={2} />}
             <Text>{t('crossings.detour.later')}</Text>
           </>
         )}

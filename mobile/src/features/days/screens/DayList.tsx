@@ -14,9 +14,6 @@ interface DayListProps extends TripView {
   header: ReactElement;
 }
 
-// Rows go by their number, so one to anchor to is another day once the nights change.
-const UNANCHORED = { disabled: true };
-
 export function DayList({ header, ...view }: DayListProps): ReactNode {
   const padding = useContentPadding();
   const today = useToday();
@@ -41,7 +38,6 @@ export function DayList({ header, ...view }: DayListProps): ReactNode {
         <DayListRow {...view} row={item} fillUps={fillUps.get(item.first)} />
       )}
       onLoad={showToday}
-      maintainVisibleContentPosition={UNANCHORED}
       ListHeaderComponent={header}
       ListFooterComponent={<ReturnRow {...view} />}
       contentContainerStyle={[padding, styles.content]}

@@ -114,7 +114,6 @@ function DraftView({ draft }: DraftViewProps): ReactNode {
             />
           </EmptyState>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item, index }) => {
           const leg = itinerary.legs[index];
           return (

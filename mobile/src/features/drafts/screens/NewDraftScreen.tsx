@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { draftRequestSchema } from '@sulear/core/contract';
 import { foldName } from '@sulear/core/places';
 import { daysIn, vehicleIn } from '@sulear/core/prompt';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { NumberField } from '../../../components/form/NumberField';
 import { TextField } from '../../../components/form/TextField';
 import { typedNumber } from '../../../components/form/typed-values';
@@ -85,10 +86,14 @@ export function NewDraftScreen(): ReactNode {
     }
   });
 
+  // On a small phone, a notice pushes the button under the tab bar.
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const showEnd = (): void => scroller.current?.scrollToEnd({ animated: false });
+
   return (
     <FormProvider {...form}>
       <Screen title={t('drafts.title')}>
-        <ScrollContent>
+        <ScrollContent ref={scroller}>
           <TextField
             name="prompt"
             label={t('drafts.prompt')}
@@ -113,13 +118,20 @@ export function NewDraftScreen(): ReactNode {
             />
           )}
           {isSlow && (
-            <Notice
-              icon="timer-sand"
-              message={t('drafts.slow')}
-              action={{ label: t('drafts.stopWaiting'), onPress: () => asking?.abort() }}
-            />
+            <View onLayout={showEnd}>
+              {' '}
+              <Notice
+                icon="timer-sand"
+                message={t('drafts.slow')}
+                action={{ label: t('drafts.stopWaiting'), onPress: () => asking?.abort() }}
+              />
+            </View>
           )}
-          {failure && <Notice tone="danger" message={failure} />}
+          {failure && (
+            <View onLayout={showEnd}>
+              <Notice tone="danger" message={failure} />
+            </View>
+          )}
           <Button
             icon="creation"
             label={t('drafts.suggest')}

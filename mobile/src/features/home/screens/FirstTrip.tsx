@@ -7,14 +7,15 @@ import { Column } from '../../../components/ui/Column';
 import { RoadSouth } from '../../../components/ui/RoadSouth';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { useIsSlow } from '../../../components/ui/use-is-slow';
 import { colors, radius, space } from '../../../theme';
 import { startImport } from '../../import';
-import { useIsFirstSyncLate } from '../../sync';
+import { useAwaitsFirstSync } from '../../sync';
 
 export function FirstTrip(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const help = useIsFirstSyncLate() ? t('sync.firstIsLate') : t('home.firstTripHelp');
+  const help = useIsSlow(useAwaitsFirstSync()) ? t('sync.awaitsFirst') : t('home.firstTripHelp');
   const planWithAi = (): void =>
     navigation.navigate('Tabs', { screen: 'PlanTab', params: { screen: 'NewDraft', pop: true } });
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
-import { describeFailure } from '../../../components/ui/feedback';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Row } from '../../../components/ui/Row';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
@@ -38,7 +38,6 @@ export function WayPicker({ trip, leg, choices, error, retry }: WayPickerProps):
       <Row>
         <Text variant={hasChoice ? 'section' : 'caption'} aria-live="polite" grow>
           {hasChoice ? t('ways.title') : t(`ways.status.${status}`)}
-          {failed && ` ${describeFailure(error)}`}
         </Text>
         <Button
           small
@@ -52,9 +51,7 @@ export function WayPicker({ trip, leg, choices, error, retry }: WayPickerProps):
         />
       </Row>
       {waiting && <Skeleton cards={1} />}
-      {failed && (
-        <Button small look="outline" icon="refresh" label={t('common.retry')} onPress={retry} />
-      )}
+      {failed && <FailureNotice error={error} onRetry={retry} />}
       {onOwnWay && <Text variant="caption">{t('ways.ownWay')}</Text>}
       {hasChoice && (
         <View role="radiogroup" aria-label={t('ways.title')} style={styles.cards}>

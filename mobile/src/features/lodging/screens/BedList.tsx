@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chips } from '../../../components/ui/Chips';
 import { Column } from '../../../components/ui/Column';
-import { describeFailure, isNoSignal } from '../../../components/ui/feedback';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { Skeleton } from '../../../components/ui/Skeleton';
@@ -36,11 +36,7 @@ export function BedList({ near, onChoose }: BedListProps): ReactNode {
 
   if (data.length === 0 && (error || isFetching)) {
     return error ? (
-      <Notice
-        icon="cloud-off-outline"
-        message={isNoSignal(error) ? t('lodging.bedsOffline') : describeFailure(error)}
-        action={{ label: t('common.retry'), onPress: () => void refetch() }}
-      />
+      <FailureNotice error={error} withNoSignal={t('lodging.bedsOffline')} onRetry={refetch} />
     ) : (
       <Skeleton cards={1} />
     );

@@ -79,7 +79,6 @@ export function LodgingSegment({ content, itinerary, onShowOnMap }: SegmentProps
       keyExtractor={row => row.key}
       getItemType={row => row.kind}
       renderItem={renderRow}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={[useContentPadding(), styles.list]}
       ListHeaderComponent={
         rows.length === 0 ? (

@@ -16,7 +16,7 @@ import { useToday } from '../../../platform/today';
 import { space } from '../../../theme';
 import { Invitations } from '../../companions';
 import { startImport } from '../../import';
-import { useIsFirstSyncLate } from '../../sync';
+import { useAwaitsFirstSync } from '../../sync';
 import { showRecentlyDeleted } from '../../trips';
 import { TripCard } from './TripCard';
 
@@ -27,7 +27,7 @@ export function MyTripsScreen(): ReactNode {
   const navigation = useNavigation();
   const library = useLibrary();
   const deletedCount = useDeletedTrips(deleted => Object.keys(deleted).length);
-  const whyEmpty = useIsFirstSyncLate() ? t('sync.firstIsLate') : t('trips.empty');
+  const whyEmpty = useAwaitsFirstSync() ? t('sync.awaitsFirst') : t('trips.empty');
   const today = useToday();
   const trips = useMemo(
     () =>
@@ -44,7 +44,6 @@ export function MyTripsScreen(): ReactNode {
         data={trips}
         keyExtractor={({ trip }) => trip.id}
         renderItem={({ item }) => <TripCard key={item.trip.id} content={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useContentPadding()}
         ListHeaderComponent={
           <>

@@ -24,7 +24,6 @@ export function RecentlyDeletedScreen(): ReactNode {
         data={trips}
         keyExtractor={({ trip }) => trip.id}
         renderItem={({ item }) => <DeletedTripCard key={item.trip.id} deleted={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useContentPadding()}
         ListHeaderComponent={
           <Text>{t('recentlyDeleted.help', { days: RECENTLY_DELETED_DAYS })}</Text>

@@ -37,7 +37,6 @@ export function SavedMapsScreen(): ReactNode {
             <TripMapsCard key={item.trip.id} content={item} />
           </View>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useContentPadding()}
         ListHeaderComponent={
           <>

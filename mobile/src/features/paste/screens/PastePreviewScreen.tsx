@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ErrorState } from '../../../components/ui/ErrorState';
-import { describeFailure, isNoSignal } from '../../../components/ui/feedback';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Notice } from '../../../components/ui/Notice';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
@@ -43,9 +43,8 @@ function Matching({ written, isFile }: { written: WrittenTrip; isFile: boolean }
   const { t } = useTranslation();
   const { data, error, errorUpdateCount, isFetching, refetch } = useMatches(written);
   const { tripId } = useRoute().params as Params;
-  const retry = (): void => void refetch();
   if (!data) {
-    return <Waiting>{error && <ErrorState error={error} onRetry={retry} />}</Waiting>;
+    return <Waiting>{error && <ErrorState error={error} onRetry={refetch} />}</Waiting>;
   }
   const placed = data.visits.filter(visit => visit.place).length;
   // With nothing saved to show, a list of lines that are not found yet would only alarm.
@@ -59,11 +58,7 @@ function Matching({ written, isFile }: { written: WrittenTrip; isFile: boolean }
     <PastePreview title={written.title} tripId={tripId} {...data}>
       {data.isPartial && isFetching && <Notice icon="timer-sand" message={t('paste.awaited')} />}
       {data.isPartial && !isFetching && (
-        <Notice
-          icon="cloud-off-outline"
-          message={isNoSignal(error) ? t('paste.unreached') : describeFailure(error)}
-          action={{ label: t('common.retry'), onPress: retry }}
-        />
+        <FailureNotice error={error} withNoSignal={t('paste.unreached')} onRetry={refetch} />
       )}
     </PastePreview>
   );

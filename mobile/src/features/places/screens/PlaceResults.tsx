@@ -2,7 +2,7 @@ import type { Place } from '@sulear/core/contract';
 import type { Point } from '@sulear/core/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeFailure, isNoSignal } from '../../../components/ui/feedback';
+import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { Icon } from '../../../components/ui/Icon';
 import { Notice } from '../../../components/ui/Notice';
 import { Skeleton } from '../../../components/ui/Skeleton';
@@ -39,10 +39,10 @@ export function PlaceResults({ search, onChoose, ...found }: PlaceResultsProps):
       );
     case 'failed':
       return (
-        <Notice
-          icon="cloud-off-outline"
-          message={isNoSignal(search.error) ? t('places.offline') : describeFailure(search.error)}
-          action={{ label: t('common.retry'), onPress: search.retry }}
+        <FailureNotice
+          error={search.error}
+          withNoSignal={t('places.offline')}
+          onRetry={search.retry}
         />
       );
     case 'found':

@@ -14,9 +14,6 @@ import { useKeepInSight } from './list/use-keep-in-sight';
 import { useStopDrag } from './list/use-stop-drag';
 import { RouteNotices } from './RouteNotices';
 
-// Anchored to a row, the list would jump after a stop that is moved.
-const UNANCHORED = { disabled: true };
-
 export function CountryList({ content, itinerary, onShowOnMap }: SegmentProps): ReactNode {
   const padding = useContentPadding();
   const list = useRef<FlashListRef<RouteItem>>(null);
@@ -57,7 +54,6 @@ export function CountryList({ content, itinerary, onShowOnMap }: SegmentProps): 
         keyExtractor={item => item.key}
         getItemType={item => item.kind}
         renderItem={renderItem}
-        maintainVisibleContentPosition={UNANCHORED}
         ListHeaderComponent={<RouteNotices content={content} itinerary={itinerary} />}
         ListFooterComponent={<RouteFooter content={content} itinerary={itinerary} costs={costs} />}
         contentContainerStyle={[padding, styles.content]}

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/ui/Icon';
-import { useIsSlow } from '../../../components/ui/use-is-slow';
 import { useNetwork } from '../../../data/network';
 import { useSessionExpired } from '../../account';
 import { useSync } from '../store';
@@ -43,10 +42,8 @@ function useSyncState(): State {
 }
 
 /** Until a phone's first sync, an empty list does not mean that the account has no trips. */
-export function useIsFirstSyncLate(): boolean {
-  const isDue = useSync(({ syncedAt }) => syncedAt === null);
-  const hasFailed = useSync(({ failure }) => isDue && failure !== null);
-  return useIsSlow(isDue) || hasFailed;
+export function useAwaitsFirstSync(): boolean {
+  return useSync(({ syncedAt }) => syncedAt === null);
 }
 
 export function useSyncStatus(): SyncStatus {

@@ -26,7 +26,6 @@ export function VehicleSegment({ content, itinerary }: SegmentProps): ReactNode 
       data={rows}
       keyExtractor={row => (typeof row === 'string' ? row : row.id)}
       getItemType={row => typeof row}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={useContentPadding()}
       ListHeaderComponent={
         <Column gap="s">
