@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { bboxOf } from './bbox.ts';
 import { straightLineKm } from './distance.ts';
-import { measureLine, positionAt, projectOnLine, sliceLine } from './measured-line.ts';
+import { measureLine, positionAt, projectOnLine, sliceBbox, sliceLine } from './measured-line.ts';
 import { decodePolyline, encodePolyline } from './polyline.ts';
 
 const step = fc.tuple(fc.integer({ min: 1, max: 90 }), fc.integer({ min: -90, max: 90 }));
@@ -32,6 +33,21 @@ test('a slice is as long as was asked', async () => {
     fc.property(eastboundRoad, share, share, (road, a, b) => {
       const [from, to] = [Math.min(a, b) * road.lengthKm, Math.max(a, b) * road.lengthKm];
       expect(measureLine(sliceLine(road, from, to)).lengthKm).toBeCloseTo(to - from, 1);
+    }),
+  );
+});
+
+test("a slice's box is the one round all its vertices", async () => {
+  const degrees = fc.integer({ min: -900, max: 900 }).map(steps => steps / 100);
+  const scribble = fc.array(fc.tuple(degrees, degrees), {
+    minLength: 1,
+    maxLength: 120,
+    size: 'max',
+  });
+  await fc.assert(
+    fc.property(scribble.map(measureLine), fc.nat(100), fc.nat(100), (road, a, b) => {
+      const [from, to] = [Math.min(a, b), Math.max(a, b)].map(at => (road.lengthKm * at) / 100);
+      expect(sliceBbox(road, from, to)).toEqual(bboxOf(sliceLine(road, from, to)));
     }),
   );
 });

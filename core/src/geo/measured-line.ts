@@ -1,3 +1,4 @@
+import { bboxOf, type Bbox } from './bbox.ts';
 import {
   KM_PER_DEGREE,
   kmBetween,
@@ -69,6 +70,37 @@ export function sliceLine(measured: MeasuredLine, fromKm: number, toKm: number):
   line[0] = positionAt(measured, fromKm);
   line.push(positionAt(measured, toKm));
   return line;
+}
+
+const VERTICES_PER_RUN = 16;
+
+/** The two corners of the box round each run of a line's vertices. */
+const cornersOfRuns = onceEach((line: Line): LonLat[] => {
+  const corners: LonLat[] = [];
+  for (let first = 0; first < line.length; first += VERTICES_PER_RUN) {
+    const box = bboxOf(line.slice(first, first + VERTICES_PER_RUN))!;
+    corners.push([box[0], box[1]], [box[2], box[3]]);
+  }
+  return corners;
+});
+
+/** The box round `sliceLine`, for a line that is asked about often: it skips most vertices. */
+export function sliceBbox(measured: MeasuredLine, fromKm: number, toKm: number): Bbox {
+  const { line } = measured;
+  const ends = [positionAt(measured, fromKm), positionAt(measured, toKm)];
+  const first = vertexBefore(measured, fromKm) + 1;
+  const end = vertexBefore(measured, toKm) + 1;
+  const firstRun = Math.ceil(first / VERTICES_PER_RUN);
+  const endRun = Math.floor(end / VERTICES_PER_RUN);
+  return bboxOf(
+    firstRun < endRun
+      ? ends.concat(
+          line.slice(first, firstRun * VERTICES_PER_RUN),
+          cornersOfRuns(line).slice(2 * firstRun, 2 * endRun),
+          line.slice(endRun * VERTICES_PER_RUN, end),
+        )
+      : ends.concat(line.slice(first, end)),
+  )!;
 }
 
 /** Where the line comes nearest to `position`, looking only from vertex `first` to `last`. */

@@ -22,11 +22,12 @@ function widen(bbox: Bbox, km: number): Bbox {
 }
 
 /** The band's box round one position or more. */
-export function boxRound(
-  positions: readonly LonLat[],
-  { minZoom, maxZoom, marginKm }: Band,
-): CorridorBox {
-  const bbox = widen(bboxOf(positions)!, marginKm);
+export function boxRound(positions: readonly LonLat[], band: Band): CorridorBox {
+  return boxOver(bboxOf(positions)!, band);
+}
+
+export function boxOver(ground: Bbox, { minZoom, maxZoom, marginKm }: Band): CorridorBox {
+  const bbox = widen(ground, marginKm);
   const { minX, minY, maxX, maxY } = tileRange(bbox, maxZoom);
   return { key: `${minZoom}-${maxZoom}/${minX}-${maxX}/${minY}-${maxY}`, bbox, minZoom, maxZoom };
 }

@@ -1,12 +1,12 @@
 import {
   kmBetween,
   measuredOnce,
-  sliceLine,
+  sliceBbox,
   type Line,
   type LonLat,
   type MeasuredLine,
 } from '../geo/index.ts';
-import { boxRound, type CorridorBox } from './box.ts';
+import { boxOver, boxRound, type CorridorBox } from './box.ts';
 import { bandCoverage, type KmRange } from './coverage.ts';
 import { RECIPE, type RoadBand } from './recipe.ts';
 import { SavedTiles } from './saved-tiles.ts';
@@ -41,13 +41,13 @@ function equalRanges(lengthKm: number, atMostKm: number): KmRange[] {
  */
 function roadBoxes(road: MeasuredLine, band: RoadBand, saved: SavedTiles): CorridorBox[] {
   const boxOf = ({ fromKm, toKm }: KmRange): CorridorBox =>
-    boxRound(sliceLine(road, fromKm, toKm), band);
-  const whole = equalRanges(road.lengthKm, band.kmPerBox).map(boxOf);
+    boxOver(sliceBbox(road, fromKm, toKm), band);
+  const whole = equalRanges(road.lengthKm, band.kmPerBox);
   if (saved.isEmpty) {
-    return whole;
+    return whole.map(boxOf);
   }
   // Most roads were saved as they are, which spares following them from box to box.
-  return whole.every(box => saved.covers(box))
+  return whole.every(range => saved.covers(boxOf(range)))
     ? []
     : equalRanges(road.lengthKm, band.kmPerPatch)
         .flatMap(range => bandCoverage(road, range, band, saved))

@@ -1,12 +1,5 @@
-import {
-  bboxOf,
-  cornersOf,
-  sliceLine,
-  widenBox,
-  type Bbox,
-  type MeasuredLine,
-} from '../geo/index.ts';
-import { boxRound } from './box.ts';
+import { sliceBbox, widenBox, type Bbox, type MeasuredLine } from '../geo/index.ts';
+import { boxOver } from './box.ts';
 import { RECIPE, type Band } from './recipe.ts';
 import type { SavedTiles } from './saved-tiles.ts';
 
@@ -39,8 +32,8 @@ export function bandCoverage(
 ): CoverageRange[] {
   const ranges: CoverageRange[] = [];
   const visit = (fromKm: number, toKm: number): void => {
-    const road = bboxOf(sliceLine(line, fromKm, toKm))!;
-    const box = boxRound(cornersOf(road), band);
+    const road = sliceBbox(line, fromKm, toKm);
+    const box = boxOver(road, band);
     const covered = saved.covers(box);
     const previous = ranges[ranges.length - 1];
     if (

@@ -28,6 +28,17 @@ const footprintOf = onceEach((line: Line): Bbox[] => {
   return boxes;
 });
 
+const VERTICES_PER_SAMPLE = 128;
+
+/** Some vertices, evenly spread. A short line gives its middle. */
+const samplesOf = onceEach((line: Line): LonLat[] => {
+  const count = Math.ceil(line.length / VERTICES_PER_SAMPLE);
+  return Array.from(
+    { length: count },
+    (_, at) => line[Math.floor(((at + 0.5) * line.length) / count)]!,
+  );
+});
+
 function overlap(a: Bbox, b: Bbox): boolean {
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 }
@@ -37,13 +48,15 @@ function holds(box: Bbox, at: LonLat): boolean {
 }
 
 export function passesThrough({ lines, corridor }: Ground, box: Bbox): boolean {
+  const isInBox = (position: LonLat): boolean => holds(box, position);
+  if (corridor.spots.some(isInBox)) {
+    return true;
+  }
+  const near = lines.filter(line => overlap(lineBbox(line), box));
+  // Most boxes hold a stop or a sample, which spares following any road.
   return (
-    // Most boxes hold a stop or the middle of a road, which spares following any road.
-    corridor.spots.some(spot => holds(box, spot)) ||
-    lines.some(line => holds(box, line[line.length >> 1]!)) ||
-    lines.some(
-      line => overlap(lineBbox(line), box) && footprintOf(line).some(own => overlap(own, box)),
-    )
+    near.some(line => samplesOf(line).some(isInBox)) ||
+    near.some(line => footprintOf(line).some(own => overlap(own, box)))
   );
 }
 

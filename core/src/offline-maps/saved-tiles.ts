@@ -1,6 +1,9 @@
 import Flatbush from 'flatbush';
 import { tileRangesOf, type TileBox, type TileRange } from '../geo/index.ts';
 
+/** Equal keys stand for equal tiles. */
+type Box = TileBox & { key?: string };
+
 /** A box's ranges, each at the index of its zoom. */
 type RangesByZoom = (TileRange | undefined)[];
 
@@ -41,8 +44,10 @@ function isFilled(range: TileRange, boxes: RangesByZoom[], first = 0): boolean {
 export class SavedTiles {
   private readonly boxes: RangesByZoom[] = [];
   private readonly index: Flatbush | null = null;
+  private readonly keys: Set<string | undefined>;
 
-  constructor(boxes: readonly TileBox[]) {
+  constructor(boxes: readonly Box[]) {
+    this.keys = new Set(boxes.map(box => box.key));
     const withTiles = boxes.map(tileRangesOf).filter(ranges => ranges.length > 0);
     if (withTiles.length > 0) {
       this.index = new Flatbush(withTiles.length);
@@ -59,8 +64,8 @@ export class SavedTiles {
   }
 
   /** Every tile of the box is saved, in one box or across several. */
-  covers(box: TileBox): boolean {
-    return this.atEveryZoom(box, isFilled);
+  covers(box: Box): boolean {
+    return (box.key !== undefined && this.keys.has(box.key)) || this.atEveryZoom(box, isFilled);
   }
 
   /** Something of the box is saved at each of its zooms, so a part of it may be covered. */

@@ -54,8 +54,9 @@ export function cellsNear(lines: readonly MeasuredLine[], withinKm = SAVED_WITHI
         const nearestLat = clamp(lat, south, south + 1);
         const shrink = Math.cos(((lat + nearestLat) / 2) * RADIANS_PER_DEGREE);
         const across = Math.sqrt(reach ** 2 - (nearestLat - lat) ** 2) / shrink;
-        const last = cellAt([lon + across, south]);
-        for (let cell = cellAt([lon - across, south]); cell <= last; cell++) {
+        const row = rowAt(south) * COLUMNS;
+        const last = row + columnAt(lon + across);
+        for (let cell = row + columnAt(lon - across); cell <= last; cell++) {
           cells.add(cell);
         }
       }
