@@ -22,12 +22,23 @@ export class PlaceGrid implements PlacesAround {
     if (abreast?.some(({ kind, lon }) => kind === place.kind && lon === place.lon)) {
       return;
     }
-    const squares = this.squaresOfKind.get(place.kind) ?? new Map<number, CountedPlace[]>();
-    const square = keyOf(squareOf(place.lon), squareOf(place.lat));
-    const neighbours = squares.get(square) ?? [];
-    neighbours.push(place);
-    this.squaresOfKind.set(place.kind, squares.set(square, neighbours));
     this.placesAtLat.set(place.lat, abreast ? [...abreast, place] : [place]);
+    this.addDistinct(place);
+  }
+
+  /** In place of `add`, for the places of another grid, which have no doubles among them. */
+  addDistinct(place: CountedPlace): void {
+    let squares = this.squaresOfKind.get(place.kind);
+    if (!squares) {
+      this.squaresOfKind.set(place.kind, (squares = new Map()));
+    }
+    const square = keyOf(squareOf(place.lon), squareOf(place.lat));
+    const neighbours = squares.get(square);
+    if (neighbours) {
+      neighbours.push(place);
+    } else {
+      squares.set(square, [place]);
+    }
     this.places.push(place);
   }
 

@@ -89,7 +89,7 @@ async function openIndex(regions: readonly MapRegion[]): Promise<SavedPlaces> {
     ? pacer.run(fromIndexPages<CountedPlace>(pages))
     : buildIndex(db, regions));
   const grid = new PlaceGrid();
-  await pacer.run(eachInSteps(places, place => grid.add(place)));
+  await pacer.run(eachInSteps(places, place => grid.addDistinct(place)));
   return { index: grid, gazetteers: [gazetteerOf(places, index)] };
 }
 
