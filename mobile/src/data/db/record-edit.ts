@@ -20,6 +20,9 @@ import { asOwnWork, asPending, type LocalRecord } from './record-queries';
 /** Another phone took the record's trip away while it was being edited here. */
 export class RecordGoneError extends Error {}
 
+/** For a change that can be made in parts: thousands in one edit would hold the screen. */
+export const RECORDS_PER_EDIT = 50;
+
 type KeyOf<K extends RecordKind> = keyof BodyInputOf<K> & string;
 
 /** Collects the validated, stamped and pending rows of one change. */

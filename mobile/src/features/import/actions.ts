@@ -5,7 +5,7 @@ import type { ImportedStop, ImportedTrip } from '@sulear/core/route-file';
 import { Pacer } from '@sulear/core/steps';
 import { chunk } from 'es-toolkit/array/chunk';
 import { partition } from 'es-toolkit/array/partition';
-import type { RecordEdit } from '../../data/db/record-edit';
+import { RECORDS_PER_EDIT, type RecordEdit } from '../../data/db/record-edit';
 import { contentOf, editRecords, useLibrary, type TripContent } from '../../data/library';
 import { i18n } from '../../i18n';
 import { useLegs } from '../legs';
@@ -17,9 +17,6 @@ import { followLater } from './job';
 export type Destination = Pick<Trip, 'name' | 'vehicleType'> & { tripId: string | null };
 
 type Additions = Omit<ImportedTrip, 'source' | 'name'>;
-
-/** Thousands in one edit would hold the screen. */
-const LODGINGS_PER_EDIT = 50;
 
 /** What a stop of the trip gains from its imported twin. Nothing that it has is replaced. */
 function gainsOf(own: Stop, { name, nights, plannedDate, note }: ImportedStop): Partial<Stop> {
@@ -136,13 +133,19 @@ export async function addToTrip(tripId: string, additions: Additions): Promise<v
   );
   const { name, undos, saved } = await addPart(tripId, { ...additions, lodgings: atStops });
   await followLater(additions.stops, saved);
+  const parts = [undos];
   const pacer = new Pacer();
-  for (const lodgings of chunk(loose, LODGINGS_PER_EDIT)) {
+  for (const lodgings of chunk(loose, RECORDS_PER_EDIT)) {
     await pacer.rest();
-    undos.push(...(await addPart(tripId, { stops: [], lodgings })).undos);
+    parts.push((await addPart(tripId, { stops: [], lodgings })).undos);
   }
-  offerUndo(i18n.t('routeFiles.added', { name }), (edit, library) =>
-    undos.forEach(undo => undo(edit, library)),
+  offerUndo(
+    i18n.t('routeFiles.added', { name }),
+    ...parts.map(
+      (part): Undo =>
+        (edit, library) =>
+          part.forEach(undo => undo(edit, library)),
+    ),
   );
 }
 

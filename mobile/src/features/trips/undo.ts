@@ -1,4 +1,5 @@
 import { isSameValue, isTable } from '@sulear/core/records';
+import { Pacer } from '@sulear/core/steps';
 import { showToast } from '../../components/ui/feedback';
 import type { RecordEdit } from '../../data/db/record-edit';
 import { editRecords, type Library } from '../../data/library';
@@ -6,13 +7,21 @@ import { i18n } from '../../i18n';
 
 /**
  * Says what was done, in a toast whose button makes the edit that takes it back. The sync after the
- * first edit brings other phones' changes, so `undo` must write only what that edit changed.
+ * first edit brings other phones' changes, so an undo must write only what that edit changed. What
+ * took several edits, so as not to hold the screen, is taken back in as many.
  */
 export function offerUndo(
   message: string,
-  undo: (edit: RecordEdit, library: Library) => unknown,
+  ...undos: ((edit: RecordEdit, library: Library) => unknown)[]
 ): void {
-  showToast({ message, action: { label: i18n.t('common.undo'), run: () => editRecords(undo) } });
+  async function run(): Promise<void> {
+    const pacer = new Pacer();
+    for (const undo of undos) {
+      await editRecords(undo);
+      await pacer.rest();
+    }
+  }
+  showToast({ message, action: { label: i18n.t('common.undo'), run } });
 }
 
 /**
