@@ -11,7 +11,7 @@ import { tripBounds } from './camera';
 import { MapCredit, roomForCredit } from './MapCredit';
 import { MapKey } from './MapKey';
 import { routeOverlay } from './route-overlay';
-import { detailAt, strokesOf, type DrawnRoute } from './route-shapes';
+import { detailAt, FIRST_ZOOM, strokesOf, type DrawnRoute } from './route-shapes';
 import { spotOverlay } from './spot-overlay';
 import { pinAt, StopPins, WORLD } from './stop-pins';
 import { useCamera } from './use-camera';
@@ -24,7 +24,7 @@ interface TripMapProps {
   bounds?: Bbox;
   /** What to frame instead of the whole route. The map moves whenever it is a new box. */
   focus?: Bbox | null;
-  /** A point that the traveller is deciding about. */
+  /** A point that the traveller is deciding about. Left out on a map that never has one. */
   spot?: Point | null;
   /** Drawn between the route and its pins. Always the same ids, with empty data to hide one. */
   overlays?: Overlay[];
@@ -48,7 +48,7 @@ export function TripMap({
   covered,
   bounds,
   focus = null,
-  spot = null,
+  spot,
   overlays = [],
   underlays = [],
   hasFuelGap = false,
@@ -58,7 +58,7 @@ export function TripMap({
   onPress,
 }: TripMapProps): ReactNode {
   const { t } = useTranslation();
-  const [view, setView] = useState<MapView>({ zoom: 4, bounds: WORLD });
+  const [view, setView] = useState<MapView>({ zoom: FIRST_ZOOM, bounds: WORLD });
   const { top = 0, bottom = 0 } = covered ?? {};
   const detail = detailAt(view.zoom);
   const isStill = !onFocus;
@@ -70,7 +70,7 @@ export function TripMap({
   // Most edits and pans leave every pin as it was, and the map then has nothing to lay out again.
   const pinsJson = useMemo(() => JSON.stringify(pins.overlayIn(view, right)), [pins, view, right]);
   const pinOverlay = useMemo((): Overlay => JSON.parse(pinsJson), [pinsJson]);
-  const marker = useMemo(() => spotOverlay(spot), [spot]);
+  const marker = useMemo(() => (spot === undefined ? [] : [spotOverlay(spot)]), [spot]);
   const creditRoom = useMemo(() => roomForCredit(view, bottom), [view, bottom]);
   const whole = useMemo(() => bounds ?? tripBounds(itinerary), [bounds, itinerary]);
   const { camera, hold, release } = useCamera(whole, focus, { top, right, bottom });
@@ -89,7 +89,7 @@ export function TripMap({
     <View style={styles.map}>
       <MapCanvas
         label={t('common.map')}
-        overlays={[...underlays, route, ...overlays, pinOverlay, marker, creditRoom]}
+        overlays={[...underlays, route, ...overlays, pinOverlay, ...marker, creditRoom]}
         camera={camera}
         interactive={!isStill}
         onSettle={settled => {

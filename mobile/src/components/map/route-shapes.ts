@@ -20,11 +20,14 @@ export type DrawnRoute = Pick<Itinerary, 'stops'> & Lengths;
 export const NO_ROUTE: DrawnRoute = { stops: [], legs: [] };
 
 /** The least step between drawn points, in degrees: about a pixel at the zoom where each ends. */
-const STEPS = { continent: 0.02, region: 0.002, street: 0 };
+const STEPS = { world: 0.08, continent: 0.02, region: 0.002, street: 0 };
 export type Detail = keyof typeof STEPS;
 
+/** What a map is taken to show until it has told its view. */
+export const FIRST_ZOOM = 4;
+
 export function detailAt(zoom: number): Detail {
-  return zoom < 6 ? 'continent' : zoom < 9 ? 'region' : 'street';
+  return zoom <= FIRST_ZOOM ? 'world' : zoom < 6 ? 'continent' : zoom < 9 ? 'region' : 'street';
 }
 
 function thin(line: Line, step: number): Line {

@@ -45,6 +45,11 @@ function withOverlays(style: StyleSpecification, overlays: Overlay[]): StyleSpec
   };
 }
 
+/** Most of a style is for streets, and each layer takes time to compile. */
+function downTo(zoom: number, style: StyleSpecification): StyleSpecification {
+  return { ...style, layers: style.layers.filter(({ minzoom = 0 }) => minzoom <= zoom) };
+}
+
 function redraw(map: Map, overlay: Overlay, before: Overlay): void {
   if (overlay.data !== before.data) {
     void map.getSource<GeoJSONSource>(overlay.id)!.setData(overlay.data);
@@ -83,6 +88,8 @@ export function MapCanvas({
   const { url, isMissing, onLoad, onFailure } = useBaseStyle();
   const [loaded, setLoaded] = useState<StyleSpecification>();
   const style = isMissing ? BLANK_STYLE : loaded;
+  // A still map gets no nearer than its camera has been.
+  const [deepest, setDeepest] = useState(interactive ? Infinity : 0);
 
   const drawn = useRef(overlays);
   const setStyle = useEffectEvent((target: Map, base: StyleSpecification) => {
@@ -98,6 +105,7 @@ export function MapCanvas({
   });
   const reportView = useEffectEvent((target: Map) => {
     const [southWest, northEast] = target.getBounds().toArray();
+    setDeepest(Math.max(deepest, Math.floor(target.getZoom())));
     onSettle?.({ zoom: target.getZoom(), bounds: [...southWest, ...northEast] });
   });
   const reportGesture = useEffectEvent(() => onGesture?.());
@@ -163,7 +171,10 @@ export function MapCanvas({
   }, [url, onLoad, onFailure]);
 
   const overlayIds = overlays.map(({ id }) => id).join();
-  useEffect(() => map && style && setStyle(map, style), [map, style, overlayIds]);
+  useEffect(
+    () => map && style && setStyle(map, downTo(deepest, style)),
+    [map, style, deepest, overlayIds],
+  );
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
   useEffect(() => void (map && drawAll(map)), [map, overlays]);
   useEffect(() => map && fit(map, CAMERA_MS), [map, camera]);

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { tripBounds } from '../../../components/map/camera';
-import { detailAt, type Detail } from '../../../components/map/route-shapes';
+import { detailAt, FIRST_ZOOM } from '../../../components/map/route-shapes';
 import { TripMap } from '../../../components/map/TripMap';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { colors, size, space } from '../../../theme';
@@ -39,7 +39,7 @@ export function CoverageMap({
   const { t } = useTranslation();
   const top = useSafeAreaInsets().top + space.m + size.target;
   const ranges = useMemo(() => coverage.flat(), [coverage]);
-  const [detail, setDetail] = useState<Detail>('continent');
+  const [detail, setDetail] = useState(detailAt(FIRST_ZOOM));
   const overlay = useMemo(
     () => coverageOverlay(ranges, offRoute, detail),
     [ranges, offRoute, detail],
