@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -18,14 +18,26 @@ const TABS = [
 const NARROW = 360;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const selected = state.routes[state.index]!.name;
+  return (
+    <Bar selected={selected} navigation={navigation} bottom={Math.max(insets.bottom, space.m)} />
+  );
+}
+
+interface BarProps extends Pick<BottomTabBarProps, 'navigation'> {
+  selected: string;
+  bottom: number;
+}
+
+// The state changes with every screen that opens inside a tab, and the bar does not.
+const Bar = memo(function Bar({ selected, navigation, bottom }: BarProps): ReactNode {
   const { t } = useTranslation();
   const side = useWindowDimensions().width < NARROW ? space.xs : space.gutter;
   const typing = useKeyboardState(keyboard => keyboard.isVisible);
-  const selected = state.routes[state.index]!.name;
 
   function open(name: string): void {
     // A tab's stack hears this, and goes back to its first screen when it is already in front.
-    const target = state.routes.find(route => route.name === name)?.key;
+    const target = navigation.getState().routes.find(route => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     if (name !== selected) {
       navigation.navigate(name);
@@ -37,10 +49,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       items={TABS.map(tab => ({ ...tab, label: t(`common.tabs.${tab.key}`) }))}
       selected={selected}
       onSelect={open}
-      style={[styles.bar, { left: side, right: side, bottom: Math.max(insets.bottom, space.m) }]}
+      style={[styles.bar, { left: side, right: side, bottom }]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { ...floating, position: 'absolute', height: size.tabBar, backgroundColor: colors.sheet },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { statusOf } from '@sulear/core/itinerary';
 import type { TripStatus } from '@sulear/core/records';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -11,7 +11,7 @@ import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { SettingsRow } from '../../../components/ui/SettingsRow';
 import { useContentPadding } from '../../../components/ui/use-content-padding';
-import { useDeletedTrips, useLibrary } from '../../../data/library';
+import { useDeletedTrips, useLibrary, type TripContent } from '../../../data/library';
 import { useToday } from '../../../platform/today';
 import { space } from '../../../theme';
 import { Invitations } from '../../companions';
@@ -22,9 +22,48 @@ import { TripCard } from './TripCard';
 
 const RANK: Record<TripStatus, number> = { active: 0, planning: 1, done: 2 };
 
-export function MyTripsScreen(): ReactNode {
+function ListHeader(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  return (
+    <>
+      <Row wrap style={styles.actions}>
+        <Button
+          small
+          icon="plus"
+          label={t('trips.newTrip')}
+          onPress={() => navigation.navigate('TripForm')}
+          style={styles.action}
+        />
+        <Button
+          small
+          look="outline"
+          icon="file-import-outline"
+          label={t('routeFiles.import')}
+          onPress={startImport}
+          style={styles.action}
+        />
+        <Button
+          small
+          look="outline"
+          icon="content-paste"
+          label={t('paste.title')}
+          onPress={() => navigation.navigate('Paste')}
+          style={styles.action}
+        />
+      </Row>
+      <Invitations cardStyle={styles.invitation} />
+    </>
+  );
+}
+
+// The list redraws every card when this is a new function, and it lies under each open trip.
+const renderTrip = ({ item }: { item: TripContent }): ReactElement => (
+  <TripCard key={item.trip.id} content={item} />
+);
+
+export function MyTripsScreen(): ReactNode {
+  const { t } = useTranslation();
   const library = useLibrary();
   const deletedCount = useDeletedTrips(deleted => Object.keys(deleted).length);
   const whyEmpty = useAwaitsFirstSync() ? t('sync.awaitsFirst') : t('trips.empty');
@@ -43,38 +82,9 @@ export function MyTripsScreen(): ReactNode {
       <List
         data={trips}
         keyExtractor={({ trip }) => trip.id}
-        renderItem={({ item }) => <TripCard key={item.trip.id} content={item} />}
+        renderItem={renderTrip}
         contentContainerStyle={useContentPadding()}
-        ListHeaderComponent={
-          <>
-            <Row wrap style={styles.actions}>
-              <Button
-                small
-                icon="plus"
-                label={t('trips.newTrip')}
-                onPress={() => navigation.navigate('TripForm')}
-                style={styles.action}
-              />
-              <Button
-                small
-                look="outline"
-                icon="file-import-outline"
-                label={t('routeFiles.import')}
-                onPress={startImport}
-                style={styles.action}
-              />
-              <Button
-                small
-                look="outline"
-                icon="content-paste"
-                label={t('paste.title')}
-                onPress={() => navigation.navigate('Paste')}
-                style={styles.action}
-              />
-            </Row>
-            <Invitations cardStyle={styles.invitation} />
-          </>
-        }
+        ListHeaderComponent={ListHeader}
         ListEmptyComponent={<EmptyState icon="map-marker-path" message={whyEmpty} />}
         ListFooterComponentStyle={styles.footer}
         ListFooterComponent={

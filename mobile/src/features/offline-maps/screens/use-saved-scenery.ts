@@ -25,7 +25,7 @@ interface SceneryInSight {
 
 export function useSceneryInSight(): SceneryInSight {
   const [sight, setSight] = useState<Sight | null>(null);
-  const lacksTiles = useNetwork(({ online, weak }) => !online || weak);
+  const lacksTiles = useNetwork(({ online, weak }) => sight !== null && (!online || weak));
   const roadsId = useSavedRoads(({ id }) => id);
   const regionCount = useMapRegions(({ regions }) => regions.length);
   const { services, roads, towns } =

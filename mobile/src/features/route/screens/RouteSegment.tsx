@@ -4,7 +4,7 @@ import {
   type NavigationProp,
   type RouteProp,
 } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chips } from '../../../components/ui/Chips';
@@ -19,9 +19,21 @@ import { RouteTotals } from './RouteTotals';
 
 type Routes = { TripDetail: { list?: RouteList } };
 
-export function RouteSegment({ onShowOnMap, ...view }: SegmentProps): ReactNode {
+const ListChips = memo(function ListChips({ list }: { list: RouteList }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation<NavigationProp<Routes>>();
+  return (
+    <Chips
+      quiet
+      label={t('route.listBy')}
+      choices={ROUTE_LISTS.map(value => ({ value, label: t(`route.lists.${value}`) }))}
+      value={list}
+      onChange={chosen => navigation.setParams({ list: chosen })}
+    />
+  );
+});
+
+export function RouteSegment({ onShowOnMap, ...view }: SegmentProps): ReactNode {
   const { list = 'countries' } = useRoute<RouteProp<Routes>>().params;
   const hasLegs = view.itinerary.legs.length > 0;
   const byDay = hasLegs && list === 'days';
@@ -30,15 +42,7 @@ export function RouteSegment({ onShowOnMap, ...view }: SegmentProps): ReactNode 
   return (
     <Column grow>
       <Row style={styles.bar}>
-        {offersDays && (
-          <Chips
-            quiet
-            label={t('route.listBy')}
-            choices={ROUTE_LISTS.map(value => ({ value, label: t(`route.lists.${value}`) }))}
-            value={list}
-            onChange={chosen => navigation.setParams({ list: chosen })}
-          />
-        )}
+        {offersDays && <ListChips list={list} />}
         <RouteTotals itinerary={view.itinerary} byDay={byDay} besideChips={offersDays} />
       </Row>
       {byDay ? (

@@ -1,7 +1,7 @@
 import type { Estimate } from '@sulear/core/estimate';
 import type { Itinerary, Totals } from '@sulear/core/itinerary';
 import type { Decimal } from '@sulear/core/records';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../../components/ui/Card';
@@ -18,22 +18,27 @@ interface CountrySummaryProps {
   costs: Estimate;
 }
 
-export function CountrySummary({ itinerary, costs }: CountrySummaryProps): ReactNode {
+interface SummaryLineProps extends Totals {
+  /** Without it, the line is the whole trip's. */
+  country?: string | null;
+  costBRL?: Decimal;
+}
+
+// An edit changes the figures of one or two countries.
+const SummaryLine = memo(function SummaryLine({
+  country,
+  costBRL = '0',
+  ...totals
+}: SummaryLineProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
-
-  const line = (
-    name: string,
-    totals: Totals,
-    costBRL: Decimal = '0',
-    flag?: ReactNode,
-  ): ReactNode => (
-    <Column key={name}>
+  return (
+    <Column>
       <Row>
-        {flag}
+        {country !== undefined && <Flag country={country} />}
         <Text variant="cardTitle" grow>
-          {name}
+          {country === undefined ? t('route.total') : words.country(country)}
         </Text>
         {Number(costBRL) > 0 && <Text variant="strong">{format.wholeMoney(costBRL)}</Text>}
       </Row>
@@ -54,22 +59,27 @@ export function CountrySummary({ itinerary, costs }: CountrySummaryProps): React
       )}
     </Column>
   );
+});
 
+export function CountrySummary({ itinerary, costs }: CountrySummaryProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <Card testID="by-country" style={styles.card}>
       <Text role="heading" variant="section">
         {t('route.byCountry')}
       </Text>
-      {itinerary.countries.map(({ countryCode, ...totals }) =>
-        line(
-          words.country(countryCode),
-          totals,
-          costs.countries.find(cost => cost.countryCode === countryCode)?.totalBRL,
-          <Flag country={countryCode} />,
-        ),
-      )}
+      {itinerary.countries.map(({ countryCode, ...totals }) => (
+        <SummaryLine
+          key={countryCode}
+          {...totals}
+          country={countryCode}
+          costBRL={costs.countries.find(cost => cost.countryCode === countryCode)?.totalBRL}
+        />
+      ))}
       {itinerary.countries.length > 1 && (
-        <View style={styles.total}>{line(t('route.total'), itinerary.totals, costs.totalBRL)}</View>
+        <View style={styles.total}>
+          <SummaryLine {...itinerary.totals} costBRL={costs.totalBRL} />
+        </View>
       )}
       {Number(costs.totalBRL) > 0 && (
         <Text variant="caption">{t(costs.fuel ? 'route.costsNote' : 'route.lodgingOnlyNote')}</Text>
