@@ -35,7 +35,12 @@ export interface PlannedLine {
 
 /** A ferry that a border cuts in two is one ride. */
 export function passagesOf(itinerary: Itinerary): Passage[] {
-  return crossingsOf(itinerary).flatMap(crossing => {
+  return withPlaces(crossingsOf(itinerary));
+}
+
+/** Finding a crossing's place decodes its whole leg. */
+function withPlaces(crossings: readonly Crossing[]): Passage[] {
+  return crossings.flatMap(crossing => {
     const place = isRestOfRide(crossing) ? null : crossingPlace(crossing);
     return place ? [{ crossing, place }] : [];
   });
@@ -47,9 +52,8 @@ export function costsAt(costs: readonly PlannedCost[], place: CrossingPlace): Pl
 
 /** Each ride on a ferry for which no cost is planned. */
 export function unpricedFerries({ content, itinerary }: TripView): Passage[] {
-  return passagesOf(itinerary).filter(
-    ({ crossing, place }) => crossing.kind === 'ferry' && !costsAt(content.plannedCosts, place)[0],
-  );
+  const ferries = crossingsOf(itinerary).filter(({ kind }) => kind === 'ferry');
+  return withPlaces(ferries).filter(({ place }) => !costsAt(content.plannedCosts, place)[0]);
 }
 
 /** The first time at each place. */
