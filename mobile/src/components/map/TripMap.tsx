@@ -11,7 +11,7 @@ import { tripBounds } from './camera';
 import { MapCredit, roomForCredit } from './MapCredit';
 import { MapKey } from './MapKey';
 import { routeOverlay } from './route-overlay';
-import { detailAt, FIRST_ZOOM, strokesOf, type DrawnRoute } from './route-shapes';
+import { detailAt, detailToFrame, strokesOf, type DrawnRoute } from './route-shapes';
 import { spotOverlay } from './spot-overlay';
 import { pinAt, StopPins, WORLD } from './stop-pins';
 import { useCamera } from './use-camera';
@@ -42,6 +42,7 @@ interface TripMapProps {
 }
 
 const BUTTON_ROOM = 36;
+const UNSETTLED: MapView = { zoom: 4, bounds: WORLD };
 
 export function TripMap({
   itinerary,
@@ -58,9 +59,10 @@ export function TripMap({
   onPress,
 }: TripMapProps): ReactNode {
   const { t } = useTranslation();
-  const [view, setView] = useState<MapView>({ zoom: FIRST_ZOOM, bounds: WORLD });
+  const [view, setView] = useState(UNSETTLED);
   const { top = 0, bottom = 0 } = covered ?? {};
-  const detail = detailAt(view.zoom);
+  const whole = useMemo(() => bounds ?? tripBounds(itinerary), [bounds, itinerary]);
+  const detail = view === UNSETTLED ? detailToFrame(whole) : detailAt(view.zoom);
   const isStill = !onFocus;
   const right = isStill ? 0 : BUTTON_ROOM;
 
@@ -72,7 +74,6 @@ export function TripMap({
   const pinOverlay = useMemo((): Overlay => JSON.parse(pinsJson), [pinsJson]);
   const marker = useMemo(() => (spot === undefined ? [] : [spotOverlay(spot)]), [spot]);
   const creditRoom = useMemo(() => roomForCredit(view, bottom), [view, bottom]);
-  const whole = useMemo(() => bounds ?? tripBounds(itinerary), [bounds, itinerary]);
   const { camera, hold, release } = useCamera(whole, focus, { top, right, bottom });
 
   const press: MapCanvasProps['onPress'] = (point, features) => {

@@ -1,5 +1,5 @@
 import type { Span, Surface } from '@sulear/core/contract';
-import { onceEach, type Line } from '@sulear/core/geo';
+import { onceEach, type Bbox, type Line } from '@sulear/core/geo';
 import {
   courseLine,
   courseOf,
@@ -23,11 +23,13 @@ export const NO_ROUTE: DrawnRoute = { stops: [], legs: [] };
 const STEPS = { world: 0.08, continent: 0.02, region: 0.002, street: 0 };
 export type Detail = keyof typeof STEPS;
 
-/** What a map is taken to show until it has told its view. */
-export const FIRST_ZOOM = 4;
-
 export function detailAt(zoom: number): Detail {
-  return zoom <= FIRST_ZOOM ? 'world' : zoom < 6 ? 'continent' : zoom < 9 ? 'region' : 'street';
+  return zoom < 4 ? 'world' : zoom < 6 ? 'continent' : zoom < 9 ? 'region' : 'street';
+}
+
+/** For a map that has not told its zoom yet. At zoom 0 a phone frames about half the world. */
+export function detailToFrame([west, south, east, north]: Bbox): Detail {
+  return detailAt(Math.log2(180 / Math.max(east - west, north - south)));
 }
 
 function thin(line: Line, step: number): Line {

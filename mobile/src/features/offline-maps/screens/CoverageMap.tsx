@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { tripBounds } from '../../../components/map/camera';
-import { detailAt, FIRST_ZOOM } from '../../../components/map/route-shapes';
+import { detailAt, detailToFrame } from '../../../components/map/route-shapes';
 import { TripMap } from '../../../components/map/TripMap';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { colors, size, space } from '../../../theme';
@@ -39,7 +39,8 @@ export function CoverageMap({
   const { t } = useTranslation();
   const top = useSafeAreaInsets().top + space.m + size.target;
   const ranges = useMemo(() => coverage.flat(), [coverage]);
-  const [detail, setDetail] = useState(detailAt(FIRST_ZOOM));
+  const whole = useMemo(() => tripBounds(itinerary), [itinerary]);
+  const [detail, setDetail] = useState(detailToFrame(whole));
   const overlay = useMemo(
     () => coverageOverlay(ranges, offRoute, detail),
     [ranges, offRoute, detail],
@@ -49,7 +50,6 @@ export function CoverageMap({
     () => ({ stops: itinerary.stops, legs: itinerary.legs.filter(leg => !leg.onRoad) }),
     [itinerary],
   );
-  const whole = useMemo(() => tripBounds(itinerary), [itinerary]);
 
   return (
     <>
