@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { figureOf, numberIn, problemAt, shown } from '../support/costs.ts';
 import { useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
+import { syncAll } from '../support/sync-records.ts';
 import { openTrip, seePill, syncNow } from '../support/sync-screens.ts';
 
 const product = useProduct();
@@ -147,4 +148,24 @@ test('three accounts share a trip, edit and pay apart with no signal, and end wi
   await bruno.tap('Keep a copy');
   await openTrip(bruno, 'Costs');
   await expect.poll(() => figureOf(shown(bruno, 'spent'))).toBe(700);
+});
+
+test('accounts that have no name give one as they invite and accept', async () => {
+  const owner = await product.api.signIn();
+  await seedTrip(owner, { stops: ['Mendoza'] });
+  const dora = await product.signedInPhone({ email: owner.email });
+  await openCompanions(dora);
+  await dora.tap('Invite someone');
+  await dora.field('Your name').fill('Dora');
+  await sendInvitation(dora, 'edu@example.com');
+  await dora.control('Withdraw: edu@example.com').waitFor();
+
+  const edu = await product.signedInPhone({ email: 'edu@example.com' });
+  await edu.see('Invitation from Dora');
+  await edu.tap('Accept: Andes');
+  await edu.field('Your name').fill('Edu');
+  await edu.tap('Accept invitation');
+  await edu.control('Add expense').waitFor();
+  const { members } = (await syncAll(owner)).find(({ kind }) => kind === 'trip');
+  expect(members.map(({ displayName }) => displayName)).toEqual(['Dora', 'Edu']);
 });

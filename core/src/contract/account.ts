@@ -26,6 +26,11 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+/** False while an account has the name that the server gave it, such as "Viajante 4821". */
+export function isChosenName(displayName: string): boolean {
+  return !/^(?:Viajante|Traveller) \d{4}$/.test(displayName);
+}
+
 export const entitlementSchema = z.object({
   active: z.boolean(),
   plan: z.enum(PLANS).nullable(),

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NewPostScreen, ReplyScreen } from '../features/community';
-import { CompanionsScreen, InviteScreen } from '../features/companions';
+import { CompanionsScreen, InviteScreen, JoinScreen } from '../features/companions';
 import {
   CategoryEstimate,
   Converter,
@@ -53,6 +53,7 @@ export const RootStack = createNativeStackNavigator({
     TripForm: lazy(() => TripFormScreen),
     Companions: lazy(() => tripScreen(CompanionsScreen)),
     Invite: lazy(() => tripScreen(InviteScreen)),
+    Join: lazy(() => JoinScreen),
     Stop: lazy(() => StopScreen),
     Nights: lazy(() => NightsScreen),
     Night: lazy(() => NightScreen),

@@ -11,6 +11,8 @@ export const companions = defineStrings({
     roles: { owner: 'Owner', companion: 'Companion' },
     you: 'You',
     rename: 'Change my name',
+    myName: 'Your name',
+    myNameHint: 'A first name will do. It also signs what you post in the Community.',
     invite: 'Invite someone',
     splitHelp: 'Also with people who have no account',
     inviteTitle: 'Invite',
@@ -18,6 +20,8 @@ export const companions = defineStrings({
     emailHint: 'They need no account yet, only to sign in with this address within {{days}} days.',
     inviteHelp:
       'The invitation shows the trip’s name and yours, “{{name}}”. Once they accept, they see and edit everything in it, expenses included.',
+    inviteHelpUnnamed:
+      'The invitation shows the trip’s name and yours. Once they accept, they see and edit everything in it, expenses included.',
     send: 'Send invitation',
     sent: '{{email}} is invited.',
     invited: 'Invited',
@@ -30,6 +34,10 @@ export const companions = defineStrings({
     from: 'Invitation from {{name}}',
     acceptHelp:
       'Those on it will see your name, “{{name}}”, but not your e-mail, position or other trips.',
+    acceptHelpUnnamed:
+      'Those on it will see your name, but not your e-mail, position or other trips.',
+    joinTitle: 'Join the trip',
+    acceptInvitation: 'Accept invitation',
     accept: 'Accept',
     acceptNamed: 'Accept: {{name}}',
     joined: 'You joined “{{name}}”.',
@@ -61,6 +69,8 @@ export const companions = defineStrings({
     roles: { owner: 'Organiza', companion: 'Participa' },
     you: 'Você',
     rename: 'Mudar meu nome',
+    myName: 'Seu nome',
+    myNameHint: 'Basta o primeiro nome. Ele também assina o que você publica na Comunidade.',
     invite: 'Convidar alguém',
     splitHelp: 'Também com quem não tem conta',
     inviteTitle: 'Convidar',
@@ -68,6 +78,8 @@ export const companions = defineStrings({
     emailHint: 'Ela não precisa ter conta. Basta entrar com este endereço em até {{days}} dias.',
     inviteHelp:
       'O convite mostra o nome da viagem e o seu, “{{name}}”. Ao aceitar, a pessoa vê e edita tudo nela, inclusive os gastos.',
+    inviteHelpUnnamed:
+      'O convite mostra o nome da viagem e o seu. Ao aceitar, a pessoa vê e edita tudo nela, inclusive os gastos.',
     send: 'Enviar convite',
     sent: 'Convite feito para {{email}}.',
     invited: 'Convites',
@@ -80,6 +92,10 @@ export const companions = defineStrings({
     from: 'Convite de {{name}}',
     acceptHelp:
       'Quem está nela verá seu nome, “{{name}}”, mas não seu e-mail, sua posição nem outras viagens.',
+    acceptHelpUnnamed:
+      'Quem está nela verá seu nome, mas não seu e-mail, sua posição nem outras viagens.',
+    joinTitle: 'Entrar na viagem',
+    acceptInvitation: 'Aceitar convite',
     accept: 'Aceitar',
     acceptNamed: 'Aceitar: {{name}}',
     joined: 'Você entrou em “{{name}}”.',

@@ -126,6 +126,7 @@ export const VISITS: Record<string, Visit[]> = {
     ...['maker', 'companion'].map(standing => sharedAs(standing, 'Andes crossing')),
   ],
   Invite: [ofTrip(translated('companions.send'))],
+  Join: [{ prepare: () => ({ invitation: { tripName: 'Puna' } }), shows: 'Puna' }],
   TripDetail: [
     ...ofBothTrips('Mendoza', { segment: 'route' }),
     ...ofBothTrips('Mendoza → Santiago', { segment: 'route', list: 'days' }).map(beforeTheStart),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Invitation } from '@sulear/core/contract';
+import { isChosenName, type Invitation } from '@sulear/core/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
@@ -23,7 +23,8 @@ export function InvitationCard({ invitation, style }: InvitationCardProps): Reac
   const navigation = useNavigation();
   const [accepting, whileAccepting] = useBusy();
   const [declining, whileDeclining] = useBusy();
-  const myName = useSession(session => session.user?.displayName);
+  const myName = useSession(session => session.user?.displayName ?? '');
+  const isNamed = isChosenName(myName);
   const { tripName: name, invitedBy } = invitation;
   return (
     <Card testID="invitation" style={style}>
@@ -36,15 +37,19 @@ export function InvitationCard({ invitation, style }: InvitationCardProps): Reac
       <Text role="heading" variant="button" numberOfLines={3}>
         {name}
       </Text>
-      <Row>
-        <Text grow>{t('companions.acceptHelp', { name: myName })}</Text>
-        <IconButton
-          icon="pencil-outline"
-          color="muted"
-          label={t('companions.rename')}
-          onPress={() => navigation.navigate('AccountForm')}
-        />
-      </Row>
+      {isNamed ? (
+        <Row>
+          <Text grow>{t('companions.acceptHelp', { name: myName })}</Text>
+          <IconButton
+            icon="pencil-outline"
+            color="muted"
+            label={t('companions.rename')}
+            onPress={() => navigation.navigate('AccountForm')}
+          />
+        </Row>
+      ) : (
+        <Text>{t('companions.acceptHelpUnnamed')}</Text>
+      )}
       <Row wrap>
         <Button
           small
@@ -52,7 +57,11 @@ export function InvitationCard({ invitation, style }: InvitationCardProps): Reac
           aria-label={t('companions.acceptNamed', { name })}
           busy={accepting}
           disabled={declining}
-          onPress={() => whileAccepting(accept(invitation))}
+          onPress={() =>
+            isNamed
+              ? whileAccepting(accept(invitation))
+              : navigation.navigate('Join', { invitation })
+          }
           style={styles.action}
         />
         <Button
