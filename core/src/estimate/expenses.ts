@@ -11,9 +11,6 @@ import type {
 import { lodgingRate } from './lodging.ts';
 import { tiedId, type Payable } from './payables.ts';
 
-/** How far a card's rate and taxes can take a charge from the price as it was planned. */
-const CARD_SPREAD = 0.1;
-
 /**
  * That of the last expense on the road, or of a stop reached since. Paying ahead does not count, nor,
  * once a stop is reached, does a currency that no country of the trip uses.
@@ -59,27 +56,6 @@ export function covers(
   return currency === payable.currency
     ? Exact(amount).gte(payable.owed)
     : Exact(toBRL(amount, rateToBRL)).gte(payable.owedBRL);
-}
-
-/** What an untied expense seems to pay for: something of its category, with that sum left to pay. */
-export function likelyPayable(
-  owed: readonly Payable[],
-  {
-    category,
-    amount,
-    currency,
-    rateToBRL,
-  }: Omit<Payment, 'amountBRL'> & Pick<ExpenseBody, 'category'>,
-): Payable | undefined {
-  const inReais = Number(toBRL(amount, rateToBRL));
-  return owed.find(
-    payable =>
-      payable.category === category &&
-      payable.owed !== null &&
-      (payable.currency === currency
-        ? Exact(amount).eq(payable.owed)
-        : Math.abs(inReais / Number(payable.owedBRL) - 1) <= CARD_SPREAD),
-  );
 }
 
 /** The foreign currency in use now or the next one on the road, and dollars if there is none. */

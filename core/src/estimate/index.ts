@@ -6,6 +6,7 @@ export * from './expenses.ts';
 export * from './forecast.ts';
 export * from './fuel-across.ts';
 export { fuelRate, type FuelLine } from './fuel.ts';
+export { likelyPayment } from './likely-payment.ts';
 export {
   lodgingCostBRL,
   nightPriceIn,

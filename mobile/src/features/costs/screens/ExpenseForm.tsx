@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { likelyPayable, payables } from '@sulear/core/estimate';
+import { likelyPayment, payables } from '@sulear/core/estimate';
+import { statusOf } from '@sulear/core/itinerary';
 import { EXPENSE_CATEGORIES, type Expense } from '@sulear/core/records';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -67,18 +68,19 @@ export function ExpenseForm({
 
   /** "Pays for" is easy to miss, and a stay paid ahead without it would count twice. */
   async function askWhatItPays(values: ExpenseValues): Promise<ExpenseValues> {
-    const { paysFor, category, money } = values;
-    const likely = !paysFor && likelyPayable(owed, { ...money, category });
+    const { paysFor, category, money, note } = values;
+    const isBeforeTrip = statusOf(content, today) === 'planning';
+    const likely = !paysFor && likelyPayment(owed, { ...money, category, note }, isBeforeTrip);
     const isMeant =
       likely &&
       (await confirm({
-        title: t('expense.isItFor', { name: likely.name }),
+        title: t('expense.isItFor', { name: likely.payable.name }),
         message: t('expense.isItForWhy'),
         confirmLabel: t('expense.itIs'),
         cancelLabel: t('expense.itIsNot'),
         needsAnswer: true,
       }));
-    return isMeant ? { ...values, paysFor: likely.id, inFull: true } : values;
+    return isMeant ? { ...values, paysFor: likely.payable.id, inFull: likely.inFull } : values;
   }
 
   async function add(values: ExpenseValues): Promise<void> {
