@@ -96,10 +96,10 @@ test('a stay is paid late or in two parts, and all goes out as a Brazilian CSV',
   ]);
   expect(file.suggestedFilename()).toBe('Sulear-Gastos-Andes.csv');
   expect(readFileSync(await file.path(), 'utf8').split('\r\n')).toEqual([
-    '\ufeffData;Categoria;Valor;Moeda;Reais por unidade;Em reais;Litros;Odômetro (km);Referente a;Observação',
-    `${startDate};Pernoites;90000;ARS;0,005;450;;;Posada;Posada`,
-    `${today};Pernoites;30000;CLP;0,005;150;;;Hostal Forestal;"'=sinal; por Pix"`,
-    `${today};Pernoites;60000;CLP;0,004;240;;;Hostal Forestal;Hostal Forestal`,
+    '\ufeffData;País;Categoria;Valor;Moeda;Reais por unidade;Em reais;Litros;Odômetro (km);Referente a;Observação',
+    `${startDate};Argentina;Pernoites;90000;ARS;0,005;450;;;Posada;Posada`,
+    `${today};Chile;Pernoites;30000;CLP;0,005;150;;;Hostal Forestal;"'=sinal; por Pix"`,
+    `${today};Chile;Pernoites;60000;CLP;0,004;240;;;Hostal Forestal;Hostal Forestal`,
   ]);
 });
 

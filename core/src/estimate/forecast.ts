@@ -11,7 +11,7 @@ import {
 } from '../records/index.ts';
 import { allowanceLines, ownAverage, type AllowanceLine, type OwnAverage } from './allowance.ts';
 import { fuelDues, lodgingDues, plannedDues, spread, type Due } from './dues.ts';
-import type { Estimate } from './estimate.ts';
+import { estimate as estimateOf, type Estimate } from './estimate.ts';
 import { outlaysOf, tripDayOf } from './outlays.ts';
 import { daysLeft, paceOf, type Pace } from './pace.ts';
 import { payables } from './payables.ts';
@@ -116,6 +116,20 @@ function verdictOf(spare: number, isWhole: boolean, personDays: number): Verdict
   return { kind: 'leaves', amountBRL, aPersonADayBRL };
 }
 
+/** What an expense can be tied to. */
+function payableDues(estimate: Estimate, planned: PlannedLine[]): Due[] {
+  return [...lodgingDues(estimate), ...planned.flatMap(plannedDues)];
+}
+
+/** The country under which the forecast counts each expense, by its id. */
+export function expenseCountries(view: TripView): Map<string, string | null> {
+  const { trip, expenses } = view.content;
+  const dues = payableDues(estimateOf(trip, view.itinerary, null), plannedLines(view));
+  return new Map(
+    outlaysOf(view, dues).map(({ countryCode }, at) => [expenses[at]!.id, countryCode]),
+  );
+}
+
 /** What the whole trip will cost, from its estimate of fuel and lodging and all its other lines. */
 export function forecast(
   view: TripView,
@@ -131,7 +145,7 @@ export function forecast(
   const isAhead = (when: { day: number }): boolean => !isFinished && when.day >= firstDayAhead;
 
   const planned = plannedLines(view);
-  const payable = [...lodgingDues(estimate), ...planned.flatMap(plannedDues)];
+  const payable = payableDues(estimate, planned);
   const outlays = outlaysOf(view, payable);
   const average = isFinished ? null : ownAverage(outlays, day - 1, trip.travellers);
   const allowances = allowanceLines(view, average);

@@ -1,9 +1,11 @@
 import { splitOf, travellerOf } from '@sulear/core/balances';
 import { writeCsv, type CsvCell } from '@sulear/core/csv';
-import { tiedId } from '@sulear/core/estimate';
+import { expenseCountries, tiedId } from '@sulear/core/estimate';
+import type { TripView } from '@sulear/core/itinerary';
 import type { Language } from '@sulear/core/money';
 import type { Expense, TripContent } from '@sulear/core/records';
 import { i18n } from '../../i18n';
+import { countryName } from '../../i18n/countries';
 import { nameOf, partyIn } from '../split';
 
 type Column = [title: string, cellOf: (expense: Expense) => CsvCell];
@@ -23,13 +25,17 @@ function peopleColumns(content: TripContent): Column[] {
 }
 
 /** One row for each expense, the oldest first. The amount times the rate gives the reais. */
-export function expensesCsv(content: TripContent): string {
+export function expensesCsv(view: TripView): string {
+  const { content } = view;
   const { expenses, lodgings, plannedCosts } = content;
   const { t } = i18n;
+  const language = i18n.language as Language;
+  const countries = expenseCountries(view);
   const categories = t('costs.categories', { returnObjects: true });
   const names = new Map([...lodgings, ...plannedCosts].map(({ id, name }) => [id, name]));
   const columns: Column[] = [
     [t('costs.date'), ({ date }) => date],
+    [t('expense.countryColumn'), ({ id }) => countryName(countries.get(id) ?? '', language)],
     [t('costs.category'), ({ category }) => categories[category]],
     [t('money.amount'), ({ amount }) => ({ decimal: amount })],
     [t('money.currency'), ({ currency }) => currency],
@@ -42,5 +48,5 @@ export function expensesCsv(content: TripContent): string {
     [t('costs.note'), ({ note }) => note],
   ];
   const rows = expenses.map(expense => columns.map(([, cellOf]) => cellOf(expense))).reverse();
-  return writeCsv([columns.map(([title]) => title), ...rows], i18n.language as Language);
+  return writeCsv([columns.map(([title]) => title), ...rows], language);
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ledgerOf } from '@sulear/core/balances';
 import { copyTrip } from '@sulear/core/sync';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { viewOf } from '../../../../core/src/itinerary/testing/views.ts';
 import { startSyncServer } from '../../../../test/support/sync-server.ts';
 import { useFeedback } from '../../components/ui/feedback';
 import { asOwnWork } from '../../data/db/record-queries';
@@ -99,7 +100,9 @@ beforeEach(async () => {
 test('someone alone stores no traveller, and exports no payer', async () => {
   expect(await spend(rui, reais('90'))).toMatchObject({ payerId: null, sharerIds: [] });
   expect(rui.book.library[tripId].travellers).toEqual([]);
-  expect(await on(rui, ({ content }) => expensesCsv(content))).not.toContain('Quem pagou');
+  expect(await on(rui, ({ content }) => expensesCsv(viewOf(content, new Map())))).not.toContain(
+    'Quem pagou',
+  );
 });
 
 test('members who pay apart, with nobody named, make the same two travellers', async () => {
@@ -156,7 +159,7 @@ describe('with Rui and Ana on their own phones', () => {
     await spend(ana, { amount: '20000', currency: 'CLP', rateToBRL: '0.005' });
     await on(rui, ({ who }) => renameTraveller(tripId, who('Caio').id, 'Caio Lima'));
     expect(await synced()).toEqual(['Ana -69.34', 'Caio Lima -69.33', 'Rui 138.67']);
-    const csv = await on(ana, ({ content }) => expensesCsv(content));
+    const csv = await on(ana, ({ content }) => expensesCsv(viewOf(content, new Map())));
     expect(csv).toContain('Quem pagou;Dividido entre');
     expect(csv).toContain(';100;Ana;Ana, Caio Lima, Rui');
 

@@ -72,7 +72,7 @@ export function CostsSummary({
       )}
       {shown === 'categories' && <CategoryChart {...view} costs={costs} />}
       {shown === 'countries' && <CountryChart tripId={trip.id} forecast={costs.forecast} />}
-      {shown === 'expenses' && <ExportExpensesButton content={view.content} />}
+      {shown === 'expenses' && <ExportExpensesButton {...view} />}
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { TripContent } from '@sulear/core/records';
+import type { TripView } from '@sulear/core/itinerary';
 import { exportFileName } from '@sulear/core/route-file';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +7,13 @@ import { attempt } from '../../../components/ui/feedback';
 import { shareFile } from '../../../platform/share-file';
 import { expensesCsv } from '../expenses-csv';
 
-export function ExportExpensesButton({ content }: { content: TripContent }): ReactNode {
+export function ExportExpensesButton(view: TripView): ReactNode {
   const { t } = useTranslation();
   const share = async (): Promise<void> =>
     shareFile({
-      name: exportFileName(`${t('forecast.views.expenses')} ${content.trip.name}`, 'csv'),
+      name: exportFileName(`${t('forecast.views.expenses')} ${view.content.trip.name}`, 'csv'),
       mimeType: 'text/csv',
-      text: expensesCsv(content),
+      text: expensesCsv(view),
     });
   return (
     <Button
