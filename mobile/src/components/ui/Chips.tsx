@@ -20,7 +20,7 @@ interface ChipsProps<Value> {
   onChange: (value: Value) => void;
   /** Outlines the chosen one, for a place under a bar whose own choice is black. */
   quiet?: boolean;
-  /** They share out the width, so that three keep to one line on a narrow phone. */
+  /** They share out the width, so that they keep to one line on a narrow phone. */
   fills?: boolean;
 }
 
@@ -35,7 +35,10 @@ export function Chips<Value>({
   fills,
 }: ChipsProps<Value>): ReactNode {
   return (
-    <View role={ticked ? 'group' : 'radiogroup'} aria-label={label} style={styles.chips}>
+    <View
+      role={ticked ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.chips, fills && styles.close]}>
       {choices.map(choice => {
         const chosen = ticked ? ticked.includes(choice.value) : choice.value === value;
         const box = chosen ? 'checkbox-marked' : 'checkbox-blank-outline';
@@ -66,6 +69,7 @@ export function Chips<Value>({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  close: { gap: space.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { lookoutOf, outlookOf, type AheadFilter, type RowAhead } from '@sulear/c
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Chips } from '../../../components/ui/Chips';
 import { Column } from '../../../components/ui/Column';
 import { FailureNotice } from '../../../components/ui/FailureNotice';
 import { attempt } from '../../../components/ui/feedback';
@@ -18,7 +19,6 @@ import { space } from '../../../theme';
 import type { TripView } from '../../trips';
 import { sleepAt } from '../actions';
 import { useRoadside } from '../roadside';
-import { AheadFilters } from './AheadFilters';
 import { AheadRow } from './AheadRow';
 import { useViewpoint } from './use-viewpoint';
 import { Whereabouts } from './Whereabouts';
@@ -124,7 +124,13 @@ export function AheadList({ firstFilter = 'all', ...view }: AheadListProps): Rea
   const header = (
     <Column gap="m" style={styles.header}>
       {outlook.filters.length > 1 && (
-        <AheadFilters filters={outlook.filters} value={filter} onChange={setChosen} />
+        <Chips
+          fills
+          label={t('ahead.show')}
+          choices={outlook.filters.map(value => ({ value, label: t(`ahead.filters.${value}`) }))}
+          value={filter}
+          onChange={setChosen}
+        />
       )}
       <Whereabouts {...viewpoint} {...view} outlook={outlook} today={today} />
       {!roadside.isSurveyed && isAsking && <Text variant="caption">{t('ahead.looking')}</Text>}

@@ -22,7 +22,7 @@ interface DayFactsProps {
 /** Below this, a town's height matters to nobody. */
 const NOTABLE_METRES = 2000;
 
-/** A day's km, hours, borders or else roads, and warnings. A day behind keeps only the first two. */
+/** A day's km, hours, roads, borders and warnings. A day behind keeps only the first two. */
 export function DayFacts({
   itinerary,
   row: { first: day, last, behind },
@@ -49,11 +49,10 @@ export function DayFacts({
   const gap = maxBy(gapsOn(itinerary, day.slices), ({ km }) => km);
   const isWithinRange = itinerary.rangeKm !== null && gap?.spareLitres === null && !gap.atLeast;
   const borders = day.crossings.filter(crossing => crossing.kind === 'border');
-  const roads = borders.length === 0 && road?.mainRoads.map(unbroken).join(', ');
   return (
     <Row wrap>
       <DistanceBadge km={day.km} approximate={day.approximate} />
-      <Text variant="caption">{facts(time, roads)}</Text>
+      <Text variant="caption">{facts(time, road?.mainRoads.map(unbroken).join(', '))}</Text>
       {borders.map(crossing => (
         <Row
           key={crossing.key}
