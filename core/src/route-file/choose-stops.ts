@@ -1,11 +1,11 @@
 import { bboxOf, kmBetween, toLonLat, toPoint, vertexBefore } from '../geo/index.ts';
 import { evenlyChosen } from '../lists/index.ts';
 import { MAX_STOPS, MAX_VIA } from '../records/index.ts';
+import type { MeasuredSteps } from '../steps/index.ts';
 import type { Contents, Pin } from './contents.ts';
 import type { ImportedStop, ImportSummary } from './imported-route.ts';
 import { joinLines, LEAST_DAY_KM, type JoinedLine } from './join-lines.ts';
 import { stopsAlong } from './line-stops.ts';
-import type { Steps } from './pacing.ts';
 import { isPassed, placeInOrder, placePins, withoutDoubles, type Placed } from './place-pins.ts';
 import { Refused } from './refusal.ts';
 import { inTurn, joinLayers, orderPins, stopsOfRoute } from './route-stops.ts';
@@ -46,7 +46,7 @@ function* fromPins(
   pins: readonly Pin[],
   line: JoinedLine | null,
   { layerNames }: Contents,
-): Steps<Choice> {
+): MeasuredSteps<Choice> {
   if (line) {
     const layersFromKm = new Map(
       line.pieces.map(({ trace, first }) => [trace.layer, line.kmAt[first]!] as const).reverse(),
@@ -75,7 +75,7 @@ function passedIfUnnamed(pin: Pin, index: number, all: Pin[]): Pin {
     : pin;
 }
 
-function* choose(contents: Contents): Steps<Choice> {
+function* choose(contents: Contents): MeasuredSteps<Choice> {
   const { routePoints, routes, tracks, layerNames, maxStops } = contents;
   if (
     contents.isOwnExport &&
@@ -90,7 +90,7 @@ function* choose(contents: Contents): Steps<Choice> {
       ? contents.waypoints.filter(pin => !pin.isShaping)
       : contents.waypoints;
   const track = yield* joinLines(tracks, layerNames);
-  const road = function* (): Steps<JoinedLine | null> {
+  const road = function* (): MeasuredSteps<JoinedLine | null> {
     return track ?? (yield* joinLines(routes, layerNames));
   };
   const line = contents.hasPlannedRoads ? yield* road() : track;
@@ -111,7 +111,11 @@ function* choose(contents: Contents): Steps<Choice> {
 }
 
 /** What the line draws between two stops, and the bends that hold a leg to it. */
-function* legAlong(line: JoinedLine, from: Placed, to: Placed): Steps<Partial<ImportedStop>> {
+function* legAlong(
+  line: JoinedLine,
+  from: Placed,
+  to: Placed,
+): MeasuredSteps<Partial<ImportedStop>> {
   // The road from a pin beside the line may join it farther on.
   const [fromKm, toKm] = [from.atKm + from.offKm, to.atKm - to.offKm];
   const inner = line.vertices
@@ -132,7 +136,7 @@ function* legAlong(line: JoinedLine, from: Placed, to: Placed): Steps<Partial<Im
 /** The stops that a file means, in order, each with what holds its leg to the file's road. */
 export function* chooseStops(
   contents: Contents,
-): Steps<{ stops: ImportedStop[]; line: JoinedLine | null; summary: ImportSummary }> {
+): MeasuredSteps<{ stops: ImportedStop[]; line: JoinedLine | null; summary: ImportSummary }> {
   const { waypoints, routePoints, routes, tracks, skipped } = contents;
   if (
     waypoints.length + routePoints.length === 0 &&

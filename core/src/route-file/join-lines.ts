@@ -13,8 +13,8 @@ import {
   type Projection,
 } from '../geo/index.ts';
 import { evenlyChosen } from '../lists/index.ts';
+import type { MeasuredSteps } from '../steps/index.ts';
 import { lengthOf, meetingKm, runsOf, type Piece } from './order-pieces.ts';
-import type { Steps } from './pacing.ts';
 import { MAX_VERTICES, timeOf, toMeasuredLine, type Trace, type Vertex } from './trace.ts';
 
 /** A file's lines as one, in driving order. */
@@ -61,7 +61,7 @@ function liesOn(copy: LinePiece, { shape }: LinePiece): boolean {
 }
 
 /** Planners write one day twice: along its road, and straight through its stops. */
-function* withoutCopies(pieces: LinePiece[]): Steps<LinePiece[]> {
+function* withoutCopies(pieces: LinePiece[]): MeasuredSteps<LinePiece[]> {
   const kept = new Set(pieces);
   for (const copy of pieces) {
     yield 0;
@@ -117,7 +117,10 @@ function jointsOf(main: LinePiece[], run: LinePiece[]): Joint[] {
   );
 }
 
-function* nearestOn(main: LinePiece[], position: LonLat): Steps<Projection & { index: number }> {
+function* nearestOn(
+  main: LinePiece[],
+  position: LonLat,
+): MeasuredSteps<Projection & { index: number }> {
   const places = [];
   for (const [index, { shape }] of main.entries()) {
     yield 0;
@@ -130,7 +133,7 @@ function* nearestOn(main: LinePiece[], position: LonLat): Steps<Projection & { i
  * Adds each run to the longest: at the nearer end, or as a side trip where it branches off. The
  * whole goes the way that most of it was drawn.
  */
-function* mainLine(runs: LinePiece[][]): Steps<LinePiece[]> {
+function* mainLine(runs: LinePiece[][]): MeasuredSteps<LinePiece[]> {
   const main = maxBy(runs, lengthOf)!;
   const left = new Set(runs.filter(run => run !== main));
   let turnedKm = 0;
@@ -164,7 +167,9 @@ function* mainLine(runs: LinePiece[][]): Steps<LinePiece[]> {
   return turnedKm > lengthOf(main) / 2 ? reversed(main) : main;
 }
 
-function* concatenate(ordered: LinePiece[]): Steps<Omit<JoinedLine, 'isChain' | 'sideLines'>> {
+function* concatenate(
+  ordered: LinePiece[],
+): MeasuredSteps<Omit<JoinedLine, 'isChain' | 'sideLines'>> {
   const isTooFine = sumBy(ordered, piece => piece.vertices.length - 1) > MAX_VERTICES;
   const spacingKm = isTooFine ? lengthOf(ordered) / MAX_VERTICES : 0;
   const vertices: Vertex[] = [];
@@ -192,7 +197,10 @@ function* concatenate(ordered: LinePiece[]): Steps<Omit<JoinedLine, 'isChain' | 
 }
 
 /** Joins lines by their times, or else end to start. Null when they have no points. */
-export function* joinLines(traces: Trace[], layerNames: string[]): Steps<JoinedLine | null> {
+export function* joinLines(
+  traces: Trace[],
+  layerNames: string[],
+): MeasuredSteps<JoinedLine | null> {
   const pieces: LinePiece[] = [];
   for (const trace of traces.filter(each => each.pointCount > 0)) {
     yield 0;

@@ -10,8 +10,8 @@ import {
 } from '../geo/index.ts';
 import { evenlyChosen } from '../lists/index.ts';
 import { MAX_STOPS } from '../records/index.ts';
+import type { MeasuredSteps } from '../steps/index.ts';
 import { LEAST_DAY_KM, type JoinedLine } from './join-lines.ts';
-import type { Steps } from './pacing.ts';
 import { isPassed, type Placed } from './place-pins.ts';
 import { timeOf } from './trace.ts';
 
@@ -29,7 +29,7 @@ const MOST_LEG_KM = 4000;
 const VERTICES_PER_STEP = 256;
 
 /** The vertices at which a recording stood still for a night. Halving spares reading every time. */
-function* nightsBetween(line: JoinedLine, first: number, last: number): Steps<number[]> {
+function* nightsBetween(line: JoinedLine, first: number, last: number): MeasuredSteps<number[]> {
   yield 0;
   const [from, to] = [line.vertices[first]!, line.vertices[last]!];
   if (!(timeOf(to) - timeOf(from) >= NIGHT.leastMs)) {
@@ -45,7 +45,7 @@ function* nightsBetween(line: JoinedLine, first: number, last: number): Steps<nu
   ];
 }
 
-function* dayEnds(line: JoinedLine): Steps<number[]> {
+function* dayEnds(line: JoinedLine): MeasuredSteps<number[]> {
   const { vertices, pieces } = line;
   const ends: number[] = [];
   for (const [index, { trace, first, last }] of pieces.entries()) {
@@ -63,7 +63,7 @@ function* dayEnds(line: JoinedLine): Steps<number[]> {
 }
 
 /** The far end of each road that is driven there and back. A leg's points cannot turn it round. */
-function* turningPoints(measured: JoinedLine): Steps<number[]> {
+function* turningPoints(measured: JoinedLine): MeasuredSteps<number[]> {
   const { line, kmAt, lengthKm } = measured;
   const turns: { vertex: number; apartKm: number }[] = [];
   for (let vertex = 1; vertex < line.length - 1; vertex++) {
@@ -116,7 +116,7 @@ function cutsIn(line: JoinedLine, from: Placed, to: Placed): number[] {
  * The stops of a journey along a line: its pins in order, and a stop of the line's own wherever it
  * starts, ends, spends a night or turns back with no pin there.
  */
-export function* stopsAlong(line: JoinedLine, pins: Placed[]): Steps<Placed[]> {
+export function* stopsAlong(line: JoinedLine, pins: Placed[]): MeasuredSteps<Placed[]> {
   const { share, leastKm, mostKm } = AT_PLACE;
   const nearKm = Math.min(mostKm, Math.max(leastKm, line.lengthKm * share));
   const stops = [...pins];
@@ -146,7 +146,7 @@ export function* stopsAlong(line: JoinedLine, pins: Placed[]): Steps<Placed[]> {
     return pin === start ? -1 : pin === end ? 1 : isPassed(line, pin) ? 0 : 2 * side;
   };
 
-  function* addAll(vertices: number[], nights: number | null): Steps {
+  function* addAll(vertices: number[], nights: number | null): MeasuredSteps {
     for (const vertex of evenlyChosen(vertices, most - stops.length)) {
       yield 0;
       stopAt(vertex, nights);

@@ -1,7 +1,7 @@
 import type { LodgingType } from '../records/index.ts';
+import type { MeasuredSteps } from '../steps/index.ts';
 import type { Pin } from './contents.ts';
 import type { ImportedLodging } from './imported-route.ts';
-import type { Steps } from './pacing.ts';
 
 // The categories and icons of iOverlander, Garmin, OsmAnd, Organic Maps and My Maps, and plain words.
 const WORDS: [LodgingType, RegExp][] = [
@@ -15,7 +15,7 @@ function typeIn(text: string): LodgingType | undefined {
 }
 
 /** The pins as places to sleep. If some are filed as such, those filed as anything else are left out. */
-export function* lodgingOptions(pins: readonly Pin[]): Steps<ImportedLodging[]> {
+export function* lodgingOptions(pins: readonly Pin[]): MeasuredSteps<ImportedLodging[]> {
   const all: ImportedLodging[] = [];
   const likely: ImportedLodging[] = [];
   let isFiled = false;

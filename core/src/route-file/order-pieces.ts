@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { kmBetween, type LonLat } from '../geo/index.ts';
-import type { Steps } from './pacing.ts';
+import type { MeasuredSteps } from '../steps/index.ts';
 
 /** A line, a route or a layer of pins: perhaps one day of the trip. */
 export interface Piece {
@@ -60,7 +60,7 @@ function inNamedOrder<T extends Piece>(pieces: T[]): T[] | undefined {
   ).find(sorted => sorted !== null);
 }
 
-function* isInOrder(pieces: Piece[]): Steps<boolean> {
+function* isInOrder(pieces: Piece[]): MeasuredSteps<boolean> {
   let gapsKm = 0;
   for (const [index, piece] of pieces.slice(0, -1).entries()) {
     yield 0;
@@ -75,7 +75,7 @@ function* isInOrder(pieces: Piece[]): Steps<boolean> {
 }
 
 /** Puts pieces end to start. Each run holds those that follow on, and one run is the usual result. */
-export function* runsOf<T extends Piece>(pieces: T[]): Steps<T[][]> {
+export function* runsOf<T extends Piece>(pieces: T[]): MeasuredSteps<T[][]> {
   const left = sortedBy(pieces, piece => piece.startsAt) ?? inNamedOrder(pieces) ?? [...pieces];
   if (yield* isInOrder(left)) {
     return [left];

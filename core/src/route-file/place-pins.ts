@@ -9,9 +9,9 @@ import {
   type Projection,
 } from '../geo/index.ts';
 import { evenlyChosen, leastBy } from '../lists/index.ts';
+import type { MeasuredSteps } from '../steps/index.ts';
 import type { Pin } from './contents.ts';
 import { joinNotes } from './notes.ts';
-import type { Steps } from './pacing.ts';
 import { timeOf, type Vertex } from './trace.ts';
 
 export type Placed = Pin & Projection;
@@ -78,7 +78,7 @@ export function* placePins(
   line: TimedLine,
   pins: readonly Pin[],
   layersFromKm?: ReadonlyMap<number, number>,
-): Steps<Placed[]> {
+): MeasuredSteps<Placed[]> {
   const placed: Placed[] = [];
   const lastOfLayer = new Map<number, Placed>();
   for (const pin of pins) {
@@ -100,7 +100,7 @@ export function* placePins(
 }
 
 /** As `placePins`, for pins whose order is settled. */
-export function* placeInOrder(line: MeasuredLine, pins: readonly Pin[]): Steps<Placed[]> {
+export function* placeInOrder(line: MeasuredLine, pins: readonly Pin[]): MeasuredSteps<Placed[]> {
   return yield* placePins(
     line,
     pins.map(pin => ({ ...pin, layer: 0, time: undefined })),

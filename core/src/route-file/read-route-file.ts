@@ -1,20 +1,29 @@
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { MAX_STOPS, MAX_TRIP_NAME } from '../records/index.ts';
+import {
+  asPart,
+  Cancelled,
+  Pacer,
+  stopIfCancelled,
+  type MeasuredSteps,
+  type Signal,
+} from '../steps/index.ts';
 import { chooseStops, countStops } from './choose-stops.ts';
 import { Contents } from './contents.ts';
 import { GpxVisitor } from './gpx-visitor.ts';
 import type { ImportedRoute, PlaceList, RouteFormat } from './imported-route.ts';
 import { KmlVisitor } from './kml-visitor.ts';
 import { lodgingOptions } from './lodging-options.ts';
-import { asPart, runInTurns, type Pacing, type Steps } from './pacing.ts';
 import { MAX_ROUTE_FILE_BYTES, Refused, type RouteRefusal } from './refusal.ts';
 import { isZip, unzipDocuments } from './unzip.ts';
 import { cleanName } from './values.ts';
 import { walkXml } from './xml-walk.ts';
 
-export interface ReadOptions extends Pacing {
+export interface ReadOptions {
   /** Only suggests a name for the trip: the content decides the format. */
   fileName?: string;
+  onProgress?: (share: number) => void;
+  signal?: Signal;
 }
 
 export type RouteReading =
@@ -35,7 +44,7 @@ const PROLOG_MARKUP = /<!--[^]*?(?:-->|$)|<[?!][^<>]*>?|]\s*>/g;
 // Early versions of Google Earth wrote no <kml> round the document.
 const ROOT = /^\s*<(?:[\w.-]+:)?(gpx|kml|Document|Folder|Placemark)(?![\w:.-])/;
 
-function* decode(bytes: Uint8Array): Steps<string> {
+function* decode(bytes: Uint8Array): MeasuredSteps<string> {
   const encoding = getEncoding(bytes, { defaultEncoding: 'utf-8', maxBytes: SNIFFED_BYTES });
   const step = SINGLE_BYTE.test(encoding) ? SINGLE_BYTES_PER_STEP : bytes.length;
   let text = '';
@@ -50,7 +59,7 @@ function* decode(bytes: Uint8Array): Steps<string> {
   return text;
 }
 
-function* readDocument(bytes: Uint8Array, contents: Contents): Steps<RouteFormat> {
+function* readDocument(bytes: Uint8Array, contents: Contents): MeasuredSteps<RouteFormat> {
   const xml = yield* decode(bytes);
   const root = ROOT.exec(xml.slice(0, PROLOG_CHARS).replace(PROLOG_MARKUP, ''))?.[1];
   if (!root) {
@@ -60,7 +69,7 @@ function* readDocument(bytes: Uint8Array, contents: Contents): Steps<RouteFormat
   return root === 'gpx' ? 'gpx' : 'kml';
 }
 
-function* readArchive(bytes: Uint8Array, contents: Contents): Steps<RouteFormat> {
+function* readArchive(bytes: Uint8Array, contents: Contents): MeasuredSteps<RouteFormat> {
   const [main, ...others] = yield* asPart(unzipDocuments(bytes), 0, 0.3);
   if (!main) {
     throw new Refused('notRouteFile');
@@ -81,11 +90,11 @@ function suggestName({ title, partTitle }: Contents, fileName: string): string {
   return cleanName(name.replace(/\.(gpx|kml|kmz)(\.\w{3})?$/i, ''), MAX_TRIP_NAME);
 }
 
-function* placesIn({ waypoints }: Contents): Steps<PlaceList> {
+function* placesIn({ waypoints }: Contents): MeasuredSteps<PlaceList> {
   return { count: waypoints.length, lodgings: yield* asPart(lodgingOptions(waypoints), 0.95, 1) };
 }
 
-function* readRoute(bytes: Uint8Array, fileName: string): Steps<RouteReading> {
+function* readRoute(bytes: Uint8Array, fileName: string): MeasuredSteps<RouteReading> {
   if (bytes.length > MAX_ROUTE_FILE_BYTES) {
     throw new Refused('tooLarge');
   }
@@ -124,11 +133,17 @@ function* readRoute(bytes: Uint8Array, fileName: string): Steps<RouteReading> {
 /** Reads a GPX, KML or KMZ file in short turns, so that the screen stays alive meanwhile. */
 export async function readRouteFile(
   bytes: Uint8Array,
-  { fileName = '', ...pacing }: ReadOptions = {},
+  { fileName = '', onProgress, signal }: ReadOptions = {},
 ): Promise<RouteReading> {
   try {
-    return (await runInTurns(readRoute(bytes, fileName), pacing)) ?? { outcome: 'cancelled' };
+    return await new Pacer().run(readRoute(bytes, fileName), (share = 0) => {
+      onProgress?.(share);
+      stopIfCancelled(signal);
+    });
   } catch (error) {
+    if (error instanceof Cancelled) {
+      return { outcome: 'cancelled' };
+    }
     if (error instanceof Refused) {
       return { outcome: 'refused', ...error.refusal };
     }

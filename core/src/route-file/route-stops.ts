@@ -1,10 +1,10 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { measureLine, straightLineKm, toLonLat, type MeasuredLine } from '../geo/index.ts';
 import { groupInMap } from '../lists/index.ts';
+import type { MeasuredSteps } from '../steps/index.ts';
 import type { Pin } from './contents.ts';
 import type { JoinedLine } from './join-lines.ts';
 import { runsOf } from './order-pieces.ts';
-import type { Steps } from './pacing.ts';
 import {
   isPassed,
   merged,
@@ -31,7 +31,7 @@ export function inTurn(pins: readonly Pin[]): Placed[] {
 }
 
 /** The pins of the routes or layers that follow on from one another, with each join listed once. */
-export function* joinLayers(pins: readonly Pin[], layerNames: string[]): Steps<Pin[][]> {
+export function* joinLayers(pins: readonly Pin[], layerNames: string[]): MeasuredSteps<Pin[][]> {
   let turn = 0;
   // A folder's pins on either side of a folder inside it are two pieces.
   const layers = groupInMap(
@@ -60,7 +60,7 @@ function* withWaypoints(
   points: Placed[],
   line: MeasuredLine,
   waypoints: readonly Pin[],
-): Steps<Placed[]> {
+): MeasuredSteps<Placed[]> {
   const own = [...points];
   const others: Pin[] = [];
   for (const waypoint of waypoints) {
@@ -83,7 +83,7 @@ export function* stopsOfRoute(
   points: readonly Pin[],
   waypoints: readonly Pin[],
   line: JoinedLine | null,
-): Steps<Placed[]> {
+): MeasuredSteps<Placed[]> {
   const onLine = line ? yield* placeInOrder(line, points) : [];
   if (
     line &&
@@ -96,7 +96,7 @@ export function* stopsOfRoute(
 }
 
 /** Pins with no line keep their order. A layer that would drive the trip again is merged into it. */
-export function* orderPins(pins: readonly Pin[], layerNames: string[]): Steps<Pin[]> {
+export function* orderPins(pins: readonly Pin[], layerNames: string[]): MeasuredSteps<Pin[]> {
   // A pin's time is only when it was made.
   const runs = yield* joinLayers(
     pins.map(pin => ({ ...pin, time: undefined })),

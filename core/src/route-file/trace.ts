@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { kmBetween, projectOnLine, type LonLat, type MeasuredLine } from '../geo/index.ts';
-import type { Steps } from './pacing.ts';
+import type { MeasuredSteps } from '../steps/index.ts';
 import { childText } from './xml-walk.ts';
 
 export interface Vertex {
@@ -149,7 +149,7 @@ function arcOf(vertices: Vertex[], first: number, last: number): Arc {
 }
 
 /** Douglas-Peucker to a count: the inner vertices that the shape misses most, by `bendKm` or more. */
-export function* thin(vertices: Vertex[], count: number, bendKm: number): Steps<Vertex[]> {
+export function* thin(vertices: Vertex[], count: number, bendKm: number): MeasuredSteps<Vertex[]> {
   const arcs = [arcOf(vertices, 0, vertices.length - 1)];
   while (arcs.length <= count) {
     yield 0;

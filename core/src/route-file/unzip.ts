@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { Unzip, UnzipInflate } from 'fflate';
-import type { Steps } from './pacing.ts';
+import type { MeasuredSteps } from '../steps/index.ts';
 import { MAX_ROUTE_FILE_BYTES, Refused } from './refusal.ts';
 
 // Deflate expands about a thousandfold at most, so one push overshoots the limit by 2 MB at most.
@@ -27,7 +27,7 @@ function join(chunks: Uint8Array[]): Uint8Array {
  * The route documents of an archive, the main one first. Pictures stay packed. It counts the bytes
  * that come out, because the sizes that an archive states can be false.
  */
-export function* unzipDocuments(bytes: Uint8Array): Steps<Uint8Array[]> {
+export function* unzipDocuments(bytes: Uint8Array): MeasuredSteps<Uint8Array[]> {
   const documents: Uint8Array[][] = [];
   let size = 0;
   let finished = 0;

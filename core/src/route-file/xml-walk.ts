@@ -6,7 +6,7 @@ import {
   LATIN_ACCENTS,
 } from '@nodable/entities';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import type { Steps } from './pacing.ts';
+import type { MeasuredSteps } from '../steps/index.ts';
 import { Refused } from './refusal.ts';
 import { cutSlice, hasMarkup, lineAt, SLICE_CHARS, verbatimAt } from './xml-slice.ts';
 
@@ -95,7 +95,12 @@ function visit(
 }
 
 /** Hands over a long text, up to the next tag or entity, and gives where that is. */
-function* skimText(xml: string, at: number, path: Path, visitor: XmlVisitor): Steps<number> {
+function* skimText(
+  xml: string,
+  at: number,
+  path: Path,
+  visitor: XmlVisitor,
+): MeasuredSteps<number> {
   let piece: string;
   do {
     const ahead = xml.slice(at, at + SLICE_CHARS);
@@ -123,7 +128,7 @@ function skimElements(ahead: string, path: Path, visitor: XmlVisitor): number {
  * The parser can only read a whole document at once, which would freeze a phone for seconds. So
  * it gets short slices, each made a document by repeating the tags that are open at its ends.
  */
-export function* walkXml(xml: string, visitor: XmlVisitor): Steps {
+export function* walkXml(xml: string, visitor: XmlVisitor): MeasuredSteps {
   let open: string[] = [];
   let path: Path = [];
   let at = DECLARATION.exec(xml)?.[0].length ?? 0;

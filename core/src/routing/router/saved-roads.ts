@@ -11,7 +11,7 @@ import { withLeastGravel } from '../least-gravel.ts';
 import { findOpenRoad } from '../open-road.ts';
 import { roundKm } from '../path.ts';
 import { standingStill, staysPut, type LegQuestion } from '../road.ts';
-import { Pacer } from '../../steps/index.ts';
+import { Cancelled, Pacer, stopIfCancelled, type Signal } from '../../steps/index.ts';
 import { CellSearch, type SavedRoad } from './cell-search.ts';
 import type { Work } from './snaps.ts';
 
@@ -21,10 +21,6 @@ export type SavedQuestion = Pick<
 >;
 /** `outside` means that more cells might give a road, and `noRoad` that they would not. */
 export type SavedAnswer = LegAnswer | { state: 'outside' | 'damaged' | 'cancelled' };
-
-type Signal = { readonly aborted: boolean };
-
-class Cancelled extends Error {}
 
 const CACHE_BYTES = 48 * 2 ** 20;
 /** As far from its road as a leg looks for a post, a pass or a village to name something by. */
@@ -69,11 +65,7 @@ export class SavedRoads {
   }
 
   private work(signal?: Signal): Work {
-    function check(): void {
-      if (signal?.aborted) {
-        throw new Cancelled();
-      }
-    }
+    const check = (): void => stopIfCancelled(signal);
     check();
     return {
       cells: this.cells,
