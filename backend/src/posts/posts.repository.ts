@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { FeedQuery, NewPost, Post } from '@sulear/core/contract';
 import { Database, type Sql } from '../database/database.ts';
 import { toPage, type Page, type Positioned } from './page.ts';
-import { awaitsReview, WRITTEN } from './written.ts';
+import { WritingRepository, WRITTEN } from './writing.repository.ts';
 
 const PAGE_SIZE = 20;
 
@@ -16,8 +16,10 @@ interface WritingSize {
 }
 
 @Injectable()
-export class PostsRepository {
-  constructor(private readonly database: Database) {}
+export class PostsRepository extends WritingRepository<Post> {
+  constructor(database: Database) {
+    super(database, 'posts', POST, PAGE_SIZE);
+  }
 
   /** Newest first. PostgreSQL plans with the values at hand, so each filter finds its index. */
   async list({ kind, country, cursor }: FeedQuery): Promise<Page<Post>> {
@@ -34,20 +36,7 @@ export class PostsRepository {
   }
 
   async find(id: string, { orHidden = false } = {}): Promise<Post | undefined> {
-    const { rows } = await this.database.query<Post>(
-      `SELECT ${POST} FROM posts WHERE id = $1 AND ($2 OR NOT hidden)`,
-      [id, orHidden],
-    );
-    return rows[0];
-  }
-
-  async listBy(authorId: string, after: string, size = PAGE_SIZE): Promise<Page<Post>> {
-    const { rows } = await this.database.query<Positioned<Post>>(
-      `SELECT ${POST}, position FROM posts
-       WHERE author_id = $1 AND position > $2 ORDER BY position LIMIT $3`,
-      [authorId, after, size + 1],
-    );
-    return toPage(rows, size);
+    return (await this.where('id = $1 AND ($2 OR NOT hidden)', [id, orHidden]))[0];
   }
 
   /** Sizes up an author's posts and replies, at most `most` of each, without reading their text. */
@@ -60,22 +49,6 @@ export class PostsRepository {
       [authorId, most],
     );
     return rows[0]!;
-  }
-
-  /** The newest page of them. */
-  async listHiddenBy(authorId: string): Promise<Post[]> {
-    const { rows } = await this.database.query<Post>(
-      `SELECT ${POST} FROM posts WHERE hidden AND author_id = $1 ORDER BY position DESC LIMIT $2`,
-      [authorId, PAGE_SIZE],
-    );
-    return rows;
-  }
-
-  async listForReview(all: boolean): Promise<Post[]> {
-    const { rows } = await this.database.query<Post>(
-      `SELECT ${POST} FROM posts WHERE ${awaitsReview('posts', all)} ORDER BY position`,
-    );
-    return rows;
   }
 
   /**
@@ -91,11 +64,5 @@ export class PostsRepository {
        WHERE posts.author_id = $2 AND NOT EXISTS (SELECT FROM reports WHERE post_id = $1)`,
       [id, authorId, post.kind, post.countryCode, post.title, post.body],
     );
-  }
-
-  /** Returns whether there was such a post. Its replies and reports go with it. */
-  async remove(id: string): Promise<boolean> {
-    const { rowCount } = await this.database.query('DELETE FROM posts WHERE id = $1', [id]);
-    return rowCount === 1;
   }
 }

@@ -14,7 +14,7 @@ import { PostingLimitRepository } from './posting-limit.repository.ts';
 import { PostsRepository } from './posts.repository.ts';
 import { RepliesRepository } from './replies.repository.ts';
 import { ReportsRepository } from './reports.repository.ts';
-import type { WritingTable } from './written.ts';
+import type { WritingTable } from './writing.repository.ts';
 
 function found<Item>(item: Item | undefined): Item {
   if (!item) {

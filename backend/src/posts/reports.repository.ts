@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { REPORTS_TO_HIDE } from '@sulear/core/contract';
 import { Database, type Sql } from '../database/database.ts';
-import { REPORTED_AS, type WritingTable } from './written.ts';
+import { REPORTED_AS, type WritingTable } from './writing.repository.ts';
 
 @Injectable()
 export class ReportsRepository {
