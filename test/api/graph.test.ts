@@ -12,6 +12,7 @@ import { cityPoint, crowdedTileMap } from '../support/city.ts';
 import { askLegs, errorOf } from '../support/legs.ts';
 import { tempDir } from '../support/temp-dir.ts';
 import { toyExtract, toyPoint } from '../support/toy-extract.ts';
+import { workerPid } from '../support/worker-pid.ts';
 
 describe('a graph tile of over 40 MB', () => {
   let env;
@@ -89,6 +90,21 @@ describe('a graph that is not as it was built', () => {
     expect(await ask(9)).toMatchObject({ status: 503, body: { code: 'unavailable' } });
     await expect.poll(api.logs).toContain('GRAPH_CHANGED');
     await expect(startApi({ env })).rejects.toThrow(/is cut off or damaged.*sulear build-map$/m);
+  });
+
+  it('makes an API unhealthy for as long as it keeps its worker from starting again', async () => {
+    const api = await startApi({ env });
+    onTestFinished(() => api.stop());
+    const traveller = await api.signIn();
+
+    DAMAGE['is emptied'](graphArchive(graphDir()));
+    process.kill(workerPid(api.pid), 'SIGKILL');
+    await expect.poll(async () => (await api.get('/health')).status).toBe(503);
+    expect(await api.get('/health')).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+
+    await build();
+    await expect.poll(async () => (await api.get('/health')).status).toBe(200);
+    expect(await askLegs(traveller, [along(10)])).toMatchObject([{ state: 'ok' }]);
   });
 
   it('asks for build-map when 1.0.0 made it, unless another server routes', async () => {

@@ -62,14 +62,20 @@ export class WorkerProcess implements OnApplicationBootstrap, OnApplicationShutd
     this.running?.child.kill('SIGKILL');
   }
 
+  /** Starts the worker again if it has ended, and refuses if that fails. */
+  async ready(): Promise<ChildProcess> {
+    const { child, ready } = (this.running ??= this.start());
+    await ready.catch(cause => Promise.reject(workerFault(cause)));
+    return child;
+  }
+
   /** Settles only once the work has stopped, so a hang-up frees no turn that is still in use. */
   async run<Name extends keyof Jobs>(
     job: Name,
     input: Parameters<Jobs[Name]>[0],
     { account, hangUp }: Caller,
   ): Promise<Awaited<ReturnType<Jobs[Name]>>> {
-    const { child, ready } = (this.running ??= this.start());
-    await ready.catch(cause => Promise.reject(workerFault(cause)));
+    const child = await this.ready();
     hangUp.throwIfAborted();
     const id = ++this.lastId;
     const stop = (): boolean => child.send({ type: 'hangUp', id } satisfies Order);

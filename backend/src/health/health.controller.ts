@@ -10,7 +10,9 @@ export class HealthController {
 
   @Get()
   @Open()
-  @ApiOperation({ summary: 'Whether this copy reaches its database, and which roads it serves' })
+  @ApiOperation({
+    summary: 'Whether this copy has its database and worker, and which roads it serves',
+  })
   @ApiOkResponse({ standardSchema: healthSchema })
   check(): Promise<Health> {
     return this.health.check();
