@@ -174,10 +174,11 @@ describe('places on the sample roads', () => {
   it('lists the places along a road in driving order', async () => {
     const pairs = [{ from: MENDOZA, to: SANTIAGO }];
     const [{ polyline }] = (await user.post('/routes/legs', { vehicle: 'car', pairs })).body.legs;
-    const along = async (withinKm, ...kinds) =>
-      placesOnLineSchema.parse(
-        (await user.post('/places/along', { polyline, withinKm, kinds })).body,
-      );
+    const along = async (withinKm, ...kinds) => {
+      const { body } = await user.post('/places/along', { polyline, withinKm, kinds });
+      expect(body, 'every field is declared').toEqual(placesOnLineSchema.parse(body));
+      return body;
+    };
 
     const names = (await along(5, 'city', 'town', 'village')).map(({ name }) => name);
     const landmarks = ['Mendoza', 'Uspallata', 'Los Andes', 'Santiago'];
