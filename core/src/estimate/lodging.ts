@@ -1,5 +1,6 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { onceEach } from '../geo/index.ts';
 import {
   countryOfStay,
   type Halt,
@@ -85,6 +86,9 @@ export function lodgingCostBRL(lodging: LodgingBody): Decimal | null {
   return lodging.cost && rate ? toBRL(lodging.cost, rate) : null;
 }
 
+// Exact division is slow, and an edit leaves most entries as they were.
+const converted = onceEach((lodging: Lodging) => ({ cost: lodgingCostBRL(lodging) }));
+
 /** A blank cost takes the usual price for that type of lodging in the entry's country. */
 export function priceStay(
   trip: TripBody,
@@ -92,7 +96,7 @@ export function priceStay(
 ): Pick<Charge, 'centavos' | 'price' | 'countryCode'> {
   const { lodging } = stay;
   const countryCode = countryOfStay(stay);
-  const cost = lodgingCostBRL(lodging);
+  const { cost } = converted(lodging);
   if (cost !== null) {
     return { centavos: toCentavos(cost), price: null, countryCode };
   }

@@ -136,7 +136,7 @@ interface Wanted {
 function cheapestNights(
   { legs, minutes, days, held }: Wanted,
   habits: Habits,
-  bedsOn?: FindBeds,
+  bedsOn: FindBeds,
 ): NightPlace[] {
   const limit = habits.limitMinutes;
   const places = placesAlong(legs, bedsOn);
@@ -187,8 +187,8 @@ function cheapestNights(
 
 interface Chosen {
   inputs: unknown[];
-  /** Legs and parts are made anew at every edit, so they are kept by their positions. */
-  nights: (Omit<NightPlace, 'leg' | 'part'> & { leg: number; part: number })[];
+  /** Legs, parts and stays are made anew at every edit, so they are kept by their positions. */
+  nights: (Omit<NightPlace, 'leg' | 'part' | 'stay'> & Record<'leg' | 'part' | 'stay', number>)[];
 }
 
 // Every edit plans the trip again, and leaves most drives as they were.
@@ -197,25 +197,27 @@ const lastChosen = new WeakMap<Course, Chosen>();
 /** Where each day of a drive but the last ends. */
 export function chooseNights(wanted: Wanted, habits: Habits, bedsOn: FindBeds): NightPlace[] {
   const { legs, days } = wanted;
-  if (legs.some(leg => bedsOn(leg).length > 0)) {
-    return cheapestNights(wanted, habits, bedsOn);
-  }
+  const positionOf = (leg: Leg): number => leg.from.index - legs[0]!.from.index;
+  const beds = legs.map(bedsOn);
+  const stays = beds.flat().map(bed => bed.stay);
   const inputs: unknown[] = [days, wanted.held.length, habits.limitMinutes, habits.isCamper];
-  for (const { course, from, to, crossings } of legs) {
+  legs.forEach(({ course, from, to, crossings }, at) => {
     inputs.push(course, from.stop, from.nights, from.metres, from.countryCode, to.countryCode);
     crossings.forEach(crossing => inputs.push(crossing.countedMinutes));
-  }
+    beds[at]!.forEach(({ stay, atKm }) => inputs.push(stay.lodging, atKm));
+  });
   let last = lastChosen.get(legs[0]!.course);
   if (!last || !isSameList(last.inputs, inputs)) {
-    const nights = cheapestNights(wanted, habits).map(place => ({
+    const nights = cheapestNights(wanted, habits, leg => beds[positionOf(leg)]!).map(place => ({
       ...place,
-      leg: place.leg.from.index - legs[0]!.from.index,
+      leg: positionOf(place.leg),
       part: place.leg.parts.indexOf(place.part!),
+      stay: stays.indexOf(place.stay!),
     }));
     lastChosen.set(legs[0]!.course, (last = { inputs, nights }));
   }
   return last.nights.map(place => {
     const leg = legs[place.leg]!;
-    return { ...place, leg, part: leg.parts[place.part] ?? null };
+    return { ...place, leg, part: leg.parts[place.part] ?? null, stay: stays[place.stay] ?? null };
   });
 }

@@ -1,8 +1,11 @@
 import { maxBy } from 'es-toolkit/array/maxBy';
+import { round } from 'es-toolkit/math/round';
 import { sumBy } from 'es-toolkit/math/sumBy';
+import { onceEach } from '../geo/index.ts';
 import { leastBy, runningSums } from '../lists/index.ts';
 import { Exact } from '../money/index.ts';
 import type { TripBody } from '../records/index.ts';
+import type { Course } from './course.ts';
 import { drivenKmAt, drivenKmOn } from './legs.ts';
 import { marksOf } from './road-facts.ts';
 import type { FuelGap, Itinerary, Leg, Slice, Station } from './types.ts';
@@ -38,10 +41,17 @@ export function stationAt({ leg, atKm }: Pump): Station {
   return { leg, atKm, name: mark?.name ?? null, near: mark?.near ?? town?.name ?? null };
 }
 
-function spareLitres(km: number, { tankLitres, kmPerLitre }: Tank): number | null {
-  const short = Exact(km).div(kmPerLitre!).minus(Exact(tankLitres!).times(USABLE_SHARE));
-  return short.gt(0) ? short.round(0, Exact.roundUp).toNumber() : null;
+/** The first rounding drops a float's error, which would add a litre to a whole number of them. */
+function wholeLitresFor(km: number, { kmPerLitre }: Tank): number {
+  return Math.ceil(round(km / Number(kmPerLitre), 9));
 }
+
+/** No two neighbouring stations of a course are farther apart. */
+const widestWithin = onceEach(({ fuelAtKm }: Course) => ({
+  km: Math.ceil(
+    fuelAtKm.reduce((most, km, at) => Math.max(most, km - (fuelAtKm[at - 1] ?? km)), 0),
+  ),
+}));
 
 /** The ends of the gaps over `leastKm` in driving order or, when there are none, of the longest. */
 function findGaps(legs: readonly Leg[], leastKm: number): [Pump, Pump][] {
@@ -72,8 +82,14 @@ function findGaps(legs: readonly Leg[], leastKm: number): [Pump, Pump][] {
     if (!legs[index - 1]?.onRoad) {
       Object.assign(last, { leg, atKm: 0, km: odometer[index], hasFuel: false });
     }
-    for (const atKm of leg.course.fuelAtKm) {
-      reach(leg, atKm, true);
+    const { fuelAtKm } = leg.course;
+    const notableKm = long.length > 0 ? leastKm : longestKm;
+    if (fuelAtKm.length > 0 && widestWithin(leg.course).km <= notableKm) {
+      reach(leg, fuelAtKm[0]!, true);
+      last.atKm = fuelAtKm.at(-1)!;
+      last.km = odometer[index]! + drivenKmAt(leg, last.atKm);
+    } else {
+      fuelAtKm.forEach(atKm => reach(leg, atKm, true));
     }
     if (!legs[index + 1]?.onRoad) {
       reach(leg, leg.course.lengthKm, false);
@@ -103,7 +119,7 @@ export function placeFuelGaps(
         toKm: leg === to.leg ? to.atKm : leg.course.lengthKm,
       })),
       atLeast: !from.hasFuel || !to.hasFuel,
-      spareLitres: km > safeKm ? spareLitres(km, tank) : null,
+      spareLitres: km > safeKm ? wholeLitresFor(km - safeKm, tank) : null,
     };
   });
 

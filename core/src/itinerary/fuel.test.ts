@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { refuelling } from '../estimate/index.ts';
@@ -27,6 +27,35 @@ describe('fuel gaps', () => {
       [[250, 1]],
     ]);
   });
+
+  test('spare litres that come out whole are not rounded up', () => {
+    const fields = { kmPerLitre: '7.3', tankLitres: 30 };
+    const { longestFuelGap } = along([0, 219], { roads: [{ fuelAtKm: [0, 219] }], fields });
+    expect(longestFuelGap.spareLitres).toBe(6);
+  });
+
+  test('are all the long ones between two stations, within a leg or across stops', () =>
+    fc.assert(
+      fc.property(
+        fc.array(fc.uniqueArray(fc.nat(400), { maxLength: 12, size: 'max' }), {
+          minLength: 1,
+          maxLength: 6,
+        }),
+        legs => {
+          const stations = legs.map(kms => kms.toSorted((a, b) => a - b));
+          const ends = range(legs.length + 1).map(index => index * 400);
+          const onTrip = [
+            0,
+            ...stations.flatMap((kms, at) => kms.map(km => ends[at] + km)),
+            ends.at(-1),
+          ];
+          const between = onTrip.slice(1).map((km, at) => km - onTrip[at]);
+          const itinerary = along(ends, { roads: stations.map(fuelAtKm => ({ fuelAtKm })) });
+          expect(itinerary.fuelGaps.map(gap => gap.km)).toEqual(between.filter(km => km > 150));
+          expect(itinerary.longestFuelGap.km).toBe(Math.max(...between));
+        },
+      ),
+    ));
 
   test('a straight line is no gap, and a ferry burns nothing', () => {
     expect(along([0, 300, 2000], { roads: [roads[0], null] }).longestFuelGap).toMatchObject({

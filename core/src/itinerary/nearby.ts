@@ -1,6 +1,6 @@
-import { minBy } from 'es-toolkit/array/minBy';
 import Flatbush from 'flatbush';
 import { straightLineKm, widenBox, type Bbox } from '../geo/index.ts';
+import { leastBy } from '../lists/index.ts';
 import type { Point } from '../records/index.ts';
 
 /** A box that holds everything within `km` of the point. */
@@ -19,26 +19,33 @@ export function indexBoxes(boxes: readonly Bbox[]): Flatbush | null {
   return index;
 }
 
-type FindNearest<T> = (point: Point, accept?: (item: T) => boolean) => T | null;
-
-/** Of items equally near, it finds the first. */
-export function nearestFinder<T>(items: readonly T[], pointOf: (item: T) => Point): FindNearest<T> {
+/** Of items equally near, it finds the first. It is quickest when that is within `likelyKm`. */
+export function nearestFinder<T>(
+  items: readonly T[],
+  pointOf: (item: T) => Point,
+  likelyKm: number,
+): (point: Point) => T | null {
   const points = items.map(pointOf);
   const index = indexBoxes(points.map(({ lat, lon }) => [lon, lat, lon, lat]));
-  return (point, accept) => {
-    const accepted = accept && ((at: number): boolean => accept(items[at]!));
+  if (!index) {
+    return () => null;
+  }
+  return point => {
     const kmTo = (at: number): number => straightLineKm(point, points[at]!);
-    // The nearest in degrees need not be the nearest in km, but it bounds the search.
-    const bound = index?.neighbors(point.lon, point.lat, 1, Infinity, accepted)[0];
-    if (!index || bound === undefined) {
-      return null;
+    const nearestWithin = (reachKm: number): number | null =>
+      leastBy(
+        index.search(...boxAround(point, reachKm)).sort((a, b) => a - b),
+        at => {
+          const km = kmTo(at);
+          return km <= reachKm ? km : Infinity;
+        },
+      );
+    const likely = nearestWithin(likelyKm);
+    if (likely !== null) {
+      return items[likely]!;
     }
-    const rivals = index.search(...boxAround(point, kmTo(bound) + 0.001), accepted);
-    return items[
-      minBy(
-        rivals.sort((a, b) => a - b),
-        kmTo,
-      ) ?? bound
-    ]!;
+    // The nearest in degrees need not be the nearest in km, but it bounds the search.
+    const bound = index.neighbors(point.lon, point.lat, 1)[0]!;
+    return items[nearestWithin(kmTo(bound) + 0.001) ?? bound]!;
   };
 }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { countryOfStay, stopChoices } from './index.ts';
 import { makeLodging, south } from './testing/trips.ts';
-import { along as viewAlong } from './testing/views.ts';
+import { along as viewAlong, lineOf, town, viewOf } from './testing/views.ts';
 
 const along = (...input) => viewAlong(...input).itinerary;
 const each = (itinerary, field) => itinerary.stops.map(stop => stop[field]);
@@ -27,6 +27,30 @@ describe('lodging entries', () => {
     });
     expect(each(itinerary, 'nights')).toEqual([0, 0, 1, 1]);
     expect(itinerary.stays[0].stop.index).toBe(3);
+  });
+
+  test('take the night on the road as they are now, after each edit of them', () => {
+    const { content, answers } = viewAlong([0, 900], { roads: [{ towns: [town('Midway', 450)] }] });
+    const nightWith = (...lodgings) => {
+      const { days, stays } = viewOf({ ...content, lodgings }, answers).itinerary;
+      const night = days[0].to;
+      expect(night.stay).toBe(stays.find(stay => stay.roadNight === night) ?? null);
+      return lineOf(days[0]);
+    };
+    const inn = makeLodging('inn', 400);
+    expect([
+      nightWith(),
+      nightWith(inn),
+      nightWith(inn),
+      nightWith({ ...inn, ...south(500) }),
+      nightWith({ ...inn, nights: 0 }),
+    ]).toEqual([
+      's0 → Midway 450',
+      's0 → inn 400',
+      's0 → inn 400',
+      's0 → inn 500',
+      's0 → Midway 450',
+    ]);
   });
 
   test('ask only when a town is visited twice', () => {

@@ -23,6 +23,7 @@ export function attachToStops(lodgings: readonly Lodging[], stops: readonly Plan
   const nearestTo = nearestFinder(
     [...stops].sort((a, b) => drivesThrough(a) - drivesThrough(b) || a.index - b.index),
     planned => planned.stop,
+    STOP_REACH_KM,
   );
   const stays = lodgings.map((lodging): Stay => {
     const picked = byId.get(lodging.stopId ?? '');
