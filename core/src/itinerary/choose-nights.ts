@@ -1,4 +1,4 @@
-import { countBefore, isSameList } from '../lists/index.ts';
+import { countBefore, keptWhileSame } from '../lists/index.ts';
 import type { HeldDrive } from '../records/index.ts';
 import type { Course } from './course.ts';
 import { ferryRideAt } from './crossings.ts';
@@ -185,14 +185,12 @@ function cheapestNights(
   return nights.reverse();
 }
 
-interface Chosen {
-  inputs: unknown[];
-  /** Legs, parts and stays are made anew at every edit, so they are kept by their positions. */
-  nights: (Omit<NightPlace, 'leg' | 'part' | 'stay'> & Record<'leg' | 'part' | 'stay', number>)[];
-}
+type Remade = 'leg' | 'part' | 'stay';
+/** Legs, parts and stays are made anew at every edit, so they are kept by their positions. */
+type KeptNight = Omit<NightPlace, Remade> & Record<Remade, number>;
 
 // Every edit plans the trip again, and leaves most drives as they were.
-const lastChosen = new WeakMap<Course, Chosen>();
+const keptNights = keptWhileSame<Course, KeptNight[]>();
 
 /** Where each day of a drive but the last ends. */
 export function chooseNights(wanted: Wanted, habits: Habits, bedsOn: FindBeds): NightPlace[] {
@@ -206,17 +204,15 @@ export function chooseNights(wanted: Wanted, habits: Habits, bedsOn: FindBeds): 
     crossings.forEach(crossing => inputs.push(crossing.countedMinutes));
     beds[at]!.forEach(({ stay, atKm }) => inputs.push(stay.lodging, atKm));
   });
-  let last = lastChosen.get(legs[0]!.course);
-  if (!last || !isSameList(last.inputs, inputs)) {
-    const nights = cheapestNights(wanted, habits, leg => beds[positionOf(leg)]!).map(place => ({
+  const nights = keptNights(legs[0]!.course, inputs, () =>
+    cheapestNights(wanted, habits, leg => beds[positionOf(leg)]!).map(place => ({
       ...place,
       leg: positionOf(place.leg),
       part: place.leg.parts.indexOf(place.part!),
       stay: stays.indexOf(place.stay!),
-    }));
-    lastChosen.set(legs[0]!.course, (last = { inputs, nights }));
-  }
-  return last.nights.map(place => {
+    })),
+  );
+  return nights.map(place => {
     const leg = legs[place.leg]!;
     return { ...place, leg, part: leg.parts[place.part] ?? null, stay: stays[place.stay] ?? null };
   });

@@ -54,34 +54,27 @@ function unknownSpans(parts: readonly CoursePart[]): Span[] {
   });
 }
 
-const roadCourses = new WeakMap<RoadLeg, Course>();
-
-export function roadCourse(answer: RoadLeg): Course {
-  let course = roadCourses.get(answer);
-  if (!course) {
-    const whole = {
-      countryCode: null,
-      km: answer.distanceKm,
-      minutes: answer.durationMin,
-      ferry: false,
-    };
-    const parts = answer.parts.length > 0 ? answer.parts : [whole];
-    const hasFacts = answer.spans.length > 0 || answer.distanceKm === 0;
-    course = {
-      lengthKm: answer.distanceKm,
-      parts,
-      fuelAtKm: answer.fuelAtKm,
-      towns: answer.towns,
-      hasFacts,
-      spans: hasFacts ? answer.spans : unknownSpans(parts),
-      marks: answer.marks,
-      heights: answer.heights,
-      measured: lazily(() => decodePolyline(answer.polyline)),
-    };
-    roadCourses.set(answer, course);
-  }
-  return course;
-}
+export const roadCourse = onceEach((answer: RoadLeg): Course => {
+  const whole = {
+    countryCode: null,
+    km: answer.distanceKm,
+    minutes: answer.durationMin,
+    ferry: false,
+  };
+  const parts = answer.parts.length > 0 ? answer.parts : [whole];
+  const hasFacts = answer.spans.length > 0 || answer.distanceKm === 0;
+  return {
+    lengthKm: answer.distanceKm,
+    parts,
+    fuelAtKm: answer.fuelAtKm,
+    towns: answer.towns,
+    hasFacts,
+    spans: hasFacts ? answer.spans : unknownSpans(parts),
+    marks: answer.marks,
+    heights: answer.heights,
+    measured: lazily(() => decodePolyline(answer.polyline)),
+  };
+});
 
 export function straightCourse(from: Point, to: Point): Course {
   const km = straightLineKm(from, to);

@@ -1,5 +1,5 @@
 import { daysBetween } from '../calendar/index.ts';
-import { isSameList } from '../lists/index.ts';
+import { keptWhileSame } from '../lists/index.ts';
 import type {
   Closure,
   CrossingNote,
@@ -100,7 +100,7 @@ export function buildItinerary(
   };
 }
 
-const lastBuilt = new WeakMap<readonly Stop[], { inputs: unknown[]; itinerary: Itinerary }>();
+const keptItinerary = keptWhileSame<readonly Stop[], Itinerary>();
 
 /** The very same itinerary for all who ask, until one of the things that it follows from changes. */
 export function itineraryOf(
@@ -115,9 +115,5 @@ export function itineraryOf(
     closures,
     crossingNotes,
   ];
-  let last = lastBuilt.get(stops);
-  if (!last || !isSameList(last.inputs, inputs)) {
-    lastBuilt.set(stops, (last = { inputs, itinerary: buildItinerary(...inputs) }));
-  }
-  return last.itinerary;
+  return keptItinerary(stops, inputs, () => buildItinerary(...inputs));
 }

@@ -16,7 +16,7 @@ import {
   type MeasuredLine,
   type Projection,
 } from '../geo/index.ts';
-import { isSameList } from '../lists/index.ts';
+import { keptWhileSame } from '../lists/index.ts';
 import type { ChosenWay, Point, Stop } from '../records/index.ts';
 import { NEAR_ROAD_KM, projectOnCourse, type Course } from './course.ts';
 
@@ -127,14 +127,10 @@ function shareOut(way: ChosenWay, stops: readonly Stop[]): ChosenWay[] {
 }
 
 // Every edit plans the trip again, and leaves most ways and their stops as they were.
-const lastShared = new WeakMap<ChosenWay, { stops: readonly Stop[]; shares: ChosenWay[] }>();
+const keptShares = keptWhileSame<ChosenWay, ChosenWay[]>();
 
 function sharesOf(way: ChosenWay, stops: readonly Stop[]): ChosenWay[] {
-  let last = lastShared.get(way);
-  if (!last || !isSameList(last.stops, stops)) {
-    lastShared.set(way, (last = { stops, shares: shareOut(way, stops) }));
-  }
-  return last.shares;
+  return keptShares(way, stops, () => shareOut(way, stops));
 }
 
 function follow(stops: readonly Stop[]): (Followed | null)[] {

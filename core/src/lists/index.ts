@@ -67,3 +67,19 @@ export function evenlyChosen<T>(items: T[], most: number): T[] {
         (_, at) => items[Math.floor(((at + 0.5) * items.length) / most)]!,
       );
 }
+
+/** Keeps the last value made for each object, and gives it again while its inputs are the very same. */
+export function keptWhileSame<Key extends object, Value>(): (
+  key: Key,
+  inputs: readonly unknown[],
+  make: () => Value,
+) => Value {
+  const kept = new WeakMap<Key, { inputs: readonly unknown[]; value: Value }>();
+  return (key, inputs, make) => {
+    let last = kept.get(key);
+    if (!last || !isSameList(last.inputs, inputs)) {
+      kept.set(key, (last = { inputs, value: make() }));
+    }
+    return last.value;
+  };
+}

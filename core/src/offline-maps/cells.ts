@@ -1,5 +1,5 @@
 import { measureLine, onceEach, type Bbox } from '../geo/index.ts';
-import { isSameList } from '../lists/index.ts';
+import { keptWhileSame } from '../lists/index.ts';
 import { cellsNear, withBendsFilled, type CellId } from '../routing/index.ts';
 import type { CorridorBox } from './box.ts';
 import { RECIPE } from './recipe.ts';
@@ -19,7 +19,7 @@ function cellsBeside({ minZoom, maxZoom, bbox }: CorridorBox): CellId[] {
 }
 
 // A download asks again after each box that it saves, and saving moves none.
-const lastFilled = new WeakMap<Bbox, { around: CellId[][]; cells: ReadonlySet<CellId> }>();
+const keptCells = keptWhileSame<Bbox, ReadonlySet<CellId>>();
 
 /** With those inside the bends, so boxes need more cells together than they do apart. */
 export function cellsOf(boxes: readonly CorridorBox[]): ReadonlySet<CellId> {
@@ -28,11 +28,7 @@ export function cellsOf(boxes: readonly CorridorBox[]): ReadonlySet<CellId> {
     return new Set();
   }
   const around = boxes.map(cellsBeside).filter(cells => cells.length > 0);
-  let last = lastFilled.get(end);
-  if (!last || !isSameList(last.around, around)) {
-    lastFilled.set(end, (last = { around, cells: withBendsFilled(new Set(around.flat())) }));
-  }
-  return last.cells;
+  return keptCells(end, around, () => withBendsFilled(new Set(around.flat())));
 }
 
 /** False for a box that was saved without them: only an update brings its cells. */

@@ -1,4 +1,5 @@
 import { minBy } from 'es-toolkit/array/minBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { NameIndex } from './name-index.ts';
 import { isDistinctive, WORD_COSTS, type Term } from './terms.ts';
 
@@ -12,7 +13,7 @@ const FIRST_BATCH = 1024;
 const BATCH_GROWTH = 4;
 
 function sizeOf(lists: Uint32Array[]): number {
-  return lists.reduce((sum, list) => sum + list.length, 0);
+  return sumBy(lists, list => list.length);
 }
 
 /** The entries that hold a word which the term may stand for, by the cost of that. */
@@ -32,7 +33,7 @@ export function candidatesOf(index: NameIndex, terms: Term[]): Candidates[] {
   const distinctive = terms.filter(isDistinctive);
   const rarest = minBy(
     (distinctive.length ? distinctive : terms).map(term => entriesOf(index, term)),
-    groups => groups.reduce((sum, { lists }) => sum + sizeOf(lists), 0),
+    groups => sumBy(groups, ({ lists }) => sizeOf(lists)),
   );
   return rarest!.sort((a, b) => a.cost - b.cost);
 }
