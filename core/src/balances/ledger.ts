@@ -5,7 +5,7 @@ import { countedRepayments, type CountedRepayment } from './repayments.ts';
 import { sharesOf, splitOf } from './shares.ts';
 
 /** paid − share + repaid − received. Above zero, the traveller is owed. */
-export interface TravellerBalance {
+interface TravellerBalance {
   traveller: Traveller;
   paidBRL: Decimal;
   shareBRL: Decimal;

@@ -2,7 +2,7 @@ import type { ChecklistItem, Trip, VehicleType } from '../records/index.ts';
 
 /** Stored as these keys and worded by the app. Any other section is the traveller's own text. */
 export const CHECKLIST_SECTIONS = ['papers', 'mechanics', 'gear', 'living'] as const;
-export type ChecklistSection = (typeof CHECKLIST_SECTIONS)[number];
+type ChecklistSection = (typeof CHECKLIST_SECTIONS)[number];
 
 const BY_SECTION = {
   papers: [

@@ -39,13 +39,13 @@ export interface Tally {
 }
 
 /** What the forecast leaves out for want of a figure. */
-export type MissingLine = 'route' | 'days' | 'fuel' | 'food' | 'tolls' | 'ferries';
+type MissingLine = 'route' | 'days' | 'fuel' | 'food' | 'tolls' | 'ferries';
 
 /**
  * The forecast against the budget. With a line missing it is never `under`, and what it leaves is
  * shared among the days that have no allowance, if there are any.
  */
-export type Verdict =
+type Verdict =
   | { kind: 'over' | 'under'; amountBRL: Decimal }
   | { kind: 'leaves'; amountBRL: Decimal; aPersonADayBRL: Decimal | null };
 

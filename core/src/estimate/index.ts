@@ -14,9 +14,7 @@ export {
   type EntryLine,
   type GuessLine,
   type LodgingLine,
-  type NightPrice,
 } from './lodging.ts';
-export type { Pace } from './pace.ts';
 export * from './payables.ts';
 export * from './planned-costs.ts';
 export * from './real-consumption.ts';

@@ -16,7 +16,7 @@ interface Interval {
 }
 
 /** km × sharedBy ÷ litres, to a tenth. */
-export interface RealConsumption extends Interval {
+interface RealConsumption extends Interval {
   kmPerLitre: Decimal;
   /** Over 1 when a group has logged all its vehicles' litres together. */
   sharedBy: number;

@@ -2,7 +2,6 @@ export * from './find-places.ts';
 export * from './gazetteer.ts';
 export * from './index-pages.ts';
 export * from './kinds.ts';
-export type { Whereabouts } from './lean.ts';
 export { DOUBTFUL_COST, type PlaceMatch, type SearchOptions } from './match-words.ts';
 export { indexNames, type NameIndex } from './name-index.ts';
 export * from './nearest-town.ts';

@@ -32,7 +32,7 @@ const SERVICES_OF = {
   sleep: BED_KINDS,
   help: HELP_KINDS,
 } as const satisfies Record<string, readonly PlaceKind[]>;
-export type Need = keyof typeof SERVICES_OF;
+type Need = keyof typeof SERVICES_OF;
 export type AheadFilter = 'all' | 'towns' | Need;
 
 /** A town with more services than this is one row, which opens to them. Tonight's beds never fold. */

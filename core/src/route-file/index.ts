@@ -1,12 +1,6 @@
 export type * from './imported-route.ts';
 export * from './read-route-file.ts';
-export {
-  explainRefusal,
-  MAX_IMPORTED_LODGINGS,
-  MAX_ROUTE_FILE_BYTES,
-  type RouteRefusal,
-  type RouteRefusalCause,
-} from './refusal.ts';
+export { explainRefusal, MAX_IMPORTED_LODGINGS, MAX_ROUTE_FILE_BYTES } from './refusal.ts';
 export * from './track-length.ts';
 export { cleanName, cleanText } from './values.ts';
 export * from './write-gpx.ts';

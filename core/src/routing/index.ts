@@ -4,7 +4,6 @@ export { labelWays } from './label-ways.ts';
 export { byKm, roundKm } from './path.ts';
 export type { Booth, CountryRun, Edge, KmRange, Path } from './path.ts';
 export { readStoredLeg, writeStoredLeg } from './stored-leg.ts';
-export type { CellStore } from './cells/cell-cache.ts';
 export { ACCESS, ANY_ONWARD, reversedAccess } from './cells/contents.ts';
 export type { CellCountries, CellEdge, Junction, RoadKind, SavedPlace } from './cells/contents.ts';
 export {
@@ -35,7 +34,7 @@ export {
   WIDE_SEARCH_KM,
 } from './road.ts';
 export type { FoundRoad, LegQuestion, Pin, RoadSearch } from './road.ts';
-export { SavedRoads, type SavedAnswer, type SavedQuestion } from './router/saved-roads.ts';
+export { SavedRoads } from './router/saved-roads.ts';
 export { Weights } from './router/weights.ts';
 export { simplify } from './simplify.ts';
 export { withLeastGravel } from './least-gravel.ts';

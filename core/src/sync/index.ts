@@ -5,4 +5,4 @@ export * from './edit.ts';
 export * from './merge.ts';
 export * from './once.ts';
 export * from './push.ts';
-export { compareStamps, DELETED, originOf, stampOf } from './stamps.ts';
+export { compareStamps, DELETED, stampOf } from './stamps.ts';
