@@ -53,7 +53,8 @@ function remembered<Value>(memory: WeakMap<Site, Value>, site: Site, find: () =>
 
 /**
  * Driving times without the router, from those measured between neighbouring highlights. Choosing
- * and ordering stops takes thousands of them, where routing could afford a few dozen.
+ * and ordering stops takes thousands of them, where routing could afford a few dozen. They need
+ * only be close, since a draft's days are counted from its routed legs.
  */
 export class RoadChart {
   private readonly table = leastMinutes();
