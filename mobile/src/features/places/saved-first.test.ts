@@ -25,6 +25,7 @@ import { savedPlacesFirst } from './saved-first';
 import { searchQuery } from './search';
 
 const { mendoza, santiago, uspallata } = TOWNS;
+const found = [{ ...santiago, kind: 'city' }];
 let api, link;
 
 beforeAll(async () => {
@@ -69,7 +70,6 @@ test("saved places answer a search that hangs, and the server's later go below t
 
 test("the server's late answer does not wait for saved places that are still being read", async () => {
   const { promise: late, resolve: answer } = Promise.withResolvers();
-  const found = [{ ...santiago, kind: 'city' }];
   const query = savedPlacesFirst({
     queryKey: ['late'],
     fromServer: () => late,
@@ -80,7 +80,6 @@ test("the server's late answer does not wait for saved places that are still bei
 
 test("saved places that cannot be read do not cost the server's late answer", async () => {
   const { promise: late, resolve: answer } = Promise.withResolvers();
-  const found = [{ ...santiago, kind: 'city' }];
   const query = savedPlacesFirst({
     queryKey: ['unread'],
     fromServer: () => late,
