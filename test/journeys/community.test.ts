@@ -1,7 +1,10 @@
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { useProduct } from '../support/journey.ts';
 
 const product = useProduct({ env: { POSTS_PER_EMAIL_PER_DAY: '100' } });
+
+// Every account sees the one feed.
+beforeEach(async () => void (await product.api.sql('DELETE FROM posts')));
 
 test('acceptance check 12: Community', async () => {
   const author = await product.signedInPhone();

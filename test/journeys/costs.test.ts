@@ -61,7 +61,7 @@ test('acceptance check 6: Budget', async () => {
 test('acceptance check 7: Stored rate', async () => {
   const phone = await product.newPhone();
   await phone.context.clock.setSystemTime(Date.now() - 25 * HOUR_MS);
-  await phone.signIn();
+  await Promise.all([phone.page.waitForResponse(/\/fx/), phone.signIn()]);
   await budgetAndSpend100Dollars(phone);
   await expectFigure(phone, 'spent', 500);
 
@@ -118,9 +118,11 @@ test('with no signal, a fill-up takes two taps, bad input is named, and a delete
   await phone.control(/^Food R\$\s50\.00/).waitFor();
 
   await phone.tap('Expenses');
-  await shown(phone, 'expense').filter({ hasText: 'R$ 1 = 1.8 BOB' }).click();
+  const meal = shown(phone, 'expense').filter({ hasText: 'R$ 1 = 1.8 BOB' });
+  await meal.click();
   await phone.tap('Delete expense');
   await phone.undo();
+  await meal.waitFor();
   await shown(phone, 'expense').filter({ hasText: 'ARS' }).click();
   await phone.tap('Delete expense');
   await expectFigure(phone, 'spent', 50);

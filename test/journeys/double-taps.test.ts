@@ -16,11 +16,11 @@ async function tapQuickly(phone, ...names) {
   }
   const input = await phone.context.newCDPSession(phone.page);
   let timestamp = Date.now() / 1000;
+  const touch = (type, ...touchPoints) =>
+    input.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (timestamp += 0.075) });
   for (const spot of spots) {
-    for (const [type, touchPoints] of Object.entries({ touchStart: [spot], touchEnd: [] })) {
-      timestamp += 0.075;
-      await input.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
-    }
+    // Sent together, or a page that is slow to take the first would make a long press of them.
+    await Promise.all([touch('touchStart', spot), touch('touchEnd')]);
     await phone.page.waitForTimeout(250);
   }
 }

@@ -1,22 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { addDays, localDay } from '@sulear/core/calendar';
 import { expect, test } from 'vitest';
-import { openSegment, phoneOnSegment, shown } from '../support/costs.ts';
+import { openSegment, phoneOnSegment, phoneWithRates, shown } from '../support/costs.ts';
 import { useProduct } from '../support/journey.ts';
-import { seedTrip } from '../support/seed-trip.ts';
 
 const product = useProduct();
-const today = localDay();
-
-async function phoneWith(trip, options = {}) {
-  const user = await product.api.signIn();
-  await seedTrip(user, trip);
-  return product.signedInPhone({ email: user.email, ...options });
-}
 
 test('fill-ups keep their currency, question absurd figures, and offer the real consumption', async () => {
   const stops = [{ search: 'Mendoza', nights: 2 }, 'Santiago'];
-  const phone = await phoneWith({ stops, startDate: today, kmPerLitre: '12', fuelPriceBRL: '6' });
+  const trip = { stops, startDate: localDay(), kmPerLitre: '12', fuelPriceBRL: '6' };
+  const phone = await phoneWithRates(product, trip);
   await phone.tap('Add expense');
   await phone.field('Currency').selectOption('ARS');
   await phone.field('Amount').fill('80.000');
@@ -60,6 +53,7 @@ test('fill-ups keep their currency, question absurd figures, and offer the real 
 });
 
 test('a stay is paid late or in two parts, and all goes out as a Brazilian CSV', async () => {
+  const today = localDay();
   const startDate = addDays(today, -8);
   const stops = [{ search: 'Mendoza', nights: 12 }, 'Santiago'];
   const room = { type: 'lodging', nights: 2, currency: 'CLP', rateToBRL: '0.005', cost: '90000' };
@@ -67,7 +61,8 @@ test('a stay is paid late or in two parts, and all goes out as a Brazilian CSV',
     { ...room, name: 'Posada', lat: -32.9, lon: -68.85, currency: 'ARS' },
     { ...room, name: 'Hostal Forestal', lat: -33.44, lon: -70.63 },
   ];
-  const phone = await phoneWith({ stops, lodgings, startDate }, { language: 'pt', width: 320 });
+  const trip = { stops, lodgings, startDate };
+  const phone = await phoneWithRates(product, trip, { language: 'pt', width: 320 });
   await phone.tap('Anotar gasto');
   await phone.field('Referente a').selectOption({ index: 2 });
   await phone.field('Valor').fill('30.000');
@@ -79,7 +74,9 @@ test('a stay is paid late or in two parts, and all goes out as a Brazilian CSV',
   await phone.tap('Viagens');
   await shown(phone, 'trip').click();
   await phone.tap('Pernoites');
-  await shown(phone, 'stay').getByRole('button', { name: 'Anotar gasto' }).click();
+  const logPastStay = shown(phone, 'stay').getByRole('button', { name: 'Anotar gasto' });
+  await logPastStay.click();
+  await logPastStay.waitFor({ state: 'detached' });
   await phone.see(/^Falta pagar CLP\s60\.000/);
   await phone.tap('Anotar o restante');
   await phone.field('Cotação').fill('250');
@@ -106,7 +103,7 @@ test('a stay is paid late or in two parts, and all goes out as a Brazilian CSV',
 test('a stay paid ahead is counted once, though "Pays for" was missed', async () => {
   const price = { cost: '450', currency: 'BRL', rateToBRL: '1' };
   const phone = await phoneOnSegment(product, 'Costs', {
-    startDate: today,
+    startDate: localDay(),
     stops: [{ search: 'Mendoza', nights: 3 }, 'Santiago'],
     lodgings: [{ ...price, type: 'lodging', nights: 2, name: 'Hostal', lat: -33.44, lon: -70.63 }],
   });

@@ -1,9 +1,10 @@
 import { PNG } from 'pngjs';
 import { describe, expect, test } from 'vitest';
-import { mapInFront } from '../support/drawn-map.ts';
+import { mapInFront, untilGroundDrawn } from '../support/drawn-map.ts';
 import { useProduct } from '../support/journey.ts';
 import { phoneOnRoute, rows, totals } from '../support/route-screen.ts';
 import { hasShared } from '../support/shared.ts';
+import { onceFound } from '../support/waits.ts';
 
 const phoneOnTrip = (product, stops: string[]) => phoneOnRoute(product, { stops }, {});
 const openLeg = (phone, text: RegExp = /km/) =>
@@ -67,7 +68,7 @@ describe('on the sample roads', () => {
 
   test('another way is taken with a tap and undone, with no signal, and reaches a second phone', async () => {
     const phone = await phoneOnTrip(product, ['Salta', 'San Pedro de Atacama']);
-    expect(await rows(phone, 'leg')).toEqual([expect.stringMatching(/4,\d\d\d m/)]);
+    await expect.poll(() => rows(phone, 'leg')).toEqual([expect.stringMatching(/4,\d\d\d m/)]);
     await openLeg(phone);
     await expect.poll(() => wayTaken(phone)).toContain('Jama');
     expect(await phone.accessibilityFaults()).toEqual([]);
@@ -115,6 +116,7 @@ describe('on the sample roads', () => {
     await phone.see('San Luis → Mendoza');
     const second = await product.signedInPhone({ email: phone.email });
     await openTrip(second);
+    await expect.poll(() => totals(second)).toMatch(/^\d+ km/);
 
     async function deleteOnSecond(name: string) {
       await phone.setOffline(true);
@@ -141,9 +143,10 @@ describe.skipIf(!hasShared)('on the continent', () => {
     const phone = await phoneOnTrip(product, ['Cafayate', 'Cachi, Argentina']);
     await openLeg(phone, /Another way is 1\d\d\skm shorter/);
     const ruta40 = async () => (await drawn(phone, 'way-name')).find(({ name }) => /40/.test(name));
-    await expect.poll(ruta40).toBeDefined();
+    await phone.see('Ways to go');
+    await untilGroundDrawn(phone);
     const usualKm = await legKm(phone);
-    const { x, y } = await ruta40();
+    const { x, y } = await onceFound(ruta40);
     await phone.page.mouse.click(x, y);
 
     await expect.poll(() => legKm(phone)).toBeLessThan(170);

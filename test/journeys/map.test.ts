@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { lookAt, mapInFront } from '../support/drawn-map.ts';
 import { useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
+import { onceFound } from '../support/waits.ts';
 
 const product = useProduct();
 
@@ -22,11 +23,9 @@ test('on a signal that hangs the route draws and takes taps, and the map comes i
   const drawn = await lookAt(phone, [-69.35, -45], 3);
   const map = await mapInFront(phone);
   async function tapPin(isMeant) {
-    let pin;
-    await expect
-      .poll(async () => (pin = (await drawn()).find(it => it.layer === 'pin-disc' && isMeant(it))))
-      .toBeDefined();
-    await phone.page.mouse.click(pin.at.x, pin.at.y);
+    const pin = async () => (await drawn()).find(it => it.layer === 'pin-disc' && isMeant(it));
+    const { x, y } = (await onceFound(pin)).at;
+    await phone.page.mouse.click(x, y);
   }
   await tapPin(pin => pin.cluster);
   await tapPin(pin => pin.name === 'Uspallata');

@@ -3,6 +3,7 @@ import { lookAt, mapInFront } from '../support/drawn-map.ts';
 import { useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
 import { hasGeo, sharedPath } from '../support/shared.ts';
+import { onceFound } from '../support/waits.ts';
 
 // Only ../shared has streets. The sample's map has the highways, their numbers and the towns.
 const product = useProduct(
@@ -113,8 +114,7 @@ test('a downloaded trip draws and searches with no signal', async () => {
 
   const drawn = await lookAt(phone, USPALLATA, 14);
   const fuel = async () => (await drawn()).find(({ kind }) => kind === 'fuel');
-  await expect.poll(fuel).toBeDefined();
-  const { name, at } = await fuel();
+  const { name, at } = await onceFound(fuel);
   const map = await mapInFront(phone);
   await map.evaluate(
     (drawnMap, by) => drawnMap.panBy(by, { duration: 0 }).once('idle').then(Boolean),
@@ -196,8 +196,7 @@ test('a server whose map is still being built says so, and offers it once it is'
     await openTrip(phone);
     await phone.tap('Download for offline');
   }
-  const health = `${product.api.url}/health`;
-  await phone.context.route(health, async route => {
+  await phone.context.route(`${product.api.url}/health`, async route => {
     const response = await route.fetch();
     await route.fulfill({ response, json: { ...(await response.json()), tileBuild: null } });
   });
@@ -205,7 +204,7 @@ test('a server whose map is still being built says so, and offers it once it is'
   await phone.see('The server has no map to download yet');
   expect(await phone.control(/^Download/).count()).toBe(0);
 
-  await phone.context.unroute(health);
+  await phone.context.unrouteAll({ behavior: 'wait' });
   await reopen();
   await phone.see(/Download all.*B/);
 });

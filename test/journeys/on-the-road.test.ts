@@ -2,6 +2,7 @@ import { addDays, localDay } from '@sulear/core/calendar';
 import { expect, test } from 'vitest';
 import { addStop, useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
+import { untilAnswered } from '../support/waits.ts';
 
 const product = useProduct();
 
@@ -59,12 +60,13 @@ async function phoneOnTheEve() {
   const context = { permissions: ['geolocation'] };
   const phone = await product.signedInPhone({ email: user.email, context });
   await phone.see(/629\skm/);
+  await untilAnswered(phone, '/fx');
   await phone.page.getByTestId('active-trip').getByRole('button', { name: /maps/i }).click();
   await phone.tap(/^Download (Corrientes|Ponte Tancredo)/);
   await phone.tap(/^Monthly/);
   await Promise.all([roadsSaved(phone), phone.tap('Start free trial')]);
   await phone.setOffline(true);
-  await phone.page.clock.install();
+  await phone.page.clock.install({ time: `${TODAY}T20:00` });
   await phone.restart();
   return phone;
 }
@@ -193,7 +195,7 @@ test('ten days from Curitiba to Uyuni, with no signal and the app never closed',
 
 test('a trip is ended and reopened, and a stop added after the last one opens it too', async () => {
   const user = await product.api.signIn();
-  await seedTrip(user, { startDate: TODAY, stops: ['Salta', 'Purmamarca'] });
+  await seedTrip(user, { startDate: localDay(), stops: ['Salta', 'Purmamarca'] });
   const phone = await product.signedInPhone({ email: user.email, width: 320 });
   async function listedAs(status) {
     await phone.tap('My Trips');

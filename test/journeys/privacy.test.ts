@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, test } from 'vitest';
 import { listen, LOOPBACK } from '../../dev/stack/ports.ts';
 import { createClient } from '../support/client.ts';
 import { addStop, createTrip, useProduct } from '../support/journey.ts';
@@ -15,6 +15,10 @@ const product = useProduct({
   env: { LOG_LEVEL: 'info' },
 });
 afterAll(() => void collector.close());
+beforeEach(async () => {
+  reports.length = 0;
+  await product.api.sql('DELETE FROM users');
+});
 
 /** Every byte of the browser's files, free pages included, and its preferences and token. */
 async function storedOnPhone(phone) {
@@ -74,8 +78,9 @@ test('a journey leaves nothing in logs or crash reports, nor anywhere once the a
   await expect.poll(() => reports.join()).toMatch(/"RangeError".*"lineno"/);
   expect(phone.errors.splice(0).filter(error => !error.includes(token))).toEqual([]);
 
-  expect(found(secrets, await storedOnPhone(phone))).toEqual(secrets);
-  expect(found(secrets, await storedOnServer())).toEqual(content);
+  // A sync may be under way, and a file cannot be read while it is written.
+  await expect.poll(async () => found(secrets, await storedOnPhone(phone))).toEqual(secrets);
+  await expect.poll(async () => found(secrets, await storedOnServer())).toEqual(content);
   await phone.tap('Settings');
   await phone.tap('Delete account');
   await phone.tap('Delete everything');
@@ -91,7 +96,6 @@ test('a journey leaves nothing in logs or crash reports, nor anywhere once the a
   }).toEqual({ logs: [], reports: [], phone: [], server: [] });
 });
 
-// It comes last because its stops stay on the server, where the test above expects none.
 test('a search and a look-up put no text or coordinates in a URL', async () => {
   const phone = await product.signedInPhone();
   const asked = new Set<string>();

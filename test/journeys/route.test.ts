@@ -36,6 +36,7 @@ test('acceptance check 2: Leg distances', async () => {
   await expectNone('Download for offline', 'Route options', 'Days');
   await tapAndType(SEARCH, 'mendoza');
   await phone.control('Add Mendoza at the end').first().click();
+  await phone.see(/^1\sstop$/);
   await page.keyboard.type('santiago');
   await phone.control('Add Santiago at the end').first().click();
 
@@ -120,6 +121,7 @@ test('Río Gallegos to Ushuaia is Argentina, Chile with a ferry, and Argentina',
   await phone.control('Add Río Gallegos at the end').waitFor();
   expect(await phone.accessibilityFaults()).toEqual([]);
   await phone.tap('Add Río Gallegos at the end');
+  await phone.see(/^1\sstop$/);
   await phone.page.keyboard.type('ushuaya');
   await phone.tap('Add Ushuaia at the end');
 
@@ -152,17 +154,21 @@ test('a stop is added where it adds least distance, or by a tap that leaves the 
   await expect.poll(() => rows(phone, 'stop-name')).toEqual(['Mendoza', 'Uspallata', 'Santiago']);
 
   const map = await mapInFront(phone);
-  const view = async () => {
-    await phone.page.waitForFunction(drawn => !drawn.isMoving(), map);
-    return map.evaluate(drawn => drawn.getBounds().toArray());
-  };
-  const before = await view();
+  const untilStill = () => phone.page.waitForFunction(drawn => !drawn.isMoving(), map);
+  // Up to the tap the map follows the route, whose new roads may come at any moment.
+  const atTap = await map.evaluateHandle(drawn => ({
+    view: drawn.once('click').then(() => drawn.getBounds().toArray()),
+  }));
+  await untilStill();
   const { x, y } = await map.evaluate(drawn => drawn.project([-69.2, -33.4]));
   await phone.page.mouse.click(x, y);
   await phone.see(/Argentina · -33\.\d{4}, -69\.\d{4}/);
   await phone.tap(/^(Add stop|Add at the end)/);
   await expect.poll(() => totals(phone)).toMatch(/^\d.* 2 borders$/);
-  expect(await view()).toEqual(before);
+  await untilStill();
+  expect(await map.evaluate(drawn => drawn.getBounds().toArray())).toEqual(
+    await atTap.evaluate(({ view }) => view),
+  );
 
   const showsSantiago = () => map.evaluate(drawn => drawn.getBounds().contains([-70.65, -33.44]));
   await phone.page.mouse.move(340, 200);

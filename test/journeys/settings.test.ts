@@ -66,8 +66,8 @@ test('with no signal, nothing is lost by exporting, deleting the account or sign
   await phone.setOffline(true);
   await createTrip(phone, 'Unsent');
   await phone.tap('Settings');
-  expect(await exportData(phone)).toMatchObject({ trips: [{ name: 'Unsent' }], community: null });
-  await phone.see('the file lacks your posts');
+  const [exported] = await Promise.all([exportData(phone), phone.see('the file lacks your posts')]);
+  expect(exported).toMatchObject({ trips: [{ name: 'Unsent' }], community: null });
   await phone.tap('Delete account');
   await phone.tap('Delete everything');
   await phone.see('No connection');
@@ -79,6 +79,6 @@ test('with no signal, nothing is lost by exporting, deleting the account or sign
   await phone.setOffline(false);
   await phone.signIn(phone.email);
   await expect
-    .poll(() => product.api.sql(`SELECT FROM records WHERE body ->> 'name' = 'Unsent'`))
-    .toHaveLength(1);
+    .poll(() => product.api.sql('SELECT body FROM records WHERE id = $1', [exported.trips[0].id]))
+    .toMatchObject([{ body: { name: 'Unsent' } }]);
 });

@@ -1,5 +1,5 @@
 import { sum } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { figureOf, numberIn, problemAt, shown } from '../support/costs.ts';
 import { useProduct } from '../support/journey.ts';
 import { seedTrip } from '../support/seed-trip.ts';
@@ -7,6 +7,9 @@ import { syncAll } from '../support/sync-records.ts';
 import { openTrip, seePill, syncNow } from '../support/sync-screens.ts';
 
 const product = useProduct();
+
+// A second attempt uses the same three addresses.
+beforeEach(async () => void (await product.api.sql('DELETE FROM users')));
 
 async function openCompanions(phone) {
   await openTrip(phone, 'Route');
@@ -67,7 +70,9 @@ test('three accounts share a trip, edit and pay apart with no signal, and end wi
   await sendInvitation(ana, 'Carla <carla@example.com>');
   await ana.control('Withdraw: carla@example.com').waitFor();
   expect(await ana.accessibilityFaults()).toEqual([]);
-  expect(product.api.inbox.messages('carla@example.com')[0].text).toContain('Invited by: “Ana”');
+  await expect
+    .poll(() => product.api.inbox.messages('carla@example.com')[0]?.text)
+    .toContain('Invited by: “Ana”');
   await ana.tap('Close');
 
   // Neither had an account when they were invited.
@@ -144,7 +149,10 @@ test('three accounts share a trip, edit and pay apart with no signal, and end wi
   await ana.tap('Remove Bruno');
   await ana.tap('Remove');
   await ana.see('1 person');
-  await catchUp(bruno);
+  await syncNow(bruno);
+  // The offer pushes the screen down as it comes.
+  await bruno.control('Keep a copy').waitFor();
+  await bruno.tap('Close');
   await bruno.tap('Keep a copy');
   await openTrip(bruno, 'Costs');
   await expect.poll(() => figureOf(shown(bruno, 'spent'))).toBe(700);

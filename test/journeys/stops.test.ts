@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { addStop, createTrip, useProduct } from '../support/journey.ts';
 import { openStop, phoneOnRoute, rows, TALL, totals } from '../support/route-screen.ts';
+import { onceFound } from '../support/waits.ts';
 
 const product = useProduct();
 
@@ -21,7 +22,7 @@ test('reordering and deleting ask only for the legs that they change', async () 
   const phone = await phoneOnRoute(product, { stops: TOWNS });
   const asked = [];
   const nameAt = ({ lat }) => TOWNS.find(town => town.lat === lat).name;
-  phone.page.on('request', request => {
+  phone.page.on('requestfinished', request => {
     if (request.url().endsWith('/routes/legs') && request.method() === 'POST') {
       asked.push(
         ...request.postDataJSON().pairs.map(({ from, to }) => `${nameAt(from)} > ${nameAt(to)}`),
@@ -30,6 +31,8 @@ test('reordering and deleting ask only for the legs that they change', async () 
   });
   async function expectRoute(names, pairs) {
     await expect.poll(async () => (await rows(phone, 'stop-name')).join(', ')).toBe(names);
+    // A leg that lies along an old road has its distance before its own answer comes.
+    await expect.poll(() => asked).toEqual(pairs);
     await expect.poll(() => totals(phone)).not.toContain('at least');
     expect(asked.splice(0)).toEqual(pairs);
   }
@@ -92,7 +95,7 @@ test('nights, dates and progress follow each edit of a stop, with no signal', as
     stops: ['Buenos Aires', 'Mendoza', 'Santiago'],
   });
   await phone.setOffline(true);
-  expect(await rows(phone, 'night')).toEqual(['Night on the road Mon 1 Feb']);
+  await expect.poll(() => rows(phone, 'night')).toEqual(['Night on the road Mon 1 Feb']);
 
   const drawerTop = async () => (await phone.control('Resize the panel').boundingBox()).y;
   await phone.tap('Resize the panel');
@@ -139,7 +142,8 @@ test('route options change the days and warn of range, and a night on the road b
   const phone = await phoneOnRoute(product, {
     stops: ['La Serena', { search: 'Copiapó', nights: 1 }, 'Fiambalá'],
   });
-  const gapKm = Number((await rows(phone, 'leg')).join().match(/(\d+) km with no mapped fuel/)[1]);
+  const gap = async () => (await rows(phone, 'leg')).join().match(/(\d+) km with no mapped fuel/);
+  const gapKm = Number((await onceFound(gap))[1]);
 
   await phone.tap('More actions');
   expect(await phone.accessibilityFaults()).toEqual([]);

@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
 import { createTrip, useProduct } from '../support/journey.ts';
+import { untilAnswered } from '../support/waits.ts';
 
 const product = useProduct();
+
+const NEXT_YEAR = new Date().getFullYear() + 1;
 
 test('a bad trip is refused at its fields, which keep what was typed', async () => {
   const phone = await product.signedInPhone();
@@ -18,7 +21,7 @@ test('a bad trip is refused at its fields, which keep what was typed', async () 
 
 test('a trip can be edited, survives a restart, and is deleted by a swipe', async () => {
   const phone = await product.signedInPhone();
-  await createTrip(phone, 'Andes', { 'Start date': '2027-02-01' });
+  await createTrip(phone, 'Andes', { 'Start date': `${NEXT_YEAR}-02-01` });
   await phone.control('Costs').waitFor();
   await phone.tap('My Trips');
   await phone.tap('Edit Andes');
@@ -30,7 +33,9 @@ test('a trip can be edited, survives a restart, and is deleted by a swipe', asyn
   await phone.restart();
   await phone.tap('My Trips');
   const card = phone.page.getByTestId('trip');
-  expect(await card.innerText()).toMatch(/Andes <b>& Atacama.*1\sFeb\s2027.*Active/s);
+  expect(await card.innerText()).toMatch(
+    RegExp(`Andes <b>& Atacama.*1\\sFeb\\s${NEXT_YEAR}.*Active`, 's'),
+  );
   expect(await phone.accessibilityFaults()).toEqual([]);
 
   const { x, y } = await card.boundingBox();
@@ -68,6 +73,7 @@ test('the Paywall gives way to a plan that was bought on another phone', async (
   await phone.tap('Settings');
   const freePlan = phone.control(/^Free plan/);
   await freePlan.waitFor();
+  await untilAnswered(phone, '/account');
   await other.post('/dev/purchase', { plan: 'annual' });
   await freePlan.click();
   await phone.see(/Trial until/i);

@@ -36,7 +36,7 @@ test('papers are offered for a country that is only driven through, and added on
   await phone.seeNo('Papers: Chile');
   await phone.tap(/^Suggested set: Car/);
   await phone.seeNo('Suggested set');
-  expect(await phone.text('Vehicle registration').count()).toBe(1);
+  await expect.poll(() => phone.text('Vehicle registration').count()).toBe(1);
 
   await phone.tap(/^Delete .*SOAPEX/);
   await phone.seeNo('SOAPEX');

@@ -1,17 +1,23 @@
 import type { Locator } from 'playwright-core';
-import type { Phone } from './phone.ts';
+import type { Phone, PhoneOptions } from './phone.ts';
 import type { Product } from './product.ts';
 import { seedTrip } from './seed-trip.ts';
+import { untilAnswered } from './waits.ts';
 
-/** A new user's phone, on one segment of their only trip. */
-export async function phoneOnSegment(
-  product: Product,
-  segment: string,
-  trip: Parameters<typeof seedTrip>[1],
-) {
+type Trip = Parameters<typeof seedTrip>[1];
+
+/** The phone of a new user who has one trip, once it has the exchange rates. */
+export async function phoneWithRates(product: Product, trip: Trip, options?: PhoneOptions) {
   const user = await product.api.signIn();
   await seedTrip(user, trip);
-  const phone = await product.signedInPhone({ email: user.email });
+  const phone = await product.signedInPhone({ email: user.email, ...options });
+  await untilAnswered(phone, '/fx');
+  return phone;
+}
+
+/** That phone, on one segment of the trip. */
+export async function phoneOnSegment(product: Product, segment: string, trip: Trip) {
+  const phone = await phoneWithRates(product, trip);
   await openSegment(phone, segment);
   return phone;
 }

@@ -18,6 +18,11 @@ export async function mapInFront({ page }: Phone) {
   }, element);
 }
 
+/** A map that is given its ground draws all anew, and meanwhile a tap on a pin or a way finds none. */
+export async function untilGroundDrawn(phone: Phone) {
+  await phone.page.waitForFunction(map => map.getLayer('base-water'), await mapInFront(phone));
+}
+
 /** Moves the map, and gives a function that lists what it has drawn so far. */
 export async function lookAt(phone: Phone, center: [lon: number, lat: number], zoom: number) {
   const map = await mapInFront(phone);

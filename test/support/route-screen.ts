@@ -14,6 +14,10 @@ export async function phoneOnRoute(product: Product, trip, context: object = TAL
   await phone.tap('My Trips');
   await phone.page.getByTestId('trip').click();
   await expect.poll(() => totals(phone)).toMatch(/^[\d,]+ km/);
+  // The drawer waits below the screen, with no room for rows, until it has been measured.
+  await expect
+    .poll(async () => (await phone.page.getByTestId('totals').boundingBox()).y)
+    .toBeLessThan(phone.page.viewportSize().height);
   return phone;
 }
 
