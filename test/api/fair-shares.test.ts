@@ -80,10 +80,13 @@ describe('on an engine that answers when it is let', () => {
   }
 
   useApi(async () => ({ VALHALLA_URL: `http://${LOOPBACK}:${await listen(engine, 0)}` }));
-  beforeEach(() => {
+  beforeEach(async () => {
+    // Once the worker has answered this, it has heard that the last test's requests were hung up.
+    await bystander.get('/geocode/reverse', { lat: -30, lon: -60 });
     isLet = false;
     asked.length = 0;
-    return letAnswer;
+    // These run last to first, so after the test's own hang-ups.
+    onTestFinished(letAnswer);
   });
   afterAll(() => engine.close());
 

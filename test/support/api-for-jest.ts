@@ -1,11 +1,12 @@
 // Serves the Jest run in mobile/ until that disconnects, with a traveller for each platform.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { addDays, localDay } from '@sulear/core/calendar';
 import { startApi } from './api.ts';
 import { seedTrip } from './seed-trip.ts';
 import { tempDir } from './temp-dir.ts';
 
-const date = '2027-01-10';
+const date = addDays(localDay(), 1);
 const TRIP = {
   name: 'Andes crossing',
   status: 'active',
