@@ -6,7 +6,7 @@ import { attachLibrary, editRecords, useLibrary } from '../../data/library';
 import { closeWorkspace, openWorkspace } from '../../data/workspace';
 import { useRates } from '../money/store';
 import { addExpense } from './actions';
-import { chooseFuel, setFuelPriceIn, takeReferencePrices } from './estimate';
+import { changeCount, chooseFuel, setFuelPriceIn, takeReferencePrices } from './estimate';
 import { planCost, updatePlannedCost } from './planned-costs';
 
 afterEach(closeWorkspace);
@@ -44,6 +44,13 @@ test("choosing diesel after taking petrol's reference prices gives diesel's, and
   expect((await takeReferencePrices(view)).countryFuelPrices.CL.pricePerLitre).toBe('1444');
   const { CL, AR } = (await chooseFuel(tripId, 'diesel')).countryFuelPrices;
   expect([CL.pricePerLitre, AR.pricePerLitre]).toEqual(['1368', '1900']);
+});
+
+test('a second vehicle added while the first is being saved counts too', async () => {
+  const { tripId } = await tripInChile();
+  const addVehicle = () => changeCount(tripId, 'vehicles', count => count + 1);
+  const [, trip] = await Promise.all([addVehicle(), addVehicle()]);
+  expect(trip.vehicles).toBe(3);
 });
 
 test('a second cost on a ferry does not replace its fare', async () => {

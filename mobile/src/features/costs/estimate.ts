@@ -86,6 +86,15 @@ export function setFuelPriceIn(
   }));
 }
 
+/** Changes a count as it is when written, so that a step made while the last is saved counts too. */
+export function changeCount(
+  tripId: string,
+  field: 'travellers' | 'vehicles' | 'fuelMarginPercent',
+  change: (count: number) => number,
+): Promise<Trip> {
+  return changePrices(tripId, trip => ({ [field]: change(trip[field]) }));
+}
+
 export function chooseFuel(tripId: string, fuelKind: FuelKind): Promise<Trip> {
   return changePrices(tripId, trip => ({
     fuelKind,

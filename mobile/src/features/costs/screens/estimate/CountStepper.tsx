@@ -1,10 +1,11 @@
 import { tripBodySchema, type TripContent } from '@sulear/core/records';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { attempt } from '../../../../components/ui/feedback';
 import { Stepper } from '../../../../components/ui/Stepper';
 import { useParty } from '../../../split';
-import { updateTrip } from '../../../trips';
+import { changeCount } from '../../estimate';
 
 const COUNTS = {
   travellers: { label: 'nightPrices.travellers', step: 1, unit: '' },
@@ -25,14 +26,19 @@ export function CountStepper({ content, field }: CountStepperProps): ReactNode {
   const named = field === 'travellers' ? present.length : 0;
   const { label, step, unit } = COUNTS[field];
   const { minValue, maxValue } = tripBodySchema.shape[field].unwrap();
+  const [min, max] = [Math.max(named, minValue! / step), maxValue! / step];
+  const stepsIn = (count: number): number => Math.round(count / step);
+  const shown = stepsIn(trip[field]);
+  const move = (steps: number): Promise<unknown> =>
+    changeCount(trip.id, field, count => clamp(stepsIn(count) + steps, min, max) * step);
   return (
     <Stepper
       label={t(label)}
-      value={Math.round(trip[field] / step)}
+      value={shown}
       text={trip[field] + unit}
-      min={Math.max(named, minValue! / step)}
-      max={maxValue! / step}
-      onChange={steps => attempt(updateTrip(trip.id, { [field]: steps * step }))}
+      min={min}
+      max={max}
+      onChange={steps => attempt(move(steps - shown))}
     />
   );
 }
