@@ -247,6 +247,17 @@ describe('on the road', () => {
     expect(on(1, expenses).forecastBRL).toBe(expected);
   });
 
+  test('the stay of a skipped stop is owed no more, and its deposit pays for no other night', () => {
+    const stops = view.content.stops.map((stop, index) => ({ ...stop, skipped: index === 2 }));
+    const expenses = [expense('lodging', '100', BEFORE, toHotel)];
+    const skipped = edited(view, { stops, expenses });
+    expect(payables(skipped)).toEqual([]);
+    expect(forecastOf(skipped).categories.lodging).toMatchObject({
+      toPayBRL: '640.00',
+      forecastBRL: '740.00',
+    });
+  });
+
   test('a deposit leaves its balance to pay', () => {
     const expenses = [expense('lodging', '100', feb(1), toHotel)];
     expect(payables(edited(view, { expenses }))).toMatchObject([{ name: 'hotel', owed: '400' }]);
@@ -299,15 +310,18 @@ describe('on the road', () => {
     });
   });
 
-  test('a finished trip has no forecast', () => {
-    expect(on(3, meals, { status: 'done' })).toMatchObject({
-      spentBRL: '1086.00',
-      forecastBRL: null,
-      verdict: null,
-      missing: [],
-      pace: { spent: { aDayBRL: '362.00' }, left: null, toPay: null },
-    });
-  });
+  test.each([3, 4, 40])(
+    'a trip ended on day 3 has no forecast, and the same pace on day %i',
+    day => {
+      expect(on(day, meals, { status: 'done' })).toMatchObject({
+        spentBRL: '1086.00',
+        forecastBRL: null,
+        verdict: null,
+        missing: [],
+        pace: { spent: { aDayBRL: '362.00' }, left: null, toPay: null },
+      });
+    },
+  );
 });
 
 const anyMoney = fc.integer({ min: 1, max: 200_000 }).map(centavos => (centavos / 100).toFixed(2));

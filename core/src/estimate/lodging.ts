@@ -3,6 +3,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { onceEach } from '../geo/index.ts';
 import {
   countryOfStay,
+  isPlannedStay,
   type Halt,
   type Itinerary,
   type Stay,
@@ -117,7 +118,7 @@ export function chargeEntries(
 ): Charge[] {
   let left = nights;
   return stays
-    .filter(({ lodging }) => lodging.nights > 0)
+    .filter(isPlannedStay)
     .map(stay => ({ lodging: stay.lodging, ...priceStay(trip, stay) }))
     .sort((a, b) => Number(a.price !== null) - Number(b.price !== null))
     .map(entry => {

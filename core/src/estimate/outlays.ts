@@ -12,7 +12,7 @@ export interface Outlay {
   centavos: number;
   /** As `tripDayOf` gives it. */
   day: number;
-  /** It pays for a stay or a planned cost that the estimate holds. */
+  /** It pays for a stay or a planned cost, even one that has since left the route. */
   isTied: boolean;
 }
 
@@ -26,6 +26,8 @@ export function tripDayOf({ content, itinerary }: TripView, date: CalendarDay): 
 export function outlaysOf(view: TripView, dues: readonly Due[]): Outlay[] {
   const { days, countries } = view.itinerary;
   const dueOf = new Map(dues.flatMap(due => (due.id ? [[due.id, due]] : [])));
+  const { lodgings, plannedCosts, expenses } = view.content;
+  const tieIds = new Set([...lodgings, ...plannedCosts].map(({ id }) => id));
   const countryUsing = new Map(
     countries.map(({ countryCode }) => [currencyOf(countryCode), countryCode]),
   );
@@ -40,12 +42,13 @@ export function outlaysOf(view: TripView, dues: readonly Due[]): Outlay[] {
     return holds || !to ? byCurrency : to.countryCode;
   }
 
-  return view.content.expenses.map(expense => {
+  return expenses.map(expense => {
     const { category, currency, date, amountBRL } = expense;
     const day = dayOn.get(date) ?? tripDayOf(view, date);
     dayOn.set(date, day);
-    const due = dueOf.get(tiedId(expense) ?? '');
+    const id = tiedId(expense) ?? '';
+    const due = dueOf.get(id);
     const countryCode = due ? due.countryCode : countryOf(currency, day);
-    return { category, countryCode, centavos: toCentavos(amountBRL), day, isTied: Boolean(due) };
+    return { category, countryCode, centavos: toCentavos(amountBRL), day, isTied: tieIds.has(id) };
   });
 }

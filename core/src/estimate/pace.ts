@@ -36,6 +36,17 @@ export function daysLeft(view: TripView, day: number): number {
   return last > 0 && last === day ? 1 : Math.max(0, last - day);
 }
 
+/** No date is stored for End trip, so such a trip lasted until its last arrival or expense. */
+function daysLasted({ itinerary }: TripView, outlays: readonly Outlay[]): number {
+  const { days, lastReached, nextStop } = itinerary;
+  return nextStop
+    ? outlays.reduce(
+        (last, { day }) => (day <= days.length ? Math.max(last, day) : last),
+        lastReached?.day ?? 0,
+      )
+    : days.length;
+}
+
 /** `toPay` is null once the trip is finished. */
 export function paceOf(
   view: TripView,
@@ -44,7 +55,7 @@ export function paceOf(
   toPay: number | null,
 ): Pace {
   const { budgetBRL } = view.content.trip;
-  const gone = toPay === null ? Math.min(day, view.itinerary.days.length) : day;
+  const gone = toPay === null ? Math.min(day, daysLasted(view, outlays)) : day;
   const toCome = toPay === null ? 0 : daysLeft(view, day);
   const onTheRoad = sumBy(outlays, each => (each.day >= 1 && each.day <= gone ? each.centavos : 0));
   const remaining = toCentavos(budgetBRL ?? '0') - sumBy(outlays, each => each.centavos);

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
-import type { TripView } from '../itinerary/index.ts';
+import { isPlannedStay, type TripView } from '../itinerary/index.ts';
 import { groupInMap } from '../lists/index.ts';
 import { Exact, fromCentavos, HOME_CURRENCY, minorUnits, toCentavos } from '../money/index.ts';
 import type { Decimal, Expense, ExpenseBody, ExpenseCategory } from '../records/index.ts';
@@ -41,22 +41,20 @@ function owedOn(costBRL: Decimal, payments: readonly ExpenseBody[]): number {
 }
 
 function pricedThings(view: TripView): Priced[] {
-  const stays = view.itinerary.stays
-    .filter(({ lodging }) => lodging.nights > 0)
-    .map((stay): Priced => {
-      const { lodging } = stay;
-      const { centavos, price: guess } = priceStay(view.content.trip, stay);
-      return {
-        id: lodging.id,
-        tie: { lodgingId: lodging.id, plannedCostId: null },
-        name: lodging.name,
-        category: 'lodging',
-        currency: guess ? HOME_CURRENCY : lodging.currency,
-        rateToBRL: guess ? '1' : lodgingRate(lodging)!,
-        amount: guess ? null : lodging.cost,
-        costBRL: fromCentavos(centavos),
-      };
-    });
+  const stays = view.itinerary.stays.filter(isPlannedStay).map((stay): Priced => {
+    const { lodging } = stay;
+    const { centavos, price: guess } = priceStay(view.content.trip, stay);
+    return {
+      id: lodging.id,
+      tie: { lodgingId: lodging.id, plannedCostId: null },
+      name: lodging.name,
+      category: 'lodging',
+      currency: guess ? HOME_CURRENCY : lodging.currency,
+      rateToBRL: guess ? '1' : lodgingRate(lodging)!,
+      amount: guess ? null : lodging.cost,
+      costBRL: fromCentavos(centavos),
+    };
+  });
   const planned = plannedLines(view).map(({ cost, people, times, costBRL }): Priced => ({
     id: cost.id,
     tie: { lodgingId: null, plannedCostId: cost.id },

@@ -26,7 +26,7 @@ export * from './fill-ups.ts';
 export { gapsOn } from './fuel-gaps.ts';
 export { buildItinerary, itineraryOf } from './itinerary.ts';
 export { pairOf, wantedPairs, type Answers, type KnownLeg, type Pair } from './leg-answers.ts';
-export { legKey, pointKey } from './leg-key.ts';
+export { endsOfKey, legKey, pointKey } from './leg-key.ts';
 export { hasWayLapsed, legWays, outlineOf, wayTaken, withoutStop, withWay } from './leg-ways.ts';
 export { canPass, drivenKmOn, legByRoad, partLine } from './legs.ts';
 export { milestonesOf, type Milestone } from './milestones.ts';
@@ -41,6 +41,7 @@ export {
   countryOfStay,
   haltPosition,
   isBehind,
+  isPlannedStay,
   needsBed,
   openNights,
   routePosition,

@@ -70,7 +70,8 @@ export function buildItinerary(
   );
   legs.forEach(leg => placeCrossings(leg, crossingNotes, trip.dailyDrivingHours));
 
-  const stays = attachToStops(lodgings, stops);
+  const skipped = ordered.length < records.length ? skippedStops(records) : [];
+  const stays = attachToStops(lodgings, stops, skipped);
   const drives = planDrives(legs, trip, stays);
   const daysBehind = setDates(stops, legs, drives, trip);
   const days = stops[0] ? cutIntoDays(stops[0], legs) : [];
@@ -82,7 +83,7 @@ export function buildItinerary(
   const lastDate = days.at(-1)?.date;
   return {
     stops,
-    skipped: ordered.length < records.length ? skippedStops(records) : [],
+    skipped,
     legs,
     stretches,
     countries,

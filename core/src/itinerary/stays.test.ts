@@ -53,6 +53,19 @@ describe('lodging entries', () => {
     ]);
   });
 
+  test('leave the route with a skipped stop, unless another stop serves them', () => {
+    const at = { 1: { skipped: true } };
+    const stopId = along([0, 400]).stops[1].stop.id;
+    const daysWith = (kms, fields) =>
+      along(kms, { at, lodgings: [makeLodging('inn', 401, { nights: 3, ...fields })] }).days.length;
+    expect([
+      daysWith([0, 400, 800], { stopId }),
+      daysWith([0, 400, 800], {}),
+      daysWith([0, 400, 420, 800], { stopId }),
+      daysWith([0, 400, 420, 800], {}),
+    ]).toEqual([2, 2, 2, 4]);
+  });
+
   test('ask only when a town is visited twice', () => {
     const itinerary = along([0, 200, 400, 403, 202]);
     const choices = km => stopChoices(itinerary, south(km)).map(stop => stop.index);

@@ -13,7 +13,11 @@ export const STOP_REACH_KM = 50;
 export const TOWN_KM = 10;
 
 /** Gives each entry its stop, and each automatic stop its entries' nights. */
-export function attachToStops(lodgings: readonly Lodging[], stops: readonly PlannedStop[]): Stay[] {
+export function attachToStops(
+  lodgings: readonly Lodging[],
+  stops: readonly PlannedStop[],
+  skipped: Itinerary['skipped'],
+): Stay[] {
   if (lodgings.length === 0) {
     return [];
   }
@@ -29,14 +33,26 @@ export function attachToStops(lodgings: readonly Lodging[], stops: readonly Plan
     const picked = byId.get(lodging.stopId ?? '');
     const nearestStop = picked ?? nearestTo(lodging);
     const near = nearestStop && straightLineKm(lodging, nearestStop.stop) <= STOP_REACH_KM;
-    const stop = picked ?? (near ? nearestStop : null);
+    const isSkipped =
+      !picked &&
+      skipped.some(
+        each =>
+          each.stop.id === lodging.stopId ||
+          (!near && straightLineKm(lodging, each.stop) <= TOWN_KM),
+      );
+    const stop = picked ?? (near && !isSkipped ? nearestStop : null);
     if (stop?.stop.nights === null) {
       stop.nights += lodging.nights;
     }
-    return { lodging, stop, nearestStop, roadNight: null };
+    return { lodging, stop, nearestStop, roadNight: null, isSkipped };
   });
   // The id settles a tie, so that two phones plan alike.
   return stays.sort((a, b) => byRoute(a, b) || (a.lodging.id < b.lodging.id ? -1 : 1));
+}
+
+/** Neither an option nor the entry of a skipped stop takes a night or is owed. */
+export function isPlannedStay({ lodging, isSkipped }: Stay): boolean {
+  return lodging.nights > 0 && !isSkipped;
 }
 
 /** A stop's index, or a fraction between two stops. */
@@ -61,7 +77,7 @@ export type FindBeds = (leg: Leg) => { stay: Stay; atKm: number | null }[];
 /** Finds the entries that have no stop to sleep at, and so can take a night on the road. */
 export function bedFinder(stays: readonly Stay[]): FindBeds {
   const atStop = groupInMap(
-    stays.filter(({ stop, lodging }) => lodging.nights > 0 && !stop?.nights),
+    stays.filter(stay => isPlannedStay(stay) && !stay.stop?.nights),
     stay => stay.stop,
   );
   const far = atStop.get(null) ?? [];

@@ -131,7 +131,10 @@ export function oneMoreNight(view: TripView, today: CalendarDay): OneMoreNight |
       .filter(({ daysLate }) => daysLate > 0),
     // For one who is early, the night brings a stay back towards the date that it was paid for.
     paid: (itinerary.daysBehind < 0 ? [] : itinerary.stays).filter(
-      stay => paidIds.has(stay.lodging.id) && isAhead(stay.roadNight ?? stay.nearestStop),
+      stay =>
+        paidIds.has(stay.lodging.id) &&
+        !stay.isSkipped &&
+        isAhead(stay.roadNight ?? stay.nearestStop),
     ),
     daysOver: Math.max(0, 1 - (itinerary.daysToSpare ?? Infinity)),
   };

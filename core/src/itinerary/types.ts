@@ -183,6 +183,8 @@ export interface Stay {
   nearestStop: PlannedStop | null;
   /** The night that it replaces, when it is far from every stop or at a drive-through. */
   roadNight: RoadNight | null;
+  /** It has left the route with its stop, so it has neither a `stop` nor a night. */
+  isSkipped: boolean;
 }
 
 /** A place with fuel. On a leg with no facts it has no name. */

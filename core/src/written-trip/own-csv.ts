@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { writeCsv, type CsvCell } from '../csv/index.ts';
-import type { PlannedStop, Stay, TripView } from '../itinerary/index.ts';
+import { isPlannedStay, type PlannedStop, type Stay, type TripView } from '../itinerary/index.ts';
 import { groupInMap } from '../lists/index.ts';
 import type { Language } from '../money/index.ts';
 import {
@@ -93,7 +93,7 @@ export function writeTripCsv({ content, itinerary }: TripView, language: Languag
       stop.countryCode,
       nights,
       legIn?.km ?? null,
-      stays.flatMap(({ lodging }) => (lodging.nights > 0 ? lodging.name : [])).join(', '),
+      stays.flatMap(stay => (isPlannedStay(stay) ? stay.lodging.name : [])).join(', '),
       stop.note,
       stop.lat,
       stop.lon,

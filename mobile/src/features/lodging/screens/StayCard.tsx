@@ -79,6 +79,7 @@ export function StayCard({
           )}
         {isWhollyOwed && isAhead && action('cash-clock', t('lodging.payDeposit'), () => pay(true))}
         {!stay.stop &&
+          !stay.isSkipped &&
           action('map-marker-plus-outline', t('lodging.makeStop'), () =>
             attempt(makeStopOf(lodging, itinerary)),
           )}

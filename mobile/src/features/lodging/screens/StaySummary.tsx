@@ -29,7 +29,7 @@ interface StaySummaryProps {
 
 /** What an entry is, when and for how much. It opens the entry's form. */
 export function StaySummary({
-  stay: { lodging, stop, nearestStop, roadNight },
+  stay: { lodging, stop, nearestStop, roadNight, isSkipped },
   from,
   payable,
   loggedBRL,
@@ -88,7 +88,9 @@ export function StaySummary({
         ) : null}
         {!stop && nearestStop && (
           <Text variant="caption" color={roadNight ? 'muted' : 'warning'}>
-            {t('lodging.far', { km: format.km(straightLineKm(lodging, nearestStop.stop)) })}
+            {isSkipped
+              ? t('lodging.skipped')
+              : t('lodging.far', { km: format.km(straightLineKm(lodging, nearestStop.stop)) })}
           </Text>
         )}
         {notes ? <Text numberOfLines={3}>{notes}</Text> : null}

@@ -28,9 +28,9 @@ function listPosition(itinerary: Itinerary, stay: Stay): number {
 }
 
 /** A far entry would be reached on the day of leaving the stop before it. */
-function dayOfDetour(itinerary: Itinerary, { lodging }: Stay): Dated | null {
+function dayOfDetour(itinerary: Itinerary, { lodging, isSkipped }: Stay): Dated | null {
   const before = itinerary.stops[bestInsertion(itinerary, lodging).index - 1];
-  return (before && itinerary.days[before.day + before.nights - 1]) ?? null;
+  return before && !isSkipped ? (itinerary.days[before.day + before.nights - 1] ?? null) : null;
 }
 
 /** In trip order: the entries, and the nights ahead that still need one, under each country entered. */
