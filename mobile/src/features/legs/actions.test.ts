@@ -1,3 +1,4 @@
+import { localDay } from '@sulear/core/calendar';
 import { wayTaken } from '@sulear/core/itinerary';
 import { readRouteFile } from '@sulear/core/route-file';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
@@ -10,12 +11,12 @@ import { shareFile } from '../../platform/share-file';
 import { forceQuit, planTrip, setPaid, signInAfresh, TOWNS, viewOf } from '../../testing/map-phone';
 import { exportTrip } from '../import/export-trip';
 import { takeWay } from '../leg-detail/actions';
-import { addStop, removeStop, updateStop } from '../stops/actions';
+import { addStop, reachStop, removeStop, skipStop, updateStop } from '../stops/actions';
 import { createTrip, updateTrip } from '../trips/actions';
 import { chooseWay, closeCrossing, reopenCrossing, setLegAvoid } from './actions';
 import { fetchLegs, fetchShorterKm } from './api';
 import { useLegs } from './store';
-import { loadWays } from './ways';
+import { loadWays, waysPair } from './ways';
 
 vi.mock('./api', { spy: true });
 vi.mock('../../platform/share-file', () => ({ shareFile: vi.fn(), forgetSharedFiles: vi.fn() }));
@@ -127,6 +128,28 @@ test('Undo has the old road although the signal has gone, and the next launch dr
   await expect
     .poll(() => new Set(useLegs.getState().keys()))
     .toEqual(new Set(legs().map(leg => leg.key)));
+});
+
+test('a skipped stop keeps its roads over a launch, and is put back with no signal', async () => {
+  const before = legs().map(leg => leg.key);
+  await addStop(trip.id, cobres);
+  await trip.routed();
+  await removeStop(trip.view.content.stops[3], 'deleted');
+  await skipStop(trip.view.content.stops[1], true, 'skipped');
+  await trip.routed();
+  await forceQuit(() => (link.cut = true));
+  await expect
+    .poll(() => new Set(useLegs.getState().keys()))
+    .toEqual(new Set([...before, last().key]));
+  await skipStop(trip.view.content.stops[1], false, 'put back');
+  expect(legs().map(leg => leg.approximate)).toEqual([null, null]);
+});
+
+test('other ways keep off a pass that was closed on the road, with a skipped stop behind', async () => {
+  await skipStop(trip.view.content.stops[0], true, 'skipped');
+  await reachStop(trip.view.content.stops[1], localDay(), 'reached');
+  const { lat, lon } = await close();
+  expect(waysPair(trip.view.content, last()).closed).toEqual([{ lat, lon }]);
 });
 
 test('closing asks for the one leg, waits for a signal, and is reopened with none', async () => {

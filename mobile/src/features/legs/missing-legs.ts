@@ -1,5 +1,5 @@
 import { MAX_PAIRS_PER_REQUEST } from '@sulear/core/contract';
-import { wantedPairs, type Pair } from '@sulear/core/itinerary';
+import { endsOfKey, pointKey, wantedPairs, type Pair } from '@sulear/core/itinerary';
 import { isSameValue } from '@sulear/core/records';
 import type { TripContent } from '../../data/db/library-index';
 import type { RecordBook } from '../../data/db/record-book';
@@ -63,7 +63,13 @@ export function unusedLegs({ library, deletedTrips }: RecordBook, known: Legs): 
       .map(trip => ({ ...trip, stops: trip.stops.map(stop => ({ ...stop, way: null })) })),
   ];
   const used = new Set([...wanted, ...spare.flatMap(keysOf)]);
+  // A skipped stop can be put back, and its roads tell how many days skipping it has won.
+  const skipped = new Set(
+    trips.flatMap(({ stops }) => stops.filter(stop => stop.skipped).map(pointKey)),
+  );
+  const isOfSkipped = (key: string): boolean =>
+    endsOfKey(key).some(end => skipped.has(pointKey(end)));
   return wanted.some(key => awaitsServer(known, key))
     ? []
-    : [...known.keys()].filter(key => !used.has(key));
+    : [...known.keys()].filter(key => !used.has(key) && !isOfSkipped(key));
 }

@@ -3,6 +3,7 @@ import {
   closuresBinding,
   distinctClosures,
   pairOf,
+  routeStops,
   wayTaken,
   type Leg,
   type Pair,
@@ -26,7 +27,7 @@ export interface WaysState {
 
 /** The question whose answer is a leg's ways. */
 export function waysPair({ trip, stops, closures }: TripContent, { from, to, avoid }: Leg): Pair {
-  const closed = closuresBinding(distinctClosures(closures), stops, from.index);
+  const closed = closuresBinding(distinctClosures(closures), routeStops(stops), from.index);
   return pairOf(from.stop, to.stop, { vehicleType: trip.vehicleType, avoid, closed });
 }
 

@@ -62,7 +62,7 @@ export function CrossingDetail({ content, itinerary, crossing }: CrossingDetailP
       <CrossingHeading crossing={crossing} sides={sides} />
       {!place && <Notice message={t('crossings.approximate')} />}
       {closure && <ClosureNotice closure={closure} leg={leg} />}
-      {sides && <FuelCard trip={content.trip} sides={sides} behind={leg.to.reached} />}
+      {sides && <FuelCard trip={content.trip} sides={sides} behind={leg.to.behind} />}
       {sides && country && (
         <BorderPapers
           key={country}
@@ -93,7 +93,7 @@ export function CrossingDetail({ content, itinerary, crossing }: CrossingDetailP
           )}
         </Card>
       )}
-      {place && !closure && !leg.to.reached && (
+      {place && !closure && !leg.to.behind && (
         <Button
           look="outline"
           icon="sign-direction"
