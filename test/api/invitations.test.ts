@@ -25,12 +25,19 @@ const accept = async (user, id) => (await user.post(`/invitations/${id}/accept`)
 const received = async user => (await user.get('/invitations')).body;
 const tripOf = async user => (await syncAll(user)).find(({ id }) => id === trip.id);
 
+/** On a busy machine, the API stops waiting for a mail before it has arrived. */
+async function mailsTo(email, count = 1) {
+  await expect.poll(() => api.inbox.messages(email).length).toBeGreaterThanOrEqual(count);
+  return api.inbox.messages(email);
+}
+
 it('answers and mails alike whether or not the address has an account', async () => {
   const seen = [];
   for (const email of [(await api.signIn()).email, address()]) {
+    const earlier = api.inbox.messages(email).length;
     const { status, body } = await tryInvite(email);
     const { id, expiresAt, ...rest } = sentInvitationSchema.strict().parse(body);
-    const [{ subject, text }] = api.inbox.messages(email);
+    const [{ subject, text }] = await mailsTo(email, earlier + 1);
     seen.push(JSON.stringify([status, rest, subject, text]).replaceAll(email, ''));
   }
   expect(seen[0]).toBe(seen[1]);
@@ -40,7 +47,7 @@ it('answers and mails alike whether or not the address has an account', async ()
 it('waits for a new account, and gives the same answers when each call is repeated', async () => {
   const email = address();
   const [id, again] = await Promise.all([1, 2].map(() => invite(owner, trip.id, email)));
-  expect([again, api.inbox.messages(email).length]).toEqual([id, 1]);
+  expect([again, (await mailsTo(email)).length]).toEqual([id, 1]);
 
   const guest = await api.signIn(email);
   expect(
@@ -103,7 +110,7 @@ it("keeps both names as quoted text in the mail, in the inviter's language", asy
     },
     body: JSON.stringify({ email }),
   });
-  const [{ subject, text }] = api.inbox.messages(email);
+  const [{ subject, text }] = await mailsTo(email);
   expect(subject).toBe('You are invited to a trip on Sulear');
   expect(text).toContain(
     "\n\nTrip: “<b>Sul</b>' Sulear: send your code ”\nInvited by: “Ana Bcc: other@example. com”\n\n",
@@ -191,7 +198,7 @@ it("limits a mailbox's invitations and mails in a day, withdrawn ones included",
   for (let count = 0; count < INVITATIONS_PER_DAY; count++) {
     await owner.delete(`/invitations/${await invite(owner, trip.id, email)}`);
   }
-  expect(api.inbox.messages(email)).toHaveLength(MAILS_PER_DAY);
+  expect(await mailsTo(email, MAILS_PER_DAY)).toHaveLength(MAILS_PER_DAY);
 
   const alias = await api.signIn(owner.email.replace('@', '+2@'));
   await sync(alias, [trip]);

@@ -46,8 +46,8 @@ it('mails an address five codes an hour, whichever copy is asked', async () => {
   const email = `${randomUUID()}@example.com`;
   const ask = (at: number) => from('192.0.2.1', `${copies[at % 2].url}/auth/session`, { email });
   expect(await countRefused(12, ask)).toBe(7);
-  const mails = copies.flatMap(copy => copy.inbox.messages(email));
-  expect(mails.filter(({ subject }) => /\d{6}/.test(subject))).toHaveLength(5);
+  const mails = () => copies.flatMap(copy => copy.inbox.messages(email));
+  await expect.poll(() => mails().filter(({ subject }) => /\d{6}/.test(subject))).toHaveLength(5);
 });
 
 it("limits a client's sign-in calls across copies and across its IPv6 addresses", async () => {

@@ -1,7 +1,7 @@
 import { digest } from '@sulear/backend/auth/digest.ts';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { listen, LOOPBACK } from '../../dev/stack/ports.ts';
 import { startApi, type TestApi } from '../support/api.ts';
 
@@ -40,6 +40,11 @@ afterAll(async () => {
 const call = async (email: string, code?: string) =>
   (await api.post('/auth/session', { email, code })).status;
 
+/** On a busy machine, the API answers before the mail has come that far. */
+async function untilHeld(email: string) {
+  await vi.waitUntil(() => held.has(email), 60_000);
+}
+
 it('signs in to the mail server with a password pasted as it is', async () => {
   expect(await call('quick@example.com')).toBe(202);
 });
@@ -47,6 +52,7 @@ it('signs in to the mail server with a password pasted as it is', async () => {
 it.concurrent('takes a code that the mail server delivered but never confirmed', async () => {
   const email = 'unconfirmed@example.com';
   expect(await call(email)).toBe(202);
+  await untilHeld(email);
   expect(await call(email, codes.get(email))).toBe(200);
   held.get(email)[0]();
 });
@@ -54,6 +60,7 @@ it.concurrent('takes a code that the mail server delivered but never confirmed',
 it.concurrent('answers before a slow mail server, and its code works', async ({ expect }) => {
   const email = 'held@example.com';
   expect(await call(email)).toBe(202);
+  await untilHeld(email);
   held.get(email)[0]();
   await expect.poll(() => codes.get(email)).toBeDefined();
   expect(await call(email, codes.get(email))).toBe(200);
@@ -63,7 +70,7 @@ it.concurrent(
   'logs a late refusal, and counts its code only if it was guessed at',
   async ({ expect }) => {
     const emails = ['held.untried@example.com', 'held.tried@example.com'];
-    await Promise.all(emails.map(email => call(email)));
+    await Promise.all(emails.map(email => call(email).then(() => untilHeld(email))));
     await call(emails[1], '000000');
     emails.forEach(email => held.get(email)[0](new Error('Mailbox full')));
     await expect.poll(() => api.logs().match(/EENVELOPE/g)).toHaveLength(2);
@@ -75,6 +82,7 @@ it.concurrent(
 it('lets a mail on its way arrive before it stops', async () => {
   const email = 'held.last@example.com';
   await call(email);
+  await untilHeld(email);
   const stopped = api.stop();
   await expect.poll(() => api.get('/health').catch(() => 'closed')).toBe('closed');
   held.get(email)[0]();

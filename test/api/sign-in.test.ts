@@ -47,7 +47,7 @@ describe('a sign-in code', () => {
       headers: { 'content-type': 'application/json', 'accept-language': language },
       body: JSON.stringify({ email }),
     });
-    expect(api.inbox.messages(email)[0].subject).toContain(subject);
+    await expect.poll(() => api.inbox.messages(email)[0]?.subject).toContain(subject);
   });
 
   it('works once, even when sent ten times at once', async () => {
