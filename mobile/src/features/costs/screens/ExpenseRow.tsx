@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Party } from '@sulear/core/balances';
 import { formatRate, HOME_CURRENCY } from '@sulear/core/money';
 import type { Expense } from '@sulear/core/records';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../../components/ui/Column';
@@ -21,7 +21,7 @@ interface ExpenseRowProps {
   party: Party;
 }
 
-export function ExpenseRow({ expense, party }: ExpenseRowProps): ReactNode {
+export const ExpenseRow = memo(function ExpenseRow({ expense, party }: ExpenseRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -58,7 +58,7 @@ export function ExpenseRow({ expense, party }: ExpenseRowProps): ReactNode {
       </Column>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.m, paddingVertical: space.s },

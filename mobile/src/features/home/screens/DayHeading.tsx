@@ -29,8 +29,11 @@ export function DayHeading({ content, itinerary, day, drives }: DayHeadingProps)
   const { t } = useTranslation();
   const format = useFormat();
   const words = useRouteWords();
-  const legs = useLegs();
-  const daysBehind = useMemo(() => daysOffPlan(content, legs), [content, legs]);
+  // New legs come with a new itinerary. Watched here, they would plan a covered Home's old stops too.
+  const daysBehind = useMemo(
+    () => itinerary && daysOffPlan(content, useLegs.getState()),
+    [content, itinerary],
+  );
   const { to } = day;
   const via = day.stops.filter(stop => stop !== to && !stop.behind).map(stopName);
   const straining = gapsOn(itinerary, day.slices).filter(gap => gap.spareLitres !== null);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ChecklistItem } from '@sulear/core/records';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CheckRow } from '../../../components/ui/CheckRow';
@@ -16,7 +16,7 @@ interface ChecklistRowProps {
   item: ChecklistItem;
 }
 
-export function ChecklistRow({ item }: ChecklistRowProps): ReactNode {
+export const ChecklistRow = memo(function ChecklistRow({ item }: ChecklistRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = itemTitle(item);
@@ -43,7 +43,7 @@ export function ChecklistRow({ item }: ChecklistRowProps): ReactNode {
       />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: 0, paddingVertical: space.xs, borderBottomWidth: 1, borderColor: colors.hairline },
