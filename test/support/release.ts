@@ -25,6 +25,7 @@ const COPIED = ['.local/maps/sample', '.local/maps/sample-source'];
 /**
  * The folder of the release's source, unpacked from git history the first time. It runs on the
  * packages installed here, so a benchmark compares our code and not that of our libraries.
+ * This workspace keeps `i18n-iso-countries` only for that.
  */
 export function releaseDir() {
   const dir = path.join(LOCAL_DIR, `release-${RELEASE.version}`);
