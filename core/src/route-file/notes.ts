@@ -44,6 +44,10 @@ function plainText(html: string): string {
   return text.replace(/\s+/g, gap => (gap.includes('\n') ? '\n' : ' '));
 }
 
+export function withoutMarkup(text: string): string {
+  return HTML.test(text) ? plainText(text) : text;
+}
+
 /** One note from several texts. Programs repeat the name, or one text in two fields. */
 export function joinNotes(name: string, texts: (string | null | undefined)[]): { note?: string } {
   const joined = texts.reduce<string>((note, text) => {
@@ -59,9 +63,7 @@ export function readNote(name: string, descriptions: (string | undefined)[]): { 
   return joinNotes(
     name,
     descriptions.map(
-      text =>
-        text &&
-        cleanText(HTML.test(text) ? plainText(text) : text.replace(/\r\n?/g, '\n'), MAX_STOP_NOTE),
+      text => text && cleanText(withoutMarkup(text).replace(/\r\n?/g, '\n'), MAX_STOP_NOTE),
     ),
   );
 }

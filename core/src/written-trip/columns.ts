@@ -26,6 +26,10 @@ const HEADINGS = {
   spot: /^(?:nome|name|nombre|title|titulo|paradas?|stops?|local|locais|localidade|lugar|place|location|pontos?|pernoite|onde)\b/,
 };
 
+/** Dates under these headings are not those of the journey, and must neither order nor date it. */
+const PAPERWORK =
+  /\b(?:pag[oa]r?|pagamento|da reserva|reservad[oa]|compra\w*|cancel\w*|venc\w+|prazo|atualiz\w+|paid|payment|booked|booking|due|deadline|created|updated|verified)\b/;
+
 export type Role = keyof typeof HEADINGS | 'other';
 
 type Content =
@@ -89,7 +93,11 @@ function columnContent(rows: string[][], column: number): Content {
 }
 
 /** "Saída" may head places, dates or times, so what a column holds has the last word. */
-function settled(role: Role, content: Content): Role {
+function settled(heading: string, content: Content): Role {
+  const role = roleOf(heading);
+  if (content === 'when' && PAPERWORK.test(foldName(heading.slice(0, MAX_HEADING)))) {
+    return 'figure';
+  }
   if (PLACE_ROLES.includes(role) && content !== 'words' && content !== 'position') {
     return content === 'when' ? 'when' : 'figure';
   }
@@ -119,7 +127,7 @@ export function* rolesOf(headings: string[], rows: string[][]): Steps<Role[]> {
     contents.push(columnContent(rows, contents.length));
     yield;
   }
-  const roles = contents.map((content, at) => settled(roleOf(headings[at] ?? ''), content));
+  const roles = contents.map((content, at) => settled(headings[at] ?? '', content));
   const open = (content: Content): number[] =>
     [...roles.keys()].filter(at => roles[at] === 'other' && contents[at] === content);
 

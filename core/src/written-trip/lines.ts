@@ -21,6 +21,8 @@ export class Refused extends Error {
 export interface Mention extends LinkedPlace {
   /** Its commas part an address, and not a list. */
   isOnePlace?: boolean;
+  /** Only a pause parts it from the name before, so it is about that place if it matches none. */
+  mayBeRemark?: boolean;
   nights?: number;
   notes: string[];
   /** Why the link or the coordinates beside it gave no position. */

@@ -10,7 +10,7 @@ type Days = (number | undefined)[];
 
 /** No plan waits this long among its other days, so a step back over such a gap is a slip. */
 const SLIP = { leastDays: 20, usualGaps: 3 };
-const MONTH = { days: 31, turnsWithin: 10 };
+const MONTH = { days: 31, turnsWithin: 10, leastStepBack: 24 };
 
 function given(days: Days): number[] {
   return days.filter(day => day !== undefined);
@@ -33,11 +33,23 @@ function hasSlip(days: number[]): boolean {
   );
 }
 
+/** In a long trip, a mistyped month falls among the other days. A last row may have been added. */
+function isMonthOut(days: number[]): boolean {
+  return stepsBack(days).every(
+    ([from, to]) =>
+      to !== days.at(-1) && from - to >= MONTH.leastStepBack && from - to <= MONTH.days,
+  );
+}
+
 /** The way back has a count of its own, or the numbers are days of the month. */
 function startsAgain(numbers: number[]): boolean {
-  return stepsBack(numbers).every(
-    ([from, to]) =>
-      to === numbers[0] || (from <= MONTH.days && MONTH.days - from + to <= MONTH.turnsWithin),
+  const firsts = [numbers[0], numbers.find(Boolean)];
+  return (
+    !numbers.includes(1) ||
+    stepsBack(numbers).every(
+      ([from, to]) =>
+        firsts.includes(to) || (from <= MONTH.days && MONTH.days - from + to <= MONTH.turnsWithin),
+    )
   );
 }
 
@@ -80,7 +92,8 @@ export function* orderRows(rows: WrittenLine[], today: CalendarDay): Steps<Writt
   const sorted = [groups, [...groups].reverse()].map(each =>
     each.sort((a, b) => a.day - b.day).flatMap(group => group.rows),
   );
-  const isDoubted = hasSlip(given(days)) || (days === numbers && startsAgain(given(days)));
+  const told = given(days);
+  const isDoubted = hasSlip(told) || (days === numbers ? startsAgain(told) : isMonthOut(told));
   const orders = isDoubted ? [rows, ...sorted] : [...sorted, rows];
   const links = [];
   for (const order of orders) {

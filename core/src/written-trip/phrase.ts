@@ -29,6 +29,8 @@ interface Piece {
 
 const { raw } = String;
 const ARROWS = /[-–—=]{0,3}>{1,3}|[→⇒⟶➔➜➝➞➡⮕▶►»⏩↔]|👉/gu;
+/** The end of a tag, or of an aside such as <confirmar>, is no arrow. */
+const ANGLED = /<(\/?[a-zà-ü][^<>]{0,300})>/gi;
 const EMOJI = /[\u{1f000}-\u{1faff}\u2300-\u23ff\u25a0-\u27bf\u2b00-\u2bff]+/gu;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g;
 const JOINTS: Record<Joint, string> = {
@@ -70,7 +72,11 @@ export function tidy(text: string): string {
 
 /** Without a chat's marks for bold and italics, and with one sign for arrows and one for emoji. */
 export function plain(text: string): string {
-  return text.replace(/[*_`]/g, '').replace(ARROWS, '→').replace(EMOJI, '•');
+  return text
+    .replace(/[*_`]/g, '')
+    .replace(ANGLED, '($1)')
+    .replace(ARROWS, '→')
+    .replace(EMOJI, '•');
 }
 
 export function withoutEmoji(text: string): string {
@@ -184,7 +190,8 @@ function readWords(text: string): Phrase {
     } else if (!isTerritory(name)) {
       const names =
         name.length > MAX_SEARCH_QUERY ? name.split(/, ?(?!\p{L}{2,3}(?:,|$))(?! )/u) : [name];
-      mentions.push(...names.map(one => ({ name: one, point: null, notes: [] })));
+      const mayBeRemark = piece.joint === 'pause' && mentions.length > 0;
+      mentions.push(...names.map(one => ({ name: one, point: null, notes: [], mayBeRemark })));
       annotate(piece, true);
     }
   }

@@ -1,5 +1,6 @@
 import { findSpots, readPair } from '../geo/index.ts';
 import type { Point } from '../records/index.ts';
+import { withoutMarkup } from '../route-file/index.ts';
 import type { Role } from './columns.ts';
 import { readWhen, readWhenCell, type When } from './dates.ts';
 import type { Phrase, WrittenLine } from './lines.ts';
@@ -66,7 +67,7 @@ export function readRow(written: string[], roles: Role[], headings: string[]): W
   const isOwn = Boolean(written[roles.indexOf('own')]);
   const row = isOwn
     ? written
-    : written.map(cell => cell.replace(BLANK, '').replaceAll('\u00a0', ' '));
+    : written.map(cell => withoutMarkup(cell).replace(BLANK, '').replaceAll('\u00a0', ' '));
   const cells: Cells = role => row.filter((cell, at) => cell && roles[at] === role);
   const point = pointOf(cells);
   const naming: Role[] = point ? ['to', 'spot', 'place'] : ['to', 'place', 'spot'];

@@ -147,6 +147,12 @@ test.each([
     'January has the old year',
     'Data;Cidade|30/12/27;Salta|31/12/27;Cachi|1/1/27;Cafayate|2/1/27;Corrientes',
   ],
+  ['those are far apart', 'Dia;Cidade|10;Salta|22;Cachi|3;Cafayate|12;Corrientes'],
+  ['a count from 0 starts again', 'Dia;Cidade|0;Salta|1;Salta|2;Cachi|1;Cafayate|2;Corrientes'],
+  [
+    'a mistyped month falls within a long trip',
+    'Data;Cidade|1/3;Salta|15/3;Salta|31/3;Cachi|2/3;Cafayate|5/4;Corrientes',
+  ],
   ['a month is mistyped', 'Data;Cidade|16/3;Salta|17/3;Cachi|18/2;Cafayate|19/3;Corrientes'],
   [
     'the days are in order',
@@ -159,6 +165,36 @@ test.each([
 ])('rows keep their order where %s', (_, rows) => {
   const { stops } = tripIn(rows.replaceAll('|', '\n'));
   expect(stops.map(({ name }) => name)).toEqual(['Salta', 'Cachi', 'Cafayate', 'Corrientes']);
+});
+
+test.each(['Data da reserva', 'Pago em', 'Cancelamento grátis até', 'Date verified'])(
+  'the dates under "%s" neither order nor date the trip',
+  heading => {
+    const trip = tripIn(`Cidade;Noites;${heading}\nSalta;3;05/12/2026\nCachi;2;01/12/2026`);
+    expect([outlineOf(trip), trip.startDate]).toEqual(['Salta 3, Cachi 2', null]);
+  },
+);
+
+test.each([
+  ['<b>Salta</b>', undefined],
+  ['Salta<br>Argentina', undefined],
+  ['S&#97;lta&nbsp;<img src=x onerror=alert(1)>', undefined],
+  ["<a href='https://example.com/a'>Salta</a>", 'https://example.com/a'],
+  ['Salta <confirmar>', 'confirmar'],
+  ['Salta - la linda', 'la linda'],
+  ['Salta 😍 imperdível', 'imperdível'],
+])('a city written as %j keeps its nights, told or dated', (cell, note) => {
+  for (const rows of [
+    `Cidade;Noites|Corrientes;1|"${cell}";3|Cachi;`,
+    `Data;Cidade|6/3;Corrientes|7/3;"${cell}"|10/3;Cachi`,
+  ]) {
+    const trip = tripIn(rows.replaceAll('|', '\n'));
+    expect([outlineOf(trip), trip.stops[1].note]).toEqual(['Corrientes 1, Salta 3, Cachi', note]);
+  }
+});
+
+test('the nights at the unknown end of a leg are not those of its start', () => {
+  expect(outlineOf(tripIn('Trecho;Noites\nSalta → Xyzzy;3\nCachi;2'))).toBe('Salta, Cachi 2');
 });
 
 const anyText = fc

@@ -8,6 +8,11 @@ const SAME_PIN_KM = 0.01;
 const OUTINGS = { withinKm: 150, most: 20 };
 const toldNightsSchema = nightsSchema.optional();
 
+/** "Salta - la linda" is no leg, so the line's nights are those of Salta. */
+function isRemarkOn(place: Visit, { mayBeRemark, line, leavesOnDay }: Visit): boolean {
+  return Boolean(mayBeRemark) && place.isOrigin && place.line === line && leavesOnDay === undefined;
+}
+
 /** The words of a line that matched nothing stay, as a note of the stop before it. */
 function placedVisits(visits: Visit[]): Visit[] {
   const placed: Visit[] = [];
@@ -16,7 +21,13 @@ function placedVisits(visits: Visit[]): Visit[] {
     if (visit.place) {
       placed.push({ ...visit, notes: [...opening.splice(0), ...visit.notes] });
     } else if (visit.fit === 'none') {
-      (placed.at(-1)?.notes ?? opening).push(visit.name, ...visit.notes);
+      const last = placed.at(-1);
+      (last?.notes ?? opening).push(visit.name, ...visit.notes);
+      if (last && isRemarkOn(last, visit)) {
+        last.nights ??= visit.nights;
+        last.timing = visit.timing;
+        last.leavesOnDay = undefined;
+      }
     }
   }
   return joinVisits(placed);
