@@ -4,11 +4,9 @@ import { confirm } from '../../components/ui/feedback';
 import { copyUserDatabase, readUserRecords } from '../../data/db/user-database';
 import { i18n } from '../../i18n';
 import { preference, type Preference } from '../../platform/preferences';
-import { markedForErasing, markForErasing } from './erase';
+import { knownUserIds, markedForErasing, markForErasing } from './erase';
 
 export type Handover = (earlierId: string, userId: string) => Promise<void>;
-
-const knownUserIds = preference('userIds', z.array(z.string()));
 
 function emailOf(userId: string): Preference<string | null> {
   return preference(`email.${userId}`, z.string().nullable());

@@ -5,6 +5,8 @@ import { forgetPreferencesOf, preference } from '../../platform/preferences';
 
 export type Eraser = (userId: string) => Promise<void>;
 
+/** The accounts that have a file on this phone. */
+export const knownUserIds = preference('userIds', z.array(z.string()));
 const marked = preference('erasing', z.array(z.string()));
 
 export async function markedForErasing(): Promise<string[]> {
@@ -21,6 +23,7 @@ export async function finishErasing(erasers: Eraser[]): Promise<void> {
     for (const erase of [...erasers, eraseUserDatabase, forgetPreferencesOf]) {
       await erase(userId);
     }
+    await knownUserIds.save(((await knownUserIds.read()) ?? []).filter(id => id !== userId));
   }
   await marked.forget();
 }

@@ -16,13 +16,14 @@ import { forgetSharedFiles } from '../../platform/share-file';
 import { openSqlite } from '../../platform/sqlite';
 import { USER_STORES } from '../../startup';
 import { device } from '../../testing/device';
+import { offlineStorage } from '../../testing/offline-module';
 import { confirmAndDeleteAccount, confirmAndSignOut } from '../settings/actions';
 import { eraseTripNow } from '../sync/actions';
 import { syncBriefly, syncNow } from '../sync/job';
 import { useSync } from '../sync/store';
 import { createTrip, deleteTrip, restoreTrip, updateTrip } from '../trips/actions';
 import { deleteAccount } from './actions';
-import { markForErasing } from './erase';
+import { knownUserIds, markForErasing } from './erase';
 import { resumeSession, setUserStores, signIn, signOut } from './session';
 import { useSession, useSessionExpired } from './store';
 import * as keychain from 'react-native-keychain';
@@ -83,6 +84,7 @@ async function expectErased(userId: string) {
   const db = await openSqlite(`user-${userId}.sqlite`);
   expect(await db.select('SELECT name FROM sqlite_schema')).toEqual([]);
   expect(await preference(`entitlement.${userId}`, z.unknown()).read()).toBeNull();
+  expect(await knownUserIds.read()).not.toContain(userId);
   expect([await readToken(), useSession.getState().status, names()]).toEqual([
     null,
     'signedOut',
@@ -256,6 +258,13 @@ test('an account deleted on another phone is erased here, and its address starts
   await enter(other.email);
   await syncNow();
   expect([names(), useSync.getState().failure]).toEqual([[], null]);
+});
+
+test('the maps that were looked at go with an account that saved none', async () => {
+  await signedInWithTrip();
+  offlineStorage.files.set('a tile of home', '');
+  await deleteAccount();
+  expect([...offlineStorage.files.keys()]).toEqual([]);
 });
 
 test('deleting the account succeeds when a sync hears of it first', async () => {

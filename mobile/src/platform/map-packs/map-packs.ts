@@ -94,4 +94,6 @@ export const mapPacks: MapPacks = {
       await OfflineManager.clearAmbientCache();
     }
   },
+
+  forgetViewed: () => OfflineManager.clearAmbientCache(),
 };

@@ -74,4 +74,7 @@ export const mapPacks: MapPacks = {
     const unused = (await files.getAllKeys()).filter(url => !used.has(url));
     await Promise.all([...unused.map(url => files.delete(url)), change.done]);
   },
+
+  // They are in the browser's own cache, which a page cannot clear.
+  forgetViewed: () => Promise.resolve(),
 };

@@ -22,4 +22,6 @@ export interface MapPacks {
   save(owner: string, pack: Pack, watcher: PackWatcher): Promise<boolean>;
   /** Deletes the owner's other packs, and frees whatever no pack uses any more. */
   keepOnly(owner: string, keys: ReadonlySet<string>): Promise<void>;
+  /** Deletes the tiles that are kept only because they were looked at. */
+  forgetViewed(): Promise<void>;
 }

@@ -90,6 +90,10 @@ export function freeUnusedPacks(userId: string, book: RegionBook): Promise<void>
   });
 }
 
+/** The maps that were only looked at go too, since they tell where the traveller has been. */
 export function freeAllPacks(userId: string): Promise<void> {
-  return inTurn(async () => mapPacks.keepOnly(await ownerFor(userId), new Set()));
+  return inTurn(async () => {
+    await mapPacks.keepOnly(await ownerFor(userId), new Set());
+    await mapPacks.forgetViewed();
+  });
 }
