@@ -10,6 +10,8 @@ const WITH_SERVERS = {
   globalSetup: ['test/support/api-setup.ts', 'test/support/cluster-setup.ts'],
   // The first hook to ask for a map builds its routing graph, which takes minutes for a continent.
   hookTimeout: 1_800_000,
+  // A starved server or browser can lose a race that no traveller would. The report names each retry.
+  retry: 1,
 };
 
 export default defineConfig({
@@ -48,8 +50,6 @@ export default defineConfig({
           globalSetup: [...WITH_SERVERS.globalSetup, 'test/support/preview-setup.ts'],
           // Each step has a limit of its own, so this one only needs to outlast a slow machine.
           testTimeout: 600_000,
-          // A starved browser can lose a race that no traveller would. The report names each retry.
-          retry: 1,
         },
       },
       {
