@@ -2,7 +2,7 @@ import type { Language } from '@sulear/core/money';
 import english from 'cldr-localenames-full/main/en/territories.json';
 import portuguese from 'cldr-localenames-full/main/pt/territories.json';
 
-// Hermes has no Intl.DisplayNames, so the names come from the tables behind it, where "pt" is Brazil's.
+// Hermes cannot name countries, so the names come from Unicode's tables, where "pt" is Brazil's.
 
 /** Unions, placeholders, and islands that have no code in ISO 3166. */
 const NOT_COUNTRIES = 'AC CP CQ DG EA EU EZ IC QO TA UN XA XB ZZ'.split(' ');
