@@ -181,6 +181,17 @@ test("a lost account's shared trip follows its address as a trip of its own", as
   await share(owner, trip.id, me);
 });
 
+test("Export my data keeps each of a trip's own values beside its lists", async () => {
+  const { updatedAt, ...values } = await newTrip();
+  await exportData();
+  const { text } = vi.mocked(shareFile).mock.lastCall[0];
+  expect(JSON.parse(text).trips.find(({ id }) => id === values.id)).toMatchObject({
+    ...values,
+    travellers: 2,
+    namedTravellers: [],
+  });
+});
+
 test('Export my data has members and invitations, and Delete account names the heir', async () => {
   const mine = await newTrip();
   await syncNow();

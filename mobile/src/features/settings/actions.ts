@@ -15,8 +15,9 @@ function ifReachable<Answer>(call: Promise<Answer>): Promise<Answer | null> {
   return call.catch(error => (error instanceof ApiError ? null : Promise.reject(error)));
 }
 
-function exported({ trip, ...rest }: TripContent): object {
-  return { ...trip, ...rest, members: membersOf(trip.id) };
+/** The trip has a `travellers` of its own, which is their number. */
+function exported({ trip, travellers, ...rest }: TripContent): object {
+  return { ...trip, ...rest, namedTravellers: travellers, members: membersOf(trip.id) };
 }
 
 /** Tells whether the file has everything: with no signal it lacks what only the server holds. */
