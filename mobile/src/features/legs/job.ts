@@ -11,7 +11,7 @@ import { reportError } from '../../platform/crash-reports';
 import { fetchShorterKm } from './api';
 import { fetchMissingLegs, nextBatch, unusedLegs } from './missing-legs';
 import { saveLegs, selectLegs, type LegEntry } from './queries';
-import { useLegs, useRoutingFailed } from './store';
+import { useLegs, useRoutingFailed, type Legs } from './store';
 
 let job: NetworkJob | undefined;
 /** Since the server last named its map. Its copies differ in mid-upgrade, which must not set off a loop. */
@@ -19,17 +19,24 @@ const justAnswered = new Set<string>();
 
 const inTurn = pLimit(1);
 
-/** An answer from the saved roads never takes another's place, however the two race. */
-export function keepLegs(answers: LegEntry[], forgotten: string[] = []): Promise<void> {
+/** `choose` sees the legs as every earlier change has left them. */
+function changeLegs(choose: (known: Legs) => LegEntry[], forgotten: string[] = []): Promise<void> {
   const { db } = workspace();
   return inTurn(async () => {
-    const known = useLegs.getState();
-    const saved = answers.filter(([key, answer]) => !answer.fromSavedRoads || !known.has(key));
+    const saved = choose(useLegs.getState());
     await saveLegs(db, saved, forgotten);
     const legs = new Map([...useLegs.getState(), ...saved]);
     forgotten.forEach(key => legs.delete(key));
     useLegs.setState(legs, true);
   });
+}
+
+/** An answer from the saved roads never takes another's place, however the two race. */
+export function keepLegs(answers: LegEntry[], forgotten?: string[]): Promise<void> {
+  return changeLegs(
+    known => answers.filter(([key, answer]) => !answer.fromSavedRoads || !known.has(key)),
+    forgotten,
+  );
 }
 
 /** The next answers: those that are missing first, then those that another map gave. */
@@ -74,10 +81,10 @@ async function fillShorterWays(book: RecordBook, signal: AbortSignal): Promise<v
   const pairs = nextBatch(Object.values(book.library), known, mayHaveShorterWay);
   if (pairs.length > 0) {
     const lengths = await fetchShorterKm(pairs, signal);
-    await keepLegs(
+    await changeLegs(now =>
       pairs
         .map(({ key }, index): LegEntry => [key, { ...known.get(key)!, shorterKm: lengths[index] }])
-        .filter(([key]) => useLegs.getState().get(key) === known.get(key)),
+        .filter(([key]) => now.get(key) === known.get(key)),
     );
     await fillShorterWays(book, signal);
   }
