@@ -25,7 +25,12 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['{core/src,backend/src,dev}/**/*.test.ts'] },
+        test: { name: 'unit', include: ['{backend/src,dev}/**/*.test.ts'] },
+      },
+      {
+        extends: true,
+        // They mock no module, so a worker need not load core again for each file.
+        test: { name: 'rules', include: ['core/src/**/*.test.ts'], isolate: false },
       },
       {
         extends: true,
