@@ -3,7 +3,7 @@ import { addDays, daysBetween } from '../calendar/index.ts';
 import { runningSums } from '../lists/index.ts';
 import type { CalendarDay, Stop, TripBody } from '../records/index.ts';
 import { minutesAt } from './course.ts';
-import type { Drive, Halt, Leg, PlannedStop } from './types.ts';
+import type { Halt, Leg, PlannedStop } from './types.ts';
 
 /** Whoever arrives early has more likely cut a stay short than driven longer than this in a day. */
 const LONGEST_DAY_MINUTES = 14 * 60;
@@ -142,7 +142,7 @@ function liveNights(
 export function setDates(
   stops: readonly PlannedStop[],
   legs: readonly Leg[],
-  drives: readonly Drive[],
+  daysAdded: number,
   { startDate, roadStays }: TripBody,
 ): number {
   const halts = stops.flatMap((stop): Halt[] => [stop, ...(legs[stop.index]?.roadNights ?? [])]);
@@ -166,7 +166,5 @@ export function setDates(
       }
     }
   }
-  return first
-    ? daysBetween(startDate ?? first, first) + lost + sumBy(drives, drive => drive.daysAdded)
-    : 0;
+  return first ? daysBetween(startDate ?? first, first) + lost + daysAdded : 0;
 }

@@ -1,6 +1,7 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { measureLine, toLonLat } from '../geo/index.ts';
 import { countBefore, runningSums } from '../lists/index.ts';
-import { tripLodgingStyle, type Point, type TripBody } from '../records/index.ts';
+import { tripLodgingStyle, type HeldDrive, type Point, type TripBody } from '../records/index.ts';
 import {
   chooseNights,
   GRACE_MINUTES,
@@ -161,20 +162,47 @@ function spendNight(drive: Drive, place: NightPlace): void {
   }
 }
 
-/** Cuts the route into drives, and gives automatic stops and long legs their nights. */
-export function planDrives(legs: readonly Leg[], trip: TripBody, stays: readonly Stay[]): Drive[] {
+/** The drive from stop `first` as it was planned, which passes any bed found on the way. */
+function plannedDrive(
+  route: Route,
+  first: number,
+): { end: number; minutes: number; days: number; held: HeldDrive['nights'] } {
+  const { legs, clock, hours } = route;
+  const heldEnd = endOfHeldDrive(route, first);
+  const end = heldEnd ?? endOfDrive(route, first);
+  const minutes = clock[end]! - clock[first]!;
+  const held = heldEnd ? legs[first]!.from.stop.drive!.nights : [];
+  return { end, minutes, held, days: heldEnd ? held.length + 1 : drivingDays(minutes, hours) };
+}
+
+function plannedDrivingDays(route: Route): number {
+  let total = 0;
+  for (let first = 0; first < route.legs.length;) {
+    const { end, days } = plannedDrive(route, first);
+    total += days;
+    first = end;
+  }
+  return total;
+}
+
+/**
+ * Cuts the route into drives, and gives automatic stops and long legs their nights. `daysAdded` is
+ * what beds found on the way cost the whole trip, since a later drive may make up for one.
+ */
+export function planDrives(
+  legs: readonly Leg[],
+  trip: TripBody,
+  stays: readonly Stay[],
+): { drives: Drive[]; daysAdded: number } {
   const route = routeOf(legs, trip.dailyDrivingHours);
-  const { clock, hours } = route;
+  const { clock } = route;
+  const daysPlanned = legs.some(leg => isFoundBed(leg.to)) ? plannedDrivingDays(route) : null;
   const habits = habitsOf(trip);
   const bedsOn = bedFinder(stays);
   const drives: Drive[] = [];
   for (let first = 0; first < legs.length;) {
-    const heldEnd = endOfHeldDrive(route, first);
-    const end = heldEnd ?? endOfDrive(route, first);
+    const { end, minutes, days, held } = plannedDrive(route, first);
     const whole = legs.slice(first, end);
-    const minutes = clock[end]! - clock[first]!;
-    const held = heldEnd ? legs[first]!.from.stop.drive!.nights : [];
-    const days = heldEnd ? held.length + 1 : drivingDays(minutes, hours);
     const planned =
       days > 1 && minutes > 0
         ? chooseNights({ legs: whole, minutes, days, held }, habits, bedsOn)
@@ -183,12 +211,10 @@ export function planDrives(legs: readonly Leg[], trip: TripBody, stays: readonly
     // A bed found on the way ends the drive, and leaves the nights before it where they were.
     const { to } = whole.find(leg => isFoundBed(leg.to)) ?? whole[whole.length - 1]!;
     const nights = planned.filter(({ leg }) => leg.from.index < to.index);
-    const daysOnward = to.index < end ? drivingDays(clock[end]! - clock[to.index]!, hours) : 0;
     const drive = {
       legs: whole.slice(0, to.index - first),
       minutes: clock[to.index]! - clock[first]!,
       nights,
-      daysAdded: nights.length + daysOnward - planned.length,
     };
     nights.forEach(place => spendNight(drive, place));
     drives.push(drive);
@@ -197,5 +223,6 @@ export function planDrives(legs: readonly Leg[], trip: TripBody, stays: readonly
     }
     first = to.index;
   }
-  return drives;
+  const daysDriven = sumBy(drives, drive => drive.nights.length + 1);
+  return { drives, daysAdded: daysDriven - (daysPlanned ?? daysDriven) };
 }

@@ -72,8 +72,8 @@ export function buildItinerary(
 
   const skipped = ordered.length < records.length ? skippedStops(records) : [];
   const stays = attachToStops(lodgings, stops, skipped);
-  const drives = planDrives(legs, trip, stays);
-  const daysBehind = setDates(stops, legs, drives, trip);
+  const { drives, daysAdded } = planDrives(legs, trip, stays);
+  const daysBehind = setDates(stops, legs, daysAdded, trip);
   const days = stops[0] ? cutIntoDays(stops[0], legs) : [];
   markLongDays(days, trip.dailyDrivingHours);
   giveBeds(days, stays.sort(byRoute));

@@ -59,20 +59,26 @@ export function markReached(
   };
 }
 
+/** The trip with the stops that were skipped on the road put back. Null when it has none. */
+export function beforeSkips(content: TripContent, answers: Answers): TripContent | null {
+  const start =
+    content.stops.some(stop => stop.skipped) && itineraryOf(content, answers).days[0]?.date;
+  const wasPlanned = ({ skipped, skippedOn }: Stop): unknown =>
+    skipped && skippedOn && start && skippedOn >= start;
+  if (!content.stops.some(wasPlanned)) {
+    return null;
+  }
+  const stops = content.stops.map(stop => (wasPlanned(stop) ? { ...stop, skipped: false } : stop));
+  return { ...content, stops };
+}
+
 /**
  * How late the traveller is, against the plan that they set out with. Negative when early. A stop
  * skipped on the road wins its days back, and one skipped at home was never in that plan.
  */
 export function daysOffPlan(content: TripContent, answers: Answers): number {
-  const { days, daysBehind } = itineraryOf(content, answers);
-  const start = days[0]?.date;
-  const wasPlanned = ({ skipped, skippedOn }: Stop): unknown =>
-    skipped && skippedOn && start && skippedOn >= start;
-  if (!content.stops.some(wasPlanned)) {
-    return daysBehind;
-  }
-  const stops = content.stops.map(stop => (wasPlanned(stop) ? { ...stop, skipped: false } : stop));
-  const unskipped = itineraryOf({ ...content, stops }, answers);
+  const { days } = itineraryOf(content, answers);
+  const unskipped = itineraryOf(beforeSkips(content, answers) ?? content, answers);
   return unskipped.daysBehind + days.length - unskipped.days.length;
 }
 

@@ -3,7 +3,15 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays } from '../calendar/index.ts';
 import { estimate, forecast } from '../estimate/index.ts';
-import { markReached, needsBed, oneMoreNight, openNights, sleepHere, todayOf } from './index.ts';
+import {
+  daysOffPlan,
+  markReached,
+  needsBed,
+  oneMoreNight,
+  openNights,
+  sleepHere,
+  todayOf,
+} from './index.ts';
 import { makeLodging, south } from './testing/trips.ts';
 import { along, anyTrip, changed, editOf, lineOf, nameOf, town } from './testing/views.ts';
 
@@ -186,6 +194,26 @@ describe('sleep here tonight', () => {
   test('short of today’s stop makes the trip a day late', () => {
     const camped = campAt(inFoz, 1500, 5);
     expect([dates(camped), camped.itinerary.daysBehind]).toEqual([[1, 1, 5, 6, 8, 9], 1]);
+  });
+
+  test('is not late when a later automatic stop gives up its night, nor once it is skipped', () => {
+    const planned = along([0, 400, 900]);
+    const camped = campAt(planned, 300, 1);
+    const roomy = along([0, 400, 650]);
+    const caughtUp = campAt(roomy, 300, 1);
+    const skipped = view => changed(view, editOf(view, 1, { skipped: true, skippedOn: feb(1) }));
+    const endAndDelay = view => [dates(view).at(-1), daysOffPlan(view.content, view.answers)];
+    expect(lines(caughtUp)).toEqual(['s0 → Camp 300 300', 'Camp 300 → s2 350']);
+    expect([roomy, caughtUp, skipped(caughtUp)].map(endAndDelay)).toEqual([
+      [2, 0],
+      [2, 0],
+      [2, 0],
+    ]);
+    expect([planned, camped, skipped(camped)].map(endAndDelay)).toEqual([
+      [2, 0],
+      [3, 1],
+      [2, 0],
+    ]);
   });
 
   test('in the town of a stop adds only the entry, for tonight', () => {

@@ -146,8 +146,6 @@ export interface Drive {
   minutes: number;
   /** Where each day but the last ends. */
   nights: NightPlace[];
-  /** What a bed found on the way, which ends it, has added to the days planned before. */
-  daysAdded: number;
 }
 
 export interface RoadNight extends Stopover, NightPlace {

@@ -15,6 +15,7 @@ import { addStop, reachStop, removeStop, skipStop, updateStop } from '../stops/a
 import { createTrip, updateTrip } from '../trips/actions';
 import { chooseWay, closeCrossing, reopenCrossing, setLegAvoid } from './actions';
 import { fetchLegs, fetchShorterKm } from './api';
+import { keepLegs } from './job';
 import { useLegs } from './store';
 import { loadWays, waysPair } from './ways';
 
@@ -143,6 +144,16 @@ test('a skipped stop keeps its roads over a launch, and is put back with no sign
     .toEqual(new Set([...before, last().key]));
   await skipStop(trip.view.content.stops[1], false, 'put back');
   expect(legs().map(leg => leg.approximate)).toEqual([null, null]);
+});
+
+test('a phone that never had the roads of a stop skipped on the way asks for them', async () => {
+  const before = legs().map(leg => leg.key);
+  await updateTrip(trip.id, { startDate: '2020-01-01' });
+  await skipStop(trip.view.content.stops[1], true, 'skipped');
+  await trip.routed();
+  await keepLegs([], before);
+  await forceQuit();
+  await expect.poll(() => before.filter(key => useLegs.getState().has(key))).toEqual(before);
 });
 
 test('other ways keep off a pass that was closed on the road, with a skipped stop behind', async () => {

@@ -1,6 +1,6 @@
 import { isMuchShorter } from '@sulear/core/contract';
 import { leastRoadKm } from '@sulear/core/geo';
-import type { Pair } from '@sulear/core/itinerary';
+import { beforeSkips, type Pair } from '@sulear/core/itinerary';
 import pLimit from 'p-limit';
 import { ApiError } from '../../data/api/client';
 import type { RecordBook } from '../../data/db/record-book';
@@ -41,8 +41,10 @@ export function keepLegs(answers: LegEntry[], forgotten?: string[]): Promise<voi
 
 /** The next answers: those that are missing first, then those that another map gave. */
 async function fetchNextLegs({ library }: RecordBook, signal: AbortSignal): Promise<LegEntry[]> {
-  const trips = Object.values(library);
   const known = useLegs.getState();
+  const current = Object.values(library);
+  // Early or late is measured on the roads of skipped stops, which this phone may never have had.
+  const trips = [...current, ...current.flatMap(trip => beforeSkips(trip, known) ?? [])];
   const { build } = useServerMap.getState();
   const missing = await fetchMissingLegs(trips, known, signal);
   noticeBuilds(missing[0]?.[1]);
