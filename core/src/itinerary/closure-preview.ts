@@ -2,6 +2,7 @@ import type { Closure, TripContent } from '../records/index.ts';
 import { isSameClosure } from './closures.ts';
 import { itineraryOf } from './itinerary.ts';
 import type { Answers } from './leg-answers.ts';
+import { canPass } from './legs.ts';
 import type { Itinerary, Leg } from './types.ts';
 
 export interface ClosurePreview {
@@ -14,6 +15,17 @@ export interface ClosurePreview {
   rerouted: Leg[];
   /** The legs that it leaves no road for. */
   stuck: Leg[];
+  /** False while a leg that it may bear on has no answer. */
+  isKnown: boolean;
+}
+
+/** A road that is still unknown is taken to stray from its leg by up to this share of the length. */
+const MOST_STRAYING = 0.25;
+
+/** Whether a leg with no answer may turn out to pass a spot. */
+function mayComeBy(leg: Leg, spot: Closure): boolean {
+  const keepsItsRoad = leg.closedAt.length === 0 && (leg.onRoad || leg.to.behind);
+  return !keepsItsRoad && canPass(leg, spot, leg.course.lengthKm * MOST_STRAYING);
 }
 
 /** Compares a trip with and without a closure, which it may already have. */
@@ -39,6 +51,9 @@ export function previewClosure(
     rerouted: itinerary.legs.filter(leg => !leg.noWayRound && leg.goesRound.some(isIt)),
     stuck: itinerary.legs.filter(
       leg => leg.noWayRound && [...leg.closedAt, ...leg.goesRound].some(isIt),
+    ),
+    isKnown: !itinerary.legs.some(
+      leg => leg.approximate === 'offline' && (leg.closedAt.some(isIt) || mayComeBy(leg, closure)),
     ),
   };
 }

@@ -79,6 +79,20 @@ test('the way round shows what it costs, and reopening needs no answer', () => {
   expect(legsOf(answers, [])[0]).toMatchObject({ km: 300, approximate: null });
 });
 
+test.each([
+  ['leads away from the pass', 2000, true],
+  ['may come back over it', -50, false],
+])('its cost waits only for legs that it bears on: an unrouted one %s', (_, km, isKnown) => {
+  const longer = [...stops, makeStop('D', km, { order: 9000 })];
+  const previewWith = answers =>
+    previewClosure({ trip, stops: longer, lodgings: [], closures: [] }, answers, pass);
+  expect(previewWith(open).isKnown).toBe(false);
+  expect(previewWith(answering(open, [pass], roadThrough(nextPass)))).toMatchObject({
+    isKnown,
+    km: 370,
+  });
+});
+
 test('a closure that leaves no road keeps the last one, and says so', () => {
   const both = [pass, nextPass];
   const round = answering(open, both, roadThrough(nextPass));

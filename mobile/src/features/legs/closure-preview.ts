@@ -43,8 +43,8 @@ export function useClosurePreview(content: TripContent, spot: Point | null): Clo
     const awaited = wantedPairs(trip, stops, legs, closures)
       .map(pair => pair.key)
       .filter(key => awaitsServer(legs, key));
-    const isKnown = awaited.every(key => legs.has(key));
-    const preview = isKnown ? previewClosure(content, legs, closure) : undefined;
+    const soFar = previewClosure(content, legs, closure);
+    const preview = soFar.isKnown ? soFar : undefined;
     return { routed: { ...content, closures }, awaited, preview };
   }, [content, legs, lat, lon]);
 
