@@ -6,7 +6,8 @@ import { cleanText } from './values.ts';
 const MAX_FIELD_CHARS = 32_768;
 const BASE64 = /[\w+/=\r\n]+/g;
 // "Camping <Río>" and "km < 50" are plain text.
-const HTML = /<\/?(?:a|b|br|div|em|font|h\d|i|img|li|p|span|strong|table|td|u)[\s/>]|&#?\w{2,8};/i;
+const HTML =
+  /<\/?(?:a|b|body|br|div|em|font|h\d|hr|html|i|img|li|[ou]l|p|span|strong|table|t[dr]|u)[\s/>]|&#?\w{2,8};/i;
 const BLOCK = /^(?:br|div|h\d|hr|li|p|table|tr)$/;
 const UNSEEN = /^(?:script|style|title)$/;
 

@@ -250,3 +250,19 @@ test('any text gives stops that can be saved, or a refusal', async () => {
     { numRuns: 1000 },
   );
 });
+
+test.each([
+  written((day, from, to) => `<b>Dia ${day}</b> - ${from} > <span class="x">${to}</span><br>`),
+  written((day, from, to) => `<p>Dia ${day} - ${from} &gt; ${to}</p>`).replaceAll('\n', ''),
+  `<html>\n<ul>\n${written((day, from, to) => `<li>Dia ${day}: ${from} x ${to}</li>`)}\n</ul>\n</html>`,
+])('reads HTML as the text that it shows: %j', text => {
+  expect([stopsIn(text), notesIn(text).join('')]).toEqual([ATACAMA, '']);
+});
+
+test('a note in HTML keeps its words and its link', () => {
+  const note = 'Obs: <i>reservar</i> <a href="https://example.com/a">aqui</a>';
+  expect(notesIn(`Salta\n${note}\nCachi <confirmar>`)).toEqual([
+    'reservar aqui https://example.com/a',
+    'confirmar',
+  ]);
+});

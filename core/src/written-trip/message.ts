@@ -1,5 +1,6 @@
 import { findSpots } from '../geo/index.ts';
 import { foldName } from '../places/index.ts';
+import { withoutMarkup } from '../route-file/index.ts';
 import type { Steps } from '../steps/index.ts';
 import { findDates, isTimed, readWhen } from './dates.ts';
 import { MAX_LINES, Refused, type Mention, type Writing, type WrittenLine } from './lines.ts';
@@ -24,6 +25,7 @@ const LABELLED = new RegExp(`^(?:${BED} ?:|${REMARK})`, 'i');
 /** It is a list's only when it counts on from the line above: 3 Lagoas is a town. */
 const BARE_NUMBER =
   /^\d{1,3} (?!(?:de|a|e|dias?|noites?|jan|fev|mar(?! del)|abr|mai|jun|jul|ago|set|out|nov|dez)(?![a-zà-ü]))(?=[a-zà-ü])/i;
+const LINE = /\S.*/g;
 const DAY_WITHIN = / (?=dia \d+ ?[-–:])/i;
 
 function readLine(text: string, isNumbered: boolean): ReadLine {
@@ -63,11 +65,17 @@ function partsOf(line: string, isFirst: boolean): string[] {
   return days.length > 2 || /^dia \d/i.test(line) ? days : [line];
 }
 
+function* shownLines(text: string): Generator<string> {
+  for (const [written] of text.matchAll(LINE)) {
+    yield* withoutMarkup(written.slice(0, 20_000)).match(LINE) ?? [''];
+  }
+}
+
 function* readLines(text: string): Steps<ReadLine[]> {
   const lines: ReadLine[] = [];
   let numbered = 0;
-  for (const [written] of text.matchAll(/\S.*/g)) {
-    const line = tidy(written.slice(0, 20_000).replaceAll('\t', ' | ')).replace(SENDER, '');
+  for (const written of shownLines(text)) {
+    const line = tidy(written.replaceAll('\t', ' | ')).replace(SENDER, '');
     for (const part of partsOf(line, lines.length === 0)) {
       const isNumbered = BARE_NUMBER.test(part) && parseInt(part, 10) === numbered + 1;
       numbered += Number(isNumbered);
