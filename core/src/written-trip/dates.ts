@@ -24,6 +24,13 @@ export interface Timing {
   date: CalendarDay | null;
 }
 
+/** Dates, sorted: whether they were written so, and the days from first to last. */
+export interface Spread {
+  dates: CalendarDay[];
+  isOrdered: boolean;
+  span: number;
+}
+
 // Spanish months are left out, since towns are named after them: 25 de Mayo, 9 de Julio.
 const MONTHS = [
   'jan(?:eiro|uary)?',
@@ -193,6 +200,12 @@ function* inCalendar(
   );
 }
 
+export function spreadOf(reading: CalendarDay[][]): Spread {
+  const dates = reading.flat().sort();
+  const isOrdered = reading.flat().every((date, at) => date === dates[at]);
+  return { dates, isOrdered, span: dates[0] ? daysBetween(dates[0], dates.at(-1)!) : 0 };
+}
+
 /** Day first, unless month first makes more of them real, or brings them closer together. */
 function* likeliestDates(
   whens: When[],
@@ -204,9 +217,7 @@ function* likeliestDates(
     yield* inCalendar(whens, from, daysBack, true),
   ];
   return minBy(readings, reading => {
-    const dates = reading.flat().sort();
-    const isOrdered = reading.flat().every((date, at) => date === dates[at]);
-    const span = dates[0] ? daysBetween(dates[0], dates.at(-1)!) : 0;
+    const { dates, isOrdered, span } = spreadOf(reading);
     return (isOrdered || reading === readings[0] ? span : 1e5) - dates.length * 1e6;
   })!;
 }

@@ -6,7 +6,8 @@ import type { OwnRow } from './own-csv.ts';
 /** Room for a trip of the most stops, with a few lines of notes for each. */
 export const MAX_LINES = 10 * MAX_STOPS;
 
-export type WrittenRefusal = 'tooLarge' | 'tooManyStops' | 'notText' | 'longRow' | 'noPlaces';
+export type WrittenRefusal =
+  'tooLarge' | 'tooManyStops' | 'notText' | 'longRow' | 'mixedDates' | 'noPlaces';
 
 export class Refused extends Error {
   readonly refusal: WrittenRefusal;

@@ -7,6 +7,7 @@ import type { Steps } from '../steps/index.ts';
 import { countDays, type Timing } from './dates.ts';
 import { Refused, type Mention, type WrittenLine, type WrittenRefusal } from './lines.ts';
 import { readMessage } from './message.ts';
+import { unmixDates } from './mixed-dates.ts';
 import { orderRows } from './order-rows.ts';
 import { readTable } from './table.ts';
 import { isSameName, isTerritory } from './words.ts';
@@ -89,7 +90,7 @@ function* readText(written: string, today: CalendarDay): Steps<WrittenReading> {
   const text = written.replace(FIRST_LINE, '');
   const table = yield* readTable(text);
   const { title, lines } = table
-    ? { ...table, lines: yield* orderRows(table.lines, today) }
+    ? { ...table, lines: yield* orderRows(yield* unmixDates(table.lines, today), today) }
     : yield* readMessage(text);
   const timings = yield* countDays(
     lines.map(({ when }) => when),

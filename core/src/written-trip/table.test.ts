@@ -167,6 +167,39 @@ test.each([
   expect(stops.map(({ name }) => name)).toEqual(['Salta', 'Cachi', 'Cafayate', 'Corrientes']);
 });
 
+const MEANT = '2027-03-10 Salta 2, Cachi 1, Cafayate 3, Corrientes';
+const datedTrip = dates => {
+  const towns = ['Salta', 'Cachi', 'Cafayate', 'Corrientes'];
+  const trip = tripIn(
+    ['Data;Cidade', ...dates.split(' ').map((date, at) => `${date};${towns[at]}`)].join('\n'),
+  );
+  return trip.refusal ?? `${trip.startDate} ${outlineOf(trip)}`;
+};
+
+test.each([
+  ['03/10/2027 03/12/2027 13/03/2027 16/03/2027', MEANT],
+  ['10/03/2027 12/03/2027 3/13/2027 3/16/2027', MEANT],
+  ['10/03/2027 12/03/2027 13/03/2027 3/16/2027', MEANT],
+  ['2027-10-03 2027-12-03 13/03/2027 16/03/2027', MEANT],
+  ['46663 46724 13/03/2027 16/03/2027', MEANT],
+  ['3-Oct 3-Dec 13/03 16/03', MEANT],
+  ['03/out 03/dez 3/13 3/16', MEANT],
+  ['12/10/27 12/12/27 13/12/27 16/12/27', 'mixedDates'],
+  ['03/12/27 13/03/27 03/10/27 16/03/27', 'mixedDates'],
+])('dates that Excel has partly turned round are put right, or refused: %s', (dates, trip) => {
+  expect(datedTrip(dates)).toBe(trip);
+});
+
+test.each([
+  ['30/03/27 31/03/27 04/01/27 04/02/27', '2027-03-30 Salta 1, Cachi 1, Cafayate 1, Corrientes'],
+  ['12/10/27 12/11/27 13/12/27', '2027-12-10 Salta 1, Cachi 2, Cafayate'],
+  ['05/03/27 20/05/27', '2027-03-05 Salta 76, Cachi'],
+  ['13/3 14/3 3/4', '2027-03-13 Salta 1, Cachi 20, Cafayate'],
+  ['14/3 16/3 8/3', '2027-03-08 Cafayate 6, Salta 2, Cachi'],
+])('turned dates are told from long stays and added rows: %s', (dates, trip) => {
+  expect(datedTrip(dates)).toBe(trip);
+});
+
 test.each(['Data da reserva', 'Pago em', 'Cancelamento grátis até', 'Date verified'])(
   'the dates under "%s" neither order nor date the trip',
   heading => {

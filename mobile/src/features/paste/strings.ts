@@ -18,6 +18,8 @@ export const paste = defineStrings({
       notText:
         'The file is not text. Save the spreadsheet as CSV, or copy its rows and paste them.',
       longRow: 'One row never ends. Look for a quotation mark that is not closed.',
+      mixedDates:
+        'Some dates seem to have the day first, and others the month. Write each month by name, as in 10 Mar.',
     },
     unread: 'The plan could not be read',
     noPlaces: 'No places found',
@@ -53,6 +55,8 @@ export const paste = defineStrings({
       tooManyStops: 'Uma viagem tem até {{stops}} paradas. Divida o roteiro em vários.',
       notText: 'O arquivo não é texto. Salve a planilha como CSV, ou copie as linhas e cole.',
       longRow: 'Uma linha não termina. Procure aspas que ficaram abertas.',
+      mixedDates:
+        'Algumas datas parecem começar pelo dia, e outras pelo mês. Escreva cada mês pelo nome, como em 10/mar.',
     },
     unread: 'Não deu para ler o roteiro',
     noPlaces: 'Nenhum lugar encontrado',
