@@ -12,7 +12,7 @@ import { forceQuit, signInAfresh, TOWNS, viewOf } from '../../testing/map-phone'
 import { PLATFORMS } from '../../testing/map-platforms';
 import { eraseAccount } from '../account/session';
 import { setLegAvoid } from '../legs/actions';
-import { createTrip } from '../trips/actions';
+import { createTrip, deleteTrip, restoreTrip } from '../trips/actions';
 import { saveImport } from './actions';
 
 const trip = { name: 'Andes', vehicleType: 'car' };
@@ -59,4 +59,13 @@ test('what the traveller chose for the leg meanwhile stays', async () => {
   await forceQuit(link.reset);
   await takesUsualRoad(later);
   expect(legOf(changed).way.avoid).toEqual(['ferries']);
+});
+
+test('a line waits while its trip is in Recently deleted', async () => {
+  const [deleted, later] = [await save(), await save()];
+  await deleteTrip(deleted);
+  await forceQuit(link.reset);
+  await takesUsualRoad(later);
+  await restoreTrip(deleted);
+  await takesUsualRoad(deleted);
 });

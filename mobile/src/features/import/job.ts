@@ -92,11 +92,25 @@ async function followWaiting({ userId, book }: Workspace, signal: AbortSignal): 
     if (isWanted(book.library, line)) {
       await follow(book, line, signal);
     }
-    await changeWaiting(userId, lines => lines.filter(other => !isSameValue(other, line)));
+    // A deleted trip may yet be restored.
+    if (!book.deletedTrips[line.tripId]) {
+      await changeWaiting(userId, lines => lines.filter(other => !isSameValue(other, line)));
+    }
   }
 }
 
 export const attachImportedLines: Attach = opened => {
-  job = startNetworkJob(signal => followWaiting(opened, signal));
-  return job.stop;
+  const { book } = opened;
+  const { wake, stop } = (job = startNetworkJob(signal => followWaiting(opened, signal)));
+  let deletedIds = Object.keys(book.deletedTrips);
+  const unsubscribe = book.subscribe(() => {
+    if (deletedIds.some(id => !book.deletedTrips[id])) {
+      void wake();
+    }
+    deletedIds = Object.keys(book.deletedTrips);
+  });
+  return () => {
+    unsubscribe();
+    return stop();
+  };
 };
