@@ -7,6 +7,7 @@ import {
   ferryRideAt,
   findCrossingNote,
   isBorderAboard,
+  isPassed,
   isRestOfRide,
   sidesOf,
 } from './crossings.ts';
@@ -112,4 +113,21 @@ it('dates a crossing by the nights before it', () => {
     { day: 5, date: '2027-02-05' },
   ]);
   expect(borderAt(600).map(crossingDay)).toMatchObject([{ day: 2 }, { day: 4 }]);
+});
+
+it('a border is passed once any later stop is reached, although the next one is unmarked', () => {
+  const passedOnReaching = name => {
+    const stops = ['AR', 'CL', 'CL', 'PE'].map((countryCode, at) =>
+      makeStop(`s${at}`, at * 200, {
+        countryCode,
+        reachedOn: name === `s${at}` ? '2027-02-01' : null,
+      }),
+    );
+    return crossingsOf(buildItinerary(trip, stops, new Map(), [])).map(isPassed);
+  };
+  expect(['s0', 's2', 's3'].map(passedOnReaching)).toEqual([
+    [false, false],
+    [true, false],
+    [true, true],
+  ]);
 });

@@ -61,6 +61,11 @@ export function ferryRideAt({ parts }: Leg, atKm: number): FerryRide | null {
   };
 }
 
+/** A later stop has been reached, whether or not the leg's own end was marked. */
+export function isPassed({ leg }: CrossingAt): boolean {
+  return leg.to.behind;
+}
+
 export function isBorderAboard({ kind, leg, atKm }: CrossingAt): boolean {
   return kind === 'border' && ferryRideAt(leg, atKm) !== null;
 }

@@ -3,6 +3,7 @@ import {
   closureAt,
   crossingPlace,
   entryNumber,
+  isPassed,
   noteAt,
   sidesOf,
   type Crossing,
@@ -62,7 +63,7 @@ export function CrossingDetail({ content, itinerary, crossing }: CrossingDetailP
       <CrossingHeading crossing={crossing} sides={sides} />
       {!place && <Notice message={t('crossings.approximate')} />}
       {closure && <ClosureNotice closure={closure} leg={leg} />}
-      {sides && <FuelCard trip={content.trip} sides={sides} behind={leg.to.behind} />}
+      {sides && <FuelCard trip={content.trip} sides={sides} behind={isPassed(crossing)} />}
       {sides && country && (
         <BorderPapers
           key={country}
@@ -93,7 +94,7 @@ export function CrossingDetail({ content, itinerary, crossing }: CrossingDetailP
           )}
         </Card>
       )}
-      {place && !closure && !leg.to.behind && (
+      {place && !closure && !isPassed(crossing) && (
         <Button
           look="outline"
           icon="sign-direction"
