@@ -91,6 +91,19 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  {
+    files: ['mobile/src/**/*.tsx'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...['JSXText[value=/\\S/]', 'JSXExpressionContainer > Literal'].map(words => ({
+          selector: `JSXElement[openingElement.name.name!=/Text$/] > ${words}`,
+          message: 'A phone shows words only inside <Text>, though the preview lets them pass.',
+        })),
+      ],
+    },
+  },
 
   forbid(
     ['core/src/**'],

@@ -55,8 +55,8 @@ function kindOf(population: number): PlaceKind {
 }
 
 /**
- * GeoNames' wanted towns in some countries. One package has populations and other names; the other is newer,
- * with more towns and the regions' names. A town in both comes twice.
+ * GeoNames' wanted towns in some countries. One package has populations and other names; the other
+ * is newer, with more towns and the regions' names. A town in both comes twice.
  */
 export async function readGeoNames(
   countryCodes: string[],

@@ -119,7 +119,6 @@ export function NewDraftScreen(): ReactNode {
           )}
           {isSlow && (
             <View onLayout={showEnd}>
-              {' '}
               <Notice
                 icon="timer-sand"
                 message={t('drafts.slow')}
