@@ -19,7 +19,9 @@ const phone = createRoot(document.getElementById('phone')!);
 phone.render(
   <p id="other-tab">{WORDS[navigator.language.startsWith('pt') ? 'pt' : 'en'].otherTab}</p>,
 );
-void navigator.locks.request('phone', () => {
+void navigator.locks.request('phone', async () => {
+  // A busy worker outlives a reload with the database open, and SQLite erases what it cannot open.
+  await navigator.locks.request('workers', () => undefined);
   phone.render(<App billing={billing} />);
   return new Promise(() => undefined);
 });
