@@ -21,7 +21,7 @@ phone.render(
 );
 void navigator.locks.request('phone', async () => {
   // A busy worker outlives a reload with the database open, and SQLite erases what it cannot open.
-  await navigator.locks.request('workers', () => undefined);
+  await navigator.locks.request('database', () => undefined);
   phone.render(<App billing={billing} />);
   return new Promise(() => undefined);
 });

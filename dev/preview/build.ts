@@ -4,9 +4,13 @@ import { build, type Rolldown } from 'vite';
 import { workletsPlugin } from './worklets-plugin.ts';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js'];
-/** The page waits on this lock, which a worker then holds for as long as it lives. */
-const HOLD_WORKERS_LOCK =
-  "navigator.locks.request('workers', { mode: 'shared' }, () => new Promise(() => {}));";
+
+/** SQLite's worker holds this lock for as long as it lives, and the next page waits for it. */
+function holdDatabaseLock({ name }: Rolldown.RenderedChunk): string {
+  return name.startsWith('opsqlite')
+    ? "navigator.locks.request('database', () => new Promise(() => {}));"
+    : '';
+}
 
 /** Bundles the phone app's own source for a browser. With `watch`, it does so on every change. */
 export async function buildPreview(outDir: string, { watch = false } = {}): Promise<void> {
@@ -26,7 +30,7 @@ export async function buildPreview(outDir: string, { watch = false } = {}): Prom
       ],
       extensions: [...EXTENSIONS.map(extension => `.web${extension}`), ...EXTENSIONS, '.json'],
     },
-    worker: { format: 'es', rolldownOptions: { output: { banner: HOLD_WORKERS_LOCK } } },
+    worker: { format: 'es', rolldownOptions: { output: { banner: holdDatabaseLock } } },
     build: {
       outDir,
       // A rebuild that fails leaves the last good one to be served.
